@@ -1,0 +1,55 @@
+import type { Point } from './point';
+
+export interface Box {
+  readonly left: number;
+  readonly top: number;
+  readonly right: number;
+  readonly bottom: number;
+}
+
+export const boxWidth = (box: Box): number => box.right - box.left;
+
+export const boxHeight = (box: Box): number => box.bottom - box.top;
+
+export const boxCenter = (box: Box): Point => ({ x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 });
+
+export const growBox = (box: Box, margin: number): Box => ({
+  left: box.left - margin,
+  top: box.top - margin,
+  right: box.right + margin,
+  bottom: box.bottom + margin,
+});
+
+/** Boxes that only touch do not overlap. */
+export const boxesOverlap = (a: Box, b: Box): boolean =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+export const boxContainsBox = (outer: Box, inner: Box): boolean =>
+  outer.left <= inner.left && outer.top <= inner.top && outer.right >= inner.right && outer.bottom >= inner.bottom;
+
+export const boxContainsPoint = (box: Box, point: Point, margin = 0): boolean =>
+  point.x >= box.left - margin &&
+  point.x <= box.right + margin &&
+  point.y >= box.top - margin &&
+  point.y <= box.bottom + margin;
+
+/** The corners, clockwise from the top left. */
+export const boxRing = ({ left, top, right, bottom }: Box): [Point, Point, Point, Point] => [
+  { x: left, y: top },
+  { x: right, y: top },
+  { x: right, y: bottom },
+  { x: left, y: bottom },
+];
+
+export function boxOfPoints(points: readonly Point[]): Box {
+  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of points) {
+    if (x < box.left) box.left = x;
+    if (x > box.right) box.right = x;
+    if (y < box.top) box.top = y;
+    if (y > box.bottom) box.bottom = y;
+  }
+  return box;
+}
+
+export const boxOfBoxes = (boxes: readonly Box[]): Box => boxOfPoints(boxes.flatMap(boxRing));

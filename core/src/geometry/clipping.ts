@@ -1,0 +1,56 @@
+import * as clipper from 'clipper2-ts';
+import type { Region } from './region';
+
+// Clipper works in integers.
+const STEPS_PER_UNIT = 10_000;
+const { NonZero, EvenOdd } = clipper.FillRule;
+
+const toPaths = (region: Region): clipper.Paths64 =>
+  region.map(ring =>
+    ring.map(({ x, y }) => ({ x: Math.round(x * STEPS_PER_UNIT), y: Math.round(y * STEPS_PER_UNIT) })),
+  );
+
+const toRegion = (paths: clipper.Paths64): Region =>
+  paths.map(path => path.map(({ x, y }) => ({ x: x / STEPS_PER_UNIT, y: y / STEPS_PER_UNIT })));
+
+/** Also repairs rings that cross themselves or are wound the wrong way. */
+export const unite = (...regions: Region[]): Region => toRegion(clipper.union(toPaths(regions.flat()), NonZero));
+
+export const fillEvenOdd = (rings: Region): Region => toRegion(clipper.union(toPaths(rings), EvenOdd));
+
+export const intersect = (a: Region, b: Region): Region => toRegion(clipper.intersect(toPaths(a), toPaths(b), NonZero));
+
+export const subtract = (a: Region, b: Region): Region => toRegion(clipper.difference(toPaths(a), toPaths(b), NonZero));
+
+export const simplify = (region: Region, tolerance: number): Region =>
+  toRegion(clipper.Clipper.simplifyPaths(toPaths(region), tolerance * STEPS_PER_UNIT));
+
+/** Grows a region with round corners, or shrinks it by a negative distance. */
+export function offset(region: Region, distance: number, tolerance = 0.002): Region {
+  if (region.length === 0) return region;
+  const steps = tolerance * STEPS_PER_UNIT;
+  const { JoinType, EndType } = clipper;
+  const grown = clipper.inflatePaths(
+    toPaths(region),
+    distance * STEPS_PER_UNIT,
+    JoinType.Round,
+    EndType.Polygon,
+    2,
+    steps,
+  );
+  return toRegion(clipper.Clipper.simplifyPaths(grown, steps / 2));
+}
+
+/** Each separate outline, followed by its holes. */
+export function islands(region: Region): Region[] {
+  const tree = new clipper.PolyTree64();
+  clipper.booleanOpWithPolyTree(clipper.ClipType.Union, toPaths(region), null, tree, NonZero);
+  const childrenOf = (node: clipper.PolyPath64): clipper.PolyPath64[] =>
+    Array.from({ length: node.count }, (_, index) => node.child(index));
+  const collect = (node: clipper.PolyPath64): Region[] =>
+    childrenOf(node).flatMap(outline => {
+      const holes = childrenOf(outline);
+      return [toRegion([outline, ...holes].map(ring => ring.poly ?? [])), ...holes.flatMap(collect)];
+    });
+  return collect(tree);
+}

@@ -1,0 +1,31 @@
+import type { Point } from './point';
+
+/** In the order of SVG's `matrix(a b c d e f)`. */
+export type Matrix = readonly [number, number, number, number, number, number];
+
+export const applyMatrix = (m: Matrix, point: Point): Point => ({
+  x: m[0] * point.x + m[2] * point.y + m[4],
+  y: m[1] * point.x + m[3] * point.y + m[5],
+});
+
+/** Negative when the matrix mirrors. */
+export const determinant = (m: Matrix): number => m[0] * m[3] - m[1] * m[2];
+
+export function invertMatrix(m: Matrix): Matrix {
+  const scale = 1 / determinant(m);
+  return [
+    m[3] * scale,
+    -m[1] * scale,
+    -m[2] * scale,
+    m[0] * scale,
+    (m[2] * m[5] - m[3] * m[4]) * scale,
+    (m[1] * m[4] - m[0] * m[5]) * scale,
+  ];
+}
+
+/** Scales and turns clockwise about a pivot. */
+export function pivotMatrix(pivot: Point, degrees: number, factor = 1): Matrix {
+  const cos = Math.cos((degrees * Math.PI) / 180) * factor;
+  const sin = Math.sin((degrees * Math.PI) / 180) * factor;
+  return [cos, sin, -sin, cos, pivot.x - cos * pivot.x + sin * pivot.y, pivot.y - sin * pivot.x - cos * pivot.y];
+}

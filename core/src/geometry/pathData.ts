@@ -1,0 +1,46 @@
+import svgpath from 'svgpath';
+import { LIMITS } from '../limits';
+import type { Point } from './point';
+import type { Region } from './region';
+
+const FLATTEN_TOLERANCE_IN = 0.003;
+
+/** Whether text is what a piece may hold: closed, absolute M/L/C/Z paths of a sane size. */
+export function isPathData(text: string): boolean {
+  if (!/^\s*M[MLCZ\d\s.,e+-]*$/.test(text) || !text.trimEnd().endsWith('Z')) return false;
+  let drawn = 0;
+  let inRange = true;
+  // svgpath yields no segments when the text does not parse.
+  svgpath(text).iterate(([command, ...numbers]) => {
+    if (command === 'L' || command === 'C') drawn += 1;
+    inRange &&= numbers.every(value => Math.abs(value) <= LIMITS.motifSideIn);
+  });
+  return drawn > 0 && inRange;
+}
+
+/** One ring a subpath, wound as written. */
+export function flattenPath(pathData: string, tolerance = FLATTEN_TOLERANCE_IN): Region {
+  const rings: Point[][] = [];
+  let ring: Point[] = [];
+  svgpath(pathData).iterate((segment, _index, x0, y0) => {
+    if (segment[0] === 'M') rings.push((ring = []));
+    if (segment[0] === 'M' || segment[0] === 'L') ring.push({ x: segment[1], y: segment[2] });
+    if (segment[0] !== 'C') return;
+    const [, x1, y1, x2, y2, x3, y3] = segment;
+    // Wang's bound on the number of chords that stay within the tolerance.
+    const bend = Math.max(
+      Math.hypot(x0 - 2 * x1 + x2, y0 - 2 * y1 + y2),
+      Math.hypot(x1 - 2 * x2 + x3, y1 - 2 * y2 + y3),
+    );
+    const steps = Math.max(1, Math.ceil(Math.sqrt((0.75 * bend) / tolerance)));
+    for (let step = 1; step <= steps; step++) {
+      const t = step / steps;
+      const u = 1 - t;
+      ring.push({
+        x: u * u * (u * x0 + 3 * t * x1) + t * t * (3 * u * x2 + t * x3),
+        y: u * u * (u * y0 + 3 * t * y1) + t * t * (3 * u * y2 + t * y3),
+      });
+    }
+  });
+  return rings;
+}

@@ -1,0 +1,70 @@
+import { boxOfPoints, type Box } from './box';
+import { applyMatrix, determinant, type Matrix } from './matrix';
+import { distanceToSegment, type Point } from './point';
+
+/** A closed polygon; its last point joins its first. */
+export type Ring = readonly Point[];
+
+/** Outlines have positive area and holes negative. */
+export type Region = readonly Ring[];
+
+function forEachEdge(region: Region, visit: (start: Point, end: Point) => void): void {
+  for (const ring of region) {
+    let start = ring[ring.length - 1];
+    for (const end of ring) {
+      visit(start ?? end, end);
+      start = end;
+    }
+  }
+}
+
+/** Signed, so holes count against it. */
+export function regionArea(region: Region): number {
+  let twice = 0;
+  forEachEdge(region, (start, end) => (twice += start.x * end.y - end.x * start.y));
+  return twice / 2;
+}
+
+export const regionBounds = (region: Region): Box => boxOfPoints(region.flat());
+
+export const reverseRegion = (region: Region): Region => region.map(ring => [...ring].reverse());
+
+export function transformRegion(region: Region, matrix: Matrix): Region {
+  const moved = region.map(ring => ring.map(point => applyMatrix(matrix, point)));
+  return determinant(matrix) < 0 ? reverseRegion(moved) : moved;
+}
+
+export function regionContains(region: Region, { x, y }: Point): boolean {
+  let winding = 0;
+  forEachEdge(region, (start, end) => {
+    if (start.y > y !== end.y > y && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) {
+      winding += end.y > start.y ? 1 : -1;
+    }
+  });
+  return winding !== 0;
+}
+
+export function distanceToEdge(region: Region, point: Point): number {
+  let nearest = Infinity;
+  forEachEdge(region, (start, end) => (nearest = Math.min(nearest, distanceToSegment(point, start, end))));
+  return nearest;
+}
+
+function halfHull(sorted: readonly Point[]): Point[] {
+  const hull: Point[] = [];
+  for (const point of sorted) {
+    for (;;) {
+      const a = hull[hull.length - 2];
+      const b = hull[hull.length - 1];
+      if (!a || !b || (b.x - a.x) * (point.y - a.y) > (b.y - a.y) * (point.x - a.x)) break;
+      hull.pop();
+    }
+    hull.push(point);
+  }
+  return hull.slice(0, -1);
+}
+
+export function convexHull(region: Region): Ring {
+  const sorted = region.flat().sort((a, b) => a.x - b.x || a.y - b.y);
+  return [...halfHull(sorted), ...halfHull(sorted.reverse())];
+}

@@ -1,0 +1,29 @@
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+export const LIMITS = {
+  nameLength: { min: 1, max: 60 },
+  blockSideIn: { min: 6, max: 120 },
+  borderWidthIn: { min: 0.5, max: 12 },
+  scale: { min: 0.1, max: 10 },
+  pieces: 4000,
+  borders: 12,
+  finishedSideIn: 192,
+  /** With the piece limit, this keeps a design under Android's 2 MB row. */
+  drawnShapeBytes: 200_000,
+  /** How far from the block's corner a motif's centre may be parked. */
+  positionIn: 1000,
+  motifSideIn: 192,
+} as const;
+
+/** An edit was refused. The message names the limit and is fit to show. */
+export class LimitError extends Error {}
+
+export const clamp = (value: number, { min, max }: Range): number => Math.min(max, Math.max(min, value));
+
+/** Stored numbers have four decimals. Adding 0 turns -0, which JSON cannot hold, into 0. */
+export const roundStored = (value: number): number => Math.round(value * 1e4) / 1e4 + 0;
+
+export const normalizeDegrees = (degrees: number): number => roundStored(((degrees % 360) + 360) % 360) % 360;

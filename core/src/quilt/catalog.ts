@@ -1,0 +1,27 @@
+import type { Design } from '../schema/design';
+import type { Fabric } from '../schema/fabric';
+import { OWN_MOTIF_PREFIX, type Motif } from '../schema/motif';
+import { fabricIdsOf } from './counts';
+
+/** Return the same object for an id each time: parsed geometry is cached on it. */
+export interface Catalog {
+  motif(id: string): Motif | undefined;
+  fabric(id: string): Fabric | undefined;
+}
+
+export const motifOf = (design: Design, catalog: Catalog, motifId: string): Motif | undefined =>
+  motifId.startsWith(OWN_MOTIF_PREFIX) ? design.ownMotifs.find(own => own.id === motifId) : catalog.motif(motifId);
+
+export interface MissingArtwork {
+  /** Motifs that are unknown, or that lack a piece which the design names. */
+  readonly motifIds: string[];
+  readonly fabricIds: string[];
+}
+
+export function missingArtwork(design: Design, catalog: Catalog): MissingArtwork {
+  const motifIds = new Set<string>();
+  for (const { motifId, pieceId } of design.placements) {
+    if (!motifOf(design, catalog, motifId)?.pieces.some(piece => piece.pieceId === pieceId)) motifIds.add(motifId);
+  }
+  return { motifIds: [...motifIds], fabricIds: fabricIdsOf(design).filter(id => !catalog.fabric(id)) };
+}

@@ -1,0 +1,20 @@
+/** Where one letter's motif sits in a line of type, in inches at scale 1. */
+export interface Glyph {
+  readonly motifId: string;
+  readonly advanceIn: number;
+  /** The motif's centre, right of the pen. */
+  readonly centerXIn: number;
+  /** The motif's centre, below the baseline: negative for most letters. */
+  readonly centerYIn: number;
+}
+
+export interface Alphabet {
+  readonly id: string;
+  readonly title: string;
+  readonly capHeightIn: number;
+  readonly spaceIn: number;
+  /** By character, in Unicode's composed form. */
+  readonly glyphs: Readonly<Record<string, Glyph>>;
+  /** Added to the advance between a pair such as "AV". */
+  readonly kerningIn: Readonly<Record<string, number>>;
+}

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { isPathData } from '../geometry/pathData';
+import { LIMITS } from '../limits';
+import { slugSchema } from './ids';
+
+export const MOTIF_CATEGORIES = [
+  'Birds',
+  'Wild animals',
+  'Farm and pets',
+  'Sea and shore',
+  'Insects and pond',
+  'Flowers',
+  'Leaves and plants',
+  'Trees',
+  'Land, water and sky',
+  'Buildings and boats',
+  'Fruit and harvest',
+  'Holidays and home',
+  'Folk and medallions',
+  'Basic shapes',
+] as const;
+export type MotifCategory = (typeof MOTIF_CATEGORIES)[number];
+
+export const LETTERS_CATEGORY = 'Letters';
+export const OWN_MOTIF_PREFIX = 'own-';
+
+/** A motif with this tag (hills, water) starts as wide as the block and tucked under the borders. */
+export const BACKDROP_TAG = 'backdrop';
+
+export const pieceSchema = z.object({
+  pieceId: slugSchema,
+  name: z.string().min(1).max(80),
+  pathData: z.string().refine(isPathData, `Expected closed absolute M/L/C/Z paths within ${LIMITS.motifSideIn} in`),
+  defaultFabricId: slugSchema,
+});
+export type Piece = z.infer<typeof pieceSchema>;
+
+export const motifSchema = z.object({
+  id: slugSchema,
+  title: z.string().min(1).max(80),
+  category: z.string().min(1).max(40),
+  artistCredit: z.string().max(200),
+  license: z.string().max(200),
+  svgUrl: z.string().max(500),
+  tags: z.array(z.string().max(40)).max(40),
+  widthIn: z.number().positive().max(LIMITS.motifSideIn),
+  heightIn: z.number().positive().max(LIMITS.motifSideIn),
+  /** Below this scale a piece is too small to cut. */
+  minScale: z.number().positive(),
+  retired: z.boolean(),
+  addedAt: z.union([z.iso.date(), z.iso.datetime({ offset: true })]),
+  /** Back to front. */
+  pieces: z.array(pieceSchema).min(1),
+});
+export type Motif = z.infer<typeof motifSchema>;

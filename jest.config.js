@@ -1,0 +1,28 @@
+const swc = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'typescript', decorators: true },
+      transform: { legacyDecorator: true, decoratorMetadata: true, useDefineForClassFields: false },
+    },
+  },
+];
+
+// These ship as ES modules only, so Jest has to compile them too.
+const esmOnly = ['clipper2-ts', 'jose', 'maxrects-packer', 'polylabel', 'tinyqueue', 'uuid'];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['core', 'library', 'pattern', 'server', 'app', 'dev'].map(name => `<rootDir>/${name}`),
+      testMatch: ['**/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/app/test/native/'],
+      setupFiles: ['<rootDir>/core/test/support/seed.ts'],
+      transform: { '\\.(ts|m?js)$': swc },
+      transformIgnorePatterns: [`/node_modules/(?!(${esmOnly.join('|')})/)`],
+    },
+  ],
+};
