@@ -1,0 +1,44 @@
+import type { ComponentType } from 'react';
+import type { AppConfig, Connectivity, CrashReports, KeyValueStorage, SessionStore } from './device';
+import type { FileService } from './files';
+import type { PurchaseService } from './purchases';
+import type { MailService, ShareService } from './sharing';
+import type { CaptureSvg, PdfViewProps, VideoViewProps } from './views';
+
+export * from './device';
+export * from './files';
+export * from './purchases';
+export * from './sharing';
+export * from './views';
+
+/** Everything that the app needs from the device. An entry point hands it in. */
+export interface Services {
+  readonly config: AppConfig;
+  readonly purchases: PurchaseService;
+  readonly sessionStore: SessionStore;
+  readonly storage: KeyValueStorage;
+  readonly files: FileService;
+  readonly share: ShareService;
+  readonly mail: MailService;
+  readonly openLink: (url: string) => Promise<void>;
+  readonly PdfView: ComponentType<PdfViewProps>;
+  readonly VideoView: ComponentType<VideoViewProps>;
+  readonly captureSvg: CaptureSvg;
+  readonly connectivity: Connectivity;
+  readonly crashReports: CrashReports;
+}
+
+let provided: Services | undefined;
+
+export function provideServices(given: Services): void {
+  provided = given;
+}
+
+/** Call it where a service is used, not while a module loads. */
+export function services(): Services {
+  if (!provided) throw new Error('The app was started without its services');
+  return provided;
+}
+
+/** For work that nobody waits on: `promise.catch(reportError)`. */
+export const reportError = (error: unknown): void => services().crashReports.report(error);

@@ -1,0 +1,25 @@
+import type Svg from 'react-native-svg';
+
+/** Fills its parent with one page, which the user can zoom and swipe. Pages count from 1. */
+export interface PdfViewProps {
+  readonly uri: string;
+  readonly page: number;
+  readonly onLoad: (pageCount: number) => void;
+  readonly onPageChange: (page: number) => void;
+  readonly onError: (error: unknown) => void;
+}
+
+/** Fills its parent, starts playing, and shows the platform's controls. */
+export interface VideoViewProps {
+  readonly url: string;
+  readonly title: string;
+  readonly onError: (error: unknown) => void;
+}
+
+export interface PixelSize {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A mounted Svg as a base64 PNG with no prefix. Give a size in the Svg's own proportions. */
+export type CaptureSvg = (svg: Svg, sizePx: PixelSize) => Promise<string>;

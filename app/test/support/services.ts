@@ -1,0 +1,34 @@
+import { provideServices, type KeyValueStorage, type Services, type SessionStore } from '../../src/domain/services';
+
+export function memoryStorage(rows = new Map<string, string>()): KeyValueStorage {
+  return {
+    get: async key => rows.get(key) ?? null,
+    set: async (key, value) => void rows.set(key, value),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, rows.get(key) ?? null])),
+    setMany: async entries => Object.entries(entries).forEach(([key, value]) => rows.set(key, value)),
+    removeMany: async keys => keys.forEach(key => rows.delete(key)),
+    keys: async () => [...rows.keys()],
+  };
+}
+
+function memorySessionStore(): SessionStore {
+  let held: string | null = null;
+  return {
+    read: async () => held,
+    write: async token => void (held = token),
+    clear: async () => void (held = null),
+  };
+}
+
+/** Gives the app an empty device. Hand in whichever other services the test reaches. */
+export function provideTestServices(given: Partial<Services> = {}) {
+  const all = {
+    storage: memoryStorage(),
+    sessionStore: memorySessionStore(),
+    connectivity: { subscribe: () => () => undefined },
+    crashReports: { report: jest.fn() },
+    ...given,
+  } as Services;
+  provideServices(all);
+  return all;
+}
