@@ -1,0 +1,39 @@
+// GET    /account                -> User
+// PATCH  /account  AccountChange -> User; handle_taken
+// DELETE /account                -> 204
+import { z } from 'zod';
+import { timeSchema } from './values';
+
+export const paperSchema = z.enum(['letter', 'a4'], 'Choose letter or a4 paper');
+export type Paper = z.infer<typeof paperSchema>;
+
+export const roleSchema = z.enum(['quilter', 'moderator']);
+export type Role = z.infer<typeof roleSchema>;
+
+const HANDLE_LENGTH = 'Use 3 to 24 characters';
+
+/** It has no @, so an e-mail address cannot be one. A leading @, as people type handles, is dropped. */
+export const handleSchema = z
+  .string()
+  .overwrite(handle => handle.normalize().trim().replace(/^@/, '').replace(/\s+/g, ' '))
+  .min(3, HANDLE_LENGTH)
+  .max(24, HANDLE_LENGTH)
+  .regex(/^[\p{L}\p{N}][\p{L}\p{M}\p{N} _.'’-]*$/u, 'Use letters, numbers, spaces, hyphens and underscores');
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  handle: z.string(),
+  role: roleSchema,
+  gemBalance: z.int(),
+  /** Stays set after the pass has run out. */
+  passExpiresAt: timeSchema.nullable(),
+  /** By the server's clock. */
+  hasActivePass: z.boolean(),
+  paper: paperSchema,
+  createdAt: timeSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const accountChangeSchema = z.strictObject({ handle: handleSchema, paper: paperSchema }).partial();
+export type AccountChange = z.infer<typeof accountChangeSchema>;
