@@ -1,0 +1,21 @@
+import type { Fabric } from '../schema/fabric';
+
+/** What is left of quilting cotton between its selvages. */
+export const CLOTH_WIDTH_IN = 40;
+
+const INCHES_PER_YARD = 36;
+const WASTE_FACTOR = 1.15;
+
+/** Rounds up, but not for the float noise on a number that is really whole. */
+export const roundUp = (value: number): number => Math.max(0, Math.ceil(value - 1e-9));
+
+export const upToEighth = (value: number): number => roundUp(value * 8) / 8;
+
+export const yardsForLength = (lengthIn: number): number => upToEighth(lengthIn / INCHES_PER_YARD);
+
+export const yardsForArea = (squareInches: number): number =>
+  yardsForLength((squareInches * WASTE_FACTOR) / CLOTH_WIDTH_IN);
+
+/** In whole cents. */
+export const costOf = (yards: number, fabric: Pick<Fabric, 'pricePerYardCents'>): number =>
+  Math.round(yards * fabric.pricePerYardCents);
