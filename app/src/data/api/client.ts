@@ -1,0 +1,59 @@
+import { apiErrorSchema, ERROR_STATUS } from '@pressleaf/core/api';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
+import { services } from '../../domain/services';
+import { currentToken, endSession } from '../session/sessionState';
+import { ApiError, OfflineError } from './errors';
+
+export const CALL_TIMEOUT_MS = 15_000;
+
+/** What a proxy answers when the server behind it is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** The reply schema of a route that answers 204. */
+export const noReply = z.unknown().transform((): void => undefined);
+
+/** The server's `…Url`s are relative to its address when they start with a slash. */
+export const absoluteUrl = (url: string): string => (url.startsWith('/') ? services().config.apiUrl + url : url);
+
+export function bearerHeaders(): Record<string, string> {
+  const token = currentToken();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+async function call<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
+  const token = currentToken();
+  const { status, data } = await axios
+    .request<unknown>({
+      ...request,
+      baseURL: services().config.apiUrl,
+      headers: bearerHeaders(),
+      timeout: CALL_TIMEOUT_MS,
+      validateStatus: null,
+    })
+    .catch((cause: unknown) => {
+      throw isAxiosError(cause) ? new OfflineError(cause.message) : cause;
+    });
+  if (status < 300) return schema.parse(data);
+
+  // A late refusal of an old token must not end a newer session.
+  if (status === ERROR_STATUS.signed_out && token !== null && token === currentToken()) {
+    await endSession({ expired: true });
+  }
+  const refusal = apiErrorSchema.safeParse(data);
+  if (refusal.success) throw new ApiError(refusal.data);
+  const message = `${request.method} ${request.url} answered ${status}`;
+  throw GATEWAY_STATUSES.includes(status) ? new OfflineError(message) : new Error(message);
+}
+
+type Read = <Reply>(url: string, reply: z.ZodType<Reply>, params?: object) => Promise<Reply>;
+type Write = <Reply>(url: string, reply: z.ZodType<Reply>, body?: object) => Promise<Reply>;
+
+/** Each call gives the parsed reply, or rejects with an OfflineError or an ApiError. */
+export const api: Record<'get' | 'delete', Read> & Record<'post' | 'put' | 'patch', Write> = {
+  get: (url, reply, params) => call({ method: 'GET', url, params }, reply),
+  delete: (url, reply, params) => call({ method: 'DELETE', url, params }, reply),
+  post: (url, reply, data) => call({ method: 'POST', url, data }, reply),
+  put: (url, reply, data) => call({ method: 'PUT', url, data }, reply),
+  patch: (url, reply, data) => call({ method: 'PATCH', url, data }, reply),
+};

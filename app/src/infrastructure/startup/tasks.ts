@@ -1,0 +1,9 @@
+import { restoreSession } from '../../data/session/sessionState';
+import { loadFonts } from '../../presentation/theme/loadFonts';
+import { keepQueriesFresh } from './keepQueriesFresh';
+
+/** These run together behind the splash. They read the device, and never wait on the network. */
+export const hydrations: readonly (() => Promise<unknown>)[] = [loadFonts, restoreSession];
+
+/** These start once, in order, just before the first screen, and run for as long as the app does. */
+export const backgroundTasks: readonly (() => unknown)[] = [keepQueriesFresh];

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius, size, space, type Tone } from '../../theme';
+import Icon, { type IconGlyph } from './Icon';
+import Tappable from './Tappable';
+import Text from './Text';
+
+type Variant = 'primary' | 'secondary' | 'quiet' | 'danger';
+
+export interface ButtonProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly variant?: Variant;
+  readonly icon?: IconGlyph;
+  /** Shows a spinner and takes no presses. */
+  readonly busy?: boolean;
+  readonly disabled?: boolean;
+  readonly compact?: boolean;
+  /** For a screen reader, where the label alone does not say enough. */
+  readonly spokenLabel?: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+const TONES: Record<Variant, Tone> = { primary: 'onAccent', secondary: 'text', quiet: 'accent', danger: 'danger' };
+
+export default function Button(props: ButtonProps): ReactElement {
+  const { label, onPress, variant = 'primary', icon, busy, disabled, compact, spokenLabel, style } = props;
+  const tone = TONES[variant];
+  return (
+    <Tappable
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={[styles.button, styles[variant], compact && styles.compact, busy && styles.busy, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon icon={icon} tone={tone} size={20} />
+      )}
+      <Text variant={compact ? 'label' : 'strong'} tone={tone} centered style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.clear,
+  },
+  compact: { minHeight: size.target, paddingHorizontal: space.md },
+  busy: { opacity: 0.8 },
+  primary: { backgroundColor: colors.accent },
+  secondary: { borderColor: colors.outline },
+  quiet: {},
+  danger: { backgroundColor: colors.dangerTint, borderColor: colors.danger },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius, size, space } from '../../theme';
+import Tappable from './Tappable';
+import Text from './Text';
+import { toggledProps } from './toggledProps';
+
+interface Props {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly selected?: boolean;
+  /** A colour dot or small icon. */
+  readonly leading?: ReactNode;
+}
+
+export default function Chip({ label, onPress, selected, leading }: Props): ReactElement {
+  return (
+    <Tappable
+      aria-label={label}
+      {...toggledProps(selected)}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {leading}
+      <Text variant="label" tone={selected ? 'accent' : 'muted'}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: size.target,
+    minWidth: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+});

@@ -1,0 +1,96 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { colors, radius, size, space, typography } from '../../theme';
+import Icon, { type IconGlyph } from './Icon';
+import Text from './Text';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  readonly label: string;
+  /** For a search box, whose icon and placeholder say what it is. A screen reader still hears the label. */
+  readonly hideLabel?: boolean;
+  readonly error?: string;
+  readonly hint?: string;
+  readonly icon?: IconGlyph;
+  /** A unit, such as "in". */
+  readonly suffix?: string;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly ref?: Ref<TextInput>;
+}
+
+export default function Field(props: FieldProps): ReactElement {
+  const { label, hideLabel, error, hint, icon, suffix, style, onFocus, onBlur, ...input } = props;
+  const [focused, setFocused] = useState(false);
+  const note = error ?? hint;
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text aria-hidden variant="label" tone="muted">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
+        {icon && <Icon icon={icon} tone="muted" size={size.iconSmall} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          accessibilityHint={note}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {suffix ? <Text tone="muted">{suffix}</Text> : null}
+      </View>
+      {note ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live={error ? 'polite' : 'off'}
+          variant="small"
+          tone={error ? 'danger' : 'muted'}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+  // No line height: on iOS it pushes a single line off centre. The box shows focus, so the input needs no ring.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    paddingHorizontal: 0,
+    paddingVertical: space.md,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsInTabs } from '../../hooks/useIsInTabs';
+import { commonStrings } from '../../strings/common';
+import { BAR_TEXT_SCALE, space } from '../../theme';
+import IconButton from './IconButton';
+import Mark from './Mark';
+import Text from './Text';
+
+export interface HeaderProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** Buttons at the right. */
+  readonly actions?: ReactNode;
+}
+
+/** A tab's header opens with the mark, and any other screen's with a back arrow. */
+export default function Header({ title, subtitle, actions }: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const inTabs = useIsInTabs();
+  return (
+    <View style={[styles.header, inTabs && styles.tabHeader]}>
+      {inTabs ? (
+        <Mark size={28} />
+      ) : (
+        <IconButton icon={ArrowLeft} label={commonStrings.back} onPress={navigation.goBack} />
+      )}
+      <View style={styles.words}>
+        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
+  tabHeader: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.lg },
+  words: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

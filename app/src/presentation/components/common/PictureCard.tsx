@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import Tappable from './Tappable';
+import Text from './Text';
+
+interface Props {
+  readonly picture: ReactNode;
+  readonly title: string;
+  /** All that a screen reader should say of the card. */
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly onLongPress?: () => void;
+  /** A button over the picture's top right corner. */
+  readonly corner?: ReactNode;
+  /** Lines under the title. */
+  readonly children?: ReactNode;
+}
+
+export default function PictureCard({
+  picture,
+  title,
+  label,
+  onPress,
+  onLongPress,
+  corner,
+  children,
+}: Props): ReactElement {
+  return (
+    <View style={styles.card}>
+      <Tappable aria-label={label} onPress={onPress} onLongPress={onLongPress} style={styles.face}>
+        {picture}
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {children}
+        </View>
+      </Tappable>
+      {corner ? <View style={styles.corner}>{corner}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  face: { flexGrow: 1 },
+  words: { gap: space.xxs, padding: space.md },
+  corner: { position: 'absolute', top: 0, right: 0 },
+});

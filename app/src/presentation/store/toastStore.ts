@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+
+export type ToastKind = 'info' | 'success' | 'error';
+
+export interface ToastMessage {
+  readonly text: string;
+  readonly kind: ToastKind;
+}
+
+export const useToastStore = create<{ readonly toast: ToastMessage | null }>(() => ({ toast: null }));
+
+export const showToast = (text: string, kind: ToastKind = 'info'): void =>
+  useToastStore.setState({ toast: { text, kind } });
+
+export const hideToast = (): void => useToastStore.setState({ toast: null });

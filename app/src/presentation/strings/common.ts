@@ -1,0 +1,27 @@
+import pluralize from 'pluralize';
+
+/** "1 piece", "1,200 pieces". */
+export const counted = (count: number, noun: string): string =>
+  `${count.toLocaleString('en-US')} ${pluralize(noun, count)}`;
+
+export const commonStrings = {
+  appName: 'Pressleaf',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Retry',
+  loading: 'Loading',
+  offline: { title: "You're offline", message: 'Check your connection, then try again.' },
+  failure: { title: 'Something went wrong', message: 'That did not work. Please try again.' },
+  crash: {
+    title: 'Pressleaf hit a snag',
+    saving: 'Saving your work…',
+    saved: 'Your designs are saved on this device.',
+    notSaved: 'Your latest changes could not be saved yet. Keep the app open and it will try again.',
+    action: 'Back to My Designs',
+  },
+  startFailed: 'Pressleaf could not read its data on this device. Free some storage space, then try again.',
+  tabs: { MyDesigns: 'My Designs', Gallery: 'Gallery', Videos: 'Videos', Account: 'Account' },
+} as const;
