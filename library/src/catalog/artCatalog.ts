@@ -1,0 +1,63 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { slugSchema, type Alphabet, type Catalog, type Fabric, type Motif } from '@pressleaf/core';
+import { CATALOG_DIR } from '../folders';
+import { readBuilt } from './files';
+
+export interface ArtCatalog extends Catalog {
+  tilePath(fabricId: string): string | undefined;
+}
+
+export type MotifSummary = Omit<Motif, 'pieces'> & { readonly pieceCount: number; readonly fabricCount: number };
+
+export interface BundledCatalog extends ArtCatalog {
+  readonly motifs: readonly MotifSummary[];
+  readonly fabrics: readonly Fabric[];
+  readonly alphabets: readonly Alphabet[];
+  thumbnailPath(motifId: string): string | undefined;
+}
+
+export const summaryOf = ({ pieces, ...rest }: Motif): MotifSummary => ({
+  ...rest,
+  pieceCount: pieces.length,
+  fabricCount: new Set(pieces.map(piece => piece.defaultFabricId)).size,
+});
+
+function folderCatalog(dir: string): BundledCatalog {
+  const list = <T>(name: string): T[] => (fs.existsSync(path.join(dir, name)) ? readBuilt(path.join(dir, name)) : []);
+  const fileOf = (folder: string, id: string, extension: string): string | undefined => {
+    const file = path.join(dir, folder, id + extension);
+    return slugSchema.safeParse(id).success && fs.existsSync(file) ? file : undefined;
+  };
+  const fabrics = list<Fabric>('fabrics.json');
+  const fabricsById = new Map(fabrics.map(fabric => [fabric.id, fabric]));
+  const loaded = new Map<string, Motif>();
+  return {
+    motifs: list('motifs.json'),
+    alphabets: list('alphabets.json'),
+    fabrics,
+    fabric: id => fabricsById.get(id),
+    motif(id) {
+      const file = loaded.has(id) ? undefined : fileOf('motifs', id, '.json');
+      if (file) loaded.set(id, readBuilt(file));
+      return loaded.get(id);
+    },
+    tilePath: id => fileOf('fabrics', id, '.jpg'),
+    thumbnailPath: id => fileOf('thumbnails', id, '.webp'),
+  };
+}
+
+let bundled: BundledCatalog | undefined;
+
+/** What ships in the app. A motif's geometry is read when it is first asked for. */
+export const bundledCatalog = (): BundledCatalog => (bundled ??= folderCatalog(CATALOG_DIR));
+
+/** A folder laid out like library/catalog, over the bundled catalog. */
+export function catalogWith(dir: string): ArtCatalog {
+  const [over, under] = [folderCatalog(dir), bundledCatalog()];
+  return {
+    motif: id => over.motif(id) ?? under.motif(id),
+    fabric: id => over.fabric(id) ?? under.fabric(id),
+    tilePath: id => over.tilePath(id) ?? under.tilePath(id),
+  };
+}

@@ -1,0 +1,36 @@
+import type { Motif } from '@pressleaf/core';
+import { bundledCatalog } from '../catalog/artCatalog';
+import { writeWhole } from '../catalog/files';
+import { cellsPerPage, contactSheet, type SheetLayout } from '../paint/contactSheet';
+import { hashOf } from '../sources/recipe';
+import { reviewSources } from './verdicts';
+
+export interface SheetOptions extends SheetLayout {
+  readonly out: string;
+  readonly blind?: boolean;
+  readonly names?: boolean;
+}
+
+const shuffled = (motifs: Motif[]): Motif[] => motifs.sort((a, b) => hashOf(a.id).localeCompare(hashOf(b.id)));
+
+export async function sheet(names: readonly string[], options: SheetOptions): Promise<void> {
+  const stem = options.out.replace(/\.png$/i, '');
+  const review = reviewSources(names, options.names);
+  const motifs = options.blind ? shuffled(review.motifs) : review.motifs;
+  if (options.blind) {
+    const key = motifs.map(({ id, title }, index) => `${index + 1}\t${id}\t${title}`);
+    writeWhole(`${stem}-key.txt`, [...key, '', ...review.verdicts, ''].join('\n'));
+    console.log(`Wrote the key and the verdicts to ${stem}-key.txt`);
+  } else {
+    console.log(review.verdicts.join('\n'));
+  }
+
+  const cells = motifs.map((motif, index) => ({ motif, caption: options.blind ? String(index + 1) : motif.id }));
+  const perPage = cellsPerPage(options);
+  for (let first = 0; first < cells.length; first += perPage) {
+    const file = cells.length > perPage ? `${stem}-${first / perPage + 1}.png` : `${stem}.png`;
+    writeWhole(file, await contactSheet(cells.slice(first, first + perPage), bundledCatalog(), options));
+    console.log(`Wrote ${file}`);
+  }
+  if (cells.length === 0) throw new Error('There was nothing to draw');
+}

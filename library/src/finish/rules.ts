@@ -1,0 +1,92 @@
+import {
+  boxesOverlap,
+  offset,
+  regionArea,
+  regionBounds,
+  reverseRegion,
+  shapeOf,
+  subtract,
+  type Motif,
+  type Region,
+} from '@pressleaf/core';
+
+/** What scissors and cutting machines can manage, at a motif's default size. */
+export const CUTTABLE = {
+  widthIn: 1 / 8,
+  /** A steady hand can go this fine, so it sets how far a motif may shrink. */
+  finestWidthIn: 1 / 16,
+  areaSqIn: 0.02,
+  tipRadiusIn: 0.02,
+  slitIn: 0.045,
+  pieces: 40,
+  fabrics: 14,
+} as const;
+
+/** Flattened curves lie a little inside the true ones. */
+const MEASURING_SLACK_IN = 0.005;
+/** A swelling smaller than this beyond a narrow place is only a tip, so the place is no neck. */
+const LOBE_SQ_IN = 0.003;
+const VISIBLE_SQ_IN = 0.002;
+const SMALLER_SCALES = [0.4, 0.3, 0.25, 0.2, 0.15, 0.1];
+
+export const outlinesOf = (region: Region): Region => region.filter(ring => regionArea([ring]) > 0);
+
+/** Each as a filled region. */
+export const holesOf = (region: Region): Region[] =>
+  region.filter(ring => regionArea([ring]) < 0).map(ring => reverseRegion([ring]));
+
+/** Where the centre of a circle of this width can go. */
+export const coreOf = (region: Region, widthIn: number): Region => offset(region, -widthIn / 2);
+
+export const holdsCircle = (region: Region, widthIn: number): boolean => coreOf(region, widthIn).length > 0;
+
+/** What about a piece is narrower than a width, if anything is. */
+export function narrowPart(region: Region, widthIn: number): 'piece' | 'neck' | 'hole' | undefined {
+  const width = widthIn - MEASURING_SLACK_IN;
+  const core = coreOf(region, width);
+  const holes = holesOf(region);
+  if (core.length === 0) return 'piece';
+  if (holes.some(hole => !holdsCircle(hole, width))) return 'hole';
+  const lobes = core.filter(ring => regionArea([ring]) > LOBE_SQ_IN);
+  return lobes.length > 1 || holesOf(core).length < holes.length ? 'neck' : undefined;
+}
+
+export function visibleArea(region: Region, above: readonly Region[]): number {
+  const bounds = regionBounds(region);
+  return regionArea(subtract(region, above.filter(other => boxesOverlap(bounds, regionBounds(other))).flat()));
+}
+
+export function smallestScale(regions: readonly Region[]): number {
+  const smallestFirst = [...regions].sort((a, b) => regionArea(a) - regionArea(b));
+  let smallest = CUTTABLE.finestWidthIn / CUTTABLE.widthIn;
+  for (const scale of SMALLER_SCALES) {
+    if (smallestFirst.some(region => narrowPart(region, CUTTABLE.finestWidthIn / scale))) break;
+    smallest = scale;
+  }
+  return smallest;
+}
+
+const NARROW = { piece: 'holds no ⅛ in circle', neck: 'has a neck under ⅛ in', hole: 'has a hole under ⅛ in' };
+
+function pieceProblem(region: Region, above: readonly Region[]): string | undefined {
+  if (outlinesOf(region).length > 1) return 'is more than one island';
+  const narrow = narrowPart(region, CUTTABLE.widthIn);
+  if (narrow) return NARROW[narrow];
+  if (regionArea(region) < CUTTABLE.areaSqIn) return `is under ${CUTTABLE.areaSqIn} in²`;
+  return visibleArea(region, above) < VISIBLE_SQ_IN ? 'is hidden by the pieces above it' : undefined;
+}
+
+/** Each rule that a motif breaks at its default size. */
+export function cuttabilityProblems({ pieces }: Pick<Motif, 'pieces'>): string[] {
+  const problems: string[] = [];
+  const fabrics = new Set(pieces.map(piece => piece.defaultFabricId)).size;
+  if (pieces.length > CUTTABLE.pieces) problems.push(`${pieces.length} pieces; the most is ${CUTTABLE.pieces}`);
+  if (fabrics > CUTTABLE.fabrics) problems.push(`${fabrics} fabrics; the most is ${CUTTABLE.fabrics}`);
+  if (new Set(pieces.map(piece => piece.pieceId)).size < pieces.length) problems.push('two pieces share an id');
+  const regions = pieces.map(piece => shapeOf(piece).region);
+  pieces.forEach((piece, index) => {
+    const problem = pieceProblem(shapeOf(piece).region, regions.slice(index + 1));
+    if (problem) problems.push(`"${piece.name}" ${problem}`);
+  });
+  return problems;
+}

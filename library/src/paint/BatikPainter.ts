@@ -1,0 +1,104 @@
+import fs from 'node:fs/promises';
+import type * as Skia from '@napi-rs/canvas';
+import { boxHeight, boxWidth, clothLayout, type Box, type PlacedPiece, type Point } from '@pressleaf/core';
+import type { ArtCatalog } from '../catalog/artCatalog';
+
+interface Cloth {
+  readonly fill: Skia.CanvasPattern | string;
+  readonly sidePx: number;
+  readonly repeatIn: number;
+}
+
+/** Fused cloth has a little thickness: a soft shadow and a crisp line, both falling down and to the right. */
+const EDGE_SHIFT_IN = { x: 0.012, y: 0.018 };
+const EDGE_LINES = [
+  { color: 'rgba(20, 10, 10, 0.07)', widthIn: 0.08 },
+  { color: 'rgba(20, 10, 10, 0.25)', widthIn: 0.025 },
+];
+
+/** Loaded on first use, so that a server which paints nothing starts without it. */
+export const loadSkia = (): Promise<typeof Skia> => import('@napi-rs/canvas');
+
+async function loadCloth(skia: typeof Skia, catalog: ArtCatalog, id: string, pixelsPerInch: number): Promise<Cloth> {
+  const fabric = catalog.fabric(id);
+  if (!fabric) throw new Error(`There is no fabric "${id}"`);
+  const file = catalog.tilePath(id);
+  if (!file) return { fill: fabric.color, sidePx: 1, repeatIn: fabric.repeatIn };
+  const image = await skia.loadImage(await fs.readFile(file));
+  // Shrinking the tile once is quicker and smoother than shrinking it in every fill.
+  const sidePx = Math.min(image.width, Math.ceil(fabric.repeatIn * pixelsPerInch));
+  const tile = skia.createCanvas(sidePx, sidePx);
+  const context = tile.getContext('2d');
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(image, 0, 0, sidePx, sidePx);
+  return { fill: context.createPattern(tile, 'repeat'), sidePx, repeatIn: fabric.repeatIn };
+}
+
+/** Paints batik at its true scale on a context whose units are inches of quilt. */
+export class BatikPainter {
+  private constructor(
+    private readonly skia: typeof Skia,
+    private readonly cloths: ReadonlyMap<string, Cloth>,
+  ) {}
+
+  static async load(catalog: ArtCatalog, fabricIds: Iterable<string>, pixelsPerInch: number): Promise<BatikPainter> {
+    const skia = await loadSkia();
+    const cloths = await Promise.all(
+      [...new Set(fabricIds)].map(async id => [id, await loadCloth(skia, catalog, id, pixelsPerInch)] as const),
+    );
+    return new BatikPainter(skia, new Map(cloths));
+  }
+
+  paintPiece(context: Skia.SKRSContext2D, placed: PlacedPiece): void {
+    const cloth = this.cloth(placed.placement.fabricId);
+    const outline = new this.skia.Path2D(placed.piece.pathData);
+    const { origin, tileSide } = clothLayout(placed, cloth.repeatIn);
+
+    context.save();
+    context.translate(EDGE_SHIFT_IN.x, EDGE_SHIFT_IN.y);
+    context.transform(...placed.matrix);
+    context.lineJoin = 'round';
+    for (const { color, widthIn } of EDGE_LINES) {
+      context.strokeStyle = color;
+      context.lineWidth = widthIn / placed.placement.scale;
+      context.stroke(outline);
+    }
+    context.restore();
+
+    context.save();
+    context.transform(...placed.matrix);
+    fillWithCloth(context, outline, cloth, origin, tileSide);
+    context.restore();
+  }
+
+  /** A background, or with a hole, a border. */
+  paintBox(context: Skia.SKRSContext2D, box: Box, fabricId: string, hole?: Box): void {
+    const cloth = this.cloth(fabricId);
+    const outline = new this.skia.Path2D();
+    for (const part of hole ? [box, hole] : [box]) outline.rect(part.left, part.top, boxWidth(part), boxHeight(part));
+    fillWithCloth(context, outline, cloth, { x: box.left, y: box.top }, cloth.repeatIn);
+  }
+
+  private cloth(fabricId: string): Cloth {
+    const cloth = this.cloths.get(fabricId);
+    if (!cloth) throw new Error(`The painter was not loaded with the fabric "${fabricId}"`);
+    return cloth;
+  }
+}
+
+/** Works in the tile's own pixels, so that one pattern serves every fill. Uses up the outline. */
+function fillWithCloth(
+  context: Skia.SKRSContext2D,
+  outline: Skia.Path2D,
+  cloth: Cloth,
+  origin: Point,
+  side: number,
+): void {
+  const pixel = side / cloth.sidePx;
+  context.save();
+  context.transform(pixel, 0, 0, pixel, origin.x, origin.y);
+  context.fillStyle = cloth.fill;
+  const toPixels = { a: 1 / pixel, b: 0, c: 0, d: 1 / pixel, e: -origin.x / pixel, f: -origin.y / pixel };
+  context.fill(outline.transform(toPixels), 'evenodd');
+  context.restore();
+}

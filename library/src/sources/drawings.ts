@@ -1,0 +1,63 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { boxCenter, MOTIF_CATEGORIES, motifSchema, regionBounds, type Motif } from '@pressleaf/core';
+import { z } from 'zod';
+import { PALETTE_FABRIC_IDS } from '../batik/palette';
+import { filesIn } from '../catalog/files';
+import { svgUrlOf } from '../catalog/motifSvg';
+import type { Dropped } from '../finish/cutPieces';
+import { finishLayers } from '../finish/finishLayers';
+import { slugOf } from '../finish/pieceNames';
+import { cuttabilityProblems } from '../finish/rules';
+import { layersOf, type MotifDrawing } from '../kit/defineMotif';
+import { PACK_TITLES, releaseDateOf, STUDIO_CREDIT, STUDIO_LICENSE } from './packs';
+import { hashOf, hashOfFiles, hashOfTools, type Made, type Recipe } from './recipe';
+
+function noteOn({ layer, region, reason }: Dropped): string {
+  if (reason === 'empty') return `"${layer.name}" is empty`;
+  if (reason === 'hidden') return `dropped "${layer.name}": hidden by later pieces`;
+  const { x, y } = boxCenter(regionBounds(region));
+  return `dropped "${layer.name}" at ${Math.round(x)},${Math.round(y)}: too small to cut`;
+}
+
+export function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing): Made {
+  const category = MOTIF_CATEGORIES.find(name => slugOf(name) === categorySlug);
+  if (!category) throw new Error(`Its folder must be one of ${MOTIF_CATEGORIES.map(slugOf).join(', ')}`);
+  if (drawing.pack && !(drawing.pack in PACK_TITLES)) throw new Error(`There is no pack "${drawing.pack}"`);
+  const layers = layersOf(drawing);
+  const stray = layers.find(layer => !PALETTE_FABRIC_IDS.some(known => known === layer.fabricId));
+  if (stray) throw new Error(`"${stray.name}" uses "${stray.fabricId}", which is not in the palette`);
+
+  const { geometry, dropped } = finishLayers(layers, drawing.sizeIn);
+  const motif: Motif = {
+    id,
+    title: drawing.title,
+    category,
+    artistCredit: STUDIO_CREDIT,
+    license: STUDIO_LICENSE,
+    svgUrl: svgUrlOf(id),
+    tags: [...drawing.tags],
+    retired: drawing.retired ?? false,
+    addedAt: releaseDateOf(drawing.pack),
+    ...geometry,
+  };
+  const { error } = motifSchema.safeParse(motif);
+  if (error) throw new Error(z.prettifyError(error));
+  return { motif, pack: drawing.pack, problems: cuttabilityProblems(motif), notes: dropped.map(noteOn) };
+}
+
+/** One for each <category>/<id>.ts in a folder. No source is loaded until it is made. */
+export function drawingRecipes(sourcesDir: string): Recipe[] {
+  return filesIn(sourcesDir)
+    .flatMap(folder => filesIn(folder, '.ts'))
+    .map(file => {
+      const [id, group] = [path.basename(file, '.ts'), path.basename(path.dirname(file))];
+      const load = (): MotifDrawing => (createRequire(file)(file) as { default: MotifDrawing }).default;
+      return {
+        id,
+        group,
+        hash: () => hashOf(group, hashOfFiles([file]), hashOfTools()),
+        make: () => finishDrawing(id, group, load()),
+      };
+    });
+}

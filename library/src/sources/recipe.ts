@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import type { Motif } from '@pressleaf/core';
+import { filesIn, messageOf, readBuilt, writeWhole } from '../catalog/files';
+import { CACHE_DIR } from '../folders';
+
+export interface Made {
+  /** Missing when the source could not be drawn at all. */
+  readonly motif?: Motif;
+  readonly pack?: string;
+  /** Broken rules, which keep a motif out of a release. */
+  readonly problems: readonly string[];
+  /** What finishing left out or could not mend, for the drawer to judge. */
+  readonly notes: readonly string[];
+}
+
+/** How to make one motif, which costs nothing until it is asked for. */
+export interface Recipe {
+  readonly id: string;
+  /** The category's folder, or the alphabet's id. */
+  readonly group: string;
+  /** Changes with the source and with the code that finishes it. */
+  hash(): string;
+  make(): Made;
+}
+
+export const hashOf = (...parts: string[]): string =>
+  createHash('sha256').update(parts.join('\0')).digest('hex').slice(0, 16);
+
+/** The same whichever line endings Git checked out. */
+export const hashOfFiles = (files: readonly string[]): string =>
+  hashOf(...files.map(file => fs.readFileSync(file, 'latin1').replaceAll('\r', '')));
+
+let toolsHash: string | undefined;
+
+export function hashOfTools(): string {
+  const folders = ['kit', 'finish', 'sources'].flatMap(folder => filesIn(path.join(__dirname, '..', folder), '.ts'));
+  const curveFit = path.join(path.dirname(require.resolve('@pressleaf/core')), 'geometry/curveFit.ts');
+  return (toolsHash ??= hashOfFiles([...folders, curveFit]));
+}
+
+/** Never throws: a source that fails is a problem of that motif alone. */
+export function makeCached(recipe: Recipe): Made {
+  const file = path.join(CACHE_DIR, 'motifs', `${recipe.id}.json`);
+  try {
+    const hash = recipe.hash();
+    const cached = fs.existsSync(file) ? readBuilt<{ hash: string; made: Made }>(file) : undefined;
+    if (cached?.hash === hash) return cached.made;
+    const made = recipe.make();
+    writeWhole(file, JSON.stringify({ hash, made }));
+    return made;
+  } catch (error) {
+    return { problems: [messageOf(error)], notes: [] };
+  }
+}
