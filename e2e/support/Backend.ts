@@ -1,0 +1,68 @@
+import type { ChildProcess } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { Role, Session } from '@pressleaf/core/api';
+import { spawnDevServer } from '@pressleaf/dev/tools/devServer';
+
+export interface NewUser {
+  readonly email?: string;
+  readonly gems?: number;
+  readonly passDays?: number;
+  readonly role?: Role;
+}
+
+export const newEmail = () => `quilter-${randomUUID().slice(0, 8)}@example.com`;
+
+/** The real dev server, on a free port with an empty database. */
+export class Backend {
+  private constructor(
+    readonly url: string,
+    readonly dataDir: string,
+    private readonly child: ChildProcess,
+  ) {}
+
+  static async start(): Promise<Backend> {
+    const dataDir = await mkdtemp(path.join(tmpdir(), 'pressleaf-e2e-'));
+    const log: string[] = [];
+    const { child, url } = spawnDevServer({ PORT: '0', DATA_DIR: dataDir }, line => log.push(line));
+    try {
+      return new Backend(await url, dataDir, child);
+    } catch (cause) {
+      throw new Error(`The dev server did not start:\n${log.join('\n')}`, { cause });
+    }
+  }
+
+  async stop() {
+    if (this.child.kill('SIGKILL')) await once(this.child, 'exit');
+    await rm(this.dataDir, { recursive: true, force: true });
+  }
+
+  /** `call('PUT /designs/1', { as: session, body })`. Throws when the server refuses. */
+  async call<Reply = unknown>(route: string, { as, body }: { as?: Session; body?: object } = {}): Promise<Reply> {
+    const [method, address] = route.split(' ');
+    const response = await fetch(this.url + address, {
+      method,
+      headers: {
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...(as && { Authorization: `Bearer ${as.token}` }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    const text = await response.text();
+    if (!response.ok) throw new Error(`${route} answered ${response.status}: ${text}`);
+    return JSON.parse(text || 'null');
+  }
+
+  createUser(user: NewUser = {}) {
+    return this.call<Session>('POST /dev/users', { body: { email: newEmail(), ...user } });
+  }
+
+  /** The sign-in code in the newest mail to this address. */
+  async latestCode(email: string) {
+    const mails = await this.call<{ code: string | null }[]>(`GET /dev/inbox?to=${encodeURIComponent(email)}`);
+    return mails[0]?.code ?? '';
+  }
+}
