@@ -1,3 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Expo's defaults, plus the id by which Sentry matches a crash to its source map.
+module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false, includeWebFeedback: false });
