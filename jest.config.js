@@ -17,12 +17,21 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      roots: ['core', 'library', 'pattern', 'server', 'app', 'dev'].map(name => `<rootDir>/${name}`),
+      roots: ['core', 'library', 'pattern', 'server', 'app', 'dev', 'scripts'].map(name => `<rootDir>/${name}`),
       testMatch: ['**/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/app/test/native/'],
       setupFiles: ['<rootDir>/core/test/support/seed.ts'],
       transform: { '\\.(ts|m?js)$': swc },
       transformIgnorePatterns: [`/node_modules/(?!(${esmOnly.join('|')})/)`],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo',
+      rootDir: 'app',
+      testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+      setupFilesAfterEnv: ['<rootDir>/test/native/support/nativeModules.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|@sentry|${esmOnly.join('|')}))`],
+      clearMocks: true,
     },
   ],
 };

@@ -1,0 +1,32 @@
+// Hermes has no crypto.getRandomValues, which uuid needs.
+import 'react-native-get-random-values';
+import { Linking } from 'react-native';
+import Config from 'react-native-config';
+import type { Services } from '../../domain/services';
+import { captureSvg } from './captureSvg';
+import { connectivity } from './connectivity';
+import { startCrashReports } from './crashReports';
+import { files } from './files';
+import { mail } from './mail';
+import PdfView from './PdfView';
+import { createSessionStore } from './sessionStore';
+import { share } from './share';
+import { storage } from './storage';
+import VideoView from './VideoView';
+
+const crashReports = startCrashReports(Config.SENTRY_DSN);
+
+/** Import this before the app, so that a crash while the app's modules load is reported too. */
+export const phoneServices: Omit<Services, 'config' | 'purchases'> = {
+  sessionStore: createSessionStore(storage, crashReports),
+  storage,
+  files,
+  share,
+  mail,
+  openLink: url => Linking.openURL(url),
+  PdfView,
+  VideoView,
+  captureSvg,
+  connectivity,
+  crashReports,
+};

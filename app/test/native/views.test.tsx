@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import Pdf from 'react-native-pdf';
+import type Svg from 'react-native-svg';
+import Video from 'react-native-video';
+import { act, create } from 'react-test-renderer';
+import { captureSvg } from '../../src/infrastructure/adapters/captureSvg';
+import PdfView from '../../src/infrastructure/adapters/PdfView';
+import VideoView from '../../src/infrastructure/adapters/VideoView';
+
+async function render(element: ReactElement) {
+  const screen = await act(async () => create(element));
+  /** Sends an event as the native view would. */
+  const send = (handler: string, nativeEvent: object) =>
+    act(async () =>
+      screen.root.find(node => typeof node.type === 'string' && node.props[handler]).props[handler]({ nativeEvent }),
+    );
+  return { screen, send };
+}
+
+describe('the PDF view', () => {
+  const props = { uri: 'file:///my%20documents/1.pdf', onLoad: jest.fn(), onPageChange: jest.fn(), onError: jest.fn() };
+
+  it('reports the page count, and a file that will not open', async () => {
+    const { send } = await render(<PdfView {...props} page={1} />);
+    await send('onChange', { message: 'loadComplete|14|612|792' });
+    await send('onChange', { message: 'error|Load pdf failed' });
+    expect(props.onLoad).toHaveBeenCalledWith(14);
+    expect(props.onError).toHaveBeenCalledWith(new Error('Load pdf failed'));
+  });
+
+  it('turns to a page that is asked for, but does not fight a swipe', async () => {
+    const { screen, send } = await render(<PdfView {...props} page={1} />);
+    const setPage = jest.spyOn(screen.root.findByType(Pdf).instance, 'setPage').mockReturnValue(undefined);
+    await send('onChange', { message: 'pageChanged|2|14' });
+    expect(props.onPageChange).toHaveBeenCalledWith(2);
+    await act(async () => screen.update(<PdfView {...props} page={2} />));
+    await act(async () => screen.update(<PdfView {...props} page={1} />));
+    expect(setPage.mock.calls).toEqual([[1]]);
+  });
+});
+
+describe('the video view', () => {
+  it.each([{ errorString: 'No network' }, { localizedDescription: 'No network' }])('reports %j', async error => {
+    const onError = jest.fn();
+    const { screen, send } = await render(
+      <VideoView url="https://api.invalid/1.mp4" title="Fusing" onError={onError} />,
+    );
+    expect(screen.root.findByType(Video).props.controls).toBe(true);
+    await send('onVideoError', { error });
+    expect(onError).toHaveBeenCalledWith(new Error('No network'));
+  });
+});
+
+describe('capturing an Svg', () => {
+  const toDataURL = jest.fn();
+  const capture = () => captureSvg({ toDataURL } as unknown as Svg, { width: 1200, height: 799.6 });
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['android', { width: 1200, height: 800 }],
+    ['ios', undefined],
+  ] as const)('on %s asks for the size %j', async (os, size) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    toDataURL.mockImplementationOnce(reply => reply('iVBOR'));
+    expect(await capture()).toBe('iVBOR');
+    expect(toDataURL.mock.lastCall[1]).toEqual(size);
+  });
+
+  it('fails on an empty answer', async () => {
+    toDataURL.mockImplementationOnce(reply => reply());
+    await expect(capture()).rejects.toThrow('could not be captured');
+  });
+
+  it('fails when no answer comes', async () => {
+    jest.useFakeTimers();
+    const captured = capture();
+    jest.runOnlyPendingTimers();
+    await expect(captured).rejects.toThrow('could not be captured');
+  });
+});
