@@ -1,0 +1,22 @@
+import { missingArtwork, type Catalog, type Design, type Fabric, type MissingArtwork } from '@pressleaf/core';
+import type { MaterialLine } from '@pressleaf/core/yardage';
+
+/** The message names what is missing and is fit to show. */
+export class MissingArtworkError extends Error {
+  constructor({ motifIds, fabricIds }: MissingArtwork) {
+    const names = [...motifIds.map(id => `motif "${id}" (or a piece of it)`), ...fabricIds.map(id => `fabric "${id}"`)];
+    super(`The design uses artwork that is not in the library: ${names.join(', ')}`);
+  }
+}
+
+/** A pattern with a piece left out would look whole, so it is refused instead. */
+export function requireArtwork(design: Design, catalog: Catalog): void {
+  const missing = missingArtwork(design, catalog);
+  if (missing.motifIds.length + missing.fabricIds.length > 0) throw new MissingArtworkError(missing);
+}
+
+export interface FabricLine extends MaterialLine {
+  readonly fabric: Fabric;
+}
+
+export const hasFabric = (line: MaterialLine): line is FabricLine => line.fabric !== undefined;

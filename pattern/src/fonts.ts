@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+
+const FILES = {
+  title: require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
+  text: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  strong: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+};
+
+export type Face = keyof typeof FILES;
+
+export const FACES = Object.keys(FILES) as Face[];
+
+const parsed = new Map<string, Font>();
+
+/** Parsed once, and shared by every pattern that this process makes. */
+export function fontAt(file: string): Font {
+  let font = parsed.get(file);
+  if (!font) parsed.set(file, (font = create(readFileSync(file)) as Font));
+  return font;
+}
+
+export const fontFile = (face: Face): string => FILES[face];
+
+export const fontOf = (face: Face): Font => fontAt(FILES[face]);
+
+export const canSet = (face: Face, text: string): boolean =>
+  /^[ -~]*$/.test(text) ||
+  [...text].every(character => fontOf(face).hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+
+/** Leaves out what the text face has no letters for, which would otherwise print as empty boxes. */
+export function printable(text: string): string {
+  if (canSet('text', text) && !/\p{C}/u.test(text)) return text;
+  return [...text.normalize('NFC').replace(/[^\S\u00a0]/g, ' ')]
+    .filter(character => !/[\p{C}\p{Variation_Selector}]/u.test(character) && canSet('text', character))
+    .join('')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+}

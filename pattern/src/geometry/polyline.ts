@@ -1,0 +1,62 @@
+import { boxContainsPoint, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
+
+/** Open, unless its last point repeats its first. */
+export type Polyline = readonly Point[];
+
+export const closeRing = (ring: Ring): Polyline => [...ring, ...ring.slice(0, 1)];
+
+export const pointAlong = (start: Point, end: Point, share: number): Point => ({
+  x: start.x + (end.x - start.x) * share,
+  y: start.y + (end.y - start.y) * share,
+});
+
+/** The shares of a segment at which it enters and leaves a box, or null if it misses. */
+function spanInBox(start: Point, end: Point, box: Box): [number, number] | null {
+  if (
+    (start.x < box.left && end.x < box.left) ||
+    (start.x > box.right && end.x > box.right) ||
+    (start.y < box.top && end.y < box.top) ||
+    (start.y > box.bottom && end.y > box.bottom)
+  ) {
+    return null;
+  }
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  let enter = 0;
+  let leave = 1;
+  if (dx !== 0) {
+    enter = Math.max(enter, ((dx > 0 ? box.left : box.right) - start.x) / dx);
+    leave = Math.min(leave, ((dx > 0 ? box.right : box.left) - start.x) / dx);
+  }
+  if (dy !== 0) {
+    enter = Math.max(enter, ((dy > 0 ? box.top : box.bottom) - start.y) / dy);
+    leave = Math.min(leave, ((dy > 0 ? box.bottom : box.top) - start.y) / dy);
+  }
+  return enter <= leave ? [enter, leave] : null;
+}
+
+export const segmentTouchesBox = (start: Point, end: Point, box: Box): boolean => spanInBox(start, end, box) !== null;
+
+export const polylineTouchesBox = (line: Polyline, box: Box): boolean =>
+  line.some((point, index) => segmentTouchesBox(line[index + 1] ?? point, point, box));
+
+export const edgeTouchesBox = (region: Region, box: Box): boolean =>
+  region.some(ring => ring.some((point, index) => segmentTouchesBox(ring[index + 1] ?? ring[0] ?? point, point, box)));
+
+/** The stretches of a line that lie in a box. */
+export function clipPolyline(line: Polyline, box: Box): Polyline[] {
+  if (line.every(point => boxContainsPoint(box, point))) return [line];
+  const stretches: Point[][] = [];
+  let open: Point[] | null = null;
+  let start: Point | undefined;
+  for (const end of line) {
+    const span = start && spanInBox(start, end, box);
+    if (start && span) {
+      if (!open) stretches.push((open = [pointAlong(start, end, span[0])]));
+      open.push(span[1] < 1 ? pointAlong(start, end, span[1]) : end);
+    }
+    if (!span || span[1] < 1) open = null;
+    start = end;
+  }
+  return stretches;
+}

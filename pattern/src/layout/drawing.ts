@@ -1,0 +1,34 @@
+import { applyMatrix, type Box, type Matrix } from '@pressleaf/core';
+import { transformBox } from '../geometry/moves';
+import type { Polyline } from '../geometry/polyline';
+
+/** `under` is a covered edge that is still cut along; `ghost` is the same edge on the fusing guide. */
+export type StrokeKind = 'ghost' | 'seam' | 'center' | 'under' | 'edge' | 'leader' | 'dot';
+
+export interface Stroke {
+  readonly kind: StrokeKind;
+  readonly points: Polyline;
+}
+
+export interface Label {
+  readonly text: string;
+  readonly sizePt: number;
+  /** The text with a little air round it. */
+  readonly box: Box;
+}
+
+/** Line art at full size, in inches. */
+export interface Drawing {
+  readonly strokes: readonly Stroke[];
+  readonly labels: readonly Label[];
+}
+
+export const transformDrawing = ({ strokes, labels }: Drawing, matrix: Matrix): Drawing => ({
+  strokes: strokes.map(({ kind, points }) => ({ kind, points: points.map(point => applyMatrix(matrix, point)) })),
+  labels: labels.map(label => ({ ...label, box: transformBox(label.box, matrix) })),
+});
+
+export const mergeDrawings = (drawings: readonly Drawing[]): Drawing => ({
+  strokes: drawings.flatMap(drawing => drawing.strokes),
+  labels: drawings.flatMap(drawing => drawing.labels),
+});

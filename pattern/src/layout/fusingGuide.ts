@@ -1,0 +1,41 @@
+import { blockBox, boxCenter, growBox, quiltBox, type Box, type Design, type Size } from '@pressleaf/core';
+import type { Stack } from '../pieces/stack';
+import { mergeDrawings, type Drawing, type Stroke } from './drawing';
+import { numberPieces } from './numbering';
+import { TileGrid } from './tileGrid';
+
+/** Room for the seam allowance of tucked pieces on a quilt with no borders. */
+const SURROUND_IN = 0.45;
+const CENTER_ARM_IN = 0.5;
+const SIDE_MARK_IN = 0.4;
+
+export const fusingGrid = (design: Design, window: Size): TileGrid =>
+  new TileGrid(growBox(quiltBox(design), SURROUND_IN), window);
+
+/** A cross in the middle of the block and a mark halfway along each side, to match the creases of the background. */
+function centerMarks(block: Box): Stroke[] {
+  const { x, y } = boxCenter(block);
+  const level = (...xs: number[]): Stroke => ({ kind: 'center', points: xs.map(at => ({ x: at, y })) });
+  const upright = (...ys: number[]): Stroke => ({ kind: 'center', points: ys.map(at => ({ x, y: at })) });
+  return [
+    level(x - CENTER_ARM_IN, x + CENTER_ARM_IN),
+    upright(y - CENTER_ARM_IN, y + CENTER_ARM_IN),
+    level(block.left, block.left + SIDE_MARK_IN),
+    level(block.right, block.right - SIDE_MARK_IN),
+    upright(block.top, block.top + SIDE_MARK_IN),
+    upright(block.bottom, block.bottom - SIDE_MARK_IN),
+  ];
+}
+
+/** The whole quilt at full size, the right way round. */
+export function drawFusingGuide(design: Design, { pieces, seams }: Stack, grid: TileGrid): Drawing {
+  const strokes = [
+    ...pieces.flatMap(({ edges }) =>
+      edges.map(({ covered, points }): Stroke => ({ kind: covered ? 'ghost' : 'edge', points })),
+    ),
+    ...seams.filter(seam => !seam.covered).map(({ points }): Stroke => ({ kind: 'seam', points })),
+    ...centerMarks(blockBox(design)),
+  ];
+  const lines = strokes.filter(stroke => stroke.kind !== 'ghost').map(stroke => stroke.points);
+  return mergeDrawings([{ strokes, labels: [] }, numberPieces(pieces, lines, grid)]);
+}

@@ -1,0 +1,78 @@
+import { boxCenter, regionContains, type Box, type Point, type Range } from '@pressleaf/core';
+import { fontOf } from '../fonts';
+import { boxAround } from '../geometry/moves';
+import { edgeTouchesBox } from '../geometry/polyline';
+import type { Spot } from '../geometry/spot';
+import type { Label } from './drawing';
+import { POINTS_PER_INCH } from './paper';
+
+const INSIDE_SIZES_PT = [11, 9, 7.5];
+const BESIDE_SIZE_PT = 8;
+const AIR_IN = 0.022;
+/** Far enough to step off the strip where two pages overlap. */
+const INSIDE_NUDGES_IN = [0.06, 0.14, 0.28, 0.45];
+const SEARCH_STEP_IN = 0.06;
+
+/** Level ones first, since a label reads best to the side of its piece. */
+const DIRECTIONS: Point[] = [0, 8, 4, 12, 2, 6, 10, 14, 1, 7, 9, 15, 3, 5, 11, 13].map(sixteenth => ({
+  x: Math.cos((sixteenth * Math.PI) / 8),
+  y: Math.sin((sixteenth * Math.PI) / 8),
+}));
+
+const INSIDE_OFFSETS: Point[] = [
+  { x: 0, y: 0 },
+  ...INSIDE_NUDGES_IN.flatMap(nudge => DIRECTIONS.slice(0, 8).map(({ x, y }) => ({ x: x * nudge, y: y * nudge }))),
+];
+
+export type BoxTest = (box: Box) => boolean;
+
+const advances = new Map<string, number>();
+
+/** In ems. Labels are set without kerning, as shaping thousands of different numbers takes longer than all the lines. */
+export function labelAdvance(text: string): number {
+  const font = fontOf('strong');
+  let sum = 0;
+  for (const character of text) {
+    let advance = advances.get(character);
+    if (advance === undefined)
+      advances.set(character, (advance = font.layout(character).advanceWidth / font.unitsPerEm));
+    sum += advance;
+  }
+  return sum;
+}
+
+/** In ems: the height of a digit or capital. */
+export const LABEL_HEIGHT = 0.73;
+
+function measure(text: string, sizePt: number): [width: number, height: number] {
+  const em = sizePt / POINTS_PER_INCH;
+  return [labelAdvance(text) * em + 2 * AIR_IN, LABEL_HEIGHT * em + 2 * AIR_IN];
+}
+
+/** The largest label that lies wholly within the spot's region. */
+export function labelInside(text: string, { region, point, clearanceIn }: Spot, isFree: BoxTest): Label | undefined {
+  for (const sizePt of INSIDE_SIZES_PT) {
+    const [width, height] = measure(text, sizePt);
+    if (2 * clearanceIn < height) continue;
+    for (const offset of INSIDE_OFFSETS) {
+      const box = boxAround({ x: point.x + offset.x, y: point.y + offset.y }, width, height);
+      if (!edgeTouchesBox(region, box) && regionContains(region, boxCenter(box)) && isFree(box)) {
+        return { text, sizePt, box };
+      }
+    }
+  }
+  return undefined;
+}
+
+/** The nearest free label whose distance from a point is within a range of inches. */
+export function labelBeside(text: string, point: Point, reach: Range, isFree: BoxTest): Label | undefined {
+  const [width, height] = measure(text, BESIDE_SIZE_PT);
+  for (let away = reach.min; away <= reach.max; away += Math.max(SEARCH_STEP_IN, (away - reach.min) / 10)) {
+    for (const { x, y } of DIRECTIONS) {
+      const center = { x: point.x + x * (away + width / 2), y: point.y + y * (away + height / 2) };
+      const box = boxAround(center, width, height);
+      if (isFree(box)) return { text, sizePt: BESIDE_SIZE_PT, box };
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,49 @@
+import { boxContainsBox, boxHeight, boxWidth, growBox, transformRegion, type Point, type Size } from '@pressleaf/core';
+import { shiftBy, transformBox } from '../geometry/moves';
+import { packFromTop } from '../geometry/skyline';
+import { mergeDrawings, transformDrawing, type Drawing } from './drawing';
+import { labelParts, type Template } from './templates';
+import { TileGrid } from './tileGrid';
+import { tileDrawing, type TiledSheet } from './tiling';
+
+/** Keeps a template's straight edge from being taken for the page's frame. */
+const INSET_IN = 0.1;
+/** How far a label may stray from its template's own space to get off a page's edge. */
+const STRAY_IN = 0.1;
+
+export interface TemplateSheet extends TiledSheet {
+  readonly numbers: readonly number[];
+}
+
+export const gridFor = (template: Template, window: Size): TileGrid =>
+  new TileGrid(growBox(template.box, INSET_IN), window);
+
+function placeOnGrid(template: Template, shift: Point, grid: TileGrid): Drawing {
+  const move = shiftBy({ x: grid.box.left + INSET_IN + shift.x, y: grid.box.top + INSET_IN + shift.y });
+  const drawing = transformDrawing(template.drawing, move);
+  if (drawing.labels.every(label => grid.keepsWhole(label.box))) return drawing;
+  const outline = transformRegion(template.outline, move);
+  const ownSpace = growBox(transformBox(template.box, move), STRAY_IN);
+  const near = labelParts(template.text, outline, box => boxContainsBox(ownSpace, box) && grid.keepsWhole(box));
+  if (near.length === drawing.labels.length) return { ...drawing, labels: near };
+  return { ...drawing, labels: labelParts(template.text, outline, box => grid.keepsWhole(box)) };
+}
+
+/** The largest template sets the size of a sheet, and others of its fabric fill the room that is left on it. */
+export function sheetsOf(templates: readonly Template[], window: Size, gapIn: number): TemplateSheet[] {
+  const sheets: TemplateSheet[] = [];
+  let waiting = templates;
+  while (waiting.length > 0) {
+    const largest = waiting.reduce((a, b) => (gridFor(b, window).count > gridFor(a, window).count ? b : a));
+    const grid = gridFor(largest, window);
+    const area = {
+      widthIn: Math.max(boxWidth(largest.box), boxWidth(grid.box) - 2 * INSET_IN),
+      heightIn: Math.max(boxHeight(largest.box), boxHeight(grid.box) - 2 * INSET_IN),
+    };
+    const { placed, leftOver } = packFromTop(waiting, area, gapIn);
+    const drawing = mergeDrawings(placed.map(({ item, shift }) => placeOnGrid(item, shift, grid)));
+    sheets.push({ ...tileDrawing(drawing, grid), numbers: placed.map(({ item }) => item.number) });
+    waiting = leftOver;
+  }
+  return sheets;
+}

@@ -1,0 +1,125 @@
+import { boxOfPoints, clamp, growBox, type Box, type Point } from '@pressleaf/core';
+import { BoxIndex } from '../geometry/boxIndex';
+import { boxAround } from '../geometry/moves';
+import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
+import { roomiestSpot, type Spot } from '../geometry/spot';
+import type { StackedPiece } from '../pieces/stack';
+import type { Drawing, Label, Stroke } from './drawing';
+import { labelBeside, labelInside, type BoxTest } from './labels';
+import type { TileGrid } from './tileGrid';
+
+const INDEX_CELL_IN = 1;
+const POINTS_PER_CHUNK = 12;
+const DOT_ROOM_IN = 0.06;
+const SHORTEST_LEADER_IN = 0.1;
+const NEAR_IN = 0.9;
+const FAR_IN = 4;
+
+interface Chunk {
+  readonly box: Box;
+  readonly points: Polyline;
+}
+
+const chunkOf = (points: Polyline): Chunk => ({ points, box: growBox(boxOfPoints(points), 0.001) });
+
+const leaderTo = (box: Box, from: Point): Polyline => [
+  from,
+  { x: clamp(from.x, { min: box.left, max: box.right }), y: clamp(from.y, { min: box.top, max: box.bottom }) },
+];
+
+const crosses = (index: BoxIndex<Chunk>, box: Box): boolean =>
+  index.some(box, chunk => polylineTouchesBox(chunk.points, box));
+
+/** Keeps track of the room that is left for numbers on the fusing guide. */
+class NumberPlacer implements Drawing {
+  readonly labels: Label[] = [];
+  readonly strokes: Stroke[] = [];
+  private readonly lines = new BoxIndex<Chunk>(INDEX_CELL_IN);
+  private readonly leaders = new BoxIndex<Chunk>(INDEX_CELL_IN);
+  private readonly dots = new BoxIndex<{ box: Box }>(INDEX_CELL_IN);
+  private readonly taken = new BoxIndex<Label>(INDEX_CELL_IN);
+
+  constructor(
+    lines: readonly Polyline[],
+    private readonly grid: TileGrid,
+  ) {
+    for (const line of lines) {
+      for (let start = 0; start < line.length - 1; start += POINTS_PER_CHUNK) {
+        this.lines.add(chunkOf(line.slice(start, start + POINTS_PER_CHUNK + 1)));
+      }
+    }
+  }
+
+  placeInside(text: string, spot: Spot): boolean {
+    const label = labelInside(text, spot, box => this.isBlank(box));
+    if (label) this.add(label);
+    return label !== undefined;
+  }
+
+  reserveDot({ point }: Spot): void {
+    this.dots.add({ box: boxAround(point, DOT_ROOM_IN, DOT_ROOM_IN) });
+  }
+
+  /** On blank paper close by, with a line to the piece. */
+  placeNear(text: string, spot: Spot): boolean {
+    return this.callOut(text, spot, NEAR_IN, box => this.isBlank(box) && this.canReach(box, spot.point));
+  }
+
+  /** In a thicket: further off, then over the lines, and at last with its own line passing behind other numbers. */
+  placeAnywhere(text: string, spot: Spot): boolean {
+    return (
+      this.callOut(text, spot, 2 * NEAR_IN, box => this.isBlank(box) && this.canReach(box, spot.point)) ||
+      this.callOut(text, spot, FAR_IN, box => this.isUnlabeled(box) && this.canReach(box, spot.point)) ||
+      this.callOut(text, spot, 4 * FAR_IN, box => !this.taken.some(box) && this.grid.keepsWhole(box))
+    );
+  }
+
+  private callOut(text: string, { point, clearanceIn }: Spot, reachIn: number, isFree: BoxTest): boolean {
+    const min = Math.min(clearanceIn, SHORTEST_LEADER_IN) + SHORTEST_LEADER_IN;
+    const label = labelBeside(text, point, { min, max: reachIn }, isFree);
+    if (!label) return false;
+    const points = leaderTo(label.box, point);
+    this.add(label);
+    this.leaders.add(chunkOf(points));
+    this.strokes.push({ kind: 'leader', points }, { kind: 'dot', points: [point, { ...point, x: point.x + 0.002 }] });
+    return true;
+  }
+
+  private add(label: Label): void {
+    this.labels.push(label);
+    this.taken.add(label);
+  }
+
+  private isUnlabeled(box: Box): boolean {
+    // Two numbers side by side must not read as one.
+    const spaced = { ...box, left: box.left - DOT_ROOM_IN, right: box.right + DOT_ROOM_IN };
+    return !this.taken.some(spaced) && !this.dots.some(box) && !crosses(this.leaders, box) && this.grid.keepsWhole(box);
+  }
+
+  private isBlank(box: Box): boolean {
+    return !crosses(this.lines, box) && this.isUnlabeled(box);
+  }
+
+  private canReach(box: Box, from: Point): boolean {
+    const leader = chunkOf(leaderTo(box, from));
+    return !this.taken.some(leader.box, label => polylineTouchesBox(leader.points, label.box));
+  }
+}
+
+/** Numbers each piece in the part of it that shows, clear of the given lines and of the other numbers. */
+export function numberPieces(pieces: readonly StackedPiece[], lines: readonly Polyline[], grid: TileGrid): Drawing {
+  const placer = new NumberPlacer(lines, grid);
+  const cramped: [string, Spot][] = [];
+  for (const { number, showing } of pieces) {
+    if (showing && !placer.placeInside(`${number}`, showing)) cramped.push([`${number}`, showing]);
+  }
+  for (const [, spot] of cramped) placer.reserveDot(spot);
+  for (const [text, spot] of cramped) if (!placer.placeNear(text, spot)) placer.placeAnywhere(text, spot);
+
+  // A hidden piece gets only the room that is left, so that a pile does not bury the numbers that matter.
+  for (const { number, showing, outline } of pieces) {
+    const spot = showing ? null : roomiestSpot(outline);
+    if (spot && !placer.placeInside(`(${number})`, spot)) placer.placeNear(`(${number})`, spot);
+  }
+  return placer;
+}

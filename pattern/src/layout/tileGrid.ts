@@ -1,0 +1,107 @@
+import {
+  boxContainsBox,
+  boxContainsPoint,
+  boxHeight,
+  boxRing,
+  boxWidth,
+  growBox,
+  type Box,
+  type Point,
+  type Size,
+} from '@pressleaf/core';
+
+export const OVERLAP_IN = 0.5;
+export const JOIN_MARK_RADIUS_IN = 0.14;
+
+/** Counted from 0. */
+export interface Cell {
+  readonly row: number;
+  readonly column: number;
+}
+
+export const cellName = ({ row, column }: Cell): string => `${row + 1}-${column + 1}`;
+
+/** A page's window as far as the middle of each overlap. Its corners are where the join marks go. */
+export const heartOf = (window: Box): Box => growBox(window, -OVERLAP_IN / 2);
+
+export const joinMarksOf = (window: Box): Point[] => boxRing(heartOf(window));
+
+function indexesTouching(from: number, to: number, step: number, count: number): number[] {
+  const indexes: number[] = [];
+  const last = Math.min(count - 1, Math.floor(to / step));
+  for (let index = Math.max(0, Math.floor((from - OVERLAP_IN) / step)); index <= last; index++) indexes.push(index);
+  return indexes;
+}
+
+/** The fewest overlapping pages that cover a box, starting from its top-left corner. */
+export class TileGrid {
+  readonly rows: number;
+  readonly columns: number;
+  /** All that the pages cover. */
+  readonly box: Box;
+  private readonly step: Point;
+
+  constructor(content: Box, window: Size) {
+    this.step = { x: window.widthIn - OVERLAP_IN, y: window.heightIn - OVERLAP_IN };
+    this.columns = Math.max(1, Math.ceil((boxWidth(content) - OVERLAP_IN) / this.step.x));
+    this.rows = Math.max(1, Math.ceil((boxHeight(content) - OVERLAP_IN) / this.step.y));
+    this.box = {
+      left: content.left,
+      top: content.top,
+      right: content.left + this.columns * this.step.x + OVERLAP_IN,
+      bottom: content.top + this.rows * this.step.y + OVERLAP_IN,
+    };
+  }
+
+  get count(): number {
+    return this.rows * this.columns;
+  }
+
+  indexOf({ row, column }: Cell): number {
+    return row * this.columns + column;
+  }
+
+  cellAt(index: number): Cell {
+    return { row: Math.floor(index / this.columns), column: index % this.columns };
+  }
+
+  windowAt({ row, column }: Cell): Box {
+    const left = this.box.left + column * this.step.x;
+    const top = this.box.top + row * this.step.y;
+    return { left, top, right: left + this.step.x + OVERLAP_IN, bottom: top + this.step.y + OVERLAP_IN };
+  }
+
+  rowsTouching(box: Box): number[] {
+    return indexesTouching(box.top - this.box.top, box.bottom - this.box.top, this.step.y, this.rows);
+  }
+
+  columnsTouching(box: Box): number[] {
+    return indexesTouching(box.left - this.box.left, box.right - this.box.left, this.step.x, this.columns);
+  }
+
+  cellsTouching(box: Box): Cell[] {
+    return this.rowsTouching(box).flatMap(row => this.columnsTouching(box).map(column => ({ row, column })));
+  }
+
+  neighborsOf(index: number): number[] {
+    const { row, column } = this.cellAt(index);
+    return [
+      ...(column > 0 ? [index - 1] : []),
+      ...(column < this.columns - 1 ? [index + 1] : []),
+      ...(row > 0 ? [index - this.columns] : []),
+      ...(row < this.rows - 1 ? [index + this.columns] : []),
+    ];
+  }
+
+  /** Whether a label here is whole on every page that shows it, and off the join marks. */
+  keepsWhole(box: Box): boolean {
+    return (
+      boxContainsBox(this.box, box) &&
+      this.cellsTouching(box).every(cell => {
+        const window = this.windowAt(cell);
+        const onMark = joinMarksOf(window).some(mark => boxContainsPoint(box, mark, JOIN_MARK_RADIUS_IN));
+        return boxContainsBox(window, box) && !onMark;
+      })
+    );
+  }
+}

@@ -1,0 +1,88 @@
+import { boxesOverlap, boxOfPoints, type Box } from '@pressleaf/core';
+import { clipPolyline, polylineTouchesBox } from '../geometry/polyline';
+import type { Drawing, Label, Stroke } from './drawing';
+import { heartOf, type Cell, type TileGrid } from './tileGrid';
+
+export interface Tile extends Cell {
+  readonly window: Box;
+  /** Only what lies in the window. */
+  readonly drawing: Drawing;
+}
+
+/** A drawing spread over pages that are taped together. */
+export interface TiledSheet {
+  readonly grid: TileGrid;
+  /** In reading order, without the empty ones. */
+  readonly tiles: readonly Tile[];
+  readonly leftOut: readonly Cell[];
+}
+
+function cutUp({ strokes, labels }: Drawing, grid: TileGrid): Tile[] {
+  const tiles = Array.from({ length: grid.count }, (_, index) => {
+    const cell = grid.cellAt(index);
+    return { ...cell, window: grid.windowAt(cell), drawing: { strokes: [] as Stroke[], labels: [] as Label[] } };
+  });
+  const addToRow = (row: number, { kind, points: line }: Stroke): void => {
+    for (const column of grid.columnsTouching(boxOfPoints(line))) {
+      const tile = tiles[grid.indexOf({ row, column })];
+      if (tile) for (const points of clipPolyline(line, tile.window)) tile.drawing.strokes.push({ kind, points });
+    }
+  };
+  // Into rows first, so that a long line is not walked once for every page.
+  for (const { kind, points: line } of strokes) {
+    for (const row of grid.rowsTouching(boxOfPoints(line))) {
+      const band = { ...grid.windowAt({ row, column: 0 }), right: grid.box.right };
+      for (const points of clipPolyline(line, band)) addToRow(row, { kind, points });
+    }
+  }
+  for (const label of labels) {
+    for (const cell of grid.cellsTouching(label.box)) tiles[grid.indexOf(cell)]?.drawing.labels.push(label);
+  }
+  return tiles;
+}
+
+/** Lines in the outer half of an overlap do not count: the neighboring page has them too. */
+function hasOwnContent({ row, column, window, drawing }: Tile, grid: TileGrid): boolean {
+  const heart = heartOf(window);
+  const own = {
+    left: (column === 0 ? window : heart).left,
+    top: (row === 0 ? window : heart).top,
+    right: (column === grid.columns - 1 ? window : heart).right,
+    bottom: (row === grid.rows - 1 ? window : heart).bottom,
+  };
+  return (
+    drawing.strokes.some(stroke => polylineTouchesBox(stroke.points, own)) ||
+    drawing.labels.some(label => boxesOverlap(label.box, own))
+  );
+}
+
+/** The shortest run of pages from those already joined to the nearest wanted one; empty when none is left. */
+function pathToNearest(joined: ReadonlySet<number>, wanted: ReadonlySet<number>, grid: TileGrid): number[] {
+  const paths = new Map([...joined].map((index): [number, number[]] => [index, []]));
+  for (const [index, path] of paths) {
+    if (path.length > 0 && wanted.has(index)) return path;
+    for (const next of grid.neighborsOf(index)) if (!paths.has(next)) paths.set(next, [...path, next]);
+  }
+  return [];
+}
+
+/** Adds the few blank pages without which some part could not be taped to the rest. */
+function withSpacers(wanted: ReadonlySet<number>, grid: TileGrid): Set<number> {
+  const joined = new Set<number>();
+  for (let path = [...wanted].slice(0, 1); path.length > 0; path = pathToNearest(joined, wanted, grid)) {
+    for (const index of path) joined.add(index);
+    for (const index of joined) for (const next of grid.neighborsOf(index)) if (wanted.has(next)) joined.add(next);
+  }
+  return joined;
+}
+
+export function tileDrawing(drawing: Drawing, grid: TileGrid): TiledSheet {
+  const tiles = cutUp(drawing, grid);
+  const wanted = tiles.filter(tile => hasOwnContent(tile, grid)).map(tile => grid.indexOf(tile));
+  const kept = withSpacers(new Set(wanted), grid);
+  return {
+    grid,
+    tiles: tiles.filter((_, index) => kept.has(index)),
+    leftOut: tiles.filter((_, index) => !kept.has(index)),
+  };
+}

@@ -1,0 +1,139 @@
+import { buffer } from 'node:stream/consumers';
+import type { Point } from '@pressleaf/core';
+import type { Paper } from '@pressleaf/core/api';
+import PDFDocument from 'pdfkit';
+import { canSet, FACES, fontOf, printable } from '../fonts';
+import { PAPERS, POINTS_PER_INCH } from '../layout/paper';
+import { nameplateOf, type Nameplate } from './nameplate';
+import { COLORS, type TextStyle } from './theme';
+
+/** Where text goes, in points from the page's top-left corner. */
+export interface Frame {
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly align?: 'left' | 'center' | 'right';
+}
+
+/** A data URL, which pdfkit embeds once however often it is drawn. */
+export type Picture = string;
+
+const ALIGN_SHARE = { left: 0, center: 0.5, right: 1 };
+const CAP_HEIGHT = 0.72;
+
+/** A PDF in Pressleaf's type. Text never starts a page by itself, and never shows a letter that its face lacks. */
+export class Booklet extends PDFDocument {
+  readonly pageWidth: number;
+  readonly pageHeight: number;
+  readonly nameplate: Nameplate;
+  /** Of the page being drawn, from 1. */
+  pageNumber = 0;
+
+  constructor(
+    readonly paper: Paper,
+    title: string,
+  ) {
+    const width = PAPERS[paper].widthIn * POINTS_PER_INCH;
+    const height = PAPERS[paper].heightIn * POINTS_PER_INCH;
+    super({
+      size: [width, height],
+      margin: 0,
+      autoFirstPage: false,
+      pdfVersion: '1.7',
+      lang: 'en-US',
+      displayTitle: true,
+      // No default face: Helvetica would be neither used nor embedded.
+      font: '',
+      info: { Title: title, Subject: 'A fusible appliqué pattern', Creator: 'Pressleaf' },
+    });
+    this.pageWidth = width;
+    this.pageHeight = height;
+    this.nameplate = nameplateOf(title);
+    // pdfkit also takes a font that fontkit has parsed, though its typings do not say so.
+    for (const face of FACES) this.registerFont(face, fontOf(face) as unknown as Buffer);
+  }
+
+  /** pdfkit has no option for `PrintScaling`, so it joins the viewer preferences that `displayTitle` creates. */
+  override ref(data: object = {}): PDFKit.PDFKitReference {
+    return super.ref('DisplayDocTitle' in data ? { ...data, PrintScaling: 'None', Duplex: 'Simplex' } : data);
+  }
+
+  startPage(): void {
+    this.addPage();
+    this.pageNumber += 1;
+  }
+
+  widthOfText(text: string, { face, size, tracking }: TextStyle): number {
+    return this.font(canSet(face, text) ? face : 'strong', size).widthOfString(text, { characterSpacing: tracking });
+  }
+
+  /** Breaks at spaces, and within a word only if it is wider than a line. */
+  wrap(text: string, style: TextStyle, width: number): string[] {
+    const lines: string[] = [];
+    const space = this.widthOfText(' ', style);
+    let room = -Infinity;
+    for (const word of printable(text).split(' ')) {
+      const parts = this.widthOfText(`${word} `, style) > width + space ? [...word, ' '] : [`${word} `];
+      for (const part of parts) {
+        const advance = this.widthOfText(part, style);
+        const startsLine = advance > room + space;
+        lines.push(startsLine ? part : `${lines.pop()}${part}`);
+        room = (startsLine ? width : room) - advance;
+      }
+    }
+    return lines.map(line => line.trim());
+  }
+
+  heightOfText(text: string, style: TextStyle, width: number): number {
+    return this.wrap(text, style, width).length * style.leading;
+  }
+
+  /** Returns the y just below it. */
+  paragraph(text: string, style: TextStyle, frame: Frame): number {
+    const lines = this.wrap(text, style, frame.width);
+    lines.forEach((line, index) => this.setLine(line, style, { ...frame, y: frame.y + index * style.leading }));
+    return frame.y + lines.length * style.leading;
+  }
+
+  /** One line, cut short with an ellipsis if need be. */
+  caption(text: string, style: TextStyle, frame: Frame): void {
+    let line = printable(text);
+    for (const letters = [...line]; letters.length > 1 && this.widthOfText(line, style) > frame.width;) {
+      letters.pop();
+      line = `${letters.join('').trimEnd()}…`;
+    }
+    this.setLine(line, style, frame);
+  }
+
+  rule(x: number, y: number, width: number, color = COLORS.rule): void {
+    this.moveTo(x, y)
+      .lineTo(x + width, y)
+      .lineWidth(0.6)
+      .stroke(color);
+  }
+
+  /** A line of running stitches, as in Pressleaf's mark. */
+  stitches(x: number, y: number, width: number): void {
+    this.save().dash(5, { space: 4 }).lineCap('round').lineWidth(1.2);
+    this.moveTo(x, y)
+      .lineTo(x + width, y)
+      .stroke(COLORS.marigold)
+      .restore();
+  }
+
+  finish(): Promise<Buffer> {
+    this.end();
+    return buffer(this);
+  }
+
+  /** The left end of the baseline for a line of the given width. */
+  penPosition(lineWidth: number, style: TextStyle, { x, y, width, align = 'left' }: Frame): Point {
+    return { x: x + (width - lineWidth) * ALIGN_SHARE[align], y: y + (style.leading + CAP_HEIGHT * style.size) / 2 };
+  }
+
+  private setLine(line: string, style: TextStyle, frame: Frame): void {
+    const { x, y } = this.penPosition(this.widthOfText(line, style), style, frame);
+    const options = { lineBreak: false, baseline: 'alphabetic', characterSpacing: style.tracking } as const;
+    this.fillColor(style.color).text(line, x, y, options);
+  }
+}

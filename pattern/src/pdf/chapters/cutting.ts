@@ -1,0 +1,95 @@
+import { SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import {
+  CLOTH_WIDTH_IN,
+  cutName,
+  needsJoining,
+  patchAround,
+  shortestPanels,
+  type AppliqueCut,
+  type BorderCut,
+  type Cut,
+  type PanelCut,
+} from '@pressleaf/core/yardage';
+import type { FabricLine } from '../../artwork';
+import { ofFabric } from '../../pieces/patternPieces';
+import type { Plan } from '../../plan';
+import type { Booklet } from '../Booklet';
+import { chapter, paragraph, type Block } from '../flow';
+import { table, type Column, type Row } from '../table';
+import { TYPE } from '../theme';
+import { count, inches, size } from '../words';
+
+type RotaryCut = Exclude<Cut, AppliqueCut>;
+
+export type CutFrom<Kind = RotaryCut> = Kind & { readonly line: FabricLine };
+
+const COLUMNS: Column[] = [{ title: 'For', width: 70 }, { title: 'Fabric', width: 122 }, { title: 'Cut' }];
+
+const KIND_ORDER = ['background', 'border', 'backing', 'binding'];
+
+/** In the order in which they are sewn. */
+export function rotaryCuts(lines: readonly FabricLine[]): CutFrom[] {
+  const borderNumber = (cut: Cut): number => (cut.kind === 'border' ? cut.number : 0);
+  return lines
+    .flatMap(line => line.cuts.filter(cut => cut.kind !== 'applique').map(cut => ({ ...cut, line })))
+    .sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || borderNumber(a) - borderNumber(b));
+}
+
+function describePanels({ size: whole, panels, seamIn }: Pick<PanelCut, 'size' | 'panels' | 'seamIn'>): string {
+  const direction = `with the ${inches(panels.lengthIn)} side along the selvage`;
+  if (panels.count === 1) return `1 piece, ${size(whole)}${whole.widthIn === whole.heightIn ? '' : `, ${direction}`}.`;
+  return (
+    `${panels.count} panels, each ${size({ widthIn: panels.widthIn, heightIn: panels.lengthIn })}, ${direction}. ` +
+    `Join them along that side with ${inches(seamIn)} seams and trim to ${size(whole)}.`
+  );
+}
+
+function describeLengths({ sideIn, topIn, strips }: BorderCut): string {
+  const sides = `2 sides ${inches(sideIn)} long`;
+  const ends = `a top and a bottom ${inches(topIn)} long`;
+  const [shorter, longer] = sideIn < topIn ? [sides, ends] : [ends, sides];
+  const joining = `end to end with straight ${inches(SEAM_ALLOWANCE_IN)} seams`;
+  if (Math.min(sideIn, topIn) > CLOTH_WIDTH_IN) return `Join them ${joining}, then cut ${sides}, and ${ends}.`;
+  if (Math.max(sideIn, topIn) > CLOTH_WIDTH_IN) return `Cut ${shorter}. Join the rest ${joining}, then cut ${longer}.`;
+  if (strips === 2)
+    return `From each, cut one side ${inches(sideIn)} long and one top or bottom ${inches(topIn)} long.`;
+  return `From ${strips === 1 ? 'it' : 'them'}, cut ${longer}, then ${shorter}.`;
+}
+
+function describe(cut: RotaryCut): string {
+  if ('panels' in cut) return describePanels(cut);
+  const strips = `${count(cut.strips, 'strip')}, ${inches(cut.stripWidthIn)} wide.`;
+  return cut.kind === 'border' ? `${strips} ${describeLengths(cut)}` : strips;
+}
+
+const rowOf = (name: string, { code, fabric }: FabricLine, description: string): Row => [
+  [[name, TYPE.cellStrong]],
+  [[`${code} · ${fabric.name}`, TYPE.cell]],
+  [[description, TYPE.cell]],
+];
+
+/** Cloth that has to be sewn together before a very large template can be fused to it. */
+const joinedPieceRows = ({ lines, onQuilt }: Plan): Row[] =>
+  lines.flatMap(line =>
+    ofFabric(onQuilt, line.fabricId).flatMap(({ number, box }) => {
+      const patch = patchAround(box);
+      if (!needsJoining(patch, CLOTH_WIDTH_IN)) return [];
+      const panels = shortestPanels(patch, CLOTH_WIDTH_IN, SEAM_ALLOWANCE_IN);
+      return [rowOf(`Piece ${number}`, line, describePanels({ size: patch, panels, seamIn: SEAM_ALLOWANCE_IN }))];
+    }),
+  );
+
+export function cuttingChapter(booklet: Booklet, plan: Plan): Block[] {
+  const rows = [
+    ...rotaryCuts(plan.lines).map(cut => rowOf(cutName(cut), cut.line, describe(cut))),
+    ...joinedPieceRows(plan),
+  ];
+  return [
+    chapter(booklet, 'Cutting chart'),
+    paragraph(
+      booklet,
+      'Cut these before any appliqué from the same fabric. Strips run from selvage to selvage. Sizes include seam allowances.',
+    ),
+    ...table(booklet, COLUMNS, rows),
+  ];
+}

@@ -1,0 +1,49 @@
+import { finishedSize, SEAM_ALLOWANCE_IN, type Design, type Size } from '@pressleaf/core';
+import type { Plan } from '../../plan';
+import { fabricName, inches, size } from '../words';
+import { rotaryCuts } from './cutting';
+import type { Step } from './step';
+
+/** Quilt shows ask for a 4 in sleeve, which would swamp a small quilt. */
+export function sleeveSize(design: Design): Size {
+  const { widthIn, heightIn } = finishedSize(design);
+  return { widthIn: Math.floor(widthIn) - 1, heightIn: heightIn < 24 ? 4.5 : 8.5 };
+}
+
+export function finishingSteps({ design, lines, onQuilt }: Plan): Step[] {
+  const cuts = rotaryCuts(lines);
+  const seam = inches(SEAM_ALLOWANCE_IN);
+  return [
+    {
+      title: 'Layer and quilt',
+      paragraphs: [
+        ...cuts.map(
+          cut =>
+            cut.kind === 'backing' &&
+            `Lay the ${size(cut.size)} backing of ${fabricName(cut.line)} wrong side up, then the batting, then the top, ` +
+              'right side up and centered. Baste.',
+        ),
+        (onQuilt.length > 0 ? 'Stitch just inside the raw edge of each piece, to hold it for good. ' : '') +
+          `Quilt the open areas as you like, from the center out. Trim all three layers to ${size(finishedSize(design))}.`,
+      ],
+    },
+    {
+      title: 'Bind',
+      paragraphs: cuts.map(
+        cut =>
+          cut.kind === 'binding' &&
+          `Join the ${cut.strips} binding strips of ${fabricName(cut.line)} with diagonal seams. Press in half ` +
+            `lengthwise, wrong sides together. Sew to the front with raw edges even and a ${seam} seam, mitering the ` +
+            'corners, and join the ends. Turn the fold to the back and stitch it down by hand.',
+      ),
+    },
+    {
+      title: 'Add a hanging sleeve',
+      paragraphs: [
+        `Hem the ${inches(sleeveSize(design).heightIn)} ends of the ${size(sleeveSize(design))} sleeve. Sew its other ` +
+          'edges together, wrong sides facing, to make a tube. With the seam against the back of the quilt, just below ' +
+          'the binding, hand stitch its top and bottom, leaving a little slack for the rod. Sign and date your quilt.',
+      ],
+    },
+  ];
+}

@@ -1,0 +1,100 @@
+import { contentsOf } from '../../layout/tracingGuide';
+import type { StackedPiece } from '../../pieces/stack';
+import type { Plan } from '../../plan';
+import type { Booklet } from '../Booklet';
+import { chapter, heading, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
+import { COLORS, TYPE } from '../theme';
+import { count } from '../words';
+import type { GuidePages } from './step';
+
+const COLUMNS = 3;
+const GUTTER = 16;
+const ROW_HEIGHT = 14;
+const NAME_STYLE = { ...TYPE.cell, size: 9 };
+const MOST_TITLES_NAMED = 30;
+
+/** Runs of pieces that follow each other in the stack and belong to one object. */
+function objectRuns(pieces: readonly StackedPiece[]): { title: string; pieces: StackedPiece[] }[] {
+  const runs: { key: string; title: string; pieces: StackedPiece[] }[] = [];
+  for (const piece of pieces) {
+    const { motif, placement } = piece.placed;
+    // A scatter of one-piece motifs reads better as one list.
+    const key = motif.pieces.length === 1 ? motif.id : `${motif.id} ${placement.objectId}`;
+    const run = runs.at(-1);
+    if (run?.key === key) run.pieces.push(piece);
+    else runs.push({ key, title: motif.title, pieces: [piece] });
+  }
+  return runs;
+}
+
+/** By piece number: its fabric's letter and the page on which its template starts. */
+function whereabouts({ tracing }: Plan, pages: GuidePages): Map<number, string> {
+  const found = new Map<number, string>();
+  tracing.forEach((page, index) => {
+    for (const { line, numbers } of contentsOf(page)) {
+      for (const number of numbers) if (!found.has(number)) found.set(number, `${line.code} · ${pages.tracing[index]}`);
+    }
+  });
+  return found;
+}
+
+const runTitle = (booklet: Booklet, title: string): Block => ({
+  height: 19,
+  spaceAbove: 9,
+  keepWithNext: true,
+  draw(y) {
+    booklet.caption(title, TYPE.cellStrong, { x: SIDE_MARGIN, y, width: textWidth(booklet) });
+    booklet.rule(SIDE_MARGIN, y + 15, textWidth(booklet));
+  },
+});
+
+function offQuiltNote(booklet: Booklet, { offQuilt }: Plan): Block[] {
+  if (offQuilt.length === 0) return [];
+  const titles = [...new Set(offQuilt.map(piece => piece.placed.motif.title))];
+  const named =
+    titles.slice(0, MOST_TITLES_NAMED).join(', ') + (titles.length > MOST_TITLES_NAMED ? ' and others' : '');
+  return [
+    heading(booklet, 'Left off the guides'),
+    paragraph(
+      booklet,
+      `${count(offQuilt.length, 'piece')} of the design fell wholly outside the quilt, from: ${named}.`,
+    ),
+  ];
+}
+
+export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePages): Block[] {
+  if (plan.onQuilt.length === 0) return offQuiltNote(booklet, plan);
+  const places = whereabouts(plan, pages);
+  const width = (textWidth(booklet) - (COLUMNS - 1) * GUTTER) / COLUMNS;
+  const numberWidth = 6.5 * String(plan.onQuilt.length).length;
+
+  const drawEntry = ({ number, placed, showing }: StackedPiece, x: number, y: number): void => {
+    const place = places.get(number) ?? '';
+    const nameWidth = width - numberWidth - booklet.widthOfText(place, TYPE.note) - 9;
+    const name = showing ? placed.piece.name : `(${placed.piece.name})`;
+    booklet.caption(`${number}`, TYPE.cellStrong, { x, y, width: numberWidth, align: 'right' });
+    booklet.caption(name, NAME_STYLE, { x: x + numberWidth + 5, y, width: nameWidth });
+    booklet.caption(place, TYPE.note, { x, y: y + 0.7, width, align: 'right' });
+  };
+
+  const lists = objectRuns(plan.onQuilt).flatMap(({ title, pieces }) => {
+    const continuation = runTitle(booklet, `${title}, continued`);
+    const rows = Array.from({ length: Math.ceil(pieces.length / COLUMNS) }, (_, row): Block => {
+      const entries = pieces.slice(row * COLUMNS, (row + 1) * COLUMNS);
+      return {
+        height: ROW_HEIGHT,
+        continuation,
+        draw: y => entries.forEach((piece, column) => drawEntry(piece, SIDE_MARGIN + column * (width + GUTTER), y)),
+      };
+    });
+    return [runTitle(booklet, title), ...rows];
+  });
+
+  const hidden = plan.onQuilt.some(piece => !piece.showing) ? ' A piece in parentheses ends up wholly covered.' : '';
+  return [
+    chapter(booklet, 'Fusing order'),
+    paragraph(booklet, `Back to front. After each piece come its fabric letter and the page of its template.${hidden}`),
+    ...lists,
+    ...offQuiltNote(booklet, plan),
+  ];
+}

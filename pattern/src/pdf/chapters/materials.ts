@@ -1,0 +1,87 @@
+import { SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
+import type { FabricLine } from '../../artwork';
+import { PAPERS } from '../../layout/paper';
+import type { Plan } from '../../plan';
+import type { Booklet } from '../Booklet';
+import { chapter, heading, paragraph, type Block } from '../flow';
+import { table, type Column, type Figure, type Row, type Words } from '../table';
+import { COLORS, TYPE } from '../theme';
+import { count, inches, size, yards } from '../words';
+import { sleeveSize } from './finishingSteps';
+
+const SWATCH_SIDE = 32;
+const WEB_ROLL_IN = 17;
+/** Keeps a row well within a page. */
+const MOST_USE_LETTERS = 900;
+
+const FABRIC_COLUMNS: Column[] = [
+  { title: 'Fabric', width: 60 },
+  { title: '', width: 122 },
+  { title: 'Yardage', width: 44 },
+  { title: 'Buy', width: 44 },
+  { title: 'Used for' },
+];
+
+const swatchWithCode = (booklet: Booklet, code: string, swatch: Buffer | undefined): Figure => ({
+  height: SWATCH_SIDE,
+  draw({ x, y, width }) {
+    if (swatch) booklet.image(swatch, x, y, { width: SWATCH_SIDE });
+    booklet.rect(x, y, SWATCH_SIDE, SWATCH_SIDE).lineWidth(0.4).stroke(COLORS.rule);
+    const frame = { x: x + SWATCH_SIDE + 4, y: y - 2, width: width - SWATCH_SIDE + 2, align: 'center' } as const;
+    booklet.caption(code, TYPE.heading, frame);
+  },
+});
+
+function usesText(uses: readonly string[]): string {
+  const text = uses.join('; ');
+  if (text.length <= MOST_USE_LETTERS) return text;
+  return `${text.slice(0, MOST_USE_LETTERS).replace(/[;,][^;,]*$/, '')}; and the rest listed under Fusing order`;
+}
+
+function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefined): Row {
+  const { name, manufacturer, sku, discontinued } = line.fabric;
+  const noteIf = (text: string | null | false): Words => (text ? [[text, TYPE.note]] : []);
+  return [
+    swatchWithCode(booklet, line.code, swatch),
+    [[name, TYPE.cellStrong], ...noteIf(`${manufacturer} ${sku}`), ...noteIf(discontinued && 'No longer sold')],
+    [[yards(line.yards), TYPE.cell]],
+    [[yards(line.buyYards), TYPE.cellStrong]],
+    [[usesText(line.uses), TYPE.cell], ...noteIf(line.reason)],
+  ];
+}
+
+function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][] {
+  const patches = onQuilt.map(piece => patchAround(piece.box));
+  const roll = yardsForLength(lengthInRows(patches, WEB_ROLL_IN, SEAM_ALLOWANCE_IN));
+  const web: [string, string] = [
+    'Fusible web',
+    `${count(tracing.length, 'printable sheet')} (${PAPERS[paper].name}), or ${yards(roll)} of a ` +
+      `${inches(WEB_ROLL_IN)} roll to trace onto. Choose a lightweight, paper-backed web that can be sewn through.`,
+  ];
+  return [
+    ...(onQuilt.length > 0 ? [web] : []),
+    ['Batting', `${size(backingSize(design))}. A thin cotton batting hangs flattest.`],
+    [
+      'Hanging sleeve',
+      `${size(sleeveSize(design))} of muslin or any spare cotton, if you want one. It is not in a kit.`,
+    ],
+    ['Tools', 'Iron, nonstick pressing sheet, small sharp scissors, pencil, tape, rotary cutter, ruler and thread.'],
+  ];
+}
+
+export function materialsChapter(booklet: Booklet, plan: Plan, swatches: ReadonlyMap<string, Buffer>): Block[] {
+  const fabricRows = plan.lines.map(line => fabricRow(booklet, line, swatches.get(line.fabricId)));
+  const supplyRows = supplies(plan).map(([item, amount]): Row => [[[item, TYPE.cellStrong]], [[amount, TYPE.cell]]]);
+  return [
+    chapter(booklet, 'Materials'),
+    paragraph(
+      booklet,
+      `Shop from the Buy column. Yardage is the area that the quilt uses, plus waste; Buy is the length of ` +
+        `${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts really take, and is what a kit holds.`,
+    ),
+    ...table(booklet, FABRIC_COLUMNS, fabricRows),
+    heading(booklet, 'You will also need'),
+    ...table(booklet, [{ title: 'Supply', width: 100 }, { title: 'Amount' }], supplyRows),
+  ];
+}

@@ -1,0 +1,75 @@
+import { CLOTH_WIDTH_IN, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
+import { fitsMat, MAT } from '../../cutFiles/cutFiles';
+import { PAPERS } from '../../layout/paper';
+import { OVERLAP_IN } from '../../layout/tileGrid';
+import type { NumberedPiece } from '../../pieces/patternPieces';
+import type { Plan } from '../../plan';
+import { count, inches, numbered, size } from '../words';
+import type { GuidePages, Step } from './step';
+
+export const piecesByNumber = (pieces: readonly NumberedPiece[]): string =>
+  numbered(
+    'piece',
+    pieces.map(piece => piece.number),
+  );
+
+export const HOW_TO_JOIN_PAGES =
+  `Trim each page along its top and left frame lines, lap it ${inches(OVERLAP_IN)} over its neighbors ` +
+  'so that the round marks match, and tape.';
+
+export const printing = ({ paper, tracing }: Plan, pages: GuidePages): Step => ({
+  title: 'Print the guides',
+  paragraphs: [
+    `Print on one side of ${PAPERS[paper].name} paper at 100% or “Actual size,” never “Fit to page.” ` +
+      `Measure the test square: it must be exactly ${inches(1)} each way.`,
+    (tracing.length > 0 ? `The tracing guide (${numbered('page', pages.tracing)}) is already reversed. ` : '') +
+      `The fusing guide (${numbered('page', pages.fusing)}) shows the quilt as it will hang.`,
+  ],
+});
+
+export const tracing = (plan: Plan): Step => ({
+  title: 'Trace or print the templates',
+  paragraphs: [
+    'Lay fusible web over the tracing guide, paper side up, and trace each template with its number and fabric letter. ' +
+      'A dashed edge tucks under another piece; it is cut just like a solid one.',
+    'To skip tracing, print the tracing guide straight onto printable fusible sheets. Use an inkjet printer only: ' +
+      'the heat of a laser printer or copier melts the glue.',
+    plan.tracing.some(page => page.kind === 'tile') &&
+      `Large templates span several pages, labeled by row and column. ${HOW_TO_JOIN_PAGES} With printable fusible, ` +
+        'trim both pages through the centers of the marks instead, and butt them together on the fabric without tape.',
+  ],
+});
+
+export function cutting({ onQuilt }: Plan): Step {
+  const joined = onQuilt.filter(piece => needsJoining(patchAround(piece.box), CLOTH_WIDTH_IN));
+  return {
+    title: 'Cut the appliqué pieces',
+    paragraphs: [
+      `Cut the templates apart, up to ${inches(ROUGH_CUT_MARGIN_IN)} outside their lines. Before you iron, lay out all ` +
+        'of one fabric’s templates on its wrong side: in rows, largest first, with their long sides running from ' +
+        'selvage to selvage where they fit.',
+      joined.length > 0 &&
+        `The cloth is too narrow for ${piecesByNumber(joined)}. First join lengths of it, as in the cutting chart.`,
+      'Fuse them glue side down, with the heat and time that the maker of your web gives. Let them cool and cut on ' +
+        'the lines. Leave the paper on until you need each piece, so that it keeps its number.',
+    ],
+  };
+}
+
+export function machineCutting({ onQuilt, offQuilt }: Plan): Step {
+  const tooLarge = onQuilt.filter(piece => !fitsMat(piece.box));
+  return {
+    title: 'Or cut by machine',
+    paragraphs: [
+      'There is one SVG cut file for each fabric, named by its letter and SKU. The pieces are already mirrored: fuse ' +
+        'web to the wrong side of the fabric and cut with that side up and Mirror off. Move pieces to suit your cloth, ' +
+        'but do not resize them.',
+      tooLarge.length > 0
+        ? `Too large for a mat that cuts ${size(MAT)}, so cut by hand: ${piecesByNumber(tooLarge)}.`
+        : `Every numbered piece fits a mat that cuts ${size(MAT)}.`,
+      offQuilt.length > 0 &&
+        `The cut files also hold ${count(offQuilt.length, 'piece')} lying wholly outside the quilt, named “off-quilt.” ` +
+          'The guides and the cloth do not allow for these, so delete them before you cut.',
+    ],
+  };
+}

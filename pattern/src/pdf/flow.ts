@@ -1,0 +1,89 @@
+import type { Booklet } from './Booklet';
+import { drawName } from './nameplate';
+import { TYPE, type TextStyle } from './theme';
+
+export const SIDE_MARGIN = 54;
+export const TOP_MARGIN = 50;
+const BOTTOM_MARGIN = 64;
+
+/** A slice of a text page that is never split. */
+export interface Block {
+  readonly height: number;
+  /** Dropped at the top of a page. */
+  readonly spaceAbove?: number;
+  /** It moves to the next page if there is less room than this. */
+  readonly roomNeeded?: number;
+  readonly keepWithNext?: boolean;
+  /** Drawn above it when it opens a page, as a table's head is. */
+  readonly continuation?: Block;
+  /** The title of the chapter that it opens. */
+  readonly chapter?: string;
+  draw(y: number): void;
+}
+
+export type TextPage = { readonly block: Block; readonly y: number }[];
+
+export const textWidth = (booklet: Booklet): number => booklet.pageWidth - 2 * SIDE_MARGIN;
+
+export const textBottom = (booklet: Booklet): number => booklet.pageHeight - BOTTOM_MARGIN;
+
+function heightKeptTogether(blocks: readonly Block[], index: number): number {
+  const block = blocks[index];
+  if (!block) return 0;
+  const following = block.keepWithNext ? heightKeptTogether(blocks, index + 1) : 0;
+  return (block.spaceAbove ?? 0) + Math.max(block.height + following, block.roomNeeded ?? 0);
+}
+
+/** Nothing is drawn yet, so the first pages can name the numbers of later ones. */
+export function paginate(booklet: Booklet, blocks: readonly Block[]): TextPage[] {
+  const pages: TextPage[] = [];
+  let y = Infinity;
+  const put = (block: Block): void => {
+    pages.at(-1)?.push({ block, y });
+    y += block.height;
+  };
+  blocks.forEach((block, index) => {
+    if (y + heightKeptTogether(blocks, index) > textBottom(booklet)) {
+      pages.push([]);
+      y = TOP_MARGIN;
+      if (block.continuation) put(block.continuation);
+    } else {
+      y += block.spaceAbove ?? 0;
+    }
+    put(block);
+  });
+  return pages;
+}
+
+export function paragraph(booklet: Booklet, text: string, style: TextStyle = TYPE.body, indent = 0): Block {
+  const width = textWidth(booklet) - indent;
+  return {
+    height: booklet.heightOfText(text, style, width),
+    spaceAbove: 6,
+    draw: y => booklet.paragraph(text, style, { x: SIDE_MARGIN + indent, y, width }),
+  };
+}
+
+export const heading = (booklet: Booklet, text: string, indent = 0): Block => ({
+  ...paragraph(booklet, text, TYPE.heading, indent),
+  spaceAbove: 18,
+  keepWithNext: true,
+});
+
+export const chapter = (booklet: Booklet, title: string): Block => ({
+  chapter: title,
+  height: 44,
+  spaceAbove: 34,
+  roomNeeded: 170,
+  keepWithNext: true,
+  draw(y) {
+    booklet.caption(title, TYPE.chapter, { x: SIDE_MARGIN, y, width: textWidth(booklet) });
+    booklet.stitches(SIDE_MARGIN, y + 36, textWidth(booklet));
+  },
+});
+
+export function drawFooter(booklet: Booklet): void {
+  const frame = { x: SIDE_MARGIN, y: booklet.pageHeight - 46, width: textWidth(booklet) };
+  drawName(booklet, TYPE.note, { ...frame, width: frame.width - 120 });
+  booklet.caption(`Pressleaf · page ${booklet.pageNumber}`, TYPE.note, { ...frame, align: 'right' });
+}

@@ -1,0 +1,37 @@
+import type { Face } from '../fonts';
+
+export const COLORS = {
+  ink: '#1e2244',
+  muted: '#5c6076',
+  marigold: '#d9921a',
+  /** Marigold, dark enough to read on white. */
+  ochre: '#96600a',
+  rule: '#d8d5cc',
+  tint: '#faf5ea',
+  gray: '#8c8c8c',
+  black: '#000000',
+  paper: '#ffffff',
+};
+
+export interface TextStyle {
+  readonly face: Face;
+  readonly size: number;
+  /** From one line to the next. */
+  readonly leading: number;
+  readonly color: string;
+  readonly tracking?: number;
+}
+
+export const TYPE = {
+  coverTitle: { face: 'title', size: 36, leading: 58, color: COLORS.ink },
+  chapter: { face: 'title', size: 24, leading: 30, color: COLORS.ink },
+  heading: { face: 'title', size: 14, leading: 19, color: COLORS.ink },
+  numeral: { face: 'title', size: 20, leading: 19, color: COLORS.marigold },
+  figure: { face: 'strong', size: 14, leading: 19, color: COLORS.ink },
+  body: { face: 'text', size: 10.5, leading: 15.5, color: COLORS.ink },
+  cell: { face: 'text', size: 9.5, leading: 13, color: COLORS.ink },
+  cellStrong: { face: 'strong', size: 9.5, leading: 13, color: COLORS.ink },
+  note: { face: 'text', size: 8.5, leading: 12, color: COLORS.muted },
+  caps: { face: 'strong', size: 7.5, leading: 12, color: COLORS.muted, tracking: 0.6 },
+  eyebrow: { face: 'strong', size: 8.5, leading: 13, color: COLORS.ochre, tracking: 0.8 },
+} satisfies Record<string, TextStyle>;

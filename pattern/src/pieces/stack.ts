@@ -1,0 +1,49 @@
+import { blockBox, borderRings, boxContainsBox, boxRing, growBox, type Box, type Design } from '@pressleaf/core';
+import { BoxIndex } from '../geometry/boxIndex';
+import type { Spot } from '../geometry/spot';
+import { Cover } from './cover';
+import { CoverProbe, splitEdges, type Stretch } from './edges';
+import type { NumberedPiece } from './patternPieces';
+import { visibleSpot } from './visibleSpot';
+
+const INDEX_CELL_IN = 6;
+
+/** A piece, with what the pieces above it leave showing. */
+export interface StackedPiece extends NumberedPiece {
+  readonly edges: readonly Stretch[];
+  /** Null when it is wholly hidden. */
+  readonly showing: Spot | null;
+}
+
+export interface Stack {
+  /** In fusing order. */
+  readonly pieces: readonly StackedPiece[];
+  /** Round the block and round each border. */
+  readonly seams: readonly Stretch[];
+}
+
+/** What a tucked piece runs under: the first border, or the binding. */
+const coverBeyond = (block: Box): Cover => new Cover([boxRing(growBox(block, 1)), boxRing(block).reverse()]);
+
+/** Works from the top down, so that a hidden piece never has to be tested against those below it. */
+export function stackPieces(design: Design, pieces: readonly NumberedPiece[]): Stack {
+  const above = new BoxIndex<Cover>(INDEX_CELL_IN);
+  const lookUnder = (piece: NumberedPiece): StackedPiece => {
+    const probe = new CoverProbe(above.overlapping(piece.box));
+    const edges = splitEdges(piece.outline, probe);
+    const showing = visibleSpot(piece.outline, probe);
+    if (showing) above.add(new Cover(piece.outline));
+    return { ...piece, edges, showing };
+  };
+  const topDown = pieces.toReversed();
+
+  const overBorders = topDown.filter(piece => !piece.placed.placement.underBorders).map(lookUnder);
+  const seams = [blockBox(design), ...borderRings(design).map(ring => ring.outer)].flatMap(box => {
+    const crossing = above.overlapping(box).filter(cover => !boxContainsBox(box, cover.box));
+    return splitEdges([boxRing(box)], new CoverProbe(crossing));
+  });
+  above.add(coverBeyond(blockBox(design)));
+  const tucked = topDown.filter(piece => piece.placed.placement.underBorders).map(lookUnder);
+
+  return { pieces: [...overBorders, ...tucked].reverse(), seams };
+}
