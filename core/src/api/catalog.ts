@@ -39,7 +39,12 @@ const changes = {
   hasMore: z.boolean(),
 };
 
-export const motifChangesSchema = z.object({ motifs: z.array(publishedMotifSchema), ...changes });
+export const motifChangesSchema = z.object({
+  motifs: z.array(publishedMotifSchema),
+  ...changes,
+  /** The latest change to any fabric. While it stays the same, there is no need to ask for fabrics. */
+  fabricsChangedAt: timeSchema.nullable(),
+});
 export type MotifChanges = z.infer<typeof motifChangesSchema>;
 
 export const fabricChangesSchema = z.object({ fabrics: z.array(fabricSchema), ...changes });

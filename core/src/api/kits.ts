@@ -77,7 +77,7 @@ export type KitOrderLine = z.infer<typeof kitOrderLineSchema>;
 
 export const kitOrderSchema = z.object({
   id: uuidSchema,
-  /** Short, for people: PL-1001. */
+  /** Short, for people: KIT-1001. */
   number: z.string(),
   patternId: uuidSchema,
   designId: uuidSchema,

@@ -1,0 +1,43 @@
+import { Module, type DynamicModule, type Provider } from '@nestjs/common';
+import { AccountModule } from './modules/account/account.module';
+import { AuthModule } from './modules/auth/auth.module';
+import { CatalogModule } from './modules/catalog/catalog.module';
+import { CommentsModule } from './modules/comments/comments.module';
+import { DesignsModule } from './modules/designs/designs.module';
+import { FeedbackModule } from './modules/feedback/feedback.module';
+import { GalleryModule } from './modules/gallery/gallery.module';
+import { HealthModule } from './modules/health/health.module';
+import { KitsModule } from './modules/kits/kits.module';
+import { ModerationModule } from './modules/moderation/moderation.module';
+import { PatternsModule } from './modules/patterns/patterns.module';
+import { StoreModule } from './modules/store/store.module';
+import { VideosModule } from './modules/videos/videos.module';
+import { PictureCache } from './shared/rendering/picture-cache';
+
+@Module({})
+class SharedModule {}
+
+@Module({
+  imports: [
+    AccountModule,
+    AuthModule,
+    CatalogModule,
+    CommentsModule,
+    DesignsModule,
+    FeedbackModule,
+    GalleryModule,
+    HealthModule,
+    KitsModule,
+    ModerationModule,
+    PatternsModule,
+    StoreModule,
+    VideosModule,
+  ],
+})
+export class AppModule {
+  /** Makes what the entry point handed in available to every feature. */
+  static with(handedIn: Provider[]): DynamicModule {
+    const providers = [...handedIn, PictureCache];
+    return { module: AppModule, imports: [{ module: SharedModule, global: true, providers, exports: providers }] };
+  }
+}

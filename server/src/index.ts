@@ -1,0 +1,16 @@
+// What another entry point needs to start the server with services of its own.
+export { SessionsService } from './modules/auth/application/sessions.service';
+export { FabricsService } from './modules/catalog/application/fabrics.service';
+export type { CardProcessor, Checkout, PaymentResult } from './modules/kits/domain/card-processor';
+export type { Purchase, ReceiptVerifier } from './modules/store/domain/receipt-verifier';
+export { UsersService } from './modules/users/application/users.service';
+export { closeOnSignal, startServer, type RunningServer } from './server';
+export { productionServices, type Services } from './services';
+export { readConfig, type Config, type Settings } from './shared/config';
+export { Database } from './shared/database/database';
+export { exitWithError, found } from './shared/errors';
+export { parseInput } from './shared/http/schemas';
+export type { Mail, Mailer } from './shared/mailer';
+export type { Renderer } from './shared/rendering/renderer';
+export { systemClock } from './shared/time';
+export { openStorage } from './storage';

@@ -1,0 +1,68 @@
+import { join } from 'node:path';
+import { Injectable } from '@nestjs/common';
+import type { Motif } from '@pressleaf/core';
+import type { CatalogQuery, MotifChanges, PublishedMotif } from '@pressleaf/core/api';
+import { bundledCatalog, motifSvg } from '@pressleaf/library';
+import { In, LessThanOrEqual } from 'typeorm';
+import { Database, type Tx } from '../../../shared/database/database';
+import { digest } from '../../../shared/digest';
+import { found } from '../../../shared/errors';
+import { DataPaths } from '../../../shared/files/data-paths';
+import { PictureCache } from '../../../shared/rendering/picture-cache';
+import { Clock, isoTime } from '../../../shared/time';
+import { FabricRow, MotifRow, PackRow } from '../domain/catalog.entities';
+import { Artwork } from './artwork';
+import { changesSince } from './changes';
+
+/** Changes with the motif's look, so that no cache keeps an old thumbnail. */
+const lookOf = (motif: Motif): string => digest(JSON.stringify(motif.pieces)).slice(0, 12);
+
+const present = (motif: Motif, pack?: PackRow): PublishedMotif => ({
+  ...motif,
+  pack: pack ? { id: pack.id, title: pack.title, releaseDate: pack.releaseDate } : null,
+  thumbnailUrl: `/motifs/${motif.id}/thumbnail?v=${lookOf(motif)}`,
+});
+
+async function withPacks(tx: Tx, rows: MotifRow[]): Promise<PublishedMotif[]> {
+  const packs = await tx.findBy(PackRow, { id: In(rows.map(row => row.packId)) });
+  const packOf = (row: MotifRow): PackRow | undefined => packs.find(pack => pack.id === row.packId);
+  return rows.map(row => present(row.motif, packOf(row)));
+}
+
+@Injectable()
+export class MotifsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly paths: DataPaths,
+    private readonly pictures: PictureCache,
+    private readonly artwork: Artwork,
+  ) {}
+
+  changes(query: CatalogQuery): Promise<MotifChanges> {
+    return this.database.write(async tx => {
+      const { rows, ...next } = await changesSince(tx, MotifRow, query, this.clock.now());
+      const latest = await tx.maximum(FabricRow, 'changedAt');
+      return { motifs: await withPacks(tx, rows), ...next, fabricsChangedAt: latest ? isoTime(latest) : null };
+    });
+  }
+
+  async get(id: string): Promise<PublishedMotif> {
+    const [published] = await this.database.read(async tx =>
+      withPacks(tx, await tx.findBy(MotifRow, { id, changedAt: LessThanOrEqual(this.clock.now()) })),
+    );
+    return published ?? present(found(bundledCatalog().motif(id), 'motif'));
+  }
+
+  async thumbnailFile(id: string): Promise<string> {
+    const motif = await this.get(id);
+    const path = join(this.paths.cache, 'motifs', `${motif.id}-${lookOf(motif)}.webp`);
+    return bundledCatalog().thumbnailPath(motif.id) ?? this.pictures.file(path, async () => ({ motif }));
+  }
+
+  async svg(id: string): Promise<string> {
+    const motif = await this.get(id);
+    const fabrics = await this.database.read(tx => this.artwork.fabrics(tx));
+    return motifSvg(motif, { motif: () => motif, fabric: fabricId => fabrics.get(fabricId) });
+  }
+}

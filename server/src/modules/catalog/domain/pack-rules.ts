@@ -1,0 +1,55 @@
+import { OWN_MOTIF_PREFIX, type Motif } from '@pressleaf/core';
+import { bundledCatalog, geometryFingerprint, svgUrlOf, type Pack } from '@pressleaf/library';
+import { isoDate } from '../../../shared/time';
+import type { MotifRow, PackRow } from './catalog.entities';
+
+export const releaseTime = ({ releaseDate }: Pick<PackRow, 'releaseDate'>): number => Date.parse(releaseDate);
+
+export interface CatalogState {
+  readonly now: number;
+  readonly storedPack: PackRow | null;
+  readonly storedMotifs: ReadonlyMap<string, MotifRow>;
+  readonly fabricIds: ReadonlySet<string>;
+}
+
+function motifProblem(motif: Motif, packId: string, { now, storedMotifs, fabricIds }: CatalogState): string | null {
+  const stored = storedMotifs.get(motif.id);
+  if (motif.id.startsWith(OWN_MOTIF_PREFIX)) return `ids that start "${OWN_MOTIF_PREFIX}" are for quilters' own shapes`;
+  if (bundledCatalog().motif(motif.id)) return 'the app already has a motif with this id. Give yours another';
+  if (stored && stored.packId !== packId) return `pack ${stored.packId} has a motif with this id. Give yours another`;
+  if (stored && stored.changedAt <= now && geometryFingerprint(stored.motif) !== geometryFingerprint(motif)) {
+    return 'it is released, so its shapes cannot change. Publish the redraw under a new id and retire this one';
+  }
+  const unknown = motif.pieces.find(piece => !fabricIds.has(piece.defaultFabricId));
+  return unknown ? `there is no fabric "${unknown.defaultFabricId}"` : null;
+}
+
+/** Why the pack cannot join the catalog as it stands. Saved designs depend on all that has been released. */
+export function packProblems(pack: Pack, state: CatalogState): string[] {
+  const { storedPack, now } = state;
+  const problems = pack.motifs.flatMap(motif => {
+    const problem = motifProblem(motif, pack.id, state);
+    return problem ? [`${motif.id}: ${problem}.`] : [];
+  });
+  if (storedPack && releaseTime(storedPack) <= now && storedPack.releaseDate !== pack.releaseDate) {
+    problems.push(`Pack ${pack.id} was released on ${storedPack.releaseDate}. Keep that date, or use a new pack id.`);
+  }
+  return problems;
+}
+
+/** The rows to store, leaving out motifs that are published as they are. */
+export function changedMotifs(pack: Pack, { now, storedPack, storedMotifs }: CatalogState): MotifRow[] {
+  // A late pack is stamped with the present, since devices have already asked about its release date.
+  const changedAt = Math.max(now, releaseTime(pack));
+  return pack.motifs.flatMap(given => {
+    const stored = storedMotifs.get(given.id);
+    const motif: Motif = {
+      ...given,
+      addedAt: stored && stored.changedAt <= now ? stored.motif.addedAt : isoDate(changedAt),
+      svgUrl: svgUrlOf(given.id),
+      retired: given.retired || (stored?.motif.retired ?? false),
+    };
+    const isSame = storedPack?.title === pack.title && JSON.stringify(motif) === JSON.stringify(stored?.motif);
+    return isSame ? [] : [{ id: motif.id, packId: pack.id, changedAt, motif }];
+  });
+}

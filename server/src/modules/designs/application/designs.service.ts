@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import type { Design } from '@pressleaf/core';
+import type { DesignList, DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import { Database, type Tx } from '../../../shared/database/database';
+import { digest } from '../../../shared/digest';
+import { ApiError, found, notFound } from '../../../shared/errors';
+import { Clock, isoTime } from '../../../shared/time';
+import { DesignRow } from '../domain/design.entity';
+import { decideSave } from '../domain/save-rule';
+
+export const versionConflict = (): ApiError =>
+  new ApiError('version_conflict', 'This design was changed on another device.');
+
+const present = ({ id, ownerId, version, updatedAt, deleted }: DesignRow): DesignVersion => ({
+  id,
+  ownerId,
+  version,
+  updatedAt: isoTime(updatedAt),
+  deleted,
+});
+
+@Injectable()
+export class DesignsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(ownerId: string): Promise<DesignList> {
+    const rows = await this.database.read(tx => tx.findBy(DesignRow, { ownerId }));
+    return { items: rows.map(present) };
+  }
+
+  async get(ownerId: string, id: string): Promise<StoredDesign> {
+    return found(await this.database.read(tx => this.find(tx, ownerId, id)), 'design');
+  }
+
+  async find(tx: Tx, ownerId: string, id: string): Promise<StoredDesign | null> {
+    const query = tx.createQueryBuilder(DesignRow, 'design').addSelect('design.document');
+    const row = await query.where({ id, ownerId }).getOne();
+    return row?.document ? { ...present(row), design: JSON.parse(row.document) as Design } : null;
+  }
+
+  save(ownerId: string, { baseVersion, design }: DesignSave): Promise<DesignVersion> {
+    const { id } = design;
+    // Parsing put the fields in one order and filled in the defaults, so equal designs give equal text.
+    const document = JSON.stringify(design);
+    const contentHash = digest(document);
+    return this.database.write(async tx => {
+      const stored = await tx.findOneBy(DesignRow, { id });
+      if (stored && stored.ownerId !== ownerId) throw notFound('design');
+      const outcome = decideSave(stored, baseVersion, contentHash);
+      if (outcome.action === 'conflict') throw versionConflict();
+      const { version } = outcome;
+      if (stored && outcome.action === 'confirm') return present({ ...stored, version, deleted: false });
+      const row = { id, ownerId, version, deleted: false, contentHash, updatedAt: this.clock.now(), document };
+      await tx.upsert(DesignRow, row, ['id']);
+      return present(row);
+    });
+  }
+
+  remove(ownerId: string, id: string, baseVersion: number): Promise<DesignVersion> {
+    return this.database.write(async tx => {
+      const stored = found(await tx.findOneBy(DesignRow, { id, ownerId }), 'design');
+      if (stored.deleted) return present(stored);
+      if (stored.version !== baseVersion) throw versionConflict();
+      const tombstone = { version: stored.version + 1, deleted: true, updatedAt: this.clock.now(), document: null };
+      await tx.update(DesignRow, { id }, tombstone);
+      return present({ ...stored, ...tombstone });
+    });
+  }
+}

@@ -1,0 +1,15 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+/** A deleted design stays as a tombstone, so that a version number is never used twice. */
+@Entity('designs')
+export class DesignRow {
+  @PrimaryColumn('text') id!: string;
+  @Column('text') ownerId!: string;
+  @Column('integer') version!: number;
+  @Column('boolean') deleted!: boolean;
+  /** On a tombstone, of the content that was deleted. */
+  @Column('text') contentHash!: string;
+  @Column('integer') updatedAt!: number;
+  /** The design's JSON. */
+  @Column('text', { nullable: true, select: false }) document?: string | null;
+}

@@ -1,0 +1,51 @@
+import { Controller, Delete, Get, Param, Put } from '@nestjs/common';
+import {
+  designDeletionSchema,
+  designListSchema,
+  designSaveSchema,
+  designVersionSchema,
+  storedDesignSchema,
+} from '@pressleaf/core/api';
+import type { DesignDeletion, DesignList, DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import { ApiError } from '../../../shared/errors';
+import { UserId } from '../../../shared/http/access';
+import { BodyOf, QueryOf, Returns } from '../../../shared/http/schemas';
+import { DesignsService } from '../application/designs.service';
+
+@Controller('designs')
+export class DesignsController {
+  constructor(private readonly designs: DesignsService) {}
+
+  @Get()
+  @Returns(designListSchema)
+  list(@UserId() userId: string): Promise<DesignList> {
+    return this.designs.list(userId);
+  }
+
+  @Get(':id')
+  @Returns(storedDesignSchema)
+  get(@UserId() userId: string, @Param('id') id: string): Promise<StoredDesign> {
+    return this.designs.get(userId, id);
+  }
+
+  @Put(':id')
+  @Returns(designVersionSchema)
+  save(
+    @UserId() userId: string,
+    @Param('id') id: string,
+    @BodyOf(designSaveSchema) save: DesignSave,
+  ): Promise<DesignVersion> {
+    if (save.design.id !== id) throw new ApiError('invalid_input', 'The address names another design.', 'design.id');
+    return this.designs.save(userId, save);
+  }
+
+  @Delete(':id')
+  @Returns(designVersionSchema)
+  remove(
+    @UserId() userId: string,
+    @Param('id') id: string,
+    @QueryOf(designDeletionSchema) { baseVersion }: DesignDeletion,
+  ): Promise<DesignVersion> {
+    return this.designs.remove(userId, id, baseVersion);
+  }
+}

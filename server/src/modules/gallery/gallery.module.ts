@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { FavoritesService } from './application/favorites.service';
+import { GalleryPublisher } from './application/gallery-publisher';
+import { GalleryService } from './application/gallery.service';
+import { GalleryController } from './presentation/gallery.controller';
+import { SharePageController } from './presentation/share-page.controller';
+
+@Module({
+  controllers: [GalleryController, SharePageController],
+  providers: [GalleryService, GalleryPublisher, FavoritesService],
+  exports: [GalleryService, GalleryPublisher, FavoritesService],
+})
+export class GalleryModule {}

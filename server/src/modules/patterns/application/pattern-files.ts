@@ -1,0 +1,44 @@
+import { join } from 'node:path';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../../../shared/database/database';
+import { DataPaths } from '../../../shared/files/data-paths';
+import { removePath, writeWhole } from '../../../shared/files/files';
+import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
+import type { RenderedPattern } from '../../../shared/rendering/renderer';
+import { snapshotOf, type PatternRef } from './snapshot';
+
+const FILE_NAMES: Record<keyof RenderedPattern, string> = { pdf: 'pattern.pdf', cutFiles: 'cut-files.zip' };
+
+@Injectable()
+export class PatternFiles {
+  constructor(
+    private readonly database: Database,
+    private readonly paths: DataPaths,
+    private readonly pictures: PictureCache,
+  ) {}
+
+  path(pattern: PatternRef, file: keyof RenderedPattern): string {
+    return join(this.folder(pattern), FILE_NAMES[file]);
+  }
+
+  picture(pattern: PatternRef, size: PictureSize): Promise<string> {
+    return this.pictures.quilt(this.folder(pattern), size, () => this.database.read(tx => snapshotOf(tx, pattern)));
+  }
+
+  async store(pattern: PatternRef, { pdf, cutFiles }: RenderedPattern): Promise<void> {
+    await writeWhole(this.path(pattern, 'pdf'), pdf);
+    await writeWhole(this.path(pattern, 'cutFiles'), cutFiles);
+  }
+
+  remove(pattern: PatternRef): Promise<void> {
+    return removePath(this.folder(pattern));
+  }
+
+  removeAllOf(ownerId: string): Promise<void> {
+    return removePath(join(this.paths.patterns, ownerId));
+  }
+
+  private folder({ ownerId, id }: PatternRef): string {
+    return join(this.paths.patterns, ownerId, id);
+  }
+}

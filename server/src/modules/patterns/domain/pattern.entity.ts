@@ -1,0 +1,29 @@
+import type { Design } from '@pressleaf/core';
+import type { Paper, PatternStatus, StoreReview } from '@pressleaf/core/api';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { QuiltFactsColumns } from '../../../shared/database/quilt-facts';
+
+/** A pattern, and until it is ready, its job in the queue. */
+@Entity('patterns')
+export class PatternRow extends QuiltFactsColumns {
+  @PrimaryColumn('text') id!: string;
+  @Column('text') ownerId!: string;
+  /** What a gem buys: one version of one design, on either paper. */
+  @Column('text') edition!: string;
+  @Column('text') designId!: string;
+  @Column('integer') designVersion!: number;
+  @Column('text', { nullable: true }) galleryId!: string | null;
+  @Column('text', { nullable: true }) sourceGalleryId!: string | null;
+  @Column('text') name!: string;
+  @Column('text') paper!: Paper;
+  @Column('text') status!: PatternStatus;
+  /** A gem is set aside, to be debited when the pattern is ready. */
+  @Column('boolean') holdsGem!: boolean;
+  @Column('integer') attempts!: number;
+  @Column('integer', { nullable: true }) pdfBytes!: number | null;
+  @Column('integer', { nullable: true }) svgZipBytes!: number | null;
+  /** At most one pattern of an edition carries its review. */
+  @Column('text') storeReview!: StoreReview;
+  @Column('integer') createdAt!: number;
+  @Column('simple-json', { select: false }) design?: Design;
+}

@@ -1,0 +1,68 @@
+import { Controller, Get, Param, Post, Res } from '@nestjs/common';
+import {
+  pageOf,
+  pageQuerySchema,
+  patternQuoteQuerySchema,
+  patternQuoteSchema,
+  patternRequestSchema,
+  patternSchema,
+} from '@pressleaf/core/api';
+import type { Page, PageQuery, Pattern, PatternQuote, PatternQuoteQuery, PatternRequest } from '@pressleaf/core/api';
+import type { Response } from 'express';
+import { UserId } from '../../../shared/http/access';
+import { BodyOf, QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
+import { sendFile } from '../../../shared/http/send-file';
+import { PatternFiles } from '../application/pattern-files';
+import { PatternRequestsService } from '../application/pattern-requests.service';
+import { PatternsService } from '../application/patterns.service';
+
+@Controller('patterns')
+export class PatternsController {
+  constructor(
+    private readonly patterns: PatternsService,
+    private readonly requests: PatternRequestsService,
+    private readonly files: PatternFiles,
+  ) {}
+
+  @Get('quote')
+  @Returns(patternQuoteSchema)
+  quote(@UserId() userId: string, @QueryOf(patternQuoteQuerySchema) query: PatternQuoteQuery): Promise<PatternQuote> {
+    return this.requests.quote(userId, query);
+  }
+
+  @Post()
+  @Returns(patternSchema, 201)
+  async request(@UserId() userId: string, @BodyOf(patternRequestSchema) request: PatternRequest): Promise<Pattern> {
+    return this.patterns.get(userId, await this.requests.request(userId, request));
+  }
+
+  @Get()
+  @Returns(pageOf(patternSchema))
+  list(@UserId() userId: string, @QueryOf(pageQuerySchema) query: PageQuery): Promise<Page<Pattern>> {
+    return this.patterns.list(userId, query);
+  }
+
+  @Get(':id')
+  @Returns(patternSchema)
+  get(@UserId() userId: string, @Param('id') id: string): Promise<Pattern> {
+    return this.patterns.get(userId, id);
+  }
+
+  @Get(':id/pdf')
+  @ReturnsFile('application/pdf')
+  async pdf(@UserId() userId: string, @Param('id') id: string, @Res() response: Response): Promise<void> {
+    sendFile(response, this.files.path(await this.patterns.getReady(userId, id), 'pdf'), 'private');
+  }
+
+  @Get(':id/cut-files')
+  @ReturnsFile('application/zip')
+  async cutFiles(@UserId() userId: string, @Param('id') id: string, @Res() response: Response): Promise<void> {
+    sendFile(response, this.files.path(await this.patterns.getReady(userId, id), 'cutFiles'), 'private');
+  }
+
+  @Get(':id/thumbnail')
+  @ReturnsFile('image/jpeg')
+  async thumbnail(@UserId() userId: string, @Param('id') id: string, @Res() response: Response): Promise<void> {
+    sendFile(response, await this.files.picture(await this.patterns.getReady(userId, id), 'thumbnail'), 'private');
+  }
+}

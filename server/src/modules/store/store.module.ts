@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { UsersModule } from '../users/users.module';
+import { EntitlementsService } from './application/entitlements.service';
+import { StoreController } from './presentation/store.controller';
+
+@Module({ imports: [UsersModule], controllers: [StoreController], providers: [EntitlementsService] })
+export class StoreModule {}

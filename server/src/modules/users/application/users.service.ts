@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { AccountChange, Product, Role, User } from '@pressleaf/core/api';
+import { In, Not } from 'typeorm';
+import type { Tx } from '../../../shared/database/database';
+import { ApiError } from '../../../shared/errors';
+import { Clock, isoTime } from '../../../shared/time';
+import { ANONYMOUS_HANDLE, isReservedHandle, randomHandle } from '../domain/handles';
+import { extendedPass, isPassActive } from '../domain/pass';
+import { UserRow } from '../domain/user.entity';
+
+export const signedOut = (): ApiError => new ApiError('signed_out', 'Please sign in to continue.');
+
+/** Other modules change users as part of their own transactions, so every method takes one. */
+@Injectable()
+export class UsersService {
+  constructor(private readonly clock: Clock) {}
+
+  async get(tx: Tx, id: string): Promise<User> {
+    return this.present(await this.row(tx, id));
+  }
+
+  async findByEmail(tx: Tx, email: string): Promise<User | null> {
+    const row = await tx.findOneBy(UserRow, { email });
+    return row && this.present(row);
+  }
+
+  async findOrCreate(tx: Tx, email: string): Promise<User> {
+    const known = await this.findByEmail(tx, email);
+    if (known) return known;
+    let handle = randomHandle();
+    while (await tx.existsBy(UserRow, { handle })) handle = randomHandle();
+    const row: UserRow = {
+      id: randomUUID(),
+      email,
+      handle,
+      role: 'quilter',
+      gemBalance: 0,
+      passExpiresAt: null,
+      paper: 'letter',
+      createdAt: this.clock.now(),
+    };
+    await tx.insert(UserRow, row);
+    return this.present(row);
+  }
+
+  async change(tx: Tx, id: string, change: AccountChange & { role?: Role }): Promise<User> {
+    const { handle } = change;
+    if (handle && (isReservedHandle(handle) || (await tx.existsBy(UserRow, { handle, id: Not(id) })))) {
+      throw new ApiError('handle_taken', 'That handle is taken. Try another.', 'handle');
+    }
+    if (Object.values(change).some(Boolean)) await tx.update(UserRow, { id }, change);
+    return this.get(tx, id);
+  }
+
+  async grant(tx: Tx, id: string, goods: Pick<Product, 'quantity' | 'daysGranted'>): Promise<void> {
+    const row = await this.row(tx, id);
+    const passExpiresAt = goods.daysGranted
+      ? extendedPass(row.passExpiresAt, goods.daysGranted, this.clock.now())
+      : row.passExpiresAt;
+    await tx.update(UserRow, { id }, { gemBalance: row.gemBalance + goods.quantity, passExpiresAt });
+  }
+
+  async debitGem(tx: Tx, id: string): Promise<void> {
+    await tx.decrement(UserRow, { id }, 'gemBalance', 1);
+  }
+
+  async moderators(tx: Tx): Promise<User[]> {
+    const rows = await tx.find(UserRow, { where: { role: 'moderator' }, order: { email: 'ASC' } });
+    return rows.map(row => this.present(row));
+  }
+
+  /** Looks up a page's authors in one query. */
+  async handleLookup(tx: Tx, ids: string[]): Promise<(id: string) => string> {
+    const rows = await tx.find(UserRow, { select: { id: true, handle: true }, where: { id: In(ids) } });
+    return id => rows.find(row => row.id === id)?.handle ?? ANONYMOUS_HANDLE;
+  }
+
+  /** Foreign keys remove or anonymize the user's rows in every other table. */
+  async remove(tx: Tx, id: string): Promise<void> {
+    await tx.delete(UserRow, { id });
+  }
+
+  private async row(tx: Tx, id: string): Promise<UserRow> {
+    const row = await tx.findOneBy(UserRow, { id });
+    // The account was deleted while this request waited its turn.
+    if (!row) throw signedOut();
+    return row;
+  }
+
+  private present({ id, email, handle, role, gemBalance, passExpiresAt, paper, createdAt }: UserRow): User {
+    return {
+      id,
+      email,
+      handle,
+      role,
+      gemBalance,
+      passExpiresAt: passExpiresAt === null ? null : isoTime(passExpiresAt),
+      hasActivePass: isPassActive(passExpiresAt, this.clock.now()),
+      paper,
+      createdAt: isoTime(createdAt),
+    };
+  }
+}

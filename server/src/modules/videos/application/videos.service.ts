@@ -1,0 +1,66 @@
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Injectable } from '@nestjs/common';
+import type { VideoList } from '@pressleaf/core/api';
+import { Database } from '../../../shared/database/database';
+import { found, OperatorError } from '../../../shared/errors';
+import { ASSETS_DIR, DataPaths } from '../../../shared/files/data-paths';
+import { removePath, writeWhole } from '../../../shared/files/files';
+import { Clock } from '../../../shared/time';
+import { VideoRow, type VideoDetails, type VideoOnDisk } from '../domain/video.entity';
+
+async function shippedVideos(): Promise<VideoOnDisk[]> {
+  const folder = join(ASSETS_DIR, 'videos');
+  const videos = JSON.parse(await readFile(join(folder, 'videos.json'), 'utf8')) as VideoOnDisk[];
+  return videos.map(video => ({ ...video, file: join(folder, video.file), poster: join(folder, video.poster) }));
+}
+
+@Injectable()
+export class VideosService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly paths: DataPaths,
+  ) {}
+
+  async list(): Promise<VideoList> {
+    const items = (await this.all()).map(({ id, title, summary, durationSec }) => ({
+      id,
+      title,
+      summary,
+      durationSec,
+      streamUrl: `/videos/${id}/stream`,
+      posterUrl: `/videos/${id}/poster`,
+    }));
+    return { items };
+  }
+
+  async get(id: string): Promise<VideoOnDisk> {
+    const video = (await this.all()).find(candidate => candidate.id === id);
+    return found(video, 'video');
+  }
+
+  /** Replaces an added video with the same id. */
+  async add(details: VideoDetails, sourceFile: string, posterJpeg: Uint8Array): Promise<void> {
+    const { file, poster } = this.filesOf(details.id);
+    await writeWhole(poster, posterJpeg);
+    await writeWhole(file, createReadStream(sourceFile));
+    await this.database.write(tx => tx.upsert(VideoRow, { ...details, createdAt: this.clock.now() }, ['id']));
+  }
+
+  async remove(id: string): Promise<void> {
+    const { affected } = await this.database.write(tx => tx.delete(VideoRow, { id }));
+    if (!affected) throw new OperatorError(`No video was added with the id "${id}".`);
+    await Promise.all(Object.values(this.filesOf(id)).map(removePath));
+  }
+
+  private async all(): Promise<VideoOnDisk[]> {
+    const added = await this.database.read(tx => tx.find(VideoRow, { order: { createdAt: 'ASC' } }));
+    return [...(await shippedVideos()), ...added.map(row => ({ ...row, ...this.filesOf(row.id) }))];
+  }
+
+  private filesOf(id: string): Pick<VideoOnDisk, 'file' | 'poster'> {
+    return { file: join(this.paths.videos, `${id}.mp4`), poster: join(this.paths.videos, `${id}.jpg`) };
+  }
+}

@@ -1,0 +1,31 @@
+import { Controller, Get, Param, Res } from '@nestjs/common';
+import { videoListSchema, type VideoList } from '@pressleaf/core/api';
+import type { Response } from 'express';
+import { Open } from '../../../shared/http/access';
+import { Returns, ReturnsFile } from '../../../shared/http/schemas';
+import { sendFile } from '../../../shared/http/send-file';
+import { VideosService } from '../application/videos.service';
+
+@Controller('videos')
+@Open()
+export class VideosController {
+  constructor(private readonly videos: VideosService) {}
+
+  @Get()
+  @Returns(videoListSchema)
+  list(): Promise<VideoList> {
+    return this.videos.list();
+  }
+
+  @Get(':id/stream')
+  @ReturnsFile('video/mp4')
+  async stream(@Param('id') id: string, @Res() response: Response): Promise<void> {
+    sendFile(response, (await this.videos.get(id)).file, 'public');
+  }
+
+  @Get(':id/poster')
+  @ReturnsFile('image/jpeg')
+  async poster(@Param('id') id: string, @Res() response: Response): Promise<void> {
+    sendFile(response, (await this.videos.get(id)).poster, 'public');
+  }
+}

@@ -1,0 +1,87 @@
+import 'reflect-metadata';
+import type { IncomingMessage } from 'node:http';
+import { ConsoleLogger, Logger, type LogLevel } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+import { AppModule } from './app.module';
+import { PAYMENT_RESULT_PATH } from './modules/kits/domain/card-processor';
+import { PatternQueue } from './modules/patterns/application/pattern-queue';
+import { serviceProviders, type Services } from './services';
+import { exitWithError } from './shared/errors';
+import { BODY_LIMIT_MB, ErrorFilter } from './shared/http/error.filter';
+import { listen, stopListening } from './shared/http/listening';
+import { serveOpenApi } from './shared/http/open-api';
+import { requestLog } from './shared/http/request-log';
+import { openStorage, storageProviders } from './storage';
+
+export interface RunningServer {
+  readonly app: NestExpressApplication;
+  readonly url: string;
+  /** Lets requests finish, and leaves unfinished patterns queued for the next start. */
+  close(): Promise<void>;
+}
+
+const jsonLogger = (from: LogLevel): ConsoleLogger => new ConsoleLogger({ json: true, logLevels: [from] });
+
+function setUpHttp(app: NestExpressApplication, { config }: Services): void {
+  app.set('trust proxy', config.TRUSTED_PROXIES);
+  app.use(requestLog);
+  // Pictures are shown on other sites, and HTTPS is the proxy's job.
+  app.use(
+    helmet({
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    }),
+  );
+  // Designs and motifs are worth compressing; a page of a list is not worth the processor time.
+  app.use(compression({ threshold: '32kb' }));
+  // A processor signs the exact bytes that it posts.
+  app.useBodyParser('raw', { type: (request: IncomingMessage) => request.url?.split('?')[0] === PAYMENT_RESULT_PATH });
+  app.useBodyParser('json', { limit: `${BODY_LIMIT_MB}mb` });
+  app.useGlobalFilters(new ErrorFilter());
+  serveOpenApi(app);
+}
+
+/** `prepare` lets an entry point add middleware or routes of its own, ahead of the API's. */
+export async function startServer(
+  services: Services,
+  prepare?: (app: NestExpressApplication) => void | Promise<void>,
+): Promise<RunningServer> {
+  const { config, renderer } = services;
+  const storage = await openStorage(config.DATA_DIR);
+  const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
+  const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
+  const app = await NestFactory.create<NestExpressApplication>(module, options);
+  const queue = app.get(PatternQueue);
+
+  async function close(): Promise<void> {
+    await stopListening(app);
+    await Promise.all([queue.stop(), renderer.close()]);
+    await storage.database.close();
+  }
+
+  try {
+    await prepare?.(app);
+    setUpHttp(app, services);
+    const url = await listen(app, config);
+    Logger.overrideLogger(jsonLogger(config.LOG_LEVEL));
+    // Only once the port is ours: a second server started by mistake must not take over the first one's jobs.
+    await queue.start();
+    return { app, url, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+export function closeOnSignal(server: Pick<RunningServer, 'close'>): void {
+  // Ctrl-C arrives twice under npm, which passes on its own.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      closing ??= server.close().then(() => process.exit(0), exitWithError);
+    });
+  }
+}

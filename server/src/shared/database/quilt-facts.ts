@@ -1,0 +1,24 @@
+import { fabricCount, finishedSize, pieceCount, type Design } from '@pressleaf/core';
+import type { QuiltFacts } from '@pressleaf/core/api';
+import { Column } from 'typeorm';
+
+/** Kept beside a snapshot, so that lists never have to read it. */
+export abstract class QuiltFactsColumns implements QuiltFacts {
+  @Column('real') widthIn!: number;
+  @Column('real') heightIn!: number;
+  @Column('integer') pieceCount!: number;
+  @Column('integer') fabricCount!: number;
+}
+
+export const measureQuilt = (design: Design): QuiltFacts => ({
+  ...finishedSize(design),
+  pieceCount: pieceCount(design),
+  fabricCount: fabricCount(design),
+});
+
+export const factsOf = (row: QuiltFacts): QuiltFacts => ({
+  widthIn: row.widthIn,
+  heightIn: row.heightIn,
+  pieceCount: row.pieceCount,
+  fabricCount: row.fabricCount,
+});

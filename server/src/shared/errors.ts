@@ -1,0 +1,41 @@
+import type { ErrorCode } from '@pressleaf/core/api';
+
+/** The one exception that requests end in. Its message is shown to the quilter. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+export const notFound = (what: string): ApiError => new ApiError('not_found', `That ${what} could not be found.`);
+
+/** For things that belong to someone else too, so that a reply never confirms that they exist. */
+export function found<Value>(value: Value | null | undefined, what: string): Value {
+  if (value === null || value === undefined) throw notFound(what);
+  return value;
+}
+
+/** Stops a command. Its message tells whoever ran it what to put right. */
+export class OperatorError extends Error {}
+
+export const messageOf = (error: unknown): string => (error as Partial<Error> | null)?.message ?? String(error);
+
+/** What may be logged. The error itself can carry query parameters or a request body. */
+export const stackOf = (error: unknown): string => (error as Partial<Error> | null)?.stack ?? String(error);
+
+export const codeOf = (error: unknown): string | undefined => (error as NodeJS.ErrnoException | null)?.code;
+
+/** A mistake gets its message, and a fault in the program its stack. */
+export function describeFailure(error: unknown): string {
+  const fromSystemCall = (error as NodeJS.ErrnoException | null)?.syscall !== undefined;
+  return error instanceof OperatorError || fromSystemCall ? messageOf(error) : stackOf(error);
+}
+
+export function exitWithError(error: unknown): never {
+  console.error(describeFailure(error));
+  process.exit(1);
+}

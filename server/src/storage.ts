@@ -1,0 +1,53 @@
+import type { Provider } from '@nestjs/common';
+import { FirstRelease1799280000000 } from './migrations/1799280000000-first-release';
+import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
+import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
+import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
+import { DesignRow } from './modules/designs/domain/design.entity';
+import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
+import { FavoriteRow, GalleryItemRow, GallerySnapshotRow } from './modules/gallery/domain/gallery.entities';
+import { KitOrderRow } from './modules/kits/domain/kit-order.entity';
+import { PatternRow } from './modules/patterns/domain/pattern.entity';
+import { EntitlementRow } from './modules/store/domain/entitlement.entity';
+import { UserRow } from './modules/users/domain/user.entity';
+import { VideoRow } from './modules/videos/domain/video.entity';
+import { Database } from './shared/database/database';
+import { DataPaths } from './shared/files/data-paths';
+
+export const ENTITIES = [
+  CommentReportRow,
+  CommentRow,
+  DesignRow,
+  EntitlementRow,
+  FabricRow,
+  FavoriteRow,
+  FeedbackRow,
+  GalleryItemRow,
+  GallerySnapshotRow,
+  KitOrderRow,
+  MotifRow,
+  PackRow,
+  PatternRow,
+  SessionRow,
+  SignInCodeRow,
+  UserRow,
+  VideoRow,
+];
+
+const MIGRATIONS = [FirstRelease1799280000000];
+
+export interface Storage {
+  readonly paths: DataPaths;
+  readonly database: Database;
+}
+
+/** Creates the database if there is none, and brings it up to date. */
+export async function openStorage(dataDir: string): Promise<Storage> {
+  const paths = new DataPaths(dataDir);
+  return { paths, database: await Database.open(paths.database, { entities: ENTITIES, migrations: MIGRATIONS }) };
+}
+
+export const storageProviders = ({ paths, database }: Storage): Provider[] => [
+  { provide: DataPaths, useValue: paths },
+  { provide: Database, useValue: database },
+];
