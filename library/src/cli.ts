@@ -26,14 +26,26 @@ program
 
 program
   .command('check')
-  .description('hold motifs to the cuttability rules')
+  .description('judge the named sources, or with no names, all that was built')
   .argument('[names...]', 'motif ids or category folders')
   .option('--names', "list each motif's piece names")
-  .action((names: string[], options: { names?: boolean }) => {
+  .action(async (names: string[], options: { names?: boolean }) => {
+    if (names.length === 0) return (await import('./commands/catalog')).checkAll();
     const { verdicts, passed } = reviewSources(names, options.names);
     console.log(verdicts.join('\n'));
     if (!passed) process.exitCode = 1;
   });
+
+program
+  .command('build')
+  .description('bring library/catalog and library/packs up to date')
+  .option('--force', 'write every motif and thumbnail again')
+  .action(async (options: { force?: boolean }) => (await import('./commands/catalog')).build(options));
+
+program
+  .command('release')
+  .description('record the built geometry, which may then never change')
+  .action(async () => (await import('./commands/catalog')).release());
 
 program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));

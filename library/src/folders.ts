@@ -6,3 +6,12 @@ export const CATALOG_DIR = path.join(LIBRARY_DIR, 'catalog');
 export const PACKS_DIR = path.join(LIBRARY_DIR, 'packs');
 export const MOTIF_SOURCES_DIR = path.join(LIBRARY_DIR, 'motifs');
 export const CACHE_DIR = path.join(LIBRARY_DIR, '.cache');
+
+/** Where a build reads and writes. */
+export interface Folders {
+  readonly sources: string;
+  readonly catalog: string;
+  readonly packs: string;
+}
+
+export const FOLDERS: Folders = { sources: MOTIF_SOURCES_DIR, catalog: CATALOG_DIR, packs: PACKS_DIR };

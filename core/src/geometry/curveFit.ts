@@ -1,7 +1,9 @@
 import { createTangent, fitCubic } from 'fit-curve';
 import { simplify } from './clipping';
+import { sampleCubic, tightenCubic, type Cubic } from './cubic';
 import { distance, distanceToSegment, type Point } from './point';
 import type { Region, Ring } from './region';
+import { turnAt, vertexAt } from './vertices';
 
 type Pair = [number, number];
 
@@ -9,30 +11,18 @@ type Pair = [number, number];
 interface Segment {
   readonly controls?: readonly [Point, Point];
   readonly end: Point;
+  readonly endsAtCorner?: boolean;
 }
 
 const SHARP_TURN = (50 * Math.PI) / 180;
 const LONE_TURN = (15 * Math.PI) / 180;
-const CURVE_SAMPLES = 24;
-/** A handle this long keeps its direction with one decimal fewer. */
-const LONG_HANDLE_IN = 0.3;
+const TARGETS_PER_CURVE = 10;
+const TIGHTENING_STEPS = 3;
+/** A handle this long keeps its direction well enough with one decimal fewer. */
+const LONG_HANDLE_IN = { smooth: 0.25, corner: 0.08 };
 
 const toPair = ({ x, y }: Point): Pair => [x, y];
 const toPoint = ([x, y]: Pair): Point => ({ x, y });
-
-/** Indexes wrap around, both ways. */
-export function vertexAt(ring: Ring, index: number): Point {
-  const point = ring[((index % ring.length) + ring.length) % ring.length];
-  if (!point) throw new RangeError('A ring needs at least one point');
-  return point;
-}
-
-/** How far the outline turns at a vertex, in radians clockwise. */
-export function turnAt(ring: Ring, index: number): number {
-  const [a, b, c] = [vertexAt(ring, index - 1), vertexAt(ring, index), vertexAt(ring, index + 1)];
-  const cross = (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x);
-  return Math.atan2(cross, (b.x - a.x) * (c.x - b.x) + (b.y - a.y) * (c.y - b.y));
-}
 
 /** A corner turns sharply, or far more than its neighbours, or between edges too long to be chords of one curve. */
 function isCorner(ring: Ring, index: number, tolerance: number): boolean {
@@ -54,14 +44,16 @@ function staysNear(points: Ring, line: Ring, tolerance: number): boolean {
   });
 }
 
-function sampleCubic(a: Point, b: Point, c: Point, d: Point): Ring {
-  return Array.from({ length: CURVE_SAMPLES + 1 }, (_, step) => {
-    const t = step / CURVE_SAMPLES;
-    const u = 1 - t;
-    return {
-      x: u * u * (u * a.x + 3 * t * b.x) + t * t * (3 * u * c.x + t * d.x),
-      y: u * u * (u * a.y + 3 * t * b.y) + t * t * (3 * u * c.y + t * d.y),
-    };
+/** About a dozen of a span's points, evenly spread, with both ends. */
+function thinOut(span: Ring): Ring {
+  const lengths = span.map((point, index) => distance(span[index - 1] ?? point, point));
+  const spacing = lengths.reduce((sum, length) => sum + length) / TARGETS_PER_CURVE;
+  let gap = spacing;
+  return span.filter((_, index) => {
+    gap += lengths[index] ?? 0;
+    const isDue = gap + (lengths[index + 1] ?? Infinity) / 2 >= spacing;
+    if (isDue) gap = 0;
+    return isDue;
   });
 }
 
@@ -84,7 +76,7 @@ class RingFitter {
     for (const stop of [...others, first + this.ring.length]) {
       while (from < stop) {
         const { to, segment } = this.longestSegment(from, Math.min(stop, from + this.ring.length - 1));
-        segments.push(segment);
+        segments.push({ ...segment, endsAtCorner: this.corners.has(to % this.ring.length) });
         from = to;
       }
     }
@@ -111,32 +103,41 @@ class RingFitter {
   private fitSpan(from: number, to: number): Segment | undefined {
     const span = Array.from({ length: to - from + 1 }, (_, index) => vertexAt(this.ring, from + index));
     const [start, end] = [vertexAt(span, 0), vertexAt(span, -1)];
-    if (staysNear(span, [start, end], this.tolerance / 3)) return { end };
-    // fit-curve overstates its error and would split too often, so ask it for one curve and measure that here.
-    const [curve] = fitCubic(span.map(toPair), this.tangent(from, 1), this.tangent(to, -1), Infinity);
-    if (!curve) return undefined;
-    const controls = [toPoint(curve[1]), toPoint(curve[2])] as const;
-    const samples = sampleCubic(start, ...controls, end);
+    if (staysNear(span, [start, end], Math.min(this.tolerance / 3, distance(start, end) / 60))) return { end };
+    // fit-curve overstates its error and would split too often, so it gives one curve, tightened and measured here.
+    const targets = thinOut(span);
+    const [rough] = fitCubic(targets.map(toPair), this.tangent(from, 1), this.tangent(to, -1), Infinity);
+    if (!rough) return undefined;
     // The full tolerance would make an eye lumpy.
-    const allowed = Math.max(this.tolerance / 3, Math.min(this.tolerance, distance(start, end) / 70));
-    return staysNear(span, samples, allowed) && staysNear(samples, span, allowed) ? { controls, end } : undefined;
+    const allowed = Math.max(this.tolerance / 4, Math.min(this.tolerance, distance(start, end) / 60));
+    let cubic: Cubic = [start, toPoint(rough[1]), toPoint(rough[2]), end];
+    for (let step = 0; step < TIGHTENING_STEPS; step++) {
+      cubic = tightenCubic(cubic, targets);
+      const samples = sampleCubic(cubic);
+      if (staysNear(span, samples, allowed) && staysNear(samples, span, allowed)) {
+        return { controls: [cubic[1], cubic[2]], end };
+      }
+    }
+    return undefined;
   }
 }
 
 const formatPoint = ({ x, y }: Point, decimals = 3): string =>
   `${Number(x.toFixed(decimals))} ${Number(y.toFixed(decimals))}`;
 
-const formatControl = (control: Point, anchor: Point): string =>
-  formatPoint(control, distance(control, anchor) > LONG_HANDLE_IN ? 2 : 3);
+const formatControl = (control: Point, { end, endsAtCorner }: Segment): string =>
+  formatPoint(control, distance(control, end) > LONG_HANDLE_IN[endsAtCorner ? 'corner' : 'smooth'] ? 2 : 3);
 
 function formatRing(segments: readonly Segment[]): string {
-  const ends = segments.map(({ end }) => end);
-  const commands = segments.map(({ controls, end }, index) => {
-    if (!controls) return index === segments.length - 1 ? '' : `L${formatPoint(end)}`;
-    const start = vertexAt(ends, index - 1);
-    return `C${formatControl(controls[0], start)} ${formatControl(controls[1], end)} ${formatPoint(end)}`;
+  const last = segments[segments.length - 1];
+  if (!last) return '';
+  const commands = segments.map((segment, index) => {
+    const { controls, end } = segment;
+    if (!controls) return segment === last ? '' : `L${formatPoint(end)}`;
+    const before = segments[index - 1] ?? last;
+    return `C${formatControl(controls[0], before)} ${formatControl(controls[1], segment)} ${formatPoint(end)}`;
   });
-  return `M${formatPoint(vertexAt(ends, -1))}${commands.join('')}Z`;
+  return `M${formatPoint(last.end)}${commands.join('')}Z`.replace(/ -/g, '-');
 }
 
 /**

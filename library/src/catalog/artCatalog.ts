@@ -3,12 +3,11 @@ import path from 'node:path';
 import { slugSchema, type Alphabet, type Catalog, type Fabric, type Motif } from '@pressleaf/core';
 import { CATALOG_DIR } from '../folders';
 import { readBuilt } from './files';
+import type { MotifSummary } from './summary';
 
 export interface ArtCatalog extends Catalog {
   tilePath(fabricId: string): string | undefined;
 }
-
-export type MotifSummary = Omit<Motif, 'pieces'> & { readonly pieceCount: number; readonly fabricCount: number };
 
 export interface BundledCatalog extends ArtCatalog {
   readonly motifs: readonly MotifSummary[];
@@ -17,13 +16,7 @@ export interface BundledCatalog extends ArtCatalog {
   thumbnailPath(motifId: string): string | undefined;
 }
 
-export const summaryOf = ({ pieces, ...rest }: Motif): MotifSummary => ({
-  ...rest,
-  pieceCount: pieces.length,
-  fabricCount: new Set(pieces.map(piece => piece.defaultFabricId)).size,
-});
-
-function folderCatalog(dir: string): BundledCatalog {
+export function folderCatalog(dir: string): BundledCatalog {
   const list = <T>(name: string): T[] => (fs.existsSync(path.join(dir, name)) ? readBuilt(path.join(dir, name)) : []);
   const fileOf = (folder: string, id: string, extension: string): string | undefined => {
     const file = path.join(dir, folder, id + extension);

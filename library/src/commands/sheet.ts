@@ -1,8 +1,8 @@
 import type { Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
 import { writeWhole } from '../catalog/files';
+import { hashOf } from '../catalog/fingerprint';
 import { cellsPerPage, contactSheet, type SheetLayout } from '../paint/contactSheet';
-import { hashOf } from '../sources/recipe';
 import { reviewSources } from './verdicts';
 
 export interface SheetOptions extends SheetLayout {

@@ -1,5 +1,4 @@
-import { distance, offset, turnAt, vertexAt, type Point, type Region, type Ring } from '@pressleaf/core';
-import { CUTTABLE } from './rules';
+import { CUTTABLE, distance, offset, turnAt, vertexAt, type Point, type Region, type Ring } from '@pressleaf/core';
 
 /** Fine enough for the curve fitter to read true tangents from the points. */
 const ARC_TOLERANCE_IN = 0.0004;

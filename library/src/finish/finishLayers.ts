@@ -1,4 +1,6 @@
 import {
+  CUTTABLE,
+  narrowPart,
   boxCenter,
   boxHeight,
   boxWidth,
@@ -16,9 +18,9 @@ import type { Layer } from '../kit/defineMotif';
 import { cutPieces, type Dropped } from './cutPieces';
 import { namePieces } from './pieceNames';
 import { SAFE_WIDTH_IN, strengthen } from './repair';
-import { CUTTABLE, narrowPart, smallestScale } from './rules';
+import { smallestScale } from './rules';
 
-const FIT_TOLERANCE_IN = 0.007;
+const FIT_TOLERANCE_IN = 0.009;
 
 export type Geometry = Pick<Motif, 'widthIn' | 'heightIn' | 'minScale' | 'pieces'>;
 

@@ -9,8 +9,8 @@ import {
   type Region,
 } from '@pressleaf/core';
 
-const STEP_IN = 0.009;
-const MOST_IN = 0.018;
+const STEP_IN = 0.013;
+const MOST_IN = 0.026;
 const SAME_EDGE_IN = 0.003;
 const PROBE_SPACING_IN = 0.08;
 

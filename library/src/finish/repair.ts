@@ -1,4 +1,9 @@
 import {
+  coreOf,
+  CUTTABLE,
+  holdsCircle,
+  holesOf,
+  outlinesOf,
   boxesOverlap,
   intersect,
   islands,
@@ -10,7 +15,6 @@ import {
   type Region,
 } from '@pressleaf/core';
 import { fineOffset } from './corners';
-import { coreOf, CUTTABLE, holdsCircle, holesOf, outlinesOf } from './rules';
 
 /** The rule, plus what fitting curves may take off both sides. */
 export const SAFE_WIDTH_IN = CUTTABLE.widthIn + 0.012;

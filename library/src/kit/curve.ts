@@ -1,13 +1,8 @@
-import { bearingDeg, distance, vertexAt, type Point } from '@pressleaf/core';
+import { bearingDeg, direction, distance, vertexAt, type Point } from '@pressleaf/core';
 import { mix, parsePoints, range, type GuidePoint, type Points } from './points';
 
 /** A handle's length, as a share of its chord. */
 const HANDLE = 0.35;
-
-function direction(from: Point, to: Point): Point {
-  const length = distance(from, to) || 1;
-  return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
-}
 
 /** Undefined at a corner and at an open end. */
 function tangentAt(before: Point | undefined, point: GuidePoint, after: Point | undefined): Point | undefined {

@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import type { Canvas } from '@napi-rs/canvas';
 import { placementMatrix, shapeOf, type Motif, type Piece, type PlacedPiece, type Placement } from '@pressleaf/core';
 import type { ArtCatalog } from '../catalog/artCatalog';
+import { hashOf } from '../catalog/fingerprint';
 import { BatikPainter, loadSkia } from './BatikPainter';
 
 /** The share of the picture that the motif's longer side takes. */
@@ -9,7 +9,7 @@ const FILL = 0.96;
 const WEBP_QUALITY = 80;
 
 function atRest(motif: Motif, piece: Piece): PlacedPiece {
-  const id = createHash('sha256').update(`${motif.id}/${piece.pieceId}`).digest('hex');
+  const id = hashOf(motif.id, piece.pieceId);
   const placement: Placement = {
     id,
     objectId: id,

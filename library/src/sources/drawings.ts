@@ -4,6 +4,7 @@ import { boxCenter, MOTIF_CATEGORIES, motifSchema, regionBounds, type Motif } fr
 import { z } from 'zod';
 import { PALETTE_FABRIC_IDS } from '../batik/palette';
 import { filesIn } from '../catalog/files';
+import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
 import type { Dropped } from '../finish/cutPieces';
 import { finishLayers } from '../finish/finishLayers';
@@ -11,7 +12,7 @@ import { slugOf } from '../finish/pieceNames';
 import { cuttabilityProblems } from '../finish/rules';
 import { layersOf, type MotifDrawing } from '../kit/defineMotif';
 import { PACK_TITLES, releaseDateOf, STUDIO_CREDIT, STUDIO_LICENSE } from './packs';
-import { hashOf, hashOfFiles, hashOfTools, type Made, type Recipe } from './recipe';
+import { hashOfFiles, hashOfTools, type Made, type Recipe } from './recipe';
 
 function noteOn({ layer, region, reason }: Dropped): string {
   if (reason === 'empty') return `"${layer.name}" is empty`;

@@ -1,14 +1,15 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import type { Motif } from '@pressleaf/core';
+import type { Glyph, Motif } from '@pressleaf/core';
 import { filesIn, messageOf, readBuilt, writeWhole } from '../catalog/files';
+import { hashOf } from '../catalog/fingerprint';
 import { CACHE_DIR } from '../folders';
 
 export interface Made {
   /** Missing when the source could not be drawn at all. */
   readonly motif?: Motif;
   readonly pack?: string;
+  readonly glyph?: Glyph;
   /** Broken rules, which keep a motif out of a release. */
   readonly problems: readonly string[];
   /** What finishing left out or could not mend, for the drawer to judge. */
@@ -24,9 +25,6 @@ export interface Recipe {
   hash(): string;
   make(): Made;
 }
-
-export const hashOf = (...parts: string[]): string =>
-  createHash('sha256').update(parts.join('\0')).digest('hex').slice(0, 16);
 
 /** The same whichever line endings Git checked out. */
 export const hashOfFiles = (files: readonly string[]): string =>

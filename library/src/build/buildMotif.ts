@@ -1,0 +1,69 @@
+import fs from 'node:fs';
+import type { Motif } from '@pressleaf/core';
+import { bundledCatalog } from '../catalog/artCatalog';
+import { readBuilt, writeWhole } from '../catalog/files';
+import { geometryFingerprint } from '../catalog/fingerprint';
+import { motifThumbnail } from '../paint/motifPicture';
+import { hashOfFiles, makeCached, type Recipe } from '../sources/recipe';
+import { motifFile, recipesOf, thumbnailFile, type Entry, type Library } from './ledger';
+
+/** Letters are typed, not picked, so their pictures only ever appear in lists. */
+const LETTER_THUMBNAIL_PX = 96;
+
+export interface MotifJob {
+  readonly library: Library;
+  readonly id: string;
+  readonly sourceHash: string;
+  readonly isReleased: boolean;
+}
+
+export interface MotifOutcome {
+  readonly id: string;
+  /** Missing when the motif was left as it was. */
+  readonly entry?: Entry;
+  readonly problems: readonly string[];
+  readonly notes: readonly string[];
+}
+
+const recipes = new Map<string, Recipe>();
+
+function recipeFor({ library, id, sourceHash }: MotifJob): Recipe | undefined {
+  if (!recipes.has(id + sourceHash)) {
+    for (const recipe of recipesOf(library)) recipes.set(recipe.id + recipe.hash(), recipe);
+  }
+  return recipes.get(id + sourceHash);
+}
+
+const geometryOf = ({ widthIn, heightIn, minScale, pieces }: Motif): Partial<Motif> => ({
+  widthIn,
+  heightIn,
+  minScale,
+  pieces,
+});
+
+/** Writes one motif's JSON and thumbnail. */
+export async function buildMotif(job: MotifJob): Promise<MotifOutcome> {
+  const { library, id, sourceHash, isReleased } = job;
+  const recipe = recipeFor(job);
+  if (!recipe) return { id, problems: ['its source changed during the build'], notes: [] };
+  const { motif: drawn, pack, glyph, problems } = makeCached(recipe);
+  if (!drawn || problems.length > 0) return { id, problems, notes: [] };
+
+  const file = motifFile(library, id, pack);
+  // Quilts depend on released outlines, so a later change to the source or the kit updates only the words.
+  const released = isReleased && fs.existsSync(file) ? readBuilt<Motif>(file) : drawn;
+  const isRedrawn = geometryFingerprint(released) !== geometryFingerprint(drawn);
+  const motif = isRedrawn ? { ...drawn, ...geometryOf(released) } : drawn;
+
+  writeWhole(file, `${JSON.stringify(motif)}\n`);
+  if (!pack) {
+    const thumbnail = await motifThumbnail(motif, bundledCatalog(), glyph && LETTER_THUMBNAIL_PX);
+    writeWhole(thumbnailFile(library, id), thumbnail);
+  }
+  return {
+    id,
+    entry: { sourceHash, outputHash: hashOfFiles([file]), pack, glyph },
+    problems: [],
+    notes: isRedrawn ? ['kept its released outlines; give a redraw a new id, and retire this one'] : [],
+  };
+}

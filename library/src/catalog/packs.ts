@@ -1,0 +1,38 @@
+import path from 'node:path';
+import { designSchema, motifSchema, slugSchema, type Design, type Motif } from '@pressleaf/core';
+import { z } from 'zod';
+import { CATALOG_DIR, PACKS_DIR } from '../folders';
+import { filesIn, readChecked } from './files';
+
+export const PACK_FILE = 'pack.json';
+
+export const packDetailsSchema = z.object({
+  id: slugSchema,
+  title: z.string().trim().min(1).max(80),
+  releaseDate: z.iso.date('Write the date as YYYY-MM-DD'),
+  artistCredit: motifSchema.shape.artistCredit,
+  license: motifSchema.shape.license,
+});
+export type PackDetails = z.infer<typeof packDetailsSchema>;
+
+export interface Pack extends PackDetails {
+  readonly motifs: Motif[];
+}
+
+export const motifFilesIn = (dir: string): string[] =>
+  filesIn(dir, '.json').filter(file => path.basename(file) !== PACK_FILE);
+
+/** Every motif JSON in a folder. Throws an error that names the file and the cause. */
+export const readMotifs = (dir: string): Motif[] => motifFilesIn(dir).map(file => readChecked(file, motifSchema));
+
+/** A folder of pack.json and one JSON file for each motif. */
+export const readPack = (dir: string): Pack => ({
+  ...readChecked(path.join(dir, PACK_FILE), packDetailsSchema),
+  motifs: readMotifs(dir),
+});
+
+/** The monthly packs that come with the server, oldest first. */
+export const shippedPacks = (): Pack[] => filesIn(PACKS_DIR).map(readPack);
+
+export const publisherDesigns = (): Design[] =>
+  filesIn(path.join(CATALOG_DIR, 'designs'), '.json').map(file => readChecked(file, designSchema));

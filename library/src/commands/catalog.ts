@@ -1,0 +1,34 @@
+import { buildFabrics, checkFabrics } from '../batik';
+import { buildMotifs, releaseMotifs } from '../build/buildMotifs';
+import type { Library } from '../build/ledger';
+import { checkMotifs } from '../check/checkMotifs';
+import { FOLDERS } from '../folders';
+import { TYPEFACES } from '../letters/typefaces';
+
+const LIBRARY: Library = { ...FOLDERS, typefaces: TYPEFACES };
+
+function refuse(problems: readonly string[]): void {
+  if (problems.length > 0) throw new Error(problems.map(problem => `FAIL ${problem}`).join('\n'));
+}
+
+export async function build(options: { force?: boolean }): Promise<void> {
+  const fabrics = await buildFabrics();
+  console.log(`${fabrics.total} fabrics, ${fabrics.rendered} dyed anew`);
+  // Thumbnails are painted with the tiles.
+  const { total, built, problems, notes } = await buildMotifs(LIBRARY, {
+    force: options.force || fabrics.rendered > 0,
+  });
+  console.log([...notes, `${total} motifs and letters, ${built} built anew`].join('\n'));
+  refuse(problems);
+}
+
+export function checkAll(): void {
+  const { total, problems } = checkMotifs(LIBRARY);
+  refuse([...checkFabrics(), ...problems]);
+  console.log(`${total} motifs and letters are cuttable, distinct and up to date`);
+}
+
+export function release(): void {
+  checkAll();
+  console.log(`Recorded the geometry of ${releaseMotifs(LIBRARY)} newly released motifs and letters`);
+}

@@ -1,0 +1,18 @@
+// What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
+export { bundledCatalog, catalogWith, type ArtCatalog, type BundledCatalog } from './catalog/artCatalog';
+export { colorFamilyOf, nearestFabrics } from './catalog/colors';
+export { geometryFingerprint } from './catalog/fingerprint';
+export { motifSvg, svgUrlOf } from './catalog/motifSvg';
+export {
+  packDetailsSchema,
+  publisherDesigns,
+  readMotifs,
+  readPack,
+  shippedPacks,
+  type Pack,
+  type PackDetails,
+} from './catalog/packs';
+export { summaryOf, type MotifSummary } from './catalog/summary';
+export { cuttabilityProblems } from './finish/rules';
+export { BatikPainter } from './paint/BatikPainter';
+export { motifThumbnail } from './paint/motifPicture';
