@@ -1,0 +1,2 @@
+export { buildFabrics, checkFabrics } from './buildFabrics';
+export { fabricSheets } from './fabricSheets';

@@ -1,0 +1,66 @@
+import type { Step } from './cloth';
+import { crackle, salt, sunlitNet, waxResist, woodgrain } from './finishes';
+import { billow, mottle, streak } from './grounds';
+import type { WaxPattern } from './pen';
+import { bamboo, basket, currents, grasses, kawung, ripples, scallops, stars } from './stamps/allover';
+import { blossoms, daisies, dandelions, mums, sunflowers } from './stamps/blooms';
+import { butterflies, dragonflies, feathers, paisley, shells, snowflakes } from './stamps/figures';
+import { fern, ginkgo, leaves, maple, needles, sprigs } from './stamps/foliage';
+import { beads, dots, pebbles, rice, spirals } from './stamps/marks';
+import { scatter, type Stamp } from './stamps/scatter';
+
+export interface Style {
+  readonly steps: readonly Step[];
+  readonly repeatIn: number;
+  readonly pricePerYardCents: number;
+}
+
+const dyed = (...finishes: Step[]): Style => ({ steps: [mottle, ...finishes], repeatIn: 8, pricePerYardCents: 1250 });
+const waxed = (pattern: WaxPattern): Style => ({ ...dyed(waxResist(pattern)), pricePerYardCents: 1400 });
+const stamped = (stamp: Stamp): Style => waxed(scatter(stamp));
+const scenic = (...steps: Step[]): Style => ({ steps, repeatIn: 24, pricePerYardCents: 1550 });
+
+export const STYLES = {
+  wash: dyed(),
+  salt: dyed(salt),
+  crackle: dyed(crackle),
+  woodgrain: dyed(woodgrain),
+
+  beads: stamped(beads),
+  blossoms: stamped(blossoms),
+  butterflies: stamped(butterflies),
+  daisies: stamped(daisies),
+  dandelions: stamped(dandelions),
+  dots: stamped(dots),
+  dragonflies: stamped(dragonflies),
+  feathers: stamped(feathers),
+  fern: stamped(fern),
+  ginkgo: stamped(ginkgo),
+  leaves: stamped(leaves),
+  maple: stamped(maple),
+  mums: stamped(mums),
+  needles: stamped(needles),
+  paisley: stamped(paisley),
+  pebbles: stamped(pebbles),
+  rice: stamped(rice),
+  shells: stamped(shells),
+  snowflakes: stamped(snowflakes),
+  spirals: stamped(spirals),
+  sprigs: stamped(sprigs),
+  sunflowers: stamped(sunflowers),
+
+  bamboo: waxed(bamboo),
+  basket: waxed(basket),
+  grasses: waxed(grasses),
+  kawung: waxed(kawung),
+  scallops: waxed(scallops),
+
+  streak: scenic(streak),
+  clouds: scenic(billow),
+  stars: scenic(billow, waxResist(stars)),
+  ripple: scenic(streak, waxResist(ripples, 0.85)),
+  currents: scenic(streak, waxResist(currents, 0.65)),
+  shallows: scenic(billow, sunlitNet),
+} satisfies Record<string, Style>;
+
+export type StyleName = keyof typeof STYLES;
