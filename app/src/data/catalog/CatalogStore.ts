@@ -1,0 +1,120 @@
+import { missingArtwork, OWN_MOTIF_PREFIX, type Design, type Motif } from '@pressleaf/core';
+import { Mutex } from 'async-mutex';
+import memoizeOne from 'memoize-one';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { services } from '../../domain/services';
+import { isRefusal, reportIfUnexpected } from '../api/errors';
+import { FabricAdditions } from './FabricAdditions';
+import { listMotifs, mergeFabrics } from './listing';
+import { MotifAdditions } from './MotifAdditions';
+import { thumbnailName, tileDownload } from './pictures';
+import type { AppCatalog, Bundle, Picture } from './types';
+
+const storedPicture = (name: string): Picture => ({ uri: services().files.uri(name) });
+
+/** The bundled artwork and the server's additions, as one catalog whose identity changes only with its content. */
+export class CatalogStore {
+  readonly state: StoreApi<AppCatalog>;
+  private readonly motifs: MotifAdditions;
+  private readonly fabrics: FabricAdditions;
+  /** Artwork that a design needs and that could not be fetched yet. Each check tries it again. */
+  private readonly wantedMotifs = new Set<string>();
+  private readonly wantedFabrics = new Set<string>();
+  private readonly checking = new Mutex();
+  private waitingCheck: Promise<void> | undefined;
+  private readonly listedMotifs = memoizeOne(listMotifs);
+  private readonly catalogFor = memoizeOne((..._contents: unknown[]) => this.buildCatalog());
+
+  constructor(private readonly bundle: Bundle) {
+    this.motifs = new MotifAdditions(bundle);
+    this.fabrics = new FabricAdditions(bundle);
+    this.state = createStore(() => this.latest());
+  }
+
+  /** Reads the device only. */
+  async hydrate(): Promise<void> {
+    await Promise.all([this.motifs.list.read(), this.fabrics.list.read()]);
+    this.publish();
+  }
+
+  /** Never rejects. Calls made during a check share one more, since the running one may be too early or cut off. */
+  checkForAdditions(): Promise<void> {
+    this.waitingCheck ??= this.checking.runExclusive(async () => {
+      this.waitingCheck = undefined;
+      await this.attempt(async () => {
+        const { fabricsChangedAt } = await this.motifs.update();
+        this.publish();
+        await this.fabrics.update(fabricsChangedAt);
+      });
+      await this.obtain([...this.wantedMotifs], [...this.wantedFabrics]);
+    });
+    return this.waitingCheck;
+  }
+
+  /** Never rejects: what can't be had stays missing, and arrives with a later check. */
+  ensureArtwork(design: Design): Promise<void> {
+    const { motifIds, fabricIds } = missingArtwork(design, this.latest());
+    const libraryIds = motifIds.filter(id => !id.startsWith(OWN_MOTIF_PREFIX));
+    return this.obtain(libraryIds, fabricIds);
+  }
+
+  /** A listed motif with its geometry. Undefined only if the stored copy is lost and the server is out of reach. */
+  async loadMotif(id: string): Promise<Motif | undefined> {
+    await this.obtain([id], []);
+    return this.latest().motif(id);
+  }
+
+  private async obtain(motifIds: readonly string[], fabricIds: readonly string[]): Promise<void> {
+    const lacksMotif = (id: string): boolean => !this.latest().motif(id);
+    const lacksFabric = (id: string): boolean => !this.latest().fabric(id);
+    // What is stored shows at once, without waiting on the network for the rest.
+    await this.attempt(() => Promise.all(motifIds.filter(lacksMotif).map(id => this.motifs.loadStored(id))));
+    await Promise.all([
+      ...motifIds.filter(lacksMotif).map(id => this.fetch(this.motifs, id, this.wantedMotifs)),
+      ...fabricIds.filter(lacksFabric).map(id => this.fetch(this.fabrics, id, this.wantedFabrics)),
+    ]);
+    this.publish();
+  }
+
+  private async fetch(source: MotifAdditions | FabricAdditions, id: string, wanted: Set<string>): Promise<void> {
+    wanted.add(id);
+    await source.fetch(id).catch((error: unknown) => {
+      if (isRefusal(error, 'not_found')) wanted.delete(id);
+      reportIfUnexpected(error);
+    });
+  }
+
+  private async attempt(work: () => Promise<unknown>): Promise<void> {
+    await work().catch(reportIfUnexpected);
+    this.publish();
+  }
+
+  private publish(): void {
+    this.state.setState(this.latest(), true);
+  }
+
+  private latest(): AppCatalog {
+    return this.catalogFor(this.motifs.list.items, this.motifs.loaded.size, this.fabrics.list.items);
+  }
+
+  private buildCatalog(): AppCatalog {
+    const { bundle } = this;
+    const added = this.motifs.list.items;
+    const loaded = new Map(this.motifs.loaded);
+    const fabrics = mergeFabrics(bundle, this.fabrics.list.items);
+    return {
+      motifs: this.listedMotifs(bundle, added),
+      fabrics: [...fabrics.values()],
+      alphabets: bundle.alphabets,
+      motif: id => bundle.motifGeometry.get(id)?.() ?? loaded.get(id),
+      fabric: id => fabrics.get(id),
+      motifThumbnail: id =>
+        bundle.motifThumbnails.get(id)?.() ?? (added.has(id) ? storedPicture(thumbnailName(id)) : undefined),
+      fabricTile(id) {
+        const fabric = fabrics.get(id);
+        const download = fabric && tileDownload(bundle, fabric);
+        return download ? storedPicture(download.name) : bundle.fabricTiles.get(id)?.();
+      },
+    };
+  }
+}

@@ -1,0 +1,46 @@
+import { fabricSchema, type Fabric } from '@pressleaf/core';
+import { fabricChangesSchema } from '@pressleaf/core/api';
+import { services } from '../../domain/services';
+import { api } from '../api/client';
+import { fetchPicture, tileDownload, withPictures } from './pictures';
+import { StoredList, type Cursor } from './StoredList';
+import type { Bundle } from './types';
+
+/** New fabrics from the server, and its changes to bundled ones. */
+export class FabricAdditions {
+  readonly list = new StoredList('catalog/fabrics', fabricSchema);
+
+  constructor(private readonly bundle: Bundle) {}
+
+  /** Asks only if the server's latest change, `changedAt`, is not the one already stored. */
+  async update(changedAt: string | null): Promise<void> {
+    if (changedAt === (this.list.cursor.changedAt ?? null)) return;
+    let { since } = this.list.cursor;
+    let isWhole = true;
+    for (;;) {
+      const reply = await api.get('/fabrics', fabricChangesSchema, { since });
+      const ready = await withPictures(reply.fabrics, fabric => tileDownload(this.bundle, fabric));
+      since = reply.since;
+      isWhole &&= ready.length === reply.fabrics.length;
+      const reached = reply.hasMore ? { since } : { since, changedAt };
+      await this.store(ready, isWhole ? reached : {});
+      if (!reply.hasMore) return;
+    }
+  }
+
+  async fetch(id: string): Promise<void> {
+    const fabric = await api.get(`/fabrics/${id}`, fabricSchema);
+    const hasTile = await fetchPicture(tileDownload(this.bundle, fabric));
+    // An update may have brought a newer price meanwhile.
+    if (hasTile && !this.list.items.has(id)) await this.list.put([fabric]);
+  }
+
+  private async store(fabrics: readonly Fabric[], cursor: Cursor): Promise<void> {
+    const before = this.list.items;
+    await this.list.put(fabrics, cursor);
+    for (const fabric of fabrics) {
+      const oldTile = tileDownload(this.bundle, before.get(fabric.id) ?? fabric)?.name;
+      if (oldTile && oldTile !== tileDownload(this.bundle, fabric)?.name) await services().files.remove(oldTile);
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import { LETTERS_CATEGORY, type Fabric } from '@pressleaf/core';
+import { millisecondsInWeek } from 'date-fns/constants';
+import type { AddedMotif, Bundle, ListedMotif } from './types';
+
+/** Counted back from the latest addition and not from today, so that the device's clock has no say. */
+const NEW_SPAN_MS = 3 * millisecondsInWeek;
+
+/** Each motif once. When the app bundles one that came in a pack, it keeps its place on that pack's shelf. */
+export function listMotifs(bundle: Bundle, added: ReadonlyMap<string, AddedMotif>): ListedMotif[] {
+  const merged = new Map<string, AddedMotif>();
+  for (const motif of bundle.motifSummaries) merged.set(motif.id, { ...motif, pack: null });
+  let latest = 0;
+  for (const motif of added.values()) {
+    merged.set(motif.id, merged.get(motif.id)?.retired ? { ...motif, retired: true } : motif);
+    if (motif.pack) latest = Math.max(latest, Date.parse(motif.addedAt));
+  }
+  return [...merged.values()]
+    .filter(motif => !motif.retired && motif.category !== LETTERS_CATEGORY)
+    .map(motif => ({ ...motif, isNew: motif.pack !== null && Date.parse(motif.addedAt) > latest - NEW_SPAN_MS }));
+}
+
+export const mergeFabrics = (bundle: Bundle, added: ReadonlyMap<string, Fabric>): Map<string, Fabric> =>
+  new Map([...bundle.fabrics.map(fabric => [fabric.id, fabric] as const), ...added]);

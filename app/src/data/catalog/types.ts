@@ -1,0 +1,33 @@
+import { motifSchema, type Alphabet, type Catalog, type Fabric, type Motif } from '@pressleaf/core';
+import { packSummarySchema } from '@pressleaf/core/api';
+import { z } from 'zod';
+
+/** A bundled asset or a stored file. Both react-native-svg's `href` and expo-image's `source` take it. */
+export type Picture = number | { readonly uri: string };
+
+export const addedMotifSchema = motifSchema
+  .omit({ pieces: true })
+  .extend({ pieceCount: z.int(), fabricCount: z.int(), pack: packSummarySchema.nullable() });
+/** What the device keeps in memory of a motif that the server listed. */
+export type AddedMotif = z.infer<typeof addedMotifSchema>;
+
+export type ListedMotif = AddedMotif & { readonly isNew: boolean };
+
+/** The artwork that ships in the app. Each loader runs only when its item is first used. */
+export interface Bundle {
+  readonly motifSummaries: readonly Omit<AddedMotif, 'pack'>[];
+  readonly fabrics: readonly Fabric[];
+  readonly alphabets: readonly Alphabet[];
+  readonly motifGeometry: ReadonlyMap<string, () => Motif>;
+  readonly motifThumbnails: ReadonlyMap<string, () => Picture>;
+  readonly fabricTiles: ReadonlyMap<string, () => Picture>;
+}
+
+export interface AppCatalog extends Catalog {
+  /** What the picker offers: no letters, and nothing retired. */
+  readonly motifs: readonly ListedMotif[];
+  readonly fabrics: readonly Fabric[];
+  readonly alphabets: readonly Alphabet[];
+  fabricTile(id: string): Picture | undefined;
+  motifThumbnail(id: string): Picture | undefined;
+}

@@ -1,0 +1,115 @@
+import type { Fabric } from '@pressleaf/core';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fabricIndex } from '../../../data/catalog/search';
+import { fabricsByFamily } from '../../../data/catalog/shelves';
+import { useCatalog } from '../../hooks/useCatalog';
+import { fabricStrings, pickerStrings } from '../../strings/pickers';
+import { radius, space } from '../../theme';
+import type { ChipOption } from '../common/ChipRow';
+import type { Section } from '../picker/gridRows';
+import PickerBar from '../picker/PickerBar';
+import PickerGrid from '../picker/PickerGrid';
+import { lightnessOf } from '../quilt/paint';
+import FabricPreviewSheet from './FabricPreviewSheet';
+import FabricTile from './FabricTile';
+import SelectedFabricBar from './SelectedFabricBar';
+import { useAudition } from './useAudition';
+
+interface Props {
+  /** Null when the pieces being changed have several fabrics. */
+  readonly selectedId: string | null | undefined;
+  readonly inQuiltIds: readonly string[];
+  readonly onPick: (fabricId: string) => void;
+}
+
+type Shelf = 'inQuilt' | 'recent' | 'all' | `family ${string}`;
+
+const LEAST_SWATCH_SIDE = 52;
+
+function familyChip([family, fabrics]: [string, Fabric[]]): ChipOption<Shelf> {
+  const backgroundColor = fabrics[Math.floor(fabrics.length * 0.4)]?.color;
+  return { value: `family ${family}`, label: family, leading: <View style={[styles.dot, { backgroundColor }]} /> };
+}
+
+/** Fills its parent, which may be as short as 250 points. */
+export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props): ReactElement {
+  const catalog = useCatalog();
+  const { pick, ...lists } = useAudition(selectedId, inQuiltIds, onPick);
+  const [shelf, setShelf] = useState<Shelf>('all');
+  const [query, setQuery] = useState('');
+  const [previewId, setPreviewId] = useState<string>();
+  const families = fabricsByFamily(catalog.fabrics, lightnessOf);
+  const sought = query.trim();
+  const listedIds = shelf === 'inQuilt' ? lists.inQuiltIds : shelf === 'recent' ? lists.recentIds : undefined;
+
+  const sections = useMemo((): Section<Fabric>[] => {
+    if (sought) return [{ items: fabricIndex(catalog.fabrics).search(sought) }];
+    if (listedIds) return [{ items: listedIds.flatMap(id => catalog.fabric(id) ?? []) }];
+    if (shelf === 'all') return [...families].map(([title, items]) => ({ title, items }));
+    return [...families].filter(([family]) => shelf === `family ${family}`).map(([, items]) => ({ items }));
+  }, [catalog, families, listedIds, shelf, sought]);
+
+  const renderTile = useCallback(
+    (fabric: Fabric, side: number) => (
+      <FabricTile
+        fabric={fabric}
+        side={side}
+        selected={fabric.id === selectedId}
+        onPick={pick}
+        onPreview={setPreviewId}
+      />
+    ),
+    [pick, selectedId],
+  );
+
+  const previewed = previewId ? catalog.fabric(previewId) : undefined;
+  return (
+    <View style={styles.picker}>
+      <PickerBar<Shelf>
+        compact
+        searchLabel={fabricStrings.search}
+        searchHint={fabricStrings.searchHint}
+        query={query}
+        onQuery={setQuery}
+        onSearchFocus={() => fabricIndex(catalog.fabrics)}
+        shelvesLabel={fabricStrings.shelves}
+        shelves={[
+          ...(inQuiltIds.length > 0 ? [{ value: 'inQuilt' as const, label: fabricStrings.inQuilt }] : []),
+          { value: 'recent', label: pickerStrings.recent },
+          { value: 'all', label: pickerStrings.all },
+          ...[...families].map(familyChip),
+        ]}
+        shelf={shelf}
+        onShelf={setShelf}
+      />
+      <PickerGrid
+        dense
+        shelfKey={`${shelf}/${sought}`}
+        sections={sections}
+        renderTile={renderTile}
+        leastTileSide={LEAST_SWATCH_SIDE}
+        gap={space.xs}
+        startAt={selectedId && !sought ? { anchor: selectedId, offset: -LEAST_SWATCH_SIDE } : undefined}
+        followId={selectedId ?? undefined}
+        emptyMessage={sought ? fabricStrings.empty.search(sought) : fabricStrings.empty.recent}
+      />
+      <SelectedFabricBar fabric={selectedId ? catalog.fabric(selectedId) : undefined} onPreview={setPreviewId} />
+      {previewed && (
+        <FabricPreviewSheet
+          fabric={previewed}
+          onClose={() => setPreviewId(undefined)}
+          onUse={() => {
+            setPreviewId(undefined);
+            pick(previewed.id);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1 },
+  dot: { width: space.lg, height: space.lg, borderRadius: radius.round },
+});

@@ -1,0 +1,63 @@
+import type { Fabric } from '@pressleaf/core';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fabricStrings } from '../../strings/pickers';
+import { BAR_TEXT_SCALE, colors, size, space } from '../../theme';
+import Icon from '../common/Icon';
+import Tappable from '../common/Tappable';
+import Text from '../common/Text';
+import FabricSwatch from './FabricSwatch';
+
+interface Props {
+  readonly fabric: Fabric | undefined;
+  readonly onPreview: (fabricId: string) => void;
+}
+
+const SWATCH_SIDE = 36;
+
+/** Names the fabric being auditioned. */
+export default function SelectedFabricBar({ fabric, onPreview }: Props): ReactElement {
+  if (!fabric) {
+    return (
+      <View style={styles.bar}>
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.words}>
+          {fabricStrings.nothingSelected}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Tappable aria-label={fabricStrings.closerLook(fabric)} onPress={() => onPreview(fabric.id)} style={styles.bar}>
+      <FabricSwatch fabricId={fabric.id} size={SWATCH_SIDE} />
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {fabric.name}
+        </Text>
+        <Text
+          variant="small"
+          tone={fabric.discontinued ? 'danger' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
+          {fabric.discontinued ? fabricStrings.skuDiscontinued(fabric) : fabricStrings.skuAndPrice(fabric)}
+        </Text>
+      </View>
+      <Icon icon={ZoomIn} tone="muted" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  words: { flex: 1 },
+});

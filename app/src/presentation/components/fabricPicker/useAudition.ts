@@ -1,0 +1,46 @@
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { noteRecentFabric, usePickerStore } from '../../store/pickerStore';
+
+interface Lists {
+  readonly inQuiltIds: readonly string[];
+  readonly recentIds: readonly string[];
+}
+
+interface Audition extends Lists {
+  readonly pick: (fabricId: string) => void;
+}
+
+/**
+ * Trying one fabric after another on the same piece is one audition. While it lasts, "In this quilt" and Recent hold
+ * still, so that no swatch moves under the finger and the piece's first fabric can be had back.
+ */
+export function useAudition(
+  selectedId: string | null | undefined,
+  inQuiltIds: readonly string[],
+  onPick: (fabricId: string) => void,
+): Audition {
+  const recentIds = usePickerStore(state => state.recentFabricIds);
+  const [trial, setTrial] = useState<{ readonly fabricId: string; readonly before: Lists }>();
+  const [seenId, setSeenId] = useState(selectedId);
+  if (seenId !== selectedId) {
+    setSeenId(selectedId);
+    if (trial?.fabricId !== selectedId) setTrial(undefined);
+  }
+  const lists = trial?.before ?? { inQuiltIds, recentIds };
+
+  // `pick` keeps its identity, so a tap draws two swatches again and not the whole grid.
+  const latest = useRef({ lists, onPick });
+  useLayoutEffect(() => {
+    latest.current = { lists, onPick };
+  });
+  const pick = useCallback((fabricId: string) => {
+    const before = latest.current.lists;
+    setTrial({ fabricId, before });
+    noteRecentFabric(fabricId, before.recentIds);
+    latest.current.onPick(fabricId);
+  }, []);
+
+  const withTrial = (ids: readonly string[]): readonly string[] =>
+    trial && !ids.includes(trial.fabricId) ? [...ids, trial.fabricId] : ids;
+  return { inQuiltIds: withTrial(lists.inQuiltIds), recentIds: withTrial(lists.recentIds), pick };
+}

@@ -1,0 +1,77 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
+import type { ListedMotif } from '../../../data/catalog';
+import { motifIndex } from '../../../data/catalog/search';
+import { useCatalog } from '../../hooks/useCatalog';
+import { usePickerStore } from '../../store/pickerStore';
+import { motifStrings } from '../../strings/pickers';
+import { space } from '../../theme';
+import type { GridPlace } from '../picker/gridRows';
+import PickerBar from '../picker/PickerBar';
+import PickerGrid from '../picker/PickerGrid';
+import { motifShelves } from './motifShelves';
+import MotifTile from './MotifTile';
+
+interface Props {
+  readonly onPick: (motif: ListedMotif) => void;
+  readonly onPreview: (motif: ListedMotif) => void;
+}
+
+interface Bookmark {
+  readonly shelf?: string;
+  readonly query: string;
+  readonly place?: GridPlace;
+}
+
+/** Outlives the sheet, so that the picker reopens where it was left. */
+const useBookmark = create<Bookmark>(() => ({ query: '' }));
+
+const LEAST_TILE_SIDE = 90;
+const LEAST_TILE_SIDE_WHEN_WIDE = 108;
+const WIDE_SCREEN = 380;
+const SHORT_SCREEN = 500;
+
+export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement {
+  const { motifs } = useCatalog();
+  const { width, height, fontScale } = useWindowDimensions();
+  const recentIds = usePickerStore(state => state.recentMotifIds);
+  const starredIds = usePickerStore(state => state.starredMotifIds);
+  const chosenShelf = useBookmark(bookmark => bookmark.shelf);
+  const query = useBookmark(bookmark => bookmark.query);
+  const sought = query.trim();
+
+  const shelves = useMemo(() => motifShelves(motifs, recentIds, starredIds), [motifs, recentIds, starredIds]);
+  const shelf = shelves.find(({ value }) => value === chosenShelf) ?? shelves[0];
+  const found = useMemo(() => (sought ? [{ items: motifIndex(motifs).search(sought) }] : undefined), [motifs, sought]);
+  const renderTile = useCallback(
+    (motif: ListedMotif, side: number) => <MotifTile motif={motif} side={side} onPick={onPick} onPreview={onPreview} />,
+    [onPick, onPreview],
+  );
+
+  return (
+    <>
+      <PickerBar
+        compact={height < SHORT_SCREEN}
+        searchLabel={motifStrings.search}
+        query={query}
+        onQuery={typed => useBookmark.setState({ query: typed, place: undefined })}
+        onSearchFocus={() => motifIndex(motifs)}
+        shelvesLabel={motifStrings.shelves}
+        shelves={shelves}
+        shelf={shelf.value}
+        onShelf={chosen => useBookmark.setState({ shelf: chosen, place: undefined })}
+      />
+      <PickerGrid
+        shelfKey={`${shelf.value}/${sought}`}
+        sections={found ?? shelf.sections}
+        renderTile={renderTile}
+        leastTileSide={(width < WIDE_SCREEN ? LEAST_TILE_SIDE : LEAST_TILE_SIDE_WHEN_WIDE) * Math.sqrt(fontScale)}
+        gap={space.sm}
+        startAt={useBookmark.getState().place}
+        onMove={place => useBookmark.setState({ place })}
+        emptyMessage={found ? motifStrings.empty.search(sought) : shelf.emptyMessage}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { motifPlacements, newDesign, placedPieces, type Motif } from '@pressleaf/core';
+import { useMemo, type ReactElement } from 'react';
+import Svg from 'react-native-svg';
+import { newId } from '../../../data/newId';
+import { useCatalog } from '../../hooks/useCatalog';
+import { cutEdgeIn, painter } from '../quilt/paint';
+import { runsOf } from '../quilt/stack';
+import StackNode from '../quilt/StackNode';
+
+const WITH_MARGIN = 1.12;
+const USUAL_SIDE_POINTS = 320;
+
+/** One motif in its own batiks, drawn from its curves because a thumbnail would blur this large. Fills its parent. */
+export default function MotifPicture({ motif }: { readonly motif: Motif }): ReactElement {
+  const catalog = useCatalog();
+  const paintOf = useMemo(() => painter(catalog), [catalog]);
+  const runs = useMemo(() => {
+    const block = { blockWidthIn: motif.widthIn, blockHeightIn: motif.heightIn };
+    const bare = newDesign({ id: newId(), name: motif.title, backgroundFabricId: '', ...block });
+    const placements = motifPlacements(motif, { x: 0, y: 0, scale: 1 }, newId).map((piece, z) => ({ ...piece, z }));
+    const pieces = placedPieces({ ...bare, placements }, catalog);
+    return runsOf(pieces, new Set(pieces));
+  }, [catalog, motif]);
+  const [width, height] = [motif.widthIn * WITH_MARGIN, motif.heightIn * WITH_MARGIN];
+  const edgeIn = cutEdgeIn(USUAL_SIDE_POINTS / Math.max(width, height));
+  return (
+    <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+      {runs.map(run => (
+        <StackNode key={run.key} item={run} paintOf={paintOf} edgeIn={edgeIn} />
+      ))}
+    </Svg>
+  );
+}

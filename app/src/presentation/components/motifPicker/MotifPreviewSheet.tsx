@@ -1,0 +1,64 @@
+import { formatSize, LIMITS, nearestEighth } from '@pressleaf/core';
+import Star from 'lucide-react-native/icons/star';
+import StarOff from 'lucide-react-native/icons/star-off';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { loadMotif, type ListedMotif } from '../../../data/catalog';
+import { useCatalog } from '../../hooks/useCatalog';
+import { toggleStar, usePickerStore } from '../../store/pickerStore';
+import { motifStrings } from '../../strings/pickers';
+import ButtonPair from '../common/ButtonPair';
+import Sheet from '../common/Sheet';
+import Text from '../common/Text';
+import FactGrid from '../picker/FactGrid';
+import PreviewLayout from '../picker/PreviewLayout';
+import MotifPicture from './MotifPicture';
+
+interface Props {
+  readonly motif: ListedMotif;
+  readonly onAdd: () => void;
+  readonly onClose: () => void;
+}
+
+const eighthAbove = (inches: number): number => Math.ceil(inches * 8) / 8;
+
+export default function MotifPreviewSheet({ motif, onAdd, onClose }: Props): ReactElement {
+  const drawing = useCatalog().motif(motif.id);
+  const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
+  useEffect(() => void loadMotif(motif.id), [motif.id]);
+
+  const sizeBy = (side: (inches: number) => number): string =>
+    formatSize({ widthIn: side(motif.widthIn), heightIn: side(motif.heightIn) });
+  const leastScale = Math.max(motif.minScale, LIMITS.scale.min);
+  const { facts } = motifStrings;
+  const buttons = (
+    <ButtonPair
+      secondary={{
+        label: isStarred ? motifStrings.unstar : motifStrings.star,
+        icon: isStarred ? StarOff : Star,
+        onPress: () => toggleStar(motif.id),
+      }}
+      primary={{ label: motifStrings.add, onPress: onAdd }}
+    />
+  );
+  return (
+    <Sheet title={motif.title} onClose={onClose} footer={buttons}>
+      <PreviewLayout pictureLabel={motif.title} picture={drawing && <MotifPicture motif={drawing} />}>
+        <FactGrid
+          facts={[
+            [facts.size, sizeBy(nearestEighth)],
+            [facts.smallest, sizeBy(side => Math.min(nearestEighth(side), eighthAbove(side * leastScale)))],
+            [facts.difficulty, motifStrings.difficulty(motif.pieceCount)],
+            [facts.takes, motifStrings.takes(motif)],
+          ]}
+        />
+        <View>
+          <Text variant="small">{motifStrings.credit(motif.artistCredit)}</Text>
+          <Text variant="small" tone="muted">
+            {motif.license}
+          </Text>
+        </View>
+      </PreviewLayout>
+    </Sheet>
+  );
+}

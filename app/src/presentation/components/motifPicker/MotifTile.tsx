@@ -1,0 +1,80 @@
+import { Image } from 'expo-image';
+import Star from 'lucide-react-native/icons/star';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { currentCatalog, type ListedMotif } from '../../../data/catalog';
+import { usePickerStore } from '../../store/pickerStore';
+import { motifStrings } from '../../strings/pickers';
+import { BAR_TEXT_SCALE, colors, radius, space } from '../../theme';
+import Icon from '../common/Icon';
+import Text from '../common/Text';
+import PickerTile from '../picker/PickerTile';
+
+interface Props {
+  readonly motif: ListedMotif;
+  readonly side: number;
+  readonly onPick: (motif: ListedMotif) => void;
+  readonly onPreview: (motif: ListedMotif) => void;
+}
+
+/** On a narrower tile, "Hummingbird" would break in two at the larger type. */
+const ROOMY_SIDE = 108;
+
+function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
+  const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
+  return (
+    <PickerTile
+      label={motifStrings.tile(motif, isStarred)}
+      onPick={() => onPick(motif)}
+      onPreview={() => onPreview(motif)}
+      style={[styles.tile, { width: side }]}
+    >
+      <View style={[styles.mat, { height: side }]}>
+        <Image
+          source={currentCatalog().motifThumbnail(motif.id)}
+          recyclingKey={motif.id}
+          contentFit="contain"
+          loading="eager"
+          alt=""
+          style={styles.picture}
+        />
+        {motif.isNew && (
+          <View style={styles.new}>
+            <Text variant="caption" tone="onAccent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {motifStrings.new}
+            </Text>
+          </View>
+        )}
+        {isStarred && (
+          <View style={styles.star}>
+            <Icon icon={Star} tone="accent" size={14} filled />
+          </View>
+        )}
+      </View>
+      <Text variant={side < ROOMY_SIDE ? 'caption' : 'label'} numberOfLines={2}>
+        {motif.title}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {motifStrings.pieces(motif.pieceCount)}
+      </Text>
+    </PickerTile>
+  );
+}
+
+export default memo(MotifTile);
+
+const corner = { position: 'absolute', top: space.xs, borderRadius: radius.round } as const;
+
+const styles = StyleSheet.create({
+  tile: { paddingBottom: space.xs },
+  mat: { marginBottom: space.xs, borderRadius: radius.control, backgroundColor: colors.mat, pointerEvents: 'none' },
+  picture: { flex: 1, margin: space.xxs },
+  new: {
+    ...corner,
+    left: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    backgroundColor: colors.accent,
+  },
+  star: { ...corner, right: space.xs, padding: space.xs, backgroundColor: colors.page },
+});

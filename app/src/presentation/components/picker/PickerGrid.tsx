@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useContainerSize } from '../../hooks/useContainerSize';
+import { space } from '../../theme';
+import Text from '../common/Text';
+import TileList, { type TileListProps } from './TileList';
+
+interface Props<Item> extends Omit<TileListProps<Item>, 'columns' | 'side'> {
+  /** Names what is shown. When it changes, the list starts afresh. */
+  readonly shelfKey: string;
+  readonly leastTileSide: number;
+  readonly emptyMessage?: string;
+}
+
+/** Fills its parent with as many columns of square tiles as fit. */
+export default function PickerGrid<Item extends { readonly id: string }>(props: Props<Item>): ReactElement {
+  const { shelfKey, leastTileSide, emptyMessage, ...list } = props;
+  const [container, onLayout] = useContainerSize();
+  const span = (container?.width ?? 0) - 2 * space.lg + list.gap;
+  const columns = Math.max(1, Math.floor(span / (leastTileSide + list.gap)));
+  return (
+    <View onLayout={onLayout} style={styles.grid}>
+      {list.sections.some(section => section.items.length > 0) ? (
+        container && <TileList key={shelfKey} {...list} columns={columns} side={span / columns - list.gap} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+          <Text aria-live="polite" tone="muted" centered>
+            {emptyMessage}
+          </Text>
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxl, paddingVertical: space.lg },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { pickerStrings } from '../../strings/pickers';
+import Tappable from '../common/Tappable';
+import { toggledProps } from '../common/toggledProps';
+
+interface Props {
+  readonly label: string;
+  readonly selected?: boolean;
+  readonly onPick: () => void;
+  readonly onPreview: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
+}
+
+const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: pickerStrings.closerLook }];
+
+/** A tap picks it, and a long press previews it. */
+export default function PickerTile({ label, selected, onPick, onPreview, style, children }: Props): ReactElement {
+  return (
+    <Tappable
+      aria-label={label}
+      {...toggledProps(selected)}
+      onPress={onPick}
+      onLongPress={onPreview}
+      accessibilityActions={SCREEN_READER_ACTIONS}
+      onAccessibilityAction={onPreview}
+      style={style}
+    >
+      {children}
+    </Tappable>
+  );
+}

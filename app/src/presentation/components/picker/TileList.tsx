@@ -1,0 +1,110 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { Fragment, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { space } from '../../theme';
+import Text from '../common/Text';
+import { gridRows, rowIndexOf, type GridPlace, type GridRow, type Section } from './gridRows';
+
+export interface TileListProps<Item> {
+  readonly sections: readonly Section<Item>[];
+  readonly renderTile: (item: Item, side: number) => ReactElement;
+  readonly columns: number;
+  readonly side: number;
+  readonly gap: number;
+  /** Smaller headings, for a short panel. */
+  readonly dense?: boolean;
+  readonly startAt?: GridPlace;
+  readonly onMove?: (place: GridPlace) => void;
+  /** Each time that this changes, its tile is brought into view. */
+  readonly followId?: string;
+}
+
+/** Rows this far beyond the screen are ready, so that a flick meets no blank cell. */
+const DRAW_AHEAD = 600;
+
+export default function TileList<Item extends { readonly id: string }>(props: TileListProps<Item>): ReactElement {
+  const { sections, renderTile, columns, side, gap, dense, startAt, onMove, followId } = props;
+  const list = useRef<FlashListRef<GridRow<Item>>>(null);
+  const rows = useMemo(() => gridRows(sections, columns), [sections, columns]);
+  const [start] = useState(() => ({ index: rowIndexOf(rows, startAt?.anchor), viewOffset: startAt?.offset }));
+
+  const followed = useRef(followId);
+  useEffect(() => {
+    if (followed.current === followId || !list.current) return;
+    followed.current = followId;
+    const index = rowIndexOf(rows, followId);
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (index >= 0 && (index < startIndex || index > endIndex)) {
+      void list.current.scrollToIndex({ index, viewPosition: 0.5 });
+    }
+  }, [followId, rows]);
+
+  const reportPlace = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const index = list.current?.getFirstVisibleIndex() ?? -1;
+    const [row, layout] = [rows[index], list.current?.getLayout(index)];
+    if (row && layout) onMove?.({ anchor: row.key, offset: nativeEvent.contentOffset.y - layout.y });
+  };
+
+  const renderRow = useCallback(
+    ({ item: row }: ListRenderItemInfo<GridRow<Item>>) =>
+      row.kind === 'heading' ? (
+        <View style={[styles.heading, dense && styles.denseHeading]}>
+          <Text
+            role="heading"
+            aria-level={3}
+            variant={dense ? 'caption' : 'heading'}
+            tone={dense ? 'muted' : 'text'}
+            style={styles.title}
+          >
+            {row.title}
+          </Text>
+          {row.note ? (
+            <Text variant="small" tone="muted">
+              {row.note}
+            </Text>
+          ) : null}
+        </View>
+      ) : (
+        <View style={[styles.tiles, { gap, paddingBottom: gap }]}>
+          {/* Keyed by column, so that a recycled row keeps its views. */}
+          {row.items.map((item, column) => (
+            <Fragment key={column}>{renderTile(item, side)}</Fragment>
+          ))}
+        </View>
+      ),
+    [dense, gap, renderTile, side],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.kind}
+      drawDistance={dense ? undefined : DRAW_AHEAD}
+      initialScrollIndex={start.index > 0 ? start.index : undefined}
+      initialScrollIndexParams={start}
+      onScroll={onMove && reportPlace}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
+  denseHeading: { paddingBottom: space.xs },
+  title: { flexShrink: 1 },
+  tiles: { flexDirection: 'row', paddingHorizontal: space.lg },
+});
