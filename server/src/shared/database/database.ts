@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type Sqlite from 'better-sqlite3';
+import Sqlite from 'better-sqlite3';
 import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm';
 
 /** A turn in the queue. It leaves out the methods that would start a transaction of their own. */
@@ -70,5 +70,18 @@ export class Database {
 
   close(): Promise<void> {
     return this.read(() => this.source.destroy());
+  }
+}
+
+/** For a copy that nothing else has open. */
+export function isWholeDatabase(file: string): boolean {
+  const connection = new Sqlite(file);
+  try {
+    const isMigrated = connection.prepare('SELECT 1 FROM migrations').get() !== undefined;
+    return isMigrated && connection.pragma('integrity_check', { simple: true }) === 'ok';
+  } catch {
+    return false;
+  } finally {
+    connection.close();
   }
 }

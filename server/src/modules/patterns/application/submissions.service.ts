@@ -15,7 +15,7 @@ import { snapshotOf } from './snapshot';
 
 /** Moderators see a pattern only once it is ready and its owner has submitted it. */
 const getSubmitted = async (tx: Tx, id: string): Promise<PatternRow> =>
-  found(await tx.findOneBy(PatternRow, { id, status: 'ready', storeReview: Not('none') }), 'submission');
+  found(await tx.findOneBy(PatternRow, { id, status: 'ready', storeReview: Not('none' as const) }), 'submission');
 
 @Injectable()
 export class SubmissionsService {

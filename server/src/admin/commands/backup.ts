@@ -1,0 +1,60 @@
+import { existsSync } from 'node:fs';
+import { copyFile, cp, mkdir, readdir, rename } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import type { Command } from 'commander';
+import { isWholeDatabase } from '../../shared/database/database';
+import { OperatorError } from '../../shared/errors';
+import { DataPaths, KEPT_FOLDERS } from '../../shared/files/data-paths';
+import { PARTIAL_SUFFIX, removePath } from '../../shared/files/files';
+import type { Office } from '../office';
+
+/**
+ * The database is copied first: files are written before the rows that name them, so every row finds its file.
+ * It takes its proper name last, so a copy that was cut off is never taken for a whole one.
+ */
+async function copyData(from: DataPaths, to: DataPaths, copyDatabase: (file: string) => Promise<void>): Promise<void> {
+  await mkdir(to.root, { recursive: true });
+  if ((await readdir(to.root)).length > 0) {
+    throw new OperatorError(`${to.root} is not empty, and nothing is ever overwritten. Use a new folder.`);
+  }
+  const unfinished = to.database + PARTIAL_SUFFIX;
+  try {
+    await copyDatabase(unfinished);
+    for (const folder of KEPT_FOLDERS.filter(name => existsSync(from[name]))) {
+      await cp(from[folder], to[folder], { recursive: true, filter: path => !path.endsWith(PARTIAL_SUFFIX) });
+    }
+    await rename(unfinished, to.database);
+  } finally {
+    await removePath(unfinished);
+  }
+}
+
+async function backUp(office: Office, folder: string): Promise<void> {
+  const { paths, database } = await office.storage();
+  await copyData(paths, new DataPaths(resolve(folder)), file => database.backUpTo(file));
+  office.print(`Backed up to ${folder}.`);
+}
+
+async function restore(office: Office, folder: string): Promise<void> {
+  const backup = new DataPaths(resolve(folder));
+  if (!existsSync(backup.database)) throw new OperatorError(`${folder} is not a finished backup: it has no database.`);
+  if (existsSync(`${backup.database}-wal`)) {
+    throw new OperatorError(`${folder} is a server's own folder. Make a backup of it, and restore that.`);
+  }
+  await copyData(backup, new DataPaths(office.dataDir), async file => {
+    await copyFile(backup.database, file);
+    if (!isWholeDatabase(file)) throw new OperatorError(`The database in ${folder} is damaged. Use another backup.`);
+  });
+  office.print(`Restored into ${office.dataDir}. Start the server with that DATA_DIR.`);
+}
+
+export function addBackupCommands(program: Command, office: Office): void {
+  program
+    .command('backup <folder>')
+    .description('copy the database and files into a new folder')
+    .action((folder: string) => backUp(office, folder));
+  program
+    .command('restore <folder>')
+    .description('copy a backup into DATA_DIR, which must be new or empty')
+    .action((folder: string) => restore(office, folder));
+}

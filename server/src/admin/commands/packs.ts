@@ -1,0 +1,42 @@
+import type { Command } from 'commander';
+import { PacksService, type PackListing } from '../../modules/catalog/application/packs.service';
+import { counted } from '../../shared/text';
+import type { Office } from '../office';
+import { readPackFolder, type PackOptions } from '../pack-folder';
+
+const describe = ({ id, title, motifCount, isReleased, releaseDate }: PackListing): string =>
+  `${id}  ${title}: ${counted(motifCount, 'motif')}, ${isReleased ? 'released' : 'scheduled for'} ${releaseDate}`;
+
+async function publish(office: Office, folder: string, options: PackOptions): Promise<void> {
+  const packs = await office.get(PacksService);
+  const pack = readPackFolder(folder, options);
+  const changes = await packs.publish(pack);
+  office.print(
+    changes > 0 ? `Published, with ${counted(changes, 'change')}.` : 'Already published: nothing changed.',
+    ...(await packs.list()).filter(({ id }) => id === pack.id).map(describe),
+  );
+}
+
+export function addPackCommands(program: Command, office: Office): void {
+  const packs = program.command('packs').description('publish and list motif packs, and retire motifs');
+  packs
+    .command('publish <folder>')
+    .description('publish a folder of imported motifs; the options override its pack.json, if it has one')
+    .option('--title <text>', 'shown on the shelf in the picker')
+    .option('--date <YYYY-MM-DD>', 'the release date; until then the pack is invisible')
+    .option('--credit <text>', 'the artist')
+    .option('--license <text>', 'the terms that quilters get')
+    .option('--id <id>', "the pack's id (default: the folder's name)")
+    .action((folder: string, options: PackOptions) => publish(office, folder, options));
+  packs.command('list').action(async () => {
+    const listings = await (await office.get(PacksService)).list();
+    office.print(...listings.map(describe), counted(listings.length, 'pack'));
+  });
+  packs
+    .command('retire <motif-id>')
+    .description('take a motif out of the picker')
+    .action(async (id: string) => {
+      await (await office.get(PacksService)).retire(id);
+      office.print(`${id} is retired. Designs that use it keep it.`);
+    });
+}

@@ -1,0 +1,54 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import { videoSchema } from '@pressleaf/core/api';
+import type { Command } from 'commander';
+import { z } from 'zod';
+import { VideosService } from '../../modules/videos/application/videos.service';
+import { digest } from '../../shared/digest';
+import { OperatorError } from '../../shared/errors';
+import { counted } from '../../shared/text';
+import { checked } from '../checked';
+import type { Office } from '../office';
+import { readAsJpeg } from '../pictures';
+
+type VideoOptions = Record<'title' | 'summary' | 'length' | 'poster', string>;
+
+const POSTER_SIZE = { width: 1280, withoutEnlargement: true };
+
+const secondsSchema = z
+  .string()
+  .regex(/^\d+(:[0-5]\d){1,2}$/, 'Write minutes and seconds, like 2:30')
+  .transform(text => text.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0))
+  .pipe(videoSchema.shape.durationSec);
+
+async function add(office: Office, file: string, options: VideoOptions): Promise<void> {
+  const title = checked('--title', videoSchema.shape.title, options.title);
+  const summary = checked('--summary', videoSchema.shape.summary, options.summary);
+  const durationSec = checked('--length', secondsSchema, options.length);
+  const signature = await buffer(createReadStream(file, { start: 4, end: 7 }));
+  if (signature.toString() !== 'ftyp') throw new OperatorError(`${file} is not an MP4. Export it as MP4 (H.264).`);
+  const poster = await readAsJpeg(options.poster, POSTER_SIZE);
+  const id = digest(title).slice(0, 8);
+  await (await office.get(VideosService)).add({ id, title, summary, durationSec }, file, poster);
+  office.print(`Added ${id}  ${title}`);
+}
+
+export function addVideoCommands(program: Command, office: Office): void {
+  const videos = program.command('videos').description('add tutorials of your own');
+  videos
+    .command('add <file.mp4>')
+    .description('add a video, or replace the one that you added under this title')
+    .requiredOption('--title <text>')
+    .requiredOption('--length <m:ss>')
+    .requiredOption('--poster <picture>')
+    .option('--summary <text>', 'a line under the title', '')
+    .action((file: string, options: VideoOptions) => add(office, file, options));
+  videos.command('list').action(async () => {
+    const { items } = await (await office.get(VideosService)).list();
+    office.print(...items.map(video => `${video.id}  ${video.title}`), counted(items.length, 'video'));
+  });
+  videos.command('remove <id>').action(async (id: string) => {
+    await (await office.get(VideosService)).remove(id);
+    office.print(`Removed ${id}.`);
+  });
+}

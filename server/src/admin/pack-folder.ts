@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { basename, join, resolve } from 'node:path';
+import { cuttabilityProblems, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
+import { messageOf, OperatorError } from '../shared/errors';
+import { slugOf } from '../shared/text';
+import { checked } from './checked';
+
+export type PackOptions = Partial<Record<'id' | 'title' | 'date' | 'credit' | 'license', string>>;
+
+function readFolder(folder: string): Partial<Pack> & Pick<Pack, 'motifs'> {
+  if (!existsSync(folder)) throw new OperatorError(`There is no folder ${folder}.`);
+  try {
+    return existsSync(join(folder, 'pack.json')) ? readPack(folder) : { motifs: readMotifs(folder) };
+  } catch (cause) {
+    throw new OperatorError(messageOf(cause), { cause });
+  }
+}
+
+/** Refuses a folder that holds anything a quilter could not cut. */
+export function readPackFolder(folder: string, options: PackOptions): Pack {
+  const { motifs, ...saved } = readFolder(folder);
+  if (motifs.length === 0)
+    throw new OperatorError(`${folder} has no motifs. Make them with npm run library -- import.`);
+
+  const rules = packDetailsSchema.shape;
+  const id = checked('--id', rules.id, options.id ?? saved.id ?? slugOf(basename(resolve(folder))));
+  const title = checked('--title', rules.title, options.title ?? saved.title);
+  const releaseDate = checked('--date', rules.releaseDate, options.date?.trim() ?? saved.releaseDate);
+  const artistCredit = checked('--credit', rules.artistCredit, options.credit || saved.artistCredit || undefined);
+  const license = checked('--license', rules.license, options.license || saved.license || undefined);
+
+  const problems = motifs.flatMap((motif, index) => {
+    const isRepeat = motifs.findIndex(other => other.id === motif.id) < index;
+    return (isRepeat ? ['two files have this id'] : cuttabilityProblems(motif)).map(text => `${motif.id}: ${text}.`);
+  });
+  if (problems.length > 0) throw new OperatorError(['Nothing was published.', ...problems].join('\n'));
+
+  const credited = motifs.map(motif => ({ ...motif, artistCredit, license }));
+  return { id, title, releaseDate, artistCredit, license, motifs: credited };
+}
