@@ -8,7 +8,8 @@ const LONGEST_SIZE = 40;
 
 /** Reads `20.5`, `20,5`, `20 1/2`, `20-1/2`, `20½`, `20.5"` and `20.5 in` alike. Null when the text is no size. */
 export function parseInches(typed: string): number | null {
-  if (typed.length > LONGEST_SIZE) return null;
+  // "1,000" is either one or a thousand.
+  if (typed.length > LONGEST_SIZE || typed.includes(',000')) return null;
   const plain = typed
     .trim()
     .replace(INCH_MARK, '')

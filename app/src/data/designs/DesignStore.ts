@@ -1,0 +1,169 @@
+import { copyName, EMPTY_HISTORY, type Design, type History } from '@pressleaf/core';
+import { createStore } from 'zustand/vanilla';
+import { reportError, type FileService, type KeyValueStorage } from '../../domain/services';
+import { newId } from '../newId';
+import { DesignWriter, type Content, type LoadedContent, type SaveState } from './DesignWriter';
+import { readSummaries } from './records';
+import { editedSummary, type DesignSummary } from './summary';
+
+export interface DesignsState {
+  /** Every account's, and those that wait to be deleted on the server. */
+  readonly summaries: Readonly<Record<string, DesignSummary>>;
+  readonly accountId: string | null;
+  readonly saveState: SaveState;
+}
+
+/** Neither the design's record nor its spare copy can be read, or it was deleted. */
+export class UnreadableDesignError extends Error {}
+
+/** Told at once when a design's content is replaced, or with null when it is removed. */
+export type ContentListener = (id: string, content: Content | null) => void;
+
+const thumbnailFolder = (id: string): string => `thumbnails/${id}`;
+
+export const isVisible = (summary: DesignSummary, accountId: string | null): boolean =>
+  !summary.deleted && summary.ownerId === accountId;
+
+/** The designs on this device. A change shows in `state` at once and is stored behind. */
+export class DesignStore {
+  readonly state = createStore<DesignsState>(() => ({ summaries: {}, accountId: null, saveState: 'saved' }));
+  private readonly writer: DesignWriter;
+  private readonly listeners = new Set<ContentListener>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly files: Pick<FileService, 'writeBase64' | 'remove'>,
+  ) {
+    this.writer = new DesignWriter(storage, saveState => {
+      if (saveState !== this.state.getState().saveState) this.state.setState({ saveState });
+    });
+  }
+
+  async hydrate(): Promise<void> {
+    const stored = Object.fromEntries((await readSummaries(this.storage)).map(summary => [summary.id, summary]));
+    this.state.setState(({ summaries }) => ({ summaries: { ...stored, ...summaries } }));
+    this.setAccount(this.state.getState().accountId);
+  }
+
+  summary(id: string): DesignSummary | undefined {
+    return this.state.getState().summaries[id];
+  }
+
+  ownedBy(ownerId: string | null): DesignSummary[] {
+    return Object.values(this.state.getState().summaries).filter(summary => summary.ownerId === ownerId);
+  }
+
+  /** A guest's designs join the account that signs in. */
+  setAccount(accountId: string | null): void {
+    this.state.setState({ accountId });
+    if (!accountId) return;
+    for (const { id } of this.ownedBy(null)) this.amend(id, { ownerId: accountId, syncState: 'pending' });
+  }
+
+  async forgetAccount(accountId: string): Promise<void> {
+    for (const { id } of this.ownedBy(accountId)) this.purge(id);
+    await this.flush();
+  }
+
+  create(design: Design): void {
+    this.save(design, EMPTY_HISTORY);
+    void this.flush();
+  }
+
+  /** Takes a change made on this device. */
+  save(design: Design, history: History): void {
+    const summary = editedSummary(design, this.summary(design.id), this.state.getState().accountId);
+    this.put(design.id, summary, { design, history });
+  }
+
+  /** Takes the server's copy in place of this device's, whose undo history no longer applies. */
+  replace(design: Design, server: Pick<DesignSummary, 'ownerId' | 'version' | 'updatedAt'>): void {
+    const summary = editedSummary(design, this.summary(design.id), server.ownerId);
+    this.put(design.id, { ...summary, ...server, syncState: 'synced' }, { design, history: EMPTY_HISTORY });
+  }
+
+  amend(id: string, fields: Partial<Omit<DesignSummary, 'id'>>): void {
+    const summary = this.summary(id);
+    if (summary) this.put(id, { ...summary, ...fields });
+  }
+
+  /** The content with its undo history, for the editor. */
+  open(id: string): Promise<LoadedContent> {
+    return this.load(id, true);
+  }
+
+  async read(id: string): Promise<Design> {
+    return (await this.load(id, false)).design;
+  }
+
+  async rename(id: string, name: string): Promise<void> {
+    const { design, history } = await this.open(id);
+    if (name !== design.name) this.save({ ...design, name }, history);
+  }
+
+  async duplicate(id: string): Promise<void> {
+    const design = await this.read(id);
+    this.create({ ...design, id: newId(), name: copyName(design.name) });
+  }
+
+  /** An account's design leaves its summary behind, for sync to send the deletion. */
+  remove(id: string): void {
+    const summary = this.summary(id);
+    const revision = (summary?.revision ?? 0) + 1;
+    this.erase(
+      id,
+      summary?.ownerId ? { ...summary, revision, deleted: true, syncState: 'pending', thumbnailPath: null } : null,
+    );
+  }
+
+  /** Removes every trace of a design from this device. */
+  purge(id: string): void {
+    this.erase(id, null);
+  }
+
+  /** Each revision gets a new file name, since images are cached by name. */
+  async keepThumbnail(id: string, revision: number, pngBase64: string): Promise<void> {
+    const thumbnailPath = `${thumbnailFolder(id)}/${newId()}.png`;
+    await this.files.writeBase64(thumbnailPath, pngBase64);
+    const summary = this.summary(id);
+    if (!summary || summary.deleted) return this.files.remove(thumbnailFolder(id));
+    this.amend(id, { thumbnailPath, thumbnailRevision: revision });
+    if (summary.thumbnailPath && (await this.flush())) await this.files.remove(summary.thumbnailPath);
+  }
+
+  /** Resolves to whether everything is now stored. */
+  flush(): Promise<boolean> {
+    return this.writer.flush();
+  }
+
+  onContent(listener: ContentListener): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  private async load(id: string, forEditing: boolean): Promise<LoadedContent> {
+    const loaded = await this.writer.load(id, forEditing);
+    if (!loaded) throw new UnreadableDesignError('The design cannot be read');
+    // The spare copy is a save behind. Were it taken for the synced version, an edit would undo that save everywhere.
+    if (loaded.recovered && this.summary(id)?.syncState === 'synced') this.amend(id, { version: 0 });
+    const summary = this.summary(id);
+    if (loaded.recovered && forEditing && summary) {
+      this.put(id, { ...editedSummary(loaded.design, summary, null), syncState: summary.syncState }, loaded);
+    }
+    return loaded;
+  }
+
+  private erase(id: string, summary: DesignSummary | null): void {
+    this.put(id, summary, null);
+    this.files.remove(thumbnailFolder(id)).catch(reportError);
+    void this.flush();
+  }
+
+  private put(id: string, summary: DesignSummary | null, content?: Content | null): void {
+    this.writer.queue(id, content === undefined ? { summary } : { summary, content });
+    this.state.setState(({ summaries: { [id]: _replaced, ...others } }) => ({
+      summaries: summary ? { ...others, [id]: summary } : others,
+    }));
+    if (content !== undefined) for (const listener of this.listeners) listener(id, content);
+  }
+}

@@ -1,0 +1,45 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { readJson, writeJson } from '../../../../data/storedJson';
+import { reportError } from '../../../../domain/services';
+import { editorStrings } from '../../../strings/editor';
+import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
+import Button from '../../common/Button';
+import Text from '../../common/Text';
+
+const SEEN_KEY = 'editor/hintsSeen';
+const { texts, next, last } = editorStrings.hints;
+
+/** A few short hints, each shown until it is dismissed, and never again. */
+export default function FirstHints(): ReactElement | null {
+  const [seen, setSeen] = useState<number>(texts.length);
+  useEffect(() => {
+    readJson(SEEN_KEY, z.int()).then(count => setSeen(count ?? 0), reportError);
+  }, []);
+  const text = texts[seen];
+  if (!text) return null;
+  const dismiss = (): void => {
+    setSeen(seen + 1);
+    writeJson(SEEN_KEY, seen + 1).catch(reportError);
+  };
+  return (
+    <View style={styles.hint}>
+      <Text variant="small" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.words}>
+        {text}
+      </Text>
+      <Button compact variant="quiet" label={seen === texts.length - 1 ? last : next} onPress={dismiss} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+    backgroundColor: colors.raised,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { fabricCount, finishedSize, formatSize, pieceCount } from '@pressleaf/core';
+import Info from 'lucide-react-native/icons/info';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { counted } from '../../../strings/common';
+import { editorStrings } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import { BAR_TEXT_SCALE, colors, size, space } from '../../../theme';
+import Icon from '../../common/Icon';
+import IconButton from '../../common/IconButton';
+import Tappable from '../../common/Tappable';
+import Text from '../../common/Text';
+
+function InfoBox({ editor }: EditorProps): ReactElement {
+  const design = useEditor(editor, state => state.design);
+  const finished = formatSize(finishedSize(design));
+  const counts = [counted(pieceCount(design), 'piece'), counted(fabricCount(design), 'fabric')];
+  return (
+    <Tappable
+      aria-label={panelStrings.info.open([finished, ...counts].join(', '))}
+      onPress={() => editor.arrange({ sheet: 'info' })}
+      style={styles.box}
+    >
+      <Icon icon={Info} tone="accent" size={20} />
+      <View style={styles.figures}>
+        <Text variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {finished}
+        </Text>
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {counts.join(' · ')}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+/** The live info box, with undo and redo. It stays in view whatever panel is open. */
+export default function InfoBar({ editor }: EditorProps): ReactElement {
+  const canUndo = useEditor(editor, ({ history }) => history.position > 0);
+  const canRedo = useEditor(editor, ({ history }) => history.position < history.steps.length);
+  return (
+    <View style={styles.bar}>
+      <InfoBox editor={editor} />
+      <IconButton icon={Undo} label={editorStrings.undo} disabled={!canUndo} onPress={() => editor.travel(-1)} />
+      <IconButton icon={Redo} label={editorStrings.redo} disabled={!canRedo} onPress={() => editor.travel(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs, backgroundColor: colors.card },
+  box: {
+    flex: 1,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+  },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,117 @@
+import {
+  bearingDeg,
+  blockBox,
+  boundsOf,
+  boxCenter,
+  clamp,
+  distance,
+  factorRange,
+  formatInches,
+  formatSize,
+  nearestEighth,
+  normalizeDegrees,
+  snapAngle,
+  snapLinesOf,
+  snapShift,
+  stanceOf,
+  transformObjects,
+  unitsOf,
+  type Box,
+  type Motion,
+  type Point,
+} from '@pressleaf/core';
+import { editorStrings, stepLabel, type StepName } from '../../../strings/editor';
+import { toScreen } from '../canvas/camera';
+import type { HandleKind } from '../canvas/handles';
+import type { Stage, StageState } from '../canvas/Stage';
+import type { Drag } from './drags';
+
+const SNAP_POINTS = 8;
+/** With more objects than this to snap to, every spot is on some guide and nothing can be placed freely. */
+const SNAP_NEIGHBORS = 3;
+/** A handle pushed close to the centre by the screen's edge would otherwise resize wildly. */
+const LEAST_LEVER = 48;
+
+type Reading = { readonly motion: Motion } & Partial<StageState>;
+
+/** Moves only the drawn layer while the finger is down, and changes the design once, at the end. */
+function objectDrag(stage: Stage, step: StepName, read: (to: Point) => Reading): Drag {
+  const { editor } = stage;
+  const { selection, selected } = editor.state;
+  let last: Motion = {};
+  return {
+    move(to) {
+      const { motion, ...signs } = read(to);
+      stage.moveObjects((last = motion), signs);
+    },
+    end(how) {
+      // An undo, or a change from another device, during the drag leaves it nothing to apply to.
+      if (how !== 'cancelled' && editor.state.selection === selection) {
+        editor.edit(stepLabel(step, selected), ({ design, ids }) => transformObjects(design, ids, last));
+      }
+      stage.release();
+    },
+  };
+}
+
+const nearestTo = (point: Point, boxes: readonly Box[]): Box[] =>
+  boxes
+    .map(box => ({ box, gap: distance(point, boxCenter(box)) }))
+    .sort((a, b) => a.gap - b.gap)
+    .slice(0, SNAP_NEIGHBORS)
+    .map(({ box }) => box);
+
+function moveDrag(stage: Stage, from: Point): Drag {
+  const { camera } = stage;
+  const { design, pieces, selected, snapping } = stage.editor.state;
+  const bounds = boundsOf(selected);
+  const { center } = stanceOf(selected);
+  const held = new Set(selected);
+  const others = unitsOf(pieces.filter(piece => !held.has(piece))).map(unit => boundsOf(unit.pieces));
+  const blockLines = snapLinesOf([blockBox(design)]);
+  const ruled = (inches: number): string => formatInches(nearestEighth(inches));
+  return objectDrag(stage, 'move', to => {
+    const free = { x: (to.x - from.x) / camera.scale, y: (to.y - from.y) / camera.scale };
+    const neighbors = (): Box[] => nearestTo({ x: center.x + free.x, y: center.y + free.y }, others);
+    const tiers = snapping ? [blockLines, snapLinesOf(neighbors())] : [];
+    const { shift, guideX, guideY } = snapShift(bounds, free, tiers, SNAP_POINTS / camera.scale);
+    const guide = toScreen(camera, { x: guideX ?? 0, y: guideY ?? 0 });
+    return {
+      motion: { shift },
+      guideX: guideX === null ? null : guide.x,
+      guideY: guideY === null ? null : guide.y,
+      readout: editorStrings.canvas.position(ruled(center.x + shift.x), ruled(center.y + shift.y)),
+    };
+  });
+}
+
+function resizeDrag(stage: Stage, from: Point): Drag {
+  const { selected } = stage.editor.state;
+  const { center, widthIn, heightIn } = stanceOf(selected);
+  const pivot = toScreen(stage.camera, center);
+  const range = factorRange(selected.map(piece => piece.placement));
+  const lever = distance(pivot, from);
+  const ruled = (inches: number): number => nearestEighth(inches) || inches;
+  return objectDrag(stage, 'resize', to => {
+    const factor = clamp(1 + (distance(pivot, to) - lever) / Math.max(lever, LEAST_LEVER), range);
+    const size = { widthIn: ruled(widthIn * factor), heightIn: ruled(heightIn * factor) };
+    return { motion: { pivot: center, factor }, readout: formatSize(size) };
+  });
+}
+
+function rotateDrag(stage: Stage, from: Point): Drag {
+  const { selected, snapping } = stage.editor.state;
+  const { center, angleDeg } = stanceOf(selected);
+  const pivot = toScreen(stage.camera, center);
+  return objectDrag(stage, 'rotate', to => {
+    const free = angleDeg + bearingDeg(pivot, to) - bearingDeg(pivot, from);
+    const degrees = Math.round((snapping ? snapAngle(free) : free) - angleDeg);
+    return { motion: { pivot: center, degrees }, readout: `${normalizeDegrees(Math.round(angleDeg + degrees))}°` };
+  });
+}
+
+export const HANDLE_DRAGS: Readonly<Record<HandleKind, (stage: Stage, from: Point) => Drag>> = {
+  move: moveDrag,
+  resize: resizeDrag,
+  rotate: rotateDrag,
+};

@@ -1,0 +1,43 @@
+import { piecesOf, selectedIds, stanceOf, transformObjects, type Motion, type Stance } from '@pressleaf/core';
+import type { ReactElement } from 'react';
+import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { nameOfPieces, stepLabel, type StepName } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import FieldGrid from './FieldGrid';
+import { ANGLE, POSITION, SIDE } from './measures';
+import NudgeField from './NudgeField';
+import Panel from './Panel';
+
+const strings = panelStrings.adjust;
+
+export default function AdjustPanel({ editor }: EditorProps): ReactElement {
+  const selected = useEditor(editor, state => state.selected);
+  const ids = useEditor(editor, state => selectedIds(state.selection));
+  const { center, widthIn, heightIn, angleDeg } = stanceOf(selected);
+
+  // The ids are those of this render: a value typed for one object must not land on the next one that is tapped.
+  const setting =
+    (step: StepName, motionTo: (value: number, now: Stance) => Motion) =>
+    (value: number): string | undefined =>
+      editor.attempt(stepLabel(step, selected), ({ design, catalog }) => {
+        const now = stanceOf(piecesOf(design, catalog, ids));
+        return transformObjects(design, ids, { pivot: now.center, ...motionTo(value, now) });
+      });
+  const setWidth = setting('resize', (width, now) => ({ factor: width / now.widthIn }));
+  const setHeight = setting('resize', (height, now) => ({ factor: height / now.heightIn }));
+  const setAcross = setting('move', (x, now) => ({ shift: { x: x - now.center.x, y: 0 } }));
+  const setDown = setting('move', (y, now) => ({ shift: { x: 0, y: y - now.center.y } }));
+  const setAngle = setting('rotate', (angle, now) => ({ degrees: angle - now.angleDeg }));
+
+  return (
+    <Panel editor={editor} title={nameOfPieces(selected)}>
+      <FieldGrid key={ids.join()}>
+        <NudgeField label={strings.width} measure={SIDE} value={widthIn} onChange={setWidth} />
+        <NudgeField label={strings.height} measure={SIDE} value={heightIn} onChange={setHeight} />
+        <NudgeField label={strings.across} measure={POSITION} value={center.x} onChange={setAcross} />
+        <NudgeField label={strings.down} measure={POSITION} value={center.y} onChange={setDown} />
+        <NudgeField label={strings.angle} measure={ANGLE} value={angleDeg} onChange={setAngle} />
+      </FieldGrid>
+    </Panel>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  addBorder,
+  borderRings,
+  moveBorder,
+  NO_SELECTION,
+  removeBorder,
+  resizeBorder,
+  type Border,
+} from '@pressleaf/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { newId } from '../../../../data/newId';
+import { useEditor, type Editor, type EditorProps } from '../../../store/editorStore';
+import { editorStrings, stepLabel } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import { size, space } from '../../../theme';
+import Button from '../../common/Button';
+import IconButton from '../../common/IconButton';
+import Tappable from '../../common/Tappable';
+import Text from '../../common/Text';
+import FabricSwatch from '../../fabricPicker/FabricSwatch';
+import { contrastingFabricId } from '../contrast';
+import { openFabrics } from '../tools/workspaceTools';
+import { BORDER_WIDTH } from './measures';
+import NudgeField from './NudgeField';
+import Panel from './Panel';
+
+const strings = panelStrings.borders;
+const FIRST_WIDTH_IN = 2;
+
+function add(editor: Editor): void {
+  const name = editorStrings.parts.border(editor.state.design.borders.length + 1);
+  editor.edit(stepLabel('add', name), ({ design, catalog }) => {
+    const besideId = borderRings(design).pop()?.border.fabricId ?? design.backgroundFabricId;
+    return addBorder(design, {
+      id: newId(),
+      widthIn: FIRST_WIDTH_IN,
+      fabricId: contrastingFabricId(catalog, besideId),
+    });
+  });
+}
+
+interface RowProps extends EditorProps {
+  readonly border: Border;
+  readonly index: number;
+  readonly count: number;
+}
+
+function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: RowProps): ReactElement {
+  const name = editorStrings.parts.border(index + 1);
+  const chooseFabric = (): void => {
+    editor.select({ kind: 'border', borderId: id });
+    openFabrics(editor);
+  };
+  const resize = (width: number): string | undefined =>
+    editor.attempt(stepLabel('resize', name), ({ design }) => resizeBorder(design, id, width));
+  const move = (direction: 'inward' | 'outward'): void =>
+    void editor.edit(stepLabel('move', name), ({ design }) => moveBorder(design, id, direction));
+  const remove = (): void =>
+    void editor.edit(stepLabel('remove', name), ({ design }) => ({
+      design: removeBorder(design, id),
+      selection: NO_SELECTION,
+    }));
+  return (
+    <View style={styles.row}>
+      <Tappable aria-label={strings.fabric(name)} onPress={chooseFabric}>
+        <FabricSwatch fabricId={fabricId} size={size.control} />
+      </Tappable>
+      <NudgeField hideLabel label={strings.width(name)} measure={BORDER_WIDTH} value={widthIn} onChange={resize} />
+      <View style={styles.buttons}>
+        <IconButton
+          icon={ChevronUp}
+          label={strings.inward(name)}
+          disabled={index === 0}
+          onPress={() => move('inward')}
+        />
+        <IconButton
+          icon={ChevronDown}
+          label={strings.outward(name)}
+          disabled={index === count - 1}
+          onPress={() => move('outward')}
+        />
+        <IconButton icon={Trash} tone="danger" label={strings.remove(name)} onPress={remove} />
+      </View>
+    </View>
+  );
+}
+
+export default function BordersPanel({ editor }: EditorProps): ReactElement {
+  const rings = borderRings(useEditor(editor, state => state.design));
+  return (
+    <Panel editor={editor} title={strings.title} subtitle={rings.length > 0 ? strings.subtitle : undefined}>
+      {rings.length === 0 && <Text tone="muted">{strings.empty}</Text>}
+      {rings.map(({ border }, index) => (
+        <BorderRow key={border.id} editor={editor} border={border} index={index} count={rings.length} />
+      ))}
+      <Button variant="secondary" icon={Plus} label={strings.add} onPress={() => add(editor)} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', marginRight: -space.sm },
+  buttons: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+});

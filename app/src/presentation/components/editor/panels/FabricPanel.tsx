@@ -1,0 +1,70 @@
+import { applyFabric, fabricIdsOf, selectedFabricId, type Reach, type Selection } from '@pressleaf/core';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { announce, useEditor, type EditorProps } from '../../../store/editorStore';
+import { editorStrings, stepLabel } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import { space } from '../../../theme';
+import ChipRow, { type ChipOption } from '../../common/ChipRow';
+import FabricPicker from '../../fabricPicker/FabricPicker';
+import { selectionName } from '../selectionName';
+import Panel from './Panel';
+
+const strings = panelStrings.fabric;
+
+type Target = Reach | 'background' | 'backing';
+
+const EVERYWHERE: ChipOption<Target> = { value: 'everywhere', label: strings.everywhere };
+
+function targetsFor({ kind }: Selection): ChipOption<Target>[] {
+  if (kind === 'fabric') return [];
+  if (kind === 'border') return [{ value: 'part', label: strings.border }, EVERYWHERE];
+  if (kind === 'objects')
+    return [{ value: 'part', label: strings.piece }, { value: 'object', label: strings.object }, EVERYWHERE];
+  const { background, backing } = editorStrings.parts;
+  return [{ value: 'background', label: background }, { value: 'backing', label: backing }, EVERYWHERE];
+}
+
+function currentTarget({ kind }: Selection, reach: Reach): Target {
+  if (reach === 'everywhere' || kind === 'objects') return reach;
+  if (kind === 'border') return 'part';
+  return kind === 'backing' ? 'backing' : 'background';
+}
+
+/** Each tap tries a fabric on the quilt in place of the last one tried. */
+export default function FabricPanel({ editor }: EditorProps): ReactElement {
+  const selection = useEditor(editor, state => state.selection);
+  const reach = useEditor(editor, state => state.reach);
+  const name = useEditor(editor, selectionName);
+  const fabricId = useEditor(editor, selectedFabricId);
+  const fabricName = useEditor(editor, state => state.catalog.fabric(fabricId ?? '')?.name);
+  // Taken from before the tries, so that the "In this quilt" swatches do not shift under the finger.
+  const settled = useEditor(editor, state => editor.auditionStart?.design ?? state.design);
+  const inQuiltIds = useMemo(() => fabricIdsOf(settled), [settled]);
+
+  const tryFabric = (id: string, withReach: Reach): void => {
+    const swap = withReach === 'everywhere' || selection.kind === 'fabric';
+    const label = swap ? editorStrings.steps.swap : stepLabel('fabric', name);
+    announce(editor.audition(label, draft => applyFabric(draft, id, withReach)));
+  };
+  const aim = (target: Target): void => {
+    const isPart = target === 'background' || target === 'backing';
+    if (isPart && target !== currentTarget(selection, 'part')) editor.select({ kind: target });
+    editor.arrange({ reach: isPart ? 'part' : target });
+    if (editor.auditionStart && fabricId) tryFabric(fabricId, editor.state.reach);
+  };
+
+  const targets = targetsFor(selection);
+  return (
+    <Panel bare editor={editor} title={selection.kind === 'fabric' ? strings.swapTitle : name} subtitle={fabricName}>
+      {targets.length > 0 && (
+        <View style={styles.targets}>
+          <ChipRow label={strings.reach} options={targets} value={currentTarget(selection, reach)} onChange={aim} />
+        </View>
+      )}
+      <FabricPicker selectedId={fabricId ?? null} inQuiltIds={inQuiltIds} onPick={id => tryFabric(id, reach)} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ targets: { paddingBottom: space.sm } });

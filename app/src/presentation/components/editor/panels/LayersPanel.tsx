@@ -1,0 +1,134 @@
+import {
+  movePast,
+  selectObjects,
+  selectPiece,
+  setLocked,
+  setUnderBorders,
+  toggleSelected,
+  type PlacedPiece,
+  type Toward,
+} from '@pressleaf/core';
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isLocked, useEditor, type EditorProps } from '../../../store/editorStore';
+import { counted } from '../../../strings/common';
+import { editorStrings, nameOfPieces, stepLabel } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import { colors, radius, size, space } from '../../../theme';
+import IconButton from '../../common/IconButton';
+import FabricSwatch from '../../fabricPicker/FabricSwatch';
+import PiecesPicture from '../../quilt/PiecesPicture';
+import { layerRows, type LayerRow, type Neighbor, type UnitRow } from './layerRows';
+import Panel from './Panel';
+import PanelRow from './PanelRow';
+
+const strings = panelStrings.layers;
+const PICTURE_SIDE = size.target - 2 * space.xs;
+
+const thumbnail = (pieces: readonly PlacedPiece[]): ReactElement => (
+  <View style={styles.thumbnail}>
+    <PiecesPicture pieces={pieces} width={PICTURE_SIDE} height={PICTURE_SIDE} />
+  </View>
+);
+
+function UnitLayer({ editor, row }: EditorProps & { readonly row: UnitRow }): ReactElement {
+  const { pieces } = row.unit;
+  const name = nameOfPieces(pieces);
+  const ids = pieces.map(piece => piece.placement.objectId);
+  const locked = isLocked(pieces);
+
+  const select = (): void => {
+    const { design, mode } = editor.state;
+    const toggles = mode === 'pick' || row.selected;
+    editor.select(toggles ? toggleSelected(editor.state, pieces[0].placement.objectId) : selectObjects(design, ids));
+  };
+  const pass = (neighbor: Neighbor, toward: Toward): void =>
+    void editor.edit(stepLabel(toward === 'front' ? 'raise' : 'lower', name), ({ design }) =>
+      typeof neighbor === 'object'
+        ? movePast(design, ids, neighbor, toward)
+        : setUnderBorders(design, ids, toward === 'back'),
+    );
+  const toggleLock = (): void =>
+    void editor.edit(stepLabel(locked ? 'unlock' : 'lock', name), ({ design }) => setLocked(design, ids, !locked));
+
+  return (
+    <PanelRow
+      title={name}
+      detail={counted(pieces.length, 'piece')}
+      picture={thumbnail(pieces)}
+      selected={row.selected}
+      onPress={select}
+    >
+      <IconButton
+        icon={ChevronUp}
+        label={strings.raise(name)}
+        disabled={locked || !row.inFront}
+        onPress={() => pass(row.inFront, 'front')}
+      />
+      <IconButton
+        icon={ChevronDown}
+        label={strings.lower(name)}
+        disabled={locked || !row.behind}
+        onPress={() => pass(row.behind, 'back')}
+      />
+      <IconButton
+        icon={locked ? Lock : LockOpen}
+        tone="muted"
+        label={strings.lock(name)}
+        selected={locked}
+        onPress={toggleLock}
+      />
+    </PanelRow>
+  );
+}
+
+function Layer({ editor, row }: EditorProps & { readonly row: LayerRow }): ReactElement {
+  if (row.kind === 'unit') return <UnitLayer editor={editor} row={row} />;
+  if (row.kind === 'piece') {
+    const pick = (): void => editor.select(selectPiece(editor.state.design, row.piece.placement));
+    return (
+      <PanelRow
+        indented
+        title={row.piece.piece.name}
+        picture={thumbnail([row.piece])}
+        selected={row.selected}
+        onPress={pick}
+      />
+    );
+  }
+  const isBorders = row.kind === 'borders';
+  return (
+    <PanelRow
+      title={isBorders ? strings.borders : editorStrings.parts.background}
+      picture={<FabricSwatch fabricId={row.fabricId} size={size.target} />}
+      selected={row.selected}
+      onPress={() => (isBorders ? editor.arrange({ panel: 'borders' }) : editor.select({ kind: 'background' }))}
+    />
+  );
+}
+
+export default function LayersPanel({ editor }: EditorProps): ReactElement {
+  const rows = layerRows(useEditor(editor, state => state));
+  const [firstShown] = useState(() => Math.max(0, rows.findIndex(row => row.selected) - 1));
+  return (
+    <Panel bare editor={editor} title={strings.title} subtitle={strings.subtitle}>
+      <FlashList
+        data={rows}
+        initialScrollIndex={firstShown}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <Layer editor={editor} row={item} />}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { padding: space.xs, borderRadius: radius.chip, backgroundColor: colors.muted },
+});

@@ -1,0 +1,97 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
+import { showToast } from '../../../store/toastStore';
+import { panelStrings } from '../../../strings/editorPanels';
+import { space } from '../../../theme';
+import Field from '../../common/Field';
+import IconButton from '../../common/IconButton';
+import Text from '../../common/Text';
+import { SIZE_KEYBOARD } from '../../quilt/BlockSizeFields';
+
+export interface Measure {
+  readonly unit: string;
+  readonly step: number;
+  readonly format: (value: number) => string;
+  /** Reads what was typed, and holds it to the rules. */
+  readonly schema: z.ZodType<number, string>;
+}
+
+interface Props {
+  readonly label: string;
+  readonly hideLabel?: boolean;
+  readonly value: number;
+  readonly measure: Measure;
+  /** Returns why the value was refused, if it was. */
+  readonly onChange: (value: number) => string | undefined;
+}
+
+/** A number that is typed, or nudged to the next whole step. */
+export default function NudgeField({ label, hideLabel, value, measure, onChange }: Props): ReactElement {
+  const [typed, setTyped] = useState<string | null>(null);
+  const [error, setError] = useState<string>();
+  const unsent = useRef<(() => string | undefined) | null>(null);
+
+  const send = (text: string): string | undefined => {
+    unsent.current = null;
+    const parsed = measure.schema.safeParse(text);
+    const refusal = parsed.success ? onChange(parsed.data) : parsed.error.issues[0]?.message;
+    setError(refusal);
+    if (!refusal) setTyped(null);
+    return refusal;
+  };
+  const nudge = (direction: 1 | -1): void => {
+    const steps = direction * (Math.floor((direction * value) / measure.step + 0.1) + 1);
+    setTyped(null);
+    send(String(steps * measure.step));
+  };
+  // A phone sends no blur to a field that is taken away while it has the focus.
+  useEffect(
+    () => () => {
+      const refusal = unsent.current?.();
+      if (refusal) showToast(refusal, 'error');
+    },
+    [],
+  );
+
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text aria-hidden variant="label" tone="muted" centered>
+          {measure.unit ? `${label} (${measure.unit})` : label}
+        </Text>
+      )}
+      <View style={styles.controls}>
+        <IconButton icon={Minus} label={panelStrings.less(label)} onPress={() => nudge(-1)} />
+        <Field
+          {...SIZE_KEYBOARD}
+          hideLabel
+          label={label}
+          value={typed ?? measure.format(value)}
+          suffix={hideLabel ? measure.unit : undefined}
+          returnKeyType="done"
+          onChangeText={text => {
+            setTyped(text);
+            unsent.current = () => send(text);
+          }}
+          onBlur={() => unsent.current?.()}
+          style={styles.input}
+        />
+        <IconButton icon={Plus} label={panelStrings.more(label)} onPress={() => nudge(1)} />
+      </View>
+      {error ? (
+        <Text role="alert" variant="small" tone="danger" centered>
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: space.xxs },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1 },
+});

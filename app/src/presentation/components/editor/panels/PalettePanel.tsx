@@ -1,0 +1,62 @@
+import { materialsOf } from '@pressleaf/core/yardage';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { panelStrings } from '../../../strings/editorPanels';
+import { size } from '../../../theme';
+import Button from '../../common/Button';
+import FabricSwatch from '../../fabricPicker/FabricSwatch';
+import ToolButton from '../tools/ToolButton';
+import { openFabrics, values } from '../tools/workspaceTools';
+import Panel from './Panel';
+import PanelRow from './PanelRow';
+
+const strings = panelStrings.palette;
+
+/** The fabrics in use. Swapping one for another that the quilt already has merges the two. */
+export default function PalettePanel({ editor }: EditorProps): ReactElement {
+  const design = useEditor(editor, state => state.design);
+  const catalog = useEditor(editor, state => state.catalog);
+  const shownId = useEditor(editor, ({ selection }) => (selection.kind === 'fabric' ? selection.fabricId : null));
+  const { lines } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
+  const show = (fabricId: string): void => editor.select({ kind: 'fabric', fabricId });
+  const swap = (fabricId: string): void => {
+    show(fabricId);
+    openFabrics(editor);
+  };
+  return (
+    <Panel
+      bare
+      editor={editor}
+      title={strings.title}
+      subtitle={strings.subtitle}
+      action={<ToolButton editor={editor} tool={values} style={null} />}
+    >
+      <FlashList
+        data={lines}
+        extraData={shownId}
+        keyExtractor={line => line.fabricId}
+        renderItem={({ item: { fabricId, fabric, uses } }) => {
+          const name = fabric?.name ?? panelStrings.info.unknownFabric;
+          return (
+            <PanelRow
+              title={name}
+              detail={uses.join('; ')}
+              picture={<FabricSwatch fabricId={fabricId} size={size.target} />}
+              selected={fabricId === shownId}
+              onPress={() => show(fabricId)}
+            >
+              <Button
+                compact
+                variant="quiet"
+                label={strings.swap}
+                spokenLabel={strings.swapNamed(name)}
+                onPress={() => swap(fabricId)}
+              />
+            </PanelRow>
+          );
+        }}
+      />
+    </Panel>
+  );
+}

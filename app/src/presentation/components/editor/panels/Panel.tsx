@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
+import type { EditorProps } from '../../../store/editorStore';
+import { commonStrings } from '../../../strings/common';
+import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
+import Button from '../../common/Button';
+import Text from '../../common/Text';
+
+interface Props extends EditorProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly action?: ReactNode;
+  /** The children bring their own list. Otherwise they are padded and scroll. */
+  readonly bare?: boolean;
+  readonly children: ReactNode;
+}
+
+export default function Panel({ editor, title, subtitle, action, bare, children }: Props): ReactElement {
+  const close = (): void => {
+    Keyboard.dismiss();
+    editor.closePanel();
+  };
+  useAndroidBack(close);
+  return (
+    <View role="region" aria-label={title} style={styles.panel}>
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {action}
+        <Button compact variant="quiet" label={commonStrings.done} onPress={close} />
+      </View>
+      {bare ? (
+        children
+      ) : (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, backgroundColor: colors.sheet },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,50 @@
+import { formatInches, resizeBlock, type ArtworkFit } from '@pressleaf/core';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
+import { useZodForm } from '../../../hooks/useZodForm';
+import type { EditorProps } from '../../../store/editorStore';
+import { editorStrings } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import Button from '../../common/Button';
+import ChipRow, { type ChipOption } from '../../common/ChipRow';
+import Notice from '../../common/Notice';
+import Sheet from '../../common/Sheet';
+import Text from '../../common/Text';
+import BlockSizeFields, { blockSizeShape } from '../../quilt/BlockSizeFields';
+
+const strings = panelStrings.size;
+const schema = z.object(blockSizeShape);
+const FITS: ChipOption<ArtworkFit>[] = [
+  { value: 'centered', label: strings.centered },
+  { value: 'scaled', label: strings.scaled },
+];
+
+export default function BlockSizeSheet({
+  editor,
+  onClose,
+}: EditorProps & { readonly onClose: () => void }): ReactElement {
+  const { blockWidthIn, blockHeightIn } = editor.state.design;
+  const form = useZodForm(schema, { widthIn: formatInches(blockWidthIn), heightIn: formatInches(blockHeightIn) });
+  const [fit, setFit] = useState<ArtworkFit>('centered');
+  const [refusal, setRefusal] = useState<string>();
+  const submit = form.handleSubmit(size => {
+    const refused = editor.attempt(editorStrings.steps.blockSize, ({ design }) => resizeBlock(design, size, fit));
+    if (refused) setRefusal(refused);
+    else onClose();
+  });
+  return (
+    <Sheet
+      title={strings.title}
+      subtitle={strings.subtitle}
+      onClose={onClose}
+      footer={<Button label={strings.apply} onPress={submit} />}
+    >
+      <BlockSizeFields control={form.control} />
+      <Text variant="label" tone="muted">
+        {strings.artwork}
+      </Text>
+      <ChipRow wrap label={strings.artwork} options={FITS} value={fit} onChange={setFit} />
+      {refusal ? <Notice tint="danger" message={refusal} /> : null}
+    </Sheet>
+  );
+}

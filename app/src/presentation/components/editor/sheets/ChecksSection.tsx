@@ -1,0 +1,79 @@
+import { checkDesign, selectPiece, type Design, type PieceFault, type PlacedPiece } from '@pressleaf/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { commonStrings } from '../../../strings/common';
+import { panelStrings } from '../../../strings/editorPanels';
+import { colors, size } from '../../../theme';
+import ListRow from '../../common/ListRow';
+import Notice from '../../common/Notice';
+import Text from '../../common/Text';
+import FabricSwatch from '../../fabricPicker/FabricSwatch';
+import type { StageProps } from '../canvas/Stage';
+import { openFabrics } from '../tools/workspaceTools';
+
+const strings = panelStrings.info;
+const FAULTS: readonly PieceFault[] = ['outside', 'tooSmall', 'hidden'];
+const LISTED = 3;
+
+/** Each finding leads to the piece or the fabric at fault. */
+export default function ChecksSection({ stage, design }: StageProps & { readonly design: Design }): ReactElement {
+  const { editor } = stage;
+  const catalog = useCatalog();
+  // Finding hidden pieces takes a moment on a large quilt, so the sheet opens first.
+  const checked = useDeferredValue<Design | null>(design, null);
+  const checks = useMemo(() => checked && checkDesign(checked, catalog), [checked, catalog]);
+  if (!checks) return <ActivityIndicator aria-label={commonStrings.loading} color={colors.accent} />;
+
+  const found = FAULTS.filter(fault => checks.faults[fault].length > 0);
+  if (found.length + checks.discontinued.length === 0) {
+    return <Notice tint="success" icon={CircleCheck} message={strings.allGood} />;
+  }
+  const showPiece = ({ placement, bounds }: PlacedPiece): void => {
+    editor.arrange({ sheet: null, panel: null, mode: 'edit' });
+    editor.select(selectPiece(design, placement));
+    stage.reveal(bounds);
+  };
+  const swapFabric = (fabricId: string): void => {
+    editor.arrange({ sheet: null });
+    editor.select({ kind: 'fabric', fabricId });
+    openFabrics(editor);
+  };
+  return (
+    <>
+      {checks.discontinued.length > 0 && (
+        <Notice tint="danger" {...strings.discontinued}>
+          {checks.discontinued.map(({ id, name }) => (
+            <ListRow
+              key={id}
+              title={name}
+              leading={<FabricSwatch fabricId={id} size={size.icon} />}
+              onPress={() => swapFabric(id)}
+            />
+          ))}
+        </Notice>
+      )}
+      {found.map(fault => {
+        const pieces = checks.faults[fault];
+        const { title, message } = strings.faults[fault];
+        return (
+          <Notice key={fault} title={strings.faultCount(title, pieces.length)} message={message}>
+            {pieces.slice(0, LISTED).map(piece => (
+              <ListRow
+                key={piece.placement.id}
+                title={`${piece.motif.title}: ${piece.piece.name}`}
+                onPress={() => showPiece(piece)}
+              />
+            ))}
+            {pieces.length > LISTED && (
+              <Text variant="small" tone="muted">
+                {strings.andMore(pieces.length - LISTED)}
+              </Text>
+            )}
+          </Notice>
+        );
+      })}
+    </>
+  );
+}

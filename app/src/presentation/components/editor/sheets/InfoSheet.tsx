@@ -1,0 +1,78 @@
+import {
+  fabricCount,
+  finishedSize,
+  formatMoney,
+  formatSize,
+  formatYards,
+  missingArtwork,
+  pieceCount,
+} from '@pressleaf/core';
+import { materialsOf, type MaterialLine } from '@pressleaf/core/yardage';
+import { useMemo, type ReactElement } from 'react';
+import { useCatalog } from '../../../hooks/useCatalog';
+import { useEditor } from '../../../store/editorStore';
+import { counted } from '../../../strings/common';
+import { panelStrings } from '../../../strings/editorPanels';
+import { size } from '../../../theme';
+import Card from '../../common/Card';
+import ListRow from '../../common/ListRow';
+import Notice from '../../common/Notice';
+import Section from '../../common/Section';
+import Sheet from '../../common/Sheet';
+import Text from '../../common/Text';
+import FabricSwatch from '../../fabricPicker/FabricSwatch';
+import type { StageProps } from '../canvas/Stage';
+import ChecksSection from './ChecksSection';
+
+const strings = panelStrings.info;
+
+function FabricLine({ line }: { readonly line: MaterialLine }): ReactElement {
+  const { fabricId, fabric, code, yards, buyYards, reason, uses } = line;
+  return (
+    <ListRow
+      title={`${code} · ${fabric?.name ?? strings.unknownFabric}`}
+      subtitle={uses.join('; ')}
+      leading={<FabricSwatch fabricId={fabricId} size={size.target} />}
+    >
+      <Text variant="label" tone="accent">
+        {`${strings.yardage(formatYards(yards))} · ${strings.buy(formatYards(buyYards))}`}
+      </Text>
+      {reason ? (
+        <Text variant="small" tone="muted">
+          {reason}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}
+
+export default function InfoSheet({ stage, onClose }: StageProps & { readonly onClose: () => void }): ReactElement {
+  const design = useEditor(stage.editor, state => state.design);
+  const catalog = useCatalog();
+  const { lines, costCents } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
+  const { motifIds, fabricIds } = missingArtwork(design, catalog);
+  const figures = [
+    formatSize(finishedSize(design)),
+    counted(pieceCount(design), 'piece'),
+    counted(fabricCount(design), 'fabric'),
+  ];
+  return (
+    <Sheet title={strings.title} subtitle={figures.join(' · ')} onClose={onClose}>
+      {motifIds.length + fabricIds.length > 0 ? (
+        <Notice message={strings.incomplete} />
+      ) : (
+        <ChecksSection stage={stage} design={design} />
+      )}
+      <Card rows>
+        <ListRow title={strings.cost} trailing={<Text variant="heading">{formatMoney(costCents)}</Text>} />
+      </Card>
+      <Section title={strings.fabrics} hint={strings.explanation}>
+        <Card rows>
+          {lines.map(line => (
+            <FabricLine key={line.fabricId} line={line} />
+          ))}
+        </Card>
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { addLettering, letteringProblem, placedPieces, type Alphabet, type Design, type Draft } from '@pressleaf/core';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { newId } from '../../../../data/newId';
+import { useCatalog } from '../../../hooks/useCatalog';
+import type { EditorProps } from '../../../store/editorStore';
+import { stepLabel } from '../../../strings/editor';
+import { panelStrings } from '../../../strings/editorPanels';
+import { radius, space } from '../../../theme';
+import Button from '../../common/Button';
+import ChipRow from '../../common/ChipRow';
+import Field from '../../common/Field';
+import Sheet from '../../common/Sheet';
+import { painter } from '../../quilt/paint';
+import PiecesPicture from '../../quilt/PiecesPicture';
+import { contrastingFabricId } from '../contrast';
+
+const strings = panelStrings.lettering;
+const PREVIEW_HEIGHT = 56;
+
+interface Props extends EditorProps {
+  readonly onClose: () => void;
+}
+
+function LetteringForm({ editor, onClose, firstAlphabet }: Props & { readonly firstAlphabet: Alphabet }): ReactElement {
+  const catalog = useCatalog();
+  const [text, setText] = useState('');
+  const [alphabet, setAlphabet] = useState(firstAlphabet);
+  const [refusal, setRefusal] = useState<string>();
+  const { design } = editor.state;
+  const fabricId = contrastingFabricId(catalog, design.backgroundFabricId);
+  const letter = (onto: Design, words: string): Draft =>
+    addLettering(onto, catalog, { text: words, alphabet, fabricId, at: editor.viewCenter }, newId);
+
+  const problem = letteringProblem(text, alphabet);
+  const preview = letter({ ...design, placements: [] }, problem ? strings.sample : text).design;
+  const add = (): void => {
+    const refused = editor.attempt(stepLabel('add', `“${text.trim()}”`), current => letter(current.design, text));
+    if (refused) setRefusal(refused);
+    else onClose();
+  };
+  return (
+    <>
+      <View style={[styles.preview, { backgroundColor: painter(catalog)(design.backgroundFabricId).color }]}>
+        <PiecesPicture pieces={placedPieces(preview, catalog)} width="100%" height={PREVIEW_HEIGHT} />
+      </View>
+      <Field
+        label={strings.text}
+        placeholder={strings.sample}
+        value={text}
+        error={(text.trim() && problem) || refusal}
+        returnKeyType="done"
+        onSubmitEditing={add}
+        onChangeText={typed => {
+          setText(typed);
+          setRefusal(undefined);
+        }}
+      />
+      <ChipRow
+        wrap
+        label={strings.alphabet}
+        options={catalog.alphabets.map(value => ({ value, label: value.title }))}
+        value={alphabet}
+        onChange={setAlphabet}
+      />
+      <Button label={strings.add} onPress={add} />
+    </>
+  );
+}
+
+export default function LetteringSheet(props: Props): ReactElement {
+  const [firstAlphabet] = useCatalog().alphabets;
+  return (
+    <Sheet title={strings.title} onClose={props.onClose}>
+      {firstAlphabet && <LetteringForm {...props} firstAlphabet={firstAlphabet} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { padding: space.lg, borderRadius: radius.card } });

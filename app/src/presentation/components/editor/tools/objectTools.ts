@@ -1,0 +1,102 @@
+import {
+  breakApart,
+  deleteObjects,
+  duplicateObjects,
+  flipObjects,
+  moveToEnd,
+  objectsOf,
+  piecesOf,
+  setGroup,
+  setLocked,
+  setUnderBorders,
+  stanceOf,
+  stepInStack,
+  transformObjects,
+  unitsOf,
+} from '@pressleaf/core';
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import BringToFront from 'lucide-react-native/icons/bring-to-front';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Group from 'lucide-react-native/icons/group';
+import Loader from 'lucide-react-native/icons/loader';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
+import SendToBack from 'lucide-react-native/icons/send-to-back';
+import SquareArrowDown from 'lucide-react-native/icons/square-arrow-down';
+import SquareArrowUp from 'lucide-react-native/icons/square-arrow-up';
+import Trash from 'lucide-react-native/icons/trash';
+import MirroredDown from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
+import MirroredAcross from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
+import Ungroup from 'lucide-react-native/icons/ungroup';
+import { newId } from '../../../../data/newId';
+import { canChangeSelection, editTool, type Tool } from './tool';
+
+const always = (): boolean => true;
+
+export const flipH = editTool('flipH', MirroredAcross, 'flip', ({ design, catalog, ids }) =>
+  flipObjects(design, catalog, ids, 'x'),
+);
+export const flipV = editTool('flipV', MirroredDown, 'flip', ({ design, catalog, ids }) =>
+  flipObjects(design, catalog, ids, 'y'),
+);
+export const quarterTurn = editTool('quarterTurn', RotateCwSquare, 'rotate', ({ design, catalog, ids }) =>
+  transformObjects(design, ids, { pivot: stanceOf(piecesOf(design, catalog, ids)).center, degrees: 90 }),
+);
+
+export const forward = editTool('forward', BringToFront, 'raise', ({ design, catalog, ids }) =>
+  stepInStack(design, catalog, ids, 'front'),
+);
+export const back = editTool('back', SendToBack, 'lower', ({ design, catalog, ids }) =>
+  stepInStack(design, catalog, ids, 'back'),
+);
+export const toFront = editTool('toFront', ArrowUpToLine, 'raise', ({ design, ids }) =>
+  moveToEnd(design, ids, 'front'),
+);
+export const toBack = editTool('toBack', ArrowDownToLine, 'lower', ({ design, ids }) => moveToEnd(design, ids, 'back'));
+export const tuck = editTool('tuck', SquareArrowDown, 'tuck', ({ design, ids }) => setUnderBorders(design, ids, true));
+export const untuck = editTool('untuck', SquareArrowUp, 'untuck', ({ design, ids }) =>
+  setUnderBorders(design, ids, false),
+);
+
+export const duplicate = editTool(
+  'duplicate',
+  CopyPlus,
+  'duplicate',
+  ({ design, ids }) => duplicateObjects(design, ids, newId),
+  always,
+);
+export const remove = editTool('remove', Trash, 'remove', ({ design, ids }) => deleteObjects(design, ids));
+export const lock = editTool('lock', Lock, 'lock', ({ design, ids }) => setLocked(design, ids, true));
+export const unlock = editTool(
+  'unlock',
+  LockOpen,
+  'unlock',
+  ({ design, ids }) => setLocked(design, ids, false),
+  always,
+);
+
+export const group = editTool(
+  'group',
+  Group,
+  'group',
+  ({ design, ids }) => setGroup(design, ids, newId()),
+  state => canChangeSelection(state) && unitsOf(state.selected).length > 1,
+);
+export const ungroup = editTool('ungroup', Ungroup, 'ungroup', ({ design, ids }) => setGroup(design, ids, null));
+export const split = editTool(
+  'breakApart',
+  Puzzle,
+  'breakApart',
+  draft => breakApart(draft, newId),
+  state => canChangeSelection(state) && objectsOf(state.selected).length < state.selected.length,
+);
+
+export const wreath: Tool = {
+  name: 'wreath',
+  icon: Loader,
+  enabled: canChangeSelection,
+  run: editor => editor.arrange({ panel: 'wreath', mode: 'edit' }),
+};

@@ -1,0 +1,43 @@
+import { blockSideSchema, typedInches } from '@pressleaf/core';
+import type { ReactElement } from 'react';
+import type { Control, FieldPath } from 'react-hook-form';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { designStrings } from '../../strings/designs';
+import { space } from '../../theme';
+import FormField from '../common/FormField';
+
+/** A number pad has no space or slash, and quilters type "20 1/2". */
+export const SIZE_KEYBOARD = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCorrect: false,
+  selectTextOnFocus: true,
+} as const satisfies TextInputProps;
+
+export const blockSizeShape = { widthIn: typedInches(blockSideSchema), heightIn: typedInches(blockSideSchema) };
+
+interface Props<Typed extends Record<keyof typeof blockSizeShape, string>, Parsed> {
+  readonly control: Control<Typed, unknown, Parsed>;
+}
+
+/** Width and height, for a form whose schema holds `blockSizeShape`. */
+export default function BlockSizeFields<Typed extends Record<keyof typeof blockSizeShape, string>, Parsed>({
+  control,
+}: Props<Typed, Parsed>): ReactElement {
+  return (
+    <View style={styles.pair}>
+      {(['widthIn', 'heightIn'] as const).map(side => (
+        <FormField
+          key={side}
+          {...SIZE_KEYBOARD}
+          control={control}
+          name={side as FieldPath<Typed>}
+          label={designStrings.sides[side]}
+          suffix={designStrings.inches}
+          style={styles.side}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.md }, side: { flex: 1 } });

@@ -1,0 +1,35 @@
+import { boxContainsBox, boxHeight, boxWidth, type Box } from '@pressleaf/core';
+import type { ReactElement } from 'react';
+import ClothFill from './ClothFill';
+import type { PaintOf } from './paint';
+
+interface Props {
+  readonly box: Box;
+  readonly hole?: Box;
+  readonly fabricId: string;
+  readonly paintOf: PaintOf;
+}
+
+export function framePath(box: Box, hole?: Box): string {
+  const outline = `M${box.left} ${box.top}H${box.right}V${box.bottom}H${box.left}Z`;
+  return hole ? `${outline}M${hole.left} ${hole.top}V${hole.bottom}H${hole.right}V${hole.top}Z` : outline;
+}
+
+/** The background, or with a hole, a border. */
+export default function ClothBox({ box, hole, fabricId, paintOf }: Props): ReactElement {
+  const paint = paintOf(fabricId);
+  const tileSide = paint.repeatIn;
+  const pathData = framePath(box, hole);
+  const layout = {
+    origin: { x: box.left, y: box.top },
+    tileSide,
+    columns: Math.ceil(boxWidth(box) / tileSide),
+    rows: Math.ceil(boxHeight(box) / tileSide),
+  };
+  const needsTile = (left: number, top: number): boolean =>
+    !hole || !boxContainsBox(hole, { left, top, right: left + tileSide, bottom: top + tileSide });
+  // Phones keep a mounted clip or image even when its props change, so a change mounts a new one.
+  return (
+    <ClothFill key={fabricId + pathData} pathData={pathData} paint={paint} layout={layout} needsTile={needsTile} />
+  );
+}

@@ -1,0 +1,128 @@
+import { EMPTY_HISTORY, NO_SELECTION, recordStep, travelTo, type Timeline } from '@pressleaf/core';
+import { designWith, emptyDesign, nextId } from '@pressleaf/core/test';
+import { DesignStore, UnreadableDesignError } from '../../src/data/designs';
+import { memoryStorage } from '../support/services';
+
+function device() {
+  const rows = new Map<string, string>();
+  const storage = memoryStorage(rows);
+  const disk = { full: false };
+  const setMany = (entries: Record<string, string>) =>
+    disk.full ? Promise.reject(new Error('disk full')) : storage.setMany(entries);
+  const launch = async () => {
+    const store = new DesignStore(
+      { ...storage, setMany },
+      { writeBase64: async () => undefined, remove: async () => undefined },
+    );
+    await store.hydrate();
+    return store;
+  };
+  return { rows, disk, launch };
+}
+
+const widen = (from: Timeline) =>
+  recordStep(
+    from,
+    { ...from, design: { ...from.design, blockWidthIn: from.design.blockWidthIn + 1 } },
+    { id: nextId(), label: 'Widen' },
+  );
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
+test('steady editing is stored within a second all the same', async () => {
+  const { launch } = device();
+  const store = await launch();
+  const design = emptyDesign();
+  for (let tenth = 0; tenth < 10; tenth++) {
+    store.save({ ...design, blockWidthIn: 30 + tenth }, EMPTY_HISTORY);
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  expect((await (await launch()).read(design.id)).blockWidthIn).toBeGreaterThan(30);
+});
+
+test('history survives a restart, and steps that fall off it leave nothing behind', async () => {
+  const { launch, rows } = device();
+  const store = await launch();
+  let timeline: Timeline = {
+    design: designWith(['flag', 5, 5]).design,
+    selection: NO_SELECTION,
+    history: EMPTY_HISTORY,
+  };
+  for (let edit = 0; edit < 60; edit++) {
+    timeline = widen(timeline);
+    store.save(timeline.design, timeline.history);
+    await store.flush();
+  }
+  const reopened = await (await launch()).open(timeline.design.id);
+  expect(reopened).toEqual({ design: timeline.design, history: timeline.history, recovered: false });
+  expect(travelTo({ ...reopened, selection: NO_SELECTION }, 0).design.blockWidthIn).toBe(30);
+  expect([...rows.keys()].filter(key => key.includes('/history/'))).toHaveLength(50);
+});
+
+test('a failed write shows, loses nothing stored, and is retried', async () => {
+  const { launch, disk } = device();
+  const store = await launch();
+  const design = emptyDesign();
+  store.create(design);
+  await store.flush();
+
+  disk.full = true;
+  await store.rename(design.id, 'Renamed');
+  expect(await store.flush()).toBe(false);
+  expect(store.state.getState().saveState).toBe('failed');
+  expect((await store.read(design.id)).name).toBe('Renamed');
+  expect(await (await launch()).read(design.id)).toEqual(design);
+
+  disk.full = false;
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(store.state.getState().saveState).toBe('saved');
+  expect((await launch()).summary(design.id)?.name).toBe('Renamed');
+});
+
+describe('a damaged record', () => {
+  async function twoDesigns() {
+    const phone = device();
+    const store = await phone.launch();
+    const [design, other] = [emptyDesign(), emptyDesign()];
+    store.create(design);
+    store.create(other);
+    await store.flush();
+    await store.rename(design.id, 'Later');
+    store.amend(design.id, { syncState: 'synced', version: 4 });
+    await store.flush();
+    return { ...phone, design, other };
+  }
+
+  test('falls back to the last good copy, which no longer passes for the server’s version', async () => {
+    const { rows, launch, design, other } = await twoDesigns();
+    rows.set(`designs/${design.id}/content`, '{"format":1,"id');
+    rows.set(`designs/${design.id}/summary`, '');
+    const store = await launch();
+    expect(await store.open(design.id)).toEqual({ design, history: EMPTY_HISTORY, recovered: true });
+    expect(store.summary(design.id)).toMatchObject({ version: 0, name: design.name });
+    expect(await store.read(other.id)).toEqual(other);
+    await store.flush();
+    expect((await (await launch()).open(design.id)).recovered).toBe(false);
+  });
+
+  test('with no good copy is reported, and harms no other design', async () => {
+    const { rows, launch, design, other } = await twoDesigns();
+    for (const key of rows.keys()) if (key.startsWith(`designs/${design.id}/content`)) rows.set(key, 'null');
+    const store = await launch();
+    await expect(store.open(design.id)).rejects.toThrow(UnreadableDesignError);
+    expect(await store.read(other.id)).toEqual(other);
+  });
+});
+
+test('a guest’s designs join the first account only, and go with it when it is deleted', async () => {
+  const { launch, rows } = device();
+  const store = await launch();
+  store.create(emptyDesign());
+  store.setAccount('first');
+  store.setAccount('second');
+  expect(store.ownedBy('first')).toMatchObject([{ syncState: 'pending' }]);
+  expect(store.ownedBy('second')).toEqual([]);
+  await store.forgetAccount('first');
+  expect([...rows.keys()]).toEqual([]);
+});

@@ -1,0 +1,72 @@
+import { boxesOverlap } from '../geometry/box';
+import type { Catalog } from '../quilt/catalog';
+import { inStackOrder, placedPieces, type PlacedPiece } from '../quilt/placedPieces';
+import type { Design, Placement } from '../schema/design';
+import type { ObjectIds } from './selection';
+
+export type Toward = 'front' | 'back';
+
+/** Puts objects at one end of the layer under or over the borders, or just past a neighbor in that layer. */
+function restack(
+  design: Design,
+  objectIds: ObjectIds,
+  underBorders: boolean,
+  toward: Toward,
+  neighborId?: string,
+): Design {
+  const wanted = new Set(objectIds);
+  const stack = inStackOrder(design.placements);
+  const layer = stack.filter(placement => placement.underBorders === underBorders);
+  const moving = stack.filter(placement => wanted.has(placement.objectId));
+  const staying = layer.filter(placement => !wanted.has(placement.objectId));
+  const owners = staying.map(placement => placement.objectId);
+  const pastFront = neighborId ? owners.lastIndexOf(neighborId) + 1 : staying.length;
+  const pastBack = neighborId ? owners.indexOf(neighborId) : 0;
+  const slot = toward === 'front' ? pastFront : pastBack;
+  const order = [...staying.slice(0, slot), ...moving, ...staying.slice(slot)];
+  if (order.every((placement, index) => placement === layer[index])) return design;
+
+  // Those that stay keep their z where they can, so an edit changes few placements.
+  const changed = new Map<Placement, Placement>();
+  let z = (staying[0]?.z ?? 0) - moving.length - 1;
+  for (const placement of order) {
+    z = wanted.has(placement.objectId) ? z + 1 : Math.max(z + 1, placement.z);
+    if (z !== placement.z || underBorders !== placement.underBorders) {
+      changed.set(placement, { ...placement, z, underBorders });
+    }
+  }
+  return { ...design, placements: design.placements.map(placement => changed.get(placement) ?? placement) };
+}
+
+/** The objects take the neighbor's side of the borders. */
+export const movePast = (design: Design, objectIds: ObjectIds, neighbor: Placement, toward: Toward): Design =>
+  restack(design, objectIds, neighbor.underBorders, toward, neighbor.objectId);
+
+/** Passes the next object that the selection overlaps, and does nothing without one. */
+export function stepInStack(design: Design, catalog: Catalog, objectIds: ObjectIds, toward: Toward): Design {
+  const wanted = new Set(objectIds);
+  const pieces = placedPieces(design, catalog);
+  const passing: PlacedPiece[] = [];
+  for (const piece of toward === 'front' ? pieces : pieces.reverse()) {
+    if (wanted.has(piece.placement.objectId)) passing.push(piece);
+    else if (passing.some(({ bounds }) => boxesOverlap(bounds, piece.bounds))) {
+      const passingIds = passing.map(({ placement }) => placement.objectId);
+      return movePast(design, passingIds, piece.placement, toward);
+    }
+  }
+  return design;
+}
+
+export function moveToEnd(design: Design, objectIds: ObjectIds, toward: Toward): Design {
+  const stack = inStackOrder(design.placements);
+  const end = toward === 'front' ? stack[stack.length - 1] : stack[0];
+  return end ? restack(design, objectIds, end.underBorders, toward) : design;
+}
+
+/** Moves objects to just under the borders, or just over them. */
+export function setUnderBorders(design: Design, objectIds: ObjectIds, underBorders: boolean): Design {
+  const wanted = new Set(objectIds);
+  const crossing = design.placements.filter(each => wanted.has(each.objectId) && each.underBorders !== underBorders);
+  const crossingIds = crossing.map(placement => placement.objectId);
+  return restack(design, crossingIds, underBorders, underBorders ? 'front' : 'back');
+}

@@ -1,0 +1,41 @@
+import { offset } from './clipping';
+import { regionArea, reverseRegion, type Region } from './region';
+
+/** What scissors and cutting machines can manage, at a motif's default size. */
+export const CUTTABLE = {
+  widthIn: 1 / 8,
+  /** A steady hand can go this fine, so it sets how far a motif may shrink. */
+  finestWidthIn: 1 / 16,
+  areaSqIn: 0.02,
+  tipRadiusIn: 0.02,
+  slitIn: 0.045,
+  pieces: 40,
+  fabrics: 14,
+} as const;
+
+/** Flattened curves lie a little inside the true ones. */
+const MEASURING_SLACK_IN = 0.005;
+/** A swelling smaller than this beyond a narrow place is only a tip, so the place is no neck. */
+const LOBE_SQ_IN = 0.003;
+
+export const outlinesOf = (region: Region): Region => region.filter(ring => regionArea([ring]) > 0);
+
+/** Each as a filled region. */
+export const holesOf = (region: Region): Region[] =>
+  region.filter(ring => regionArea([ring]) < 0).map(ring => reverseRegion([ring]));
+
+/** Where the centre of a circle of this width can go. */
+export const coreOf = (region: Region, widthIn: number): Region => offset(region, -widthIn / 2);
+
+export const holdsCircle = (region: Region, widthIn: number): boolean => coreOf(region, widthIn).length > 0;
+
+/** What about a piece is narrower than a width, if anything is. */
+export function narrowPart(region: Region, widthIn: number): 'piece' | 'neck' | 'hole' | undefined {
+  const width = widthIn - MEASURING_SLACK_IN;
+  const core = coreOf(region, width);
+  const holes = holesOf(region);
+  if (core.length === 0) return 'piece';
+  if (holes.some(hole => !holdsCircle(hole, width))) return 'hole';
+  const lobes = core.filter(ring => regionArea([ring]) > LOBE_SQ_IN);
+  return lobes.length > 1 || holesOf(core).length < holes.length ? 'neck' : undefined;
+}

@@ -1,0 +1,41 @@
+import { boxContainsPoint } from '../geometry/box';
+import { applyMatrix, invertMatrix } from '../geometry/matrix';
+import type { Point } from '../geometry/point';
+import { distanceToEdge, regionContains } from '../geometry/region';
+import type { Design } from '../schema/design';
+import { blockBox, borderRings } from './frame';
+import type { PlacedPiece } from './placedPieces';
+
+export type Hit =
+  | { readonly kind: 'piece'; readonly piece: PlacedPiece }
+  | { readonly kind: 'border'; readonly borderId: string }
+  | { readonly kind: 'background' }
+  | { readonly kind: 'none' };
+
+/** The top piece whose true outline holds the point, or else the nearest one within the margin. */
+export function pieceAt(pieces: readonly PlacedPiece[], point: Point, marginIn: number): PlacedPiece | undefined {
+  const candidates = pieces
+    .filter(piece => boxContainsPoint(piece.bounds, point, marginIn))
+    .reverse()
+    .map(piece => ({ piece, local: applyMatrix(invertMatrix(piece.matrix), point) }));
+  const exact = candidates.find(({ piece, local }) => regionContains(piece.shape.region, local));
+  if (exact || marginIn === 0) return exact?.piece;
+
+  let nearest: PlacedPiece | undefined;
+  let nearestIn = marginIn;
+  for (const { piece, local } of candidates) {
+    const gapIn = distanceToEdge(piece.shape.region, local) * piece.placement.scale;
+    if (gapIn < nearestIn) [nearest, nearestIn] = [piece, gapIn];
+  }
+  return nearest;
+}
+
+/** What a finger at this point means. `pieces` run back to front. */
+export function hitTest(design: Design, pieces: readonly PlacedPiece[], point: Point, marginIn: number): Hit {
+  const onBlock = boxContainsPoint(blockBox(design), point);
+  const ring = onBlock ? undefined : borderRings(design).find(({ outer }) => boxContainsPoint(outer, point));
+  const piece = pieceAt(ring ? pieces.filter(({ placement }) => !placement.underBorders) : pieces, point, marginIn);
+  if (piece) return { kind: 'piece', piece };
+  if (ring) return { kind: 'border', borderId: ring.border.id };
+  return { kind: onBlock ? 'background' : 'none' };
+}

@@ -1,0 +1,62 @@
+import { boxCenter, boxHeight, boxOfBoxes, boxOfPoints, boxWidth, type Box } from '../geometry/box';
+import { applyMatrix, pivotMatrix } from '../geometry/matrix';
+import type { Point } from '../geometry/point';
+import type { PlacedPiece } from './placedPieces';
+
+/** The pieces that move as one: a placed motif, or one piece of a broken one. */
+export interface QuiltObject {
+  readonly id: string;
+  /** Back to front. */
+  readonly pieces: readonly [PlacedPiece, ...PlacedPiece[]];
+}
+
+function gather(pieces: readonly PlacedPiece[], idOf: (piece: PlacedPiece) => string): QuiltObject[] {
+  const byId = new Map<string, [PlacedPiece, ...PlacedPiece[]]>();
+  for (const piece of pieces) {
+    const members = byId.get(idOf(piece));
+    if (members) members.push(piece);
+    else byId.set(idOf(piece), [piece]);
+  }
+  return [...byId].map(([id, members]) => ({ id, pieces: members }));
+}
+
+/** Back to front. */
+export const objectsOf = (pieces: readonly PlacedPiece[]): QuiltObject[] =>
+  gather(pieces, piece => piece.placement.objectId);
+
+/** Like objects, but a group counts as one. */
+export const unitsOf = (pieces: readonly PlacedPiece[]): QuiltObject[] =>
+  gather(pieces, ({ placement }) => placement.groupId ?? placement.objectId);
+
+export const boundsOf = (pieces: readonly PlacedPiece[]): Box => boxOfBoxes(pieces.map(piece => piece.bounds));
+
+/** "Red Fox", or "Red Fox tail" for a piece broken off it. */
+export function objectName({ pieces }: QuiltObject): string {
+  const [{ motif, piece }] = pieces;
+  return pieces.length === 1 && motif.pieces.length > 1 ? `${motif.title} ${piece.name}` : motif.title;
+}
+
+/** The box around a selection, turned with it. */
+export interface Stance {
+  readonly center: Point;
+  readonly widthIn: number;
+  readonly heightIn: number;
+  readonly angleDeg: number;
+}
+
+const ORIGIN = { x: 0, y: 0 };
+
+/** Pieces at one angle get a box at that angle, so that turning them does not move their centre. */
+export function stanceOf(pieces: readonly PlacedPiece[]): Stance {
+  const firstAngle = pieces[0]?.placement.rotationDeg ?? 0;
+  const angleDeg = pieces.every(piece => piece.placement.rotationDeg === firstAngle) ? firstAngle : 0;
+  const upright = pivotMatrix(ORIGIN, -angleDeg);
+  const box =
+    angleDeg === 0
+      ? boundsOf(pieces)
+      : boxOfPoints(
+          pieces.flatMap(({ shape, matrix }) => shape.hull.map(at => applyMatrix(upright, applyMatrix(matrix, at)))),
+        );
+  const center = applyMatrix(pivotMatrix(ORIGIN, angleDeg), boxCenter(box));
+  return { center, widthIn: boxWidth(box), heightIn: boxHeight(box), angleDeg };
+}
