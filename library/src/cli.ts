@@ -1,5 +1,7 @@
+import path from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
 import { messageOf } from './catalog/files';
+import type { ImportOptions } from './commands/import';
 import { sheet } from './commands/sheet';
 import { reviewSources } from './commands/verdicts';
 
@@ -11,13 +13,19 @@ const wholeNumber =
     throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
   };
 
+/** npm runs scripts from the repository's root, and keeps the user's folder in INIT_CWD. */
+const userPath = (typed: string): string => path.resolve(process.env.INIT_CWD ?? '.', typed);
+
+const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
+
+// The heavier commands load when they are run, to keep `sheet` quick.
 program.name('npm run library --').description('Tools for the artwork library');
 
 program
   .command('sheet')
   .description('draw contact sheets straight from the sources')
   .argument('[names...]', 'motif ids or category folders')
-  .requiredOption('--out <file.png>', 'several pages become file-1.png, file-2.png and so on')
+  .requiredOption('--out <file.png>', 'several pages become file-1.png, file-2.png and so on', userPath)
   .option('--cell <pixels>', 'the side of each picture', wholeNumber(50, 4000), 400)
   .option('--columns <count>', 'pictures in a row', wholeNumber(1, 30), 3)
   .option('--blind', 'shuffle, show only numbers, and write the key to file-key.txt')
@@ -46,6 +54,22 @@ program
   .command('release')
   .description('record the built geometry, which may then never change')
   .action(async () => (await import('./commands/catalog')).release());
+
+program
+  .command('import')
+  .description("turn artists' SVG files into motifs, each with a preview")
+  .argument('<files.svg...>')
+  .requiredOption('--size <inches>', "each motif's longer side")
+  .requiredOption('--out <folder>', 'the folder to publish later as a pack', userPath)
+  .option('--title <text>', "for a single file (default: the file's name)")
+  .option('--category <name>', "one of the picker's categories")
+  .option('--tags <words>', 'search words, with commas between them')
+  .option('--credit <text>', "the artist, if not the pack's")
+  .option('--fabric <color-or-layer=fabric>', 'use this fabric instead of the nearest; may be repeated', collect)
+  .action(async (files: string[], options: ImportOptions) => {
+    const { importSvgs } = await import('./commands/import');
+    if (!(await importSvgs(files.map(userPath), options))) process.exitCode = 1;
+  });
 
 program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));

@@ -20,6 +20,7 @@ interface Island extends Layer {
 
 interface Candidate extends Island {
   readonly cuttable: boolean;
+  readonly repairs: string[];
 }
 
 const largestFirst = (regions: Region[]): Region[] => regions.sort((a, b) => regionArea(b) - regionArea(a));
@@ -30,19 +31,28 @@ function isDeliberate({ layer, region }: Island): boolean {
 }
 
 function repair(island: Island, overhangIn: number): Candidate {
-  const sturdy = strengthen(closeSlits(island.region), SAFE_WIDTH_IN);
-  const [body = []] = largestFirst(islands(roundTips(sturdy, overhangIn)));
+  const closed = closeSlits(island.region);
+  const solid = fillSmallHoles(closed);
+  const sturdy = strengthen(solid, SAFE_WIDTH_IN);
+  const rounded = roundTips(sturdy, overhangIn);
+  const [body = []] = rounded.length === 1 ? [rounded] : largestFirst(islands(rounded));
   const sized = isBigEnough(body) ? body : isDeliberate(island) && plump(body);
-  return sized ? { ...island, region: fillSmallHoles(sized), cuttable: true } : { ...island, cuttable: false };
+  if (!sized) return { ...island, cuttable: false, repairs: [] };
+  const repairs = [
+    ...(solid === closed ? [] : [`filled the smallest holes of "${island.name}"`]),
+    ...(sturdy === solid ? [] : [`widened a narrow neck of "${island.name}"`]),
+    ...(sized === body ? [] : [`enlarged "${island.name}" enough to cut`]),
+  ];
+  return { ...island, region: fillSmallHoles(sized), cuttable: true, repairs };
 }
 
 /** Splits layers, in inches, into islands; repairs those that can be cut and leaves out the rest. */
-export function cutPieces(layers: readonly Layer[]): { pieces: Layer[]; dropped: Dropped[] } {
+export function cutPieces(layers: readonly Layer[]): { pieces: Layer[]; dropped: Dropped[]; repairs: string[] } {
   const parts = layers.flatMap(layer => islands(layer.region).map(region => ({ ...layer, layer, region })));
   const growths = overhangs(parts.map(part => part.region));
   const candidates = parts.map((part, index) => repair(part, growths[index] ?? 0));
 
-  const pieces: Island[] = [];
+  const pieces: Candidate[] = [];
   const dropped: Dropped[] = [];
   for (const candidate of candidates.reverse()) {
     const { layer, region, cuttable } = candidate;
@@ -57,5 +67,5 @@ export function cutPieces(layers: readonly Layer[]): { pieces: Layer[]; dropped:
     const reason = area === 0 ? 'empty' : area < NOTICEABLE_SQ_IN ? 'too small' : 'hidden';
     dropped.push({ layer, region: layer.region, reason });
   }
-  return { pieces, dropped };
+  return { pieces, dropped, repairs: pieces.flatMap(piece => piece.repairs) };
 }

@@ -28,6 +28,7 @@ export interface Finished {
   readonly geometry: Geometry;
   /** In the drawing's own coordinates. */
   readonly dropped: readonly Dropped[];
+  readonly repairs: readonly string[];
   /** From the drawing's coordinates to the motif's inches. */
   readonly matrix: Matrix;
 }
@@ -56,7 +57,8 @@ export function finishLayers(layers: readonly Layer[], sizeIn?: number): Finishe
   const cut = cutPieces(
     layers.map(layer => ({ ...layer, region: simplify(transformRegion(layer.region, toInches), 0.0002) })),
   );
-  if (cut.pieces.length === 0) throw new Error('Nothing in it is wide enough to cut at this size');
+  if (cut.pieces.length === 0)
+    throw new Error('Nothing in it is wide enough to cut at this size. Make it larger or its lines bolder.');
 
   // Rounded tips and dropped crumbs have moved the bounds a little.
   const trim = fittingMatrix(cut.pieces, sizeIn);
@@ -82,6 +84,7 @@ export function finishLayers(layers: readonly Layer[], sizeIn?: number): Finishe
       pieces,
     },
     dropped: cut.dropped.map(part => ({ ...part, region: transformRegion(part.region, invertMatrix(toInches)) })),
+    repairs: cut.repairs,
     matrix: [factor, 0, 0, factor, toInches[4] * trim[0] + trim[4], toInches[5] * trim[0] + trim[5]],
   };
 }

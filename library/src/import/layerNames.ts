@@ -1,0 +1,26 @@
+import type { XmlElement } from './xml';
+
+const NAME_LENGTH = 60;
+
+/** What drawing programs call the things that the artist did not name. */
+const AUTOMATIC =
+  /^(<.*>|(svg|svgid|xmlid|g|use|layer|ebene|calque|capa|livello|group|mask group|clip path group|clip ?path|frame|artboard|page|path|compound path|curves?|vector|vector \(stroke\)|shape|union|subtract|rect|rectangle|circle|ellipse|oval|line|polyline|polygon|fill|stroke)?[\d\s]*(copy[\d\s]*)?)$/;
+
+/** Illustrator and CorelDRAW spell a space in an id as _x20_ or _x0020_, and number repeats as _1_. */
+const wordsOfId = (id: string): string =>
+  id
+    .replace(/_x([0-9a-f]{2,4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)))
+    .replace(/_\d+_$/, '')
+    .replace(/[_-]+/g, ' ');
+
+/** The name that the artist gave a layer or shape, as Inkscape, Illustrator, Affinity, Figma or CorelDRAW saves it. */
+export function givenName({ attributes, children }: XmlElement): string | undefined {
+  const label =
+    attributes['inkscape:label'] ??
+    attributes['data-name'] ??
+    attributes['serif:id'] ??
+    children.find(child => child.name === 'title')?.text ??
+    wordsOfId(attributes.id ?? '');
+  const name = label.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
+  return AUTOMATIC.test(name) || /^[a-z]{1,2}\d*$/.test(name) ? undefined : name.slice(0, NAME_LENGTH);
+}

@@ -1,0 +1,62 @@
+import { Path2D, StrokeCap, StrokeJoin } from '@napi-rs/canvas';
+import { determinant, fillEvenOdd, unite, type Matrix, type Region } from '@pressleaf/core';
+import svgpath from 'svgpath';
+import { svgRings } from '../finish/svgRings';
+import type { XmlElement } from './xml';
+
+const FLATTEN_TOLERANCE_IN = 0.001;
+/** Skia outlines a stroke to within a quarter of its unit. */
+const SKIA_UNITS_PER_INCH = 500;
+const CAPS: Record<string, StrokeCap> = { round: StrokeCap.Round, square: StrokeCap.Square };
+const JOINS: Record<string, StrokeJoin> = { round: StrokeJoin.Round, bevel: StrokeJoin.Bevel };
+
+export const numbersIn = (text = ''): number[] => (text.match(/-?[\d.]+(e[+-]?\d+)?/g) ?? []).map(Number);
+
+/** The inner matrix acts first. */
+export const compose = (outer: Matrix, [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: readonly number[]): Matrix => [
+  outer[0] * a + outer[2] * b,
+  outer[1] * a + outer[3] * b,
+  outer[0] * c + outer[2] * d,
+  outer[1] * c + outer[3] * d,
+  outer[0] * e + outer[2] * f + outer[4],
+  outer[1] * e + outer[3] * f + outer[5],
+];
+
+const scaleOf = (matrix: Matrix): number => Math.sqrt(Math.abs(determinant(matrix)));
+
+const ringsOf = (pathData: string, matrix: Matrix): Region =>
+  svgRings(
+    svgpath(pathData)
+      .matrix([...matrix])
+      .toString(),
+    FLATTEN_TOLERANCE_IN,
+  );
+
+export function fillRegion({ attributes }: XmlElement, matrix: Matrix): Region {
+  const rings = ringsOf(attributes.d ?? '', matrix);
+  return (attributes['fill-rule'] ?? attributes['clip-rule']) === 'evenodd' ? fillEvenOdd(rings) : unite(rings);
+}
+
+export const strokeWidthIn = ({ attributes }: XmlElement, matrix: Matrix): number =>
+  Number(attributes['stroke-width'] ?? 1) * scaleOf(matrix);
+
+export function strokeRegion({ attributes }: XmlElement, matrix: Matrix, widthIn: number): Region {
+  const zoom = scaleOf(matrix) * SKIA_UNITS_PER_INCH;
+  const width = widthIn * SKIA_UNITS_PER_INCH;
+  const line = new Path2D(
+    svgpath(attributes.d ?? '')
+      .scale(zoom)
+      .round(3)
+      .toString(),
+  );
+  const [dash = 0, gap = 0] = numbersIn(attributes['stroke-dasharray']).map(length => length * zoom);
+  // Gaps much finer than the line would only be closed again.
+  if (gap > width / 4) line.dash(dash, gap, Number(attributes['stroke-dashoffset'] ?? 0) * zoom);
+  line.stroke({
+    width,
+    cap: CAPS[attributes['stroke-linecap'] ?? ''] ?? StrokeCap.Butt,
+    join: JOINS[attributes['stroke-linejoin'] ?? ''] ?? StrokeJoin.Miter,
+    miterLimit: Number(attributes['stroke-miterlimit'] ?? 4),
+  });
+  return unite(ringsOf(line.toSVGString(), compose(matrix, [1 / zoom, 0, 0, 1 / zoom])));
+}
