@@ -1,0 +1,130 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY_MS } from '../src/shared/time';
+import { aMotif } from './support/artwork';
+import { aDesign, gemsOf, generate, itemsAt, patternOnce, placementsOf, save, uploaded } from './support/journeys';
+import { useTestServer, type Quilter } from './support/testServer';
+
+const server = useTestServer();
+
+const quote = async (quilter: Quilter, request: object) => (await quilter.get('/patterns/quote').query(request)).body;
+
+/** Starts a pattern and leaves it halfway, until `release` is called. */
+async function startHeld(quilter: Quilter, request: object) {
+  const release = server.renderer.hold();
+  const { id } = (await quilter.post('/patterns').send(request).expect(201)).body;
+  return { release, pattern: await patternOnce(quilter, id, pattern => pattern.progress > 0) };
+}
+
+test('without a gem or a pass no pattern is created', async () => {
+  const quilter = await server.signIn();
+  const request = await uploaded(quilter);
+  expect(await quote(quilter, request)).toEqual({ cost: 'gem', canGenerate: false, gemBalance: 0 });
+  expect((await quilter.post('/patterns').send(request).expect(402)).body.code).toBe('no_gems');
+  expect(await itemsAt(quilter, '/patterns')).toEqual([]);
+});
+
+test('a pattern in flight shows its progress and holds the gem, which is debited when it is ready', async () => {
+  const quilter = await server.customer('gems-1');
+  const { release, pattern } = await startHeld(quilter, await uploaded(quilter));
+  expect(pattern).toMatchObject({ status: 'generating', progress: 0.5, pdfUrl: null });
+  expect(await quote(quilter, {})).toEqual({ cost: 'gem', canGenerate: false, gemBalance: 1 });
+  await quilter.get(`/patterns/${pattern.id}/pdf`).expect(404);
+  release();
+  expect(await patternOnce(quilter, pattern.id)).toMatchObject({ status: 'ready', progress: 1 });
+  expect(await gemsOf(quilter)).toBe(0);
+});
+
+test('fifty different designs generated at once on one gem give one pattern and a balance of 0', async () => {
+  const quilter = await server.customer('gems-1');
+  const requests = await Promise.all(Array.from({ length: 50 }, () => uploaded(quilter)));
+  const replies = await Promise.all(requests.map(request => quilter.post('/patterns').send(request)));
+  expect(replies.map(reply => reply.status).sort()).toEqual([201, ...Array(49).fill(402)]);
+  const patterns = await itemsAt(quilter, '/patterns');
+  expect(patterns).toHaveLength(1);
+  expect((await patternOnce(quilter, patterns[0].id)).status).toBe('ready');
+  expect(await gemsOf(quilter)).toBe(0);
+});
+
+test('a double tap makes one pattern, and both papers at once cost one gem', async () => {
+  const quilter = await server.customer('gems-1');
+  const request = await uploaded(quilter);
+  const { release, pattern } = await startHeld(quilter, request);
+  expect((await quilter.post('/patterns').send(request)).body.id).toBe(pattern.id);
+  const { body: onA4 } = await quilter.post('/patterns').send({ ...request, paper: 'a4' });
+  release();
+  expect(await patternOnce(quilter, onA4.id)).toMatchObject({ status: 'ready', paper: 'a4' });
+  expect(await itemsAt(quilter, '/patterns')).toHaveLength(2);
+  expect(await gemsOf(quilter)).toBe(0);
+});
+
+test('a failed pattern costs nothing and submits nothing, and a retry works', async () => {
+  const quilter = await server.customer('gems-1');
+  const request = { ...(await uploaded(quilter)), submitToStore: true };
+  server.renderer.failNext = true;
+  expect(await generate(quilter, request)).toMatchObject({ status: 'failed', storeReview: 'none' });
+  expect(await gemsOf(quilter)).toBe(1);
+  expect(await generate(quilter, request)).toMatchObject({ status: 'ready', storeReview: 'pending' });
+  expect(await gemsOf(quilter)).toBe(0);
+});
+
+test("the same version is free again, on the account's paper too, and a new version is not", async () => {
+  const quilter = await server.customer('gems-1');
+  const design = aDesign();
+  const { paper, ...request } = await uploaded(quilter, design);
+  await generate(quilter, request);
+  expect(await quote(quilter, request)).toMatchObject({ cost: 'owned', canGenerate: true });
+  await quilter.patch('/account').send({ paper: 'a4' });
+  expect(await generate(quilter, request)).toMatchObject({ status: 'ready', paper: 'a4' });
+
+  await save(quilter, { ...design, blockWidthIn: 30 }, 1);
+  await quilter.post('/patterns').send(request).expect(409);
+  expect((await quilter.post('/patterns').send({ ...request, designVersion: 2 })).status).toBe(402);
+});
+
+test('a pass that is active at the request covers the pattern', async () => {
+  const quilter = await server.customer('pass-30');
+  await server.buy(quilter, 'gems-1');
+  expect((await quote(quilter, {})).cost).toBe('pass');
+  const { release, pattern } = await startHeld(quilter, await uploaded(quilter));
+  server.clock.advance(31 * DAY_MS);
+  release();
+  await patternOnce(quilter, pattern.id);
+  expect(await quote(quilter, {})).toMatchObject({ cost: 'gem', gemBalance: 1 });
+});
+
+test('a pattern keeps its own copy of the design, through edits and deletion', async () => {
+  const quilter = await server.customer();
+  const { release } = await startHeld(quilter, await uploaded(quilter));
+  const design = aDesign({ name: 'As paid for' });
+  const { body: queued } = await quilter.post('/patterns').send(await uploaded(quilter, design));
+  await save(quilter, { ...design, name: 'Edited' }, 1);
+  await quilter.delete(`/designs/${design.id}?baseVersion=2`).expect(200);
+  release();
+  await patternOnce(quilter, queued.id);
+  expect(String((await quilter.get(`/patterns/${queued.id}/pdf`)).body)).toBe('As paid for on letter');
+});
+
+test('a design with unknown artwork is refused by name', async () => {
+  const quilter = await server.customer();
+  const request = await uploaded(quilter, aDesign({ placements: placementsOf(aMotif('unicorn')) }));
+  expect((await quilter.post('/patterns').send(request).expect(422)).body.message).toContain('unicorn');
+});
+
+test('an account deleted during generation leaves no files', async () => {
+  const [leaver, next] = [await server.customer(), await server.customer()];
+  const { release } = await startHeld(leaver, await uploaded(leaver));
+  await leaver.delete('/account').expect(204);
+  release();
+  await generate(next, await uploaded(next));
+  expect(existsSync(join(server.dataDir, 'patterns', leaver.user.id))).toBe(false);
+});
+
+test('a job cut off by a restart resumes', async () => {
+  const quilter = await server.customer();
+  const { pattern } = await startHeld(quilter, await uploaded(quilter));
+  await server.restart();
+  const again = server.withToken(quilter.token);
+  expect((await patternOnce(again, pattern.id)).status).toBe('ready');
+  expect(await gemsOf(again)).toBe(4);
+});

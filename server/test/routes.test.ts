@@ -1,0 +1,130 @@
+import { apiErrorSchema } from '@pressleaf/core/api';
+import { fillWithEverything, type Everything } from './support/everything';
+import { kitRequest } from './support/journeys';
+import { useTestServer } from './support/testServer';
+
+// The statuses for a guest, another quilter, a moderator and the owner.
+const open = (status = 200) => [status, status, status, status];
+const signedIn = (status = 200) => [401, status, status, status];
+const owned = (status = 200) => [401, 404, 404, status];
+const moderated = (status = 200) => [401, 403, status, 403];
+
+type Step = [route: string, statuses: number[], input?: { id?: string; body?: object; query?: object }];
+
+function stepsFor({ design, item, pattern, submission, comment, order, motif, fabric, video }: Everything): Step[] {
+  const approve = { decision: 'approve' };
+  return [
+    ['GET /health', open()],
+    ['POST /auth/request-code', open(204), { body: { email: 'walk@example.com' } }],
+    ['POST /auth/verify', open(422), { body: { email: 'nobody@example.com', code: '123456' } }],
+    ['GET /account', signedIn()],
+    ['PATCH /account', signedIn(), { body: { paper: 'a4' } }],
+    ['GET /designs', signedIn()],
+    ['GET /designs/{id}', owned(), design],
+    ['PUT /designs/{id}', owned(), { id: design.id, body: { baseVersion: 1, design } }],
+    ['GET /products', open()],
+    ['POST /entitlements', signedIn(422), { body: { receipt: 'unsigned' } }],
+    ['GET /entitlements', signedIn()],
+    ['GET /patterns/quote', signedIn()],
+    ['POST /patterns', owned(201), { body: { designId: design.id, designVersion: 1 } }],
+    ['GET /patterns', signedIn()],
+    ['GET /patterns/{id}', owned(), pattern],
+    ['GET /patterns/{id}/pdf', owned(), pattern],
+    ['GET /patterns/{id}/cut-files', owned(), pattern],
+    ['GET /patterns/{id}/thumbnail', owned(), pattern],
+    ['POST /kit-orders/quote', owned(), { body: { patternId: pattern.id } }],
+    ['POST /kit-orders', owned(201), { body: { ...kitRequest(pattern.id), id: order.id } }],
+    ['GET /kit-orders', signedIn()],
+    ['GET /kit-orders/{id}', owned(), order],
+    ['POST /kit-orders/payment-result', open(400), { body: { orderId: order.id, outcome: 'paid' } }],
+    ['GET /gallery', open()],
+    ['GET /gallery/{id}', open(), item],
+    ['GET /gallery/{id}/design', open(), item],
+    ['GET /gallery/{id}/thumbnail', open(), item],
+    ['GET /gallery/{id}/picture', open(), item],
+    ['GET /gallery/{id}/comments', open(), item],
+    ['PUT /gallery/{id}/favorite', signedIn(), item],
+    ['DELETE /gallery/{id}/favorite', signedIn(), item],
+    ['GET /quilts/{id}', open(), item],
+    ['POST /comments', signedIn(201), { body: { galleryId: item.id, text: 'Hello' } }],
+    ['POST /comments/{id}/report', signedIn(204), comment],
+    ['GET /moderation/submissions', moderated()],
+    ['GET /moderation/submissions/{id}/picture', moderated(), submission],
+    ['POST /moderation/submissions/{id}', moderated(204), { id: submission.id, body: approve }],
+    ['GET /moderation/comments', moderated()],
+    ['POST /moderation/comments/{id}', moderated(204), { id: comment.id, body: approve }],
+    ['GET /motifs', open()],
+    ['GET /motifs/{id}', open(), motif],
+    ['GET /motifs/{id}/thumbnail', open(), motif],
+    ['GET /motifs/{id}/svg', open(), motif],
+    ['GET /fabrics', open()],
+    ['GET /fabrics/{id}', open(), fabric],
+    ['GET /fabrics/{id}/swatch', open(), fabric],
+    ['GET /videos', open()],
+    ['GET /videos/{id}/stream', open(), video],
+    ['GET /videos/{id}/poster', open(), video],
+    ['POST /feedback', signedIn(204), { body: { category: 'feature', message: 'Hello' } }],
+    ['DELETE /designs/{id}', owned(), { id: design.id, query: { baseVersion: 1 } }],
+    ['POST /auth/signout', signedIn(204)],
+    ['DELETE /account', signedIn(204)],
+  ];
+}
+
+const server = useTestServer();
+let everything: Everything;
+beforeAll(async () => void (everything = await fillWithEverything(server)));
+
+test('the walk covers every route in the OpenAPI description, which says which are open', async () => {
+  const { paths } = (await server.guest.get('/openapi.json').expect(200)).body;
+  const described = Object.entries<object>(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([method, { security }]) => [`${method.toUpperCase()} ${path}`, Boolean(security)]),
+  );
+  const walked = stepsFor(everything).map(([route, [asGuest]]) => [route, asGuest !== 401]);
+  expect(Object.fromEntries(walked)).toEqual(Object.fromEntries(described));
+});
+
+test("lists hold nothing of another quilter's", async () => {
+  const stranger = await server.signIn();
+  for (const path of ['/designs', '/patterns', '/entitlements', '/kit-orders', '/gallery?filter=favorites']) {
+    expect((await stranger.get(path)).body.items).toEqual([]);
+  }
+});
+
+test('requests that cannot be read get an error in the usual form', async () => {
+  const { owner } = everything;
+  const replies = [
+    await owner.post('/feedback').type('json').send('{"category":'),
+    await owner.post('/feedback'),
+    await owner.post('/feedback').send({ category: 'feature', message: 'Hello', role: 'moderator' }),
+    await owner.post('/feedback').send({ category: 'feature', message: 'x'.repeat(5_000_000) }),
+    await owner.get('/gallery?cursor=nonsense'),
+    await owner.get('/motifs?since=yesterday'),
+    await owner.get('/motifs/unknown/svg'),
+    await owner.get('/gallery/%E0%A4%A'),
+    await owner.get('/nowhere'),
+  ];
+  expect(replies.map(({ status, body }) => `${status} ${apiErrorSchema.parse(body).code}`)).toEqual([
+    '400 bad_request',
+    '422 invalid_input',
+    '422 invalid_input',
+    '413 too_large',
+    '422 invalid_input',
+    '422 invalid_input',
+    '404 not_found',
+    '400 bad_request',
+    '404 not_found',
+  ]);
+});
+
+test('every route answers a guest, another quilter, a moderator and the owner as it should', async () => {
+  let accounts = [await server.signIn(), everything.moderator, everything.owner];
+  for (const [route, expected, { id = '', body, query = {} } = {}] of stepsFor(everything)) {
+    const [method, path] = route.replace('{id}', id).split(' ');
+    const statuses = [];
+    for (const caller of [server.guest, ...accounts]) {
+      statuses.push((await caller[method.toLowerCase()](path).query(query).send(body)).status);
+    }
+    expect([route, statuses]).toEqual([route, expected]);
+    if (path === '/auth/signout') accounts = await Promise.all(accounts.map(({ user }) => server.signIn(user.email)));
+  }
+});

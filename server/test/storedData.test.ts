@@ -1,0 +1,97 @@
+import { readdirSync, readFileSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
+import { UserRow } from '../src/modules/users/domain/user.entity';
+import { ENTITIES, openStorage } from '../src/storage';
+import { fillWithEverything, readingsOf, takeReadings, type Everything } from './support/everything';
+import { TestServer, useTestServer } from './support/testServer';
+
+const RELEASES = join(__dirname, 'fixtures/releases');
+
+let restored: TestServer;
+beforeEach(() => void (restored = new TestServer()));
+afterEach(() => restored.discard());
+
+test.each(readdirSync(RELEASES))('the data of release %s opens whole', async release => {
+  const readings = JSON.parse(readFileSync(join(RELEASES, release, 'readings.json'), 'utf8'));
+  await restored.admin('restore', join(RELEASES, release));
+  await restored.start();
+  expect(await takeReadings(restored, readings)).toMatchObject(readings);
+  expect(await restored.admin('feedback', 'list')).toContain('Piece 1');
+});
+
+describe('a server with data of every kind', () => {
+  const server = useTestServer();
+  let everything: Everything;
+  beforeAll(async () => void (everything = await fillWithEverything(server)));
+
+  test('a backup made while it runs restores to the same replies and files', async () => {
+    const readings = await takeReadings(server, readingsOf(everything));
+    const backup = server.newFolder();
+    await server.admin('backup', backup);
+    await everything.owner.patch('/account').send({ handle: 'After the backup' }).expect(200);
+
+    await restored.admin('restore', backup);
+    await restored.start();
+    expect(await takeReadings(restored, readings)).toEqual(readings);
+  });
+
+  test('backup and restore overwrite nothing, and a damaged backup is refused', async () => {
+    const backup = server.newFolder();
+    await server.admin('backup', backup);
+    await expect(server.admin('backup', backup)).rejects.toThrow('is not empty');
+    await expect(server.admin('restore', backup)).rejects.toThrow('is not empty');
+    await expect(restored.admin('restore', server.dataDir)).rejects.toThrow("a server's own folder");
+
+    truncateSync(join(backup, 'pressleaf.sqlite'), 20_000);
+    await expect(restored.admin('restore', backup)).rejects.toThrow('is damaged');
+    expect(readdirSync(restored.dataDir)).toEqual([]);
+  });
+
+  test('the migrations make exactly the columns that the entities map, and every table is in use', async () => {
+    const { database } = await openStorage(server.dataDir);
+    await database.read(async tx => {
+      for (const entity of ENTITIES) {
+        const { tableName, columns } = tx.getRepository(entity).metadata;
+        const actual = await tx.query<{ name: string }[]>(`PRAGMA table_info(${tableName})`);
+        expect(columns.map(column => column.databaseName).sort()).toEqual(actual.map(column => column.name).sort());
+        expect([tableName, await tx.exists(entity)]).toEqual([tableName, true]);
+      }
+    });
+    await database.close();
+  });
+
+  test('in a burst, transactions that fail take no committed write with them', async () => {
+    const { id } = (await server.signIn()).user;
+    const { database } = await openStorage(server.dataDir);
+    const addGem = (index: number) =>
+      database.write(async tx => {
+        const { gemBalance } = await tx.findOneByOrFail(UserRow, { id });
+        await new Promise(setImmediate);
+        await tx.update(UserRow, { id }, { gemBalance: gemBalance + 1 });
+        if (index % 4 === 0) throw new Error('Rolled back');
+      });
+    await Promise.allSettled(Array.from({ length: 100 }, (_, index) => addGem(index)));
+    expect(await database.read(tx => tx.findOneBy(UserRow, { id }))).toMatchObject({ gemBalance: 75 });
+    await database.close();
+  });
+
+  test('deleting an account leaves none of its details or files, and its gallery post anonymous', async () => {
+    const { owner, moderator, item, order } = everything;
+    await owner.delete('/account').expect(204);
+    await owner.get('/account').expect(401);
+    const { body: post } = await server.guest.get(`/gallery/${item.id}`);
+    expect(post).toMatchObject({ authorHandle: 'Anonymous quilter', byPublisher: false, favoriteCount: 0 });
+    await server.guest.get(item.designSnapshotUrl).expect(200, everything.design);
+    expect((await server.guest.get(`/gallery/${item.id}/comments`)).body.items).toEqual([]);
+    expect((await moderator.get('/moderation/submissions')).body.items).toEqual([]);
+    expect(readdirSync(join(server.dataDir, 'patterns'))).toEqual([]);
+
+    // The kit is paid for, so its address stays until it has shipped.
+    expect(await server.admin('orders', 'list')).toContain('Bobbin Lane');
+    await server.admin('orders', 'ship', order.number);
+    await server.stop();
+    const bytes = readFileSync(join(server.dataDir, 'pressleaf.sqlite'));
+    const details = [owner.user.id, owner.user.email, 'Stitches', 'Bobbin Lane', 'Lovely', 'Piece 1'];
+    expect(details.filter(detail => bytes.includes(detail))).toEqual([]);
+  });
+});

@@ -1,0 +1,95 @@
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import type { IncomingHttpHeaders } from 'node:http';
+import { SignJWT } from 'jose';
+import type { CardProcessor, Checkout, Mail, Mailer, Renderer } from '../../src';
+
+/** Starts after the shipped packs' release dates, and ticks at every reading, as a real clock seems to. */
+export class TestClock {
+  private time = Date.parse('2028-05-10T12:00:00Z');
+
+  now() {
+    return this.time++;
+  }
+
+  advance(ms: number) {
+    this.time += ms;
+  }
+}
+
+export class Outbox implements Mailer {
+  readonly sent: Mail[] = [];
+  isDown = false;
+
+  async send(mail: Mail) {
+    if (this.isDown) throw new Error('The mail server is down');
+    this.sent.push(mail);
+  }
+
+  lastTo(email: string) {
+    return this.sent.findLast(mail => mail.to === email);
+  }
+
+  codeFor(email: string) {
+    return this.lastTo(email)?.text.match(/\d{6}/)?.[0] ?? '';
+  }
+}
+
+export class BillingVendor {
+  private readonly keys = generateKeyPairSync('ed25519');
+  readonly publicKey = this.keys.publicKey.export({ type: 'spki', format: 'pem' }).toString();
+
+  receipt(userId: string, productId: string, transactionId: string = randomUUID()) {
+    const claims = new SignJWT({ sub: userId, jti: transactionId, productId });
+    return claims.setProtectedHeader({ alg: 'EdDSA' }).sign(this.keys.privateKey);
+  }
+}
+
+export const GENUINE = { 'x-signature': 'genuine' };
+
+export class RecordingProcessor implements CardProcessor {
+  readonly checkouts: Checkout[] = [];
+  isDown = false;
+
+  async openCheckout(checkout: Checkout) {
+    if (this.isDown) throw new Error('The processor is down');
+    return `https://checkout.example/${this.checkouts.push(checkout)}`;
+  }
+
+  async verifyResult(body: Buffer, headers: IncomingHttpHeaders) {
+    return headers['x-signature'] === GENUINE['x-signature'] ? JSON.parse(body.toString()) : null;
+  }
+}
+
+/** For tests of the rules around patterns. It answers at once, unless told to wait or to fail. */
+export class InstantRenderer implements Renderer {
+  failNext = false;
+  private gate = Promise.resolve();
+  private cutOff?: (reason: Error) => void;
+
+  /** Jobs stop halfway until the returned function is called. */
+  hold() {
+    let release = () => {};
+    this.gate = new Promise((resolve, reject) => {
+      release = resolve;
+      this.cutOff = reject;
+    });
+    return release;
+  }
+
+  pattern: Renderer['pattern'] = async ({ design, paper }, onProgress) => {
+    onProgress(0.5);
+    await this.gate;
+    if (this.failNext) {
+      this.failNext = false;
+      throw new Error('Failed on purpose');
+    }
+    return { pdf: Buffer.from(`${design.name} on ${paper}`), cutFiles: Buffer.from(`cut files of ${design.name}`) };
+  };
+
+  picture = async () => Buffer.from('a picture');
+
+  close = async () => {
+    this.cutOff?.(new Error('Closed'));
+    this.gate = Promise.resolve();
+  };
+}
