@@ -43,11 +43,7 @@ export default defineMotif({
       limb('0,0,2 0,4.4,1.3'),
     );
     piece('leg', 'silver', unite(move(foot, 36.6, 78.6), move(foot, 46, 78.6)));
-    const body = piece(
-      'body',
-      'gold',
-      spline('38,1 50,4 56,14 57,26 63,38 65,56 58,68 46,69 34,69 25,56 21,42 23,30 20,18 25,6'),
-    );
+    piece('body', 'gold', spline('38,1 50,4 56,14 57,26 63,38 65,56 58,68 46,69 34,69 25,56 21,42 23,30 20,18 25,6'));
     piece('far wing', 'tan', spline('24,32! 19.6,42 21.6,56 32,71! 32,50'));
     const breast = piece(
       'breast',

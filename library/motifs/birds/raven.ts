@@ -25,7 +25,7 @@ export default defineMotif({
     const tail = piece('tail', 'black', spline('30,52! 38,61! 24,72 12,79! 11,76.6! 4,78! 5,74! 2,72! 14,63'));
     piece('tail sheen', 'steel', unite(leaf(32, 56, 143, 31, 2.6), leaf(32, 57, 135, 24, 2.4)), tail);
     piece('lower bill', 'char', spline('80,17! 88,18.6 97,19.6! 89,22 79,22.4!'));
-    const body = piece(
+    piece(
       'body',
       'black',
       spline(
