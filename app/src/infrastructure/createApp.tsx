@@ -7,6 +7,7 @@ import { queryClient } from '../data/api/queryClient';
 import { provideServices, type Services } from '../domain/services';
 import ErrorState from '../presentation/components/common/ErrorState';
 import Toast from '../presentation/components/common/Toast';
+import CrashBoundary from '../presentation/components/shell/CrashBoundary';
 import Splash from '../presentation/components/shell/Splash';
 import { commonStrings } from '../presentation/strings/common';
 import { colors } from '../presentation/theme';
@@ -17,7 +18,7 @@ function Content(): ReactElement {
   const { phase, retry } = useStartup();
   if (phase === 'failed') return <ErrorState message={commonStrings.startFailed} onRetry={retry} />;
   if (phase !== 'ready') return <Splash />;
-  return <Navigation />;
+  return <CrashBoundary>{recovered => <Navigation skipLaunchLink={recovered} />}</CrashBoundary>;
 }
 
 function App(): ReactElement {

@@ -9,7 +9,7 @@ import {
 const keyOf = (name: string): string => `/${encodeURIComponent(name)}`;
 const nameOf = (key: Request): string => decodeURIComponent(new URL(key.url).pathname.slice(1));
 
-async function receive({ url, headers, kind }: Download): Promise<Blob> {
+async function receive({ url, headers, kind, bytes: expected }: Download): Promise<Blob> {
   const stop = new AbortController();
   let stall = setTimeout(() => stop.abort(), DOWNLOAD_STALL_MS);
   const watchProgress = new TransformStream({
@@ -23,7 +23,7 @@ async function receive({ url, headers, kind }: Download): Promise<Blob> {
     const response = await fetch(url, { headers, signal: stop.signal, cache: 'no-store' });
     if (response.status !== 200) throw new DownloadError(response.status);
     const bytes = new Uint8Array(await new Response(response.body?.pipeThrough(watchProgress)).arrayBuffer());
-    if (!hasSignature(kind, bytes)) throw new DownloadError(null);
+    if (!hasSignature(kind, bytes) || bytes.length !== (expected ?? bytes.length)) throw new DownloadError(null);
     return new Blob([bytes]);
   } catch (error) {
     throw error instanceof DownloadError ? error : new DownloadError(null);

@@ -21,6 +21,12 @@ export function bearerHeaders(): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
+/** An image source for a picture that only its owner or a moderator may see. */
+export const privatePicture = (url: string): { uri: string; headers: Record<string, string> } => ({
+  uri: absoluteUrl(url),
+  headers: bearerHeaders(),
+});
+
 async function call<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
   const token = currentToken();
   const { status, data } = await axios

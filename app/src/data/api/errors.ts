@@ -1,5 +1,5 @@
 import type { ApiErrorBody, ErrorCode } from '@pressleaf/core/api';
-import { reportError } from '../../domain/services';
+import { DownloadError, PurchaseError, reportError } from '../../domain/services';
 
 /** No reply came: the device is offline, or the server is unreachable or too slow. The call may still have landed. */
 export class OfflineError extends Error {}
@@ -21,5 +21,6 @@ export const isRefusal = (error: unknown, ...codes: ErrorCode[]): boolean =>
 
 /** Being offline or refused is part of life. Anything else is a fault of ours. */
 export function reportIfUnexpected(error: unknown): void {
-  if (!(error instanceof OfflineError || error instanceof ApiError)) reportError(error);
+  if (![OfflineError, ApiError, DownloadError, PurchaseError].some(expected => error instanceof expected))
+    reportError(error);
 }

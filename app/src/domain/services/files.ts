@@ -4,6 +4,7 @@ export const FILE_KINDS = {
   zip: { mimeType: 'application/zip', signature: [0x50, 0x4b] },
   png: { mimeType: 'image/png', signature: [0x89, 0x50, 0x4e, 0x47] },
   jpg: { mimeType: 'image/jpeg', signature: [0xff, 0xd8, 0xff] },
+  webp: { mimeType: 'image/webp', signature: [0x52, 0x49, 0x46, 0x46] },
 } as const;
 export type FileKind = keyof typeof FILE_KINDS;
 
@@ -27,6 +28,8 @@ export interface Download {
   readonly url: string;
   readonly name: string;
   readonly kind: FileKind;
+  /** Its size, where the server has told it. A file of any other size is not kept. */
+  readonly bytes?: number;
   readonly headers?: Readonly<Record<string, string>>;
 }
 

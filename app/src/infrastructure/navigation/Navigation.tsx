@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import type { ReactElement } from 'react';
 import ConfirmDialog from '../../presentation/components/common/ConfirmDialog';
 import OverlayHost from '../../presentation/components/common/OverlayHost';
+import SignedOutDialog from '../../presentation/components/shell/SignedOutDialog';
 import Splash from '../../presentation/components/shell/Splash';
 import { colors } from '../../presentation/theme';
 import { linking } from './linking';
@@ -18,13 +19,25 @@ const theme: Theme = {
   },
 };
 
+interface Props {
+  /** After a crash, the link that opened the app may be its cause. */
+  readonly skipLaunchLink: boolean;
+}
+
 /** The started app: its screens, and what can come up over any of them. */
-export default function Navigation(): ReactElement {
+export default function Navigation({ skipLaunchLink }: Props): ReactElement {
   return (
-    <NavigationContainer theme={theme} linking={linking} fallback={<Splash />} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={skipLaunchLink ? { routes: [{ name: 'Home' }] } : undefined}
+      fallback={<Splash />}
+      documentTitle={{ enabled: false }}
+    >
       <OverlayHost>
         <RootStack />
         <ConfirmDialog />
+        <SignedOutDialog />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,7 +1,22 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import CreditsScreen from '../../presentation/screens/account/CreditsScreen';
+import FeedbackScreen from '../../presentation/screens/account/FeedbackScreen';
 import EditorScreen from '../../presentation/screens/editor/EditorScreen';
+import GalleryDetailScreen from '../../presentation/screens/gallery/GalleryDetailScreen';
+import OrderScreen from '../../presentation/screens/kit/OrderScreen';
+import OrderHistoryScreen from '../../presentation/screens/kit/OrderHistoryScreen';
+import OrderKitScreen from '../../presentation/screens/kit/OrderKitScreen';
+import ModerationScreen from '../../presentation/screens/moderation/ModerationScreen';
 import NewDesignScreen from '../../presentation/screens/newDesign/NewDesignScreen';
+import DownloadPatternScreen from '../../presentation/screens/patterns/DownloadPatternScreen';
+import GeneratePatternScreen from '../../presentation/screens/patterns/GeneratePatternScreen';
+import MyPatternsScreen from '../../presentation/screens/patterns/MyPatternsScreen';
+import PatternViewerScreen from '../../presentation/screens/patterns/PatternViewerScreen';
+import SignInScreen from '../../presentation/screens/signIn/SignInScreen';
+import PurchaseHistoryScreen from '../../presentation/screens/store/PurchaseHistoryScreen';
+import StoreScreen from '../../presentation/screens/store/StoreScreen';
+import VideoPlayerScreen from '../../presentation/screens/videos/VideoPlayerScreen';
 import HomeTabs from './HomeTabs';
 import type { StackRoutes } from './routes';
 
@@ -14,6 +29,21 @@ export default function RootStack(): ReactElement {
       <Stack.Screen name="NewDesign" component={NewDesignScreen} />
       {/* Swiping back would fight with dragging a piece near the edge. */}
       <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="GeneratePattern" component={GeneratePatternScreen} />
+      <Stack.Screen name="DownloadPattern" component={DownloadPatternScreen} />
+      <Stack.Screen name="PatternViewer" component={PatternViewerScreen} />
+      <Stack.Screen name="MyPatterns" component={MyPatternsScreen} />
+      <Stack.Screen name="OrderKit" component={OrderKitScreen} />
+      <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
+      <Stack.Screen name="Store" component={StoreScreen} />
+      <Stack.Screen name="PurchaseHistory" component={PurchaseHistoryScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="GalleryDetail" component={GalleryDetailScreen} />
+      <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,19 @@
+import { designStore } from '../../data/designs';
 import { restoreSession } from '../../data/session/sessionState';
+import { hydratePickers } from '../../presentation/store/pickerStore';
 import { loadFonts } from '../../presentation/theme/loadFonts';
+import { hydrateCatalog, keepCatalogCurrent } from './keepCatalogCurrent';
+import { keepDesignsSafe } from './keepDesignsSafe';
 import { keepQueriesFresh } from './keepQueriesFresh';
 
 /** These run together behind the splash. They read the device, and never wait on the network. */
-export const hydrations: readonly (() => Promise<unknown>)[] = [loadFonts, restoreSession];
+export const hydrations: readonly (() => Promise<unknown>)[] = [
+  loadFonts,
+  restoreSession,
+  () => designStore().hydrate(),
+  hydrateCatalog,
+  hydratePickers,
+];
 
 /** These start once, in order, just before the first screen, and run for as long as the app does. */
-export const backgroundTasks: readonly (() => unknown)[] = [keepQueriesFresh];
+export const backgroundTasks: readonly (() => unknown)[] = [keepDesignsSafe, keepQueriesFresh, keepCatalogCurrent];

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { failureMessage } from '../strings/failure';
 
 export type ToastKind = 'info' | 'success' | 'error';
 
@@ -13,3 +14,5 @@ export const showToast = (text: string, kind: ToastKind = 'info'): void =>
   useToastStore.setState({ toast: { text, kind } });
 
 export const hideToast = (): void => useToastStore.setState({ toast: null });
+
+export const showFailure = (error: unknown): void => showToast(failureMessage(error), 'error');

@@ -1,8 +1,18 @@
+import { characterCount } from '@pressleaf/core/api';
+import { format } from 'date-fns/format';
 import pluralize from 'pluralize';
 
 /** "1 piece", "1,200 pieces". */
 export const counted = (count: number, noun: string): string =>
   `${count.toLocaleString('en-US')} ${pluralize(noun, count)}`;
+
+export const formatDate = (isoTime: string): string => format(isoTime, 'MMM d, yyyy');
+
+/** Counts characters under a field, once they are worth watching. */
+export function lengthHint(text: string, most: number): string | undefined {
+  const length = characterCount(text.trim());
+  return length > most * 0.8 ? `${length} of ${most} characters` : undefined;
+}
 
 export const commonStrings = {
   appName: 'Pressleaf',
@@ -15,6 +25,15 @@ export const commonStrings = {
   loading: 'Loading',
   offline: { title: "You're offline", message: 'Check your connection, then try again.' },
   failure: { title: 'Something went wrong', message: 'That did not work. Please try again.' },
+  showMore: 'Show more',
+  cutOff: 'The download did not finish, so nothing was kept. Please try again.',
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It has not been sent.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep typing',
+  },
+  facts: { size: 'Finished size', pieces: 'Pieces', fabrics: 'Fabrics' },
   crash: {
     title: 'Pressleaf hit a snag',
     saving: 'Saving your work…',

@@ -20,6 +20,8 @@ export const colors = {
   scrim: 'rgba(6, 7, 18, 0.72)',
   /** The design wall: a neutral grey, so that fabrics are judged fairly. */
   wall: '#3E3E41',
+  /** Behind a motif: black and white pieces both read on it. */
+  mat: '#CBCBC5',
   black: '#000000',
   clear: 'transparent',
 } as const;

@@ -4,6 +4,7 @@ import { colors, radius, size, space, type Tone } from '../../theme';
 import Icon, { type IconGlyph } from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
+import { toggledProps } from './toggledProps';
 
 type Variant = 'primary' | 'secondary' | 'quiet' | 'danger';
 
@@ -15,6 +16,8 @@ export interface ButtonProps {
   /** Shows a spinner and takes no presses. */
   readonly busy?: boolean;
   readonly disabled?: boolean;
+  /** For a button that is on or off. */
+  readonly selected?: boolean;
   readonly compact?: boolean;
   /** For a screen reader, where the label alone does not say enough. */
   readonly spokenLabel?: string;
@@ -24,20 +27,28 @@ export interface ButtonProps {
 const TONES: Record<Variant, Tone> = { primary: 'onAccent', secondary: 'text', quiet: 'accent', danger: 'danger' };
 
 export default function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, variant = 'primary', icon, busy, disabled, compact, spokenLabel, style } = props;
-  const tone = TONES[variant];
+  const { label, onPress, variant = 'primary', icon, busy, disabled, selected, compact, spokenLabel, style } = props;
+  const tone = selected ? 'accent' : TONES[variant];
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
+      {...toggledProps(selected)}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, styles[variant], compact && styles.compact, busy && styles.busy, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        selected && styles.selected,
+        busy && styles.busy,
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon icon={icon} tone={tone} size={20} />
+        icon && <Icon icon={icon} tone={tone} size={20} filled={selected} />
       )}
       <Text variant={compact ? 'label' : 'strong'} tone={tone} centered style={styles.label}>
         {label}
@@ -60,6 +71,7 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
   },
   compact: { minHeight: size.target, paddingHorizontal: space.md },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   busy: { opacity: 0.8 },
   primary: { backgroundColor: colors.accent },
   secondary: { borderColor: colors.outline },

@@ -6,14 +6,16 @@ import Button, { type ButtonProps } from './Button';
 interface Props {
   readonly secondary: ButtonProps;
   readonly primary: ButtonProps;
+  /** For two of equal weight. */
+  readonly even?: boolean;
 }
 
 /** Two buttons that share spare room 1:2, and stack when their labels do not fit side by side. */
-export default function ButtonPair({ secondary, primary }: Props): ReactElement {
+export default function ButtonPair({ secondary, primary, even }: Props): ReactElement {
   return (
     <View style={styles.pair}>
       <Button variant="secondary" {...secondary} style={styles.secondary} />
-      <Button {...primary} style={styles.primary} />
+      <Button {...primary} style={even ? styles.secondary : styles.primary} />
     </View>
   );
 }

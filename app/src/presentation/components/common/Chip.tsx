@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { colors, radius, size, space } from '../../theme';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -11,14 +11,16 @@ interface Props {
   readonly selected?: boolean;
   /** A colour dot or small icon. */
   readonly leading?: ReactNode;
+  readonly onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export default function Chip({ label, onPress, selected, leading }: Props): ReactElement {
+export default function Chip({ label, onPress, selected, leading, onLayout }: Props): ReactElement {
   return (
     <Tappable
       aria-label={label}
       {...toggledProps(selected)}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.chip, selected && styles.selected]}
     >
       {leading}

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import Chip from './Chip';
 
 export interface ChipOption<Value> {
@@ -20,6 +20,9 @@ interface Props<Value> {
 }
 
 export default function ChipRow<Value>({ label, options, value, onChange, wrap }: Props<Value>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const reveal = (x: number): void =>
+    scroller.current?.scrollTo({ x: Math.max(0, x - 2 * size.target), animated: false });
   const chips = (
     <View role="group" aria-label={label} style={[styles.row, wrap ? styles.wrapped : styles.gutter]}>
       {options.map(option => (
@@ -29,6 +32,7 @@ export default function ChipRow<Value>({ label, options, value, onChange, wrap }
           leading={option.leading}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => option.value === value && reveal(nativeEvent.layout.x)}
         />
       ))}
     </View>

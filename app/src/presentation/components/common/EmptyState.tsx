@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
 import Mark from './Mark';
+import Patch from './Patch';
 import Text from './Text';
 
 interface Props {
@@ -16,29 +16,12 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-const PATCH = 96;
-const SEAM_RADIUS = 41;
-const STITCH = (2 * Math.PI * SEAM_RADIUS) / 44;
-
 /** A stitched patch, a sentence and the next thing to do, centred in whatever space there is. */
 export default function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
-      <View aria-hidden style={styles.patch}>
-        <Svg width={PATCH} height={PATCH} style={StyleSheet.absoluteFill}>
-          <Circle cx="50%" cy="50%" r={PATCH / 2} fill={colors.raised} />
-          <Circle
-            cx="50%"
-            cy="50%"
-            r={SEAM_RADIUS}
-            fill="none"
-            stroke={colors.outline}
-            strokeWidth={1.5}
-            strokeLinecap="round"
-            strokeDasharray={[STITCH, STITCH]}
-          />
-        </Svg>
-        {icon ? <Icon icon={icon} tone="accent" size={36} /> : <Mark size={46} />}
+      <View style={styles.patch}>
+        <Patch size={96}>{icon ? <Icon icon={icon} tone="accent" size={36} /> : <Mark size={46} />}</Patch>
       </View>
       <Text role="heading" aria-level={2} variant="title" centered style={styles.words}>
         {title}
@@ -56,7 +39,7 @@ export default function EmptyState({ icon, title, message, action, children }: P
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
-  patch: { width: PATCH, height: PATCH, alignItems: 'center', justifyContent: 'center', marginBottom: space.sm },
+  patch: { marginBottom: space.sm },
   words: { width: '100%', maxWidth: 320 },
   action: { minWidth: 180, marginTop: space.md },
 });

@@ -1,11 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Gem from 'lucide-react-native/icons/gem';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Package from 'lucide-react-native/icons/package';
+import Palette from 'lucide-react-native/icons/palette';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import LoadingState from '../../components/common/LoadingState';
+import { account } from '../../../data/account/account';
+import GuestCard from '../../components/account/GuestCard';
+import LeavingCard from '../../components/account/LeavingCard';
+import PaperRow from '../../components/account/PaperRow';
+import ProfileCard from '../../components/account/ProfileCard';
+import Card from '../../components/common/Card';
+import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
+import { useSource } from '../../hooks/useSource';
+import { useUser } from '../../hooks/useUser';
+import { accountStrings } from '../../strings/account';
+import { kitStrings } from '../../strings/kit';
+import { moderationStrings } from '../../strings/moderation';
+import { patternStrings } from '../../strings/patterns';
+import { storeStrings } from '../../strings/store';
 
 export default function AccountScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const signInFirst = useSignInFirst();
+  const user = useUser();
+  useSource(account, { enabled: user !== null });
   return (
-    <Screen title="Account">
-      <LoadingState />
+    <Screen title={accountStrings.title} scroll>
+      {user ? <ProfileCard user={user} /> : <GuestCard />}
+      {user?.role === 'moderator' && (
+        <Card rows>
+          <ListRow icon={ShieldCheck} title={moderationStrings.title} onPress={() => navigate('Moderation')} />
+        </Card>
+      )}
+      <Card rows>
+        <ListRow
+          icon={FileText}
+          title={patternStrings.mine.title}
+          onPress={() => signInFirst('account', () => navigate('MyPatterns'))}
+        />
+        <ListRow
+          icon={Gem}
+          title={storeStrings.title}
+          subtitle={user ? storeStrings.wallet(user) : undefined}
+          onPress={() => signInFirst('buy', () => navigate('Store'))}
+        />
+        {user && (
+          <ListRow icon={ReceiptText} title={storeStrings.history.title} onPress={() => navigate('PurchaseHistory')} />
+        )}
+        {user && <ListRow icon={Package} title={kitStrings.history.title} onPress={() => navigate('OrderHistory')} />}
+        {user && <PaperRow paper={user.paper} />}
+      </Card>
+      <Card rows>
+        <ListRow icon={MessageSquareText} title={accountStrings.feedback.title} onPress={() => navigate('Feedback')} />
+        <ListRow icon={Palette} title={accountStrings.credits.title} onPress={() => navigate('Credits')} />
+      </Card>
+      {user && <LeavingCard />}
     </Screen>
   );
 }

@@ -1,0 +1,21 @@
+import { services } from '../../domain/services';
+import { ApiError } from '../api/errors';
+import { currentUser } from '../session/sessionState';
+
+/** Refuses a guest just as the server would. */
+export function signedInUserId(): string {
+  const user = currentUser();
+  if (!user) throw new ApiError({ code: 'signed_out', message: 'Sign in first' });
+  return user.id;
+}
+
+/** Storage keys and file names under this belong to one account, and go when it is deleted. */
+export const accountFolder = (userId: string): string => `accounts/${userId}`;
+
+export const keysUnder = async (folder: string): Promise<string[]> =>
+  (await services().storage.keys()).filter(key => key.startsWith(`${folder}/`));
+
+export async function removeAccountFolder(userId: string): Promise<void> {
+  await services().storage.removeMany(await keysUnder(accountFolder(userId)));
+  await services().files.remove(accountFolder(userId));
+}

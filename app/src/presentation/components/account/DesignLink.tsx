@@ -1,0 +1,56 @@
+import { formatSize } from '@pressleaf/core';
+import Check from 'lucide-react-native/icons/check';
+import Link from 'lucide-react-native/icons/link';
+import { useState, type ReactElement } from 'react';
+import { useDesignSummaries } from '../../hooks/useDesigns';
+import { accountStrings } from '../../strings/account';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import ListRow from '../common/ListRow';
+import Sheet from '../common/Sheet';
+
+interface Props {
+  readonly designId: string | null;
+  readonly onChange: (designId: string | null) => void;
+}
+
+/** Picks the design that a piece of feedback is about. */
+export default function DesignLink({ designId, onChange }: Props): ReactElement | null {
+  const words = accountStrings.feedback;
+  const designs = useDesignSummaries();
+  const [picking, setPicking] = useState(false);
+  if (designs.length === 0) return null;
+
+  const choices = [
+    { id: null, title: words.noDesign, subtitle: undefined },
+    ...designs.map(design => ({ id: design.id, title: design.name, subtitle: formatSize(design) })),
+  ];
+  return (
+    <>
+      <Card rows>
+        <ListRow
+          icon={Link}
+          title={words.design}
+          subtitle={choices.find(({ id }) => id === designId)?.title}
+          onPress={() => setPicking(true)}
+        />
+      </Card>
+      <Sheet visible={picking} title={words.whichDesign} onClose={() => setPicking(false)}>
+        <Card rows>
+          {choices.map(({ id, title, subtitle }) => (
+            <ListRow
+              key={id}
+              title={title}
+              subtitle={subtitle}
+              trailing={id === designId ? <Icon icon={Check} tone="accent" /> : null}
+              onPress={() => {
+                onChange(id);
+                setPicking(false);
+              }}
+            />
+          ))}
+        </Card>
+      </Sheet>
+    </>
+  );
+}

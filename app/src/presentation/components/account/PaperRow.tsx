@@ -1,0 +1,31 @@
+import { paperSchema, type Paper } from '@pressleaf/core/api';
+import { useMutation } from '@tanstack/react-query';
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactElement } from 'react';
+import { changeAccount } from '../../../data/account/account';
+import { showFailure } from '../../store/toastStore';
+import { accountStrings } from '../../strings/account';
+import { patternStrings } from '../../strings/patterns';
+import ChipRow from '../common/ChipRow';
+import ListRow from '../common/ListRow';
+
+const PAPERS = paperSchema.options.map(value => ({ value, label: patternStrings.papers[value] }));
+
+export default function PaperRow({ paper }: { readonly paper: Paper }): ReactElement {
+  const saving = useMutation({ mutationFn: changeAccount, scope: { id: 'paper' }, onError: showFailure });
+  return (
+    <ListRow
+      icon={Printer}
+      title={accountStrings.paper}
+      trailing={
+        <ChipRow
+          wrap
+          label={accountStrings.paper}
+          options={PAPERS}
+          value={saving.isPending ? saving.variables.paper : paper}
+          onChange={chosen => saving.mutate({ paper: chosen })}
+        />
+      }
+    />
+  );
+}

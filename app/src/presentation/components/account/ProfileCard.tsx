@@ -1,0 +1,37 @@
+import type { User } from '@pressleaf/core/api';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { accountStrings } from '../../strings/account';
+import { space } from '../../theme';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import Patch from '../common/Patch';
+import Text from '../common/Text';
+import HandleDialog from './HandleDialog';
+
+export default function ProfileCard({ user }: { readonly user: User }): ReactElement {
+  const [editing, setEditing] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Patch size={56}>
+        <Text variant="title" tone="accent" allowFontScaling={false}>
+          {[...user.handle][0]?.toUpperCase()}
+        </Text>
+      </Patch>
+      <View style={styles.words}>
+        <Text variant="heading">{user.handle}</Text>
+        <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+          {user.email}
+        </Text>
+      </View>
+      <IconButton icon={Pencil} tone="muted" label={accountStrings.handle.change} onPress={() => setEditing(true)} />
+      {editing && <HandleDialog handle={user.handle} onClose={() => setEditing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  words: { flex: 1 },
+});

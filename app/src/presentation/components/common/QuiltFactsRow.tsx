@@ -1,0 +1,33 @@
+import { formatSize } from '@pressleaf/core';
+import type { QuiltFacts } from '@pressleaf/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonStrings } from '../../strings/common';
+import { space } from '../../theme';
+import Text from './Text';
+
+function Fact({ label, value }: { readonly label: string; readonly value: string }): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.fact}>
+      <Text variant="heading">{value}</Text>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export default function QuiltFactsRow({ facts }: { readonly facts: QuiltFacts }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Fact label={commonStrings.facts.size} value={formatSize(facts)} />
+      <Fact label={commonStrings.facts.pieces} value={facts.pieceCount.toLocaleString('en-US')} />
+      <Fact label={commonStrings.facts.fabrics} value={String(facts.fabricCount)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: space.md, padding: space.md },
+  fact: { alignItems: 'center' },
+});

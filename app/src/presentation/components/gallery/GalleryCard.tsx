@@ -1,0 +1,73 @@
+import { formatSize } from '@pressleaf/core';
+import type { GalleryItem } from '@pressleaf/core/api';
+import { useNavigation } from '@react-navigation/native';
+import Heart from 'lucide-react-native/icons/heart';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { absoluteUrl } from '../../../data/api/client';
+import { galleryStrings } from '../../strings/gallery';
+import { colors, radius, size, space } from '../../theme';
+import Icon from '../common/Icon';
+import PictureCard from '../common/PictureCard';
+import Tappable from '../common/Tappable';
+import Text from '../common/Text';
+import { toggledProps } from '../common/toggledProps';
+import WallPicture from '../common/WallPicture';
+
+interface Props {
+  readonly item: GalleryItem;
+  readonly onFavorite: (item: GalleryItem) => void;
+}
+
+function GalleryCard({ item, onFavorite }: Props): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <PictureCard
+      picture={<WallPicture source={{ uri: absoluteUrl(item.thumbnailUrl) }} />}
+      title={item.title}
+      label={galleryStrings.card(item)}
+      onPress={() => navigation.navigate('GalleryDetail', { galleryId: item.id })}
+      corner={
+        <Tappable
+          aria-label={galleryStrings.favoriteQuilt(item.title)}
+          {...toggledProps(item.isFavorite)}
+          onPress={() => onFavorite(item)}
+          style={styles.heart}
+        >
+          <View style={styles.disc}>
+            <Icon
+              icon={Heart}
+              size={size.iconSmall}
+              tone={item.isFavorite ? 'accent' : 'text'}
+              filled={item.isFavorite}
+            />
+          </View>
+        </Tappable>
+      }
+    >
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {item.authorHandle}
+      </Text>
+      <View style={styles.facts}>
+        <Text variant="small" tone="muted">
+          {formatSize(item)}
+        </Text>
+        <View style={styles.count}>
+          <Icon icon={Heart} size={14} tone="muted" />
+          <Text variant="small" tone="muted">
+            {item.favoriteCount.toLocaleString('en-US')}
+          </Text>
+        </View>
+      </View>
+    </PictureCard>
+  );
+}
+
+export default memo(GalleryCard);
+
+const styles = StyleSheet.create({
+  heart: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  disc: { padding: space.sm - 1, borderRadius: radius.round, backgroundColor: colors.scrim },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

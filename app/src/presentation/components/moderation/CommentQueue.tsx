@@ -1,0 +1,31 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { reviewQueues } from '../../../data/api/moderation';
+import { usePages } from '../../hooks/usePages';
+import { moderationStrings } from '../../strings/moderation';
+import Badge from '../common/Badge';
+import Card from '../common/Card';
+import EmptyState from '../common/EmptyState';
+import PagedList from '../common/PagedList';
+import Text from '../common/Text';
+import Verdict from './Verdict';
+
+export default function CommentQueue(): ReactElement {
+  const pages = usePages(reviewQueues.comments);
+  return (
+    <PagedList pages={pages} empty={<EmptyState icon={ShieldCheck} {...moderationStrings.empty.comments} />}>
+      {comments =>
+        comments.map(({ id, authorHandle, galleryTitle, text, reportCount, status }) => (
+          <Card key={id}>
+            <Badge tint="danger" label={moderationStrings.reports(reportCount, status === 'hidden')} />
+            <Text>{text}</Text>
+            <Text variant="small" tone="muted">
+              {moderationStrings.commentOn(authorHandle, galleryTitle)}
+            </Text>
+            <Verdict queue="comments" id={id} subject={moderationStrings.commentBy(authorHandle)} />
+          </Card>
+        ))
+      }
+    </PagedList>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { commonStrings } from '../../strings/common';
+import { patternStrings } from '../../strings/patterns';
+import { colors, size, space } from '../../theme';
+import Button from '../common/Button';
+import FailureNotice from '../common/FailureNotice';
+import Notice from '../common/Notice';
+import Text from '../common/Text';
+import type { PatternMaking } from './usePatternMaking';
+
+interface Props {
+  readonly action: string;
+  readonly making: PatternMaking;
+}
+
+/** The button that starts a pattern, then its progress, then what went wrong. */
+export default function MakingFooter({ action, making }: Props): ReactElement {
+  const { start, working, inFlight, failed, error } = making;
+  if (working) {
+    const progress = inFlight?.progress ?? 0;
+    const stage = patternStrings.progress[inFlight?.status === 'generating' ? 'generating' : 'starting'];
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={stage}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(progress * 100)}
+        style={styles.progress}
+      >
+        <Text centered>{stage}</Text>
+        <Bar
+          progress={progress}
+          width={null}
+          height={8}
+          borderWidth={0}
+          color={colors.accent}
+          unfilledColor={colors.raised}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      {failed && <Notice tint="danger" {...patternStrings.failed} />}
+      <FailureNotice error={error} />
+      <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { minHeight: size.control, justifyContent: 'center', gap: space.sm } });

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import FolderDown from 'lucide-react-native/icons/folder-down';
+import Mail from 'lucide-react-native/icons/mail';
+import Package from 'lucide-react-native/icons/package';
+import Scissors from 'lucide-react-native/icons/scissors';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { exportCutFiles, mailPattern, savePattern } from '../../../data/patterns/sending';
+import type { ShelvedPattern } from '../../../data/patterns/shelf';
+import { showFailure, showToast } from '../../store/toastStore';
+import { patternStrings } from '../../strings/patterns';
+import IconButton from '../common/IconButton';
+
+export default function PatternActions({ pattern }: { readonly pattern: ShelvedPattern }): ReactElement {
+  const navigation = useNavigation();
+  const { viewer } = patternStrings;
+  const { mutate: send } = useMutation({
+    mutationFn: (action: () => Promise<unknown>) => action(),
+    onError: showFailure,
+  });
+  const save = async (): Promise<void> => {
+    if ((await savePattern(pattern)) === 'done') showToast(viewer.saved, 'success');
+  };
+  return (
+    <View style={styles.actions}>
+      <IconButton
+        caption
+        icon={Mail}
+        label={viewer.mail}
+        onPress={() => send(() => mailPattern(pattern, viewer.letter(pattern.name)))}
+        style={styles.action}
+      />
+      <IconButton caption icon={FolderDown} label={viewer.save} onPress={() => send(save)} style={styles.action} />
+      <IconButton
+        caption={viewer.exportCutsShort}
+        icon={Scissors}
+        label={viewer.exportCuts}
+        onPress={() => send(() => exportCutFiles(pattern))}
+        style={styles.action}
+      />
+      <IconButton
+        caption
+        icon={Package}
+        tone="accent"
+        label={viewer.orderKit}
+        onPress={() => navigation.navigate('OrderKit', { patternId: pattern.id })}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'flex-start' },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

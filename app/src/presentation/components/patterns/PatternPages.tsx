@@ -1,0 +1,49 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { services } from '../../../domain/services';
+import { patternStrings } from '../../strings/patterns';
+import { colors, space } from '../../theme';
+import IconButton from '../common/IconButton';
+import Text from '../common/Text';
+
+interface Props {
+  readonly path: string;
+  readonly onError: (error: unknown) => void;
+}
+
+export default function PatternPages({ path, onError }: Props): ReactElement {
+  const { PdfView, files } = services();
+  const { viewer } = patternStrings;
+  const [page, setPage] = useState(1);
+  const [pageCount, setPageCount] = useState(0);
+  return (
+    <>
+      <View style={styles.table}>
+        <View style={styles.paper}>
+          <PdfView uri={files.uri(path)} page={page} onLoad={setPageCount} onPageChange={setPage} onError={onError} />
+        </View>
+      </View>
+      <View style={styles.pager}>
+        <IconButton icon={ChevronLeft} label={viewer.previous} disabled={page <= 1} onPress={() => setPage(page - 1)} />
+        <Text aria-live="polite" variant="label" centered style={styles.place}>
+          {pageCount > 0 ? viewer.page(page, pageCount) : viewer.opening}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label={viewer.next}
+          disabled={page >= pageCount}
+          onPress={() => setPage(page + 1)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { flex: 1, padding: space.sm, backgroundColor: colors.wall },
+  paper: { flex: 1 },
+  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxs },
+  place: { minWidth: 130, flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { formatSize } from '@pressleaf/core';
+import type { Pattern } from '@pressleaf/core/api';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { privatePicture } from '../../../data/api/client';
+import type { ShelvedPattern } from '../../../data/patterns/shelf';
+import { services } from '../../../domain/services';
+import { formatDate } from '../../strings/common';
+import { patternStrings } from '../../strings/patterns';
+import { space } from '../../theme';
+import Badge from '../common/Badge';
+import ListRow from '../common/ListRow';
+import WallPicture from '../common/WallPicture';
+
+interface Props {
+  readonly pattern: Pattern;
+  readonly shelved: ShelvedPattern | undefined;
+}
+
+const REVIEW_TINTS = { pending: 'accent', approved: 'success', rejected: 'danger' } as const;
+
+export default function PatternRow({ pattern, shelved }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { mine, papers } = patternStrings;
+  const { id, name, paper, status, storeReview, thumbnailUrl, galleryId, createdAt } = pattern;
+  const remote = thumbnailUrl ? privatePicture(thumbnailUrl) : null;
+  return (
+    <ListRow
+      leading={<WallPicture source={shelved ? { uri: services().files.uri(shelved.thumbnailPath) } : remote} small />}
+      title={name}
+      subtitle={[formatSize(pattern), papers[paper], formatDate(createdAt)].join(' · ')}
+      onPress={() => navigation.navigate('PatternViewer', { patternId: id })}
+    >
+      <View style={styles.badges}>
+        {status !== 'ready' && <Badge tint="accent" label={mine.beingMade} />}
+        {shelved && <Badge icon={Check} label={mine.downloaded} />}
+        {galleryId !== null && <Badge label={mine.fromGallery} />}
+        {storeReview !== 'none' && <Badge tint={REVIEW_TINTS[storeReview]} label={mine.reviews[storeReview]} />}
+      </View>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xxs },
+});

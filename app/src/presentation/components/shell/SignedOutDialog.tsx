@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { acknowledgeExpiry, sessionState } from '../../../data/session/sessionState';
+import { signInStrings } from '../../strings/signIn';
+import Dialog from '../common/Dialog';
+
+/** Comes up when the server ends the session. */
+export default function SignedOutDialog(): ReactElement {
+  const navigation = useNavigation();
+  const expired = useStore(sessionState, state => state.expired);
+  const signIn = (): void => {
+    acknowledgeExpiry();
+    navigation.navigate('SignIn');
+  };
+  return (
+    <Dialog
+      visible={expired}
+      title={signInStrings.expired.title}
+      message={signInStrings.expired.message}
+      cancelLabel={signInStrings.expired.later}
+      onClose={acknowledgeExpiry}
+      action={{ label: signInStrings.title, onPress: signIn }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { codeRequestSchema } from '@pressleaf/core/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { requestCode } from '../../../data/account/account';
+import type { SignInReason } from '../../../infrastructure/navigation/routes';
+import { useZodForm } from '../../hooks/useZodForm';
+import { signInStrings } from '../../strings/signIn';
+import Button from '../common/Button';
+import FailureNotice from '../common/FailureNotice';
+import FormField from '../common/FormField';
+import StepIntro from './StepIntro';
+
+interface Props {
+  readonly reason: SignInReason;
+  readonly email: string;
+  readonly onSent: (email: string) => void;
+}
+
+export default function EmailStep({ reason, email, onSent }: Props): ReactElement {
+  const { control, handleSubmit } = useZodForm(codeRequestSchema, { email });
+  const sending = useMutation({ mutationFn: requestCode });
+  const submit = handleSubmit(request => {
+    if (!sending.isPending) sending.mutate(request, { onSuccess: () => onSent(request.email) });
+  });
+  return (
+    <>
+      <StepIntro title={signInStrings.reasons[reason]} message={signInStrings.intro} />
+      <FormField
+        control={control}
+        name="email"
+        label={signInStrings.email}
+        placeholder={signInStrings.emailExample}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={() => submit()}
+      />
+      <FailureNotice error={sending.error} onRetry={submit} />
+      <Button label={signInStrings.sendCode} busy={sending.isPending} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import Text from '../common/Text';
+
+export default function StepIntro({
+  title,
+  message,
+}: {
+  readonly title: string;
+  readonly message: string;
+}): ReactElement {
+  return (
+    <View style={styles.intro}>
+      <Text role="heading" aria-level={2} variant="display">
+        {title}
+      </Text>
+      <Text tone="muted">{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { gap: space.sm, paddingVertical: space.sm } });

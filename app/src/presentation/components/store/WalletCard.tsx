@@ -1,0 +1,29 @@
+import type { User } from '@pressleaf/core/api';
+import Gem from 'lucide-react-native/icons/gem';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { storeStrings } from '../../strings/store';
+import { space } from '../../theme';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import Patch from '../common/Patch';
+import Text from '../common/Text';
+
+export default function WalletCard({ user }: { readonly user: User }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Patch size={64}>
+        <Icon icon={Gem} tone="accent" size={28} />
+      </Patch>
+      <View accessible role="group" aria-label={storeStrings.wallet(user)} style={styles.words}>
+        <Text variant="display">{storeStrings.gems(user.gemBalance)}</Text>
+        <Text tone={user.hasActivePass ? 'success' : 'muted'}>{storeStrings.passStatus(user)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flex: 1 },
+});

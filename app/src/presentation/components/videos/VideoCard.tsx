@@ -1,0 +1,53 @@
+import type { Video } from '@pressleaf/core/api';
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { absoluteUrl } from '../../../data/api/client';
+import { videoStrings } from '../../strings/videos';
+import { colors, radius, space } from '../../theme';
+import Icon from '../common/Icon';
+import PictureCard from '../common/PictureCard';
+import Text from '../common/Text';
+import WallPicture from '../common/WallPicture';
+
+function VideoCard({ video }: { readonly video: Video }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <PictureCard
+      title={video.title}
+      label={videoStrings.play(video.title)}
+      onPress={() => navigation.navigate('VideoPlayer', { videoId: video.id })}
+      picture={
+        <WallPicture source={{ uri: absoluteUrl(video.posterUrl) }} style={styles.poster}>
+          <View style={styles.length}>
+            <Icon icon={Play} tone="accent" size={14} filled />
+            <Text variant="label">{videoStrings.duration(video.durationSec)}</Text>
+          </View>
+        </WallPicture>
+      }
+    >
+      <Text variant="small" tone="muted" numberOfLines={2}>
+        {video.summary}
+      </Text>
+    </PictureCard>
+  );
+}
+
+export default memo(VideoCard);
+
+const styles = StyleSheet.create({
+  poster: { aspectRatio: 16 / 9 },
+  length: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,77 @@
+import { FEEDBACK_CATEGORIES, FEEDBACK_MAX_LENGTH, newFeedbackSchema, type NewFeedback } from '@pressleaf/core/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { sendFeedback } from '../../../data/api/feedback';
+import { uploadNow } from '../../../data/api/uploadNow';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import DesignLink from '../../components/account/DesignLink';
+import Button from '../../components/common/Button';
+import ChipRow from '../../components/common/ChipRow';
+import EmptyState from '../../components/common/EmptyState';
+import FailureNotice from '../../components/common/FailureNotice';
+import FormField from '../../components/common/FormField';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRetryId } from '../../hooks/useRetryId';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
+import { useZodForm } from '../../hooks/useZodForm';
+import { accountStrings } from '../../strings/account';
+import { commonStrings, lengthHint } from '../../strings/common';
+
+const words = accountStrings.feedback;
+const CATEGORIES = FEEDBACK_CATEGORIES.map(value => ({ value, label: words.categories[value] }));
+
+/** Staff can look at a linked design only once the server has it. */
+async function sendWithDesign(feedback: NewFeedback): Promise<void> {
+  if (feedback.designId) await uploadNow(feedback.designId);
+  await sendFeedback(feedback);
+}
+
+export default function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactElement {
+  const signInFirst = useSignInFirst();
+  const retryId = useRetryId();
+  const form = useZodForm(newFeedbackSchema, { category: 'feature', message: '', designId: null });
+  const { category, message, designId = null } = form.watch();
+  const sending = useMutation({ mutationFn: sendWithDesign });
+  const send = form.handleSubmit(feedback => signInFirst('feedback', () => sending.mutate(retryId.stamp(feedback))));
+  useDiscardGuard(message.trim() !== '' && !sending.isSuccess);
+
+  if (sending.isSuccess) {
+    return (
+      <Screen title={words.title}>
+        <EmptyState {...words.sent} action={{ label: commonStrings.done, onPress: navigation.goBack }} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={words.title}
+      scroll
+      footer={
+        <>
+          <FailureNotice error={sending.error} onRetry={send} />
+          <Button label={words.send} busy={sending.isPending} onPress={send} />
+        </>
+      }
+    >
+      <Section title={words.category}>
+        <ChipRow
+          wrap
+          label={words.category}
+          options={CATEGORIES}
+          value={category}
+          onChange={chosen => form.setValue('category', chosen)}
+        />
+      </Section>
+      <FormField
+        control={form.control}
+        name="message"
+        label={words.message}
+        hint={lengthHint(message, FEEDBACK_MAX_LENGTH)}
+        multiline
+      />
+      <DesignLink designId={designId} onChange={chosen => form.setValue('designId', chosen)} />
+    </Screen>
+  );
+}

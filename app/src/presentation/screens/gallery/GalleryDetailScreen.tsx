@@ -1,0 +1,57 @@
+import Heart from 'lucide-react-native/icons/heart';
+import Share2 from 'lucide-react-native/icons/share-2';
+import type { ReactElement } from 'react';
+import { absoluteUrl } from '../../../data/api/client';
+import { galleryItem } from '../../../data/api/gallery';
+import { services } from '../../../domain/services';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import ButtonPair from '../../components/common/ButtonPair';
+import Loaded from '../../components/common/Loaded';
+import QuiltCard from '../../components/common/QuiltCard';
+import Screen from '../../components/common/Screen';
+import Comments from '../../components/gallery/Comments';
+import MakeItFooter from '../../components/gallery/MakeItFooter';
+import { useCommentDraft } from '../../components/gallery/useCommentDraft';
+import { useFavorite } from '../../components/gallery/useFavorite';
+import { useSource } from '../../hooks/useSource';
+import { showFailure } from '../../store/toastStore';
+import { galleryStrings } from '../../strings/gallery';
+
+export default function GalleryDetailScreen({ route }: ScreenProps<'GalleryDetail'>): ReactElement {
+  const { galleryId } = route.params;
+  const quilt = useSource(galleryItem(galleryId));
+  const draft = useCommentDraft(galleryId);
+  const toggleFavorite = useFavorite();
+  return (
+    <Screen
+      title={quilt.data?.title ?? galleryStrings.title}
+      subtitle={quilt.data && galleryStrings.by(quilt.data.authorHandle)}
+      scroll
+      footer={quilt.data && <MakeItFooter item={quilt.data} />}
+    >
+      <Loaded from={quilt}>
+        {item => (
+          <>
+            <QuiltCard name={item.title} facts={item} picture={{ uri: absoluteUrl(item.pictureUrl) }} />
+            <ButtonPair
+              even
+              secondary={{
+                icon: Heart,
+                label: galleryStrings.favoriteWithCount(item.favoriteCount),
+                selected: item.isFavorite,
+                onPress: () => toggleFavorite(item),
+              }}
+              primary={{
+                variant: 'secondary',
+                icon: Share2,
+                label: galleryStrings.share,
+                onPress: () => services().share.shareLink({ title: item.title, url: item.shareUrl }).catch(showFailure),
+              }}
+            />
+            <Comments galleryId={galleryId} draft={draft} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { formatMoney } from '@pressleaf/core';
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { kitOrders } from '../../../data/api/kits';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import Badge from '../../components/common/Badge';
+import Card from '../../components/common/Card';
+import EmptyState from '../../components/common/EmptyState';
+import ListRow from '../../components/common/ListRow';
+import PagedList from '../../components/common/PagedList';
+import Screen from '../../components/common/Screen';
+import { ORDER_LOOKS } from '../../components/kit/orderLooks';
+import { usePages } from '../../hooks/usePages';
+import { formatDate } from '../../strings/common';
+import { kitStrings } from '../../strings/kit';
+
+export default function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>): ReactElement {
+  const pages = usePages(kitOrders);
+  return (
+    <Screen title={kitStrings.history.title} scroll>
+      <PagedList pages={pages} empty={<EmptyState icon={Package} {...kitStrings.history.empty} />}>
+        {orders => (
+          <Card rows>
+            {orders.map(({ id, name, number, totalCents, currency, status, createdAt }) => (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={[number, formatMoney(totalCents, currency), formatDate(createdAt)].join(' · ')}
+                onPress={() => navigation.navigate('Order', { orderId: id })}
+              >
+                <Badge {...ORDER_LOOKS[status]} label={kitStrings.order.statuses[status]} />
+              </ListRow>
+            ))}
+          </Card>
+        )}
+      </PagedList>
+    </Screen>
+  );
+}

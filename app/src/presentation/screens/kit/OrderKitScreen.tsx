@@ -1,0 +1,63 @@
+import type { KitChoice, KitQuoteLine } from '@pressleaf/core/api';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { kitQuote } from '../../../data/api/kits';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import Card from '../../components/common/Card';
+import Loaded from '../../components/common/Loaded';
+import Screen from '../../components/common/Screen';
+import Section from '../../components/common/Section';
+import AddressFields from '../../components/kit/AddressFields';
+import PayFooter from '../../components/kit/PayFooter';
+import QuoteLine from '../../components/kit/QuoteLine';
+import TotalRow from '../../components/kit/TotalRow';
+import { useKitCheckout } from '../../components/kit/useKitCheckout';
+import { useSource } from '../../hooks/useSource';
+import { kitStrings } from '../../strings/kit';
+
+const swappableFirst = (lines: KitQuoteLine[]): KitQuoteLine[] => [
+  ...lines.filter(line => line.matches.length > 0),
+  ...lines.filter(line => line.matches.length === 0),
+];
+
+export default function OrderKitScreen({ route }: ScreenProps<'OrderKit'>): ReactElement {
+  const [swaps, setSwaps] = useState<KitChoice['swaps']>({});
+  const choice = { patternId: route.params.patternId, swaps };
+  const quoting = useSource(kitQuote(choice), { placeholderData: keepPreviousData, gcTime: 0 });
+  const checkout = useKitCheckout(choice, quoting.data);
+  return (
+    <Screen
+      title={kitStrings.title}
+      subtitle={quoting.data?.name}
+      scroll
+      footer={
+        quoting.data && <PayFooter quote={quoting.data} repricing={quoting.isPlaceholderData} checkout={checkout} />
+      }
+    >
+      <Loaded from={quoting}>
+        {quote => (
+          <>
+            <Section {...kitStrings.fabrics}>
+              <Card rows>
+                {swappableFirst(quote.lines).map(line => (
+                  <QuoteLine
+                    key={line.patternFabricId}
+                    line={line}
+                    currency={quote.currency}
+                    onSwap={fabricId => setSwaps({ ...swaps, [line.patternFabricId]: fabricId })}
+                  />
+                ))}
+                <TotalRow of={quote} />
+              </Card>
+            </Section>
+            {quote.orderingOpen && (
+              <Section title={kitStrings.address.title}>
+                <AddressFields form={checkout.form} />
+              </Section>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

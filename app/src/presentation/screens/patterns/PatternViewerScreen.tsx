@@ -1,0 +1,52 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState, type ReactElement } from 'react';
+import { shelvedPattern, unshelve } from '../../../data/patterns/shelf';
+import { reportError } from '../../../domain/services';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import ErrorState from '../../components/common/ErrorState';
+import Loaded from '../../components/common/Loaded';
+import Screen from '../../components/common/Screen';
+import PatternActions from '../../components/patterns/PatternActions';
+import PatternPages from '../../components/patterns/PatternPages';
+import { useSource } from '../../hooks/useSource';
+import { showFailure } from '../../store/toastStore';
+import { patternStrings } from '../../strings/patterns';
+
+export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewer'>): ReactElement {
+  const { patternId } = route.params;
+  const { viewer, papers } = patternStrings;
+  const queryClient = useQueryClient();
+  const source = shelvedPattern(patternId);
+  const opening = useSource(source);
+  const pattern = opening.data;
+  const [unreadable, setUnreadable] = useState(false);
+
+  const onError = useCallback((error: unknown) => {
+    reportError(error);
+    setUnreadable(true);
+  }, []);
+
+  async function downloadAgain(): Promise<void> {
+    await unshelve(patternId);
+    void queryClient.resetQueries({ queryKey: source.queryKey });
+    setUnreadable(false);
+  }
+
+  return (
+    <Screen
+      title={pattern?.name ?? viewer.title}
+      subtitle={pattern && viewer.printHint(papers[pattern.paper])}
+      footer={pattern && <PatternActions pattern={pattern} />}
+    >
+      <Loaded from={opening} edgeToEdge>
+        {({ localPath }) =>
+          unreadable ? (
+            <ErrorState message={viewer.unreadable} onRetry={() => downloadAgain().catch(showFailure)} />
+          ) : (
+            <PatternPages path={localPath} onError={onError} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import Gem from 'lucide-react-native/icons/gem';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactElement } from 'react';
+import { entitlements } from '../../../data/account/receipts';
+import Card from '../../components/common/Card';
+import EmptyState from '../../components/common/EmptyState';
+import ListRow from '../../components/common/ListRow';
+import PagedList from '../../components/common/PagedList';
+import Screen from '../../components/common/Screen';
+import { usePages } from '../../hooks/usePages';
+import { formatDate } from '../../strings/common';
+import { storeStrings } from '../../strings/store';
+
+export default function PurchaseHistoryScreen(): ReactElement {
+  const pages = usePages(entitlements);
+  return (
+    <Screen title={storeStrings.history.title} scroll>
+      <PagedList pages={pages} empty={<EmptyState icon={ReceiptText} {...storeStrings.history.empty} />}>
+        {purchases => (
+          <Card rows>
+            {purchases.map(({ id, kind, quantity, daysGranted, createdAt }) => (
+              <ListRow
+                key={id}
+                icon={kind === 'gems' ? Gem : Ticket}
+                title={kind === 'gems' ? storeStrings.gems(quantity) : storeStrings.pass(daysGranted)}
+                subtitle={formatDate(createdAt)}
+              />
+            ))}
+          </Card>
+        )}
+      </PagedList>
+    </Screen>
+  );
+}

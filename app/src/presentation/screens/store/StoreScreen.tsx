@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { account } from '../../../data/account/account';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import Loaded from '../../components/common/Loaded';
+import Notice from '../../components/common/Notice';
+import Screen from '../../components/common/Screen';
+import Offers from '../../components/store/Offers';
+import WalletCard from '../../components/store/WalletCard';
+import { useSource } from '../../hooks/useSource';
+import { useUser } from '../../hooks/useUser';
+import { storeStrings } from '../../strings/store';
+
+export default function StoreScreen({ navigation, route }: ScreenProps<'Store'>): ReactElement {
+  const forPattern = Boolean(route.params?.forPattern);
+  const loading = useSource(account);
+  const user = useUser();
+  return (
+    <Screen title={storeStrings.title} subtitle={storeStrings.subtitle} scroll>
+      <Loaded from={loading}>
+        {loaded => (
+          <>
+            {forPattern && <Notice message={storeStrings.needGem} />}
+            <WalletCard user={user ?? loaded} />
+            <Offers onCredited={() => forPattern && navigation.goBack()} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { counted } from './common';
+
+export const accountStrings = {
+  title: 'Account',
+  guest: {
+    title: 'You’re designing as a guest',
+    message: 'Sign in to save your designs to the cloud, get patterns and join in at the Gallery.',
+  },
+  handle: {
+    change: 'Change handle',
+    field: 'Handle',
+    hint: 'Other quilters see this name, never your e-mail address.',
+  },
+  paper: 'Paper size',
+  signOut: 'Sign out',
+  unsynced: (designs: number) => ({
+    title: 'Sign out?',
+    message: `Changes to ${counted(designs, 'design')} are not in the cloud yet. They will wait on this device until you sign in again.`,
+    confirmLabel: 'Sign out',
+  }),
+  deletion: {
+    action: 'Delete account',
+    question: {
+      title: 'Delete your account?',
+      message:
+        'Your designs, patterns, gems, pass, comments and favorites will be gone for good, from this device too. Quilts that you published stay in the Gallery without your name.',
+      confirmLabel: 'Delete forever',
+    },
+    done: 'Your account has been deleted.',
+  },
+  feedback: {
+    title: 'Feedback',
+    category: 'What is it about?',
+    categories: {
+      feature: 'A feature',
+      fabric: 'A fabric',
+      content: 'Artwork or videos',
+      patternError: 'A pattern error',
+    },
+    message: 'Message',
+    design: 'Link a design (optional)',
+    whichDesign: 'Which design?',
+    noDesign: 'No design',
+    send: 'Send feedback',
+    sent: { title: 'Thank you', message: 'Your feedback has been sent.' },
+  },
+  credits: {
+    title: 'Credits',
+    artwork: 'Artwork',
+    motifs: (count: number, license: string) => `${counted(count, 'motif')} · ${license}`,
+    fabrics: 'Fabrics',
+    batiks: (count: number) => counted(count, 'batik'),
+    fonts: 'Fonts',
+    typefaces: [
+      { title: 'Fraunces', subtitle: 'The Fraunces Project Authors · SIL Open Font License 1.1' },
+      { title: 'Inter', subtitle: 'The Inter Project Authors · SIL Open Font License 1.1' },
+    ],
+  },
+} as const;

@@ -1,0 +1,58 @@
+import { counted } from './common';
+
+export const patternStrings = {
+  generate: { title: 'Generate Pattern', action: 'Generate' },
+  download: { title: 'Download Pattern', action: 'Download' },
+  cost: {
+    gem: '1 pattern gem',
+    pass: 'Free with your pass',
+    owned: 'Free: you already own this pattern',
+    checking: 'Checking the cost…',
+    unknown: '1 pattern gem, or free with a pass',
+    guest: 'You’ll sign in first.',
+    balance: (gems: number) => `You have ${counted(gems, 'gem')}.`,
+  },
+  papers: { letter: 'Letter', a4: 'A4' },
+  contents: {
+    title: (paper: string) => `${paper} PDF and SVG cut files`,
+    subtitle: 'Materials, steps, and full-size tracing and fusing guides.',
+  },
+  submit: { label: 'Submit to store', hint: 'Offer this design to other quilters in the Gallery, after a review.' },
+  offQuilt: {
+    title: (pieces: number) => `${counted(pieces, 'piece')} ${pieces === 1 ? 'is' : 'are'} outside the quilt`,
+    message: (motifs: readonly string[]) =>
+      `The pattern leaves out what is not on the quilt. Go back to move: ${motifs.join(', ')}.`,
+  },
+  progress: { starting: 'Getting ready…', generating: 'Drawing your pattern…' },
+  failed: { title: 'The pattern could not be made', message: 'No gem was spent.' },
+  viewer: {
+    title: 'Pattern',
+    opening: 'Opening…',
+    unreadable: 'This copy of the pattern would not open. Retry downloads a fresh one.',
+    printHint: (paper: string) => `Print at 100% on ${paper} paper`,
+    page: (page: number, count: number) => `Page ${page} of ${count}`,
+    previous: 'Previous page',
+    next: 'Next page',
+    mail: 'E-mail',
+    save: 'Save to Files',
+    saved: 'Pattern saved.',
+    exportCuts: 'Export SVG cut files',
+    exportCutsShort: 'Export SVG',
+    orderKit: 'Order Kit',
+    letter: (name: string) => ({
+      subject: `${name}: quilt pattern`,
+      body: 'The pattern is attached. Print it at 100% (actual size), not “fit to page”.',
+    }),
+  },
+  mine: {
+    title: 'My Patterns',
+    empty: {
+      title: 'No patterns yet',
+      message: 'Generate one from a design of your own, or download one from the Gallery.',
+    },
+    beingMade: 'Being made',
+    downloaded: 'On this device',
+    fromGallery: 'From the Gallery',
+    reviews: { pending: 'In review', approved: 'In the Gallery', rejected: 'Not accepted for the Gallery' },
+  },
+} as const;
