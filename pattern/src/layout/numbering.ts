@@ -1,4 +1,4 @@
-import { boxOfPoints, clamp, growBox, type Box, type Point } from '@pressleaf/core';
+import { boxContainsPoint, boxOfPoints, clamp, growBox, type Box, type Point } from '@pressleaf/core';
 import { BoxIndex } from '../geometry/boxIndex';
 import { boxAround } from '../geometry/moves';
 import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
@@ -102,7 +102,10 @@ class NumberPlacer implements Drawing {
 
   private canReach(box: Box, from: Point): boolean {
     const leader = chunkOf(leaderTo(box, from));
-    return !this.taken.some(leader.box, label => polylineTouchesBox(leader.points, label.box));
+    return !this.taken.some(
+      leader.box,
+      label => polylineTouchesBox(leader.points, label.box) && !boxContainsPoint(label.box, from),
+    );
   }
 }
 

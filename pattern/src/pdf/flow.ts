@@ -55,6 +55,9 @@ export function paginate(booklet: Booklet, blocks: readonly Block[]): TextPage[]
   return pages;
 }
 
+export const keepTogether = (blocks: readonly Block[]): Block[] =>
+  blocks.map((block, index) => ({ ...block, keepWithNext: index < blocks.length - 1 }));
+
 export function paragraph(booklet: Booklet, text: string, style: TextStyle = TYPE.body, indent = 0): Block {
   const width = textWidth(booklet) - indent;
   return {

@@ -28,7 +28,11 @@ export const TYPE = {
   heading: { face: 'title', size: 14, leading: 19, color: COLORS.ink },
   numeral: { face: 'title', size: 20, leading: 19, color: COLORS.marigold },
   figure: { face: 'strong', size: 14, leading: 19, color: COLORS.ink },
-  body: { face: 'text', size: 10.5, leading: 15.5, color: COLORS.ink },
+  body: { face: 'text', size: 11, leading: 16, color: COLORS.ink },
+  /** Large, since one eighth must not be misread for another. */
+  amount: { face: 'text', size: 12.5, leading: 14, color: COLORS.muted },
+  amountStrong: { face: 'strong', size: 12.5, leading: 14, color: COLORS.ink },
+  measure: { face: 'text', size: 10.5, leading: 14, color: COLORS.ink },
   cell: { face: 'text', size: 9.5, leading: 13, color: COLORS.ink },
   cellStrong: { face: 'strong', size: 9.5, leading: 13, color: COLORS.ink },
   note: { face: 'text', size: 8.5, leading: 12, color: COLORS.muted },

@@ -18,6 +18,8 @@ import {
 } from '@pressleaf/core';
 
 const CURVE_TOLERANCE_IN = 0.003;
+/** Where a curve meets the trimming line at a shallow angle, a small error moves the tip a long way. */
+const TRIMMED_TOLERANCE_IN = 0.0004;
 
 /** A piece as it is cut from cloth, in the quilt's inches and the right way round. */
 export interface CutPiece {
@@ -40,15 +42,15 @@ export interface PatternPieces {
 }
 
 // The editor's outline is flattened at scale 1, and enlarged tenfold its chords would be off by 1/32 in.
-function wholePiece(placed: PlacedPiece): CutPiece {
-  const rings = flattenPath(placed.piece.pathData, CURVE_TOLERANCE_IN / placed.placement.scale);
+function wholePiece(placed: PlacedPiece, toleranceIn = CURVE_TOLERANCE_IN): CutPiece {
+  const rings = flattenPath(placed.piece.pathData, toleranceIn / placed.placement.scale);
   const outline = transformRegion(regionArea(rings) < 0 ? reverseRegion(rings) : rings, placed.matrix);
   return { placed, outline, box: regionBounds(outline), trimmed: false };
 }
 
 function trim(piece: CutPiece, limit: Box): CutPiece {
   if (boxContainsBox(limit, piece.box)) return piece;
-  const outline = intersect(piece.outline, [boxRing(limit)]);
+  const outline = intersect(wholePiece(piece.placed, TRIMMED_TOLERANCE_IN).outline, [boxRing(limit)]);
   return { ...piece, outline, box: regionBounds(outline), trimmed: true };
 }
 

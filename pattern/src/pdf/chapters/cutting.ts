@@ -65,7 +65,7 @@ function describe(cut: RotaryCut): string {
 const rowOf = (name: string, { code, fabric }: FabricLine, description: string): Row => [
   [[name, TYPE.cellStrong]],
   [[`${code} · ${fabric.name}`, TYPE.cell]],
-  [[description, TYPE.cell]],
+  [[description, TYPE.measure]],
 ];
 
 /** Cloth that has to be sewn together before a very large template can be fused to it. */

@@ -1,10 +1,10 @@
-import { SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
 import { PAPERS } from '../../layout/paper';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
-import { chapter, heading, paragraph, type Block } from '../flow';
+import { chapter, heading, keepTogether, paragraph, type Block } from '../flow';
 import { table, type Column, type Figure, type Row, type Words } from '../table';
 import { COLORS, TYPE } from '../theme';
 import { count, inches, size, yards } from '../words';
@@ -17,9 +17,9 @@ const MOST_USE_LETTERS = 900;
 
 const FABRIC_COLUMNS: Column[] = [
   { title: 'Fabric', width: 60 },
-  { title: '', width: 122 },
-  { title: 'Yardage', width: 44 },
-  { title: 'Buy', width: 44 },
+  { title: '', width: 106 },
+  { title: 'Yardage', width: 48 },
+  { title: 'Buy', width: 48 },
   { title: 'Used for' },
 ];
 
@@ -45,8 +45,8 @@ function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefine
   return [
     swatchWithCode(booklet, line.code, swatch),
     [[name, TYPE.cellStrong], ...noteIf(`${manufacturer} ${sku}`), ...noteIf(discontinued && 'No longer sold')],
-    [[yards(line.yards), TYPE.cell]],
-    [[yards(line.buyYards), TYPE.cellStrong]],
+    [[formatYards(line.yards), TYPE.amount]],
+    [[formatYards(line.buyYards), TYPE.amountStrong]],
     [[usesText(line.uses), TYPE.cell], ...noteIf(line.reason)],
   ];
 }
@@ -72,7 +72,7 @@ function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][]
 
 export function materialsChapter(booklet: Booklet, plan: Plan, swatches: ReadonlyMap<string, Buffer>): Block[] {
   const fabricRows = plan.lines.map(line => fabricRow(booklet, line, swatches.get(line.fabricId)));
-  const supplyRows = supplies(plan).map(([item, amount]): Row => [[[item, TYPE.cellStrong]], [[amount, TYPE.cell]]]);
+  const supplyRows = supplies(plan).map(([item, amount]): Row => [[[item, TYPE.cellStrong]], [[amount, TYPE.measure]]]);
   return [
     chapter(booklet, 'Materials'),
     paragraph(
@@ -82,6 +82,6 @@ export function materialsChapter(booklet: Booklet, plan: Plan, swatches: Readonl
     ),
     ...table(booklet, FABRIC_COLUMNS, fabricRows),
     heading(booklet, 'You will also need'),
-    ...table(booklet, [{ title: 'Supply', width: 100 }, { title: 'Amount' }], supplyRows),
+    ...keepTogether(table(booklet, [{ title: 'Supply', width: 100 }, { title: 'Amount' }], supplyRows)),
   ];
 }
