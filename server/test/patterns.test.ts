@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { LimitError } from '@pressleaf/core';
 import { DAY_MS } from '../src/shared/time';
 import { aMotif } from './support/artwork';
 import { aDesign, gemsOf, generate, itemsAt, patternOnce, placementsOf, save, uploaded } from './support/journeys';
@@ -61,8 +62,14 @@ test('a double tap makes one pattern, and both papers at once cost one gem', asy
 test('a failed pattern costs nothing and submits nothing, and a retry works', async () => {
   const quilter = await server.customer('gems-1');
   const request = { ...(await uploaded(quilter)), submitToStore: true };
-  server.renderer.failNext = true;
-  expect(await generate(quilter, request)).toMatchObject({ status: 'failed', storeReview: 'none' });
+  server.renderer.nextFailure = new Error('A fault with details for the log only');
+  expect(await generate(quilter, request)).toMatchObject({
+    status: 'failed',
+    storeReview: 'none',
+    failureMessage: null,
+  });
+  server.renderer.nextFailure = new LimitError('Too many pages');
+  expect(await generate(quilter, request)).toMatchObject({ status: 'failed', failureMessage: 'Too many pages' });
   expect(await gemsOf(quilter)).toBe(1);
   expect(await generate(quilter, request)).toMatchObject({ status: 'ready', storeReview: 'pending' });
   expect(await gemsOf(quilter)).toBe(0);

@@ -59,6 +59,8 @@ export const patternSchema = quiltFactsSchema.extend({
   status: patternStatusSchema,
   /** From 0 to 1, as the generator reports it. */
   progress: z.number(),
+  /** Set when it failed for a reason that a retry will not cure. Fit to show. */
+  failureMessage: z.string().nullable(),
   // These five are null until it is ready. The sizes let a download be checked for completeness.
   pdfUrl: z.string().nullable(),
   pdfBytes: z.int().nullable(),

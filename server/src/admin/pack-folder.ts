@@ -35,6 +35,6 @@ export function readPackFolder(folder: string, options: PackOptions): Pack {
   });
   if (problems.length > 0) throw new OperatorError(['Nothing was published.', ...problems].join('\n'));
 
-  const credited = motifs.map(motif => ({ ...motif, artistCredit, license }));
+  const credited = motifs.map(motif => ({ ...motif, artistCredit: motif.artistCredit || artistCredit, license }));
   return { id, title, releaseDate, artistCredit, license, motifs: credited };
 }

@@ -57,6 +57,7 @@ const TABLES: Record<string, string> = {
     status TEXT NOT NULL,
     holdsGem INTEGER NOT NULL,
     attempts INTEGER NOT NULL,
+    failureMessage TEXT,
     pdfBytes INTEGER,
     svgZipBytes INTEGER,
     storeReview TEXT NOT NULL,

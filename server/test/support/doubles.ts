@@ -62,7 +62,7 @@ export class RecordingProcessor implements CardProcessor {
 
 /** For tests of the rules around patterns. It answers at once, unless told to wait or to fail. */
 export class InstantRenderer implements Renderer {
-  failNext = false;
+  nextFailure?: Error;
   private gate = Promise.resolve();
   private cutOff?: (reason: Error) => void;
 
@@ -79,10 +79,9 @@ export class InstantRenderer implements Renderer {
   pattern: Renderer['pattern'] = async ({ design, paper }, onProgress) => {
     onProgress(0.5);
     await this.gate;
-    if (this.failNext) {
-      this.failNext = false;
-      throw new Error('Failed on purpose');
-    }
+    const failure = this.nextFailure;
+    this.nextFailure = undefined;
+    if (failure) throw failure;
     return { pdf: Buffer.from(`${design.name} on ${paper}`), cutFiles: Buffer.from(`cut files of ${design.name}`) };
   };
 

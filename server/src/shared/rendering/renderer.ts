@@ -17,6 +17,7 @@ export type PictureJob = { readonly design: Design; readonly sidePx: number } | 
 
 /** The work that is too slow for the thread that answers requests. */
 export abstract class Renderer {
+  /** Rejects with a `LimitError` for a design that is too much to print. */
   abstract pattern: (job: PatternJob, onProgress: (fraction: number) => void) => Promise<RenderedPattern>;
   abstract picture: (job: PictureJob) => Promise<Uint8Array>;
   /** Rejects whatever is under way. */

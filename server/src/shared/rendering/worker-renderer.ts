@@ -1,12 +1,13 @@
 import { MessageChannel } from 'node:worker_threads';
 import { Logger } from '@nestjs/common';
+import { LimitError } from '@pressleaf/core';
 import { Piscina } from 'piscina';
 import type { Config } from '../config';
 import { stackOf } from '../errors';
 import { DataPaths } from '../files/data-paths';
 import { MINUTE_MS } from '../time';
-import type { RenderedPattern, Renderer } from './renderer';
-import type { PatternTask, PictureTask } from './worker';
+import type { Renderer } from './renderer';
+import type { PatternResult, PatternTask, PictureTask } from './worker';
 
 const logger = new Logger('Workers');
 
@@ -23,16 +24,18 @@ export function workerRenderer(config: Config, execArgv?: string[]): Renderer {
   }
 
   // Two pools, so that a long pattern never holds up the gallery's pictures.
-  const patterns = openPool<PatternTask, RenderedPattern>('pattern', config.PATTERN_WORKERS);
+  const patterns = openPool<PatternTask, PatternResult>('pattern', config.PATTERN_WORKERS);
   const pictures = openPool<PictureTask, Uint8Array>('picture', 1);
 
   return {
-    pattern: (job, onProgress) => {
+    pattern: async (job, onProgress) => {
       const { port1: reports, port2: progress } = new MessageChannel();
       reports.on('message', onProgress);
-      return patterns
+      const result = await patterns
         .run({ catalogDir, job, progress }, { transferList: [progress], signal: timeLimit() })
         .finally(() => reports.off('message', onProgress).close());
+      if ('refusal' in result) throw new LimitError(result.refusal);
+      return result;
     },
     picture: job => pictures.run({ catalogDir, job }, { signal: timeLimit() }),
     close: async () => {

@@ -1,4 +1,5 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
+import { LimitError } from '@pressleaf/core';
 import { MoreThanOrEqual } from 'typeorm';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database } from '../../../shared/database/database';
@@ -85,7 +86,8 @@ export class PatternQueue {
       if (!ownerExists) await this.files.removeAllOf(ownerId);
     } catch (error) {
       if (this.isRunning) this.logger.error(`Pattern ${id} failed`, stackOf(error));
-      const outcome = this.isRunning ? FAILED : ({ status: 'queued', attempts } as const);
+      const failureMessage = error instanceof LimitError ? error.message : null;
+      const outcome = this.isRunning ? { ...FAILED, failureMessage } : ({ status: 'queued', attempts } as const);
       await this.database.write(tx => tx.update(PatternRow, { id }, outcome));
       await this.files.remove(job);
     } finally {

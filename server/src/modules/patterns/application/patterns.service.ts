@@ -54,6 +54,7 @@ export class PatternsService {
       paper,
       status,
       progress: this.queue.progressOf(row),
+      failureMessage: row.failureMessage,
       pdfUrl: urlOf('pdf'),
       pdfBytes,
       svgZipUrl: urlOf('cut-files'),

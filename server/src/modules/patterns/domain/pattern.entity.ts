@@ -20,6 +20,7 @@ export class PatternRow extends QuiltFactsColumns {
   /** A gem is set aside, to be debited when the pattern is ready. */
   @Column('boolean') holdsGem!: boolean;
   @Column('integer') attempts!: number;
+  @Column('text', { nullable: true }) failureMessage!: string | null;
   @Column('integer', { nullable: true }) pdfBytes!: number | null;
   @Column('integer', { nullable: true }) svgZipBytes!: number | null;
   /** At most one pattern of an edition carries its review. */
