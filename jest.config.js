@@ -36,6 +36,8 @@ module.exports = {
       testMatch: ['**/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/app/test/native/'],
       setupFiles: ['<rootDir>/core/test/support/seed.ts'],
+      // Looking up a global in Jest's sandbox is slow enough to dominate geometry and pixel loops.
+      sandboxInjectedGlobals: ['Math'],
       transform: { '\\.(ts|m?js)$': swc },
       transformIgnorePatterns: [`/node_modules/(?!(${esmOnly.join('|')})/)`],
     },

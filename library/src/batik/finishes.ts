@@ -1,5 +1,17 @@
 import type { Cloth, Step } from './cloth';
-import { at, atPoint, blurred, fieldOf, smoothstep, TILE_PX, transposed, warped, type Field } from './field';
+import {
+  at,
+  atPoint,
+  blurred,
+  blurredAcross,
+  fieldOf,
+  smoothstep,
+  standardized,
+  TILE_PX,
+  transposed,
+  warped,
+  type Field,
+} from './field';
 import { dot, drawnField, line, wrapping, type Spot, type WaxPattern } from './pen';
 import { between, times, TURN } from './random';
 import { fineCracks, wideCracks } from './textures';
@@ -42,6 +54,8 @@ export const waxResist =
     });
     cloth.lighten(pixel => at(pooledDye, pixel) * -0.05 * contrast * strength);
     cloth.dye(dyes.resist, pixel => at(kept, pixel));
+    // A second, paler wash enlivens light stamps, but would turn dark ones gray.
+    if (dyes.resist.l < dyes.base.l) return;
     cloth.dye(
       { ...dyes.light, l: dyes.resist.l },
       pixel => at(kept, pixel) * 0.45 * smoothstep(-0.6, 1.4, at(broad[0], pixel) + at(medium[0], pixel) * 0.5),
@@ -98,10 +112,11 @@ export const sunlitNet: Step = cloth => {
 /** Combed lines that part around knots, for trunks, barns and fences. */
 export const woodgrain: Step = cloth => {
   const { broad, medium, dyes } = cloth;
-  const knots = blurred(broad[0], 10);
+  const drawnDown = (field: Field): Field => standardized(transposed(blurredAcross(blurredAcross(field, 60), 30)));
+  const [knots, spacing] = [drawnDown(broad[0]), drawnDown(medium[0])];
   const rings = fieldOf((pixel, x) =>
-    Math.sin(((x / TILE_PX) * 34 + at(knots, pixel) * 1.25 + at(medium[0], pixel) * 0.07) * TURN),
+    Math.sin(((x / TILE_PX) * 38 + at(knots, pixel) * 1.7 + at(spacing, pixel) * 0.22) * TURN),
   );
-  cloth.dye(dyes.resist, pixel => smoothstep(0.3, 1, at(rings, pixel) + at(medium[1], pixel) * 0.2) * 0.55);
+  cloth.dye(dyes.resist, pixel => smoothstep(0.3, 1, at(rings, pixel) + at(medium[1], pixel) * 0.2) * 0.45);
   cloth.lighten(pixel => smoothstep(0.3, 1, -at(rings, pixel)) * -0.025 * cloth.contrast);
 };

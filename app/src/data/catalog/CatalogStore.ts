@@ -61,7 +61,10 @@ export class CatalogStore {
   /** A listed motif with its geometry. Undefined only if the stored copy is lost and the server is out of reach. */
   async loadMotif(id: string): Promise<Motif | undefined> {
     await this.obtain([id], []);
-    return this.latest().motif(id);
+    const motif = this.latest().motif(id);
+    // It may come in a supplier's fabric that is still on its way.
+    if (motif) void this.obtain([], [...new Set(motif.pieces.map(piece => piece.defaultFabricId))]);
+    return motif;
   }
 
   private async obtain(motifIds: readonly string[], fabricIds: readonly string[]): Promise<void> {

@@ -58,7 +58,7 @@ export const PURPLE: readonly RecipeRow[] = [
   ['Grape Swirl', 'spirals', '50287c 843494 2a2c78 bb78c8', 'purple'],
   ['Damson Plum', 'wash', '5b4a7e 7c5c92 434a7c', 'plum'],
   ['Lilac Haze', 'wash', 'a39ab8 bcaac0 8c94b8', 'lilac'],
-  ['Lavender Milk', 'wash', 'f2eafa fcf6fc e2daf6'],
+  ['Lavender Milk', 'wash', 'f4e6f8 fdf5fb e8d4f2'],
   ['Wisteria', 'sprigs', 'e6d8f4 f6e8f8 d0c8f0 a07cd0'],
   ['Sugared Violet', 'salt', 'd4bcec ecd4f4 bcacec faf4fe'],
   ['Thistledown', 'dandelions', 'c4a8e0 dcc0e8 a898dc fcf6fe'],

@@ -39,7 +39,7 @@ export const YELLOW: readonly RecipeRow[] = [
   ['Lemon Drop', 'pebbles', 'f8e040 fcf078 ecc828 fffcd8'],
   ['Wheat Field', 'grasses', 'e4c474 f0dc94 d4a85c fcf2cc'],
   ['Dandelion Wish', 'dandelions', 'f6c828 fce058 eca820 fff8d8'],
-  ['Daffodil', 'wash', 'fad418 fee850 f6b814'],
+  ['Daffodil', 'spirals', 'fad418 fee850 f6b814 fff6b0'],
   ['Sweet Corn', 'rice', 'f4c850 fade74 ecac40 fef2c0'],
   ['Sunflower Row', 'sunflowers', 'f2b418 fad038 e49014 8c5014'],
   ['Saffron', 'wash', 'f4ac18 fcc834 ec8c14'],

@@ -1,0 +1,114 @@
+import type { Motif } from '@pressleaf/core';
+import bundledFabrics from '@pressleaf/library/catalog/fabrics.json';
+import bundledMotifs from '@pressleaf/library/catalog/motifs.json';
+import fc from 'fast-check';
+import { listMotifs } from '../../src/data/catalog/listing';
+import { fabricIndex, motifIndex } from '../../src/data/catalog/search';
+import { aBundle, aFabric, aMotif } from './artwork';
+
+const titled = (title: string, category: string, ...tags: string[]): Motif => aMotif(title, { title, category, tags });
+
+const motifs = listMotifs(
+  aBundle([
+    titled('Ruby-throated Hummingbird', 'Birds', 'garden'),
+    titled('Canada Goose', 'Birds'),
+    titled('Blue Jay', 'Birds'),
+    titled('Howling Wolf', 'Wild animals', 'moon'),
+    titled('Bull Moose', 'Wild animals'),
+    titled('Beagle', 'Farm and pets', 'dog'),
+    titled('Sleeping Puppy', 'Farm and pets'),
+    titled('Cattails', 'Leaves and plants'),
+    titled('Tabby Cat', 'Farm and pets'),
+    titled('Lady’s Slipper', 'Flowers', 'garden'),
+    titled('Piñon Pine', 'Trees'),
+    titled('Full Moon', 'Land, water and sky'),
+    titled('Lighthouse', 'Buildings and boats'),
+    titled('Anchor', 'Buildings and boats'),
+    titled('Stocking', 'Holidays and home', 'christmas'),
+  ]),
+  new Map(),
+);
+const titlesFor = (query: string) =>
+  motifIndex(motifs)
+    .search(query)
+    .map(motif => motif.title);
+
+describe('motif search', () => {
+  it.each([
+    'HUMMINGBIRD',
+    ' hum ',
+    'humingbird',
+    'humingbirds',
+    'huming',
+    'hummingbrid',
+    'hummingberd',
+    'humming bird',
+  ])('finds the hummingbird by "%s"', query => expect(titlesFor(query)).toEqual(['Ruby-throated Hummingbird']));
+
+  it.each([
+    ['xmas', ['Stocking']],
+    ['X-mas', ['Stocking']],
+    ['puppies', ['Sleeping Puppy', 'Beagle']],
+    ['geese', ['Canada Goose']],
+    ['wolves', ['Howling Wolf']],
+    ['moose', ['Bull Moose']],
+    ['bluejay', ['Blue Jay']],
+    ['light house', ['Lighthouse']],
+    ["lady's slipper", ['Lady’s Slipper']],
+    ['lady slipper', ['Lady’s Slipper']],
+    ['pinon', ['Piñon Pine']],
+    ['an', ['Anchor', 'Howling Wolf', 'Bull Moose']],
+    ['bird in the garden', ['Ruby-throated Hummingbird']],
+    ['cat', ['Tabby Cat', 'Cattails']],
+    ['moon', ['Full Moon', 'Howling Wolf']],
+    ['submarine', []],
+    ['?!', []],
+    ['constructor', []],
+  ])('answers "%s" with %j', (query, titles) => expect(titlesFor(query)).toEqual(titles));
+
+  it('takes any text, and lists no motif twice', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), query => {
+        const titles = titlesFor(query);
+        expect(new Set(titles).size).toBe(titles.length);
+      }),
+    );
+  });
+
+  it('keeps each bundled motif in sight at every keystroke of its title', () => {
+    const library = listMotifs({ ...aBundle(), motifSummaries: bundledMotifs }, new Map());
+    const index = motifIndex(library);
+    const lost = library.flatMap(motif =>
+      [...motif.title]
+        .map((_, end) => motif.title.slice(0, end + 1))
+        .filter(typed => !index.search(typed).includes(motif)),
+    );
+    expect(library.length).toBeGreaterThan(0);
+    expect(lost).toEqual([]);
+  });
+});
+
+describe('fabric search', () => {
+  const fabrics = [...bundledFabrics, aFabric('acme', { name: 'Bali Dots', sku: '00412' })];
+  const namesFor = (query: string) =>
+    fabricIndex(fabrics)
+      .search(query)
+      .map(fabric => fabric.name);
+
+  it.each(['Poppy Field', 'popy field', 'PL-1101', 'pl1101', 'pl 1101', '1101'])('finds one fabric by "%s"', query =>
+    expect(namesFor(query)).toEqual(['Poppy Field']),
+  );
+
+  it('keeps a SKU’s leading zeros, and never guesses at a number', () => {
+    expect(namesFor('00412')).toEqual(['Bali Dots']);
+    expect(namesFor('00413')).toEqual([]);
+  });
+
+  it('puts each fabric first for its own name', () => {
+    expect(fabrics.filter(({ name }) => namesFor(name)[0] !== name).map(({ name }) => name)).toEqual([]);
+  });
+
+  it('finds a color family, however it is spelled', () => {
+    expect(namesFor('greys')).toContain('Pewter');
+  });
+});
