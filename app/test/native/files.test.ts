@@ -58,6 +58,13 @@ describe('a download', () => {
     await expectFailure(files.download(PATTERN), null);
   });
 
+  it('is kept only at the size that was expected', async () => {
+    answer(200, '%PDF second');
+    await expectFailure(files.download({ ...PATTERN, bytes: 12 }), null);
+    await files.download({ ...PATTERN, bytes: 11 });
+    expect(contents()).toEqual({ [STORED]: '%PDF second' });
+  });
+
   it('is cancelled when it stalls', async () => {
     jest.useFakeTimers();
     serve.mockImplementation(transfer => transfer.receive('%PDF sec'));

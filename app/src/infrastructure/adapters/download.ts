@@ -48,6 +48,7 @@ export async function download(wanted: Download): Promise<void> {
     await makeFolder(scratchFolder);
     const status = await receive(wanted, received);
     if (status !== 200) throw new DownloadError(status);
+    if (wanted.bytes !== undefined && (await fs.stat(received)).size !== wanted.bytes) throw new DownloadError(null);
     // A hotel's Wi-Fi answers 200 too, with its sign-in page.
     if (!(await isOfKind(received, wanted.kind))) throw new DownloadError(null);
     await replaceFile(storedPath(wanted.name), path => fs.mv(received, path));

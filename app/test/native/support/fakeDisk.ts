@@ -43,7 +43,7 @@ export const blobUtil = (NativeModules.ReactNativeBlobUtil = {
   fetchBlobForm: jest.fn(),
   cancelRequest: jest.fn(),
   exists: (path: string, reply: Reply) => reply(exists(path), folders.has(path)),
-  stat: (path: string, reply: Reply) => reply(null, { size: read(path).length }),
+  stat: (path: string, reply: Reply) => reply(null, { size: String(read(path).length) }),
   readFile: async (path: string) => [...Int8Array.from(read(path))],
   writeFile: async (path: string, encoding: 'base64', data: string) => put(path, Buffer.from(data, encoding)),
   slice: async (from: string, to: string, start: number, end: number) => put(to, read(from).subarray(start, end)),
