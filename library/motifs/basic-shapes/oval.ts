@@ -1,0 +1,10 @@
+import { defineMotif, ellipse } from '../../src/kit';
+
+export default defineMotif({
+  title: 'Oval',
+  tags: ['ellipse', 'round', 'egg', 'cameo', 'label', 'shape', 'easy'],
+  sizeIn: 5,
+  draw(piece) {
+    piece('oval', 'aqua', ellipse(0, 0, 50, 35));
+  },
+});

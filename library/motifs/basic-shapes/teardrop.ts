@@ -1,0 +1,10 @@
+import { circle, defineMotif, polar, polygon, unite } from '../../src/kit';
+
+export default defineMotif({
+  title: 'Teardrop',
+  tags: ['raindrop', 'drop', 'petal', 'water', 'rain', 'shape', 'easy'],
+  sizeIn: 4,
+  draw(piece) {
+    piece('teardrop', 'sea', unite(circle(0, 0, 32), polygon([[0, -64], polar(0, 0, 32, -30), polar(0, 0, 32, -150)])));
+  },
+});
