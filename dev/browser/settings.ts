@@ -4,3 +4,5 @@ export const SETTING_KEYS = {
   token: 'pressleaf.token',
   purchaseOutcome: 'pressleaf.purchaseOutcome',
 } as const;
+
+export const FILE_CACHE = 'pressleaf-files';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { Session } from '@pressleaf/core/api';
-import { SETTING_KEYS } from '@pressleaf/dev/browser/settings';
+import { FILE_CACHE, SETTING_KEYS } from '@pressleaf/dev/browser/settings';
 import type { FakeOutcome } from '@pressleaf/dev/standIns/fakePurchases';
 import type { Backend, NewUser } from './Backend';
 
@@ -84,6 +84,18 @@ export class Phone {
   setPurchaseOutcome(outcome: FakeOutcome) {
     const setting = [SETTING_KEYS.purchaseOutcome, outcome] as const;
     return this.page.evaluate(([key, value]) => localStorage.setItem(key, value), setting);
+  }
+
+  /** What the keychain holds; empty for a guest. */
+  token() {
+    return this.page.evaluate(key => localStorage.getItem(key) ?? '', SETTING_KEYS.token);
+  }
+
+  storedFiles() {
+    return this.page.evaluate(
+      async name => (await (await caches.open(name)).keys()).map(({ url }) => decodeURIComponent(url)),
+      FILE_CACHE,
+    );
   }
 
   /** Taps a button that shares or saves a file, and gives that file. */

@@ -5,6 +5,7 @@ import {
   type Download,
   type FileService,
 } from '@pressleaf/app/src/domain/services';
+import { FILE_CACHE } from '../settings';
 
 const keyOf = (name: string): string => `/${encodeURIComponent(name)}`;
 const nameOf = (key: Request): string => decodeURIComponent(new URL(key.url).pathname.slice(1));
@@ -34,7 +35,7 @@ async function receive({ url, headers, kind, bytes: expected }: Download): Promi
 
 /** Files live in the browser's Cache Storage. Saving one to Files downloads it. */
 export async function openBrowserFiles(): Promise<FileService> {
-  const cache = await caches.open('pressleaf-files');
+  const cache = await caches.open(FILE_CACHE);
   const uris = new Map<string, string>();
   for (const key of await cache.keys()) {
     const stored = await cache.match(key);

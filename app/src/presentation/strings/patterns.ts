@@ -24,7 +24,10 @@ export const patternStrings = {
       `The pattern leaves out what is not on the quilt. Go back to move: ${motifs.join(', ')}.`,
   },
   progress: { starting: 'Getting ready…', generating: 'Drawing your pattern…' },
-  failed: { title: 'The pattern could not be made', message: 'No gem was spent.' },
+  failed: (cause: string | null) => ({
+    title: 'The pattern could not be made',
+    message: `No gem was spent. ${cause ?? ''}`.trim(),
+  }),
   viewer: {
     title: 'Pattern',
     opening: 'Opening…',

@@ -40,6 +40,7 @@ export default function ChipRow<Value>({ label, options, value, onChange, wrap }
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -45,7 +45,7 @@ export default function MakingFooter({ action, making }: Props): ReactElement {
   }
   return (
     <>
-      {failed && <Notice tint="danger" {...patternStrings.failed} />}
+      {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}
       <FailureNotice error={error} />
       <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
     </>

@@ -13,8 +13,8 @@ export interface PatternMaking {
   readonly working: boolean;
   /** Null until the server has taken the request. */
   readonly inFlight: Pattern | null;
-  /** The server tried, and could not make it. */
-  readonly failed: boolean;
+  /** One that the server tried, and could not make. */
+  readonly failed: Pattern | null;
   readonly error: unknown;
 }
 
@@ -54,7 +54,7 @@ export function usePatternMaking(prepare: () => Promise<PatternRequest>): Patter
     start,
     working: making.isPending,
     inFlight,
-    failed: making.data?.status === 'failed',
+    failed: making.data?.status === 'failed' ? making.data : null,
     error: isRefusal(making.error, 'no_gems', 'signed_out') ? null : making.error,
   };
 }

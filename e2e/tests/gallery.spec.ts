@@ -1,0 +1,135 @@
+import type { GalleryComment } from '@pressleaf/core/api';
+import { newEmail } from '../support/Backend';
+import { EditorDriver } from '../support/EditorDriver';
+import { expect, test } from '../support/fixtures';
+import { readPdf } from '../support/patternFiles';
+import { foxQuilt, gemsOf, openFromAccount, openGeneratePattern, pdfPage, publishedQuilt } from '../support/quilts';
+
+test('Acceptance check 9: Customize copies a gallery quilt into My Designs and opens the Editor', async ({
+  phone,
+  backend,
+}) => {
+  const item = await publishedQuilt(backend, 'Borrowed Fox');
+  const editor = new EditorDriver(phone);
+  await phone.openTab('Gallery');
+  const card = phone.button(`Borrowed Fox by ${item.authorHandle}, 24×24 in, 0 favorites`);
+  await expect(card).toBeVisible();
+  await phone.expectAccessible();
+  await card.tap();
+  await expect(phone.text('No comments yet')).toBeVisible();
+  await phone.expectAccessible();
+
+  await phone.tap('Customize');
+  await expect(editor.quilt).toBeVisible();
+  await expect.poll(() => editor.storage.designs()).toMatchObject([{ name: 'Borrowed Fox', sourceGalleryId: item.id }]);
+  await phone.restart();
+  await expect(phone.button(/^Borrowed Fox, /)).toBeVisible();
+});
+
+test('Acceptance check 11: a submitted pattern that a moderator approves appears in the Gallery', async ({
+  phone,
+  secondPhone: moderator,
+}) => {
+  await openGeneratePattern(phone, { gems: 1 }, foxQuilt({ name: 'Submitted Fox' }));
+  await phone.page.getByRole('switch', { name: 'Submit to store' }).tap();
+  await phone.tap('Generate');
+  await expect(pdfPage(phone)).toBeVisible();
+  await phone.restart();
+  await phone.openTab('Account');
+  await expect(phone.button('Sign out')).toBeVisible();
+  await expect(phone.button('Moderation')).toBeHidden();
+  await phone.tap('My Patterns');
+  await expect(phone.button(/^Submitted Fox/)).toContainText('In review');
+  await phone.expectAccessible();
+
+  await moderator.signIn({ role: 'moderator' });
+  await openFromAccount(moderator, 'Moderation');
+  await expect(moderator.page.getByRole('img', { name: 'Submitted Fox' })).toBeVisible();
+  await moderator.expectAccessible();
+  await moderator.tap('Approve Submitted Fox');
+  await expect(moderator.heading('Submitted Fox')).toBeHidden();
+
+  await phone.tap('Back');
+  await phone.openTab('Gallery');
+  await expect(phone.button(/^Submitted Fox by /)).toBeVisible();
+  await openFromAccount(phone, 'My Patterns');
+  await expect(phone.button(/^Submitted Fox/)).toContainText('In the Gallery');
+});
+
+test('A guest’s favorite carries on after sign-in, and one that fails is taken back', async ({ phone, backend }) => {
+  await publishedQuilt(backend, 'Beloved Fox');
+  await phone.openTab('Gallery');
+  const heart = phone.button('Favorite Beloved Fox');
+  await heart.tap();
+  await phone.enterEmailAndCode(newEmail());
+  await expect(phone.button(/^Beloved Fox by .*, 1 favorite$/)).toBeVisible();
+  await phone.tap('Favorites');
+  await expect(phone.button(/^Favorite /)).toHaveCount(1);
+
+  await phone.setServerReachable(false);
+  await heart.tap();
+  await expect(phone.text("You're offline. Check")).toBeVisible();
+  await expect(heart).toHaveAttribute('aria-pressed', 'true');
+  await phone.setServerReachable(true);
+  await heart.tap();
+  await expect(phone.heading('No favorites yet')).toBeVisible();
+});
+
+test('A link opens its quilt, which a guest shares, and comments on without retyping', async ({ phone, backend }) => {
+  const item = await publishedQuilt(backend, 'Linked Fox');
+  await phone.restart(`gallery/${item.id}`);
+  await phone.tap('Share');
+  await expect(phone.text(item.shareUrl)).toBeVisible();
+
+  const box = phone.field('Add a comment');
+  await box.fill('x'.repeat(501));
+  await phone.tap('Post');
+  await expect(phone.text('Use at most 500 characters')).toBeVisible();
+  await box.fill('<b>Lovely</b> 🦊');
+  await phone.tap('Back');
+  await phone.tap('Keep typing');
+  await phone.tap('Post');
+  await phone.enterEmailAndCode(newEmail());
+  await expect(box).toHaveValue('');
+  await expect(phone.text('<b>Lovely</b> 🦊')).toBeVisible();
+
+  await phone.tap('Back');
+  await expect(phone.heading('My Designs')).toBeVisible();
+});
+
+test('A third report hides a comment until a moderator approves it', async ({ phone, backend }) => {
+  const { id: galleryId } = await publishedQuilt(backend, 'Debated Fox');
+  const { id } = await backend.call<GalleryComment>('POST /comments', {
+    as: await backend.createUser(),
+    body: { galleryId, text: 'Too orange' },
+  });
+  for (const as of [await backend.createUser(), await backend.createUser()])
+    await backend.call(`POST /comments/${id}/report`, { as });
+  await phone.signIn({ role: 'moderator' });
+  await phone.restart(`gallery/${galleryId}`);
+  await phone.tap(/^Report the comment/);
+  await phone.tap('Report');
+  await expect(phone.text('No comments yet')).toBeVisible();
+
+  await phone.tap('Back');
+  await openFromAccount(phone, 'Moderation', 'Comments');
+  await expect(phone.text('3 reports · hidden')).toBeVisible();
+  await phone.tap(/^Approve the comment/);
+  await expect(phone.heading('No reported comments')).toBeVisible();
+  await phone.restart(`gallery/${galleryId}`);
+  await expect(phone.text('Too orange')).toBeVisible();
+});
+
+test('A gallery pattern costs one gem and comes on the paper chosen in Account', async ({ phone, backend }) => {
+  await publishedQuilt(backend, 'Bought Fox');
+  const session = await phone.signIn({ gems: 2 });
+  await openFromAccount(phone, 'A4');
+  await phone.openTab('Gallery');
+  await phone.tap(/^Bought Fox by /);
+  await phone.tap('Download Pattern');
+  await expect(phone.text('A4 PDF and SVG cut files')).toBeVisible();
+  await phone.tap('Download');
+  await expect(pdfPage(phone)).toBeVisible();
+  expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).sizesInPoints).toEqual(['595×842']);
+  expect(await gemsOf(backend, session)).toBe(1);
+});

@@ -1,0 +1,83 @@
+import type { Fabric } from '@pressleaf/core';
+import type { KitOrder } from '@pressleaf/core/api';
+import fabrics from '@pressleaf/library/catalog/fabrics.json';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { foxQuilt, listed, openFromAccount, readyPattern } from '../support/quilts';
+
+const ADDRESS = {
+  'Full name': 'A. Quilter',
+  'Street address': '1 Main St',
+  City: 'Paducah',
+  'ZIP or postal code': '42001',
+};
+
+async function fillAddress(phone: Phone) {
+  for (const [field, text] of Object.entries(ADDRESS)) await phone.field(field).fill(text);
+}
+
+async function checkOut(phone: Phone, answer: 'Pay' | 'Decline') {
+  const [checkout] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap(/^Pay /)]);
+  await checkout.getByRole('button', { name: answer }).click();
+  await expect(checkout.getByRole('button', { name: answer })).toBeHidden();
+  await checkout.close();
+}
+
+test('Acceptance check 12: a discontinued fabric is flagged and blocks checkout until swapped', async ({
+  phone,
+  backend,
+}) => {
+  const borderFabricId = fabrics.findLast(fabric => !fabric.discontinued)?.id;
+  const setDiscontinued = (discontinued: boolean) =>
+    backend.call<Fabric>(`POST /dev/fabrics/${borderFabricId}`, { body: { discontinued } });
+  const design = foxQuilt({ borderFabricId });
+  const session = await phone.signIn({ gems: 1 });
+  await readyPattern(backend, session, design);
+  const gone = await setDiscontinued(true);
+
+  await openFromAccount(phone, 'My Patterns', design.name, 'Order Kit');
+  await expect(phone.text(gone.sku).locator('..')).toContainText('Discontinued');
+  await fillAddress(phone);
+  await expect(phone.button(/^Pay /)).toBeDisabled();
+  await phone.expectAccessible();
+
+  await phone.page.getByRole('group', { name: 'Swap for a close match' }).getByRole('button').first().tap();
+  await expect(phone.text('Swapped in')).toBeVisible();
+  await checkOut(phone, 'Pay');
+  await expect(phone.text('Order confirmed')).toBeVisible();
+  const [order] = await listed<KitOrder>(backend, '/kit-orders', session);
+  expect(order?.lines.map(line => line.fabricId)).not.toContain(gone.id);
+  await setDiscontinued(false);
+});
+
+test('A kit is ordered once through a lost reply and a declined card, and its address is remembered', async ({
+  phone,
+  backend,
+}) => {
+  const session = await phone.signIn({ gems: 1 });
+  const statuses = async () => (await listed<KitOrder>(backend, '/kit-orders', session)).map(order => order.status);
+  await readyPattern(backend, session);
+  await openFromAccount(phone, 'My Patterns', 'Fox at Dawn', 'Order Kit', 'Pay ');
+  await expect(phone.text('Enter the street address')).toBeVisible();
+  await fillAddress(phone);
+
+  await phone.page.route('**/kit-orders', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.tap(/^Pay /);
+  await expect(phone.text("You're offline")).toBeVisible();
+  await checkOut(phone, 'Decline');
+  await expect(phone.text('The payment did not go through')).toBeVisible();
+  expect(await statuses()).toEqual(['failed']);
+
+  await phone.tap('Try again');
+  await checkOut(phone, 'Pay');
+  await expect(phone.text('Order confirmed')).toBeVisible();
+  await phone.expectAccessible();
+  expect(await statuses()).toEqual(['paid', 'failed']);
+
+  await phone.tap('Done');
+  await phone.tap('Order Kit');
+  await expect(phone.field('City')).toHaveValue(ADDRESS.City);
+  await phone.restart();
+  await openFromAccount(phone, 'Kit orders');
+  await expect(phone.text(/^Paid$/)).toBeVisible();
+});

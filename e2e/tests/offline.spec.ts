@@ -1,0 +1,37 @@
+import type { Locator } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+import { openFromAccount, openGeneratePattern, pdfPage, publishedQuilt, wallet } from '../support/quilts';
+
+async function failsThenRetries(phone: Phone, act: () => Promise<void>, result: Locator) {
+  await phone.setServerReachable(false);
+  await act();
+  await expect(phone.text("You're offline")).toBeVisible();
+  await phone.setServerReachable(true);
+  await phone.tap('Retry');
+  await expect(result).toBeVisible();
+  await expect(phone.text("You're offline")).toBeHidden();
+}
+
+test('Generation, kit orders, the Store and the Gallery say "You\'re offline" and recover on Retry', async ({
+  phone,
+  backend,
+}) => {
+  await publishedQuilt(backend, 'Patient Fox');
+  await openGeneratePattern(phone, { gems: 1 });
+  await expect(phone.text('You have 1 gem.')).toBeVisible();
+  await failsThenRetries(phone, () => phone.tap('Generate'), pdfPage(phone));
+  await failsThenRetries(phone, () => phone.tap('Order Kit'), phone.button(/^Pay /));
+  await phone.restart();
+  await failsThenRetries(phone, () => phone.openTab('Gallery'), phone.button(/^Patient Fox by /));
+  await failsThenRetries(phone, () => openFromAccount(phone, 'Store'), wallet(phone));
+});
+
+test('After airplane mode a screen recovers by itself', async ({ phone }) => {
+  await phone.setOffline(true);
+  await phone.openTab('Gallery');
+  await expect(phone.heading("You're offline")).toBeVisible();
+  await phone.expectAccessible();
+  await Promise.all([phone.page.waitForResponse('**/gallery?*'), phone.setOffline(false)]);
+  await expect(phone.heading("You're offline")).toBeHidden();
+});

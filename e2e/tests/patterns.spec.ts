@@ -1,0 +1,112 @@
+import { fabricCount } from '@pressleaf/core';
+import { EditorDriver } from '../support/EditorDriver';
+import { expect, test } from '../support/fixtures';
+import { readPdf, readSvgs } from '../support/patternFiles';
+import {
+  foxQuilt,
+  gemsOf,
+  listed,
+  openFromAccount,
+  openGeneratePattern,
+  pdfPage,
+  readyPattern,
+  wallet,
+} from '../support/quilts';
+
+test('Acceptance check 5: with no gems and no pass, Generate opens the Store and makes no pattern', async ({
+  phone,
+  backend,
+}) => {
+  const session = await openGeneratePattern(phone, { gems: 0 });
+  await phone.tap('Generate');
+  await expect(phone.heading('Store')).toBeVisible();
+  await expect(wallet(phone)).toContainText('0 gems');
+  expect(await listed(backend, '/patterns', session)).toEqual([]);
+});
+
+test('Acceptance check 6: a failed pattern leaves the balance at 2 and offers Retry', async ({ phone, backend }) => {
+  const session = await openGeneratePattern(phone, { gems: 2 });
+  await backend.call('POST /dev/fail-next-pattern', { body: { email: session.user.email } });
+  await phone.tap('Generate');
+  await expect(phone.text('The pattern could not be made')).toBeVisible();
+  await expect(phone.text('You have 2 gems.')).toBeVisible();
+  expect(await gemsOf(backend, session)).toBe(2);
+
+  await phone.tap('Retry');
+  await expect(pdfPage(phone)).toBeVisible();
+  expect(await gemsOf(backend, session)).toBe(1);
+});
+
+test('Acceptance check 7: generating takes one of 2 gems, opens the PDF and exports an SVG per fabric', async ({
+  phone,
+  backend,
+}) => {
+  const design = foxQuilt();
+  const session = await openGeneratePattern(phone, { gems: 2 }, design);
+  await phone.button('Generate').dblclick();
+  await expect(pdfPage(phone)).toBeVisible();
+  expect(await gemsOf(backend, session)).toBe(1);
+  expect(await listed(backend, '/patterns', session)).toHaveLength(1);
+  const svgs = readSvgs((await phone.tapForFile('Export SVG cut files')).bytes);
+  expect(svgs).toHaveLength(fabricCount(design));
+
+  await test.step('the same version is free again', async () => {
+    await phone.tap('Back');
+    await phone.tap('Generate Pattern');
+    await expect(phone.text('Free: you already own this pattern')).toBeVisible();
+    await phone.tap('Generate');
+    await expect(pdfPage(phone)).toBeVisible();
+    expect(await gemsOf(backend, session)).toBe(1);
+  });
+});
+
+test('A pass covers a pattern, which is of the very latest edit', async ({ phone }) => {
+  await openGeneratePattern(phone, { passDays: 3 });
+  await phone.tap('Back');
+  const editor = new EditorDriver(phone);
+  await editor.addMotif('Cardinal');
+  await phone.tap('Generate Pattern');
+  await expect(phone.text('Free with your pass')).toBeVisible();
+  await phone.tap('Generate');
+  await expect(pdfPage(phone)).toBeVisible();
+  expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toContain('Cardinal');
+});
+
+test('Pieces wholly outside the quilt bring a warning before anything is spent', async ({ phone }) => {
+  const design = foxQuilt({ x: 80 });
+  await new EditorDriver(phone).load(design);
+  await phone.tap('Generate Pattern');
+  await expect(phone.text(`${design.placements.length} pieces are outside the quilt`)).toBeVisible();
+  await expect(phone.text(/Red Fox/)).toBeVisible();
+});
+
+test('A cut-off or false download is never kept, and a whole one opens without the server', async ({
+  phone,
+  backend,
+}) => {
+  const session = await phone.signIn({ gems: 1 });
+  const design = foxQuilt();
+  await readyPattern(backend, session, design);
+  await backend.call(`DELETE /designs/${design.id}?baseVersion=1`, { as: session });
+
+  const spoilers = [(pdf: Buffer) => pdf.subarray(0, 5000), (pdf: Buffer) => pdf.fill('<p>Hotel Wi-Fi</p>')];
+  await phone.page.route('**/patterns/*/pdf', async route => {
+    const response = await route.fetch();
+    const whole = await response.body();
+    await route.fulfill({ response, body: spoilers.shift()?.(whole) ?? whole });
+  });
+  await openFromAccount(phone, 'My Patterns', design.name);
+  for (const left of [1, 0]) {
+    await expect.poll(() => spoilers.length).toBe(left);
+    await expect(phone.text('The download did not finish')).toBeVisible();
+    expect(await phone.storedFiles()).not.toContainEqual(expect.stringContaining('.pdf'));
+    await phone.tap('Retry');
+  }
+  await expect(pdfPage(phone)).toBeVisible();
+
+  await phone.setServerReachable(false);
+  await phone.restart();
+  await openFromAccount(phone, 'My Patterns', design.name);
+  await expect(pdfPage(phone)).toBeVisible();
+  expect(readSvgs((await phone.tapForFile('Export SVG cut files')).bytes)).not.toEqual([]);
+});
