@@ -22,7 +22,30 @@ export function fontAt(file: string): Font {
 
 export const fontFile = (face: Face): string => FILES[face];
 
-export const fontOf = (face: Face): Font => fontAt(FILES[face]);
+/**
+ * Shaping every word and number through Inter's large tables takes longer than all of a pattern's geometry, and at text
+ * sizes Inter reads well unkerned. So only a word with a combining accent is shaped.
+ */
+function shapedSparingly(font: Font): Font {
+  const layout = (word: string): object => {
+    if (/\p{M}/u.test(word)) return font.layout(word);
+    const glyphs = font.glyphsForString(word);
+    const positions = glyphs.map(glyph => ({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
+    return {
+      glyphs,
+      positions,
+      get advanceWidth() {
+        return positions.reduce((sum, position) => sum + position.xAdvance, 0);
+      },
+    };
+  };
+  return Object.assign(Object.create(font), { layout });
+}
+
+const faces: Partial<Record<Face, Font>> = {};
+
+export const fontOf = (face: Face): Font =>
+  (faces[face] ??= face === 'title' ? fontAt(FILES[face]) : shapedSparingly(fontAt(FILES[face])));
 
 export const canSet = (face: Face, text: string): boolean =>
   /^[ -~]*$/.test(text) ||

@@ -1,4 +1,4 @@
-import { fabricIdsOf, type Design } from '@pressleaf/core';
+import type { Design } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import { materialsOf, type Materials } from '@pressleaf/core/yardage';
 import type { ArtCatalog } from '@pressleaf/library';
@@ -6,8 +6,7 @@ import { requireArtwork } from './artwork';
 import { zipCutFiles } from './cutFiles/cutFiles';
 import { coverPicturePx } from './pdf/cover';
 import { writePdf } from './pdf/writePdf';
-import { renderQuiltPicture } from './pictures/quiltPicture';
-import { renderSwatches } from './pictures/swatches';
+import { loadPainter, paintPictures } from './pictures/patternPictures';
 import { planPattern, requirePrintableSize } from './plan';
 
 export interface PatternRequest {
@@ -35,16 +34,14 @@ export async function generatePattern({ design, catalog, paper, onProgress }: Pa
     if (Math.floor(percent) > reported) onProgress?.((reported = Math.floor(percent)) / 100);
   };
 
-  const [quilt, swatches] = await Promise.all([
-    renderQuiltPicture(design, catalog, coverPicturePx(design, paper)),
-    renderSwatches(fabricIdsOf(design), catalog),
-  ]);
+  const picturePx = coverPicturePx(design, paper);
+  const pictures = paintPictures(design, catalog, await loadPainter(design, catalog, picturePx), picturePx);
   report(25);
   const materials = materialsOf(design, catalog);
   const plan = planPattern(design, catalog, materials, paper, done => report(25 + 35 * done));
   const cutFiles = zipCutFiles(plan.lines, plan);
   report(65);
-  const { pdf, pageCount } = await writePdf(plan, { quilt, swatches }, done => report(65 + 34 * done));
+  const { pdf, pageCount } = await writePdf(plan, await pictures, done => report(65 + 34 * done));
   report(100);
   return { pdf, cutFiles, materials, pageCount };
 }

@@ -93,7 +93,7 @@ function pieceUses(pieces: readonly PlacedPiece[]): string[] {
   }
   const uses: string[] = [];
   namesByTitle.forEach((names, title) => {
-    const list = [...names].join(', ');
+    const list = [...names].sort().join(', ');
     uses.push(list.toLowerCase() === title.toLowerCase() ? title : `${title}: ${list}`);
   });
   return uses;

@@ -1,9 +1,12 @@
-import { boxContainsPoint, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
+import { boxContainsPoint, distance, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
 
 /** Open, unless its last point repeats its first. */
 export type Polyline = readonly Point[];
 
 export const closeRing = (ring: Ring): Polyline => [...ring, ...ring.slice(0, 1)];
+
+export const lengthAround = (ring: Ring): number =>
+  ring.reduce((sum, point, index) => sum + distance(ring.at(index - 1) ?? point, point), 0);
 
 export const pointAlong = (start: Point, end: Point, share: number): Point => ({
   x: start.x + (end.x - start.x) * share,

@@ -1,5 +1,6 @@
 import { islands, regionArea, type Point, type Region } from '@pressleaf/core';
 import polylabel from 'polylabel';
+import { lengthAround } from './polyline';
 
 const PRECISION_IN = 0.015;
 
@@ -19,8 +20,9 @@ export function partsOf(region: Region): Region[] {
 }
 
 export function spotIn(part: Region): Spot {
-  // A large part has room to spare, and a fine search of it is slow.
-  const precision = Math.max(PRECISION_IN, Math.sqrt(Math.abs(regionArea(part))) / 100);
+  // A thick part has room to spare, and a fine search of it is slow.
+  const thickness = (2 * Math.abs(regionArea(part))) / (part.reduce((sum, ring) => sum + lengthAround(ring), 0) || 1);
+  const precision = Math.max(PRECISION_IN, thickness / 12);
   const pole = polylabel(
     part.map(ring => ring.map(({ x, y }): [number, number] => [x, y])),
     precision,

@@ -26,20 +26,9 @@ const INSIDE_OFFSETS: Point[] = [
 
 export type BoxTest = (box: Box) => boolean;
 
-const advances = new Map<string, number>();
-
-/** In ems. Labels are set without kerning, as shaping thousands of different numbers takes longer than all the lines. */
-export function labelAdvance(text: string): number {
-  const font = fontOf('strong');
-  let sum = 0;
-  for (const character of text) {
-    let advance = advances.get(character);
-    if (advance === undefined)
-      advances.set(character, (advance = font.layout(character).advanceWidth / font.unitsPerEm));
-    sum += advance;
-  }
-  return sum;
-}
+/** In ems. */
+export const labelAdvance = (text: string): number =>
+  fontOf('strong').layout(text).advanceWidth / fontOf('strong').unitsPerEm;
 
 /** In ems: the height of a digit or capital. */
 export const LABEL_HEIGHT = 0.73;

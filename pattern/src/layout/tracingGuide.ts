@@ -13,7 +13,7 @@ const TEMPLATE_GAP_IN = 0.3;
 const HEADING_IN = 0.38;
 const GROUP_GAP_IN = 0.2;
 /** A fabric is not begun in less room than this unless it also ends there. */
-const WORTH_STARTING_IN = 3;
+const WORTH_STARTING_IN = 2;
 
 /** Templates of one fabric under a heading. */
 export interface TemplateGroup {

@@ -21,6 +21,9 @@ export type Picture = string;
 const ALIGN_SHARE = { left: 0, center: 0.5, right: 1 };
 const CAP_HEIGHT = 0.72;
 
+/** Fraunces has no eighths, Greek or Cyrillic. */
+const faceFor = (text: string, face: Face): Face => (face === 'title' && !canSet(face, text) ? 'strong' : face);
+
 /** A PDF in Pressleaf's type. Text never starts a page by itself, and never shows a letter that its face lacks. */
 export class Booklet extends PDFDocument {
   readonly pageWidth: number;
@@ -28,6 +31,7 @@ export class Booklet extends PDFDocument {
   readonly nameplate: Nameplate;
   /** Of the page being drawn, from 1. */
   pageNumber = 0;
+  private readonly measured = new Map<string, number>();
 
   constructor(
     readonly paper: Paper,
@@ -63,8 +67,11 @@ export class Booklet extends PDFDocument {
     this.pageNumber += 1;
   }
 
-  widthOfText(text: string, { face, size, tracking }: TextStyle): number {
-    return this.font(canSet(face, text) ? face : 'strong', size).widthOfString(text, { characterSpacing: tracking });
+  widthOfText(text: string, { face, size, tracking = 0 }: TextStyle): number {
+    const key = `${face} ${text}`;
+    let ems = this.measured.get(key);
+    if (ems === undefined) this.measured.set(key, (ems = this.font(faceFor(text, face), 1).widthOfString(text)));
+    return ems * size + tracking * (text.length - 1);
   }
 
   /** Breaks at spaces, and within a word only if it is wider than a line. */
@@ -134,6 +141,7 @@ export class Booklet extends PDFDocument {
   private setLine(line: string, style: TextStyle, frame: Frame): void {
     const { x, y } = this.penPosition(this.widthOfText(line, style), style, frame);
     const options = { lineBreak: false, baseline: 'alphabetic', characterSpacing: style.tracking } as const;
+    this.font(faceFor(line, style.face), style.size);
     this.fillColor(style.color).text(line, x, y, options);
   }
 }

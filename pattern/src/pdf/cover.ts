@@ -91,7 +91,7 @@ function drawContents(booklet: Booklet, chapters: readonly Chapter[], y: number)
 
 export function drawCover(booklet: Booklet, plan: Plan, picture: Picture, chapters: readonly Chapter[]): void {
   const across = { x: SIDE_MARGIN, width: textWidth(booklet), align: 'center' } as const;
-  booklet.caption('A FUSIBLE APPLIQUÉ ART QUILT', TYPE.eyebrow, { ...across, y: 48 });
+  booklet.caption('A FUSIBLE APPLIQUÉ ART QUILT', TYPE.eyebrow, { ...across, y: 44 });
   drawTitle(booklet, { ...across, y: 64 });
 
   const { widthIn, heightIn } = pictureSize(plan.design, plan.paper);
@@ -100,8 +100,8 @@ export function drawCover(booklet: Booklet, plan: Plan, picture: Picture, chapte
   const foot = booklet.pageHeight - FOOT;
   const x = (booklet.pageWidth - width) / 2;
   const y = (HEAD + foot - height) / 2;
+  booklet.rect(x, y, width, height).lineWidth(0.8).stroke(COLORS.rule);
   booklet.image(picture, x, y, { width, height });
-  booklet.rect(x, y, width, height).lineWidth(0.4).stroke(COLORS.rule);
 
   drawFacts(booklet, plan.design, foot + 16);
   booklet.stitches(SIDE_MARGIN, foot + 61, across.width);

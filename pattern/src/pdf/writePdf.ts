@@ -1,4 +1,5 @@
 import { contentsOf } from '../layout/tracingGuide';
+import type { Pictures } from '../pictures/patternPictures';
 import type { Plan } from '../plan';
 import { Booklet, type Picture } from './Booklet';
 import { cuttingChapter } from './chapters/cutting';
@@ -12,11 +13,6 @@ import { drawFusingTile, drawMapPage, FUSING_TITLE } from './guides/fusingPages'
 import { drawTracingPage, fabricTitle, TRACING_TITLE } from './guides/tracingPage';
 
 const FIRST_TEXT_PAGE = 2;
-
-export interface Pictures {
-  readonly quilt: Buffer;
-  readonly swatches: ReadonlyMap<string, Buffer>;
-}
 
 function guidePagesAfter(textPages: number, { tracing, fusing }: Plan): GuidePages {
   const first = FIRST_TEXT_PAGE + textPages;

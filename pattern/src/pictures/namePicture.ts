@@ -3,7 +3,9 @@ import { parse } from 'node:path';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { canSet, fontAt, fontFile } from '../fonts';
 
-/** Tried in this order. Each is a package of small font files, with a list of the characters that each file holds. */
+const OWN_FACES = ['title', 'strong'] as const;
+
+/** Tried next, in this order. Each is a package of small font files, with a list of the characters that each file holds. */
 const FALLBACKS = [
   'noto-emoji',
   'noto-sans-arabic',
@@ -63,7 +65,7 @@ function familyOf(file: string): string {
  * Undefined when the fallback faces would add nothing. A character that no face has is left out.
  */
 export function renderNamePicture(name: string, color: string): NamePicture | undefined {
-  const files = new Set([fontFile('strong')]);
+  const files = new Set(OWN_FACES.map(fontFile));
   let text = '';
   for (const character of name.normalize('NFC').replace(/[\s\p{Cc}]+/gu, ' ')) {
     // Joiners and direction marks draw nothing themselves, but shape their neighbors.
@@ -72,7 +74,7 @@ export function renderNamePicture(name: string, color: string): NamePicture | un
     if (file) files.add(file);
     if (file || isUnseen) text += character;
   }
-  if (files.size === 1) return undefined;
+  if (files.size === OWN_FACES.length) return undefined;
 
   const canvas = createCanvas(1, HEIGHT_EM * EM_PX);
   const context = canvas.getContext('2d');

@@ -1,4 +1,4 @@
-import { createCanvas } from '@napi-rs/canvas';
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import {
   borderRings,
   boxesOverlap,
@@ -14,14 +14,14 @@ import { requireArtwork } from '../artwork';
 
 const JPEG_QUALITY = 86;
 
-/** A JPEG of the finished quilt in its real fabrics. */
-export async function renderQuiltPicture(design: Design, catalog: ArtCatalog, longSidePx: number): Promise<Buffer> {
-  requireArtwork(design, catalog);
-  const quilt = quiltBox(design);
-  const pixelsPerInch = longSidePx / Math.max(boxWidth(quilt), boxHeight(quilt));
-  const pixels = (inches: number): number => Math.max(1, Math.round(inches * pixelsPerInch));
-  const painter = await BatikPainter.load(catalog, fabricIdsOf(design), pixelsPerInch);
+export const toJpeg = (canvas: Canvas): Promise<Buffer> => canvas.encode('jpeg', JPEG_QUALITY);
 
+export const pixelsPerInchOf = (design: Design, longSidePx: number): number =>
+  longSidePx / Math.max(boxWidth(quiltBox(design)), boxHeight(quiltBox(design)));
+
+export function paintQuilt(design: Design, catalog: ArtCatalog, painter: BatikPainter, longSidePx: number): Canvas {
+  const quilt = quiltBox(design);
+  const pixels = (inches: number): number => Math.max(1, Math.round(inches * pixelsPerInchOf(design, longSidePx)));
   const canvas = createCanvas(pixels(boxWidth(quilt)), pixels(boxHeight(quilt)));
   const context = canvas.getContext('2d');
   context.scale(canvas.width / boxWidth(quilt), canvas.height / boxHeight(quilt));
@@ -35,5 +35,12 @@ export async function renderQuiltPicture(design: Design, catalog: ArtCatalog, lo
     painter.paintBox(context, quilt, border.fabricId, inner);
   }
   for (const placed of pieces) if (!placed.placement.underBorders) painter.paintPiece(context, placed);
-  return canvas.encode('jpeg', JPEG_QUALITY);
+  return canvas;
+}
+
+/** A JPEG of the finished quilt in its real fabrics. */
+export async function renderQuiltPicture(design: Design, catalog: ArtCatalog, longSidePx: number): Promise<Buffer> {
+  requireArtwork(design, catalog);
+  const painter = await BatikPainter.load(catalog, fabricIdsOf(design), pixelsPerInchOf(design, longSidePx));
+  return toJpeg(paintQuilt(design, catalog, painter, longSidePx));
 }

@@ -17,12 +17,12 @@ type Edge = readonly [Point, Point];
 
 /** Cloth that lies over other pieces. Its edges are sorted into level bands, since it is asked about many points. */
 export class Cover {
-  readonly box: Box;
   private bands: Edge[][] | undefined;
 
-  constructor(readonly region: Region) {
-    this.box = regionBounds(region);
-  }
+  constructor(
+    readonly region: Region,
+    readonly box: Box = regionBounds(region),
+  ) {}
 
   /** How far inside a point is, up to `WELL_UNDER_IN`; 0 outside. */
   depthAt(point: Point): number {

@@ -32,7 +32,7 @@ export function stackPieces(design: Design, pieces: readonly NumberedPiece[]): S
     const probe = new CoverProbe(above.overlapping(piece.box));
     const edges = splitEdges(piece.outline, probe);
     const showing = visibleSpot(piece.outline, probe);
-    if (showing) above.add(new Cover(piece.outline));
+    if (showing) above.add(new Cover(piece.outline, piece.box));
     return { ...piece, edges, showing };
   };
   const topDown = pieces.toReversed();

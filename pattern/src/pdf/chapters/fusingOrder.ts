@@ -8,6 +8,8 @@ import { count } from '../words';
 import type { GuidePages } from './step';
 
 const COLUMNS = 3;
+/** The list reads down its columns, and breaks across pages only between slabs. */
+const PER_SLAB = 15 * COLUMNS;
 const GUTTER = 16;
 const ROW_HEIGHT = 14;
 const NAME_STYLE = { ...TYPE.cell, size: 9 };
@@ -79,15 +81,24 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
 
   const lists = objectRuns(plan.onQuilt).flatMap(({ title, pieces }) => {
     const continuation = runTitle(booklet, `${title}, continued`);
-    const rows = Array.from({ length: Math.ceil(pieces.length / COLUMNS) }, (_, row): Block => {
-      const entries = pieces.slice(row * COLUMNS, (row + 1) * COLUMNS);
+    const slabs = Array.from({ length: Math.ceil(pieces.length / PER_SLAB) }, (_, slab): Block => {
+      const entries = pieces.slice(slab * PER_SLAB, (slab + 1) * PER_SLAB);
+      const rows = Math.ceil(entries.length / COLUMNS);
       return {
-        height: ROW_HEIGHT,
-        continuation,
-        draw: y => entries.forEach((piece, column) => drawEntry(piece, SIDE_MARGIN + column * (width + GUTTER), y)),
+        height: rows * ROW_HEIGHT,
+        spaceAbove: slab > 0 ? ROW_HEIGHT / 2 : 0,
+        continuation: slab > 0 ? continuation : undefined,
+        draw: top =>
+          entries.forEach((piece, index) =>
+            drawEntry(
+              piece,
+              SIDE_MARGIN + Math.floor(index / rows) * (width + GUTTER),
+              top + (index % rows) * ROW_HEIGHT,
+            ),
+          ),
       };
     });
-    return [runTitle(booklet, title), ...rows];
+    return [runTitle(booklet, title), ...slabs];
   });
 
   const hidden = plan.onQuilt.some(piece => !piece.showing) ? ' A piece in parentheses ends up wholly covered.' : '';

@@ -17,7 +17,7 @@ const MOST_USE_LETTERS = 900;
 
 const FABRIC_COLUMNS: Column[] = [
   { title: 'Fabric', width: 60 },
-  { title: '', width: 106 },
+  { title: '', width: 110 },
   { title: 'Yardage', width: 48 },
   { title: 'Buy', width: 48 },
   { title: 'Used for' },
@@ -26,8 +26,8 @@ const FABRIC_COLUMNS: Column[] = [
 const swatchWithCode = (booklet: Booklet, code: string, swatch: Buffer | undefined): Figure => ({
   height: SWATCH_SIDE,
   draw({ x, y, width }) {
+    booklet.rect(x, y, SWATCH_SIDE, SWATCH_SIDE).lineWidth(0.8).stroke(COLORS.rule);
     if (swatch) booklet.image(swatch, x, y, { width: SWATCH_SIDE });
-    booklet.rect(x, y, SWATCH_SIDE, SWATCH_SIDE).lineWidth(0.4).stroke(COLORS.rule);
     const frame = { x: x + SWATCH_SIDE + 4, y: y - 2, width: width - SWATCH_SIDE + 2, align: 'center' } as const;
     booklet.caption(code, TYPE.heading, frame);
   },

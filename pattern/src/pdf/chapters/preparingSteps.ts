@@ -34,7 +34,7 @@ export const tracing = (plan: Plan): Step => ({
       'A dashed edge tucks under another piece; it is cut just like a solid one.',
     'To skip tracing, print the tracing guide straight onto printable fusible sheets. Use an inkjet printer only: ' +
       'the heat of a laser printer or copier melts the glue.',
-    plan.tracing.some(page => page.kind === 'tile') &&
+    plan.tracing.some(page => page.kind === 'tile' && page.sheet.tiles.length > 1) &&
       `Large templates span several pages, labeled by row and column. ${HOW_TO_JOIN_PAGES} With printable fusible, ` +
         'trim both pages through the centers of the marks instead, and butt them together on the fabric without tape.',
   ],

@@ -47,12 +47,8 @@ function drawLabels(booklet: Booklet, labels: readonly Label[], origin: Point): 
   for (const { text, sizePt, box } of labels) {
     const center = boxCenter(box);
     const baseline = pageY(center.y) + (LABEL_HEIGHT * sizePt) / 2;
-    let x = pageX(center.x) - (labelAdvance(text) * sizePt) / 2;
-    booklet.fontSize(sizePt);
-    for (const character of text) {
-      booklet.text(character, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
-      x += labelAdvance(character) * sizePt;
-    }
+    const x = pageX(center.x) - (labelAdvance(text) * sizePt) / 2;
+    booklet.fontSize(sizePt).text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
   }
 }
 

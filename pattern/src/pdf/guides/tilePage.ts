@@ -61,16 +61,21 @@ function drawJoins(booklet: Booklet, { window }: Tile, origin: Point): void {
   booklet.stroke();
 }
 
-export function drawTilePage(booklet: Booklet, header: GuideHeader, sheet: TiledSheet, tile: Tile): void {
-  startGuidePage(booklet, header, MAP_SIDE + NAME_WIDTH + 12);
+function drawWhereabouts(booklet: Booklet, sheet: TiledSheet, tile: Tile): void {
   const end = headerEnd(booklet);
   const mapWidth = drawSmallMap(booklet, sheet, tile);
   const name = { x: end.x - mapWidth - NAME_WIDTH - 8, width: NAME_WIDTH, align: 'right' } as const;
   booklet.caption(cellName(tile), TYPE.chapter, { ...name, y: end.y + 14 });
   booklet.caption('row-column', TYPE.note, { ...name, y: end.y + 42 });
+}
 
+export function drawTilePage(booklet: Booklet, header: GuideHeader, sheet: TiledSheet, tile: Tile): void {
+  startGuidePage(booklet, header, MAP_SIDE + NAME_WIDTH + 12);
   const corner = windowCorner(booklet);
   const origin = { x: corner.x - tile.window.left * POINTS_PER_INCH, y: corner.y - tile.window.top * POINTS_PER_INCH };
-  if (sheet.grid.count > 1) drawJoins(booklet, tile, origin);
+  if (sheet.tiles.length > 1) {
+    drawWhereabouts(booklet, sheet, tile);
+    drawJoins(booklet, tile, origin);
+  }
   drawLineArt(booklet, tile.drawing, origin);
 }

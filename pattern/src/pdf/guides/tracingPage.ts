@@ -10,6 +10,7 @@ import { drawTilePage } from './tilePage';
 
 export const TRACING_TITLE = 'Tracing guide';
 
+const CUT_ON_BOTH = 'Cut on both solid and dashed lines.';
 const HEADER = { title: TRACING_TITLE, facing: 'Reversed · full size' };
 
 export const fabricTitle = ({ code, fabric }: FabricLine): string => `Fabric ${code} · ${fabric.name} · ${fabric.sku}`;
@@ -27,14 +28,19 @@ export function drawTracingPage(booklet: Booklet, page: TracingPage): void {
   if (page.kind === 'tile') {
     const { line, sheet, tile } = page;
     const part = `Part ${sheet.tiles.indexOf(tile) + 1} of ${sheet.tiles.length} for ${numbered('piece', sheet.numbers)}`;
-    drawTilePage(booklet, { ...HEADER, notes: [fabricTitle(line), part] }, sheet, tile);
+    drawTilePage(
+      booklet,
+      { ...HEADER, notes: [fabricTitle(line), sheet.tiles.length > 1 ? part : CUT_ON_BOTH] },
+      sheet,
+      tile,
+    );
     return;
   }
   startGuidePage(booklet, {
     ...HEADER,
     notes: [
       'Trace onto the paper side of fusible web, or print on inkjet fusible.',
-      'Cut on both solid and dashed lines. A dashed edge tucks under another piece.',
+      `${CUT_ON_BOTH} A dashed edge tucks under another piece.`,
     ],
   });
   for (const group of page.groups) drawGroup(booklet, group);

@@ -1,0 +1,202 @@
+import { boxHeight, boxOfPoints, boxWidth, formatYards, LimitError } from '@pressleaf/core';
+import { materialsOf } from '@pressleaf/core/yardage';
+import { bundledCatalog } from '@pressleaf/library';
+import { generatePattern, MissingArtworkError } from '../src';
+import { designWith, type PieceSpec } from './support/designs';
+import { generateAndRead, type ReadPattern } from './support/generate';
+import { cellOf, guidePages, holdsTogether, joinMarksOf, tapeTogether } from './support/sheets';
+
+const catalog = bundledCatalog();
+
+describe('a pattern', () => {
+  const design = designWith({
+    name: 'Crème Brûlée',
+    borderWidths: [2],
+    backingFabricId: 'navy',
+    pieces: [
+      { shape: 'seed', fabricId: 'plum', x: 5, y: 5 },
+      { shape: 'square', x: 5, y: 5 },
+      { shape: 'square', fabricId: 'moss', y: 14, scale: 10, underBorders: true },
+      { shape: 'flag', fabricId: 'rust', x: 60 },
+    ],
+  });
+  let pattern: ReadPattern;
+
+  beforeAll(async () => {
+    pattern = await generateAndRead(design);
+  });
+
+  it('opens with the name, size, counts, credits and a 300 dpi picture', () => {
+    const [cover] = pattern.pages;
+    expect(cover?.text).toMatch(/Crème Brûlée 6 PIECES 24×24 in FINISHED SIZE 7 FABRICS .* Artwork: shapes drawn/);
+    const dpi = cover?.pictures.map(({ box, widthPx, heightPx }) =>
+      Math.round(Math.min(widthPx / boxWidth(box), heightPx / boxHeight(box))),
+    );
+    expect(dpi).toEqual([300]);
+  });
+
+  it('lists the figures that the info box and the kit show', () => {
+    for (const { code, fabric, yards, buyYards, uses } of materialsOf(design, catalog).lines) {
+      const maker = `${fabric?.manufacturer} ${fabric?.sku}`;
+      expect(pattern.text).toContain(
+        `${code} ${fabric?.name} ${maker} ${formatYards(yards)} ${formatYards(buyYards)} ${uses.join('; ')}`,
+      );
+    }
+    expect(pattern.text).toContain(`${guidePages(pattern.pages, 'Tracing guide').length} printable sheets`);
+    expect(pattern.text).toContain('or ¾ yd of a 17 in roll');
+    expect(pattern.text).toContain('Batting 28×28 in');
+  });
+
+  it('gives the cutting sizes', () => {
+    expect(pattern.text).toContain('1 piece, 20½×20½ in.');
+    expect(pattern.text).toContain(
+      '4 strips, 2½ in wide. From them, cut a top and a bottom 24½ in long, then 2 sides 20½ in long.',
+    );
+  });
+
+  it('fuses tucked pieces before the borders go on, and the others afterwards', () => {
+    expect(pattern.text).toMatch(/Place piece 1\..*Sew on the border.*Place pieces 2–3 in number order/);
+  });
+
+  it('keeps a hidden piece, leaves off one outside the quilt, and names those too large for a mat', () => {
+    const labels = new Set(pattern.pages.flatMap(page => page.labels.map(label => label.text)));
+    expect(labels).toEqual(new Set(['1 E', '2 C', '3 D', '1', '(2)', '3']));
+    expect(pattern.text).toContain('1 piece of the design fell wholly outside the quilt, from: My flag.');
+    expect(pattern.text).toContain('so cut by hand: piece 1.');
+  });
+
+  it('names the pages that things are really on', () => {
+    const pageWith = (text: string) =>
+      pattern.pages.findIndex(page => page.labels.some(label => label.text === text)) + 1;
+    const numbers = guidePages(pattern.pages, 'Fusing guide').map(page => pattern.pages.indexOf(page) + 1);
+    expect(pattern.text).toContain(`square body D · ${pageWith('3 D')}`);
+    expect(pattern.text).toContain(`The fusing guide (pages ${numbers[0]}–${numbers.at(-1)})`);
+    expect(pattern.pages).toHaveLength(pattern.pageCount);
+  });
+
+  it('asks to be printed unscaled, with a 1 in square on every full-size page', () => {
+    expect(pattern.preferences).toMatchObject({ PrintScaling: 'None' });
+    const fullSize = pattern.pages.filter(page => page.text.includes('FULL SIZE'));
+    expect(fullSize.length).toBeGreaterThan(12);
+    for (const page of fullSize) {
+      const sizes = page.marks.map(mark => boxOfPoints(mark.points)).map(box => [boxWidth(box), boxHeight(box)]);
+      expect(sizes).toContainEqual([expect.closeTo(1, 4), expect.closeTo(1, 4)]);
+    }
+  });
+
+  it('overlaps its tiles by ½ in', () => {
+    for (const page of guidePages(pattern.pages, 'Fusing guide')) {
+      const frame = boxOfPoints(tapeTogether([page]).marks.flatMap(mark => mark.points));
+      expect(boxWidth(frame) - boxWidth(joinMarksOf(page))).toBeCloseTo(0.5, 2);
+      expect(boxHeight(frame) - boxHeight(joinMarksOf(page))).toBeCloseTo(0.5, 2);
+    }
+  });
+
+  it('has a bookmark for each chapter', () => {
+    expect(pattern.bookmarks).toEqual([
+      'Cover',
+      'Materials',
+      'Cutting chart',
+      'Making the quilt',
+      'Fusing order',
+      'Tracing guide',
+      'Fusing guide',
+    ]);
+  });
+
+  it('writes cut files of plain closed paths, with rectangles for a fabric that has no appliqué', () => {
+    for (const { name, attributes } of pattern.svgs.flatMap(({ svg }) => svg.children)) {
+      expect({ name, ...attributes }).toEqual({
+        name: 'path',
+        id: expect.any(String),
+        fill: expect.stringMatching(/^#[0-9a-f]{6}$/),
+        d: expect.stringMatching(/^M[MLCZ\d .-]+Z$/),
+      });
+    }
+    const ids = pattern.svgs.map(({ svg }) => svg.children.map(path => path.attributes.id).sort());
+    expect(ids).toEqual([
+      ['background'],
+      ['border-1-bottom', 'border-1-left', 'border-1-right', 'border-1-top'],
+      ['piece-2'],
+      ['piece-3'],
+      ['piece-1'],
+      ['off-quilt-1'],
+      ['backing'],
+    ]);
+  });
+});
+
+it('leaves out empty tiles, but not so many that the guide falls apart', async () => {
+  const design = designWith({ blockWidthIn: 60, blockHeightIn: 60, pieces: [{ shape: 'flag', x: 45, y: 20 }] });
+  const { pages, text } = await generateAndRead(design);
+  const sheet = tapeTogether(guidePages(pages, 'Fusing guide'));
+  expect(text).toMatch(/in 8 rows and 9 columns.*so they are left out/);
+  expect(sheet.pages.map(cellOf)).not.toContainEqual({ row: 6, column: 3 });
+  expect(sheet.pages.length).toBeLessThan(40);
+  expect(holdsTogether(sheet)).toBe(true);
+  expect(text).toContain('2 panels, each 30½×60½ in');
+});
+
+it('makes a pattern for a quilt with no appliqué', async () => {
+  const { bookmarks, svgs, text } = await generateAndRead(designWith({ blockWidthIn: 6, blockHeightIn: 6 }));
+  expect(bookmarks).not.toContain('Tracing guide');
+  expect(text).not.toContain('Fusible web');
+  expect(svgs).toHaveLength(1);
+});
+
+describe('names', () => {
+  const small = { blockWidthIn: 6, blockHeightIn: 24, pieces: [{ shape: 'flag', x: 3 }] satisfies PieceSpec[] };
+
+  it.each([
+    ['Цапля на озере', 'Цапля на озере'],
+    ['Cafe\u0301 (<b>) \\ ⅜\n\u0007two', 'Café (<b>) \\ ⅜ two'],
+    ['W'.repeat(60), 'WWWWWWWWWW'],
+    ['ᚠᚢᚦ Runes', 'QUILT Runes'],
+    ['ᚠᚢᚦ', 'Art Quilt'],
+  ])('sets %j in type', async (name, printed) => {
+    const { pages, info } = await generateAndRead(designWith({ ...small, name }));
+    expect(pages[0]?.text).toContain(printed);
+    expect(pages.filter(page => page.missingGlyphs > 0)).toEqual([]);
+    expect(pages.flatMap(page => page.writings).filter(({ box }) => box.left < 0.4 || box.right > 8.1)).toEqual([]);
+    expect(info).toMatchObject({ Title: name });
+  });
+
+  it('draws a name in other scripts, or with emoji, on every page', async () => {
+    const { pages } = await generateAndRead(designWith({ ...small, name: '鷺の湖 بحيرة 호수 🌸' }));
+    expect(pages[0]?.pictures).toHaveLength(2);
+    expect(pages.filter(page => page.missingGlyphs > 0 || page.pictures.length === 0)).toEqual([]);
+  });
+
+  it('makes safe file names from any SKU', async () => {
+    const odd = (id: string) => {
+      const fabric = catalog.fabric(id);
+      return fabric && { ...fabric, name: '藍 Indigo', sku: id === 'gold' ? '../Été 7/8' : '藍🌸' };
+    };
+    const { svgs, pages } = await generateAndRead(designWith(small), 'letter', { ...catalog, fabric: odd });
+    expect(svgs.map(svg => svg.name)).toEqual(['A.svg', 'B-Ete-7-8.svg']);
+    expect(pages.filter(page => page.missingGlyphs > 0)).toEqual([]);
+  });
+});
+
+describe('generating', () => {
+  it('reports progress that rises to 1', async () => {
+    const reports: number[] = [];
+    await generatePattern({ design: designWith(), catalog, paper: 'a4', onProgress: done => reports.push(done) });
+    expect(reports).toEqual([...new Set(reports)].sort((a, b) => a - b));
+    expect(reports.length).toBeGreaterThan(10);
+    expect(reports.at(-1)).toBe(1);
+  });
+
+  it('refuses unknown artwork instead of leaving it out', async () => {
+    const design = designWith({ pieces: [{ shape: 'flag', motifId: 'no-such-bird', fabricId: 'no-such-plaid' }] });
+    const attempt = generatePattern({ design, catalog, paper: 'letter' });
+    await expect(attempt).rejects.toThrow(MissingArtworkError);
+    await expect(attempt).rejects.toThrow(/motif "no-such-bird".*fabric "no-such-plaid"/);
+  });
+
+  it('refuses a design whose templates would fill reams', async () => {
+    const pieces = Array<PieceSpec>(1000).fill({ shape: 'frame', scale: 10, x: 60, y: 60 });
+    const design = designWith({ blockWidthIn: 120, blockHeightIn: 120, pieces });
+    await expect(generatePattern({ design, catalog, paper: 'letter' })).rejects.toThrow(LimitError);
+  });
+});

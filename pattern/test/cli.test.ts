@@ -1,0 +1,41 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { bundledCatalog } from '@pressleaf/library';
+import { designWith } from './support/designs';
+
+const folder = mkdtempSync(join(tmpdir(), 'pressleaf-pattern-'));
+const design = designWith({ borderWidths: [2], backingFabricId: 'published-plaid' });
+
+afterAll(() => rmSync(folder, { recursive: true }));
+
+function run(content: string | Buffer, out: string, dataDir = '') {
+  writeFileSync(join(folder, 'my design.json'), content);
+  const args = ['--prefix', join(__dirname, '../..'), 'run', '-s', 'pattern', '--', 'my design.json', '--out', out];
+  return spawnSync('npm', args, { cwd: folder, encoding: 'utf8', env: { ...process.env, DATA_DIR: dataDir } });
+}
+
+it('writes the three files where it was run, with the fabrics published in DATA_DIR', () => {
+  mkdirSync(join(folder, 'data/catalog'), { recursive: true });
+  const published = { ...bundledCatalog().fabric('navy'), id: 'published-plaid', sku: 'NEW-1' };
+  writeFileSync(join(folder, 'data/catalog/fabrics.json'), JSON.stringify([published]));
+
+  expect(run(`\ufeff${JSON.stringify(design)}\r\n`, 'out/new', 'data').status).toBe(0);
+  expect(readdirSync(join(folder, 'out/new'))).toEqual(['cut-files.zip', 'materials.json', 'pattern.pdf']);
+  expect(JSON.parse(readFileSync(join(folder, 'out/new/materials.json'), 'utf8'))).toMatchObject([
+    { fabricId: 'dawn', yards: 0.375, buyYards: 0.625 },
+    { fabricId: 'indigo' },
+    { fabricId: 'published-plaid', sku: 'NEW-1', yards: 0.75, buyYards: 0.875 },
+  ]);
+});
+
+it.each([
+  ['cut-off JSON', '{"format": 1,', /my design\.json is not valid JSON/],
+  ['UTF-16', Buffer.from('\ufeff{}', 'utf16le'), /is not UTF-8 text/],
+  ['a bad size', JSON.stringify({ ...design, blockWidthIn: 3 }), /Enter a size from 6 to 120 in[^]*blockWidthIn/],
+  ['unknown artwork', JSON.stringify(design), /fabric "published-plaid"[^]*DATA_DIR/],
+])('names the cause for %s, and writes nothing', (_, content, message) => {
+  expect(run(content, 'refused')).toMatchObject({ status: 1, stderr: expect.stringMatching(message) });
+  expect(existsSync(join(folder, 'refused'))).toBe(false);
+});

@@ -1,0 +1,196 @@
+import {
+  boxCenter,
+  boxContainsBox,
+  boxContainsPoint,
+  boxesOverlap,
+  boxHeight,
+  boxOfBoxes,
+  boxOfPoints,
+  boxWidth,
+  distanceToEdge,
+  fabricCount,
+  growBox,
+  offset,
+  regionArea,
+  regionBounds,
+  regionContains,
+  subtract,
+  type Box,
+  type Region,
+} from '@pressleaf/core';
+import { randomDesigns } from './support/designs';
+import { generateAndRead, type ReadPattern } from './support/generate';
+import { Ink, TOLERANCE_IN } from './support/ink';
+import { guidePages, holdsTogether, isBlack, linesOf, tapeTogether, tracingSheets } from './support/sheets';
+import { blockGrownBy, mapPoints, mirrorImages, ringsOfPath, truePieces } from './support/truth';
+
+const SEAM = '#707070';
+const COVERED = '#a8a8a8';
+const LEADER = '#96600a';
+
+const cases = randomDesigns(Number(process.env.DESIGNS ?? 10)).map((design, index) => ({
+  design,
+  paper: index % 2 ? ('a4' as const) : ('letter' as const),
+}));
+
+function moveTo(region: Region, left: number, top: number) {
+  const box = regionBounds(region);
+  return mapPoints(region, ({ x, y }) => ({ x: x - box.left + left, y: y - box.top + top }));
+}
+
+/** The outline's mirror image where the ink shows it, by the label if there is one. */
+function findMirrored(outline: Region, ink: Ink, label?: Box) {
+  const clusters = ink.clusters();
+  for (const image of mirrorImages(outline)) {
+    const [width, height] = [boxWidth(regionBounds(image)), boxHeight(regionBounds(image))];
+    for (const { left } of clusters) {
+      for (const { top } of clusters) {
+        if (label && !boxesOverlap(label, growBox({ left, top, right: left + width, bottom: top + height }, 0.2)))
+          continue;
+        const moved = moveTo(image, left, top);
+        if (moved.every(ring => ring.every(point => ink.passesThrough(point)))) return moved;
+      }
+    }
+  }
+  throw new Error(`No true mirror image of the piece at ${JSON.stringify(regionBounds(outline))}`);
+}
+
+const crowdedPairs = (boxes: Box[], gapIn: number) =>
+  boxes.flatMap((box, index) => boxes.slice(0, index).filter(other => boxesOverlap(growBox(box, gapIn), other)));
+
+function expectSameLines(ink: Ink, outlines: Region) {
+  const truth = Ink.ofRegion(outlines);
+  expect({ gaps: ink.misses(truth.points), strays: truth.misses(ink.points) }).toEqual({ gaps: [], strays: [] });
+}
+
+describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
+  const { onQuilt, offQuilt } = truePieces(design);
+  const seam = subtract(blockGrownBy(design, 1), blockGrownBy(design, 0));
+  const above = ({ number, tucked }: (typeof onQuilt)[number]) => [
+    ...onQuilt.slice(number).map(upper => upper.outline),
+    ...(tucked ? [seam] : []),
+  ];
+  let pattern: ReadPattern;
+  const codeOf = (fabricId: string) => pattern.materials.lines.find(line => line.fabricId === fabricId)?.code;
+
+  beforeAll(async () => {
+    pattern = await generateAndRead(design, paper);
+  });
+
+  it('has each piece once in the tracing guide: mirrored, true to size, apart, and dashed where covered', () => {
+    const found: number[] = [];
+    for (const sheet of tracingSheets(pattern.pages)) {
+      const ink = new Ink(linesOf(sheet, isBlack));
+      const dashes = new Ink(linesOf(sheet, mark => isBlack(mark) && mark.dashed));
+      const solids = new Ink(linesOf(sheet, mark => isBlack(mark) && !mark.dashed));
+      const templates = onQuilt.flatMap(piece => {
+        const label = sheet.labels.find(({ text }) => text === `${piece.number} ${codeOf(piece.fabricId)}`);
+        if (!label) return [];
+        found.push(piece.number);
+        const template = findMirrored(piece.outline, ink, label.box);
+        const [corner = { x: 0, y: 0 }, printed = corner] = [piece.outline[0]?.[0], template[0]?.[0]];
+        const covers = above(piece).filter(upper => regionContains(upper, corner));
+        if (covers.length === 0) expect(solids.misses([printed])).toEqual([]);
+        if (covers.some(upper => distanceToEdge(upper, corner) > 0.05)) expect(dashes.misses([printed])).toEqual([]);
+        return [template];
+      });
+      expectSameLines(ink, templates.flat());
+      expect(crowdedPairs(templates.map(regionBounds), 0.25)).toEqual([]);
+      expect(holdsTogether(sheet)).toBe(true);
+    }
+    expect(found.sort((a, b) => a - b)).toEqual(onQuilt.map(piece => piece.number));
+  });
+
+  it('has a fusing guide that rejoins into the quilt, the right way round and numbered where each piece shows', () => {
+    const sheet = tapeTogether(guidePages(pattern.pages, 'Fusing guide'));
+    const block = boxOfPoints(linesOf(sheet, mark => mark.color === '#d9921a').flat());
+    const onSheet = (region: Region) => mapPoints(region, ({ x, y }) => ({ x: x + block.left, y: y + block.top }));
+    expect(holdsTogether(sheet)).toBe(true);
+    expect(boxWidth(block)).toBeCloseTo(design.blockWidthIn, 2);
+    expect(boxHeight(block)).toBeCloseTo(design.blockHeightIn, 2);
+    expectSameLines(
+      new Ink(linesOf(sheet, mark => isBlack(mark) || mark.color === COVERED)),
+      onSheet(onQuilt.flatMap(piece => piece.outline)),
+    );
+
+    const leaders = linesOf(sheet, mark => mark.color === LEADER);
+    for (const piece of onQuilt) {
+      const showing = onSheet(above(piece).reduce((left, upper) => subtract(left, upper), piece.outline));
+      if (offset(showing, -0.03).length === 0) continue;
+      const box = boxOfBoxes(sheet.labels.filter(label => label.text === `${piece.number}`).map(label => label.box));
+      const pointedAt = leaders.filter(leader => leader.some(end => boxContainsPoint(box, end, 0.003))).flat();
+      const isRight = [boxCenter(box), ...pointedAt].some(point => regionContains(showing, point));
+      expect({ number: piece.number, isRight }).toEqual({ number: piece.number, isRight: true });
+    }
+  });
+
+  it('keeps labels off each other and off the lines', () => {
+    for (const page of pattern.pages) {
+      const boxes = page.labels.map(label => growBox(label.box, -0.005));
+      const ink = new Ink(page.marks.filter(mark => isBlack(mark) || mark.color === SEAM).map(mark => mark.points));
+      expect(crowdedPairs(boxes, 0)).toEqual([]);
+      expect(boxes.filter(box => ink.points.some(point => boxContainsPoint(box, point)))).toEqual([]);
+    }
+  });
+
+  it('keeps everything 0.4 in from the edge of the paper', () => {
+    for (const page of pattern.pages) {
+      expect(page.box.right).toBeCloseTo(paper === 'a4' ? 8.268 : 8.5, 2);
+      expect(page.box.bottom).toBeCloseTo(paper === 'a4' ? 11.693 : 11, 2);
+      const boxes = [
+        ...page.marks.map(mark => boxOfPoints(mark.points)),
+        ...[...page.writings, ...page.pictures].map(each => each.box),
+      ];
+      expect(boxes.filter(box => !boxContainsBox(growBox(page.box, -0.4), box))).toEqual([]);
+    }
+  });
+
+  it('has one cut file a fabric, with its pieces mirrored, true to size and apart', () => {
+    expect(pattern.svgs).toHaveLength(fabricCount(design));
+    for (const { fabricId, code } of pattern.materials.lines) {
+      const { attributes, children = [] } = pattern.svgs.find(({ name }) => name.startsWith(`${code}-`))?.svg ?? {};
+      const shapes = children.map(path => ({
+        id: path.attributes.id,
+        rings: mapPoints(ringsOfPath(path.attributes.d ?? ''), ({ x, y }) => ({ x: x / 72, y: y / 72 })),
+      }));
+      const boxes = shapes.map(shape => regionBounds(shape.rings));
+      const { left, top, right, bottom } = boxOfBoxes(boxes);
+      const viewBox = attributes?.viewBox?.split(' ').map(units => Number(units) / 72);
+      expect(viewBox).toEqual([left, top, right, bottom].map(inches => expect.closeTo(inches, 2)));
+      expect(parseFloat(attributes?.width ?? '')).toBeCloseTo(right, 2);
+      expect(parseFloat(attributes?.height ?? '')).toBeCloseTo(bottom, 2);
+      expect(right).toBeLessThan(Math.max(11.5, ...boxes.map(boxWidth)) + TOLERANCE_IN);
+      expect(crowdedPairs(boxes, 0.1)).toEqual([]);
+
+      const expected = [
+        ...onQuilt
+          .filter(piece => piece.fabricId === fabricId)
+          .map(piece => ({ ...piece, id: `piece-${piece.number}` })),
+        ...offQuilt
+          .filter(piece => piece.fabricId === fabricId)
+          .map((piece, at) => ({ ...piece, id: `off-quilt-${at + 1}` })),
+      ];
+      if (expected.length > 0) expect(shapes).toHaveLength(expected.length);
+      for (const { id, outline } of expected) {
+        const rings = shapes.find(shape => shape.id === id)?.rings ?? [];
+        expectSameLines(Ink.ofRegion(rings), findMirrored(outline, Ink.ofRegion(rings)));
+        // A hole wound the same way as its outline would add to the area.
+        expect(Math.sqrt(Math.abs(regionArea(rings)))).toBeCloseTo(Math.sqrt(Math.abs(regionArea(outline))), 1);
+      }
+    }
+  });
+
+  it('buys enough cloth for the cuts', () => {
+    for (const { fabricId, buyYards, cuts } of pattern.materials.lines) {
+      const patches = onQuilt
+        .filter(piece => piece.fabricId === fabricId)
+        .map(piece => growBox(regionBounds(piece.outline), 0.25));
+      const leftIn = cuts.reduce((left, cut) => left - (cut.kind === 'applique' ? 0 : cut.clothIn), buyYards * 36);
+      expect(leftIn * 40).toBeGreaterThan(patches.reduce((area, box) => area + boxWidth(box) * boxHeight(box), 0));
+      for (const box of patches) {
+        const sides = [boxWidth(box), boxHeight(box)];
+        expect(leftIn).toBeGreaterThan(Math.max(...sides) <= 40 ? Math.min(...sides) : Math.max(...sides));
+      }
+    }
+  });
+});

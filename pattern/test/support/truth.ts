@@ -1,0 +1,58 @@
+import { boxRing, intersect, type Design, type Placement, type Point, type Region } from '@pressleaf/core';
+
+// What a pattern ought to show, worked out from the format's definition and not by the code under test.
+
+export function ringsOfPath(pathData: string): Point[][] {
+  const rings: Point[][] = [];
+  let ring: Point[] = [];
+  for (const [, command, text = ''] of pathData.matchAll(/([MLC])([^MLCZ]+)/g)) {
+    const [x1 = 0, y1 = 0, x2 = 0, y2 = 0, x3 = 0, y3 = 0] = text.trim().split(/\s+/).map(Number);
+    const { x, y } = ring.at(-1) ?? { x: 0, y: 0 };
+    if (command === 'M') rings.push((ring = []));
+    if (command !== 'C') ring.push({ x: x1, y: y1 });
+    for (let step = 1; command === 'C' && step <= 400; step++) {
+      const [t, u] = [step / 400, 1 - step / 400];
+      const blend = (a: number, b: number, c: number, d: number) =>
+        u ** 3 * a + 3 * u * u * t * b + 3 * u * t * t * c + t ** 3 * d;
+      ring.push({ x: blend(x, x1, x2, x3), y: blend(y, y1, y2, y3) });
+    }
+  }
+  return rings;
+}
+
+export const mapPoints = (region: Region, move: (point: Point) => Point) => region.map(ring => ring.map(move));
+
+function wholeOutline(design: Design, { motifId, flipH, flipV, scale, rotationDeg, x, y }: Placement): Region {
+  const pathData = design.ownMotifs.find(motif => motif.id === motifId)?.pieces[0]?.pathData ?? '';
+  return mapPoints(ringsOfPath(pathData), point => {
+    const angle = Math.atan2(flipV ? -point.y : point.y, flipH ? -point.x : point.x) + (rotationDeg * Math.PI) / 180;
+    const radius = Math.hypot(point.x, point.y) * scale;
+    return { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
+  });
+}
+
+export const blockGrownBy = (design: Design, inches: number): Region => [
+  boxRing({ left: -inches, top: -inches, right: design.blockWidthIn + inches, bottom: design.blockHeightIn + inches }),
+];
+
+export function truePieces(design: Design) {
+  const bordersIn = design.borders.reduce((sum, border) => sum + border.widthIn, 0);
+  const pieces = design.placements
+    .toSorted((a, b) => Number(b.underBorders) - Number(a.underBorders) || a.z - b.z)
+    .map(placement => {
+      const whole = wholeOutline(design, placement);
+      const shows = intersect(whole, blockGrownBy(design, placement.underBorders ? 0 : bordersIn)).length > 0;
+      const cut = intersect(whole, blockGrownBy(design, placement.underBorders ? 0.25 : bordersIn));
+      return { fabricId: placement.fabricId, tucked: placement.underBorders, shows, outline: shows ? cut : whole };
+    });
+  return {
+    onQuilt: pieces.filter(piece => piece.shows).map((piece, index) => ({ ...piece, number: index + 1 })),
+    offQuilt: pieces.filter(piece => !piece.shows),
+  };
+}
+
+/** The mirror image, at each quarter turn. */
+export function mirrorImages(region: Region): Region[] {
+  let image = mapPoints(region, ({ x, y }) => ({ x: -x, y }));
+  return [0, 1, 2, 3].map(() => (image = mapPoints(image, ({ x, y }) => ({ x: -y, y: x }))));
+}
