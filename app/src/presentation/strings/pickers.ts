@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ListedMotif } from '../../data/catalog';
 import { counted } from './common';
 
+const NO_BREAK_SPACE = '\u00a0';
 const MOST_PIECES = { easy: 6, intermediate: 18 };
 
 const spoken = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
@@ -32,7 +33,7 @@ export const motifStrings = {
     spoken(title, counted(pieceCount, 'piece'), isNew && 'new', isStarred && 'starred'),
   facts: { size: 'Size', smallest: 'Smallest to cut', difficulty: 'Difficulty', takes: 'Takes' },
   takes: ({ pieceCount, fabricCount }: ListedMotif) =>
-    `${counted(pieceCount, 'piece')}, ${counted(fabricCount, 'fabric')}`,
+    `${counted(pieceCount, 'piece')}, ${counted(fabricCount, 'fabric').replace(' ', NO_BREAK_SPACE)}`,
   difficulty: (pieces: number) =>
     pieces <= MOST_PIECES.easy ? 'Easy' : pieces <= MOST_PIECES.intermediate ? 'Intermediate' : 'Advanced',
   credit: (artist: string) => `Artwork by ${artist}`,

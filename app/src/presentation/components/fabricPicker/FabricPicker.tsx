@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { fabricIndex } from '../../../data/catalog/search';
 import { fabricsByFamily } from '../../../data/catalog/shelves';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useContainerSize } from '../../hooks/useContainerSize';
 import { fabricStrings, pickerStrings } from '../../strings/pickers';
 import { radius, space } from '../../theme';
 import type { ChipOption } from '../common/ChipRow';
@@ -26,19 +27,23 @@ interface Props {
 type Shelf = 'inQuilt' | 'recent' | 'all' | `family ${string}`;
 
 const LEAST_SWATCH_SIDE = 52;
+/** Any shorter, and a second row of swatches is worth more than the bar that names the fabric. */
+const ROOMY_HEIGHT = 210;
 
 function familyChip([family, fabrics]: [string, Fabric[]]): ChipOption<Shelf> {
-  const backgroundColor = fabrics[Math.floor(fabrics.length * 0.4)]?.color;
+  const backgroundColor = fabrics[Math.floor(fabrics.length * 0.42)]?.color;
   return { value: `family ${family}`, label: family, leading: <View style={[styles.dot, { backgroundColor }]} /> };
 }
 
-/** Fills its parent, which may be as short as 250 points. */
+/** Fills its parent, which may be a short panel under the quilt. */
 export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props): ReactElement {
   const catalog = useCatalog();
   const { pick, ...lists } = useAudition(selectedId, inQuiltIds, onPick);
   const [shelf, setShelf] = useState<Shelf>('all');
   const [query, setQuery] = useState('');
   const [previewId, setPreviewId] = useState<string>();
+  const [container, onLayout] = useContainerSize();
+  const isRoomy = !container || container.height >= ROOMY_HEIGHT;
   const families = fabricsByFamily(catalog.fabrics, lightnessOf);
   const sought = query.trim();
   const listedIds = shelf === 'inQuilt' ? lists.inQuiltIds : shelf === 'recent' ? lists.recentIds : undefined;
@@ -65,7 +70,7 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
 
   const previewed = previewId ? catalog.fabric(previewId) : undefined;
   return (
-    <View style={styles.picker}>
+    <View onLayout={onLayout} style={styles.picker}>
       <PickerBar<Shelf>
         compact
         searchLabel={fabricStrings.search}
@@ -75,9 +80,9 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
         onSearchFocus={() => fabricIndex(catalog.fabrics)}
         shelvesLabel={fabricStrings.shelves}
         shelves={[
+          { value: 'all', label: pickerStrings.all },
           ...(inQuiltIds.length > 0 ? [{ value: 'inQuilt' as const, label: fabricStrings.inQuilt }] : []),
           { value: 'recent', label: pickerStrings.recent },
-          { value: 'all', label: pickerStrings.all },
           ...[...families].map(familyChip),
         ]}
         shelf={shelf}
@@ -90,11 +95,13 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
         renderTile={renderTile}
         leastTileSide={LEAST_SWATCH_SIDE}
         gap={space.xs}
-        startAt={selectedId && !sought ? { anchor: selectedId, offset: -LEAST_SWATCH_SIDE } : undefined}
+        startAt={selectedId && !sought ? { anchor: selectedId, offset: -LEAST_SWATCH_SIDE / 2 } : undefined}
         followId={selectedId ?? undefined}
         emptyMessage={sought ? fabricStrings.empty.search(sought) : fabricStrings.empty.recent}
       />
-      <SelectedFabricBar fabric={selectedId ? catalog.fabric(selectedId) : undefined} onPreview={setPreviewId} />
+      {isRoomy && (
+        <SelectedFabricBar fabric={selectedId ? catalog.fabric(selectedId) : undefined} onPreview={setPreviewId} />
+      )}
       {previewed && (
         <FabricPreviewSheet
           fabric={previewed}

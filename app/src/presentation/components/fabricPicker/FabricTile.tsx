@@ -32,7 +32,7 @@ function FabricTile({ fabric, side, selected, onPick, onPreview }: Props): React
         <View style={[StyleSheet.absoluteFill, styles.ring]}>
           <View style={styles.lining} />
           <View style={[styles.mark, styles.check]}>
-            <Icon icon={Check} tone="onAccent" size={MARK_ICON} />
+            <Icon icon={Check} tone="accent" size={MARK_ICON} />
           </View>
         </View>
       )}
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   ring: { borderRadius: radius.chip, borderWidth: 2, borderColor: colors.accent },
   // A dark line inside the ring, so that it shows on yellow cloth too.
   lining: { flex: 1, borderRadius: radius.chip - 2, borderWidth: 2, borderColor: colors.page },
-  mark: { position: 'absolute', padding: space.xxs, borderRadius: radius.round },
-  check: { right: space.xs, bottom: space.xs, backgroundColor: colors.accent },
-  discontinued: { left: space.xs, top: space.xs, backgroundColor: colors.page },
+  mark: { position: 'absolute', padding: space.xxs, borderRadius: radius.round, backgroundColor: colors.page },
+  check: { right: space.xs, bottom: space.xs },
+  discontinued: { left: space.xs, top: space.xs },
 });

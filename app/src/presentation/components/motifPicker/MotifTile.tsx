@@ -51,7 +51,7 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
           </View>
         )}
       </View>
-      <Text variant={side < ROOMY_SIDE ? 'caption' : 'label'} numberOfLines={2}>
+      <Text variant={side < ROOMY_SIDE ? 'caption' : 'label'} numberOfLines={2} style={styles.title}>
         {motif.title}
       </Text>
       <Text variant="caption" tone="muted">
@@ -68,7 +68,8 @@ const corner = { position: 'absolute', top: space.xs, borderRadius: radius.round
 const styles = StyleSheet.create({
   tile: { paddingBottom: space.xs },
   mat: { marginBottom: space.xs, borderRadius: radius.control, backgroundColor: colors.mat, pointerEvents: 'none' },
-  picture: { flex: 1, margin: space.xxs },
+  picture: { flex: 1, margin: space.xs },
+  title: { paddingRight: space.xs },
   new: {
     ...corner,
     left: space.xs,

@@ -19,7 +19,7 @@ export default function PickerGrid<Item extends { readonly id: string }>(props: 
   const span = (container?.width ?? 0) - 2 * space.lg + list.gap;
   const columns = Math.max(1, Math.floor(span / (leastTileSide + list.gap)));
   return (
-    <View onLayout={onLayout} style={styles.grid}>
+    <View testID="tiles" onLayout={onLayout} style={styles.grid}>
       {list.sections.some(section => section.items.length > 0) ? (
         container && <TileList key={shelfKey} {...list} columns={columns} side={span / columns - list.gap} />
       ) : (
