@@ -1,0 +1,57 @@
+import { defineMotif, intersect, leaf, limb, spline, stroke, unite, weld } from '../../src/kit';
+
+export default defineMotif({
+  title: 'Leaping Hare',
+  tags: ['easy', 'jackrabbit', 'rabbit', 'bunny', 'running', 'jumping', 'meadow', 'easter', 'spring', 'brown'],
+  sizeIn: 14,
+  draw(piece) {
+    piece(
+      'far legs and ear',
+      'brown',
+      unite(
+        limb('33,40,14 31,50,9 20,56,4.4'),
+        limb('20,56,4.4 13,63,3.6 7,67,4.4'),
+        limb('32,42,6 50,36,6 68,36,8 76,45,4.6 84,49,3 89,51,3.8'),
+        stroke('68,36,4 83,18,4'),
+        leaf(84, 19, -126, 30, 7, 1.4),
+      ),
+    );
+    piece('tail', 'parch', leaf(25, 36, -148, 15, 8, -1.6));
+    const hare = piece(
+      'hare',
+      'tan',
+      weld(
+        unite(
+          spline(
+            '20,38 27,29 40,25 55,25 67,24 75,19 80,14.6 87,14 94,18.6 97.6,23.4 95,26.6 87,28 81,32 76,39 66,43 54,42 43,42 35,47 24,47',
+          ),
+          limb('32,37,19 24,45,11 11,45,4.8'),
+          limb('11,45,4.8 3,51,3.8 -3,54,4.6'),
+          limb('69,35,10 79,38,5.6 90,37.6,3.2 96,39,4'),
+          leaf(84, 18, -153, 33, 8, 1.6),
+        ),
+        1,
+      ),
+    );
+    piece(
+      'back and ear',
+      'rust',
+      unite(
+        intersect(
+          spline(
+            '17,42! 20,24 50,18 72,19! 75.7,16.8 80,16! 77,23 68,29 58,33! 59.2,31 61,29.6! 53.6,30.6 47,34! 48.2,31.7 50,30! 37,34 29,43! 28.8,38.9 30,35!',
+          ),
+          hare,
+        ),
+        leaf(80, 17, -152, 24, 3.6, 1.4),
+      ),
+    );
+    piece(
+      'bib and belly',
+      'parch',
+      spline('99,25! 90,25 83,27 77,33 68,38.6 56,38.6 47,39.4 40,44! 64,46 72,41.4! 77,35.6 84,32! 92,30'),
+      hare,
+    );
+    piece('eye', 'black', spline('85.6,19! 88.6,18.2 90.4,21! 87.2,21.4'));
+  },
+});
