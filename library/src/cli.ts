@@ -56,6 +56,14 @@ program
   .action(async () => (await import('./commands/catalog')).release());
 
 program
+  .command('swatches')
+  .description('draw a sheet of the batiks in each color family')
+  .requiredOption('--out <folder>', 'where the sheets go', userPath)
+  .action(async ({ out }: { out: string }) =>
+    console.log((await (await import('./batik')).fabricSheets(out)).join('\n')),
+  );
+
+program
   .command('import')
   .description("turn artists' SVG files into motifs, each with a preview")
   .argument('<files.svg...>')

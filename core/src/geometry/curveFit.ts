@@ -16,8 +16,13 @@ interface Segment {
 
 const SHARP_TURN = (50 * Math.PI) / 180;
 const LONE_TURN = (15 * Math.PI) / 180;
+const MOST_TURN = (200 * Math.PI) / 180;
+/** An edge that is this share of itself and the next is a straight side, not a chord. */
+const STRAIGHT_SHARE = 0.85;
 const TARGETS_PER_CURVE = 10;
 const TIGHTENING_STEPS = 3;
+/** Tightening does not save a curve that misses by this many tolerances. */
+const HOPELESS = 2.5;
 /** A handle this long keeps its direction well enough with one decimal fewer. */
 const LONG_HANDLE_IN = { smooth: 0.25, corner: 0.08 };
 
@@ -44,10 +49,10 @@ function staysNear(points: Ring, line: Ring, tolerance: number): boolean {
   });
 }
 
-/** About a dozen of a span's points, evenly spread, with both ends. */
-function thinOut(span: Ring): Ring {
+/** About `count` of a span's points, evenly spread, with both ends. */
+function thinOut(span: Ring, count: number): Ring {
   const lengths = span.map((point, index) => distance(span[index - 1] ?? point, point));
-  const spacing = lengths.reduce((sum, length) => sum + length) / TARGETS_PER_CURVE;
+  const spacing = lengths.reduce((sum, length) => sum + length) / count;
   let gap = spacing;
   return span.filter((_, index) => {
     gap += lengths[index] ?? 0;
@@ -70,17 +75,33 @@ class RingFitter {
 
   /** The last segment ends where the first starts. */
   segments(): Segment[] {
-    const [first = 0, ...others] = this.corners;
+    const [first = 0, ...others] = [...this.ring.keys()].filter(
+      index => this.hasCornerAt(index) || this.isStraightSide(index - 1) || this.isStraightSide(index),
+    );
     const segments: Segment[] = [];
     let from = first;
     for (const stop of [...others, first + this.ring.length]) {
       while (from < stop) {
-        const { to, segment } = this.longestSegment(from, Math.min(stop, from + this.ring.length - 1));
-        segments.push({ ...segment, endsAtCorner: this.corners.has(to % this.ring.length) });
+        const { to, segment } = this.longestSegment(from, this.reach(from, stop));
+        segments.push({ ...segment, endsAtCorner: this.hasCornerAt(to) });
         from = to;
       }
     }
     return segments;
+  }
+
+  /** Whether the edge after a vertex is far too long to be a chord of the curves that it joins. */
+  private isStraightSide(index: number): boolean {
+    const lengthAfter = (at: number): number => distance(vertexAt(this.ring, at), vertexAt(this.ring, at + 1));
+    const [length, beside] = [lengthAfter(index), Math.min(lengthAfter(index - 1), lengthAfter(index + 1))];
+    return length > 50 * this.tolerance && length / (length + beside) >= STRAIGHT_SHARE;
+  }
+
+  /** The farthest vertex that is worth trying for one curve. */
+  private reach(from: number, stop: number): number {
+    let to = from + 1;
+    for (let turned = 0; to < stop && Math.abs(turned) < MOST_TURN; to++) turned += turnAt(this.ring, to);
+    return Math.min(to, from + this.ring.length - 1);
   }
 
   private longestSegment(from: number, limit: number): { to: number; segment: Segment } {
@@ -96,8 +117,18 @@ class RingFitter {
 
   /** Both sides of a smooth vertex share one tangent, so joins have no kink at any scale. */
   private tangent(index: number, step: 1 | -1): Pair {
-    const behind = this.corners.has(index % this.ring.length) ? index : index - step;
-    return createTangent(toPair(vertexAt(this.ring, index + step)), toPair(vertexAt(this.ring, behind)));
+    const at = (steps: number): Point => vertexAt(this.ring, index + steps * step);
+    if (!this.hasCornerAt(index)) return createTangent(toPair(at(1)), toPair(at(-1)));
+    // A curve leaves a corner a little outside its first chord.
+    const share = distance(at(0), at(1)) / (distance(at(0), at(1)) + distance(at(1), at(2)));
+    const isCurved = !this.hasCornerAt(index + step) && share < STRAIGHT_SHARE;
+    const outward = isCurved ? -step * share * turnAt(this.ring, index + step) : 0;
+    const angle = Math.atan2(at(1).y - at(0).y, at(1).x - at(0).x) + outward;
+    return [Math.cos(angle), Math.sin(angle)];
+  }
+
+  private hasCornerAt(index: number): boolean {
+    return this.corners.has(index % this.ring.length);
   }
 
   private fitSpan(from: number, to: number): Segment | undefined {
@@ -105,8 +136,8 @@ class RingFitter {
     const [start, end] = [vertexAt(span, 0), vertexAt(span, -1)];
     if (staysNear(span, [start, end], Math.min(this.tolerance / 3, distance(start, end) / 60))) return { end };
     // fit-curve overstates its error and would split too often, so it gives one curve, tightened and measured here.
-    const targets = thinOut(span);
-    const [rough] = fitCubic(targets.map(toPair), this.tangent(from, 1), this.tangent(to, -1), Infinity);
+    const targets = thinOut(span, TARGETS_PER_CURVE);
+    const [rough] = fitCubic(thinOut(targets, 3).map(toPair), this.tangent(from, 1), this.tangent(to, -1), Infinity);
     if (!rough) return undefined;
     // The full tolerance would make an eye lumpy.
     const allowed = Math.max(this.tolerance / 4, Math.min(this.tolerance, distance(start, end) / 60));
@@ -114,6 +145,7 @@ class RingFitter {
     for (let step = 0; step < TIGHTENING_STEPS; step++) {
       cubic = tightenCubic(cubic, targets);
       const samples = sampleCubic(cubic);
+      if (!staysNear(targets, samples, HOPELESS * allowed)) break;
       if (staysNear(span, samples, allowed) && staysNear(samples, span, allowed)) {
         return { controls: [cubic[1], cubic[2]], end };
       }

@@ -1,5 +1,7 @@
 import { offset } from './clipping';
+import { distance } from './point';
 import { regionArea, reverseRegion, type Region } from './region';
+import { vertexAt } from './vertices';
 
 /** What scissors and cutting machines can manage, at a motif's default size. */
 export const CUTTABLE = {
@@ -27,7 +29,13 @@ export const holesOf = (region: Region): Region[] =>
 /** Where the centre of a circle of this width can go. */
 export const coreOf = (region: Region, widthIn: number): Region => offset(region, -widthIn / 2);
 
-export const holdsCircle = (region: Region, widthIn: number): boolean => coreOf(region, widthIn).length > 0;
+export function holdsCircle(region: Region, widthIn: number): boolean {
+  const [ring = [], ...others] = region;
+  const perimeter = ring.reduce((sum, point, index) => sum + distance(point, vertexAt(ring, index + 1)), 0);
+  // A shape without holes always holds a circle whose radius is its area over its perimeter.
+  if (others.length === 0 && regionArea(region) > (perimeter * widthIn) / 2) return true;
+  return coreOf(region, widthIn).length > 0;
+}
 
 /** What about a piece is narrower than a width, if anything is. */
 export function narrowPart(region: Region, widthIn: number): 'piece' | 'neck' | 'hole' | undefined {

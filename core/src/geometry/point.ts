@@ -3,7 +3,10 @@ export interface Point {
   readonly y: number;
 }
 
-export const distance = (a: Point, b: Point): number => Math.hypot(b.x - a.x, b.y - a.y);
+// Math.hypot guards against overflow that inches never reach, and is many times slower.
+const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
+
+export const distance = (a: Point, b: Point): number => lengthOf(b.x - a.x, b.y - a.y);
 
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
@@ -16,5 +19,5 @@ export function distanceToSegment(point: Point, start: Point, end: Point): numbe
   const dy = end.y - start.y;
   const along = ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy || 1);
   const t = along < 0 ? 0 : along > 1 ? 1 : along;
-  return Math.hypot(point.x - start.x - t * dx, point.y - start.y - t * dy);
+  return lengthOf(point.x - start.x - t * dx, point.y - start.y - t * dy);
 }

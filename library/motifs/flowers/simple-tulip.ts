@@ -1,13 +1,13 @@
-import { defineMotif, mirror, place, spline, stroke, unite, weld } from '../../src/kit';
+import { defineMotif, limb, mirror, place, spline, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Simple Tulip',
   tags: ['easy', 'beginner', 'spring', 'garden', 'bulb', 'red'],
   sizeIn: 12,
   draw(piece) {
-    const stem = stroke('53,28,3 50.4,48,2.8 49,74,3.2 50,100,3.8');
-    const tallLeaf = spline('51.6,100! 38,90 29,73 25,57 17,43! 32,51 42,66 48.6,86!');
-    const archedLeaf = spline('49,100! 50,88! 56,72 67,60.6 78,58.6 86,65! 78,65 72,71 65,86');
+    const stem = limb('53,28,3 50.6,48,2.8 49.4,74,3 50,97.2,3.6');
+    const tallLeaf = spline('49.2,98.8! 38.6,87 30,71 26,56 18,42! 32,50 40.6,66 45,81 49.6,91!');
+    const archedLeaf = spline('50.8,98.8! 50.4,91! 57,75 67,63 78,60.6 86,67! 78,66.4 71.6,72 64,86');
     piece('stem and leaves', 'green', weld(unite(stem, tallLeaf, archedLeaf), 0.5));
 
     const nodding = { x: 52, y: 38, turn: 8 };

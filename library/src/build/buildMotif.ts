@@ -4,7 +4,7 @@ import { bundledCatalog } from '../catalog/artCatalog';
 import { readBuilt, writeWhole } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
 import { motifThumbnail } from '../paint/motifPicture';
-import { hashOfFiles, makeCached, type Recipe } from '../sources/recipe';
+import { hashOfFiles, makeCached } from '../sources/recipe';
 import { motifFile, recipesOf, thumbnailFile, type Entry, type Library } from './ledger';
 
 /** Letters are typed, not picked, so their pictures only ever appear in lists. */
@@ -13,7 +13,6 @@ const LETTER_THUMBNAIL_PX = 96;
 export interface MotifJob {
   readonly library: Library;
   readonly id: string;
-  readonly sourceHash: string;
   readonly isReleased: boolean;
 }
 
@@ -25,15 +24,6 @@ export interface MotifOutcome {
   readonly notes: readonly string[];
 }
 
-const recipes = new Map<string, Recipe>();
-
-function recipeFor({ library, id, sourceHash }: MotifJob): Recipe | undefined {
-  if (!recipes.has(id + sourceHash)) {
-    for (const recipe of recipesOf(library)) recipes.set(recipe.id + recipe.hash(), recipe);
-  }
-  return recipes.get(id + sourceHash);
-}
-
 const geometryOf = ({ widthIn, heightIn, minScale, pieces }: Motif): Partial<Motif> => ({
   widthIn,
   heightIn,
@@ -42,10 +32,10 @@ const geometryOf = ({ widthIn, heightIn, minScale, pieces }: Motif): Partial<Mot
 });
 
 /** Writes one motif's JSON and thumbnail. */
-export async function buildMotif(job: MotifJob): Promise<MotifOutcome> {
-  const { library, id, sourceHash, isReleased } = job;
-  const recipe = recipeFor(job);
-  if (!recipe) return { id, problems: ['its source changed during the build'], notes: [] };
+export async function buildMotif({ library, id, isReleased }: MotifJob): Promise<MotifOutcome> {
+  const recipe = recipesOf(library).find(candidate => candidate.id === id);
+  if (!recipe) return { id, problems: ['its source was removed during the build'], notes: [] };
+  const sourceHash = recipe.hash();
   const { motif: drawn, pack, glyph, problems } = makeCached(recipe);
   if (!drawn || problems.length > 0) return { id, problems, notes: [] };
 

@@ -39,8 +39,12 @@ function sharpenBluntCorners(ring: Ring): Ring {
   return sharpened;
 }
 
+/** A convex piece has no slit or neck, so the slow search for them can be skipped. */
+export const isConvex = ([ring, ...holes]: Region): boolean =>
+  ring !== undefined && holes.length === 0 && ring.every((_, index) => turnAt(ring, index) >= 0);
+
 export const closeSlits = (region: Region): Region =>
-  fineOffset(fineOffset(region, CUTTABLE.slitIn / 2), -CUTTABLE.slitIn / 2);
+  isConvex(region) ? region : fineOffset(fineOffset(region, CUTTABLE.slitIn / 2), -CUTTABLE.slitIn / 2);
 
 /** Rounds needle tips, keeps square corners crisp, and grows the whole by a little. */
 export const roundTips = (region: Region, growthIn: number): Region =>

@@ -1,9 +1,9 @@
 import { islands, regionArea, type Region } from '@pressleaf/core';
 import type { Layer } from '../kit/defineMotif';
 import { closeSlits, roundTips } from './corners';
+import { shows } from './neighbors';
 import { overhangs } from './overhang';
 import { fillSmallHoles, isBigEnough, plump, SAFE_WIDTH_IN, strengthen } from './repair';
-import { visibleArea } from './rules';
 
 /** Less than this in view is not worth cutting, nor missed when it goes. */
 const NOTICEABLE_SQ_IN = 0.01;
@@ -57,7 +57,7 @@ export function cutPieces(layers: readonly Layer[]): { pieces: Layer[]; dropped:
   for (const candidate of candidates.reverse()) {
     const { layer, region, cuttable } = candidate;
     const above = pieces.map(piece => piece.region);
-    if (visibleArea(region, above) < NOTICEABLE_SQ_IN) continue;
+    if (!shows(region, above, NOTICEABLE_SQ_IN)) continue;
     if (cuttable) pieces.unshift(candidate);
     else dropped.unshift({ layer, region, reason: 'too small' });
   }

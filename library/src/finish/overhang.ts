@@ -1,18 +1,20 @@
 import {
   boxContainsPoint,
+  boxOfPoints,
   distance,
-  distanceToEdge,
+  distanceToSegment,
   midpoint,
-  regionBounds,
   vertexAt,
   type Point,
   type Region,
 } from '@pressleaf/core';
+import { mayTouch } from './neighbors';
 
 const STEP_IN = 0.013;
 const MOST_IN = 0.026;
 const SAME_EDGE_IN = 0.003;
 const PROBE_SPACING_IN = 0.08;
+const EDGES_PER_STRETCH = 24;
 
 function probesOf(region: Region): Point[] {
   const probes: Point[] = [];
@@ -30,27 +32,39 @@ function probesOf(region: Region): Point[] {
   return probes;
 }
 
+/** A test of whether a point is on a region's edge, which looks only at the stretches of edge near the point. */
+function edgeTest(region: Region): (probe: Point) => boolean {
+  const stretches = region.flatMap(ring =>
+    Array.from({ length: Math.ceil(ring.length / EDGES_PER_STRETCH) }, (_, index) => {
+      const first = index * EDGES_PER_STRETCH;
+      const points = [vertexAt(ring, first - 1), ...ring.slice(first, first + EDGES_PER_STRETCH)];
+      return { points, bounds: boxOfPoints(points) };
+    }),
+  );
+  return probe =>
+    stretches.some(
+      ({ points, bounds }) =>
+        boxContainsPoint(bounds, probe, SAME_EDGE_IN) &&
+        points.some((point, index) => distanceToSegment(probe, points[index - 1] ?? point, point) < SAME_EDGE_IN),
+    );
+}
+
 /**
  * How much to grow each piece, back to front. Pieces are fitted with curves one by one, so where two share an edge the
  * lower would peep out in slivers. The upper one overhangs by a thread's width instead.
  */
 export function overhangs(regions: readonly Region[]): number[] {
-  const bounds = regions.map(regionBounds);
-  const growths: number[] = [];
+  const laid: { region: Region; isOnEdge: (probe: Point) => boolean; growth: number }[] = [];
   for (const region of regions) {
     const probes = probesOf(region);
-    const sharesEdgeWith = (lower: number): boolean => {
-      let inARow = 0;
-      return probes.some(probe => {
-        const [box, outline] = [bounds[lower], regions[lower]];
-        const isOn =
-          box && outline && boxContainsPoint(box, probe, SAME_EDGE_IN) && distanceToEdge(outline, probe) < SAME_EDGE_IN;
-        inARow = isOn ? inARow + 1 : 0;
-        return inARow > 1;
-      });
-    };
-    const beneath = growths.filter((_, lower) => sharesEdgeWith(lower));
-    growths.push(beneath.length > 0 ? Math.min(MOST_IN, Math.max(...beneath) + STEP_IN) : 0);
+    // Edges that only cross have one probe in common, not two in a row.
+    const sharing = laid
+      .filter(lower => mayTouch(region, lower.region, SAME_EDGE_IN))
+      .filter(({ isOnEdge }) =>
+        probes.some((probe, index) => isOnEdge(probe) && isOnEdge(vertexAt(probes, index + 1))),
+      );
+    const growth = Math.min(MOST_IN, Math.max(0, ...sharing.map(lower => lower.growth + STEP_IN)));
+    laid.push({ region, isOnEdge: edgeTest(region), growth });
   }
-  return growths;
+  return laid.map(({ growth }) => growth);
 }

@@ -4,17 +4,16 @@ import {
   holdsCircle,
   holesOf,
   outlinesOf,
-  boxesOverlap,
   intersect,
   islands,
   offset,
   regionArea,
-  regionBounds,
   subtract,
   unite,
   type Region,
 } from '@pressleaf/core';
-import { fineOffset } from './corners';
+import { fineOffset, isConvex } from './corners';
+import { mayTouch } from './neighbors';
 
 /** The rule, plus what fitting curves may take off both sides. */
 export const SAFE_WIDTH_IN = CUTTABLE.widthIn + 0.012;
@@ -35,8 +34,7 @@ export function fillSmallHoles(region: Region): Region {
   return small.length > 0 ? unite(region, ...small) : region;
 }
 
-const overlap = (a: Region, b: Region): Region =>
-  boxesOverlap(regionBounds(a), regionBounds(b)) ? intersect(a, b) : [];
+const overlap = (a: Region, b: Region): Region => (mayTouch(a, b) ? intersect(a, b) : []);
 
 function widenNecks(region: Region, core: Region, widthIn: number): Region {
   const lobes = islands(core).map(part => offset(part, widthIn / 2 + 0.006));
@@ -67,6 +65,7 @@ function thickenWalls(region: Region): Region {
 
 /** Widens every neck and wall of one island that is narrower than a width. */
 export function strengthen(island: Region, widthIn: number): Region {
+  if (isConvex(island)) return island;
   let region = fillSmallHoles(island);
   for (let pass = 0; pass < 5; pass++) {
     const core = coreOf(region, widthIn);

@@ -1,23 +1,8 @@
-import {
-  boxesOverlap,
-  CUTTABLE,
-  narrowPart,
-  outlinesOf,
-  regionArea,
-  regionBounds,
-  shapeOf,
-  subtract,
-  type Motif,
-  type Region,
-} from '@pressleaf/core';
+import { CUTTABLE, narrowPart, outlinesOf, regionArea, shapeOf, type Motif, type Region } from '@pressleaf/core';
+import { shows } from './neighbors';
 
 const VISIBLE_SQ_IN = 0.002;
 const SMALLER_SCALES = [0.4, 0.3, 0.25, 0.2, 0.15, 0.1];
-
-export function visibleArea(region: Region, above: readonly Region[]): number {
-  const bounds = regionBounds(region);
-  return regionArea(subtract(region, above.filter(other => boxesOverlap(bounds, regionBounds(other))).flat()));
-}
 
 export function smallestScale(regions: readonly Region[]): number {
   const smallestFirst = [...regions].sort((a, b) => regionArea(a) - regionArea(b));
@@ -36,7 +21,7 @@ function pieceProblem(region: Region, above: readonly Region[]): string | undefi
   const narrow = narrowPart(region, CUTTABLE.widthIn);
   if (narrow) return NARROW[narrow];
   if (regionArea(region) < CUTTABLE.areaSqIn) return `is under ${CUTTABLE.areaSqIn} in²`;
-  return visibleArea(region, above) < VISIBLE_SQ_IN ? 'is hidden by the pieces above it' : undefined;
+  return shows(region, above, VISIBLE_SQ_IN) ? undefined : 'is hidden by the pieces above it';
 }
 
 /** Each rule that a motif breaks at its default size. */

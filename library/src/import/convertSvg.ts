@@ -1,12 +1,13 @@
 import { boxHeight, boxWidth, regionBounds, transformRegion, type Fabric } from '@pressleaf/core';
 import type { Dropped } from '../finish/cutPieces';
 import { finishLayers, type Geometry } from '../finish/finishLayers';
-import { fabricLayers, type FabricChoices } from './fabricLayers';
+import { fabricLayers, UNNAMED, type FabricChoices } from './fabricLayers';
 import { ImportError, tooIntricate } from './ImportError';
 import { normalizeSvg } from './normalizeSvg';
 import { svgMarks, type Mark } from './svgMarks';
 import { withUnderlaps } from './underlaps';
 
+const FULL_PAGE = 0.9;
 const MOST_OUTLINES = 3000;
 const MOST_POINTS = 200_000;
 
@@ -58,12 +59,16 @@ export function convertSvg(
   const svg = normalizeSvg(text, note);
 
   // What is too thin depends on the scale, and the scale on how much of its page the drawing fills.
-  const pageIn = sizeIn ** 2 / longerSide(svgMarks(svg, sizeIn, () => undefined));
-  const marks = svgMarks(svg, pageIn, note);
+  const firstNotes: string[] = [];
+  let marks = svgMarks(svg, sizeIn, remark => firstNotes.push(remark));
+  const pageShare = longerSide(marks) / sizeIn;
+  if (pageShare < FULL_PAGE) marks = svgMarks(svg, sizeIn / pageShare, note);
+  else notes.push(...firstNotes);
   const factor = sizeIn / longerSide(marks);
   const sized = marks.map(mark => ({ ...mark, region: transformRegion(mark.region, [factor, 0, 0, factor, 0, 0]) }));
 
   const { layers, matches } = fabricLayers(sized, fabrics, choices);
+  if (layers.some(layer => layer.name === UNNAMED)) note('some shapes have no layer name for quilters to read');
   const { geometry, dropped, repairs } = finishLayers(withUnderlaps(layers, note), sizeIn);
   notes.push(
     ...repairs,

@@ -1,15 +1,19 @@
-import { boxesOverlap, intersect, regionArea, regionBounds, unite, type Fabric, type Region } from '@pressleaf/core';
+import { intersect, regionArea, unite, type Fabric, type Region } from '@pressleaf/core';
 import { formatHex } from 'culori';
 import { nearestFabrics } from '../catalog/colors';
+import { mayTouch } from '../finish/neighbors';
 import type { Layer } from '../kit/defineMotif';
+import { quietFabrics } from './quietFabrics';
 import { inkOver, WHITE } from './svgColors';
 import type { Mark } from './svgMarks';
 
 /** Fabric ids chosen by the publisher, by lowercase layer name or `#rrggbb`. */
 export type FabricChoices = ReadonlyMap<string, string>;
 
+export const UNNAMED = 'piece';
+
 const mostlyCovers = (lower: Region, upper: Region): boolean =>
-  boxesOverlap(regionBounds(lower), regionBounds(upper)) && regionArea(intersect(lower, upper)) > regionArea(upper) / 2;
+  mayTouch(lower, upper) && regionArea(intersect(lower, upper)) > regionArea(upper) / 2;
 
 /** Gives each see-through mark the color that it shows over what lies beneath it. */
 function madeOpaque(marks: readonly Mark[]): Mark[] {
@@ -27,17 +31,17 @@ export function fabricLayers(
   fabrics: readonly Fabric[],
   choices: FabricChoices,
 ): { layers: Layer[]; matches: Map<string, string> } {
-  const onSale = fabrics.filter(fabric => !fabric.discontinued);
+  const candidates = quietFabrics(fabrics);
   const matches = new Map<string, string>();
   const runs: { name: string; fabricId: string; regions: Region[] }[] = [];
   for (const mark of madeOpaque(marks)) {
     const key = mark.name && choices.has(mark.name) ? mark.name : formatHex(mark.ink);
-    const fabricId = choices.get(key) ?? matches.get(key) ?? nearestFabrics(key, onSale)[0]?.id;
+    const fabricId = choices.get(key) ?? matches.get(key) ?? nearestFabrics(key, candidates)[0]?.id;
     const fabric = fabrics.find(({ id }) => id === fabricId);
     if (!fabric) throw new Error(`There is no fabric for ${key}`);
     matches.set(key, fabric.id);
 
-    const name = mark.name ?? `${fabric.colorFamily.toLowerCase()} piece`;
+    const name = mark.name ?? UNNAMED;
     const last = runs.at(-1);
     if (last?.fabricId === fabric.id && [name, `${name} outline`].includes(last.name)) {
       last.name = name;

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import {
   islands,
   LETTERS_CATEGORY,
@@ -7,7 +8,7 @@ import {
   type Alphabet,
   type Glyph,
 } from '@pressleaf/core';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 import { filesIn } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
@@ -26,7 +27,7 @@ const LEAST_KERNING_IN = 0.08;
 const fonts = new Map<Typeface, Font>();
 
 function fontOf(typeface: Typeface): { font: Font; inchesPerUnit: number } {
-  const font = fonts.get(typeface) ?? (openSync(require.resolve(typeface.fontModule)) as Font);
+  const font = fonts.get(typeface) ?? (create(fs.readFileSync(require.resolve(typeface.fontModule))) as Font);
   fonts.set(typeface, font);
   return { font, inchesPerUnit: typeface.capHeightIn / font.capHeight };
 }

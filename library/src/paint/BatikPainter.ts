@@ -31,7 +31,7 @@ async function loadCloth(skia: typeof Skia, catalog: ArtCatalog, id: string, pix
   const context = tile.getContext('2d');
   context.imageSmoothingQuality = 'medium';
   context.drawImage(image, 0, 0, sidePx, sidePx);
-  return { fill: context.createPattern(tile, 'repeat'), sidePx, repeatIn: fabric.repeatIn };
+  return { fill: context.createPattern(tile, 'repeat') ?? fabric.color, sidePx, repeatIn: fabric.repeatIn };
 }
 
 /** Paints batik at its true scale on a context whose units are inches of quilt. */

@@ -32,11 +32,15 @@ export const hashOfFiles = (files: readonly string[]): string =>
 
 let toolsHash: string | undefined;
 
-export function hashOfTools(): string {
-  const folders = ['kit', 'finish', 'sources'].flatMap(folder => filesIn(path.join(__dirname, '..', folder), '.ts'));
-  const curveFit = path.join(path.dirname(require.resolve('@pressleaf/core')), 'geometry/curveFit.ts');
-  return (toolsHash ??= hashOfFiles([...folders, curveFit]));
+function toolFiles(): string[] {
+  const geometry = path.join(path.dirname(require.resolve('@pressleaf/core')), 'geometry');
+  return [
+    ...['kit', 'finish', 'sources'].flatMap(folder => filesIn(path.join(__dirname, '..', folder), '.ts')),
+    ...['cubic.ts', 'curveFit.ts', 'cuttable.ts'].map(name => path.join(geometry, name)),
+  ];
 }
+
+export const hashOfTools = (): string => (toolsHash ??= hashOfFiles(toolFiles()));
 
 /** Never throws: a source that fails is a problem of that motif alone. */
 export function makeCached(recipe: Recipe): Made {

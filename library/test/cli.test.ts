@@ -1,0 +1,92 @@
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { readMotifs } from '../src';
+import { LIBRARY_DIR } from '../src/folders';
+import { range } from '../src/kit';
+import { scratchFolder } from './support/scratch';
+
+const svg = (body: string) => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${body}</svg>`;
+const MOON = svg('<circle id="moon" cx="50" cy="50" r="40" fill="#FC0"/>');
+
+function inFolder(files: Record<string, string | Buffer> = {}) {
+  const dir = scratchFolder();
+  for (const [name, content] of Object.entries(files)) fs.writeFileSync(path.join(dir, name), content);
+  const run = (...args: string[]) =>
+    spawnSync(process.execPath, ['-r', '@swc-node/register', 'library/src/cli.ts', ...args], {
+      cwd: path.dirname(LIBRARY_DIR),
+      env: { ...process.env, INIT_CWD: dir },
+      encoding: 'utf8',
+    });
+  return { run, out: path.join(dir, 'out') };
+}
+
+test('import sets the words and fabrics given, and keeps the words when the file comes again', async () => {
+  const { run, out } = inFolder({ 'Lune d’été.svg': `\uFEFF${MOON}` });
+  const command = ['import', 'Lune d’été.svg', '--out', 'out'];
+  const words = ['--category', 'land, water & sky', '--tags', 'Night, full moon,', '--credit', 'The Studio'];
+  expect(run(...command, '--size', '8 1/2', ...words, '--fabric', '#fc0=navy').status).toBe(0);
+  const expected = {
+    id: 'lune-dete',
+    title: 'Lune D’été',
+    category: 'Land, water and sky',
+    tags: ['night', 'full moon'],
+  };
+  expect(readMotifs(out)).toMatchObject([{ ...expected, widthIn: 8.5, pieces: [{ defaultFabricId: 'navy' }] }]);
+  expect((await sharp(path.join(out, 'lune-dete.png')).metadata()).width).toBe(500);
+
+  run(...command, '--size', '6');
+  expect(readMotifs(out)).toMatchObject([{ ...expected, widthIn: 6, artistCredit: 'The Studio' }]);
+});
+
+test('import converts every file that it can, and names each that it cannot', () => {
+  const files = {
+    ...Object.fromEntries(range(12).map(index => [`moon-${index}.svg`, MOON])),
+    'dots.svg': svg(
+      range(45)
+        .map(index => `<circle cx="${5 + (index % 9) * 10}" cy="${5 + Math.floor(index / 9) * 10}" r="3"/>`)
+        .join(''),
+    ),
+    'huge.svg': svg(' '.repeat(5 * 1024 * 1024)),
+    'wide.svg': Buffer.from(`\uFEFF${MOON}`, 'utf16le'),
+  };
+  const { run, out } = inFolder(files);
+  const { status, stdout, stderr } = run('import', ...Object.keys(files), 'gone.svg', '--size', '12', '--out', 'out');
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/huge\.svg .*5 MB[^]*wide\.svg .*UTF-8[^]*gone\.svg .*no such file/);
+  expect(stdout).toContain('Cannot be published yet: 45 pieces; the most is 40');
+  expect(readMotifs(out)).toHaveLength(13);
+});
+
+test.each([
+  [['--size', 'big'], /--size must be from 1 to 192 inches/],
+  [['--size', '8', '--fabric', 'moon=plaid'], /no fabric has the id, SKU or name "plaid"/],
+  [['other/Moon.svg', '--size', '8'], /would both be "moon"/],
+])('import %j is refused before anything is written', (args, message) => {
+  const { run, out } = inFolder({ 'moon.svg': MOON });
+  expect(run('import', 'moon.svg', ...args, '--out', 'out')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(message),
+  });
+  expect(fs.existsSync(out)).toBe(false);
+});
+
+test('a blind sheet is paged, and gives its subjects away only in the key', () => {
+  const { run, out } = inFolder();
+  const { stdout } = run(
+    'sheet',
+    'simple-tulip',
+    'fir',
+    '--blind',
+    '--cell',
+    '700',
+    '--columns',
+    '1',
+    '--out',
+    'out/review.png',
+  );
+  expect(fs.readdirSync(out).sort()).toEqual(['review-1.png', 'review-2.png', 'review-key.txt']);
+  expect(stdout).not.toContain('tulip');
+  expect(fs.readFileSync(path.join(out, 'review-key.txt'), 'utf8')).toMatch(/^[12]\tsimple-tulip\tSimple Tulip$/m);
+});
