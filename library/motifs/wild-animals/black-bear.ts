@@ -14,7 +14,7 @@ export default defineMotif({
       ),
     );
     piece('light on the far leg', 'char', unite(leaf(78, 52, 70, 21, 4.6, -0.6), leaf(38.6, 58, 96, 16, 4, -0.6)));
-    const body = piece(
+    piece(
       'body',
       'black',
       spline(

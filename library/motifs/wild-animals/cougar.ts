@@ -96,7 +96,7 @@ export default defineMotif({
       ),
     );
     piece('inner ear', 'cream', paired(petal(8, -6, -62, 7, 4)));
-    const head = piece('head', 'tan', paired(spline('-0.1,-10.6! 6,-9.8 10.6,-5.6 12,1 10,7.6 5.6,12 -0.1,13!')));
+    piece('head', 'tan', paired(spline('-0.1,-10.6! 6,-9.8 10.6,-5.6 12,1 10,7.6 5.6,12 -0.1,13!')));
     piece('bridge of nose', 'bark', onHead(stroke('0,-10,0 0,-6,2 0,-1,1.8 0,6,4.6')));
     piece('eye patch', 'cream', paired(ellipse(5.6, -1.2, 3.6, 2.8, -18)));
     piece('muzzle mark', 'brown', paired(leaf(5.4, 11, -92, 6.6, 2.4, 0.6)));

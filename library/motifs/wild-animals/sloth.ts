@@ -34,7 +34,7 @@ export default defineMotif({
       'moss',
       unite(leaf(93, 18, 40, 16, 7, -1), leaf(4, 20, 108, 18, 8, 1.4), leaf(6, 18, -128, 14, 6.4)),
     );
-    const body = piece(
+    piece(
       'body',
       'bark',
       weld(
