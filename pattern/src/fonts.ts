@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type Glyph } from 'fontkit';
 
 const FILES = {
   title: require.resolve('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'),
@@ -22,23 +22,29 @@ export function fontAt(file: string): Font {
 
 export const fontFile = (face: Face): string => FILES[face];
 
+/** As much of fontkit's GlyphRun as pdfkit reads. */
+class PlainRun {
+  readonly positions: { xAdvance: number }[];
+
+  constructor(readonly glyphs: readonly Glyph[]) {
+    this.positions = glyphs.map(glyph => ({ xAdvance: glyph.advanceWidth }));
+  }
+
+  get advanceWidth(): number {
+    return this.positions.reduce((sum, position) => sum + position.xAdvance, 0);
+  }
+}
+
 /**
  * Shaping every word and number through Inter's large tables takes longer than all of a pattern's geometry, and at text
  * sizes Inter reads well unkerned. So only a word with a combining accent is shaped.
  */
 function shapedSparingly(font: Font): Font {
-  const layout = (word: string): object => {
-    if (/\p{M}/u.test(word)) return font.layout(word);
-    const glyphs = font.glyphsForString(word);
-    const positions = glyphs.map(glyph => ({ xAdvance: glyph.advanceWidth, yAdvance: 0, xOffset: 0, yOffset: 0 }));
-    return {
-      glyphs,
-      positions,
-      get advanceWidth() {
-        return positions.reduce((sum, position) => sum + position.xAdvance, 0);
-      },
-    };
-  };
+  const glyphs: Record<string, Glyph> = {};
+  const glyphOf = (character: string): Glyph =>
+    (glyphs[character] ??= font.glyphForCodePoint(character.codePointAt(0) ?? 0));
+  const layout = (word: string): object =>
+    /\p{M}/u.test(word) ? font.layout(word) : new PlainRun([...word].map(glyphOf));
   return Object.assign(Object.create(font), { layout });
 }
 

@@ -36,10 +36,10 @@ describe('a pattern', () => {
   });
 
   it('lists the figures that the info box and the kit show', () => {
-    for (const { code, fabric, yards, buyYards, uses } of materialsOf(design, catalog).lines) {
+    for (const { code, fabric, yards, buyYards, uses, reason } of materialsOf(design, catalog).lines) {
       const maker = `${fabric?.manufacturer} ${fabric?.sku}`;
       expect(pattern.text).toContain(
-        `${code} ${fabric?.name} ${maker} ${formatYards(yards)} ${formatYards(buyYards)} ${uses.join('; ')}`,
+        `${code} ${fabric?.name} · ${maker} ${[uses.join('; '), reason].join(' ').trim()} ${formatYards(yards)} ${formatYards(buyYards)}`,
       );
     }
     expect(pattern.text).toContain(`${guidePages(pattern.pages, 'Tracing guide').length} printable sheets`);
@@ -62,7 +62,7 @@ describe('a pattern', () => {
     const labels = new Set(pattern.pages.flatMap(page => page.labels.map(label => label.text)));
     expect(labels).toEqual(new Set(['1 E', '2 C', '3 D', '1', '(2)', '3']));
     expect(pattern.text).toContain('1 piece of the design fell wholly outside the quilt, from: My flag.');
-    expect(pattern.text).toContain('so cut by hand: piece 1.');
+    expect(pattern.text).toContain('so cut by hand: piece 1; background; border 1; backing.');
   });
 
   it('names the pages that things are really on', () => {

@@ -84,6 +84,13 @@ function demandsOf(design: Design, catalog: Catalog): Map<string, Demand> {
   return demands;
 }
 
+/** "bough 2" comes before "bough 10". Hermes's `localeCompare` is too slow to run on every edit. */
+const inCountingOrder = (names: readonly string[]): string[] =>
+  names
+    .map(name => ({ name, key: name.replace(/\d+$/, digits => digits.padStart(4, '0')) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ name }) => name);
+
 function pieceUses(pieces: readonly PlacedPiece[]): string[] {
   const namesByTitle = new Map<string, Set<string>>();
   for (const { motif, piece } of pieces) {
@@ -93,17 +100,17 @@ function pieceUses(pieces: readonly PlacedPiece[]): string[] {
   }
   const uses: string[] = [];
   namesByTitle.forEach((names, title) => {
-    const list = [...names].sort().join(', ');
+    const list = inCountingOrder([...names]).join(', ');
     uses.push(list.toLowerCase() === title.toLowerCase() ? title : `${title}: ${list}`);
   });
   return uses;
 }
 
 function reasonToBuyMore(cuts: readonly Cut[], neededIn: number): string {
-  const kinds = [...new Set(cuts.map(cut => (cut.kind === 'border' ? 'border strips' : cutName(cut).toLowerCase())))];
+  const kinds = [...new Set(cuts.map(cut => (cut.kind === 'border' ? cut.kind : cutName(cut).toLowerCase())))];
   const last = kinds.pop();
   const list = kinds.length > 0 ? `${kinds.join(', ')} and ${last}` : last;
-  return `Squaring up and cutting the ${list} takes ${formatInches(upToEighth(neededIn))} in of cloth.`;
+  return `Cutting the ${list} takes ${formatInches(upToEighth(neededIn))} in of cloth.`;
 }
 
 /** The one source of the figures in the info box, the PDF and the kit. Pieces whose artwork is unknown add nothing. */

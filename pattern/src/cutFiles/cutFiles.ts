@@ -2,7 +2,7 @@ import { boxHeight, boxOfBoxes, type Box, type Matrix, type Point, type Size } f
 import { strToU8, zipSync } from 'fflate';
 import type { FabricLine } from '../artwork';
 import { MIRRORED, mirrorToFit, shiftBy, transformBox } from '../geometry/moves';
-import { fitsIn, packFromTop } from '../geometry/skyline';
+import { fitsIn, packFromTop, tallestFirst } from '../geometry/skyline';
 import type { PatternPieces } from '../pieces/patternPieces';
 import { cutShapesOf, type CutShape } from './cutShapes';
 
@@ -69,7 +69,7 @@ function pathData({ shape, mirror, shift }: Laid): string {
 }
 
 function cutFileOf(line: FabricLine, pieces: PatternPieces): string {
-  const laid = layOut(cutShapesOf(line, pieces).map(mirrored));
+  const laid = layOut(tallestFirst(cutShapesOf(line, pieces).map(mirrored)));
   const { right, bottom } = boxOfBoxes(laid.map(({ box, shift }) => transformBox(box, shiftBy(shift))));
   const size = `width="${Number(right.toFixed(5))}in" height="${Number(bottom.toFixed(5))}in"`;
   return [
@@ -82,5 +82,5 @@ function cutFileOf(line: FabricLine, pieces: PatternPieces): string {
 /** A zip of exactly one SVG for each fabric. */
 export function zipCutFiles(lines: readonly FabricLine[], pieces: PatternPieces): Buffer {
   const files = lines.map(line => [cutFileName(line), strToU8(cutFileOf(line, pieces))] as const);
-  return Buffer.from(zipSync(Object.fromEntries(files), { level: 3 }));
+  return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
 }

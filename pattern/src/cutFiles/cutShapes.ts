@@ -24,7 +24,7 @@ function rectangle(id: string, widthIn: number, heightIn: number): CutShape {
   return { id, box, path: pathOfRegion([boxRing(box)]) };
 }
 
-function rectanglesOf(cut: Cut): CutShape[] {
+export function rectanglesOf(cut: Cut): CutShape[] {
   if (cut.kind === 'background' || cut.kind === 'backing') {
     return [rectangle(cut.kind, cut.size.widthIn, cut.size.heightIn)];
   }

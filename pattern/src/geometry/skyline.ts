@@ -33,13 +33,17 @@ function highestSpot(ledges: readonly Ledge[], box: Box, area: Size, gapIn: numb
   return best;
 }
 
-/** Fills an area from the top, tallest first, so that whatever is not used is one strip along the bottom. */
+/** The order that packs best. */
+export const tallestFirst = <Item extends Boxed>(items: readonly Item[]): Item[] =>
+  items.toSorted((a, b) => boxHeight(b.box) - boxHeight(a.box));
+
+/** Fills an area from the top in the order given, so that whatever is not used is one strip along the bottom. */
 export function packFromTop<Item extends Boxed>(items: readonly Item[], area: Size, gapIn: number): Packed<Item> {
   const placed: Packed<Item>['placed'] = [];
   const leftOver: Item[] = [];
   let usedHeightIn = 0;
   let ledges: Ledge[] = [{ left: 0, right: Infinity, depth: 0 }];
-  for (const item of [...items].sort((a, b) => boxHeight(b.box) - boxHeight(a.box))) {
+  for (const item of items) {
     const spot = highestSpot(ledges, item.box, area, gapIn);
     if (!spot) {
       leftOver.push(item);

@@ -8,6 +8,8 @@ import { tileDrawing, type TiledSheet } from './tiling';
 
 /** Keeps a template's straight edge from being taken for the page's frame. */
 const INSET_IN = 0.1;
+/** Where there is room to spare, templates also clear the join marks. */
+const ROOMY_INSET_IN = 0.6;
 /** How far a label may stray from its template's own space to get off a page's edge. */
 const STRAY_IN = 0.1;
 
@@ -19,7 +21,7 @@ export const gridFor = (template: Template, window: Size): TileGrid =>
   new TileGrid(growBox(template.box, INSET_IN), window);
 
 function placeOnGrid(template: Template, shift: Point, grid: TileGrid): Drawing {
-  const move = shiftBy({ x: grid.box.left + INSET_IN + shift.x, y: grid.box.top + INSET_IN + shift.y });
+  const move = shiftBy(shift);
   const drawing = transformDrawing(template.drawing, move);
   if (drawing.labels.every(label => grid.keepsWhole(label.box))) return drawing;
   const outline = transformRegion(template.outline, move);
@@ -40,8 +42,17 @@ export function sheetsOf(templates: readonly Template[], window: Size, gapIn: nu
       widthIn: Math.max(boxWidth(largest.box), boxWidth(grid.box) - 2 * INSET_IN),
       heightIn: Math.max(boxHeight(largest.box), boxHeight(grid.box) - 2 * INSET_IN),
     };
-    const { placed, leftOver } = packFromTop(waiting, area, gapIn);
-    const drawing = mergeDrawings(placed.map(({ item, shift }) => placeOnGrid(item, shift, grid)));
+    const { placed, leftOver, usedHeightIn } = packFromTop(
+      [largest, ...waiting.filter(other => other !== largest)],
+      area,
+      gapIn,
+    );
+    const usedWidthIn = Math.max(...placed.map(({ item, shift }) => item.box.right + shift.x));
+    const left = grid.box.left + Math.min(ROOMY_INSET_IN, (boxWidth(grid.box) - usedWidthIn) / 2);
+    const top = grid.box.top + Math.min(ROOMY_INSET_IN, (boxHeight(grid.box) - usedHeightIn) / 2);
+    const drawing = mergeDrawings(
+      placed.map(({ item, shift }) => placeOnGrid(item, { x: left + shift.x, y: top + shift.y }, grid)),
+    );
     sheets.push({ ...tileDrawing(drawing, grid), numbers: placed.map(({ item }) => item.number) });
     waiting = leftOver;
   }

@@ -1,7 +1,7 @@
-import type { Size } from '@pressleaf/core';
+import { boxHeight, boxWidth, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
 import { MIRRORED, MIRRORED_ON_ITS_SIDE, shiftBy } from '../geometry/moves';
-import { fitsIn, packFromTop } from '../geometry/skyline';
+import { fitsIn, packFromTop, tallestFirst } from '../geometry/skyline';
 import { ofFabric } from '../pieces/patternPieces';
 import type { StackedPiece } from '../pieces/stack';
 import { mergeDrawings, transformDrawing, type Drawing } from './drawing';
@@ -43,14 +43,15 @@ const roomBelow = (topIn: number, window: Size): Size => ({
   heightIn: window.heightIn - topIn - HEADING_IN,
 });
 
-/** Upright, unless it takes fewer pages on its side. */
+/** Upright, unless it takes fewer pages on its side. Long ones stand on end if they can, to share a sheet. */
 function bestTemplate(piece: StackedPiece, code: string, window: Size): Template {
   const tiles = (template: Template): number =>
     fitsIn(template.box, roomBelow(0, window)) ? 0 : gridFor(template, window).count;
   const upright = templateOf(piece, code, MIRRORED);
   if (tiles(upright) === 0) return upright;
   const onItsSide = templateOf(piece, code, MIRRORED_ON_ITS_SIDE);
-  return tiles(onItsSide) < tiles(upright) ? onItsSide : upright;
+  const saved = tiles(upright) - tiles(onItsSide);
+  return saved > 0 || (saved === 0 && boxWidth(upright.box) > 2 * boxHeight(upright.box)) ? onItsSide : upright;
 }
 
 export function layOutTracingGuide(
@@ -83,7 +84,9 @@ export function layOutTracingGuide(
   };
 
   for (const line of lines) {
-    const templates = ofFabric(pieces, line.fabricId).map(piece => bestTemplate(piece, line.code, window));
+    const templates = tallestFirst(
+      ofFabric(pieces, line.fabricId).map(piece => bestTemplate(piece, line.code, window)),
+    );
     const fitsPage = (template: Template): boolean => fitsIn(template.box, roomBelow(0, window));
     flow(line, templates.filter(fitsPage));
     const large = templates.filter(template => !fitsPage(template));
@@ -93,6 +96,8 @@ export function layOutTracingGuide(
   }
   return pages;
 }
+
+export const spansPages = (page: TracingPage): boolean => page.kind === 'tile' && page.sheet.tiles.length > 1;
 
 /** What a page holds, fabric by fabric. */
 export const contentsOf = (page: TracingPage): Pick<TemplateGroup, 'line' | 'numbers'>[] =>

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Point } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import PDFDocument from 'pdfkit';
-import { canSet, FACES, fontOf, printable } from '../fonts';
+import { canSet, FACES, fontOf, printable, type Face } from '../fonts';
 import { PAPERS, POINTS_PER_INCH } from '../layout/paper';
 import { nameplateOf, type Nameplate } from './nameplate';
 import { COLORS, type TextStyle } from './theme';
@@ -75,7 +75,7 @@ export class Booklet extends PDFDocument {
   }
 
   /** Breaks at spaces, and within a word only if it is wider than a line. */
-  wrap(text: string, style: TextStyle, width: number): string[] {
+  breakLines(text: string, style: TextStyle, width: number): string[] {
     const lines: string[] = [];
     const space = this.widthOfText(' ', style);
     let room = -Infinity;
@@ -92,12 +92,12 @@ export class Booklet extends PDFDocument {
   }
 
   heightOfText(text: string, style: TextStyle, width: number): number {
-    return this.wrap(text, style, width).length * style.leading;
+    return this.breakLines(text, style, width).length * style.leading;
   }
 
   /** Returns the y just below it. */
   paragraph(text: string, style: TextStyle, frame: Frame): number {
-    const lines = this.wrap(text, style, frame.width);
+    const lines = this.breakLines(text, style, frame.width);
     lines.forEach((line, index) => this.setLine(line, style, { ...frame, y: frame.y + index * style.leading }));
     return frame.y + lines.length * style.leading;
   }

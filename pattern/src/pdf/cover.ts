@@ -58,7 +58,7 @@ function drawTitle(booklet: Booklet, frame: Frame): void {
   const { nameplate } = booklet;
   for (const { size, lines } of TITLE_FITS) {
     const style: TextStyle = { ...TYPE.coverTitle, size, leading: TITLE_HEIGHT / lines };
-    if (typeof nameplate === 'string' && booklet.wrap(nameplate, style, frame.width).length <= lines) {
+    if (typeof nameplate === 'string' && booklet.breakLines(nameplate, style, frame.width).length <= lines) {
       booklet.paragraph(nameplate, style, frame);
       return;
     }
@@ -106,7 +106,7 @@ export function drawCover(booklet: Booklet, plan: Plan, picture: Picture, chapte
   drawFacts(booklet, plan.design, foot + 16);
   booklet.stitches(SIDE_MARGIN, foot + 61, across.width);
   drawContents(booklet, chapters, foot + 71);
-  const lines = booklet.wrap(credits(plan), TYPE.note, across.width);
+  const lines = booklet.breakLines(credits(plan), TYPE.note, across.width);
   const shown = [...lines.slice(0, MOST_CREDIT_LINES - 1), lines.slice(MOST_CREDIT_LINES - 1).join(' ')];
   const top = foot + (lines.length > 1 ? 104 : 114);
   shown.forEach((line, index) => booklet.caption(line, TYPE.note, { ...across, y: top + index * TYPE.note.leading }));

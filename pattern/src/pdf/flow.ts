@@ -5,6 +5,7 @@ import { TYPE, type TextStyle } from './theme';
 export const SIDE_MARGIN = 54;
 export const TOP_MARGIN = 50;
 const BOTTOM_MARGIN = 64;
+const LINES_KEPT_TOGETHER = 8;
 
 /** A slice of a text page that is never split. */
 export interface Block {
@@ -65,6 +66,15 @@ export function paragraph(booklet: Booklet, text: string, style: TextStyle = TYP
     spaceAbove: 6,
     draw: y => booklet.paragraph(text, style, { x: SIDE_MARGIN + indent, y, width }),
   };
+}
+
+/** For text that can outgrow a page, such as a list of a thousand piece numbers. */
+export function passage(booklet: Booklet, text: string, indent: number): Block[] {
+  const lines = booklet.breakLines(text, TYPE.body, textWidth(booklet) - indent);
+  return Array.from({ length: Math.ceil(lines.length / LINES_KEPT_TOGETHER) }, (_, index) => {
+    const part = lines.slice(index * LINES_KEPT_TOGETHER, (index + 1) * LINES_KEPT_TOGETHER).join(' ');
+    return { ...paragraph(booklet, part, TYPE.body, indent), ...(index > 0 && { spaceAbove: 0 }) };
+  });
 }
 
 export const heading = (booklet: Booklet, text: string, indent = 0): Block => ({

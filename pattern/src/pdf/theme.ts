@@ -27,6 +27,8 @@ export const TYPE = {
   chapter: { face: 'title', size: 24, leading: 30, color: COLORS.ink },
   heading: { face: 'title', size: 14, leading: 19, color: COLORS.ink },
   numeral: { face: 'title', size: 20, leading: 19, color: COLORS.marigold },
+  /** Not Fraunces, whose flat-topped 3 is easily taken for a 5. */
+  tileName: { face: 'strong', size: 22, leading: 30, color: COLORS.ink },
   figure: { face: 'strong', size: 14, leading: 19, color: COLORS.ink },
   body: { face: 'text', size: 11, leading: 16, color: COLORS.ink },
   /** Large, since one eighth must not be misread for another. */

@@ -14,7 +14,7 @@ import type { FabricLine } from '../../artwork';
 import { ofFabric } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
-import { chapter, paragraph, type Block } from '../flow';
+import { chapter, keepTogether, paragraph, type Block } from '../flow';
 import { table, type Column, type Row } from '../table';
 import { TYPE } from '../theme';
 import { count, inches, size } from '../words';
@@ -25,6 +25,7 @@ export type CutFrom<Kind = RotaryCut> = Kind & { readonly line: FabricLine };
 
 const COLUMNS: Column[] = [{ title: 'For', width: 70 }, { title: 'Fabric', width: 122 }, { title: 'Cut' }];
 
+const MOST_ROWS_KEPT_TOGETHER = 7;
 const KIND_ORDER = ['background', 'border', 'backing', 'binding'];
 
 /** In the order in which they are sewn. */
@@ -84,12 +85,13 @@ export function cuttingChapter(booklet: Booklet, plan: Plan): Block[] {
     ...rotaryCuts(plan.lines).map(cut => rowOf(cutName(cut), cut.line, describe(cut))),
     ...joinedPieceRows(plan),
   ];
+  const chart = table(booklet, COLUMNS, rows);
   return [
     chapter(booklet, 'Cutting chart'),
     paragraph(
       booklet,
       'Cut these before any appliqué from the same fabric. Strips run from selvage to selvage. Sizes include seam allowances.',
     ),
-    ...table(booklet, COLUMNS, rows),
+    ...(rows.length <= MOST_ROWS_KEPT_TOGETHER ? keepTogether(chart) : chart),
   ];
 }

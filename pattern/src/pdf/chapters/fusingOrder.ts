@@ -3,7 +3,7 @@ import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
-import { COLORS, TYPE } from '../theme';
+import { TYPE } from '../theme';
 import { count } from '../words';
 import type { GuidePages } from './step';
 
@@ -55,11 +55,12 @@ function offQuiltNote(booklet: Booklet, { offQuilt }: Plan): Block[] {
   const titles = [...new Set(offQuilt.map(piece => piece.placed.motif.title))];
   const named =
     titles.slice(0, MOST_TITLES_NAMED).join(', ') + (titles.length > MOST_TITLES_NAMED ? ' and others' : '');
+  const underBorders = offQuilt.some(piece => piece.placed.placement.underBorders) ? ' or under its borders' : '';
   return [
     heading(booklet, 'Left off the guides'),
     paragraph(
       booklet,
-      `${count(offQuilt.length, 'piece')} of the design fell wholly outside the quilt, from: ${named}.`,
+      `${count(offQuilt.length, 'piece')} of the design fell wholly outside the quilt${underBorders}, from: ${named}.`,
     ),
   ];
 }

@@ -1,6 +1,6 @@
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
-import { chapter, heading, paragraph, SIDE_MARGIN, type Block } from '../flow';
+import { chapter, heading, passage, SIDE_MARGIN, type Block } from '../flow';
 import { TYPE } from '../theme';
 import { finishingSteps } from './finishingSteps';
 import { cutting, machineCutting, printing, tracing } from './preparingSteps';
@@ -14,13 +14,14 @@ function stepBlocks(booklet: Booklet, { title, paragraphs }: Step, number: numbe
   return [
     {
       ...titleBlock,
+      roomNeeded: 80,
       spaceAbove: number === 1 ? 8 : titleBlock.spaceAbove,
       draw(y) {
         booklet.caption(`${number}`, TYPE.numeral, { x: SIDE_MARGIN, y: y - 2, width: INDENT - 11, align: 'right' });
         titleBlock.draw(y);
       },
     },
-    ...paragraphs.filter(text => text !== false).map(text => paragraph(booklet, text, TYPE.body, INDENT)),
+    ...paragraphs.filter(text => text !== false).flatMap(text => passage(booklet, text, INDENT)),
   ];
 }
 

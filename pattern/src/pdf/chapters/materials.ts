@@ -2,6 +2,7 @@ import { formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
 import { PAPERS } from '../../layout/paper';
+import { spansPages } from '../../layout/tracingGuide';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, keepTogether, paragraph, type Block } from '../flow';
@@ -13,14 +14,13 @@ import { sleeveSize } from './finishingSteps';
 const SWATCH_SIDE = 32;
 const WEB_ROLL_IN = 17;
 /** Keeps a row well within a page. */
-const MOST_USE_LETTERS = 900;
+const MOST_USE_LETTERS = 1200;
 
 const FABRIC_COLUMNS: Column[] = [
-  { title: 'Fabric', width: 60 },
-  { title: '', width: 110 },
-  { title: 'Yardage', width: 48 },
-  { title: 'Buy', width: 48 },
-  { title: 'Used for' },
+  { title: 'Fabric', width: 64 },
+  { title: 'Name, SKU and use' },
+  { title: 'Yardage', width: 54 },
+  { title: 'Buy', width: 54 },
 ];
 
 const swatchWithCode = (booklet: Booklet, code: string, swatch: Buffer | undefined): Figure => ({
@@ -41,23 +41,28 @@ function usesText(uses: readonly string[]): string {
 
 function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefined): Row {
   const { name, manufacturer, sku, discontinued } = line.fabric;
-  const noteIf = (text: string | null | false): Words => (text ? [[text, TYPE.note]] : []);
+  const reason: Words = line.reason ? [[line.reason, TYPE.note]] : [];
   return [
     swatchWithCode(booklet, line.code, swatch),
-    [[name, TYPE.cellStrong], ...noteIf(`${manufacturer} ${sku}`), ...noteIf(discontinued && 'No longer sold')],
+    [
+      [`${name} · ${manufacturer} ${sku}${discontinued ? ' (no longer sold)' : ''}`, TYPE.cellStrong],
+      [usesText(line.uses), TYPE.cell],
+      ...reason,
+    ],
     [[formatYards(line.yards), TYPE.amount]],
     [[formatYards(line.buyYards), TYPE.amountStrong]],
-    [[usesText(line.uses), TYPE.cell], ...noteIf(line.reason)],
   ];
 }
 
 function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][] {
   const patches = onQuilt.map(piece => patchAround(piece.box));
   const roll = yardsForLength(lengthInRows(patches, WEB_ROLL_IN, SEAM_ALLOWANCE_IN));
+  const tiled = tracing.filter(spansPages).length;
   const web: [string, string] = [
     'Fusible web',
     `${count(tracing.length, 'printable sheet')} (${PAPERS[paper].name}), or ${yards(roll)} of a ` +
-      `${inches(WEB_ROLL_IN)} roll to trace onto. Choose a lightweight, paper-backed web that can be sewn through.`,
+      `${inches(WEB_ROLL_IN)} roll to trace onto. Choose a lightweight, paper-backed web that can be sewn through.` +
+      (tiled > 0 ? ` Large templates take ${tiled} of the sheets, and are easier to trace onto a roll.` : ''),
   ];
   return [
     ...(onQuilt.length > 0 ? [web] : []),
@@ -78,7 +83,7 @@ export function materialsChapter(booklet: Booklet, plan: Plan, swatches: Readonl
     paragraph(
       booklet,
       `Shop from the Buy column. Yardage is the area that the quilt uses, plus waste; Buy is the length of ` +
-        `${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts really take, and is what a kit holds.`,
+        `${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts really take, with an inch for squaring up. A kit holds the Buy amounts.`,
     ),
     ...table(booklet, FABRIC_COLUMNS, fabricRows),
     heading(booklet, 'You will also need'),

@@ -1,10 +1,13 @@
-import { CLOTH_WIDTH_IN, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
+import { CLOTH_WIDTH_IN, cutName, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { fitsMat, MAT } from '../../cutFiles/cutFiles';
+import { rectanglesOf } from '../../cutFiles/cutShapes';
 import { PAPERS } from '../../layout/paper';
 import { OVERLAP_IN } from '../../layout/tileGrid';
+import { spansPages } from '../../layout/tracingGuide';
 import type { NumberedPiece } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
 import { count, inches, numbered, size } from '../words';
+import { rotaryCuts } from './cutting';
 import type { GuidePages, Step } from './step';
 
 export const piecesByNumber = (pieces: readonly NumberedPiece[]): string =>
@@ -34,7 +37,7 @@ export const tracing = (plan: Plan): Step => ({
       'A dashed edge tucks under another piece; it is cut just like a solid one.',
     'To skip tracing, print the tracing guide straight onto printable fusible sheets. Use an inkjet printer only: ' +
       'the heat of a laser printer or copier melts the glue.',
-    plan.tracing.some(page => page.kind === 'tile' && page.sheet.tiles.length > 1) &&
+    plan.tracing.some(spansPages) &&
       `Large templates span several pages, labeled by row and column. ${HOW_TO_JOIN_PAGES} With printable fusible, ` +
         'trim both pages through the centers of the marks instead, and butt them together on the fabric without tape.',
   ],
@@ -56,17 +59,24 @@ export function cutting({ onQuilt }: Plan): Step {
   };
 }
 
-export function machineCutting({ onQuilt, offQuilt }: Plan): Step {
-  const tooLarge = onQuilt.filter(piece => !fitsMat(piece.box));
+function tooLargeForMat({ onQuilt, lines }: Plan): string[] {
+  const pieces = onQuilt.filter(piece => !fitsMat(piece.box));
+  const rectangles = rotaryCuts(lines).filter(cut => rectanglesOf(cut).some(({ box }) => !fitsMat(box)));
+  return [...(pieces.length > 0 ? [piecesByNumber(pieces)] : []), ...rectangles.map(cut => cutName(cut).toLowerCase())];
+}
+
+export function machineCutting(plan: Plan): Step {
+  const { offQuilt } = plan;
+  const tooLarge = tooLargeForMat(plan);
   return {
     title: 'Or cut by machine',
     paragraphs: [
       'There is one SVG cut file for each fabric, named by its letter and SKU. The pieces are already mirrored: fuse ' +
         'web to the wrong side of the fabric and cut with that side up and Mirror off. Move pieces to suit your cloth, ' +
-        'but do not resize them.',
+        'but do not resize them. The file of a fabric with no appliqué holds its rectangles from the cutting chart.',
       tooLarge.length > 0
-        ? `Too large for a mat that cuts ${size(MAT)}, so cut by hand: ${piecesByNumber(tooLarge)}.`
-        : `Every numbered piece fits a mat that cuts ${size(MAT)}.`,
+        ? `Too large for a mat that cuts ${size(MAT)}, so cut by hand: ${tooLarge.join('; ')}.`
+        : `Every piece fits a mat that cuts ${size(MAT)}.`,
       offQuilt.length > 0 &&
         `The cut files also hold ${count(offQuilt.length, 'piece')} lying wholly outside the quilt, named “off-quilt.” ` +
           'The guides and the cloth do not allow for these, so delete them before you cut.',

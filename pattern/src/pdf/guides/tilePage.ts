@@ -65,7 +65,7 @@ function drawWhereabouts(booklet: Booklet, sheet: TiledSheet, tile: Tile): void 
   const end = headerEnd(booklet);
   const mapWidth = drawSmallMap(booklet, sheet, tile);
   const name = { x: end.x - mapWidth - NAME_WIDTH - 8, width: NAME_WIDTH, align: 'right' } as const;
-  booklet.caption(cellName(tile), TYPE.chapter, { ...name, y: end.y + 14 });
+  booklet.caption(cellName(tile), TYPE.tileName, { ...name, y: end.y + 14 });
   booklet.caption('row-column', TYPE.note, { ...name, y: end.y + 42 });
 }
 
