@@ -71,9 +71,13 @@ export class EditorDriver {
   }
 
   /** With the fabrics open. */
-  async chooseFabric(name: string) {
+  async findFabric(name: string) {
     if (await this.phone.button('Search fabrics').isVisible()) await this.phone.tap('Search fabrics');
     await this.phone.field('Search fabrics').fill(name);
+  }
+
+  async chooseFabric(name: string) {
+    await this.findFabric(name);
     await this.phone.tap(name);
   }
 

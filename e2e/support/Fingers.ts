@@ -1,6 +1,8 @@
 import type { CDPSession, Page } from '@playwright/test';
 import type { Point } from '@pressleaf/core';
 
+const RESTING_SECONDS = 0.15;
+
 const between = (from: Point, to: Point, share: number) => ({
   x: from.x + (to.x - from.x) * share,
   y: from.y + (to.y - from.y) * share,
@@ -63,6 +65,8 @@ export class Fingers {
   private async send(type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel', points: Point[]) {
     this.held = points;
     const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
-    await (await this.session).send('Input.dispatchTouchEvent', { type, touchPoints });
+    // A finger rests before it lifts. Otherwise Chromium sees a fling, and spends the next tap on stopping it.
+    const timestamp = Date.now() / 1000 - (type === 'touchEnd' ? 0 : RESTING_SECONDS);
+    await (await this.session).send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 }

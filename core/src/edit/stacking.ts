@@ -1,5 +1,6 @@
 import { boxesOverlap } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
+import { boundsOf } from '../quilt/objects';
 import { inStackOrder, placedPieces, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { ObjectIds } from './selection';
@@ -26,11 +27,12 @@ function restack(
   const order = [...staying.slice(0, slot), ...moving, ...staying.slice(slot)];
   if (order.every((placement, index) => placement === layer[index])) return design;
 
-  // Those that stay keep their z where they can, so an edit changes few placements.
+  // Those that are passed give way toward the gap that the objects leave, so the rest keep their z.
+  const way = toward === 'front' && slot < staying.length ? -1 : 1;
   const changed = new Map<Placement, Placement>();
-  let z = (staying[0]?.z ?? 0) - moving.length - 1;
-  for (const placement of order) {
-    z = wanted.has(placement.objectId) ? z + 1 : Math.max(z + 1, placement.z);
+  let z = (staying.at(way > 0 ? 0 : -1)?.z ?? 0) - way * (moving.length + 1);
+  for (const placement of way > 0 ? order : order.reverse()) {
+    z = wanted.has(placement.objectId) || way * (placement.z - z) <= 0 ? z + way : placement.z;
     if (z !== placement.z || underBorders !== placement.underBorders) {
       changed.set(placement, { ...placement, z, underBorders });
     }
@@ -46,10 +48,11 @@ export const movePast = (design: Design, objectIds: ObjectIds, neighbor: Placeme
 export function stepInStack(design: Design, catalog: Catalog, objectIds: ObjectIds, toward: Toward): Design {
   const wanted = new Set(objectIds);
   const pieces = placedPieces(design, catalog);
+  const reach = boundsOf(pieces.filter(piece => wanted.has(piece.placement.objectId)));
   const passing: PlacedPiece[] = [];
   for (const piece of toward === 'front' ? pieces : pieces.reverse()) {
     if (wanted.has(piece.placement.objectId)) passing.push(piece);
-    else if (passing.some(({ bounds }) => boxesOverlap(bounds, piece.bounds))) {
+    else if (boxesOverlap(reach, piece.bounds) && passing.some(({ bounds }) => boxesOverlap(bounds, piece.bounds))) {
       const passingIds = passing.map(({ placement }) => placement.objectId);
       return movePast(design, passingIds, piece.placement, toward);
     }

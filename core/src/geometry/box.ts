@@ -53,3 +53,9 @@ export function boxOfPoints(points: readonly Point[]): Box {
 }
 
 export const boxOfBoxes = (boxes: readonly Box[]): Box => boxOfPoints(boxes.flatMap(boxRing));
+
+/** A box, with a hole if given, as SVG path data. */
+export function framePath(box: Box, hole?: Box): string {
+  const outline = `M${box.left} ${box.top}H${box.right}V${box.bottom}H${box.left}Z`;
+  return hole ? `${outline}M${hole.left} ${hole.top}V${hole.bottom}H${hole.right}V${hole.top}Z` : outline;
+}

@@ -25,7 +25,7 @@ export const panelStrings = {
   },
   layers: {
     title: 'Layers',
-    subtitle: 'Front to back',
+    subtitle: 'Front to back. Tap one for its pieces.',
     borders: 'Borders',
     raise: (name: string) => `Move ${name} up`,
     lower: (name: string) => `Move ${name} down`,

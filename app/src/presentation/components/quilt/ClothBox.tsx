@@ -1,4 +1,4 @@
-import { boxContainsBox, boxHeight, boxWidth, type Box } from '@pressleaf/core';
+import { boxContainsBox, boxHeight, boxWidth, framePath, type Box } from '@pressleaf/core';
 import type { ReactElement } from 'react';
 import ClothFill from './ClothFill';
 import type { PaintOf } from './paint';
@@ -8,11 +8,6 @@ interface Props {
   readonly hole?: Box;
   readonly fabricId: string;
   readonly paintOf: PaintOf;
-}
-
-export function framePath(box: Box, hole?: Box): string {
-  const outline = `M${box.left} ${box.top}H${box.right}V${box.bottom}H${box.left}Z`;
-  return hole ? `${outline}M${hole.left} ${hole.top}V${hole.bottom}H${hole.right}V${hole.top}Z` : outline;
 }
 
 /** The background, or with a hole, a border. */

@@ -19,7 +19,7 @@ export default function PiecesPicture({ pieces, width, height }: Props): ReactEl
   const paintOf = useMemo(() => painter(catalog), [catalog]);
   return (
     <Svg aria-hidden width={width} height={height} viewBox={viewBoxOf(boundsOf(pieces))}>
-      {runsOf(pieces, new Set()).map(run => (
+      {runsOf(pieces).map(run => (
         <StackNode key={run.key} item={run} paintOf={paintOf} edgeIn={0} />
       ))}
     </Svg>

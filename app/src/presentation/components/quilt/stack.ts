@@ -1,4 +1,4 @@
-import { areaOf, boxesOverlap, type Box, type Design, type PlacedPiece } from '@pressleaf/core';
+import { areaOf, boxesOverlap, type Box, type Design, type PlacedPiece, type Placement } from '@pressleaf/core';
 
 /** Pieces of one object that lie next to each other in the stack and share a transform. */
 export interface Run {
@@ -21,47 +21,53 @@ export type StackItem = Run | FramePart;
 const TEXTURED_PIECES = 400;
 const SPECK_SQ_POINTS = 4;
 
-/** The largest pieces in view, specks aside. */
-function texturedPieces(pieces: readonly PlacedPiece[], view: Box, pointsPerInch: number): Set<PlacedPiece> {
+/** For each piece, whether it is among the largest in view, specks aside. Of equal ones, those in front win. */
+function chooseTextured(pieces: readonly PlacedPiece[], view: Box, pointsPerInch: number): boolean[] {
   const speck = SPECK_SQ_POINTS / pointsPerInch ** 2;
-  const inView = pieces.length > TEXTURED_PIECES ? pieces.filter(piece => boxesOverlap(piece.bounds, view)) : pieces;
-  const seen = inView.filter(piece => areaOf(piece) > speck);
-  if (seen.length <= TEXTURED_PIECES) return new Set(seen);
-  const least = Float64Array.from(seen, areaOf).sort()[seen.length - TEXTURED_PIECES] ?? 0;
-  const larger = seen.filter(piece => areaOf(piece) > least);
-  return new Set([...larger, ...seen.filter(piece => areaOf(piece) === least).reverse()].slice(0, TEXTURED_PIECES));
+  if (pieces.length <= TEXTURED_PIECES) return pieces.map(piece => areaOf(piece) > speck);
+  const areas = pieces.map(piece => (boxesOverlap(piece.bounds, view) ? areaOf(piece) : 0));
+  const largest = new Float64Array(areas).sort().subarray(-TEXTURED_PIECES);
+  const least = Math.max(speck, largest[0] ?? 0);
+  let roomForEqual = largest.lastIndexOf(least) + 1;
+  return areas
+    .reverse()
+    .map(area => area > least || (area === least && roomForEqual-- > 0))
+    .reverse();
 }
 
-const movesWith = (a: PlacedPiece, b: PlacedPiece): boolean =>
-  a.placement.objectId === b.placement.objectId && a.matrix.every((value, index) => value === b.matrix[index]);
+const movesWith = (a: Placement, b: Placement): boolean =>
+  a.objectId === b.objectId &&
+  a.underBorders === b.underBorders &&
+  a.x === b.x &&
+  a.y === b.y &&
+  a.scale === b.scale &&
+  a.rotationDeg === b.rotationDeg &&
+  a.flipH === b.flipH &&
+  a.flipV === b.flipV;
 
-export function runsOf(pieces: readonly PlacedPiece[], textured: ReadonlySet<PlacedPiece>): Run[] {
+export function runsOf(pieces: readonly PlacedPiece[], textured: readonly boolean[] = []): Run[] {
   const runs: Run[] = [];
-  for (const piece of pieces) {
+  pieces.forEach((piece, index) => {
     const run = runs[runs.length - 1];
-    if (run && movesWith(run.pieces[0], piece)) {
+    if (run && movesWith(run.pieces[0].placement, piece.placement)) {
       run.pieces.push(piece);
-      run.textured.push(textured.has(piece));
+      run.textured.push(textured[index] === true);
     } else {
-      runs.push({ kind: 'run', key: piece.placement.id, pieces: [piece], textured: [textured.has(piece)] });
+      runs.push({ kind: 'run', key: piece.placement.id, pieces: [piece], textured: [textured[index] === true] });
     }
-  }
+  });
   return runs;
 }
 
 /** All that is drawn of a quilt, back to front. */
 export function stackOf(design: Design, pieces: readonly PlacedPiece[], view: Box, pointsPerInch: number): StackItem[] {
-  const textured = texturedPieces(pieces, view, pointsPerInch);
-  const layer = (underBorders: boolean): Run[] =>
-    runsOf(
-      pieces.filter(piece => piece.placement.underBorders === underBorders),
-      textured,
-    );
+  const runs = runsOf(pieces, chooseTextured(pieces, view, pointsPerInch));
+  const isTucked = (run: Run): boolean => run.pieces[0].placement.underBorders;
   return [
     { kind: 'background', key: 'background', design },
-    ...layer(true),
+    ...runs.filter(isTucked),
     { kind: 'borders', key: 'borders', design },
-    ...layer(false),
+    ...runs.filter(run => !isTucked(run)),
   ];
 }
 

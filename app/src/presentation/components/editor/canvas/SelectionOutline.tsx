@@ -76,7 +76,9 @@ export default function SelectionOutline({ stage }: StageProps): ReactElement {
   const camera = useStage(stage, ({ camera: drawnFor }) => drawnFor);
   const stroke = useStage(stage, ({ stroke: points }) => points);
   const moving = useStage(stage, ({ gesture }) => gesture === 'objects' || gesture === 'camera');
-  const edges = closedPath(singledOut(state).map(ring => ring.map(point => toScreen(camera, point))));
+  // Once fabrics are being tried, the outline would only hide them.
+  const outlined = stage.editor.auditionStart && state.panel === 'fabric' ? [] : singledOut(state);
+  const edges = closedPath(outlined.map(ring => ring.map(point => toScreen(camera, point))));
   return (
     <View style={[OWN_SURFACE, moving && { display: 'none' }]}>
       <Svg {...viewport} fill="none" strokeLinejoin="round">

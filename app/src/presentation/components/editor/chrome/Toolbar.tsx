@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isLocked, useEditor, type EditorProps, type EditorState } from '../../../store/editorStore';
 import { colors, space } from '../../../theme';
@@ -9,6 +9,8 @@ import * as workspace from '../tools/workspaceTools';
 
 const { motifs, fabric, borders, layers, palette, size, adjust, more } = workspace;
 const { lettering, draw, pick, values, snap, history } = workspace;
+
+const ROOMY_WIDTH = 360;
 
 type Rows = readonly [readonly Tool[], readonly Tool[]];
 
@@ -28,12 +30,20 @@ function rowsFor({ selected }: EditorState): Rows {
   return isLocked(selected) ? LOCKED_ROWS : OBJECT_ROWS;
 }
 
-export default function Toolbar({ editor, beside }: EditorProps & { readonly beside: boolean }): ReactElement {
+export interface ToolbarProps extends EditorProps {
+  readonly beside: boolean;
+  readonly width: number;
+}
+
+export default function Toolbar({ editor, beside, width }: ToolbarProps): ReactElement {
   const rows = useEditor(editor, rowsFor);
+  // Equal columns where the labels allow. On the narrowest phones each takes what it needs.
+  const inRow = useMemo(
+    () => [styles.tool, width >= ROOMY_WIDTH && { minWidth: Math.min(width / 6 - 1, 96) }],
+    [width],
+  );
   const buttons = (tools: readonly Tool[]): ReactElement[] =>
-    tools.map(tool => (
-      <ToolButton key={tool.name} editor={editor} tool={tool} style={beside ? styles.cell : styles.tool} />
-    ));
+    tools.map(tool => <ToolButton key={tool.name} editor={editor} tool={tool} style={beside ? styles.cell : inRow} />);
   if (beside) return <ScrollView contentContainerStyle={styles.grid}>{buttons(rows.flat())}</ScrollView>;
   return (
     <View role="toolbar">
@@ -56,7 +66,7 @@ export default function Toolbar({ editor, beside }: EditorProps & { readonly bes
 const styles = StyleSheet.create({
   row: { flexGrow: 0, borderTopWidth: 1, borderTopColor: colors.border },
   tools: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxs, paddingVertical: space.xs },
-  tool: { flexGrow: 1, minWidth: 50, maxWidth: 96, paddingHorizontal: space.xxs },
+  tool: { flexGrow: 1, maxWidth: 96, paddingHorizontal: space.xxs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm, rowGap: space.sm },
   cell: { width: '33.3%', paddingVertical: space.sm },
 });

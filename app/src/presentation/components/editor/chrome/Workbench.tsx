@@ -1,8 +1,8 @@
 import { addMotif, type Motif } from '@pressleaf/core';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { newId } from '../../../../data/newId';
+import { useContainerSize } from '../../../hooks/useContainerSize';
 import { useEditor, type EditorProps, type PanelName } from '../../../store/editorStore';
 import { stepLabel } from '../../../strings/editor';
 import MotifPickerSheet from '../../motifPicker/MotifPickerSheet';
@@ -22,7 +22,7 @@ import LetteringSheet from '../sheets/LetteringSheet';
 import CanvasControls from './CanvasControls';
 import FirstHints from './FirstHints';
 import InfoBar from './InfoBar';
-import Toolbar from './Toolbar';
+import Toolbar, { type ToolbarProps } from './Toolbar';
 
 const PANELS: Readonly<Record<PanelName, (props: EditorProps) => ReactElement>> = {
   fabric: FabricPanel,
@@ -35,14 +35,15 @@ const PANELS: Readonly<Record<PanelName, (props: EditorProps) => ReactElement>> 
   history: HistoryPanel,
 };
 
-function Tools({ editor, beside }: EditorProps & { readonly beside: boolean }): ReactElement {
+function Tools(props: ToolbarProps): ReactElement {
+  const { editor, beside } = props;
   const panel = useEditor(editor, state => state.panel);
   const Panel = panel && PANELS[panel];
   return (
     <>
       <View style={[styles.shrinkable, Panel && styles.hidden]}>
         <FirstHints />
-        <Toolbar editor={editor} beside={beside} />
+        <Toolbar {...props} />
       </View>
       {Panel && (
         <View style={beside ? styles.fill : styles.dock}>
@@ -72,10 +73,10 @@ function Sheets({ stage }: StageProps): ReactElement {
 }
 
 /** The canvas with its tools: below it on an upright screen, and beside it on a wide one. */
-function Workbench({ editor }: EditorProps): ReactElement {
+function Layout({ editor, width }: EditorProps & { readonly width: number }): ReactElement {
   const [stage] = useState(() => new Stage(editor));
-  const frame = useSafeAreaFrame();
-  const beside = frame.width > frame.height;
+  // The window's height, since a keyboard that shortens the screen must not rearrange it.
+  const beside = width > useWindowDimensions().height;
   return (
     <View style={[styles.fill, beside && styles.sideBySide]}>
       {!beside && <InfoBar editor={editor} />}
@@ -86,12 +87,21 @@ function Workbench({ editor }: EditorProps): ReactElement {
       {beside ? (
         <View style={styles.side}>
           <InfoBar editor={editor} />
-          <Tools editor={editor} beside />
+          <Tools editor={editor} width={width} beside />
         </View>
       ) : (
-        <Tools editor={editor} beside={false} />
+        <Tools editor={editor} width={width} beside={false} />
       )}
       <Sheets stage={stage} />
+    </View>
+  );
+}
+
+function Workbench({ editor }: EditorProps): ReactElement {
+  const [container, onLayout] = useContainerSize();
+  return (
+    <View onLayout={onLayout} style={styles.fill}>
+      {container && <Layout editor={editor} width={container.width} />}
     </View>
   );
 }

@@ -37,7 +37,6 @@ export default function FabricPanel({ editor }: EditorProps): ReactElement {
   const reach = useEditor(editor, state => state.reach);
   const name = useEditor(editor, selectionName);
   const fabricId = useEditor(editor, selectedFabricId);
-  const fabricName = useEditor(editor, state => state.catalog.fabric(fabricId ?? '')?.name);
   // Taken from before the tries, so that the "In this quilt" swatches do not shift under the finger.
   const settled = useEditor(editor, state => editor.auditionStart?.design ?? state.design);
   const inQuiltIds = useMemo(() => fabricIdsOf(settled), [settled]);
@@ -56,7 +55,7 @@ export default function FabricPanel({ editor }: EditorProps): ReactElement {
 
   const targets = targetsFor(selection);
   return (
-    <Panel bare editor={editor} title={selection.kind === 'fabric' ? strings.swapTitle : name} subtitle={fabricName}>
+    <Panel bare editor={editor} title={selection.kind === 'fabric' ? strings.swapTitle : name}>
       {targets.length > 0 && (
         <View style={styles.targets}>
           <ChipRow label={strings.reach} options={targets} value={currentTarget(selection, reach)} onChange={aim} />

@@ -8,5 +8,11 @@ export default function FieldGrid({ children }: { readonly children: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, marginHorizontal: -space.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: space.md,
+    marginHorizontal: -space.sm,
+  },
 });

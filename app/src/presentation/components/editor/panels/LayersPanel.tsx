@@ -36,7 +36,13 @@ const thumbnail = (pieces: readonly PlacedPiece[]): ReactElement => (
   </View>
 );
 
-function UnitLayer({ editor, row }: EditorProps & { readonly row: UnitRow }): ReactElement {
+interface LayerProps<Row> extends EditorProps {
+  readonly row: Row;
+  /** Lists the object's pieces, or stops listing them. */
+  readonly onToggle: (key: string) => void;
+}
+
+function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement {
   const { pieces } = row.unit;
   const name = nameOfPieces(pieces);
   const ids = pieces.map(piece => piece.placement.objectId);
@@ -44,8 +50,9 @@ function UnitLayer({ editor, row }: EditorProps & { readonly row: UnitRow }): Re
 
   const select = (): void => {
     const { design, mode } = editor.state;
-    const toggles = mode === 'pick' || row.selected;
-    editor.select(toggles ? toggleSelected(editor.state, pieces[0].placement.objectId) : selectObjects(design, ids));
+    if (mode === 'pick') return editor.select(toggleSelected(editor.state, pieces[0].placement.objectId));
+    editor.select(selectObjects(design, ids));
+    onToggle(row.key);
   };
   const pass = (neighbor: Neighbor, toward: Toward): void =>
     void editor.edit(stepLabel(toward === 'front' ? 'raise' : 'lower', name), ({ design }) =>
@@ -87,8 +94,8 @@ function UnitLayer({ editor, row }: EditorProps & { readonly row: UnitRow }): Re
   );
 }
 
-function Layer({ editor, row }: EditorProps & { readonly row: LayerRow }): ReactElement {
-  if (row.kind === 'unit') return <UnitLayer editor={editor} row={row} />;
+function Layer({ editor, row, onToggle }: LayerProps<LayerRow>): ReactElement {
+  if (row.kind === 'unit') return <UnitLayer editor={editor} row={row} onToggle={onToggle} />;
   if (row.kind === 'piece') {
     const pick = (): void => editor.select(selectPiece(editor.state.design, row.piece.placement));
     return (
@@ -113,7 +120,12 @@ function Layer({ editor, row }: EditorProps & { readonly row: LayerRow }): React
 }
 
 export default function LayersPanel({ editor }: EditorProps): ReactElement {
-  const rows = layerRows(useEditor(editor, state => state));
+  const [openedKey, setOpenedKey] = useState<string | null>(null);
+  const toggle = (key: string): void => setOpenedKey(opened => (opened === key ? null : key));
+  const rows = layerRows(
+    useEditor(editor, state => state),
+    openedKey,
+  );
   const [firstShown] = useState(() => Math.max(0, rows.findIndex(row => row.selected) - 1));
   return (
     <Panel bare editor={editor} title={strings.title} subtitle={strings.subtitle}>
@@ -123,12 +135,12 @@ export default function LayersPanel({ editor }: EditorProps): ReactElement {
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => <Layer editor={editor} row={item} />}
+        renderItem={({ item }) => <Layer editor={editor} row={item} onToggle={toggle} />}
       />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { padding: space.xs, borderRadius: radius.chip, backgroundColor: colors.muted },
+  thumbnail: { padding: space.xs, borderRadius: radius.chip, backgroundColor: colors.mat },
 });

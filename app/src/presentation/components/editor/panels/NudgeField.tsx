@@ -91,7 +91,7 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: space.xxs },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 160, maxWidth: 200, gap: space.xxs },
   controls: { flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1 },
 });

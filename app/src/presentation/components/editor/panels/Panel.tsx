@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingVertical: space.xs,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

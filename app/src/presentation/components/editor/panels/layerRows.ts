@@ -23,8 +23,8 @@ export type LayerRow =
       readonly selected: boolean;
     };
 
-/** Front to back. An object selected by itself lists its pieces. */
-export function layerRows({ design, pieces, selection, selected }: EditorState): LayerRow[] {
+/** Front to back. An object selected by itself lists its pieces, once it is opened or one of them is picked. */
+export function layerRows({ design, pieces, selection, selected }: EditorState, openedKey: string | null): LayerRow[] {
   const ids = new Set(selectedIds(selection));
   const pickedId = selection.kind === 'objects' ? selection.placementId : undefined;
   const [border] = design.borders;
@@ -41,7 +41,8 @@ export function layerRows({ design, pieces, selection, selected }: EditorState):
       return [{ kind: 'borders', key: 'borders', fabricId: layer.fabricId, selected: selection.kind === 'border' }];
     }
     const isSelected = ids.has(layer.pieces[0].placement.objectId);
-    const listed = isSelected && selected.length === layer.pieces.length && selected.length > 1 ? layer.pieces : [];
+    const alone = isSelected && selected.length === layer.pieces.length && selected.length > 1;
+    const listed = alone && (layer.id === openedKey || pickedId !== undefined) ? layer.pieces : [];
     return [
       {
         kind: 'unit',

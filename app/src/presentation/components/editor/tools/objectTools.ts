@@ -16,15 +16,15 @@ import {
 } from '@pressleaf/core';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Group from 'lucide-react-native/icons/group';
+import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
+import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
 import Loader from 'lucide-react-native/icons/loader';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
-import SendToBack from 'lucide-react-native/icons/send-to-back';
 import SquareArrowDown from 'lucide-react-native/icons/square-arrow-down';
 import SquareArrowUp from 'lucide-react-native/icons/square-arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
@@ -46,10 +46,10 @@ export const quarterTurn = editTool('quarterTurn', RotateCwSquare, 'rotate', ({ 
   transformObjects(design, ids, { pivot: stanceOf(piecesOf(design, catalog, ids)).center, degrees: 90 }),
 );
 
-export const forward = editTool('forward', BringToFront, 'raise', ({ design, catalog, ids }) =>
+export const forward = editTool('forward', LayersArrowUp, 'raise', ({ design, catalog, ids }) =>
   stepInStack(design, catalog, ids, 'front'),
 );
-export const back = editTool('back', SendToBack, 'lower', ({ design, catalog, ids }) =>
+export const back = editTool('back', LayersArrowDown, 'lower', ({ design, catalog, ids }) =>
   stepInStack(design, catalog, ids, 'back'),
 );
 export const toFront = editTool('toFront', ArrowUpToLine, 'raise', ({ design, ids }) =>
