@@ -5,6 +5,10 @@ export default defineMotif({
   tags: ['raindrop', 'drop', 'petal', 'water', 'rain', 'shape', 'easy'],
   sizeIn: 4,
   draw(piece) {
-    piece('teardrop', 'sea', unite(circle(0, 0, 32), polygon([[0, -64], polar(0, 0, 32, -30), polar(0, 0, 32, -150)])));
+    piece(
+      'teardrop',
+      'slate',
+      unite(circle(0, 0, 32), polygon([[0, -64], polar(0, 0, 32, -30), polar(0, 0, 32, -150)])),
+    );
   },
 });

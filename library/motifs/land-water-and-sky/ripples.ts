@@ -1,4 +1,4 @@
-import { defineMotif, move, stroke, unite } from '../../src/kit';
+import { defineMotif, move, stroke } from '../../src/kit';
 
 export default defineMotif({
   title: 'Ripples',
@@ -11,7 +11,7 @@ export default defineMotif({
       '37,27,0 47,25.2,3.2 58,27,3.2 69,25,0',
     ]) {
       const glint = stroke(line);
-      piece('ripple', 'slate', unite(move(glint, 1, 1.2), move(glint, 2, 2.8)));
+      piece('ripple', 'slate', move(glint, 0, 2.2));
       piece('glint', 'dawn', glint);
     }
   },
