@@ -13,8 +13,12 @@ function publishPdfJs(): void {
   }
 }
 
+interface Options extends Pick<SpawnOptions, 'stdio'> {
+  readonly env?: Record<string, string>;
+}
+
 /** Runs Expo's CLI on dev/. */
-export function spawnExpo(args: string[], { env, ...options }: SpawnOptions = {}): ChildProcess {
+export function spawnExpo(args: string[], { env, ...options }: Options = {}): ChildProcess {
   publishPdfJs();
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: DEV_DIR,

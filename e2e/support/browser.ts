@@ -8,7 +8,7 @@ const ON_MACOS = ['Chromium', 'Google Chrome'].map(name => `/Applications/${name
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true, locale: 'en-US' };
 
 export function chromiumLaunchOptions(): LaunchOptions {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = [...NAMES.flatMap(name => folders.map(folder => path.join(folder, name))), ...ON_MACOS];
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');

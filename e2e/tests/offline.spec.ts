@@ -35,3 +35,10 @@ test('After airplane mode a screen recovers by itself', async ({ phone }) => {
   await Promise.all([phone.page.waitForResponse('**/gallery?*'), phone.setOffline(false)]);
   await expect(phone.heading("You're offline")).toBeHidden();
 });
+
+test('A call that is never answered times out as offline', async ({ phone }) => {
+  await phone.page.route('**/gallery?*', () => undefined);
+  await phone.openTab('Gallery');
+  await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(phone.heading("You're offline")).toBeVisible({ timeout: 40_000 });
+});

@@ -5,7 +5,7 @@ import { services } from '../../domain/services';
 import { currentToken, endSession } from '../session/sessionState';
 import { ApiError, OfflineError } from './errors';
 
-export const CALL_TIMEOUT_MS = 15_000;
+const CALL_TIMEOUT_MS = 15_000;
 
 /** What a proxy answers when the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];

@@ -45,7 +45,10 @@ const LONGEST_SHOWN_NAME = 60;
 
 /** Turns any title that a user typed into a file name that every file system and mail app takes. */
 export function outgoingFile(name: string, kind: FileKind, title: string, suffix = ''): OutgoingFile {
-  const words = title.normalize('NFC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Pressleaf'];
+  const words = title
+    .normalize('NFC')
+    .replace(/['’]/g, '')
+    .match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['Pressleaf'];
   const stem = [...words.join(' ')].slice(0, LONGEST_SHOWN_NAME - suffix.length).join('');
   return { name, kind, shownName: `${`${stem.trim()} ${suffix}`.trim()}.${kind}` };
 }

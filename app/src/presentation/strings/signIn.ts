@@ -21,7 +21,7 @@ export const signInStrings = {
   resend: 'Send a new code',
   resent: 'A new code is on its way.',
   changeEmail: 'Use another address',
-  needed: { title: 'Sign in to continue', message: 'What you see here is kept with your account.' },
+  needed: { title: 'Sign in to continue', message: 'This part of Pressleaf needs an account. It’s free.' },
   expired: {
     title: 'You’ve been signed out',
     message: 'Your designs and edits are safe. Sign in again to pick up where you left off.',

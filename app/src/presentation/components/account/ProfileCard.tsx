@@ -20,7 +20,9 @@ export default function ProfileCard({ user }: { readonly user: User }): ReactEle
         </Text>
       </Patch>
       <View style={styles.words}>
-        <Text variant="heading">{user.handle}</Text>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.75}>
+          {user.handle}
+        </Text>
         <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </Text>

@@ -22,6 +22,6 @@ export default function ButtonPair({ secondary, primary, even }: Props): ReactEl
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  secondary: { flexGrow: 1, maxWidth: '100%' },
-  primary: { flexGrow: 2, maxWidth: '100%' },
+  secondary: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.md },
+  primary: { flexGrow: 2, maxWidth: '100%', paddingHorizontal: space.md },
 });

@@ -21,8 +21,13 @@ interface Props<Value> {
 
 export default function ChipRow<Value>({ label, options, value, onChange, wrap }: Props<Value>): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const reveal = (x: number): void =>
-    scroller.current?.scrollTo({ x: Math.max(0, x - 2 * size.target), animated: false });
+  const chipLefts = useRef(new Map<Value, number>());
+
+  function reveal(chosen: Value, animated: boolean): void {
+    const left = chipLefts.current.get(chosen) ?? 0;
+    scroller.current?.scrollTo({ x: Math.max(0, left - 2 * size.target), animated });
+  }
+
   const chips = (
     <View role="group" aria-label={label} style={[styles.row, wrap ? styles.wrapped : styles.gutter]}>
       {options.map(option => (
@@ -31,8 +36,14 @@ export default function ChipRow<Value>({ label, options, value, onChange, wrap }
           label={option.label}
           leading={option.leading}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent }) => option.value === value && reveal(nativeEvent.layout.x)}
+          onPress={() => {
+            reveal(option.value, true);
+            onChange(option.value);
+          }}
+          onLayout={({ nativeEvent }) => {
+            chipLefts.current.set(option.value, nativeEvent.layout.x);
+            if (option.value === value) reveal(option.value, false);
+          }}
         />
       ))}
     </View>

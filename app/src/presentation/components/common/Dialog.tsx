@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
@@ -8,6 +8,7 @@ import { colors, radius, space } from '../../theme';
 import type { ButtonProps } from './Button';
 import ButtonPair from './ButtonPair';
 import Overlay from './Overlay';
+import ScrollArea from './ScrollArea';
 import Text from './Text';
 
 interface Props {
@@ -27,11 +28,7 @@ function Panel({ title, message, action, cancelLabel = commonStrings.cancel, onC
   return (
     <Animated.View style={[styles.stage, { marginBottom: bottom }, entrance]}>
       <View role="dialog" aria-modal aria-label={title} style={styles.panel}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>
@@ -40,7 +37,7 @@ function Panel({ title, message, action, cancelLabel = commonStrings.cancel, onC
           <View style={styles.buttons}>
             <ButtonPair secondary={{ label: cancelLabel, onPress: onClose }} primary={action} />
           </View>
-        </ScrollView>
+        </ScrollArea>
       </View>
     </Animated.View>
   );

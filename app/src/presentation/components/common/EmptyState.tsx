@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { space } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
@@ -16,13 +17,19 @@ interface Props {
   readonly children?: ReactNode;
 }
 
+/** A phone on its side has room only for the words and the button. */
+const LEAST_HEIGHT_FOR_PATCH = 500;
+
 /** A stitched patch, a sentence and the next thing to do, centred in whatever space there is. */
 export default function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
+  const roomy = useSafeAreaFrame().height >= LEAST_HEIGHT_FOR_PATCH;
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
-      <View style={styles.patch}>
-        <Patch size={96}>{icon ? <Icon icon={icon} tone="accent" size={36} /> : <Mark size={46} />}</Patch>
-      </View>
+      {roomy && (
+        <View style={styles.patch}>
+          <Patch size={96}>{icon ? <Icon icon={icon} tone="accent" size={36} /> : <Mark size={46} />}</Patch>
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="title" centered style={styles.words}>
         {title}
       </Text>

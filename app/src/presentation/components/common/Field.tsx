@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { colors, radius, size, space, typography } from '../../theme';
 import Icon, { type IconGlyph } from './Icon';
+import { FocusedFieldContext } from './ScrollArea';
 import Text from './Text';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -20,9 +21,11 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 export default function Field(props: FieldProps): ReactElement {
   const { label, hideLabel, error, hint, icon, suffix, style, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
+  const frame = useRef<View>(null);
+  const focusedField = useContext(FocusedFieldContext);
   const note = error ?? hint;
   return (
-    <View style={[styles.field, style]}>
+    <View ref={frame} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
         <Text aria-hidden variant="label" tone="muted">
           {label}
@@ -40,10 +43,12 @@ export default function Field(props: FieldProps): ReactElement {
           selectionColor={colors.accent}
           onFocus={event => {
             setFocused(true);
+            focusedField.current = frame.current;
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            if (focusedField.current === frame.current) focusedField.current = null;
             onBlur?.(event);
           }}
           style={[styles.input, input.multiline && styles.multiline]}

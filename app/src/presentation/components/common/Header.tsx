@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingLeft: space.xs,
     paddingRight: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   tabHeader: { gap: space.sm, paddingLeft: space.lg, paddingRight: space.lg },
   words: { flex: 1 },

@@ -1,8 +1,8 @@
-import { clamp } from '@pressleaf/core';
 import type { QuiltFacts } from '@pressleaf/core/api';
 import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useContainerSize, type ContainerSize } from '../../hooks/useContainerSize';
 import { colors, radius, space } from '../../theme';
 import QuiltFactsRow from './QuiltFactsRow';
@@ -17,30 +17,23 @@ interface Props {
   readonly short?: boolean;
 }
 
-/** Width over height. */
-const WALL_SHAPE = { min: 1, max: 1.6 };
+/** The most of the screen's height that the quilt takes. */
+const HEIGHT_SHARE = { short: 0.28, full: 0.48 };
 
 /** A quilt hung on the design wall, over its size and counts. */
 export default function QuiltCard({ name, facts, picture, short }: Props): ReactElement {
   const [wall, onLayout] = useContainerSize();
-  const scale =
-    wall && Math.min((wall.width - 2 * space.lg) / facts.widthIn, (wall.height - 2 * space.lg) / facts.heightIn);
-  const size = scale ? { width: facts.widthIn * scale, height: facts.heightIn * scale } : null;
-  const shape = facts.widthIn / facts.heightIn;
+  const tallest = useSafeAreaFrame().height * HEIGHT_SHARE[short ? 'short' : 'full'];
+  const aspectRatio = facts.widthIn / facts.heightIn;
+  const width = wall ? Math.min(wall.width - 2 * space.lg, tallest * aspectRatio) : 0;
   return (
     <View style={styles.card}>
-      <View
-        accessible
-        role="img"
-        aria-label={name}
-        onLayout={onLayout}
-        style={[styles.wall, { aspectRatio: short ? WALL_SHAPE.max : clamp(shape, WALL_SHAPE) }]}
-      >
-        {size &&
+      <View accessible role="img" aria-label={name} onLayout={onLayout} style={styles.wall}>
+        {width > 0 &&
           (typeof picture === 'function' ? (
-            picture(size)
+            picture({ width, height: width / aspectRatio })
           ) : (
-            <WallPicture source={picture} style={{ width: size.width, aspectRatio: shape }} />
+            <WallPicture source={picture} style={{ width, aspectRatio }} />
           ))}
       </View>
       <QuiltFactsRow facts={facts} />
@@ -56,11 +49,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  wall: {
-    width: '100%',
-    overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.wall,
-  },
+  wall: { alignItems: 'center', paddingVertical: space.lg, backgroundColor: colors.wall },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsInTabs } from '../../hooks/useIsInTabs';
 import { colors, size, space } from '../../theme';
 import Header, { type HeaderProps } from './Header';
+import ScrollArea from './ScrollArea';
 
 interface Props extends Partial<HeaderProps> {
   /** Lays the children out as a scrolling column with gutters and gaps. Otherwise they get the bare space. */
@@ -22,13 +23,7 @@ export default function Screen({ title, subtitle, actions, scroll, footer, child
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <Header title={title} subtitle={subtitle} actions={actions} />}
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
+          <ScrollArea contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollArea>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { commonStrings } from '../../strings/common';
 import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
+import ScrollArea from './ScrollArea';
 import Text from './Text';
 
 interface Props {
@@ -67,9 +68,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, chil
           </View>
         </View>
         {height === 'fit' ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
         ) : (
           <View style={styles.bare}>{children}</View>
         )}

@@ -1,5 +1,5 @@
 import { Image, type ImageSource } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius } from '../../theme';
 
@@ -13,13 +13,30 @@ interface Props {
   readonly children?: ReactNode;
 }
 
+const FIRST_RETRY_MS = 2000;
+
+/** An image that fails, as in a tunnel, never tries again by itself. A new key makes it, less and less often. */
+function useRetryKey(): [number, () => void] {
+  const [attempt, setAttempt] = useState(0);
+  const [failedAttempt, setFailedAttempt] = useState<number>();
+  useEffect(() => {
+    if (failedAttempt === undefined) return undefined;
+    const timer = setTimeout(() => setAttempt(failedAttempt + 1), FIRST_RETRY_MS * 2 ** failedAttempt);
+    return () => clearTimeout(timer);
+  }, [failedAttempt]);
+  return [attempt, () => setFailedAttempt(attempt)];
+}
+
 /** A whole quilt, never cropped, on a square of design wall. */
 export default function WallPicture({ source, label = '', small, style, children }: Props): ReactElement {
+  const [retryKey, onError] = useRetryKey();
   return (
     <View aria-hidden={label === ''} style={[styles.wall, small && styles.small, style]}>
       {source && (
         <Image
+          key={retryKey}
           source={source}
+          onError={onError}
           recyclingKey={source.uri}
           // A picture that needs a token is private, and should not outlast its account on the disk.
           cachePolicy={source.headers ? 'memory' : 'memory-disk'}

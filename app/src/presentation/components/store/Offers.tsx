@@ -6,6 +6,7 @@ import { services } from '../../../domain/services';
 import { useSource } from '../../hooks/useSource';
 import { commonStrings } from '../../strings/common';
 import { storeStrings } from '../../strings/store';
+import { colors } from '../../theme';
 import Button from '../common/Button';
 import Card from '../common/Card';
 import type { IconGlyph } from '../common/Icon';
@@ -28,6 +29,7 @@ function OfferRow({ icon, purchase, ...offer }: RowProps): ReactElement {
       subtitle={offer.detail}
       trailing={
         <Button
+          variant="quiet"
           compact
           label={offer.price}
           spokenLabel={storeStrings.buy(offer.name, offer.price)}
@@ -97,4 +99,6 @@ export default function Offers({ onCredited }: { readonly onCredited: () => void
   );
 }
 
-const styles = StyleSheet.create({ price: { minWidth: 80 } });
+const styles = StyleSheet.create({
+  price: { minWidth: 80, borderColor: colors.accent, backgroundColor: colors.accentTint },
+});

@@ -1,3 +1,5 @@
+import { LETTERS_CATEGORY } from '@pressleaf/core';
+import { motifSummaries } from '@pressleaf/library/catalog';
 import type { ReactElement } from 'react';
 import Card from '../../components/common/Card';
 import ListRow from '../../components/common/ListRow';
@@ -22,11 +24,12 @@ function tally<Item>(
 export default function CreditsScreen(): ReactElement {
   const words = accountStrings.credits;
   const { motifs, fabrics } = useCatalog();
+  const letters = motifSummaries.filter(({ category }) => category === LETTERS_CATEGORY);
   return (
     <Screen title={words.title} scroll>
       <Section title={words.artwork}>
         <Card rows>
-          {tally(motifs, motif => motif.artistCredit + motif.license).map(({ key, item, count }) => (
+          {tally([...motifs, ...letters], motif => motif.artistCredit + motif.license).map(({ key, item, count }) => (
             <ListRow key={key} title={item.artistCredit} subtitle={words.motifs(count, item.license)} />
           ))}
         </Card>
