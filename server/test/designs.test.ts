@@ -73,3 +73,8 @@ test('the largest legal design is saved whole, and one piece more is refused by 
   const { body } = await save(quilter, { ...design, placements: [...design.placements, aPiece()] }, 1).expect(422);
   expect(body.message).toContain('4,000 pieces');
 });
+
+test('a million malformed shapes are refused without being looked at', async () => {
+  const { body } = await save(quilter, aDesign({ ownMotifs: Array(1_000_000).fill({}) })).expect(413);
+  expect(body.message).toContain('4,000 pieces');
+});

@@ -7,7 +7,7 @@ import { aMotif, importFabrics, publishPack } from './support/artwork';
 import { aDesign, generate, placementsOf, uploaded } from './support/journeys';
 import { useTestServer } from './support/testServer';
 
-const server = useTestServer({ realRenderer: true });
+const server = useTestServer({ workerOptions: ['-r', '@swc-node/register'] });
 const TODAY = '2028-05-10';
 
 /** What a device learns when it next asks. */

@@ -135,3 +135,10 @@ test('a job cut off by a restart resumes', async () => {
   expect((await patternOnce(again, pattern.id)).status).toBe('ready');
   expect(await gemsOf(again)).toBe(4);
 });
+
+test('a worker that cannot start fails its pattern at no cost, and the server stays up', async () => {
+  await server.restart({ workerOptions: ['-r', './no-such-module'], settings: { PATTERN_TIMEOUT_SEC: '1' } });
+  const quilter = await server.customer('gems-1');
+  expect((await generate(quilter, await uploaded(quilter))).status).toBe('failed');
+  expect(await quote(quilter, {})).toMatchObject({ canGenerate: true, gemBalance: 1 });
+});

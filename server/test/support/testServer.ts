@@ -11,8 +11,8 @@ import { BillingVendor, InstantRenderer, Outbox, RecordingProcessor, TestClock }
 
 interface Options {
   settings?: Settings;
-  /** Draws real patterns and pictures, in worker threads. */
-  realRenderer?: boolean;
+  /** Draws real patterns and pictures, in worker threads with these Node options. */
+  workerOptions?: string[];
   noCardProcessor?: boolean;
 }
 
@@ -31,7 +31,7 @@ export class TestServer {
 
   constructor(private readonly options: Options = {}) {}
 
-  async start({ settings, realRenderer, noCardProcessor } = this.options) {
+  async start({ settings, workerOptions, noCardProcessor } = this.options) {
     const config = readConfig({
       DATA_DIR: this.dataDir,
       PORT: '0',
@@ -48,7 +48,7 @@ export class TestServer {
       clock: this.clock,
       mailer: this.outbox,
       cardProcessor: noCardProcessor ? null : this.processor,
-      renderer: realRenderer ? workerRenderer(config, ['-r', '@swc-node/register']) : this.renderer,
+      renderer: workerOptions ? workerRenderer(config, workerOptions) : this.renderer,
     });
   }
 

@@ -1,4 +1,4 @@
-import { fabricSchema, parseInches, type Fabric } from '@pressleaf/core';
+import { fabricSchema, parseInches } from '@pressleaf/core';
 import { z } from 'zod';
 import { OperatorError } from '../../shared/errors';
 import type { SheetRow } from './sheet';
@@ -15,7 +15,9 @@ function readPrice(cell: string): number {
   const digits = cell.replace(/usd?|\$/gi, '').trim();
   // Three digits after the mark could as well be thousands.
   if (/[.,]\d{3}$/.test(digits)) throw new OperatorError(`the price "${cell}" is ambiguous. Write it like 12.50`);
-  const cents = /^\d{1,4}([.,]\d+)?$/.test(digits) ? Math.round(Number(digits.replace(',', '.')) * 100) : 0;
+  const cents = /^\d{1,4}([.,]\d+)?(E\+0?[0-2])?$/i.test(digits)
+    ? Math.round(Number(digits.replace(',', '.')) * 100)
+    : 0;
   if (cents === 0) throw new OperatorError(`the price "${cell}" is not dollars a yard. Write it like 12.50`);
   return cents;
 }

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { parse } from 'csv-parse/sync';
 import { messageOf, OperatorError } from '../../shared/errors';
 import { looseKey } from '../../shared/text';
@@ -48,6 +49,12 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
+const tidy = (cell: string): string =>
+  stripVTControlCharacters(cell)
+    .normalize()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
 function readRecords(text: string): string[][] {
   const opening = { ...CSV_FORM, to_line: LINES_SEARCHED_FOR_HEADER, skip_records_with_error: true };
   const delimiter = DELIMITERS.find(candidate => parse(text, { ...opening, delimiter: candidate }).some(isHeader));
@@ -55,7 +62,6 @@ function readRecords(text: string): string[][] {
     throw new OperatorError('No header row. Head the columns Manufacturer, SKU, Name, Price, Repeat and Discontinued.');
   }
   try {
-    const tidy = (cell: string): string => cell.normalize().replace(/\s+/g, ' ').trim();
     return parse(text, { ...CSV_FORM, delimiter }).map(cells => cells.map(tidy));
   } catch (cause) {
     throw new OperatorError(`The file is not valid CSV. ${messageOf(cause)}`, { cause });

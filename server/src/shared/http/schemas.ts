@@ -1,5 +1,6 @@
 import { applyDecorators, Body, HttpCode, Query } from '@nestjs/common';
 import { ApiBody, ApiQuery, ApiResponse, type ApiResponseSchemaHost } from '@nestjs/swagger';
+import { LIMITS, TOO_MANY_PIECES } from '@pressleaf/core';
 import { z } from 'zod';
 import { ApiError } from '../errors';
 
@@ -8,7 +9,21 @@ type OpenApiSchema = ApiResponseSchemaHost['schema'];
 export const openApiSchema = (schema: z.ZodType, io: 'input' | 'output'): OpenApiSchema =>
   z.toJSONSchema(schema, { target: 'openapi-3.0', io }) as OpenApiSchema;
 
+/** zod describes every fault that it finds, which for the million that nested lists can hold takes minutes. */
+const MAX_LIST_ENTRIES = 3 * LIMITS.pieces;
+
+function hasTooManyEntries(input: unknown): boolean {
+  let entries = 0;
+  const containers = [input];
+  for (const container of containers) {
+    if (Array.isArray(container) && (entries += container.length) > MAX_LIST_ENTRIES) return true;
+    for (const value of Object.values(container ?? {})) if (value && typeof value === 'object') containers.push(value);
+  }
+  return false;
+}
+
 export function parseInput<Input>(schema: z.ZodType<Input>, value: unknown): Input {
+  if (hasTooManyEntries(value)) throw new ApiError('too_large', `That is too much to take. ${TOO_MANY_PIECES}.`);
   const result = schema.safeParse(value ?? {});
   if (result.success) return result.data;
   const [issue] = result.error.issues;

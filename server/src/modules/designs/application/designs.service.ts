@@ -11,6 +11,12 @@ import { decideSave } from '../domain/save-rule';
 export const versionConflict = (): ApiError =>
   new ApiError('version_conflict', 'This design was changed on another device.');
 
+// Plain SQL, as this is the commonest write: TypeORM puts numbers in the text, and so compiles it anew every time.
+const STORE = `
+  INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document) VALUES (?, ?, ?, 0, ?, ?, ?)
+  ON CONFLICT DO UPDATE SET (version, deleted, contentHash, updatedAt, document)
+    = (excluded.version, 0, excluded.contentHash, excluded.updatedAt, excluded.document)`;
+
 const present = ({ id, ownerId, version, updatedAt, deleted }: DesignRow): DesignVersion => ({
   id,
   ownerId,
@@ -53,9 +59,9 @@ export class DesignsService {
       if (outcome.action === 'conflict') throw versionConflict();
       const { version } = outcome;
       if (stored && outcome.action === 'confirm') return present({ ...stored, version, deleted: false });
-      const row = { id, ownerId, version, deleted: false, contentHash, updatedAt: this.clock.now(), document };
-      await tx.upsert(DesignRow, row, ['id']);
-      return present(row);
+      const updatedAt = this.clock.now();
+      await tx.query(STORE, [id, ownerId, version, contentHash, updatedAt, document]);
+      return present({ id, ownerId, version, deleted: false, contentHash, updatedAt });
     });
   }
 
