@@ -2,7 +2,7 @@ import { defineMotif, rectangle, spline, tufts, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Grassy Bank',
-  tags: ['shore', 'riverbank', 'slope', 'foreground', 'corner', 'grass', 'ground', 'landscape', 'green'],
+  tags: ['shore', 'riverbank', 'slope', 'foreground', 'corner', 'grass', 'ground', 'landscape', 'green', 'easy'],
   sizeIn: 20,
   draw(piece) {
     const frame = rectangle(0, -10, 100, 37);
