@@ -93,6 +93,8 @@ test('the info box lists yardage and cost, and its checks lead to the piece at f
   await phone.expectAccessible();
   await backend.call(`POST /dev/fabrics/${soldOut}`, { body: { discontinued: false } });
 
+  await findings.filter({ hasText: 'Completely hidden' }).getByRole('button', { name: 'Delete 3 pieces' }).tap();
+  await expect(findings).toHaveCount(3);
   await findings.filter({ hasText: 'Outside the quilt' }).getByRole('button').first().tap();
   await expect(editor.selection).toContainText('Simple Tulip: ');
   const shownAt = await editor.onScreen({ x: 60, y: 10 });

@@ -30,14 +30,17 @@ export function duplicateObjects(design: Design, objectIds: ObjectIds, newId: Ne
 }
 
 /** Drawn shapes that nothing uses any more go too. */
-export function deleteObjects(design: Design, objectIds: ObjectIds): Draft {
-  const gone = new Set(objectIds);
-  const placements = design.placements.filter(placement => !gone.has(placement.objectId));
+export function deletePlacements(design: Design, deleted: readonly Placement[]): Draft {
+  const gone = new Set(deleted.map(placement => placement.id));
+  const placements = design.placements.filter(placement => !gone.has(placement.id));
   const used = new Set(placements.map(placement => placement.motifId));
   const kept = design.ownMotifs.filter(motif => used.has(motif.id));
   const ownMotifs = kept.length === design.ownMotifs.length ? design.ownMotifs : kept;
   return { design: { ...design, placements, ownMotifs }, selection: NO_SELECTION };
 }
+
+export const deleteObjects = (design: Design, objectIds: ObjectIds): Draft =>
+  deletePlacements(design, placementsOf(design, objectIds));
 
 export const setLocked = (design: Design, objectIds: ObjectIds, locked: boolean): Design =>
   changeObjects(design, objectIds, () => ({ locked }));

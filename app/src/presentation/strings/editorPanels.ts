@@ -70,11 +70,15 @@ export const panelStrings = {
     open: (summary: string) => `Quilt info: ${summary}`,
     allGood: 'Ready to cut. No problems found.',
     faults: {
-      outside: { title: 'Outside the quilt', message: 'These are left off the guides. Move them in, or delete them.' },
+      outside: {
+        title: 'Outside the quilt',
+        message: 'These lie past the edge or wholly under a border, and are left off the guides.',
+      },
       hidden: { title: 'Completely hidden', message: 'These would be cut and fused, but never seen.' },
       tooSmall: { title: 'Too small to cut', message: 'Enlarge the motif, or stitch or ink these details instead.' },
     },
     faultCount: (fault: string, count: number) => `${fault}: ${counted(count, 'piece')}`,
+    leaveOut: (count: number) => `Delete ${counted(count, 'piece')}`,
     andMore: (count: number) => `and ${count} more`,
     discontinued: { title: 'Discontinued fabric', message: 'Swap it before you order a kit.' },
     fabrics: 'Fabrics',

@@ -1,4 +1,11 @@
-import { checkDesign, selectPiece, type Design, type PieceFault, type PlacedPiece } from '@pressleaf/core';
+import {
+  checkDesign,
+  deletePlacements,
+  selectPiece,
+  type Design,
+  type PieceFault,
+  type PlacedPiece,
+} from '@pressleaf/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -34,6 +41,10 @@ export default function ChecksSection({ stage, design }: StageProps & { readonly
     editor.arrange({ sheet: null, panel: null, mode: 'edit' });
     editor.select(selectPiece(design, placement));
     stage.reveal(bounds);
+  };
+  const leaveOut = (pieces: readonly PlacedPiece[]): void => {
+    const placements = pieces.map(piece => piece.placement);
+    editor.edit(strings.leaveOut(pieces.length), current => deletePlacements(current.design, placements));
   };
   const swapFabric = (fabricId: string): void => {
     editor.arrange({ sheet: null });
@@ -71,6 +82,12 @@ export default function ChecksSection({ stage, design }: StageProps & { readonly
                 {strings.andMore(pieces.length - LISTED)}
               </Text>
             )}
+            <Button
+              compact
+              variant="secondary"
+              label={strings.leaveOut(pieces.length)}
+              onPress={() => leaveOut(pieces)}
+            />
           </Notice>
         );
       })}
