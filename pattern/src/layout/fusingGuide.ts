@@ -30,8 +30,8 @@ function centerMarks(block: Box): Stroke[] {
 /** The whole quilt at full size, the right way round. */
 export function drawFusingGuide(design: Design, { pieces, seams }: Stack, grid: TileGrid): Drawing {
   const strokes = [
-    ...pieces.flatMap(({ edges }) =>
-      edges.map(({ covered, points }): Stroke => ({ kind: covered ? 'ghost' : 'edge', points })),
+    ...pieces.flatMap(({ edges, showing }) =>
+      edges.map(({ covered, points }): Stroke => ({ kind: covered || !showing ? 'ghost' : 'edge', points })),
     ),
     ...seams.filter(seam => !seam.covered).map(({ points }): Stroke => ({ kind: 'seam', points })),
     ...centerMarks(blockBox(design)),

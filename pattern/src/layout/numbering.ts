@@ -5,15 +5,29 @@ import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 import { roomiestSpot, type Spot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import type { Drawing, Label, Stroke } from './drawing';
-import { labelBeside, labelInside, type BoxTest } from './labels';
+import { labelBeside, labelInside } from './labels';
 import type { TileGrid } from './tileGrid';
 
 const INDEX_CELL_IN = 1;
 const POINTS_PER_CHUNK = 12;
 const DOT_ROOM_IN = 0.06;
 const SHORTEST_LEADER_IN = 0.1;
-const NEAR_IN = 0.9;
-const FAR_IN = 4;
+const SAME_PLACE_IN = 0.25;
+
+interface Search {
+  readonly reachIn: number;
+  /** Each includes those after it. */
+  readonly avoid: 'lines' | 'leaders' | 'numbers';
+}
+
+const CLOSE_BY: Search = { reachIn: 0.9, avoid: 'lines' };
+/** In a thicket a number goes further off, then over the lines, and at last wherever no other number is. */
+const SEARCHES: readonly Search[] = [
+  CLOSE_BY,
+  { reachIn: 1.8, avoid: 'lines' },
+  { reachIn: 4, avoid: 'leaders' },
+  { reachIn: 16, avoid: 'numbers' },
+];
 
 interface Chunk {
   readonly box: Box;
@@ -38,6 +52,7 @@ class NumberPlacer implements Drawing {
   private readonly leaders = new BoxIndex<Chunk>(INDEX_CELL_IN);
   private readonly dots = new BoxIndex<{ box: Box }>(INDEX_CELL_IN);
   private readonly taken = new BoxIndex<Label>(INDEX_CELL_IN);
+  private readonly failed = new Set<string>();
 
   constructor(
     lines: readonly Polyline[],
@@ -60,24 +75,25 @@ class NumberPlacer implements Drawing {
     this.dots.add({ box: boxAround(point, DOT_ROOM_IN, DOT_ROOM_IN) });
   }
 
-  /** On blank paper close by, with a line to the piece. */
-  placeNear(text: string, spot: Spot): boolean {
-    return this.callOut(text, spot, NEAR_IN, box => this.isBlank(box) && this.canReach(box, spot.point));
-  }
-
-  /** In a thicket: further off, then over the lines, and at last with its own line passing behind other numbers. */
-  placeAnywhere(text: string, spot: Spot): boolean {
-    return (
-      this.callOut(text, spot, 2 * NEAR_IN, box => this.isBlank(box) && this.canReach(box, spot.point)) ||
-      this.callOut(text, spot, FAR_IN, box => this.isUnlabeled(box) && this.canReach(box, spot.point)) ||
-      this.callOut(text, spot, 4 * FAR_IN, box => !this.taken.some(box) && this.grid.keepsWhole(box))
-    );
-  }
-
-  private callOut(text: string, { point, clearanceIn }: Spot, reachIn: number, isFree: BoxTest): boolean {
+  /** Beside the piece, with a line to it. */
+  callOut(text: string, { point, clearanceIn }: Spot, { reachIn, avoid }: Search): boolean {
+    // A search that failed would fail again from the same place, and a heap of tiny pieces asks thousands of times.
+    const attempt = [
+      reachIn,
+      text.length,
+      Math.round(point.x / SAME_PLACE_IN),
+      Math.round(point.y / SAME_PLACE_IN),
+    ].join();
+    if (this.failed.has(attempt)) return false;
     const min = Math.min(clearanceIn, SHORTEST_LEADER_IN) + SHORTEST_LEADER_IN;
-    const label = labelBeside(text, point, { min, max: reachIn }, isFree);
-    if (!label) return false;
+    const label = labelBeside(text, point, { min, max: reachIn }, box => {
+      if (avoid === 'numbers') return !this.taken.some(box) && this.grid.keepsWhole(box);
+      return (avoid === 'lines' ? this.isBlank(box) : this.isUnlabeled(box)) && this.canReach(box, point);
+    });
+    if (!label) {
+      this.failed.add(attempt);
+      return false;
+    }
     const points = leaderTo(label.box, point);
     this.add(label);
     this.leaders.add(chunkOf(points));
@@ -97,7 +113,7 @@ class NumberPlacer implements Drawing {
   }
 
   private isBlank(box: Box): boolean {
-    return !crosses(this.lines, box) && this.isUnlabeled(box);
+    return this.isUnlabeled(box) && !crosses(this.lines, box);
   }
 
   private canReach(box: Box, from: Point): boolean {
@@ -117,12 +133,12 @@ export function numberPieces(pieces: readonly StackedPiece[], lines: readonly Po
     if (showing && !placer.placeInside(`${number}`, showing)) cramped.push([`${number}`, showing]);
   }
   for (const [, spot] of cramped) placer.reserveDot(spot);
-  for (const [text, spot] of cramped) if (!placer.placeNear(text, spot)) placer.placeAnywhere(text, spot);
+  for (const [text, spot] of cramped) SEARCHES.some(search => placer.callOut(text, spot, search));
 
   // A hidden piece gets only the room that is left, so that a pile does not bury the numbers that matter.
   for (const { number, showing, outline } of pieces) {
     const spot = showing ? null : roomiestSpot(outline);
-    if (spot && !placer.placeInside(`(${number})`, spot)) placer.placeNear(`(${number})`, spot);
+    if (spot && !placer.placeInside(`(${number})`, spot)) placer.callOut(`(${number})`, spot, CLOSE_BY);
   }
   return placer;
 }
