@@ -25,11 +25,15 @@ export default defineMotif({
       const sepal = piece('crest petal', 'orange', leaf(x, 50, bearing, length, 10.6, bend));
       piece('crest light', 'yellow', leaf(x + 2, 50, bearing + 3, length, 6, bend), sepal);
     }
-    const arrow = spline('0,-1.6! 15,-1.6! 12.6,-5! 25,-3 40,0! 25,3 12.6,5! 15,1.6! 0,1.6!');
+    const arrow = spline('0,-1.6! 16,-1.4! 15,-3.8! 25,-2.8 42,0! 25,2.8 15,3.8! 16,1.4! 0,1.6!');
     piece('back tongue', 'indigo', place(arrow, { x: 39, y: 49, turn: -62, scale: 0.9 }));
     piece('front tongue', 'blue', place(arrow, { x: 45, y: 49, turn: -27, scale: 1.08 }));
-    const beak = piece('beak', 'sage', spline('20,62! 23,51 32,45 50,46 72,48 96,46! 74,55 52,60 34,60 24,66!'));
+    const beak = piece(
+      'beak',
+      'sage',
+      spline('18.6,68! 21,53 32,45 50,46 72,48 96,46! 74,55 52,60 34,60 26,62 23,70!'),
+    );
     piece('beak keel', 'teal', spline('22,66! 34,55 56,54 97,46! 70,70!'), beak);
-    piece('beak blush', 'wine', spline('21,68! 27,54 38,49.6 60,50 94,47! 60,36! 14,42!'), beak);
+    piece('beak blush', 'wine', spline('19,70! 26,55 38,49.6 60,50 94,47! 60,36! 14,42!'), beak);
   },
 });

@@ -35,12 +35,7 @@ export default defineMotif({
         place(unite(spathe, spline('-1,10! -13,9 -22,1 -21,-12! 0,-10! 21,-13! 24,-3 19,6 8,8')), pose),
       );
       const face = piece(`${name} spathe`, 'white', place(spathe, pose));
-      piece(
-        `${name} hollow`,
-        'silver',
-        place(spline('-1,10! -10,1 -13,-12! -7,-6! -3,-16 10,-28! 7,-17 7,-8! 15,-13! 11,0'), pose),
-        face,
-      );
+      piece(`${name} hollow`, 'silver', place(spline('-1,10! -8,1 -8,-11 -1,-21 11,-30! 5,-19 5,-9 7,0'), pose), face);
 
       const spadix = piece(`${name} spadix`, 'yellow', place(limb('-1,4,3 -.6,-5,4.8 2,-16,3'), pose));
       piece(`${name} spadix shadow`, 'orange', rim(spadix, -1.6, 0));

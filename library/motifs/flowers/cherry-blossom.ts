@@ -4,7 +4,7 @@ import {
   leaf,
   petal,
   place,
-  scale,
+  polygon,
   spline,
   stretch,
   stroke,
@@ -24,52 +24,50 @@ export default defineMotif({
       'brown',
       weld(
         unite(
-          stroke('0,74,5.4 18,66,4.8! 40,46,4! 62,42,3.2! 82,22,2.4! 100,16,1.2'),
-          stroke('38,48,2.6 36,28,2! 26,10,1.2'),
-          stroke('56,43,2.4 72,58,1.8! 92,62,1.2'),
-          stroke('80,24,1.4 77,8,1.1'),
-          stroke('18,66,1.4 28,76,1.1'),
+          stroke('-4,80,5.4 14,72,4.8! 38,50,4! 60,44,3.2! 82,20,2.4! 102,12,1.2'),
+          stroke('42,49,2.6 40,30,2! 22,6,1.2'),
+          stroke('56,45,2.4 68,60,1.8! 96,66,1.2'),
+          stroke('12,73,1.4 22,82,1.1'),
         ),
         0.9,
       ),
     );
-    piece('branch light', 'bark', stroke('-1,72.4,2.6 18,64,2.6! 30,53,2'), branch);
+    piece('branch light', 'bark', stroke('-5,78.4,2.6 14,70,2.6! 38,48,2.4! 60,42,2! 80,20,1.6'), branch);
     for (const [x, y, bearing, length] of [
-      [10, 69, -112, 19],
-      [52, 40, -72, 24],
-      [82, 24, 32, 21],
-      [46, 54, 74, 23],
+      [5, 75, -112, 18],
+      [59, 43, -96, 22],
+      [86, 26, 42, 20],
     ] as const) {
       piece('young leaf', 'moss', leaf(x, y, bearing, length, 7, 1.4));
     }
     for (const [x, y, bearing] of [
-      [27, 12, -120],
-      [98, 17, -20],
-      [90, 62, 10],
-      [27, 75, 46],
+      [23, 7, -126],
+      [100, 13, -20],
+      [94, 65.6, 10],
+      [21, 81, 46],
     ] as const) {
-      piece('bud', 'pink', petal(x, y, bearing, 9, 6.4));
-      piece('bud cup', 'wine', place(spline('-2,0! 1,-2.4 5,-3! 3,0! 5,3! 1,2.4'), { x, y, turn: bearing }));
+      piece('bud', 'pink', petal(x, y, bearing, 9, 6.6));
+      piece('bud cup', 'wine', place(spline('-2,0! 0,-1.8 3.6,-2.8! 2,0! 3.6,2.8! 0,1.8'), { x, y, turn: bearing }));
     }
-    const notched = spline('0,0! -4.6,-6 -6.6,-12 -5.4,-17 -2,-20! 0,-17! 2.4,-20! 5.6,-16.6 6.4,-12 4.4,-6');
-    for (const [x, y, size, tilt, bearing, fabric] of [
-      [33, 24, 0.7, 0.8, -40, 'pink'],
-      [76, 19, 0.8, 0.86, 24, 'pink'],
-      [68, 52, 0.86, 0.9, 50, 'white'],
-      [36, 51, 0.98, 1, -8, 'pink'],
+    const notched = spline('0,0! -6.2,-10 -5.6,-16 -1.8,-19.4! 0,-17.2! 2,-19.4! 5.8,-15.6 6,-10');
+    for (const [x, y, size, tilt, bearing] of [
+      [35, 23, 0.72, 0.8, -40],
+      [78, 22, 0.84, 0.9, 24],
+      [72, 61, 0.8, 0.86, 50],
+      [30, 57, 0.96, 1, -8],
     ] as const) {
       const whorl = (shape: Region): Region =>
-        place(stretch(unite(circle(0, 0, 2.4), ...[0, 70, 146, 214, 290].map(each => turn(shape, each))), 1, tilt), {
+        place(stretch(unite(circle(0, 0, 2.6), ...[0, 70, 146, 214, 290].map(each => turn(shape, each))), 1, tilt), {
           x,
           y,
           turn: bearing,
           scale: size,
         });
-      piece('blossom edge', fabric === 'pink' ? 'coral' : 'pink', whorl(turn(scale(notched, 1.04), 7)));
-      piece('blossom', fabric, whorl(notched));
-      piece('blossom blush', fabric === 'pink' ? 'white' : 'pink', whorl(leaf(0, 0, -90, 14, 7)));
-      piece('stamens', 'wine', whorl(unite(stroke('0,0,1.4 0,-7,1.3'), circle(0, -7.6, 1.3))));
-      piece('blossom center', 'yellow', circle(x, y, 1.6 * size));
+      piece('blossom shadow', 'coral', whorl(petal(0, 0, -76, 17, 10)));
+      piece('blossom', 'pink', whorl(notched));
+      piece('blossom light', 'white', whorl(polygon('0,0 -2.8,-5 0,-14 2.8,-5')));
+      piece('stamens', 'wine', whorl(petal(0, 0, -54, 8, 2.2)));
+      piece('blossom center', 'yellow', circle(x, y, 1.7 * size));
     }
   },
 });

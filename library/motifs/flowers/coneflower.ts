@@ -35,20 +35,20 @@ export default defineMotif({
     }
     const bloom = (name: string, pose: Pose, back: string[], middle: string[], front: string[]): void => {
       const skirt = (rays: string[]): Region => place(unite(ellipse(0, -1, 9, 3), ...rays.map(ray => limb(ray))), pose);
-      piece(`${name} back petals`, 'plum', skirt(back));
-      piece(`${name} middle petals`, 'magenta', skirt(middle));
+      piece(`${name} back petals`, 'magenta', skirt(back));
+      piece(`${name} middle petals`, 'coral', skirt(middle));
       const near = piece(`${name} front petals`, 'pink', skirt(front));
       piece(
         `${name} petal shading`,
-        'coral',
-        place(unite(ellipse(0, 0, 13, 6), ...front.map(ray => scale(grow(stroke(ray), -2.2), 0.94))), pose),
+        'magenta',
+        place(unite(ellipse(0, 0, 13, 6), ...front.map(ray => scale(grow(stroke(ray), -2.9), 0.8))), pose),
         near,
       );
       const cone = spline('-12,0 -10,-9 -5,-15 0,-16.4 5,-15 10,-9 12,0 0,4');
       piece(
         `${name} cone spines`,
         'orange',
-        place(unite(cone, tufts('-9,-1 -7,-9 0,-13 7,-9 9,-1', 11, -185, 5, 6, 3.2)), pose),
+        place(unite(cone, tufts('-9,-1 -7,-9 0,-13 7,-9 9,-1', 13, -185, 5, 5.2, 2.8)), pose),
       );
       piece(
         `${name} cone`,

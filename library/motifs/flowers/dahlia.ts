@@ -2,11 +2,11 @@ import {
   circle,
   defineMotif,
   ellipse,
-  grow,
   mirror,
   place,
+  polygon,
   range,
-  rectangle,
+  scale,
   seededRandom,
   spline,
   star,
@@ -42,18 +42,18 @@ export default defineMotif({
       { x: 38, y: 93, turn: -80 },
       { x: 56, y: 93, turn: 108, scale: 0.9 },
     ]) {
-      const shape = piece('leaf', 'forest', place(blade, pose));
-      piece('leaf light', 'green', place(rectangle(0, -31, 10, 32), pose), shape);
+      piece('leaf', 'forest', place(blade, pose));
+      piece('leaf vein', 'moss', place(stroke('0,1,1.6 0,-12,1.6 0,-26,0'), pose));
     }
     piece('bud', 'scarlet', ellipse(87, 68, 6.6, 5.6, 35));
     piece('bud sepals', 'forest', unite(circle(84, 72, 2.6), tufts('83,71.6 85,73', 4, -130, 20, 8, 3.6)));
 
     // Each tier sits a little higher than the last, which domes the bloom and tips it to the light.
     const tiers = [
-      [14, 41, 'wine', 'red'],
+      [12, 41, 'scarlet', 'wine'],
       [12, 33, 'coral', 'wine'],
-      [11, 25, 'dawn', 'scarlet'],
-      [9, 16.6, 'yellow', 'orange'],
+      [9, 25, 'pink', 'red'],
+      [7, 16.6, 'dawn', 'scarlet'],
     ] as const;
     tiers.forEach(([count, reach, fabric, hollow], level) => {
       const random = seededRandom(level + 3);
@@ -61,13 +61,17 @@ export default defineMotif({
       const quill = spline('0,0! 18,-4.6 30,-6.6 36,-4.4 41,0! 36,4.4 30,6.6 18,4.6');
       const poses = range(count).map(index => ({
         turn: ((index + level / 2) * 360) / count + random() * 7,
-        scale: (reach / 41) * (0.95 + random() * 0.1),
+        scale: (reach / 41) * (0.93 + random() * 0.14),
       }));
       const whorl = (shape: Region): Region =>
         unite(...poses.map(each => place(stretch(shape, 1, 1 + level * 0.2), each)));
       const petals = unite(circle(0, 0, reach * 0.6), whorl(quill));
       const tilt = (shape: Region): Region => place(stretch(shape, 1, 0.92), pose);
-      piece(`tier ${level + 1} hollows`, hollow, tilt(grow(petals, level ? 0.9 : -0.6)));
+      piece(
+        `tier ${level + 1} hollows`,
+        hollow,
+        tilt(level ? scale(petals, 1 + 1.6 / reach) : unite(circle(0, 0, 30), whorl(polygon('26,-6 39.6,0 26,6')))),
+      );
       piece(`tier ${level + 1} petals`, fabric, tilt(subtract(petals, whorl(spline('24,0! 31,-2.2 36.4,0! 31,2.2')))));
     });
     piece('heart', 'scarlet', turn(star(40.8, 33.8, 8, 7, 4.6), 10, 40.8, 33.8));

@@ -1,7 +1,7 @@
 import {
   circle,
   defineMotif,
-  grow,
+  ellipse,
   leaf,
   place,
   radial,
@@ -41,28 +41,19 @@ export default defineMotif({
       piece('leaf veins', fabric === 'moss' ? 'forest' : 'lime', place(veins, pose));
     }
     const bract = spline('0,1! -8,-7 -12.4,-17 -10,-25 -3,-29! 0,-25.6 3,-29.4! 10.6,-24 12,-16 7,-7');
-    const ribs = unite(
-      circle(0, 0, 5),
-      leaf(0, 0, -90, 22, 2.6),
-      leaf(0, 0, -106, 21, 2.4, -1.8),
-      leaf(0, 0, -74, 21, 2.4, 1.8),
-    );
+    const ribs = unite(circle(0, 0, 5), leaf(0, 0, -100, 22, 3, -1.8), leaf(0, 0, -80, 20, 3, 1.8));
     const pair = (shape: Region): Region => unite(circle(0, 0, 3), shape, scale(turn(shape, 174), 0.94));
     for (const [name, pose, tilt] of [
-      ['far bloom', { x: 70, y: 33, turn: 30, scale: 0.86 }, 0.86],
+      ['far bloom', { x: 71, y: 31, turn: 8, scale: 0.84 }, 0.86],
       ['near bloom', { x: 31, y: 56, turn: -14 }, 1],
     ] as const) {
       const lay = (shape: Region, bearing = 0): Region => place(stretch(turn(shape, bearing), 1, tilt), pose);
       for (const bearing of [90, 0]) {
-        piece(`${name} petal shadows`, 'mist', lay(pair(grow(bract, 0.4)), bearing + 5));
+        piece(`${name} petal shadows`, 'mist', lay(pair(ellipse(2.4, -15, 11.6, 11)), bearing));
         piece(`${name} petals`, 'white', lay(pair(bract), bearing));
-        piece(
-          `${name} notch`,
-          'wine',
-          lay(pair(spline('-4.6,-28.6! -3,-29.6! 0,-26.4 3,-30! 5,-28.8! 3,-24.6 0,-22.4! -3,-24.6')), bearing),
-        );
+        piece(`${name} notch`, 'wine', lay(pair(ellipse(0, -28, 5, 4.4)), bearing), lay(pair(bract), bearing));
       }
-      piece(`${name} ribs`, 'pink', unite(lay(pair(ribs)), lay(pair(ribs), 90)));
+      piece(`${name} ribs`, 'silver', unite(lay(pair(ribs)), lay(pair(ribs), 90)));
       piece(`${name} center`, 'moss', lay(unite(circle(0, 0, 4), radial(circle(4, 0, 2), 8))));
       piece(`${name} florets`, 'yellow', lay(unite(circle(0, 0, 1.4), radial(circle(2.3, 0, 1.3), 5))));
     }

@@ -1,4 +1,4 @@
-import { circle, defineMotif, mirror, place, puff, radial, spline, stroke, unite } from '../../src/kit';
+import { circle, defineMotif, mirror, place, radial, spline, stroke, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Hydrangea',
@@ -19,10 +19,15 @@ export default defineMotif({
       piece('leaf', 'forest', place(blade, pose));
       piece('leaf veins', 'moss', place(veins, pose));
     }
-    piece('shaded florets', 'steel', puff('50,10 74,17 83,38 74,57 50,63 26,57 17,38 26,17', 17, 5.4));
-    const sepal = spline('0,0! -4.4,-4.4 -4,-8.4 0,-11! 4.2,-8.2 4.4,-4.4');
+    piece('shaded florets', 'indigo', spline('50,7 74,15 84,38 74,58 50,64 26,58 16,38 26,15'));
+    const sepal = spline('0,0! -4.8,-7 0,-12! 4.8,-7');
     const floret = unite(circle(0, 0, 2.4), radial(sepal, 4));
     const florets = [
+      [62, 60, 20, 0.8, 'slate'],
+      [38, 61, 50, 0.8, 'slate'],
+      [40, 22, 40, 0.8, 'slate'],
+      [80, 48, 0, 0.7, 'slate'],
+      [19, 27, 10, 0.7, 'slate'],
       [26, 19, 20, 0.9, 'lilac'],
       [61, 11, 50, 0.9, 'lilac'],
       [82, 36, 10, 0.9, 'plum'],
@@ -39,7 +44,8 @@ export default defineMotif({
     ] as const;
     for (const [x, y, bearing, size, fabric] of florets) {
       piece('floret', fabric, place(floret, { x, y, turn: bearing, scale: size }));
-      piece('floret eye', fabric === 'blue' || fabric === 'plum' ? 'white' : 'indigo', circle(x, y, 1.4));
+      if (fabric !== 'slate')
+        piece('floret eye', fabric === 'blue' || fabric === 'plum' ? 'white' : 'indigo', circle(x, y, 1.4));
     }
   },
 });

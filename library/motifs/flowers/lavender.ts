@@ -46,7 +46,7 @@ export default defineMotif({
       ),
     );
     spikes.forEach((guide, index) => {
-      const whorls = along(guide, 6);
+      const whorls = along(guide, 7);
       const buds = (spreads: number[], length: number, width: number): Region =>
         unite(
           stroke(guide.replace(' ', ',1.3 ')),
@@ -56,13 +56,13 @@ export default defineMotif({
             ),
           ),
         );
-      piece('dark buds', index < 2 ? 'plum' : 'purple', buds([-58, 58], 9.4, 5));
+      piece('dark buds', index < 2 ? 'plum' : 'purple', buds([-46, 46], 9, 4.8));
       piece(
         'light buds',
         'lilac',
         unite(
           stroke(guide.replace(' ', ',1 ')),
-          ...whorls.map(({ x, y, degrees }, level) => petal(x, y, degrees + (level % 2 ? 16 : -16), 6.4, 3.6)),
+          ...whorls.map(({ x, y, degrees }, level) => petal(x, y, degrees + (level % 2 ? 26 : -26), 6.4, 3.4)),
         ),
       );
     });

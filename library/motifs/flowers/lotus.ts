@@ -78,11 +78,14 @@ export default defineMotif({
       piece(
         `${name} glow`,
         glow,
-        unite(circle(46, 54, reach * 0.66), tufts('45,54 47,54', 4, bearing - 15, bearing + 15, reach, 9, 0, reach)),
+        unite(
+          circle(46, 54, reach * 0.56),
+          tufts('45,54 47,54', 3, bearing - 12, bearing + 12, reach, reach / 4, 0, reach),
+        ),
         grow(shape, -1.1),
       );
     };
-    piece('far petals', 'magenta', unite(spline('46,50! 27,28 28,6! 44,20'), spline('45,50! 50,18 66,6! 66,30')));
+    piece('far petals', 'wine', unite(spline('46,50! 27,28 28,6! 44,20'), spline('45,50! 50,18 66,6! 66,30')));
     bloomPetal('back petal', '46,50! 34,26 38,11 47,0! 56,12 58,28', 'coral', 'pink', -90, 45);
     bloomPetal('back left petal', '46,52! 22,42 13,28 11,14! 28,20 40,33', 'coral', 'pink', -132, 46);
     bloomPetal('back right petal', '46,52! 53,32 66,20 83,16! 80,30 70,43', 'coral', 'pink', -46, 46);
@@ -92,6 +95,6 @@ export default defineMotif({
     bloomPetal('low right petal', '46,53! 60,42 77,39 93,42! 82,53 64,57', 'coral', 'pink', -9, 41);
     bloomPetal('left petal', '47,55! 30,50 22,38 22,24! 35,30 45,41', 'pink', 'white', -130, 28);
     bloomPetal('right petal', '45,55! 48,40 58,30 71,25! 70,39 62,50', 'pink', 'white', -50, 28);
-    bloomPetal('front petal', '46,56 36,50 37,39 47,29! 56,40 56,50', 'coral', 'pink', -90, 24);
+    bloomPetal('front petal', '46,57 37,52 36,43 42,35 47,30! 51,35 57,43 56,52', 'coral', 'white', -90, 19);
   },
 });

@@ -1,9 +1,8 @@
 import {
-  along,
   circle,
   defineMotif,
+  flip,
   leaf,
-  mix,
   petal,
   place,
   range,
@@ -27,26 +26,26 @@ export default defineMotif({
       'moss',
       weld(
         unite(
-          stroke('52,12,1.6 48,60,2.4 50,112,3'),
-          stroke('50,108,1.6 36,98,1.4 25,86,1.4'),
-          stroke('50,104,1.6 63,94,1.4 74,80,1.4'),
+          stroke('53,10,1.6 48,60,2.4 50,112,3'),
+          stroke('50,109,1.6 36,101,1.4 24,91,1.4'),
+          stroke('50,105,1.6 63,97,1.4 75,86,1.4'),
         ),
         0.7,
       ),
     );
     for (const pose of [
-      { x: 25, y: 86, turn: -40 },
-      { x: 74, y: 80, turn: 36, scale: 0.92 },
+      { x: 24, y: 91, turn: -44 },
+      { x: 75, y: 86, turn: 40, scale: 0.92 },
     ]) {
       const hand = (length: number, width: number): Region =>
         place(
           stretch(
             unite(
               circle(0, 0, 1.8),
-              ...range(9).map(index =>
+              ...range(7).map(index =>
                 turn(
                   spline(`0,0! ${length * 0.64},${-width / 2} ${length},0! ${length * 0.64},${width / 2}`),
-                  126 + index * 36,
+                  138 + index * 44,
                 ),
               ),
             ),
@@ -55,41 +54,38 @@ export default defineMotif({
           ),
           pose,
         );
-      piece('leaf', 'forest', hand(21, 6));
-      piece('leaf veins', 'lime', hand(13, 1.5));
+      piece('leaf', 'forest', hand(22, 6));
+      piece('leaf veins', 'moss', hand(15, 1.6));
     }
     piece(
       'green tip',
       'sage',
       unite(
-        leaf(52, 16, -84, 18, 6),
-        ...[8, 13].flatMap(y => [-130, -44].map(bearing => petal(52.4, y, bearing, y / 3 + 3.4, 3.2))),
+        leaf(52.6, 14, -80, 15, 5),
+        ...[7, 12].flatMap(y => [-126, -40].map(bearing => petal(53.2, y, bearing, y / 3 + 3, 3))),
       ),
     );
-    piece('shaded florets', 'indigo', stroke('52,15,5 49.4,40,15 48,66,18'));
-    along('48,66 49,42 52,17', 7).forEach(({ x, y, t }, level) => {
-      const size = mix(1, 0.5, t);
-      const lift = y - Math.sin(t * Math.PI) * 3.4;
-      const poses = [
-        { x: x - 10 * size, y: lift - 2, turn: 52, scale: size },
-        { x: x + 10 * size, y: lift - 1, turn: -56, scale: size },
-      ];
-      const keel = spline('0,-2 4.2,0 4,5 0,8.4! -4,5 -4.2,0');
-      const banner = spline('0,2! -5,-1 -4.4,-5.4 0,-5.4! 4.4,-5.4 5,-1');
-      const front = { x: x + (level % 2 ? 1.2 : -1.2), y: lift + 1, turn: level % 2 ? -8 : 8, scale: size };
-      piece(
-        'banners',
-        level > 3 ? 'white' : 'lilac',
-        weld(
-          unite(
-            stroke(`${x - 8 * size},${lift - 3},2 ${x + 8 * size},${lift - 2},2`),
-            ...[...poses, front].map(pose => place(banner, pose)),
-          ),
-          0.4,
-        ),
-      );
-      for (const pose of poses) piece('side floret', level % 2 ? 'blue' : 'plum', place(keel, pose));
-      piece('front floret', 'blue', place(scale(keel, 0.9), front));
-    });
+
+    piece('far florets', 'indigo', stroke('52.4,13,3 50,32,13 48.4,52,20 48,66,17'));
+    const sideKeel = spline('-1,0! 7,-1.6 13,-3.4 18,-3.6! 16,3 10,4.4 5,1.6 -1,1.6!');
+    const sideBanner = spline('-1,0! 5,-2 7,-7.6 11,-9 12,-5 11,0! -1,1.6!');
+    for (const [x, y, size, fabric] of [
+      [52, 16, 0.46, 'lilac'],
+      [51, 22.6, 0.58, 'plum'],
+      [50, 30.6, 0.7, 'blue'],
+      [49.2, 40, 0.82, 'blue'],
+      [48.4, 51, 0.92, 'blue'],
+      [48, 63, 1, 'blue'],
+    ] as const) {
+      const whorl = (shape: Region): Region => place(shape, { x, y, scale: size, turn: 9 - y / 6 });
+      const bothSides = (shape: Region): Region =>
+        unite(turn(shape, size * 50 - 28), flip(turn(scale(shape, 0.94), size * 50 - 42)));
+      piece('side banners', size < 0.6 ? 'white' : 'sky', whorl(bothSides(sideBanner)));
+      piece('side florets', fabric, whorl(bothSides(sideKeel)));
+      const lean = Math.cos(y * 0.34) * 3;
+      const front = (shape: Region): Region => whorl(place(shape, { x: lean, y: 1, turn: -lean * 7 }));
+      piece('front banner', 'white', front(spline('0,3! -4.6,-1 -3.6,-5 0,-4.6! 3.6,-5 4.6,-1')));
+      piece('front floret', 'plum', front(spline('0,-1.4 4.6,1 4,6 0,9! -4,6 -4.6,1')));
+    }
   },
 });

@@ -39,11 +39,16 @@ export default defineMotif({
     cupped('right petal', '48,50! 64,31 80,29 93,37! 86,52 70,59', 'silver', -6, 1);
     cupped('low left petal', '50,46! 49,68 39,79 24,81! 20,67 28,53', 'mist', 5, -8);
     cupped('low right petal', '46,46! 68,51 78,63 76,77! 60,79 47,69', 'mist', -4, -8);
-    cupped('inner left petal', '48,56! 31,49 24,34 27,19! 40,23 49,36', 'cream', 3, 2);
-    cupped('inner right petal', '48,56! 48,36 58,22 72,19! 75,35 67,50', 'cream', -3, 2);
+    piece(
+      'cup shadow',
+      'mist',
+      unite(spline('48,58! 29,51 22,34 26,17! 41,21 50,34'), spline('48,58! 47,34 57,20 73,17! 77,35 69,52')),
+    );
+    cupped('inner left petal', '48,56! 31,49 24,34 27,19! 40,23 49,36', 'parch', 3, 2);
+    cupped('inner right petal', '48,56! 48,36 58,22 72,19! 75,35 67,50', 'parch', -3, 2);
     piece('stamens', 'rust', unite(ellipse(49, 48, 8, 5), tufts('44,48 49,46 54,48', 9, -190, 10, 8, 3)));
     const cone = piece('cone', 'gold', puff('49.6,29 53.6,35 54,44 49,47 44.6,44 45,35', 12, 1.9, 0.1));
-    piece('cone light', 'yellow', ellipse(47, 35, 4, 8, 10), cone);
+    piece('cone light', 'yellow', rim(cone, 3.4, 1));
     const front = piece('front petal', 'white', spline('29,48! 40,50 50,49 60,50 70,47! 64,60 50,65 36,60'));
     piece('front petal shadow', 'silver', rim(front, -1, -3.6));
   },

@@ -74,12 +74,12 @@ export default defineMotif({
     tier(
       'inner ruffle',
       'coral',
-      'magenta',
+      'wine',
       '24,44 24,35 29,33 33,37! 37,34 42,37! 47,34 52,37! 57,32 63,34 65,44 44,58',
       0.7,
     );
-    tier('left petal', 'pink', 'coral', '42,62! 26,59 16,50 12,38 16,36 20,39! 25,37 29,42! 35,42 40,50', 0.72);
-    tier('right petal', 'pink', 'coral', '46,62! 49,48 55,42 60,42! 63,37 69,38! 73,35 76,39 72,51 62,60', 0.72);
+    tier('left petal', 'pink', 'magenta', '42,62! 26,59 16,50 12,38 16,36 20,39! 25,37 29,42! 35,42 40,50', 0.68);
+    tier('right petal', 'pink', 'magenta', '46,62! 49,48 55,42 60,42! 63,37 69,38! 73,35 76,39 72,51 62,60', 0.7);
     const front = piece(
       'front petal',
       'pink',

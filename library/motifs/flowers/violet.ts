@@ -44,7 +44,7 @@ export default defineMotif({
     );
     for (const [fabric, x, y, bearing] of [
       ['forest', 28, 74, -66],
-      ['green', 69, 78, 72],
+      ['forest', 69, 78, 72],
     ] as const) {
       const pose = { x, y, turn: bearing };
       piece('leaf', fabric, place(heart, pose));
@@ -60,13 +60,13 @@ export default defineMotif({
     ] as const) {
       piece(
         `${name} top petals`,
-        'indigo',
-        place(unite(circle(0, 0, 3), petal(0, 0, -118, 24, 14, 2), petal(0, 0, -60, 23, 14, -2)), pose),
+        'plum',
+        place(unite(circle(0, 0, 3), petal(0, 0, -122, 25, 14), petal(0, 0, -58, 24, 14)), pose),
       );
       piece(
         `${name} top light`,
-        'plum',
-        place(unite(circle(0, 0, 3), petal(0, 0, -113, 23, 11, 2), petal(0, 0, -65, 22, 11, -2)), pose),
+        'lilac',
+        place(unite(circle(0, 0, 3), leaf(0, 0, -120, 20, 5, 1), leaf(0, 0, -60, 19, 5, -1)), pose),
       );
       piece(
         `${name} side petals`,

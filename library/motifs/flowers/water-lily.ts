@@ -4,9 +4,9 @@ import {
   move,
   place,
   polygon,
-  rectangle,
   rim,
   spline,
+  stroke,
   subtract,
   tufts,
   turn,
@@ -19,8 +19,17 @@ export default defineMotif({
   tags: ['pond', 'lake', 'lily pad', 'white', 'pink', 'nymphaea', 'monet', 'summer', 'floating'],
   sizeIn: 14,
   draw(piece) {
-    const farPad = piece('far pad', 'forest', subtract(ellipse(76, 48, 27, 10, -3), polygon('82,48 106,43 106,52')));
-    piece('far pad light', 'moss', rim(farPad, 0, 2), rectangle(50, 30, 50, 14));
+    piece(
+      'ripples',
+      'sea',
+      unite(
+        ellipse(48, 64, 46, 14),
+        stroke('-8,68,0 20,70,4 50,70,0'),
+        stroke('50,72,0 80,72,4 104,70,0'),
+        stroke('20,80,0 46,78.6,4 78,80,0'),
+      ),
+    );
+    piece('far pad', 'forest', subtract(ellipse(80, 54, 22, 9, -3), polygon('86,54 104,57 100,62')));
     const pad = subtract(
       spline('2,58 14,47 44,43 74,48 86,59 76,70 58,74 40,75 16,70'),
       spline('52,60! 72,76! 54,80!'),
@@ -109,9 +118,13 @@ export default defineMotif({
         spline('46,50! 37,58 42,68! 52,60'),
       ),
     );
-    for (const outline of ['46,54! 30,52 18,40! 34,41', '46,54! 58,42 75,40! 63,52', '46,56 38.6,51 46.6,40! 54,51']) {
+    for (const outline of [
+      '46,54! 30,52 18,40! 34,41',
+      '46,54! 58,42 75,40! 63,52',
+      '46,56 39,52 41,45 46.6,39! 52,45 54,52',
+    ]) {
       const shape = piece('front petal', 'white', spline(outline));
-      piece('front petal shadow', 'lilac', rim(shape, 0.6, -3));
+      piece('front petal shadow', 'silver', rim(shape, 0.6, -3));
     }
   },
 });
