@@ -76,7 +76,7 @@ describe('motif search', () => {
   });
 
   it('keeps each bundled motif in sight at every keystroke of its title', () => {
-    const library = listMotifs({ ...aBundle(), motifSummaries: bundledMotifs }, new Map());
+    const library = listMotifs({ motifSummaries: bundledMotifs }, new Map());
     const index = motifIndex(library);
     const lost = library.flatMap(motif =>
       [...motif.title]

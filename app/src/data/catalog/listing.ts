@@ -6,7 +6,10 @@ import type { AddedMotif, Bundle, ListedMotif } from './types';
 const NEW_SPAN_MS = 3 * millisecondsInWeek;
 
 /** Each motif once. When the app bundles one that came in a pack, it keeps its place on that pack's shelf. */
-export function listMotifs(bundle: Bundle, added: ReadonlyMap<string, AddedMotif>): ListedMotif[] {
+export function listMotifs(
+  bundle: Pick<Bundle, 'motifSummaries'>,
+  added: ReadonlyMap<string, AddedMotif>,
+): ListedMotif[] {
   const merged = new Map<string, AddedMotif>();
   for (const motif of bundle.motifSummaries) merged.set(motif.id, { ...motif, pack: null });
   let latest = 0;

@@ -22,7 +22,7 @@ export default function FabricSwatch({ fabricId, size }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.swatch, { width: size, height: size, borderRadius, backgroundColor }]}>
       {tile !== undefined && (
-        <Image source={tile} recyclingKey={fabricId} alt="" style={{ width: tileSide, height: tileSide }} />
+        <Image source={tile} recyclingKey={fabricId} style={{ width: tileSide, height: tileSide }} />
       )}
     </View>
   );

@@ -29,13 +29,12 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
       onPreview={() => onPreview(motif)}
       style={[styles.tile, { width: side }]}
     >
-      <View style={[styles.mat, { height: side }]}>
+      <View aria-hidden style={[styles.mat, { height: side }]}>
         <Image
           source={currentCatalog().motifThumbnail(motif.id)}
           recyclingKey={motif.id}
           contentFit="contain"
           loading="eager"
-          alt=""
           style={styles.picture}
         />
         {motif.isNew && (

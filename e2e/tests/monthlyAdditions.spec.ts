@@ -1,0 +1,156 @@
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { addMotif, newDesign } from '@pressleaf/core';
+import fox from '@pressleaf/library/catalog/motifs/red-fox.json';
+import type { Backend } from '../support/Backend';
+import { EditorDriver } from '../support/EditorDriver';
+import { expect, test as shared } from '../support/fixtures';
+import { readPdf } from '../support/patternFiles';
+import type { Phone } from '../support/Phone';
+import { expectPicture, holdForPreview, motifTile } from '../support/pickers';
+import { pdfPage } from '../support/quilts';
+
+// Overriding a worker fixture gives these tests a worker and a server of their own, so no other test meets their packs.
+const test = shared.extend({ backend: [({ backend }, run) => run(backend), { scope: 'worker' }] });
+
+const admin = ({ dataDir }: Backend, ...words: string[]) =>
+  promisify(execFile)('npm', ['run', '--silent', 'admin', '--', ...words], {
+    cwd: path.resolve(__dirname, '../..'),
+    env: { ...process.env, DATA_DIR: dataDir },
+  });
+
+/** A pack of one motif, released in June 2026 and so published late. */
+async function publishPack(backend: Backend, packTitle: string, motifTitle: string) {
+  const motif = { ...fox, id: `added-${randomUUID()}`, title: motifTitle, tags: ['tundra'] };
+  const folder = test.info().outputPath(motif.id);
+  await mkdir(folder);
+  await writeFile(path.join(folder, `${motif.id}.json`), JSON.stringify(motif));
+  const details = { title: packTitle, date: '2026-06-01', credit: 'Pressleaf Studio', license: fox.license };
+  await admin(
+    backend,
+    'packs',
+    'publish',
+    folder,
+    ...Object.entries(details).map(([name, value]) => `--${name}=${value}`),
+  );
+  return motif;
+}
+
+const returnToApp = (phone: Phone) => phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+const foxOutline = (phone: Phone) =>
+  phone.page.getByTestId('canvas').locator(`path[d="${fox.pieces[0]?.pathData}"]`).first();
+
+test('A pack published while the app runs shows under New, lasts without the server, and makes a pattern', async ({
+  phone,
+  backend,
+}) => {
+  const editor = new EditorDriver(phone);
+  await phone.signIn({ gems: 1 });
+  await editor.start();
+  const motif = await publishPack(backend, 'Far North', 'Tundra Vixen');
+  await returnToApp(phone);
+
+  await phone.tap('Motifs');
+  await phone.tap(/^New · \d+$/);
+  const tile = phone.button(/^Tundra Vixen, \d+ pieces, new$/);
+  await expect(async () => {
+    await phone.page.getByTestId('tiles').hover();
+    await phone.page.mouse.wheel(0, 400);
+    await expect(phone.heading('Far North')).toBeAttached({ timeout: 500 });
+  }).toPass();
+  await expect(phone.heading('Far North').locator('..')).toContainText('June 2026');
+  await tile.tap();
+  await expect(editor.selection).toHaveText('Tundra Vixen');
+  expect((await editor.saved()).placements[0]?.motifId).toBe(motif.id);
+
+  await phone.setServerReachable(false);
+  await phone.restart();
+  await editor.open('Test Quilt');
+  await expect(foxOutline(phone)).toBeAttached();
+  await phone.tap('Motifs');
+  await phone.field('Search motifs').fill('tundra vixens');
+  await expectPicture(tile);
+  await phone.tap('Close');
+
+  await phone.setServerReachable(true);
+  await phone.tap('Generate Pattern');
+  await phone.tap('Generate');
+  await expect(pdfPage(phone)).toBeVisible();
+  expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toContain('Tundra Vixen');
+});
+
+test('A design keeps a motif that the device lacks, and draws it on reconnecting, whatever the clock says', async ({
+  phone,
+  backend,
+}) => {
+  const editor = new EditorDriver(phone);
+  await phone.setServerReachable(false);
+  await phone.page.clock.install({ time: '2040-01-01' });
+  const motif = await publishPack(backend, 'Night Walks', 'Midnight Prowler');
+  const blank = newDesign({
+    id: randomUUID(),
+    name: 'From Elsewhere',
+    blockWidthIn: 20,
+    blockHeightIn: 20,
+    backgroundFabricId: 'dawn',
+  });
+  const { design } = addMotif(blank, motif, { x: 10, y: 10 }, randomUUID);
+  await editor.load(design);
+  await editor.addBorder();
+  await expect(foxOutline(phone)).not.toBeAttached();
+  expect(await editor.saved()).toMatchObject({ borders: [{}], placements: design.placements });
+
+  await phone.setOffline(true);
+  await phone.setServerReachable(true);
+  await phone.setOffline(false);
+  await expect(foxOutline(phone)).toBeAttached();
+  await phone.tap('Motifs');
+  await phone.field('Search motifs').fill('prowler');
+  await expect(motifTile(phone, motif.title)).toHaveAccessibleName(/new$/);
+
+  await test.step('retiring it empties the picker but not the design', async () => {
+    await admin(backend, 'packs', 'retire', motif.id);
+    await returnToApp(phone);
+    await expect(motifTile(phone, motif.title)).toBeHidden();
+    await expect(foxOutline(phone)).toBeAttached();
+  });
+});
+
+test('A supplier’s fabrics, prices and discontinuations arrive at launch and last without the server', async ({
+  phone,
+  backend,
+}) => {
+  const folder = test.info().outputPath();
+  const sheet = path.join(folder, 'fabrics.csv');
+  const rows = [
+    'manufacturer,SKU,name,price,repeat,discontinued',
+    'Example Mills,00412,Harbor Dots,$17.25,8,no',
+    'Pressleaf Batiks,PL-1101,Poppy Field,$9.75,8,yes',
+  ];
+  await writeFile(sheet, rows.join('\n'));
+  await copyFile(require.resolve('@pressleaf/library/catalog/fabrics/navy.jpg'), path.join(folder, '00412.jpg'));
+  await admin(backend, 'fabrics', 'import', sheet, '--swatches', folder, '--apply');
+
+  const editor = new EditorDriver(phone);
+  await phone.restart();
+  await editor.start();
+  await phone.tap('Fabric');
+  await editor.chooseFabric('Harbor Dots');
+  await editor.saved();
+
+  await phone.setServerReachable(false);
+  await phone.restart();
+  await editor.open('Test Quilt');
+  await phone.tap('Fabric');
+  await expect(phone.text('00412 · $17.25 a yard')).toBeVisible();
+  await expectPicture(phone.button('Harbor Dots'));
+  await phone.tap('Search fabrics');
+  await phone.field('Search fabrics').fill('PL-1101');
+  const preview = await holdForPreview(phone, phone.button('Poppy Field, discontinued'), 'Poppy Field');
+  await expect(preview).toContainText('Discontinued');
+  await expect(preview).toContainText('$9.75');
+});
