@@ -47,7 +47,7 @@ export default defineMotif({
         place(spline('0,2! 3.6,.4 7.4,2.4 7.6,8 0,16! -6.6,13.6 -11,7.6 -9,0 -4,-1.6'), pose),
         place(heart, pose),
       );
-      piece('heart crease', 'wine', place(leaf(0, 17, -90, 13, 1.3), pose));
+      piece('heart glint', 'white', place(stroke('-3.4,2,0.6 -7,4,1.9 -6.4,10,0'), pose));
     }
   },
 });

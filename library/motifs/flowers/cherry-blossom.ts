@@ -63,7 +63,7 @@ export default defineMotif({
           turn: bearing,
           scale: size,
         });
-      piece('blossom shadow', 'coral', whorl(petal(0, 0, -76, 17, 10)));
+      piece('blossom shadow', 'coral', whorl(circle(0, 0, 13.4)));
       piece('blossom', 'pink', whorl(notched));
       piece('blossom light', 'white', whorl(polygon('0,0 -2.8,-5 0,-14 2.8,-5')));
       piece('stamens', 'wine', whorl(petal(0, 0, -54, 8, 2.2)));

@@ -4,7 +4,6 @@ import {
   ellipse,
   mirror,
   place,
-  polygon,
   range,
   scale,
   seededRandom,
@@ -67,12 +66,12 @@ export default defineMotif({
         unite(...poses.map(each => place(stretch(shape, 1, 1 + level * 0.2), each)));
       const petals = unite(circle(0, 0, reach * 0.6), whorl(quill));
       const tilt = (shape: Region): Region => place(stretch(shape, 1, 0.92), pose);
+      if (level > 0) piece(`tier ${level + 1} hollows`, hollow, tilt(scale(petals, 1 + 1.6 / reach)));
       piece(
-        `tier ${level + 1} hollows`,
-        hollow,
-        tilt(level ? scale(petals, 1 + 1.6 / reach) : unite(circle(0, 0, 30), whorl(polygon('26,-6 39.6,0 26,6')))),
+        `tier ${level + 1} petals`,
+        fabric,
+        tilt(level > 0 ? subtract(petals, whorl(spline('24,0! 31,-2.2 36.4,0! 31,2.2'))) : petals),
       );
-      piece(`tier ${level + 1} petals`, fabric, tilt(subtract(petals, whorl(spline('24,0! 31,-2.2 36.4,0! 31,2.2')))));
     });
     piece('heart', 'scarlet', turn(star(40.8, 33.8, 8, 7, 4.6), 10, 40.8, 33.8));
     piece('heart bud', 'wine', circle(40.6, 33.4, 2.8));

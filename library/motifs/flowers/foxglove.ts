@@ -1,4 +1,4 @@
-import { defineMotif, ellipse, feathers, grow, leaf, petal, place, spline, stroke, unite, weld } from '../../src/kit';
+import { defineMotif, ellipse, grow, leaf, petal, place, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Foxglove',
@@ -54,12 +54,7 @@ export default defineMotif({
         piece('bell shadow', 'coral', place(spline('0,0! -2,12 -4,22! -12,24! -8,0!'), pose), bell);
       // The dotted batik makes the freckles.
       const throat = piece('freckled throat', fabric === 'pink' ? 'coral' : 'pink', place(grow(flare, -1.2), pose));
-      piece(
-        'throat shadow',
-        'wine',
-        place(unite(ellipse(0, 22.6, 8, 3), feathers('-3,23 3,23', 3, 112, 68, 6, 2.2)), pose),
-        throat,
-      );
+      piece('throat shadow', 'wine', place(ellipse(0, 22.6, 8, 4.2), pose), throat);
       piece('calyx', 'forest', place(spline('0,-2 3,0 4.6,5.6! 1.6,3.6! 0,7! -1.6,3.6! -4.6,5.6! -3,0'), pose));
     }
   },
