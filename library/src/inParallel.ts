@@ -4,6 +4,9 @@ import Piscina from 'piscina';
 /** A thread takes about a second to start, so it must have this many jobs to pay for itself. */
 const JOBS_PER_THREAD = 8;
 
+/** Clipping makes short-lived points by the million, and a roomy nursery collects them far less often. */
+const resourceLimits = { maxYoungGenerationSizeMb: 128 };
+
 /** Runs `work`, which must be an export of the file `filename`, on each job. Results are in the jobs' order. */
 export async function inParallel<Job, Result>(
   filename: string,
@@ -16,7 +19,13 @@ export async function inParallel<Job, Result>(
     for (const job of jobs) results.push(await work(job));
     return results;
   }
-  const pool = new Piscina<Job, Result>({ filename, name: work.name, minThreads: threads, maxThreads: threads });
+  const pool = new Piscina<Job, Result>({
+    filename,
+    name: work.name,
+    minThreads: threads,
+    maxThreads: threads,
+    resourceLimits,
+  });
   try {
     return await Promise.all(jobs.map(job => pool.run(job)));
   } finally {

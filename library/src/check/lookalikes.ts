@@ -4,7 +4,7 @@ import type { Motif } from '@pressleaf/core';
 const SIDE_PX = 96;
 const MARGIN_PX = 3;
 /** Motifs are lookalikes when this share of each one's lines lies within a pixel of the other's. */
-const ALIKE = 0.93;
+const ALIKE = 0.85;
 
 /** A motif as a small line drawing of the edges that show. */
 interface Sketch {

@@ -4,7 +4,7 @@ import svgpath from 'svgpath';
 import { svgRings } from '../finish/svgRings';
 import type { XmlElement } from './xml';
 
-const FLATTEN_TOLERANCE_IN = 0.001;
+const FLATTEN_TOLERANCE_IN = 0.0025;
 /** Skia outlines a stroke to within a quarter of its unit. */
 const SKIA_UNITS_PER_INCH = 500;
 const CAPS: Record<string, StrokeCap> = { round: StrokeCap.Round, square: StrokeCap.Square };

@@ -34,6 +34,10 @@ async function loadCloth(skia: typeof Skia, catalog: ArtCatalog, id: string, pix
   return { fill: context.createPattern(tile, 'repeat') ?? fabric.color, sidePx, repeatIn: fabric.repeatIn };
 }
 
+/** A run of pictures at one scale, like an import's previews, decodes each tile once. */
+const lastLoaded = new WeakMap<ArtCatalog, { pixelsPerInch: number; cloths: Map<string, Cloth> }>();
+const MOST_KEPT = 100;
+
 /** Paints batik at its true scale on a context whose units are inches of quilt. */
 export class BatikPainter {
   private constructor(
@@ -43,10 +47,13 @@ export class BatikPainter {
 
   static async load(catalog: ArtCatalog, fabricIds: Iterable<string>, pixelsPerInch: number): Promise<BatikPainter> {
     const skia = await loadSkia();
-    const cloths = await Promise.all(
-      [...new Set(fabricIds)].map(async id => [id, await loadCloth(skia, catalog, id, pixelsPerInch)] as const),
-    );
-    return new BatikPainter(skia, new Map(cloths));
+    const last = lastLoaded.get(catalog);
+    const shelf =
+      last?.pixelsPerInch === pixelsPerInch && last.cloths.size < MOST_KEPT ? last.cloths : new Map<string, Cloth>();
+    lastLoaded.set(catalog, { pixelsPerInch, cloths: shelf });
+    const missing = [...new Set(fabricIds)].filter(id => !shelf.has(id));
+    await Promise.all(missing.map(async id => shelf.set(id, await loadCloth(skia, catalog, id, pixelsPerInch))));
+    return new BatikPainter(skia, shelf);
   }
 
   paintPiece(context: Skia.SKRSContext2D, placed: PlacedPiece): void {
