@@ -48,24 +48,19 @@ async function main(): Promise<void> {
   const apiUrl = `http://localhost:${apiPort}`;
   const appUrl = `http://localhost:${appPort}`;
 
-  const api = spawnDevServer({ PORT: String(apiPort) }, console.log);
+  // The API's greeting names the inbox and the test logins. It waits, so that Metro's chatter does not bury it.
+  let greeting: string[] | null = [];
+  const api = spawnDevServer({ PORT: String(apiPort) }, line => (greeting ? greeting.push(line) : console.log(line)));
   const metro = spawnExpo(['start', '--localhost', '--port', String(appPort)], {
     env: { EXPO_PUBLIC_API_URL: apiUrl },
   });
-  await Promise.all([api.url, warmUp(appUrl, stopTogether([api.child, metro]))]);
-
-  console.log(`
-  Pressleaf is running. Ctrl-C stops it.
-
-    App     ${appUrl}
-    API     ${apiUrl}
-    Inbox   ${apiUrl}/dev/inbox
-
-  Sign in with any address; its code arrives in the inbox. Test logins:
-
-    quilter@example.com     5 gems
-    moderator@example.com   moderator
-`);
+  try {
+    await Promise.all([api.url, warmUp(appUrl, stopTogether([api.child, metro]))]);
+    console.log(`\nPressleaf is running. Ctrl-C stops it.\n\n  App: ${appUrl}\n  API: ${apiUrl}`);
+  } finally {
+    console.log(`${greeting.join('\n')}\n`);
+    greeting = null;
+  }
 }
 
 main().catch((error: Error) => {

@@ -133,3 +133,12 @@ test('A gallery pattern costs one gem and comes on the paper chosen in Account',
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).sizesInPoints).toEqual(['595×842']);
   expect(await gemsOf(backend, session)).toBe(1);
 });
+
+test('The feed loads its next page as the end comes into view', async ({ phone, backend }) => {
+  await publishedQuilt(backend, 'Older Fox');
+  await publishedQuilt(backend, 'Newer Fox');
+  await phone.page.route('**/gallery?*', route => route.continue({ url: `${route.request().url()}&limit=1` }));
+  await phone.openTab('Gallery');
+  const picture = phone.button(/^Older Fox by /).locator('img');
+  await expect.poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+});

@@ -47,7 +47,8 @@ export const accountStrings = {
   credits: {
     title: 'Credits',
     artwork: 'Artwork',
-    motifs: (count: number, license: string) => `${counted(count, 'motif')} · ${license}`,
+    motifs: (count: number, areLetters: boolean, license: string) =>
+      `${counted(count, areLetters ? 'letter' : 'motif')} · ${license}`,
     fabrics: 'Fabrics',
     batiks: (count: number) => counted(count, 'batik'),
     fonts: 'Fonts',

@@ -2,8 +2,6 @@ import { formatYards } from '@pressleaf/core';
 import type { Address } from '@pressleaf/core/api';
 import { counted } from './common';
 
-const unbroken = (words: string): string => words.replace(/ /g, '\u00a0');
-
 export const kitStrings = {
   title: 'Order Kit',
   fabrics: {
@@ -11,9 +9,7 @@ export const kitStrings = {
     hint: 'Yardage goes by area. Where a cut needs more cloth than that, the kit holds more.',
   },
   amount: (yards: number, buyYards: number) =>
-    buyYards > yards
-      ? `Buy ${formatYards(buyYards)} ${unbroken(`(yardage ${formatYards(yards)})`)}`
-      : formatYards(buyYards),
+    buyYards > yards ? `Buy ${formatYards(buyYards)}\nYardage ${formatYards(yards)}` : formatYards(buyYards),
   total: 'Total',
   discontinued: 'Discontinued',
   swapped: 'Swapped in',

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
@@ -22,7 +21,7 @@ const LEAST_HEIGHT_FOR_PATCH = 500;
 
 /** A stitched patch, a sentence and the next thing to do, centred in whatever space there is. */
 export default function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
-  const roomy = useSafeAreaFrame().height >= LEAST_HEIGHT_FOR_PATCH;
+  const roomy = useWindowDimensions().height >= LEAST_HEIGHT_FOR_PATCH;
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
       {roomy && (

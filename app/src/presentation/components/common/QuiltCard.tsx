@@ -1,8 +1,7 @@
 import type { QuiltFacts } from '@pressleaf/core/api';
 import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContainerSize, type ContainerSize } from '../../hooks/useContainerSize';
 import { colors, radius, space } from '../../theme';
 import QuiltFactsRow from './QuiltFactsRow';
@@ -23,7 +22,7 @@ const HEIGHT_SHARE = { short: 0.28, full: 0.48 };
 /** A quilt hung on the design wall, over its size and counts. */
 export default function QuiltCard({ name, facts, picture, short }: Props): ReactElement {
   const [wall, onLayout] = useContainerSize();
-  const tallest = useSafeAreaFrame().height * HEIGHT_SHARE[short ? 'short' : 'full'];
+  const tallest = useWindowDimensions().height * HEIGHT_SHARE[short ? 'short' : 'full'];
   const aspectRatio = facts.widthIn / facts.heightIn;
   const width = wall ? Math.min(wall.width - 2 * space.lg, tallest * aspectRatio) : 0;
   return (

@@ -1,5 +1,5 @@
 import type { Pattern, PatternRequest } from '@pressleaf/core/api';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { account } from '../../../data/account/account';
@@ -21,6 +21,7 @@ export interface PatternMaking {
 /** Leads a guest to sign-in and someone without gems to the Store. A finished pattern takes this screen's place. */
 export function usePatternMaking(prepare: () => Promise<PatternRequest>): PatternMaking {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const queryClient = useQueryClient();
   const [inFlight, setInFlight] = useState<Pattern | null>(null);
   const watching = useRef<AbortController>(null);
@@ -39,7 +40,7 @@ export function usePatternMaking(prepare: () => Promise<PatternRequest>): Patter
   const showViewer = (patternId: string): void =>
     navigation.dispatch(state => {
       const viewer = { key: newId(), name: 'PatternViewer', params: { patternId } };
-      return CommonActions.reset({ ...state, routes: [...state.routes.slice(0, -1), viewer] });
+      return CommonActions.reset({ ...state, routes: state.routes.map(route => (route.key === key ? viewer : route)) });
     });
 
   function start(): void {

@@ -30,7 +30,11 @@ export default function CreditsScreen(): ReactElement {
       <Section title={words.artwork}>
         <Card rows>
           {tally([...motifs, ...letters], motif => motif.artistCredit + motif.license).map(({ key, item, count }) => (
-            <ListRow key={key} title={item.artistCredit} subtitle={words.motifs(count, item.license)} />
+            <ListRow
+              key={key}
+              title={item.artistCredit}
+              subtitle={words.motifs(count, item.category === LETTERS_CATEGORY, item.license)}
+            />
           ))}
         </Card>
       </Section>
