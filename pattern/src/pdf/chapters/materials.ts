@@ -82,8 +82,8 @@ export function materialsChapter(booklet: Booklet, plan: Plan, swatches: Readonl
     chapter(booklet, 'Materials'),
     paragraph(
       booklet,
-      `Shop from the Buy column. Yardage is the area that the quilt uses, plus waste; Buy is the length of ` +
-        `${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts really take, with an inch for squaring up. A kit holds the Buy amounts.`,
+      `Shop from the Buy column, which is also what a kit holds. Yardage is the area that the quilt uses, plus waste; Buy is the length of ` +
+        `${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts really take, with an inch for squaring up.`,
     ),
     ...table(booklet, FABRIC_COLUMNS, fabricRows),
     heading(booklet, 'You will also need'),

@@ -49,8 +49,8 @@ export function cutting({ onQuilt }: Plan): Step {
     title: 'Cut the appliqué pieces',
     paragraphs: [
       `Cut the templates apart, up to ${inches(ROUGH_CUT_MARGIN_IN)} outside their lines. Before you iron, lay out all ` +
-        'of one fabric’s templates on its wrong side: in rows, largest first, with their long sides running from ' +
-        'selvage to selvage where they fit.',
+        'of one fabric’s templates on its wrong side, in rows, with their long sides running from selvage to selvage ' +
+        'where they fit. Start with those that need the deepest row, and fill the gaps with the rest.',
       joined.length > 0 &&
         `The cloth is too narrow for ${piecesByNumber(joined)}. First join lengths of it, as in the cutting chart.`,
       'Fuse them glue side down, with the heat and time that the maker of your web gives. Let them cool and cut on ' +

@@ -23,7 +23,10 @@ const KEY = [
 ] as const;
 
 export function drawFusingTile(booklet: Booklet, sheet: TiledSheet, tile: Tile): void {
-  const notes = ['Print on plain paper. Fuse in number order.', 'Pale dashes are edges that end up covered.'] as const;
+  const notes = [
+    'Print on plain paper. Fuse in number order.',
+    'Pale dashes and (numbers) mark what ends up covered.',
+  ] as const;
   drawTilePage(booklet, { title: FUSING_TITLE, facing: 'Not reversed · full size', notes }, sheet, tile);
 }
 
