@@ -7,6 +7,9 @@ import { counted } from './common';
 const NO_BREAK_SPACE = '\u00a0';
 const MOST_PIECES = { easy: 6, intermediate: 18 };
 
+// Said twice for each tile that scrolls by, which is too often for the locale formatting in `counted`.
+const pieces = (count: number): string => (count === 1 ? '1 piece' : `${count} pieces`);
+
 const spoken = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
 
 export const pickerStrings = {
@@ -28,14 +31,14 @@ export const motifStrings = {
   unstar: 'Unstar',
   add: 'Add to quilt',
   month: (date: string) => format(parseISO(date), 'MMMM yyyy'),
-  pieces: (count: number) => counted(count, 'piece'),
+  pieces,
   tile: ({ title, pieceCount, isNew }: ListedMotif, isStarred: boolean) =>
-    spoken(title, counted(pieceCount, 'piece'), isNew && 'new', isStarred && 'starred'),
+    spoken(title, pieces(pieceCount), isNew && 'new', isStarred && 'starred'),
   facts: { size: 'Size', smallest: 'Smallest to cut', difficulty: 'Difficulty', takes: 'Takes' },
   takes: ({ pieceCount, fabricCount }: ListedMotif) =>
-    `${counted(pieceCount, 'piece')}, ${counted(fabricCount, 'fabric').replace(' ', NO_BREAK_SPACE)}`,
-  difficulty: (pieces: number) =>
-    pieces <= MOST_PIECES.easy ? 'Easy' : pieces <= MOST_PIECES.intermediate ? 'Intermediate' : 'Advanced',
+    `${pieces(pieceCount)}, ${counted(fabricCount, 'fabric').replace(' ', NO_BREAK_SPACE)}`,
+  difficulty: (count: number) =>
+    count <= MOST_PIECES.easy ? 'Easy' : count <= MOST_PIECES.intermediate ? 'Intermediate' : 'Advanced',
   credit: (artist: string) => `Artwork by ${artist}`,
   unavailable: 'That motif could not be opened. Check your connection, then try again.',
   empty: {

@@ -1,3 +1,4 @@
+import { clamp } from '@pressleaf/core';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
@@ -11,7 +12,7 @@ import type { GridPlace } from '../picker/gridRows';
 import PickerBar from '../picker/PickerBar';
 import PickerGrid from '../picker/PickerGrid';
 import { motifShelves } from './motifShelves';
-import MotifTile from './MotifTile';
+import MotifTile, { ROOMY_SIDE, TILE_TEXT_SCALE } from './MotifTile';
 
 interface Props {
   readonly onPick: (motif: ListedMotif) => void;
@@ -28,7 +29,6 @@ interface Bookmark {
 const useBookmark = create<Bookmark>(() => ({ query: '' }));
 
 const LEAST_TILE_SIDE = 90;
-const LEAST_TILE_SIDE_WHEN_WIDE = 108;
 const WIDE_SCREEN = 380;
 const SHORT_SCREEN = 500;
 
@@ -66,7 +66,9 @@ export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement
         shelfKey={`${shelf.value}/${sought}`}
         sections={found ?? shelf.sections}
         renderTile={renderTile}
-        leastTileSide={(width < WIDE_SCREEN ? LEAST_TILE_SIDE : LEAST_TILE_SIDE_WHEN_WIDE) * Math.sqrt(fontScale)}
+        leastTileSide={
+          (width < WIDE_SCREEN ? LEAST_TILE_SIDE : ROOMY_SIDE) * clamp(fontScale, { min: 1, max: TILE_TEXT_SCALE })
+        }
         gap={space.sm}
         startAt={useBookmark.getState().place}
         onMove={place => useBookmark.setState({ place })}

@@ -18,7 +18,9 @@ interface Props {
 }
 
 /** On a narrower tile, "Hummingbird" would break in two at the larger type. */
-const ROOMY_SIDE = 108;
+export const ROOMY_SIDE = 108;
+/** Tiles and their titles grow with the system's text size, as far as two to a row. */
+export const TILE_TEXT_SCALE = 1.5;
 
 function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
   const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
@@ -50,7 +52,12 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
           </View>
         )}
       </View>
-      <Text variant={side < ROOMY_SIDE ? 'caption' : 'label'} numberOfLines={2} style={styles.title}>
+      <Text
+        variant={side < ROOMY_SIDE ? 'caption' : 'label'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={TILE_TEXT_SCALE}
+        style={styles.title}
+      >
         {motif.title}
       </Text>
       <Text variant="caption" tone="muted">

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { Fragment, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { space } from '../../theme';
+import { motion, space } from '../../theme';
 import Text from '../common/Text';
 import { gridRows, rowIndexOf, type GridPlace, type GridRow, type Section } from './gridRows';
 
@@ -19,14 +19,21 @@ export interface TileListProps<Item> {
   readonly followId?: string;
 }
 
-/** Rows this far beyond the screen are ready, so that a flick meets no blank cell. */
-const DRAW_AHEAD = 600;
+/** About this many rows beyond the screen are ready, so that a flick meets no blank cell. */
+const DRAW_AHEAD_ROWS = 5;
 
 export default function TileList<Item extends { readonly id: string }>(props: TileListProps<Item>): ReactElement {
   const { sections, renderTile, columns, side, gap, dense, startAt, onMove, followId } = props;
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
   const rows = useMemo(() => gridRows(sections, columns), [sections, columns]);
   const [start] = useState(() => ({ index: rowIndexOf(rows, startAt?.anchor), viewOffset: startAt?.offset }));
+
+  // Rows in view come first: drawing ahead waits until the sheet has risen, or the typing pauses.
+  const [hasSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), motion.enterMs);
+    return () => clearTimeout(timer);
+  }, []);
 
   const followed = useRef(followId);
   useEffect(() => {
@@ -82,7 +89,7 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
-      drawDistance={dense ? undefined : DRAW_AHEAD}
+      drawDistance={hasSettled ? side * DRAW_AHEAD_ROWS : 0}
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
       onScroll={onMove && reportPlace}
