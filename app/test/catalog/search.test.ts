@@ -10,7 +10,7 @@ const titled = (title: string, category: string, ...tags: string[]): Motif => aM
 
 const motifs = listMotifs(
   aBundle([
-    titled('Ruby-throated Hummingbird', 'Birds', 'garden'),
+    titled('Ruby-throated Hummingbird', 'Birds', 'garden', 'flower'),
     titled('Canada Goose', 'Birds'),
     titled('Blue Jay', 'Birds'),
     titled('Howling Wolf', 'Wild animals', 'moon'),
@@ -61,6 +61,8 @@ describe('motif search', () => {
     ['bird in the garden', ['Ruby-throated Hummingbird']],
     ['cat', ['Tabby Cat', 'Cattails']],
     ['moon', ['Full Moon', 'Howling Wolf']],
+    ['flowers', ['Lady’s Slipper', 'Ruby-throated Hummingbird']],
+    ['dgo', ['Beagle']],
     ['submarine', []],
     ['?!', []],
     ['constructor', []],

@@ -7,9 +7,9 @@ type PhrasesOf<Item> = (item: Item) => readonly (readonly string[])[];
 /** A score for each item, by its place in the list. */
 type Scores = Map<number, number>;
 
-const GROUP_WEIGHTS = [8, 3, 1];
+const GROUP_WEIGHTS = [8, 4, 3, 1];
 const WHOLE_WORD = 3;
-const SHORTEST_WITH_TYPO = 4;
+const SHORTEST_WITH_TYPO = 3;
 const MOST_QUERY_WORDS = 8;
 
 /**
@@ -91,7 +91,7 @@ export class WordIndex<Item> {
       this.words.fuzzyGet(form, 1).forEach(([entry]) => raise(scores, entry, WHOLE_WORD));
       for (const mended of withoutOneSlip(form)) raise(scores, this.words.get(mended), WHOLE_WORD);
     }
-    for (const mended of withoutOneSlip(word)) if (mended.length >= SHORTEST_WITH_TYPO) this.matchStart(mended, scores);
+    for (const mended of withoutOneSlip(word)) if (mended.length > SHORTEST_WITH_TYPO) this.matchStart(mended, scores);
     return scores;
   }
 }

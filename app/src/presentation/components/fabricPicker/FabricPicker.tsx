@@ -6,7 +6,7 @@ import { fabricsByFamily } from '../../../data/catalog/shelves';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { fabricStrings, pickerStrings } from '../../strings/pickers';
-import { radius, space } from '../../theme';
+import { space } from '../../theme';
 import type { ChipOption } from '../common/ChipRow';
 import type { Section } from '../picker/gridRows';
 import PickerBar from '../picker/PickerBar';
@@ -14,6 +14,7 @@ import PickerGrid from '../picker/PickerGrid';
 import { lightnessOf } from '../quilt/paint';
 import FabricPreviewSheet from './FabricPreviewSheet';
 import FabricTile from './FabricTile';
+import FamilyStripes from './FamilyStripes';
 import SelectedFabricBar from './SelectedFabricBar';
 import { useAudition } from './useAudition';
 
@@ -30,10 +31,11 @@ const LEAST_SWATCH_SIDE = 52;
 /** Any shorter, and a second row of swatches is worth more than the bar that names the fabric. */
 const ROOMY_HEIGHT = 210;
 
-function familyChip([family, fabrics]: [string, Fabric[]]): ChipOption<Shelf> {
-  const backgroundColor = fabrics[Math.floor(fabrics.length * 0.42)]?.color;
-  return { value: `family ${family}`, label: family, leading: <View style={[styles.dot, { backgroundColor }]} /> };
-}
+const familyChip = ([family, fabrics]: [string, Fabric[]]): ChipOption<Shelf> => ({
+  value: `family ${family}`,
+  label: family,
+  leading: <FamilyStripes fabrics={fabrics} />,
+});
 
 /** Fills its parent, which may be a short panel under the quilt. */
 export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props): ReactElement {
@@ -116,7 +118,4 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
   );
 }
 
-const styles = StyleSheet.create({
-  picker: { flex: 1 },
-  dot: { width: space.lg, height: space.lg, borderRadius: radius.round },
-});
+const styles = StyleSheet.create({ picker: { flex: 1 } });

@@ -19,7 +19,10 @@ export default function MotifPicture({ motif }: { readonly motif: Motif }): Reac
     const bare = newDesign({ id: newId(), name: motif.title, backgroundFabricId: '', ...block });
     const placements = motifPlacements(motif, { x: 0, y: 0, scale: 1 }, newId).map((piece, z) => ({ ...piece, z }));
     const pieces = placedPieces({ ...bare, placements }, catalog);
-    return runsOf(pieces, new Set(pieces));
+    return runsOf(
+      pieces,
+      pieces.map(() => true),
+    );
   }, [catalog, motif]);
   const [width, height] = [motif.widthIn * WITH_MARGIN, motif.heightIn * WITH_MARGIN];
   const edgeIn = cutEdgeIn(USUAL_SIDE_POINTS / Math.max(width, height));

@@ -93,7 +93,8 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
       onScroll={onMove && reportPlace}
-      maintainVisibleContentPosition={{ disabled: true }}
+      // A list that starts partway down must hold still while the rows above it are measured.
+      maintainVisibleContentPosition={{ disabled: start.index < 0 }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
     />
