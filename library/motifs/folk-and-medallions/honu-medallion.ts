@@ -23,7 +23,7 @@ export default defineMotif({
     'tropical',
     'symmetrical',
     'traditional',
-    'one piece',
+    'two color',
     'blue',
     'easy',
   ],
