@@ -139,6 +139,18 @@ test('Of the fabrics tried, Recent keeps the last, and In this quilt still offer
   await expect(swatches(phone)).toHaveAccessibleName('Hoarfrost');
 });
 
+test('The fabrics follow the selection from one part of the quilt to another', async ({ phone }) => {
+  await phone.tap('Fabric');
+  await phone.tap('Backing');
+  await editor.chooseFabric('Poppy Field');
+  await phone.tap('Clear search');
+  await expect(phone.button('Poppy Field')).toBeInViewport({ ratio: 1 });
+  await phone.tap('Background');
+  await expect(phone.button('First Light')).toBeInViewport({ ratio: 1 });
+  await phone.tap('Backing');
+  await expect(phone.button('Poppy Field')).toBeInViewport({ ratio: 1 });
+});
+
 test('Both pickers fit a small phone, landscape and a tablet', async ({ phone }) => {
   for (const [width, height] of [
     [320, 568],

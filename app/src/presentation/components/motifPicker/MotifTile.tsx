@@ -69,7 +69,8 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
 
 export default memo(MotifTile);
 
-const corner = { position: 'absolute', top: space.xs, borderRadius: radius.round } as const;
+// At the foot, where a mark hides no face.
+const corner = { position: 'absolute', bottom: space.xs, borderRadius: radius.round } as const;
 
 const styles = StyleSheet.create({
   tile: { paddingBottom: space.xs },

@@ -26,7 +26,11 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
   const { sections, renderTile, columns, side, gap, dense, startAt, onMove, followId } = props;
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
   const rows = useMemo(() => gridRows(sections, columns), [sections, columns]);
-  const [start] = useState(() => ({ index: rowIndexOf(rows, startAt?.anchor), viewOffset: startAt?.offset }));
+  const [start, setStart] = useState(() => ({
+    jumps: 0,
+    index: rowIndexOf(rows, startAt?.anchor),
+    viewOffset: startAt?.offset,
+  }));
 
   // Rows in view come first: drawing ahead waits until the sheet has risen, or the typing pauses.
   const [hasSettled, setSettled] = useState(false);
@@ -42,9 +46,10 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
     const index = rowIndexOf(rows, followId);
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     if (index >= 0 && (index < startIndex || index > endIndex)) {
-      void list.current.scrollToIndex({ index, viewPosition: 0.5 });
+      // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
+      setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset: -side / 2 }));
     }
-  }, [followId, rows]);
+  }, [followId, rows, side]);
 
   const reportPlace = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const index = list.current?.getFirstVisibleIndex() ?? -1;
@@ -84,6 +89,7 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
 
   return (
     <FlashList
+      key={start.jumps}
       ref={list}
       data={rows}
       renderItem={renderRow}
