@@ -51,6 +51,11 @@ program
   .action(async (options: { force?: boolean }) => (await import('./commands/catalog')).build(options));
 
 program
+  .command('designs')
+  .description("build only the publisher's quilts, from the catalog as it is")
+  .action(async () => (await import('./commands/catalog')).designs());
+
+program
   .command('release')
   .description('record the built geometry, which may then never change')
   .action(async () => (await import('./commands/catalog')).release());

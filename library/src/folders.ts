@@ -5,6 +5,7 @@ export const LIBRARY_DIR = path.join(__dirname, '..');
 export const CATALOG_DIR = path.join(LIBRARY_DIR, 'catalog');
 export const PACKS_DIR = path.join(LIBRARY_DIR, 'packs');
 export const MOTIF_SOURCES_DIR = path.join(LIBRARY_DIR, 'motifs');
+export const DESIGN_SOURCES_DIR = path.join(LIBRARY_DIR, 'designs');
 export const CACHE_DIR = path.join(LIBRARY_DIR, '.cache');
 
 /** Where a build reads and writes. */

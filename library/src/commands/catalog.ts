@@ -2,10 +2,12 @@ import { buildFabrics, checkFabrics } from '../batik';
 import { buildMotifs, releaseMotifs } from '../build/buildMotifs';
 import type { Library } from '../build/ledger';
 import { checkMotifs } from '../check/checkMotifs';
-import { FOLDERS } from '../folders';
+import { buildDesigns, checkDesigns, type DesignFolders } from '../designs/buildDesigns';
+import { DESIGN_SOURCES_DIR, FOLDERS } from '../folders';
 import { TYPEFACES } from '../letters/typefaces';
 
 const LIBRARY: Library = { ...FOLDERS, typefaces: TYPEFACES };
+const DESIGNS: DesignFolders = { sources: DESIGN_SOURCES_DIR, catalog: FOLDERS.catalog };
 
 function refuse(problems: readonly string[]): void {
   if (problems.length > 0) throw new Error(problems.map(problem => `FAIL ${problem}`).join('\n'));
@@ -20,11 +22,18 @@ export async function build(options: { force?: boolean }): Promise<void> {
   });
   console.log([...notes, `${total} motifs and letters, ${built} built anew`].join('\n'));
   refuse(problems);
+  designs();
+}
+
+export function designs(): void {
+  const { total, problems } = buildDesigns(DESIGNS);
+  refuse(problems);
+  console.log(`${total} publisher designs`);
 }
 
 export function checkAll(): void {
   const { total, problems } = checkMotifs(LIBRARY);
-  refuse([...checkFabrics(), ...problems]);
+  refuse([...checkFabrics(), ...problems, ...checkDesigns(DESIGNS).problems]);
   console.log(`${total} motifs and letters are cuttable, distinct and up to date`);
 }
 

@@ -1,0 +1,85 @@
+import {
+  addLettering,
+  addPlacements,
+  boundsOf,
+  boxWidth,
+  checkDesign,
+  designSchema,
+  motifPlacements,
+  newDesign,
+  piecesOf,
+  selectedIds,
+  transformObjects,
+  type Design,
+  type NewId,
+} from '@pressleaf/core';
+import type { BundledCatalog } from '../catalog/artCatalog';
+import { hashOf } from '../catalog/fingerprint';
+import type { Figure, QuiltSource, Words } from './defineQuilt';
+
+interface Workbench {
+  readonly source: QuiltSource;
+  readonly catalog: BundledCatalog;
+  readonly newId: NewId;
+}
+
+/** The same run of version 4 shaped ids for the same seed. */
+function seededIds(seed: string): NewId {
+  let count = 0;
+  const half = (): string => hashOf(seed, String(count++));
+  return () => (half() + half()).replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-');
+}
+
+function addFigure(design: Design, figure: Figure, underBorders: boolean, bench: Workbench): Design {
+  const motif = bench.catalog.motif(figure.motif);
+  if (!motif) throw new Error(`There is no bundled motif "${figure.motif}"`);
+  const [x, y] = figure.at;
+  const placements = motifPlacements(motif, { x, y, scale: figure.width / motif.widthIn, underBorders }, bench.newId)
+    .filter(({ fabricId }) => !figure.without?.includes(fabricId))
+    .map(placement => {
+      const chosen = figure.swaps?.[placement.fabricId] ?? figure.fabric ?? placement.fabricId;
+      const fabricId = bench.source.swaps?.[chosen] ?? chosen;
+      return { ...placement, fabricId, rotationDeg: Math.round(figure.turn ?? 0), flipH: figure.flip ?? false };
+    });
+  return addPlacements(design, placements).design;
+}
+
+function addWords(design: Design, words: Words, { catalog, newId }: Workbench): Design {
+  const alphabet = catalog.alphabets.find(({ id }) => id === words.alphabet);
+  if (!alphabet) throw new Error(`There is no alphabet "${words.alphabet}"`);
+  const at = { x: words.at[0], y: words.at[1] };
+  const set = addLettering(design, catalog, { text: words.text, alphabet, fabricId: words.fabric, at }, newId);
+  const letters = selectedIds(set.selection);
+  const factor = words.width / boxWidth(boundsOf(piecesOf(set.design, catalog, letters)));
+  return transformObjects(set.design, letters, { pivot: at, factor });
+}
+
+/** Nobody should pay for, trace and cut a piece that does not show. */
+function withoutUnseenPieces(design: Design, catalog: BundledCatalog): Design {
+  const { outside, hidden } = checkDesign(design, catalog).faults;
+  const unseen = new Set([...outside, ...hidden].map(({ placement }) => placement));
+  const seen = design.placements.filter(placement => !unseen.has(placement));
+  return { ...design, placements: seen.map((placement, z) => ({ ...placement, z })) };
+}
+
+/** The design's id follows from the slug alone, so that a gallery knows it again after any edit. */
+export function composeDesign(slug: string, source: QuiltSource, catalog: BundledCatalog): Design {
+  const newId = seededIds(slug);
+  const bench = { source, catalog, newId };
+  const [blockWidthIn, blockHeightIn] = source.block;
+  let design: Design = {
+    ...newDesign({
+      id: newId(),
+      name: source.name,
+      blockWidthIn,
+      blockHeightIn,
+      backgroundFabricId: source.background,
+    }),
+    borders: source.borders.map(([widthIn, fabricId], order) => ({ id: newId(), order, widthIn, fabricId })),
+  };
+  for (const figure of source.underBorders ?? []) design = addFigure(design, figure, true, bench);
+  for (const part of source.overBorders) {
+    design = 'text' in part ? addWords(design, part, bench) : addFigure(design, part, false, bench);
+  }
+  return designSchema.parse(withoutUnseenPieces(design, catalog));
+}
