@@ -19,6 +19,7 @@ export const positionSchema = inchesWithin({ min: -LIMITS.positionIn, max: LIMIT
 export const designNameSchema = z
   .string()
   .trim()
+  .normalize()
   .min(LIMITS.nameLength.min, 'Give the design a name')
   // Counted in code points, so that an emoji is one character.
   .refine(

@@ -79,7 +79,8 @@ export class DesignStore {
   /** Takes the server's copy in place of this device's, whose undo history no longer applies. */
   replace(design: Design, server: Pick<DesignSummary, 'ownerId' | 'version' | 'updatedAt'>): void {
     const summary = editedSummary(design, this.summary(design.id), server.ownerId);
-    this.put(design.id, { ...summary, ...server, syncState: 'synced' }, { design, history: EMPTY_HISTORY });
+    const synced = { ...summary, ...server, versionAt: server.updatedAt, syncState: 'synced' } as const;
+    this.put(design.id, synced, { design, history: EMPTY_HISTORY });
   }
 
   amend(id: string, fields: Partial<Omit<DesignSummary, 'id'>>): void {
@@ -143,9 +144,10 @@ export class DesignStore {
 
   private async load(id: string, forEditing: boolean): Promise<LoadedContent> {
     const loaded = await this.writer.load(id, forEditing);
+    // Version 0 has sync fetch the design again. Were the spare copy taken for the synced version, an edit would undo
+    // the last save everywhere.
+    if ((!loaded || loaded.recovered) && this.summary(id)?.syncState === 'synced') this.amend(id, { version: 0 });
     if (!loaded) throw new UnreadableDesignError('The design cannot be read');
-    // The spare copy is a save behind. Were it taken for the synced version, an edit would undo that save everywhere.
-    if (loaded.recovered && this.summary(id)?.syncState === 'synced') this.amend(id, { version: 0 });
     const summary = this.summary(id);
     if (loaded.recovered && forEditing && summary) {
       this.put(id, { ...editedSummary(loaded.design, summary, null), syncState: summary.syncState }, loaded);

@@ -14,6 +14,8 @@ export const designSummarySchema = z.object({
   ownerId: z.string().nullable(),
   /** The server's version that the content grew from; 0 before the first upload. */
   version: z.int(),
+  /** When the server stored that version. A server restored from a backup uses numbers again, but never times. */
+  versionAt: z.iso.datetime().nullable().default(null),
   syncState: z.enum(['local', 'pending', 'synced', 'conflict']),
   /** The summary of a deleted design stays until the server has heard of the deletion. */
   deleted: z.boolean(),
@@ -30,6 +32,7 @@ export function editedSummary(design: Design, old: DesignSummary | undefined, ac
   const waiting = old?.syncState === 'conflict' ? 'conflict' : 'pending';
   return {
     version: 0,
+    versionAt: null,
     thumbnailPath: null,
     thumbnailRevision: 0,
     ...old,

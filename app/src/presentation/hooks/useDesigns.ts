@@ -1,10 +1,13 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import { designStore, isVisible, type DesignSummary, type SaveState } from '../../data/designs';
 
-/** The designs of whoever is using the app, the last changed first. */
+/** The designs of whoever is using the app, the last changed first. A covered screen does not follow each edit. */
 export function useDesignSummaries(): DesignSummary[] {
-  const summaries = useStore(designStore().state, state => state.summaries);
+  const focused = useIsFocused();
+  const seen = useRef(designStore().state.getState().summaries);
+  const summaries = useStore(designStore().state, state => (focused ? (seen.current = state.summaries) : seen.current));
   const accountId = useStore(designStore().state, state => state.accountId);
   return useMemo(
     () =>

@@ -13,7 +13,7 @@ export function nameOfPieces(pieces: readonly PlacedPiece[]): string {
 
 export const editorStrings = {
   title: 'Editor',
-  saveState: { saved: 'Saved', saving: 'Saving…', failed: 'Not saved' },
+  saveState: { saving: 'Saving…', failed: 'Not saved' },
   saveFailed: 'Your latest changes are not saved yet. Free some storage space; Pressleaf keeps trying.',
   recovered: {
     title: 'Restored from the last good copy',

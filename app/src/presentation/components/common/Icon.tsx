@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, size as sizes, type Tone } from '../../theme';
 
@@ -13,10 +13,12 @@ interface Props {
   readonly filled?: boolean;
 }
 
-export default function Icon({ icon: Glyph, tone = 'text', size = sizes.icon, filled }: Props): ReactElement {
+function Icon({ icon: Glyph, tone = 'text', size = sizes.icon, filled }: Props): ReactElement {
   return (
     <View aria-hidden>
       <Glyph color={colors[tone]} fill={filled ? colors[tone] : 'none'} size={size} strokeWidth={sizes.iconStroke} />
     </View>
   );
 }
+
+export default memo(Icon);

@@ -6,12 +6,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../../../data/api/client';
 import { galleryStrings } from '../../strings/gallery';
-import { colors, radius, size, space } from '../../theme';
+import { space } from '../../theme';
+import CornerButton from '../common/CornerButton';
 import Icon from '../common/Icon';
 import PictureCard from '../common/PictureCard';
-import Tappable from '../common/Tappable';
 import Text from '../common/Text';
-import { toggledProps } from '../common/toggledProps';
 import WallPicture from '../common/WallPicture';
 
 interface Props {
@@ -28,21 +27,12 @@ function GalleryCard({ item, onFavorite }: Props): ReactElement {
       label={galleryStrings.card(item)}
       onPress={() => navigation.navigate('GalleryDetail', { galleryId: item.id })}
       corner={
-        <Tappable
-          aria-label={galleryStrings.favoriteQuilt(item.title)}
-          {...toggledProps(item.isFavorite)}
+        <CornerButton
+          icon={Heart}
+          label={galleryStrings.favoriteQuilt(item.title)}
+          on={item.isFavorite}
           onPress={() => onFavorite(item)}
-          style={styles.heart}
-        >
-          <View style={styles.disc}>
-            <Icon
-              icon={Heart}
-              size={size.iconSmall}
-              tone={item.isFavorite ? 'accent' : 'text'}
-              filled={item.isFavorite}
-            />
-          </View>
-        </Tappable>
+        />
       }
     >
       <Text variant="small" tone="muted" numberOfLines={1}>
@@ -66,8 +56,6 @@ function GalleryCard({ item, onFavorite }: Props): ReactElement {
 export default memo(GalleryCard);
 
 const styles = StyleSheet.create({
-  heart: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
-  disc: { padding: space.sm - 1, borderRadius: radius.round, backgroundColor: colors.scrim },
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   count: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

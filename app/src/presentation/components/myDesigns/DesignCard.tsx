@@ -4,10 +4,13 @@ import { memo, type ReactElement } from 'react';
 import type { DesignSummary } from '../../../data/designs';
 import { services } from '../../../domain/services';
 import { designStrings } from '../../strings/designs';
-import IconButton from '../common/IconButton';
+import { syncStrings } from '../../strings/sync';
+import CornerButton from '../common/CornerButton';
 import PictureCard from '../common/PictureCard';
 import Text from '../common/Text';
 import WallPicture from '../common/WallPicture';
+import SyncMark from '../sync/SyncMark';
+import { openConflictChoice, useSyncState } from '../sync/useSync';
 
 interface Props {
   readonly summary: DesignSummary;
@@ -18,18 +21,24 @@ interface Props {
 function DesignCard({ summary, onOpen, onMenu }: Props): ReactElement {
   const { id, name, thumbnailPath } = summary;
   const size = formatSize(summary);
+  const syncState = useSyncState(id);
+  const open = (): void => {
+    onOpen(id);
+    if (syncState === 'conflict') void openConflictChoice(id);
+  };
   return (
     <PictureCard
       title={name}
-      label={`${name}, ${size}`}
+      label={`${name}, ${size}, ${syncStrings.state[syncState]}`}
       picture={<WallPicture source={thumbnailPath ? { uri: services().files.uri(thumbnailPath) } : null} />}
-      corner={<IconButton icon={Ellipsis} label={designStrings.menu(name)} onPress={() => onMenu(id)} />}
-      onPress={() => onOpen(id)}
+      corner={<CornerButton icon={Ellipsis} label={designStrings.menu(name)} onPress={() => onMenu(id)} />}
+      onPress={open}
       onLongPress={() => onMenu(id)}
     >
       <Text variant="small" tone="muted">
         {size}
       </Text>
+      <SyncMark state={syncState} />
     </PictureCard>
   );
 }

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import Scissors from 'lucide-react-native/icons/scissors';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
@@ -9,12 +8,15 @@ import EmptyState from '../../components/common/EmptyState';
 import LoadingState from '../../components/common/LoadingState';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
-import SharePictureButton from '../../components/editor/chrome/SharePictureButton';
+import HeaderActions from '../../components/editor/chrome/HeaderActions';
 import Workbench from '../../components/editor/chrome/Workbench';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
+import ConflictNotice from '../../components/sync/ConflictNotice';
+import { useSyncState } from '../../components/sync/useSync';
 import { useDesignName, useSaveState } from '../../hooks/useDesigns';
 import { useOpenDesign } from '../../hooks/useOpenDesign';
 import { editorStrings as strings } from '../../strings/editor';
+import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
 
 function RecoveredNotice(): ReactElement | null {
@@ -34,6 +36,8 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
   const opened = useOpenDesign(designId);
   const name = useDesignName(designId);
   const saveState = useSaveState();
+  const syncState = useSyncState(designId);
+  const standing = saveState === 'saved' ? syncStrings.saved[syncState] : strings.saveState[saveState];
   const focused = useIsFocused();
   const editor = opened.status === 'open' && opened.editor.state.design.id === designId ? opened.editor : undefined;
 
@@ -42,25 +46,14 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
     if (name === undefined && focused) navigation.goBack();
   }, [name, focused, navigation]);
 
-  const generate = (): void => {
-    editor?.arrange({ panel: null });
-    navigation.navigate('GeneratePattern', { designId });
-  };
-  const actions = editor && (
-    <>
-      <SharePictureButton editor={editor} />
-      <Button
-        compact
-        icon={Scissors}
-        label={strings.generate.short}
-        spokenLabel={strings.generate.full}
-        onPress={generate}
-      />
-    </>
-  );
   return (
-    <Screen title={name ?? strings.title} subtitle={editor && strings.saveState[saveState]} actions={actions}>
+    <Screen
+      title={name ?? strings.title}
+      subtitle={editor && standing}
+      actions={editor && <HeaderActions editor={editor} />}
+    >
       <SaveFailureNotice />
+      {syncState === 'conflict' && <ConflictNotice designId={designId} />}
       {opened.status === 'open' && opened.recovered && <RecoveredNotice />}
       {editor && <Workbench key={designId} editor={editor} />}
       {opened.status === 'opening' && <LoadingState />}

@@ -1,6 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
+import { syncNow } from '../../../data/sync';
 import Button, { type ButtonProps } from '../../components/common/Button';
 import CardGrid from '../../components/common/CardGrid';
 import EmptyState from '../../components/common/EmptyState';
@@ -9,6 +10,8 @@ import DesignCard from '../../components/myDesigns/DesignCard';
 import DesignMenu from '../../components/myDesigns/DesignMenu';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
 import ThumbnailMaker from '../../components/myDesigns/ThumbnailMaker';
+import SyncNotice from '../../components/sync/SyncNotice';
+import { useSyncNow } from '../../components/sync/useSync';
 import { useDesignSummaries } from '../../hooks/useDesigns';
 import { designStrings as strings } from '../../strings/designs';
 
@@ -20,10 +23,13 @@ export default function MyDesignsScreen(): ReactElement {
   const menuSummary = summaries.find(summary => summary.id === menuId);
   const open = useCallback((designId: string) => navigation.navigate('Editor', { designId }), [navigation]);
   const create: ButtonProps = { label: strings.newDesign, icon: Plus, onPress: () => navigation.navigate('NewDesign') };
+  const [refreshing, refresh] = useSyncNow();
+  useFocusEffect(useCallback(() => void syncNow(), []));
 
   if (summaries.length === 0) {
     return (
       <Screen title={strings.title}>
+        <SyncNotice />
         <EmptyState {...strings.empty} action={create} />
       </Screen>
     );
@@ -31,8 +37,11 @@ export default function MyDesignsScreen(): ReactElement {
   return (
     <Screen title={strings.title} footer={<Button {...create} />}>
       <SaveFailureNotice />
+      <SyncNotice />
       <CardGrid
         items={summaries}
+        refreshing={refreshing}
+        onRefresh={refresh}
         keyOf={summary => summary.id}
         renderCard={summary => <DesignCard summary={summary} onOpen={open} onMenu={setMenuId} />}
       />

@@ -1,5 +1,5 @@
 import { boundsOf, boxesOverlap, clamp, growBox, selectedIds, type Box, type ObjectIds } from '@pressleaf/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useEditor } from '../../../store/editorStore';
 import { painter } from '../../quilt/paint';
@@ -27,7 +27,9 @@ function useLiftedIds({ stage }: StageProps): ObjectIds {
   const ids = useEditor(stage.editor, state => selectedIds(state.selection));
   const [last, setLast] = useState(ids);
   if (ids.length > 0 && ids !== last) setLast(ids);
-  return last;
+  // Lifting changes nothing that shows, so it waits until the selection has been painted, unless a drag needs it now.
+  const unhurried = useDeferredValue(last);
+  return useStage(stage, state => (state.gesture === 'objects' ? last : unhurried));
 }
 
 /** The quilt in three layers: what is below the selection, the selection, and what is above it. */

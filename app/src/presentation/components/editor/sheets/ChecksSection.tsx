@@ -13,6 +13,7 @@ import { useCatalog } from '../../../hooks/useCatalog';
 import { commonStrings } from '../../../strings/common';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size } from '../../../theme';
+import Button from '../../common/Button';
 import ListRow from '../../common/ListRow';
 import Notice from '../../common/Notice';
 import Text from '../../common/Text';

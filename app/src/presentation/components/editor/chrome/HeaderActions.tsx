@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { memo, type ReactElement } from 'react';
+import type { EditorProps } from '../../../store/editorStore';
+import { editorStrings } from '../../../strings/editor';
+import Button from '../../common/Button';
+import SharePictureButton from './SharePictureButton';
+
+const { short, full } = editorStrings.generate;
+
+function HeaderActions({ editor }: EditorProps): ReactElement {
+  const navigation = useNavigation();
+  const generate = (): void => {
+    // An open panel would keep Android's back button while the editor is covered.
+    editor.arrange({ panel: null });
+    navigation.navigate('GeneratePattern', { designId: editor.state.design.id });
+  };
+  return (
+    <>
+      <SharePictureButton editor={editor} />
+      <Button compact icon={Scissors} label={short} spokenLabel={full} onPress={generate} />
+    </>
+  );
+}
+
+export default memo(HeaderActions);
