@@ -94,8 +94,8 @@ export default defineMotif({
       paired(unite(spline('-.1,6.4! 2.6,6.6 3.8,8.2 2.6,10.6 -.1,12!'), stroke('0,11,0.8 0,14.6,0.8'))),
     );
     piece('nose shine', 'grey', onHead(ellipse(-0.3, 7.8, 1.8, 0.6)));
-    piece('eye', 'rust', paired(spline('4,-.2! 4.8,-3 7,-3.9 9.2,-2.8 10,-.8! 7,.9')));
-    piece('pupil', 'black', paired(circle(6.8, -1.9, 1.95)));
+    piece('eye', 'tan', paired(spline('4,-.2! 4.8,-3 7,-3.9 9.2,-2.8 10,-.8! 7,.9')));
+    piece('pupil', 'black', paired(circle(6.8, -1.9, 2.1)));
     piece('eye glint', 'white', onHead(unite(circle(-7.4, -2.4, 0.65), circle(6.2, -2.4, 0.65))));
   },
 });

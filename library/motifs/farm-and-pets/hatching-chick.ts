@@ -57,13 +57,13 @@ export default defineMotif({
     );
     piece('shell light', 'sky', ellipse(45, 68, 29, 26), shell);
     piece('crack', 'steel', stroke('42,70,2 45,77,1.9! 40,81,1.7! 44,89,0'), shell);
-    const onCap = (shape: Region): Region => place(shape, { x: 55, y: 16, turn: 18 });
+    const onCap = (shape: Region): Region => place(shape, { x: 53, y: 18, turn: 14 });
     const cap = piece(
       'shell cap',
       'slate',
       onCap(spline('-19,4! -15,-8 0,-17 15,-8 19,4! 13,-1! 8,5! 2,-1! -4,4! -11,-2!')),
     );
-    piece('cap light', 'sky', onCap(ellipse(-5, -5, 18, 15)), cap);
+    piece('cap light', 'sky', onCap(ellipse(-4, -2, 19, 19)), cap);
     piece('open mouth', 'rust', spline('43,35! 53,35! 48,44!'));
     piece('beak', 'orange', spline('42,35! 48,30.6 54,35! 48,38.6!'));
     piece('eye', 'black', unite(ellipse(39.6, 28, 2.4, 2.8), ellipse(57, 29.6, 2.4, 2.8)));

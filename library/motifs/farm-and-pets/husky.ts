@@ -7,7 +7,6 @@ import {
   mirror,
   spline,
   stroke,
-  tufts,
   turn,
   unite,
   type Region,
@@ -20,22 +19,22 @@ export default defineMotif({
   sizeIn: 14,
   pack: '2027-01',
   draw(piece) {
-    const ruff = piece(
+    piece(
       'shoulders',
       'char',
-      unite(
-        spline('-24,0 24,0 33,22 34,40 18,50 0,54 -18,50 -32,40 -31,20'),
-        mirror(tufts('24,8 29,24 28,40 16,47', 7, 56, 92, 14, 7, -1)),
-      ),
+      mirror(spline('-.1,0! 25,0! 30,12 35,27! 32,25! 34,35 34,46! 31,42! 28,51 23,57! 21,51! -.1,50!')),
     );
     piece(
       'ruff',
       'grey',
-      unite(ellipse(0, 26, 23, 22), mirror(tufts('20,14 22,26 18,40', 5, 56, 86, 13, 6, -1, 3))),
-      ruff,
+      mirror(spline('-.1,14! 19,16! 24,24 26,36! 23.6,34! 23.6,43 21,51! 19,47! 16,55 11,61! 9,56! -.1,56!')),
     );
-    piece('chest shadow', 'silver', unite(ellipse(0, 33, 18, 18), tufts('-15,38 0,49 15,38', 7, 104, 76, 16, 7, 0, 2)));
-    piece('chest', 'white', unite(ellipse(0, 41, 11, 6), tufts('-10,38 0,44 10,38', 5, 102, 78, 14, 6, 0, 6)));
+    piece(
+      'chest shadow',
+      'silver',
+      mirror(spline('-.1,38! 9,35 17,28! 19,36 17,46! 15,43! 12.6,51 8,58! 6.6,54! 4,60 -.1,65!')),
+    );
+    piece('chest', 'white', mirror(spline('-.1,41! 7,39 13,35! 13,42 9,51! 7,47! 4.6,54 -.1,60!')));
     const onHead = (shape: Region): Region => turn(shape, 9);
     const bothSides = (half: Region): Region => onHead(mirror(half));
     piece('ear', 'black', bothSides(spline('5,-21! 11,-35 19,-46! 25,-33 25,-12!')));

@@ -1,17 +1,4 @@
-import {
-  defineMotif,
-  ellipse,
-  leaf,
-  limb,
-  place,
-  rectangle,
-  spline,
-  stroke,
-  tufts,
-  unite,
-  weld,
-  type PaletteFabricId,
-} from '../../src/kit';
+import { defineMotif, ellipse, leaf, limb, place, spline, stroke, tufts, unite, weld } from '../../src/kit';
 
 // Trotting: known by its swept antlers with a brow shovel, white mane and broad hooves.
 export default defineMotif({
@@ -37,21 +24,32 @@ export default defineMotif({
       0.8,
     );
     piece('far antler', 'bark', place(antler, { x: 22, y: 35, turn: 20, scale: 0.94 }));
-    const leg = (name: string, fabric: PaletteFabricId, line: string, x: number, y: number, degrees: number): void => {
-      piece(name, fabric, limb(line));
-      piece('hoof', 'black', place(spline('-2,0! 2,0! 2.6,4! -4,4!'), { x, y, turn: degrees }));
-      piece('sock', 'parch', place(rectangle(-2.2, -1.6, 4.4, 2.4, 0.8), { x, y, turn: degrees }));
-    };
-    leg('far foreleg', 'brown', '44,66,9 46,79,4.6 47,85,4 50,98,3', 50, 99, 0);
-    leg('far hind leg', 'brown', '78,62,13 74,75,7 77,84,4 70,98,3', 70, 99, 0);
+    piece('far foreleg', 'brown', spline('40,64 51,66 50,78 51,85 53,95 54,100! 50,100! 49.4,95 46.6,86 44,78'));
+    piece(
+      'far hind leg',
+      'brown',
+      spline('70,60 85,62 82,73 80,79 81.6,84! 77.6,92 75,100! 71,100! 73.6,93 75.6,85 72,77 69,69'),
+    );
     piece('tail', 'parch', leaf(87, 51, -28, 9, 4.6));
-    leg('near foreleg', 'bark', '40,64,11 31,75,5.4 25,80,4.2 26,86,3.2 29,92,3', 29.4, 92.6, -32);
-    leg('near hind leg', 'bark', '81,60,16 84,73,8 92,82,4.2 94,90,3.2 95,98,3', 95, 99, 0);
-    const body = piece('body', 'bark', spline('32,50 45,44 60,47.6 78,46.6 88,51 90,61 85,70 74,69 60,73 44,73 34,66'));
+    const body = piece(
+      'body',
+      'bark',
+      spline(
+        '32,50 45,44 60,47.6 78,46.6 88,51 90.6,61 90,71 92,78 96,82! 95.6,90 97,100! 93,100! 92,92 90,85 83,78 76,68.6! 68,71 57,73.6 43,73! 35,76 27.6,80! 29,86 32,91.6! 28.6,93.8! 25.4,87.6 22.4,80 23.6,76.4 31,68',
+      ),
+    );
+    for (const [x, y, turn] of [
+      [52, 99, 0],
+      [73, 99, 0],
+      [30, 92.2, -32],
+      [95, 99, 0],
+    ] as const) {
+      piece('hoof', 'black', place(spline('-2.1,0! 2.1,0! 2.4,4! -4,4!'), { x, y, turn }));
+    }
     piece(
       'belly shadow',
       'brown',
-      unite(spline('45,69 60,67 74,62 77,72 60,78 44,76'), tufts('47,70 60,69 72,66', 5, -55, -40, 8, 4)),
+      unite(spline('45,69 60,67 74,62! 76,69! 60,78 44,74'), tufts('47,70 60,69 72,66', 5, -55, -40, 8, 4)),
       body,
     );
     piece(
@@ -84,7 +82,7 @@ export default defineMotif({
     piece('near antler', 'tan', place(antler, { x: 19, y: 35, turn: -2 }));
     piece('ear', 'bark', leaf(23, 38.6, -20, 11, 4.8));
     piece('inner ear', 'cream', leaf(25, 38, -20, 7, 2));
-    piece('eye ring', 'cream', ellipse(16, 40, 2.6, 1.9, -12));
+    piece('eye ring', 'tan', ellipse(16.4, 40, 3.2, 2.1, -12));
     piece('eye', 'black', ellipse(15.8, 40, 1.7, 1.4, -12));
   },
 });

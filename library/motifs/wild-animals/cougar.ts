@@ -4,8 +4,6 @@ import {
   ellipse,
   leaf,
   limb,
-  mirror,
-  petal,
   place,
   polygon,
   spline,
@@ -31,83 +29,80 @@ export default defineMotif({
   ],
   sizeIn: 20,
   draw(piece) {
-    const ledge = piece('rock ledge', 'brown', polygon('14,63 40,61 70,65 96,68 101,75 92,83 58,81 40,84 12,78 9,70'));
-    piece('top of the ledge', 'rust', polygon('5,60 104,60 101,75 82,77 68,73.6 52,74 36,69.6 9,70'), ledge);
+    const ledge = piece(
+      'rock ledge',
+      'brown',
+      polygon('6,64 40,62 70,64 98,68 103,74 94,80 88,89 60,87 42,92 28,85 10,83 2,71'),
+    );
+    piece('top of the ledge', 'rust', polygon('0,60 106,60 103,74 84,77 76,81 70,74 52,74 44,79 36,72 2,71'), ledge);
     piece(
       'far hind leg',
-      'bark',
-      weld(unite(limb('35,34,14 42,46,9 38,55,5 42,63,4.4'), ellipse(44.6, 64.4, 5, 2.5)), 1),
+      'brown',
+      spline('28,40 45,36 47,45 43.6,52 41.6,57 44.6,62.4! 49,63.6 50.4,67! 41,67! 38,62 34.4,56.6! 34,50'),
     );
     piece(
       'far foreleg',
-      'bark',
-      weld(unite(limb('69,38,11 64,50,8 63,60,5.4 63.6,66,5'), ellipse(65.6, 67.6, 5, 2.6)), 1),
+      'brown',
+      spline('62,40 77,42 72,52 66.6,60 66,64! 69.4,65.4 70.4,68.6! 61,68.6! 59.4,63 60.6,53'),
     );
     const body = piece(
       'body',
       'tan',
       weld(
         unite(
-          spline('20,26 28,18.6 40,18 54,22 65,21.6 72,19.6 79,22 90,21 94,34 84,41 76,47 63,48 50,44 39,41 24,40'),
-          limb('29,30,19 30,42,16 24,50,8.6 18.6,55,6.4 19,63,5.6'),
-          ellipse(21.4, 64.8, 5.4, 2.7),
-          limb('74,32,16 75,47,12 81,59,8 85,69,6.6'),
-          ellipse(87.6, 70.6, 6, 3),
-          limb('25,23,6 14,29,4.6 8,43,4.2 1,53,4.2 -6,52,4.2 -8,46,4'),
+          spline(
+            '92,22 82,21.6 73,18.4 64,21.4 52,22 38,19 27,20 20,25 17,35 15.6,45 8.6,53! 8.4,58 8.2,65 10,68.6! 19,68.6! 18,65.2 14.4,63.6! 15.6,57.4 23,53 32,47 37,40.6! 46,43 58,46 68,46.6! 73.6,55.6 80.6,64 83.4,70 86,72! 95.6,72! 94.4,68.4 89.8,66.2 85.8,57 83,46! 87,40.6 95,36',
+          ),
+          limb('26,23.4,6 14,28,4.8 6,40,4.2 -2,48,4.2 -8.6,46,4.2 -10,40,4'),
         ),
-        1.6,
+        0.8,
       ),
     );
     piece(
-      'sunlit back',
-      'sand',
+      'back',
+      'bark',
       spline(
-        '90,18! 82,29 79,45! 77.2,40.2 77,35! 75.2,36.2 74,38! 72,29 69,26! 65.7,30.1 64,35! 63,32.1 63,29! 59.1,30.9 56,34! 55,31.4 55,28.6! 47,29 40,25! 36,31 33,42! 31.2,37.2 31,32! 28.7,33.7 27,36! 25.7,31.1 26,26! 19,26 13,32 9,40! 6,26 26,12',
+        '92,26! 85,26 79,29! 80,25.6! 73,23.6 66,27 60,31! 61,27.6! 54,28.4 47,31! 49,27.4! 42,26 35,28! 36.6,25! 27,24.4 19,26.4 12,30 5,41! 4,24 30,12 90,14',
       ),
       body,
     );
-    piece('belly', 'cream', spline('38,38! 47,39.6 58,43 69,42! 70,50! 38,50!'), body);
     piece(
-      'muscle shadow',
-      'bark',
-      unite(stroke('40,28,0 39.4,38,3 35,48,2.4 24,55,0'), stroke('67,31,0 68,41,2.6 72,51,2.4 80,64,0')),
+      'belly',
+      'cream',
+      spline('36,39! 44,38 52,39.6! 50,37! 58,39.6 63,40! 61.6,37.6! 67.4,40! 69,49! 36,48!'),
       body,
     );
-    piece('chest', 'cream', spline('82,30! 88.2,30 94,32! 88,44 80.6,50! 81.4,46.5 81,43! 79,44!'), body);
-    piece('tail tip', 'brown', polygon('-14,40 -2,42 -4,50 -6,49.6 -5,53 -8,52 -8,56 -14,54'), body);
-    piece(
-      'toes',
-      'brown',
-      unite(
-        leaf(89, 73.4, -108, 3.4, 1),
-        leaf(91.6, 72.8, -116, 3.2, 1),
-        leaf(22.6, 67.3, -108, 3.2, 1),
-        leaf(25, 66.7, -116, 3, 1),
-      ),
+    piece('haunch shadow', 'bark', spline('39,28! 40,36 36,45 25,54 15,58! 22,51 31,44 37,36'), body);
+    piece('shoulder shadow', 'bark', spline('67.6,29! 68,39 72,47 76,56 83,67! 73,59 65,46 64.6,37'), body);
+    piece('thigh light', 'sand', spline('31,27! 33,33 29,42! 28,38.6! 24,45 18,50! 21,41 23,31'));
+    piece('shoulder light', 'sand', spline('74,26! 78.6,32 79,42 82.4,57! 77,49 75,42! 73.6,44! 71.4,34'));
+    piece('throat', 'cream', spline('92,31! 86,33 82,38! 84,37.6! 81.6,42 82.8,47! 98,40!'), body);
+    piece('tail tip', 'brown', polygon('-15,36 -4,36 -4,46 -6.4,45.6 -5,49 -8,48 -8,53 -15,52'), body);
+    piece('toe', 'bark', unite(leaf(92, 72, -112, 3.4, 0.9), leaf(15.6, 68.6, -112, 3.2, 0.9)));
+
+    const onHead = (shape: Region): Region => place(shape, { x: 95, y: 28, turn: 4, scale: 1.06 });
+    piece('far ear', 'brown', onHead(spline('-3,-6! -2.8,-9.8 -.8,-11.2 1.6,-9 2.6,-5!')));
+    piece('jaw shadow', 'bark', onHead(spline('-7.6,1! -6.4,7 -1,10 4,8! 0,0')));
+    const head = piece(
+      'head',
+      'tan',
+      onHead(spline('-7.6,-4 -2,-7.6 4.4,-6 7.6,-2.8 11.4,0 11.8,3.4 10.4,5.8! 9.4,8.4 5,9 -1,8.4 -6.6,4.6')),
     );
-    const onHead = (shape: Region): Region => place(shape, { x: 91, y: 25, turn: -5, scale: 0.95 });
-    const paired = (shape: Region): Region => onHead(mirror(shape));
-    piece(
-      'ears and jaw shadow',
-      'bark',
-      unite(
-        paired(spline('4,-8 7,-13 11.6,-14 13.6,-9.6 11,-3')),
-        onHead(spline('-10,-6 -13.4,2 -10,11 -2,16 6,11 10,-6')),
-      ),
-    );
-    piece('inner ear', 'cream', paired(petal(8, -6, -62, 7, 4)));
-    piece('head', 'tan', paired(spline('-0.1,-10.6! 6,-9.8 10.6,-5.6 12,1 10,7.6 5.6,12 -0.1,13!')));
-    piece('bridge of nose', 'bark', onHead(stroke('0,-10,0 0,-6,2 0,-1,1.8 0,6,4.6')));
-    piece('eye patch', 'cream', paired(ellipse(5.6, -1.2, 3.6, 2.8, -18)));
-    piece('muzzle mark', 'brown', paired(leaf(5.4, 11, -92, 6.6, 2.4, 0.6)));
-    piece('eye rim', 'black', paired(spline('2.4,2! 3.4,-2 6,-3 9,-2.6! 7.2,0.2 4.6,0.6')));
-    piece('muzzle', 'parch', paired(spline('-0.1,6! 3,5.6 5.6,8.6 4.8,11.6 3,14.2 -0.1,15!')));
-    piece('eye', 'yellow', paired(ellipse(5.6, -1.2, 1.8, 1.25, -15)));
-    piece('pupil', 'black', paired(circle(5.5, -1.5, 0.85)));
+    piece('crown', 'bark', onHead(spline('-9,-3! -2,-5 4,-4.4 7,-1.6 11,1! 12,-6 -4,-11')), head);
+    piece('muzzle mark', 'brown', onHead(stroke('7.6,0,0 4.8,2.8,2.4 3,7,0')));
+    piece('muzzle', 'white', onHead(spline('13,1! 8.6,.8 5.6,3 4.4,6.4 1,9! 12,11!')), head);
     piece(
       'nose and mouth',
       'brown',
-      paired(unite(spline('-0.1,5! 2.8,5! 1.8,7 -0.1,8.4!'), stroke('0,7,0.8 0,10.2,0.8! 2,11,0.8 4,11,0.2'))),
+      onHead(
+        unite(spline('8.8,.2! 11.2,-.4 12.1,1 11.3,2.8!'), stroke('11.3,2,0.7 10.5,5.4,0.8! 7.4,6.2,0.8 3.6,6.2,0.5')),
+      ),
     );
+    piece('near ear', 'brown', onHead(spline('-7.4,-3! -9.2,-7.6 -7.8,-11 -3.8,-9.6 -1.4,-5.4!')));
+    piece('inner ear', 'cream', onHead(spline('-6,-3.4! -7.6,-7.2 -6.8,-9.4 -4.4,-8.2 -2.8,-4.6!')));
+    piece('eye patch', 'cream', onHead(ellipse(3.2, -1.5, 3.2, 2.1, 14)));
+    piece('eye rim', 'black', onHead(spline('-.8,-2.8! 3,-3.5 5.2,-2.6 6.4,.4! 4.6,-.5 2,-.7')));
+    piece('iris', 'yellow', onHead(ellipse(3.2, -2, 1.5, 1, 14)));
+    piece('pupil', 'black', onHead(circle(3.7, -2.2, 0.75)));
   },
 });

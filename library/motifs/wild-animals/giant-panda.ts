@@ -62,8 +62,8 @@ export default defineMotif({
       paired(spline('-0.1,-18.4! 9.6,-16.6 16.6,-10 20,0 19,9! 17.4,8! 15,13! 8,14 -0.1,14!')),
       head,
     );
-    piece('muzzle shadow', 'silver', paired(spline('-0.1,3! 5,5 8.6,10 8.6,15 5,19 -0.1,20!')));
-    piece('muzzle', 'white', paired(spline('-0.1,0! 3.6,4.6 7.4,11 6.6,15.4 3.6,18.6 -0.1,19.4!')));
+    piece('muzzle shadow', 'silver', paired(spline('-0.1,3! 5,5 8.6,10 10,15 6,20 -0.1,21!')));
+    piece('muzzle', 'white', paired(spline('-0.1,-2! 3,3.6 6.6,10.6 6.4,15 3.4,18.6 -0.1,19.4!')));
     piece('eye patch', 'black', paired(spline('4.8,-2 7.4,-5.6 12,-4 15,2 13.6,6.6 9.6,6 6.4,2')));
     piece('eye', 'tan', paired(ellipse(9, -0.8, 2.2, 1.9)));
     piece('pupil', 'black', paired(circle(8.8, -1.1, 1.5)));

@@ -26,8 +26,7 @@ export default defineMotif({
       spline('73,60! 64,42 63,29 68,19.6 77,16 85,20! 77,21 72,27 71,36! 69.6,34! 70.1,41.3 73,48! 70.6,46!'),
       tail,
     );
-    piece('far foot', 'brown', spline('22,91! 24,87.6 30,86.4 44,86! 44,91!'));
-    piece('far arm', 'brown', limb('32,52,6 22,54,4 15,50,3'));
+    piece('far foot', 'brown', unite(limb('30,88,4 44,88,5'), feathers('31,87 31,89', 3, 188, 170, 9, 2.4)));
     piece('shadow on the tail', 'brown', stroke('56,46,0 65,61,5 68,76,5 60,91,2'), tail);
     const body = piece('body', 'orange', spline('26,38 40,33 48,42 59,52 66,67 65,83 56,92 40,91 30,81 26,66 25,50'));
     piece(
@@ -46,7 +45,14 @@ export default defineMotif({
       ),
       haunch,
     );
-    piece('hind foot', 'bark', spline('29,94.6! 31,91 37,89.6 46,90.6 56,89.6 57,93 53,94.6!'));
+    piece(
+      'hind foot',
+      'rust',
+      unite(
+        spline('34,91 39,89.4 46,89 55,87.6 57,91.6 52,94 36,94.6'),
+        feathers('38,91 38,93.4', 3, 186, 172, 10, 2.6),
+      ),
+    );
     piece('acorn', 'tan', spline('10,48! 21,46! 21.6,53 17.6,59! 12,55'));
     piece(
       'acorn cap',

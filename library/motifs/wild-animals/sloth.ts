@@ -20,8 +20,8 @@ export default defineMotif({
   tags: ['three-toed sloth', 'rainforest', 'jungle', 'tropical', 'costa rica', 'branch', 'lazy', 'nursery', 'brown'],
   sizeIn: 16,
   draw(piece) {
-    piece('far arm', 'brown', stroke('46,48,13 46,30,9 47,15,6'));
-    piece('far leg', 'brown', stroke('66,48,14 65,28,9 63,12,6'));
+    piece('far arm', 'brown', limb('44,50,14 51,34,9.6 50,20,6.4 48,12,5.4'));
+    piece('far leg', 'brown', limb('71,48,15 63,32,9.6 63,19,6.4 65,9.6,5.4'));
     const branch = piece(
       'branch',
       'bark',
