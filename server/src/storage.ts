@@ -1,9 +1,11 @@
 import type { Provider } from '@nestjs/common';
 import { FirstRelease1799280000000 } from './migrations/1799280000000-first-release';
+import { DesignHistory1799360000000 } from './migrations/1799360000000-design-history';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
 import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
 import { DesignRow } from './modules/designs/domain/design.entity';
+import { DesignVersionRow, HistoryGapRow } from './modules/designs/domain/history.entities';
 import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
 import { FavoriteRow, GalleryItemRow, GallerySnapshotRow } from './modules/gallery/domain/gallery.entities';
 import { KitOrderRow } from './modules/kits/domain/kit-order.entity';
@@ -18,12 +20,14 @@ export const ENTITIES = [
   CommentReportRow,
   CommentRow,
   DesignRow,
+  DesignVersionRow,
   EntitlementRow,
   FabricRow,
   FavoriteRow,
   FeedbackRow,
   GalleryItemRow,
   GallerySnapshotRow,
+  HistoryGapRow,
   KitOrderRow,
   MotifRow,
   PackRow,
@@ -34,7 +38,7 @@ export const ENTITIES = [
   VideoRow,
 ];
 
-const MIGRATIONS = [FirstRelease1799280000000];
+const MIGRATIONS = [FirstRelease1799280000000, DesignHistory1799360000000];
 
 export interface Storage {
   readonly paths: DataPaths;

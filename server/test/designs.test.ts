@@ -29,6 +29,17 @@ test('equal content succeeds with the stored version, whatever its base, key ord
   for (const base of [0, 1, 7]) expect(await versionFrom(save(quilter, reordered, base))).toBe(1);
 });
 
+test('on request, content that the design had at or since the base is confirmed at its version', async () => {
+  const design = aDesign();
+  for (const [base, name] of ['One', 'Two', 'Three'].entries()) await save(quilter, { ...design, name }, base);
+  const resend = (name: string, baseVersion: number) =>
+    quilter.put(`/designs/${design.id}`).send({ baseVersion, design: { ...design, name }, matchEarlier: true });
+  expect([await versionFrom(resend('Two', 1)), await versionFrom(resend('Two', 2))]).toEqual([2, 2]);
+  await resend('One', 2).expect(409);
+  await save(quilter, { ...design, name: 'Two' }, 1).expect(409);
+  expect(await listed(design.id)).toMatchObject({ version: 3 });
+});
+
 test('a deletion is listed, is safe to repeat, and is refused over an edit that its device has not seen', async () => {
   const design = aDesign();
   await save(quilter, design);

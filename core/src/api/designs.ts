@@ -17,6 +17,8 @@ export const designSaveSchema = z.strictObject({
   /** 0 for a new design. */
   baseVersion: versionSchema,
   design: designSchema,
+  /** Content that the design had at or since the base succeeds with the version that it had, and changes nothing. */
+  matchEarlier: z.boolean().optional(),
 });
 export type DesignSave = z.infer<typeof designSaveSchema>;
 
@@ -33,7 +35,11 @@ export const designVersionSchema = z.object({
 });
 export type DesignVersion = z.infer<typeof designVersionSchema>;
 
-export const designListSchema = z.object({ items: z.array(designVersionSchema) });
+/** The server was restored from a backup, and has forgotten the versions and accounts made between these times. */
+export const historyGapSchema = z.object({ after: timeSchema, before: timeSchema });
+export type HistoryGap = z.infer<typeof historyGapSchema>;
+
+export const designListSchema = z.object({ items: z.array(designVersionSchema), gaps: z.array(historyGapSchema) });
 export type DesignList = z.infer<typeof designListSchema>;
 
 export const storedDesignSchema = designVersionSchema.extend({ design: designSchema });

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { DesignsService } from './application/designs.service';
+import { HistoryGaps } from './application/history-gaps';
 import { DesignsController } from './presentation/designs.controller';
 
-@Module({ controllers: [DesignsController], providers: [DesignsService], exports: [DesignsService] })
+@Module({ controllers: [DesignsController], providers: [DesignsService, HistoryGaps], exports: [DesignsService] })
 export class DesignsModule {}

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Design } from '@pressleaf/core';
-import type { DesignList, DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
 import { digest } from '../../../shared/digest';
 import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { DesignRow } from '../domain/design.entity';
+import { DesignVersionRow } from '../domain/history.entities';
 import { decideSave } from '../domain/save-rule';
 
 export const versionConflict = (): ApiError =>
@@ -16,6 +17,7 @@ const STORE = `
   INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document) VALUES (?, ?, ?, 0, ?, ?, ?)
   ON CONFLICT DO UPDATE SET (version, deleted, contentHash, updatedAt, document)
     = (excluded.version, 0, excluded.contentHash, excluded.updatedAt, excluded.document)`;
+const NOTE_VERSION = 'REPLACE INTO design_versions (designId, contentHash, version, updatedAt) VALUES (?, ?, ?, ?)';
 
 const present = ({ id, ownerId, version, updatedAt, deleted }: DesignRow): DesignVersion => ({
   id,
@@ -32,9 +34,9 @@ export class DesignsService {
     private readonly clock: Clock,
   ) {}
 
-  async list(ownerId: string): Promise<DesignList> {
+  async list(ownerId: string): Promise<DesignVersion[]> {
     const rows = await this.database.read(tx => tx.findBy(DesignRow, { ownerId }));
-    return { items: rows.map(present) };
+    return rows.map(present);
   }
 
   async get(ownerId: string, id: string): Promise<StoredDesign> {
@@ -47,7 +49,7 @@ export class DesignsService {
     return row?.document ? { ...present(row), design: JSON.parse(row.document) as Design } : null;
   }
 
-  save(ownerId: string, { baseVersion, design }: DesignSave): Promise<DesignVersion> {
+  save(ownerId: string, { baseVersion, design, matchEarlier }: DesignSave): Promise<DesignVersion> {
     const { id } = design;
     // Parsing put the fields in one order and filled in the defaults, so equal designs give equal text.
     const document = JSON.stringify(design);
@@ -55,12 +57,17 @@ export class DesignsService {
     return this.database.write(async tx => {
       const stored = await tx.findOneBy(DesignRow, { id });
       if (stored && stored.ownerId !== ownerId) throw notFound('design');
+      if (matchEarlier && stored && baseVersion < stored.version) {
+        const earlier = await tx.findOneBy(DesignVersionRow, { designId: id, contentHash });
+        if (earlier && earlier.version >= baseVersion) return present({ ...stored, ...earlier, deleted: false });
+      }
       const outcome = decideSave(stored, baseVersion, contentHash);
       if (outcome.action === 'conflict') throw versionConflict();
       const { version } = outcome;
       if (stored && outcome.action === 'confirm') return present({ ...stored, version, deleted: false });
       const updatedAt = this.clock.now();
       await tx.query(STORE, [id, ownerId, version, contentHash, updatedAt, document]);
+      await tx.query(NOTE_VERSION, [id, contentHash, version, updatedAt]);
       return present({ id, ownerId, version, deleted: false, contentHash, updatedAt });
     });
   }

@@ -11,15 +11,19 @@ import { ApiError } from '../../../shared/errors';
 import { UserId } from '../../../shared/http/access';
 import { BodyOf, QueryOf, Returns } from '../../../shared/http/schemas';
 import { DesignsService } from '../application/designs.service';
+import { HistoryGaps } from '../application/history-gaps';
 
 @Controller('designs')
 export class DesignsController {
-  constructor(private readonly designs: DesignsService) {}
+  constructor(
+    private readonly designs: DesignsService,
+    private readonly gaps: HistoryGaps,
+  ) {}
 
   @Get()
   @Returns(designListSchema)
-  list(@UserId() userId: string): Promise<DesignList> {
-    return this.designs.list(userId);
+  async list(@UserId() userId: string): Promise<DesignList> {
+    return { items: await this.designs.list(userId), gaps: this.gaps.all };
   }
 
   @Get(':id')
