@@ -76,6 +76,10 @@ export class Phone {
     return this.page.context().setOffline(offline);
   }
 
+  returnToApp() {
+    return this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
   async setServerReachable(reachable: boolean) {
     const calls = `${this.backend.url}/**`;
     await (reachable ? this.page.unroute(calls) : this.page.route(calls, route => route.abort()));

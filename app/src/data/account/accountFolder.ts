@@ -1,11 +1,11 @@
 import { services } from '../../domain/services';
-import { ApiError } from '../api/errors';
+import { signedOut } from '../api/errors';
 import { currentUser } from '../session/sessionState';
 
 /** Refuses a guest just as the server would. */
 export function signedInUserId(): string {
   const user = currentUser();
-  if (!user) throw new ApiError({ code: 'signed_out', message: 'Sign in first' });
+  if (!user) throw signedOut();
   return user.id;
 }
 

@@ -16,6 +16,8 @@ export class ApiError extends Error {
   }
 }
 
+export const signedOut = (): ApiError => new ApiError({ code: 'signed_out', message: 'Sign in first' });
+
 export const isRefusal = (error: unknown, ...codes: ErrorCode[]): boolean =>
   error instanceof ApiError && codes.includes(error.code);
 

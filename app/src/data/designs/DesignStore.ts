@@ -102,9 +102,13 @@ export class DesignStore {
     if (name !== design.name) this.save({ ...design, name }, history);
   }
 
+  /** The copy has the original's owner, even if the account changes while it is read. */
   async duplicate(id: string): Promise<void> {
-    const design = await this.read(id);
-    this.create({ ...design, id: newId(), name: copyName(design.name) });
+    const original = await this.read(id);
+    const design = { ...original, id: newId(), name: copyName(original.name) };
+    const summary = editedSummary(design, undefined, this.summary(id)?.ownerId ?? null);
+    this.put(design.id, summary, { design, history: EMPTY_HISTORY });
+    void this.flush();
   }
 
   /** An account's design leaves its summary behind, for sync to send the deletion. */

@@ -4,6 +4,7 @@ import ConfirmDialog from '../../presentation/components/common/ConfirmDialog';
 import OverlayHost from '../../presentation/components/common/OverlayHost';
 import SignedOutDialog from '../../presentation/components/shell/SignedOutDialog';
 import Splash from '../../presentation/components/shell/Splash';
+import ConflictSheet from '../../presentation/components/sync/ConflictSheet';
 import { colors } from '../../presentation/theme';
 import { linking } from './linking';
 import RootStack from './RootStack';
@@ -37,6 +38,7 @@ export default function Navigation({ skipLaunchLink }: Props): ReactElement {
       <OverlayHost>
         <RootStack />
         <ConfirmDialog />
+        <ConflictSheet />
         <SignedOutDialog />
       </OverlayHost>
     </NavigationContainer>

@@ -4,6 +4,7 @@ import { hydratePickers } from '../../presentation/store/pickerStore';
 import { loadFonts } from '../../presentation/theme/loadFonts';
 import { hydrateCatalog, keepCatalogCurrent } from './keepCatalogCurrent';
 import { keepDesignsSafe } from './keepDesignsSafe';
+import { keepDesignsSynced } from './keepDesignsSynced';
 import { keepQueriesFresh } from './keepQueriesFresh';
 
 /** These run together behind the splash. They read the device, and never wait on the network. */
@@ -16,4 +17,9 @@ export const hydrations: readonly (() => Promise<unknown>)[] = [
 ];
 
 /** These start once, in order, just before the first screen, and run for as long as the app does. */
-export const backgroundTasks: readonly (() => unknown)[] = [keepDesignsSafe, keepQueriesFresh, keepCatalogCurrent];
+export const backgroundTasks: readonly (() => unknown)[] = [
+  keepDesignsSafe,
+  keepDesignsSynced,
+  keepQueriesFresh,
+  keepCatalogCurrent,
+];

@@ -2,7 +2,7 @@ import { FEEDBACK_CATEGORIES, FEEDBACK_MAX_LENGTH, newFeedbackSchema, type NewFe
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { sendFeedback } from '../../../data/api/feedback';
-import { uploadNow } from '../../../data/api/uploadNow';
+import { uploadNow } from '../../../data/sync';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import DesignLink from '../../components/account/DesignLink';
 import Button from '../../components/common/Button';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { designStore } from '../../../data/designs';
-import { uploadNow } from '../../../data/api/uploadNow';
+import { uploadNow } from '../../../data/sync';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/Card';
 import SwitchRow from '../../components/common/SwitchRow';

@@ -1,0 +1,110 @@
+import type { StoredDesign } from '@pressleaf/core/api';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { reportError } from '../../domain/services';
+import { ApiError, reportIfUnexpected, signedOut } from '../api/errors';
+import { UnreadableDesignError } from '../designs';
+import { isCutOff, Reconciler, type ConflictChoice } from './Reconciler';
+import { rememberOwner, type Owner } from './restoredServer';
+import { ALL_WELL, type SyncParts, type SyncStatus } from './status';
+
+const AHEAD_OF_ROUNDS = 1;
+
+const NOT_ON_SERVER = {
+  gone: { code: 'not_found', message: 'This design was deleted on another device.' },
+  conflict: { code: 'version_conflict', message: 'This design was changed on two devices. Choose which to keep.' },
+  changed: { code: 'version_conflict', message: 'This design has just changed. Look it over, then try again.' },
+} as const;
+
+/** Runs sync for whoever is signed in, one piece of work at a time. It keeps no clock: see `schedule.ts`. */
+export class SyncEngine {
+  readonly status = createStore<SyncStatus>(() => ALL_WELL);
+  private account: Reconciler | undefined;
+  private readonly turn = new Mutex();
+  private nextRound: Promise<void> | undefined;
+  private errandsWaiting = 0;
+  /** The design that the last round was cut off on. It goes last, in case it is too large for the connection. */
+  private stalledId: string | undefined;
+
+  constructor(private readonly parts: Omit<SyncParts, 'status'>) {}
+
+  setOwner(owner: Owner | null): void {
+    this.account = owner ? new Reconciler(owner, { ...this.parts, status: this.status }) : undefined;
+    this.status.setState(ALL_WELL);
+    if (owner) rememberOwner(this.parts.storage, owner).catch(reportError);
+  }
+
+  /** Resolves after a round that starts no sooner than this call. Never rejects: see `status`. */
+  syncNow(): Promise<void> {
+    return (this.nextRound ??= this.turn.runExclusive(async () => {
+      this.nextRound = undefined;
+      if (this.account) await this.round(this.account);
+    }));
+  }
+
+  /** The version under which the server holds the design exactly as it is now. */
+  uploadNow(id: string): Promise<number> {
+    const { designs } = this.parts;
+    const revision = designs.summary(id)?.revision;
+    return this.errand(async account => {
+      await account.reconcile(id, await account.list());
+      const summary = designs.summary(id);
+      if (summary?.ownerId !== account.owner.id) throw new ApiError(NOT_ON_SERVER.gone);
+      if (summary.syncState === 'conflict') {
+        this.askAbout(id);
+        throw new ApiError(NOT_ON_SERVER.conflict);
+      }
+      if (summary.syncState !== 'synced' || summary.revision !== revision) throw new ApiError(NOT_ON_SERVER.changed);
+      return summary.version;
+    });
+  }
+
+  /** Opens the choice for a design in conflict, or with null puts it off. */
+  askAbout(id: string | null): void {
+    this.status.setState({ askingId: id });
+  }
+
+  async resolve(other: StoredDesign, choice: ConflictChoice): Promise<void> {
+    const revision = this.parts.designs.summary(other.id)?.revision;
+    await this.errand(account => account.resolve(revision, other, choice));
+    void this.syncNow();
+  }
+
+  /** Work that someone is waiting for. A round under way stands aside after the design in hand. */
+  private errand<Result>(work: (account: Reconciler) => Promise<Result>): Promise<Result> {
+    const { account } = this;
+    if (!account) return Promise.reject(signedOut());
+    this.errandsWaiting += 1;
+    return this.turn.runExclusive(() => {
+      this.errandsWaiting -= 1;
+      return work(account);
+    }, AHEAD_OF_ROUNDS);
+  }
+
+  private async round(account: Reconciler): Promise<void> {
+    const known = this.status.getState();
+    const problems: Record<string, unknown> = {};
+    let outcome: Partial<SyncStatus> = { failure: null, problems };
+    try {
+      const listing = await account.list();
+      const owned = this.parts.designs.ownedBy(account.owner.id).map(({ id }) => id);
+      const ids = new Set([...owned, ...listing.versions.keys()]);
+      if (this.stalledId && ids.delete(this.stalledId)) ids.add(this.stalledId);
+      for (const id of ids) {
+        if (this.errandsWaiting > 0) return void this.syncNow();
+        await account.reconcile(id, listing).catch((error: unknown) => {
+          if (isCutOff(error)) {
+            this.stalledId = id;
+            throw error;
+          }
+          if (!(id in known.problems || error instanceof UnreadableDesignError)) reportIfUnexpected(error);
+          problems[id] = error;
+        });
+      }
+    } catch (failure) {
+      if (!known.failure) reportIfUnexpected(failure);
+      outcome = { failure };
+    }
+    if (account === this.account) this.status.setState(outcome);
+  }
+}

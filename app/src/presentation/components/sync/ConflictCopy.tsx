@@ -1,0 +1,66 @@
+import { finishedSize, formatSize, pieceCount, type Design } from '@pressleaf/core';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ensureArtwork } from '../../../data/catalog';
+import { useContainerSize } from '../../hooks/useContainerSize';
+import { counted } from '../../strings/common';
+import { syncStrings } from '../../strings/sync';
+import { colors, radius, space } from '../../theme';
+import Button from '../common/Button';
+import Text from '../common/Text';
+import QuiltPicture from '../quilt/QuiltPicture';
+
+interface Props {
+  readonly side: 'this' | 'other';
+  readonly design: Design;
+  readonly updatedAt: string;
+  /** For when the two copies differ in name. */
+  readonly named: boolean;
+  readonly busy: boolean;
+  readonly onKeep: () => void;
+}
+
+export default function ConflictCopy({ side, design, updatedAt, named, busy, onKeep }: Props): ReactElement {
+  const { picture, changedAt, [side]: words } = syncStrings.conflict;
+  const [wall, onLayout] = useContainerSize();
+  const room = wall && wall.width - 2 * space.sm;
+  useEffect(() => void ensureArtwork(design), [design]);
+  return (
+    <View role="group" aria-label={words.title} style={styles.copy}>
+      <Text variant="strong">{words.title}</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={picture(words.title, design.name)}
+        onLayout={onLayout}
+        style={styles.wall}
+      >
+        {room ? <QuiltPicture design={design} maxWidth={room} maxHeight={room} /> : null}
+      </View>
+      <View style={styles.facts}>
+        {named && <Text variant="label">{design.name}</Text>}
+        <Text variant="small">{changedAt(updatedAt)}</Text>
+        <Text variant="small" tone="muted">
+          {formatSize(finishedSize(design))}
+        </Text>
+        <Text variant="small" tone="muted">
+          {counted(pieceCount(design), 'piece')}
+        </Text>
+      </View>
+      <Button compact variant="secondary" label={words.keep} busy={busy} onPress={onKeep} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  copy: { flex: 1, gap: space.sm },
+  wall: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.wall,
+  },
+  facts: { flexGrow: 1 },
+});

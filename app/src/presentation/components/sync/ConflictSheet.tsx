@@ -1,0 +1,70 @@
+import { copyName } from '@pressleaf/core';
+import type { StoredDesign } from '@pressleaf/core/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { designStore, type DesignSummary } from '../../../data/designs';
+import { syncEngine, type ConflictChoice } from '../../../data/sync';
+import { useDesignSummary } from '../../hooks/useDesigns';
+import { useSource } from '../../hooks/useSource';
+import { showFailure, showToast } from '../../store/toastStore';
+import { syncStrings } from '../../strings/sync';
+import { space } from '../../theme';
+import Button from '../common/Button';
+import Loaded from '../common/Loaded';
+import Sheet from '../common/Sheet';
+import ConflictCopy from './ConflictCopy';
+import { useSyncStatus } from './useSync';
+
+const strings = syncStrings.conflict;
+
+function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other: StoredDesign }): ReactElement {
+  const content = useSource(
+    { queryKey: ['design', mine.id, mine.revision], queryFn: () => designStore().read(mine.id) },
+    { gcTime: 0 },
+  );
+  const keeping = useMutation({
+    mutationFn: async (choice: ConflictChoice) => {
+      await syncEngine().resolve(other, choice);
+      if (choice === 'both') showToast(strings.keptBoth(copyName(mine.name)), 'success');
+    },
+    onError: showFailure,
+  });
+  const chosen = keeping.isPending ? keeping.variables : null;
+  const keep = (choice: ConflictChoice): void => void (chosen ?? keeping.mutate(choice));
+  return (
+    <Sheet
+      title={strings.title}
+      subtitle={strings.question(mine.name)}
+      onClose={() => syncEngine().askAbout(null)}
+      footer={<Button label={strings.both} busy={chosen === 'both'} onPress={() => keep('both')} />}
+    >
+      <Loaded from={content}>
+        {design => (
+          <View style={styles.copies}>
+            {(['this', 'other'] as const).map(side => (
+              <ConflictCopy
+                key={side}
+                side={side}
+                design={side === 'this' ? design : other.design}
+                updatedAt={(side === 'this' ? mine : other).updatedAt}
+                named={design.name !== other.design.name}
+                busy={chosen === side}
+                onKeep={() => keep(side)}
+              />
+            ))}
+          </View>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+/** Comes up over any screen when a design was changed on two devices. Closing it puts the choice off. */
+export default function ConflictSheet(): ReactElement | null {
+  const other = useSyncStatus(({ otherCopies, askingId }) => (askingId ? otherCopies[askingId] : undefined));
+  const mine = useDesignSummary(other?.id ?? '');
+  return other && mine?.syncState === 'conflict' ? <Choice key={other.id} mine={mine} other={other} /> : null;
+}
+
+const styles = StyleSheet.create({ copies: { flexDirection: 'row', gap: space.md } });

@@ -1,0 +1,48 @@
+import type { Design } from '@pressleaf/core';
+import type { DesignList, Session } from '@pressleaf/core/api';
+import { useTestServer } from '../../../server/test/support/testServer';
+import { provideTestServices } from '../support/services';
+
+/** The real server and database, with the app's API client pointed at it. */
+export function useSyncServer() {
+  const server = useTestServer();
+  const crashes: unknown[] = [];
+  const connect = () =>
+    void provideTestServices({
+      config: { apiUrl: server.guest.get('').url },
+      crashReports: { report: error => void crashes.push(error) },
+    });
+  beforeAll(connect);
+  afterEach(() => expect(crashes.splice(0)).toEqual([]));
+
+  return {
+    crashes,
+    as: ({ token }: Session) => server.withToken(token),
+
+    async signIn(email?: string): Promise<Session> {
+      const { token, user } = await server.signIn(email);
+      return { token, user };
+    },
+
+    async designsOf(session: Session): Promise<Design[]> {
+      const { items }: DesignList = (await this.as(session).get('/designs').expect(200)).body;
+      const live = items.filter(item => !item.deleted);
+      return Promise.all(live.map(async ({ id }) => (await this.as(session).get(`/designs/${id}`)).body.design));
+    },
+
+    /** Gives the way to restore that backup. */
+    async backUp() {
+      const backup = server.newFolder();
+      await server.admin('backup', backup);
+      return async () => {
+        await server.stop();
+        server.dataDir = server.newFolder();
+        await server.admin('restore', backup);
+        await server.start();
+        connect();
+      };
+    },
+  };
+}
+
+export type SyncServer = ReturnType<typeof useSyncServer>;

@@ -1,0 +1,248 @@
+import { randomUUID } from 'node:crypto';
+import type { Session } from '@pressleaf/core/api';
+import { emptyDesign } from '@pressleaf/core/test';
+import { OfflineError } from '../../src/data/api/errors';
+import { Device } from './Device';
+import { useSyncServer } from './server';
+
+const server = useSyncServer();
+let account: Session;
+let phone: Device;
+let tablet: Device;
+/** A design named Heron, which both devices have. */
+let id: string;
+
+function create(device: Device, name: string, change = {}) {
+  const design = { ...emptyDesign(), id: randomUUID(), name, ...change };
+  device.designs.create(design);
+  return design.id;
+}
+
+async function renameAndSync(device: Device, ...names: string[]) {
+  for (const name of names) {
+    device.edit(id, { name });
+    await device.sync();
+  }
+}
+
+const namesOnServer = async (as = account) => (await server.designsOf(as)).map(({ name }) => name).sort();
+
+beforeEach(async () => {
+  account = await server.signIn();
+  [phone, tablet] = [await new Device().launch(), await new Device().launch()];
+  id = create(phone, 'Heron');
+  for (const device of [phone, tablet]) {
+    device.signIn(account);
+    await device.sync();
+  }
+});
+
+describe('saving', () => {
+  test('an edit made during an upload stays pending', async () => {
+    phone.edit(id, { name: 'First' });
+    await phone.sync({ save: () => phone.edit(id, { name: 'Second' }) });
+    expect([phone.cards, await namesOnServer()]).toEqual([['Second: pending'], ['First']]);
+  });
+
+  test('an unanswered save outlasts a restart, and is resent before a newer edit', async () => {
+    phone.edit(id, { name: 'First' });
+    await phone.sync({ save: 'replyLost' });
+    expect(phone.status.failure).toBeInstanceOf(OfflineError);
+    phone.edit(id, { name: 'Second' });
+    await phone.restart();
+    await phone.sync();
+    expect([phone.cards, await namesOnServer()]).toEqual([['Second: synced'], ['Second']]);
+    expect([...phone.rows.keys()].filter(key => key.includes('outbox'))).toEqual([]);
+  });
+
+  test('an unanswered save that the other device has built on is no conflict', async () => {
+    phone.edit(id, { name: 'First' });
+    await phone.sync({ save: 'replyLost' });
+    await tablet.sync();
+    await renameAndSync(tablet, 'Second');
+    await phone.sync();
+    expect(phone.cards).toEqual(['Second: synced']);
+  });
+
+  test('nor is an edit that was undone', async () => {
+    phone.edit(id, { name: 'Second thoughts' });
+    phone.edit(id, { name: 'Heron' });
+    await renameAndSync(tablet, 'Egret');
+    await phone.sync();
+    expect(phone.cards).toEqual(['Egret: synced']);
+  });
+
+  test('a device with no room left still uploads', async () => {
+    phone.diskFull = true;
+    await renameAndSync(phone, 'Rescued');
+    expect(await namesOnServer()).toEqual(['Rescued']);
+    phone.diskFull = false;
+    await phone.designs.flush();
+  });
+});
+
+describe('conflicts and deletions', () => {
+  test('keeping both fits " (copy)" within 60 characters, and the question outlasts a restart', async () => {
+    await renameAndSync(tablet, 'Egret');
+    await renameAndSync(phone, 'x'.repeat(60));
+    await phone.restart();
+    await phone.sync();
+    expect(phone.status.askingId).toBe(id);
+    await phone.engine.resolve(phone.status.otherCopies[id], 'both');
+    await phone.sync();
+    expect(await namesOnServer()).toEqual(['Egret', `${'x'.repeat(53)} (copy)`]);
+  });
+
+  test('a choice does not overrule an edit that it never showed', async () => {
+    await renameAndSync(tablet, 'Egret');
+    await renameAndSync(phone, 'Crane');
+    await renameAndSync(tablet, 'Snowy Egret');
+    await phone.engine.resolve(phone.status.otherCopies[id], 'this');
+    await phone.sync();
+    expect([phone.cards, phone.status.otherCopies[id]?.design.name]).toEqual([['Crane: conflict'], 'Snowy Egret']);
+  });
+
+  test('a deletion reaches the other device, and leaves nothing on either', async () => {
+    phone.designs.remove(id);
+    for (const device of [phone, tablet]) {
+      await device.sync();
+      expect([...device.rows.keys()].filter(key => key.includes(id))).toEqual([]);
+    }
+  });
+
+  test.each(['deletion', 'edit'])('a deletion spares an edit that it had not seen, %s first', async first => {
+    phone.designs.remove(id);
+    tablet.edit(id, { name: 'Egret' });
+    for (const device of first === 'edit' ? [tablet, phone] : [phone, tablet, phone]) await device.sync();
+    expect([phone.cards, tablet.cards]).toEqual([['Egret: synced'], ['Egret: synced']]);
+  });
+});
+
+test('after a change of account in mid-upload, edits wait unseen for their own account', async () => {
+  const next = await server.signIn();
+  phone.edit(id, { name: 'Egret' });
+  create(phone, 'Crane');
+  await phone.sync({ save: () => phone.signIn(next) });
+  await phone.sync();
+  expect([phone.cards, phone.status.failure, await namesOnServer(next)]).toEqual([[], null, []]);
+  phone.signIn(account);
+  await phone.sync();
+  expect(phone.cards).toEqual(['Crane: synced', 'Egret: synced']);
+});
+
+describe('one bad design', () => {
+  const damage = (device: Device, designId: string, ...parts: string[]) =>
+    parts.forEach(part => device.rows.set(`designs/${designId}/${part}`, '{"form'));
+
+  test('whether refused or damaged, blocks no other', async () => {
+    const refused = create(phone, 'Refused', { blockWidthIn: 500 });
+    const damaged = create(phone, 'Damaged');
+    create(phone, 'Sound');
+    await phone.restart();
+    damage(phone, damaged, 'content', 'content.spare');
+    await phone.sync();
+    expect(Object.keys(phone.status.problems)).toEqual([refused, damaged]);
+    expect(await namesOnServer()).toEqual(['Heron', 'Sound']);
+
+    phone.edit(refused, { blockWidthIn: 50 });
+    phone.designs.remove(damaged);
+    await phone.sync();
+    expect([phone.status.problems, await namesOnServer()]).toEqual([{}, ['Heron', 'Refused', 'Sound']]);
+  });
+
+  test('whose upload always times out goes last', async () => {
+    phone.edit(id, { name: 'Huge' });
+    create(phone, 'Small');
+    phone.fateOf = ({ designId }) => (designId === id ? 'requestLost' : 'arrives');
+    await phone.engine.syncNow();
+    await phone.engine.syncNow();
+    expect(phone.cards).toEqual(['Huge: pending', 'Small: synced']);
+  });
+
+  test.each([[['content']], [['content', 'content.spare']]])('with %j damaged is fetched again', async parts => {
+    await phone.designs.open(id);
+    await renameAndSync(phone, 'Egret');
+    await phone.restart();
+    damage(phone, id, ...parts);
+    await Promise.allSettled([phone.designs.open(id)]);
+    await phone.sync();
+    expect([(await phone.designs.read(id)).name, await namesOnServer()]).toEqual(['Egret', ['Egret']]);
+  });
+});
+
+describe('uploadNow', () => {
+  test('sends the latest edit, and never gives an untouched design a new version', async () => {
+    phone.edit(id, { name: 'Egret' });
+    expect(await phone.engine.uploadNow(id)).toBe(2);
+    phone.edit(id, { name: 'Egret' });
+    await phone.restart();
+    await tablet.sync();
+    expect([await phone.engine.uploadNow(id), await tablet.engine.uploadNow(id)]).toEqual([2, 2]);
+  });
+
+  test('never gives the version of a copy that was not on screen', async () => {
+    await renameAndSync(tablet, 'Egret');
+    await expect(phone.engine.uploadNow(id)).rejects.toThrow('has just changed');
+    expect([phone.cards, await phone.engine.uploadNow(id)]).toEqual([['Egret: synced'], 2]);
+  });
+
+  test('opens a choice that was put off', async () => {
+    await renameAndSync(tablet, 'Egret');
+    await renameAndSync(phone, 'Crane');
+    phone.engine.askAbout(null);
+    await renameAndSync(phone, 'Sandhill Crane');
+    expect(phone.status.askingId).toBeNull();
+    await expect(phone.engine.uploadNow(id)).rejects.toThrow('changed on two devices');
+    expect(phone.status.askingId).toBe(id);
+  });
+
+  test('does not wait for a long round', async () => {
+    const ids = ['A', 'B', 'C'].map(name => create(phone, name));
+    let asked: Promise<number> | undefined;
+    await phone.sync({ save: () => void (asked ??= phone.engine.uploadNow(ids[2])) });
+    await phone.sync();
+    const saved = phone.calls.filter(({ method }) => method === 'save').map(({ designId }) => designId);
+    expect([await asked, saved]).toEqual([1, [id, ids[0], ids[2], ids[1]]]);
+  });
+});
+
+describe('a server restored from an older backup', () => {
+  test('gets back the designs and edits made since', async () => {
+    const restore = await server.backUp();
+    create(phone, 'Crane');
+    await renameAndSync(phone, 'Egret');
+    await restore();
+    for (const device of [phone, tablet]) {
+      await device.sync();
+      expect(device.cards).toEqual(['Crane: synced', 'Egret: synced']);
+    }
+  });
+
+  test('asks, when another device has since taken the version numbers past this one’s', async () => {
+    const restore = await server.backUp();
+    await renameAndSync(phone, 'Egret');
+    await restore();
+    await renameAndSync(tablet, 'Crane', 'Sandhill Crane');
+    await phone.sync();
+    expect([phone.cards, await namesOnServer()]).toEqual([['Egret: conflict'], ['Sandhill Crane']]);
+  });
+
+  test('gets back a forgotten account’s designs under the same address, but not a deleted account’s', async () => {
+    const restore = await server.backUp();
+    const newcomer = await server.signIn();
+    phone.signIn(newcomer);
+    create(phone, 'Crane');
+    await phone.sync();
+    await restore();
+    await server.as(account).delete('/account').expect(204);
+    for (const [{ user }, names] of [
+      [account, []],
+      [newcomer, ['Crane']],
+    ] as const) {
+      const again = await server.signIn(user.email);
+      phone.signIn(again);
+      await phone.sync();
+      expect(await namesOnServer(again)).toEqual(names);
+    }
+  });
+});
