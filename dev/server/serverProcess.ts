@@ -1,5 +1,5 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { spawnApi } from '../tools/devServer';
 
 export interface ServerProcess {
   readonly url: string;
@@ -9,25 +9,15 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** For tests and benchmarks: runs `node ARGS`, and resolves once it prints the API's address. */
+/** For tests and benchmarks: resolves once the server listens, on a free port. */
 export async function spawnServer(args: string[], cwd: string, env: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, { cwd, env: { PORT: '0', ...env } });
-  const closed = once(child, 'close').then(() => child.exitCode);
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk: Buffer) => (output += chunk));
-
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', function lookForAddress(): void {
-      const address = /listening on (http:\/\/[\d.]+:\d+)\D/.exec(output)?.[1];
-      if (!address) return;
-      child.stdout.off('data', lookForAddress);
-      resolve(address);
-    });
-    closed.then(code => reject(new Error(`The server stopped with code ${code}:\n${output}`)), reject);
-  });
-
+  const { child, url } = spawnApi(args, cwd, { PORT: '0', ...env }, line => (output += `${line}\n`));
+  const closed = once(child, 'close').then(() => child.exitCode);
   return {
-    url,
+    url: await url.catch(() => {
+      throw new Error(`The server stopped with code ${child.exitCode}:\n${output}`);
+    }),
     output: () => output,
     stop: signal => {
       child.kill(signal);

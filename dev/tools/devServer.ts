@@ -8,21 +8,25 @@ export interface SpawnedServer {
   readonly url: Promise<string>;
 }
 
-/** Runs the dev API in a process of its own. */
-export function spawnDevServer(env: Record<string, string>, onLine: (line: string) => void): SpawnedServer {
-  const child = spawn(process.execPath, ['-r', '@swc-node/register', 'dev/server/main.ts'], {
-    cwd: path.resolve(__dirname, '../..'),
-    env: { ...process.env, ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+type OnLine = (line: string) => void;
+
+/** Runs `node ARGS`, and reads the API's address from what it prints. */
+export function spawnApi(args: string[], cwd: string, env: NodeJS.ProcessEnv, onLine: OnLine): SpawnedServer {
+  const child = spawn(process.execPath, args, { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
   createInterface(child.stderr).on('line', onLine);
   const url = new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
-      const address = /API listening on (http\S+)/.exec(line)?.[1];
+      const address = /API listening on (http[^\s"]+)/.exec(line)?.[1];
       if (address) resolve(address);
       else onLine(line);
     });
     child.once('close', code => reject(new Error(`The API stopped with code ${code} before it was listening`)));
   });
   return { child, url };
+}
+
+/** Runs the dev API in a process of its own. */
+export function spawnDevServer(env: Record<string, string>, onLine: OnLine): SpawnedServer {
+  const args = ['-r', '@swc-node/register', 'dev/server/main.ts'];
+  return spawnApi(args, path.resolve(__dirname, '../..'), { ...process.env, ...env }, onLine);
 }
