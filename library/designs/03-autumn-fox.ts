@@ -1,25 +1,27 @@
 import { around, defineQuilt } from '../src/designs/defineQuilt';
 
 const HUB = [12, 12] as const;
-const GOLDEN = { scarlet: 'gold', red: 'orange', orange: 'yellow', wine: 'rust' };
 
 export default defineQuilt({
   name: 'Autumn Fox Wreath',
   block: [24, 24],
   background: 'deep-spruce',
   borders: [
-    [0.5, 'gold'],
-    [2.5, 'turning-leaves'],
+    [0.5, 'celadon'],
+    [2.5, 'vineyard'],
   ],
-  swaps: { copper: 'rust', bark: 'brown' },
+  swaps: { copper: 'rust' },
   overBorders: [
-    { motif: 'circle', at: HUB, width: 17.6, fabric: 'brown' },
-    { motif: 'circle', at: HUB, width: 16.4, fabric: 'celadon' },
-    ...around(HUB, 6, { motif: 'simple-leaf', at: [12, 1.9], width: 3.4, turn: 10 }, 12),
-    ...around(HUB, 6, { motif: 'oak-leaf-and-acorns', at: [12, 2.9], width: 5.1, turn: 50 }, 30),
-    ...around(HUB, 6, { motif: 'maple-leaf', at: [12, 3], width: 5.6, turn: 55 }),
-    { motif: 'red-fox', at: [12.3, 13], width: 9 },
-    { motif: 'maple-leaf', at: [23, 23], width: 4.4, turn: 130, swaps: GOLDEN },
-    { motif: 'maple-leaf', at: [1, 1], width: 4.4, turn: -50, swaps: GOLDEN },
+    ...around(HUB, 7, { motif: 'simple-leaf', at: [12, 1.4], width: 3.8, turn: 18, swaps: { forest: 'brown' } }, 17),
+    { motif: 'circle', at: HUB, width: 18.4, fabric: 'celadon' },
+    ...around(HUB, 7, { motif: 'aspen-leaf', at: [12, 3.8], width: 3.2, turn: 100 }, 36),
+    ...around(HUB, 7, { motif: 'maple-leaf', at: [12, 2.1], width: 6.4, turn: 50 }),
+    ...around(
+      HUB,
+      7,
+      { motif: 'oak-leaf-and-acorns', at: [12, 1.6], width: 5.1, turn: 46, swaps: { gold: 'yellow', tan: 'gold' } },
+      28,
+    ),
+    { motif: 'red-fox', at: [12.3, 12.5], width: 8.8 },
   ],
 });

@@ -1,24 +1,32 @@
 import { defineQuilt } from '../src/designs/defineQuilt';
 
+const MOONLIT = {
+  lilac: 'inkwell',
+  slate: 'indigo',
+  plum: 'inkwell',
+  white: 'cornflower',
+  mist: 'sapphire',
+  sage: 'sapphire',
+};
+
 export default defineQuilt({
   name: 'Aurora Song',
   block: [26, 32],
-  background: 'starry-night',
+  background: 'northern-lights',
   borders: [
-    [0.5, 'aqua'],
+    [0.5, 'cornflower'],
     [3, 'winter-night'],
   ],
-  swaps: { cream: 'parch', wine: 'plum', tan: 'slate' },
+  swaps: { brown: 'char', cream: 'butter-pat' },
   underBorders: [
-    { motif: 'northern-lights', at: [13, 12.5], width: 40, without: ['indigo'] },
-    { motif: 'full-moon', at: [20.5, 6], width: 6.5 },
-    { motif: 'pine-tree-line', at: [13, 22.5], width: 26.5, fabric: 'deep-spruce' },
-    { motif: 'snowdrifts', at: [13, 29], width: 26.5 },
-    { motif: 'snowy-spruce', at: [21, 23.5], width: 6 },
+    { motif: 'full-moon', at: [14.4, 9.6], width: 14, swaps: { white: 'butter-pat' }, fabric: 'sweet-corn' },
+    { motif: 'stars', at: [4, 4], width: 5, fabric: 'sweet-corn', swaps: { yellow: 'butter-pat' } },
+    { motif: 'snowy-mountains', at: [13, 20.6], width: 26.6, swaps: MOONLIT },
+    { motif: 'snowdrifts', at: [13, 29.4], width: 26.6, without: ['tan'] },
+    { motif: 'snowy-spruce', at: [22.6, 23.4], width: 9 },
   ],
   overBorders: [
-    { motif: 'snowy-spruce', at: [24.4, 26], width: 8.6 },
-    { motif: 'howling-wolf', at: [10.5, 21.6], width: 15.5 },
-    { motif: 'snowy-spruce', at: [0.2, 29], width: 6 },
+    { motif: 'howling-wolf', at: [8, 20], width: 19 },
+    { motif: 'snowflake', at: [26, 0.4], width: 4.6, swaps: { blue: 'silver', sky: 'mist', steel: 'slate' } },
   ],
 });

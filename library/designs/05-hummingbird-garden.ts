@@ -2,23 +2,24 @@ import { defineQuilt } from '../src/designs/defineQuilt';
 
 export default defineQuilt({
   name: 'Hummingbird Garden',
-  block: [20, 32],
-  background: 'buttermilk-sky',
+  block: [22, 30],
+  background: 'sea-mist',
   borders: [
-    [0.5, 'lime'],
-    [2.5, 'purple-emperor'],
+    [0.5, 'purple'],
+    [2.5, 'sweet-clover'],
   ],
+  swaps: { bark: 'wine', char: 'black', sage: 'moss', fern: 'green', pine: 'forest' },
   underBorders: [
-    { motif: 'circle', at: [12.5, 8.5], width: 13, fabric: 'sea-glass' },
-    { motif: 'fern-frond', at: [16, 20], width: 10, fabric: 'celery' },
-    { motif: 'hollyhock', at: [4, 16], width: 15 },
-    { motif: 'bearded-iris', at: [15, 23], width: 12 },
-    { motif: 'coneflower', at: [5.5, 27], width: 10 },
-    { motif: 'grassy-bank', at: [10, 29.4], width: 20.5 },
+    { motif: 'circle', at: [14, 8.6], width: 13.6, fabric: 'butter-pat' },
+    { motif: 'oval', at: [8, 35], width: 42, fabric: 'ocean-trench' },
+    { motif: 'hollyhock', at: [3.8, 15.6], width: 12.4, swaps: { forest: 'green' } },
   ],
   overBorders: [
-    { motif: 'hummingbird', at: [13.5, 8], width: 13 },
-    { motif: 'black-eyed-susan', at: [18.5, 29.5], width: 7.5 },
-    { motif: 'monarch-butterfly', at: [0.8, 2], width: 7, turn: 20 },
+    { motif: 'hummingbird', at: [15.8, 9], width: 16 },
+    { motif: 'bearded-iris', at: [9.8, 22.3], width: 11, swaps: { forest: 'green', indigo: 'purple' } },
+    { motif: 'poppy', at: [18.8, 24.2], width: 10.6, flip: true, swaps: { forest: 'moss' } },
+    { motif: 'black-eyed-susan', at: [2.4, 25.4], width: 8, flip: true },
+    { motif: 'daisy', at: [14, 26.6], width: 6 },
+    { motif: 'monarch-butterfly', at: [1.8, 1], width: 7, turn: 20 },
   ],
 });

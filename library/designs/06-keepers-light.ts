@@ -11,15 +11,16 @@ export default defineQuilt({
   ],
   swaps: { red: 'scarlet', gold: 'yellow', cream: 'white', tan: 'orange', brown: 'char' },
   underBorders: [
-    { motif: 'circle', at: [18.5, 17], width: 9, fabric: 'yellow' },
-    { motif: 'wispy-clouds', at: [16, 10], width: 16 },
+    { motif: 'circle', at: [18.8, 16.6], width: 9, fabric: 'yellow' },
+    { motif: 'wispy-clouds', at: [16.6, 9], width: 12.6 },
     { motif: 'ocean-swells', at: [12, 25.4], width: 29 },
-    { motif: 'sailboat', at: [20.6, 17.8], width: 5, without: ['sea'] },
-    { motif: 'lighthouse', at: [8.6, 14.4], width: 24, without: ['blue'] },
-    { motif: 'curling-wave', at: [18.5, 27.8], width: 13, flip: true },
+    { motif: 'sailboat', at: [20.4, 17.4], width: 5.4, swaps: { yellow: 'white', orange: 'wine' }, without: ['sea'] },
+    { motif: 'lighthouse', at: [8.6, 14], width: 24, without: ['blue'] },
+    { motif: 'boulder', at: [20.6, 32.4], width: 13, flip: true },
   ],
   overBorders: [
-    { motif: 'gliding-gull', at: [22, 3.4], width: 9, flip: true, turn: 8 },
-    { motif: 'gliding-gull', at: [14, 4.4], width: 4.6, flip: true, turn: -8 },
+    { motif: 'puffin', at: [21.2, 26.6], width: 7.2, flip: true, without: ['slate', 'mist'] },
+    { motif: 'gliding-gull', at: [21.6, 2], width: 9, flip: true, turn: 8 },
+    { motif: 'gliding-gull', at: [13, 4.2], width: 5, flip: true, turn: -8 },
   ],
 });
