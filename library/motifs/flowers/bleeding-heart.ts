@@ -9,7 +9,7 @@ export default defineMotif({
       [26, 15, 24, 1.1],
       [51, 8, 19, 1.04],
       [74, 12, 23, 0.88],
-      [92, 23, 32, 0.66],
+      [92, 21.8, 32, 0.66],
     ] as const;
     piece(
       'stem',
@@ -24,13 +24,13 @@ export default defineMotif({
       ),
     );
     piece('bud', 'coral', leaf(101.4, 31, 76, 10, 5));
-    const lobe = unite(leaf(0, 0, 0, 27, 7), leaf(5, 0, -32, 17, 5.6), leaf(5, 0, 32, 17, 5.6));
+    const lobe = unite(leaf(0, 0, 0, 27, 5.6), leaf(4, 0, -42, 17, 5, 1), leaf(4, 0, 42, 17, 5, -1));
     for (const [fabric, pose] of [
       ['forest', { x: 24, y: 77, turn: -16, scale: 1.6 }],
-      ['green', { x: 11, y: 87, turn: 16, scale: 1.15 }],
-      ['forest', { x: 8, y: 76, turn: -122, scale: 1 }],
+      ['green', { x: 10, y: 87, turn: 24, scale: 1 }],
+      ['forest', { x: 7.4, y: 76, turn: -136, scale: 0.76 }],
     ] as const) {
-      piece('leaf', fabric, place(weld(lobe, 0.4), pose));
+      piece('leaf', fabric, place(lobe, pose));
       piece('leaf vein', 'lime', place(stroke('0,0,1.2 10,0,1.2 22,0,0'), pose));
     }
     const heart = mirror(
@@ -47,7 +47,6 @@ export default defineMotif({
         place(spline('0,2! 3.6,.4 7.4,2.4 7.6,8 0,16! -6.6,13.6 -11,7.6 -9,0 -4,-1.6'), pose),
         place(heart, pose),
       );
-      piece('heart glint', 'white', place(stroke('-3.4,2,0.6 -7,4,1.9 -6.4,10,0'), pose));
     }
   },
 });

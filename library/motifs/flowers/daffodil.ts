@@ -13,8 +13,8 @@ export default defineMotif({
     const stem = piece('stem', 'moss', stroke('42,34,3.4 38,58,3 41,108,3.6'));
     piece('stem light', 'lime', rim(stem, 1.3, 0));
     piece('upright leaf', 'sage', stroke('39,108,3.6 33,86,5 30,70,4 30,61,0'));
-    piece('bent leaf', 'green', spline('41,108! 49,91 60,81 68,80! 57,92 46,108!'));
-    piece('bent leaf tip', 'sage', spline('60,81! 68,78.6 77,84 82,95! 74,88 67,84'));
+    piece('bent leaf', 'moss', spline('41,108! 51,94 62,86 70,85! 58,96 46,108!'));
+    piece('bent leaf tip', 'sage', spline('62,86! 70,83.6 78,89 82,100! 75,92.6 68,88'));
 
     const tepal = spline('-4,0! -10,-12 -9,-22 0,-34! 8,-24 11,-13 4,0!');
     for (const [bearing, size, fabric] of [

@@ -33,10 +33,10 @@ export default defineMotif({
     );
     for (const pose of [
       { x: 47.6, y: 95, turn: -52 },
-      { x: 50, y: 102, turn: 64, scale: 0.9 },
+      { x: 49, y: 101.4, turn: 66, scale: 0.9 },
     ]) {
       piece('leaf', 'forest', place(toothed, pose));
-      piece('leaf vein', 'lime', place(stroke('0,-2,1.1 0,-18,1.4 0,-31,0'), pose));
+      piece('leaf vein', 'lime', place(stroke('0,0,1.4 0,-18,1.4 0,-31,0'), pose));
     }
     const side = { x: 75, y: 66, turn: 32 };
     piece(

@@ -51,7 +51,12 @@ export default defineMotif({
       for (const bearing of [90, 0]) {
         piece(`${name} petal shadows`, 'mist', lay(pair(ellipse(2.4, -15, 11.6, 11)), bearing));
         piece(`${name} petals`, 'white', lay(pair(bract), bearing));
-        piece(`${name} notch`, 'wine', lay(pair(ellipse(0, -28, 5, 4.4)), bearing), lay(pair(bract), bearing));
+        piece(
+          `${name} notch`,
+          'coral',
+          lay(pair(spline('-7.4,-30! -3.4,-24.6 0,-19.6! 3.4,-24.6 7.4,-30!')), bearing),
+          lay(pair(bract), bearing),
+        );
       }
       piece(`${name} ribs`, 'silver', unite(lay(pair(ribs)), lay(pair(ribs), 90)));
       piece(`${name} center`, 'moss', lay(unite(circle(0, 0, 4), radial(circle(4, 0, 2), 8))));

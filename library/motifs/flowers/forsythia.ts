@@ -1,4 +1,4 @@
-import { circle, defineMotif, leaf, limb, petal, place, star, unite, weld, type Region } from '../../src/kit';
+import { circle, defineMotif, leaf, limb, petal, place, star, turn, unite, weld } from '../../src/kit';
 
 // Arching canes, known by the four-petaled yellow bells that open before the leaves.
 export default defineMotif({
@@ -42,8 +42,7 @@ export default defineMotif({
       piece('bud', 'gold', petal(x, y, degrees, 13, 5));
       piece('bud base', 'moss', petal(x, y, degrees, 5.4, 3.6));
     }
-    const cross = (length: number, width: number): Region =>
-      unite(circle(0, 0, 2), ...[0, 82, 180, 265].map(degrees => petal(0, 0, degrees, length, width, 1.2)));
+    const cross = unite(circle(0, 0, 2), ...[0, 82, 180, 265].map(degrees => petal(0, 0, degrees, 13.6, 6.4, 1.2)));
     for (const [x, y, degrees, size] of [
       [74, 14, 30, 0.82],
       [21, 28, 50, 0.9],
@@ -55,9 +54,8 @@ export default defineMotif({
       [29, 74, 18, 1.08],
     ] as const) {
       const pose = { x, y, turn: degrees, scale: size };
-      piece('blossom', 'gold', place(cross(13.6, 6.4), pose));
-      piece('blossom light', 'yellow', place(cross(12.4, 3.8), pose));
-      piece('throat', 'rust', place(star(0, 0, 4, 3.8, 1.7), pose));
+      piece('blossom', degrees === 20 ? 'gold' : 'yellow', place(cross, pose));
+      piece('throat', degrees === 20 ? 'rust' : 'orange', place(turn(star(0, 0, 4, 8.4, 1.7), 5), pose));
     }
   },
 });

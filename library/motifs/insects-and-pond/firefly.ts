@@ -3,11 +3,10 @@ import {
   defineMotif,
   ellipse,
   grow,
-  leaf,
   limb,
   mirror,
-  range,
   spline,
+  star,
   stroke,
   subtract,
   turn,
@@ -21,42 +20,58 @@ export default defineMotif({
   sizeIn: 12,
   draw(piece) {
     const posed = (half: Region): Region => turn(mirror(half), 24);
-    piece(
-      'rays',
-      'gold',
-      posed(
-        unite(circle(0, 30, 15), ...range(6).map(index => leaf(0, 30, 90 - index * 24, index % 2 === 0 ? 34 : 28, 5))),
-      ),
-    );
-    piece('glow', 'yellow', posed(circle(0, 30, 17)));
+    piece('glow', 'yellow', posed(circle(0, 33, 22.6)));
+    piece('flash', 'white', posed(star(0, 33, 14, 21, 9.6)));
     piece(
       'legs and antennae',
       'black',
       posed(
         unite(
           ...[
-            '0,-10,2.4 13,-16,2! 16,-24,1.2',
-            '0,0,2.4 13,12,2! 15,20,1.2',
-            '0,-14,2 2,-26,1.6 7,-35,1.4 15,-40,1.2 21,-39,1.1',
+            '0,-10,2.8 14,-19,2.2! 16,-28,1.6! 21,-31,1.2',
+            '0,0,2.8 15,9,2.4! 18,20,1.7! 23,24,1.2',
+            '0,-4,2.8 20,-1,2.4',
+            '0,-14,2 2,-28,1.7 6,-38,1.5 13,-45,1.3 21,-46,1.1',
           ].map(limb),
-          circle(0, -24, 5),
+          ellipse(0, -25, 6, 4.6),
         ),
       ),
     );
-    const abdomen = piece('abdomen', 'brown', posed(spline('-.1,-12! 7,-9 9,6 9.6,22 7,34 -.1,41!')));
-    piece('lantern', 'lime', posed(spline('-.1,20! 12,17! 12,44! -.1,44!')), abdomen);
+    const abdomen = piece('abdomen', 'brown', posed(spline('-.1,-12! 7,-9 9.6,6 10,22 7.6,36 -.1,45!')));
+    piece(
+      'abdomen band',
+      'tan',
+      posed(unite(...[3, 9, 15].map(y => stroke(`-.1,${y},2.4 5,${y - 0.6},2 10,${y - 3},0.6`)))),
+      abdomen,
+    );
+    piece('lantern', 'lime', posed(spline('-.1,21! 6,20 12,17! 12,48! -.1,48!')), abdomen);
     piece(
       'lantern light',
-      'white',
-      posed(subtract(spline('-.1,22! 7.6,20.4! 5.6,32 -.1,38.4!'), stroke('-.1,29,1.6 9,27,1.6'))),
+      'yellow',
+      posed(
+        subtract(
+          spline('-.1,22.6! 5,22 8.6,20.6! 6.6,34 -.1,43!'),
+          stroke('1,30,0 5,29.4,1.3 10,27,1.6'),
+          stroke('1,36,0 4,35.6,1.2 9,33,1.6'),
+        ),
+      ),
     );
-    piece('abdomen band', 'tan', posed(unite(stroke('-.1,6,1.4 10,4,1.4'), stroke('-.1,13,1.4 10,11,1.4'))), abdomen);
-    const wings = piece('wing', 'sky', posed(spline('4,-8! 22,-4 38,6 42,15 35,18 21,12 10,2')));
-    piece('wing vein', 'slate', posed(stroke('5,-7,1.4 22,4,1.3 37,14,0.4')), wings);
-    const covers = piece('wing cover edge', 'gold', posed(spline('3,-13! 18,-17 35,-15 46,-8! 36,-3 19,-3 3,-7!')));
-    piece('wing cover', 'char', grow(covers, -1.3));
-    piece('shield', 'gold', posed(spline('-.1,-24! 6,-22 9.4,-16 9,-10! -.1,-9!')));
-    piece('shield patch', 'scarlet', posed(spline('-.1,-21.6! 4.6,-20 7,-15.6 6.6,-11.8! -.1,-11!')));
-    piece('shield stripe', 'black', posed(ellipse(0, -16, 2, 5.4)));
+    const wings = piece('wing', 'sky', posed(spline('4,-8! 22,-5 37,5 44,19! 33,20 21,14 11,4')));
+    piece(
+      'wing shadow',
+      'slate',
+      posed(unite(...['24,-1,2 39,13', '20,3,2 32,16', '14,3,2 22,12'].map(vein => stroke(`4,-8,3 ${vein},0`)))),
+      wings,
+    );
+    const covers = piece(
+      'wing cover edge',
+      'gold',
+      posed(spline('3,-13! 16,-17 32,-15.6 44,-9 47,-3 41,-1.6 22,-3.6 3,-6!')),
+    );
+    piece('wing cover', 'black', subtract(grow(covers, -1.3), posed(circle(0, -8, 9))));
+    piece('wing cover sheen', 'grey', posed(stroke('11,-11.6,0 25,-12,2.6 41,-6.6,0')));
+    piece('shield', 'gold', posed(spline('-.1,-25! 6,-23 9.8,-16 10,-8! 5,-8.4 -.1,-7!')));
+    piece('shield patch', 'scarlet', posed(spline('-.1,-22! 4.6,-20.4 7,-15.6 6.6,-11! -.1,-10!')));
+    piece('shield stripe', 'black', posed(spline('-.1,-23! 1.8,-20 1.5,-15 3,-9.6! -.1,-5!')));
   },
 });

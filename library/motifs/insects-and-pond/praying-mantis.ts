@@ -1,5 +1,4 @@
 import {
-  circle,
   defineMotif,
   ellipse,
   leaf,
@@ -72,7 +71,7 @@ export default defineMotif({
     piece('antennae', 'bark', paired(stroke('0,-2,1 3,-11,0.9 9,-18,0.7')));
     piece('head', 'lime', paired(spline('-.1,-4.6! 8,-4.6 8,1 3.6,6 -.1,10!')));
     piece('jaws', 'moss', paired(spline('-.1,4! 3.2,4.4! -.1,10!')));
-    piece('eye', 'yellow', paired(ellipse(7.4, -2.6, 3.2, 4, 24)));
-    piece('pupil', 'black', paired(circle(7.2, -2.2, 1.2)));
+    piece('eye', 'forest', paired(spline('4.4,-5 8,-6.6 10.4,-3.6 8.6,0.6 5.4,2.4! 5,-1')));
+    piece('eye glint', 'lime', paired(ellipse(7.8, -3.6, 0.8, 1.3, 24)));
   },
 });

@@ -1,29 +1,30 @@
-import { defineMotif, move, polygon, rim, spline, stroke, subtract, unite } from '../../src/kit';
+import { defineMotif, intersect, move, spline, stroke, subtract } from '../../src/kit';
 
 export default defineMotif({
   title: 'Lily Pad',
   tags: ['lilypad', 'pond', 'water lily', 'leaf', 'lake', 'summer', 'green', 'easy'],
   sizeIn: 6,
   draw(piece) {
-    const outline = spline('0,50 8,40 28,34 52,32.6 76,35 94,41 100,50 93,59 74,65 50,68 36,66 22,64.6 7,59');
-    const pad = subtract(outline, spline('50,49! 60,59 66,72! 92,66! 72,56'));
-    piece('shaded edge', 'forest', unite(pad, move(pad, 0, 3.4)));
-    piece('pad', 'moss', pad);
-    piece('dappled half', 'green', polygon('50,49 104,42 104,72 20,72 -4,58'), pad);
-    piece('sunlit rim', 'lime', rim(outline, 1.5, 4));
-    piece(
-      'veins',
-      'lime',
-      unite(
-        ...[
-          '30,47,2.6 9,49',
-          '38,43,2.4 24,40',
-          '58,43,2.4 68,39',
-          '70,47,2.6 92,49',
-          '35,54,2.6 19,59',
-          '47,57,2.8 45,65',
-        ].map(vein => stroke(`49,48,3 ${vein},0`)),
+    const pad = piece(
+      'pad',
+      'forest',
+      spline(
+        '50,49! 58,58 63,66 60,70 46,71 34,68.6 21,67 10,61.6 2,57 0,50 7,42.6 18,38.6 29,34.4 43,33.6 56,32 70,34.6 83,36.6 93,42 100,49 97,56 88,62 79,63.6 67,56',
       ),
     );
+    // The veins are slits in the top cloth, through which the dark pad shows.
+    const veins = [
+      '30,47,2 8,50',
+      '35,42,1.8 20,41',
+      '46,41,1.8 41,36',
+      '57,41,1.8 66,37',
+      '68,44,1.8 86,43',
+      '71,50,1.8 90,55',
+      '32,53,2 17,61',
+      '43,56,2.2 40,65',
+    ];
+    const top = subtract(intersect(pad, move(pad, 0, -2.6)), ...veins.map(vein => stroke(`50,48,2 ${vein},0`)));
+    piece('top', 'moss', top);
+    piece('sunlit side', 'lime', spline('50,48! 30,47 8,50! -4,52! 0,28! 78,28! 66,37! 57,41'), top);
   },
 });

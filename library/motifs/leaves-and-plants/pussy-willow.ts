@@ -18,11 +18,7 @@ export default defineMotif({
         const side = (index + (wand === 2 ? 1 : 0)) % 2 ? 1 : -1;
         const pose = { x, y, turn: degrees + (index === count - 1 ? 0 : side * 36) };
         piece('catkin', 'grey', place(spline('1,0 4,-3.6 10,-4.4 15,-2.6 16.6,0 15,2.6 10,4.4 4,3.6'), pose));
-        piece(
-          'catkin fur',
-          'white',
-          place(spline('6,-3! 10,-3.6 14.4,-2.2 15.8,0 14,2.2 9,3! 10.6,1.4! 6,.8! 8.6,-1!'), pose),
-        );
+        piece('catkin fur', 'white', place(spline('3,-1! 6,-3.2 11,-3.6 15.6,-1 14,1.6 9,1.8'), pose));
         piece('bud scale', 'brown', place(spline('-1,0! 1.4,-2.6 5.4,-3.6! 3.6,0! 5.4,3.6! 1.4,2.6'), pose));
       }
     }

@@ -26,7 +26,7 @@ export default defineMotif({
     const collar = piece(
       'collar',
       'parch',
-      spline('37.6,38! 47.6,38! 48.6,52 53,62! 47,61.6 43,64 38,62 32,63! 36.4,52'),
+      spline('37.6,34! 47.6,33! 48.6,52 53,62! 47,61.6 43,64 38,62 32,63! 36.4,52'),
     );
     piece('collar shadow', 'sand', rim(collar, -3.4, 0), rectangle(42, 30, 20, 40));
     const cap = piece(

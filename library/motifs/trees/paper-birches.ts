@@ -1,55 +1,76 @@
-import { along, defineMotif, move, place, polygon, puff, scallops, seededRandom, spline, stroke } from '../../src/kit';
+import {
+  along,
+  defineMotif,
+  grow,
+  move,
+  place,
+  polygon,
+  seededRandom,
+  spline,
+  stroke,
+  subtract,
+  unite,
+} from '../../src/kit';
 
 export default defineMotif({
   title: 'Paper Birches',
   tags: ['birch trees', 'white birch', 'silver birch', 'grove', 'north woods', 'bark', 'spring', 'white'],
   sizeIn: 20,
   draw(piece) {
-    piece(
-      'far leaves',
-      'forest',
-      puff('20,40 22,20 35,8 51,1 67,8 79,22 81,44 70,42 57,36 43,38 30,38', 26, 3.8, 0.3, 3),
+    // A drooping twig with its leaves, cut in one piece.
+    const blade = spline('0,-0.6! 2.7,2.2 0,7.6! -2.7,2.2');
+    const spray = unite(
+      stroke('0,0,0.9 5,-2,0.8 10,1,0.8 12.6,8,0.8'),
+      ...(
+        [
+          [3, -1.6, -152],
+          [4, -2, -4],
+          [8, -1, -108],
+          [11.2, 3.6, 24],
+          [11, 3, -70],
+          [12.6, 8, -14],
+        ] as const
+      ).map(([x, y, bearing]) => place(blade, { x, y, turn: bearing })),
     );
-    for (const [spine, twigs, seed] of [
-      [
-        '42,100,6.4 37,78,5.6 33,50,4.8 28,16,2.4',
-        ['34,59,1.8 25,51,1.3 19,40,0.8', '31,39,1.5 38,29,1.1 39,14,0.7'],
-        2,
-      ],
-      ['58,100,6 63,78,5.4 66,50,4.6 72,18,2.4', ['65,64,1.8 75,56,1.3 81,45,0.8', '68,40,1.5 61,31,1.1 62,14,0.7'], 5],
-      ['50,101,8 51,76,6.8 49,44,5.6 51,7,2.6', [], 8],
+    for (const [x, y, flipped] of [
+      [47, 16, true],
+      [53, 22, false],
+      [30, 31, true],
+      [70, 35, false],
+    ] as const) {
+      piece('far leaves', 'forest', place(spray, { x: x + (flipped ? 2.6 : -2), y, flip: flipped, scale: 1.15 }));
+    }
+    for (const [spine, twig, seed] of [
+      ['40,101,7 36,70,6 32,40,4.6 30,14,1.4', '35,62,2 29,54,1.4 25,49,0.9', 2],
+      ['59,101,6.6 64,72,5.8 67,42,4.4 71,16,1.4', '65,68,2 71,60,1.4 75,54,0.9', 5],
+      ['49,101,8.4 51,72,7 49.6,38,5.4 50,5,1.4', '50,52,2 53,46,1.4 55,41,0.9', 8],
     ] as const) {
       const random = seededRandom(seed);
-      twigs.forEach((twig, index) => piece('branch', index ? 'silver' : 'char', stroke(twig)));
-      const trunk = piece('trunk shadow', 'grey', stroke(spine));
-      piece('white bark', 'white', move(trunk, -1.3, 0), trunk);
-      along(spine, 8)
+      const trunk = stroke(spine);
+      piece('dark bark', 'char', unite(grow(trunk, 0.3), stroke(twig)));
+      // The scars are notches in the white, through which the dark bark shows.
+      const scars = along(spine, 11)
         .slice(1, -3)
-        .forEach(({ x, y, t }, index) => {
-          const scar = polygon('5,-1.6 -2,0 5,1.4');
-          piece(
-            'bark scar',
-            'black',
-            place(scar, { x, y: y + random() * 6, flip: (index + seed) % 2 === 0, scale: 1.25 - t * 0.5 }),
-            trunk,
-          );
-        });
+        .map(({ x, y, t }, index) =>
+          place(polygon('6,-2.2 -0.6,0.2 6,1.8'), {
+            x,
+            y: y + random() * 5,
+            flip: (index + seed) % 2 === 0,
+            scale: 1.2 - t * 0.6,
+          }),
+        );
+      piece('white bark', 'white', subtract(move(grow(trunk, -0.3), -0.3, 0), ...scars));
     }
-    for (const [x, y, size] of [
-      [17, 39, 0.9],
-      [83, 43, 0.9],
-      [27, 17, 1.15],
-      [74, 19, 1.15],
-      [50, 5, 1.25],
+    for (const [x, y, tilt, flipped, fabric] of [
+      [25.4, 49.6, 4, true, 'moss'],
+      [74.6, 54.6, 0, false, 'moss'],
+      [54.8, 41.6, -8, false, 'lime'],
+      [34, 17, 14, true, 'lime'],
+      [67, 19, -14, false, 'lime'],
+      [51.6, 8, 20, true, 'moss'],
+      [47, 7, -10, false, 'lime'],
     ] as const) {
-      const pose = { x, y, scale: size, turn: (x - 50) * 1.3 };
-      const foliage = piece('foliage', 'moss', place(puff('-10,3 -6,-3 2,-5 10,1 6,5 -2,4', 11, 2.6, 0.3, x), pose));
-      piece(
-        'sunlit leaves',
-        'lime',
-        place(scallops('-10,-1 -2,-5 7,-5', 4, 5), { ...pose, turn: pose.turn - 14 }),
-        foliage,
-      );
+      piece('leaves', fabric, place(spray, { x, y, turn: tilt, flip: flipped }));
     }
     piece('grass', 'moss', spline('26,103! 38,98.6 50,98 62,98.6 75,103!'));
   },
