@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const WORKSPACES = ['core', 'library', 'pattern', 'server', 'app', 'dev', 'e2e', 'bench'];
+const WORKSPACES = ['core', 'library', 'pattern', 'server', 'app', 'dev', 'e2e', 'bench', 'tutorials'];
 
 const onlyWorkspaces = (...allowed) => ({
   regex: allowed.length ? `^@pressleaf/(?!(${allowed.join('|')})(/|$))` : '^@pressleaf/',
@@ -59,6 +59,7 @@ export default defineConfig(
   restrict(['library/**'], onlyWorkspaces('core'), noReact, noNest),
   restrict(['pattern/src/**'], onlyWorkspaces('core', 'library'), noReact, noNest),
   restrict(['server/src/**'], onlyWorkspaces('core', 'library', 'pattern'), noReact),
+  restrict(['tutorials/src/**'], onlyWorkspaces('core', 'library', 'pattern'), noReact, noNest),
   restrict(['app/index.ts', 'app/src/**'], ...appRules),
   restrict(['app/src/data/**'], ...appRules, noLayers('presentation', 'infrastructure')),
   restrict(['app/src/domain/**'], ...appRules, noLayers('presentation', 'infrastructure', 'data')),

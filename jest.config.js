@@ -32,7 +32,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      roots: ['core', 'library', 'pattern', 'server', 'app', 'dev'].map(name => `<rootDir>/${name}`),
+      roots: ['core', 'library', 'pattern', 'server', 'app', 'dev', 'tutorials'].map(name => `<rootDir>/${name}`),
       testMatch: ['**/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/app/test/native/'],
       setupFiles: ['<rootDir>/core/test/support/seed.ts'],

@@ -2,14 +2,21 @@ import type { Video } from '@pressleaf/core/api';
 import { expect, test } from '../support/fixtures';
 import { listed } from '../support/quilts';
 
-test('A guest taps a tutorial and it plays', async ({ phone, backend }) => {
-  const [first] = await listed<Video>(backend, '/videos');
+test('A guest plays every tutorial, and can skip to its end', async ({ phone, backend }) => {
+  const videos = await listed<Video>(backend, '/videos');
+  expect(videos.length).toBeGreaterThanOrEqual(5);
   await phone.openTab('Videos');
-  await expect(phone.button(`Play ${first?.title}`)).toBeVisible();
+  await expect(phone.button(`Play ${videos[0]?.title}`)).toBeVisible();
   await phone.expectAccessible();
-  await phone.tap(`Play ${first?.title}`);
+
   const player = phone.page.locator('video');
-  await expect.poll(() => player.evaluate((video: HTMLVideoElement) => video.currentTime)).toBeGreaterThan(0);
-  await phone.tap('Back');
-  await expect(player).toHaveCount(0);
+  for (const { title, durationSec } of videos) {
+    await phone.tap(`Play ${title}`);
+    await expect.poll(() => player.evaluate((video: HTMLVideoElement) => video.currentTime)).toBeGreaterThan(0);
+    expect(await player.evaluate((video: HTMLVideoElement) => video.duration)).toBeCloseTo(durationSec, 0);
+    await player.evaluate((video: HTMLVideoElement) => (video.currentTime = video.duration - 0.2));
+    await expect(player).toHaveJSProperty('ended', true);
+    await phone.tap('Back');
+    await expect(player).toHaveCount(0);
+  }
 });

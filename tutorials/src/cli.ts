@@ -1,0 +1,38 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import type { Canvas } from '@napi-rs/canvas';
+import { Argument, program } from 'commander';
+import { encode, requireFfmpeg } from './encode';
+import { drawPoster, framesOf } from './frames';
+import { LESSONS } from './lessons';
+import { listingOf, VIDEOS_DIR } from './shipped';
+import { drawStoryboard } from './storyboard';
+import { loadSupplies } from './supplies';
+
+const saveJpeg = async (file: string, canvas: Canvas): Promise<void> =>
+  writeFile(file, await canvas.encode('jpeg', 82));
+
+async function make(ids: string[], { stills }: { stills?: string }): Promise<void> {
+  if (!stills) requireFfmpeg();
+  const folder = stills ? resolve(process.env.INIT_CWD ?? '.', stills) : VIDEOS_DIR;
+  await mkdir(folder, { recursive: true });
+  const supplies = await loadSupplies();
+  for (const lesson of LESSONS.filter(({ id }) => ids.length === 0 || ids.includes(id))) {
+    const { file, poster, durationSec } = listingOf(lesson);
+    if (stills) await saveJpeg(join(folder, `${lesson.id}-scenes.jpg`), drawStoryboard(supplies, lesson));
+    else await encode(framesOf(supplies, lesson), join(folder, file));
+    await saveJpeg(join(folder, poster), drawPoster(supplies, lesson));
+    console.log(`${lesson.title}: ${durationSec} s`);
+  }
+  if (!stills) await writeFile(join(folder, 'videos.json'), `${JSON.stringify(LESSONS.map(listingOf), null, 2)}\n`);
+  console.log(`Wrote to ${folder}`);
+}
+
+program
+  .name('npm run tutorials --')
+  .description('Remakes the tutorial videos that the server ships.')
+  .addArgument(new Argument('[ids...]', 'only these').choices(LESSONS.map(lesson => lesson.id)))
+  .option('--stills <folder>', 'write stills of every scene there instead, which needs no ffmpeg')
+  .action(make)
+  .parseAsync()
+  .catch((error: unknown) => program.error(error instanceof Error ? error.message : String(error)));

@@ -1,0 +1,40 @@
+import {
+  addBorder,
+  addMotif,
+  designSchema,
+  motifPlacements,
+  newDesign,
+  type Design,
+  type Motif,
+} from '@pressleaf/core';
+import { bundledCatalog } from '@pressleaf/library';
+
+export const FABRICS = { background: 'summer-clouds', border: 'marigold', backing: 'turquoise' };
+
+export function required<Value>(value: Value | null | undefined, name: string): Value {
+  if (value === undefined || value === null) throw new Error(`The tutorials need ${name}, which is missing.`);
+  return value;
+}
+
+const motif = (id: string): Motif => required(bundledCatalog().motif(id), `the motif "${id}"`);
+
+/** The hills tuck under the border and the bird lies over it, so that both kinds of fusing are taught. */
+export function sampleDesign(): Design {
+  // Fixed ids, so that every remake shows the same pattern.
+  let count = 0;
+  const newId = (): string => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`;
+  const block = newDesign({
+    id: newId(),
+    name: 'Bluebird Morning',
+    blockWidthIn: 10,
+    blockHeightIn: 10,
+    backgroundFabricId: FABRICS.background,
+  });
+  const hills = addMotif(block, motif('rolling-hills'), { x: 5, y: 8 }, newId).design.placements;
+  const bird = motifPlacements(motif('bluebird'), { x: 4.2, y: 3.8, scale: 0.8 }, newId);
+  return designSchema.parse({
+    ...addBorder(block, { id: newId(), widthIn: 1.5, fabricId: FABRICS.border }),
+    backingFabricId: FABRICS.backing,
+    placements: [...hills, ...bird].map((placement, z) => ({ ...placement, z })),
+  });
+}

@@ -1,0 +1,95 @@
+import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { secondsOf, type Lesson, type Scene } from './lesson';
+import { COLORS } from './stage/look';
+import { during } from './stage/motion';
+import { Stage, type Supplies } from './stage/Stage';
+
+/** Upright, as a phone is held. On one 390 points wide, the captions are 19 points. */
+export const VIDEO = { width: 720, height: 912, fps: 24 };
+const POSTER = { left: 0, top: 0, right: 1280, bottom: 720 };
+const PICTURE = { left: 0, top: 80, right: VIDEO.width, bottom: 712 };
+const GUTTER = 30;
+const CAPTION = { font: '35px Inter', leading: 47, lines: 3 };
+const DISSOLVE_FRAMES = 7;
+
+function wrap(context: SKRSContext2D, caption: string, width: number): string[] {
+  const lines: string[] = [];
+  // A measure stays on the same line as its unit.
+  for (const word of caption.split(/ (?!inch)/)) {
+    const longer = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && context.measureText(longer).width <= width) lines.splice(-1, 1, longer);
+    else lines.push(word);
+  }
+  return lines;
+}
+
+/** As few lines as fit, narrowed where that saves a word from standing alone on the last. */
+function captionLines(context: SKRSContext2D, caption: string): string[] {
+  const width = VIDEO.width - 2 * GUTTER;
+  const widest = wrap(context, caption, width);
+  if (widest.length > CAPTION.lines) throw new Error(`Shorten this caption to ${CAPTION.lines} lines: ${caption}`);
+  return widest.at(-1)?.includes(' ') ? widest : wrap(context, caption, 0.85 * width);
+}
+
+function drawWords(stage: Stage, lesson: Lesson, scene: Scene): void {
+  const { context } = stage;
+  const step = lesson.scenes.indexOf(scene) + 1;
+  Object.assign(context, { font: '34px Fraunces', textAlign: 'left', fillStyle: COLORS.text });
+  context.fillText(lesson.title, GUTTER, 52);
+  Object.assign(context, { font: '26px Inter', textAlign: 'right', fillStyle: COLORS.muted });
+  context.fillText(`${step} of ${lesson.scenes.length}`, VIDEO.width - GUTTER, 51);
+
+  const stitches = { width: 4, dash: [13, 11] };
+  stage.outline(`M6 ${PICTURE.bottom + 10}H${VIDEO.width}`, { ...stitches, color: COLORS.border });
+  stage.outline(`M6 ${PICTURE.bottom + 10}H${(VIDEO.width * step) / lesson.scenes.length}`, {
+    ...stitches,
+    color: COLORS.accent,
+  });
+
+  Object.assign(context, { font: CAPTION.font, textAlign: 'left', fillStyle: COLORS.text });
+  captionLines(context, scene.caption).forEach((line, row) =>
+    context.fillText(line, GUTTER, PICTURE.bottom + 68 + row * CAPTION.leading),
+  );
+}
+
+function contextOf(canvas: Canvas): SKRSContext2D {
+  const context = canvas.getContext('2d');
+  context.reset();
+  context.imageSmoothingQuality = 'medium';
+  return context;
+}
+
+export const blankFrame = (): Canvas => createCanvas(VIDEO.width, VIDEO.height);
+
+export function drawFrame(canvas: Canvas, supplies: Supplies, lesson: Lesson, scene: Scene, t: number): Canvas {
+  const stage = new Stage(contextOf(canvas), PICTURE, supplies);
+  stage.fill({ ...PICTURE, top: 0, bottom: VIDEO.height }, COLORS.page);
+  stage.within(PICTURE, () => scene.draw(stage, t));
+  drawWords(stage, lesson, scene);
+  return canvas;
+}
+
+export function drawPoster(supplies: Supplies, lesson: Lesson): Canvas {
+  const canvas = createCanvas(POSTER.right, POSTER.bottom);
+  lesson.poster(new Stage(contextOf(canvas), POSTER, supplies));
+  return canvas;
+}
+
+const dissolve = (from: Uint8Array, to: Uint8Array, share: number): Uint8Array =>
+  to.map((value, index) => value * share + (from[index] ?? value) * (1 - share) + 0.5);
+
+/** Every frame of a lesson, as RGBA pixels. */
+export function* framesOf(supplies: Supplies, lesson: Lesson): Generator<Uint8Array> {
+  const canvas = blankFrame();
+  let pixels = new Uint8Array();
+  for (const scene of lesson.scenes) {
+    const before = pixels;
+    let drawn = -1;
+    for (let frame = 0; frame < secondsOf(scene) * VIDEO.fps; frame++) {
+      const t = during(frame - DISSOLVE_FRAMES, 0, scene.actionSec * VIDEO.fps);
+      if (t !== drawn) pixels = new Uint8Array(drawFrame(canvas, supplies, lesson, scene, t).data());
+      drawn = t;
+      yield frame < DISSOLVE_FRAMES ? dissolve(before, pixels, frame / DISSOLVE_FRAMES) : pixels;
+    }
+  }
+}

@@ -1,0 +1,8 @@
+import { cutting } from './cutting';
+import { finishing } from './finishing';
+import { fusing } from './fusing';
+import { printing } from './printing';
+import { tracing } from './tracing';
+
+/** In teaching order. */
+export const LESSONS = [printing, tracing, cutting, fusing, finishing];

@@ -1,0 +1,200 @@
+import { boxRing } from '@pressleaf/core';
+import { boxAround, cellName, heartOf, MARGIN_IN, type Tile } from '@pressleaf/pattern/layout';
+import { required } from '../design';
+import type { Lesson } from '../lesson';
+import {
+  cornerOf,
+  FRAME,
+  fusingGuide,
+  fusingPage,
+  MAP_PAGE,
+  page,
+  PAGE,
+  PAGE_CENTER,
+  TRIMMED,
+  WING_PAGE,
+} from '../props/pages';
+import { finishedQuilt, pieces } from '../props/quilt';
+import { printer, ruler, scissors, spotlight } from '../props/tools';
+import { WING, WING_LABEL } from '../props/wing';
+import { bird, CENTER, plan, wing } from '../sample';
+import { COLORS } from '../stage/look';
+import { during, eased, inTurn, mix } from '../stage/motion';
+import { ORIGIN, type Stage } from '../stage/Stage';
+
+const { tiles } = plan.fusing;
+const first = required(tiles[0], 'a fusing guide');
+const joins = heartOf(first.window);
+const GUIDE_VIEW = { x: joins.right, y: joins.bottom, span: 20.5 };
+
+function contents(stage: Stage, t: number): void {
+  stage.look({ ...ORIGIN, span: 19 });
+  const spread = eased(t, 0.35, 1);
+  [fusingPage(first), WING_PAGE.index, 1, 0].forEach((index, place) => {
+    const fan = (1.5 - place) * spread;
+    stage.at({ x: 3.5 * fan, y: 2.4 * spread + 0.3 * fan ** 2, deg: 7 * fan, anchor: PAGE_CENTER }, () =>
+      page(stage, index),
+    );
+  });
+  stage.at({ y: -6.1 * spread, scale: mix(1.25, 0.42, spread), anchor: CENTER }, () => finishedQuilt(stage));
+}
+
+function print(stage: Stage, t: number): void {
+  stage.look({ x: 3.2, y: 3.8, span: 16.5 });
+  printer(stage, during(t, 0.2, 1), () => page(stage, fusingPage(first)));
+  stage.tag('✓ Actual size', { x: 8.5, y: 2.5 }, eased(t, 0, 0.1), COLORS.success);
+  stage.tag('✓ One side', { x: 8.5, y: 4.4 }, eased(t, 0.1, 0.2), COLORS.success);
+  stage.tag('✗ Fit to page', { x: 8.5, y: 7.2 }, eased(t, 0.5, 0.6), COLORS.danger);
+}
+
+function testSquare(stage: Stage, t: number): void {
+  const square = boxAround({ x: FRAME.right - 0.5, y: MARGIN_IN + 0.5 }, 1, 1);
+  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 7.2, y: 1.3, span: 3.8 }, eased(t, 0, 0.25));
+  page(stage, fusingPage(first));
+  const across = eased(t, 0.25, 0.4) - eased(t, 0.65, 0.75);
+  const down = eased(t, 0.75, 0.9);
+  stage.at({ x: square.left, y: square.bottom + 1 - across, alpha: across }, () => ruler(stage));
+  stage.at({ x: square.left - 1 + down, y: square.top, deg: 90, alpha: down }, () => ruler(stage));
+  stage.tag('✓ Exactly 1 inch', { x: square.left + 0.5, y: 0 }, eased(t, 0.4, 0.5), COLORS.success);
+}
+
+function twoGuides(stage: Stage, t: number): void {
+  stage.look({ x: 0, y: 4.9, span: 16.2 });
+  stage.at({ x: -8.75 }, () => {
+    page(stage, WING_PAGE.index);
+    stage.at({ ...WING_PAGE.label, anchor: WING_LABEL, alpha: eased(t, 0.1, 0.3) }, () =>
+      stage.cloth(WING, wing.line.fabricId, 'wrong'),
+    );
+    stage.tag('Tracing guide', { ...PAGE_CENTER, y: -1.2 });
+  });
+  stage.at({ x: 0.25 }, () => {
+    page(stage, fusingPage(first));
+    stage.at({ anchor: cornerOf(first), alpha: eased(t, 0.7, 0.9) }, () => pieces(stage, [wing.piece]));
+    stage.tag('Fusing guide', { ...PAGE_CENTER, y: -1.2 });
+  });
+}
+
+/** A page of the fusing guide, some inches out from its joined place. */
+function apart(stage: Stage, tile: Tile, gapIn: number, draw: () => void): void {
+  const { x, y } = cornerOf(tile);
+  stage.at({ x: x + (tile.column - 0.5) * gapIn * 0.65, y: y + (tile.row - 0.5) * gapIn }, draw);
+}
+
+function layOut(stage: Stage, t: number): void {
+  const map = { x: -9.5, y: 6.5 };
+  stage.look({ ...map, span: 12 }, { x: 0.3, y: 6.3, span: 26 }, eased(t, 0.25, 0.5));
+  stage.at({ ...map, anchor: PAGE_CENTER }, () => page(stage, MAP_PAGE));
+  tiles.forEach((tile, index) => {
+    const landed = inTurn(during(t, 0.45, 1), index, tiles.length);
+    stage.at({ y: 3 * (1 - landed), alpha: landed }, () =>
+      apart(stage, tile, 3, () => {
+        page(stage, fusingPage(tile));
+        stage.tag(cellName(tile), { x: 6.2, y: 1 });
+      }),
+    );
+  });
+}
+
+function trim(stage: Stage, t: number): void {
+  const index = fusingPage(first) + 1;
+  stage.look({ ...PAGE_CENTER, span: 12.6 });
+  const [topGone, leftGone] = [eased(t, 0.42, 0.55), eased(t, 0.88, 1)];
+  stage.at({ y: -topGone, alpha: 1 - topGone }, () => page(stage, index, { ...PAGE, bottom: FRAME.top }));
+  stage.at({ x: -leftGone, alpha: 1 - leftGone }, () => page(stage, index, { ...TRIMMED, left: 0, right: FRAME.left }));
+  page(stage, index, TRIMMED);
+  const [topLeft, topRight, , bottomLeft] = boxRing(TRIMMED);
+  stage.line([topRight, topLeft, bottomLeft], { color: COLORS.highlight, width: 0.06 });
+  scissors(stage, [topRight, { ...topLeft, x: 0 }], during(t, 0.08, 0.42), 5, 1.3);
+  scissors(stage, [bottomLeft, topLeft], during(t, 0.52, 0.88), 5, 1.3);
+}
+
+function lap(stage: Stage, t: number): void {
+  const mark = { x: joins.right, y: joins.top };
+  stage.look(
+    { ...mark, y: 2.6, span: 16 },
+    { ...mark, x: mark.x + 0.3, y: mark.y + 0.8, span: 3.9 },
+    eased(t, 0.05, 0.4),
+  );
+  const pair = tiles.slice(0, 2);
+  const slide = (tile: Tile, draw: () => void): void => {
+    const gap = tile.column * (1 - eased(t, 0.4, 0.85));
+    stage.at({ x: 1.5 * gap, y: 0.4 * gap }, draw);
+  };
+  for (const tile of pair) slide(tile, () => stage.at(cornerOf(tile), () => page(stage, fusingPage(tile), TRIMMED)));
+  for (const tile of pair) slide(tile, () => spotlight(stage, mark, 0.24, eased(t, 0.25, 0.4)));
+  stage.tag('✓ Marks match', { ...mark, y: mark.y - 0.7 }, eased(t, 0.85, 1), COLORS.success);
+}
+
+const TAPES = [
+  ...[-0.3, 3.4, 9.6, 13.8].map(y => boxAround({ x: joins.right - 0.25, y }, 0.75, 2)),
+  ...[0, 3, 8, 11].map(x => boxAround({ x, y: joins.bottom - 0.25 }, 2, 0.75)),
+];
+
+function tape(stage: Stage, t: number): void {
+  stage.look(GUIDE_VIEW);
+  for (const tile of tiles) {
+    const gap = tile.row * (1 - inTurn(during(t, 0, 0.4), tile.column, 2));
+    apart(stage, tile, 5 * gap, () => page(stage, fusingPage(tile), TRIMMED));
+  }
+  TAPES.forEach((strip, index) =>
+    stage.at({ alpha: inTurn(during(t, 0.4, 1), index, TAPES.length) }, () => stage.fill(strip, COLORS.tape)),
+  );
+}
+
+function fullSize(stage: Stage, t: number): void {
+  stage.look(GUIDE_VIEW, { ...CENTER, span: 15.5 }, eased(t, 0, 0.4));
+  fusingGuide(stage);
+  stage.at({ alpha: eased(t, 0.5, 1) }, () => pieces(stage, bird));
+}
+
+export const printing: Lesson = {
+  id: 'printing-and-taping',
+  title: 'Printing and taping',
+  summary: 'Print at actual size, check the test square, and tape the fusing guide together.',
+  poster: stage => {
+    stage.look({ x: 5.4, y: 3.9, span: 12.6 });
+    for (const tile of tiles) apart(stage, tile, 1.9, () => page(stage, fusingPage(tile), TRIMMED));
+    stage.at({ x: 13.2, y: 3.2, deg: 7, scale: 0.68, anchor: PAGE_CENTER }, () => page(stage, 0));
+    scissors(
+      stage,
+      [
+        { x: -4.6, y: 8 },
+        { x: -3.6, y: 2 },
+      ],
+      0.5,
+      0.5,
+      1.7,
+    );
+  },
+  scenes: [
+    {
+      draw: contents,
+      actionSec: 4,
+      caption: 'Let’s make this little quilt. Its pattern has the materials, the steps and two guides.',
+    },
+    {
+      draw: print,
+      actionSec: 5,
+      caption: 'Print on one side of the paper at 100% or “Actual size,” never “Fit to page.”',
+    },
+    {
+      draw: testSquare,
+      actionSec: 6.5,
+      caption: 'Measure the test square. If it isn’t exactly 1 inch each way, fix the scale and print again.',
+    },
+    {
+      draw: twoGuides,
+      actionSec: 4,
+      caption: 'The tracing guide is already reversed. The fusing guide shows the quilt as it will hang.',
+    },
+    {
+      draw: layOut,
+      actionSec: 6,
+      caption: 'Lay out the fusing guide by its map. Each page is labeled with its row, then its column.',
+    },
+    { draw: trim, actionSec: 5.5, caption: 'Trim each page along its top and left frame lines.' },
+    { draw: lap, actionSec: 5.5, caption: 'Lap it ½ inch over its neighbor, so that the round marks match.' },
+    { draw: tape, actionSec: 5, caption: 'Add the next row, and tape. Large templates join in just the same way.' },
+    { draw: fullSize, actionSec: 3, caption: 'There’s your quilt at full size. Keep it flat until it’s time to fuse.' },
+  ],
+};

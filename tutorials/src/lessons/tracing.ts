@@ -1,0 +1,208 @@
+import { boxCenter, growBox, transformRegion, type Point } from '@pressleaf/core';
+import { heartOf, MIRRORED, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
+import { required } from '../design';
+import type { Lesson } from '../lesson';
+import { FRAME, page, PAGE, PAGE_CENTER, tracingPage, WING_PAGE } from '../props/pages';
+import { block, border, finishedQuilt, pieces } from '../props/quilt';
+import { pencil, printer, scissors, spotlight } from '../props/tools';
+import {
+  cutWing,
+  edgeOf,
+  nearWing,
+  PENCIL_LINE,
+  pencilLabel,
+  WEB,
+  WING,
+  WING_CENTER,
+  WING_LABEL,
+  WING_VIEW,
+} from '../props/wing';
+import { bird, CENTER, plan, wing } from '../sample';
+import { COLORS } from '../stage/look';
+import { during, eased, partOf, toolOn } from '../stage/motion';
+import { rounded, type Stage } from '../stage/Stage';
+
+const overWing = bird.filter(piece => piece.number > wing.piece.number);
+
+const wingPage = (stage: Stage): void =>
+  stage.at({ ...WING_LABEL, anchor: WING_PAGE.label }, () => page(stage, WING_PAGE.index));
+
+function twoSides(stage: Stage, t: number): void {
+  const sheet = { left: -4, top: -3, right: 4, bottom: 3 };
+  const curl = 1.9 * eased(t, 0.25, 0.8);
+  stage.look({ x: 0, y: 0, span: 8 });
+  stage.fold(
+    { x: sheet.right - curl, y: sheet.bottom - curl, deg: 45 },
+    0.88,
+    () => stage.fill(sheet, COLORS.web),
+    () => {
+      stage.shadow(sheet, 0.1);
+      stage.fill(sheet, COLORS.glue);
+      for (let row = 1; row < 40; row++) {
+        stage.outline(`M${-3.9 + (row % 2) / 10} ${sheet.top + 0.15 * row}H3.9`, {
+          color: COLORS.paper,
+          width: 0.05,
+          dash: [0.01, 0.19],
+        });
+      }
+    },
+  );
+  stage.tag('Paper side: smooth', { x: -1.4, y: -1.9 }, eased(t, 0, 0.15));
+  stage.tag('Glue side: rough', { x: 2.3, y: 2.1 }, eased(t, 0.8, 1));
+}
+
+function readLabel(stage: Stage, t: number): void {
+  const { index, label, headingY } = WING_PAGE;
+  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 3.5, y: headingY + 2.8, span: 6.8 }, eased(t, 0.1, 0.4));
+  page(stage, index);
+  spotlight(stage, label, 0.42, eased(t, 0.4, 0.5));
+  stage.tag(`${wing.piece.number}: fusing order`, { x: 5.1, y: label.y - 0.4 }, eased(t, 0.5, 0.6));
+  stage.at({ alpha: eased(t, 0.8, 0.95) }, () => {
+    stage.fill(rounded({ left: 0.35, top: headingY, right: 2.9, bottom: headingY + 0.26 }, 0.06), COLORS.tape);
+    stage.cloth({ left: 4.5, top: headingY + 0.3, right: 5.7, bottom: headingY + 1.5 }, wing.line.fabricId);
+    stage.tag(`${wing.line.code}: ${wing.line.fabric.name}`, { x: 5.1, y: label.y + 0.4 });
+  });
+}
+
+function layWeb(stage: Stage, t: number): void {
+  stage.look(WING_VIEW);
+  wingPage(stage);
+  stage.at({ x: 7 * (1 - eased(t, 0, 0.8)) }, () => {
+    stage.at({ alpha: 0.68 }, () => stage.fill(WEB, COLORS.web));
+    stage.outline(WEB, { color: COLORS.glue, width: 0.03 });
+  });
+}
+
+function trace(stage: Stage, t: number): void {
+  const edge = edgeOf(WING);
+  const [drawn, written] = [during(t, 0.03, 0.75), during(t, 0.82, 0.93)];
+  const nib = { x: WING_LABEL.x - 0.5 + written, y: WING_LABEL.y + 0.13 * Math.sin(written * 8 * Math.PI) };
+  layWeb(stage, 1);
+  stage.line(partOf(edge, drawn), PENCIL_LINE);
+  stage.within({ ...WEB, right: nib.x }, () => {
+    stage.fill(`M${WING_LABEL.x - 0.25} ${WING_LABEL.y - 0.12}h.5v.24h-.5Z`, COLORS.webOverPaper);
+    pencilLabel(stage);
+  });
+  pencil(
+    stage,
+    pointAlong(pointAlong(toolOn(edge, drawn), nib, eased(t, 0.75, 0.82)), nearWing(2.4, 1.5), eased(t, 0.93, 1)),
+  );
+}
+
+function dashedEdges(stage: Stage, t: number): void {
+  stage.look(WING_VIEW, { ...WING_CENTER, span: 6 }, eased(t, 0, 0.25));
+  wingPage(stage);
+  const covered = wing.template.drawing.strokes.filter(stroke => stroke.kind === 'under');
+  stage.at({ alpha: 0.8 * eased(t, 0.45, 0.7) }, () => {
+    for (const { outline, placed } of overWing.slice(0, 1))
+      stage.cloth(transformRegion(outline, MIRRORED), placed.placement.fabricId, 'wrong');
+  });
+  stage.at({ alpha: eased(t, 0.2, 0.35) }, () => {
+    for (const { points } of covered) stage.line(points, { color: COLORS.highlight, width: 0.05, dash: [0.1, 0.11] });
+    stage.tag('Dashed: tucks under', nearWing(1.7, 1.9));
+  });
+}
+
+function whyReversed(stage: Stage, t: number): void {
+  stage.look({ x: 2.6, y: 5, span: 16.6 });
+  block(stage);
+  border(stage);
+  pieces(
+    stage,
+    bird.filter(piece => piece.number < wing.piece.number),
+  );
+  cutWing(stage, {
+    ...pointAlong({ x: -4.2, y: 4 }, boxCenter(wing.piece.box), eased(t, 0.6, 0.85)),
+    turn: eased(t, 0.3, 0.55),
+  });
+  pieces(stage, overWing);
+  stage.tag('Reversed', { x: -4.3, y: 7.8 }, 1 - eased(t, 0.3, 0.4));
+}
+
+function printable(stage: Stage, t: number): void {
+  stage.look({ x: 3.2, y: 3.8, span: 16.5 });
+  printer(stage, t, () => {
+    page(stage, WING_PAGE.index);
+    stage.at({ alpha: 0.35 }, () => stage.fill(PAGE, COLORS.web));
+  });
+  stage.tag('Printable fusible', { x: 8.5, y: 1.6 });
+}
+
+function inkjetOnly(stage: Stage, t: number): void {
+  printable(stage, 1);
+  stage.tag('✓ Inkjet', { x: 8.5, y: 4.6 }, eased(t, 0, 0.2), COLORS.success);
+  stage.tag('✗ Laser printer', { x: 8.5, y: 6.5 }, eased(t, 0.5, 0.7), COLORS.danger);
+  stage.tag('✗ Copier', { x: 8.5, y: 8.4 }, eased(t, 0.8, 1), COLORS.danger);
+}
+
+function buttPages(stage: Stage, t: number): void {
+  const large = required(
+    plan.tracing.find(sheet => sheet.kind === 'tile'),
+    'a template on two pages',
+  );
+  const upper = tracingPage(plan.tracing.indexOf(large));
+  const marks = heartOf(FRAME);
+  const gap = 1 - eased(t, 0.72, 0.95);
+  const lowerY = FRAME.bottom - FRAME.top - OVERLAP_IN + 2.8 * gap;
+  const cutAt = (y: number): Point[] => [PAGE.right, 0].map(x => ({ x, y }));
+  stage.look({ x: PAGE_CENTER.x, y: marks.bottom + 1.4 * gap, span: 9.6 });
+  stage.at({ y: 5, alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(PAGE, 0.8), large.line.fabricId, 'wrong'));
+  stage.at({ alpha: 1 - eased(t, 0.3, 0.4) }, () => page(stage, upper));
+  page(stage, upper, { ...PAGE, bottom: marks.bottom });
+  stage.at({ y: lowerY }, () => {
+    stage.at({ alpha: 1 - eased(t, 0.62, 0.72) }, () => page(stage, upper + 1));
+    page(stage, upper + 1, { ...PAGE, top: marks.top });
+    scissors(stage, cutAt(marks.top), during(t, 0.36, 0.62), 4);
+  });
+  scissors(stage, cutAt(marks.bottom), during(t, 0.04, 0.3), 4);
+  for (const x of [marks.left, marks.right]) spotlight(stage, { x, y: marks.bottom }, 0.35, eased(t, 0.92, 1));
+}
+
+export const tracing: Lesson = {
+  id: 'tracing-and-printable-fusible',
+  title: 'Tracing and printable fusible',
+  summary: 'Trace the reversed templates onto fusible web, or let an inkjet printer do it.',
+  poster: stage => {
+    trace(stage, 0.5);
+    stage.at({ ...nearWing(-4.35, 0), deg: -6, scale: 0.28, anchor: CENTER }, () => finishedQuilt(stage));
+  },
+  scenes: [
+    {
+      draw: twoSides,
+      actionSec: 4,
+      caption: 'Fusible web is iron-on glue with a paper backing. You draw on the paper side.',
+    },
+    {
+      draw: readLabel,
+      actionSec: 5.5,
+      caption: 'In the tracing guide, each template has its number in the fusing order and a fabric letter.',
+    },
+    { draw: layWeb, actionSec: 2.5, caption: 'Lay the web over the tracing guide, paper side up.' },
+    { draw: trace, actionSec: 8, caption: 'Trace each template, with its number and fabric letter.' },
+    {
+      draw: dashedEdges,
+      actionSec: 5,
+      caption: 'A dashed edge tucks under another piece. Trace it and cut it just like a solid one.',
+    },
+    {
+      draw: whyReversed,
+      actionSec: 6.5,
+      caption: 'Templates are already reversed. They go on the back of the cloth, and come out right.',
+    },
+    {
+      draw: printable,
+      actionSec: 4.5,
+      caption: 'To skip tracing, print the tracing guide straight onto printable fusible sheets.',
+    },
+    {
+      draw: inkjetOnly,
+      actionSec: 3,
+      caption: 'Use an inkjet printer only. The heat of a laser printer or copier melts the glue.',
+    },
+    {
+      draw: buttPages,
+      actionSec: 7.5,
+      caption: 'To join fusible sheets, trim both through the marks’ centers and butt them on the fabric. No tape.',
+    },
+  ],
+};

@@ -1,0 +1,58 @@
+// The sample's real PDF, page by page.
+import { boxCenter, type Box, type Point } from '@pressleaf/core';
+import { HEADER_IN, MARGIN_IN, PAPERS, windowOf, type Tile } from '@pressleaf/pattern/layout';
+import { required } from '../design';
+import { plan, wing } from '../sample';
+import { COLORS } from '../stage/look';
+import type { Stage } from '../stage/Stage';
+
+const paper = PAPERS[plan.paper];
+const window = windowOf(plan.paper);
+
+export const PAGE: Box = { left: 0, top: 0, right: paper.widthIn, bottom: paper.heightIn };
+export const PAGE_CENTER = boxCenter(PAGE);
+
+/** The frame lines of a full-size page. */
+export const FRAME: Box = {
+  left: (paper.widthIn - window.widthIn) / 2,
+  top: MARGIN_IN + HEADER_IN,
+  right: (paper.widthIn + window.widthIn) / 2,
+  bottom: MARGIN_IN + HEADER_IN + window.heightIn,
+};
+export const TRIMMED: Box = { ...PAGE, left: FRAME.left, top: FRAME.top };
+
+// The guides end the PDF, so their pages are counted back from its end.
+export const fusingPage = (tile: Tile): number => plan.fusing.tiles.indexOf(tile) - plan.fusing.tiles.length;
+export const MAP_PAGE = -plan.fusing.tiles.length - 1;
+export const tracingPage = (index: number): number => MAP_PAGE - plan.tracing.length + index;
+
+const labels = plan.tracing.flatMap((sheet, index) =>
+  (sheet.kind === 'groups' ? sheet.groups : []).flatMap(({ drawing, topIn }) =>
+    drawing.labels.map(label => ({ ...label, index, topIn })),
+  ),
+);
+const printed = required(
+  labels.find(({ text }) => text === wing.template.text),
+  'the wing’s template',
+);
+
+/** Where the wing is printed. */
+export const WING_PAGE = {
+  index: tracingPage(printed.index),
+  label: { x: FRAME.left + boxCenter(printed.box).x, y: FRAME.top + boxCenter(printed.box).y },
+  headingY: FRAME.top + printed.topIn,
+};
+
+export function page(stage: Stage, index: number, part = PAGE): void {
+  const picture = required(stage.supplies.pages.at(index), `page ${index}`);
+  stage.outline(part, { color: COLORS.shadow, width: 0.04 });
+  stage.within(part, () => stage.context.drawImage(picture, 0, 0, PAGE.right, PAGE.bottom));
+}
+
+/** Where a page's corner lies once it is joined to its neighbors. */
+export const cornerOf = (tile: Tile): Point => ({ x: tile.window.left - FRAME.left, y: tile.window.top - FRAME.top });
+
+/** Taped together, in the quilt's own inches. */
+export function fusingGuide(stage: Stage): void {
+  for (const tile of plan.fusing.tiles) stage.at(cornerOf(tile), () => page(stage, fusingPage(tile), TRIMMED));
+}

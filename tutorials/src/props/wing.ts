@@ -1,0 +1,37 @@
+// The wing on its way from template to cloth, all in the template's reversed inches.
+import { boxCenter, growBox, offset, type Region } from '@pressleaf/core';
+import { ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
+import { closeRing, type Polyline } from '@pressleaf/pattern/layout';
+import { required } from '../design';
+import { wing } from '../sample';
+import { COLORS } from '../stage/look';
+import type { Pen, Pose, Shape, Stage } from '../stage/Stage';
+
+export const edgeOf = (region: Region): Polyline => closeRing(required(region[0], 'an outline'));
+
+export const WING = wing.template.outline;
+export const WING_CENTER = boxCenter(wing.template.box);
+export const WING_LABEL = boxCenter(required(wing.template.drawing.labels[0], 'the wing’s label').box);
+export const WING_VIEW = { ...WING_CENTER, span: 7.4 };
+export const ROUGH_CUT = offset(WING, ROUGH_CUT_MARGIN_IN);
+export const WEB = { ...growBox(wing.template.box, 0.42), right: wing.template.box.right + 1.2 };
+export const PENCIL_LINE: Pen = { color: COLORS.graphite, width: 0.04 };
+
+export const nearWing = (x: number, y: number): typeof WING_CENTER => ({ x: WING_CENTER.x + x, y: WING_CENTER.y + y });
+
+export const pencilLabel = (stage: Stage): void => stage.write(wing.template.text, WING_LABEL, 0.42);
+
+/** Fusible web of any shape, paper side up, with the wing traced on it. */
+export function tracedWeb(stage: Stage, shape: Shape): void {
+  stage.shadow(shape, 0.04);
+  stage.fill(shape, COLORS.web);
+  stage.outline(WING, PENCIL_LINE);
+  pencilLabel(stage);
+}
+
+/** The cut piece: paper on this side, and cloth once it is turned over. */
+export function cutWing(stage: Stage, pose: Pose): void {
+  stage.at({ ...pose, anchor: WING_CENTER }, () =>
+    (pose.turn ?? 0) > 0.5 ? stage.cloth(WING, wing.line.fabricId) : tracedWeb(stage, WING),
+  );
+}

@@ -1,0 +1,32 @@
+// The one quilt that every tutorial follows, as its real pattern lays it out.
+import { blockBox, boxCenter, growBox, quiltBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { materialsOf } from '@pressleaf/core/yardage';
+import { bundledCatalog } from '@pressleaf/library';
+import { MIRRORED, planPattern, templateOf } from '@pressleaf/pattern/layout';
+import { required, sampleDesign } from './design';
+
+export const catalog = bundledCatalog();
+export const design = sampleDesign();
+export const plan = planPattern(design, catalog, materialsOf(design, catalog), 'letter', () => undefined);
+
+export const BLOCK = blockBox(design);
+export const BACKGROUND = growBox(BLOCK, SEAM_ALLOWANCE_IN);
+export const QUILT = quiltBox(design);
+export const TOP = growBox(QUILT, SEAM_ALLOWANCE_IN);
+export const BACKING = growBox(QUILT, 2);
+export const CENTER = boxCenter(BLOCK);
+
+export const hills = plan.onQuilt.filter(piece => piece.placed.placement.underBorders);
+export const bird = plan.onQuilt.slice(hills.length);
+
+const piece = required(
+  bird.find(({ placed }) => placed.piece.name === 'wing coverts'),
+  'the bluebird’s wing coverts',
+);
+const line = required(
+  plan.lines.find(({ fabricId }) => fabricId === piece.placed.placement.fabricId),
+  'the wing’s fabric',
+);
+
+/** The piece that is traced, cut and peeled in close-up. */
+export const wing = { piece, line, template: templateOf(piece, line.code, MIRRORED) };
