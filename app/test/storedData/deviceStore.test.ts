@@ -1,0 +1,104 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { designSchema, NO_SELECTION, travelTo } from '@pressleaf/core';
+import { claimKeptReceipts } from '../../src/data/account/receipts';
+import { api } from '../../src/data/api/client';
+import { CatalogStore } from '../../src/data/catalog/CatalogStore';
+import { shelvedPatterns } from '../../src/data/patterns/shelf';
+import { restoreSession, sessionState } from '../../src/data/session/sessionState';
+import { services, type FileService } from '../../src/domain/services';
+import { hydratePickers, usePickerStore } from '../../src/presentation/store/pickerStore';
+import { aBundle } from '../catalog/artwork';
+import { memoryStorage, provideTestServices } from '../support/services';
+import { Device } from '../sync/Device';
+import { useSyncServer } from '../sync/server';
+
+const RELEASES = join(__dirname, 'releases');
+
+// It also fails a test in which the app reports a row that it cannot read.
+const server = useSyncServer();
+
+describe.each(readdirSync(RELEASES))('the device store in %s opens whole', release => {
+  const recorded = readFileSync(join(RELEASES, release), 'utf8');
+
+  async function launch({ signedIn = true, text = recorded, token = 'long-expired' } = {}) {
+    const fixture = JSON.parse(text);
+    const device = new Device();
+    const rows = Object.entries<string>({ ...fixture.rows, ...(signedIn && fixture.sessionRows) });
+    for (const [key, value] of rows) device.rows.set(key, value);
+    const files = { exists: async name => fixture.files.includes(name), uri: name => name } as FileService;
+    const { sessionStore } = provideTestServices({ ...services(), storage: memoryStorage(device.rows), files });
+    await (signedIn ? sessionStore.write(token) : sessionStore.clear());
+    await restoreSession();
+    device.session = sessionState.getState().session;
+    return device.launch();
+  }
+
+  /** The design now, at the start of its undo history, and at the end. */
+  async function travel(device: Device, name: string) {
+    const { id } = device.shown.find(summary => summary.name === name);
+    const { design, history, recovered } = await device.designs.open(id);
+    expect(recovered).toBe(false);
+    expect(design).toMatchObject(JSON.parse(JSON.parse(recorded).rows[`designs/${id}/content`]));
+    const start = travelTo({ design, history, selection: NO_SELECTION }, 0);
+    expect(travelTo(start, history.position).design).toEqual(design);
+    return { design, first: start.design, last: designSchema.parse(travelTo(start, history.steps.length).design) };
+  }
+
+  test('a guest’s design, with its drawn shape, undo and redo', async () => {
+    const device = await launch({ signedIn: false });
+    expect(device.cards).toEqual(['Zoë’s Pebble 🪨: local']);
+    const { design, first, last } = await travel(device, 'Zoë’s Pebble 🪨');
+    expect(design).toMatchObject({ blockWidthIn: 20.5, placements: [{ motifId: design.ownMotifs[0].id }] });
+    expect(first).toMatchObject({ placements: [], ownMotifs: [] });
+    expect(last.placements.at(-1)?.motifId).toBe('cardinal');
+  });
+
+  test('the session, and the account’s designs with their histories and pictures', async () => {
+    const device = await launch();
+    expect(device.session?.user.email).toBe('recorded@example.com');
+    expect(device.cards).toEqual(['Pending Border: pending', 'Synced Vixen: synced', 'Zoë’s Pebble 🪨: pending']);
+    expect(await travel(device, 'Pending Border')).toMatchObject({
+      first: { borders: [] },
+      last: { borders: [{}, {}] },
+    });
+    expect((await travel(device, 'Synced Vixen')).first.placements).toEqual([]);
+    const { thumbnailPath } = device.shown.find(({ syncState }) => syncState === 'synced');
+    expect(await services().files.exists(thumbnailPath)).toBe(true);
+  });
+
+  test('the unanswered save, the edit after it and the deletion are all sent', async () => {
+    const { id: recordedId } = (await launch()).session.user;
+    const account = await server.signIn();
+    const text = recorded.replaceAll(recordedId, account.user.id);
+    const device = await launch({ text, token: account.token });
+    const { id } = device.shown.find(({ name }) => name === 'Pending Border');
+    await device.sync();
+    expect(device.calls.filter(call => call.method === 'save' && call.designId === id)).toHaveLength(2);
+    expect(device.calls.filter(call => call.method === 'remove')).toHaveLength(1);
+    expect(new Set(await server.designsOf(account))).toEqual(
+      new Set(device.shown.map(card => device.onScreen(card.id))),
+    );
+  });
+
+  test('the patterns list, and a receipt that waits', async () => {
+    await launch();
+    expect(await shelvedPatterns.queryFn()).toMatchObject([{ name: 'Synced Vixen', status: 'ready' }]);
+    const post = jest.spyOn(api, 'post');
+    await claimKeptReceipts().catch(error => expect(error.code).toBe('signed_out'));
+    expect(post.mock.calls).toEqual([['/entitlements', expect.anything(), { receipt: expect.stringMatching(/^ey/) }]]);
+    post.mockRestore();
+  });
+
+  test('stars, recent picks and added artwork', async () => {
+    await launch();
+    await hydratePickers();
+    const { starredMotifIds, recentMotifIds, recentFabricIds } = usePickerStore.getState();
+    expect([recentMotifIds, recentFabricIds.length]).toEqual([['cardinal', ...starredMotifIds], 1]);
+    const catalog = new CatalogStore(aBundle());
+    await catalog.hydrate();
+    expect(await catalog.loadMotif(starredMotifIds[0])).toMatchObject({ title: 'Tundra Vixen' });
+    expect(catalog.state.getState().motifs.map(({ title }) => title)).toContain('Tundra Vixen');
+    expect(catalog.state.getState().fabric('navy')).toMatchObject({ discontinued: true });
+  });
+});
