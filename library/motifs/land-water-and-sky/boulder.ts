@@ -1,4 +1,4 @@
-import { defineMotif, polygon, rectangle, rim, scallops, soften, spline, stroke, unite } from '../../src/kit';
+import { defineMotif, polygon, soften, spline, tufts, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Boulder',
@@ -8,18 +8,18 @@ export default defineMotif({
     const rock = piece(
       'rock',
       'char',
-      soften(spline('2,44! 2,31 11,15! 22,8 35,3! 54,3 68,7! 80,16 91,22! 97,33 99,45! 76,48 46,49 18,47.6'), 4),
+      soften(polygon('3,46 5,29 15,14 33,3 55,0 71,7 80,19 92,24 99,38 98,46 70,49 30,49'), 3),
     );
-    piece('side face', 'slate', spline('50,0! 80,4! 94,25! 84,31 80,39! 60,39!'), rock);
-    piece('lit face', 'grey', spline('-4,36! 0,0! 70,0! 66,12 69,26! 63,42! 40,43 18,41'), rock);
-    piece('top face', 'silver', spline('3,23! 14,0! 70,0! 66,10! 54,16 38,18! 24,23'), rock);
+    piece('side face', 'slate', polygon('54,-2 76,4 81,21 76,39 58,45 50,20'), rock);
+    piece('shoulder', 'grey', polygon('82,19 96,22 99,34 89,31 79,36'), rock);
+    piece('lit face', 'grey', polygon('0,40 4,10 56,0 61,15 56,28 59,43 44,42 41,31 43,22 36,31 37,43 18,42'), rock);
+    piece('top face', 'silver', polygon('5,27 12,8 36,-3 58,-3 69,6 60,16 44,19 33,16 22,25 17,22'), rock);
+    const stone = piece('small stone', 'slate', soften(polygon('0,51 3,41 13,35 24,38 30,49 18,52'), 2));
+    piece('small stone top', 'silver', polygon('0,44 8,32 26,36 18,43'), stone);
     piece(
-      'crack',
-      'char',
-      unite(stroke('41,13,0 36,24,2.4! 41,32,2.8! 37,46,3.6'), stroke('41,32,2.4 48,34,2! 54,31,0')),
+      'grass',
+      'moss',
+      unite(spline('58,51! 72,47 90,46 102,50! 82,52'), tufts('72,50 92,49', 6, -128, -58, 15, 3.6, 1)),
     );
-    const stone = piece('small stone', 'slate', soften(polygon('6,51 8,41 17,36 27,39 32,50 20,52'), 2.6));
-    piece('small stone top', 'silver', rim(stone, 2, 5));
-    piece('moss', 'moss', unite(scallops('58,49 72,47 86,45 98,44', 8, 4, 0.3, 3), rectangle(62, 46, 40, 6)), rock);
   },
 });

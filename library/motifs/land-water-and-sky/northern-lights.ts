@@ -5,7 +5,6 @@ import {
   rectangle,
   rough,
   seededRandom,
-  soften,
   spline,
   star,
   stroke,
@@ -13,23 +12,20 @@ import {
   type Region,
 } from '../../src/kit';
 
-/** Shafts of light, side by side and of uneven height, that rise from a waving hem. */
-function curtain(hem: string, shafts: number, height: number, seed: number): Region {
+/** Rays of light that rise from a waving hem and taper to points of uneven height. */
+function curtain(hem: string, rays: number, height: number, seed: number): Region {
   const random = seededRandom(seed);
-  const feet = along(hem, shafts + 1);
-  const top = feet.flatMap((foot, index) => {
-    const rise = height * (0.55 + 0.6 * foot.t) * ((index % 2 ? 0.95 : 0.62) + random() * 0.3);
-    return [foot, feet[index + 1] ?? foot].map(({ x, y }) => [x + rise * (60 - x) * 0.003, y - rise]);
+  const top = along(hem, rays * 2 + 1).map(({ x, y, t }, index) => {
+    const swell = 0.7 + 0.4 * t + 0.2 * Math.sin(t * 15);
+    const rise = height * swell * (index % 2 ? 0.85 + random() * 0.4 : 0.42 + random() * 0.16);
+    return [x + rise * 0.22, y - rise];
   });
-  return soften(
-    polygon([
-      ...top,
-      ...along(hem, 120)
-        .map(({ x, y }) => [x, y])
-        .reverse(),
-    ]),
-    0.7,
-  );
+  return polygon([
+    ...top,
+    ...along(hem, 120)
+      .map(({ x, y }) => [x, y])
+      .reverse(),
+  ]);
 }
 
 export default defineMotif({
@@ -38,24 +34,19 @@ export default defineMotif({
   sizeIn: 24,
   draw(piece) {
     const sky = piece('night sky', 'indigo', rectangle(0, 0, 100, 64));
-    const highHem = '58,-2 44,8 28,11 14,19 -4,18';
-    piece('high violet glow', 'plum', curtain(highHem, 17, 15, 2), sky);
-    piece('high curtain', 'sea', curtain(highHem, 19, 8, 5), sky);
-    piece('high hem', 'aqua', stroke('58,-2,1 44,8,1.6 28,11,2 14,19,2.6 -4,18,3'), sky);
-    const hem = '-4,42 12,46 28,42 41,34 55,35 69,39 85,32 104,22';
-    piece('violet glow', 'plum', curtain(hem, 29, 28, 3), sky);
-    piece('teal rays', 'sea', curtain(hem, 35, 18, 7), sky);
-    piece('bright rays', 'aqua', curtain(hem, 39, 10, 9), sky);
-    piece(
-      'glowing hem',
-      'lime',
-      stroke('-4,42,1.4 12,45.6,2 28,41.4,2.6 41,33.4,3 55,34.2,3.4 69,38.2,3.8 85,31,4.2 104,21,4.6'),
-      sky,
-    );
+    const highHem = '-6,19 8,21 20,16 32,14.6 44,8 54,-2';
+    piece('high violet glow', 'plum', curtain(highHem, 9, 19, 2), sky);
+    piece('high curtain', 'sea', curtain(highHem, 11, 11, 5), sky);
+    piece('high hem', 'aqua', stroke('-6,19,3 8,21,2.8 20,16,2.2 32,14.6,2 44,8,1.4 54,-2,1'), sky);
+    const hem = '-8,41 10,46 27,43 41,35 55,36 69,40 85,33 104,23';
+    piece('violet glow', 'plum', curtain(hem, 19, 28, 3), sky);
+    piece('teal rays', 'sea', curtain(hem, 19, 20, 7), sky);
+    piece('bright rays', 'aqua', curtain(hem, 22, 13, 9), sky);
+    piece('glowing hem', 'lime', curtain(hem, 26, 6.6, 4), sky);
     piece(
       'star',
       'parch',
-      unite(star(8, 25, 4, 2, 0.7), star(48, 43, 4, 2.6, 0.8), star(93, 39, 4, 2.2, 0.7), star(61, 47, 4, 1.7, 0.7)),
+      unite(star(35, 47, 4, 2, 0.7), star(48, 43, 4, 2.6, 0.8), star(93, 39, 4, 2.2, 0.7), star(61, 47, 4, 1.7, 0.7)),
     );
     const peaks = piece(
       'snowy peaks',

@@ -1,49 +1,45 @@
-import { defineMotif, grow, move, soften, spline, stroke, turn, type Region } from '../../src/kit';
+import { defineMotif, grow, rim, spline, stroke } from '../../src/kit';
 
 export default defineMotif({
   title: 'Conch Shell',
   tags: ['seashell', 'shell', 'queen conch', 'beach', 'tropical', 'caribbean', 'whelk', 'pink'],
   sizeIn: 12,
   draw(piece) {
-    const lying = (shape: Region): Region => turn(shape, 14, 50, 50);
+    const lip = piece(
+      'flared lip',
+      'sand',
+      spline('30,30! 29,17 31,3! 39,10 47,9 55,10.6 63,12 70,17 78,21 83,29 89,36 92,46 97,54 100,67! 80,62 50,48'),
+    );
+    piece('lip lining', 'pink', grow(lip, -2.2));
+    piece('lip blush', 'coral', spline('33,28! 36,17! 46,18.6 62,21 77,33 88,48 96,64! 60,54'), lip);
+    piece('opening', 'wine', spline('37,30! 50,27 65,34 79,49 96,65! 60,56'));
     for (const outline of [
-      '-4,48! 10,41! 12,48 10,54!',
-      '7,43! 10,36! 13,39 20,37! 21,58! 13,57 10,59! 7,53! 5.6,48',
-      '17,38! 20,27! 24,31.6 33,30! 34,64! 25,63.6 21,68! 17,58! 15,48',
+      '0,28! 7,27.6 12,25! 17,30 14,38 8,38! 6,33',
+      '11,30! 15,26 17,20.6! 21,24 27,26 24,42 18,45 11,47! 12,41 10,36',
+      '20,29! 23,24 25,16! 30,22 38,25 34,50 26,53 17,57! 19.6,49 18,40',
     ]) {
-      const whorl = piece('whorl', 'tan', lying(spline(outline)));
-      piece('whorl light', 'cream', move(grow(whorl, -1.4), -1, -1.6), grow(whorl, -1.1));
+      const whorl = piece('whorl', 'cream', spline(outline));
+      piece('whorl shadow', 'tan', rim(whorl, 1.6, -6));
     }
     const shell = piece(
-      'shell',
+      'body whorl',
       'tan',
-      lying(
-        spline(
-          '29,32! 32,24 33,12! 39,21 43,22 49,13! 53,23 66,29 82,39 104,47! 104,52! 80,60 50,72 34,76! 29,64! 26,48',
-        ),
+      spline(
+        '29,31! 34,25.6 44,28 56,34 68,43 81,55 99,66! 94,69 82,66 66,66 54,67 46,68 38,75! 37,67 34,63 25,66! 28.6,58 27.6,46',
       ),
     );
     piece(
       'shell light',
       'cream',
-      lying(spline('28,30! 33,10! 37,26! 46,31! 37,36! 45,42! 35,47! 41,54! 33,58! 36,76! 22,60')),
-      grow(shell, -1.4),
+      spline('31,31! 35,26 48,26 72,44 97,65! 78,60 58,59 40,66! 42,58! 29,61! 37,50! 28.6,47! 37,41!'),
+      shell,
     );
+    piece('shell shadow', 'bark', stroke('38,75,0 45,67,5 62,65,5 82,65.6,4 96,69,2'), shell);
     for (const line of [
-      '49,17,2 50,29,4 50,44,2.6 46,56,0',
-      '60,24,3.4 61,35,3.4 58,48,2',
-      '71,30,3 71,39,3 68,50,2',
-      '82,37,2.6 80,50,2.4',
+      '38,31,0 56,39,2.6 72,50,2 84,59,0',
+      '41,42,0 57,47,3 72,54.6,2 84,61,0',
+      '43,53,0 57,54.6,2.8 70,58.6,2 82,63,0',
     ])
-      piece('shell stripe', 'rust', lying(stroke(line)), shell);
-    const lip = piece(
-      'flared lip',
-      'tan',
-      lying(spline('105,51! 88,48 70,45.6 54,47 42,55 36,68 33,83! 43,82 51,86 60,83 69,82 76,75 84,71 89,63 97,58')),
-    );
-    piece('lip edge', 'cream', grow(lip, -1.3));
-    piece('lip lining', 'pink', soften(grow(lip, -3.8), 1));
-    piece('opening', 'coral', lying(spline('98,52! 70,48.6 55,50 45,57 41,71! 54,73 70,68 84,59')));
-    piece('hollow', 'wine', lying(spline('94,51.6! 70,48.4 55,49.8 45,57 42,66! 52,59 68,55')));
+      piece('shell band', 'rust', stroke(line), shell);
   },
 });

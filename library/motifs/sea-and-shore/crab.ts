@@ -1,55 +1,46 @@
-import { circle, defineMotif, limb, mirror, move, place, rim, spline, stroke, unite, type Region } from '../../src/kit';
+import { defineMotif, ellipse, mirror, move, place, rim, spline, stroke, type Region } from '../../src/kit';
 
 export default defineMotif({
   title: 'Red Crab',
   tags: ['beach', 'claws', 'shellfish', 'crustacean', 'seaside', 'tide pool', 'summer', 'cancer'],
   sizeIn: 14,
   draw(piece) {
-    for (const line of [
-      '20,50,5 35,46,4.6! 45,51,3.4! 50,61,0',
-      '20,55,5 34,56,4.6! 42,64,3.4! 43,75,0',
-      '17,59,5 29,65,4.4! 34,74,3.2! 32,84,0',
-      '12,62,5 20,71,4.2! 22,79,3! 17,87,0',
-    ])
-      piece('leg', 'rust', mirror(stroke(line)));
-    piece(
-      'leg highlight',
-      'orange',
-      mirror(
-        unite(
-          stroke('20,49,2 35,45,2! 45,50.4,0'),
-          stroke('20,54,2 34.4,55,2! 42.4,63.4,0'),
-          stroke('18,58,2 29.6,64.2,2! 34.6,74,0'),
-          stroke('13,61,2 20.8,70.4,1.8! 22.6,79,0'),
-          stroke('20,48,3 19,56 13,62'),
-        ),
-      ),
-    );
-    for (const pose of [{ turn: 0 }, { flip: true, turn: 7 }]) {
-      const posed = (shape: Region): Region => place(move(shape, 0, -44), { ...pose, y: 44 });
-      piece('arm', 'red', posed(limb('17,44,6 32,37,7! 35,28,6')));
-      piece('pincer', 'wine', posed(spline('30,24! 21,22 14,15! 22,17 30,16!')));
-      const claw = piece('claw', 'scarlet', posed(spline('37,31 42,23 39,12 29,5.6 15,8! 23,10 27,14.6 27,22 31,30')));
-      piece('claw highlight', 'coral', posed(stroke('38,27,0 37.6,17,4 30,9,2.6 21,7.6,0')), claw);
+    for (const [outline, light] of [
+      ['20,47,5 29,44.6,7.4 39,43,4.4! 46.6,51,4.2! 48.6,57,3 48,64,0', '24,45,0 31,43,3 39,42.2,2! 46.6,50,0'],
+      ['20,52,5 29,53,7.4 37.6,54,4.4! 42.6,64,4.2! 42.6,70,3 40,76,0', '24,51.6,0 31,52,3 38,53.4,2! 43,63,0'],
+      ['17,56,5 24.6,60,7 31.6,64,4.4! 33.6,73,4! 32,79,2.8 28,84,0', '21,57,0 27,60,3 32.2,63.6,2! 34.2,73,0'],
+      ['11,60,5 16.6,65.6,6.6 22,71,4.2! 21,79,3.8! 18,83.6,2.8 13,87,0', '15,63,0 19,66.6,2.8 22.8,71,1.8! 21.6,79,0'],
+    ] as const) {
+      const legs = piece('leg', 'red', mirror(stroke(outline)));
+      piece('leg light', 'orange', mirror(stroke(light)), legs);
     }
-    piece('eye stalk', 'red', mirror(limb('5,38,2.6 6.4,30,2.4')));
+    for (const pose of [{ turn: -3 }, { flip: true, turn: -6, scale: 0.92 }]) {
+      const posed = (shape: Region): Region => place(move(shape, 0, -44), { ...pose, y: 44 });
+      piece('arm', 'red', posed(spline('17,40! 26,35 31,31 31,25! 39,24! 40,29 42,32! 38.6,34 31,40 20,46!')));
+      piece('pincer', 'wine', posed(spline('29,25! 19,23.6 11,16! 17,18.4! 19,17! 21,18.8! 23,17! 29,17!')));
+      const claw = piece(
+        'claw',
+        'scarlet',
+        posed(spline('37,29 41,21 37,11 27,5.4 18,5.6 10,10.6! 17,10! 19,12! 21,10.8! 24,14 25,22 30,28')),
+      );
+      piece('claw light', 'coral', posed(stroke('37.6,25,0 36,16,4.2 27,8.6,2.6 17,7.8,0')), claw);
+    }
+    piece('eye', 'black', mirror(ellipse(6.9, 32.4, 1.5, 2, 10)));
     const shell = piece(
       'shell',
-      'scarlet',
+      'red',
       mirror(
         spline(
-          '-.1,35! 8,35.6 14,35! 15.6,37.6! 20,37.6! 20.6,40.6! 25,41.6! 24.6,44.4! 30,48! 23,53 17,62 9,66.6 -.1,67.6!',
+          '-.1,30.4! 2,32! 4,30.8! 6.6,33.6 10,31.6! 11.6,33.6! 15.6,32.8! 16.6,35.4! 21,35! 21.4,38! 25.6,38.6! 25.2,41.4! 31,45! 25,49 19,59 10,65 -.1,66!',
         ),
       ),
     );
-    piece('shell shadow', 'wine', rim(shell, 0, -3.4));
-    piece('shell highlight', 'coral', mirror(spline('-.1,38! 10,39 18,42 22,47! 15,45 11,47! 6,44 -.1,46!')));
+    piece('shell shadow', 'wine', rim(shell, -1, -3.6));
+    piece('shell dome', 'scarlet', mirror(spline('-.1,35! 10,35.6 19,39 25,44.6! 19,49 14,56 7,59.4 -.1,60!')));
     piece(
-      'shell marking',
-      'wine',
-      mirror(unite(stroke('12,49,0 7,53,1.8 7,60,0'), stroke('20,49,0 15,52,1.6 13,57,0'))),
+      'shell light',
+      'orange',
+      spline('-23,44! -16,38.6 -4,36.4 9,37 19,41! 8,40.6! 12,44! -2,44.6! 1,49! -9,49! -10,55! -17,49'),
     );
-    piece('eye', 'black', mirror(circle(6.5, 29.4, 2.4)));
-    piece('eye glint', 'white', unite(circle(-5.9, 28.7, 0.7), circle(7.1, 28.7, 0.7)));
   },
 });

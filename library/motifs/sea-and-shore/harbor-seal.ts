@@ -2,19 +2,14 @@ import {
   circle,
   defineMotif,
   ellipse,
-  feathers,
-  limb,
-  mirror,
-  place,
+  polygon,
   rectangle,
   rim,
-  rough,
-  scallops,
+  soften,
   spline,
   stroke,
+  tufts,
   unite,
-  weld,
-  type Region,
 } from '../../src/kit';
 
 export default defineMotif({
@@ -22,58 +17,80 @@ export default defineMotif({
   tags: ['seal', 'pup', 'sea lion', 'coast', 'rock', 'ocean', 'spotted', 'gray'],
   sizeIn: 16,
   draw(piece) {
-    const rock = piece('rock', 'brown', rough('8,82 14,69 30,64 60,64 82,67 93,82 50,84', 0.2, 3));
-    piece('rock top', 'tan', rough('8,72 20,60 84,60 88,73 70,77 56,74 40,79 24,74', 0.25, 5), rock);
-    piece('far hind flipper', 'char', feathers('87,50 88,50', 3, -98, -76, 21, 5));
-    piece('near hind flipper', 'slate', feathers('85,49 85,51', 3, -42, -22, 22, 5.4));
+    const rock = piece('rock', 'bark', polygon('6,80 8,73 13,66 24,62 60,62 80,66 84,71 90,73 93,81 50,83'));
+    piece('rock top', 'tan', polygon('8,70 14,58 84,58 83,69 68,73 58,72 44,75 28,71 19,73'), rock);
+    piece('far hind flipper', 'char', soften(spline('80,45! 84,36 87,28 92,20! 93,25 96.6,25! 94,35 88,46!'), 0.7));
     const body = piece(
       'body',
       'grey',
-      spline(
-        '11,26 14,16 24,11.6 34,15 38.6,25 42,34 54,39 68,43 80,46 91,43! 90,51 83,62 70,69 48,72 28,70 16,61 12,47 13,36',
+      soften(
+        spline(
+          '4,24 6,20.6 11,17.6 16,13.6 24,12.4 32,16 37.6,23 45,29 56,33.6 68,39 78,41.4 86,39 93,33.6 103,30! 100.6,34 102,35.6! 100.6,38 104,41! 97,44.4 90,47 83,56 71,64.6 54,69 34,69 21,63 15,52 14.6,42 13,35 8.4,31.6 5,28',
+        ),
+        0.6,
       ),
     );
     piece(
       'back',
       'slate',
       unite(
-        spline('30,10! 35,22 37,34 46,43 62,48 78,51 92,46! 80,30 50,10'),
-        scallops('43,39 54,44.6 74,49', 7, 2.6, 0.25),
+        spline('10,17! 20,16 28,19.6 33,27 41,35 55,41 68,45 79,45 92,34! 70,24 30,4'),
+        tufts('36,29 46,36 64,42', 4, 62, 30, 9, 3.6),
       ),
       body,
     );
-    piece('chest', 'silver', spline('10,32! 22,41 31,36! 29,48 34,58 50,63 70,62 88,56! 76,76 20,78 6,56'), body);
-    piece('belly shadow', 'mist', rim(body, 1.6, -2.6), rectangle(0, 38, 100, 40));
-    for (const [x, y, r] of [
-      [35, 44, 1.5],
-      [46, 50, 1.9],
-      [54, 55, 1.4],
-      [60, 52, 1.5],
-      [67, 56, 1.9],
-      [76, 55, 1.3],
+    piece(
+      'chest',
+      'silver',
+      unite(
+        spline('6,30! 17,30.6 25,32 29,41 31,52 42,57 58,58 73,55 88,48! 76,76 20,78 6,56'),
+        tufts('24,33 27,42 29,50', 4, 25, 35, 8, 3.2),
+      ),
+      body,
+    );
+    piece('chest light', 'white', stroke('16,35,0 21,44,5 22,54,5.4 31,63,0'), body);
+    piece('belly shadow', 'mist', rim(body, 0, -3), rectangle(14, 48, 76, 30));
+    for (const [fabric, spots] of [
+      [
+        'char',
+        [
+          [38, 42, 1.3],
+          [45, 47, 1.7],
+          [57, 48, 1.1],
+          [63, 52, 1.5],
+          [72, 49.6, 1.1],
+        ],
+      ],
+      [
+        'silver',
+        [
+          [45, 33.6, 0.9],
+          [54, 37, 1.1],
+        ],
+      ],
     ] as const)
-      piece('spot', 'char', ellipse(x, y, r * 1.35, r * 0.9, 20));
+      piece('spot', fabric, unite(...spots.map(([x, y, r]) => ellipse(x, y, r * 1.4, r * 0.85, 70 - x))));
+    piece(
+      'hind toes',
+      'slate',
+      unite(stroke('86,44,1 94,37.6,1.6 101,34,0'), stroke('86,44,1 94,41,1.6 101,38,0')),
+      body,
+    );
     const flipper = piece(
       'front flipper',
-      'slate',
-      weld(unite(limb('36,56,8 41,65,8.6'), feathers('38,59 38,60', 3, 42, 74, 19, 5.4)), 0.4),
+      'steel',
+      spline('31,51! 38,52 44,59 50,68 52,72! 48,71.6! 47,73.6! 43.6,72! 41.6,73.4! 36,66 33,58'),
     );
-    piece('flipper shadow', 'char', stroke('32,55,0 36,66,4 43,78,3'), flipper);
-    const onHead = (half: Region): Region => place(mirror(half), { x: 22.6, y: 26, turn: -8 });
-    piece('face', 'silver', onHead(spline('-.1,-4! 3,-7 8,-6 10,0 8,7 -.1,11!')), body);
-    piece('chin', 'grey', onHead(ellipse(0, 8.6, 4, 2.6)));
+    piece('flipper light', 'slate', stroke('33,52,0 38,57,4 43,65,3 47,71,0'), flipper);
+    piece('mouth', 'char', stroke('5,27.4,.9 9.6,28.8,1 14.6,28.4,0'), body);
+    piece('muzzle', 'silver', spline('3,25 7,22.4 11.6,23.4 14,26.6 10.6,28.8 5,28'), body);
     piece(
       'whiskers',
-      'char',
-      onHead(unite(stroke('4,5,1.1 10,4.4,.9 16,5.6,0'), stroke('4,6,1.1 10,7.4,.9 14.6,10.6,0'))),
+      'white',
+      unite(stroke('9,25.6,.9 15,26.4,.8 25,30.6,0'), stroke('9,25.6,.9 14.6,29.6,.8 20,36,0')),
     );
-    piece('muzzle', 'white', onHead(ellipse(3, 5.6, 3.9, 3.2, -10)));
-    piece(
-      'nose',
-      'black',
-      onHead(unite(spline('-.1,1.8! 2.4,2.2 1.6,4.2 -.1,5.4!'), stroke('0,4,.9 0,7.2,.9! 2,8.6,.9 4.4,8.6,0'))),
-    );
-    piece('eye', 'black', onHead(ellipse(5.4, -2, 2.5, 2.3, 30)));
-    piece('eye glint', 'white', unite(circle(17.6, 24, 0.7), circle(28.2, 22.5, 0.7)));
+    piece('nose', 'black', spline('3.7,23.4 5.4,21 7.8,21.4 6.6,23.4 4.6,25'));
+    piece('eye', 'black', spline('15,22.4! 16.4,20.2 19.2,20 21.4,22.8! 18.2,24.2'));
+    piece('eye glint', 'white', circle(17.3, 21.4, 0.56));
   },
 });

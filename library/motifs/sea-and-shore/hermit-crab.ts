@@ -1,4 +1,4 @@
-import { circle, defineMotif, ellipse, grow, limb, rim, spline, stroke, tufts, unite } from '../../src/kit';
+import { defineMotif, ellipse, grow, limb, rim, spline, stroke, tufts, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Hermit Crab',
@@ -27,7 +27,7 @@ export default defineMotif({
       'rust',
       unite(stroke('30,52,1.4 17,45,1.1 7,34,1 5,25,.8'), stroke('30,53,1.4 15,51,1.1 2,45,.8')),
     );
-    piece('eye stalk', 'orange', unite(limb('30,50,3 25,37,2.6'), limb('36,49,3 35,36,2.6')));
+    piece('eye stalk', 'orange', unite(limb('30,50,2.6 25,41,1.8'), limb('35,49,2.6 32,39,1.8')));
     const body = piece('body', 'scarlet', spline('25,54 30,46.6 40,46 50,54 53,64 42,67 30,63'));
     piece('body highlight', 'coral', rim(body, 1, 4));
     for (const line of ['47,60,5.4 59,66,4.8! 63,77,3.6! 59,89,0', '43,62,5.4 51,71,4.8! 52,81,3.6! 46,90,0']) {
@@ -38,7 +38,6 @@ export default defineMotif({
     piece('pincer', 'red', spline('30,80! 26,87 17,90! 22,84 23,78!'));
     const claw = piece('big claw', 'scarlet', spline('41,70 35,64.6 25,66 17,74 14,85! 20,80 25,79 30,83 38,79'));
     piece('claw highlight', 'coral', stroke('37,69,0 29,69,3.6 21,74,2.6 17,80,0'), claw);
-    piece('eye', 'black', unite(circle(24.8, 36, 2.8), circle(35, 35, 2.8)));
-    piece('eye glint', 'white', unite(circle(24, 35.2, 0.8), circle(34.2, 34.2, 0.8)));
+    piece('eye', 'black', unite(ellipse(24.4, 40, 1.5, 2.2, -28), ellipse(31.6, 38, 1.5, 2.2, -16)));
   },
 });

@@ -3,7 +3,7 @@ import {
   defineMotif,
   ellipse,
   intersect,
-  petal,
+  limb,
   rim,
   scallops,
   spline,
@@ -59,15 +59,11 @@ export default defineMotif({
     piece('flipper top', 'indigo', spline('33,40! 40,36 50,46 56,60 63,72.6! 51,64 41,52'), flipper);
     piece('eyelid', 'mist', ellipse(28.4, 31.2, 2.3, 1.8, 15));
     piece('eye', 'black', circle(28.3, 31.2, 1.15));
-    const spout = piece(
+    piece(
       'spout',
-      'sea',
-      unite(
-        stroke('23,20,1.2 22,11,2.6 17,5,4 11,7,0'),
-        stroke('23,20,1.2 25,10,2.6 31,4,4 38,7,0'),
-        petal(23, 19, -90, 20, 4),
-      ),
+      'sky',
+      unite(limb('23,20,1 21.6,12,1.6 17.6,7.6,2.4 13.4,9.6,3.2'), limb('23,20,1 25,11,1.6 30,6.6,2.6 35,9,3.6')),
     );
-    piece('spout light', 'aqua', petal(23, 20, -90, 17, 2.2), spout);
+    piece('middle jet', 'aqua', limb('23,20,1 23,10,1.8 24.6,3.6,2.8 28,1.4,3.4'));
   },
 });

@@ -1,4 +1,4 @@
-import { circle, defineMotif, ellipse, move, rectangle, rim, spline, stroke, unite } from '../../src/kit';
+import { circle, defineMotif, ellipse, spline, stroke, subtract, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Manatee',
@@ -8,48 +8,51 @@ export default defineMotif({
     piece(
       'far seagrass',
       'forest',
-      unite(stroke('84,82,3 79,73,3.4 80,65,2.4 76,59,0'), stroke('85,82,3 91,74,3.4 93,66,2.6 99,60,0')),
+      unite(stroke('84,73,2 79,66,2.6 79,60,2 75,55,0'), stroke('85,73,2 91,64,2.6 91,56,2.2 96,48,0')),
     );
     piece(
-      'near seagrass',
+      'seagrass',
       'lime',
       unite(
-        stroke('85,82,3 86,72,3.4 85,64,2.6 89,55,0'),
-        stroke('84,82,3 76,77,3 69,76,0'),
-        stroke('85,82,3 93,79,2.6 100,73,0'),
+        stroke('85,73,2 84,63,2.8 87,54,2.4 86,46,0'),
+        stroke('84,73,2 76,68,2.6 69,61,0'),
+        stroke('86,73,2 94,67,2.6 99,59,0'),
       ),
     );
-    piece('sand', 'sand', spline('70,85! 84,80.6 100,85!'));
-    piece('far flipper', 'steel', spline('68,46 75,46 76,55 72,63 68,62 69,55'));
-
-    const body = piece(
-      'body',
-      'grey',
-      spline(
-        '98,38 95,31 88,24 78,20.6 68,16.6 52,15 36,21 25,34 19,45 10,49 1,55 -1,65 6,72 16,70 22,61 29,56.6 42,58 58,56 71,50 80,46 87,47 95,45',
-      ),
+    piece('sand', 'sand', spline('68,74! 77,71.4 89,71 100,74!'));
+    piece('far flipper', 'steel', spline('71,36! 73,43 72,50 75,51 79,45 79.6,35!'));
+    const trunk = spline(
+      '100,31 99,24.6 93,19.6 85,14.6 77,12 68,7.6 54,5 40,8.6 30,17 24,26 18,31.6 9,35 1,43 -1,53 3,59 12,59 20,53.6 25,46 31,43 42,45.4 56,46 69,42.6 78,38.6 85,38 90,39 93.6,37.6 98,36.4',
     );
-    piece('back light', 'silver', spline('88,26! 77,23 66,19.4 52,18 38,23 27,35! 40,26.6 57,23 74,25'));
+    const flipper = spline('62,30! 61.6,38 59.6,46 53.6,53 54,57 60,56.6 68,49 71.6,39 71,30!');
+    const body = piece('body', 'grey', unite(trunk, flipper));
     piece(
-      'belly shadow',
+      'underside',
       'slate',
-      spline('-3,62! 6,66 14,63 20,54 29,49.6 42,50 56,47 70,42 80,40 90,46! 70,64 10,80'),
+      subtract(spline('-2,54! 9,52 17,46 23,38 32,34 46,36.6 60,35.6 74,32 84,33 92,37! 80,56 10,68'), flipper),
       body,
     );
-    piece('deep shadow', 'steel', rim(body, -0.6, -2.2), rectangle(-5, 42, 95, 40));
-    piece('tail light', 'silver', stroke('15,50,0 6,55,3 2.6,62,0'));
-    for (const line of ['75,24,0 72.6,32,1.5 75,41,0', '70,25,0 67.6,31,1.3 68.6,37,0', '25,39,0 26,45,1.4 30,50,0'])
-      piece('wrinkle', 'steel', stroke(line));
-    const flipper = piece('near flipper', 'steel', spline('59,41 66,41 67,51 62,61 54,67 50,64 54,56 57,49'));
-    piece('flipper light', 'grey', move(flipper, -1.6, -1.6), flipper);
-
-    piece('mouth', 'char', stroke('83,40,0 86,44,1.5 93,45.6,1.2'));
-    const muzzle = piece('muzzle', 'silver', spline('86,37 89,32 95,31 99.6,36 99.6,43 94,45.6 88,43'));
-    piece('muzzle shadow', 'mist', rim(muzzle, -1.4, -1.8));
-    piece('nostril', 'char', ellipse(95, 34, 1.4, 0.85, 35));
-    piece('whisker spot', 'slate', unite(circle(90.6, 38.6, 0.7), circle(94, 39, 0.7), circle(92.4, 41.4, 0.7)));
-    piece('eyelid', 'slate', ellipse(83, 31, 3, 2.4));
-    piece('eye', 'black', circle(83.2, 31.2, 1.8));
-    piece('eye glint', 'white', circle(83.7, 30.6, 0.55));
+    piece(
+      'belly shadow',
+      'steel',
+      subtract(stroke('2,60,0 13,57.6,4 24,45.6,5 32,42,6 46,45,7 64,43,7 78,38.6,5 88,39,0'), flipper),
+      body,
+    );
+    piece(
+      'back light',
+      'silver',
+      spline('26,27! 33,16.6 42,10 54,7 67,9.4 75,14! 66,14.6 60,14! 66,18.6! 53,17 45,17.6! 50,21! 37,21.6'),
+      body,
+    );
+    piece('tail light', 'silver', spline('21,32.6! 11,36.4 4,43 1.6,51! 7,44.6 11,42! 8,48.6! 15,40'), body);
+    piece('skin fold', 'slate', stroke('78,14,0 75.6,21,1.6 78,31,0'), body);
+    piece('flipper shadow', 'char', stroke('70,29,0 71,39,2 67,49,2.8 59,56.4,2.4 53,57,0'), body);
+    piece('flipper light', 'silver', stroke('64,29,0 63.6,41,3 59.4,49.6,2.6 55.4,54.6,0'), body);
+    piece('snout', 'silver', spline('84,15! 90,21 92.4,26 91.6,31 94,36.6 102,38 102,22'), body);
+    piece('mouth', 'char', stroke('88.6,30.6,0 90.6,33.6,1.1 93.4,36.4,1.3 96,37.4,.8'), body);
+    piece('whisker dot', 'slate', unite(circle(95, 31, 0.65), circle(97.6, 30.4, 0.65), circle(96.6, 33.4, 0.65)));
+    piece('nostril', 'char', ellipse(96.2, 25.2, 1.1, 0.6, 50));
+    piece('eye', 'black', ellipse(86.2, 23.8, 1.8, 1.55, 20));
+    piece('eye glint', 'white', circle(86.6, 23.4, 0.56));
   },
 });

@@ -2,7 +2,6 @@ import {
   circle,
   defineMotif,
   ellipse,
-  feathers,
   grow,
   limb,
   mirror,
@@ -14,6 +13,7 @@ import {
   stroke,
   tufts,
   unite,
+  weld,
   type Region,
 } from '../../src/kit';
 
@@ -22,63 +22,82 @@ export default defineMotif({
   tags: ['otter', 'floating', 'kelp', 'monterey', 'pacific', 'ocean', 'starfish', 'brown'],
   sizeIn: 16,
   draw(piece) {
-    piece('far water', 'sea', spline('0,62! 14,54 50,52 90,53 108,60! 88,69 50,72 18,69'));
-    piece('tail', 'brown', stroke('78,58,10 92,55,7 101,49,4 105,43,0'));
-    piece('far foot', 'brown', unite(limb('72,50,8 76,39,5'), feathers('75,42 76,42', 4, -100, -55, 14, 4)));
-    const body = piece('body', 'bark', spline('18,46 30,37 44,38 58,42 72,43 83,50 84,62 60,67 30,66 19,58'));
     piece(
-      'belly',
-      'tan',
-      unite(spline('30,34 56,38 74,42! 60,48 40,48'), tufts('44,46 56,46 66,44', 5, 35, 15, 10, 3.4)),
-      body,
+      'far water',
+      'sea',
+      spline('0,60! 14,54 50,52 90,53 108,59! 96,62! 103,65! 80,70 50,72 20,69 5,65! 12,62.6!'),
+    );
+    piece('tail', 'brown', stroke('78,57,10 91,55,7.6 100,51,5 107,45,0'));
+    piece(
+      'far foot',
+      'brown',
+      spline('68,50! 71,42 70.6,35 73,28.6 76,29.6! 78.6,29.4 79.6,31.6! 82,32.6 79.6,38 77,43 78,52!'),
+    );
+    piece('far paw', 'brown', limb('37,44,8 44,36,6.4 48,33.6,5'));
+    const body = piece(
+      'body',
+      'bark',
+      spline(
+        '8.6,32 10.4,24 17,19.4 26,19 31.6,23 34.6,29 34,35 37,39 47,40.6 60,42 72,44 79,45.6 83,40 87,33 90.4,34.4! 93,34.6 93.6,37.2! 95.6,39.6 91,45 86,51 84,61 60,67 32,66 20,58 12,45',
+      ),
     );
     piece(
       'side shadow',
       'brown',
-      unite(spline('16,56! 40,60 64,59 86,56! 84,70 20,70'), tufts('48,60 58,60 68,59', 4, -35, -25, 9, 3.6)),
+      unite(spline('8,50! 24,57 44,58 64,57 88,52! 84,70 16,70'), tufts('46,58 58,58 72,56', 5, -30, -35, 10, 3.4)),
       body,
     );
-    const foot = piece(
-      'near foot',
-      'brown',
-      unite(limb('73,56,11 83,47,5.6'), feathers('82,48 83,48', 4, -78, -30, 15, 4.4)),
+    piece(
+      'belly',
+      'tan',
+      unite(spline('40,36! 60,38 78,45! 62,47 46,47!'), tufts('50,46 58,46 68,45', 4, 28, 14, 10, 3)),
+      body,
     );
-    piece('foot pad', 'bark', petal(83, 47, -54, 10, 5), foot);
-    piece('far arm', 'brown', limb('36,41,8 43,32,6.4 48,31,5.4'));
-    const starfish = piece('starfish', 'orange', place(soften(star(0, 0, 5, 13, 5), 1), { x: 53, y: 34, turn: 14 }));
-    piece('starfish center', 'yellow', grow(starfish, -2.2));
-    const arm = piece('near arm', 'brown', limb('34,53,10 43,50,8 49,42,6'));
-    piece('arm highlight', 'tan', stroke('33,53,0 42,49.6,3 48,43,0'), arm);
-    const onHead = (half: Region): Region => place(mirror(half), { x: 21, y: 34, turn: -16 });
-    piece('ear', 'brown', onHead(ellipse(14, -3.6, 2.2, 2.6, 30)));
-    const head = piece('head', 'tan', onHead(spline('-.1,-13! 8,-11.6 13.4,-5 15,3 11,11 -.1,15!')));
+    piece(
+      'webbed toes',
+      'brown',
+      unite(
+        stroke('83,47,1 86,40,1.4 88.6,34,0'),
+        stroke('83,47,1 88,41.6,1.4 92.6,36.6,0'),
+        stroke('83,47,1 90,43.4,1.2 95,40,0'),
+      ),
+      body,
+    );
+    piece(
+      'ruff',
+      'tan',
+      unite(spline('4,30 14,14 32,14 40,38 38,46 22,48 8,45'), tufts('14,44 22,47 35,44', 5, 60, 10, 9, 3.6)),
+      body,
+    );
     piece(
       'face',
       'cream',
-      onHead(
-        unite(
-          spline('-.1,-8! 6,-8 11,-3 13,4 9,11 -.1,14!'),
-          tufts('10,7 6,11 1,12', 4, 55, 88, 7, 3.4),
-          tufts('0,-6 6,-6', 3, -90, -60, 5, 2.6),
-        ),
-      ),
-      unite(head, body),
+      unite(spline('12,31 14,24 21,20.6 30,21 36,28 34,37 26,41 16,38'), tufts('14,34 20,39 30,38', 6, 115, 45, 7, 3)),
+      body,
     );
-    piece('chin', 'bark', onHead(ellipse(0, 7.4, 3.8, 2.6)));
-    piece('whiskers', 'bark', onHead(unite(stroke('4,4,1.1 11,4,.9 18,6,0'), stroke('4,5,1.1 10,7,.9 15,11.6,0'))));
-    piece('muzzle', 'white', onHead(ellipse(3.2, 4.6, 4.2, 3.2, -10)));
-    piece(
-      'nose',
-      'black',
-      onHead(unite(spline('-.1,-1.4! 2,-.6 3.4,1.8 1.6,3.4 -.1,4.2!'), stroke('0,3,.9 0,7.6,.9'))),
+    piece('ear', 'brown', petal(12.6, 29, -145, 5.6, 3.6));
+    const starfish = piece(
+      'starfish',
+      'scarlet',
+      place(soften(weld(star(0, 0, 5, 12, 3.8), 1.6), 0.8), { x: 52, y: 36, turn: 14 }),
     );
-    piece('eye', 'black', onHead(circle(6.4, -3, 1.9)));
-    piece('eye glint', 'white', unite(circle(14.5, 32.3, 0.56), circle(26.8, 28.8, 0.56)));
+    piece('starfish center', 'orange', grow(starfish, -1.4));
+    const arm = piece('near arm', 'brown', spline('27,53! 35,49 41,46 45,41 49,39.6 51.4,42.6 48,49 42,55 34,56.6'));
+    piece('arm light', 'tan', stroke('29,51.6,0 39,48,2.6 45.6,42.6,2.2 49,41,0'), arm);
+    const onHead = (half: Region): Region => place(mirror(half), { x: 26.6, y: 29.6, turn: -12 });
+    piece('mouth', 'bark', onHead(ellipse(0, 4.6, 3.4, 1.8)));
+    piece('whiskers', 'parch', onHead(unite(stroke('4,2.6,1 9,3.4,.9 14,6.4,0'), stroke('4,3.6,1 8,6,.9 11,11,0'))));
+    piece('muzzle', 'white', onHead(ellipse(2.9, 2.8, 3.6, 2.7, 15)));
+    piece('nose', 'black', onHead(unite(spline('-.1,-2.6! 1.6,-1.8 3,.4 1.4,1.8 -.1,2.6!'), stroke('0,2,.9 0,5,.9'))));
+    piece('eye', 'black', unite(ellipse(19.2, 27, 1.8, 1.45, 10), ellipse(29.6, 24.6, 1.25, 1.4, -30)));
+    piece('eye glint', 'white', circle(19.6, 26.6, 0.56));
     const water = piece(
       'near water',
       'aqua',
-      spline('4,66! 14,63 21,59! 29,62.6 39,60.6! 48,64 59,61! 68,64 79,60! 88,62.6 102,64! 80,71 50,75 22,72'),
+      spline(
+        '6,62! 14,61 21,58.6! 30,62 40,60.6! 49,63.4 60,61! 69,63 80,59.6! 88,61.6 98,61! 84,66 68,67.6! 76,69.6! 50,72.6 26,69! 33,67.4! 18,66',
+      ),
     );
-    piece('ripple', 'white', stroke('20,66,0 34,68,1.8 48,68,1.8 62,69,1.8 82,66,0'), water);
+    piece('ripple', 'white', stroke('18,62,0 32,64.6,1.5 48,66.4,1.8 64,65.4,1.4 84,63,0'), water);
   },
 });
