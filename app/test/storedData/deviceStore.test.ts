@@ -11,12 +11,12 @@ import { hydratePickers, usePickerStore } from '../../src/presentation/store/pic
 import { aBundle } from '../catalog/artwork';
 import { memoryStorage, provideTestServices } from '../support/services';
 import { Device } from '../sync/Device';
-import { useSyncServer } from '../sync/server';
+import { serverForSuite } from '../sync/server';
 
 const RELEASES = join(__dirname, 'releases');
 
 // It also fails a test in which the app reports a row that it cannot read.
-const server = useSyncServer();
+const server = serverForSuite();
 
 describe.each(readdirSync(RELEASES))('the device store in %s opens whole', release => {
   const recorded = readFileSync(join(RELEASES, release), 'utf8');

@@ -1,18 +1,19 @@
 import type { Design } from '@pressleaf/core';
 import type { DesignList, Session } from '@pressleaf/core/api';
-import { useTestServer } from '../../../server/test/support/testServer';
+import { TestServer } from '../../../server/test/support/testServer';
 import { provideTestServices } from '../support/services';
 
 /** The real server and database, with the app's API client pointed at it. */
-export function useSyncServer() {
-  const server = useTestServer();
+export function serverForSuite() {
+  const server = new TestServer();
   const crashes: unknown[] = [];
   const connect = () =>
     void provideTestServices({
       config: { apiUrl: server.guest.get('').url },
       crashReports: { report: error => void crashes.push(error) },
     });
-  beforeAll(connect);
+  beforeAll(() => server.start().then(connect));
+  afterAll(() => server.discard());
   afterEach(() => expect(crashes.splice(0)).toEqual([]));
 
   return {
@@ -45,4 +46,4 @@ export function useSyncServer() {
   };
 }
 
-export type SyncServer = ReturnType<typeof useSyncServer>;
+export type SyncServer = ReturnType<typeof serverForSuite>;

@@ -1,13 +1,13 @@
 // SYNC_RUNS=500 npx jest app/test/sync/simulation plays more seeds.
 import fc from 'fast-check';
-import { useSyncServer } from './server';
+import { serverForSuite } from './server';
 import { ODDS, Simulation, type Move } from './Simulation';
 
 const RUNS = Number(process.env.SYNC_RUNS ?? 18);
 const STEPS = 400;
 const TIMEOUT_MS = RUNS * 10_000;
 
-const server = useSyncServer();
+const server = serverForSuite();
 
 const moves = Object.entries(ODDS).map(([move, weight]) => ({ arbitrary: fc.constant(move as Move), weight }));
 const step = fc.record({ move: fc.oneof(...moves), device: fc.nat(1), pick: fc.nat() });

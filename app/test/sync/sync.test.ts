@@ -3,9 +3,9 @@ import type { Session } from '@pressleaf/core/api';
 import { emptyDesign } from '@pressleaf/core/test';
 import { OfflineError } from '../../src/data/api/errors';
 import { Device } from './Device';
-import { useSyncServer } from './server';
+import { serverForSuite } from './server';
 
-const server = useSyncServer();
+const server = serverForSuite();
 let account: Session;
 let phone: Device;
 let tablet: Device;
