@@ -6,10 +6,12 @@ import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { expectPicture, holdForPreview, motifTile, namesInOrder, swatches } from '../support/pickers';
 
+// Before the first launch, so that no monthly pack arrives and the bundled artwork is proved to work offline.
+test.beforeEach(({ page, backend }) => page.route(`${backend.url}/**`, route => route.abort()));
+
 let editor: EditorDriver;
 test.beforeEach(async ({ phone }) => {
   editor = new EditorDriver(phone);
-  await phone.setServerReachable(false);
   await editor.start({ width: '8', height: '8' });
 });
 
@@ -52,6 +54,7 @@ test('Category chips carry counts, and the picker reopens where it was left', as
   const chip = phone.button(/^Wild animals · \d+$/);
   await phone.tap('Motifs');
   await expect(phone.button(`Birds · ${motifs.filter(motif => motif.category === 'Birds').length}`)).toBeAttached();
+  await expect(phone.button('New')).toBeVisible();
   await expect(phone.button(/^Letters/)).toHaveCount(0);
   await chip.tap();
   await motifTile(phone, animals[0]?.title).hover();

@@ -43,7 +43,10 @@ export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement
 
   const shelves = useMemo(() => motifShelves(motifs, recentIds, starredIds), [motifs, recentIds, starredIds]);
   const shelf = shelves.find(({ value }) => value === chosenShelf) ?? shelves[0];
-  const found = useMemo(() => (sought ? [{ items: motifIndex(motifs).search(sought) }] : undefined), [motifs, sought]);
+  const sections = useMemo(
+    () => (sought ? [{ items: motifIndex(motifs).search(sought) }] : shelf.sections()),
+    [motifs, shelf, sought],
+  );
   const renderTile = useCallback(
     (motif: ListedMotif, side: number) => <MotifTile motif={motif} side={side} onPick={onPick} onPreview={onPreview} />,
     [onPick, onPreview],
@@ -64,7 +67,7 @@ export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement
       />
       <PickerGrid
         shelfKey={`${shelf.value}/${sought}`}
-        sections={found ?? shelf.sections}
+        sections={sections}
         renderTile={renderTile}
         leastTileSide={
           (width < WIDE_SCREEN ? LEAST_TILE_SIDE : ROOMY_SIDE) * clamp(fontScale, { min: 1, max: TILE_TEXT_SCALE })
@@ -72,7 +75,7 @@ export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement
         gap={space.sm}
         startAt={useBookmark.getState().place}
         onMove={place => useBookmark.setState({ place })}
-        emptyMessage={found ? motifStrings.empty.search(sought) : shelf.emptyMessage}
+        emptyMessage={sought ? motifStrings.empty.search(sought) : shelf.emptyMessage}
       />
     </>
   );

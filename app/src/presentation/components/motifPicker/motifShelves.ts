@@ -6,7 +6,8 @@ import type { Section } from '../picker/gridRows';
 export interface MotifShelf {
   readonly value: string;
   readonly label: string;
-  readonly sections: readonly Section<ListedMotif>[];
+  /** Worked out only for the shelf that is open. */
+  sections(): readonly Section<ListedMotif>[];
   readonly emptyMessage?: string;
 }
 
@@ -24,33 +25,34 @@ export function motifShelves(
   };
   const newCount = motifs.filter(motif => motif.isNew).length;
   return [
-    { value: 'all', label: pickerStrings.all, sections: categories.map(([title, items]) => ({ title, items })) },
+    { value: 'all', label: pickerStrings.all, sections: () => categories.map(([title, items]) => ({ title, items })) },
     {
       value: 'new',
       label: newCount > 0 ? pickerStrings.withCount(motifStrings.new, newCount) : motifStrings.new,
-      sections: packShelves(motifs).map(pack => ({
-        title: pack.title,
-        note: motifStrings.month(pack.releaseDate),
-        items: pack.motifs,
-      })),
+      sections: () =>
+        packShelves(motifs).map(pack => ({
+          title: pack.title,
+          note: motifStrings.month(pack.releaseDate),
+          items: pack.motifs,
+        })),
       emptyMessage: empty.new,
     },
     {
       value: 'recent',
       label: pickerStrings.recent,
-      sections: [{ items: listed(recentIds) }],
+      sections: () => [{ items: listed(recentIds) }],
       emptyMessage: empty.recent,
     },
     {
       value: 'starred',
       label: motifStrings.starred,
-      sections: [{ items: listed(starredIds) }],
+      sections: () => [{ items: listed(starredIds) }],
       emptyMessage: empty.starred,
     },
     ...categories.map(([category, items]) => ({
       value: `category ${category}`,
       label: pickerStrings.withCount(category, items.length),
-      sections: [{ items }],
+      sections: () => [{ items }],
     })),
   ];
 }
