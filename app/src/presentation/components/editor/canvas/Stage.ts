@@ -34,8 +34,8 @@ const IDLE = { gesture: 'none', readout: null, guideX: null, guideY: null, strok
 const STILL: Point = { x: 0, y: 0 };
 /** A camera that rests this long is redrawn sharp, even with the fingers still down. */
 const RESTING_MS = 200;
-/** Past this much resizing in all, the lifted layer's two transforms no longer cancel cleanly. */
-const MOST_LIFT_SCALE = 200;
+/** Past this much resizing in all, one more drag could shrink the lifted layer further than Android draws. */
+const MOST_LIFT_SCALE = 10;
 
 /**
  * The canvas's view of the quilt. A gesture changes only the `live` values, which move drawn layers with no React

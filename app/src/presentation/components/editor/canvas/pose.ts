@@ -9,15 +9,21 @@ export interface Pose extends Point {
 
 export const AT_REST: Pose = { x: 0, y: 0, scale: 1 };
 
+/**
+ * Android draws nothing of a view that is shrunk more than 316 times, as undoing the closest zoom would be. So the
+ * pose is this much smaller than asked, and its undoing this much larger.
+ */
+const HEADROOM = 2;
+
 type Transform = NonNullable<TransformsStyle['transform']>;
 
 export function poseTransform({ x, y, scale, degrees = 0 }: Pose): Transform {
   'worklet';
-  return [{ translateX: x }, { translateY: y }, { rotate: `${degrees}deg` }, { scale }];
+  return [{ translateX: x }, { translateY: y }, { rotate: `${degrees}deg` }, { scale: scale / HEADROOM }];
 }
 
 export const undoPoseTransform = ({ x, y, scale, degrees = 0 }: Pose): Transform => [
-  { scale: 1 / scale },
+  { scale: HEADROOM / scale },
   { rotate: `${-degrees}deg` },
   { translateX: -x },
   { translateY: -y },
