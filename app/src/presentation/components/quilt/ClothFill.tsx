@@ -1,6 +1,6 @@
 import type { ClothLayout } from '@pressleaf/core';
 import { Fragment, useId, type ReactElement } from 'react';
-import { ClipPath, G, Image, Path } from 'react-native-svg';
+import { ClipPath, G, Image, Path, type GProps } from 'react-native-svg';
 import type { Paint } from './paint';
 
 interface Props {
@@ -13,6 +13,8 @@ interface Props {
 
 /** Tiles lap a little, or the flat colour would show as a hairline between them. */
 const LAP = 1.004;
+/** iOS takes an image's width for points, and decodes a downloaded one at that size. In inches it would be a blur. */
+const TILE_UNITS = 128;
 
 /**
  * A shape in batik: clipped tiles over its flat colour. A pattern fill would cost Android a bitmap for each shape on
@@ -25,24 +27,24 @@ export default function ClothFill({ pathData, paint, layout, needsTile }: Props)
 
   const { origin, tileSide, columns, rows } = layout;
   const clipPath = `url(#${clipId})`;
-  const side = tileSide * LAP;
-  const tile = { href: paint.tile, width: side, height: side, preserveAspectRatio: 'none' };
-  const corners = Array.from({ length: columns * rows }, (_, index) => ({
-    x: origin.x + (index % columns) * tileSide,
-    y: origin.y + Math.floor(index / columns) * tileSide,
-  }));
+  const tile = { href: paint.tile, width: TILE_UNITS * LAP, height: TILE_UNITS * LAP, preserveAspectRatio: 'none' };
+  const unit = tileSide / TILE_UNITS;
+  const cloth: Pick<GProps, 'clipPath' | 'transform'> = { clipPath, transform: [unit, 0, 0, unit, origin.x, origin.y] };
+  const tileAt = (index: number): ReactElement | null => {
+    const [column, row] = [index % columns, Math.floor(index / columns)];
+    if (needsTile?.(origin.x + column * tileSide, origin.y + row * tileSide) === false) return null;
+    return <Image key={index} {...tile} x={column * TILE_UNITS} y={row * TILE_UNITS} />;
+  };
   return (
     <Fragment>
       {flat}
       <ClipPath id={clipId}>
-        <Path d={pathData} />
+        <Path d={pathData} transform={[1 / unit, 0, 0, 1 / unit, -origin.x / unit, -origin.y / unit]} />
       </ClipPath>
-      {corners.length === 1 ? (
-        <Image {...tile} {...origin} clipPath={clipPath} />
+      {columns * rows === 1 ? (
+        <Image {...tile} {...cloth} />
       ) : (
-        <G clipPath={clipPath}>
-          {corners.map(({ x, y }, index) => needsTile?.(x, y) !== false && <Image key={index} {...tile} x={x} y={y} />)}
-        </G>
+        <G {...cloth}>{Array.from({ length: columns * rows }, (_, index) => tileAt(index))}</G>
       )}
     </Fragment>
   );
