@@ -57,14 +57,26 @@ describe('capturing an Svg', () => {
   const capture = () => captureSvg({ toDataURL } as unknown as Svg, { width: 1200, height: 799.6 });
   afterEach(() => jest.useRealTimers());
 
-  it.each([
-    ['android', { width: 1200, height: 800 }],
-    ['ios', undefined],
-  ] as const)('on %s asks for the size %j', async (os, size) => {
-    jest.replaceProperty(Platform, 'OS', os);
+  it('on iOS asks for no size', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
     toDataURL.mockImplementationOnce(reply => reply('iVBOR'));
     expect(await capture()).toBe('iVBOR');
-    expect(toDataURL.mock.lastCall[1]).toEqual(size);
+    expect(toDataURL.mock.lastCall[1]).toBeUndefined();
+  });
+
+  it('on Android waits for the images that the first drawing starts to load', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.useFakeTimers();
+    let picture = 'flat';
+    const draw = (reply: (png: string) => void) => {
+      setTimeout(() => (picture = 'batik'), 100);
+      reply(picture);
+    };
+    toDataURL.mockImplementationOnce(draw).mockImplementationOnce(draw);
+    const captured = capture();
+    await jest.runAllTimersAsync();
+    expect(await captured).toBe('batik');
+    expect(toDataURL.mock.lastCall[1]).toEqual({ width: 1200, height: 800 });
   });
 
   it('fails on an empty answer', async () => {

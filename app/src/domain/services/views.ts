@@ -21,5 +21,8 @@ export interface PixelSize {
   readonly height: number;
 }
 
+/** A capture takes whatever has loaded, and an SVG image that fails tells nobody, so images are given a moment. */
+export const SVG_IMAGE_LOADING_MS = 350;
+
 /** A mounted Svg as a base64 PNG with no prefix. Give a size in the Svg's own proportions. */
 export type CaptureSvg = (svg: Svg, sizePx: PixelSize) => Promise<string>;

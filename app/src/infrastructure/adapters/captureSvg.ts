@@ -1,18 +1,26 @@
 import { Platform } from 'react-native';
-import type { CaptureSvg } from '../../domain/services';
+import type Svg from 'react-native-svg';
+import { SVG_IMAGE_LOADING_MS, type CaptureSvg, type PixelSize } from '../../domain/services';
 
 /** An Svg that has not been drawn never answers. */
 const PATIENCE_MS = 10_000;
 
-export const captureSvg: CaptureSvg = (svg, { width, height }) =>
+const pngOf = (svg: Svg, size?: PixelSize): Promise<string> =>
   new Promise((resolve, reject) => {
     const fail = (): void => reject(new Error('The picture could not be captured'));
     const timer = setTimeout(fail, PATIENCE_MS);
-    // Android redraws at the given size. iOS would crop or pad to it, so there it is the view at screen density.
-    const size = Platform.OS === 'ios' ? undefined : { width: Math.round(width), height: Math.round(height) };
     svg.toDataURL(base64 => {
       clearTimeout(timer);
       if (base64) resolve(base64);
       else fail();
     }, size);
   });
+
+export const captureSvg: CaptureSvg = async (svg, { width, height }) => {
+  // Android redraws at the given size. iOS would crop or pad to it, so there it is the view at screen density.
+  if (Platform.OS === 'ios') return pngOf(svg);
+  // Android starts to load images only when it first draws them, which a one-pixel capture waits for.
+  await pngOf(svg, { width: 1, height: 1 });
+  await new Promise<void>(resolve => setTimeout(resolve, SVG_IMAGE_LOADING_MS));
+  return pngOf(svg, { width: Math.round(width), height: Math.round(height) });
+};

@@ -2,7 +2,7 @@ import { finishedSize, type Design } from '@pressleaf/core';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
-import { services } from '../../../domain/services';
+import { services, SVG_IMAGE_LOADING_MS } from '../../../domain/services';
 import QuiltPicture from './QuiltPicture';
 
 interface Props {
@@ -11,9 +11,6 @@ interface Props {
   /** Is handed the base64 PNG in the making. Keep this mounted until it settles. */
   readonly onCapture: (png: Promise<string>) => void;
 }
-
-/** A capture takes whatever has loaded, and an SVG image that fails tells nobody, so the tiles are given a moment. */
-const TILE_LOADING_MS = 350;
 
 /** Draws a quilt out of sight and takes its picture, once. */
 export default function QuiltCapture({ design, longSidePx, onCapture }: Props): ReactElement {
@@ -25,7 +22,7 @@ export default function QuiltCapture({ design, longSidePx, onCapture }: Props): 
     if (svg.current) onCapture(services().captureSvg(svg.current, sizePx));
   });
   useEffect(() => {
-    const timer = setTimeout(() => capture(), TILE_LOADING_MS);
+    const timer = setTimeout(() => capture(), SVG_IMAGE_LOADING_MS);
     return () => clearTimeout(timer);
   }, []);
   const side = longSidePx / PixelRatio.get();
