@@ -37,7 +37,7 @@ function InfoBox({ editor }: EditorProps): ReactElement {
   );
 }
 
-/** The live info box, with undo and redo. It stays in view whatever panel is open. */
+/** The live info box, with undo and redo. */
 export default function InfoBar({ editor }: EditorProps): ReactElement {
   const canUndo = useEditor(editor, ({ history }) => history.position > 0);
   const canRedo = useEditor(editor, ({ history }) => history.position < history.steps.length);

@@ -24,11 +24,12 @@ export function useCanvasInput(stage: Stage): CanvasInput {
     return {
       disableReanimated: true,
       minDistance: 1,
-      onBegin: () => Keyboard.dismiss(),
       onTouchesDown: event => router.down(event.changedTouches),
       onTouchesMove: event => router.move(event.changedTouches),
       onTouchesUp: event => router.up(event.changedTouches),
       onTouchesCancel: () => router.cancel(),
+      // Any sooner, the canvas would grow and move the quilt from under the finger.
+      onFinalize: () => Keyboard.dismiss(),
     };
   }, [stage]);
 

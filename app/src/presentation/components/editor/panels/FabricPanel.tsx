@@ -1,14 +1,14 @@
 import { applyFabric, fabricIdsOf, selectedFabricId, type Reach, type Selection } from '@pressleaf/core';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { announce, useEditor, type EditorProps } from '../../../store/editorStore';
+import { announce, useEditor } from '../../../store/editorStore';
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { space } from '../../../theme';
 import ChipRow, { type ChipOption } from '../../common/ChipRow';
 import FabricPicker from '../../fabricPicker/FabricPicker';
 import { selectionName } from '../selectionName';
-import Panel from './Panel';
+import Panel, { type DockedProps } from './Panel';
 
 const strings = panelStrings.fabric;
 
@@ -32,7 +32,7 @@ function currentTarget({ kind }: Selection, reach: Reach): Target {
 }
 
 /** Each tap tries a fabric on the quilt in place of the last one tried. */
-export default function FabricPanel({ editor }: EditorProps): ReactElement {
+export default function FabricPanel({ editor, cramped }: DockedProps): ReactElement {
   const selection = useEditor(editor, state => state.selection);
   const reach = useEditor(editor, state => state.reach);
   const name = useEditor(editor, selectionName);
@@ -56,7 +56,7 @@ export default function FabricPanel({ editor }: EditorProps): ReactElement {
   const targets = targetsFor(selection);
   return (
     <Panel bare editor={editor} title={selection.kind === 'fabric' ? strings.swapTitle : name}>
-      {targets.length > 0 && (
+      {targets.length > 0 && !cramped && (
         <View style={styles.targets}>
           <ChipRow label={strings.reach} options={targets} value={currentTarget(selection, reach)} onChange={aim} />
         </View>

@@ -1,11 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import type { EditorProps } from '../../../store/editorStore';
 import { commonStrings } from '../../../strings/common';
 import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
 import Button from '../../common/Button';
+import ScrollArea from '../../common/ScrollArea';
 import Text from '../../common/Text';
+
+export interface DockedProps extends EditorProps {
+  /** The keyboard has left little room. */
+  readonly cramped: boolean;
+}
 
 interface Props extends EditorProps {
   readonly title: string;
@@ -44,13 +50,7 @@ export default function Panel({ editor, title, subtitle, action, bare, children 
         {action}
         <Button compact variant="quiet" label={commonStrings.done} onPress={close} />
       </View>
-      {bare ? (
-        children
-      ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+      {bare ? children : <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>}
     </View>
   );
 }
