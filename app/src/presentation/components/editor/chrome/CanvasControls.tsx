@@ -3,6 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { isLocked, useEditor, type EditorProps, type EditorState } from '../../../store/editorStore';
 import { commonStrings } from '../../../strings/common';
 import { editorStrings } from '../../../strings/editor';
@@ -54,6 +55,8 @@ function SelectionTag({ editor }: EditorProps): ReactElement | null {
 export default function CanvasControls({ stage }: StageProps): ReactElement | null {
   const fitted = useStage(stage, state => state.fitted);
   const dragging = useStage(stage, state => state.gesture === 'objects');
+  const inMode = useEditor(stage.editor, state => state.mode !== 'edit');
+  useAndroidBack(() => stage.editor.arrange({ mode: 'edit' }), inMode);
   if (dragging) return null;
   return (
     <View style={styles.strip}>

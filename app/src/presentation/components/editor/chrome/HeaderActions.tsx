@@ -11,7 +11,7 @@ const { short, full } = editorStrings.generate;
 function HeaderActions({ editor }: EditorProps): ReactElement {
   const navigation = useNavigation();
   const generate = (): void => {
-    // An open panel would keep Android's back button while the editor is covered.
+    // Closing the panel enters a number that was left half typed, so that the pattern has it.
     editor.arrange({ panel: null });
     navigation.navigate('GeneratePattern', { designId: editor.state.design.id });
   };
