@@ -10,6 +10,8 @@ export const colors = {
   outline: '#787EA9',
   accent: '#F6B53C',
   accentTint: 'rgba(246, 181, 60, 0.15)',
+  /** Behind selected text. */
+  highlight: 'rgba(246, 181, 60, 0.35)',
   onAccent: '#1D1604',
   text: '#F7F1E5',
   muted: '#B3B5CE',

@@ -1,5 +1,14 @@
 import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radius, size, space, typography } from '../../theme';
 import Icon, { type IconGlyph } from './Icon';
 import { FocusedFieldContext } from './ScrollArea';
@@ -18,12 +27,19 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   readonly ref?: Ref<TextInput>;
 }
 
+// iOS thins the colour itself for a highlight. Android paints it as given, which would hide the selected text.
+const SELECTION_COLORS = Platform.select<TextInputProps>({
+  android: { selectionColor: colors.highlight, cursorColor: colors.accent, selectionHandleColor: colors.accent },
+  default: { selectionColor: colors.accent },
+});
+
 export default function Field(props: FieldProps): ReactElement {
   const { label, hideLabel, error, hint, icon, suffix, style, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const frame = useRef<View>(null);
   const focusedField = useContext(FocusedFieldContext);
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View ref={frame} collapsable={false} style={[styles.field, style]}>
       {!hideLabel && (
@@ -40,7 +56,7 @@ export default function Field(props: FieldProps): ReactElement {
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
+          {...SELECTION_COLORS}
           onFocus={event => {
             setFocused(true);
             focusedField.current = frame.current;
@@ -57,12 +73,7 @@ export default function Field(props: FieldProps): ReactElement {
         {suffix ? <Text tone="muted">{suffix}</Text> : null}
       </View>
       {note ? (
-        <Text
-          role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : 'off'}
-          variant="small"
-          tone={error ? 'danger' : 'muted'}
-        >
+        <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'}>
           {note}
         </Text>
       ) : null}

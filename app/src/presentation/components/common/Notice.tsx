@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, tints, type Tint } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
@@ -27,12 +28,9 @@ export default function Notice({
   style,
   children,
 }: Props): ReactElement {
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
-    <View
-      role="alert"
-      aria-live="polite"
-      style={[styles.notice, action && styles.withAction, { backgroundColor: tints[tint] }, style]}
-    >
+    <View role="alert" style={[styles.notice, action && styles.withAction, { backgroundColor: tints[tint] }, style]}>
       <Icon icon={icon ?? (tint === 'danger' ? TriangleAlert : Info)} tone={tint} size={20} />
       <View style={styles.words}>
         {title ? <Text variant="strong">{title}</Text> : null}

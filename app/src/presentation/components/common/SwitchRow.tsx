@@ -35,7 +35,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled }: Pr
           </Text>
         ) : null}
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} {...switchColors} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} {...switchColors} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { showToast } from '../../../store/toastStore';
 import { panelStrings } from '../../../strings/editorPanels';
 import { space } from '../../../theme';
@@ -33,6 +34,7 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
   const unsent = useRef<(() => string | undefined) | null>(null);
+  useAnnouncement(error);
 
   const send = (text: string): string | undefined => {
     unsent.current = null;
