@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary, useErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { designStore } from '../../../data/designs';
 import { reportError } from '../../../domain/services';
 import { commonStrings } from '../../strings/common';
@@ -22,6 +23,18 @@ function Recovery({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
+/** An error in a touch handler or a timer reaches no boundary by itself, and a phone would close the app unsaved. */
+function UncaughtErrors(): null {
+  const { showBoundary } = useErrorBoundary();
+  useEffect(() => {
+    if (Platform.OS === 'web') return undefined;
+    const usual = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error: unknown, isFatal) => (isFatal ? showBoundary(error) : usual(error, isFatal)));
+    return () => ErrorUtils.setGlobalHandler(usual);
+  }, [showBoundary]);
+  return null;
+}
+
 interface Props {
   /** Told whether the app is starting over after a crash. */
   readonly children: (recovered: boolean) => ReactNode;
@@ -31,6 +44,7 @@ export default function CrashBoundary({ children }: Props): ReactElement {
   const [recovered, setRecovered] = useState(false);
   return (
     <ErrorBoundary FallbackComponent={Recovery} onError={reportError} onReset={() => setRecovered(true)}>
+      <UncaughtErrors />
       {children(recovered)}
     </ErrorBoundary>
   );
