@@ -47,7 +47,10 @@ module.exports = {
       rootDir: 'app',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       setupFilesAfterEnv: ['<rootDir>/test/native/support/nativeModules.ts'],
-      transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|@sentry|${esmOnly.join('|')}))`],
+      transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(@?react-native|@react-navigation|standard-navigation|@?expo|@sentry|@shopify|lucide|${esmOnly.join('|')}))`,
+      ],
       clearMocks: true,
     },
   ],
