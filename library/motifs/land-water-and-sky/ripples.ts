@@ -1,34 +1,24 @@
-import { defineMotif, spline, stroke, unite } from '../../src/kit';
+import { defineMotif, ellipse, mix, polar, range, stroke, unite, type Region } from '../../src/kit';
+
+/** A ring on water seen from the shore: flattened, and thinning away where it breaks. */
+function ripple(radius: number, fromDeg: number, toDeg: number, width: number): Region {
+  const points = range(19).map(step => {
+    const t = step / 18;
+    const [x, y] = polar(0, 0, radius, mix(fromDeg, toDeg, t));
+    return `${x.toFixed(2)},${(y * 0.35 + radius * 0.06).toFixed(2)},${(width * Math.sin(Math.PI * t) ** 0.4).toFixed(2)}`;
+  });
+  return stroke(points.join(' '));
+}
 
 export default defineMotif({
   title: 'Ripples',
   tags: ['water', 'glints', 'reflection', 'shimmer', 'waves', 'lake', 'rings', 'easy'],
   sizeIn: 8,
   draw(piece) {
-    piece(
-      'water',
-      'slate',
-      spline(
-        '0,17! 7,12 13,9! 9,7! 28,2.6 54,1 78,4 93,10! 90,11.6! 100,18! 89,25! 93,26! 72,33 48,35.6 24,32 7,25! 11,24!',
-      ),
-    );
-    // Each ring is broken, and thickest on its near side, as rings on water look from the shore.
-    piece(
-      'outer ripple',
-      'mist',
-      unite(
-        stroke('50,4.4,0 25,7.6,1.8 12,16,3 23,26.4,3.6 46,31,3.6 68,30,0'),
-        stroke('60,4.6,0 79,8.6,1.8 88,17,3 82,24,2.6 68,28,0'),
-      ),
-    );
-    piece(
-      'ripple',
-      'white',
-      unite(
-        stroke('36,9.6,0 52,8.6,1.7 69,11,2 75,16.6,2.8 62,23.4,3.4 40,25,0'),
-        stroke('33,10.6,0 25,16,2.6 31,21,2.6 42,22.4,0'),
-        stroke('48,12.4,0 41,13.6,1.7 40,16,2.2 49,18,2.8 58,17,2.2 63,14,0'),
-      ),
-    );
+    piece('spreading ripple', 'slate', unite(ripple(50, 80, 245, 3), ripple(50, -85, 62, 2.8)));
+    piece('water', 'slate', ellipse(0, 2.4, 41, 14.6));
+    piece('outer ripple', 'mist', ripple(33, -60, 275, 2.5));
+    piece('middle ripple', 'white', ripple(21.6, -110, 215, 2.3));
+    piece('inner ripple', 'white', ripple(10, -60, 255, 2.1));
   },
 });

@@ -10,6 +10,7 @@ import {
   stroke,
   subtract,
   unite,
+  type Region,
 } from '../../src/kit';
 
 export default defineMotif({
@@ -17,29 +18,23 @@ export default defineMotif({
   tags: ['birch trees', 'white birch', 'silver birch', 'grove', 'north woods', 'bark', 'spring', 'white'],
   sizeIn: 20,
   draw(piece) {
-    // A drooping twig with its leaves, cut in one piece.
-    const blade = spline('0,-0.6! 2.7,2.2 0,7.6! -2.7,2.2');
-    const spray = unite(
-      stroke('0,0,0.9 5,-2,0.8 10,1,0.8 12.6,8,0.8'),
-      ...(
-        [
-          [3, -1.6, -152],
-          [4, -2, -4],
-          [8, -1, -108],
-          [11.2, 3.6, 24],
-          [11, 3, -70],
-          [12.6, 8, -14],
-        ] as const
-      ).map(([x, y, bearing]) => place(blade, { x, y, turn: bearing })),
+    // A mound of foliage that trails off in hanging twigs.
+    const bough = spline(
+      '-13,6! -12.6,0 -9.6,-3.4! -10.6,-5! -6,-6.4! -5.6,-8.6! -1,-8! 1.6,-10! 4.4,-7.4! 8,-7.4! 8.6,-4.4! 12,-1 13.4,6.6! 10,3.6! 9.6,8 7.6,12! 5,5! 3.6,8 1.6,9.4! -.4,4! -2,9 -4.6,13! -6.4,8 -6.6,4! -9,8.6! -10,3!',
     );
-    for (const [x, y, flipped] of [
-      [47, 16, true],
-      [53, 22, false],
-      [30, 31, true],
-      [70, 35, false],
-    ] as const) {
-      piece('far leaves', 'forest', place(spray, { x: x + (flipped ? 2.6 : -2), y, flip: flipped, scale: 1.15 }));
-    }
+    const boughs = (poses: readonly (readonly [number, number, number])[]): Region =>
+      unite(...poses.map(([x, y, scale]) => place(bough, { x, y, scale, flip: x > 50 })));
+    piece(
+      'far leaves',
+      'forest',
+      boughs([
+        [40, 19, 1.2],
+        [61, 20, 1.2],
+        [29, 37, 1.2],
+        [52, 35, 1.2],
+        [73, 41, 1.15],
+      ]),
+    );
     for (const [spine, twig, seed] of [
       ['40,101,7 36,70,6 32,40,4.6 30,14,1.4', '35,62,2 29,54,1.4 25,49,0.9', 2],
       ['59,101,6.6 64,72,5.8 67,42,4.4 71,16,1.4', '65,68,2 71,60,1.4 75,54,0.9', 5],
@@ -61,16 +56,15 @@ export default defineMotif({
         );
       piece('white bark', 'white', subtract(move(grow(trunk, -0.3), -0.3, 0), ...scars));
     }
-    for (const [x, y, tilt, flipped, fabric] of [
-      [25.4, 49.6, 4, true, 'moss'],
-      [74.6, 54.6, 0, false, 'moss'],
-      [54.8, 41.6, -8, false, 'lime'],
-      [34, 17, 14, true, 'lime'],
-      [67, 19, -14, false, 'lime'],
-      [51.6, 8, 20, true, 'moss'],
-      [47, 7, -10, false, 'lime'],
+    for (const [x, y, size] of [
+      [48, 12, 1.2],
+      [28, 23, 1.05],
+      [72, 27, 1.1],
+      [20, 46, 0.92],
+      [80, 52, 0.85],
     ] as const) {
-      piece('leaves', fabric, place(spray, { x, y, turn: tilt, flip: flipped }));
+      const leaves = piece('leaves', 'moss', boughs([[x, y, size]]));
+      piece('sunlit leaves', 'lime', boughs([[x - 3 * size, y - 6 * size, size * 0.8]]), leaves);
     }
     piece('grass', 'moss', spline('26,103! 38,98.6 50,98 62,98.6 75,103!'));
   },

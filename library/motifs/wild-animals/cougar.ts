@@ -80,7 +80,7 @@ export default defineMotif({
     piece('tail tip', 'brown', polygon('-15,36 -4,36 -4,46 -6.4,45.6 -5,49 -8,48 -8,53 -15,52'), body);
     piece('toe', 'bark', unite(leaf(92, 72, -112, 3.4, 0.9), leaf(15.6, 68.6, -112, 3.2, 0.9)));
 
-    const onHead = (shape: Region): Region => place(shape, { x: 95, y: 28, turn: 4, scale: 1.06 });
+    const onHead = (shape: Region): Region => place(shape, { x: 94, y: 28.6, turn: 4, scale: 1.2 });
     piece('far ear', 'brown', onHead(spline('-3,-6! -2.8,-9.8 -.8,-11.2 1.6,-9 2.6,-5!')));
     piece('jaw shadow', 'bark', onHead(spline('-7.6,1! -6.4,7 -1,10 4,8! 0,0')));
     const head = piece(
