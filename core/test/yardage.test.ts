@@ -90,10 +90,23 @@ describe('Yardage and Buy', () => {
     expect(lineOf(bordered, 'tucked')?.cuts[0]?.clothIn).toBe(7);
   });
 
-  it('carries on past Z', () => {
+  it('skips the letters that look like digits, and carries on past Z', () => {
     const pieces = Array.from({ length: 28 }, (_, index) => ({ fabricId: `print-${index}` }));
     const codes = materialsOf(quilt(20, 20, [], pieces), catalog).lines.map(line => line.code);
-    expect(codes.slice(24)).toEqual(['Y', 'Z', 'AA', 'AB', 'AC', 'AD']);
+    expect(codes.join(' ')).toBe('A B C D E F G H J K L M N P Q R S T U V W X Y Z AA AB AC AD AE AF');
+  });
+
+  it('says a run of numbered pieces once', () => {
+    const names = ['shingle 10', 'shingle 2', 'door', 'shingle 1', 'shingle 3'];
+    const shingled = { ...house, pieces: names.map(name => piece(name, 'M0 0L1 0L1 1Z')) };
+    const design = quilt(
+      20,
+      20,
+      [],
+      names.map(pieceId => ({ pieceId })),
+    );
+    const { lines } = materialsOf(design, { ...catalog, motif: () => shingled });
+    expect(lines.find(line => line.fabricId === 'red')?.uses).toEqual(['House: door, shingle 1–3, 10']);
   });
 
   it('keeps a line for artwork that has not arrived', () => {

@@ -38,7 +38,7 @@ describe('a pattern', () => {
   it('lists the figures that the info box and the kit show', () => {
     for (const { code, fabric, yards, buyYards, uses, reason } of materialsOf(design, catalog).lines) {
       const maker = `${fabric?.manufacturer} ${fabric?.sku}`;
-      expect(pattern.text).toContain(
+      expect(pattern.text.replace(/ Templates on [^.]+\./g, '')).toContain(
         `${code} ${fabric?.name} · ${maker} ${[uses.join('; '), reason].join(' ').trim()} ${formatYards(yards)} ${formatYards(buyYards)}`,
       );
     }
@@ -56,6 +56,11 @@ describe('a pattern', () => {
 
   it('fuses tucked pieces before the borders go on, and the others afterwards', () => {
     expect(pattern.text).toMatch(/Place piece 1\..*Sew on the border.*Place pieces 2–3 in number order/);
+    expect(pattern.text).toMatch(/1 square body.*Sew on every border before you fuse piece 2\. Shapes 2 \(seed body\)/);
+  });
+
+  it('cuts the full-width strips before any appliqué', () => {
+    expect(pattern.text).toMatch(/Cut the background, borders, backing and binding.*Cut the appliqué pieces/);
   });
 
   it('keeps a hidden piece, leaves off one outside the quilt, and names those too large for a mat', () => {
@@ -70,6 +75,7 @@ describe('a pattern', () => {
       pattern.pages.findIndex(page => page.labels.some(label => label.text === text)) + 1;
     const numbers = guidePages(pattern.pages, 'Fusing guide').map(page => pattern.pages.indexOf(page) + 1);
     expect(pattern.text).toContain(`square body D · ${pageWith('3 D')}`);
+    expect(pattern.text).toContain(`My seed: seed body Templates on page ${pageWith('2 C')}.`);
     expect(pattern.text).toContain(`The fusing guide (pages ${numbers[0]}–${numbers.at(-1)})`);
     expect(pattern.pages).toHaveLength(pattern.pageCount);
   });
@@ -137,6 +143,33 @@ it('leaves out empty tiles, but not so many that the guide falls apart', async (
   expect(text).toContain('2 panels, each 30½×60½ in');
 });
 
+it('maps no row or column for the blank paper beyond the quilt', async () => {
+  const { text } = await generateAndRead(designWith({ blockWidthIn: 21, blockHeightIn: 6 }));
+  expect(text).toContain('The next 3 pages make one full-size sheet, in 1 row and 3 columns.');
+});
+
+describe('saving fusible sheets', () => {
+  const labelsByPage = async (pieces: PieceSpec[]) => {
+    const { pages } = await generateAndRead(designWith({ pieces }));
+    return guidePages(pages, 'Tracing guide').map(page => page.labels.map(label => label.text).sort());
+  };
+
+  it('puts small templates in the room that a large one of their fabric leaves', async () => {
+    const pages = await labelsByPage([{ shape: 'reed', scale: 2 }, { shape: 'flag' }, { shape: 'seed' }]);
+    expect(pages).toHaveLength(2);
+    expect(pages.flat().sort()).toEqual(['1 B', '2 B', '3 B']);
+  });
+
+  it('goes back to the foot of an earlier page for a fabric that fits there', async () => {
+    const pages = await labelsByPage([
+      { shape: 'square', scale: 2.5 },
+      { shape: 'flag', scale: 2.8, fabricId: 'teal' },
+      { shape: 'reed', fabricId: 'plum' },
+    ]);
+    expect(pages).toEqual([['1 B', '3 D'], ['2 C']]);
+  });
+});
+
 it('makes a pattern for a quilt with no appliqué', async () => {
   const { bookmarks, svgs, text } = await generateAndRead(designWith({ blockWidthIn: 6, blockHeightIn: 6 }));
   expect(bookmarks).not.toContain('Tracing guide');
@@ -158,7 +191,7 @@ describe('names', () => {
     expect(pages[0]?.text).toContain(printed);
     expect(pages.filter(page => page.missingGlyphs > 0)).toEqual([]);
     expect(pages.flatMap(page => page.writings).filter(({ box }) => box.left < 0.4 || box.right > 8.1)).toEqual([]);
-    expect(info).toMatchObject({ Title: name });
+    expect(info).toMatchObject({ Title: name.normalize('NFC') });
   });
 
   it('draws a name in other scripts, or with emoji, on every page', async () => {

@@ -8,6 +8,7 @@ import type { Fabric } from '../schema/fabric';
 import { formatInches } from '../units/format';
 import { appliqueCut, backgroundCut, backingCut, bindingCut, borderCut, cutName, type Cut } from './cuts';
 import { patchMeasurer } from './patches';
+import { pieceUses } from './uses';
 import { costOf, upToEighth, yardsForArea, yardsForLength } from './yards';
 
 const SQUARING_UP_IN = 1;
@@ -16,7 +17,7 @@ export interface MaterialLine {
   readonly fabricId: string;
   /** Undefined while the catalog lacks it. */
   readonly fabric: Fabric | undefined;
-  /** A to Z, then AA, AB and so on. */
+  /** A to Z without I and O, then AA, AB and so on. */
   readonly code: string;
   /** By area, with waste. It can be less than the cuts take. */
   readonly yards: number;
@@ -49,8 +50,13 @@ const noDemand = (): Demand => ({ area: 0, frameCuts: [], patches: [], pieces: [
 
 const boxArea = (box: Box): number => boxWidth(box) * boxHeight(box);
 
-const letterCode = (index: number): string =>
-  (index >= 26 ? letterCode(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+/** No I or O: after a piece's number, "11 I" and "8 O" read as 111 and 80. */
+const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+
+function letterCode(index: number): string {
+  const rounds = Math.floor(index / CODE_LETTERS.length);
+  return (rounds > 0 ? letterCode(rounds - 1) : '') + CODE_LETTERS.charAt(index % CODE_LETTERS.length);
+}
 
 function demandsOf(design: Design, catalog: Catalog): Map<string, Demand> {
   const demands = new Map<string, Demand>();
@@ -82,28 +88,6 @@ function demandsOf(design: Design, catalog: Catalog): Map<string, Demand> {
     if (patch) demand.patches.push(patch);
   }
   return demands;
-}
-
-/** "bough 2" comes before "bough 10". Hermes's `localeCompare` is too slow to run on every edit. */
-const inCountingOrder = (names: readonly string[]): string[] =>
-  names
-    .map(name => ({ name, key: name.replace(/\d+$/, digits => digits.padStart(4, '0')) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ name }) => name);
-
-function pieceUses(pieces: readonly PlacedPiece[]): string[] {
-  const namesByTitle = new Map<string, Set<string>>();
-  for (const { motif, piece } of pieces) {
-    let names = namesByTitle.get(motif.title);
-    if (!names) namesByTitle.set(motif.title, (names = new Set()));
-    names.add(piece.name);
-  }
-  const uses: string[] = [];
-  namesByTitle.forEach((names, title) => {
-    const list = inCountingOrder([...names]).join(', ');
-    uses.push(list.toLowerCase() === title.toLowerCase() ? title : `${title}: ${list}`);
-  });
-  return uses;
 }
 
 function reasonToBuyMore(cuts: readonly Cut[], neededIn: number): string {

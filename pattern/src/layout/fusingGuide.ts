@@ -6,11 +6,17 @@ import { TileGrid } from './tileGrid';
 
 /** Room for the seam allowance of tucked pieces on a quilt with no borders. */
 const SURROUND_IN = 0.45;
+/** Under half an overlap, so that blank paper alone never adds a row or a column. */
+const FAR_MARGIN_IN = 0.2;
 const CENTER_ARM_IN = 0.5;
 const SIDE_MARK_IN = 0.4;
 
-export const fusingGrid = (design: Design, window: Size): TileGrid =>
-  new TileGrid(growBox(quiltBox(design), SURROUND_IN), window);
+export function fusingGrid(design: Design, window: Size): TileGrid {
+  const surround = growBox(quiltBox(design), SURROUND_IN);
+  const overhangs = design.borders.length === 0 && design.placements.some(placement => placement.underBorders);
+  const { right, bottom } = overhangs ? surround : growBox(quiltBox(design), FAR_MARGIN_IN);
+  return new TileGrid({ ...surround, right, bottom }, window);
+}
 
 /** A cross in the middle of the block and a mark halfway along each side, to match the creases of the background. */
 function centerMarks(block: Box): Stroke[] {

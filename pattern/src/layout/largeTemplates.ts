@@ -2,6 +2,7 @@ import { boxContainsBox, boxHeight, boxWidth, growBox, transformRegion, type Poi
 import { shiftBy, transformBox } from '../geometry/moves';
 import { packFromTop } from '../geometry/skyline';
 import { mergeDrawings, transformDrawing, type Drawing } from './drawing';
+import { fillSpareRoom, type TemplateTile } from './spareRoom';
 import { labelParts, type Template } from './templates';
 import { TileGrid } from './tileGrid';
 import { tileDrawing, type TiledSheet } from './tiling';
@@ -14,6 +15,8 @@ const ROOMY_INSET_IN = 0.6;
 const STRAY_IN = 0.1;
 
 export interface TemplateSheet extends TiledSheet {
+  readonly tiles: readonly TemplateTile[];
+  /** Of the large templates. */
   readonly numbers: readonly number[];
 }
 
@@ -32,9 +35,15 @@ function placeOnGrid(template: Template, shift: Point, grid: TileGrid): Drawing 
 }
 
 /** The largest template sets the size of a sheet, and others of its fabric fill the room that is left on it. */
-export function sheetsOf(templates: readonly Template[], window: Size, gapIn: number): TemplateSheet[] {
+export function sheetsOf(
+  large: readonly Template[],
+  small: readonly Template[],
+  window: Size,
+  gapIn: number,
+): { sheets: TemplateSheet[]; smallLeft: readonly Template[] } {
   const sheets: TemplateSheet[] = [];
-  let waiting = templates;
+  let waiting = large;
+  let smallLeft = small;
   while (waiting.length > 0) {
     const largest = waiting.reduce((a, b) => (gridFor(b, window).count > gridFor(a, window).count ? b : a));
     const grid = gridFor(largest, window);
@@ -50,11 +59,13 @@ export function sheetsOf(templates: readonly Template[], window: Size, gapIn: nu
     const usedWidthIn = Math.max(...placed.map(({ item, shift }) => item.box.right + shift.x));
     const left = grid.box.left + Math.min(ROOMY_INSET_IN, (boxWidth(grid.box) - usedWidthIn) / 2);
     const top = grid.box.top + Math.min(ROOMY_INSET_IN, (boxHeight(grid.box) - usedHeightIn) / 2);
-    const drawing = mergeDrawings(
-      placed.map(({ item, shift }) => placeOnGrid(item, { x: left + shift.x, y: top + shift.y }, grid)),
-    );
-    sheets.push({ ...tileDrawing(drawing, grid), numbers: placed.map(({ item }) => item.number) });
+    const moved = placed.map(({ item, shift }) => ({ item, shift: { x: left + shift.x, y: top + shift.y } }));
+    const sheet = tileDrawing(mergeDrawings(moved.map(({ item, shift }) => placeOnGrid(item, shift, grid))), grid);
+    const taken = moved.map(({ item, shift }) => transformBox(item.box, shiftBy(shift)));
+    const filled = fillSpareRoom(sheet.tiles, taken, smallLeft, gapIn);
+    sheets.push({ ...sheet, tiles: filled.tiles, numbers: placed.map(({ item }) => item.number) });
     waiting = leftOver;
+    smallLeft = filled.leftOver;
   }
-  return sheets;
+  return { sheets, smallLeft };
 }

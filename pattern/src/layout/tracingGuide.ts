@@ -1,57 +1,41 @@
 import { boxHeight, boxWidth, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
-import { MIRRORED, MIRRORED_ON_ITS_SIDE, shiftBy } from '../geometry/moves';
-import { fitsIn, packFromTop, tallestFirst } from '../geometry/skyline';
+import { MIRRORED, MIRRORED_ON_ITS_SIDE } from '../geometry/moves';
+import { fitsIn, tallestFirst } from '../geometry/skyline';
 import { ofFabric } from '../pieces/patternPieces';
 import type { StackedPiece } from '../pieces/stack';
-import { mergeDrawings, transformDrawing, type Drawing } from './drawing';
 import { gridFor, sheetsOf, type TemplateSheet } from './largeTemplates';
+import { addToSharedPages, roomBelow, type GroupsPage, type TemplateGroup } from './sharedPages';
+import type { TemplateTile } from './spareRoom';
 import { templateOf, type Template } from './templates';
-import type { Tile } from './tiling';
 
 const TEMPLATE_GAP_IN = 0.3;
-const HEADING_IN = 0.38;
-const GROUP_GAP_IN = 0.2;
-/** A fabric is not begun in less room than this unless it also ends there. */
-const WORTH_STARTING_IN = 2;
-
-/** Templates of one fabric under a heading. */
-export interface TemplateGroup {
-  readonly line: FabricLine;
-  readonly topIn: number;
-  readonly numbers: readonly number[];
-  readonly drawing: Drawing;
-}
-
-/** Several fabrics share a page, since printable fusible is sold by the sheet. */
-export interface GroupsPage {
-  readonly kind: 'groups';
-  readonly groups: TemplateGroup[];
-}
+/** Times as long as it is wide. */
+const SLENDER = 2;
 
 export interface TilePage {
   readonly kind: 'tile';
   readonly line: FabricLine;
   readonly sheet: TemplateSheet;
-  readonly tile: Tile;
+  readonly tile: TemplateTile;
 }
 
 export type TracingPage = GroupsPage | TilePage;
 
-const roomBelow = (topIn: number, window: Size): Size => ({
-  widthIn: window.widthIn,
-  heightIn: window.heightIn - topIn - HEADING_IN,
-});
-
-/** Upright, unless it takes fewer pages on its side. Long ones stand on end if they can, to share a sheet. */
+/**
+ * Upright, unless it takes fewer pages on its side. A slender one lies down if it fits a page that way, to leave the
+ * rest for other fabrics; if it needs several pages it stands on end, to share them.
+ */
 function bestTemplate(piece: StackedPiece, code: string, window: Size): Template {
   const tiles = (template: Template): number =>
     fitsIn(template.box, roomBelow(0, window)) ? 0 : gridFor(template, window).count;
   const upright = templateOf(piece, code, MIRRORED);
-  if (tiles(upright) === 0) return upright;
+  const [width, height] = [boxWidth(upright.box), boxHeight(upright.box)];
+  const towers = height > SLENDER * width && height > window.heightIn / 3;
+  if (tiles(upright) === 0 && !towers) return upright;
   const onItsSide = templateOf(piece, code, MIRRORED_ON_ITS_SIDE);
   const saved = tiles(upright) - tiles(onItsSide);
-  return saved > 0 || (saved === 0 && boxWidth(upright.box) > 2 * boxHeight(upright.box)) ? onItsSide : upright;
+  return saved > 0 || tiles(onItsSide) === 0 || (saved === 0 && width > SLENDER * height) ? onItsSide : upright;
 }
 
 export function layOutTracingGuide(
@@ -60,39 +44,16 @@ export function layOutTracingGuide(
   window: Size,
 ): TracingPage[] {
   const pages: TracingPage[] = [];
-  let openGroups: TemplateGroup[] = [];
-  let topIn = window.heightIn;
-
-  const flow = (line: FabricLine, templates: readonly Template[]): void => {
-    while (templates.length > 0) {
-      const room = roomBelow(topIn, window);
-      const { placed, leftOver, usedHeightIn } = packFromTop(templates, room, TEMPLATE_GAP_IN);
-      if (placed.length > 0 && (leftOver.length === 0 || room.heightIn >= WORTH_STARTING_IN)) {
-        const drawings = placed.map(({ item, shift }) =>
-          transformDrawing(item.drawing, shiftBy({ x: shift.x, y: shift.y + topIn + HEADING_IN })),
-        );
-        const numbers = placed.map(({ item }) => item.number);
-        openGroups.push({ line, topIn, numbers, drawing: mergeDrawings(drawings) });
-        topIn += HEADING_IN + usedHeightIn + GROUP_GAP_IN;
-        templates = leftOver;
-      }
-      if (templates.length > 0) {
-        pages.push({ kind: 'groups', groups: (openGroups = []) });
-        topIn = 0;
-      }
-    }
-  };
-
+  const fitsPage = (template: Template): boolean => fitsIn(template.box, roomBelow(0, window));
   for (const line of lines) {
     const templates = tallestFirst(
       ofFabric(pieces, line.fabricId).map(piece => bestTemplate(piece, line.code, window)),
     );
-    const fitsPage = (template: Template): boolean => fitsIn(template.box, roomBelow(0, window));
-    flow(line, templates.filter(fitsPage));
     const large = templates.filter(template => !fitsPage(template));
-    for (const sheet of sheetsOf(large, window, TEMPLATE_GAP_IN)) {
-      for (const tile of sheet.tiles) pages.push({ kind: 'tile', line, sheet, tile });
-    }
+    const { sheets, smallLeft } = sheetsOf(large, templates.filter(fitsPage), window, TEMPLATE_GAP_IN);
+    const shared = pages.filter(page => page.kind === 'groups');
+    pages.push(...addToSharedPages(shared, line, smallLeft, window, TEMPLATE_GAP_IN));
+    for (const sheet of sheets) for (const tile of sheet.tiles) pages.push({ kind: 'tile', line, sheet, tile });
   }
   return pages;
 }
@@ -101,4 +62,4 @@ export const spansPages = (page: TracingPage): boolean => page.kind === 'tile' &
 
 /** What a page holds, fabric by fabric. */
 export const contentsOf = (page: TracingPage): Pick<TemplateGroup, 'line' | 'numbers'>[] =>
-  page.kind === 'groups' ? page.groups : [{ line: page.line, numbers: page.sheet.numbers }];
+  page.kind === 'groups' ? page.groups : [{ line: page.line, numbers: [...page.sheet.numbers, ...page.tile.fillers] }];

@@ -1,4 +1,5 @@
 import { formatInches, formatSize, formatYards, type Size } from '@pressleaf/core';
+import { numberList } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../artwork';
 
 /** A measure stays on one line with its unit. */
@@ -14,17 +15,6 @@ export const count = (amount: number, noun: string): string =>
   `${amount.toLocaleString('en-US')} ${noun}${amount === 1 ? '' : 's'}`;
 
 export const fabricName = ({ code, fabric }: FabricLine): string => `${unbroken(`fabric ${code}`)} (${fabric.name})`;
-
-/** "1–3, 7". */
-export function numberList(numbers: readonly number[]): string {
-  const runs: [number, number][] = [];
-  for (const number of numbers.toSorted((a, b) => a - b)) {
-    const run = runs.at(-1);
-    if (run?.[1] === number - 1) run[1] = number;
-    else runs.push([number, number]);
-  }
-  return runs.map(([first, last]) => (first === last ? `${first}` : `${first}–${last}`)).join(', ');
-}
 
 /** "piece 4", or "pieces 1–3, 7". */
 export const numbered = (noun: string, numbers: readonly number[]): string =>

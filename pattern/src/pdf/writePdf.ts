@@ -26,9 +26,9 @@ function guidePagesAfter(textPages: number, { tracing, fusing }: Plan): GuidePag
 
 /** The text names the guides' pages, which follow it, so it is laid out again until the two agree. */
 function layOutText(booklet: Booklet, plan: Plan, { swatches }: Pictures): { text: TextPage[]; guides: GuidePages } {
-  const lists = [...materialsChapter(booklet, plan, swatches), ...cuttingChapter(booklet, plan)];
   for (let expected = 0; ;) {
     const guides = guidePagesAfter(expected, plan);
+    const lists = [...materialsChapter(booklet, plan, guides, swatches), ...cuttingChapter(booklet, plan)];
     const steps = [...instructionsChapter(booklet, plan, guides), ...fusingOrderChapter(booklet, plan, guides)];
     const text = paginate(booklet, [...lists, ...steps]);
     // Narrower digits can save a line, and so a page. A blank one then keeps every number true.

@@ -3,8 +3,9 @@ import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
-import { TYPE } from '../theme';
+import { COLORS, TYPE } from '../theme';
 import { count } from '../words';
+import { pieceRuns, type PieceRun } from './pieceRuns';
 import type { GuidePages } from './step';
 
 const COLUMNS = 3;
@@ -14,20 +15,6 @@ const GUTTER = 16;
 const ROW_HEIGHT = 14;
 const NAME_STYLE = { ...TYPE.cell, size: 9 };
 const MOST_TITLES_NAMED = 30;
-
-/** Runs of pieces that follow each other in the stack and belong to one object. */
-function objectRuns(pieces: readonly StackedPiece[]): { title: string; pieces: StackedPiece[] }[] {
-  const runs: { key: string; title: string; pieces: StackedPiece[] }[] = [];
-  for (const piece of pieces) {
-    const { motif, placement } = piece.placed;
-    // A scatter of one-piece motifs reads better as one list.
-    const key = motif.pieces.length === 1 ? motif.id : `${motif.id} ${placement.objectId}`;
-    const run = runs.at(-1);
-    if (run?.key === key) run.pieces.push(piece);
-    else runs.push({ key, title: motif.title, pieces: [piece] });
-  }
-  return runs;
-}
 
 /** By piece number: its fabric's letter and the page on which its template starts. */
 function whereabouts({ tracing }: Plan, pages: GuidePages): Map<number, string> {
@@ -47,6 +34,18 @@ const runTitle = (booklet: Booklet, title: string): Block => ({
   draw(y) {
     booklet.caption(title, TYPE.cellStrong, { x: SIDE_MARGIN, y, width: textWidth(booklet) });
     booklet.rule(SIDE_MARGIN, y + 15, textWidth(booklet));
+  },
+});
+
+/** Someone working down the list would otherwise fuse straight past the point where the borders go on. */
+const borderReminder = (booklet: Booklet, nextNumber: number): Block => ({
+  height: 24,
+  spaceAbove: 10,
+  keepWithNext: true,
+  draw(y) {
+    const frame = { x: SIDE_MARGIN, y: y + 5.5, width: textWidth(booklet), align: 'center' } as const;
+    booklet.rect(frame.x, y, frame.width, 24).fill(COLORS.tint);
+    booklet.caption(`Sew on every border before you fuse piece ${nextNumber}.`, TYPE.cellStrong, frame);
   },
 });
 
@@ -80,7 +79,7 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
     booklet.caption(place, TYPE.note, { x, y: y + 0.7, width, align: 'right' });
   };
 
-  const lists = objectRuns(plan.onQuilt).flatMap(({ title, pieces }) => {
+  const listOf = ({ title, pieces }: PieceRun): Block[] => {
     const continuation = runTitle(booklet, `${title}, continued`);
     const slabs = Array.from({ length: Math.ceil(pieces.length / PER_SLAB) }, (_, slab): Block => {
       const entries = pieces.slice(slab * PER_SLAB, (slab + 1) * PER_SLAB);
@@ -100,13 +99,18 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
       };
     });
     return [runTitle(booklet, title), ...slabs];
-  });
+  };
+
+  const tucked = plan.onQuilt.filter(piece => piece.placed.placement.underBorders);
+  const over = plan.onQuilt.slice(tucked.length);
 
   const hidden = plan.onQuilt.some(piece => !piece.showing) ? ' A piece in parentheses ends up wholly covered.' : '';
   return [
     chapter(booklet, 'Fusing order'),
     paragraph(booklet, `Back to front. After each piece come its fabric letter and the page of its template.${hidden}`),
-    ...lists,
+    ...pieceRuns(tucked).flatMap(listOf),
+    ...(plan.design.borders.length > 0 && over.length > 0 ? [borderReminder(booklet, tucked.length + 1)] : []),
+    ...pieceRuns(over).flatMap(listOf),
     ...offQuiltNote(booklet, plan),
   ];
 }

@@ -2,14 +2,15 @@ import { formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
 import { PAPERS } from '../../layout/paper';
-import { spansPages } from '../../layout/tracingGuide';
+import { contentsOf, spansPages } from '../../layout/tracingGuide';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, keepTogether, paragraph, type Block } from '../flow';
 import { table, type Column, type Figure, type Row, type Words } from '../table';
 import { COLORS, TYPE } from '../theme';
-import { count, inches, size, yards } from '../words';
+import { count, inches, numbered, size, yards } from '../words';
 import { sleeveSize } from './finishingSteps';
+import type { GuidePages } from './step';
 
 const SWATCH_SIDE = 32;
 const WEB_ROLL_IN = 17;
@@ -39,15 +40,27 @@ function usesText(uses: readonly string[]): string {
   return `${text.slice(0, MOST_USE_LETTERS).replace(/[;,][^;,]*$/, '')}; and the rest listed under Fusing order`;
 }
 
-function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefined): Row {
+/** By fabric id. Fabrics share pages, so the templates of one may lie far apart. */
+function templatePages({ tracing }: Plan, pages: GuidePages): Map<string, number[]> {
+  const found = new Map<string, number[]>();
+  pages.tracing.forEach((number, index) => {
+    const page = tracing[index];
+    for (const { line } of page ? contentsOf(page) : [])
+      found.set(line.fabricId, [...(found.get(line.fabricId) ?? []), number]);
+  });
+  return found;
+}
+
+function fabricRow(booklet: Booklet, line: FabricLine, swatch?: Buffer, pages?: readonly number[]): Row {
   const { name, manufacturer, sku, discontinued } = line.fabric;
-  const reason: Words = line.reason ? [[line.reason, TYPE.note]] : [];
+  const note = [pages && `Templates on ${numbered('page', pages)}.`, line.reason].filter(Boolean).join(' ');
+  const notes: Words = note ? [[note, TYPE.note]] : [];
   return [
     swatchWithCode(booklet, line.code, swatch),
     [
       [`${name} · ${manufacturer} ${sku}${discontinued ? ' (no longer sold)' : ''}`, TYPE.cellStrong],
       [usesText(line.uses), TYPE.cell],
-      ...reason,
+      ...notes,
     ],
     [[formatYards(line.yards), TYPE.amount]],
     [[formatYards(line.buyYards), TYPE.amountStrong]],
@@ -75,8 +88,16 @@ function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][]
   ];
 }
 
-export function materialsChapter(booklet: Booklet, plan: Plan, swatches: ReadonlyMap<string, Buffer>): Block[] {
-  const fabricRows = plan.lines.map(line => fabricRow(booklet, line, swatches.get(line.fabricId)));
+export function materialsChapter(
+  booklet: Booklet,
+  plan: Plan,
+  pages: GuidePages,
+  swatches: ReadonlyMap<string, Buffer>,
+): Block[] {
+  const templates = templatePages(plan, pages);
+  const fabricRows = plan.lines.map(line =>
+    fabricRow(booklet, line, swatches.get(line.fabricId), templates.get(line.fabricId)),
+  );
   const supplyRows = supplies(plan).map(([item, amount]): Row => [[[item, TYPE.cellStrong]], [[amount, TYPE.measure]]]);
   return [
     chapter(booklet, 'Materials'),

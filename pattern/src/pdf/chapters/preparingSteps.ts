@@ -30,11 +30,22 @@ export const printing = ({ paper, tracing }: Plan, pages: GuidePages): Step => (
   ],
 });
 
+/** Before any appliqué: Buy counts on these being cut from the full width of the cloth. */
+export const rotaryCutting = ({ design, onQuilt }: Plan): Step => ({
+  title: `Cut the background, ${design.borders.length > 0 ? 'borders, ' : ''}backing and binding`,
+  paragraphs: [
+    'Press each fabric, square up one end, and cut everything in the cutting chart.' +
+      (onQuilt.length > 0
+        ? ' Do this first, while the cloth has its full width, and keep the rest for the appliqué.'
+        : ''),
+  ],
+});
+
 export const tracing = (plan: Plan): Step => ({
   title: 'Trace or print the templates',
   paragraphs: [
     'Lay fusible web over the tracing guide, paper side up, and trace each template with its number and fabric letter. ' +
-      'A dashed edge tucks under another piece; it is cut just like a solid one.',
+      'A dashed edge tucks under another piece or into a seam; it is cut just like a solid one.',
     'To skip tracing, print the tracing guide straight onto printable fusible sheets. Use an inkjet printer only: ' +
       'the heat of a laser printer or copier melts the glue.',
     plan.tracing.some(spansPages) &&
@@ -49,12 +60,13 @@ export function cutting({ onQuilt }: Plan): Step {
     title: 'Cut the appliqué pieces',
     paragraphs: [
       `Cut the templates apart, up to ${inches(ROUGH_CUT_MARGIN_IN)} outside their lines. Before you iron, lay out all ` +
-        'of one fabric’s templates on its wrong side, in rows, with their long sides running from selvage to selvage ' +
+        'of one fabric’s templates (Materials lists their pages) on its wrong side, in rows, with their long sides running from selvage to selvage ' +
         'where they fit. Start with those that need the deepest row, and fill the gaps with the rest.',
       joined.length > 0 &&
         `The cloth is too narrow for ${piecesByNumber(joined)}. First join lengths of it, as in the cutting chart.`,
       'Fuse them glue side down, with the heat and time that the maker of your web gives. Let them cool and cut on ' +
-        'the lines. Leave the paper on until you need each piece, so that it keeps its number.',
+        'the lines. Leave the paper on until you need each piece, so that it keeps its number. Where the number is printed ' +
+        'beside a small piece, pencil it on or keep the piece in a numbered envelope.',
     ],
   };
 }

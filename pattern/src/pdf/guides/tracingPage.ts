@@ -40,7 +40,7 @@ export function drawTracingPage(booklet: Booklet, page: TracingPage): void {
     ...HEADER,
     notes: [
       'Trace onto the paper side of fusible web, or print on inkjet fusible.',
-      `${CUT_ON_BOTH} A dashed edge tucks under another piece.`,
+      `${CUT_ON_BOTH} A dashed edge ends up covered.`,
     ],
   });
   for (const group of page.groups) drawGroup(booklet, group);

@@ -1,0 +1,47 @@
+import type { PlacedPiece } from '../quilt/placedPieces';
+import { LETTERS_CATEGORY, type Motif } from '../schema/motif';
+
+/** Every letter is a motif of its own, but a list of pieces reads better with all of them under one title. */
+export const listTitleOf = ({ category, title }: Motif): string =>
+  category === LETTERS_CATEGORY ? 'Lettering' : title;
+
+/** "1–3, 7". */
+export function numberList(numbers: readonly number[]): string {
+  const runs: [number, number][] = [];
+  for (const number of [...numbers].sort((a, b) => a - b)) {
+    const run = runs[runs.length - 1];
+    if (run?.[1] === number - 1) run[1] = number;
+    else runs.push([number, number]);
+  }
+  return runs.map(([first, last]) => (first === last ? `${first}` : `${first}–${last}`)).join(', ');
+}
+
+/** In alphabetical order, with "bough 1", "bough 2" and "bough 3" said as "bough 1–3". */
+function nameList(names: ReadonlySet<string>): string {
+  const entries: string[] = [];
+  const numbersByStem = new Map<string, number[]>();
+  for (const name of names) {
+    const [, stem, digits] = /^(.+) (\d+)$/.exec(name) ?? [];
+    if (stem) numbersByStem.set(stem, [...(numbersByStem.get(stem) ?? []), Number(digits)]);
+    else entries.push(name);
+  }
+  numbersByStem.forEach((numbers, stem) => entries.push(`${stem} ${numberList(numbers)}`));
+  return entries.sort().join(', ');
+}
+
+/** Such as "Great Blue Heron: beak, eye". */
+export function pieceUses(pieces: readonly PlacedPiece[]): string[] {
+  const namesByTitle = new Map<string, Set<string>>();
+  for (const { motif, piece } of pieces) {
+    const title = listTitleOf(motif);
+    let names = namesByTitle.get(title);
+    if (!names) namesByTitle.set(title, (names = new Set()));
+    names.add(piece.name);
+  }
+  const uses: string[] = [];
+  namesByTitle.forEach((names, title) => {
+    const list = nameList(names);
+    uses.push(list.toLowerCase() === title.toLowerCase() ? title : `${title}: ${list}`);
+  });
+  return uses;
+}
