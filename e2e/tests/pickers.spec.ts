@@ -123,6 +123,7 @@ test('Fabrics run light to dark, are found by name or SKU, and have a large prev
   const preview = await holdForPreview(phone, swatches(phone), 'Poppy Field');
   await expect(preview).toContainText(`${poppy?.sku}`);
   await expect(preview).toContainText(formatMoney(poppy?.pricePerYardCents ?? NaN));
+  await phone.expectAccessible();
   await phone.tap('Use this fabric');
   expect((await editor.saved()).backgroundFabricId).toBe('red');
 });

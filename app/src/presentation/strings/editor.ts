@@ -11,6 +11,10 @@ export function nameOfPieces(pieces: readonly PlacedPiece[]): string {
   return `${first.pieces[0].motif.title} group`;
 }
 
+/** "Red Fox: tail", or just "Letter H" for a motif of one piece. */
+export const nameOfPiece = ({ motif, piece }: PlacedPiece): string =>
+  motif.pieces.length > 1 ? `${motif.title}: ${piece.name}` : motif.title;
+
 export const editorStrings = {
   title: 'Editor',
   saveState: { saving: 'Saving…', failed: 'Not saved' },
@@ -69,7 +73,7 @@ export const editorStrings = {
     flipH: ['Flip horizontally', 'Flip H'],
     flipV: ['Flip vertically', 'Flip V'],
     forward: ['Bring forward', 'Forward'],
-    back: ['Send back', 'Back'],
+    back: ['Send back', 'Backward'],
     duplicate: ['Duplicate'],
     remove: ['Delete'],
     toFront: ['To front'],

@@ -14,7 +14,7 @@ export const panelStrings = {
   },
   borders: {
     title: 'Borders',
-    subtitle: 'From the block outward',
+    subtitle: 'Inches wide, inner one first',
     add: 'Add border',
     empty: 'Borders frame the block and add to the finished size. Motifs can overlap them.',
     width: (name: string) => `${name} width`,
@@ -25,7 +25,7 @@ export const panelStrings = {
   },
   layers: {
     title: 'Layers',
-    subtitle: 'Front to back. Tap one for its pieces.',
+    subtitle: 'Front first. Tap for pieces.',
     borders: 'Borders',
     raise: (name: string) => `Move ${name} up`,
     lower: (name: string) => `Move ${name} down`,
@@ -33,7 +33,7 @@ export const panelStrings = {
   },
   palette: {
     title: 'Palette',
-    subtitle: 'Tap a fabric to see where it is',
+    subtitle: 'Tap one to find it',
     swap: 'Swap',
     swapNamed: (name: string) => `Swap ${name}`,
   },

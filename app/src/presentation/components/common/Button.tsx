@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, size, space, type Tone } from '../../theme';
+import { BAR_TEXT_SCALE, colors, radius, size, space, type Tone } from '../../theme';
 import Icon, { type IconGlyph } from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -50,7 +50,13 @@ export default function Button(props: ButtonProps): ReactElement {
       ) : (
         icon && <Icon icon={icon} tone={tone} size={20} filled={selected} />
       )}
-      <Text variant={compact ? 'label' : 'strong'} tone={tone} centered style={styles.label}>
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        tone={tone}
+        centered
+        maxFontSizeMultiplier={compact ? BAR_TEXT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tappable>

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContainerSize } from '../../hooks/useContainerSize';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, space } from '../../theme';
 
 type Passed = 'onEndReached' | 'ListHeaderComponent' | 'ListFooterComponent';
@@ -18,6 +19,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, Passed> {
 
 const CARD_WIDTH = 230;
 const WIDE_CARD_WIDTH = 340;
+/** On a phone held sideways, a card of full width would be taller than the list. */
+const SHORT_SCREEN_SHARE = 0.65;
 const LARGE_TEXT = 1.5;
 const HALF_GAP = space.md / 2;
 
@@ -26,13 +29,14 @@ export default function CardGrid<Item>(props: Props<Item>): ReactElement {
   const { items, keyOf, renderCard, wide, refreshing = false, onRefresh, ...list } = props;
   const [container, onLayout] = useContainerSize();
   const roomy = useWindowDimensions().fontScale >= LARGE_TEXT || wide;
+  const cardWidth = (roomy ? WIDE_CARD_WIDTH : CARD_WIDTH) * (useIsShortScreen() ? SHORT_SCREEN_SHARE : 1);
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {container && (
         <FlashList
           data={items}
           keyExtractor={keyOf}
-          numColumns={Math.max(roomy ? 1 : 2, Math.floor(container.width / (roomy ? WIDE_CARD_WIDTH : CARD_WIDTH)))}
+          numColumns={Math.max(roomy ? 1 : 2, Math.floor(container.width / cardWidth))}
           renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={

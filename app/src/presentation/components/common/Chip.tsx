@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { colors, radius, size, space } from '../../theme';
+import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../theme';
 import Tappable from './Tappable';
 import Text from './Text';
 import { toggledProps } from './toggledProps';
@@ -11,10 +11,11 @@ interface Props {
   readonly selected?: boolean;
   /** A colour dot or small icon. */
   readonly leading?: ReactNode;
+  readonly inBar?: boolean;
   readonly onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export default function Chip({ label, onPress, selected, leading, onLayout }: Props): ReactElement {
+export default function Chip({ label, onPress, selected, leading, inBar, onLayout }: Props): ReactElement {
   return (
     <Tappable
       aria-label={label}
@@ -24,7 +25,11 @@ export default function Chip({ label, onPress, selected, leading, onLayout }: Pr
       style={[styles.chip, selected && styles.selected]}
     >
       {leading}
-      <Text variant="label" tone={selected ? 'accent' : 'muted'}>
+      <Text
+        variant="label"
+        tone={selected ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+      >
         {label}
       </Text>
     </Tappable>

@@ -35,6 +35,7 @@ export default function ChipRow<Value>({ label, options, value, onChange, wrap }
           key={option.label}
           label={option.label}
           leading={option.leading}
+          inBar={!wrap}
           selected={option.value === value}
           onPress={() => {
             reveal(option.value, true);

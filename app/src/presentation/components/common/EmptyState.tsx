@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { space } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
@@ -16,12 +17,9 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-/** A phone on its side has room only for the words and the button. */
-const LEAST_HEIGHT_FOR_PATCH = 500;
-
 /** A stitched patch, a sentence and the next thing to do, centred in whatever space there is. */
 export default function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
-  const roomy = useWindowDimensions().height >= LEAST_HEIGHT_FOR_PATCH;
+  const roomy = !useIsShortScreen();
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
       {roomy && (

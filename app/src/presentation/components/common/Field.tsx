@@ -1,4 +1,4 @@
-import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -23,6 +23,8 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   readonly icon?: IconGlyph;
   /** A unit, such as "in". */
   readonly suffix?: string;
+  /** A button inside each end of the box, with the text centred between them. */
+  readonly ends?: readonly [ReactNode, ReactNode];
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<TextInput>;
 }
@@ -34,7 +36,7 @@ const SELECTION_COLORS = Platform.select<TextInputProps>({
 });
 
 export default function Field(props: FieldProps): ReactElement {
-  const { label, hideLabel, error, hint, icon, suffix, style, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, error, hint, icon, suffix, ends, style, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const frame = useRef<View>(null);
   const focusedField = useContext(FocusedFieldContext);
@@ -47,7 +49,10 @@ export default function Field(props: FieldProps): ReactElement {
           {label}
         </Text>
       )}
-      <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
+      <View
+        style={[styles.box, ends && styles.tight, focused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        {ends?.[0]}
         {icon && <Icon icon={icon} tone="muted" size={size.iconSmall} />}
         <TextInput
           aria-label={label}
@@ -67,10 +72,11 @@ export default function Field(props: FieldProps): ReactElement {
             if (focusedField.current === frame.current) focusedField.current = null;
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, ends && styles.centered, input.multiline && styles.multiline]}
           {...input}
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}
+        {ends?.[1]}
       </View>
       {note ? (
         <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'}>
@@ -93,6 +99,8 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  tight: { gap: 0, paddingHorizontal: 0 },
+  centered: { textAlign: 'center' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   // No line height: on iOS it pushes a single line off centre. The box shows focus, so the input needs no ring.

@@ -28,7 +28,12 @@ export default function Header({ title, subtitle, actions }: HeaderProps): React
         <IconButton icon={ArrowLeft} label={commonStrings.back} onPress={navigation.goBack} />
       )}
       <View style={styles.words}>
-        <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text
+          role="heading"
+          variant={actions && !inTabs ? 'heading' : 'title'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -8,10 +8,11 @@ interface Props extends TextProps {
   readonly centered?: boolean;
 }
 
-export default function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: Props): ReactElement {
+export default function Text(props: Props): ReactElement {
+  const { variant = 'body', tone = 'text', centered, maxFontSizeMultiplier = 2, style, ...rest } = props;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles[variant], { color: colors[tone] }, centered && styles.centered, style]}
       {...rest}
     />

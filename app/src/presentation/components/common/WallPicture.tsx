@@ -2,6 +2,7 @@ import { Image, type ImageSource } from 'expo-image';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius } from '../../theme';
+import Mark from './Mark';
 
 interface Props {
   readonly source: ImageSource | null;
@@ -27,15 +28,22 @@ function useRetryKey(): [number, () => void] {
   return [attempt, () => setFailedAttempt(attempt)];
 }
 
-/** A whole quilt, never cropped, on a square of design wall. */
+/** A whole quilt, never cropped, on a square of design wall. The mark stands in until it has loaded. */
 export default function WallPicture({ source, label = '', small, style, children }: Props): ReactElement {
   const [retryKey, onError] = useRetryKey();
+  const [loadedUri, setLoadedUri] = useState<string>();
   return (
     <View aria-hidden={label === ''} style={[styles.wall, small && styles.small, style]}>
+      {(!source || source.uri !== loadedUri) && (
+        <View style={styles.waiting}>
+          <Mark size={small ? 28 : 48} />
+        </View>
+      )}
       {source && (
         <Image
           key={retryKey}
           source={source}
+          onLoad={() => setLoadedUri(source.uri)}
           onError={onError}
           recyclingKey={source.uri}
           // A picture that needs a token is private, and should not outlast its account on the disk.
@@ -53,5 +61,6 @@ export default function WallPicture({ source, label = '', small, style, children
 const styles = StyleSheet.create({
   wall: { aspectRatio: 1, overflow: 'hidden', backgroundColor: colors.wall },
   small: { width: 68, borderRadius: radius.chip },
+  waiting: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', opacity: 0.25 },
   picture: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { borderRings, type Design } from '@pressleaf/core';
 import { pickedPiece, type EditorState } from '../../store/editorStore';
-import { editorStrings, nameOfPieces } from '../../strings/editor';
+import { editorStrings, nameOfPiece, nameOfPieces } from '../../strings/editor';
 import { panelStrings } from '../../strings/editorPanels';
 
 const { parts } = editorStrings;
@@ -23,7 +23,7 @@ export function selectionName(state: EditorState): string {
       return catalog.fabric(selection.fabricId)?.name ?? panelStrings.info.unknownFabric;
     case 'objects': {
       const picked = selected.length > 1 ? pickedPiece(state) : undefined;
-      return picked ? `${picked.motif.title}: ${picked.piece.name}` : nameOfPieces(selected);
+      return picked ? nameOfPiece(picked) : nameOfPieces(selected);
     }
   }
 }

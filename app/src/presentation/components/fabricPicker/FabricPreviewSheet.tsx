@@ -25,7 +25,7 @@ export default function FabricPreviewSheet({ fabric, onUse, onClose }: Props): R
     <Sheet title={fabric.name} onClose={onClose} footer={<Button label={fabricStrings.use} onPress={onUse} />}>
       <PreviewLayout
         pictureLabel={fabric.name}
-        picture={<Image source={tile} alt={fabric.name} style={StyleSheet.absoluteFill} />}
+        picture={<Image source={tile} accessibilityLabel={fabric.name} style={StyleSheet.absoluteFill} />}
       >
         {fabric.discontinued && (
           <>

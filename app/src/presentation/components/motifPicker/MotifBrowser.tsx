@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import type { ListedMotif } from '../../../data/catalog';
 import { motifIndex } from '../../../data/catalog/search';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { usePickerStore } from '../../store/pickerStore';
 import { motifStrings } from '../../strings/pickers';
 import { space } from '../../theme';
@@ -30,11 +31,11 @@ const useBookmark = create<Bookmark>(() => ({ query: '' }));
 
 const LEAST_TILE_SIDE = 90;
 const WIDE_SCREEN = 380;
-const SHORT_SCREEN = 500;
 
 export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement {
   const { motifs } = useCatalog();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const short = useIsShortScreen();
   const recentIds = usePickerStore(state => state.recentMotifIds);
   const starredIds = usePickerStore(state => state.starredMotifIds);
   const chosenShelf = useBookmark(bookmark => bookmark.shelf);
@@ -55,7 +56,7 @@ export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement
   return (
     <>
       <PickerBar
-        compact={height < SHORT_SCREEN}
+        compact={short}
         searchLabel={motifStrings.search}
         query={query}
         onQuery={typed => useBookmark.setState({ query: typed, place: undefined })}

@@ -60,7 +60,7 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
       >
         {motif.title}
       </Text>
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={TILE_TEXT_SCALE}>
         {motifStrings.pieces(motif.pieceCount)}
       </Text>
     </PickerTile>

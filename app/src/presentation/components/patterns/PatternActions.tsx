@@ -10,6 +10,7 @@ import { exportCutFiles, mailPattern, savePattern } from '../../../data/patterns
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
 import { showFailure, showToast } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
+import { space } from '../../theme';
 import IconButton from '../common/IconButton';
 
 export default function PatternActions({ pattern }: { readonly pattern: ShelvedPattern }): ReactElement {
@@ -52,6 +53,6 @@ export default function PatternActions({ pattern }: { readonly pattern: ShelvedP
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'flex-start' },
+  actions: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,10 +9,10 @@ import { useUser } from '../../hooks/useUser';
 import { patternStrings } from '../../strings/patterns';
 import Card from '../common/Card';
 import FailureNotice from '../common/FailureNotice';
-import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Loaded from '../common/Loaded';
 import Screen from '../common/Screen';
+import CostLine from './CostLine';
 import MakingFooter from './MakingFooter';
 import { usePatternMaking } from './usePatternMaking';
 
@@ -46,26 +46,32 @@ export default function PatternCheckout<Quilt>(props: Props<Quilt>): ReactElemen
       title={title}
       subtitle={subtitle}
       scroll
-      footer={quilt.data !== undefined && <MakingFooter action={action} making={making} />}
+      footer={
+        quilt.data !== undefined && (
+          <>
+            <CostLine
+              icon={quote.data?.cost === 'pass' ? Ticket : Gem}
+              price={price}
+              note={user ? balance : cost.guest}
+            />
+            <MakingFooter action={action} making={making} />
+          </>
+        )
+      }
     >
       <Loaded from={quilt}>
         {loaded => (
           <>
             {!making.error && !quilt.error && <FailureNotice error={quote.error} onRetry={quote.refetch} />}
             {renderSummary(loaded)}
+            {renderOptions?.(making.working)}
             <Card rows>
-              <ListRow
-                leading={<Icon icon={quote.data?.cost === 'pass' ? Ticket : Gem} tone="accent" />}
-                title={price}
-                subtitle={user ? balance : cost.guest}
-              />
               <ListRow
                 icon={FileText}
                 title={contents.title(papers[user?.paper ?? 'letter'])}
                 subtitle={contents.subtitle}
               />
             </Card>
-            {renderOptions?.(making.working)}
           </>
         )}
       </Loaded>

@@ -1,7 +1,7 @@
 import { blockSideSchema, typedInches } from '@pressleaf/core';
 import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { designStrings } from '../../strings/designs';
 import { space } from '../../theme';
 import FormField from '../common/FormField';
@@ -13,6 +13,8 @@ export const SIZE_KEYBOARD = {
   selectTextOnFocus: true,
 } as const satisfies TextInputProps;
 
+const LABEL_WIDTH = 100;
+
 export const blockSizeShape = { widthIn: typedInches(blockSideSchema), heightIn: typedInches(blockSideSchema) };
 
 interface Props<Typed extends Record<keyof typeof blockSizeShape, string>, Parsed> {
@@ -23,6 +25,8 @@ interface Props<Typed extends Record<keyof typeof blockSizeShape, string>, Parse
 export default function BlockSizeFields<Typed extends Record<keyof typeof blockSizeShape, string>, Parsed>({
   control,
 }: Props<Typed, Parsed>): ReactElement {
+  // With large text the two stack, before a label would wrap and put them out of line.
+  const flexBasis = LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.pair}>
       {(['widthIn', 'heightIn'] as const).map(side => (
@@ -33,11 +37,14 @@ export default function BlockSizeFields<Typed extends Record<keyof typeof blockS
           name={side as FieldPath<Typed>}
           label={designStrings.sides[side]}
           suffix={designStrings.inches}
-          style={styles.side}
+          style={[styles.side, { flexBasis }]}
         />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: space.md }, side: { flex: 1 } });
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  side: { flexGrow: 1, flexShrink: 1 },
+});

@@ -13,11 +13,13 @@ import ThumbnailMaker from '../../components/myDesigns/ThumbnailMaker';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useSyncNow } from '../../components/sync/useSync';
 import { useDesignSummaries } from '../../hooks/useDesigns';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { designStrings as strings } from '../../strings/designs';
 
 export default function MyDesignsScreen(): ReactElement {
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const short = useIsShortScreen();
   const summaries = useDesignSummaries();
   const [menuId, setMenuId] = useState<string | null>(null);
   const menuSummary = summaries.find(summary => summary.id === menuId);
@@ -35,7 +37,11 @@ export default function MyDesignsScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={strings.title} footer={<Button {...create} />}>
+    <Screen
+      title={strings.title}
+      actions={short && <Button compact {...create} />}
+      footer={!short && <Button {...create} />}
+    >
       <SaveFailureNotice />
       <SyncNotice />
       <CardGrid

@@ -8,6 +8,7 @@ import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
 import PatternActions from '../../components/patterns/PatternActions';
 import PatternPages from '../../components/patterns/PatternPages';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSource } from '../../hooks/useSource';
 import { showFailure } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
@@ -20,6 +21,8 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
   const opening = useSource(source);
   const pattern = opening.data;
   const [unreadable, setUnreadable] = useState(false);
+  const short = useIsShortScreen();
+  const actions = pattern && <PatternActions pattern={pattern} />;
 
   const onError = useCallback((error: unknown) => {
     reportError(error);
@@ -36,7 +39,8 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
     <Screen
       title={pattern?.name ?? viewer.title}
       subtitle={pattern && viewer.printHint(papers[pattern.paper])}
-      footer={pattern && <PatternActions pattern={pattern} />}
+      actions={short && actions}
+      footer={!short && actions}
     >
       <Loaded from={opening} edgeToEdge>
         {({ localPath }) =>

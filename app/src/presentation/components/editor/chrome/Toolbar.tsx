@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isLocked, useEditor, type EditorProps, type EditorState } from '../../../store/editorStore';
 import { colors, space } from '../../../theme';
 import { back, duplicate, flipH, flipV, forward, remove, unlock } from '../tools/objectTools';
@@ -37,11 +37,9 @@ export interface ToolbarProps extends EditorProps {
 
 export default function Toolbar({ editor, beside, width }: ToolbarProps): ReactElement {
   const rows = useEditor(editor, rowsFor);
-  // Equal columns where the labels allow. On the narrowest phones each takes what it needs.
-  const inRow = useMemo(
-    () => [styles.tool, width >= ROOMY_WIDTH && { minWidth: Math.min(width / 6 - 1, 96) }],
-    [width],
-  );
+  // Equal columns where the labels allow. On the narrowest phones, or with large text, each takes what it needs.
+  const roomy = width / useWindowDimensions().fontScale >= ROOMY_WIDTH;
+  const inRow = useMemo(() => [styles.tool, roomy && { minWidth: Math.min(width / 6 - 1, 96) }], [roomy, width]);
   const buttons = (tools: readonly Tool[]): ReactElement[] =>
     tools.map(tool => <ToolButton key={tool.name} editor={editor} tool={tool} style={beside ? styles.cell : inRow} />);
   if (beside) return <ScrollView contentContainerStyle={styles.grid}>{buttons(rows.flat())}</ScrollView>;
@@ -67,6 +65,6 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, borderTopWidth: 1, borderTopColor: colors.border },
   tools: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxs, paddingVertical: space.xs },
   tool: { flexGrow: 1, maxWidth: 96, paddingHorizontal: space.xxs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.sm, rowGap: space.sm },
-  cell: { width: '33.3%', paddingVertical: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
+  cell: { width: '33.3%', minHeight: 56 },
 });

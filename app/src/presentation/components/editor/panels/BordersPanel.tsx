@@ -67,10 +67,12 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
     }));
   return (
     <View style={styles.row}>
-      <Tappable aria-label={strings.fabric(name)} onPress={chooseFabric}>
-        <FabricSwatch fabricId={fabricId} size={size.control} />
+      <Tappable aria-label={strings.fabric(name)} onPress={chooseFabric} style={styles.swatch}>
+        <FabricSwatch fabricId={fabricId} size={size.target} />
       </Tappable>
-      <NudgeField hideLabel label={strings.width(name)} measure={BORDER_WIDTH} value={widthIn} onChange={resize} />
+      <View style={styles.width}>
+        <NudgeField hideLabel label={strings.width(name)} measure={BORDER_WIDTH} value={widthIn} onChange={resize} />
+      </View>
       <View style={styles.buttons}>
         <IconButton
           icon={ChevronUp}
@@ -104,6 +106,8 @@ export default function BordersPanel({ editor }: EditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', marginRight: -space.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -space.xs, marginRight: -space.lg },
+  swatch: { minHeight: size.control, justifyContent: 'center', marginRight: space.xs },
+  width: { flex: 1, maxWidth: 200, flexDirection: 'row' },
   buttons: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

@@ -1,18 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../theme';
+import { size, space } from '../../../theme';
 
-/** Nudge fields, as many to a row as fit. */
+/** Nudge fields, two to a row. */
 export default function FieldGrid({ children }: { readonly children: ReactNode }): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, field => (
+        <View style={styles.cell}>{field}</View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   grid: {
+    maxWidth: size.column,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: space.md,
-    marginHorizontal: -space.sm,
+    rowGap: space.sm,
+    marginHorizontal: -space.xs,
   },
+  cell: { width: '50%', flexDirection: 'row', paddingHorizontal: space.xs },
 });

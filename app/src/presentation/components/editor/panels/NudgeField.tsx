@@ -6,7 +6,7 @@ import type { z } from 'zod';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { showToast } from '../../../store/toastStore';
 import { panelStrings } from '../../../strings/editorPanels';
-import { space } from '../../../theme';
+import { BAR_TEXT_SCALE, space } from '../../../theme';
 import Field from '../../common/Field';
 import IconButton from '../../common/IconButton';
 import Text from '../../common/Text';
@@ -36,6 +36,14 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   const unsent = useRef<(() => string | undefined) | null>(null);
   useAnnouncement(error);
 
+  // Refused text must not hide a value that an undo or a drag has changed since.
+  const [lastValue, setLastValue] = useState(value);
+  if (!Object.is(value, lastValue)) {
+    setLastValue(value);
+    if (error) setTyped(null);
+    setError(undefined);
+  }
+
   const send = (text: string): string | undefined => {
     unsent.current = null;
     const parsed = measure.schema.safeParse(text);
@@ -45,7 +53,8 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
     return refusal;
   };
   const nudge = (direction: 1 | -1): void => {
-    const steps = direction * (Math.floor((direction * value) / measure.step + 0.1) + 1);
+    const from = (typed === null ? undefined : measure.schema.safeParse(typed).data) ?? value;
+    const steps = direction * (Math.floor((direction * from) / measure.step + 0.1) + 1);
     setTyped(null);
     send(String(steps * measure.step));
   };
@@ -61,30 +70,29 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   return (
     <View style={styles.field}>
       {!hideLabel && (
-        <Text aria-hidden variant="label" tone="muted" centered>
+        <Text aria-hidden variant="label" tone="muted" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {measure.unit ? `${label} (${measure.unit})` : label}
         </Text>
       )}
-      <View style={styles.controls}>
-        <IconButton icon={Minus} label={panelStrings.less(label)} onPress={() => nudge(-1)} />
-        <Field
-          {...SIZE_KEYBOARD}
-          hideLabel
-          label={label}
-          value={typed ?? measure.format(value)}
-          suffix={hideLabel ? measure.unit : undefined}
-          returnKeyType="done"
-          onChangeText={text => {
-            setTyped(text);
-            unsent.current = () => send(text);
-          }}
-          onBlur={() => unsent.current?.()}
-          style={styles.input}
-        />
-        <IconButton icon={Plus} label={panelStrings.more(label)} onPress={() => nudge(1)} />
-      </View>
+      <Field
+        {...SIZE_KEYBOARD}
+        hideLabel
+        label={label}
+        value={typed ?? measure.format(value)}
+        ends={[
+          <IconButton key="less" icon={Minus} label={panelStrings.less(label)} onPress={() => nudge(-1)} />,
+          <IconButton key="more" icon={Plus} label={panelStrings.more(label)} onPress={() => nudge(1)} />,
+        ]}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        returnKeyType="done"
+        onChangeText={text => {
+          setTyped(text);
+          unsent.current = () => send(text);
+        }}
+        onBlur={() => unsent.current?.()}
+      />
       {error ? (
-        <Text role="alert" variant="small" tone="danger" centered>
+        <Text role="alert" variant="small" tone="danger" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {error}
         </Text>
       ) : null}
@@ -92,8 +100,4 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   );
 }
 
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 160, maxWidth: 200, gap: space.xxs },
-  controls: { flexDirection: 'row', alignItems: 'center' },
-  input: { flex: 1 },
-});
+const styles = StyleSheet.create({ field: { flex: 1, gap: space.xxs } });

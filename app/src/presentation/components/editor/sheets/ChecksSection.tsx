@@ -11,6 +11,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { commonStrings } from '../../../strings/common';
+import { nameOfPiece } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size } from '../../../theme';
 import Button from '../../common/Button';
@@ -72,11 +73,7 @@ export default function ChecksSection({ stage, design }: StageProps & { readonly
         return (
           <Notice key={fault} title={strings.faultCount(title, pieces.length)} message={message}>
             {pieces.slice(0, LISTED).map(piece => (
-              <ListRow
-                key={piece.placement.id}
-                title={`${piece.motif.title}: ${piece.piece.name}`}
-                onPress={() => showPiece(piece)}
-              />
+              <ListRow key={piece.placement.id} title={nameOfPiece(piece)} onPress={() => showPiece(piece)} />
             ))}
             {pieces.length > LISTED && (
               <Text variant="small" tone="muted">
