@@ -29,7 +29,7 @@ export const commonStrings = {
   cutOff: 'The download did not finish, so nothing was kept. Please try again.',
   discard: {
     title: 'Discard what you typed?',
-    message: 'It has not been sent.',
+    message: 'It will not be kept.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep typing',
   },

@@ -1,5 +1,5 @@
 import { designNameSchema, formatSize, newDesign, parseInches, type Size } from '@pressleaf/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { designStore } from '../../../data/designs';
@@ -12,6 +12,8 @@ import Screen from '../../components/common/Screen';
 import Text from '../../components/common/Text';
 import BackgroundChoice, { BACKGROUND_IDS } from '../../components/myDesigns/BackgroundChoice';
 import BlockSizeFields, { blockSizeShape } from '../../components/quilt/BlockSizeFields';
+import { useDesignSummary } from '../../hooks/useDesigns';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import { designStrings as strings } from '../../strings/designs';
 
@@ -29,6 +31,13 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
   const [id] = useState(newId);
   const [backgroundFabricId, setBackgroundFabricId] = useState<string>(BACKGROUND_IDS[0]);
   const [typedWidth, typedHeight] = form.watch(['widthIn', 'heightIn']).map(parseInches);
+  const created = useDesignSummary(id) !== undefined;
+  useDiscardGuard(form.watch('name').trim() !== '' && !created);
+  // Leaves only once the guard is down.
+  useEffect(() => {
+    if (created)
+      navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Editor', params: { designId: id } }] });
+  }, [created, id, navigation]);
 
   const fillSize = (size: Size): void => {
     for (const side of ['widthIn', 'heightIn'] as const)
@@ -38,7 +47,6 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
     if (designStore().summary(id)) return;
     designStore().create(newDesign({ id, name, blockWidthIn: widthIn, blockHeightIn: heightIn, backgroundFabricId }));
     Keyboard.dismiss();
-    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Editor', params: { designId: id } }] });
   });
 
   return (

@@ -1,4 +1,14 @@
-import { boxCenter, boxHeight, boxWidth, growBox, quiltBox, type Box, type Motion, type Point } from '@pressleaf/core';
+import {
+  boxCenter,
+  boxHeight,
+  boxWidth,
+  finishedSize,
+  growBox,
+  quiltBox,
+  type Box,
+  type Motion,
+  type Point,
+} from '@pressleaf/core';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 import type { Editor } from '../../../store/editorStore';
@@ -58,7 +68,10 @@ export class Stage {
 
   constructor(readonly editor: Editor) {
     editor.store.subscribe(({ design }, { design: before }) => {
-      if (design !== before && this.state.fitted) this.fit();
+      if (design === before) return;
+      // A quilt of another size may lie wholly outside a zoomed view.
+      const [now, was] = [finishedSize(design), finishedSize(before)];
+      if (this.state.fitted || now.widthIn !== was.widthIn || now.heightIn !== was.heightIn) this.fit();
     });
   }
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../../data/newId';
 import { useCatalog } from '../../../hooks/useCatalog';
+import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import type { EditorProps } from '../../../store/editorStore';
 import { stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
@@ -39,8 +40,11 @@ function LetteringForm({ editor, onClose, firstAlphabet }: Props & { readonly fi
     if (refused) setRefusal(refused);
     else onClose();
   };
+  const leave = async (): Promise<void> => {
+    if (text.trim() === '' || (await confirmDiscard())) onClose();
+  };
   return (
-    <>
+    <Sheet title={strings.title} onClose={leave} footer={<Button label={strings.add} onPress={add} />}>
       <View style={[styles.preview, { backgroundColor: painter(catalog)(design.backgroundFabricId).color }]}>
         <PiecesPicture pieces={placedPieces(preview, catalog)} width="100%" height={PREVIEW_HEIGHT} />
       </View>
@@ -63,18 +67,13 @@ function LetteringForm({ editor, onClose, firstAlphabet }: Props & { readonly fi
         value={alphabet}
         onChange={setAlphabet}
       />
-      <Button label={strings.add} onPress={add} />
-    </>
+    </Sheet>
   );
 }
 
-export default function LetteringSheet(props: Props): ReactElement {
+export default function LetteringSheet(props: Props): ReactElement | undefined {
   const [firstAlphabet] = useCatalog().alphabets;
-  return (
-    <Sheet title={strings.title} onClose={props.onClose}>
-      {firstAlphabet && <LetteringForm {...props} firstAlphabet={firstAlphabet} />}
-    </Sheet>
-  );
+  return firstAlphabet && <LetteringForm {...props} firstAlphabet={firstAlphabet} />;
 }
 
 const styles = StyleSheet.create({ preview: { padding: space.lg, borderRadius: radius.card } });

@@ -21,7 +21,7 @@ import { canChangeSelection, type Tool } from './tool';
 const panelTool = (name: PanelName & ToolName, icon: IconGlyph): Tool => ({
   name,
   icon,
-  run: editor => editor.arrange({ panel: name }),
+  run: editor => editor.arrange({ panel: name, mode: editor.state.mode === 'pick' ? 'pick' : 'edit' }),
 });
 
 const sheetTool = (name: SheetName & ToolName, icon: IconGlyph): Tool => ({

@@ -1,0 +1,42 @@
+import type { Locator } from '@playwright/test';
+import { expect, test } from '../support/editorFixtures';
+import { foxQuilt, openGeneratePattern } from '../support/quilts';
+import { spotOn } from '../support/scenes';
+
+const SCREENS = { narrow: { width: 320, height: 568 }, sideways: { width: 667, height: 375 } };
+
+const expectWhollyInView = (locator: Locator) => expect(locator).toBeInViewport({ ratio: 0.99 });
+
+for (const [name, viewport] of Object.entries(SCREENS)) {
+  test.describe(`On a ${name} phone`, () => {
+    test.use({ viewport });
+
+    test('the cost is in view with Generate, and a design’s name with its picture', async ({ phone }) => {
+      await openGeneratePattern(phone, { gems: 2 });
+      await expectWhollyInView(phone.text(/^1 pattern gem$/));
+      await expectWhollyInView(phone.button('Generate'));
+      await phone.tap('Back');
+      await phone.tap('Back');
+      await expectWhollyInView(phone.button('New Design'));
+      await expectWhollyInView(phone.text('Fox at Dawn'));
+    });
+
+    test('the editor’s fields and buttons show without scrolling', async ({ phone, editor }) => {
+      const design = foxQuilt();
+      await editor.load(design);
+      await expect(phone.button('Layers')).toBeInViewport();
+      await phone.tap('Lettering');
+      await expectWhollyInView(phone.button('Add lettering'));
+      for (const button of ['Close', 'Borders', 'Add border']) await phone.tap(button);
+      for (const button of ['Border 1 fabric', 'Remove Border 2', 'Add border'])
+        await expectWhollyInView(phone.button(button));
+      await phone.tap('Done');
+      await editor.tapAt(spotOn(design));
+      await phone.tap('Adjust');
+      for (const field of ['Width', 'Height', 'Center from left', 'Center from top']) {
+        await expectWhollyInView(phone.field(field));
+        expect(await phone.field(field).evaluate(input => input.scrollWidth - input.clientWidth)).toBe(0);
+      }
+    });
+  });
+}
