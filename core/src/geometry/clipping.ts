@@ -5,9 +5,10 @@ import type { Region } from './region';
 const STEPS_PER_UNIT = 10_000;
 const { NonZero, EvenOdd } = clipper.FillRule;
 
+// Clipper's own points have a z, and it runs faster when all points are of one shape.
 const toPaths = (region: Region): clipper.Paths64 =>
   region.map(ring =>
-    ring.map(({ x, y }) => ({ x: Math.round(x * STEPS_PER_UNIT), y: Math.round(y * STEPS_PER_UNIT) })),
+    ring.map(({ x, y }) => ({ x: Math.round(x * STEPS_PER_UNIT), y: Math.round(y * STEPS_PER_UNIT), z: 0 })),
   );
 
 const toRegion = (paths: clipper.Paths64): Region =>
@@ -22,8 +23,12 @@ export const intersect = (a: Region, b: Region): Region => toRegion(clipper.inte
 
 export const subtract = (a: Region, b: Region): Region => toRegion(clipper.difference(toPaths(a), toPaths(b), NonZero));
 
+// The integer version gives the same points at a quilt's sizes, but slowly, through BigInt.
+const simplified = (paths: clipper.Paths64, steps: number): Region =>
+  toRegion(clipper.Clipper.simplifyPathsD(paths, steps));
+
 export const simplify = (region: Region, tolerance: number): Region =>
-  toRegion(clipper.Clipper.simplifyPaths(toPaths(region), tolerance * STEPS_PER_UNIT));
+  simplified(toPaths(region), tolerance * STEPS_PER_UNIT);
 
 /** Grows a region with round corners, or shrinks it by a negative distance. */
 export function offset(region: Region, distance: number, tolerance = 0.002): Region {
@@ -38,7 +43,7 @@ export function offset(region: Region, distance: number, tolerance = 0.002): Reg
     2,
     steps,
   );
-  return toRegion(clipper.Clipper.simplifyPaths(grown, steps / 2));
+  return simplified(grown, steps / 2);
 }
 
 /** Each separate outline, followed by its holes. */

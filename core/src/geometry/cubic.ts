@@ -1,15 +1,20 @@
 import { distance, type Point } from './point';
 import type { Ring } from './region';
+import { vertexAt } from './vertices';
 
 export type Cubic = readonly [start: Point, first: Point, second: Point, end: Point];
 
+/** A least-squares problem in two unknowns: a for the first handle, b for the second. */
+type NormalEquations = Record<'aa' | 'ab' | 'bb' | 'aMiss' | 'bMiss', number>;
+
 const SAMPLES = 24;
+const SAMPLED_AT = Array.from({ length: SAMPLES + 1 }, (_, step) => step / SAMPLES);
 /** Keeps a handle still when moving it would hardly change the curve. */
 const DAMPING = 1e-4;
 /** As a share of the chord. A shorter handle would put a kink beside its anchor. */
 const HANDLE = { min: 0.1, max: 1.2 };
 
-function pointOn([a, b, c, d]: Cubic, t: number): Point {
+function pointOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): Point {
   const u = 1 - t;
   return {
     x: u * u * (u * a.x + 3 * t * b.x) + t * t * (3 * u * c.x + t * d.x),
@@ -17,8 +22,7 @@ function pointOn([a, b, c, d]: Cubic, t: number): Point {
   };
 }
 
-export const sampleCubic = (cubic: Cubic): Ring =>
-  Array.from({ length: SAMPLES + 1 }, (_, step) => pointOn(cubic, step / SAMPLES));
+export const sampleCubic = (cubic: Cubic): Ring => SAMPLED_AT.map(t => pointOn(cubic, t));
 
 /** The unit vector from one point toward another. */
 export function direction(from: Point, to: Point): Point {
@@ -26,11 +30,56 @@ export function direction(from: Point, to: Point): Point {
   return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
 }
 
+const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
+const times = ({ x, y }: Point, factor: number): Point => ({ x: x * factor, y: y * factor });
+const along = (from: Point, way: Point, length: number): Point => ({
+  x: from.x + way.x * length,
+  y: from.y + way.y * length,
+});
+
+/** Schneider's first guess: least-squares lengths for handles that point `out` from the start and `back` from the end. */
+export function roughCubic(points: Ring, out: Point, back: Point): Cubic {
+  const start = vertexAt(points, 0);
+  const end = vertexAt(points, -1);
+  let length = 0;
+  const travelled = points.map((point, index) => (length += distance(vertexAt(points, Math.max(0, index - 1)), point)));
+  const sum = { aa: 0, ab: 0, bb: 0, aMiss: 0, bMiss: 0 };
+  points.forEach((point, index) => {
+    const t = (travelled[index] ?? 0) / length;
+    const a = times(out, 3 * t * ((1 - t) * (1 - t)));
+    const b = times(back, 3 * (1 - t) * (t * t));
+    const onChord = pointOn([start, start, end, end], t);
+    const miss = { x: point.x - onChord.x, y: point.y - onChord.y };
+    sum.aa += dot(a, a);
+    sum.ab += dot(a, b);
+    sum.bb += dot(b, b);
+    sum.aMiss += dot(a, miss);
+    sum.bMiss += dot(b, miss);
+  });
+  const chord = distance(start, end);
+  const { a, b } = solve(sum);
+  const isSound = Number.isFinite(a + b) && Math.min(a, b) >= 1e-6 * chord;
+  return [start, along(start, out, isSound ? a : chord / 3), along(end, back, isSound ? b : chord / 3), end];
+}
+
+function solve({ aa, ab, bb, aMiss, bMiss }: NormalEquations): { a: number; b: number } {
+  const determinant = aa * bb - ab * ab;
+  return { a: (aMiss * bb - bMiss * ab) / determinant, b: (bMiss * aa - aMiss * ab) / determinant };
+}
+
 function nearestParameter(cubic: Cubic, samples: Ring, target: Point): number {
-  const gaps = samples.map(({ x, y }) => (x - target.x) ** 2 + (y - target.y) ** 2);
-  const t = gaps.indexOf(Math.min(...gaps)) / SAMPLES;
-  const [here, ahead] = [pointOn(cubic, t), pointOn(cubic, t + 0.01)];
-  const [dx, dy] = [ahead.x - here.x, ahead.y - here.y];
+  let t = 0;
+  for (let step = 0, least = Infinity; step <= SAMPLES; step++) {
+    const { x, y } = vertexAt(samples, step);
+    const gap = (x - target.x) * (x - target.x) + (y - target.y) * (y - target.y);
+    if (gap >= least) continue;
+    least = gap;
+    t = step / SAMPLES;
+  }
+  const here = pointOn(cubic, t);
+  const ahead = pointOn(cubic, t + 0.01);
+  const dx = ahead.x - here.x;
+  const dy = ahead.y - here.y;
   return t + (0.01 * ((target.x - here.x) * dx + (target.y - here.y) * dy)) / (dx * dx + dy * dy || 1);
 }
 
@@ -53,16 +102,11 @@ export function tightenCubic(cubic: Cubic, targets: Ring): Cubic {
     sum.aMiss += a * miss;
     sum.bMiss += b * miss;
   }
-  const determinant = sum.aa * sum.bb - sum.ab ** 2;
+  const change = solve(sum);
   const chord = distance(start, end);
   const lengthen = (anchor: Point, control: Point, way: Point, by: number): Point => {
     const length = Math.max(HANDLE.min * chord, Math.min(HANDLE.max * chord, distance(anchor, control) + by));
-    return { x: anchor.x + way.x * length, y: anchor.y + way.y * length };
+    return along(anchor, way, length);
   };
-  return [
-    start,
-    lengthen(start, first, out, (sum.aMiss * sum.bb - sum.bMiss * sum.ab) / determinant),
-    lengthen(end, second, back, (sum.bMiss * sum.aa - sum.aMiss * sum.ab) / determinant),
-    end,
-  ];
+  return [start, lengthen(start, first, out, change.a), lengthen(end, second, back, change.b), end];
 }

@@ -1,11 +1,8 @@
-import { createTangent, fitCubic } from 'fit-curve';
 import { simplify } from './clipping';
-import { sampleCubic, tightenCubic, type Cubic } from './cubic';
+import { direction, roughCubic, sampleCubic, tightenCubic, type Cubic } from './cubic';
 import { distance, distanceToSegment, type Point } from './point';
 import type { Region, Ring } from './region';
 import { turnAt, vertexAt } from './vertices';
-
-type Pair = [number, number];
 
 /** A line has no controls. */
 interface Segment {
@@ -25,9 +22,6 @@ const TIGHTENING_STEPS = 3;
 const HOPELESS = 2.5;
 /** A handle this long keeps its direction well enough with one decimal fewer. */
 const LONG_HANDLE_IN = { smooth: 0.25, corner: 0.08 };
-
-const toPair = ({ x, y }: Point): Pair => [x, y];
-const toPoint = ([x, y]: Pair): Point => ({ x, y });
 
 /** A corner turns sharply, or far more than its neighbours, or between edges too long to be chords of one curve. */
 function isCorner(ring: Ring, index: number, tolerance: number): boolean {
@@ -51,7 +45,7 @@ function staysNear(points: Ring, line: Ring, tolerance: number): boolean {
 
 /** About `count` of a span's points, evenly spread, with both ends. */
 function thinOut(span: Ring, count: number): Ring {
-  const lengths = span.map((point, index) => distance(span[index - 1] ?? point, point));
+  const lengths = span.map((point, index) => (index > 0 ? distance(vertexAt(span, index - 1), point) : 0));
   const spacing = lengths.reduce((sum, length) => sum + length) / count;
   let gap = spacing;
   return span.filter((_, index) => {
@@ -64,11 +58,13 @@ function thinOut(span: Ring, count: number): Ring {
 
 class RingFitter {
   private readonly ring: Ring;
+  private readonly twiceAround: Ring;
   private readonly tolerance: number;
   private readonly corners: Set<number>;
 
   constructor(ring: Ring, tolerance: number) {
     this.ring = ring;
+    this.twiceAround = ring.concat(ring);
     this.tolerance = tolerance;
     this.corners = new Set([...ring.keys()].filter(index => isCorner(ring, index, tolerance)));
   }
@@ -116,15 +112,15 @@ class RingFitter {
   }
 
   /** Both sides of a smooth vertex share one tangent, so joins have no kink at any scale. */
-  private tangent(index: number, step: 1 | -1): Pair {
+  private tangent(index: number, step: 1 | -1): Point {
     const at = (steps: number): Point => vertexAt(this.ring, index + steps * step);
-    if (!this.hasCornerAt(index)) return createTangent(toPair(at(1)), toPair(at(-1)));
+    if (!this.hasCornerAt(index)) return direction(at(-1), at(1));
     // A curve leaves a corner a little outside its first chord.
     const share = distance(at(0), at(1)) / (distance(at(0), at(1)) + distance(at(1), at(2)));
     const isCurved = !this.hasCornerAt(index + step) && share < STRAIGHT_SHARE;
     const outward = isCurved ? -step * share * turnAt(this.ring, index + step) : 0;
     const angle = Math.atan2(at(1).y - at(0).y, at(1).x - at(0).x) + outward;
-    return [Math.cos(angle), Math.sin(angle)];
+    return { x: Math.cos(angle), y: Math.sin(angle) };
   }
 
   private hasCornerAt(index: number): boolean {
@@ -132,16 +128,13 @@ class RingFitter {
   }
 
   private fitSpan(from: number, to: number): Segment | undefined {
-    const span = Array.from({ length: to - from + 1 }, (_, index) => vertexAt(this.ring, from + index));
+    const span = this.twiceAround.slice(from, to + 1);
     const [start, end] = [vertexAt(span, 0), vertexAt(span, -1)];
     if (staysNear(span, [start, end], Math.min(this.tolerance / 3, distance(start, end) / 60))) return { end };
-    // fit-curve overstates its error and would split too often, so it gives one curve, tightened and measured here.
     const targets = thinOut(span, TARGETS_PER_CURVE);
-    const [rough] = fitCubic(thinOut(targets, 3).map(toPair), this.tangent(from, 1), this.tangent(to, -1), Infinity);
-    if (!rough) return undefined;
     // The full tolerance would make an eye lumpy.
     const allowed = Math.max(this.tolerance / 4, Math.min(this.tolerance, distance(start, end) / 60));
-    let cubic: Cubic = [start, toPoint(rough[1]), toPoint(rough[2]), end];
+    let cubic = roughCubic(thinOut(targets, 3), this.tangent(from, 1), this.tangent(to, -1));
     for (let step = 0; step < TIGHTENING_STEPS; step++) {
       cubic = tightenCubic(cubic, targets);
       const samples = sampleCubic(cubic);

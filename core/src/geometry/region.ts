@@ -25,7 +25,7 @@ export function regionArea(region: Region): number {
   return twice / 2;
 }
 
-export const regionBounds = (region: Region): Box => boxOfPoints(region.flat());
+export const regionBounds = (region: Region): Box => boxOfPoints((region.length === 1 && region[0]) || region.flat());
 
 export const reverseRegion = (region: Region): Region => region.map(ring => [...ring].reverse());
 

@@ -1,24 +1,23 @@
 import {
   CUTTABLE,
-  narrowPart,
   boxCenter,
   boxHeight,
   boxWidth,
   fitPathData,
-  flattenPath,
   invertMatrix,
   regionBounds,
+  shapeOf,
   simplify,
   transformRegion,
   type Matrix,
   type Motif,
-  type Region,
+  type Piece,
 } from '@pressleaf/core';
 import type { Layer } from '../kit/defineMotif';
 import { cutPieces, type Dropped } from './cutPieces';
 import { namePieces } from './pieceNames';
 import { SAFE_WIDTH_IN, strengthen } from './repair';
-import { smallestScale } from './rules';
+import { narrowPartOf, smallestScale } from './rules';
 
 const FIT_TOLERANCE_IN = 0.009;
 
@@ -42,11 +41,11 @@ function fittingMatrix(layers: readonly Layer[], sizeIn: number | undefined): Ma
 }
 
 /** Fitting can tip a borderline piece over a rule; such a piece is strengthened again and fitted more closely. */
-function fitCuttable(region: Region): string {
-  const pathData = fitPathData(region, FIT_TOLERANCE_IN);
-  if (!narrowPart(flattenPath(pathData), CUTTABLE.widthIn)) return pathData;
+function fitCuttable({ pieceId, name, region, fabricId }: Layer & Pick<Piece, 'pieceId'>): Piece {
+  const piece = { pieceId, name, pathData: fitPathData(region, FIT_TOLERANCE_IN), defaultFabricId: fabricId };
+  if (!narrowPartOf(piece)) return piece;
   const sturdier = [0.11, CUTTABLE.widthIn, SAFE_WIDTH_IN].reduce(strengthen, region);
-  return fitPathData(sturdier, FIT_TOLERANCE_IN / 2);
+  return { ...piece, pathData: fitPathData(sturdier, FIT_TOLERANCE_IN / 2) };
 }
 
 const roundInches = (inches: number): number => Math.round(inches * 100) / 100;
@@ -62,13 +61,10 @@ export function finishLayers(layers: readonly Layer[], sizeIn?: number): Finishe
 
   // Rounded tips and dropped crumbs have moved the bounds a little.
   const trim = fittingMatrix(cut.pieces, sizeIn);
-  const pieces = namePieces(cut.pieces).map(({ pieceId, name, region, fabricId }) => ({
-    pieceId,
-    name,
-    pathData: fitCuttable(transformRegion(region, trim)),
-    defaultFabricId: fabricId,
-  }));
-  const regions = pieces.map(piece => flattenPath(piece.pathData));
+  const pieces = namePieces(cut.pieces).map(piece =>
+    fitCuttable({ ...piece, region: transformRegion(piece.region, trim) }),
+  );
+  const regions = pieces.map(piece => shapeOf(piece).region);
   const bounds = regionBounds(
     transformRegion(
       cut.pieces.flatMap(piece => piece.region),

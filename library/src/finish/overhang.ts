@@ -1,5 +1,6 @@
 import {
   boxContainsPoint,
+  boxOfBoxes,
   boxOfPoints,
   distance,
   distanceToSegment,
@@ -41,11 +42,15 @@ function edgeTest(region: Region): (probe: Point) => boolean {
       return { points, bounds: boxOfPoints(points) };
     }),
   );
+  const whole = boxOfBoxes(stretches.map(({ bounds }) => bounds));
   return probe =>
+    boxContainsPoint(whole, probe, SAME_EDGE_IN) &&
     stretches.some(
       ({ points, bounds }) =>
         boxContainsPoint(bounds, probe, SAME_EDGE_IN) &&
-        points.some((point, index) => distanceToSegment(probe, points[index - 1] ?? point, point) < SAME_EDGE_IN),
+        points.some(
+          (point, index) => index > 0 && distanceToSegment(probe, vertexAt(points, index - 1), point) < SAME_EDGE_IN,
+        ),
     );
 }
 

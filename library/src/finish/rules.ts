@@ -1,4 +1,13 @@
-import { CUTTABLE, narrowPart, outlinesOf, regionArea, shapeOf, type Motif, type Region } from '@pressleaf/core';
+import {
+  CUTTABLE,
+  narrowPart,
+  outlinesOf,
+  regionArea,
+  shapeOf,
+  type Motif,
+  type Piece,
+  type Region,
+} from '@pressleaf/core';
 import { shows } from './neighbors';
 
 const VISIBLE_SQ_IN = 0.002;
@@ -16,9 +25,18 @@ export function smallestScale(regions: readonly Region[]): number {
 
 const NARROW = { piece: 'holds no ⅛ in circle', neck: 'has a neck under ⅛ in', hole: 'has a hole under ⅛ in' };
 
-function pieceProblem(region: Region, above: readonly Region[]): string | undefined {
+// Finishing measures each piece, and the rules then ask again.
+const narrowParts = new WeakMap<Piece, ReturnType<typeof narrowPart>>();
+
+export function narrowPartOf(piece: Piece): ReturnType<typeof narrowPart> {
+  if (!narrowParts.has(piece)) narrowParts.set(piece, narrowPart(shapeOf(piece).region, CUTTABLE.widthIn));
+  return narrowParts.get(piece);
+}
+
+function pieceProblem(piece: Piece, above: readonly Region[]): string | undefined {
+  const { region } = shapeOf(piece);
   if (outlinesOf(region).length > 1) return 'is more than one island';
-  const narrow = narrowPart(region, CUTTABLE.widthIn);
+  const narrow = narrowPartOf(piece);
   if (narrow) return NARROW[narrow];
   if (regionArea(region) < CUTTABLE.areaSqIn) return `is under ${CUTTABLE.areaSqIn} in²`;
   return shows(region, above, VISIBLE_SQ_IN) ? undefined : 'is hidden by the pieces above it';
@@ -33,7 +51,7 @@ export function cuttabilityProblems({ pieces }: Pick<Motif, 'pieces'>): string[]
   if (new Set(pieces.map(piece => piece.pieceId)).size < pieces.length) problems.push('two pieces share an id');
   const regions = pieces.map(piece => shapeOf(piece).region);
   pieces.forEach((piece, index) => {
-    const problem = pieceProblem(shapeOf(piece).region, regions.slice(index + 1));
+    const problem = pieceProblem(piece, regions.slice(index + 1));
     if (problem) problems.push(`"${piece.name}" ${problem}`);
   });
   return problems;
