@@ -71,7 +71,7 @@ program
 program
   .command('import')
   .description("turn artists' SVG files into motifs, each with a preview")
-  .argument('<files.svg...>')
+  .argument('<files...>', 'SVG files, or folders of them')
   .requiredOption('--size <inches>', "each motif's longer side")
   .requiredOption('--out <folder>', 'the folder to publish later as a pack', userPath)
   .option('--title <text>', "for a single file (default: the file's name)")

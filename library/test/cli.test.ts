@@ -40,9 +40,9 @@ test('import sets the words and fabrics given, and keeps the words when the file
   expect(readMotifs(out)).toMatchObject([{ ...expected, widthIn: 6, artistCredit: 'The Studio' }]);
 });
 
-test('import converts every file that it can, and names each that it cannot', () => {
+test('import converts every file of a folder that it can, and names each that it cannot', () => {
   const files = {
-    ...Object.fromEntries(range(12).map(index => [`moon-${index}.svg`, MOON])),
+    ...Object.fromEntries(range(32).map(index => [`moon-${index}.svg`, MOON])),
     'dots.svg': svg(
       range(45)
         .map(index => `<circle cx="${5 + (index % 9) * 10}" cy="${5 + Math.floor(index / 9) * 10}" r="3"/>`)
@@ -52,16 +52,17 @@ test('import converts every file that it can, and names each that it cannot', ()
     'wide.svg': Buffer.from(`\uFEFF${MOON}`, 'utf16le'),
   };
   const { run, out } = inFolder(files);
-  const { status, stdout, stderr } = run('import', ...Object.keys(files), 'gone.svg', '--size', '12', '--out', 'out');
+  const { status, stdout, stderr } = run('import', '.', 'gone.svg', '--size', '12', '--out', 'out');
   expect(status).toBe(1);
   expect(stderr).toMatch(/huge\.svg .*5 MB[^]*wide\.svg .*UTF-8[^]*gone\.svg .*no such file/);
   expect(stdout).toContain('Cannot be published yet: 45 pieces; the most is 40');
-  expect(readMotifs(out)).toHaveLength(13);
+  expect(stdout).toContain('Fix before publishing: dots.svg\n');
+  expect(readMotifs(out)).toHaveLength(33);
 });
 
 test.each([
   [['--size', 'big'], /--size must be from 1 to 192 inches/],
-  [['--size', '8', '--fabric', 'moon=plaid'], /no fabric has the id, SKU or name "plaid"/],
+  [['--size', '8', '--fabric', 'moon=plaid'], /no bundled fabric has the id, SKU or name "plaid"/],
   [['other/Moon.svg', '--size', '8'], /would both be "moon"/],
 ])('import %j is refused before anything is written', (args, message) => {
   const { run, out } = inFolder({ 'moon.svg': MOON });

@@ -1,4 +1,5 @@
-import { holesOf, intersect, regionArea, regionBounds, type Region } from '@pressleaf/core';
+import { holesOf, intersect, regionArea, regionBounds, regionContains, type Region } from '@pressleaf/core';
+import { lab65 } from 'culori';
 import { bundledCatalog, cuttabilityProblems, motifSvg } from '../src';
 import { convertSvg } from '../src/import/convertSvg';
 import { circle, limb, mirror, rectangle, ring, subtract, unite, wedge } from '../src/kit';
@@ -10,6 +11,7 @@ const NAMESPACES =
 const svg = (body: string, page = 'viewBox="0 0 100 100"') => `<svg ${NAMESPACES} ${page}>${body}</svg>`;
 const convert = (text: string, choices: Record<string, string> = {}) =>
   convertSvg(text, 10, catalog.fabrics, new Map(Object.entries(choices)));
+const namesIn = (text: string) => convert(text).geometry.pieces.map(piece => piece.name);
 
 const BAR = '<rect width="100" height="50"/>';
 const DISC = '<circle cx="50" cy="50" r="50"/>';
@@ -69,6 +71,13 @@ test.each<[string, string, Region]>([
     svg(`<mask id="m"><g fill="#fff">${SQUARE}</g><path d="M25 25h50v50H25z"/></mask><g mask="url(#m)">${SQUARE}</g>`),
     frame,
   ],
+  ['a drawing on a white artboard', svg(`<g fill="white">${SQUARE}</g><circle cx="30" cy="30" r="20"/>`), disc],
+  ['a white square and nothing else', svg(`<g fill="white">${SQUARE}</g>`), square],
+  [
+    'a small line drawing on a large page',
+    svg('<circle cx="50" cy="50" r=".6" fill="none" stroke="red" stroke-width=".3"/>'),
+    ring(0, 0, 4, 2),
+  ],
   ['a shape that runs off the page', svg('<rect x="-80" y="50" width="300" height="300"/>'), bar],
   ['a percentage size', svg(BAR, 'width="100%" height="100%" viewBox="0 0 100 100"'), bar],
   ['a percentage size and no view box', svg('<rect width="600" height="300"/>', 'width="100%"'), bar],
@@ -103,10 +112,19 @@ test.each([
   ['id="a" data-name="Tête &amp; cou"', 'tête & cou'],
   ['id="Head &amp; neck"', 'head & neck'],
   ['id="Left-wing1" serif:id="Left wing"', 'left wing'],
+  ['id="Fish&#226;&#128;&#153;s t&#195;&#170;te"', 'fish’s tête'],
+  ['id="Star"', 'star'],
+  ['id="Star 1"', 'piece'],
+  ['id="text2"', 'piece'],
+  ['id="uuid-4f2b6c1e-9a3d-4e57-b1c2-0d9e8f7a6b5c"', 'piece'],
   ['id="Layer_x0020_1"', 'piece'],
 ])('the layer <g %s> names its piece "%s"', (attributes, name) => {
   const { pieces } = convert(svg(`<g ${attributes}><rect id="rect815-3" width="90" height="50"/></g>`)).geometry;
   expect(pieces.map(piece => piece.name)).toEqual([name]);
+});
+
+test("the name of a file's only layer is read from the drawing itself", () => {
+  expect(namesIn(svg(BAR, 'id="Egg" viewBox="0 0 100 100"'))).toEqual(['egg']);
 });
 
 describe('colors', () => {
@@ -126,6 +144,35 @@ describe('colors', () => {
       '<linearGradient id="g"><stop stop-color="#f00"/><stop offset="1" stop-color="#00f"/></linearGradient>';
     const { matches } = convert(svg(`${gradient}<g fill="url(#g)">${SQUARE}</g><g opacity=".5">${BAR}</g>`));
     expect([...matches.keys()]).toEqual(['#800080', '#400040']);
+  });
+
+  test('a highlight keeps a lighter fabric than the shade around it', () => {
+    const body = `<g id="body" fill="#a56b60">${DISC}</g>`;
+    const shine = '<circle id="shine" fill="#ae7b73" cx="40" cy="40" r="9"/>';
+    const [around, highlight] = fabricsOf(svg(body + shine)).map(fabric => lab65(fabric?.color)?.l ?? NaN);
+    expect(highlight).toBeGreaterThan(around ?? NaN);
+  });
+
+  test('glass goes under what is seen through it, and a faint tint is left out', () => {
+    const fish = '<circle id="fish" fill="orange" cx="50" cy="50" r="20"/>';
+    const glass = (opacity: number) => `<g id="glass" fill="blue" opacity="${opacity}">${DISC}</g>`;
+    expect(namesIn(svg(fish + glass(0.3)))).toEqual(['glass', 'fish']);
+    expect(namesIn(svg(fish + glass(0.1)))).toEqual(['glass', 'fish']);
+    expect(namesIn(svg(`<g id="wall">${SQUARE}</g>${glass(0.1)}`))).toEqual(['wall']);
+  });
+
+  test.each([
+    ['across a hairline gap', 'M0 50.2h100V100H0z'],
+    ['beside a deep overlap', 'M0 50h30V30h70v70H0z'],
+  ])('a join %s gets an underlap', (_, wall) => {
+    const { pieces } = convert(svg(`${BAR}<path fill="red" d="${wall}"/>`)).geometry;
+    expect(pieces.map(piece => regionContains(regionOf(piece), { x: -4, y: 1 / 8 }))).toEqual([true, true]);
+  });
+
+  test('an outline painted behind its fill leaves the fill whole', () => {
+    const sun = '<circle cx="50" cy="50" r="40" fill="gold" stroke="red" stroke-width="20" paint-order="stroke"/>';
+    const [, fill = []] = convert(svg(sun)).geometry.pieces.map(regionOf);
+    expect(overlapShare(fill, circle(0, 0, 4))).toBeGreaterThan(0.985);
   });
 
   test('pieces that only abut get an underlap, and the picture stays the same', () => {
@@ -186,6 +233,7 @@ test.each([
     /photo/,
   ],
   ['no shapes', svg('<g/>'), /no shapes.*visible layer/],
+  ['only hairlines', svg('<path d="M0 0 99 99" stroke="red" stroke-width=".1"/>'), /too thin.*bolder/],
   ['a file cut short', svg(BAR).slice(0, -12), /not a readable SVG.*Save it again/],
   ['an empty file', '', /not a readable SVG/],
   ['a web page', '<html><body/></html>', /does not start with <svg>/],

@@ -1,8 +1,10 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import { formatSize, LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches } from '@pressleaf/core';
 import { formatHex } from 'culori';
 import type { z } from 'zod';
 import { bundledCatalog } from '../catalog/artCatalog';
+import { filesIn } from '../catalog/files';
 import { slugOf } from '../finish/pieceNames';
 import { importFile, motifIdOf, type ImportJob, type ImportOutcome } from '../import/importFile';
 import { inParallel } from '../inParallel';
@@ -38,7 +40,7 @@ function fabricChoiceFrom(typed: string): [string, string] {
   const fabric = bundledCatalog().fabrics.find(({ id, sku, name }) =>
     [id, sku, name].some(word => word.toLowerCase() === wanted),
   );
-  if (!fabric) throw new Error(`--fabric "${typed}": no fabric has the id, SKU or name "${wanted}".`);
+  if (!fabric) throw new Error(`--fabric "${typed}": no bundled fabric has the id, SKU or name "${wanted}".`);
   return [key, fabric.id];
 }
 
@@ -46,6 +48,14 @@ function checked<T>(option: string, rule: z.ZodType<T>, value: T | undefined): T
   const { error } = rule.optional().safeParse(value);
   if (error) throw new Error(`${option}: ${error.issues[0]?.message}.`);
   return value;
+}
+
+/** A folder stands for its SVG files, since not every shell expands `*.svg`. */
+function svgFilesAt(fileOrFolder: string): string[] {
+  if (!fs.statSync(fileOrFolder, { throwIfNoEntry: false })?.isDirectory()) return [fileOrFolder];
+  const files = filesIn(fileOrFolder).filter(file => /\.svgz?$/i.test(file));
+  if (files.length === 0) throw new Error(`${fileOrFolder} has no SVG files.`);
+  return files;
 }
 
 function jobsFrom(files: readonly string[], options: ImportOptions): ImportJob[] {
@@ -70,25 +80,31 @@ function jobsFrom(files: readonly string[], options: ImportOptions): ImportJob[]
   return [...new Set(files)].map(file => ({ file, ...shared }));
 }
 
+function obstaclesTo({ motif: { id }, problems }: Extract<ImportOutcome, { problems: string[] }>): string[] {
+  const cure = 'Simplify the drawing, import it larger, or give several colors one --fabric.';
+  return [
+    ...(bundledCatalog().motif(id)
+      ? [`the library has a "${id}". Delete ${id}.json, rename the SVG and import it.`]
+      : []),
+    ...(problems.length > 0 ? [`${problems.join(', and ')}. ${cure}`] : []),
+  ];
+}
+
 function describe(outcome: ImportOutcome): string {
   const name = path.basename(outcome.file);
   if ('refusal' in outcome) return `${name} was not imported. ${outcome.refusal}`;
-  const { motif, matches, notes, problems } = outcome;
-  const cure = 'Simplify the drawing, import it larger, or give several colors one --fabric.';
+  const { motif, matches, notes } = outcome;
   return [
     `${name} is now ${motif.id}.json: "${motif.title}" in ${motif.category}, ${formatSize(motif)}, ${motif.pieces.length} ${motif.pieces.length === 1 ? 'piece' : 'pieces'}`,
     `fabrics: ${[...matches].map(match => match.join('=')).join(', ')}`,
     ...notes,
-    ...(bundledCatalog().motif(motif.id)
-      ? [`Cannot be published yet: the library has a "${motif.id}". Rename the file.`]
-      : []),
-    ...(problems.length > 0 ? [`Cannot be published yet: ${problems.join(', and ')}. ${cure}`] : []),
+    ...obstaclesTo(outcome).map(obstacle => `Cannot be published yet: ${obstacle}`),
   ].join('\n  ');
 }
 
 /** Imports every file that it can, and returns whether that was all of them. */
 export async function importSvgs(files: readonly string[], options: ImportOptions): Promise<boolean> {
-  const jobs = jobsFrom(files, options);
+  const jobs = jobsFrom(files.flatMap(svgFilesAt), options);
   const outcomes = await inParallel(require.resolve('../import/importFile'), importFile, jobs);
   for (const outcome of outcomes) console['refusal' in outcome ? 'error' : 'log'](describe(outcome));
 
@@ -98,5 +114,7 @@ export async function importSvgs(files: readonly string[], options: ImportOption
       console.log(`--fabric: nothing has the color or name "${key}".`);
   }
   console.log(`Imported ${imported.length} of ${outcomes.length} into ${options.out}`);
+  const unready = imported.filter(outcome => obstaclesTo(outcome).length > 0).map(({ file }) => path.basename(file));
+  if (unready.length > 0) console.log(`Fix before publishing: ${unready.join(', ')}`);
   return imported.length === outcomes.length;
 }

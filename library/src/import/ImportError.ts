@@ -8,7 +8,7 @@ export class ImportError extends Error {
 export const brokenFile = (detail: string): ImportError =>
   new ImportError(
     `It is not a readable SVG file (${detail.replace(/\.$/, '')})`,
-    'Save it again from the drawing program as plain SVG',
+    'Save it again from the drawing program as SVG',
   );
 
 export const tooIntricate = (detail: string): ImportError =>

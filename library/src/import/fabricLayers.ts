@@ -1,10 +1,7 @@
-import { intersect, regionArea, unite, type Fabric, type Region } from '@pressleaf/core';
+import { unite, type Fabric, type Region } from '@pressleaf/core';
 import { formatHex } from 'culori';
-import { nearestFabrics } from '../catalog/colors';
-import { mayTouch } from '../finish/neighbors';
 import type { Layer } from '../kit/defineMotif';
-import { quietFabrics } from './quietFabrics';
-import { inkOver, WHITE } from './svgColors';
+import { matchFabrics } from './matchFabrics';
 import type { Mark } from './svgMarks';
 
 /** Fabric ids chosen by the publisher, by lowercase layer name or `#rrggbb`. */
@@ -12,31 +9,25 @@ export type FabricChoices = ReadonlyMap<string, string>;
 
 export const UNNAMED = 'piece';
 
-const mostlyCovers = (lower: Region, upper: Region): boolean =>
-  mayTouch(lower, upper) && regionArea(intersect(lower, upper)) > regionArea(upper) / 2;
-
-/** Gives each see-through mark the color that it shows over what lies beneath it. */
-function madeOpaque(marks: readonly Mark[]): Mark[] {
-  const opaque: Mark[] = [];
-  for (const mark of marks) {
-    const beneath = mark.ink.alpha < 1 ? opaque.findLast(lower => mostlyCovers(lower.region, mark.region)) : undefined;
-    opaque.push({ ...mark, ink: inkOver(mark.ink, beneath?.ink ?? WHITE) });
-  }
-  return opaque;
-}
-
-/** Picks a fabric for each mark. Marks that follow one another in one fabric and name become one layer. */
+/** Picks a fabric for each opaque mark. Marks that follow one another in one fabric and name become one layer. */
 export function fabricLayers(
   marks: readonly Mark[],
   fabrics: readonly Fabric[],
   choices: FabricChoices,
 ): { layers: Layer[]; matches: Map<string, string> } {
-  const candidates = quietFabrics(fabrics);
+  const keyOf = ({ name, ink }: Mark): string => (name && choices.has(name) ? name : formatHex(ink));
+  const unchosen = new Map<string, Region[]>();
+  for (const mark of marks) {
+    const key = keyOf(mark);
+    if (!choices.has(key)) unchosen.set(key, [...(unchosen.get(key) ?? []), mark.region]);
+  }
+  const nearest = matchFabrics(unchosen, fabrics, [...choices.values()]);
+
   const matches = new Map<string, string>();
   const runs: { name: string; fabricId: string; regions: Region[] }[] = [];
-  for (const mark of madeOpaque(marks)) {
-    const key = mark.name && choices.has(mark.name) ? mark.name : formatHex(mark.ink);
-    const fabricId = choices.get(key) ?? matches.get(key) ?? nearestFabrics(key, candidates)[0]?.id;
+  for (const mark of marks) {
+    const key = keyOf(mark);
+    const fabricId = choices.get(key) ?? nearest.get(key);
     const fabric = fabrics.find(({ id }) => id === fabricId);
     if (!fabric) throw new Error(`There is no fabric for ${key}`);
     matches.set(key, fabric.id);

@@ -7,14 +7,12 @@ import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
 import { slugOf } from '../finish/pieceNames';
 import { cuttabilityProblems } from '../finish/rules';
-import { NEUTRAL_GROUND } from '../paint/contactSheet';
-import { motifPicture } from '../paint/motifPicture';
 import { convertSvg, type Conversion } from './convertSvg';
 import type { FabricChoices } from './fabricLayers';
 import { ImportError } from './ImportError';
+import { previewOf } from './preview';
 
 const MOST_BYTES = 5 * 1024 * 1024;
-const PREVIEW_PX = 500;
 const TITLE_LENGTH = 80;
 const DEFAULT_CATEGORY = 'More motifs';
 
@@ -85,7 +83,7 @@ export async function importFile({
       retired: false,
       ...geometry,
     };
-    const preview = await (await motifPicture(motif, catalog, PREVIEW_PX, NEUTRAL_GROUND)).encode('png');
+    const preview = await previewOf(motif, catalog);
     writeWhole(motifFile, `${JSON.stringify(motif, null, 2)}\n`);
     writeWhole(path.join(outDir, `${id}.png`), preview);
     return { file, motif, problems: cuttabilityProblems(motif), ...report };

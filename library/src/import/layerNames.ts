@@ -4,11 +4,15 @@ const NAME_LENGTH = 60;
 
 /** What drawing programs call the things that the artist did not name. */
 const AUTOMATIC =
-  /^(<.*>|(svg|svgid|xmlid|g|use|layer|ebene|calque|capa|livello|group|mask group|clip path group|clip ?path|frame|artboard|page|path|compound path|curves?|vector|vector \(stroke\)|shape|union|subtract|rect|rectangle|circle|ellipse|oval|line|polyline|polygon|fill|stroke)?[\d\s]*(copy[\d\s]*)?)$/;
+  /^(<.*>|(uuid )?[\da-f]{8}( [\da-f]{4,12}){4}|text\d[\d ]*|star \d+|(svg|svgid|xmlid|g|use|layer|ebene|calque|capa|livello|group|mask group|clip path group|clip ?path|frame|artboard|page|path|compound path|curves?|vector|vector \(stroke\)|shape|union|subtract|intersect|exclude|asset|rect|rectangle|circle|ellipse|oval|line|polyline|polygon|fill|stroke)?[\d\s]*(copy[\d\s]*)?)$/;
 
-/** Illustrator and CorelDRAW spell a space in an id as _x20_ or _x0020_, and number repeats as _1_. */
+/**
+ * Illustrator and CorelDRAW spell a space in an id as _x20_ or _x0020_, and number repeats as _1_. Figma spells a
+ * character beyond ASCII as one reference for each of its UTF-8 bytes.
+ */
 const wordsOfId = (id: string): string =>
   id
+    .replace(/[\xc2-\xf4][\x80-\xbf]+/g, bytes => Buffer.from(bytes, 'latin1').toString())
     .replace(/_x([0-9a-f]{2,4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)))
     .replace(/_\d+_$/, '')
     .replace(/[_-]+/g, ' ');

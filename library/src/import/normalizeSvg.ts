@@ -35,6 +35,8 @@ export function refuseUncuttable({ attributes }: XmlElement): void {
 /** Only groups and paths, with every style spelled out as attributes. */
 export interface NormalSvg {
   readonly root: XmlElement;
+  /** Illustrator puts the name of a file's only layer on the drawing itself. */
+  readonly onlyLayerName: string | undefined;
   /** What a value such as `url(#id)` points at. */
   target(reference: string | undefined): XmlElement | undefined;
   nameOf(element: XmlElement): string | undefined;
@@ -83,6 +85,7 @@ export function normalizeSvg(text: string, note: (text: string) => void): Normal
   const byId = elementsById(root);
   return {
     root,
+    onlyLayerName: givenName({ ...source, children: [] }),
     target: reference => byId.get(reference?.match(/^url\(#(.*)\)$/)?.[1]),
     nameOf: element => names.get(element.attributes.id),
   };

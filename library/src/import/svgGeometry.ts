@@ -1,5 +1,5 @@
 import { Path2D, StrokeCap, StrokeJoin } from '@napi-rs/canvas';
-import { determinant, fillEvenOdd, unite, type Matrix, type Region } from '@pressleaf/core';
+import { determinant, fillEvenOdd, transformRegion, unite, type Matrix, type Region } from '@pressleaf/core';
 import svgpath from 'svgpath';
 import { svgRings } from '../finish/svgRings';
 import type { XmlElement } from './xml';
@@ -24,13 +24,10 @@ export const compose = (outer: Matrix, [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0
 
 const scaleOf = (matrix: Matrix): number => Math.sqrt(Math.abs(determinant(matrix)));
 
-const ringsOf = (pathData: string, matrix: Matrix): Region =>
-  svgRings(
-    svgpath(pathData)
-      .matrix([...matrix])
-      .toString(),
-    FLATTEN_TOLERANCE_IN,
-  );
+function ringsOf(pathData: string, matrix: Matrix): Region {
+  const stretch = Math.max(Math.hypot(matrix[0], matrix[1]), Math.hypot(matrix[2], matrix[3]));
+  return transformRegion(svgRings(pathData, FLATTEN_TOLERANCE_IN / stretch), matrix);
+}
 
 export function fillRegion({ attributes }: XmlElement, matrix: Matrix): Region {
   const rings = ringsOf(attributes.d ?? '', matrix);

@@ -3,6 +3,7 @@ import {
   boxRing,
   boxWidth,
   intersect,
+  regionArea,
   regionBounds,
   subtract,
   transformRegion,
@@ -12,6 +13,7 @@ import {
   type Region,
 } from '@pressleaf/core';
 import { SAFE_WIDTH_IN } from '../finish/repair';
+import { FAINT } from './glazes';
 import { refuseUncuttable, type NormalSvg } from './normalizeSvg';
 import { paintOf, type Ink } from './svgColors';
 import { compose, fillRegion, numbersIn, strokeRegion, strokeWidthIn } from './svgGeometry';
@@ -30,10 +32,12 @@ interface Inherited {
   readonly name?: string;
 }
 
-/** Cloth is opaque, so a glaze fainter than this is better left out. */
-const FAINTEST = 0.12;
+/** Anything fainter cannot be seen. */
+const FAINTEST = { fill: 0.03, stroke: FAINT };
 /** A finer line would change the picture if it were made wide enough to cut. */
 const HAIRLINE_IN = 0.04;
+export const HAIRLINE_NOTE = 'left out a hairline';
+const NEARLY_ALL = 0.98;
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
 class MarkReader {
@@ -86,12 +90,12 @@ class MarkReader {
     const [fillInk, strokeInk] = (['fill', 'stroke'] as const).map(part => {
       const ink = paintOf(this.svg, path, part);
       const alpha = ink.alpha * opacity;
-      if (alpha > 0 && alpha < FAINTEST) this.note('left out a nearly transparent shape');
-      return alpha < FAINTEST ? undefined : { ...ink, alpha };
+      if (alpha > 0 && alpha < FAINTEST[part]) this.note('left out a nearly transparent shape');
+      return alpha < FAINTEST[part] ? undefined : { ...ink, alpha };
     });
     const fill = fillInk && { name, ink: fillInk, region: fillRegion(path, matrix) };
     const widthIn = strokeWidthIn(path, matrix);
-    if (strokeInk && widthIn < HAIRLINE_IN) this.note('left out a hairline');
+    if (strokeInk && widthIn < HAIRLINE_IN) this.note(HAIRLINE_NOTE);
     if (!strokeInk || widthIn < HAIRLINE_IN) return fill ? [fill] : [];
 
     if (fill?.ink.alpha === 1 && fill.region.length > 0) {
@@ -99,7 +103,7 @@ class MarkReader {
       const line = strokeRegion(path, matrix, widthIn);
       return [
         { name: name && `${name} outline`, ink: strokeInk, region: unite(fill.region, line) },
-        { ...fill, region: subtract(fill.region, line) },
+        path.attributes['paint-order'] === 'stroke' ? fill : { ...fill, region: subtract(fill.region, line) },
       ];
     }
     if (widthIn < SAFE_WIDTH_IN) this.note('widened a thin line to ⅛ in');
@@ -120,8 +124,16 @@ export function svgMarks(svg: NormalSvg, pageIn: number, note: (text: string) =>
   const page = transformRegion([boxRing({ left, top, right: left + width, bottom: top + height })], matrix);
   const onPage = (region: Region): Region =>
     boxContainsBox(regionBounds(page), regionBounds(region)) ? region : intersect(region, page);
-  return new MarkReader(svg, note)
-    .inside(svg.root, { matrix, opacity: 1 })
+  const marks = new MarkReader(svg, note)
+    .inside(svg.root, { matrix, opacity: 1, name: svg.onlyLayerName })
     .map(mark => ({ ...mark, region: onPage(mark.region) }))
     .filter(mark => mark.region.length > 0);
+
+  // Figma's frames and Affinity's artboards are saved as a white rectangle behind the drawing.
+  const isPaper = ({ ink, region }: Mark): boolean =>
+    Math.min(ink.r, ink.g, ink.b) > NEARLY_ALL && regionArea(region) > NEARLY_ALL * regionArea(page);
+  const firstDrawn = marks.findIndex(mark => !isPaper(mark));
+  if (firstDrawn <= 0) return marks;
+  note('left out the white background');
+  return marks.slice(firstDrawn);
 }

@@ -1,0 +1,38 @@
+import { intersect, regionArea } from '@pressleaf/core';
+import { mayTouch, shows } from '../finish/neighbors';
+import { inkOver, WHITE } from './svgColors';
+import type { Mark } from './svgMarks';
+
+/** Through a thinner glaze, what lies beneath is the picture. */
+const SHEER = 0.5;
+/** A fainter one hardly tints other shapes. It counts only on the bare page, where it is a thing, like glass. */
+export const FAINT = 0.12;
+const BARE_SHARE = 0.05;
+
+const mostlyCovers = ({ region: cover }: Mark, { region }: Mark): boolean =>
+  mayTouch(cover, region) && regionArea(intersect(cover, region)) > regionArea(region) / 2;
+
+const isDetailBehind = (glaze: Mark, lower: Mark): boolean =>
+  regionArea(lower.region) < regionArea(glaze.region) / 2 && mostlyCovers(glaze, lower);
+
+/** Cloth is opaque, so a see-through mark takes the color that it shows, and goes under the details seen through it. */
+export function madeOpaque(marks: readonly Mark[], note: (text: string) => void): Mark[] {
+  const stack: Mark[] = [];
+  for (const mark of marks) {
+    const { ink, region } = mark;
+    if (ink.alpha >= 1) stack.push(mark);
+    else if (ink.alpha >= FAINT) {
+      const ground = stack.findLastIndex(lower => mostlyCovers(lower, mark));
+      const detail =
+        ink.alpha <= SHEER ? stack.findIndex((lower, at) => at > ground && isDetailBehind(mark, lower)) : -1;
+      if (detail >= 0) note('moved a see-through shape under what shows through it');
+      stack.splice(detail < 0 ? stack.length : detail, 0, { ...mark, ink: inkOver(ink, stack[ground]?.ink ?? WHITE) });
+    } else {
+      const others = marks.filter(other => other.ink.alpha >= FAINT).map(other => other.region);
+      const isOnPage = shows(region, others, BARE_SHARE * regionArea(region));
+      if (isOnPage) stack.unshift({ ...mark, ink: inkOver(ink, WHITE) });
+      note(`${isOnPage ? 'made a pale bottom piece of' : 'left out'} a nearly transparent shape`);
+    }
+  }
+  return stack;
+}
