@@ -15,7 +15,7 @@ export default defineQuilt({
     { motif: 'distant-geese', at: [5.6, 3], width: 5.8, fabric: 'plum' },
     { motif: 'snowy-mountains', at: [15, 9.8], width: 30.6, swaps: { pine: 'teal' } },
     { motif: 'still-lake', at: [15, 24.5], width: 30.6, swaps: { slate: 'sea' } },
-    { motif: 'ripples', at: [13, 20.3], width: 5.6, without: ['slate'] },
+    { motif: 'ripples', at: [12.8, 20.6], width: 5.6, swaps: { slate: 'sea' } },
     { motif: 'grassy-point', at: [5.7, 21], width: 12 },
     { motif: 'fir', at: [7.1, 16.6], width: 5.2, flip: true, swaps: { moss: 'lime' } },
     { motif: 'fir', at: [2.6, 13.9], width: 8.2, swaps: { moss: 'lime' } },

@@ -46,10 +46,10 @@ export default defineQuilt({
     { motif: 'sea-turtle', at: [25.5, 13.2], width: 26, turn: 6 },
     { motif: 'angelfish', at: [44.2, 14.2], width: 7.5, flip: true, swaps: { sea: 'gold', aqua: 'cream' } },
     { motif: 'angelfish', at: [51.2, 9.5], width: 6.4, flip: true, swaps: { sea: 'gold', aqua: 'cream' } },
-    { motif: 'clownfish', at: [28.4, 27.8], width: 6.5, turn: 8 },
+    { motif: 'clownfish', at: [27.6, 27.6], width: 6.5, turn: 8 },
     { motif: 'clownfish', at: [31.4, 23.6], width: 5, turn: 8 },
     { motif: 'seahorse', at: [12.4, 15.6], width: 4.6, flip: true },
-    { motif: 'crab', at: [35.4, 31], width: 6 },
+    { motif: 'crab', at: [33, 31.6], width: 6 },
     { motif: 'starfish', at: [23.6, 33.6], width: 6, turn: 18 },
   ],
 });

@@ -1,6 +1,7 @@
 import { defineQuilt } from '../src/designs/defineQuilt';
 
-const FROST = { blue: 'snow-flurry', sky: 'snow-flurry', steel: 'prussian-blue' };
+/** Only the outline: its inner layers would be a chore to cut at this size. */
+const SNOWFLAKE = { motif: 'snowflake', fabric: 'white', without: ['white', 'sky', 'steel'] };
 
 export default defineQuilt({
   name: 'Winter Welcome',
@@ -14,8 +15,8 @@ export default defineQuilt({
   underBorders: [
     { motif: 'circle', at: [8, 13], width: 14, fabric: 'snow-flurry' },
     { motif: 'snowdrifts', at: [8, 28], width: 16.6, flip: true, without: ['tan'] },
-    { motif: 'snowflake', at: [11.4, 22.2], width: 3, swaps: FROST },
-    { motif: 'snowflake', at: [1.9, 6.5], width: 2.7, swaps: FROST },
+    { ...SNOWFLAKE, at: [11.4, 22.2], width: 3 },
+    { ...SNOWFLAKE, at: [1.9, 6.5], width: 2.7 },
   ],
   overBorders: [
     { text: 'Welcome', alphabet: 'serif', at: [8, 3], width: 14.4, fabric: 'white' },
