@@ -96,6 +96,13 @@ describe('Yardage and Buy', () => {
     expect(codes.join(' ')).toBe('A B C D E F G H J K L M N P Q R S T U V W X Y Z AA AB AC AD AE AF');
   });
 
+  it('names a flipped piece for the side that it is now on', () => {
+    const winged = { ...house, pieces: [piece('left wing', 'M0 0L1 0L1 1Z')] };
+    const design = quilt(20, 20, [], [{ pieceId: 'left wing', flipH: true }]);
+    const { lines } = materialsOf(design, { ...catalog, motif: () => winged });
+    expect(lines.find(line => line.fabricId === 'red')?.uses).toEqual(['House: right wing']);
+  });
+
   it('says a run of numbered pieces once', () => {
     const names = ['shingle 10', 'shingle 2', 'door', 'shingle 1', 'shingle 3'];
     const shingled = { ...house, pieces: names.map(name => piece(name, 'M0 0L1 0L1 1Z')) };

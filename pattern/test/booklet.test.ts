@@ -59,6 +59,10 @@ describe('a pattern', () => {
     expect(pattern.text).toMatch(/1 square body.*Sew on every border before you fuse piece 2\. Shapes 2 \(seed body\)/);
   });
 
+  it('gives the size of a large plain rectangle, to save tracing it', () => {
+    expect(pattern.text).toContain('To the nearest ⅛ in, piece 1 is 20×16¼ in.');
+  });
+
   it('cuts the full-width strips before any appliqué', () => {
     expect(pattern.text).toMatch(/Cut the background, borders, backing and binding.*Cut the appliqué pieces/);
   });

@@ -5,6 +5,10 @@ import { LETTERS_CATEGORY, type Motif } from '../schema/motif';
 export const listTitleOf = ({ category, title }: Motif): string =>
   category === LETTERS_CATEGORY ? 'Lettering' : title;
 
+/** Pieces are named for the side of the picture that they lie on, which a flip or a half turn changes. */
+export const nameOnQuilt = ({ piece, matrix }: PlacedPiece): string =>
+  matrix[0] < 0 ? piece.name.replace(/\b(left|right)\b/g, side => (side === 'left' ? 'right' : 'left')) : piece.name;
+
 /** "1–3, 7". */
 export function numberList(numbers: readonly number[]): string {
   const runs: [number, number][] = [];
@@ -32,11 +36,11 @@ function nameList(names: ReadonlySet<string>): string {
 /** Such as "Great Blue Heron: beak, eye". */
 export function pieceUses(pieces: readonly PlacedPiece[]): string[] {
   const namesByTitle = new Map<string, Set<string>>();
-  for (const { motif, piece } of pieces) {
-    const title = listTitleOf(motif);
+  for (const placed of pieces) {
+    const title = listTitleOf(placed.motif);
     let names = namesByTitle.get(title);
     if (!names) namesByTitle.set(title, (names = new Set()));
-    names.add(piece.name);
+    names.add(nameOnQuilt(placed));
   }
   const uses: string[] = [];
   namesByTitle.forEach((names, title) => {

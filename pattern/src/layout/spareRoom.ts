@@ -6,7 +6,8 @@ import type { Template } from './templates';
 import { OVERLAP_IN } from './tileGrid';
 import type { Tile } from './tiling';
 
-const CLEAR_OF_JOIN_IN = 0.1;
+/** From a page's frame, so as to clear the overlap and its marks. */
+export const SPARE_ROOM_INSET_IN = OVERLAP_IN + 0.1;
 
 export interface TemplateTile extends Tile {
   /** The numbers of the small templates that lie wholly on this page. */
@@ -43,7 +44,7 @@ export function fillSpareRoom(
   const filled = tiles.map((tile): TemplateTile => {
     // The rooms and what is taken each give up half of the gap between them.
     const padded = [...taken, ...tile.drawing.labels.map(label => label.box)].map(box => growBox(box, gapIn / 2));
-    const rooms = roomsAround(padded, growBox(tile.window, gapIn / 2 - OVERLAP_IN - CLEAR_OF_JOIN_IN));
+    const rooms = roomsAround(padded, growBox(tile.window, gapIn / 2 - SPARE_ROOM_INSET_IN));
     const placed = rooms.flatMap(room => fill(growBox(room, -gapIn / 2)));
     const drawings = placed.map(({ item, shift }) => transformDrawing(item.drawing, shiftBy(shift)));
     return {

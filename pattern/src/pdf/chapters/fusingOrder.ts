@@ -1,3 +1,5 @@
+import { clamp } from '@pressleaf/core';
+import { nameOnQuilt } from '@pressleaf/core/yardage';
 import { contentsOf } from '../../layout/tracingGuide';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
@@ -14,6 +16,8 @@ const PER_SLAB = 15 * COLUMNS;
 const GUTTER = 16;
 const ROW_HEIGHT = 14;
 const NAME_STYLE = { ...TYPE.cell, size: 9 };
+/** A long name is set smaller before it is cut short. */
+const NAME_SHRINK = { min: 0.78, max: 1 };
 const MOST_TITLES_NAMED = 30;
 
 /** By piece number: its fabric's letter and the page on which its template starts. */
@@ -73,9 +77,14 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
   const drawEntry = ({ number, placed, showing }: StackedPiece, x: number, y: number): void => {
     const place = places.get(number) ?? '';
     const nameWidth = width - numberWidth - booklet.widthOfText(place, TYPE.note) - 9;
-    const name = showing ? placed.piece.name : `(${placed.piece.name})`;
+    const name = showing ? nameOnQuilt(placed) : `(${nameOnQuilt(placed)})`;
+    const shrink = clamp((nameWidth - 1) / booklet.widthOfText(name, NAME_STYLE), NAME_SHRINK);
     booklet.caption(`${number}`, TYPE.cellStrong, { x, y, width: numberWidth, align: 'right' });
-    booklet.caption(name, NAME_STYLE, { x: x + numberWidth + 5, y, width: nameWidth });
+    booklet.caption(
+      name,
+      { ...NAME_STYLE, size: NAME_STYLE.size * shrink },
+      { x: x + numberWidth + 5, y, width: nameWidth },
+    );
     booklet.caption(place, TYPE.note, { x, y: y + 0.7, width, align: 'right' });
   };
 

@@ -84,7 +84,10 @@ function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][]
       'Hanging sleeve',
       `${size(sleeveSize(design))} of muslin or any spare cotton, if you want one. It is not in a kit.`,
     ],
-    ['Tools', 'Iron, nonstick pressing sheet, small sharp scissors, pencil, tape, rotary cutter, ruler and thread.'],
+    [
+      'Tools',
+      'Iron, nonstick pressing sheet, small sharp scissors, pencil, paper tape, rotary cutter, ruler and thread.',
+    ],
   ];
 }
 

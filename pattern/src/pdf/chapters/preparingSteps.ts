@@ -1,7 +1,8 @@
+import { boxHeight, boxWidth, nearestEighth, regionArea } from '@pressleaf/core';
 import { CLOTH_WIDTH_IN, cutName, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { fitsMat, MAT } from '../../cutFiles/cutFiles';
 import { rectanglesOf } from '../../cutFiles/cutShapes';
-import { PAPERS } from '../../layout/paper';
+import { PAPERS, windowOf } from '../../layout/paper';
 import { OVERLAP_IN } from '../../layout/tileGrid';
 import { spansPages } from '../../layout/tracingGuide';
 import type { NumberedPiece } from '../../pieces/patternPieces';
@@ -9,6 +10,8 @@ import type { Plan } from '../../plan';
 import { count, inches, numbered, size } from '../words';
 import { rotaryCuts } from './cutting';
 import type { GuidePages, Step } from './step';
+
+const RECTANGLE_SLACK_SQ_IN = 0.02;
 
 export const piecesByNumber = (pieces: readonly NumberedPiece[]): string =>
   numbered(
@@ -41,6 +44,20 @@ export const rotaryCutting = ({ design, onQuilt }: Plan): Step => ({
   ],
 });
 
+/** A lake or a sky is often no more than a rectangle, which nobody should tape eight pages together for. */
+function rectangleTip({ onQuilt, paper }: Plan): string | false {
+  const rectangles = onQuilt.flatMap(({ number, box, outline }) => {
+    const [width, height] = [boxWidth(box), boxHeight(box)];
+    const isLarge = Math.max(width, height) > windowOf(paper).heightIn;
+    if (!isLarge || width * height - regionArea(outline) > RECTANGLE_SLACK_SQ_IN) return [];
+    return [`piece ${number} is ${size({ widthIn: nearestEighth(width), heightIn: nearestEighth(height) })}`];
+  });
+  return (
+    rectangles.length > 0 &&
+    `A plain rectangle is quicker to rule onto the web. To the nearest ${inches(1 / 8)}, ${rectangles.join('; ')}.`
+  );
+}
+
 export const tracing = (plan: Plan): Step => ({
   title: 'Trace or print the templates',
   paragraphs: [
@@ -51,6 +68,7 @@ export const tracing = (plan: Plan): Step => ({
     plan.tracing.some(spansPages) &&
       `Large templates span several pages, labeled by row and column. ${HOW_TO_JOIN_PAGES} With printable fusible, ` +
         'trim both pages through the centers of the marks instead, and butt them together on the fabric without tape.',
+    rectangleTip(plan),
   ],
 });
 

@@ -9,13 +9,13 @@ import type { GuidePages, Step } from './step';
 const HOW_TO_FUSE =
   'Peel each piece and lay it glue side down; every number lies on top of the ones before it. For a motif with many ' +
   'parts, lay a pressing sheet over the guide, tack the parts together on it, and move them as one when cool. Check ' +
-  'against the cover picture and ease the guide out, since its tape can melt. Then fuse, lifting the iron rather ' +
-  'than sliding it.';
+  'against the cover picture and fuse a layer at a time, lifting the iron rather than sliding it.';
 
 const background = ({ lines, fusing }: Plan, pages: GuidePages): Step => ({
   title: 'Lay out the background',
   paragraphs: [
-    fusing.tiles.length > 1 && `Tape the fusing guide together, following the map on page ${pages.map}.`,
+    fusing.tiles.length > 1 &&
+      `Tape the fusing guide together, following the map on page ${pages.map}. Use paper tape: plastic tape melts under an iron.`,
     ...rotaryCuts(lines).map(
       cut =>
         cut.kind === 'background' &&
@@ -71,7 +71,7 @@ export function topSteps(plan: Plan, pages: GuidePages): (Step | false)[] {
       title: tucked.length > 0 ? 'Fuse the remaining pieces' : 'Fuse the pieces',
       paragraphs: [
         `Lay the top back on the guide, matching the border seams. ${fuseInOrder(over)} Any that cross a seam lie ` +
-          `over the border.${tucked.length > 0 ? ' Ease the guide out and fuse as before.' : ''}`,
+          `over the border.${tucked.length > 0 ? ' Fuse them as before.' : ''}`,
         tucked.length === 0 && HOW_TO_FUSE,
       ],
     },
