@@ -25,15 +25,16 @@ const backHandlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>
 let screen: ReactTestRenderer;
 let designId: string;
 
-const views = (test: (props: ReactTestInstance['props']) => unknown) =>
-  screen.root.findAll(node => Boolean(test(node.props)), { deep: false });
+type PropsTest = (props: ReactTestInstance['props']) => unknown;
+const views = (test: PropsTest) => screen.root.findAll(node => Boolean(test(node.props)));
+const view = (test: PropsTest) => screen.root.find(node => Boolean(test(node.props)));
 const shows = (text: string) => views(props => props.children === text).length > 0;
 const tap = (name: string) =>
-  act(async () => views(props => props.onPress && props['aria-label']?.split(',')[0] === name)[0]!.props.onPress());
+  act(async () => view(props => props.onPress && props['aria-label']?.split(',')[0] === name).props.onPress());
 const pressBack = () => act(async () => [...backHandlers].reverse().some(handle => handle({} as never)));
 const hasOnLayout = (node: ReactTestInstance) => Boolean(node.props.onLayout);
-const layOut = (view: ReactTestInstance, height: number) =>
-  act(async () => view.find(hasOnLayout).props.onLayout({ nativeEvent: { layout: { width: 390, height } } }));
+const layOut = (parent: ReactTestInstance, height: number) =>
+  act(async () => parent.find(hasOnLayout).props.onLayout({ nativeEvent: { layout: { width: 390, height } } }));
 const stored = async () => (await readContent(services.storage, designId))?.design;
 
 beforeEach(async () => {
@@ -43,19 +44,21 @@ beforeEach(async () => {
     backHandlers.add(handler);
     return { remove: () => backHandlers.delete(handler) };
   });
-  const fox = currentCatalog().motif('red-fox')!;
+  const fox = currentCatalog().motif('red-fox');
+  if (!fox) throw new Error('The catalog has no fox');
   const { design } = addMotif(emptyDesign({ backgroundFabricId: 'dawn' }), fox, { x: 10, y: 10 }, nextId);
   designId = design.id;
   designStore().create(design);
   screen = await act(async () => create(<App />));
-  await act(async () =>
-    views(props => props.route?.name === 'Home')[0]!.props.navigation.navigate('Editor', { designId }),
-  );
+  await act(async () => view(props => props.route?.name === 'Home').props.navigation.navigate('Editor', { designId }));
   await layOut(
     screen.root.findByType(EditorScreen).find(node => node.props.editor && node.findAll(hasOnLayout).length > 0),
     700,
   );
-  await layOut(views(props => props.testID === 'canvas')[0]!, 500);
+  await layOut(
+    view(props => props.testID === 'canvas'),
+    500,
+  );
 });
 
 afterEach(async () => {
