@@ -1,45 +1,18 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { copyFile, mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { addMotif, newDesign } from '@pressleaf/core';
 import fox from '@pressleaf/library/catalog/motifs/red-fox.json';
-import type { Backend } from '../support/Backend';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test as shared } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
 import type { Phone } from '../support/Phone';
 import { expectPicture, holdForPreview, motifTile } from '../support/pickers';
 import { pdfPage } from '../support/quilts';
+import { admin, publishPack } from '../support/staff';
 
 // Overriding a worker fixture gives these tests a worker and a server of their own, so no other test meets their packs.
 const test = shared.extend({ backend: [({ backend }, run) => run(backend), { scope: 'worker' }] });
-
-const admin = ({ dataDir }: Backend, ...words: string[]) =>
-  promisify(execFile)('npm', ['run', '--silent', 'admin', '--', ...words], {
-    cwd: path.resolve(__dirname, '../..'),
-    env: { ...process.env, DATA_DIR: dataDir },
-  });
-
-/** A pack of one motif, released in June 2026 and so published late. */
-async function publishPack(backend: Backend, packTitle: string, motifTitle: string) {
-  const motif = { ...fox, id: `added-${randomUUID()}`, title: motifTitle, tags: ['tundra'] };
-  const folder = test.info().outputPath(motif.id);
-  await mkdir(folder);
-  await writeFile(path.join(folder, `${motif.id}.json`), JSON.stringify(motif));
-  const details = { title: packTitle, date: '2026-06-01', credit: 'Pressleaf Studio', license: fox.license };
-  await admin(
-    backend,
-    'packs',
-    'publish',
-    folder,
-    ...Object.entries(details).map(([name, value]) => `--${name}=${value}`),
-  );
-  return motif;
-}
-
-const returnToApp = (phone: Phone) => phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 const foxOutline = (phone: Phone) =>
   phone.page.getByTestId('canvas').locator(`path[d="${fox.pieces[0]?.pathData}"]`).first();
@@ -52,7 +25,7 @@ test('A pack published while the app runs shows under New, lasts without the ser
   await phone.signIn({ gems: 1 });
   await editor.start();
   const motif = await publishPack(backend, 'Far North', 'Tundra Vixen');
-  await returnToApp(phone);
+  await phone.returnToApp();
 
   await phone.tap('Motifs');
   await phone.tap(/^New · \d+$/);
@@ -114,7 +87,7 @@ test('A design keeps a motif that the device lacks, and draws it on reconnecting
 
   await test.step('retiring it empties the picker but not the design', async () => {
     await admin(backend, 'packs', 'retire', motif.id);
-    await returnToApp(phone);
+    await phone.returnToApp();
     await expect(motifTile(phone, motif.title)).toBeHidden();
     await expect(foxOutline(phone)).toBeAttached();
   });

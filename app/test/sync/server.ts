@@ -5,7 +5,7 @@ import { provideTestServices } from '../support/services';
 
 /** The real server and database, with the app's API client pointed at it. */
 export function serverForSuite() {
-  const server = new TestServer();
+  const server = new TestServer({ settings: { SIGN_INS_PER_CLIENT_PER_HOUR: '100000' } });
   const crashes: unknown[] = [];
   const connect = () =>
     void provideTestServices({

@@ -67,7 +67,10 @@ export class Reconciler {
       return summary?.syncState === 'conflict' && summary.revision === revision;
     };
     if (choice === 'both' && isAsShown()) {
-      await this.designs.duplicate(id);
+      await this.designs.duplicate(id).catch((error: unknown) => {
+        // Unless it was deleted meanwhile, which leaves nothing to copy.
+        if (isAsShown()) throw error;
+      });
       if (!(await this.designs.flush())) throw new Error('The copy of a design in conflict could not be stored');
     }
     if (!isAsShown()) return;
