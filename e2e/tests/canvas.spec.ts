@@ -150,7 +150,7 @@ test('the canvas and its tools fit a small phone, landscape and a tablet', async
       const canvas = await phone.page.getByTestId('canvas').boundingBox();
       return ((canvas?.width ?? 0) * (canvas?.height ?? 0)) / (width * height);
     };
-    await expect.poll(canvasShare).toBeGreaterThan(width > height ? 0.45 : 0.5);
+    await expect.poll(canvasShare).toBeGreaterThan(0.5);
   }
   await phone.expectAccessible();
 });

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   canvas: { flex: 1, minHeight: LEAST_CANVAS_HEIGHT },
-  side: { width: '46%', minWidth: 320, maxWidth: 380 },
+  side: { width: '40%', minWidth: 320, maxWidth: 380 },
   shrinkable: { flexShrink: 1 },
   hidden: { display: 'none' },
 });
