@@ -1,5 +1,5 @@
 import { simplify } from './clipping';
-import { direction, roughCubic, sampleCubic, tightenCubic, type Cubic } from './cubic';
+import { direction, roughCubic, sampleCubic, tightenCubic } from './cubic';
 import { distance, distanceToSegment, type Point } from './point';
 import type { Region, Ring } from './region';
 import { turnAt, vertexAt } from './vertices';
