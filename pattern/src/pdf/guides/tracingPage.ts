@@ -1,6 +1,7 @@
 import type { FabricLine } from '../../artwork';
 import { POINTS_PER_INCH } from '../../layout/paper';
-import type { TemplateGroup, TracingPage } from '../../layout/tracingGuide';
+import type { TemplateGroup } from '../../layout/sharedPages';
+import type { TracingPage } from '../../layout/tracingGuide';
 import type { Booklet } from '../Booklet';
 import { COLORS, TYPE } from '../theme';
 import { numbered } from '../words';
