@@ -1,3 +1,4 @@
+export * from './collections';
 export * from './edit/addMotif';
 export * from './edit/arrange';
 export * from './edit/borders';
@@ -30,6 +31,7 @@ export * from './quilt/counts';
 export * from './quilt/designLimits';
 export * from './quilt/frame';
 export * from './quilt/hitTest';
+export * from './quilt/motifSummary';
 export * from './quilt/newDesign';
 export * from './quilt/objects';
 export * from './quilt/placedPieces';

@@ -1,8 +1,5 @@
 // Written by `npm run library -- build`. Metro bundles every file named here, but loads each on first use.
-import type { Alphabet, Fabric, Motif } from '@pressleaf/core';
-import type { MotifSummary } from '../src/catalog/summary';
-
-export type { MotifSummary };
+import type { Alphabet, Fabric, Motif, MotifSummary } from '@pressleaf/core';
 
 export const motifSummaries: MotifSummary[] = require('./motifs.json');
 export const fabrics: Fabric[] = require('./fabrics.json');

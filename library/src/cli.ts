@@ -1,6 +1,5 @@
-import path from 'node:path';
 import { InvalidArgumentError, program } from 'commander';
-import { messageOf } from './catalog/files';
+import { failCommand, userPath } from './commandLine';
 import type { ImportOptions } from './commands/import';
 import { sheet } from './commands/sheet';
 import { reviewSources } from './commands/verdicts';
@@ -12,9 +11,6 @@ const wholeNumber =
     if (Number.isInteger(value) && value >= min && value <= max) return value;
     throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
   };
-
-/** npm runs scripts from the repository's root, and keeps the user's folder in INIT_CWD. */
-const userPath = (typed: string): string => path.resolve(process.env.INIT_CWD ?? '.', typed);
 
 const collect = (value: string, earlier: string[] = []): string[] => [...earlier, value];
 
@@ -84,7 +80,4 @@ program
     if (!(await importSvgs(files.map(userPath), options))) process.exitCode = 1;
   });
 
-program.parseAsync().catch((error: unknown) => {
-  console.error(messageOf(error));
-  process.exitCode = 1;
-});
+program.parseAsync().catch(failCommand);

@@ -1,6 +1,7 @@
 // What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
 export { bundledCatalog, catalogWith, type ArtCatalog, type BundledCatalog } from './catalog/artCatalog';
 export { colorFamilyOf, nearestFabrics } from './catalog/colors';
+export { messageOf } from './catalog/files';
 export { geometryFingerprint } from './catalog/fingerprint';
 export { motifSvg, svgUrlOf } from './catalog/motifSvg';
 export {
@@ -12,7 +13,7 @@ export {
   type Pack,
   type PackDetails,
 } from './catalog/packs';
-export { summaryOf, type MotifSummary } from './catalog/summary';
+export { failCommand, userPath } from './commandLine';
 export { cuttabilityProblems } from './finish/rules';
 export { BatikPainter } from './paint/BatikPainter';
 export { motifThumbnail } from './paint/motifPicture';

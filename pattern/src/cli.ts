@@ -1,16 +1,13 @@
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { paperSchema, type Paper } from '@pressleaf/core/api';
 import type { MaterialLine } from '@pressleaf/core/yardage';
-import { bundledCatalog, catalogWith, type ArtCatalog } from '@pressleaf/library';
+import { bundledCatalog, catalogWith, failCommand, userPath, type ArtCatalog } from '@pressleaf/library';
 import { InvalidArgumentError, program } from 'commander';
 import { MissingArtworkError } from './artwork';
 import { generatePattern } from './generatePattern';
 import { readDesignFile } from './readDesignFile';
-
-/** npm runs scripts from the repository's root, and keeps the user's folder in INIT_CWD. */
-const fromUser = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
 
 function parsePaper(text: string): Paper {
   const { data } = paperSchema.safeParse(text.toLowerCase());
@@ -20,8 +17,8 @@ function parsePaper(text: string): Paper {
 
 function catalogFor(dataDir: string | undefined): ArtCatalog {
   if (!dataDir) return bundledCatalog();
-  if (!existsSync(fromUser(dataDir))) throw new Error(`DATA_DIR is ${fromUser(dataDir)}, which does not exist`);
-  return catalogWith(join(fromUser(dataDir), 'catalog'));
+  if (!existsSync(userPath(dataDir))) throw new Error(`DATA_DIR is ${userPath(dataDir)}, which does not exist`);
+  return catalogWith(join(userPath(dataDir), 'catalog'));
 }
 
 const materialsRow = ({ fabric, ...line }: MaterialLine): object => ({
@@ -32,16 +29,16 @@ const materialsRow = ({ fabric, ...line }: MaterialLine): object => ({
 });
 
 async function writePattern(file: string, { out, paper }: { out: string; paper: Paper }): Promise<void> {
-  const design = await readDesignFile(fromUser(file));
+  const design = await readDesignFile(userPath(file));
   const pattern = await generatePattern({ design, paper, catalog: catalogFor(process.env.DATA_DIR) });
   const files = {
     'pattern.pdf': pattern.pdf,
     'cut-files.zip': pattern.cutFiles,
     'materials.json': `${JSON.stringify(pattern.materials.lines.map(materialsRow), null, 2)}\n`,
   };
-  await mkdir(fromUser(out), { recursive: true });
-  for (const [name, content] of Object.entries(files)) await writeFile(join(fromUser(out), name), content);
-  console.log(`Wrote pattern.pdf (${pattern.pageCount} pages), cut-files.zip and materials.json to ${fromUser(out)}`);
+  await mkdir(userPath(out), { recursive: true });
+  for (const [name, content] of Object.entries(files)) await writeFile(join(userPath(out), name), content);
+  console.log(`Wrote pattern.pdf (${pattern.pageCount} pages), cut-files.zip and materials.json to ${userPath(out)}`);
 }
 
 program
@@ -54,9 +51,8 @@ program
   .action(writePattern)
   .parseAsync()
   .catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
+    failCommand(error);
     if (error instanceof MissingArtworkError && !process.env.DATA_DIR) {
       console.error('If it was published on a server, set DATA_DIR to that server’s data folder.');
     }
-    process.exitCode = 1;
   });

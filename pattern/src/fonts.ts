@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { sumOf } from '@pressleaf/core';
 import { create, type Font, type Glyph } from 'fontkit';
 
 const FILES = {
@@ -31,7 +32,7 @@ class PlainRun {
   }
 
   get advanceWidth(): number {
-    return this.positions.reduce((sum, position) => sum + position.xAdvance, 0);
+    return sumOf(this.positions, position => position.xAdvance);
   }
 }
 

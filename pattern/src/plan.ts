@@ -1,8 +1,8 @@
-import { LimitError, placedPieces, type Catalog, type Design } from '@pressleaf/core';
+import { LimitError, placedPieces, sumOf, type Catalog, type Design } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import { patchMeasurer, type Materials } from '@pressleaf/core/yardage';
 import { hasFabric, type FabricLine } from './artwork';
-import { drawFusingGuide, fusingGrid } from './layout/fusingGuide';
+import { draftFusingGuide, fusingGrid } from './layout/fusingGuide';
 import { windowOf } from './layout/paper';
 import { tileDrawing, type TiledSheet } from './layout/tiling';
 import { layOutTracingGuide, type TracingPage } from './layout/tracingGuide';
@@ -24,9 +24,8 @@ export interface Plan extends PatternPieces {
 
 export function requirePrintableSize(design: Design, catalog: Catalog, paper: Paper): void {
   const { widthIn, heightIn } = windowOf(paper);
-  const area = placedPieces(design, catalog)
-    .map(patchMeasurer(design))
-    .reduce((sum, patch) => sum + (patch ? patch.widthIn * patch.heightIn : 0), 0);
+  const patches = placedPieces(design, catalog).map(patchMeasurer(design));
+  const area = sumOf(patches, patch => (patch ? patch.widthIn * patch.heightIn : 0));
   if (area / (widthIn * heightIn) > MOST_TEMPLATE_PAGES) {
     const limit = MOST_TEMPLATE_PAGES.toLocaleString('en-US');
     throw new LimitError(`A pattern holds at most ${limit} pages of templates. Remove or shrink some large pieces.`);
@@ -47,7 +46,7 @@ export function planPattern(
   const tracing = layOutTracingGuide(stack.pieces, lines, windowOf(paper));
   onProgress(0.8);
   const grid = fusingGrid(design, windowOf(paper));
-  const fusing = tileDrawing(drawFusingGuide(design, stack, grid), grid);
+  const fusing = tileDrawing(draftFusingGuide(design, stack, grid), grid);
   onProgress(1);
   return { design, paper, lines, onQuilt: stack.pieces, offQuilt, tracing, fusing };
 }

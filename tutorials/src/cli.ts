@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import type { Canvas } from '@napi-rs/canvas';
+import { messageOf, userPath } from '@pressleaf/library';
 import { Argument, program } from 'commander';
 import { encode, requireFfmpeg } from './encode';
 import { drawPoster, framesOf } from './frames';
@@ -14,7 +15,7 @@ const saveJpeg = async (file: string, canvas: Canvas): Promise<void> =>
 
 async function make(ids: string[], { stills }: { stills?: string }): Promise<void> {
   if (!stills) requireFfmpeg();
-  const folder = stills ? resolve(process.env.INIT_CWD ?? '.', stills) : VIDEOS_DIR;
+  const folder = stills ? userPath(stills) : VIDEOS_DIR;
   await mkdir(folder, { recursive: true });
   const supplies = await loadSupplies();
   for (const lesson of LESSONS.filter(({ id }) => ids.length === 0 || ids.includes(id))) {
@@ -35,4 +36,4 @@ program
   .option('--stills <folder>', 'write stills of every scene there instead, which needs no ffmpeg')
   .action(make)
   .parseAsync()
-  .catch((error: unknown) => program.error(error instanceof Error ? error.message : String(error)));
+  .catch((error: unknown) => program.error(messageOf(error)));

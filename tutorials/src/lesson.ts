@@ -1,3 +1,4 @@
+import { sumOf } from '@pressleaf/core';
 import type { Stage } from './stage/Stage';
 
 export interface Scene {
@@ -22,4 +23,4 @@ const SETTLE_SEC = 1.2;
 export const secondsOf = ({ caption, actionSec }: Scene): number =>
   Math.ceil(Math.max(actionSec, caption.length / CHARACTERS_PER_SEC) + SETTLE_SEC);
 
-export const lengthOf = (lesson: Lesson): number => lesson.scenes.reduce((sum, scene) => sum + secondsOf(scene), 0);
+export const lengthOf = (lesson: Lesson): number => sumOf(lesson.scenes, secondsOf);

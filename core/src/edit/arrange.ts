@@ -1,6 +1,6 @@
 import type { Catalog } from '../quilt/catalog';
 import { blockBox } from '../quilt/frame';
-import { boundsOf, unitsOf } from '../quilt/objects';
+import { boundsOf, unitIdOf, unitsOf } from '../quilt/objects';
 import type { Box } from '../geometry/box';
 import type { Design } from '../schema/design';
 import { changeObjects } from './placements';
@@ -21,7 +21,7 @@ const unitSpans = (design: Design, catalog: Catalog, objectIds: ObjectIds, axis:
 
 const shiftUnits = (design: Design, objectIds: ObjectIds, axis: Axis, shifts: Map<string, number>): Design =>
   changeObjects(design, objectIds, placement =>
-    movedPose(placement, { shift: { x: 0, y: 0, [axis]: shifts.get(placement.groupId ?? placement.objectId) ?? 0 } }),
+    movedPose(placement, { shift: { x: 0, y: 0, [axis]: shifts.get(unitIdOf(placement)) ?? 0 } }),
   );
 
 /** Lines several objects up with each other, or a single one with the block. */

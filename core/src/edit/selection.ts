@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Catalog } from '../quilt/catalog';
+import { unitIdOf } from '../quilt/objects';
 import { placedPieces, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 
@@ -43,9 +44,8 @@ export const selectionOf = (placements: readonly Placement[]): Selection =>
 
 /** Selects the objects and everything grouped with them. */
 export function selectObjects(design: Design, objectIds: ObjectIds): Selection {
-  const unitOf = (placement: Placement): string => placement.groupId ?? placement.objectId;
-  const units = new Set(placementsOf(design, objectIds).map(unitOf));
-  return selectionOf(design.placements.filter(placement => units.has(unitOf(placement))));
+  const units = new Set(placementsOf(design, objectIds).map(unitIdOf));
+  return selectionOf(design.placements.filter(placement => units.has(unitIdOf(placement))));
 }
 
 /** Selects a piece's object, and singles out the piece. */

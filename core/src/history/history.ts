@@ -1,7 +1,8 @@
 import type { Draft, Selection } from '../edit/selection';
+import { clamp } from '../limits';
 import { applyPatch, diffDesigns, isEmptyPatch, type DesignPatch } from './patch';
 
-export const UNDO_STEPS = 50;
+const UNDO_STEPS = 50;
 
 interface Move {
   readonly patch: DesignPatch;
@@ -43,7 +44,7 @@ export function recordStep(from: Timeline, to: Draft, name: Pick<Step, 'id' | 'l
 
 /** Undoes or redoes until the design holds that many steps, or as near as the history reaches. */
 export function travelTo({ design, selection, history }: Timeline, wanted: number): Timeline {
-  const position = Math.max(0, Math.min(history.steps.length, wanted));
+  const position = clamp(wanted, { min: 0, max: history.steps.length });
   const undone = history.steps.slice(position, history.position).reverse();
   const redone = history.steps.slice(history.position, position);
   const draft = [...undone.map(step => step.undo), ...redone.map(step => step.redo)].reduce<Draft>(

@@ -1,5 +1,7 @@
+import type { QuiltFacts } from '../api/values';
 import type { Design } from '../schema/design';
-import { borderRings } from './frame';
+import { counted, formatSize } from '../units/format';
+import { borderRings, finishedSize } from './frame';
 
 export const pieceCount = (design: Design): number => design.placements.length + design.borders.length + 1;
 
@@ -12,3 +14,16 @@ export function fabricIdsOf(design: Design): string[] {
 }
 
 export const fabricCount = (design: Design): number => fabricIdsOf(design).length;
+
+export const measureQuilt = (design: Design): QuiltFacts => ({
+  ...finishedSize(design),
+  pieceCount: pieceCount(design),
+  fabricCount: fabricCount(design),
+});
+
+/** "24×24 in", "4 pieces", "3 fabrics". */
+export const formatFacts = (facts: QuiltFacts): [size: string, pieces: string, fabrics: string] => [
+  formatSize(facts),
+  counted(facts.pieceCount, 'piece'),
+  counted(facts.fabricCount, 'fabric'),
+];

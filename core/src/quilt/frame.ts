@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import { growBox, type Box } from '../geometry/box';
 import { roundStored } from '../limits';
 import type { Border } from '../schema/design';
@@ -22,7 +23,7 @@ export interface BorderRing {
   readonly outer: Box;
 }
 
-const bordersWidth = ({ borders }: Framed): number => borders.reduce((sum, border) => sum + border.widthIn, 0);
+const bordersWidth = ({ borders }: Framed): number => sumOf(borders, border => border.widthIn);
 
 export function finishedSize(design: Framed): Size {
   const added = 2 * bordersWidth(design);

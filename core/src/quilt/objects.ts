@@ -1,6 +1,8 @@
+import { groupBy } from '../collections';
 import { boxCenter, boxHeight, boxOfBoxes, boxOfPoints, boxWidth, type Box } from '../geometry/box';
 import { applyMatrix, pivotMatrix } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
+import type { Placement } from '../schema/design';
 import type { PlacedPiece } from './placedPieces';
 
 /** The pieces that move as one: a placed motif, or one piece of a broken one. */
@@ -10,23 +12,17 @@ export interface QuiltObject {
   readonly pieces: readonly [PlacedPiece, ...PlacedPiece[]];
 }
 
-function gather(pieces: readonly PlacedPiece[], idOf: (piece: PlacedPiece) => string): QuiltObject[] {
-  const byId = new Map<string, [PlacedPiece, ...PlacedPiece[]]>();
-  for (const piece of pieces) {
-    const members = byId.get(idOf(piece));
-    if (members) members.push(piece);
-    else byId.set(idOf(piece), [piece]);
-  }
-  return [...byId].map(([id, members]) => ({ id, pieces: members }));
-}
+const gather = (pieces: readonly PlacedPiece[], idOf: (placement: Placement) => string): QuiltObject[] =>
+  [...groupBy(pieces, piece => idOf(piece.placement))].map(([id, members]) => ({ id, pieces: members }));
+
+export const unitIdOf = ({ groupId, objectId }: Placement): string => groupId ?? objectId;
 
 /** Back to front. */
 export const objectsOf = (pieces: readonly PlacedPiece[]): QuiltObject[] =>
-  gather(pieces, piece => piece.placement.objectId);
+  gather(pieces, placement => placement.objectId);
 
 /** Like objects, but a group counts as one. */
-export const unitsOf = (pieces: readonly PlacedPiece[]): QuiltObject[] =>
-  gather(pieces, ({ placement }) => placement.groupId ?? placement.objectId);
+export const unitsOf = (pieces: readonly PlacedPiece[]): QuiltObject[] => gather(pieces, unitIdOf);
 
 export const boundsOf = (pieces: readonly PlacedPiece[]): Box => boxOfBoxes(pieces.map(piece => piece.bounds));
 

@@ -17,3 +17,7 @@ export const formatMoney = (cents: number, currency = 'USD'): string =>
   (cents / 100).toLocaleString('en-US', { style: 'currency', currency });
 
 export const nearestEighth = (value: number): number => Math.round(value * 8) / 8;
+
+/** "1 piece", "1,200 pieces". Locale formatting is too slow for every tile of a scrolling list, so small counts skip it. */
+export const counted = (count: number, noun: string): string =>
+  `${count < 1000 ? count : count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import { boxHeight, boxWidth, type Box } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
 import { fabricIdsOf } from '../quilt/counts';
@@ -119,5 +120,5 @@ export function materialsOf(design: Design, catalog: Catalog): Materials {
       costCents: fabric ? costOf(buyYards, fabric) : 0,
     };
   });
-  return { lines, costCents: lines.reduce((sum, line) => sum + line.costCents, 0) };
+  return { lines, costCents: sumOf(lines, line => line.costCents) };
 }

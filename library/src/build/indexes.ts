@@ -1,9 +1,8 @@
 import path from 'node:path';
-import type { Motif } from '@pressleaf/core';
+import { summaryOf, type Motif } from '@pressleaf/core';
 import { folderCatalog } from '../catalog/artCatalog';
 import { filesIn, readBuilt } from '../catalog/files';
 import { PACK_FILE, type PackDetails } from '../catalog/packs';
-import { summaryOf } from '../catalog/summary';
 import type { Folders } from '../folders';
 import { PACK_TITLES, releaseDateOf, STUDIO_CREDIT, STUDIO_LICENSE } from '../sources/packs';
 import { listText, motifFile, thumbnailFile, type Entry } from './ledger';
@@ -14,10 +13,7 @@ function metroIndex(motifIds: readonly string[], fabricIds: readonly string[]): 
   const table = (ids: readonly string[], folder: string, extension: string): string =>
     `{\n${ids.map(id => `  '${id}': () => require('./${folder}/${id}.${extension}'),\n`).join('')}}`;
   return `// Written by \`npm run library -- build\`. Metro bundles every file named here, but loads each on first use.
-import type { Alphabet, Fabric, Motif } from '@pressleaf/core';
-import type { MotifSummary } from '../src/catalog/summary';
-
-export type { MotifSummary };
+import type { Alphabet, Fabric, Motif, MotifSummary } from '@pressleaf/core';
 
 export const motifSummaries: MotifSummary[] = require('./motifs.json');
 export const fabrics: Fabric[] = require('./fabrics.json');

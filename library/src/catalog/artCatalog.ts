@@ -1,9 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { slugSchema, type Alphabet, type Catalog, type Fabric, type Motif } from '@pressleaf/core';
+import { slugSchema, type Alphabet, type Catalog, type Fabric, type Motif, type MotifSummary } from '@pressleaf/core';
 import { CATALOG_DIR } from '../folders';
 import { readBuilt } from './files';
-import type { MotifSummary } from './summary';
 
 export interface ArtCatalog extends Catalog {
   tilePath(fabricId: string): string | undefined;

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { LETTERS_CATEGORY, motifSchema, type Motif } from '@pressleaf/core';
+import { isPickable, motifSchema, type Motif } from '@pressleaf/core';
 import { isFresh, repeatsAmong } from '../build/buildMotifs';
 import { indexFiles, orphansOf } from '../build/indexes';
 import { motifFile, readLedger, readReleased, recipesOf, type Entry, type Library } from '../build/ledger';
@@ -51,7 +51,7 @@ export function checkMotifs(library: Library): { total: number; problems: string
   );
   const motifs = [...ledger].map(([id, { pack }]) => readChecked(motifFile(library, id, pack), motifSchema));
   // A "b" is rightly a mirrored "d", and a redraw resembles the motif that it retired.
-  const pictures = motifs.filter(motif => motif.category !== LETTERS_CATEGORY && !motif.retired);
+  const pictures = motifs.filter(isPickable);
   return {
     total: motifs.length,
     problems: [

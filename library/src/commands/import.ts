@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { formatSize, LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches } from '@pressleaf/core';
+import { counted, formatSize, LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches } from '@pressleaf/core';
 import { formatHex } from 'culori';
 import type { z } from 'zod';
 import { bundledCatalog } from '../catalog/artCatalog';
@@ -95,7 +95,7 @@ function describe(outcome: ImportOutcome): string {
   if ('refusal' in outcome) return `${name} was not imported. ${outcome.refusal}`;
   const { motif, matches, notes } = outcome;
   return [
-    `${name} is now ${motif.id}.json: "${motif.title}" in ${motif.category}, ${formatSize(motif)}, ${motif.pieces.length} ${motif.pieces.length === 1 ? 'piece' : 'pieces'}`,
+    `${name} is now ${motif.id}.json: "${motif.title}" in ${motif.category}, ${formatSize(motif)}, ${counted(motif.pieces.length, 'piece')}`,
     `fabrics: ${[...matches].map(match => match.join('=')).join(', ')}`,
     ...notes,
     ...obstaclesTo(outcome).map(obstacle => `Cannot be published yet: ${obstacle}`),

@@ -1,4 +1,4 @@
-import type { Motif } from '@pressleaf/core';
+import { batchesOf, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
 import { writeWhole } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
@@ -26,10 +26,10 @@ export async function sheet(names: readonly string[], options: SheetOptions): Pr
   }
 
   const cells = motifs.map((motif, index) => ({ motif, caption: options.blind ? String(index + 1) : motif.id }));
-  const perPage = cellsPerPage(options);
-  for (let first = 0; first < cells.length; first += perPage) {
-    const file = cells.length > perPage ? `${stem}-${first / perPage + 1}.png` : `${stem}.png`;
-    writeWhole(file, await contactSheet(cells.slice(first, first + perPage), bundledCatalog(), options));
+  const pages = batchesOf(cells, cellsPerPage(options));
+  for (const [index, page] of pages.entries()) {
+    const file = pages.length > 1 ? `${stem}-${index + 1}.png` : `${stem}.png`;
+    writeWhole(file, await contactSheet(page, bundledCatalog(), options));
     console.log(`Wrote ${file}`);
   }
   if (cells.length === 0) throw new Error('There was nothing to draw');

@@ -1,13 +1,13 @@
 import path from 'node:path';
-import type { Motif } from '@pressleaf/core';
+import { summaryOf, type Motif } from '@pressleaf/core';
 import { MOTIF_SOURCES_DIR } from '../folders';
 import { drawingRecipes } from '../sources/drawings';
 import { makeCached, type Made, type Recipe } from '../sources/recipe';
 
 function figuresOf(motif: Motif): string {
-  const fabrics = new Set(motif.pieces.map(piece => piece.defaultFabricId)).size;
+  const { pieceCount, fabricCount } = summaryOf(motif);
   const kilobytes = (JSON.stringify(motif).length / 1000).toFixed(1);
-  return `${motif.widthIn}×${motif.heightIn} in, ${motif.pieces.length} pieces, ${fabrics} fabrics, ${kilobytes} KB`;
+  return `${motif.widthIn}×${motif.heightIn} in, ${pieceCount} pieces, ${fabricCount} fabrics, ${kilobytes} KB`;
 }
 
 function verdictOn(id: string, { motif, problems, notes }: Made, listNames: boolean): string {

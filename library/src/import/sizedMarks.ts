@@ -1,4 +1,4 @@
-import { boxHeight, boxOfBoxes, boxOfPoints, boxWidth, transformRegion } from '@pressleaf/core';
+import { boxHeight, boxOfBoxes, boxOfPoints, boxWidth, sumOf, transformRegion } from '@pressleaf/core';
 import { ImportError, tooIntricate } from './ImportError';
 import type { NormalSvg } from './normalizeSvg';
 import { HAIRLINE_NOTE, svgMarks, type Mark } from './svgMarks';
@@ -30,7 +30,7 @@ function longerSide({ marks, notes }: Reading): number {
           'Give the drawing filled shapes on a visible layer, inside the page',
         );
   }
-  if (outlines.length > MOST_OUTLINES || outlines.reduce((points, ring) => points + ring.length, 0) > MOST_POINTS) {
+  if (outlines.length > MOST_OUTLINES || sumOf(outlines, ring => ring.length) > MOST_POINTS) {
     throw tooIntricate('It has far more detail than cloth can hold');
   }
   const bounds = boxOfBoxes(outlines.map(boxOfPoints));

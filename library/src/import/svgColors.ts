@@ -1,3 +1,4 @@
+import { sumOf } from '@pressleaf/core';
 import { rgb, type Rgb } from 'culori';
 import { refuseUncuttable, type NormalSvg } from './normalizeSvg';
 import { descendantsOf, type XmlElement } from './xml';
@@ -13,8 +14,7 @@ const inkOf = (color = '#000', opacity = '1'): Ink => ({
 
 /** The shares add up to 1. Clear inks thin the result without tinting it. */
 function meanInk(parts: readonly (readonly [Ink, share: number])[]): Ink {
-  const total = (value: (ink: Ink) => number): number =>
-    parts.reduce((sum, [ink, share]) => sum + value(ink) * ink.alpha * share, 0);
+  const total = (value: (ink: Ink) => number): number => sumOf(parts, ([ink, share]) => value(ink) * ink.alpha * share);
   const alpha = total(() => 1);
   const channel = (name: 'r' | 'g' | 'b'): number => total(ink => ink[name]) / (alpha || 1);
   return { mode: 'rgb', r: channel('r'), g: channel('g'), b: channel('b'), alpha };

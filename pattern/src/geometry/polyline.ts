@@ -1,4 +1,4 @@
-import { boxContainsPoint, distance, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
+import { boxContainsPoint, distance, sumOf, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
 
 /** Open, unless its last point repeats its first. */
 export type Polyline = readonly Point[];
@@ -6,7 +6,7 @@ export type Polyline = readonly Point[];
 export const closeRing = (ring: Ring): Polyline => [...ring, ...ring.slice(0, 1)];
 
 export const lengthAround = (ring: Ring): number =>
-  ring.reduce((sum, point, index) => sum + distance(ring.at(index - 1) ?? point, point), 0);
+  sumOf(ring, (point, index) => distance(ring.at(index - 1) ?? point, point));
 
 export const pointAlong = (start: Point, end: Point, share: number): Point => ({
   x: start.x + (end.x - start.x) * share,
@@ -38,7 +38,7 @@ function spanInBox(start: Point, end: Point, box: Box): [number, number] | null 
   return enter <= leave ? [enter, leave] : null;
 }
 
-export const segmentTouchesBox = (start: Point, end: Point, box: Box): boolean => spanInBox(start, end, box) !== null;
+const segmentTouchesBox = (start: Point, end: Point, box: Box): boolean => spanInBox(start, end, box) !== null;
 
 export const polylineTouchesBox = (line: Polyline, box: Box): boolean =>
   line.some((point, index) => segmentTouchesBox(line[index + 1] ?? point, point, box));

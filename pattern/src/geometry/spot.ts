@@ -1,4 +1,4 @@
-import { islands, regionArea, type Point, type Region } from '@pressleaf/core';
+import { islands, regionArea, sumOf, type Point, type Region } from '@pressleaf/core';
 import polylabel from 'polylabel';
 import { lengthAround } from './polyline';
 
@@ -21,7 +21,7 @@ export function partsOf(region: Region): Region[] {
 
 export function spotIn(part: Region): Spot {
   // A thick part has room to spare, and a fine search of it is slow.
-  const thickness = (2 * Math.abs(regionArea(part))) / (part.reduce((sum, ring) => sum + lengthAround(ring), 0) || 1);
+  const thickness = (2 * Math.abs(regionArea(part))) / (sumOf(part, lengthAround) || 1);
   const precision = Math.max(PRECISION_IN, thickness / 12);
   const pole = polylabel(
     part.map(ring => ring.map(({ x, y }): [number, number] => [x, y])),

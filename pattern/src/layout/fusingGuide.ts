@@ -34,7 +34,7 @@ function centerMarks(block: Box): Stroke[] {
 }
 
 /** The whole quilt at full size, the right way round. */
-export function drawFusingGuide(design: Design, { pieces, seams }: Stack, grid: TileGrid): Drawing {
+export function draftFusingGuide(design: Design, { pieces, seams }: Stack, grid: TileGrid): Drawing {
   const strokes = [
     ...pieces.flatMap(({ edges, showing }) =>
       edges.map(({ covered, points }): Stroke => ({ kind: covered || !showing ? 'ghost' : 'edge', points })),

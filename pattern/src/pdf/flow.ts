@@ -1,3 +1,4 @@
+import { batchesOf } from '@pressleaf/core';
 import type { Booklet } from './Booklet';
 import { drawName } from './nameplate';
 import { TYPE, type TextStyle } from './theme';
@@ -71,10 +72,10 @@ export function paragraph(booklet: Booklet, text: string, style: TextStyle = TYP
 /** For text that can outgrow a page, such as a list of a thousand piece numbers. */
 export function passage(booklet: Booklet, text: string, indent: number): Block[] {
   const lines = booklet.breakLines(text, TYPE.body, textWidth(booklet) - indent);
-  return Array.from({ length: Math.ceil(lines.length / LINES_KEPT_TOGETHER) }, (_, index) => {
-    const part = lines.slice(index * LINES_KEPT_TOGETHER, (index + 1) * LINES_KEPT_TOGETHER).join(' ');
-    return { ...paragraph(booklet, part, TYPE.body, indent), ...(index > 0 && { spaceAbove: 0 }) };
-  });
+  return batchesOf(lines, LINES_KEPT_TOGETHER).map((part, index) => ({
+    ...paragraph(booklet, part.join(' '), TYPE.body, indent),
+    ...(index > 0 && { spaceAbove: 0 }),
+  }));
 }
 
 export const heading = (booklet: Booklet, text: string, indent = 0): Block => ({

@@ -1,3 +1,4 @@
+import { sumOf } from '@pressleaf/core';
 import type { Booklet, Frame } from './Booklet';
 import { SIDE_MARGIN, textWidth, type Block } from './flow';
 import { COLORS, TYPE, type TextStyle } from './theme';
@@ -23,7 +24,7 @@ export type Row = readonly (Words | Figure)[];
 function figureOf(booklet: Booklet, cell: Words | Figure, width: number): Figure {
   if ('draw' in cell) return cell;
   return {
-    height: cell.reduce((sum, [text, style]) => sum + booklet.heightOfText(text, style, width), 0),
+    height: sumOf(cell, ([text, style]) => booklet.heightOfText(text, style, width)),
     draw: frame => cell.reduce((y, [text, style]) => booklet.paragraph(text, style, { ...frame, y }), frame.y),
   };
 }

@@ -11,9 +11,6 @@ export const size = (value: Size): string => unbroken(formatSize(value));
 
 export const yards = (value: number): string => unbroken(formatYards(value));
 
-export const count = (amount: number, noun: string): string =>
-  `${amount.toLocaleString('en-US')} ${noun}${amount === 1 ? '' : 's'}`;
-
 export const fabricName = ({ code, fabric }: FabricLine): string => `${unbroken(`fabric ${code}`)} (${fabric.name})`;
 
 /** "piece 4", or "pieces 1–3, 7". */

@@ -3,6 +3,7 @@ import {
   boxHeight,
   distanceToSegment,
   regionBounds,
+  sumOf,
   type Box,
   type Point,
   type Region,
@@ -49,7 +50,7 @@ export class Cover {
   }
 
   private sortEdges(): Edge[][] {
-    const count = Math.ceil(this.region.reduce((sum, ring) => sum + ring.length, 0) / EDGES_PER_BAND);
+    const count = Math.ceil(sumOf(this.region, ring => ring.length) / EDGES_PER_BAND);
     const bands = Array.from({ length: count }, (): Edge[] => []);
     for (const ring of this.region) {
       ring.forEach((end, index) => {

@@ -1,4 +1,4 @@
-import { bearingDeg, clamp, distance, type Point } from '@pressleaf/core';
+import { bearingDeg, clamp, distance, sumOf, type Point } from '@pressleaf/core';
 import { pointAlong, type Polyline } from '@pressleaf/pattern/layout';
 
 export const mix = (from: number, to: number, t: number): number => from + (to - from) * t;
@@ -19,7 +19,7 @@ export const inTurn = (t: number, index: number, count: number): number =>
 
 export function partOf(line: Polyline, share: number): Polyline {
   const steps = line.map((point, index) => distance(line[index - 1] ?? point, point));
-  let left = share * steps.reduce((sum, step) => sum + step, 0);
+  let left = share * sumOf(steps, step => step);
   for (const [index, point] of line.entries()) {
     const step = steps[index] ?? 0;
     if (step > left) return [...line.slice(0, index), pointAlong(line[index - 1] ?? point, point, left / step)];

@@ -1,4 +1,4 @@
-import { motifSchema, type Motif } from '@pressleaf/core';
+import { motifSchema, summaryOf, type Motif } from '@pressleaf/core';
 import { motifChangesSchema, type MotifChanges, type PublishedMotif } from '@pressleaf/core/api';
 import { api } from '../api/client';
 import { readJson, writeJson } from '../storedJson';
@@ -9,11 +9,7 @@ import { addedMotifSchema, type AddedMotif, type Bundle } from './types';
 const geometryKey = (motifId: string): string => `catalog/geometry/${motifId}`;
 
 const addedMotifOf = (motif: PublishedMotif): AddedMotif =>
-  addedMotifSchema.parse({
-    ...motif,
-    pieceCount: motif.pieces.length,
-    fabricCount: new Set(motif.pieces.map(piece => piece.defaultFabricId)).size,
-  });
+  addedMotifSchema.parse({ ...summaryOf(motif), pack: motif.pack });
 
 /** Motifs from the server. Their geometry stays in storage until a design or the picker needs it. */
 export class MotifAdditions {

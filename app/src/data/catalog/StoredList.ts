@@ -1,3 +1,4 @@
+import { batchesOf } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { services } from '../../domain/services';
@@ -47,10 +48,9 @@ export class StoredList<Item extends { readonly id: string }> {
       let { items } = this;
       if (arrivals.some(item => JSON.stringify(item) !== JSON.stringify(items.get(item.id)))) {
         items = new Map([...items, ...arrivals.map(item => [item.id, item] as const)]);
-        const all = [...items.values()];
-        for (let start = 0; start < all.length; start += ITEMS_PER_ROW) {
-          entries[`${this.key}/${start / ITEMS_PER_ROW}`] = JSON.stringify(all.slice(start, start + ITEMS_PER_ROW));
-        }
+        batchesOf([...items.values()], ITEMS_PER_ROW).forEach((batch, row) => {
+          entries[`${this.key}/${row}`] = JSON.stringify(batch);
+        });
       }
       const head = { cursor: { ...this.cursor, ...cursor }, rows: Math.ceil(items.size / ITEMS_PER_ROW) };
       await services().storage.setMany({ ...entries, [this.key]: JSON.stringify(head) });

@@ -1,4 +1,4 @@
-import { LETTERS_CATEGORY, type Fabric } from '@pressleaf/core';
+import { isPickable, type Fabric } from '@pressleaf/core';
 import { millisecondsInWeek } from 'date-fns/constants';
 import type { AddedMotif, Bundle, ListedMotif } from './types';
 
@@ -18,7 +18,7 @@ export function listMotifs(
     if (motif.pack) latest = Math.max(latest, Date.parse(motif.addedAt));
   }
   return [...merged.values()]
-    .filter(motif => !motif.retired && motif.category !== LETTERS_CATEGORY)
+    .filter(isPickable)
     .map(motif => ({ ...motif, isNew: motif.pack !== null && Date.parse(motif.addedAt) > latest - NEW_SPAN_MS }));
 }
 

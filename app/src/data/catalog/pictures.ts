@@ -1,4 +1,4 @@
-import type { Fabric } from '@pressleaf/core';
+import { batchesOf, type Fabric } from '@pressleaf/core';
 import type { PublishedMotif } from '@pressleaf/core/api';
 import { DownloadError, services, type Download } from '../../domain/services';
 import { absoluteUrl } from '../api/client';
@@ -41,8 +41,7 @@ export async function withPictures<Item>(
   downloadOf: (item: Item) => Download | null,
 ): Promise<Item[]> {
   const ready: Item[] = [];
-  for (let start = 0; start < items.length; start += DOWNLOADS_AT_ONCE) {
-    const batch = items.slice(start, start + DOWNLOADS_AT_ONCE);
+  for (const batch of batchesOf(items, DOWNLOADS_AT_ONCE)) {
     const arrived = await Promise.all(batch.map(item => fetchPicture(downloadOf(item))));
     if (!arrived.includes(true)) break;
     ready.push(...batch.filter((_, index) => arrived[index]));

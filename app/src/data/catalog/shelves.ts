@@ -1,31 +1,16 @@
-import { MOTIF_CATEGORIES, type Fabric } from '@pressleaf/core';
+import { groupBy, MOTIF_CATEGORIES, type Fabric } from '@pressleaf/core';
 import type { PackSummary } from '@pressleaf/core/api';
 import memoizeOne from 'memoize-one';
+import { lightnessOf } from './lightness';
 import type { ListedMotif } from './types';
 
-/** Groups stand in the order of `first`, then as they are met. None is empty. */
-function grouped<Item>(
-  items: readonly Item[],
-  nameOf: (item: Item) => string,
-  first: readonly string[] = [],
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>(first.map(name => [name, []]));
-  for (const item of items) {
-    const group = groups.get(nameOf(item));
-    if (group) group.push(item);
-    else groups.set(nameOf(item), [item]);
-  }
-  return new Map([...groups].filter(([, group]) => group.length > 0));
-}
-
-/** New motifs lead their category. */
-export const motifsByCategory = memoizeOne((motifs: readonly ListedMotif[]) =>
-  grouped(
-    [...motifs.filter(motif => motif.isNew), ...motifs.filter(motif => !motif.isNew)],
-    motif => motif.category,
-    MOTIF_CATEGORIES,
-  ),
-);
+/** Known categories come first, in their set order. New motifs lead their category. */
+export const motifsByCategory = memoizeOne((motifs: readonly ListedMotif[]): Map<string, ListedMotif[]> => {
+  const newFirst = [...motifs.filter(motif => motif.isNew), ...motifs.filter(motif => !motif.isNew)];
+  const categories = groupBy(newFirst, motif => motif.category);
+  const order = [...MOTIF_CATEGORIES, ...categories.keys()];
+  return new Map([...categories].sort(([a], [b]) => order.indexOf(a) - order.indexOf(b)));
+});
 
 export interface PackShelf extends PackSummary {
   readonly isNew: boolean;
@@ -47,9 +32,9 @@ export const packShelves = memoizeOne((motifs: readonly ListedMotif[]): PackShel
 });
 
 /** Light to dark within each family. */
-export const fabricsByFamily = memoizeOne((fabrics: readonly Fabric[], lightnessOf: (hex: string) => number) => {
+export const fabricsByFamily = memoizeOne((fabrics: readonly Fabric[]): Map<string, Fabric[]> => {
   const lightness = new Map(fabrics.map(fabric => [fabric, lightnessOf(fabric.color)]));
-  const families = grouped(fabrics, fabric => fabric.colorFamily);
+  const families = groupBy(fabrics, fabric => fabric.colorFamily);
   for (const family of families.values()) family.sort((a, b) => (lightness.get(b) ?? 0) - (lightness.get(a) ?? 0));
   return families;
 });

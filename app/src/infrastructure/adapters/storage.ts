@@ -1,3 +1,4 @@
+import { batchesOf } from '@pressleaf/core';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import type { KeyValueStorage } from '../../domain/services';
@@ -12,9 +13,7 @@ const queue = new Mutex();
 function inBatches<Result>(keys: string[], run: (batch: string[]) => Promise<Result>): Promise<Result[]> {
   return queue.runExclusive(async () => {
     const results: Result[] = [];
-    for (let start = 0; start < keys.length; start += KEYS_PER_STATEMENT) {
-      results.push(await run(keys.slice(start, start + KEYS_PER_STATEMENT)));
-    }
+    for (const batch of batchesOf(keys, KEYS_PER_STATEMENT)) results.push(await run(batch));
     return results;
   });
 }

@@ -1,10 +1,5 @@
 import { characterCount } from '@pressleaf/core/api';
 import { format } from 'date-fns/format';
-import pluralize from 'pluralize';
-
-/** "1 piece", "1,200 pieces". */
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en-US')} ${pluralize(noun, count)}`;
 
 export const formatDate = (isoTime: string): string => format(isoTime, 'MMM d, yyyy');
 

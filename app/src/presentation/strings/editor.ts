@@ -1,5 +1,4 @@
-import { LETTERS_CATEGORY, objectName, objectsOf, unitsOf, type PlacedPiece } from '@pressleaf/core';
-import { counted } from './common';
+import { counted, LETTERS_CATEGORY, objectName, objectsOf, unitsOf, type PlacedPiece } from '@pressleaf/core';
 
 /** "Red Fox", "Lettering", "Poppy group" or "3 objects". */
 export function nameOfPieces(pieces: readonly PlacedPiece[]): string {

@@ -1,6 +1,5 @@
-import { formatSize } from '@pressleaf/core';
+import { counted, formatSize } from '@pressleaf/core';
 import type { GalleryItem } from '@pressleaf/core/api';
-import { counted } from './common';
 
 export const galleryStrings = {
   title: 'Gallery',

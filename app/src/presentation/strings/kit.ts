@@ -1,6 +1,5 @@
-import { formatYards } from '@pressleaf/core';
+import { counted, formatYards } from '@pressleaf/core';
 import type { Address } from '@pressleaf/core/api';
-import { counted } from './common';
 
 export const kitStrings = {
   title: 'Order Kit',

@@ -1,4 +1,4 @@
-import { counted } from './common';
+import { counted } from '@pressleaf/core';
 
 export const patternStrings = {
   generate: { title: 'Generate Pattern', action: 'Generate' },

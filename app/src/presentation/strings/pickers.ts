@@ -1,14 +1,12 @@
-import { formatInches, formatMoney, type Fabric } from '@pressleaf/core';
+import { counted, formatInches, formatMoney, type Fabric } from '@pressleaf/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ListedMotif } from '../../data/catalog';
-import { counted } from './common';
 
 const NO_BREAK_SPACE = '\u00a0';
 const MOST_PIECES = { easy: 6, intermediate: 18 };
 
-// Said twice for each tile that scrolls by, which is too often for the locale formatting in `counted`.
-const pieces = (count: number): string => (count === 1 ? '1 piece' : `${count} pieces`);
+const pieces = (count: number): string => counted(count, 'piece');
 
 const spoken = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
 

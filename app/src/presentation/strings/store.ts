@@ -1,5 +1,6 @@
+import { counted } from '@pressleaf/core';
 import type { User } from '@pressleaf/core/api';
-import { counted, formatDate } from './common';
+import { formatDate } from './common';
 
 function passStatus({ hasActivePass, passExpiresAt }: User): string {
   if (!passExpiresAt) return 'No pass';

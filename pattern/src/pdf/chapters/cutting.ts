@@ -1,4 +1,4 @@
-import { SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { counted, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import {
   CLOTH_WIDTH_IN,
   cutName,
@@ -17,7 +17,7 @@ import type { Booklet } from '../Booklet';
 import { chapter, keepTogether, paragraph, type Block } from '../flow';
 import { table, type Column, type Row } from '../table';
 import { TYPE } from '../theme';
-import { count, inches, size } from '../words';
+import { inches, size } from '../words';
 
 type RotaryCut = Exclude<Cut, AppliqueCut>;
 
@@ -59,7 +59,7 @@ function describeLengths({ sideIn, topIn, strips }: BorderCut): string {
 
 function describe(cut: RotaryCut): string {
   if ('panels' in cut) return describePanels(cut);
-  const strips = `${count(cut.strips, 'strip')}, ${inches(cut.stripWidthIn)} wide.`;
+  const strips = `${counted(cut.strips, 'strip')}, ${inches(cut.stripWidthIn)} wide.`;
   return cut.kind === 'border' ? `${strips} ${describeLengths(cut)}` : strips;
 }
 

@@ -1,4 +1,4 @@
-import { clamp } from '@pressleaf/core';
+import { clamp, counted } from '@pressleaf/core';
 import { nameOnQuilt } from '@pressleaf/core/yardage';
 import { contentsOf } from '../../layout/tracingGuide';
 import type { StackedPiece } from '../../pieces/stack';
@@ -6,7 +6,6 @@ import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
 import { COLORS, TYPE } from '../theme';
-import { count } from '../words';
 import { pieceRuns, type PieceRun } from './pieceRuns';
 import type { GuidePages } from './step';
 
@@ -63,7 +62,7 @@ function offQuiltNote(booklet: Booklet, { offQuilt }: Plan): Block[] {
     heading(booklet, 'Left off the guides'),
     paragraph(
       booklet,
-      `${count(offQuilt.length, 'piece')} of the design fell wholly outside the quilt${underBorders}, from: ${named}.`,
+      `${counted(offQuilt.length, 'piece')} of the design fell wholly outside the quilt${underBorders}, from: ${named}.`,
     ),
   ];
 }

@@ -1,4 +1,4 @@
-import { formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { counted, formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
 import { PAPERS } from '../../layout/paper';
@@ -8,7 +8,7 @@ import type { Booklet } from '../Booklet';
 import { chapter, heading, keepTogether, paragraph, type Block } from '../flow';
 import { table, type Column, type Figure, type Row, type Words } from '../table';
 import { COLORS, TYPE } from '../theme';
-import { count, inches, numbered, size, yards } from '../words';
+import { inches, numbered, size, yards } from '../words';
 import { sleeveSize } from './finishingSteps';
 import type { GuidePages } from './step';
 
@@ -73,7 +73,7 @@ function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][]
   const tiled = tracing.filter(spansPages).length;
   const web: [string, string] = [
     'Fusible web',
-    `${count(tracing.length, 'printable sheet')} (${PAPERS[paper].name}), or ${yards(roll)} of a ` +
+    `${counted(tracing.length, 'printable sheet')} (${PAPERS[paper].name}), or ${yards(roll)} of a ` +
       `${inches(WEB_ROLL_IN)} roll to trace onto. Choose a lightweight, paper-backed web that can be sewn through.` +
       (tiled > 0 ? ` Large templates take ${tiled} of the sheets, and are easier to trace onto a roll.` : ''),
   ];

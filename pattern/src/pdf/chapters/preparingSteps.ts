@@ -1,4 +1,4 @@
-import { boxHeight, boxWidth, nearestEighth, regionArea } from '@pressleaf/core';
+import { boxHeight, boxWidth, counted, nearestEighth, regionArea } from '@pressleaf/core';
 import { CLOTH_WIDTH_IN, cutName, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { fitsMat, MAT } from '../../cutFiles/cutFiles';
 import { rectanglesOf } from '../../cutFiles/cutShapes';
@@ -7,7 +7,7 @@ import { OVERLAP_IN } from '../../layout/tileGrid';
 import { spansPages } from '../../layout/tracingGuide';
 import type { NumberedPiece } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
-import { count, inches, numbered, size } from '../words';
+import { inches, numbered, size } from '../words';
 import { rotaryCuts } from './cutting';
 import type { GuidePages, Step } from './step';
 
@@ -108,7 +108,7 @@ export function machineCutting(plan: Plan): Step {
         ? `Too large for a mat that cuts ${size(MAT)}, so cut by hand: ${tooLarge.join('; ')}.`
         : `Every piece fits a mat that cuts ${size(MAT)}.`,
       offQuilt.length > 0 &&
-        `The cut files also hold ${count(offQuilt.length, 'piece')} lying wholly outside the quilt, named “off-quilt.” ` +
+        `The cut files also hold ${counted(offQuilt.length, 'piece')} lying wholly outside the quilt, named “off-quilt.” ` +
           'The guides and the cloth do not allow for these, so delete them before you cut.',
     ],
   };

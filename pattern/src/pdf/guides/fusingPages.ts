@@ -1,4 +1,4 @@
-import { boxCenter, boxHeight, boxWidth, quiltBox, type Box } from '@pressleaf/core';
+import { boxCenter, boxHeight, boxWidth, counted, quiltBox, type Box } from '@pressleaf/core';
 import { transformBox } from '../../geometry/moves';
 import { heartOf, type Cell } from '../../layout/tileGrid';
 import type { Tile, TiledSheet } from '../../layout/tiling';
@@ -7,7 +7,6 @@ import type { Booklet, Picture } from '../Booklet';
 import { HOW_TO_JOIN_PAGES } from '../chapters/preparingSteps';
 import { chapter, drawFooter, SIDE_MARGIN, textBottom, textWidth, TOP_MARGIN } from '../flow';
 import { COLORS, TYPE } from '../theme';
-import { count } from '../words';
 import { drawLineArt } from './lineArt';
 import { drawTilePage } from './tilePage';
 
@@ -33,8 +32,8 @@ export function drawFusingTile(booklet: Booklet, sheet: TiledSheet, tile: Tile):
 function introduction({ grid, tiles, leftOut }: TiledSheet): string {
   if (grid.count === 1) return 'The whole quilt fits on the next page, at full size.';
   return (
-    `The next ${tiles.length} pages make one full-size sheet, in ${count(grid.rows, 'row')} and ` +
-    `${count(grid.columns, 'column')}. Each is labeled with its row, then its column. ${HOW_TO_JOIN_PAGES}` +
+    `The next ${tiles.length} pages make one full-size sheet, in ${counted(grid.rows, 'row')} and ` +
+    `${counted(grid.columns, 'column')}. Each is labeled with its row, then its column. ${HOW_TO_JOIN_PAGES}` +
     (leftOut.length > 0 ? ' The pages crossed out below would be empty, so they are left out.' : '')
   );
 }

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { formatInches, formatMoney, type Fabric } from '@pressleaf/core';
+import { counted, formatInches, formatMoney, type Fabric } from '@pressleaf/core';
 import type { Command } from 'commander';
 import { FabricsService } from '../../modules/catalog/application/fabrics.service';
-import { counted } from '../../shared/text';
 import type { Office } from '../office';
 import { planImport, type PlannedUpdate } from '../supplier/import-plan';
 import { readSheet } from '../supplier/sheet';

@@ -1,9 +1,9 @@
 import { writeFile } from 'node:fs/promises';
+import { counted } from '@pressleaf/core';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { FeedbackService, type SignedFeedback } from '../../modules/feedback/application/feedback.service';
 import { OperatorError } from '../../shared/errors';
-import { counted } from '../../shared/text';
 import { isoDate } from '../../shared/time';
 import { checked } from '../checked';
 import type { Office } from '../office';

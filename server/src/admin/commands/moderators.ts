@@ -1,8 +1,8 @@
+import { counted } from '@pressleaf/core';
 import { emailSchema, type Role } from '@pressleaf/core/api';
 import type { Command } from 'commander';
 import { UsersService } from '../../modules/users/application/users.service';
 import { OperatorError } from '../../shared/errors';
-import { counted } from '../../shared/text';
 import { checked } from '../checked';
 import type { Office } from '../office';
 

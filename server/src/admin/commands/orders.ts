@@ -1,9 +1,8 @@
-import { formatMoney } from '@pressleaf/core';
+import { counted, formatMoney } from '@pressleaf/core';
 import { kitOrderStatusSchema, type KitOrder, type KitOrderStatus } from '@pressleaf/core/api';
 import { Option, type Command } from 'commander';
 import { Fulfillment } from '../../modules/kits/application/fulfillment';
 import { addressLines, fabricLines } from '../../modules/kits/domain/order-text';
-import { counted } from '../../shared/text';
 import type { Office } from '../office';
 
 const describe = (order: KitOrder): string[] => [

@@ -1,6 +1,6 @@
+import { counted } from '@pressleaf/core';
 import type { Command } from 'commander';
 import { PacksService, type PackListing } from '../../modules/catalog/application/packs.service';
-import { counted } from '../../shared/text';
 import type { Office } from '../office';
 import { readPackFolder, type PackOptions } from '../pack-folder';
 

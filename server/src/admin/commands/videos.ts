@@ -1,12 +1,12 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
+import { counted } from '@pressleaf/core';
 import { videoSchema } from '@pressleaf/core/api';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { VideosService } from '../../modules/videos/application/videos.service';
 import { digest } from '../../shared/digest';
 import { OperatorError } from '../../shared/errors';
-import { counted } from '../../shared/text';
 import { checked } from '../checked';
 import type { Office } from '../office';
 import { readAsJpeg } from '../pictures';

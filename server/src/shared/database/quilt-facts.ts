@@ -1,4 +1,3 @@
-import { fabricCount, finishedSize, pieceCount, type Design } from '@pressleaf/core';
 import type { QuiltFacts } from '@pressleaf/core/api';
 import { Column } from 'typeorm';
 
@@ -9,12 +8,6 @@ export abstract class QuiltFactsColumns implements QuiltFacts {
   @Column('integer') pieceCount!: number;
   @Column('integer') fabricCount!: number;
 }
-
-export const measureQuilt = (design: Design): QuiltFacts => ({
-  ...finishedSize(design),
-  pieceCount: pieceCount(design),
-  fabricCount: fabricCount(design),
-});
 
 export const factsOf = (row: QuiltFacts): QuiltFacts => ({
   widthIn: row.widthIn,

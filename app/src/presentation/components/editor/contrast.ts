@@ -1,5 +1,5 @@
 import type { Catalog } from '@pressleaf/core';
-import { lightnessOf } from '../quilt/paint';
+import { lightnessOf } from '../../../data/catalog/lightness';
 
 /** A first fabric for something new, which shows against the cloth that it will touch. */
 export function contrastingFabricId(catalog: Catalog, besideId: string): string {

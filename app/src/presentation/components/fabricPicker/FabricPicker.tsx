@@ -11,7 +11,6 @@ import type { ChipOption } from '../common/ChipRow';
 import type { Section } from '../picker/gridRows';
 import PickerBar from '../picker/PickerBar';
 import PickerGrid from '../picker/PickerGrid';
-import { lightnessOf } from '../quilt/paint';
 import FabricPreviewSheet from './FabricPreviewSheet';
 import FabricTile from './FabricTile';
 import FamilyStripes from './FamilyStripes';
@@ -46,7 +45,7 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
   const [previewId, setPreviewId] = useState<string>();
   const [container, onLayout] = useContainerSize();
   const isRoomy = !container || container.height >= ROOMY_HEIGHT;
-  const families = fabricsByFamily(catalog.fabrics, lightnessOf);
+  const families = fabricsByFamily(catalog.fabrics);
   const sought = query.trim();
   const listedIds = shelf === 'inQuilt' ? lists.inQuiltIds : shelf === 'recent' ? lists.recentIds : undefined;
 

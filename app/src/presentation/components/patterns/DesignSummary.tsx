@@ -1,4 +1,4 @@
-import { fabricCount, finishedSize, isOffQuilt, pieceCount, placedPieces, type Design } from '@pressleaf/core';
+import { isOffQuilt, measureQuilt, placedPieces, type Design } from '@pressleaf/core';
 import { memo, type ReactElement } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
 import { patternStrings } from '../../strings/patterns';
@@ -20,7 +20,7 @@ function DesignSummary({ design }: { readonly design: Design }): ReactElement {
       <QuiltCard
         short
         name={design.name}
-        facts={{ ...finishedSize(design), pieceCount: pieceCount(design), fabricCount: fabricCount(design) }}
+        facts={measureQuilt(design)}
         picture={({ width, height }) => <QuiltPicture design={design} maxWidth={width} maxHeight={height} />}
       />
     </>

@@ -1,9 +1,8 @@
-import { finishedSize, formatSize, pieceCount, type Design } from '@pressleaf/core';
+import { counted, finishedSize, formatSize, pieceCount, type Design } from '@pressleaf/core';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ensureArtwork } from '../../../data/catalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
-import { counted } from '../../strings/common';
 import { syncStrings } from '../../strings/sync';
 import { colors, radius, space } from '../../theme';
 import Button from '../common/Button';

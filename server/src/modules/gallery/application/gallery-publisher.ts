@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import type { Design } from '@pressleaf/core';
+import { measureQuilt, type Design } from '@pressleaf/core';
 import { publisherDesigns } from '@pressleaf/library';
 import { Database, type Tx } from '../../../shared/database/database';
-import { measureQuilt } from '../../../shared/database/quilt-facts';
 import { Clock } from '../../../shared/time';
 import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
 

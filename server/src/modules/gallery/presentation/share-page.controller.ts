@@ -1,13 +1,12 @@
 import { join } from 'node:path';
 import { Controller, Get, Inject, Param } from '@nestjs/common';
-import { formatSize } from '@pressleaf/core';
+import { formatFacts } from '@pressleaf/core';
 import { galleryLink } from '@pressleaf/core/api';
 import { Eta } from 'eta';
 import { CONFIG, type Config } from '../../../shared/config';
 import { ASSETS_DIR } from '../../../shared/files/data-paths';
 import { Open } from '../../../shared/http/access';
 import { ReturnsFile } from '../../../shared/http/schemas';
-import { counted } from '../../../shared/text';
 import { GalleryService } from '../application/gallery.service';
 
 const pages = new Eta({ views: join(ASSETS_DIR, 'pages'), cache: true, autoEscape: true });
@@ -26,7 +25,7 @@ export class SharePageController {
     const quilt = await this.gallery.get(null, id);
     return pages.render('quilt', {
       quilt,
-      facts: [formatSize(quilt), counted(quilt.pieceCount, 'piece'), counted(quilt.fabricCount, 'fabric')].join(' · '),
+      facts: formatFacts(quilt).join(' · '),
       previewUrl: this.config.PUBLIC_URL + quilt.pictureUrl,
       appLink: galleryLink(quilt.id),
     });

@@ -1,4 +1,4 @@
-import type { Design } from '@pressleaf/core';
+import { sumOf, type Design } from '@pressleaf/core';
 import type { KitChoice, KitQuote, KitQuoteLine } from '@pressleaf/core/api';
 import { costOf, materialsOf } from '@pressleaf/core/yardage';
 import { nearestFabrics } from '@pressleaf/library';
@@ -23,7 +23,7 @@ export function priceKit(design: Design, catalog: CurrentCatalog, swaps: KitChoi
     const matches = needsMatches ? nearestFabrics(original.color, stillSold, MATCHES_OFFERED) : [];
     return { patternFabricId, fabric, yards, buyYards, priceCents: costOf(buyYards, fabric), matches };
   });
-  const totalCents = lines.reduce((sum, line) => sum + line.priceCents, 0);
+  const totalCents = sumOf(lines, line => line.priceCents);
   return { name: design.name, lines, totalCents, currency: CURRENCY };
 }
 

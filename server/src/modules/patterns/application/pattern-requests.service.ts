@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { missingArtwork, type Design } from '@pressleaf/core';
+import { measureQuilt, missingArtwork, type Design } from '@pressleaf/core';
 import type { PatternQuote, PatternQuoteQuery, PatternRequest, User } from '@pressleaf/core/api';
 import { Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
-import { measureQuilt } from '../../../shared/database/quilt-facts';
 import { ApiError, found } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
 import { Artwork } from '../../catalog/application/artwork';

@@ -1,11 +1,10 @@
-import { fabricCount, finishedSize, formatSize, pieceCount } from '@pressleaf/core';
+import { formatFacts, measureQuilt } from '@pressleaf/core';
 import Info from 'lucide-react-native/icons/info';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor, type EditorProps } from '../../../store/editorStore';
-import { counted } from '../../../strings/common';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { BAR_TEXT_SCALE, colors, size, space } from '../../../theme';
@@ -16,8 +15,7 @@ import Text from '../../common/Text';
 
 function InfoBox({ editor }: EditorProps): ReactElement {
   const design = useEditor(editor, state => state.design);
-  const finished = formatSize(finishedSize(design));
-  const counts = [counted(pieceCount(design), 'piece'), counted(fabricCount(design), 'fabric')];
+  const [finished, ...counts] = formatFacts(measureQuilt(design));
   return (
     <Tappable
       aria-label={panelStrings.info.open([finished, ...counts].join(', '))}

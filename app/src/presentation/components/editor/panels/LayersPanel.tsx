@@ -1,4 +1,5 @@
 import {
+  counted,
   movePast,
   selectObjects,
   selectPiece,
@@ -16,7 +17,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isLocked, useEditor, type EditorProps } from '../../../store/editorStore';
-import { counted } from '../../../strings/common';
 import { editorStrings, nameOfPieces, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';

@@ -1,17 +1,8 @@
-import {
-  fabricCount,
-  finishedSize,
-  formatMoney,
-  formatSize,
-  formatYards,
-  missingArtwork,
-  pieceCount,
-} from '@pressleaf/core';
+import { formatFacts, formatMoney, formatYards, measureQuilt, missingArtwork } from '@pressleaf/core';
 import { materialsOf, type MaterialLine } from '@pressleaf/core/yardage';
 import { useMemo, type ReactElement } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useEditor } from '../../../store/editorStore';
-import { counted } from '../../../strings/common';
 import { panelStrings } from '../../../strings/editorPanels';
 import { size } from '../../../theme';
 import Card from '../../common/Card';
@@ -51,11 +42,7 @@ export default function InfoSheet({ stage, onClose }: StageProps & { readonly on
   const catalog = useCatalog();
   const { lines, costCents } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
   const { motifIds, fabricIds } = missingArtwork(design, catalog);
-  const figures = [
-    formatSize(finishedSize(design)),
-    counted(pieceCount(design), 'piece'),
-    counted(fabricCount(design), 'fabric'),
-  ];
+  const figures = formatFacts(measureQuilt(design));
   return (
     <Sheet title={strings.title} subtitle={figures.join(' · ')} onClose={onClose}>
       {motifIds.length + fabricIds.length > 0 ? (
