@@ -10,7 +10,7 @@ import {
 import { CatalogStore } from './CatalogStore';
 import type { AppCatalog } from './types';
 
-export type { AppCatalog, ListedMotif, Picture } from './types';
+export type { AppCatalog, ListedMotif } from './types';
 
 export const catalogStore = new CatalogStore({
   motifSummaries,

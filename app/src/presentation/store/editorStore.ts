@@ -55,7 +55,7 @@ function selectedIn({ pieces }: Scene, selection: Selection): PlacedPiece[] {
 }
 
 /** Shows why an edit was refused, if it was. Returns whether it was taken. */
-export function announce(refusal: string | undefined): boolean {
+export function showRefusal(refusal: string | undefined): boolean {
   if (refusal) showToast(refusal, 'error');
   return !refusal;
 }
@@ -113,7 +113,7 @@ export class Editor {
 
   /** Like `attempt`, but shows a refusal itself. Returns whether the edit was taken. */
   edit(label: string, edit: Edit): boolean {
-    return announce(this.attempt(label, edit));
+    return showRefusal(this.attempt(label, edit));
   }
 
   /** Tries an edit in place of the last one tried, so that a run of tries is one undo step. */

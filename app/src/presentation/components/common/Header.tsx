@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsInTabs } from '../../hooks/useIsInTabs';
 import { commonStrings } from '../../strings/common';
-import { BAR_TEXT_SCALE, space } from '../../theme';
+import { space } from '../../theme';
+import BarTitle from './BarTitle';
 import IconButton from './IconButton';
 import Mark from './Mark';
-import Text from './Text';
 
 export interface HeaderProps {
   readonly title: string;
@@ -28,19 +28,7 @@ export default function Header({ title, subtitle, actions }: HeaderProps): React
         <IconButton icon={ArrowLeft} label={commonStrings.back} onPress={navigation.goBack} />
       )}
       <View style={styles.words}>
-        <Text
-          role="heading"
-          variant={actions && !inTabs ? 'heading' : 'title'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <BarTitle title={title} subtitle={subtitle} variant={actions && !inTabs ? 'heading' : 'title'} />
       </View>
       <View style={styles.actions}>{actions}</View>
     </View>

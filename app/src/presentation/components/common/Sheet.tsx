@@ -7,11 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToClose } from '../../hooks/useDragToClose';
 import { useEntrance } from '../../hooks/useEntrance';
 import { commonStrings } from '../../strings/common';
-import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../theme';
+import { colors, radius, size, space } from '../../theme';
+import BarTitle from './BarTitle';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import ScrollArea from './ScrollArea';
-import Text from './Text';
 
 interface Props {
   /** Leave it out when the sheet is mounted only while open. */
@@ -46,20 +46,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, chil
           <View style={styles.grabber} />
           <GestureDetector gesture={drag.gesture}>
             <View collapsable={false} style={styles.words}>
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                numberOfLines={2}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-              >
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-                  {subtitle}
-                </Text>
-              ) : null}
+              <BarTitle title={title} subtitle={subtitle} level={2} lines={2} />
             </View>
           </GestureDetector>
           <View style={styles.actions}>

@@ -5,7 +5,7 @@ import { panelStrings } from '../../strings/editorPanels';
 
 const { parts } = editorStrings;
 
-export const borderName = (design: Design, borderId: string): string =>
+const borderName = (design: Design, borderId: string): string =>
   parts.border(borderRings(design).findIndex(ring => ring.border.id === borderId) + 1);
 
 /** With nothing selected it is the background, which is what a change of fabric then reaches. */

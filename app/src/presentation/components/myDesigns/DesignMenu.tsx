@@ -24,7 +24,7 @@ interface Props {
 
 const renameSchema = z.object({ name: designNameSchema });
 
-function showFailure(error: unknown): void {
+function showDesignFailure(error: unknown): void {
   const damaged = error instanceof UnreadableDesignError;
   if (!damaged) reportError(error);
   showToast(damaged ? strings.unreadable : commonStrings.failure.message, 'error');
@@ -32,7 +32,7 @@ function showFailure(error: unknown): void {
 
 function RenameDialog({ summary, onClose }: Props): ReactElement {
   const form = useZodForm(renameSchema, { name: summary.name });
-  const save = form.handleSubmit(({ name }) => designStore().rename(summary.id, name).then(onClose, showFailure));
+  const save = form.handleSubmit(({ name }) => designStore().rename(summary.id, name).then(onClose, showDesignFailure));
   return (
     <Dialog title={strings.renameTitle} action={{ label: commonStrings.save, onPress: save }} onClose={onClose}>
       <FormField
@@ -54,7 +54,7 @@ export default function DesignMenu({ summary, onClose }: Props): ReactElement {
 
   const duplicate = (): void => {
     onClose();
-    designStore().duplicate(summary.id).catch(showFailure);
+    designStore().duplicate(summary.id).catch(showDesignFailure);
   };
   const remove = async (): Promise<void> => {
     onClose();

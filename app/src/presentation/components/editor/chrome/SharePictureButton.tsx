@@ -24,20 +24,20 @@ async function sharePicture(png: Promise<string>, title: string): Promise<void> 
 }
 
 export default function SharePictureButton({ editor }: EditorProps): ReactElement {
-  const [sitter, setSitter] = useState<Design | null>(null);
+  const [captured, setCaptured] = useState<Design | null>(null);
   return (
     <>
       <IconButton
         icon={Share}
         label={editorStrings.share}
-        disabled={sitter !== null}
-        onPress={() => setSitter(editor.state.design)}
+        disabled={captured !== null}
+        onPress={() => setCaptured(editor.state.design)}
       />
-      {sitter && (
+      {captured && (
         <QuiltCapture
-          design={sitter}
+          design={captured}
           longSidePx={PICTURE_PX}
-          onCapture={png => void sharePicture(png, sitter.name).then(() => setSitter(null))}
+          onCapture={png => void sharePicture(png, captured.name).then(() => setCaptured(null))}
         />
       )}
     </>

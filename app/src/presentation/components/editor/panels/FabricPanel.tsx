@@ -1,7 +1,7 @@
 import { applyFabric, fabricIdsOf, selectedFabricId, type Reach, type Selection } from '@pressleaf/core';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { announce, useEditor } from '../../../store/editorStore';
+import { showRefusal, useEditor } from '../../../store/editorStore';
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { space } from '../../../theme';
@@ -44,7 +44,7 @@ export default function FabricPanel({ editor, cramped }: DockedProps): ReactElem
   const tryFabric = (id: string, withReach: Reach): void => {
     const swap = withReach === 'everywhere' || selection.kind === 'fabric';
     const label = swap ? editorStrings.steps.swap : stepLabel('fabric', name);
-    announce(editor.audition(label, draft => applyFabric(draft, id, withReach)));
+    showRefusal(editor.audition(label, draft => applyFabric(draft, id, withReach)));
   };
   const aim = (target: Target): void => {
     const isPart = target === 'background' || target === 'backing';

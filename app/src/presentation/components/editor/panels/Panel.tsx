@@ -3,10 +3,10 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import type { EditorProps } from '../../../store/editorStore';
 import { commonStrings } from '../../../strings/common';
-import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
+import { colors, space } from '../../../theme';
+import BarTitle from '../../common/BarTitle';
 import Button from '../../common/Button';
 import ScrollArea from '../../common/ScrollArea';
-import Text from '../../common/Text';
 
 export interface DockedProps extends EditorProps {
   /** The keyboard has left little room. */
@@ -32,20 +32,7 @@ export default function Panel({ editor, title, subtitle, action, bare, children 
     <View role="region" aria-label={title} style={styles.panel}>
       <View style={styles.top}>
         <View style={styles.words}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <BarTitle title={title} subtitle={subtitle} level={2} />
         </View>
         {action}
         <Button compact variant="quiet" label={commonStrings.done} onPress={close} />

@@ -1,7 +1,7 @@
 import { clamp, factorRange, LIMITS, makeWreath, stanceOf, type Wreath } from '@pressleaf/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { newId } from '../../../../data/newId';
-import { announce, type Editor, type EditorProps, type EditorState } from '../../../store/editorStore';
+import { showRefusal, type Editor, type EditorProps, type EditorState } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import FieldGrid from './FieldGrid';
@@ -36,7 +36,7 @@ const tryWreath = (editor: Editor, wreath: Wreath): string | undefined =>
 export default function WreathPanel({ editor }: EditorProps): ReactElement {
   const [first] = useState(() => firstWreath(editor.state));
   const [wreath, setWreath] = useState(first);
-  useEffect(() => void announce(tryWreath(editor, first)), [editor, first]);
+  useEffect(() => void showRefusal(tryWreath(editor, first)), [editor, first]);
 
   const change = (part: Partial<Wreath>): string | undefined => {
     // A number left half typed when the wreath was undone or deselected has nothing to change.
