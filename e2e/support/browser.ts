@@ -7,6 +7,13 @@ const ON_MACOS = ['Chromium', 'Google Chrome'].map(name => `/Applications/${name
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true, locale: 'en-US' };
 
+/** A small phone, a phone on its side and a tablet. */
+export const OTHER_SCREENS = [
+  [320, 568],
+  [844, 390],
+  [820, 1180],
+] as const;
+
 export function chromiumLaunchOptions(): LaunchOptions {
   const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = [...NAMES.flatMap(name => folders.map(folder => path.join(folder, name))), ...ON_MACOS];

@@ -1,4 +1,5 @@
 import { applyMatrix, distance, pivotMatrix } from '@pressleaf/core';
+import { OTHER_SCREENS } from '../support/browser';
 import { expect, near, plus, test } from '../support/editorFixtures';
 import { objectIn, objectsIn, scene, spotOn } from '../support/scenes';
 
@@ -136,11 +137,7 @@ test('the canvas and its tools fit a small phone, landscape and a tablet', async
   await editor.storage.write({ 'editor/hintsSeen': '3' });
   await editor.load(design);
   await editor.tapAt(spotOn(design));
-  for (const [width, height] of [
-    [320, 568],
-    [844, 390],
-    [820, 1180],
-  ] as const) {
+  for (const [width, height] of OTHER_SCREENS) {
     await phone.page.setViewportSize({ width, height });
     for (const name of ['Flip horizontally', 'Delete', 'Motifs', 'More', 'Undo', 'Generate Pattern']) {
       await expect(phone.button(name)).toBeInViewport({ ratio: 0.99 });

@@ -1,3 +1,4 @@
+import { drawOval } from '../support/drawOval';
 import { expect, near, test } from '../support/editorFixtures';
 import { objectIn, objectsIn, scene, spotOn } from '../support/scenes';
 
@@ -110,15 +111,7 @@ test('lettering, drawing and a wreath each add cuttable pieces in one step', asy
   await phone.tap('Undo');
 
   await phone.tap('Draw');
-  const center = await editor.onScreen({ x: 6, y: 8 });
-  const loop = Array.from({ length: 20 }, (_, step) => ({
-    x: center.x + 54 * Math.cos(step * 0.31),
-    y: center.y + 27 * Math.sin(step * 0.31),
-  }));
-  await editor.fingers.press(...loop.slice(0, 1));
-  for (const point of loop.slice(1)) await editor.fingers.slide([point], 1);
-  await editor.fingers.lift();
-  await expect(editor.selection).toHaveText('Drawn Shape');
+  await drawOval(editor, { x: 6, y: 8 });
   const drawn = await editor.saved();
   expect(objectIn(drawn)).toMatchObject({ center: near({ x: 6, y: 8 }, 0), widthIn: expect.closeTo(6, 0) });
 

@@ -2,6 +2,7 @@ import { formatMoney } from '@pressleaf/core';
 import fabrics from '@pressleaf/library/catalog/fabrics.json';
 import motifs from '@pressleaf/library/catalog/motifs.json';
 import fox from '@pressleaf/library/catalog/motifs/red-fox.json';
+import { OTHER_SCREENS } from '../support/browser';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { expectPicture, holdForPreview, motifTile, namesInOrder, swatches } from '../support/pickers';
@@ -156,11 +157,7 @@ test('The fabrics follow the selection from one part of the quilt to another', a
 });
 
 test('Both pickers fit a small phone, landscape and a tablet', async ({ phone }) => {
-  for (const [width, height] of [
-    [320, 568],
-    [844, 390],
-    [820, 1180],
-  ] as const) {
+  for (const [width, height] of OTHER_SCREENS) {
     await phone.page.setViewportSize({ width, height });
     await phone.tap('Motifs');
     await expect(motifTile(phone).first().locator('img')).toBeInViewport({ ratio: 1 });
