@@ -13,7 +13,7 @@ export type Role = z.infer<typeof roleSchema>;
 const HANDLE_LENGTH = 'Use 3 to 24 characters';
 
 /** It has no @, so an e-mail address cannot be one. A leading @, as people type handles, is dropped. */
-export const handleSchema = z
+const handleSchema = z
   .string()
   .overwrite(handle => handle.normalize().trim().replace(/^@/, '').replace(/\s+/g, ' '))
   .min(3, HANDLE_LENGTH)

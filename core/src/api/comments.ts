@@ -7,7 +7,7 @@ import { galleryIdSchema } from './gallery';
 import { timeSchema, typedText } from './values';
 
 export const COMMENT_MAX_LENGTH = 500;
-export const commentTextSchema = typedText(COMMENT_MAX_LENGTH, 'Write a comment first');
+const commentTextSchema = typedText(COMMENT_MAX_LENGTH, 'Write a comment first');
 
 export const newCommentSchema = z.strictObject({
   /** Send the same id on a retry, and the comment is posted once. */

@@ -23,7 +23,7 @@ export function selectedFabricId({ design, selection }: Draft): string | undefin
 }
 
 /** Merges the two fabrics when the quilt already has both. */
-export function swapFabric(design: Design, fromId: string, toId: string): Design {
+function swapFabric(design: Design, fromId: string, toId: string): Design {
   const swapId = (id: string): string => (id === fromId ? toId : id);
   const swapIn = <Part extends { fabricId: string }>(part: Part): Part =>
     part.fabricId === fromId ? { ...part, fabricId: toId } : part;

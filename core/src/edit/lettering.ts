@@ -8,7 +8,7 @@ import { BLOCK_FILL, motifPlacements } from './addMotif';
 import { addPlacements } from './placements';
 import type { Draft } from './selection';
 
-export const LETTERING_LENGTH = 40;
+const LETTERING_LENGTH = 40;
 
 export interface Lettering {
   readonly text: string;

@@ -19,7 +19,6 @@ export const MOTIF_CATEGORIES = [
   'Folk and medallions',
   'Basic shapes',
 ] as const;
-export type MotifCategory = (typeof MOTIF_CATEGORIES)[number];
 
 export const LETTERS_CATEGORY = 'Letters';
 export const OWN_MOTIF_PREFIX = 'own-';

@@ -11,7 +11,7 @@ import {
 } from '../../src';
 
 /** Ids that are valid, and the same on every run. */
-export function idMaker() {
+function idMaker() {
   let made = 0;
   return () => `00000000-0000-4000-8000-${String((made += 1)).padStart(12, '0')}`;
 }

@@ -19,8 +19,7 @@ export interface Pack extends PackDetails {
   readonly motifs: Motif[];
 }
 
-export const motifFilesIn = (dir: string): string[] =>
-  filesIn(dir, '.json').filter(file => path.basename(file) !== PACK_FILE);
+const motifFilesIn = (dir: string): string[] => filesIn(dir, '.json').filter(file => path.basename(file) !== PACK_FILE);
 
 /** Every motif JSON in a folder. Throws an error that names the file and the cause. */
 export const readMotifs = (dir: string): Motif[] => motifFilesIn(dir).map(file => readChecked(file, motifSchema));

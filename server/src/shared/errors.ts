@@ -30,7 +30,7 @@ export const stackOf = (error: unknown): string => (error as Partial<Error> | nu
 export const codeOf = (error: unknown): string | undefined => (error as NodeJS.ErrnoException | null)?.code;
 
 /** A mistake gets its message, and a fault in the program its stack. */
-export function describeFailure(error: unknown): string {
+function describeFailure(error: unknown): string {
   const fromSystemCall = (error as NodeJS.ErrnoException | null)?.syscall !== undefined;
   return error instanceof OperatorError || fromSystemCall ? messageOf(error) : stackOf(error);
 }

@@ -31,7 +31,7 @@ export function publishPack(server: TestServer, id: string, date: string, motifs
   return server.admin('packs', 'publish', folder, ...details);
 }
 
-export const writePicture = (file: string, background: string) =>
+const writePicture = (file: string, background: string) =>
   sharp({ create: { width: 64, height: 48, channels: 3, background } }).toFile(file);
 
 /** `swatches` maps a file name to the color of its picture. */
