@@ -1,6 +1,6 @@
 import type { ChildProcess } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { spawnDevServer } from './tools/devServer';
+import { spawnDevServer } from './tools/spawnApi';
 import { spawnExpo } from './tools/expo';
 import { isPortTaken } from './tools/ports';
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { emptyDesign } from '@pressleaf/core/test';
 import { agent } from 'supertest';
-import { spawnServer, type ServerProcess } from '../server/serverProcess';
+import { spawnServer, type ServerProcess } from '../tools/serverProcess';
 
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'pressleaf-dev-'));
 let server: ServerProcess;

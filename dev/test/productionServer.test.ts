@@ -9,7 +9,7 @@ import { agent } from 'supertest';
 import { scripts } from '../../package.json';
 import { Inbox } from '../server/inbox';
 import { ReceiptSigner } from '../server/receiptSigner';
-import { spawnServer, type ServerProcess } from '../server/serverProcess';
+import { spawnServer, type ServerProcess } from '../tools/serverProcess';
 import { installForProduction } from './support/productionInstall';
 
 const EMAIL = 'first.customer@example.com';

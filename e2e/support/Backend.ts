@@ -5,7 +5,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Role, Session } from '@pressleaf/core/api';
-import { spawnDevServer } from '@pressleaf/dev/tools/devServer';
+import { spawnDevServer } from '@pressleaf/dev/tools/spawnApi';
 
 export interface NewUser {
   readonly email?: string;

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { spawnApi } from '../tools/devServer';
+import { spawnApi } from './spawnApi';
 
 export interface ServerProcess {
   readonly url: string;
