@@ -2,7 +2,7 @@ import { boxContainsBox, boxHeight, boxWidth, growBox, transformRegion, type Poi
 import { shiftBy, transformBox } from '../geometry/moves';
 import { packFromTop } from '../geometry/skyline';
 import { mergeDrawings, transformDrawing, type Drawing } from './drawing';
-import { fillSpareRoom, SPARE_ROOM_INSET_IN, type TemplateTile } from './spareRoom';
+import { fillSpareRoom, type TemplateTile } from './spareRoom';
 import { labelParts, type Template } from './templates';
 import { TileGrid } from './tileGrid';
 import { tileDrawing, type TiledSheet } from './tiling';
@@ -51,10 +51,8 @@ export function sheetsOf(
       widthIn: Math.max(boxWidth(largest.box), boxWidth(grid.box) - 2 * INSET_IN),
       heightIn: Math.max(boxHeight(largest.box), boxHeight(grid.box) - 2 * INSET_IN),
     };
-    // Too tall for the room on any one of these pages, such a template would otherwise take a page to itself.
-    const tall = smallLeft.filter(({ box }) => boxHeight(box) > window.heightIn - 2 * SPARE_ROOM_INSET_IN);
-    const { placed, usedHeightIn } = packFromTop(
-      [largest, ...waiting.filter(other => other !== largest), ...tall],
+    const { placed, leftOver, usedHeightIn } = packFromTop(
+      [largest, ...waiting.filter(other => other !== largest)],
       area,
       gapIn,
     );
@@ -64,10 +62,9 @@ export function sheetsOf(
     const moved = placed.map(({ item, shift }) => ({ item, shift: { x: left + shift.x, y: top + shift.y } }));
     const sheet = tileDrawing(mergeDrawings(moved.map(({ item, shift }) => placeOnGrid(item, shift, grid))), grid);
     const taken = moved.map(({ item, shift }) => transformBox(item.box, shiftBy(shift)));
-    const isWaiting = (template: Template): boolean => !placed.some(({ item }) => item === template);
-    const filled = fillSpareRoom(sheet.tiles, taken, smallLeft.filter(isWaiting), gapIn);
+    const filled = fillSpareRoom(sheet.tiles, taken, smallLeft, gapIn);
     sheets.push({ ...sheet, tiles: filled.tiles, numbers: placed.map(({ item }) => item.number) });
-    waiting = waiting.filter(isWaiting);
+    waiting = leftOver;
     smallLeft = filled.leftOver;
   }
   return { sheets, smallLeft };
