@@ -63,6 +63,6 @@ export default defineMotif({
       const half = polygon(`0,0 0,${-1 - height} 1.3,${-height * 0.48} 0.8,${-height * 0.5} 2,0`);
       return move(mirror(half), 2 + index * 2.52, 50);
     });
-    piece('tree line', 'pine', unite(rectangle(0, 49, 100, 5), ...trees));
+    piece('tree line', 'pine', unite(rectangle(0, 47.6, 100, 6.4), ...trees));
   },
 });

@@ -1,3 +1,4 @@
+import { islands, regionArea } from '@pressleaf/core';
 import { defineMotif, intersect, move, polygon, range, seededRandom, soften, spline, stroke } from '../../src/kit';
 
 export default defineMotif({
@@ -29,7 +30,8 @@ export default defineMotif({
         `0,-9 ${50 + tier * 0.6},-9 ${51 + tier * 0.5},${top + height * 0.4} ${46 - tier},${top + height} 0,110`,
       );
       const upperFace = soften(intersect(bough, move(bough, -1.2 - tier * 0.25, -2.6 - tier * 0.24)), 0.4);
-      piece('sunlit needles', tier % 2 ? 'green' : 'moss', upperFace, sunnySide);
+      const [mainPatch = []] = islands(intersect(upperFace, sunnySide)).sort((a, b) => regionArea(b) - regionArea(a));
+      piece('sunlit needles', tier % 2 ? 'green' : 'moss', mainPatch);
     }
   },
 });
