@@ -1,4 +1,11 @@
-import { missingArtwork, type Catalog, type Design, type Fabric, type MissingArtwork } from '@pressleaf/core';
+import {
+  lacksArtwork,
+  missingArtwork,
+  type Catalog,
+  type Design,
+  type Fabric,
+  type MissingArtwork,
+} from '@pressleaf/core';
 import type { MaterialLine } from '@pressleaf/core/yardage';
 
 /** The message names what is missing and is fit to show. */
@@ -11,8 +18,7 @@ export class MissingArtworkError extends Error {
 
 /** A pattern with a piece left out would look whole, so it is refused instead. */
 export function requireArtwork(design: Design, catalog: Catalog): void {
-  const missing = missingArtwork(design, catalog);
-  if (missing.motifIds.length + missing.fabricIds.length > 0) throw new MissingArtworkError(missing);
+  if (lacksArtwork(design, catalog)) throw new MissingArtworkError(missingArtwork(design, catalog));
 }
 
 export interface FabricLine extends MaterialLine {

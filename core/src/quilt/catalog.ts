@@ -25,3 +25,8 @@ export function missingArtwork(design: Design, catalog: Catalog): MissingArtwork
   }
   return { motifIds: [...motifIds], fabricIds: fabricIdsOf(design).filter(id => !catalog.fabric(id)) };
 }
+
+export function lacksArtwork(design: Design, catalog: Catalog): boolean {
+  const { motifIds, fabricIds } = missingArtwork(design, catalog);
+  return motifIds.length + fabricIds.length > 0;
+}

@@ -43,6 +43,13 @@ export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } a
 
 export const radius = { chip: 8, control: 12, card: 14, sheet: 20, round: 999 } as const;
 
+export const cardSurface = {
+  borderRadius: radius.card,
+  borderWidth: 1,
+  borderColor: colors.border,
+  backgroundColor: colors.card,
+} as const;
+
 export const size = {
   target: 44,
   control: 50,

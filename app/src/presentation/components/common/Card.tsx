@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { cardSurface, space } from '../../theme';
 import Stitches from './Stitches';
 
 interface Props {
@@ -27,12 +27,6 @@ export default function Card({ rows, style, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: space.lg,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+  card: { ...cardSurface, paddingHorizontal: space.lg },
   padded: { paddingVertical: space.lg, gap: space.md },
 });

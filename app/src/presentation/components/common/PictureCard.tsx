@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { cardSurface, space } from '../../theme';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -43,14 +43,7 @@ export default function PictureCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+  card: { ...cardSurface, flexGrow: 1, overflow: 'hidden' },
   face: { flexGrow: 1 },
   words: { gap: space.xxs, padding: space.md },
   corner: { position: 'absolute', top: 0, right: 0 },

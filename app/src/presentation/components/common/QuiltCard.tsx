@@ -3,7 +3,7 @@ import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContainerSize, type ContainerSize } from '../../hooks/useContainerSize';
-import { colors, radius, space } from '../../theme';
+import { cardSurface, colors, space } from '../../theme';
 import QuiltFactsRow from './QuiltFactsRow';
 import WallPicture from './WallPicture';
 
@@ -41,12 +41,6 @@ export default function QuiltCard({ name, facts, picture, short }: Props): React
 }
 
 const styles = StyleSheet.create({
-  card: {
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+  card: { ...cardSurface, overflow: 'hidden' },
   wall: { alignItems: 'center', paddingVertical: space.lg, backgroundColor: colors.wall },
 });

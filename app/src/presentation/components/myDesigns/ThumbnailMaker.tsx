@@ -1,4 +1,4 @@
-import { missingArtwork, type Design } from '@pressleaf/core';
+import { lacksArtwork, type Design } from '@pressleaf/core';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { currentCatalog, ensureArtwork } from '../../../data/catalog';
 import { designStore, UnreadableDesignError, type DesignSummary } from '../../../data/designs';
@@ -33,9 +33,8 @@ function ThumbnailJob({ id, revision, onDone }: JobProps): ReactElement | null {
   if (!design) return null;
 
   const keep = async (png: Promise<string>): Promise<void> => {
-    const { motifIds, fabricIds } = missingArtwork(design, currentCatalog());
     // A picture with placeholders in it is shown, but counts as out of date.
-    await designStore().keepThumbnail(id, motifIds.length + fabricIds.length > 0 ? 0 : revision, await png);
+    await designStore().keepThumbnail(id, lacksArtwork(design, currentCatalog()) ? 0 : revision, await png);
   };
   return (
     <QuiltCapture design={design} longSidePx={THUMBNAIL_PX} onCapture={png => void keep(png).then(onDone, giveUp)} />

@@ -3,10 +3,10 @@ import type { StoredDesign } from '@pressleaf/core/api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { designStore, type DesignSummary } from '../../../data/designs';
+import type { DesignSummary } from '../../../data/designs';
 import { syncEngine, type ConflictChoice } from '../../../data/sync';
+import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
-import { useSource } from '../../hooks/useSource';
 import { showFailure, showToast } from '../../store/toastStore';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
@@ -19,10 +19,7 @@ import { useSyncStatus } from './useSync';
 const strings = syncStrings.conflict;
 
 function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other: StoredDesign }): ReactElement {
-  const content = useSource(
-    { queryKey: ['design', mine.id, mine.revision], queryFn: () => designStore().read(mine.id) },
-    { gcTime: 0 },
-  );
+  const content = useDesignContent(mine.id, mine.revision);
   const keeping = useMutation({
     mutationFn: async (choice: ConflictChoice) => {
       await syncEngine().resolve(other, choice);

@@ -1,4 +1,4 @@
-import { LETTERS_CATEGORY } from '@pressleaf/core';
+import { groupBy, LETTERS_CATEGORY } from '@pressleaf/core';
 import { motifSummaries } from '@pressleaf/library/catalog';
 import type { ReactElement } from 'react';
 import Card from '../../components/common/Card';
@@ -8,40 +8,29 @@ import Section from '../../components/common/Section';
 import { useCatalog } from '../../hooks/useCatalog';
 import { accountStrings } from '../../strings/account';
 
-/** One item for each key, with how many share it. */
-function tally<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => string,
-): { key: string; item: Item; count: number }[] {
-  const groups = new Map<string, { key: string; item: Item; count: number }>();
-  for (const item of items) {
-    const key = keyOf(item);
-    groups.set(key, { key, item, count: (groups.get(key)?.count ?? 0) + 1 });
-  }
-  return [...groups.values()];
-}
-
 export default function CreditsScreen(): ReactElement {
   const words = accountStrings.credits;
   const { motifs, fabrics } = useCatalog();
   const letters = motifSummaries.filter(({ category }) => category === LETTERS_CATEGORY);
+  const byCredit = groupBy([...motifs, ...letters], motif => motif.artistCredit + motif.license);
+  const byMaker = groupBy(fabrics, fabric => fabric.manufacturer);
   return (
     <Screen title={words.title} scroll>
       <Section title={words.artwork}>
         <Card rows>
-          {tally([...motifs, ...letters], motif => motif.artistCredit + motif.license).map(({ key, item, count }) => (
+          {[...byCredit].map(([key, credited]) => (
             <ListRow
               key={key}
-              title={item.artistCredit}
-              subtitle={words.motifs(count, item.category === LETTERS_CATEGORY, item.license)}
+              title={credited[0].artistCredit}
+              subtitle={words.motifs(credited.length, credited[0].category === LETTERS_CATEGORY, credited[0].license)}
             />
           ))}
         </Card>
       </Section>
       <Section title={words.fabrics}>
         <Card rows>
-          {tally(fabrics, fabric => fabric.manufacturer).map(({ key, count }) => (
-            <ListRow key={key} title={key} subtitle={words.batiks(count)} />
+          {[...byMaker].map(([maker, batiks]) => (
+            <ListRow key={maker} title={maker} subtitle={words.batiks(batiks.length)} />
           ))}
         </Card>
       </Section>

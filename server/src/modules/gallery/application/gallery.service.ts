@@ -5,6 +5,7 @@ import type { GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database, type Tx } from '../../../shared/database/database';
 import { mapPage } from '../../../shared/database/paging';
+import { factsOf } from '../../../shared/database/quilt-facts';
 import { found } from '../../../shared/errors';
 import { DataPaths } from '../../../shared/files/data-paths';
 import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
@@ -61,10 +62,7 @@ export class GalleryService {
       title: row.title,
       authorHandle: row.byPublisher ? PUBLISHER_HANDLE : (row.handle ?? ANONYMOUS_HANDLE),
       byPublisher: row.byPublisher === 1,
-      widthIn: row.widthIn,
-      heightIn: row.heightIn,
-      pieceCount: row.pieceCount,
-      fabricCount: row.fabricCount,
+      ...factsOf(row),
       favoriteCount: row.favoriteCount,
       isFavorite: row.favoritedAt !== null,
       thumbnailUrl: `${path}/thumbnail`,

@@ -1,4 +1,4 @@
-import { formatFacts, formatMoney, formatYards, measureQuilt, missingArtwork } from '@pressleaf/core';
+import { formatFacts, formatMoney, formatYards, lacksArtwork, measureQuilt } from '@pressleaf/core';
 import { materialsOf, type MaterialLine } from '@pressleaf/core/yardage';
 import { useMemo, type ReactElement } from 'react';
 import { useCatalog } from '../../../hooks/useCatalog';
@@ -41,11 +41,10 @@ export default function InfoSheet({ stage, onClose }: StageProps & { readonly on
   const design = useEditor(stage.editor, state => state.design);
   const catalog = useCatalog();
   const { lines, costCents } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
-  const { motifIds, fabricIds } = missingArtwork(design, catalog);
   const figures = formatFacts(measureQuilt(design));
   return (
     <Sheet title={strings.title} subtitle={figures.join(' · ')} onClose={onClose}>
-      {motifIds.length + fabricIds.length > 0 ? (
+      {lacksArtwork(design, catalog) ? (
         <Notice message={strings.incomplete} />
       ) : (
         <ChecksSection stage={stage} design={design} />

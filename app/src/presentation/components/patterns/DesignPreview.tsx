@@ -6,7 +6,7 @@ import Notice from '../common/Notice';
 import QuiltCard from '../common/QuiltCard';
 import QuiltPicture from '../quilt/QuiltPicture';
 
-function DesignSummary({ design }: { readonly design: Design }): ReactElement {
+function DesignPreview({ design }: { readonly design: Design }): ReactElement {
   const strays = placedPieces(design, useCatalog()).filter(placed => isOffQuilt(design, placed));
   return (
     <>
@@ -27,4 +27,4 @@ function DesignSummary({ design }: { readonly design: Design }): ReactElement {
   );
 }
 
-export default memo(DesignSummary);
+export default memo(DesignPreview);
