@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { videoListSchema } from '@pressleaf/core/api';
 import { addVideo, MP4_BYTES } from './support/artwork';
@@ -66,4 +66,11 @@ describe('videos', () => {
     await server.admin('videos', 'remove', added.id);
     expect(await videos()).toEqual(before);
   });
+});
+
+test('a relative path starts from the folder in which npm was run', async () => {
+  const folder = server.newFolder();
+  const env = jest.replaceProperty(process, 'env', { ...process.env, INIT_CWD: folder });
+  await server.admin('backup', 'tonight').finally(() => env.restore());
+  expect(readdirSync(join(folder, 'tonight'))).toContain('pressleaf.sqlite');
 });

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { copyFile, cp, mkdir, readdir, rename } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { openHistoryGap } from '../../modules/designs/application/history-gaps';
 import { isWholeDatabase } from '../../shared/database/database';
@@ -32,12 +32,12 @@ async function copyData(from: DataPaths, to: DataPaths, copyDatabase: (file: str
 
 async function backUp(office: Office, folder: string): Promise<void> {
   const { paths, database } = await office.storage();
-  await copyData(paths, new DataPaths(resolve(folder)), file => database.backUpTo(file));
+  await copyData(paths, new DataPaths(folder), file => database.backUpTo(file));
   office.print(`Backed up to ${folder}.`);
 }
 
 async function restore(office: Office, folder: string): Promise<void> {
-  const backup = new DataPaths(resolve(folder));
+  const backup = new DataPaths(folder);
   if (!existsSync(backup.database)) throw new OperatorError(`${folder} is not a finished backup: it has no database.`);
   if (existsSync(`${backup.database}-wal`)) {
     throw new OperatorError(`${folder} is a server's own folder. Make a backup of it, and restore that.`);
@@ -54,9 +54,9 @@ export function addBackupCommands(program: Command, office: Office): void {
   program
     .command('backup <folder>')
     .description('copy the database and files into a new folder')
-    .action((folder: string) => backUp(office, folder));
+    .action((folder: string) => backUp(office, userPath(folder)));
   program
     .command('restore <folder>')
     .description('copy a backup into DATA_DIR, which must be new or empty')
-    .action((folder: string) => restore(office, folder));
+    .action((folder: string) => restore(office, userPath(folder)));
 }

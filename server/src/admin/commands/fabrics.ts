@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { counted, formatInches, formatMoney, type Fabric } from '@pressleaf/core';
+import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { FabricsService } from '../../modules/catalog/application/fabrics.service';
 import type { Office } from '../office';
@@ -49,9 +50,9 @@ export function addFabricCommands(program: Command, office: Office): void {
   fabrics
     .command('import <file.csv>')
     .description('update fabrics by SKU. Columns: manufacturer, SKU, name, price, repeat, discontinued')
-    .option('--swatches <folder>', 'pictures named by SKU; every new fabric needs one')
+    .option('--swatches <folder>', 'pictures named by SKU; every new fabric needs one', userPath)
     .option('--apply', 'make the changes, rather than only show them')
-    .action((file: string, options: ImportOptions) => importSheet(office, file, options));
+    .action((file: string, options: ImportOptions) => importSheet(office, userPath(file), options));
   fabrics.command('list').action(async () => {
     const all = await (await office.get(FabricsService)).all();
     office.print(...all.map(describe), counted(all.length, 'fabric'));

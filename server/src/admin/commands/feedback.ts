@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { counted } from '@pressleaf/core';
+import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { FeedbackService, type SignedFeedback } from '../../modules/feedback/application/feedback.service';
@@ -31,7 +32,7 @@ export function addFeedbackCommands(program: Command, office: Office): void {
     .action(async (id: string, file: string) => {
       const design = await (await office.get(FeedbackService)).linkedDesign(id);
       if (!design) throw new OperatorError(`No message ${id} has a design that had been uploaded.`);
-      await writeFile(file, JSON.stringify(design, null, 2));
+      await writeFile(userPath(file), JSON.stringify(design, null, 2));
       office.print(`Saved ${file}.`);
     });
 }

@@ -1,4 +1,5 @@
 import { counted } from '@pressleaf/core';
+import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { PacksService, type PackListing } from '../../modules/catalog/application/packs.service';
 import type { Office } from '../office';
@@ -27,7 +28,7 @@ export function addPackCommands(program: Command, office: Office): void {
     .option('--credit <text>', 'the artist')
     .option('--license <text>', 'the terms that quilters get')
     .option('--id <id>', "the pack's id (default: the folder's name)")
-    .action((folder: string, options: PackOptions) => publish(office, folder, options));
+    .action((folder: string, options: PackOptions) => publish(office, userPath(folder), options));
   packs.command('list').action(async () => {
     const listings = await (await office.get(PacksService)).list();
     office.print(...listings.map(describe), counted(listings.length, 'pack'));

@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { counted } from '@pressleaf/core';
 import { videoSchema } from '@pressleaf/core/api';
+import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { VideosService } from '../../modules/videos/application/videos.service';
@@ -27,7 +28,7 @@ async function add(office: Office, file: string, options: VideoOptions): Promise
   const durationSec = checked('--length', secondsSchema, options.length);
   const signature = await buffer(createReadStream(file, { start: 4, end: 7 }));
   if (signature.toString() !== 'ftyp') throw new OperatorError(`${file} is not an MP4. Export it as MP4 (H.264).`);
-  const poster = await readAsJpeg(options.poster, POSTER_SIZE);
+  const poster = await readAsJpeg(userPath(options.poster), POSTER_SIZE);
   const id = digest(title).slice(0, 8);
   await (await office.get(VideosService)).add({ id, title, summary, durationSec }, file, poster);
   office.print(`Added ${id}  ${title}`);
@@ -42,7 +43,7 @@ export function addVideoCommands(program: Command, office: Office): void {
     .requiredOption('--length <m:ss>')
     .requiredOption('--poster <picture>')
     .option('--summary <text>', 'a line under the title', '')
-    .action((file: string, options: VideoOptions) => add(office, file, options));
+    .action((file: string, options: VideoOptions) => add(office, userPath(file), options));
   videos.command('list').action(async () => {
     const { items } = await (await office.get(VideosService)).list();
     office.print(...items.map(video => `${video.id}  ${video.title}`), counted(items.length, 'video'));
