@@ -31,8 +31,9 @@ export const codeOf = (error: unknown): string | undefined => (error as NodeJS.E
 
 /** A mistake gets its message, and a fault in the program its stack. */
 function describeFailure(error: unknown): string {
-  const fromSystemCall = (error as NodeJS.ErrnoException | null)?.syscall !== undefined;
-  return error instanceof OperatorError || fromSystemCall ? messageOf(error) : stackOf(error);
+  const { code, syscall, path } = (error ?? {}) as Partial<NodeJS.ErrnoException>;
+  if (code === 'ENOENT' && path) return `There is no file or folder ${path}.`;
+  return error instanceof OperatorError || syscall ? messageOf(error) : stackOf(error);
 }
 
 export function exitWithError(error: unknown): never {

@@ -15,10 +15,12 @@ export interface CatalogState {
 function motifProblem(motif: Motif, packId: string, { now, storedMotifs, fabricIds }: CatalogState): string | null {
   const stored = storedMotifs.get(motif.id);
   if (motif.id.startsWith(OWN_MOTIF_PREFIX)) return `ids that start "${OWN_MOTIF_PREFIX}" are for quilters' own shapes`;
-  if (bundledCatalog().motif(motif.id)) return 'the app already has a motif with this id. Give yours another';
-  if (stored && stored.packId !== packId) return `pack ${stored.packId} has a motif with this id. Give yours another`;
+  if (bundledCatalog().motif(motif.id))
+    return 'the app already has a motif with this id. Rename your file and import it again';
+  if (stored && stored.packId !== packId)
+    return `pack ${stored.packId} has a motif with this id. Rename your file and import it again`;
   if (stored && stored.changedAt <= now && geometryFingerprint(stored.motif) !== geometryFingerprint(motif)) {
-    return 'it is released, so its shapes cannot change. Publish the redraw under a new id and retire this one';
+    return 'it is released, so its shapes cannot change. Publish the redraw under a new file name and retire this one';
   }
   const unknown = motif.pieces.find(piece => !fabricIds.has(piece.defaultFabricId));
   return unknown ? `there is no fabric "${unknown.defaultFabricId}"` : null;
