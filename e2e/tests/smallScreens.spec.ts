@@ -40,3 +40,11 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
     });
   });
 }
+
+test('A mouse wheel reaches the chips that do not fit', async ({ phone, editor }) => {
+  await editor.start();
+  await phone.tap('Fabric');
+  await phone.button('Recent').hover();
+  await phone.page.mouse.wheel(0, 5000);
+  await expectWhollyInView(phone.page.getByRole('group', { name: 'Color families' }).getByRole('button').last());
+});
