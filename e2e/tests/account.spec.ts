@@ -2,6 +2,7 @@ import { newEmail } from '../support/Backend';
 import { DeviceStorage } from '../support/DeviceStorage';
 import { expect, test } from '../support/fixtures';
 import { foxQuilt, openFromAccount, openGeneratePattern, pdfPage } from '../support/quilts';
+import { catalog } from '../support/scenes';
 
 test('A bad address and a wrong code each show at their field', async ({ phone, backend }) => {
   const email = newEmail();
@@ -99,4 +100,13 @@ test('Deleting the account asks first, then leaves nothing of it on the device',
   await expect.poll(onDevice).not.toMatch(traces);
   expect(await phone.token()).toBe('');
   await expect(backend.call('GET /account', { as: session })).rejects.toThrow('401');
+});
+
+test('Credits count the motifs, letters and batiks of each maker', async ({ phone }) => {
+  await phone.openTab('Account');
+  await phone.tap('Credits');
+  const drawn = catalog.motifs.filter(motif => motif.artistCredit === 'Pressleaf Studio' && !motif.retired);
+  await expect(phone.text(`${drawn.length} motifs · Pressleaf Artwork License`)).toBeVisible();
+  await expect(phone.text(/^[0-9]+ letters · SIL Open Font License/)).toHaveCount(catalog.alphabets.length);
+  await expect(phone.text(`${catalog.fabrics.length} batiks`)).toBeVisible();
 });
