@@ -52,3 +52,14 @@ test('A change of size while zoomed in, or its undo, shows the whole quilt again
     await expect(editor.quilt).toBeInViewport({ ratio: 0.99 });
   }
 });
+
+test('The border tapped on the quilt is marked in the list, and can be removed', async ({ phone, editor }) => {
+  await editor.load(foxQuilt());
+  await editor.addBorder();
+  await editor.tapAt({ x: 10, y: 23 });
+  await phone.tap('Borders');
+  const marked = phone.page.getByRole('group', { name: /, selected$/ });
+  await marked.getByRole('button', { name: 'Remove Border 2' }).tap();
+  await expect(marked).toBeHidden();
+  expect((await editor.saved()).borders).toMatchObject([{ fabricId: 'jewel' }]);
+});

@@ -17,6 +17,7 @@ export const panelStrings = {
     subtitle: 'Inches wide, inner one first',
     add: 'Add border',
     empty: 'Borders frame the block and add to the finished size. Motifs can overlap them.',
+    selected: (name: string) => `${name}, selected`,
     width: (name: string) => `${name} width`,
     fabric: (name: string) => `${name} fabric`,
     inward: (name: string) => `Move ${name} inward`,

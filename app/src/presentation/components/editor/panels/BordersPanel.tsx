@@ -17,7 +17,7 @@ import { newId } from '../../../../data/newId';
 import { useEditor, type Editor, type EditorProps } from '../../../store/editorStore';
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import { size, space } from '../../../theme';
+import { colors, radius, size, space } from '../../../theme';
 import Button from '../../common/Button';
 import IconButton from '../../common/IconButton';
 import Tappable from '../../common/Tappable';
@@ -52,6 +52,7 @@ interface RowProps extends EditorProps {
 
 function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: RowProps): ReactElement {
   const name = editorStrings.parts.border(index + 1);
+  const selected = useEditor(editor, ({ selection }) => selection.kind === 'border' && selection.borderId === id);
   const chooseFabric = (): void => {
     editor.select({ kind: 'border', borderId: id });
     openFabrics(editor);
@@ -66,7 +67,11 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
       selection: NO_SELECTION,
     }));
   return (
-    <View style={styles.row}>
+    <View
+      role="group"
+      aria-label={selected ? strings.selected(name) : name}
+      style={[styles.row, selected && styles.selected]}
+    >
       <Tappable aria-label={strings.fabric(name)} onPress={chooseFabric} style={styles.swatch}>
         <FabricSwatch fabricId={fabricId} size={size.target} />
       </Tappable>
@@ -107,6 +112,7 @@ export default function BordersPanel({ editor }: EditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -space.xs, marginRight: -space.lg },
+  selected: { borderRadius: radius.control, backgroundColor: colors.accentTint },
   swatch: { minHeight: size.control, justifyContent: 'center', marginRight: space.xs },
   width: { flex: 1, maxWidth: 200, flexDirection: 'row' },
   buttons: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
