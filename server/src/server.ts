@@ -11,6 +11,7 @@ import { PatternQueue } from './modules/patterns/application/pattern-queue';
 import { serviceProviders, type Services } from './services';
 import { exitWithError } from './shared/errors';
 import { BODY_LIMIT_MB, ErrorFilter } from './shared/http/error.filter';
+import { HttpAdapter } from './shared/http/http-adapter';
 import { listen, stopListening } from './shared/http/listening';
 import { serveOpenApi } from './shared/http/open-api';
 import { requestLog } from './shared/http/request-log';
@@ -53,7 +54,7 @@ export async function startServer(
   const storage = await openStorage(config.DATA_DIR);
   const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
   const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
-  const app = await NestFactory.create<NestExpressApplication>(module, options);
+  const app = await NestFactory.create<NestExpressApplication>(module, new HttpAdapter(), options);
   const queue = app.get(PatternQueue);
 
   async function close(): Promise<void> {

@@ -12,12 +12,17 @@ export const openApiSchema = (schema: z.ZodType, io: 'input' | 'output'): OpenAp
 /** zod describes every fault that it finds, which for the million that nested lists can hold takes minutes. */
 const MAX_LIST_ENTRIES = 3 * LIMITS.pieces;
 
+const isContainer = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;
+
 function hasTooManyEntries(input: unknown): boolean {
   let entries = 0;
-  const containers = [input];
+  const containers = [input].filter(isContainer);
   for (const container of containers) {
     if (Array.isArray(container) && (entries += container.length) > MAX_LIST_ENTRIES) return true;
-    for (const value of Object.values(container ?? {})) if (value && typeof value === 'object') containers.push(value);
+    for (const key in container) {
+      const value = container[key];
+      if (isContainer(value)) containers.push(value);
+    }
   }
   return false;
 }
@@ -31,8 +36,9 @@ export function parseInput<Input>(schema: z.ZodType<Input>, value: unknown): Inp
 }
 
 function input(source: typeof Body, schema: z.ZodType, descriptions: MethodDecorator[]): ParameterDecorator {
+  const compiled = z.compile(schema);
   return (controller, method = '', index) => {
-    source({ transform: (value: unknown) => parseInput(schema, value) })(controller, method, index);
+    source({ transform: (value: unknown) => parseInput(compiled, value) })(controller, method, index);
     applyDecorators(...descriptions)(controller, method, Object.getOwnPropertyDescriptor(controller, method));
   };
 }

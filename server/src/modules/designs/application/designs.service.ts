@@ -13,6 +13,7 @@ export const versionConflict = (): ApiError =>
   new ApiError('version_conflict', 'This design was changed on another device.');
 
 // Plain SQL, as this is the commonest write: TypeORM puts numbers in the text, and so compiles it anew every time.
+const FIND = 'SELECT id, ownerId, version, deleted, contentHash, updatedAt FROM designs WHERE id = ?';
 const STORE = `
   INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document) VALUES (?, ?, ?, 0, ?, ?, ?)
   ON CONFLICT DO UPDATE SET (version, deleted, contentHash, updatedAt, document)
@@ -55,7 +56,8 @@ export class DesignsService {
     const document = JSON.stringify(design);
     const contentHash = digest(document);
     return this.database.write(async tx => {
-      const stored = await tx.findOneBy(DesignRow, { id });
+      const [row] = await tx.query<(Omit<DesignRow, 'deleted'> & { deleted: 0 | 1 })[]>(FIND, [id]);
+      const stored = row ? { ...row, deleted: row.deleted === 1 } : null;
       if (stored && stored.ownerId !== ownerId) throw notFound('design');
       if (matchEarlier && stored && baseVersion < stored.version) {
         const earlier = await tx.findOneBy(DesignVersionRow, { designId: id, contentHash });
