@@ -77,6 +77,18 @@ describe('a server with data of every kind', () => {
     await database.close();
   });
 
+  test('writes that share a commit are all refused if it is lost, and the next is kept', async () => {
+    const { id } = (await server.signIn()).user;
+    const { database } = await openStorage(server.dataDir);
+    const addGem = () => database.write(tx => tx.increment(UserRow, { id }, 'gemBalance', 1));
+    const endTransaction = () => database.write(tx => tx.query('INSERT OR ROLLBACK INTO users SELECT * FROM users'));
+    const outcomes = await Promise.allSettled([addGem(), endTransaction(), addGem()]);
+    expect(outcomes.map(outcome => outcome.status)).toEqual(['rejected', 'rejected', 'rejected']);
+    await addGem();
+    expect(await database.read(tx => tx.findOneBy(UserRow, { id }))).toMatchObject({ gemBalance: 1 });
+    await database.close();
+  });
+
   test('deleting an account leaves none of its details or files, and its gallery post anonymous', async () => {
     const { owner, moderator, item, order } = everything;
     await owner.delete('/account').expect(204);

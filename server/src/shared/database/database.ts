@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm';
@@ -6,6 +7,14 @@ import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm'
 export type Tx = Omit<EntityManager, 'save' | 'remove' | 'softRemove' | 'recover' | 'transaction'>;
 
 export type Schema = Pick<DataSourceOptions, 'entities' | 'migrations'>;
+
+/** Tells a writer how its work went. */
+type Answer = () => void;
+
+interface Write {
+  readonly work: (tx: Tx) => Promise<Answer>;
+  readonly reject: (error: unknown) => void;
+}
 
 /**
  * The only way to the database. TypeORM shares one SQLite connection and turns overlapping transactions into
@@ -17,6 +26,8 @@ export class Database {
   private readonly queue = new Mutex();
   private readonly source: DataSource;
   private connection?: Sqlite.Database;
+  private readonly waiting: Write[] = [];
+  private nextCommit?: Promise<void>;
 
   private constructor(file: string, schema: Schema) {
     this.source = new DataSource({
@@ -29,6 +40,8 @@ export class Database {
         connection.pragma('synchronous = FULL');
         // A deleted account's details must not linger in free pages.
         connection.pragma('secure_delete = ON');
+        // Otherwise a savepoint's undo record goes through a temporary file.
+        connection.pragma('temp_store = MEMORY');
         this.connection = connection;
       },
     });
@@ -44,18 +57,16 @@ export class Database {
     return this.queue.runExclusive(() => work(this.source.manager));
   }
 
-  /** All or nothing. It takes SQLite's write lock at once, which also keeps it apart from `npm run admin`. */
+  /**
+   * All or nothing, and on disk before it resolves. Writes that arrive together share one commit, and so one wait for
+   * the disk.
+   */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    return this.read(async tx => {
-      await tx.query('BEGIN IMMEDIATE');
-      try {
-        const result = await work(tx);
-        await tx.query('COMMIT');
-        return result;
-      } finally {
-        if (this.connection?.inTransaction) await tx.query('ROLLBACK');
-      }
+    const outcome = new Promise<Result>((resolve, reject) => {
+      this.waiting.push({ work: tx => work(tx).then(result => () => resolve(result)), reject });
     });
+    this.nextCommit ??= setImmediate().then(() => this.read(tx => this.commitWaiting(tx)));
+    return outcome;
   }
 
   /** The write-ahead log holds earlier copies of rows, deleted ones included. */
@@ -68,8 +79,39 @@ export class Database {
     await this.read(async () => this.connection?.backup(file, { progress: () => 0x7fffffff }));
   }
 
-  close(): Promise<void> {
-    return this.read(() => this.source.destroy());
+  async close(): Promise<void> {
+    await this.nextCommit;
+    await this.read(() => this.source.destroy());
+  }
+
+  /** It takes SQLite's write lock at once, which also keeps it apart from `npm run admin`. */
+  private async commitWaiting(tx: Tx): Promise<void> {
+    const writes = this.waiting.splice(0);
+    this.nextCommit = undefined;
+    try {
+      await tx.query('BEGIN IMMEDIATE');
+      const answers: Answer[] = [];
+      for (const write of writes) answers.push(await this.attempt(tx, write));
+      await tx.query('COMMIT');
+      for (const answer of answers) answer();
+    } catch (error) {
+      for (const { reject } of writes) reject(error);
+      if (this.connection?.inTransaction) await tx.query('ROLLBACK');
+    }
+  }
+
+  private async attempt(tx: Tx, { work, reject }: Write): Promise<Answer> {
+    await tx.query('SAVEPOINT attempt');
+    try {
+      return await work(tx);
+    } catch (error) {
+      // A full disk can end the whole transaction, and then none of its writes stands.
+      if (!this.connection?.inTransaction) throw error;
+      await tx.query('ROLLBACK TO attempt');
+      return () => reject(error);
+    } finally {
+      if (this.connection?.inTransaction) await tx.query('RELEASE attempt');
+    }
   }
 }
 
