@@ -13,16 +13,25 @@ export const pointAlong = (start: Point, end: Point, share: number): Point => ({
   y: start.y + (end.y - start.y) * share,
 });
 
+/** One bit for each side of a box that a point lies beyond. A segment whose ends share a bit misses the box. */
+const sidesBeyond = ({ x, y }: Point, box: Box): number =>
+  (x < box.left ? 1 : 0) | (x > box.right ? 2 : 0) | (y < box.top ? 4 : 0) | (y > box.bottom ? 8 : 0);
+
+/** A ring that covers the same part of a box, with short cuts outside it. */
+export function straightenOutside(ring: Ring, box: Box): Ring {
+  let lastKept = 0;
+  return ring.filter((point, index) => {
+    const sides = sidesBeyond(point, box);
+    const next = ring[index + 1];
+    if (next && lastKept & sides & sidesBeyond(next, box)) return false;
+    lastKept = sides;
+    return true;
+  });
+}
+
 /** The shares of a segment at which it enters and leaves a box, or null if it misses. */
 function spanInBox(start: Point, end: Point, box: Box): [number, number] | null {
-  if (
-    (start.x < box.left && end.x < box.left) ||
-    (start.x > box.right && end.x > box.right) ||
-    (start.y < box.top && end.y < box.top) ||
-    (start.y > box.bottom && end.y > box.bottom)
-  ) {
-    return null;
-  }
+  if (sidesBeyond(start, box) & sidesBeyond(end, box)) return null;
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   let enter = 0;

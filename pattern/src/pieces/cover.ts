@@ -14,7 +14,10 @@ export const WELL_UNDER_IN = 0.03;
 
 const EDGES_PER_BAND = 3;
 
-type Edge = readonly [Point, Point];
+interface Edge {
+  readonly start: Point;
+  readonly end: Point;
+}
 
 /** Cloth that lies over other pieces. Its edges are sorted into level bands, since it is asked about many points. */
 export class Cover {
@@ -30,19 +33,21 @@ export class Cover {
     if (!boxContainsPoint(this.box, point)) return 0;
     const bands = (this.bands ??= this.sortEdges());
     const { x, y } = point;
+    const edges = bands[this.bandAt(y, bands.length)] ?? [];
     let winding = 0;
-    let depth = WELL_UNDER_IN;
-    for (const edge of bands[this.bandAt(y, bands.length)] ?? []) {
-      const start = edge[0];
-      const end = edge[1];
+    for (const { start, end } of edges) {
       if (start.y > y !== end.y > y && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) {
         winding += end.y > start.y ? 1 : -1;
       }
+    }
+    if (winding === 0) return 0;
+    let depth = WELL_UNDER_IN;
+    for (const { start, end } of edges) {
       if (x > Math.min(start.x, end.x) - depth && x < Math.max(start.x, end.x) + depth) {
         depth = Math.min(depth, distanceToSegment(point, start, end));
       }
     }
-    return winding === 0 ? 0 : depth;
+    return depth;
   }
 
   private bandAt(y: number, count: number): number {
@@ -54,9 +59,9 @@ export class Cover {
     const bands = Array.from({ length: count }, (): Edge[] => []);
     for (const ring of this.region) {
       ring.forEach((end, index) => {
-        const edge: Edge = [ring.at(index - 1) ?? end, end];
-        const first = this.bandAt(Math.min(edge[0].y, end.y) - WELL_UNDER_IN, count);
-        const last = this.bandAt(Math.max(edge[0].y, end.y) + WELL_UNDER_IN, count);
+        const edge: Edge = { start: ring.at(index - 1) ?? end, end };
+        const first = this.bandAt(Math.min(edge.start.y, end.y) - WELL_UNDER_IN, count);
+        const last = this.bandAt(Math.max(edge.start.y, end.y) + WELL_UNDER_IN, count);
         for (let band = first; band <= last; band++) bands[band]?.push(edge);
       });
     }

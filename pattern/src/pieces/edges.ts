@@ -1,4 +1,14 @@
-import { distance, midpoint, type Point, type Region, type Ring } from '@pressleaf/core';
+import {
+  boxContainsPoint,
+  boxesOverlap,
+  distance,
+  midpoint,
+  type Box,
+  type Point,
+  type Region,
+  type Ring,
+} from '@pressleaf/core';
+import { boxAround } from '../geometry/moves';
 import { closeRing, pointAlong, type Polyline } from '../geometry/polyline';
 import { WELL_UNDER_IN, type Cover } from './cover';
 
@@ -7,6 +17,7 @@ const STEP_IN = 0.05;
 /** About the width of a printed line. */
 const ON_THE_EDGE_IN = 0.006;
 const HALVINGS = 4;
+const NEIGHBORHOOD_IN = 1.5;
 
 export interface Stretch {
   readonly covered: boolean;
@@ -18,6 +29,7 @@ export class CoverProbe {
   /** The covers that were found to lie over some point. */
   readonly met = new Set<Cover>();
   private latest: Cover | undefined;
+  private neighborhood: { readonly box: Box; readonly covers: readonly Cover[] } | undefined;
 
   constructor(readonly covers: readonly Cover[]) {}
 
@@ -25,13 +37,21 @@ export class CoverProbe {
     if (this.latest?.depthAt(point) === WELL_UNDER_IN) return WELL_UNDER_IN;
     this.latest = undefined;
     let depth = 0;
-    for (const cover of this.covers) {
+    for (const cover of this.coversNear(point)) {
       depth = Math.max(depth, cover.depthAt(point));
       if (depth < WELL_UNDER_IN) continue;
       this.met.add((this.latest = cover));
       break;
     }
     return depth;
+  }
+
+  private coversNear(point: Point): readonly Cover[] {
+    if (!this.neighborhood || !boxContainsPoint(this.neighborhood.box, point)) {
+      const box = boxAround(point, NEIGHBORHOOD_IN, NEIGHBORHOOD_IN);
+      this.neighborhood = { box, covers: this.covers.filter(cover => boxesOverlap(cover.box, box)) };
+    }
+    return this.neighborhood.covers;
   }
 }
 

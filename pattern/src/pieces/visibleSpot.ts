@@ -1,6 +1,6 @@
-import { boxesOverlap, subtract, type Region } from '@pressleaf/core';
+import { boxesOverlap, growBox, regionBounds, subtract, type Region } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
-import { edgeTouchesBox } from '../geometry/polyline';
+import { edgeTouchesBox, straightenOutside } from '../geometry/polyline';
 import { roomiestSpot, type Spot } from '../geometry/spot';
 import type { Cover } from './cover';
 import type { CoverProbe } from './edges';
@@ -22,7 +22,9 @@ function crowding(covers: readonly Cover[], { point, clearanceIn }: Spot): Cover
 function uncovered(region: Region, covers: readonly Cover[]): Region {
   for (let start = 0; start < covers.length && region.length > 0; start += COVERS_AT_ONCE) {
     const batch = covers.slice(start, start + COVERS_AT_ONCE).flatMap(cover => cover.region);
-    region = subtract(region, batch);
+    const box = growBox(regionBounds(region), SLIVER_IN);
+    const nearby = batch.map(ring => straightenOutside(ring, box));
+    region = subtract(region, nearby);
   }
   return region;
 }
