@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm';
@@ -7,6 +6,9 @@ import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm'
 export type Tx = Omit<EntityManager, 'save' | 'remove' | 'softRemove' | 'recover' | 'transaction'>;
 
 export type Schema = Pick<DataSourceOptions, 'entities' | 'migrations'>;
+
+/** A write waits for others until the event loop's turn ends, or this long when the turn is a busy one. */
+const LONGEST_WAIT_MS = 10;
 
 /** Tells a writer how its work went. */
 type Answer = () => void;
@@ -27,7 +29,7 @@ export class Database {
   private readonly source: DataSource;
   private connection?: Sqlite.Database;
   private readonly waiting: Write[] = [];
-  private nextCommit?: Promise<void>;
+  private commitDue = Infinity;
 
   private constructor(file: string, schema: Schema) {
     this.source = new DataSource({
@@ -54,6 +56,7 @@ export class Database {
   }
 
   read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    if (performance.now() > this.commitDue) this.commitWaiting();
     return this.queue.runExclusive(() => work(this.source.manager));
   }
 
@@ -62,11 +65,13 @@ export class Database {
    * the disk.
    */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    const outcome = new Promise<Result>((resolve, reject) => {
+    return new Promise((resolve, reject) => {
+      if (this.waiting.length === 0) {
+        this.commitDue = performance.now() + LONGEST_WAIT_MS;
+        setImmediate(() => this.commitWaiting());
+      }
       this.waiting.push({ work: tx => work(tx).then(result => () => resolve(result)), reject });
     });
-    this.nextCommit ??= setImmediate().then(() => this.read(tx => this.commitWaiting(tx)));
-    return outcome;
   }
 
   /** The write-ahead log holds earlier copies of rows, deleted ones included. */
@@ -79,23 +84,30 @@ export class Database {
     await this.read(async () => this.connection?.backup(file, { progress: () => 0x7fffffff }));
   }
 
-  async close(): Promise<void> {
-    await this.nextCommit;
-    await this.read(() => this.source.destroy());
+  close(): Promise<void> {
+    this.commitWaiting();
+    return this.read(() => this.source.destroy());
+  }
+
+  private commitWaiting(): void {
+    const writes = this.waiting.splice(0);
+    this.commitDue = Infinity;
+    if (writes.length === 0) return;
+    this.read(tx => this.commit(tx, writes)).then(
+      answers => answers.forEach(answer => answer()),
+      error => writes.forEach(write => write.reject(error)),
+    );
   }
 
   /** It takes SQLite's write lock at once, which also keeps it apart from `npm run admin`. */
-  private async commitWaiting(tx: Tx): Promise<void> {
-    const writes = this.waiting.splice(0);
-    this.nextCommit = undefined;
+  private async commit(tx: Tx, writes: readonly Write[]): Promise<Answer[]> {
+    await tx.query('BEGIN IMMEDIATE');
     try {
-      await tx.query('BEGIN IMMEDIATE');
       const answers: Answer[] = [];
       for (const write of writes) answers.push(await this.attempt(tx, write));
       await tx.query('COMMIT');
-      for (const answer of answers) answer();
-    } catch (error) {
-      for (const { reject } of writes) reject(error);
+      return answers;
+    } finally {
       if (this.connection?.inTransaction) await tx.query('ROLLBACK');
     }
   }
