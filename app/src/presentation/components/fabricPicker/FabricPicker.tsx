@@ -1,5 +1,5 @@
 import type { Fabric } from '@pressleaf/core';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fabricIndex } from '../../../data/catalog/search';
 import { fabricsByFamily } from '../../../data/catalog/shelves';
@@ -15,7 +15,7 @@ import FabricPreviewSheet from './FabricPreviewSheet';
 import FabricTile from './FabricTile';
 import FamilyStripes from './FamilyStripes';
 import SelectedFabricBar from './SelectedFabricBar';
-import { useAudition } from './useAudition';
+import { useAudition, type Audition } from './useAudition';
 
 interface Props {
   /** Null when the pieces being changed have several fabrics. */
@@ -36,10 +36,9 @@ const familyChip = ([family, fabrics]: [string, Fabric[]]): ChipOption<Shelf> =>
   leading: <FamilyStripes fabrics={fabrics} />,
 });
 
-/** Fills its parent, which may be a short panel under the quilt. */
-export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props): ReactElement {
+const Shelves = memo(function Shelves(props: Audition & Pick<Props, 'selectedId'>): ReactElement {
+  const { selectedId, inQuiltIds, recentIds, pick } = props;
   const catalog = useCatalog();
-  const { pick, ...lists } = useAudition(selectedId, inQuiltIds, onPick);
   const [shelf, setShelf] = useState<Shelf>('all');
   const [query, setQuery] = useState('');
   const [previewId, setPreviewId] = useState<string>();
@@ -47,7 +46,7 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
   const isRoomy = !container || container.height >= ROOMY_HEIGHT;
   const families = fabricsByFamily(catalog.fabrics);
   const sought = query.trim();
-  const listedIds = shelf === 'inQuilt' ? lists.inQuiltIds : shelf === 'recent' ? lists.recentIds : undefined;
+  const listedIds = shelf === 'inQuilt' ? inQuiltIds : shelf === 'recent' ? recentIds : undefined;
 
   const sections = useMemo((): Section<Fabric>[] => {
     if (sought) return [{ items: fabricIndex(catalog.fabrics).search(sought) }];
@@ -115,6 +114,12 @@ export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props):
       )}
     </View>
   );
+});
+
+/** Fills its parent, which may be a short panel under the quilt. */
+export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props): ReactElement {
+  // The quilt shows a new fabric first, and the check mark follows.
+  return <Shelves {...useDeferredValue({ selectedId, ...useAudition(selectedId, inQuiltIds, onPick) })} />;
 }
 
 const styles = StyleSheet.create({ picker: { flex: 1 } });

@@ -6,7 +6,7 @@ interface Lists {
   readonly recentIds: readonly string[];
 }
 
-interface Audition extends Lists {
+export interface Audition extends Lists {
   readonly pick: (fabricId: string) => void;
 }
 

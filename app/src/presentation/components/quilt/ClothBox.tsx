@@ -23,8 +23,6 @@ export default function ClothBox({ box, hole, fabricId, paintOf }: Props): React
   };
   const needsTile = (left: number, top: number): boolean =>
     !hole || !boxContainsBox(hole, { left, top, right: left + tileSide, bottom: top + tileSide });
-  // Phones keep a mounted clip or image even when its props change, so a change mounts a new one.
-  return (
-    <ClothFill key={fabricId + pathData} pathData={pathData} paint={paint} layout={layout} needsTile={needsTile} />
-  );
+  // Android keeps a mounted clip, so a new size mounts a new one.
+  return <ClothFill key={pathData} pathData={pathData} paint={paint} layout={layout} needsTile={needsTile} />;
 }

@@ -1,5 +1,5 @@
 import type { ClothLayout } from '@pressleaf/core';
-import { Fragment, useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { ClipPath, G, Image, Path, type GProps } from 'react-native-svg';
 import type { Paint } from './paint';
 
@@ -16,36 +16,62 @@ const LAP = 1.004;
 /** iOS takes an image's width for points, and decodes a downloaded one at that size. In inches it would be a blur. */
 const TILE_UNITS = 128;
 
-/**
- * A shape in batik: clipped tiles over its flat colour. A pattern fill would cost Android a bitmap for each shape on
- * each draw, and on iOS would not travel with the shape.
- */
-export default function ClothFill({ pathData, paint, layout, needsTile }: Props): ReactElement {
-  const clipId = useId();
-  const flat = <Path d={pathData} fill={paint.color} />;
-  if (!paint.tile) return flat;
+interface ClipProps {
+  readonly id: string;
+  readonly pathData: string;
+  readonly unit: number;
+  readonly x: number;
+  readonly y: number;
+}
 
-  const { origin, tileSide, columns, rows } = layout;
-  const clipPath = `url(#${clipId})`;
+/** The shape, in the units and at the origin of its tiles. */
+const Clip = memo(function Clip({ id, pathData, unit, x, y }: ClipProps): ReactElement {
+  return (
+    <ClipPath id={id}>
+      <Path d={pathData} transform={[1 / unit, 0, 0, 1 / unit, -x / unit, -y / unit]} />
+    </ClipPath>
+  );
+});
+
+function Tiles({ pathData, paint, layout: { origin, tileSide, columns, rows }, needsTile }: Props): ReactElement {
+  const clipId = useId();
   const tile = { href: paint.tile, width: TILE_UNITS * LAP, height: TILE_UNITS * LAP, preserveAspectRatio: 'none' };
   const unit = tileSide / TILE_UNITS;
-  const cloth: Pick<GProps, 'clipPath' | 'transform'> = { clipPath, transform: [unit, 0, 0, unit, origin.x, origin.y] };
+  const cloth: Pick<GProps, 'clipPath' | 'transform'> = {
+    clipPath: `url(#${clipId})`,
+    transform: [unit, 0, 0, unit, origin.x, origin.y],
+  };
   const tileAt = (index: number): ReactElement | null => {
     const [column, row] = [index % columns, Math.floor(index / columns)];
     if (needsTile?.(origin.x + column * tileSide, origin.y + row * tileSide) === false) return null;
     return <Image key={index} {...tile} x={column * TILE_UNITS} y={row * TILE_UNITS} />;
   };
+  // iOS keeps a mounted image when its source changes, so another fabric mounts another.
   return (
-    <Fragment>
-      {flat}
-      <ClipPath id={clipId}>
-        <Path d={pathData} transform={[1 / unit, 0, 0, 1 / unit, -origin.x / unit, -origin.y / unit]} />
-      </ClipPath>
+    <>
+      <Clip id={clipId} pathData={pathData} unit={unit} {...origin} />
       {columns * rows === 1 ? (
-        <Image {...tile} {...cloth} />
+        <Image key={paint.fabricId} {...tile} {...cloth} />
       ) : (
-        <G {...cloth}>{Array.from({ length: columns * rows }, (_, index) => tileAt(index))}</G>
+        <G key={paint.fabricId} {...cloth}>
+          {Array.from({ length: columns * rows }, (_, index) => tileAt(index))}
+        </G>
       )}
-    </Fragment>
+    </>
+  );
+}
+
+/**
+ * A shape in batik: clipped tiles over its flat colour. A pattern fill would cost Android a bitmap for each shape on
+ * each draw, and on iOS would not travel with the shape.
+ */
+export default function ClothFill(props: Props): ReactElement {
+  const { pathData, paint, layout } = props;
+  // Android keeps a mounted clip as it was first drawn, so a resized piece mounts another.
+  return (
+    <>
+      <Path d={pathData} fill={paint.color} />
+      {paint.tile ? <Tiles key={layout.tileSide} {...props} /> : null}
+    </>
   );
 }

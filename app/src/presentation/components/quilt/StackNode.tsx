@@ -23,6 +23,7 @@ const PieceNode = memo(
   (a, b) =>
     a.placed.piece === b.placed.piece &&
     a.placed.placement.scale === b.placed.placement.scale &&
+    a.placed.placement.fabricId === b.placed.placement.fabricId &&
     a.textured === b.textured &&
     a.paintOf === b.paintOf,
 );
@@ -42,10 +43,10 @@ const Content = memo(
           <ClothBox key={border.id} box={outer} hole={inner} fabricId={border.fabricId} paintOf={paintOf} />
         ));
       case 'run':
-        // Phones keep a mounted clip or image, so a new fabric or a placeholder's real artwork mounts a new node.
+        // Android keeps a mounted clip, so a placeholder's real artwork mounts a new node.
         return item.pieces.map((placed, index) => (
           <PieceNode
-            key={placed.placement.id + placed.placement.fabricId + placed.motif.title}
+            key={placed.placement.id + placed.motif.title}
             placed={placed}
             textured={item.textured[index] === true}
             paintOf={paintOf}

@@ -5,6 +5,7 @@ import { colors } from '../../theme';
 
 /** How one fabric is drawn. Without a tile it is flat colour. */
 export interface Paint {
+  readonly fabricId: string;
   readonly color: string;
   readonly repeatIn: number;
   readonly tile: ReturnType<AppCatalog['fabricTile']>;
@@ -23,6 +24,6 @@ export const painter =
   (catalog: AppCatalog, showValues = false): PaintOf =>
   fabricId => {
     const { color, repeatIn } = catalog.fabric(fabricId) ?? { color: colors.muted, repeatIn: 1 };
-    if (showValues) return { color: grayOf(color), repeatIn, tile: undefined };
-    return { color, repeatIn, tile: catalog.fabricTile(fabricId) };
+    if (showValues) return { fabricId, color: grayOf(color), repeatIn, tile: undefined };
+    return { fabricId, color, repeatIn, tile: catalog.fabricTile(fabricId) };
   };

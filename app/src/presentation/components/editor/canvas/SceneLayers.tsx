@@ -22,6 +22,22 @@ function liftedArea(onScreen: Box, viewport: Viewport): Box {
   return { left, top, right, bottom };
 }
 
+/** A change repaints only the bands that it touches, but each band costs a phone a bitmap the size of the canvas. */
+const MOST_BANDS = 5;
+const LEAST_BAND_PIECES = 64;
+
+/** Slices the stack by depth. A band's size only ever doubles or halves, so most edits leave objects in their bands. */
+function bandsOf(stack: readonly StackItem[], pieceCount: number): StackItem[][] {
+  const size = Math.max(LEAST_BAND_PIECES, 2 ** Math.ceil(Math.log2((pieceCount + 1) / MOST_BANDS)));
+  const bands: StackItem[][] = [];
+  let behind = 0;
+  for (const item of stack) {
+    (bands[Math.floor(behind / size)] ??= []).push(item);
+    if (item.kind === 'run') behind += item.pieces.length;
+  }
+  return bands;
+}
+
 /** The last objects that were selected. Leaving them lifted after they are deselected saves a redraw. */
 function useLiftedIds({ stage }: StageProps): ObjectIds {
   const ids = useEditor(stage.editor, state => selectedIds(state.selection));
@@ -32,8 +48,8 @@ function useLiftedIds({ stage }: StageProps): ObjectIds {
   return useStage(stage, state => (state.gesture === 'objects' ? last : unhurried));
 }
 
-/** The quilt in three layers: what is below the selection, the selection, and what is above it. */
-export default function SceneLayers({ stage }: StageProps): ReactElement {
+/** The quilt as a few layers, back to front. The one that holds the selection is split into below it, it, and above it. */
+export default function SceneLayers({ stage }: StageProps): ReactElement[] {
   const { editor } = stage;
   const design = useEditor(editor, state => state.design);
   const pieces = useEditor(editor, state => state.pieces);
@@ -47,26 +63,32 @@ export default function SceneLayers({ stage }: StageProps): ReactElement {
   const view = useMemo(() => boxToQuilt(camera, viewportBox(viewport)), [camera, viewport]);
   const stack = useMemo(() => stackOf(design, pieces, view, camera.scale), [design, pieces, view, camera]);
 
-  const chosen = stack.map(item => item.kind === 'run' && liftedIds.has(item.pieces[0].placement.objectId));
-  const top = chosen.lastIndexOf(true);
-  const adjacent = chosen.slice(chosen.indexOf(true), top).every(Boolean);
+  const isChosen = (item: StackItem): boolean =>
+    item.kind === 'run' && liftedIds.has(item.pieces[0].placement.objectId);
+  const chosen = stack.filter(isChosen);
+  const adjacent = stack[stack.findIndex(isChosen) + chosen.length - 1] === chosen.at(-1);
   // Objects with others between them share one depth only while they are held.
-  const lifting = useStage(stage, state => top >= 0 && (adjacent || state.gesture === 'objects'));
-  const isLifted = (_item: StackItem, index: number): boolean => lifting && chosen[index] === true;
-  const isAbove = (index: number): boolean => lifting && index > top;
-  const inView = (item: StackItem): boolean =>
-    item.kind !== 'run' || item.pieces.some(piece => boxesOverlap(piece.bounds, view));
+  const lifted = useStage(stage, state => adjacent || state.gesture === 'objects') ? chosen : [];
+  const rests = (item: StackItem): boolean =>
+    !(lifted.length > 0 && isChosen(item)) &&
+    (item.kind !== 'run' || item.pieces.some(piece => boxesOverlap(piece.bounds, view)));
 
-  const lifted = stack.filter(isLifted).flatMap(item => (item.kind === 'run' ? item.pieces : []));
-  const liftedBox = lifted.length > 0 ? boxToScreen(camera, boundsOf(lifted)) : viewportBox({ width: 0, height: 0 });
-  const layer = { stack, camera, paintOf, area: viewportBox(viewport) };
-  return (
-    <>
-      <SceneLayer {...layer} shows={(item, index) => !isLifted(item, index) && !isAbove(index) && inView(item)} />
-      <Carrier live={stage.liveLift} drawn={lift}>
-        <SceneLayer {...layer} shows={isLifted} area={liftedArea(liftedBox, viewport)} />
-      </Carrier>
-      <SceneLayer {...layer} shows={(item, index) => isAbove(index) && inView(item)} />
-    </>
-  );
+  const layer = { camera, paintOf, area: viewportBox(viewport) };
+  return bandsOf(stack, pieces.length).flatMap((band, number) => {
+    const top = band.findIndex(item => item === lifted.at(-1));
+    if (top < 0) return <SceneLayer key={number} {...layer} stack={band} shows={rests} />;
+    const liftedBox = boxToScreen(camera, boundsOf(lifted.flatMap(item => (item.kind === 'run' ? item.pieces : []))));
+    return [
+      <SceneLayer key={number} {...layer} stack={band} shows={(item, index) => index < top && rests(item)} />,
+      <Carrier key={`lifted from ${number}`} live={stage.liveLift} drawn={lift}>
+        <SceneLayer {...layer} stack={lifted} shows={isChosen} area={liftedArea(liftedBox, viewport)} />
+      </Carrier>,
+      <SceneLayer
+        key={`above in ${number}`}
+        {...layer}
+        stack={band}
+        shows={(item, index) => index > top && rests(item)}
+      />,
+    ];
+  });
 }
