@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm';
@@ -6,9 +7,6 @@ import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm'
 export type Tx = Omit<EntityManager, 'save' | 'remove' | 'softRemove' | 'recover' | 'transaction'>;
 
 export type Schema = Pick<DataSourceOptions, 'entities' | 'migrations'>;
-
-/** A write waits for others until the event loop's turn ends, or this long when the turn is a busy one. */
-const LONGEST_WAIT_MS = 10;
 
 /** Tells a writer how its work went. */
 type Answer = () => void;
@@ -28,8 +26,7 @@ export class Database {
   private readonly queue = new Mutex();
   private readonly source: DataSource;
   private connection?: Sqlite.Database;
-  private readonly waiting: Write[] = [];
-  private commitDue = Infinity;
+  private waiting?: Write[];
 
   private constructor(file: string, schema: Schema) {
     this.source = new DataSource({
@@ -55,8 +52,9 @@ export class Database {
     return database;
   }
 
-  read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    if (performance.now() > this.commitDue) this.commitWaiting();
+  async read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    // Requests that arrived together then take each step together, which is quicker and lets writes share a commit.
+    await setImmediate();
     return this.queue.runExclusive(() => work(this.source.manager));
   }
 
@@ -66,10 +64,7 @@ export class Database {
    */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.waiting.length === 0) {
-        this.commitDue = performance.now() + LONGEST_WAIT_MS;
-        setImmediate(() => this.commitWaiting());
-      }
+      if (!this.waiting) this.commitSoon((this.waiting = []));
       this.waiting.push({ work: tx => work(tx).then(result => () => resolve(result)), reject });
     });
   }
@@ -85,14 +80,10 @@ export class Database {
   }
 
   close(): Promise<void> {
-    this.commitWaiting();
     return this.read(() => this.source.destroy());
   }
 
-  private commitWaiting(): void {
-    const writes = this.waiting.splice(0);
-    this.commitDue = Infinity;
-    if (writes.length === 0) return;
+  private commitSoon(writes: readonly Write[]): void {
     this.read(tx => this.commit(tx, writes)).then(
       answers => answers.forEach(answer => answer()),
       error => writes.forEach(write => write.reject(error)),
@@ -101,6 +92,7 @@ export class Database {
 
   /** It takes SQLite's write lock at once, which also keeps it apart from `npm run admin`. */
   private async commit(tx: Tx, writes: readonly Write[]): Promise<Answer[]> {
+    this.waiting = undefined;
     await tx.query('BEGIN IMMEDIATE');
     try {
       const answers: Answer[] = [];
