@@ -1,3 +1,4 @@
+import type { MotifChanges } from '@pressleaf/core/api';
 import { newEmail } from '../support/Backend';
 import { DeviceStorage } from '../support/DeviceStorage';
 import { expect, test } from '../support/fixtures';
@@ -102,10 +103,13 @@ test('Deleting the account asks first, then leaves nothing of it on the device',
   await expect(backend.call('GET /account', { as: session })).rejects.toThrow('401');
 });
 
-test('Credits count the motifs, letters and batiks of each maker', async ({ phone }) => {
+test('Credits count the motifs, letters and batiks of each maker', async ({ phone, backend }) => {
+  const published = await backend.call<MotifChanges>('GET /motifs?since=2000-01-01');
   await phone.openTab('Account');
   await phone.tap('Credits');
-  const drawn = catalog.motifs.filter(motif => motif.artistCredit === 'Pressleaf Studio' && !motif.retired);
+  const drawn = [...catalog.motifs, ...published.motifs].filter(
+    motif => motif.artistCredit === 'Pressleaf Studio' && !motif.retired,
+  );
   await expect(phone.text(`${drawn.length} motifs · Pressleaf Artwork License`)).toBeVisible();
   await expect(phone.text(/^[0-9]+ letters · SIL Open Font License/)).toHaveCount(catalog.alphabets.length);
   await expect(phone.text(`${catalog.fabrics.length} batiks`)).toBeVisible();

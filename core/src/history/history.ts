@@ -31,12 +31,12 @@ export interface Timeline extends Draft {
 
 /** An edit that changes nothing takes no step and keeps what can be redone. */
 export function recordStep(from: Timeline, to: Draft, name: Pick<Step, 'id' | 'label'>): Timeline {
-  const patch = diffDesigns(from.design, to.design);
-  if (isEmptyPatch(patch)) return { design: from.design, selection: to.selection, history: from.history };
+  const { forward, back } = diffDesigns(from.design, to.design);
+  if (isEmptyPatch(forward)) return { design: from.design, selection: to.selection, history: from.history };
   const step: Step = {
     ...name,
-    undo: { patch: diffDesigns(to.design, from.design), selection: from.selection },
-    redo: { patch, selection: to.selection },
+    undo: { patch: back, selection: from.selection },
+    redo: { patch: forward, selection: to.selection },
   };
   const steps = [...from.history.steps.slice(0, from.history.position), step].slice(-UNDO_STEPS);
   return { design: to.design, selection: to.selection, history: { steps, position: steps.length } };

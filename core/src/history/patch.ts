@@ -9,33 +9,50 @@ export interface DesignPatch {
   readonly changed: readonly (readonly [string, Partial<Placement>])[];
 }
 
-const isSame = (a: unknown, b: unknown): boolean =>
-  a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
+const holdsTheSame = (a: unknown, b: unknown): boolean =>
+  typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b);
 
-function changedFields<Fields extends object>(from: Fields, to: Fields): Partial<Fields> {
-  const changed: Partial<Fields> = {};
-  for (const key in to) if (!isSame(from[key], to[key])) changed[key] = to[key];
+/** The fields that differ, as they were and as they are. Null when none does. */
+function changedFields<Fields extends object>(from: Fields, to: Fields): [Partial<Fields>, Partial<Fields>] | null {
+  let changed: [Partial<Fields>, Partial<Fields>] | null = null;
+  for (const key in to) {
+    if (from[key] === to[key] || holdsTheSame(from[key], to[key])) continue;
+    changed ??= [{}, {}];
+    changed[0][key] = from[key];
+    changed[1][key] = to[key];
+  }
   return changed;
 }
 
-export function diffDesigns(from: Design, to: Design): DesignPatch {
+type Indexed = [number, Placement];
+type Changed = [string, Partial<Placement>];
+
+export function diffDesigns(from: Design, to: Design): { forward: DesignPatch; back: DesignPatch } {
   const { placements: before, ...fieldsBefore } = from;
   const { placements: after, ...fieldsAfter } = to;
-  const unmatched = new Map<string, Placement>();
-  before.forEach((placement, index) => placement !== after[index] && unmatched.set(placement.id, placement));
+  const unmatched = new Map<string, Indexed>();
+  before.forEach((placement, index) => placement !== after[index] && unmatched.set(placement.id, [index, placement]));
 
-  const inserted: [number, Placement][] = [];
-  const changed: [string, Partial<Placement>][] = [];
+  const added: Indexed[] = [];
+  const [were, are]: [Changed[], Changed[]] = [[], []];
   after.forEach((placement, index) => {
     if (placement === before[index]) return;
-    const old = unmatched.get(placement.id);
+    const old = unmatched.get(placement.id)?.[1];
     unmatched.delete(placement.id);
-    if (!old) inserted.push([index, placement]);
-    if (!old || old === placement) return;
-    const fields = changedFields(old, placement);
-    if (Object.keys(fields).length > 0) changed.push([placement.id, fields]);
+    if (!old) added.push([index, placement]);
+    const fields = old && old !== placement && changedFields(old, placement);
+    if (!fields) return;
+    were.push([placement.id, fields[0]]);
+    are.push([placement.id, fields[1]]);
   });
-  return { fields: changedFields(fieldsBefore, fieldsAfter), removedIds: [...unmatched.keys()], inserted, changed };
+
+  const removed = [...unmatched.values()];
+  const [oldFields, newFields] = changedFields(fieldsBefore, fieldsAfter) ?? [{}, {}];
+  const idsOf = (list: readonly Indexed[]): string[] => list.map(([, { id }]) => id);
+  return {
+    forward: { fields: newFields, removedIds: idsOf(removed), inserted: added, changed: are },
+    back: { fields: oldFields, removedIds: idsOf(added), inserted: removed, changed: were },
+  };
 }
 
 export const isEmptyPatch = ({ fields, removedIds, inserted, changed }: DesignPatch): boolean =>

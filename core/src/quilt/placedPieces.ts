@@ -1,7 +1,7 @@
-import { boxesOverlap, boxOfPoints, boxContainsBox, boxRing, type Box } from '../geometry/box';
+import { boxesOverlap, boxContainsBox, boxRing, type Box } from '../geometry/box';
 import { intersect } from '../geometry/clipping';
-import { applyMatrix, type Matrix } from '../geometry/matrix';
-import { transformRegion, type Region } from '../geometry/region';
+import type { Matrix } from '../geometry/matrix';
+import { transformRegion, type Region, type Ring } from '../geometry/region';
 import { shapeOf, type Shape } from '../geometry/shape';
 import type { Design, Placement } from '../schema/design';
 import type { Motif, Piece } from '../schema/motif';
@@ -31,16 +31,41 @@ export function placementMatrix({ x, y, scale, rotationDeg, flipH, flipV }: Plac
   return [cos * scaleX, sin * scaleX, -sin * scaleY, cos * scaleY, x, y];
 }
 
+// A design's list of placements is never changed in place, so it is sorted only once.
+const stacks = new WeakMap<readonly Placement[], readonly Placement[]>();
+
 /** Back to front: tucked pieces by z, then the rest by z. The borders lie between the two. */
-export const inStackOrder = (placements: readonly Placement[]): Placement[] =>
-  [...placements].sort((a, b) => (a.underBorders === b.underBorders ? a.z - b.z : a.underBorders ? -1 : 1));
+export function inStackOrder(placements: readonly Placement[]): readonly Placement[] {
+  let stack = stacks.get(placements);
+  if (!stack) {
+    stack = [...placements].sort((a, b) => (a.underBorders === b.underBorders ? a.z - b.z : a.underBorders ? -1 : 1));
+    stacks.set(placements, stack);
+  }
+  return stack;
+}
+
+/** Makes no points on the way: this runs for every piece that an edit touches, on phones with no JIT. */
+function movedBounds(points: Ring, [a, b, c, d, e, f]: Matrix): Box {
+  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  points.forEach(point => {
+    const x = a * point.x + c * point.y + e;
+    const y = b * point.x + d * point.y + f;
+    if (x < box.left) box.left = x;
+    if (x > box.right) box.right = x;
+    if (y < box.top) box.top = y;
+    if (y > box.bottom) box.bottom = y;
+  });
+  return box;
+}
 
 // Edits keep the placements that they leave alone, so only changed pieces are measured again.
 const placedCache = new WeakMap<Placement, PlacedPiece>();
 
 /** Undefined while the catalog lacks the artwork. */
-export function placePiece(design: Design, catalog: Catalog, placement: Placement): PlacedPiece | undefined {
-  const motif = motifOf(design, catalog, placement.motifId);
+export const placePiece = (design: Design, catalog: Catalog, placement: Placement): PlacedPiece | undefined =>
+  placeFrom(motifOf(design, catalog, placement.motifId), placement);
+
+function placeFrom(motif: Motif | undefined, placement: Placement): PlacedPiece | undefined {
   const cached = placedCache.get(placement);
   if (cached && cached.motif === motif) return cached;
   const piece = motif?.pieces.find(candidate => candidate.pieceId === placement.pieceId);
@@ -48,8 +73,7 @@ export function placePiece(design: Design, catalog: Catalog, placement: Placemen
   const shape = shapeOf(piece);
   const matrix = placementMatrix(placement);
   const extremes = placement.rotationDeg % 90 === 0 ? boxRing(shape.bounds) : shape.hull;
-  const bounds = boxOfPoints(extremes.map(point => applyMatrix(matrix, point)));
-  const placed = { placement, motif, piece, shape, matrix, bounds };
+  const placed = { placement, motif, piece, shape, matrix, bounds: movedBounds(extremes, matrix) };
   placedCache.set(placement, placed);
   return placed;
 }
@@ -57,10 +81,12 @@ export function placePiece(design: Design, catalog: Catalog, placement: Placemen
 /** Every piece whose artwork is known, back to front. */
 export function placedPieces(design: Design, catalog: Catalog): PlacedPiece[] {
   const pieces: PlacedPiece[] = [];
-  for (const placement of inStackOrder(design.placements)) {
-    const placed = placePiece(design, catalog, placement);
+  let motif: Motif | undefined;
+  inStackOrder(design.placements).forEach(placement => {
+    if (placement.motifId !== motif?.id) motif = motifOf(design, catalog, placement.motifId);
+    const placed = placeFrom(motif, placement);
     if (placed) pieces.push(placed);
-  }
+  });
   return pieces;
 }
 

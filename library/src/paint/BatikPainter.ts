@@ -64,7 +64,7 @@ export class BatikPainter {
     context.save();
     context.translate(EDGE_SHIFT_IN.x, EDGE_SHIFT_IN.y);
     context.transform(...placed.matrix);
-    context.lineJoin = 'round';
+    context.lineJoin = 'bevel';
     for (const { color, widthIn } of EDGE_LINES) {
       context.strokeStyle = color;
       context.lineWidth = widthIn / placed.placement.scale;

@@ -1,4 +1,14 @@
-import { islands, regionArea, sumOf, type Point, type Region } from '@pressleaf/core';
+import {
+  distanceToEdge,
+  distanceToSegment,
+  regionContains,
+  islands,
+  regionArea,
+  sumOf,
+  type Point,
+  type Region,
+  type Ring,
+} from '@pressleaf/core';
 import polylabel from 'polylabel';
 import { lengthAround } from './polyline';
 
@@ -19,15 +29,26 @@ export function partsOf(region: Region): Region[] {
   return [[...outlines, ...region.filter(ring => !outlines.includes(ring))]];
 }
 
+/** The search visits every vertex many times, so those that hardly bend the outline are left out of it. */
+function coarsened(ring: Ring, toleranceIn: number): [number, number][] {
+  const kept: Point[] = [];
+  ring.forEach((point, index) => {
+    const [last, next] = [kept.at(-1), ring[index + 1]];
+    if (!last || !next || distanceToSegment(point, last, next) > toleranceIn) kept.push(point);
+  });
+  return kept.map(({ x, y }) => [x, y]);
+}
+
 export function spotIn(part: Region): Spot {
   // A thick part has room to spare, and a fine search of it is slow.
   const thickness = (2 * Math.abs(regionArea(part))) / (sumOf(part, lengthAround) || 1);
   const precision = Math.max(PRECISION_IN, thickness / 12);
-  const pole = polylabel(
-    part.map(ring => ring.map(({ x, y }): [number, number] => [x, y])),
+  const [x, y] = polylabel(
+    part.map(ring => coarsened(ring, precision / 4)),
     precision,
   );
-  return { region: part, point: { x: pole[0], y: pole[1] }, clearanceIn: pole.distance };
+  const point = { x, y };
+  return { region: part, point, clearanceIn: regionContains(part, point) ? distanceToEdge(part, point) : 0 };
 }
 
 export function roomiestSpot(region: Region): Spot | null {

@@ -31,6 +31,7 @@ export class Booklet extends PDFDocument {
   readonly nameplate: Nameplate;
   /** Of the page being drawn, from 1. */
   pageNumber = 0;
+  private pageContent = '';
   private readonly measured = new Map<string, number>();
 
   constructor(
@@ -62,7 +63,14 @@ export class Booklet extends PDFDocument {
     return super.ref('DisplayDocTitle' in data ? { ...data, PrintScaling: 'None', Duplex: 'Simplex' } : data);
   }
 
+  /** pdfkit would make a buffer for each operator, so a page's are handed over together. */
+  override addContent(operators: string): this {
+    this.pageContent += `${operators}\n`;
+    return this;
+  }
+
   startPage(): void {
+    this.closePage();
     this.addPage();
     this.pageNumber += 1;
   }
@@ -129,6 +137,7 @@ export class Booklet extends PDFDocument {
   }
 
   finish(): Promise<Buffer> {
+    this.closePage();
     this.end();
     return buffer(this);
   }
@@ -136,6 +145,11 @@ export class Booklet extends PDFDocument {
   /** The left end of the baseline for a line of the given width. */
   penPosition(lineWidth: number, style: TextStyle, { x, y, width, align = 'left' }: Frame): Point {
     return { x: x + (width - lineWidth) * ALIGN_SHARE[align], y: y + (style.leading + CAP_HEIGHT * style.size) / 2 };
+  }
+
+  private closePage(): void {
+    if (this.pageContent) super.addContent(this.pageContent);
+    this.pageContent = '';
   }
 
   private setLine(line: string, style: TextStyle, frame: Frame): void {

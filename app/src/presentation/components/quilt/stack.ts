@@ -19,7 +19,8 @@ export type StackItem = Run | FramePart;
 
 /** About as many batik fills as a mid-range phone repaints without a long pause. */
 const TEXTURED_PIECES = 400;
-const SPECK_SQ_POINTS = 4;
+/** No print can be made out on a piece under five points square. */
+const SPECK_SQ_POINTS = 25;
 
 /** For each piece, whether it is among the largest in view, specks aside. Of equal ones, those in front win. */
 function chooseTextured(pieces: readonly PlacedPiece[], view: Box, pointsPerInch: number): boolean[] {

@@ -44,6 +44,8 @@ const IDLE = { gesture: 'none', readout: null, guideX: null, guideY: null, strok
 const STILL: Point = { x: 0, y: 0 };
 /** A camera that rests this long is redrawn sharp, even with the fingers still down. */
 const RESTING_MS = 200;
+/** Nobody reads figures faster than this, and setting them on every frame cost more than the drag itself. */
+const READOUT_MS = 100;
 /** Past this much resizing in all, one more drag could shrink the lifted layer further than Android draws. */
 const MOST_LIFT_SCALE = 10;
 
@@ -64,6 +66,8 @@ export class Stage {
   /** Where the camera is now. Reading a shared value would wait on the UI thread. */
   camera: Camera = AT_REST;
   private lift = AT_REST;
+  private readout: string | null = null;
+  private readoutDue: ReturnType<typeof setTimeout> | undefined;
   private resting: ReturnType<typeof setTimeout> | undefined;
 
   constructor(readonly editor: Editor) {
@@ -123,12 +127,19 @@ export class Stage {
       shift: { x: shift.x * scale, y: shift.y * scale },
     });
     this.liveLift.set(this.lift);
-    this.store.setState({ gesture: 'objects', ...signs });
+    const { readout = null, ...guides } = signs;
+    this.store.setState({ gesture: 'objects', ...guides });
+    this.readout = readout;
+    this.readoutDue ??= setTimeout(() => {
+      this.readoutDue = undefined;
+      this.store.setState({ readout: this.readout });
+    }, READOUT_MS);
   }
 
   /** Call it in the same turn as the edit that the gesture made. */
   release(): void {
     if (Math.max(this.lift.scale, 1 / this.lift.scale) > MOST_LIFT_SCALE) this.liveLift.set((this.lift = AT_REST));
+    this.readout = null;
     this.store.setState({ ...IDLE, lift: this.lift });
   }
 
