@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const pageQuerySchema = z.object({
   /** The previous page's `nextCursor`. */
   cursor: z.string().max(200).optional(),
-  limit: z.coerce.number<number | string>().int().min(1).max(100).default(24),
+  limit: z.coerce.number<number | string>().int().min(1).max(100).default(20),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
