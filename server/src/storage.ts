@@ -1,6 +1,9 @@
 import type { Provider } from '@nestjs/common';
 import { FirstRelease1799280000000 } from './migrations/1799280000000-first-release';
 import { DesignHistory1799360000000 } from './migrations/1799360000000-design-history';
+import { EveryVersion1799370000000 } from './migrations/1799370000000-every-version';
+import { DeletedAccounts1799371000000 } from './migrations/1799371000000-deleted-accounts';
+import { DeletedAccountRow } from './modules/account/domain/deleted-account.entity';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
 import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
@@ -19,6 +22,7 @@ import { DataPaths } from './shared/files/data-paths';
 export const ENTITIES = [
   CommentReportRow,
   CommentRow,
+  DeletedAccountRow,
   DesignRow,
   DesignVersionRow,
   EntitlementRow,
@@ -38,7 +42,12 @@ export const ENTITIES = [
   VideoRow,
 ];
 
-const MIGRATIONS = [FirstRelease1799280000000, DesignHistory1799360000000];
+const MIGRATIONS = [
+  FirstRelease1799280000000,
+  DesignHistory1799360000000,
+  EveryVersion1799370000000,
+  DeletedAccounts1799371000000,
+];
 
 export interface Storage {
   readonly paths: DataPaths;

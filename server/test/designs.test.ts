@@ -40,6 +40,19 @@ test('on request, content that the design had at or since the base is confirmed 
   expect(await listed(design.id)).toMatchObject({ version: 3 });
 });
 
+test('every save stays on record as it was answered, when its content comes back and after a deletion', async () => {
+  const design = aDesign();
+  const answers = [];
+  for (const [base, name] of ['One', 'Two', 'One'].entries()) {
+    answers.push((await save(quilter, { ...design, name }, base)).body);
+  }
+  await remove(design.id, 3).expect(200);
+  const onRecord = (version: unknown) => quilter.get(`/designs/${design.id}/versions/${version}`);
+  for (const answer of answers) await onRecord(answer.version).expect(200, answer);
+  await onRecord(5).expect(404);
+  await onRecord('last').expect(400);
+});
+
 test('a deletion is listed, is safe to repeat, and is refused over an edit that its device has not seen', async () => {
   const design = aDesign();
   await save(quilter, design);

@@ -19,8 +19,10 @@ function stepsFor({ design, item, pattern, submission, comment, order, motif, fa
     ['POST /auth/verify', open(422), { body: { email: 'nobody@example.com', code: '123456' } }],
     ['GET /account', signedIn()],
     ['PATCH /account', signedIn(), { body: { paper: 'a4' } }],
+    ['GET /accounts/{id}/status', open(), { id: 'unknown' }],
     ['GET /designs', signedIn()],
     ['GET /designs/{id}', owned(), design],
+    ['GET /designs/{id}/versions/{version}', owned(), design],
     ['PUT /designs/{id}', owned(), { id: design.id, body: { baseVersion: 1, design } }],
     ['GET /products', open()],
     ['POST /entitlements', signedIn(422), { body: { receipt: 'unsigned' } }],
@@ -119,7 +121,7 @@ test('requests that cannot be read get an error in the usual form', async () => 
 test('every route answers a guest, another quilter, a moderator and the owner as it should', async () => {
   let accounts = [await server.signIn(), everything.moderator, everything.owner];
   for (const [route, expected, { id = '', body, query = {} } = {}] of stepsFor(everything)) {
-    const [method, path] = route.replace('{id}', id).split(' ');
+    const [method, path] = route.replace('{id}', id).replace('{version}', '1').split(' ');
     const statuses = [];
     for (const caller of [server.guest, ...accounts]) {
       statuses.push((await caller[method.toLowerCase()](path).query(query).send(body)).status);

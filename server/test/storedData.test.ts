@@ -91,7 +91,10 @@ describe('a server with data of every kind', () => {
 
   test('deleting an account leaves none of its details or files, and its gallery post anonymous', async () => {
     const { owner, moderator, item, order } = everything;
+    const status = () => server.guest.get(`/accounts/${owner.user.id}/status`);
+    await status().expect(200, { deleted: false });
     await owner.delete('/account').expect(204);
+    await status().expect(200, { deleted: true });
     await owner.get('/account').expect(401);
     const { body: post } = await server.guest.get(`/gallery/${item.id}`);
     expect(post).toMatchObject({ authorHandle: 'Anonymous quilter', byPublisher: false, favoriteCount: 0 });

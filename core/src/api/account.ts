@@ -1,6 +1,7 @@
 // GET    /account                -> User
 // PATCH  /account  AccountChange -> User; handle_taken
 // DELETE /account                -> 204
+// GET    /accounts/:id/status  open -> AccountStatus
 import { z } from 'zod';
 import { timeSchema } from './values';
 
@@ -37,3 +38,9 @@ export type User = z.infer<typeof userSchema>;
 
 export const accountChangeSchema = z.strictObject({ handle: handleSchema, paper: paperSchema }).partial();
 export type AccountChange = z.infer<typeof accountChangeSchema>;
+
+export const accountStatusSchema = z.object({
+  /** False for a live account and an unknown id alike. */
+  deleted: z.boolean(),
+});
+export type AccountStatus = z.infer<typeof accountStatusSchema>;

@@ -1,5 +1,6 @@
 // GET    /designs                   -> DesignList, whole, with deletions
 // GET    /designs/:id               -> StoredDesign; not_found once deleted
+// GET    /designs/:id/versions/:version -> DesignVersion, as that save was answered; not_found if a restore forgot it
 // PUT    /designs/:id  DesignSave   -> DesignVersion; version_conflict
 // DELETE /designs/:id?baseVersion=N -> DesignVersion; version_conflict, not_found if it was never saved
 //

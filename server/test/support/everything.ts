@@ -27,6 +27,7 @@ export async function fillWithEverything(server: TestServer) {
   const order = await orderKit(owner, kitRequest(pattern.id));
   await reportPayment(server, order).expect(204);
   await owner.post('/feedback').send({ category: 'patternError', message: 'Piece 1', designId: design.id }).expect(204);
+  await (await server.signIn()).delete('/account').expect(204);
 
   return { owner, moderator, design, item, pattern, submission, comment, order, motif, fabric, video };
 }

@@ -1,28 +1,36 @@
-import { Controller, Delete, Get, Patch } from '@nestjs/common';
-import { accountChangeSchema, userSchema, type AccountChange, type User } from '@pressleaf/core/api';
-import { UserId } from '../../../shared/http/access';
+import { Controller, Delete, Get, Param, Patch } from '@nestjs/common';
+import { accountChangeSchema, accountStatusSchema, userSchema } from '@pressleaf/core/api';
+import type { AccountChange, AccountStatus, User } from '@pressleaf/core/api';
+import { Open, UserId } from '../../../shared/http/access';
 import { BodyOf, Returns, ReturnsNothing } from '../../../shared/http/schemas';
 import { AccountService } from '../application/account.service';
 
-@Controller('account')
+@Controller()
 export class AccountController {
   constructor(private readonly account: AccountService) {}
 
-  @Get()
+  @Get('account')
   @Returns(userSchema)
   get(@UserId() userId: string): Promise<User> {
     return this.account.get(userId);
   }
 
-  @Patch()
+  @Patch('account')
   @Returns(userSchema)
   change(@UserId() userId: string, @BodyOf(accountChangeSchema) change: AccountChange): Promise<User> {
     return this.account.change(userId, change);
   }
 
-  @Delete()
+  @Delete('account')
   @ReturnsNothing()
   remove(@UserId() userId: string): Promise<void> {
     return this.account.remove(userId);
+  }
+
+  @Get('accounts/:id/status')
+  @Open()
+  @Returns(accountStatusSchema)
+  status(@Param('id') id: string): Promise<AccountStatus> {
+    return this.account.status(id);
   }
 }

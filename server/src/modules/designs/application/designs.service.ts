@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Design } from '@pressleaf/core';
 import type { DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import { MoreThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { digest } from '../../../shared/digest';
 import { ApiError, found, notFound } from '../../../shared/errors';
@@ -18,7 +19,7 @@ const STORE = `
   INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document) VALUES (?, ?, ?, 0, ?, ?, ?)
   ON CONFLICT DO UPDATE SET (version, deleted, contentHash, updatedAt, document)
     = (excluded.version, 0, excluded.contentHash, excluded.updatedAt, excluded.document)`;
-const NOTE_VERSION = 'REPLACE INTO design_versions (designId, contentHash, version, updatedAt) VALUES (?, ?, ?, ?)';
+const NOTE_VERSION = 'INSERT INTO design_versions (designId, contentHash, version, updatedAt) VALUES (?, ?, ?, ?)';
 
 const present = ({ id, ownerId, version, updatedAt, deleted }: DesignRow): DesignVersion => ({
   id,
@@ -50,6 +51,14 @@ export class DesignsService {
     return row?.document ? { ...present(row), design: JSON.parse(row.document) as Design } : null;
   }
 
+  savedVersion(ownerId: string, id: string, version: number): Promise<DesignVersion> {
+    return this.database.read(async tx => {
+      const stored = found(await tx.findOneBy(DesignRow, { id, ownerId }), 'design');
+      const saved = found(await tx.findOneBy(DesignVersionRow, { designId: id, version }), 'version');
+      return present({ ...stored, ...saved, deleted: false });
+    });
+  }
+
   save(ownerId: string, { baseVersion, design, matchEarlier }: DesignSave): Promise<DesignVersion> {
     const { id } = design;
     // Parsing put the fields in one order and filled in the defaults, so equal designs give equal text.
@@ -60,8 +69,9 @@ export class DesignsService {
       const stored = row ? { ...row, deleted: row.deleted === 1 } : null;
       if (stored && stored.ownerId !== ownerId) throw notFound('design');
       if (matchEarlier && stored && baseVersion < stored.version) {
-        const earlier = await tx.findOneBy(DesignVersionRow, { designId: id, contentHash });
-        if (earlier && earlier.version >= baseVersion) return present({ ...stored, ...earlier, deleted: false });
+        const where = { designId: id, version: MoreThanOrEqual(baseVersion), contentHash };
+        const earlier = await tx.findOne(DesignVersionRow, { where, order: { version: 'DESC' } });
+        if (earlier) return present({ ...stored, ...earlier, deleted: false });
       }
       const outcome = decideSave(stored, baseVersion, contentHash);
       if (outcome.action === 'conflict') throw versionConflict();

@@ -1,11 +1,11 @@
 import { Column, Entity, PrimaryColumn, PrimaryGeneratedColumn } from 'typeorm';
 
-/** The latest version at which a design had some content. */
+/** One for each save that was stored. */
 @Entity('design_versions')
 export class DesignVersionRow {
   @PrimaryColumn('text') designId!: string;
-  @PrimaryColumn('text') contentHash!: string;
-  @Column('integer') version!: number;
+  @PrimaryColumn('integer') version!: number;
+  @Column('text') contentHash!: string;
   @Column('integer') updatedAt!: number;
 }
 

@@ -1,4 +1,4 @@
-import { Controller, Delete, Get, Param, Put } from '@nestjs/common';
+import { Controller, Delete, Get, Param, ParseIntPipe, Put } from '@nestjs/common';
 import {
   designDeletionSchema,
   designListSchema,
@@ -30,6 +30,16 @@ export class DesignsController {
   @Returns(storedDesignSchema)
   get(@UserId() userId: string, @Param('id') id: string): Promise<StoredDesign> {
     return this.designs.get(userId, id);
+  }
+
+  @Get(':id/versions/:version')
+  @Returns(designVersionSchema)
+  savedVersion(
+    @UserId() userId: string,
+    @Param('id') id: string,
+    @Param('version', ParseIntPipe) version: number,
+  ): Promise<DesignVersion> {
+    return this.designs.savedVersion(userId, id, version);
   }
 
   @Put(':id')
