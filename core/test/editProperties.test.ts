@@ -10,7 +10,9 @@ import {
   NO_SELECTION,
   applyMatrix,
   piecesOf,
+  placedPieces,
   travelTo,
+  type Design,
   type Timeline,
 } from '../src';
 import { catalog, designWith } from './support';
@@ -35,13 +37,18 @@ test('any 50 edits undo to the exact start and redo to the exact end, also after
   );
 });
 
-test('every edit leaves a valid design that survives save and load', () => {
+const measures = (design: Design) =>
+  JSON.stringify(placedPieces(design, catalog).map(({ placement, matrix, bounds }) => [placement, matrix, bounds]));
+
+test('every edit leaves a valid design that survives save and load, and measures as it would afresh', () => {
   fc.assert(
     fc.property(steps(30), all => {
       all.reduce((timeline, step) => {
         const next = step(timeline);
         const { design } = next;
         expect(designSchema.parse(JSON.parse(JSON.stringify(design)))).toEqual(design);
+        const afresh = { ...design, placements: design.placements.map(placement => ({ ...placement })) };
+        expect(measures(design)).toBe(measures(afresh));
         expect(missingArtwork(design, catalog).motifIds).toEqual([]);
         expect(design.ownMotifs.filter(own => !design.placements.some(({ motifId }) => motifId === own.id))).toEqual(
           [],

@@ -40,6 +40,17 @@ describe('moving, turning and resizing', () => {
     expect(turn(turn(design, -30), 30)).toEqual(design);
   });
 
+  test('the box round a turned object turns with it', () => {
+    const { design, ids } = designWith(['flag', 10, 10]);
+    const turned = core.transformObjects(design, ids[0], { pivot: { x: 10, y: 10 }, degrees: 40, factor: 2 });
+    expect(core.stanceOf(core.piecesOf(turned, catalog, ids[0]))).toEqual({
+      center: { x: expect.closeTo(10), y: expect.closeTo(10) },
+      widthIn: expect.closeTo(12),
+      heightIn: expect.closeTo(16),
+      angleDeg: 40,
+    });
+  });
+
   test.each([0.09, 10.1])('a scale of %d is refused', factor => {
     const { design, ids } = designWith(['square', 10, 10]);
     expect(() => core.transformObjects(design, ids[0], { factor })).toThrow('from 0.1 to 10 times');

@@ -1,7 +1,8 @@
+import { sumOf } from '../collections';
+import type { Box } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
 import { blockBox } from '../quilt/frame';
 import { boundsOf, unitIdOf, unitsOf } from '../quilt/objects';
-import type { Box } from '../geometry/box';
 import type { Design } from '../schema/design';
 import { changeObjects } from './placements';
 import { piecesOf, type ObjectIds } from './selection';
@@ -38,7 +39,7 @@ export function distributeObjects(design: Design, catalog: Catalog, objectIds: O
   const first = spans[0];
   const last = spans[spans.length - 1];
   if (!first || !last || spans.length < 3) return design;
-  const filled = spans.reduce((sum, span) => sum + span.end - span.start, 0);
+  const filled = sumOf(spans, span => span.end - span.start);
   const gap = (last.end - first.start - filled) / (spans.length - 1);
   const shifts = new Map<string, number>();
   let next = first.start;

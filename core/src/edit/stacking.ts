@@ -1,7 +1,7 @@
 import { boxesOverlap } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
 import { boundsOf } from '../quilt/objects';
-import { inStackOrder, placedPieces, type PlacedPiece } from '../quilt/placedPieces';
+import { inStackOrder, placedPieces, restacked, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { ObjectIds } from './selection';
 
@@ -16,27 +16,30 @@ function restack(
   neighborId?: string,
 ): Design {
   const wanted = new Set(objectIds);
-  const stack = inStackOrder(design.placements);
-  const layer = stack.filter(placement => placement.underBorders === underBorders);
-  const moving = stack.filter(placement => wanted.has(placement.objectId));
-  const staying = layer.filter(placement => !wanted.has(placement.objectId));
+  const [layer, moving, staying]: [Placement[], Placement[], Placement[]] = [[], [], []];
+  inStackOrder(design.placements).forEach(placement => {
+    const inLayer = placement.underBorders === underBorders;
+    if (inLayer) layer.push(placement);
+    if (wanted.has(placement.objectId)) moving.push(placement);
+    else if (inLayer) staying.push(placement);
+  });
   const owners = staying.map(placement => placement.objectId);
   const pastFront = neighborId ? owners.lastIndexOf(neighborId) + 1 : staying.length;
   const pastBack = neighborId ? owners.indexOf(neighborId) : 0;
   const slot = toward === 'front' ? pastFront : pastBack;
-  const order = [...staying.slice(0, slot), ...moving, ...staying.slice(slot)];
+  const order = staying.slice(0, slot).concat(moving, staying.slice(slot));
   if (order.every((placement, index) => placement === layer[index])) return design;
 
   // Those that are passed give way toward the gap that the objects leave, so the rest keep their z.
   const way = toward === 'front' && slot < staying.length ? -1 : 1;
   const changed = new Map<Placement, Placement>();
   let z = (staying.at(way > 0 ? 0 : -1)?.z ?? 0) - way * (moving.length + 1);
-  for (const placement of way > 0 ? order : order.reverse()) {
+  (way > 0 ? order : order.reverse()).forEach(placement => {
     z = wanted.has(placement.objectId) || way * (placement.z - z) <= 0 ? z + way : placement.z;
     if (z !== placement.z || underBorders !== placement.underBorders) {
-      changed.set(placement, { ...placement, z, underBorders });
+      changed.set(placement, restacked(placement, z, underBorders));
     }
-  }
+  });
   return { ...design, placements: design.placements.map(placement => changed.get(placement) ?? placement) };
 }
 

@@ -1,6 +1,6 @@
 import { boxCenter } from '../geometry/box';
 import { applyMatrix, pivotMatrix } from '../geometry/matrix';
-import type { Point } from '../geometry/point';
+import { ORIGIN, type Point } from '../geometry/point';
 import { clamp, LimitError, LIMITS, normalizeDegrees, roundStored, type Range } from '../limits';
 import type { Catalog } from '../quilt/catalog';
 import { boundsOf } from '../quilt/objects';
@@ -16,8 +16,6 @@ export interface Motion {
   readonly degrees?: number;
   readonly shift?: Point;
 }
-
-const STILL: Point = { x: 0, y: 0 };
 
 /** The factors that keep every one of the placements within the scale limits. */
 export const factorRange = (placements: readonly Placement[]): Range => ({
@@ -42,7 +40,7 @@ function storedScale(exact: number): number {
 
 export function movedPose(
   placement: Placement,
-  { pivot = STILL, factor = 1, degrees = 0, shift = STILL }: Motion,
+  { pivot = ORIGIN, factor = 1, degrees = 0, shift = ORIGIN }: Motion,
 ): Pick<Placement, 'x' | 'y' | 'scale' | 'rotationDeg'> {
   const turn = Math.round(degrees);
   const center = applyMatrix(pivotMatrix(pivot, turn, factor), placement);

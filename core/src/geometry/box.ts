@@ -1,3 +1,4 @@
+import { IDENTITY, type Matrix } from './matrix';
 import type { Point } from './point';
 
 export interface Box {
@@ -41,14 +42,18 @@ export const boxRing = ({ left, top, right, bottom }: Box): [Point, Point, Point
   { x: left, y: bottom },
 ];
 
-export function boxOfPoints(points: readonly Point[]): Box {
+/** Round the points as a matrix moves them. It makes no moved points, since every edit runs it on phones with no JIT. */
+export function boxOfPoints(points: readonly Point[], matrix: Matrix = IDENTITY): Box {
+  const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = matrix;
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
+  points.forEach(point => {
+    const x = a * point.x + c * point.y + e;
+    const y = b * point.x + d * point.y + f;
     if (x < box.left) box.left = x;
     if (x > box.right) box.right = x;
     if (y < box.top) box.top = y;
     if (y > box.bottom) box.bottom = y;
-  }
+  });
   return box;
 }
 

@@ -14,7 +14,7 @@ const DAMPING = 1e-4;
 /** As a share of the chord. A shorter handle would put a kink beside its anchor. */
 const HANDLE = { min: 0.1, max: 1.2 };
 
-function pointOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): Point {
+export function pointOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): Point {
   const u = 1 - t;
   return {
     x: u * u * (u * a.x + 3 * t * b.x) + t * t * (3 * u * c.x + t * d.x),

@@ -1,7 +1,5 @@
 import { offset } from './clipping';
-import { distance } from './point';
-import { regionArea, reverseRegion, type Region } from './region';
-import { vertexAt } from './vertices';
+import { regionArea, regionPerimeter, reverseRegion, type Region } from './region';
 
 /** What scissors and cutting machines can manage, at a motif's default size. */
 export const CUTTABLE = {
@@ -30,10 +28,8 @@ export const holesOf = (region: Region): Region[] =>
 export const coreOf = (region: Region, widthIn: number): Region => offset(region, -widthIn / 2);
 
 export function holdsCircle(region: Region, widthIn: number): boolean {
-  const [ring = [], ...others] = region;
-  const perimeter = ring.reduce((sum, point, index) => sum + distance(point, vertexAt(ring, index + 1)), 0);
   // A shape without holes always holds a circle whose radius is its area over its perimeter.
-  if (others.length === 0 && regionArea(region) > (perimeter * widthIn) / 2) return true;
+  if (region.length === 1 && regionArea(region) > (regionPerimeter(region) * widthIn) / 2) return true;
   return coreOf(region, widthIn).length > 0;
 }
 

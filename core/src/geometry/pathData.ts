@@ -1,5 +1,6 @@
 import svgpath from 'svgpath';
 import { LIMITS } from '../limits';
+import { pointOn, type Cubic } from './cubic';
 import type { Point } from './point';
 import type { Region } from './region';
 
@@ -33,14 +34,13 @@ export function flattenPath(pathData: string, tolerance = FLATTEN_TOLERANCE_IN):
       Math.hypot(x1 - 2 * x2 + x3, y1 - 2 * y2 + y3),
     );
     const steps = Math.max(1, Math.ceil(Math.sqrt((0.75 * bend) / tolerance)));
-    for (let step = 1; step <= steps; step++) {
-      const t = step / steps;
-      const u = 1 - t;
-      ring.push({
-        x: u * u * (u * x0 + 3 * t * x1) + t * t * (3 * u * x2 + t * x3),
-        y: u * u * (u * y0 + 3 * t * y1) + t * t * (3 * u * y2 + t * y3),
-      });
-    }
+    const cubic: Cubic = [
+      { x: x0, y: y0 },
+      { x: x1, y: y1 },
+      { x: x2, y: y2 },
+      { x: x3, y: y3 },
+    ];
+    for (let step = 1; step <= steps; step++) ring.push(pointOn(cubic, step / steps));
   });
   return rings;
 }

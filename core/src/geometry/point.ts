@@ -3,6 +3,8 @@ export interface Point {
   readonly y: number;
 }
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 // Math.hypot guards against overflow that inches never reach, and is many times slower.
 const lengthOf = (x: number, y: number): number => Math.sqrt(x * x + y * y);
 

@@ -1,6 +1,6 @@
 import { boxOfPoints, type Box } from './box';
 import { applyMatrix, determinant, type Matrix } from './matrix';
-import { distanceToSegment, type Point } from './point';
+import { distance, distanceToSegment, type Point } from './point';
 
 /** A closed polygon; its last point joins its first. */
 export type Ring = readonly Point[];
@@ -25,6 +25,13 @@ export function regionArea(region: Region): number {
   return twice / 2;
 }
 
+/** Round the outlines and the holes. */
+export function regionPerimeter(region: Region): number {
+  let length = 0;
+  forEachEdge(region, (start, end) => (length += distance(start, end)));
+  return length;
+}
+
 export const regionBounds = (region: Region): Box => boxOfPoints((region.length === 1 && region[0]) || region.flat());
 
 export const reverseRegion = (region: Region): Region => region.map(ring => [...ring].reverse());
@@ -34,13 +41,15 @@ export function transformRegion(region: Region, matrix: Matrix): Region {
   return determinant(matrix) < 0 ? reverseRegion(moved) : moved;
 }
 
-export function regionContains(region: Region, { x, y }: Point): boolean {
+/** 1 or -1 for an edge that passes to the right of a point. Those of a region add up to 0 when the point is outside. */
+export function windingOf(start: Point, end: Point, { x, y }: Point): number {
+  const passes = start.y > y !== end.y > y && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y);
+  return passes ? Math.sign(end.y - start.y) : 0;
+}
+
+export function regionContains(region: Region, point: Point): boolean {
   let winding = 0;
-  forEachEdge(region, (start, end) => {
-    if (start.y > y !== end.y > y && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) {
-      winding += end.y > start.y ? 1 : -1;
-    }
-  });
+  forEachEdge(region, (start, end) => (winding += windingOf(start, end, point)));
   return winding !== 0;
 }
 

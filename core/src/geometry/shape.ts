@@ -9,8 +9,8 @@ export class Shape {
   readonly area: number;
   private convex: Ring | undefined;
 
-  constructor(pathData: string) {
-    const rings = flattenPath(pathData);
+  constructor(pathData: string, tolerance?: number) {
+    const rings = flattenPath(pathData, tolerance);
     const signedArea = regionArea(rings);
     this.region = signedArea < 0 ? reverseRegion(rings) : rings;
     this.bounds = regionBounds(rings);

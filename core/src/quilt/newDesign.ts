@@ -1,7 +1,7 @@
 import { LIMITS, roundStored } from '../limits';
 import { DESIGN_FORMAT, type Design } from '../schema/design';
 
-export type DesignStart = Pick<Design, 'id' | 'name' | 'blockWidthIn' | 'blockHeightIn' | 'backgroundFabricId'>;
+type DesignStart = Pick<Design, 'id' | 'name' | 'blockWidthIn' | 'blockHeightIn' | 'backgroundFabricId'>;
 
 export const newDesign = ({ id, name, blockWidthIn, blockHeightIn, backgroundFabricId }: DesignStart): Design => ({
   format: DESIGN_FORMAT,

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { boxCenter, boxHeight, boxOfBoxes, boxOfPoints, boxWidth, type Box } from '../geometry/box';
-import { applyMatrix, pivotMatrix } from '../geometry/matrix';
-import type { Point } from '../geometry/point';
+import { applyMatrix, chainMatrices, pivotMatrix } from '../geometry/matrix';
+import { ORIGIN, type Point } from '../geometry/point';
 import type { Placement } from '../schema/design';
 import type { PlacedPiece } from './placedPieces';
 
@@ -40,8 +40,6 @@ export interface Stance {
   readonly angleDeg: number;
 }
 
-const ORIGIN = { x: 0, y: 0 };
-
 /** Pieces at one angle get a box at that angle, so that turning them does not move their centre. */
 export function stanceOf(pieces: readonly PlacedPiece[]): Stance {
   const firstAngle = pieces[0]?.placement.rotationDeg ?? 0;
@@ -50,9 +48,7 @@ export function stanceOf(pieces: readonly PlacedPiece[]): Stance {
   const box =
     angleDeg === 0
       ? boundsOf(pieces)
-      : boxOfPoints(
-          pieces.flatMap(({ shape, matrix }) => shape.hull.map(at => applyMatrix(upright, applyMatrix(matrix, at)))),
-        );
+      : boxOfBoxes(pieces.map(({ shape, matrix }) => boxOfPoints(shape.hull, chainMatrices(matrix, upright))));
   const center = applyMatrix(pivotMatrix(ORIGIN, angleDeg), boxCenter(box));
   return { center, widthIn: boxWidth(box), heightIn: boxHeight(box), angleDeg };
 }

@@ -1,7 +1,7 @@
-import { boxesOverlap, boxContainsBox, boxRing, type Box } from '../geometry/box';
+import { boxesOverlap, boxContainsBox, boxOfPoints, boxRing, type Box } from '../geometry/box';
 import { intersect } from '../geometry/clipping';
 import type { Matrix } from '../geometry/matrix';
-import { transformRegion, type Region, type Ring } from '../geometry/region';
+import { transformRegion, type Region } from '../geometry/region';
 import { shapeOf, type Shape } from '../geometry/shape';
 import type { Design, Placement } from '../schema/design';
 import type { Motif, Piece } from '../schema/motif';
@@ -44,20 +44,6 @@ export function inStackOrder(placements: readonly Placement[]): readonly Placeme
   return stack;
 }
 
-/** Makes no points on the way: this runs for every piece that an edit touches, on phones with no JIT. */
-function movedBounds(points: Ring, [a, b, c, d, e, f]: Matrix): Box {
-  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  points.forEach(point => {
-    const x = a * point.x + c * point.y + e;
-    const y = b * point.x + d * point.y + f;
-    if (x < box.left) box.left = x;
-    if (x > box.right) box.right = x;
-    if (y < box.top) box.top = y;
-    if (y > box.bottom) box.bottom = y;
-  });
-  return box;
-}
-
 // Edits keep the placements that they leave alone, so only changed pieces are measured again.
 const placedCache = new WeakMap<Placement, PlacedPiece>();
 
@@ -73,9 +59,17 @@ function placeFrom(motif: Motif | undefined, placement: Placement): PlacedPiece 
   const shape = shapeOf(piece);
   const matrix = placementMatrix(placement);
   const extremes = placement.rotationDeg % 90 === 0 ? boxRing(shape.bounds) : shape.hull;
-  const placed = { placement, motif, piece, shape, matrix, bounds: movedBounds(extremes, matrix) };
+  const placed = { placement, motif, piece, shape, matrix, bounds: boxOfPoints(extremes, matrix) };
   placedCache.set(placement, placed);
   return placed;
+}
+
+/** The placement at another height in the stack. One step can renumber hundreds, so none is measured again. */
+export function restacked(old: Placement, z: number, underBorders: boolean): Placement {
+  const placement = { ...old, z, underBorders };
+  const placed = placedCache.get(old);
+  if (placed) placedCache.set(placement, { ...placed, placement });
+  return placement;
 }
 
 /** Every piece whose artwork is known, back to front. */

@@ -4,7 +4,7 @@ import type { Point } from '../geometry/point';
 const RIGHT_ANGLE_PULL_DEG = 5;
 
 /** The edges and centres that a dragged box is drawn to. */
-export interface SnapLines {
+interface SnapLines {
   readonly xs: readonly number[];
   readonly ys: readonly number[];
 }

@@ -27,7 +27,7 @@ export const designNameSchema = z
     `Use at most ${LIMITS.nameLength.max} characters in the name`,
   );
 
-export const borderSchema = z.object({
+const borderSchema = z.object({
   id: uuidSchema,
   order: z.int().nonnegative(),
   widthIn: borderWidthSchema,

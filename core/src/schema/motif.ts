@@ -26,7 +26,7 @@ export const OWN_MOTIF_PREFIX = 'own-';
 /** A motif with this tag (hills, water) starts as wide as the block and tucked under the borders. */
 export const BACKDROP_TAG = 'backdrop';
 
-export const pieceSchema = z.object({
+const pieceSchema = z.object({
   pieceId: slugSchema,
   name: z.string().min(1).max(80),
   pathData: z.string().refine(isPathData, `Expected closed absolute M/L/C/Z paths within ${LIMITS.motifSideIn} in`),

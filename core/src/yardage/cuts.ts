@@ -39,7 +39,7 @@ export interface BorderCut extends StripCut {
   readonly topIn: number;
 }
 
-export interface BindingCut extends StripCut {
+interface BindingCut extends StripCut {
   readonly kind: 'binding';
 }
 
