@@ -35,7 +35,7 @@ program
   .option('--names', "list each motif's piece names")
   .action(async (names: string[], options: { names?: boolean }) => {
     if (names.length === 0) return (await import('./commands/catalog')).checkAll();
-    const { verdicts, passed } = reviewSources(names, options.names);
+    const { verdicts, passed } = await reviewSources(names, options.names);
     console.log(verdicts.join('\n'));
     if (!passed) process.exitCode = 1;
   });

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { messageOf } from './catalog/files';
+import { messageOf } from './messageOf';
 
 /** npm runs scripts from the repository's root, and keeps the user's folder in INIT_CWD. */
 export const userPath = (typed: string): string => path.resolve(process.env.INIT_CWD ?? '.', typed);

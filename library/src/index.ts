@@ -1,7 +1,6 @@
 // What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
 export { bundledCatalog, catalogWith, type ArtCatalog, type BundledCatalog } from './catalog/artCatalog';
 export { colorFamilyOf, nearestFabrics } from './catalog/colors';
-export { messageOf } from './catalog/files';
 export { geometryFingerprint } from './catalog/fingerprint';
 export { motifSvg, svgUrlOf } from './catalog/motifSvg';
 export {
@@ -15,5 +14,7 @@ export {
 } from './catalog/packs';
 export { failCommand, userPath } from './commandLine';
 export { cuttabilityProblems } from './finish/rules';
+export { messageOf } from './messageOf';
 export { BatikPainter } from './paint/BatikPainter';
 export { motifThumbnail } from './paint/motifPicture';
+export { PARTIAL_SUFFIX, writeWhole } from './writeWhole';

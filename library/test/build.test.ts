@@ -4,9 +4,8 @@ import sharp from 'sharp';
 import { readPack } from '../src';
 import { buildMotifs, releaseMotifs } from '../src/build/buildMotifs';
 import { folderCatalog } from '../src/catalog/artCatalog';
-import { writeWhole } from '../src/catalog/files';
 import { checkMotifs } from '../src/check/checkMotifs';
-import { scratchFolder } from './support/scratch';
+import { scratchFolder, writeScratch } from './support/scratch';
 
 const SPRIG = "unite(leaf(0, 0, -60, 50, 16, 4), stroke('0,0,3 -8,30'))";
 const PEBBLE = 'ellipse(0, 0, 30, 18)';
@@ -17,7 +16,7 @@ function newLibrary() {
   const library = { sources: inRoot('motifs'), catalog: inRoot('catalog'), packs: inRoot('packs'), typefaces: [] };
   const draw = (name: string, shape: string, details = '', fabric = 'green') => {
     jest.resetModules();
-    writeWhole(
+    writeScratch(
       inRoot('motifs', `${name}.ts`),
       `import { defineMotif, ellipse, flip, leaf, stroke, unite } from ${JSON.stringify(require.resolve('../src/kit'))};
        export default defineMotif({ title: 'Trial', tags: [], sizeIn: 8, ...{ ${details} },
@@ -100,7 +99,7 @@ describe('a released motif', () => {
   async function released() {
     const trial = newLibrary();
     await trial.build();
-    expect(releaseMotifs(trial.library)).toBe(1);
+    expect(await releaseMotifs(trial.library)).toBe(1);
     return trial;
   }
 

@@ -1,10 +1,9 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { holesOf, type Alphabet } from '@pressleaf/core';
 import { BatikPainter, bundledCatalog, catalogWith, colorFamilyOf, readPack } from '../src';
-import { writeWhole } from '../src/catalog/files';
 import { MOTIF_SOURCES_DIR } from '../src/folders';
 import { drawingRecipes } from '../src/sources/drawings';
-import { scratchFolder } from './support/scratch';
+import { scratchFolder, writeScratch } from './support/scratch';
 import { regionOf } from './support/shapes';
 
 const catalog = bundledCatalog();
@@ -27,8 +26,8 @@ test('a motif is read once, and an id is never a path', () => {
 
 test('a folder adds to the bundled catalog and overrides it', () => {
   const dir = scratchFolder();
-  writeWhole(`${dir}/motifs/extra.json`, JSON.stringify({ ...catalog.motif('poppy'), id: 'extra' }));
-  writeWhole(`${dir}/fabrics.json`, JSON.stringify([{ ...catalog.fabric('red'), discontinued: true }]));
+  writeScratch(`${dir}/motifs/extra.json`, JSON.stringify({ ...catalog.motif('poppy'), id: 'extra' }));
+  writeScratch(`${dir}/fabrics.json`, JSON.stringify([{ ...catalog.fabric('red'), discontinued: true }]));
   const layered = catalogWith(dir);
   expect([layered.motif('extra')?.id, layered.motif('fir')?.id]).toEqual(['extra', 'fir']);
   expect(layered.fabric('red')?.discontinued).toBe(true);
@@ -37,7 +36,7 @@ test('a folder adds to the bundled catalog and overrides it', () => {
 
 test("a pack's mistake is named with its file", () => {
   const dir = scratchFolder();
-  writeWhole(
+  writeScratch(
     `${dir}/pack.json`,
     '\uFEFF{"id":"may","title":"May","releaseDate":"5/1/27","artistCredit":"","license":""}',
   );

@@ -9,11 +9,10 @@ import {
   placedPieces,
 } from '@pressleaf/core';
 import { bundledCatalog, publisherDesigns } from '../src';
-import { writeWhole } from '../src/catalog/files';
 import { buildDesigns, checkDesigns } from '../src/designs/buildDesigns';
 import { composeDesign } from '../src/designs/composeDesign';
 import { around, type Figure, type QuiltSource } from '../src/designs/defineQuilt';
-import { scratchFolder } from './support/scratch';
+import { scratchFolder, writeScratch } from './support/scratch';
 
 const catalog = bundledCatalog();
 const TULIP: Figure = { motif: 'simple-tulip', at: [10, 10], width: 4 };
@@ -81,33 +80,33 @@ describe('composing', () => {
 describe('building', () => {
   function foldersWith(changes: Partial<QuiltSource>) {
     const folders = { sources: scratchFolder(), catalog: scratchFolder() };
-    writeWhole(`${folders.catalog}/fabrics.json`, JSON.stringify(catalog.fabrics));
-    writeWhole(`${folders.catalog}/motifs/simple-tulip.json`, JSON.stringify(catalog.motif('simple-tulip')));
-    writeWhole(`${folders.sources}/01-tulip.ts`, `export default ${JSON.stringify({ ...BLOCK, ...changes })};`);
+    writeScratch(`${folders.catalog}/fabrics.json`, JSON.stringify(catalog.fabrics));
+    writeScratch(`${folders.catalog}/motifs/simple-tulip.json`, JSON.stringify(catalog.motif('simple-tulip')));
+    writeScratch(`${folders.sources}/01-tulip.ts`, `export default ${JSON.stringify({ ...BLOCK, ...changes })};`);
     return folders;
   }
 
-  test('a design is stale until it is built, and again when its motif changes or its source goes', () => {
+  test('a design is stale until it is built, and again when its motif changes or its source goes', async () => {
     const folders = foldersWith({});
-    const expectStaleUntilBuilt = () => {
+    const expectStaleUntilBuilt = async () => {
       expect(checkDesigns(folders).problems).toEqual([expect.stringContaining('01-tulip.json is stale')]);
-      buildDesigns(folders);
+      await buildDesigns(folders);
       expect(checkDesigns(folders).problems).toEqual([]);
     };
-    expectStaleUntilBuilt();
+    await expectStaleUntilBuilt();
     const redrawn = { ...catalog.motif('heart'), id: 'simple-tulip' };
-    writeWhole(`${folders.catalog}/motifs/simple-tulip.json`, JSON.stringify(redrawn));
-    expectStaleUntilBuilt();
+    writeScratch(`${folders.catalog}/motifs/simple-tulip.json`, JSON.stringify(redrawn));
+    await expectStaleUntilBuilt();
     fs.rmSync(`${folders.sources}/01-tulip.ts`);
-    expectStaleUntilBuilt();
+    await expectStaleUntilBuilt();
   });
 
   test.each([
     [{ background: 'tartan' }, 'tulip: there is no fabric "tartan"'],
     [{ overBorders: [{ ...TULIP, motif: 'dodo' }] }, 'tulip: There is no bundled motif "dodo"'],
-  ])('a mistake is named, and its design is not written', (changes, problem) => {
+  ])('a mistake is named, and its design is not written', async (changes, problem) => {
     const folders = foldersWith(changes);
-    expect(buildDesigns(folders).problems).toEqual([problem]);
+    expect((await buildDesigns(folders)).problems).toEqual([problem]);
     expect(fs.existsSync(`${folders.catalog}/designs`)).toBe(false);
   });
 });

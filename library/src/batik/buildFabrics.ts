@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Fabric } from '@pressleaf/core';
-import { filesIn, readBuilt, writeWhole } from '../catalog/files';
+import { filesIn, readBuilt } from '../catalog/files';
 import { CATALOG_DIR } from '../folders';
+import { writeWhole } from '../writeWhole';
 import { makeTile, recipeHash } from './makeTile';
 import { RECIPES, type Recipe } from './recipes';
 import { STYLES } from './styles';
@@ -47,12 +48,12 @@ export async function buildFabrics(dir = CATALOG_DIR, recipes = RECIPES): Promis
   const stale = staleRecipes(recipes, log, dir);
   for (const recipe of stale) {
     const { jpeg, color } = await makeTile(recipe);
-    writeWhole(tilePath(recipe.id, dir), jpeg);
+    await writeWhole(tilePath(recipe.id, dir), jpeg);
     log[recipe.id] = { hash: recipeHash(recipe), color };
   }
   for (const file of strayTiles(recipes, dir)) fs.rmSync(file);
-  writeWhole(logPath(dir), jsonText(Object.fromEntries(recipes.map(({ id }) => [id, log[id]]))));
-  writeWhole(listPath(dir), jsonText(fabricsOf(recipes, log)));
+  await writeWhole(logPath(dir), jsonText(Object.fromEntries(recipes.map(({ id }) => [id, log[id]]))));
+  await writeWhole(listPath(dir), jsonText(fabricsOf(recipes, log)));
   return { total: recipes.length, rendered: stale.length };
 }
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { createCanvas, loadImage } from '@napi-rs/canvas';
-import { writeWhole } from '../catalog/files';
 import { CATALOG_DIR } from '../folders';
+import { writeWhole } from '../writeWhole';
 import { tilePath } from './buildFabrics';
 import { RECIPES, type Recipe } from './recipes';
 
@@ -35,7 +35,7 @@ export async function fabricSheets(outDir: string): Promise<string[]> {
   const files: string[] = [];
   for (const family of new Set(RECIPES.map(recipe => recipe.colorFamily))) {
     const file = path.join(outDir, `fabrics-${family.toLowerCase()}.png`);
-    writeWhole(file, await sheetOf(RECIPES.filter(recipe => recipe.colorFamily === family)));
+    await writeWhole(file, await sheetOf(RECIPES.filter(recipe => recipe.colorFamily === family)));
     files.push(file);
   }
   return files;

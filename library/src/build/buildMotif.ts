@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 import type { Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
-import { readBuilt, writeWhole } from '../catalog/files';
+import { readBuilt } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
 import { motifThumbnail } from '../paint/motifPicture';
 import { hashOfFiles, makeCached } from '../sources/recipe';
+import { writeWhole } from '../writeWhole';
 import { motifFile, recipesOf, thumbnailFile, type Entry, type Library } from './ledger';
 
 /** Letters are typed, not picked, so their pictures only ever appear in lists. */
@@ -36,7 +37,7 @@ export async function buildMotif({ library, id, isReleased }: MotifJob): Promise
   const recipe = recipesOf(library).find(candidate => candidate.id === id);
   if (!recipe) return { id, problems: ['its source was removed during the build'], notes: [] };
   const sourceHash = recipe.hash();
-  const { motif: drawn, pack, glyph, problems } = makeCached(recipe);
+  const { motif: drawn, pack, glyph, problems } = await makeCached(recipe);
   if (!drawn || problems.length > 0) return { id, problems, notes: [] };
 
   const file = motifFile(library, id, pack);
@@ -45,10 +46,10 @@ export async function buildMotif({ library, id, isReleased }: MotifJob): Promise
   const isRedrawn = geometryFingerprint(released) !== geometryFingerprint(drawn);
   const motif = isRedrawn ? { ...drawn, ...geometryOf(released) } : drawn;
 
-  writeWhole(file, `${JSON.stringify(motif)}\n`);
+  await writeWhole(file, `${JSON.stringify(motif)}\n`);
   if (!pack) {
     const thumbnail = await motifThumbnail(motif, bundledCatalog(), glyph && LETTER_THUMBNAIL_PX);
-    writeWhole(thumbnailFile(library, id), thumbnail);
+    await writeWhole(thumbnailFile(library, id), thumbnail);
   }
   return {
     id,

@@ -1,12 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Motif } from '@pressleaf/core';
-import { readBuilt, writeWhole } from '../catalog/files';
+import { readBuilt } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
 import type { Folders } from '../folders';
 import { inParallel } from '../inParallel';
 import { alphabetOf } from '../letters/letters';
 import { hashOfFiles, type Recipe } from '../sources/recipe';
+import { writeWhole } from '../writeWhole';
 import { buildMotif } from './buildMotif';
 import { indexFiles, orphansOf, outputsOf } from './indexes';
 import {
@@ -54,15 +55,15 @@ export async function buildMotifs(library: Library, { force = false } = {}): Pro
   for (const { id, entry } of outcomes) if (entry) ledger.set(id, entry);
 
   for (const orphan of orphansOf(library, ledger)) fs.rmSync(orphan, { recursive: true });
-  for (const [file, text] of indexFiles(library, ledger)) writeWhole(file, text);
+  for (const [file, text] of indexFiles(library, ledger)) await writeWhole(file, text);
   const alphabetsFile = path.join(library.catalog, 'alphabets.json');
   if (!fs.existsSync(alphabetsFile) || outcomes.some(({ entry }) => entry?.glyph)) {
-    writeWhole(
+    await writeWhole(
       alphabetsFile,
       listText(library.typefaces.map(typeface => alphabetOf(typeface, id => ledger.get(id)?.glyph))),
     );
   }
-  writeWhole(ledgerFile(library), mapText(ledger));
+  await writeWhole(ledgerFile(library), mapText(ledger));
 
   return {
     total: ledger.size,
@@ -76,11 +77,11 @@ export async function buildMotifs(library: Library, { force = false } = {}): Pro
 }
 
 /** Records the geometry of each built motif that has no record yet, and returns how many that was. */
-export function releaseMotifs(folders: Folders): number {
+export async function releaseMotifs(folders: Folders): Promise<number> {
   const released = readReleased(folders);
   const fresh = [...readLedger(folders)].filter(([id]) => !released.has(id));
   for (const [id, { pack }] of fresh)
     released.set(id, geometryFingerprint(readBuilt<Motif>(motifFile(folders, id, pack))));
-  writeWhole(releasedFile(folders), mapText(released));
+  await writeWhole(releasedFile(folders), mapText(released));
   return fresh.length;
 }

@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-
-export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+import { messageOf } from '../messageOf';
 
 /** Sorted paths; none if the folder is missing. */
 export function filesIn(dir: string, extension = ''): string[] {
@@ -24,13 +23,4 @@ export function readChecked<T>(file: string, schema: z.ZodType<T>): T {
   } catch (cause) {
     throw new Error(`${file}: ${cause instanceof z.ZodError ? z.prettifyError(cause) : messageOf(cause)}`, { cause });
   }
-}
-
-/** Leaves an equal file alone, and never shows a reader half of a new one. */
-export function writeWhole(file: string, content: string | Buffer): void {
-  if (fs.existsSync(file) && fs.readFileSync(file).equals(Buffer.from(content))) return;
-  fs.mkdirSync(path.dirname(file), { recursive: true });
-  const partial = path.join(path.dirname(file), `.${path.basename(file)}.${process.pid}`);
-  fs.writeFileSync(partial, content);
-  fs.renameSync(partial, file);
 }

@@ -22,11 +22,11 @@ export async function build(options: { force?: boolean }): Promise<void> {
   });
   console.log([...notes, `${total} motifs and letters, ${built} built anew`].join('\n'));
   refuse(problems);
-  designs();
+  await designs();
 }
 
-export function designs(): void {
-  const { total, problems } = buildDesigns(DESIGNS);
+export async function designs(): Promise<void> {
+  const { total, problems } = await buildDesigns(DESIGNS);
   refuse(problems);
   console.log(`${total} publisher designs`);
 }
@@ -37,7 +37,7 @@ export function checkAll(): void {
   console.log(`${total} motifs and letters are cuttable, distinct and up to date`);
 }
 
-export function release(): void {
+export async function release(): Promise<void> {
   checkAll();
-  console.log(`Recorded the geometry of ${releaseMotifs(LIBRARY)} newly released motifs and letters`);
+  console.log(`Recorded the geometry of ${await releaseMotifs(LIBRARY)} newly released motifs and letters`);
 }

@@ -1,8 +1,8 @@
 import { batchesOf, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
-import { writeWhole } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { cellsPerPage, contactSheet, type SheetLayout } from '../paint/contactSheet';
+import { writeWhole } from '../writeWhole';
 import { reviewSources } from './verdicts';
 
 export interface SheetOptions extends SheetLayout {
@@ -15,11 +15,11 @@ const shuffled = (motifs: Motif[]): Motif[] => motifs.sort((a, b) => hashOf(a.id
 
 export async function sheet(names: readonly string[], options: SheetOptions): Promise<void> {
   const stem = options.out.replace(/\.png$/i, '');
-  const review = reviewSources(names, options.names);
+  const review = await reviewSources(names, options.names);
   const motifs = options.blind ? shuffled(review.motifs) : review.motifs;
   if (options.blind) {
     const key = motifs.map(({ id, title }, index) => `${index + 1}\t${id}\t${title}`);
-    writeWhole(`${stem}-key.txt`, [...key, '', ...review.verdicts, ''].join('\n'));
+    await writeWhole(`${stem}-key.txt`, [...key, '', ...review.verdicts, ''].join('\n'));
     console.log(`Wrote the key and the verdicts to ${stem}-key.txt`);
   } else {
     console.log(review.verdicts.join('\n'));
@@ -29,7 +29,7 @@ export async function sheet(names: readonly string[], options: SheetOptions): Pr
   const pages = batchesOf(cells, cellsPerPage(options));
   for (const [index, page] of pages.entries()) {
     const file = pages.length > 1 ? `${stem}-${index + 1}.png` : `${stem}.png`;
-    writeWhole(file, await contactSheet(page, bundledCatalog(), options));
+    await writeWhole(file, await contactSheet(page, bundledCatalog(), options));
     console.log(`Wrote ${file}`);
   }
   if (cells.length === 0) throw new Error('There was nothing to draw');

@@ -26,14 +26,14 @@ export interface Review {
 }
 
 /** Makes and judges the motifs named by id, category or source file; all of them if none is named. */
-export function reviewSources(names: readonly string[], listNames = false): Review {
+export async function reviewSources(names: readonly string[], listNames = false): Promise<Review> {
   const all = drawingRecipes(MOTIF_SOURCES_DIR);
   const named = (name: string): Recipe[] =>
     all.filter(({ id, group }) => [id, group].includes(path.basename(name, '.ts')));
-  const results = [...new Set(names.length > 0 ? names.flatMap(named) : all)].map(recipe => ({
-    id: recipe.id,
-    made: makeCached(recipe),
-  }));
+  const results: { id: string; made: Made }[] = [];
+  for (const recipe of new Set(names.length > 0 ? names.flatMap(named) : all)) {
+    results.push({ id: recipe.id, made: await makeCached(recipe) });
+  }
   for (const id of names.filter(name => named(name).length === 0)) {
     results.push({ id, made: { problems: ['no motif or category has this name'], notes: [] } });
   }

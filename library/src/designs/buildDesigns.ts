@@ -4,7 +4,9 @@ import path from 'node:path';
 import { checkDesign, missingArtwork, type Catalog, type Design } from '@pressleaf/core';
 import { listText } from '../build/ledger';
 import { folderCatalog } from '../catalog/artCatalog';
-import { filesIn, messageOf, writeWhole } from '../catalog/files';
+import { filesIn } from '../catalog/files';
+import { messageOf } from '../messageOf';
+import { writeWhole } from '../writeWhole';
 import { composeDesign } from './composeDesign';
 import type { QuiltSource } from './defineQuilt';
 
@@ -60,9 +62,9 @@ function composeAll(folders: DesignFolders): Composed {
 }
 
 /** A design with a problem is not written. */
-export function buildDesigns(folders: DesignFolders): DesignReport {
+export async function buildDesigns(folders: DesignFolders): Promise<DesignReport> {
   const { texts, orphans, ...report } = composeAll(folders);
-  for (const [file, text] of texts) writeWhole(file, text);
+  for (const [file, text] of texts) await writeWhole(file, text);
   for (const file of orphans) fs.rmSync(file);
   return report;
 }

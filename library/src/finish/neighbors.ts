@@ -1,12 +1,11 @@
 import {
   boxesOverlap,
-  boxOfBoxes,
-  boxOfPoints,
   boxHeight,
   boxWidth,
   distanceToEdge,
   growBox,
   regionArea,
+  regionBounds,
   regionContains,
   subtract,
   type Box,
@@ -17,7 +16,7 @@ import {
 const measured = new WeakMap<Region, Box>();
 
 function boundsOf(region: Region): Box {
-  const bounds = measured.get(region) ?? boxOfBoxes(region.map(boxOfPoints));
+  const bounds = measured.get(region) ?? regionBounds(region);
   measured.set(region, bounds);
   return bounds;
 }

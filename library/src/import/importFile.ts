@@ -2,11 +2,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { motifSchema, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
-import { messageOf, readChecked, writeWhole } from '../catalog/files';
+import { readChecked } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
 import { slugOf } from '../finish/pieceNames';
 import { cuttabilityProblems } from '../finish/rules';
+import { messageOf } from '../messageOf';
+import { writeWhole } from '../writeWhole';
 import { convertSvg, type Conversion } from './convertSvg';
 import type { FabricChoices } from './fabricLayers';
 import { ImportError } from './ImportError';
@@ -84,8 +86,8 @@ export async function importFile({
       ...geometry,
     };
     const preview = await previewOf(motif, catalog);
-    writeWhole(motifFile, `${JSON.stringify(motif, null, 2)}\n`);
-    writeWhole(path.join(outDir, `${id}.png`), preview);
+    await writeWhole(motifFile, `${JSON.stringify(motif, null, 2)}\n`);
+    await writeWhole(path.join(outDir, `${id}.png`), preview);
     return { file, motif, problems: cuttabilityProblems(motif), ...report };
   } catch (error) {
     return { file, refusal: messageOf(error) };

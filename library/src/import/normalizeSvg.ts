@@ -1,5 +1,5 @@
 import { Resvg } from '@resvg/resvg-js';
-import { messageOf } from '../catalog/files';
+import { messageOf } from '../messageOf';
 import { brokenFile, ImportError, tooIntricate } from './ImportError';
 import { givenName } from './layerNames';
 import { descendantsOf, elementsById, parseXml, xmlText, type XmlElement } from './xml';

@@ -1,4 +1,4 @@
-import { boxHeight, boxOfBoxes, boxOfPoints, boxWidth, sumOf, transformRegion } from '@pressleaf/core';
+import { boxHeight, boxWidth, regionBounds, sumOf, transformRegion } from '@pressleaf/core';
 import { ImportError, tooIntricate } from './ImportError';
 import type { NormalSvg } from './normalizeSvg';
 import { HAIRLINE_NOTE, svgMarks, type Mark } from './svgMarks';
@@ -33,7 +33,7 @@ function longerSide({ marks, notes }: Reading): number {
   if (outlines.length > MOST_OUTLINES || sumOf(outlines, ring => ring.length) > MOST_POINTS) {
     throw tooIntricate('It has far more detail than cloth can hold');
   }
-  const bounds = boxOfBoxes(outlines.map(boxOfPoints));
+  const bounds = regionBounds(outlines);
   return Math.max(boxWidth(bounds), boxHeight(bounds));
 }
 

@@ -1,9 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Glyph, Motif } from '@pressleaf/core';
-import { filesIn, messageOf, readBuilt, writeWhole } from '../catalog/files';
+import { filesIn, readBuilt } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { CACHE_DIR } from '../folders';
+import { messageOf } from '../messageOf';
+import { writeWhole } from '../writeWhole';
 
 export interface Made {
   /** Missing when the source could not be drawn at all. */
@@ -43,14 +45,14 @@ function toolFiles(): string[] {
 export const hashOfTools = (): string => (toolsHash ??= hashOfFiles(toolFiles()));
 
 /** Never throws: a source that fails is a problem of that motif alone. */
-export function makeCached(recipe: Recipe): Made {
+export async function makeCached(recipe: Recipe): Promise<Made> {
   const file = path.join(CACHE_DIR, 'motifs', `${recipe.id}.json`);
   try {
     const hash = recipe.hash();
     const cached = fs.existsSync(file) ? readBuilt<{ hash: string; made: Made }>(file) : undefined;
     if (cached?.hash === hash) return cached.made;
     const made = recipe.make();
-    writeWhole(file, JSON.stringify({ hash, made }));
+    await writeWhole(file, JSON.stringify({ hash, made }));
     return made;
   } catch (error) {
     return { problems: [messageOf(error)], notes: [] };

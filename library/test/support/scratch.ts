@@ -12,3 +12,8 @@ export function scratchFolder() {
   made.push(dir);
   return dir;
 }
+
+export function writeScratch(file: string, content: string | Buffer) {
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  fs.writeFileSync(file, content);
+}
