@@ -1,8 +1,8 @@
 import { Logger } from '@nestjs/common';
-import { closeOnSignal, startServer } from './server';
+import { startServer } from './server';
 import { productionServices } from './services';
 import { environment, readConfig } from './shared/config';
-import { exitWithError } from './shared/errors';
+import { closeOnSignal, exitWithError } from './shared/exit';
 
 async function main(): Promise<void> {
   const server = await startServer(productionServices(readConfig(environment())));

@@ -9,7 +9,6 @@ import { AppModule } from './app.module';
 import { PAYMENT_RESULT_PATH } from './modules/kits/domain/card-processor';
 import { PatternQueue } from './modules/patterns/application/pattern-queue';
 import { serviceProviders, type Services } from './services';
-import { exitWithError } from './shared/errors';
 import { BODY_LIMIT_MB, ErrorFilter } from './shared/http/error.filter';
 import { HttpAdapter } from './shared/http/http-adapter';
 import { listen, stopListening } from './shared/http/listening';
@@ -74,15 +73,5 @@ export async function startServer(
   } catch (error) {
     await close();
     throw error;
-  }
-}
-
-export function closeOnSignal(server: Pick<RunningServer, 'close'>): void {
-  // Ctrl-C arrives twice under npm, which passes on its own.
-  let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => {
-      closing ??= server.close().then(() => process.exit(0), exitWithError);
-    });
   }
 }

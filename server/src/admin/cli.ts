@@ -1,5 +1,5 @@
 import { environment } from '../shared/config';
-import { exitWithError } from '../shared/errors';
+import { exitWithError } from '../shared/exit';
 import { systemClock } from '../shared/time';
 import { runAdmin } from './run-admin';
 

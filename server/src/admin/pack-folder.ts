@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
-import { cuttabilityProblems, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
-import { messageOf, OperatorError } from '../shared/errors';
+import { cuttabilityProblems, messageOf, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
+import { OperatorError } from '../shared/errors';
 import { slugOf } from '../shared/text';
 import { checked } from './checked';
 

@@ -11,6 +11,8 @@ export class ApiError extends Error {
   }
 }
 
+export const signedOut = (): ApiError => new ApiError('signed_out', 'Please sign in to continue.');
+
 export const notFound = (what: string): ApiError => new ApiError('not_found', `That ${what} could not be found.`);
 
 /** For things that belong to someone else too, so that a reply never confirms that they exist. */
@@ -22,21 +24,7 @@ export function found<Value>(value: Value | null | undefined, what: string): Val
 /** Stops a command. Its message tells whoever ran it what to put right. */
 export class OperatorError extends Error {}
 
-export const messageOf = (error: unknown): string => (error as Partial<Error> | null)?.message ?? String(error);
-
 /** What may be logged. The error itself can carry query parameters or a request body. */
 export const stackOf = (error: unknown): string => (error as Partial<Error> | null)?.stack ?? String(error);
 
 export const codeOf = (error: unknown): string | undefined => (error as NodeJS.ErrnoException | null)?.code;
-
-/** A mistake gets its message, and a fault in the program its stack. */
-function describeFailure(error: unknown): string {
-  const { code, syscall, path } = (error ?? {}) as Partial<NodeJS.ErrnoException>;
-  if (code === 'ENOENT' && path) return `There is no file or folder ${path}.`;
-  return error instanceof OperatorError || syscall ? messageOf(error) : stackOf(error);
-}
-
-export function exitWithError(error: unknown): never {
-  console.error(describeFailure(error));
-  process.exit(1);
-}

@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { copyFile, cp, mkdir, readdir, rename } from 'node:fs/promises';
-import { userPath } from '@pressleaf/library';
+import { PARTIAL_SUFFIX, userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { openHistoryGap } from '../../modules/designs/application/history-gaps';
 import { isWholeDatabase } from '../../shared/database/database';
 import { OperatorError } from '../../shared/errors';
 import { DataPaths, KEPT_FOLDERS } from '../../shared/files/data-paths';
-import { PARTIAL_SUFFIX, removePath } from '../../shared/files/files';
+import { removePath } from '../../shared/files/remove-path';
 import type { Office } from '../office';
 
 /**

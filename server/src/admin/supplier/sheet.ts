@@ -1,6 +1,7 @@
 import { stripVTControlCharacters } from 'node:util';
+import { messageOf } from '@pressleaf/library';
 import { parse } from 'csv-parse/sync';
-import { messageOf, OperatorError } from '../../shared/errors';
+import { OperatorError } from '../../shared/errors';
 import { looseKey } from '../../shared/text';
 
 /** Headings as `looseKey` gives them, and without a unit in brackets. */

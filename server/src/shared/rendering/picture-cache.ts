@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { Design } from '@pressleaf/core';
-import { writeWhole } from '../files/files';
+import { writeWhole } from '@pressleaf/library';
 import { SharedWork } from '../shared-work';
 import { Renderer, type PictureJob } from './renderer';
 

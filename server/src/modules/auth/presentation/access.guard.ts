@@ -1,8 +1,7 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ApiError } from '../../../shared/errors';
+import { ApiError, signedOut } from '../../../shared/errors';
 import { ACCESS, bearerToken, type Access, type CallerRequest } from '../../../shared/http/access';
-import { signedOut } from '../../users/application/users.service';
 import { SessionsService } from '../application/sessions.service';
 
 @Injectable()

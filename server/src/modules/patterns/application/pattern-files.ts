@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
+import { writeWhole } from '@pressleaf/library';
 import { Database } from '../../../shared/database/database';
 import { DataPaths } from '../../../shared/files/data-paths';
-import { removePath, writeWhole } from '../../../shared/files/files';
+import { removePath } from '../../../shared/files/remove-path';
 import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
 import type { RenderedPattern } from '../../../shared/rendering/renderer';
 import { snapshotOf, type PatternRef } from './snapshot';

@@ -3,13 +3,11 @@ import { Injectable } from '@nestjs/common';
 import type { AccountChange, Product, Role, User } from '@pressleaf/core/api';
 import { In, Not } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
-import { ApiError } from '../../../shared/errors';
+import { ApiError, signedOut } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { ANONYMOUS_HANDLE, isReservedHandle, randomHandle } from '../domain/handles';
 import { extendedPass, isPassActive } from '../domain/pass';
 import { UserRow } from '../domain/user.entity';
-
-export const signedOut = (): ApiError => new ApiError('signed_out', 'Please sign in to continue.');
 
 /** Other modules change users as part of their own transactions, so every method takes one. */
 @Injectable()

@@ -3,10 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { VideoList } from '@pressleaf/core/api';
+import { writeWhole } from '@pressleaf/library';
 import { Database } from '../../../shared/database/database';
 import { found, OperatorError } from '../../../shared/errors';
 import { ASSETS_DIR, DataPaths } from '../../../shared/files/data-paths';
-import { removePath, writeWhole } from '../../../shared/files/files';
+import { removePath } from '../../../shared/files/remove-path';
 import { Clock } from '../../../shared/time';
 import { VideoRow, type VideoDetails, type VideoOnDisk } from '../domain/video.entity';
 
