@@ -26,6 +26,11 @@ it('sends the token as a bearer header, and holds the reply to its schema', asyn
   await expect(api.get('/', z.object({ heard: z.number() }))).rejects.toBeInstanceOf(z.ZodError);
 });
 
+it('does not take a page for the empty reply that confirms a change', async () => {
+  handle = (_request, response) => response.end('<h1>Back soon</h1>');
+  await expect(api.delete('/account', noReply)).rejects.toBeInstanceOf(z.ZodError);
+});
+
 it.each<[string, RequestListener]>([
   ['the connection drops', request => request.socket.destroy()],
   ['a proxy has no server behind it', (_request, response) => response.writeHead(502).end('<h1>Bad Gateway</h1>')],

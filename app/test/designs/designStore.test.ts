@@ -1,7 +1,7 @@
 import { EMPTY_HISTORY, NO_SELECTION, recordStep, travelTo, type Timeline } from '@pressleaf/core';
 import { designWith, emptyDesign, nextId } from '@pressleaf/core/test';
 import { DesignStore, UnreadableDesignError } from '../../src/data/designs';
-import { memoryStorage } from '../support/services';
+import { memoryFiles, memoryStorage } from '../support/services';
 
 function device() {
   const rows = new Map<string, string>();
@@ -10,10 +10,7 @@ function device() {
   const setMany = (entries: Record<string, string>) =>
     disk.full ? Promise.reject(new Error('disk full')) : storage.setMany(entries);
   const launch = async () => {
-    const store = new DesignStore(
-      { ...storage, setMany },
-      { writeBase64: async () => undefined, remove: async () => undefined },
-    );
+    const store = new DesignStore({ ...storage, setMany }, memoryFiles());
     await store.hydrate();
     return store;
   };

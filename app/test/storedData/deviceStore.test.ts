@@ -6,10 +6,10 @@ import { api } from '../../src/data/api/client';
 import { CatalogStore } from '../../src/data/catalog/CatalogStore';
 import { shelvedPatterns } from '../../src/data/patterns/shelf';
 import { restoreSession, sessionState } from '../../src/data/session/sessionState';
-import { services, type FileService } from '../../src/domain/services';
+import { services } from '../../src/domain/services';
 import { hydratePickers, usePickerStore } from '../../src/presentation/store/pickerStore';
 import { aBundle } from '../catalog/artwork';
-import { memoryStorage, provideTestServices } from '../support/services';
+import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 import { Device } from '../sync/Device';
 import { serverForSuite } from '../sync/server';
 
@@ -26,7 +26,7 @@ describe.each(readdirSync(RELEASES))('the device store in %s opens whole', relea
     const device = new Device();
     const rows = Object.entries<string>({ ...fixture.rows, ...(signedIn && fixture.sessionRows) });
     for (const [key, value] of rows) device.rows.set(key, value);
-    const files = { exists: async name => fixture.files.includes(name), uri: name => name } as FileService;
+    const files = memoryFiles(new Set(fixture.files));
     const { sessionStore } = provideTestServices({ ...services(), storage: memoryStorage(device.rows), files });
     await (signedIn ? sessionStore.write(token) : sessionStore.clear());
     await restoreSession();

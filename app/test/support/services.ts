@@ -1,4 +1,10 @@
-import { provideServices, type KeyValueStorage, type Services, type SessionStore } from '../../src/domain/services';
+import {
+  provideServices,
+  type FileService,
+  type KeyValueStorage,
+  type Services,
+  type SessionStore,
+} from '../../src/domain/services';
 
 export function memoryStorage(rows = new Map<string, string>()): KeyValueStorage {
   return {
@@ -9,6 +15,17 @@ export function memoryStorage(rows = new Map<string, string>()): KeyValueStorage
     removeMany: async keys => keys.forEach(key => rows.delete(key)),
     keys: async () => [...rows.keys()],
   };
+}
+
+/** Keeps only the names. */
+export function memoryFiles(names = new Set<string>()) {
+  return {
+    writeBase64: async name => void names.add(name),
+    download: async ({ name }) => void names.add(name),
+    exists: async name => names.has(name),
+    uri: name => name,
+    remove: async folder => names.forEach(name => `${name}/`.startsWith(`${folder}/`) && names.delete(name)),
+  } as FileService;
 }
 
 function memorySessionStore(): SessionStore {

@@ -6,7 +6,7 @@ import { DesignStore, isVisible } from '../../src/data/designs';
 import { sessionState } from '../../src/data/session/sessionState';
 import { designServer, type DesignServer } from '../../src/data/sync/designServer';
 import { SyncEngine } from '../../src/data/sync/SyncEngine';
-import { memoryStorage } from '../support/services';
+import { memoryFiles, memoryStorage } from '../support/services';
 
 export type Fate = 'arrives' | 'requestLost' | 'replyLost';
 
@@ -17,7 +17,6 @@ export interface Call {
 }
 
 const NEVER = new Promise<never>(() => undefined);
-const NO_FILES = { writeBase64: async () => undefined, remove: async () => undefined };
 
 const wrapped = <Service extends object>(service: Service, wrap): Service =>
   Object.fromEntries(Object.entries(service).map(([name, method]) => [name, wrap(method, name)])) as Service;
@@ -68,7 +67,7 @@ export class Device {
     });
 
     const inMemory = (this.inMemory = new Map());
-    this.designs = new DesignStore(storage, NO_FILES);
+    this.designs = new DesignStore(storage, memoryFiles());
     this.designs.onContent((id, content) => inMemory.set(id, content?.design));
     this.engine = new SyncEngine({ designs: this.designs, storage, server });
     await this.designs.hydrate();

@@ -21,6 +21,10 @@ export const ODDS = {
   crash: 2,
 };
 export type Move = keyof typeof ODDS;
+export interface Step {
+  move: Move;
+  pick: number;
+}
 
 const FATES: Fate[] = [...Array(6).fill('arrives'), 'requestLost', 'replyLost'];
 const CHOICES: ConflictChoice[] = ['this', 'other', 'both'];
@@ -44,7 +48,7 @@ export class Simulation {
   private readonly madeOn: Device[] = [];
   /** Edits that a quilter deleted or chose against with them in view, or that a crash caught before autosave. */
   private readonly givenUp = new Set<number>();
-  private wasRestored = false;
+  private wasRolledBack = false;
 
   constructor(
     private readonly server: SyncServer,
@@ -84,11 +88,24 @@ export class Simulation {
     await device.idle();
   }
 
-  async restoreServer(restore: () => Promise<void>) {
+  /** One device syncs each of these steps over a good connection, while the other lies in a drawer. */
+  async workAlone(device: Device, steps: Step[] = []) {
+    await this.runFreely('requestLost');
+    device.signIn(this.accounts[0]);
+    await device.sync();
+    for (const { move, pick } of steps) {
+      await this.step(move, device, pick);
+      await device.sync();
+    }
+    await this.runFreely('requestLost');
+    await this.start();
+  }
+
+  async rollServerBack(rollBack: () => Promise<void>) {
     // Connections do not outlast the server, and it is down for longer than a round.
     await this.runFreely('requestLost');
-    await restore();
-    this.wasRestored = true;
+    await rollBack();
+    this.wasRolledBack = true;
     await this.start();
   }
 
@@ -125,7 +142,7 @@ export class Simulation {
       if (broughtBack && broughtBack !== before.broughtBack) this.met('deletion undone');
       this.faults.push(...Object.values(problems).map(String));
       for (const { id, design: other } of Object.values(otherCopies)) {
-        if (otherCopies[id] === before.otherCopies[id] || this.wasRestored) continue;
+        if (otherCopies[id] === before.otherCopies[id] || this.wasRolledBack) continue;
         const mine = device.onScreen(id);
         if (onlyIn(mine, other).length === 0 || onlyIn(other, mine).length === 0) {
           this.faults.push(`false conflict between [${editsIn(mine)}] and [${editsIn(other)}]`);

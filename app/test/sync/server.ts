@@ -1,14 +1,16 @@
 import type { Design } from '@pressleaf/core';
 import type { DesignList, Session } from '@pressleaf/core/api';
 import { TestServer } from '../../../server/test/support/testServer';
+import type { Services } from '../../src/domain/services';
 import { provideTestServices } from '../support/services';
 
 /** The real server and database, with the app's API client pointed at it. */
-export function serverForSuite() {
+export function serverForSuite(device: Partial<Services> = {}) {
   const server = new TestServer({ settings: { SIGN_INS_PER_CLIENT_PER_HOUR: '100000' } });
   const crashes: unknown[] = [];
   const connect = () =>
     void provideTestServices({
+      ...device,
       config: { apiUrl: server.guest.get('').url },
       crashReports: { report: error => void crashes.push(error) },
     });
@@ -31,14 +33,13 @@ export function serverForSuite() {
       return Promise.all(live.map(async ({ id }) => (await this.as(session).get(`/designs/${id}`)).body.design));
     },
 
-    /** Gives the way to restore that backup. */
-    async backUp() {
-      const backup = server.newFolder();
-      await server.admin('backup', backup);
+    /** Gives the way back to this moment. As with a disk snapshot, the server is not told that it has gone back. */
+    async snapshot() {
+      const copy = server.newFolder();
+      await server.admin('backup', copy);
       return async () => {
         await server.stop();
-        server.dataDir = server.newFolder();
-        await server.admin('restore', backup);
+        server.dataDir = copy;
         await server.start();
         connect();
       };

@@ -9,16 +9,18 @@ const TIMEOUT_MS = RUNS * 10_000;
 
 const server = serverForSuite();
 
-const moves = Object.entries(ODDS).map(([move, weight]) => ({ arbitrary: fc.constant(move as Move), weight }));
-const step = fc.record({ move: fc.oneof(...moves), device: fc.nat(1), pick: fc.nat() });
+function stepsOf(seed: number, count: number, odds: Partial<typeof ODDS> = ODDS) {
+  const moves = Object.entries(odds).map(([move, weight]) => ({ arbitrary: fc.constant(move as Move), weight }));
+  const step = fc.record({ move: fc.oneof(...moves), device: fc.nat(1), pick: fc.nat() });
+  return fc.sample(step, { seed, numRuns: count, unbiased: true });
+}
 
-async function play(seed: number, met: Set<string>, { restored = false } = {}) {
+/** `events` holds what happens before the step of each number. */
+async function play(seed: number, met: Set<string>, events: Record<number, (run: Simulation) => unknown> = {}) {
   const simulation = new Simulation(server, [await server.signIn(), await server.signIn()], what => met.add(what));
   await simulation.start();
-  let restore;
-  for (const [index, { move, device, pick }] of fc.sample(step, { seed, numRuns: STEPS, unbiased: true }).entries()) {
-    if (restored && index === STEPS / 4) restore = await server.backUp();
-    if (restore && index === STEPS / 2) await simulation.restoreServer(restore);
+  for (const [index, { move, device, pick }] of stepsOf(seed, STEPS).entries()) {
+    await events[index]?.(simulation);
     await simulation.step(move, simulation.devices[device], pick);
     // Autosave's timer.
     jest.advanceTimersByTime(100);
@@ -57,9 +59,23 @@ test(
 );
 
 test(
-  'nor is an edit lost when the server is restored from an older backup halfway',
+  'nor is an edit lost when the server’s disk is rolled back, and the other device uses the version numbers again',
   async () => {
-    for (let seed = 1; seed <= RUNS / 6; seed++) await play(seed, new Set(), { restored: true });
+    for (let seed = 1; seed <= RUNS / 4; seed++) {
+      const changes = stepsOf(seed, 4 + 3 * (seed % 4), { edit: 12, create: 1, remove: 1 });
+      let rollBack;
+      await play(seed, new Set(), {
+        async [STEPS / 4](run) {
+          for (const device of [...run.devices, run.devices[0]]) await run.workAlone(device);
+          rollBack = await server.snapshot();
+        },
+        async [STEPS / 2](run) {
+          await run.workAlone(run.devices[0], changes.slice(0, 4));
+          await run.rollServerBack(rollBack);
+          await run.workAlone(run.devices[1], changes.slice(4));
+        },
+      });
+    }
   },
   TIMEOUT_MS,
 );

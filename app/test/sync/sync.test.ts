@@ -206,9 +206,9 @@ describe('uploadNow', () => {
   });
 });
 
-describe('a server restored from an older backup', () => {
+describe('a server that has gone back to a backup or a disk snapshot', () => {
   test('gets back the designs and edits made since', async () => {
-    const restore = await server.backUp();
+    const restore = await server.snapshot();
     create(phone, 'Crane');
     await renameAndSync(phone, 'Egret');
     await restore();
@@ -219,7 +219,7 @@ describe('a server restored from an older backup', () => {
   });
 
   test('asks, when another device has since taken the version numbers past this one’s', async () => {
-    const restore = await server.backUp();
+    const restore = await server.snapshot();
     await renameAndSync(phone, 'Egret');
     await restore();
     await renameAndSync(tablet, 'Crane', 'Sandhill Crane');
@@ -227,8 +227,29 @@ describe('a server restored from an older backup', () => {
     expect([phone.cards, await namesOnServer()]).toEqual([['Egret: conflict'], ['Sandhill Crane']]);
   });
 
+  test('keeps the edits that it forgot, when another device has since deleted the design', async () => {
+    const restore = await server.snapshot();
+    await renameAndSync(phone, 'Egret');
+    await restore();
+    await renameAndSync(tablet, 'Crane');
+    tablet.designs.remove(id);
+    for (const device of [tablet, phone, tablet]) await device.sync();
+    expect([phone.cards, tablet.cards]).toEqual([['Egret: synced'], ['Egret: synced']]);
+  });
+
+  test('does not ask, when another device has given the same edits back and built on them', async () => {
+    const restore = await server.snapshot();
+    await renameAndSync(phone, 'Egret');
+    await tablet.sync();
+    await restore();
+    await tablet.sync();
+    await renameAndSync(tablet, 'Snowy Egret');
+    await phone.sync();
+    expect(phone.cards).toEqual(['Snowy Egret: synced']);
+  });
+
   test('gets back a forgotten account’s designs under the same address, but not a deleted account’s', async () => {
-    const restore = await server.backUp();
+    const restore = await server.snapshot();
     const newcomer = await server.signIn();
     phone.signIn(newcomer);
     create(phone, 'Crane');

@@ -9,9 +9,7 @@ import {
 import { api, noReply } from '../api/client';
 import { reportIfUnexpected } from '../api/errors';
 import type { Source } from '../api/source';
-import { designStore } from '../designs';
 import { beginSession, endSession, updateUser } from '../session/sessionState';
-import { removeAccountFolder, signedInUserId } from './accountFolder';
 import { claimKeptReceipts } from './receipts';
 
 export const requestCode = (request: CodeRequest): Promise<void> => api.post('/auth/request-code', noReply, request);
@@ -39,10 +37,4 @@ export const account: Source<User> = {
 
 export async function changeAccount(change: AccountChange): Promise<void> {
   updateUser(await api.patch('/account', userSchema, change));
-}
-
-export async function deleteAccount(): Promise<void> {
-  const userId = signedInUserId();
-  await api.delete('/account', noReply);
-  await Promise.all([endSession(), designStore().forgetAccount(userId), removeAccountFolder(userId)]);
 }

@@ -9,13 +9,19 @@ export function signedInUserId(): string {
   return user.id;
 }
 
+const ACCOUNTS = 'accounts';
+
 /** Storage keys and file names under this belong to one account, and go when it is deleted. */
-export const accountFolder = (userId: string): string => `accounts/${userId}`;
+export const accountFolder = (userId: string): string => `${ACCOUNTS}/${userId}`;
 
 export const keysUnder = async (folder: string): Promise<string[]> =>
   (await services().storage.keys()).filter(key => key.startsWith(`${folder}/`));
 
+export const accountsWithFolders = async (): Promise<Set<string>> =>
+  new Set((await keysUnder(ACCOUNTS)).flatMap(key => key.split('/')[1] ?? []));
+
+/** The files go first, since only the keys tell that they are there. */
 export async function removeAccountFolder(userId: string): Promise<void> {
-  await services().storage.removeMany(await keysUnder(accountFolder(userId)));
   await services().files.remove(accountFolder(userId));
+  await services().storage.removeMany(await keysUnder(accountFolder(userId)));
 }

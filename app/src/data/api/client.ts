@@ -10,8 +10,8 @@ const CALL_TIMEOUT_MS = 15_000;
 /** What a proxy answers when the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-/** The reply schema of a route that answers 204. */
-export const noReply = z.unknown().transform((): void => undefined);
+/** The reply schema of a route that answers 204. A page in its place, such as a proxy's, is no success. */
+export const noReply = z.literal('').transform((): void => undefined);
 
 /** The server's `…Url`s are relative to its address when they start with a slash. */
 export const absoluteUrl = (url: string): string => (url.startsWith('/') ? services().config.apiUrl + url : url);

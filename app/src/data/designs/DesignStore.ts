@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { reportError, type FileService, type KeyValueStorage } from '../../domain/services';
 import { newId } from '../newId';
 import { DesignWriter, type Content, type LoadedContent, type SaveState } from './DesignWriter';
-import { readSummaries } from './records';
+import { picturesFolder, readSummaries } from './records';
 import { editedSummary, type DesignSummary } from './summary';
 
 export interface DesignsState {
@@ -18,8 +18,6 @@ export class UnreadableDesignError extends Error {}
 
 /** Told at once when a design's content is replaced, or with null when it is removed. */
 export type ContentListener = (id: string, content: Content | null) => void;
-
-const thumbnailFolder = (id: string): string => `thumbnails/${id}`;
 
 export const isVisible = (summary: DesignSummary, accountId: string | null): boolean =>
   !summary.deleted && summary.ownerId === accountId;
@@ -51,6 +49,11 @@ export class DesignStore {
 
   ownedBy(ownerId: string | null): DesignSummary[] {
     return Object.values(this.state.getState().summaries).filter(summary => summary.ownerId === ownerId);
+  }
+
+  /** The accounts that have designs here. */
+  ownerIds(): string[] {
+    return [...new Set(Object.values(this.state.getState().summaries).flatMap(({ ownerId }) => ownerId ?? []))];
   }
 
   /** A guest's designs join the account that signs in. */
@@ -128,10 +131,10 @@ export class DesignStore {
 
   /** Each revision gets a new file name, since images are cached by name. */
   async keepThumbnail(id: string, revision: number, pngBase64: string): Promise<void> {
-    const thumbnailPath = `${thumbnailFolder(id)}/${newId()}.png`;
+    const thumbnailPath = `${picturesFolder(id)}/${newId()}.png`;
     await this.files.writeBase64(thumbnailPath, pngBase64);
     const summary = this.summary(id);
-    if (!summary || summary.deleted) return this.files.remove(thumbnailFolder(id));
+    if (!summary || summary.deleted) return this.files.remove(picturesFolder(id));
     this.amend(id, { thumbnailPath, thumbnailRevision: revision });
     if (summary.thumbnailPath && (await this.flush())) await this.files.remove(summary.thumbnailPath);
   }
@@ -161,7 +164,7 @@ export class DesignStore {
 
   private erase(id: string, summary: DesignSummary | null): void {
     this.put(id, summary, null);
-    this.files.remove(thumbnailFolder(id)).catch(reportError);
+    this.files.remove(picturesFolder(id)).catch(reportError);
     void this.flush();
   }
 

@@ -1,7 +1,8 @@
 import { designSchema, EMPTY_HISTORY, placementSchema, selectionSchema, type History } from '@pressleaf/core';
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../domain/services';
-import { designPrefix, parseRecord } from './records';
+import { parseRecord } from '../storedJson';
+import { designPrefix } from './records';
 
 // A step has a key of its own, so a save writes only new steps and no value nears Android's 2 MB row.
 const indexKey = (id: string): string => `${designPrefix(id)}history`;

@@ -1,24 +1,18 @@
 import { designSchema, type Design } from '@pressleaf/core';
-import type { z } from 'zod';
 import type { KeyValueStorage } from '../../domain/services';
+import { parseRecord } from '../storedJson';
 import { designSummarySchema, type DesignSummary } from './summary';
 
 /** Every key of a design starts with this. */
 export const designPrefix = (id: string): string => `designs/${id}/`;
 
+/** Every file of a design is in this. */
+export const picturesFolder = (id: string): string => `thumbnails/${id}`;
+
 const contentKey = (id: string): string => `${designPrefix(id)}content`;
 const summaryKey = (id: string): string => `${designPrefix(id)}summary`;
 const spareOf = (key: string): string => `${key}.spare`;
 const SUMMARY_KEY = /^(designs\/[^/]+\/summary)(?:\.spare)?$/;
-
-/** Null when the text is missing or damaged. */
-export function parseRecord<Value>(schema: z.ZodType<Value>, text: string | null | undefined): Value | null {
-  try {
-    return schema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return null;
-  }
-}
 
 export interface StoredContent {
   readonly design: Design;

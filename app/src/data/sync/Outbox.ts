@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { reportError, type KeyValueStorage } from '../../domain/services';
 import { accountFolder } from '../account/accountFolder';
 import type { DesignStore, DesignSummary } from '../designs';
-import { parseRecord } from '../designs/records';
+import { parseRecord } from '../storedJson';
 
 const sentSaveSchema = z.object({ baseVersion: z.int(), revision: z.int(), design: designSchema });
 export type SentSave = z.infer<typeof sentSaveSchema>;

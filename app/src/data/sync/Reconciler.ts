@@ -1,17 +1,13 @@
-import type { DesignVersion, HistoryGap, StoredDesign } from '@pressleaf/core/api';
+import type { DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { Owner } from '../account/owner';
 import { isRefusal, OfflineError, signedOut } from '../api/errors';
 import { UnreadableDesignError, type DesignStore, type DesignSummary } from '../designs';
 import type { DesignServer } from './designServer';
 import { Outbox, type SentSave } from './Outbox';
-import { baseAfterRestore, baseOf, reclaimDesigns, type Owner } from './restoredServer';
+import { baseAfterRestore, baseOf, reclaimDesigns } from './restoredServer';
 import { withConflict, withoutConflict, type SyncParts } from './status';
 
 export type ConflictChoice = 'this' | 'other' | 'both';
-
-export interface Listing {
-  readonly versions: ReadonlyMap<string, DesignVersion>;
-  readonly gaps: readonly HistoryGap[];
-}
 
 /** The fault is not the design's, and a save may have landed all the same. */
 export const isCutOff = (error: unknown): boolean => error instanceof OfflineError || isRefusal(error, 'signed_out');
@@ -32,18 +28,22 @@ export class Reconciler {
     this.outbox = new Outbox(owner.id, parts.storage, parts.designs);
   }
 
-  async list(): Promise<Listing> {
-    const { items, gaps } = await this.ask(server => server.list());
-    await reclaimDesigns(this.parts, this.owner, gaps);
-    return { versions: new Map(items.map(item => [item.id, item])), gaps };
+  /** The server's latest version of each design, by its id. */
+  async list(): Promise<Map<string, DesignVersion>> {
+    const { items } = await this.ask(server => server.list());
+    await reclaimDesigns(this.parts, this.owner);
+    return new Map(items.map(item => [item.id, item]));
   }
 
-  async reconcile(id: string, { versions, gaps }: Listing): Promise<void> {
-    const listed = versions.get(id);
+  async reconcile(id: string, listed: DesignVersion | undefined): Promise<void> {
     const found = this.designs.summary(id);
     if (found && found.ownerId !== this.owner.id) return;
-    const base = found && baseAfterRestore(found, listed, gaps);
-    if (base) this.designs.amend(id, { ...base, syncState: 'pending' });
+    if (found) {
+      const base = await baseAfterRestore(found, listed, version =>
+        this.askIfThere(server => server.getVersion(id, version)),
+      );
+      if (base) this.designs.amend(id, { ...base, syncState: 'pending' });
+    }
 
     const other = this.parts.status.getState().otherCopies[id];
     const awaitsChoice = other && this.designs.summary(id)?.syncState === 'conflict';
@@ -118,9 +118,7 @@ export class Reconciler {
   }
 
   private async sendDeletion({ id, version }: DesignSummary): Promise<void> {
-    await this.ask(server => server.remove(id, version)).catch((error: unknown) => {
-      if (!isRefusal(error, 'not_found')) throw error;
-    });
+    await this.askIfThere(server => server.remove(id, version));
     await this.forget(id);
   }
 
@@ -152,10 +150,7 @@ export class Reconciler {
 
   /** Null when it has just been deleted, which the next round deals with. */
   private fetch(id: string): Promise<StoredDesign | null> {
-    return this.ask(server => server.get(id)).catch((error: unknown) => {
-      if (isRefusal(error, 'not_found')) return null;
-      throw error;
-    });
+    return this.askIfThere(server => server.get(id));
   }
 
   private take({ design, version, updatedAt }: StoredDesign): void {
@@ -165,6 +160,14 @@ export class Reconciler {
   private async forget(id: string): Promise<void> {
     this.designs.purge(id);
     await this.outbox.drop(id);
+  }
+
+  /** Like `ask`, with null for what the server does not have. */
+  private askIfThere<Reply>(request: (server: DesignServer) => Promise<Reply>): Promise<Reply | null> {
+    return this.ask(request).catch((error: unknown) => {
+      if (isRefusal(error, 'not_found')) return null;
+      throw error;
+    });
   }
 
   /** A request never leaves with another account's token, and a reply that outlives the sign-in changes nothing. */

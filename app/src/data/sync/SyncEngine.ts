@@ -2,10 +2,10 @@ import type { StoredDesign } from '@pressleaf/core/api';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { reportError } from '../../domain/services';
+import { rememberOwner, type Owner } from '../account/owner';
 import { ApiError, reportIfUnexpected, signedOut } from '../api/errors';
 import { UnreadableDesignError } from '../designs';
 import { isCutOff, Reconciler, type ConflictChoice } from './Reconciler';
-import { rememberOwner, type Owner } from './restoredServer';
 import { ALL_WELL, type SyncParts, type SyncStatus } from './status';
 
 const AHEAD_OF_ROUNDS = 1;
@@ -47,7 +47,7 @@ export class SyncEngine {
     const { designs } = this.parts;
     const revision = designs.summary(id)?.revision;
     return this.errand(async account => {
-      await account.reconcile(id, await account.list());
+      await account.reconcile(id, (await account.list()).get(id));
       const summary = designs.summary(id);
       if (summary?.ownerId !== account.owner.id) throw new ApiError(NOT_ON_SERVER.gone);
       if (summary.syncState === 'conflict') {
@@ -88,11 +88,11 @@ export class SyncEngine {
     try {
       const listing = await account.list();
       const owned = this.parts.designs.ownedBy(account.owner.id).map(({ id }) => id);
-      const ids = new Set([...owned, ...listing.versions.keys()]);
+      const ids = new Set([...owned, ...listing.keys()]);
       if (this.stalledId && ids.delete(this.stalledId)) ids.add(this.stalledId);
       for (const id of ids) {
         if (this.errandsWaiting > 0) return void this.syncNow();
-        await account.reconcile(id, listing).catch((error: unknown) => {
+        await account.reconcile(id, listing.get(id)).catch((error: unknown) => {
           if (isCutOff(error)) {
             this.stalledId = id;
             throw error;

@@ -1,18 +1,20 @@
+import { catalogStore } from '../../data/catalog';
 import { designStore } from '../../data/designs';
 import { restoreSession } from '../../data/session/sessionState';
 import { hydratePickers } from '../../presentation/store/pickerStore';
 import { loadFonts } from '../../presentation/theme/loadFonts';
-import { hydrateCatalog, keepCatalogCurrent } from './keepCatalogCurrent';
+import { keepDeletedAccountsOff } from './keepDeletedAccountsOff';
 import { keepDesignsSafe } from './keepDesignsSafe';
 import { keepDesignsSynced } from './keepDesignsSynced';
 import { keepQueriesFresh } from './keepQueriesFresh';
+import { whenBackInTouch } from './whenBackInTouch';
 
 /** These run together behind the splash. They read the device, and never wait on the network. */
 export const hydrations: readonly (() => Promise<unknown>)[] = [
   loadFonts,
   restoreSession,
   () => designStore().hydrate(),
-  hydrateCatalog,
+  () => catalogStore.hydrate(),
   hydratePickers,
 ];
 
@@ -21,5 +23,6 @@ export const backgroundTasks: readonly (() => unknown)[] = [
   keepDesignsSafe,
   keepDesignsSynced,
   keepQueriesFresh,
-  keepCatalogCurrent,
+  keepDeletedAccountsOff,
+  () => whenBackInTouch(() => catalogStore.checkForAdditions()),
 ];
