@@ -14,6 +14,7 @@ import { HttpAdapter } from './shared/http/http-adapter';
 import { listen, stopListening } from './shared/http/listening';
 import { serveOpenApi } from './shared/http/open-api';
 import { requestLog } from './shared/http/request-log';
+import { RunningHandlers } from './shared/http/running-handlers';
 import { openStorage, storageProviders } from './storage';
 
 export interface RunningServer {
@@ -25,7 +26,7 @@ export interface RunningServer {
 
 const jsonLogger = (from: LogLevel): ConsoleLogger => new ConsoleLogger({ json: true, logLevels: [from] });
 
-function setUpHttp(app: NestExpressApplication, { config }: Services): void {
+function setUpHttp(app: NestExpressApplication, { config }: Services, handlers: RunningHandlers): void {
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.use(requestLog);
   // Pictures are shown on other sites, and HTTPS is the proxy's job.
@@ -40,7 +41,7 @@ function setUpHttp(app: NestExpressApplication, { config }: Services): void {
   // A processor signs the exact bytes that it posts.
   app.useBodyParser('raw', { type: (request: IncomingMessage) => request.url?.split('?')[0] === PAYMENT_RESULT_PATH });
   app.useBodyParser('json', { limit: `${BODY_LIMIT_MB}mb` });
-  app.useGlobalFilters(new ErrorFilter());
+  app.useGlobalFilters(new ErrorFilter(handlers));
   serveOpenApi(app);
 }
 
@@ -53,18 +54,19 @@ export async function startServer(
   const storage = await openStorage(config.DATA_DIR);
   const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
   const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
-  const app = await NestFactory.create<NestExpressApplication>(module, new HttpAdapter(), options);
+  const handlers = new RunningHandlers();
+  const app = await NestFactory.create<NestExpressApplication>(module, new HttpAdapter(handlers), options);
   const queue = app.get(PatternQueue);
 
   async function close(): Promise<void> {
-    await stopListening(app);
+    await stopListening(app, handlers);
     await Promise.all([queue.stop(), renderer.close()]);
     await storage.database.close();
   }
 
   try {
     await prepare?.(app);
-    setUpHttp(app, services);
+    setUpHttp(app, services, handlers);
     const url = await listen(app, config);
     Logger.overrideLogger(jsonLogger(config.LOG_LEVEL));
     // Only once the port is ours: a second server started by mistake must not take over the first one's jobs.

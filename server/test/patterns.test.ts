@@ -127,6 +127,16 @@ test('an account deleted during generation leaves no files', async () => {
   expect(existsSync(join(server.dataDir, 'patterns', leaver.user.id))).toBe(false);
 });
 
+test('an account deleted while its thumbnail is drawn leaves no files', async () => {
+  const leaver = await server.customer();
+  const thumbnail = leaver.get((await generate(leaver, await uploaded(leaver))).thumbnailUrl);
+  const release = await server.renderer.holdPicture(() => void thumbnail.then());
+  await leaver.delete('/account').expect(204);
+  release();
+  expect((await thumbnail).status).toBe(404);
+  expect(existsSync(join(server.dataDir, 'patterns', leaver.user.id))).toBe(false);
+});
+
 test('a job cut off by a restart resumes', async () => {
   const quilter = await server.customer();
   const { pattern } = await startHeld(quilter, await uploaded(quilter));

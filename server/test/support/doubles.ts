@@ -1,5 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 import { SignJWT } from 'jose';
 import type { CardProcessor, Checkout, Mail, Mailer, Renderer } from '../../src';
 
@@ -63,6 +64,7 @@ export class RecordingProcessor implements CardProcessor {
 /** For tests of the rules around patterns. It answers at once, unless told to wait or to fail. */
 export class InstantRenderer implements Renderer {
   nextFailure?: Error;
+  private picturesBegun = 0;
   private gate = Promise.resolve();
   private cutOff?: (reason: Error) => void;
 
@@ -76,6 +78,14 @@ export class InstantRenderer implements Renderer {
     return release;
   }
 
+  /** Holds the picture that `ask` leads to, and resolves once it is being drawn. */
+  async holdPicture(ask: () => void) {
+    const [release, before] = [this.hold(), this.picturesBegun];
+    ask();
+    while (this.picturesBegun === before) await setTimeout(5);
+    return release;
+  }
+
   pattern: Renderer['pattern'] = async ({ design, paper }, onProgress) => {
     onProgress(0.5);
     await this.gate;
@@ -85,7 +95,11 @@ export class InstantRenderer implements Renderer {
     return { pdf: Buffer.from(`${design.name} on ${paper}`), cutFiles: Buffer.from(`cut files of ${design.name}`) };
   };
 
-  picture = async () => Buffer.from('a picture');
+  picture = async () => {
+    this.picturesBegun++;
+    await this.gate;
+    return Buffer.from('a picture');
+  };
 
   close = async () => {
     this.cutOff?.(new Error('Closed'));

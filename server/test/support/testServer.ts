@@ -71,9 +71,17 @@ export class TestServer {
     return mkdtempSync(join(this.root, 'folder-'));
   }
 
-  get guest() {
+  private get started() {
     if (!this.running) throw new Error('The server is not running');
-    return agent(this.running.url);
+    return this.running;
+  }
+
+  get app() {
+    return this.started.app;
+  }
+
+  get guest() {
+    return agent(this.started.url);
   }
 
   withToken(token: string) {

@@ -1,7 +1,8 @@
-import { Catch, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import { ERROR_STATUS, type ApiErrorBody } from '@pressleaf/core/api';
 import type { Response } from 'express';
-import { ApiError, stackOf } from '../errors';
+import { ApiError, codeOf, stackOf } from '../errors';
+import type { RunningHandlers } from './running-handlers';
 
 /** Above the largest legal design, even when its JSON is indented. */
 export const BODY_LIMIT_MB = 4;
@@ -14,11 +15,21 @@ const FRAMEWORK_ERRORS: Record<number, ApiErrorBody> = {
   429: { code: 'too_many_requests', message: 'Too many tries from this connection. Please try again in an hour.' },
 };
 const UNREADABLE: ApiErrorBody = { code: 'bad_request', message: 'The request could not be read.' };
-const FAULT: ApiErrorBody = { code: 'server_error', message: 'Something went wrong on our side. Please try again.' };
+const FAULT: ApiErrorBody = {
+  code: 'server_error',
+  message: 'Our server could not finish that. Please try again in a few minutes.',
+};
+
+/** A vendor's error and a missing file have a `status` too, but neither is the request's fault. */
+function frameworkStatus(error: unknown): number | undefined {
+  if (error instanceof HttpException) return error.getStatus();
+  const { expose, status } = (error ?? {}) as { expose?: boolean; status?: number };
+  return expose && codeOf(error) !== 'ENOENT' ? status : undefined;
+}
 
 function bodyFor(error: unknown): ApiErrorBody {
   if (error instanceof ApiError) return { code: error.code, message: error.message, field: error.field };
-  const status = (error as { status?: number } | null)?.status ?? 500;
+  const status = frameworkStatus(error) ?? 500;
   return FRAMEWORK_ERRORS[status] ?? (status < 500 ? UNREADABLE : FAULT);
 }
 
@@ -26,9 +37,11 @@ function bodyFor(error: unknown): ApiErrorBody {
 export class ErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger('Requests');
 
+  constructor(private readonly handlers: RunningHandlers) {}
+
   catch(error: unknown, host: ArgumentsHost): void {
     const body = bodyFor(error);
-    if (body === FAULT) this.logger.error('A request failed', stackOf(error));
+    if (body === FAULT && !this.handlers.areCutOff) this.logger.error('A request failed', stackOf(error));
     const response = host.switchToHttp().getResponse<Response>();
     if (response.headersSent) response.destroy();
     else response.status(ERROR_STATUS[body.code]).type('json').set('Cache-Control', 'no-store').json(body);

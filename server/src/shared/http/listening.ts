@@ -1,12 +1,17 @@
 import { once } from 'node:events';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
+import { Logger } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { counted } from '@pressleaf/core';
 import type { Config } from '../config';
 import { codeOf, OperatorError } from '../errors';
+import type { RunningHandlers } from './running-handlers';
 
 /** Longer than proxies keep an idle connection, so that one is never closed just as it is reused. */
 const KEEP_ALIVE_MS = 75_000;
 const SHUTDOWN_GRACE_MS = 5000;
+const SHUTDOWN_POLL_MS = 10;
 
 export async function listen(app: NestExpressApplication, { HOST, PORT }: Config): Promise<string> {
   await app.init();
@@ -23,11 +28,17 @@ export async function listen(app: NestExpressApplication, { HOST, PORT }: Config
 }
 
 /** Waits for the requests under way, though not for the whole of a video. */
-export async function stopListening(app: NestExpressApplication): Promise<void> {
+export async function stopListening(app: NestExpressApplication, handlers: RunningHandlers): Promise<void> {
   const server = app.getHttpServer();
-  const sweep = setInterval(() => server.closeIdleConnections(), 50);
-  const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  const grace = AbortSignal.timeout(SHUTDOWN_GRACE_MS);
+  let hasConnections = true;
+  server.close(() => (hasConnections = false));
+  while ((hasConnections || handlers.count > 0) && !grace.aborted) {
+    server.closeIdleConnections();
+    await setTimeout(SHUTDOWN_POLL_MS);
+  }
+  if (handlers.count > 0) Logger.warn(`Stopping cut off ${counted(handlers.count, 'request')}`, 'Server');
+  handlers.areCutOff = true;
+  server.closeAllConnections();
   await app.close();
-  clearInterval(sweep);
-  clearTimeout(deadline);
 }

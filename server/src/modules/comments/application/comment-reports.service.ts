@@ -19,6 +19,7 @@ export class CommentReportsService {
 
   report(userId: string, commentId: string): Promise<void> {
     return this.database.write(async tx => {
+      await this.users.requireLive(tx, userId);
       const comment = found(await tx.findOneBy(CommentRow, { id: commentId }), 'comment');
       if (comment.status === 'hidden' || (await tx.existsBy(CommentReportRow, { commentId, userId }))) return;
       await tx.insert(CommentReportRow, { commentId, userId });

@@ -6,6 +6,7 @@ import { Database, type Tx } from '../../../shared/database/database';
 import { digest } from '../../../shared/digest';
 import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
+import { UsersService } from '../../users/application/users.service';
 import { DesignRow } from '../domain/design.entity';
 import { DesignVersionRow } from '../domain/history.entities';
 import { decideSave } from '../domain/save-rule';
@@ -34,6 +35,7 @@ export class DesignsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
   ) {}
 
   async list(ownerId: string): Promise<DesignVersion[]> {
@@ -67,7 +69,8 @@ export class DesignsService {
     return this.database.write(async tx => {
       const [row] = await tx.query<(Omit<DesignRow, 'deleted'> & { deleted: 0 | 1 })[]>(FIND, [id]);
       const stored = row ? { ...row, deleted: row.deleted === 1 } : null;
-      if (stored && stored.ownerId !== ownerId) throw notFound('design');
+      if (!stored) await this.users.requireLive(tx, ownerId);
+      else if (stored.ownerId !== ownerId) throw notFound('design');
       if (matchEarlier && stored && baseVersion < stored.version) {
         const where = { designId: id, version: MoreThanOrEqual(baseVersion), contentHash };
         const earlier = await tx.findOne(DesignVersionRow, { where, order: { version: 'DESC' } });
@@ -76,7 +79,10 @@ export class DesignsService {
       const outcome = decideSave(stored, baseVersion, contentHash);
       if (outcome.action === 'conflict') throw versionConflict();
       const { version } = outcome;
-      if (stored && outcome.action === 'confirm') return present({ ...stored, version, deleted: false });
+      if (stored && outcome.action === 'confirm') {
+        const saved = await tx.findOneBy(DesignVersionRow, { designId: id, version });
+        return present({ ...stored, ...saved, version, deleted: false });
+      }
       const updatedAt = this.clock.now();
       await tx.query(STORE, [id, ownerId, version, contentHash, updatedAt, document]);
       await tx.query(NOTE_VERSION, [id, contentHash, version, updatedAt]);

@@ -21,6 +21,7 @@ export class FeedbackService {
 
   send(userId: string, { id = randomUUID(), category, message, designId = null }: NewFeedback): Promise<void> {
     return this.database.write(async tx => {
+      await this.users.requireLive(tx, userId);
       if (await tx.existsBy(FeedbackRow, { id })) return;
       // A design that has not been uploaded yet is no reason to lose the message.
       const design = designId ? (await this.designs.find(tx, userId, designId))?.design : null;

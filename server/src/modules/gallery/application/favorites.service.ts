@@ -3,6 +3,7 @@ import type { FavoriteState } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
 import { found } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
+import { UsersService } from '../../users/application/users.service';
 import { FavoriteRow, GalleryItemRow } from '../domain/gallery.entities';
 
 @Injectable()
@@ -10,11 +11,13 @@ export class FavoritesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
   ) {}
 
   /** Sets rather than toggles, so that a retry is harmless. */
   set(userId: string, galleryId: string, isFavorite: boolean): Promise<FavoriteState> {
     return this.database.write(async tx => {
+      await this.users.requireLive(tx, userId);
       let { favoriteCount } = found(await tx.findOneBy(GalleryItemRow, { id: galleryId }), 'quilt');
       if (isFavorite !== (await tx.existsBy(FavoriteRow, { userId, galleryId }))) {
         if (isFavorite) await tx.insert(FavoriteRow, { userId, galleryId, createdAt: this.clock.now() });

@@ -2,10 +2,12 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { writeWhole } from '@pressleaf/library';
 import { Database } from '../../../shared/database/database';
+import { notFound } from '../../../shared/errors';
 import { DataPaths } from '../../../shared/files/data-paths';
 import { removePath } from '../../../shared/files/remove-path';
 import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
 import type { RenderedPattern } from '../../../shared/rendering/renderer';
+import { PatternRow } from '../domain/pattern.entity';
 import { snapshotOf, type PatternRef } from './snapshot';
 
 const FILE_NAMES: Record<keyof RenderedPattern, string> = { pdf: 'pattern.pdf', cutFiles: 'cut-files.zip' };
@@ -22,8 +24,14 @@ export class PatternFiles {
     return join(this.folder(pattern), FILE_NAMES[file]);
   }
 
-  picture(pattern: PatternRef, size: PictureSize): Promise<string> {
-    return this.pictures.quilt(this.folder(pattern), size, () => this.database.read(tx => snapshotOf(tx, pattern)));
+  async picture(pattern: PatternRef, size: PictureSize): Promise<string> {
+    const path = await this.pictures.quilt(this.folder(pattern), size, () =>
+      this.database.read(tx => snapshotOf(tx, pattern)),
+    );
+    if (await this.database.read(tx => tx.existsBy(PatternRow, { id: pattern.id }))) return path;
+    // The account was deleted while the picture was being drawn.
+    await this.removeAllOf(pattern.ownerId);
+    throw notFound('pattern');
   }
 
   async store(pattern: PatternRef, { pdf, cutFiles }: RenderedPattern): Promise<void> {

@@ -18,6 +18,11 @@ export class UsersService {
     return this.present(await this.row(tx, id));
   }
 
+  /** Before adding a row of the user's, since the account can be deleted while a request waits its turn. */
+  async requireLive(tx: Tx, id: string): Promise<void> {
+    await this.row(tx, id);
+  }
+
   async findByEmail(tx: Tx, email: string): Promise<User | null> {
     const row = await tx.findOneBy(UserRow, { email });
     return row && this.present(row);
@@ -81,7 +86,6 @@ export class UsersService {
 
   private async row(tx: Tx, id: string): Promise<UserRow> {
     const row = await tx.findOneBy(UserRow, { id });
-    // The account was deleted while this request waited its turn.
     if (!row) throw signedOut();
     return row;
   }
