@@ -1,31 +1,35 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Canvas } from '@napi-rs/canvas';
-import { messageOf, userPath } from '@pressleaf/library';
+import { failCommand, userPath, writeWhole } from '@pressleaf/library';
 import { Argument, program } from 'commander';
 import { encode, requireFfmpeg } from './encode';
 import { drawPoster, framesOf } from './frames';
 import { LESSONS } from './lessons';
 import { listingOf, VIDEOS_DIR } from './shipped';
+import { SHOWN, SHOWN_FILE } from './shown';
 import { drawStoryboard } from './storyboard';
 import { loadSupplies } from './supplies';
 
 const saveJpeg = async (file: string, canvas: Canvas): Promise<void> =>
-  writeFile(file, await canvas.encode('jpeg', 82));
+  writeWhole(file, await canvas.encode('jpeg', 82));
+
+const saveJson = (file: string, value: unknown): Promise<void> =>
+  writeWhole(file, `${JSON.stringify(value, null, 2)}\n`);
 
 async function make(ids: string[], { stills }: { stills?: string }): Promise<void> {
   if (!stills) requireFfmpeg();
   const folder = stills ? userPath(stills) : VIDEOS_DIR;
-  await mkdir(folder, { recursive: true });
   const supplies = await loadSupplies();
-  for (const lesson of LESSONS.filter(({ id }) => ids.length === 0 || ids.includes(id))) {
+  const lessons = LESSONS.filter(({ id }) => ids.length === 0 || ids.includes(id));
+  for (const lesson of lessons) {
     const { file, poster, durationSec } = listingOf(lesson);
     if (stills) await saveJpeg(join(folder, `${lesson.id}-scenes.jpg`), drawStoryboard(supplies, lesson));
     else await encode(framesOf(supplies, lesson), join(folder, file));
     await saveJpeg(join(folder, poster), drawPoster(supplies, lesson));
     console.log(`${lesson.title}: ${durationSec} s`);
   }
-  if (!stills) await writeFile(join(folder, 'videos.json'), `${JSON.stringify(LESSONS.map(listingOf), null, 2)}\n`);
+  if (!stills) await saveJson(join(folder, 'videos.json'), LESSONS.map(listingOf));
+  if (!stills && lessons.length === LESSONS.length) await saveJson(SHOWN_FILE, SHOWN);
   console.log(`Wrote to ${folder}`);
 }
 
@@ -36,4 +40,4 @@ program
   .option('--stills <folder>', 'write stills of every scene there instead, which needs no ffmpeg')
   .action(make)
   .parseAsync()
-  .catch((error: unknown) => program.error(messageOf(error)));
+  .catch(failCommand);

@@ -8,13 +8,9 @@ import {
   type Motif,
 } from '@pressleaf/core';
 import { bundledCatalog } from '@pressleaf/library';
+import { required } from './required';
 
 export const FABRICS = { background: 'summer-clouds', border: 'marigold', backing: 'turquoise' };
-
-export function required<Value>(value: Value | null | undefined, name: string): Value {
-  if (value === undefined || value === null) throw new Error(`The tutorials need ${name}, which is missing.`);
-  return value;
-}
 
 const motif = (id: string): Motif => required(bundledCatalog().motif(id), `the motif "${id}"`);
 

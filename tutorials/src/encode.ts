@@ -1,7 +1,8 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { rename } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
+import { PARTIAL_SUFFIX } from '@pressleaf/library';
 import { VIDEO } from './frames';
 
 export function requireFfmpeg(): void {
@@ -18,11 +19,16 @@ export async function encode(frames: Iterable<Uint8Array>, file: string): Promis
     '-vf scale=out_color_matrix=bt709 -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1',
     '-c:v libx264 -preset medium -crf 27 -pix_fmt yuv420p -movflags +faststart -f mp4',
   ];
-  const unfinished = `${file}.part`;
+  const unfinished = file + PARTIAL_SUFFIX;
   const ffmpeg = spawn('ffmpeg', [...options.join(' ').split(' '), unfinished], {
     stdio: ['pipe', 'ignore', 'inherit'],
   });
-  const [[status]] = await Promise.all([once(ffmpeg, 'close'), pipeline(frames, ffmpeg.stdin)]);
-  if (status !== 0) throw new Error(`ffmpeg could not write ${file}.`);
-  await rename(unfinished, file);
+  const closed = once(ffmpeg, 'close');
+  try {
+    await pipeline(frames, ffmpeg.stdin).finally(() => closed);
+    if (ffmpeg.exitCode !== 0) throw new Error(`ffmpeg could not write ${file}.`);
+    await rename(unfinished, file);
+  } finally {
+    await rm(unfinished, { force: true });
+  }
 }

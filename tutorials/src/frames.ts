@@ -1,4 +1,5 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { captionLines } from './captionLines';
 import { secondsOf, type Lesson, type Scene } from './lesson';
 import { COLORS } from './stage/look';
 import { during } from './stage/motion';
@@ -9,27 +10,8 @@ export const VIDEO = { width: 720, height: 912, fps: 24 };
 const POSTER = { left: 0, top: 0, right: 1280, bottom: 720 };
 const PICTURE = { left: 0, top: 80, right: VIDEO.width, bottom: 712 };
 const GUTTER = 30;
-const CAPTION = { font: '35px Inter', leading: 47, lines: 3 };
+const CAPTION = { font: '35px Inter', leading: 47 };
 const DISSOLVE_FRAMES = 7;
-
-function wrap(context: SKRSContext2D, caption: string, width: number): string[] {
-  const lines: string[] = [];
-  // A measure stays on the same line as its unit.
-  for (const word of caption.split(/ (?!inch)/)) {
-    const longer = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && context.measureText(longer).width <= width) lines.splice(-1, 1, longer);
-    else lines.push(word);
-  }
-  return lines;
-}
-
-/** As few lines as fit, narrowed where that saves a word from standing alone on the last. */
-function captionLines(context: SKRSContext2D, caption: string): string[] {
-  const width = VIDEO.width - 2 * GUTTER;
-  const widest = wrap(context, caption, width);
-  if (widest.length > CAPTION.lines) throw new Error(`Shorten this caption to ${CAPTION.lines} lines: ${caption}`);
-  return widest.at(-1)?.includes(' ') ? widest : wrap(context, caption, 0.85 * width);
-}
 
 function drawWords(stage: Stage, lesson: Lesson, scene: Scene): void {
   const { context } = stage;
@@ -47,9 +29,8 @@ function drawWords(stage: Stage, lesson: Lesson, scene: Scene): void {
   });
 
   Object.assign(context, { font: CAPTION.font, textAlign: 'left', fillStyle: COLORS.text });
-  captionLines(context, scene.caption).forEach((line, row) =>
-    context.fillText(line, GUTTER, PICTURE.bottom + 68 + row * CAPTION.leading),
-  );
+  const lines = captionLines(scene.caption, VIDEO.width - 2 * GUTTER, line => context.measureText(line).width);
+  lines.forEach((line, row) => context.fillText(line, GUTTER, PICTURE.bottom + 68 + row * CAPTION.leading));
 }
 
 function contextOf(canvas: Canvas): SKRSContext2D {

@@ -3,7 +3,8 @@ import { blockBox, boxCenter, growBox, quiltBox, SEAM_ALLOWANCE_IN } from '@pres
 import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
 import { MIRRORED, planPattern, templateOf } from '@pressleaf/pattern/layout';
-import { required, sampleDesign } from './design';
+import { sampleDesign } from './design';
+import { required } from './required';
 
 export const catalog = bundledCatalog();
 export const design = sampleDesign();
@@ -30,3 +31,4 @@ const line = required(
 
 /** The piece that is traced, cut and peeled in close-up. */
 export const wing = { piece, line, template: templateOf(piece, line.code, MIRRORED) };
+export const overWing = bird.filter(({ number }) => number > piece.number);

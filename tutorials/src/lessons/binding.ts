@@ -1,4 +1,4 @@
-import { growBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { growBox, ORIGIN, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { FABRICS } from '../design';
 import type { Scene } from '../lesson';
 import { binding, bindingCloth, trimmedQuilt } from '../props/quilt';
@@ -6,7 +6,7 @@ import { handStitch, sew, THREAD } from '../props/tools';
 import { QUILT } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased } from '../stage/motion';
-import { ORIGIN, type Stage } from '../stage/Stage';
+import type { Stage } from '../stage/Stage';
 
 /** Half the width of a 2½ in strip. */
 const HALF = 1.25;

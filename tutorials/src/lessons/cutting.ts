@@ -1,29 +1,29 @@
-import { boxWidth, formatSize, type Point } from '@pressleaf/core';
-import { boxAround, cutFileName, MAT, pointAlong } from '@pressleaf/pattern/layout';
+import { boxWidth, type Point } from '@pressleaf/core';
+import { boxAround } from '@pressleaf/pattern/layout';
 import { FABRICS } from '../design';
 import type { Lesson } from '../lesson';
-import { disc, iron, scissors, spotlight } from '../props/tools';
+import { spotlight } from '../props/callouts';
+import { iron, scissors } from '../props/tools';
 import {
+  CUT_LINE,
   cutWing,
   edgeOf,
   nearWing,
-  PENCIL_LINE,
   ROUGH_CUT,
   tracedWeb,
   WEB,
   WING,
   WING_CENTER,
+  WING_CLOTH,
   WING_LABEL,
   WING_VIEW,
 } from '../props/wing';
 import { BACKGROUND, BACKING, TOP, wing } from '../sample';
-import { COLORS } from '../stage/look';
-import { during, eased, inTurn, partOf, toolOn } from '../stage/motion';
-import { ORIGIN, rounded, type Pen, type Stage } from '../stage/Stage';
+import { during, eased, inTurn, partOf } from '../stage/motion';
+import type { Stage } from '../stage/Stage';
+import { machineCuttingScenes } from './machineCutting';
 
-const CLOTH = boxAround(WING_CENTER, 6.4, 6.6);
 const WIDE_VIEW = { ...WING_CENTER, span: 9.6 };
-const CUT: Pen = { color: COLORS.raised, width: 0.06 };
 const { fabricId } = wing.line;
 
 function chartFirst(stage: Stage, t: number): void {
@@ -65,7 +65,7 @@ function roughCut(stage: Stage, t: number): void {
   stage.look(WING_VIEW);
   stage.at({ alpha: 1 - eased(t, 0.85, 1) }, () => {
     tracedWeb(stage, WEB);
-    stage.line(partOf(edgeOf(ROUGH_CUT), cut), { ...CUT, width: 0.1 });
+    stage.line(partOf(edgeOf(ROUGH_CUT), cut), { ...CUT_LINE, width: 0.1 });
   });
   stage.within(ROUGH_CUT, () => tracedWeb(stage, WEB));
   scissors(stage, edgeOf(ROUGH_CUT), cut, 10);
@@ -76,7 +76,7 @@ function layOnCloth(stage: Stage, t: number): void {
   const turn = eased(t, 0.05, 0.4);
   stage.look(WIDE_VIEW);
   stage.at({ ...WING_CENTER, turn: 1 - turn, anchor: WING_CENTER }, () =>
-    stage.cloth(CLOTH, fabricId, turn > 0.5 ? 'wrong' : 'right'),
+    stage.cloth(WING_CLOTH, fabricId, turn > 0.5 ? 'wrong' : 'right'),
   );
   stage.at({ x: 8 * away, y: -away }, () => tracedWeb(stage, ROUGH_CUT));
   stage.tag(`Fabric ${wing.line.code}, wrong side up`, nearWing(0, -4), eased(t, 0.3, 0.45));
@@ -91,9 +91,9 @@ function cutOnLine(stage: Stage, t: number): void {
   const cut = during(t, 0.12, 0.9);
   stage.look(WIDE_VIEW, WING_VIEW, eased(t, 0, 0.12));
   stage.at({ alpha: 1 - eased(t, 0.9, 1) }, () => {
-    stage.cloth(CLOTH, fabricId, 'wrong');
+    stage.cloth(WING_CLOTH, fabricId, 'wrong');
     tracedWeb(stage, ROUGH_CUT);
-    stage.line(partOf(edgeOf(WING), cut), { ...CUT, width: 0.15 });
+    stage.line(partOf(edgeOf(WING), cut), { ...CUT_LINE, width: 0.15 });
   });
   cutWing(stage, WING_CENTER);
   scissors(stage, edgeOf(WING), cut, 16, 0.85);
@@ -107,58 +107,6 @@ function keepPaper(stage: Stage, t: number): void {
   spotlight(stage, { ...WING_LABEL, x: WING_LABEL.x - apart }, 0.65, eased(t, 0.8, 1));
   stage.tag('Back', nearWing(-2, 3.15), eased(t, 0.5, 0.7));
   stage.tag('Front', nearWing(2, 3.15), eased(t, 0.5, 0.7));
-}
-
-function cutFile(stage: Stage, t: number): void {
-  stage.look({ ...ORIGIN, span: 9.6 });
-  stage.fill(rounded(boxAround(ORIGIN, 10, 8.4), 0.35), COLORS.page);
-  stage.write(cutFileName(wing.line), { x: 0, y: -3.55 }, 0.48, COLORS.text);
-  stage.fill(rounded({ left: -4.7, top: -2.9, right: 0.5, bottom: 3.9 }, 0.2), COLORS.paper);
-  stage.at({ x: -2.1, y: 0.5, anchor: WING_CENTER }, () => {
-    stage.line(partOf(edgeOf(WING), eased(t, 0, 0.35)), PENCIL_LINE);
-    stage.at({ alpha: eased(t, 0.3, 0.45) }, () => stage.fill(WING, wing.line.fabric.color));
-  });
-  stage.tag('✓ Mirror off', { x: 2.75, y: -0.7 }, eased(t, 0.5, 0.6), COLORS.success);
-  stage.tag('✓ Move', { x: 2.75, y: 0.5 }, eased(t, 0.75, 0.85), COLORS.success);
-  stage.tag('✗ Resize', { x: 2.75, y: 1.7 }, eased(t, 0.9, 1), COLORS.danger);
-}
-
-/** The blade runs from side to side while the rollers feed the mat in and out. */
-function machine(stage: Stage, t: number): void {
-  const cut = during(t, 0.3, 0.8);
-  const blade = toolOn(edgeOf(WING), cut);
-  const rail = nearWing(0, -2.6);
-  const fed = eased(t, 0.2, 0.3) - eased(t, 0.8, 0.88);
-  const lifted = eased(t, 0.88, 1);
-  stage.look({ ...WING_CENTER, span: 14.4 });
-  stage.at({ y: 1.6 + fed * (rail.y + 0.9 - blade.y - 1.6) }, () => {
-    stage.fill(rounded(boxAround(nearWing(0, 2.2), 12.8, 12.8), 0.5), COLORS.outline);
-    stage.cloth(CLOTH, fabricId, 'wrong');
-    stage.fill(boxAround(WING_CENTER, 5.6, 6), COLORS.web);
-    if (cut > 0) stage.line(partOf(edgeOf(WING), cut), CUT);
-    stage.tag('Web side up', nearWing(0, 4.3));
-    if (lifted === 0) return;
-    stage.fill(WING, COLORS.outline);
-    stage.at({ ...pointAlong(WING_CENTER, nearWing(4.7, 0.4), lifted), turn: lifted, anchor: WING_CENTER }, () =>
-      lifted > 0.5 ? stage.cloth(WING, fabricId) : stage.fill(WING, COLORS.webOverPaper),
-    );
-  });
-  const bar = boxAround({ ...rail, y: rail.y - 0.5 }, 14, 0.45);
-  const ends = [-7.2, 7.2].map(x => rounded(boxAround({ x: rail.x + x, y: rail.y - 0.5 }, 1.5, 4), 0.6));
-  for (const part of [bar, ...ends]) {
-    stage.shadow(part, 0.2);
-    stage.fill(part, COLORS.steel);
-  }
-  stage.at({ x: blade.x, y: rail.y }, () => {
-    stage.fill('M-.2 .3H.2L0 .9Z', COLORS.page);
-    stage.fill(rounded(boxAround({ x: 0, y: -0.4 }, 1.5, 1.6), 0.3), COLORS.accent);
-    stage.fill(disc({ x: 0, y: -0.4 }, 0.35), COLORS.page);
-  });
-}
-
-function tooLarge(stage: Stage, t: number): void {
-  machine(stage, 1);
-  stage.tag(`Cuts up to ${formatSize(MAT)}`, nearWing(0, -5.6), eased(t));
 }
 
 export const cutting: Lesson = {
@@ -188,12 +136,6 @@ export const cutting: Lesson = {
       actionSec: 3.5,
       caption: 'Leave the paper on until you need each piece, so that it keeps its number.',
     },
-    {
-      draw: cutFile,
-      actionSec: 6.5,
-      caption: 'Or cut by machine. Each fabric has its own SVG file, already mirrored and at full size.',
-    },
-    { draw: machine, actionSec: 8.5, caption: 'Fuse web to the wrong side of the fabric, and cut with that side up.' },
-    { draw: tooLarge, actionSec: 1, caption: 'Your pattern lists anything too large for the mat. Cut those by hand.' },
+    ...machineCuttingScenes,
   ],
 };

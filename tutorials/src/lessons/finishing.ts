@@ -21,11 +21,12 @@ import {
   quiltTop,
   trimmedQuilt,
 } from '../props/quilt';
-import { disc, handStitch, scissors, sew } from '../props/tools';
-import { BACKING, bird, CENTER, design, QUILT, wing } from '../sample';
+import { handStitch, scissors, sew } from '../props/tools';
+import { BACKING, bird, CENTER, design, overWing, QUILT, wing } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased, inTurn, partOf } from '../stage/motion';
-import { rounded, type Stage } from '../stage/Stage';
+import { disc, rounded } from '../stage/shapes';
+import type { Stage } from '../stage/Stage';
 import { bindingScenes, quiltBack } from './binding';
 
 const VIEW = { ...CENTER, span: 15.4 };
@@ -69,9 +70,8 @@ function layer(stage: Stage, t: number): void {
   stage.tag(t < 0.3 ? 'Backing, wrong side up' : t < 0.6 ? 'Batting' : 'Top, right side up', { ...CENTER, y: -3.2 });
 }
 
-const nextUp = bird.filter(piece => piece.number > wing.piece.number);
 const inset = offset(wing.piece.outline, -EDGE_INSET_IN).flat();
-const isHidden = (point: Point): boolean => nextUp.some(piece => regionContains(piece.outline, point));
+const isHidden = (point: Point): boolean => overWing.some(piece => regionContains(piece.outline, point));
 const firstHidden = inset.findIndex(isHidden);
 /** Just inside the part of the wing's edge that shows. */
 const WING_STITCHES = [...inset.slice(firstHidden), ...inset.slice(0, firstHidden)].filter(point => !isHidden(point));
@@ -153,7 +153,7 @@ export const finishing: Lesson = {
     {
       draw: sleeve,
       actionSec: 6,
-      caption: 'Sew the sleeve into a tube. Hand stitch it just below the binding, with a little slack for the rod.',
+      caption: 'Hem the sleeve and sew it into a tube. Hand stitch it below the binding, with slack for the rod.',
     },
     { draw: hang, actionSec: 1.2, caption: 'Sign and date your quilt, and hang it where you’ll see it.' },
   ],

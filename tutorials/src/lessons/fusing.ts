@@ -2,14 +2,16 @@ import { boxRing, framePath, growBox, midpoint } from '@pressleaf/core';
 import { pointAlong } from '@pressleaf/pattern/layout';
 import { FABRICS } from '../design';
 import type { Lesson } from '../lesson';
+import { spotlight } from '../props/callouts';
 import { fusingGuide } from '../props/pages';
 import { block, border, borderPair, landPieces, pieces, quiltTop } from '../props/quilt';
-import { iron, spotlight } from '../props/tools';
+import { iron } from '../props/tools';
 import { nearWing, tracedWeb, WING, WING_CENTER, WING_VIEW } from '../props/wing';
 import { BACKGROUND, bird, BLOCK, CENTER, hills, wing } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased } from '../stage/motion';
-import { rounded, type Stage } from '../stage/Stage';
+import { rounded } from '../stage/shapes';
+import type { Stage } from '../stage/Stage';
 
 const VIEW = { ...CENTER, span: 14.6 };
 const COUNTER = { x: CENTER.x, y: 11.3 };

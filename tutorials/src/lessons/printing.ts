@@ -1,7 +1,7 @@
-import { boxRing } from '@pressleaf/core';
+import { boxRing, ORIGIN } from '@pressleaf/core';
 import { boxAround, cellName, heartOf, MARGIN_IN, type Tile } from '@pressleaf/pattern/layout';
-import { required } from '../design';
 import type { Lesson } from '../lesson';
+import { doThis, notThis, spotlight } from '../props/callouts';
 import {
   cornerOf,
   FRAME,
@@ -15,12 +15,13 @@ import {
   WING_PAGE,
 } from '../props/pages';
 import { finishedQuilt, pieces } from '../props/quilt';
-import { printer, ruler, scissors, spotlight } from '../props/tools';
+import { printer, PRINTER_VIEW, ruler, scissors } from '../props/tools';
 import { WING, WING_LABEL } from '../props/wing';
+import { required } from '../required';
 import { bird, CENTER, plan, wing } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased, inTurn, mix } from '../stage/motion';
-import { ORIGIN, type Stage } from '../stage/Stage';
+import type { Stage } from '../stage/Stage';
 
 const { tiles } = plan.fusing;
 const first = required(tiles[0], 'a fusing guide');
@@ -40,11 +41,11 @@ function contents(stage: Stage, t: number): void {
 }
 
 function print(stage: Stage, t: number): void {
-  stage.look({ x: 3.2, y: 3.8, span: 16.5 });
+  stage.look(PRINTER_VIEW);
   printer(stage, during(t, 0.2, 1), () => page(stage, fusingPage(first)));
-  stage.tag('✓ Actual size', { x: 8.5, y: 2.5 }, eased(t, 0, 0.1), COLORS.success);
-  stage.tag('✓ One side', { x: 8.5, y: 4.4 }, eased(t, 0.1, 0.2), COLORS.success);
-  stage.tag('✗ Fit to page', { x: 8.5, y: 7.2 }, eased(t, 0.5, 0.6), COLORS.danger);
+  doThis(stage, 'Actual size', { x: 8.5, y: 2.5 }, eased(t, 0, 0.1));
+  doThis(stage, 'One side', { x: 8.5, y: 4.4 }, eased(t, 0.1, 0.2));
+  notThis(stage, 'Fit to page', { x: 8.5, y: 7.2 }, eased(t, 0.5, 0.6));
 }
 
 function testSquare(stage: Stage, t: number): void {
@@ -55,7 +56,7 @@ function testSquare(stage: Stage, t: number): void {
   const down = eased(t, 0.75, 0.9);
   stage.at({ x: square.left, y: square.bottom + 1 - across, alpha: across }, () => ruler(stage));
   stage.at({ x: square.left - 1 + down, y: square.top, deg: 90, alpha: down }, () => ruler(stage));
-  stage.tag('✓ Exactly 1 inch', { x: square.left + 0.5, y: 0 }, eased(t, 0.4, 0.5), COLORS.success);
+  doThis(stage, 'Exactly 1 inch', { x: square.left + 0.5, y: 0 }, eased(t, 0.4, 0.5));
 }
 
 function twoGuides(stage: Stage, t: number): void {
@@ -122,7 +123,7 @@ function lap(stage: Stage, t: number): void {
   };
   for (const tile of pair) slide(tile, () => stage.at(cornerOf(tile), () => page(stage, fusingPage(tile), TRIMMED)));
   for (const tile of pair) slide(tile, () => spotlight(stage, mark, 0.24, eased(t, 0.25, 0.4)));
-  stage.tag('✓ Marks match', { ...mark, y: mark.y - 0.7 }, eased(t, 0.85, 1), COLORS.success);
+  doThis(stage, 'Marks match', { ...mark, y: mark.y - 0.7 }, eased(t, 0.85, 1));
 }
 
 const TAPES = [

@@ -1,10 +1,10 @@
 import { boxCenter, growBox, transformRegion, type Point } from '@pressleaf/core';
 import { heartOf, MIRRORED, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
-import { required } from '../design';
 import type { Lesson } from '../lesson';
+import { doThis, notThis, spotlight } from '../props/callouts';
 import { FRAME, page, PAGE, PAGE_CENTER, tracingPage, WING_PAGE } from '../props/pages';
 import { block, border, finishedQuilt, pieces } from '../props/quilt';
-import { pencil, printer, scissors, spotlight } from '../props/tools';
+import { pencil, printer, PRINTER_VIEW, scissors } from '../props/tools';
 import {
   cutWing,
   edgeOf,
@@ -17,12 +17,12 @@ import {
   WING_LABEL,
   WING_VIEW,
 } from '../props/wing';
-import { bird, CENTER, plan, wing } from '../sample';
+import { required } from '../required';
+import { bird, CENTER, overWing, plan, wing } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased, partOf, toolOn } from '../stage/motion';
-import { rounded, type Stage } from '../stage/Stage';
-
-const overWing = bird.filter(piece => piece.number > wing.piece.number);
+import { rounded } from '../stage/shapes';
+import type { Stage } from '../stage/Stage';
 
 const wingPage = (stage: Stage): void =>
   stage.at({ ...WING_LABEL, anchor: WING_PAGE.label }, () => page(stage, WING_PAGE.index));
@@ -120,7 +120,7 @@ function whyReversed(stage: Stage, t: number): void {
 }
 
 function printable(stage: Stage, t: number): void {
-  stage.look({ x: 3.2, y: 3.8, span: 16.5 });
+  stage.look(PRINTER_VIEW);
   printer(stage, t, () => {
     page(stage, WING_PAGE.index);
     stage.at({ alpha: 0.35 }, () => stage.fill(PAGE, COLORS.web));
@@ -130,9 +130,9 @@ function printable(stage: Stage, t: number): void {
 
 function inkjetOnly(stage: Stage, t: number): void {
   printable(stage, 1);
-  stage.tag('✓ Inkjet', { x: 8.5, y: 4.6 }, eased(t, 0, 0.2), COLORS.success);
-  stage.tag('✗ Laser printer', { x: 8.5, y: 6.5 }, eased(t, 0.5, 0.7), COLORS.danger);
-  stage.tag('✗ Copier', { x: 8.5, y: 8.4 }, eased(t, 0.8, 1), COLORS.danger);
+  doThis(stage, 'Inkjet', { x: 8.5, y: 4.6 }, eased(t, 0, 0.2));
+  notThis(stage, 'Laser printer', { x: 8.5, y: 6.5 }, eased(t, 0.5, 0.7));
+  notThis(stage, 'Copier', { x: 8.5, y: 8.4 }, eased(t, 0.8, 1));
 }
 
 function buttPages(stage: Stage, t: number): void {

@@ -1,7 +1,7 @@
 // The sample's real PDF, page by page.
 import { boxCenter, type Box, type Point } from '@pressleaf/core';
 import { HEADER_IN, MARGIN_IN, PAPERS, windowOf, type Tile } from '@pressleaf/pattern/layout';
-import { required } from '../design';
+import { required } from '../required';
 import { plan, wing } from '../sample';
 import { COLORS } from '../stage/look';
 import type { Stage } from '../stage/Stage';

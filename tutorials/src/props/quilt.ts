@@ -4,7 +4,8 @@ import { FABRICS } from '../design';
 import { BACKGROUND, bird, BLOCK, CENTER, hills, QUILT, TOP } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased, inTurn, partOf } from '../stage/motion';
-import type { Pen, Shape, Stage } from '../stage/Stage';
+import type { Shape } from '../stage/shapes';
+import type { Pen, Stage } from '../stage/Stage';
 import { sew } from './tools';
 
 export const EDGE_THREAD: Pen = { color: 'rgba(255, 250, 235, 0.6)', width: 0.018, dash: [0.07, 0.06] };

@@ -1,14 +1,12 @@
-import type { Point } from '@pressleaf/core';
+import { ORIGIN, type Point } from '@pressleaf/core';
 import { boxAround, pointAlong, type Polyline } from '@pressleaf/pattern/layout';
 import { COLORS } from '../stage/look';
 import { during, eased, partOf, toolOn, underWay } from '../stage/motion';
-import { ORIGIN, rounded, type Pen, type Stage } from '../stage/Stage';
+import { disc, rounded } from '../stage/shapes';
+import type { Pen, Stage } from '../stage/Stage';
 
 const RIM: Pen = { color: COLORS.page, width: 0.035 };
 export const THREAD: Pen = { color: COLORS.page, width: 0.05, dash: [0.13, 0.11] };
-
-export const disc = (center: Point, radius: number): string =>
-  rounded(boxAround(center, 2 * radius, 2 * radius), radius);
 
 function part(stage: Stage, shape: string, color: string): void {
   stage.fill(shape, color);
@@ -92,6 +90,9 @@ export function ruler(stage: Stage): void {
   }
 }
 
+/** Leaves room for callouts on the right. */
+export const PRINTER_VIEW = { x: 3.2, y: 3.8, span: 16.5 };
+
 /** Seen from above, with its slot at the origin. A Letter sheet comes out downward. */
 export function printer(stage: Stage, t: number, sheet: () => void): void {
   stage.within('M-6 0H6V14H-6Z', () => stage.at({ x: -4.25, y: 11.2 * t - 11 }, sheet));
@@ -101,13 +102,6 @@ export function printer(stage: Stage, t: number, sheet: () => void): void {
   stage.fill(rounded({ left: -4.6, top: -3, right: 3, bottom: -1.1 }, 0.3), COLORS.text);
   stage.fill('M-4.6 -.45H4.6V0H-4.6Z', COLORS.page);
   part(stage, disc({ x: 4.2, y: -2.05 }, 0.42), underWay(t) ? COLORS.success : COLORS.outline);
-}
-
-/** A ring that closes in on something to look at. */
-export function spotlight(stage: Stage, center: Point, radius: number, t: number): void {
-  stage.at({ alpha: t }, () =>
-    stage.outline(disc(center, radius * (2 - t)), { color: COLORS.highlight, width: radius / 8 }),
-  );
 }
 
 /** Small hand stitches, with a threaded needle at their head. */

@@ -1,11 +1,12 @@
 // The wing on its way from template to cloth, all in the template's reversed inches.
 import { boxCenter, growBox, offset, type Region } from '@pressleaf/core';
 import { ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
-import { closeRing, type Polyline } from '@pressleaf/pattern/layout';
-import { required } from '../design';
+import { boxAround, closeRing, type Polyline } from '@pressleaf/pattern/layout';
+import { required } from '../required';
 import { wing } from '../sample';
 import { COLORS } from '../stage/look';
-import type { Pen, Pose, Shape, Stage } from '../stage/Stage';
+import type { Shape } from '../stage/shapes';
+import type { Pen, Pose, Stage } from '../stage/Stage';
 
 export const edgeOf = (region: Region): Polyline => closeRing(required(region[0], 'an outline'));
 
@@ -15,7 +16,9 @@ export const WING_LABEL = boxCenter(required(wing.template.drawing.labels[0], 't
 export const WING_VIEW = { ...WING_CENTER, span: 7.4 };
 export const ROUGH_CUT = offset(WING, ROUGH_CUT_MARGIN_IN);
 export const WEB = { ...growBox(wing.template.box, 0.42), right: wing.template.box.right + 1.2 };
+export const WING_CLOTH = boxAround(WING_CENTER, 6.4, 6.6);
 export const PENCIL_LINE: Pen = { color: COLORS.graphite, width: 0.04 };
+export const CUT_LINE: Pen = { color: COLORS.raised, width: 0.06 };
 
 export const nearWing = (x: number, y: number): typeof WING_CENTER => ({ x: WING_CENTER.x + x, y: WING_CENTER.y + y });
 

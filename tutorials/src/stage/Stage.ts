@@ -1,12 +1,10 @@
-import { Path2D, type Image, type SKRSContext2D } from '@napi-rs/canvas';
-import { boxHeight, boxRing, boxCenter, type Box, type Point, type Region } from '@pressleaf/core';
+import type { Image, SKRSContext2D } from '@napi-rs/canvas';
+import { boxCenter, boxHeight, ORIGIN, type Box, type Point } from '@pressleaf/core';
 import type { BatikPainter } from '@pressleaf/library';
 import { boxAround, pointAlong, type Polyline } from '@pressleaf/pattern/layout';
 import { COLORS } from './look';
 import { mix } from './motion';
-
-/** A box, rings, or SVG path data. */
-export type Shape = Box | Region | string;
+import { lineData, pathOf, rounded, type Shape } from './shapes';
 
 export interface View extends Point {
   /** The inches that fit the picture's height. */
@@ -34,15 +32,7 @@ export interface Supplies {
   readonly pages: readonly Image[];
 }
 
-export const ORIGIN = { x: 0, y: 0 };
 const TABLE = boxAround(ORIGIN, 96, 96);
-
-const lineData = (line: Polyline): string => line.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x} ${y}`).join('');
-
-function pathOf(shape: Shape): Path2D {
-  if (typeof shape === 'string') return new Path2D(shape);
-  return new Path2D(('left' in shape ? [boxRing(shape)] : shape).map(ring => `${lineData(ring)}Z`).join(''));
-}
 
 /** A cutting table seen from above. Everything on it is drawn in inches. */
 export class Stage {
@@ -146,13 +136,4 @@ export class Stage {
       this.write(text, ORIGIN, 28, color);
     });
   }
-}
-
-export function rounded({ left, top, right, bottom }: Box, radius: number): string {
-  const arc = `A${radius} ${radius} 0 0 1`;
-  return (
-    `M${left + radius} ${top}H${right - radius}${arc} ${right} ${top + radius}V${bottom - radius}` +
-    `${arc} ${right - radius} ${bottom}H${left + radius}${arc} ${left} ${bottom - radius}V${top + radius}` +
-    `${arc} ${left + radius} ${top}Z`
-  );
 }
