@@ -29,6 +29,8 @@ const esmOnly = [
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest leaves a core free, which on two cores means one file at a time.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
