@@ -10,7 +10,7 @@ export { readConfig, type Config, type Settings } from './shared/config';
 export { Database } from './shared/database/database';
 export { found } from './shared/errors';
 export { closeOnSignal, exitWithError } from './shared/exit';
-export { parseInput } from './shared/http/schemas';
+export { parseInput } from './shared/http/input';
 export type { Mail, Mailer } from './shared/mailer';
 export type { Renderer } from './shared/rendering/renderer';
 export { systemClock } from './shared/time';

@@ -40,7 +40,7 @@ function setUpHttp(app: NestExpressApplication, { config }: Services, handlers: 
   app.use(compression({ threshold: '32kb' }));
   // A processor signs the exact bytes that it posts.
   app.useBodyParser('raw', { type: (request: IncomingMessage) => request.url?.split('?')[0] === PAYMENT_RESULT_PATH });
-  app.useBodyParser('json', { limit: `${BODY_LIMIT_MB}mb` });
+  app.useBodyParser('raw', { type: 'application/json', limit: `${BODY_LIMIT_MB}mb` });
   app.useGlobalFilters(new ErrorFilter(handlers));
   serveOpenApi(app);
 }
@@ -50,7 +50,7 @@ export async function startServer(
   services: Services,
   prepare?: (app: NestExpressApplication) => void | Promise<void>,
 ): Promise<RunningServer> {
-  const { config, renderer } = services;
+  const { config, renderer, saveChecker } = services;
   const storage = await openStorage(config.DATA_DIR);
   const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
   const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
@@ -60,7 +60,7 @@ export async function startServer(
 
   async function close(): Promise<void> {
     await stopListening(app, handlers);
-    await Promise.all([queue.stop(), renderer.close()]);
+    await Promise.all([queue.stop(), renderer.close(), saveChecker.close()]);
     await storage.database.close();
   }
 

@@ -1,4 +1,6 @@
 import type { Provider } from '@nestjs/common';
+import { workerSaveChecker } from './modules/designs/application/worker-save-checker';
+import { SaveChecker } from './modules/designs/domain/checked-save';
 import { CardProcessor } from './modules/kits/domain/card-processor';
 import { ReceiptVerifier, signedReceipts } from './modules/store/domain/receipt-verifier';
 import { CONFIG, type Config } from './shared/config';
@@ -16,6 +18,7 @@ export interface Services {
   /** With none, kits are priced but cannot be ordered. */
   readonly cardProcessor: CardProcessor | null;
   readonly renderer: Renderer;
+  readonly saveChecker: SaveChecker;
 }
 
 export const productionServices = (config: Config): Services => ({
@@ -25,6 +28,7 @@ export const productionServices = (config: Config): Services => ({
   receipts: signedReceipts(config.RECEIPT_PUBLIC_KEY),
   cardProcessor: null,
   renderer: workerRenderer(config),
+  saveChecker: workerSaveChecker(),
 });
 
 export const serviceProviders = (services: Services): Provider[] => [
@@ -34,4 +38,5 @@ export const serviceProviders = (services: Services): Provider[] => [
   { provide: ReceiptVerifier, useValue: services.receipts },
   { provide: CardProcessor, useValue: services.cardProcessor },
   { provide: Renderer, useValue: services.renderer },
+  { provide: SaveChecker, useValue: services.saveChecker },
 ];

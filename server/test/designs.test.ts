@@ -98,6 +98,14 @@ test('the largest legal design is saved whole, and one piece more is refused by 
   expect(body.message).toContain('4,000 pieces');
 });
 
+test('a save that a worker thread checks has the same content as one checked on the spot', async () => {
+  const design = aDesign({ name: 'Lagune à l’aube 🌅' });
+  const padded = JSON.stringify({ baseVersion: 0, design }) + ' '.repeat(100_000);
+  await quilter.put(`/designs/${design.id}`).type('json').send(padded).expect(200);
+  expect(await versionFrom(save(quilter, design))).toBe(1);
+  expect((await quilter.get(`/designs/${design.id}`)).body.design).toEqual(design);
+});
+
 test('a million malformed shapes are refused without being looked at', async () => {
   const { body } = await save(quilter, aDesign({ ownMotifs: Array(1_000_000).fill({}) })).expect(413);
   expect(body.message).toContain('4,000 pieces');

@@ -90,3 +90,12 @@ describe('stopping while a picture is drawn', () => {
     expect(logged).toEqual(['Stopping cut off 1 request']);
   });
 });
+
+test('a save whose worker cannot start is answered and logged', async () => {
+  await server.restart({ workerOptions: ['-r', './no-such-module'] });
+  const quilter = await server.signIn();
+  const large = { ...aDesign(), padding: ' '.repeat(100_000) };
+  await Promise.all([1, 2, 3].map(() => save(quilter, large).expect(500)));
+  await save(quilter, large).expect(500);
+  expect(logged).toContain('A request failed');
+});

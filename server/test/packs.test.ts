@@ -5,9 +5,9 @@ import sharp from 'sharp';
 import { DAY_MS } from '../src/shared/time';
 import { aMotif, importFabrics, publishPack } from './support/artwork';
 import { aDesign, generate, placementsOf, uploaded } from './support/journeys';
-import { useTestServer } from './support/testServer';
+import { RUN_TYPESCRIPT, useTestServer } from './support/testServer';
 
-const server = useTestServer({ workerOptions: ['-r', '@swc-node/register'] });
+const server = useTestServer({ workerOptions: RUN_TYPESCRIPT });
 const TODAY = '2028-05-10';
 
 /** What a device learns when it next asks. */

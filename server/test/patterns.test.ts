@@ -146,8 +146,11 @@ test('a job cut off by a restart resumes', async () => {
   expect(await gemsOf(again)).toBe(4);
 });
 
-test('a worker that cannot start fails its pattern at no cost, and the server stays up', async () => {
-  await server.restart({ workerOptions: ['-r', './no-such-module'], settings: { PATTERN_TIMEOUT_SEC: '1' } });
+test.each([
+  ['cannot start', { workerOptions: ['-r', './no-such-module'] }],
+  ['hangs', { workerOptions: ['-r', join(__dirname, 'support/hang.js')], settings: { PATTERN_TIMEOUT_SEC: '1' } }],
+])('a worker that %s fails its pattern at no cost, and the server stays up', async (_, options) => {
+  await server.restart(options);
   const quilter = await server.customer('gems-1');
   expect((await generate(quilter, await uploaded(quilter))).status).toBe('failed');
   expect(await quote(quilter, {})).toMatchObject({ canGenerate: true, gemBalance: 1 });

@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@pressleaf/core/api';
+import type { ApiErrorBody, ErrorCode } from '@pressleaf/core/api';
 
 /** The one exception that requests end in. Its message is shown to the quilter. */
 export class ApiError extends Error {
@@ -8,6 +8,10 @@ export class ApiError extends Error {
     readonly field?: string,
   ) {
     super(message);
+  }
+
+  get body(): ApiErrorBody {
+    return { code: this.code, message: this.message, field: this.field };
   }
 }
 

@@ -6,8 +6,11 @@ import { sessionSchema } from '@pressleaf/core/api';
 import { agent } from 'supertest';
 import { productionServices, readConfig, startServer, type RunningServer, type Settings } from '../../src';
 import { runAdmin } from '../../src/admin/run-admin';
+import { workerSaveChecker } from '../../src/modules/designs/application/worker-save-checker';
 import { workerRenderer } from '../../src/shared/rendering/worker-renderer';
 import { BillingVendor, InstantRenderer, Outbox, RecordingProcessor, TestClock } from './doubles';
+
+export const RUN_TYPESCRIPT = ['-r', '@swc-node/register'];
 
 interface Options {
   settings?: Settings;
@@ -49,6 +52,7 @@ export class TestServer {
       mailer: this.outbox,
       cardProcessor: noCardProcessor ? null : this.processor,
       renderer: workerOptions ? workerRenderer(config, workerOptions) : this.renderer,
+      saveChecker: workerSaveChecker(workerOptions ?? RUN_TYPESCRIPT),
     });
   }
 

@@ -2,6 +2,7 @@ import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter 
 import { ERROR_STATUS, type ApiErrorBody } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { ApiError, codeOf, stackOf } from '../errors';
+import { UNREADABLE_REQUEST } from './input';
 import type { RunningHandlers } from './running-handlers';
 
 /** Above the largest legal design, even when its JSON is indented. */
@@ -14,7 +15,7 @@ const FRAMEWORK_ERRORS: Record<number, ApiErrorBody> = {
   416: { code: 'bad_range', message: 'That range lies outside the file.' },
   429: { code: 'too_many_requests', message: 'Too many tries from this connection. Please try again in an hour.' },
 };
-const UNREADABLE: ApiErrorBody = { code: 'bad_request', message: 'The request could not be read.' };
+const UNREADABLE: ApiErrorBody = { code: 'bad_request', message: UNREADABLE_REQUEST };
 const FAULT: ApiErrorBody = {
   code: 'server_error',
   message: 'Our server could not finish that. Please try again in a few minutes.',
@@ -28,7 +29,7 @@ function frameworkStatus(error: unknown): number | undefined {
 }
 
 function bodyFor(error: unknown): ApiErrorBody {
-  if (error instanceof ApiError) return { code: error.code, message: error.message, field: error.field };
+  if (error instanceof ApiError) return error.body;
   const status = frameworkStatus(error) ?? 500;
   return FRAMEWORK_ERRORS[status] ?? (status < 500 ? UNREADABLE : FAULT);
 }

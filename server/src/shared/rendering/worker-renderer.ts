@@ -1,31 +1,23 @@
 import { MessageChannel } from 'node:worker_threads';
-import { Logger } from '@nestjs/common';
 import { LimitError } from '@pressleaf/core';
-import { Piscina } from 'piscina';
 import type { Config } from '../config';
-import { stackOf } from '../errors';
 import { DataPaths } from '../files/data-paths';
-import { MINUTE_MS } from '../time';
+import { openPool } from '../worker-pool';
 import type { Renderer } from './renderer';
 import type { PatternResult, PatternTask, PictureTask } from './worker';
 
-const logger = new Logger('Workers');
-
-/** `execArgv` is the workers' Node options, which are otherwise this process's own. */
 export function workerRenderer(config: Config, execArgv?: string[]): Renderer {
   const catalogDir = new DataPaths(config.DATA_DIR).catalog;
+  const worker = { filename: require.resolve('./worker'), execArgv };
   const timeLimit = (): AbortSignal => AbortSignal.timeout(config.PATTERN_TIMEOUT_SEC * 1000);
 
-  function openPool<Task, Result>(name: string, maxThreads: number): Piscina<Task, Result> {
-    const filename = require.resolve('./worker');
-    const idleTimeout = 10 * MINUTE_MS;
-    const pool = new Piscina<Task, Result>({ filename, name, execArgv, minThreads: 0, maxThreads, idleTimeout });
-    return pool.on('error', error => logger.error(`A ${name} worker stopped`, stackOf(error)));
-  }
-
   // Two pools, so that a long pattern never holds up the gallery's pictures.
-  const patterns = openPool<PatternTask, PatternResult>('pattern', config.PATTERN_WORKERS);
-  const pictures = openPool<PictureTask, Uint8Array>('picture', 1);
+  const patterns = openPool<PatternTask, PatternResult>({
+    ...worker,
+    name: 'pattern',
+    maxThreads: config.PATTERN_WORKERS,
+  });
+  const pictures = openPool<PictureTask, Uint8Array>({ ...worker, name: 'picture', maxThreads: 1 });
 
   return {
     pattern: async (job, onProgress) => {

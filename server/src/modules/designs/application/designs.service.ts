@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Design } from '@pressleaf/core';
-import type { DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { MoreThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
-import { digest } from '../../../shared/digest';
 import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { UsersService } from '../../users/application/users.service';
+import type { CheckedSave } from '../domain/checked-save';
 import { DesignRow } from '../domain/design.entity';
 import { DesignVersionRow } from '../domain/history.entities';
 import { decideSave } from '../domain/save-rule';
@@ -17,7 +17,8 @@ export const versionConflict = (): ApiError =>
 // Plain SQL, as this is the commonest write: TypeORM puts numbers in the text, and so compiles it anew every time.
 const FIND = 'SELECT id, ownerId, version, deleted, contentHash, updatedAt FROM designs WHERE id = ?';
 const STORE = `
-  INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document) VALUES (?, ?, ?, 0, ?, ?, ?)
+  INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document)
+  VALUES (?, ?, ?, 0, ?, ?, CAST(? AS TEXT))
   ON CONFLICT DO UPDATE SET (version, deleted, contentHash, updatedAt, document)
     = (excluded.version, 0, excluded.contentHash, excluded.updatedAt, excluded.document)`;
 const NOTE_VERSION = 'INSERT INTO design_versions (designId, contentHash, version, updatedAt) VALUES (?, ?, ?, ?)';
@@ -61,11 +62,7 @@ export class DesignsService {
     });
   }
 
-  save(ownerId: string, { baseVersion, design, matchEarlier }: DesignSave): Promise<DesignVersion> {
-    const { id } = design;
-    // Parsing put the fields in one order and filled in the defaults, so equal designs give equal text.
-    const document = JSON.stringify(design);
-    const contentHash = digest(document);
+  save(ownerId: string, { id, baseVersion, matchEarlier, document, contentHash }: CheckedSave): Promise<DesignVersion> {
     return this.database.write(async tx => {
       const [row] = await tx.query<(Omit<DesignRow, 'deleted'> & { deleted: 0 | 1 })[]>(FIND, [id]);
       const stored = row ? { ...row, deleted: row.deleted === 1 } : null;

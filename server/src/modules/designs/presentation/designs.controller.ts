@@ -6,17 +6,19 @@ import {
   designVersionSchema,
   storedDesignSchema,
 } from '@pressleaf/core/api';
-import type { DesignDeletion, DesignList, DesignSave, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { DesignDeletion, DesignList, DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { ApiError } from '../../../shared/errors';
 import { UserId } from '../../../shared/http/access';
-import { BodyOf, QueryOf, Returns } from '../../../shared/http/schemas';
+import { BodyBytes, QueryOf, Returns, Takes } from '../../../shared/http/schemas';
 import { DesignsService } from '../application/designs.service';
 import { HistoryGaps } from '../application/history-gaps';
+import { SaveChecker } from '../domain/checked-save';
 
 @Controller('designs')
 export class DesignsController {
   constructor(
     private readonly designs: DesignsService,
+    private readonly checker: SaveChecker,
     private readonly gaps: HistoryGaps,
   ) {}
 
@@ -43,13 +45,11 @@ export class DesignsController {
   }
 
   @Put(':id')
+  @Takes(designSaveSchema)
   @Returns(designVersionSchema)
-  save(
-    @UserId() userId: string,
-    @Param('id') id: string,
-    @BodyOf(designSaveSchema) save: DesignSave,
-  ): Promise<DesignVersion> {
-    if (save.design.id !== id) throw new ApiError('invalid_input', 'The address names another design.', 'design.id');
+  async save(@UserId() userId: string, @Param('id') id: string, @BodyBytes() body: Buffer): Promise<DesignVersion> {
+    const save = await this.checker.check(body);
+    if (save.id !== id) throw new ApiError('invalid_input', 'The address names another design.', 'design.id');
     return this.designs.save(userId, save);
   }
 

@@ -1,4 +1,5 @@
-import { Controller, Get, Param, Post, Req } from '@nestjs/common';
+import type { IncomingHttpHeaders } from 'node:http';
+import { Controller, Get, Headers, Param, Post } from '@nestjs/common';
 import {
   kitChoiceSchema,
   kitOrderSchema,
@@ -8,9 +9,8 @@ import {
   pageQuerySchema,
 } from '@pressleaf/core/api';
 import type { KitChoice, KitOrder, KitQuote, NewKitOrder, Page, PageQuery } from '@pressleaf/core/api';
-import type { Request } from 'express';
 import { Open, UserId } from '../../../shared/http/access';
-import { BodyOf, QueryOf, Returns, ReturnsNothing } from '../../../shared/http/schemas';
+import { BodyBytes, BodyOf, QueryOf, Returns, ReturnsNothing } from '../../../shared/http/schemas';
 import { KitOrdersService } from '../application/kit-orders.service';
 import { PaymentsService } from '../application/payments.service';
 import { PAYMENT_RESULT_PATH } from '../domain/card-processor';
@@ -49,7 +49,7 @@ export class KitOrdersController {
   @Post(PAYMENT_RESULT_PATH)
   @Open()
   @ReturnsNothing()
-  paymentResult(@Req() { body, headers }: Request): Promise<void> {
-    return this.payments.takeResult(Buffer.isBuffer(body) ? body : Buffer.alloc(0), headers);
+  paymentResult(@BodyBytes() body: Buffer, @Headers() headers: IncomingHttpHeaders): Promise<void> {
+    return this.payments.takeResult(body, headers);
   }
 }
