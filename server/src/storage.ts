@@ -3,12 +3,12 @@ import { FirstRelease1799280000000 } from './migrations/1799280000000-first-rele
 import { DesignHistory1799360000000 } from './migrations/1799360000000-design-history';
 import { EveryVersion1799370000000 } from './migrations/1799370000000-every-version';
 import { DeletedAccounts1799371000000 } from './migrations/1799371000000-deleted-accounts';
+import { NoHistoryGaps1799372000000 } from './migrations/1799372000000-no-history-gaps';
 import { DeletedAccountRow } from './modules/account/domain/deleted-account.entity';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
 import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
-import { DesignRow } from './modules/designs/domain/design.entity';
-import { DesignVersionRow, HistoryGapRow } from './modules/designs/domain/history.entities';
+import { DesignRow, DesignVersionRow } from './modules/designs/domain/design.entities';
 import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
 import { FavoriteRow, GalleryItemRow, GallerySnapshotRow } from './modules/gallery/domain/gallery.entities';
 import { KitOrderRow } from './modules/kits/domain/kit-order.entity';
@@ -31,7 +31,6 @@ export const ENTITIES = [
   FeedbackRow,
   GalleryItemRow,
   GallerySnapshotRow,
-  HistoryGapRow,
   KitOrderRow,
   MotifRow,
   PackRow,
@@ -47,6 +46,7 @@ const MIGRATIONS = [
   DesignHistory1799360000000,
   EveryVersion1799370000000,
   DeletedAccounts1799371000000,
+  NoHistoryGaps1799372000000,
 ];
 
 export interface Storage {

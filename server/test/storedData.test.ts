@@ -32,8 +32,6 @@ describe('a server with data of every kind', () => {
 
     await restored.admin('restore', backup);
     await restored.start();
-    const gaps = [{ after: expect.any(String), before: expect.any(String) }];
-    Object.assign(readings.find(({ path }) => path === '/designs').reply, { gaps });
     expect(await takeReadings(restored, readings)).toEqual(readings);
   });
 
@@ -56,7 +54,7 @@ describe('a server with data of every kind', () => {
         const { tableName, columns } = tx.getRepository(entity).metadata;
         const actual = await tx.query<{ name: string }[]>(`PRAGMA table_info(${tableName})`);
         expect(columns.map(column => column.databaseName).sort()).toEqual(actual.map(column => column.name).sort());
-        expect([tableName, await tx.exists(entity)]).toEqual([tableName, tableName !== 'history_gaps']);
+        expect([tableName, await tx.exists(entity)]).toEqual([tableName, true]);
       }
     });
     await database.close();

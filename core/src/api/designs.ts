@@ -36,11 +36,7 @@ export const designVersionSchema = z.object({
 });
 export type DesignVersion = z.infer<typeof designVersionSchema>;
 
-/** The server was restored from a backup, and has forgotten the versions and accounts made between these times. */
-export const historyGapSchema = z.object({ after: timeSchema, before: timeSchema });
-export type HistoryGap = z.infer<typeof historyGapSchema>;
-
-export const designListSchema = z.object({ items: z.array(designVersionSchema), gaps: z.array(historyGapSchema) });
+export const designListSchema = z.object({ items: z.array(designVersionSchema) });
 export type DesignList = z.infer<typeof designListSchema>;
 
 export const storedDesignSchema = designVersionSchema.extend({ design: designSchema });

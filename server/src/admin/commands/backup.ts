@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { copyFile, cp, mkdir, readdir, rename } from 'node:fs/promises';
 import { PARTIAL_SUFFIX, userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
-import { openHistoryGap } from '../../modules/designs/application/history-gaps';
 import { isWholeDatabase } from '../../shared/database/database';
 import { OperatorError } from '../../shared/errors';
 import { DataPaths, KEPT_FOLDERS } from '../../shared/files/data-paths';
@@ -46,7 +45,6 @@ async function restore(office: Office, folder: string): Promise<void> {
     await copyFile(backup.database, file);
     if (!isWholeDatabase(file)) throw new OperatorError(`The database in ${folder} is damaged. Use another backup.`);
   });
-  await openHistoryGap((await office.storage()).database);
   office.print(`Restored into ${office.dataDir}. Start the server with that DATA_DIR.`);
 }
 

@@ -7,8 +7,7 @@ import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { UsersService } from '../../users/application/users.service';
 import type { CheckedSave } from '../domain/checked-save';
-import { DesignRow } from '../domain/design.entity';
-import { DesignVersionRow } from '../domain/history.entities';
+import { DesignRow, DesignVersionRow } from '../domain/design.entities';
 import { decideSave } from '../domain/save-rule';
 
 export const versionConflict = (): ApiError =>

@@ -1,4 +1,4 @@
-import type { DesignRow } from './design.entity';
+import type { DesignRow } from './design.entities';
 
 export type SaveOutcome = { action: 'store' | 'confirm'; version: number } | { action: 'conflict' };
 

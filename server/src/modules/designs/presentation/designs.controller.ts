@@ -11,7 +11,6 @@ import { ApiError } from '../../../shared/errors';
 import { UserId } from '../../../shared/http/access';
 import { BodyBytes, QueryOf, Returns, Takes } from '../../../shared/http/schemas';
 import { DesignsService } from '../application/designs.service';
-import { HistoryGaps } from '../application/history-gaps';
 import { SaveChecker } from '../domain/checked-save';
 
 @Controller('designs')
@@ -19,13 +18,12 @@ export class DesignsController {
   constructor(
     private readonly designs: DesignsService,
     private readonly checker: SaveChecker,
-    private readonly gaps: HistoryGaps,
   ) {}
 
   @Get()
   @Returns(designListSchema)
   async list(@UserId() userId: string): Promise<DesignList> {
-    return { items: await this.designs.list(userId), gaps: this.gaps.all };
+    return { items: await this.designs.list(userId) };
   }
 
   @Get(':id')

@@ -13,3 +13,12 @@ export class DesignRow {
   /** The design's JSON. */
   @Column('text', { nullable: true, select: false }) document?: string | null;
 }
+
+/** One for each save that was stored. */
+@Entity('design_versions')
+export class DesignVersionRow {
+  @PrimaryColumn('text') designId!: string;
+  @PrimaryColumn('integer') version!: number;
+  @Column('text') contentHash!: string;
+  @Column('integer') updatedAt!: number;
+}
