@@ -12,6 +12,7 @@ import { serviceProviders, type Services } from './services';
 import { BODY_LIMIT_MB, ErrorFilter } from './shared/http/error.filter';
 import { HttpAdapter } from './shared/http/http-adapter';
 import { listen, stopListening } from './shared/http/listening';
+import { noStore } from './shared/http/no-store';
 import { serveOpenApi } from './shared/http/open-api';
 import { requestLog } from './shared/http/request-log';
 import { RunningHandlers } from './shared/http/running-handlers';
@@ -28,7 +29,9 @@ const jsonLogger = (from: LogLevel): ConsoleLogger => new ConsoleLogger({ json: 
 
 function setUpHttp(app: NestExpressApplication, { config }: Services, handlers: RunningHandlers): void {
   app.set('trust proxy', config.TRUSTED_PROXIES);
-  app.use(requestLog);
+  // A reply that nobody stores needs no hash to revalidate it by.
+  app.disable('etag');
+  app.use(requestLog, noStore);
   // Pictures are shown on other sites, and HTTPS is the proxy's job.
   app.use(
     helmet({

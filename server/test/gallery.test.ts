@@ -43,6 +43,34 @@ describe('the gallery', () => {
     expect((await other.get(`/gallery/${middle}`)).body.isFavorite).toBe(true);
   });
 
+  test('an item has every field exactly, in the feed and alone, whatever its title holds', async () => {
+    for (const name of ['{"a":[1]}', 'null', 'A "b" \\ c\n\u0000\u2028é 🧵']) {
+      const before = server.clock.now();
+      const { id } = await publish(author, moderator, aDesign({ name, blockWidthIn: 20.125 }));
+      const { body } = await author.get('/gallery?limit=1').expect('Content-Type', 'application/json; charset=utf-8');
+      const [{ publishedAt, ...item }] = body.items;
+      expect(item).toEqual({
+        id,
+        title: name,
+        authorHandle: author.user.handle,
+        byPublisher: false,
+        widthIn: 20.125,
+        heightIn: 20,
+        pieceCount: 1,
+        fabricCount: 1,
+        favoriteCount: 0,
+        isFavorite: false,
+        thumbnailUrl: `/gallery/${id}/thumbnail`,
+        pictureUrl: `/gallery/${id}/picture`,
+        designSnapshotUrl: `/gallery/${id}/design`,
+        shareUrl: `https://api.pressleaf.example/quilts/${id}`,
+      });
+      expect(publishedAt).toBe(new Date(publishedAt).toISOString());
+      expect([before < Date.parse(publishedAt), Date.parse(publishedAt) < server.clock.now()]).toEqual([true, true]);
+      await server.guest.get(`/gallery/${id}`).expect(200, body.items[0]);
+    }
+  });
+
   test('a pattern costs one gem, once, and its author nothing; later edits do not reach it', async () => {
     const [seller, buyer] = [await server.customer(), await server.customer()];
     const design = aDesign();

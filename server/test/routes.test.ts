@@ -9,6 +9,9 @@ const signedIn = (status = 200) => [401, status, status, status];
 const owned = (status = 200) => [401, 404, 404, status];
 const moderated = (status = 200) => [401, 403, status, 403];
 
+/** No cache may keep any other reply. */
+const PUBLIC_FILE = /^GET \/(gallery|motifs|fabrics|videos)\/\{id\}\/(thumbnail|picture|swatch|stream|poster)$/;
+
 type Step = [route: string, statuses: number[], input?: { id?: string; body?: object; query?: object }];
 
 function stepsFor({ design, item, pattern, submission, comment, order, motif, fabric, video }: Everything): Step[] {
@@ -124,7 +127,10 @@ test('every route answers a guest, another quilter, a moderator and the owner as
     const [method, path] = route.replace('{id}', id).replace('{version}', '1').split(' ');
     const statuses = [];
     for (const caller of [server.guest, ...accounts]) {
-      statuses.push((await caller[method.toLowerCase()](path).query(query).send(body)).status);
+      const { status, headers } = await caller[method.toLowerCase()](path).query(query).send(body);
+      const caching = PUBLIC_FILE.test(route) ? 'public, max-age=86400' : 'no-store';
+      expect([route, headers['cache-control']]).toEqual([route, caching]);
+      statuses.push(status);
     }
     expect([route, statuses]).toEqual([route, expected]);
     if (path === '/auth/signout') accounts = await Promise.all(accounts.map(({ user }) => server.signIn(user.email)));

@@ -60,8 +60,10 @@ describe('videos', () => {
     const before = await videos();
     await expect(addVideo(server, 'Binding', Buffer.from('plain text'))).rejects.toThrow('is not an MP4');
     await addVideo(server, 'Binding');
+    const [replaced] = (await videos()).slice(before.length);
     await addVideo(server, 'Binding', Buffer.concat([MP4_BYTES, MP4_BYTES]));
     const [added] = (await videos()).slice(before.length);
+    expect([added.streamUrl === replaced.streamUrl, added.posterUrl === replaced.posterUrl]).toEqual([false, false]);
     await server.guest.get(added.streamUrl).expect('Content-Length', String(2 * MP4_BYTES.length));
     await server.admin('videos', 'remove', added.id);
     expect(await videos()).toEqual(before);

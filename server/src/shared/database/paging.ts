@@ -5,7 +5,7 @@ import { ApiError } from '../errors';
 import type { Tx } from './database';
 
 /** The values that a row is sorted by. The last is its id, so that no two rows tie. */
-type SortKey = (number | string)[];
+export type SortKey = (number | string)[];
 
 const sortKeySchema = z.array(z.union([z.number(), z.string()]));
 

@@ -1,59 +1,73 @@
 // The busiest queries, as plain SQL: each walks one index from its cursor, so a deep page costs what the first does.
-import type { GalleryFilter, GalleryQuery, Page, QuiltFacts } from '@pressleaf/core/api';
+// SQLite writes the JSON too, which is quicker than making objects of the rows and then text of the objects.
+import type { GalleryFilter, GalleryItem, GalleryQuery } from '@pressleaf/core/api';
 import type { Tx } from '../../../shared/database/database';
-import { readCursor, toPage } from '../../../shared/database/paging';
+import { readCursor, toPage, type SortKey } from '../../../shared/database/paging';
+import { ANONYMOUS_HANDLE, PUBLISHER_HANDLE } from '../../users/domain/handles';
 
-export interface FeedRow extends QuiltFacts {
-  id: string;
-  title: string;
-  byPublisher: 0 | 1;
-  handle: string | null;
-  favoriteCount: number;
-  publishedAt: number;
-  /** When the viewer made it a favorite. */
-  favoritedAt: number | null;
+export interface FeedContext {
+  readonly publicUrl: string;
+  /** Null for a guest. */
+  readonly viewerId: string | null;
 }
 
-const SELECT = `
-  SELECT item.id, title, byPublisher, handle, widthIn, heightIn, pieceCount, fabricCount, favoriteCount, publishedAt,
-    favorite.createdAt AS favoritedAt
+const asBoolean = (condition: string): string => `iif(${condition}, json('true'), json('false'))`;
+const urlOf = (file: string): string => `concat('/gallery/', item.id, '/${file}')`;
+
+const FIELDS: Record<keyof GalleryItem, string> = {
+  id: 'item.id',
+  title: 'title',
+  authorHandle: `iif(byPublisher, '${PUBLISHER_HANDLE}', coalesce(handle, '${ANONYMOUS_HANDLE}'))`,
+  byPublisher: asBoolean('byPublisher'),
+  widthIn: 'widthIn',
+  heightIn: 'heightIn',
+  pieceCount: 'pieceCount',
+  fabricCount: 'fabricCount',
+  favoriteCount: 'favoriteCount',
+  isFavorite: asBoolean('favorite.userId IS NOT NULL'),
+  thumbnailUrl: urlOf('thumbnail'),
+  pictureUrl: urlOf('picture'),
+  designSnapshotUrl: urlOf('design'),
+  shareUrl: `concat(?, '/quilts/', item.id)`,
+  publishedAt: `replace(datetime(publishedAt / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z'`,
+};
+
+const ITEM = `json_object(${Object.entries(FIELDS)
+  .map(([name, value]) => `'${name}', ${value}`)
+  .join()}) AS json`;
+
+const FROM = `
   FROM gallery_items item
   LEFT JOIN favorites favorite ON favorite.galleryId = item.id AND favorite.userId = ?
   LEFT JOIN users author ON author.id = item.authorId`;
 
-interface Feed {
-  readonly where: string;
-  readonly sortBy: string[];
-  readonly keyOf: (row: FeedRow) => (number | string)[];
-}
-
-const NEWEST: Feed = { where: 'TRUE', sortBy: ['publishedAt', 'item.id'], keyOf: row => [row.publishedAt, row.id] };
-
-const FEEDS: Record<GalleryFilter, Feed> = {
-  newest: NEWEST,
-  publisher: { ...NEWEST, where: 'byPublisher = 1' },
-  popular: {
-    where: 'TRUE',
-    sortBy: ['favoriteCount', 'publishedAt', 'item.id'],
-    keyOf: row => [row.favoriteCount, row.publishedAt, row.id],
-  },
-  favorites: {
-    where: 'favorite.createdAt > 0',
-    sortBy: ['favorite.createdAt', 'favorite.galleryId'],
-    keyOf: row => [row.favoritedAt ?? 0, row.id],
-  },
+const FEEDS: Record<GalleryFilter, { where: string; sortBy: string[] }> = {
+  newest: { where: 'TRUE', sortBy: ['publishedAt', 'item.id'] },
+  publisher: { where: 'byPublisher = 1', sortBy: ['publishedAt', 'item.id'] },
+  popular: { where: 'TRUE', sortBy: ['favoriteCount', 'publishedAt', 'item.id'] },
+  favorites: { where: 'favorite.createdAt > 0', sortBy: ['favorite.createdAt', 'favorite.galleryId'] },
 };
 
-export async function feedPage(tx: Tx, viewerId: string | null, query: GalleryQuery): Promise<Page<FeedRow>> {
-  const { where, sortBy, keyOf } = FEEDS[query.filter];
+/** The JSON of a `Page<GalleryItem>`. */
+export async function feedJson(tx: Tx, { publicUrl, viewerId }: FeedContext, query: GalleryQuery): Promise<string> {
+  const { where, sortBy } = FEEDS[query.filter];
   const after = query.cursor ? readCursor(query.cursor, sortBy.length) : [];
   const beyond = query.cursor ? `AND (${sortBy.join()}) < (${after.map(() => '?').join()})` : '';
   const order = sortBy.map(column => `${column} DESC`).join();
-  const sql = `${SELECT} WHERE ${where} ${beyond} ORDER BY ${order} LIMIT ${query.limit + 1}`;
-  return toPage(await tx.query<FeedRow[]>(sql, [viewerId, ...after]), query.limit, keyOf);
+  const rows = await tx.query<{ json: string; sortKey: string }[]>(
+    `SELECT ${ITEM}, json_array(${sortBy.join()}) AS sortKey ${FROM}
+     WHERE ${where} ${beyond} ORDER BY ${order} LIMIT ${query.limit + 1}`,
+    [publicUrl, viewerId, ...after],
+  );
+  const { items, nextCursor } = toPage(rows, query.limit, row => JSON.parse(row.sortKey) as SortKey);
+  return `{"items":[${items.map(row => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
-export async function feedRow(tx: Tx, viewerId: string | null, id: string): Promise<FeedRow | undefined> {
-  const [row] = await tx.query<FeedRow[]>(`${SELECT} WHERE item.id = ?`, [viewerId, id]);
-  return row;
+export async function findItem(tx: Tx, { publicUrl, viewerId }: FeedContext, id: string): Promise<GalleryItem | null> {
+  const [row] = await tx.query<{ json: string }[]>(`SELECT ${ITEM} ${FROM} WHERE item.id = ?`, [
+    publicUrl,
+    viewerId,
+    id,
+  ]);
+  return row ? (JSON.parse(row.json) as GalleryItem) : null;
 }

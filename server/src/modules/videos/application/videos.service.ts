@@ -26,14 +26,11 @@ export class VideosService {
   ) {}
 
   async list(): Promise<VideoList> {
-    const items = (await this.all()).map(({ id, title, summary, durationSec }) => ({
-      id,
-      title,
-      summary,
-      durationSec,
-      streamUrl: `/videos/${id}/stream`,
-      posterUrl: `/videos/${id}/poster`,
-    }));
+    const items = (await this.all()).map(({ id, title, summary, durationSec, createdAt }) => {
+      // A replacement gets new addresses, so that no cache goes on showing the old video.
+      const urlOf = (file: string): string => `/videos/${id}/${file}${createdAt ? `?v=${createdAt}` : ''}`;
+      return { id, title, summary, durationSec, streamUrl: urlOf('stream'), posterUrl: urlOf('poster') };
+    });
     return { items };
   }
 

@@ -15,4 +15,6 @@ export type VideoDetails = Omit<VideoRow, 'createdAt'>;
 export interface VideoOnDisk extends VideoDetails {
   readonly file: string;
   readonly poster: string;
+  /** Undefined for a tutorial that ships with the server. */
+  readonly createdAt?: number;
 }
