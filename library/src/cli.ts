@@ -1,6 +1,6 @@
 import { InvalidArgumentError, program } from 'commander';
 import { failCommand, userPath } from './commandLine';
-import type { ImportOptions } from './commands/import';
+import type { ImportOptions } from './commands/importJobs';
 import { sheet } from './commands/sheet';
 import { reviewSources } from './commands/verdicts';
 

@@ -1,14 +1,17 @@
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { readMotifs } from '../src';
-import { LIBRARY_DIR } from '../src/folders';
+import { jobsFrom } from '../src/commands/importJobs';
+import { LIBRARY_DIR, PACKS_DIR } from '../src/folders';
 import { range } from '../src/kit';
 import { scratchFolder } from './support/scratch';
 
 const svg = (body: string) => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${body}</svg>`;
 const MOON = svg('<circle id="moon" cx="50" cy="50" r="40" fill="#FC0"/>');
+const HEAD = MOON.replace('moon', 'tête');
 
 function inFolder(files: Record<string, string | Buffer> = {}) {
   const dir = scratchFolder();
@@ -49,15 +52,21 @@ test('import converts every file of a folder that it can, and names each that it
         .join(''),
     ),
     'huge.svg': svg(' '.repeat(5 * 1024 * 1024)),
-    'wide.svg': Buffer.from(`\uFEFF${MOON}`, 'utf16le'),
+    'huge-zipped.svgz': gzipSync(svg(' '.repeat(5 * 1024 * 1024))),
+    'head-latin.svg': Buffer.from(`<?xml version="1.0" encoding="iso-8859-1"?>${HEAD}`, 'latin1'),
+    'head-wide.svg': Buffer.from(`\uFEFF<?xml version="1.0" encoding="UTF-16"?>${HEAD}`, 'utf16le'),
+    'head-zipped.svgz': gzipSync(HEAD),
   };
   const { run, out } = inFolder(files);
   const { status, stdout, stderr } = run('import', '.', 'gone.svg', '--size', '12', '--out', 'out');
   expect(status).toBe(1);
-  expect(stderr).toMatch(/huge\.svg .*5 MB[^]*wide\.svg .*UTF-8[^]*gone\.svg .*no such file/);
+  expect(stderr).toMatch(/huge-zipped\.svgz .*5 MB[^]*huge\.svg .*5 MB[^]*gone\.svg .*no such file/);
   expect(stdout).toContain('Cannot be published yet: 45 pieces; the most is 40');
   expect(stdout).toContain('Fix before publishing: dots.svg\n');
-  expect(readMotifs(out)).toHaveLength(33);
+  const motifs = readMotifs(out);
+  expect(motifs).toHaveLength(36);
+  const heads = motifs.filter(({ id }) => id.startsWith('head'));
+  expect(heads.map(({ pieces }) => pieces[0]?.name)).toEqual(['tête', 'tête', 'tête']);
 });
 
 test.each([
@@ -71,6 +80,12 @@ test.each([
     stderr: expect.stringMatching(message),
   });
   expect(fs.existsSync(out)).toBe(false);
+});
+
+test('import will not write where the next build would delete it', () => {
+  expect(() => jobsFrom(['moon.svg'], { size: '8', out: path.join(PACKS_DIR, 'april') })).toThrow(
+    '--out must lie outside',
+  );
 });
 
 test('a blind sheet is paged, and gives its subjects away only in the key', () => {

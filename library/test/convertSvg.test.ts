@@ -71,6 +71,19 @@ test.each<[string, string, Region]>([
     svg(`<mask id="m"><g fill="#fff">${SQUARE}</g><path d="M25 25h50v50H25z"/></mask><g mask="url(#m)">${SQUARE}</g>`),
     frame,
   ],
+  [
+    'a mask that goes by shape',
+    svg(
+      `<mask id="m" style="mask-type:alpha"><g fill="#ddd">${BAR}</g><path d="M0 50h100v50H0z"/></mask><g mask="url(#m)">${DISC}</g>`,
+    ),
+    disc,
+  ],
+  [
+    'a reference in quotes',
+    svg(`<clipPath id="c">${DISC}</clipPath><g style="clip-path: url('#c')">${SQUARE}</g>`),
+    disc,
+  ],
+  ['a stretched page', svg(SQUARE, 'width="200" height="100" viewBox="0 0 100 100" preserveAspectRatio="none"'), bar],
   ['a drawing on a white artboard', svg(`<g fill="white">${SQUARE}</g><circle cx="30" cy="30" r="20"/>`), disc],
   ['a white square and nothing else', svg(`<g fill="white">${SQUARE}</g>`), square],
   [
@@ -116,6 +129,8 @@ test.each([
   ['id="Star"', 'star'],
   ['id="Star 1"', 'piece'],
   ['id="text2"', 'piece'],
+  ['id="Combined-Shape"', 'piece'],
+  [`data-name="${'leaf '.repeat(11)}bud 🌷"`, `${'leaf '.repeat(11)}bud`],
   ['id="uuid-4f2b6c1e-9a3d-4e57-b1c2-0d9e8f7a6b5c"', 'piece'],
   ['id="Layer_x0020_1"', 'piece'],
 ])('the layer <g %s> names its piece "%s"', (attributes, name) => {
@@ -144,6 +159,33 @@ describe('colors', () => {
       '<linearGradient id="g"><stop stop-color="#f00"/><stop offset="1" stop-color="#00f"/></linearGradient>';
     const { matches } = convert(svg(`${gradient}<g fill="url(#g)">${SQUARE}</g><g opacity=".5">${BAR}</g>`));
     expect([...matches.keys()]).toEqual(['#800080', '#400040']);
+  });
+
+  const colorsIn = (body: string) => [...convert(svg(body)).matches.keys()];
+
+  test.each([
+    ['fill="#808080" style="fill:#808080;fill:color(display-p3 0.502 0.502 0.502)"', '#808080'],
+    ['fill="var(--fill-0, #D92020)"', '#d92020'],
+    ['style="fill:#d92020 icc-color(FOGRA39, 0, 0.9, 0.9, 0)"', '#d92020'],
+    ['class="red"', '#ff0000'],
+  ])('<g %s> is %s', (attributes, color) => {
+    expect(colorsIn(`<style>.red{fill:hwb(0 0% 0%)}</style><g ${attributes}>${DISC}</g>`)).toEqual([color]);
+  });
+
+  test('a pattern is the mean of what shows of it', () => {
+    const tile = '<path fill="#f00" d="M0 0h10v10H0z"/><path d="M0 0h10v1H0z"/><path d="M0 5h10v1H0z"/>';
+    const stripes = `<pattern id="p" width="10" height="10" patternUnits="userSpaceOnUse">${tile}</pattern>`;
+    expect(colorsIn(`${stripes}<g fill="url(#p)">${DISC}</g>`)).toEqual(['#cc0000']);
+  });
+
+  test('each shape of a multiplied layer darkens the picture beneath', () => {
+    const shadows = `<g fill="#333">${BAR}</g><circle fill="#ccc" cx="50" cy="25" r="9"/>`;
+    const picture = `<g fill="#ff0">${SQUARE}</g><g style="mix-blend-mode:multiply">${shadows}</g>`;
+    expect(colorsIn(picture)).toEqual(['#ffff00', '#333300', '#cccc00']);
+  });
+
+  test("a screen's pure blue stays blue", () => {
+    expect(fabricsOf(svg(`<g fill="#00f">${DISC}</g>`)).map(fabric => fabric?.colorFamily)).toEqual(['Blue']);
   });
 
   test('a highlight keeps a lighter fabric than the shade around it', () => {
@@ -208,6 +250,18 @@ test('says what it left out and repaired', () => {
   expect(cuttabilityProblems(geometry)).toEqual([]);
 });
 
+test.each([
+  ['style="transform:rotate(45deg)"', 'ignored a CSS transform'],
+  ['style="--leaf:green"', 'ignored a CSS variable'],
+  ['vector-effect="non-scaling-stroke"', 'ignored a line width that does not scale'],
+  ['style="fill:context-stroke"', "ignored an arrowhead's color"],
+  ['style="mix-blend-mode:hue"', 'ignored the blend mode "hue"'],
+  ['data-name="T\uFFFDte"', 'could not read the name'],
+])('of <g %s> says that it %s', (attributes, note) => {
+  const { notes } = convert(svg(`<g id="leaf" style="text-transform:none"><g ${attributes}>${DISC}</g></g>`));
+  expect(notes).toEqual([expect.stringContaining(note)]);
+});
+
 test("a library motif's own SVG comes back with the same pieces", () => {
   const poppy = catalog.motif('poppy');
   if (!poppy) throw new Error('The poppy is missing');
@@ -220,6 +274,7 @@ const clones = [1, 2, 3, 4, 5, 6].map(level => `<g id="c${level}">${`<use href="
 
 test.each([
   ['live text', svg(`${BAR}<text y="20"><tspan>Hello</tspan></text>`), /live text.*Create Outlines/],
+  ['a text box', svg(`${BAR}<foreignObject width="50" height="9"><p>Hello</p></foreignObject>`), /live text/],
   [
     'a linked photo',
     svg(`${BAR}<image width="9" height="9" xlink:href="photo.png"/>`, 'fill="none" viewBox="0 0 99 99"'),

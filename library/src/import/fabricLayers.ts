@@ -1,8 +1,8 @@
 import { unite, type Fabric, type Region } from '@pressleaf/core';
 import { formatHex } from 'culori';
 import type { Layer } from '../kit/defineMotif';
+import type { Mark } from './MarkReader';
 import { matchFabrics } from './matchFabrics';
-import type { Mark } from './svgMarks';
 
 /** Fabric ids chosen by the publisher, by lowercase layer name or `#rrggbb`. */
 export type FabricChoices = ReadonlyMap<string, string>;

@@ -3,19 +3,16 @@ import path from 'node:path';
 import { motifSchema, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
 import { readChecked } from '../catalog/files';
-import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
-import { slugOf } from '../finish/pieceNames';
 import { cuttabilityProblems } from '../finish/rules';
 import { messageOf } from '../messageOf';
 import { writeWhole } from '../writeWhole';
 import { convertSvg, type Conversion } from './convertSvg';
 import type { FabricChoices } from './fabricLayers';
-import { ImportError } from './ImportError';
+import { motifIdOf, titleOf } from './fileNames';
 import { previewOf } from './preview';
+import { readSvgText } from './readSvgText';
 
-const MOST_BYTES = 5 * 1024 * 1024;
-const TITLE_LENGTH = 80;
 const DEFAULT_CATEGORY = 'More motifs';
 
 export interface ImportJob {
@@ -30,33 +27,6 @@ export interface ImportJob {
 export type ImportOutcome =
   | { readonly file: string; readonly refusal: string }
   | ({ readonly file: string; readonly motif: Motif; readonly problems: string[] } & Omit<Conversion, 'geometry'>);
-
-const stemOf = (file: string): string => path.parse(file).name.normalize();
-
-export function motifIdOf(file: string): string {
-  const slug = slugOf(stemOf(file));
-  // A name in another script leaves no slug, and pack.json is not a motif.
-  return slug === '' || slug === 'pack' ? `motif-${hashOf(stemOf(file))}` : slug;
-}
-
-const titleOf = (file: string): string =>
-  stemOf(file)
-    .replace(/[\s_-]+/g, ' ')
-    .replace(/(?<=^| )\p{Ll}/gu, letter => letter.toUpperCase())
-    .slice(0, TITLE_LENGTH);
-
-function readSvgText(file: string): string {
-  const stats = fs.statSync(file, { throwIfNoEntry: false });
-  if (!stats?.isFile()) throw new ImportError('There is no such file', 'Check its name and folder');
-  if (stats.size > MOST_BYTES)
-    throw new ImportError('It is over the 5 MB limit', 'Delete any photos in it and simplify its paths');
-  const bytes = fs.readFileSync(file);
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new ImportError('It is not UTF-8 text', 'Save it as uncompressed SVG, with the encoding set to UTF-8');
-  }
-}
 
 /** Writes <id>.json and its preview, <id>.png. A file that is refused writes nothing. */
 export async function importFile({
@@ -74,7 +44,7 @@ export async function importFile({
     const earlier = fs.existsSync(motifFile) ? readChecked(motifFile, motifSchema) : undefined;
     const motif: Motif = {
       id,
-      title: words.title ?? earlier?.title ?? titleOf(file),
+      title: words.title ?? earlier?.title ?? (titleOf(file) || id),
       category: words.category ?? earlier?.category ?? DEFAULT_CATEGORY,
       artistCredit: words.artistCredit ?? earlier?.artistCredit ?? '',
       // Publishing sets the license and the date, for the whole pack.

@@ -1,10 +1,13 @@
 import type { XmlElement } from './xml';
 
 const NAME_LENGTH = 60;
+const UNDECODED = '\uFFFD';
+/** A space, or half of an emoji. */
+const CUT_END = /[ \p{Surrogate}]+$/u;
 
 /** What drawing programs call the things that the artist did not name. */
 const AUTOMATIC =
-  /^(<.*>|(uuid )?[\da-f]{8}( [\da-f]{4,12}){4}|text\d[\d ]*|star \d+|(svg|svgid|xmlid|g|use|layer|ebene|calque|capa|livello|group|mask group|clip path group|clip ?path|frame|artboard|page|path|compound path|curves?|vector|vector \(stroke\)|shape|union|subtract|intersect|exclude|asset|rect|rectangle|circle|ellipse|oval|line|polyline|polygon|fill|stroke)?[\d\s]*(copy[\d\s]*)?)$/;
+  /^(<.*>|(uuid )?[\da-f]{8}( [\da-f]{4,12}){4}|text\d[\d ]*|star \d+|(svg|svgid|xmlid|g|use|layer|ebene|calque|capa|livello|group|mask group|clip path group|clip ?path|frame|artboard|page|path|compound path|curves?|vector|vector \(stroke\)|(combined )?shape|union|subtract|intersect|exclude|asset|rect|rectangle|circle|ellipse|oval|line|polyline|polygon|fill|stroke)?[\d\s]*(copy[\d\s]*)?)$/;
 
 /**
  * Illustrator and CorelDRAW spell a space in an id as _x20_ or _x0020_, and number repeats as _1_. Figma spells a
@@ -18,7 +21,7 @@ const wordsOfId = (id: string): string =>
     .replace(/[_-]+/g, ' ');
 
 /** The name that the artist gave a layer or shape, as Inkscape, Illustrator, Affinity, Figma or CorelDRAW saves it. */
-export function givenName({ attributes, children }: XmlElement): string | undefined {
+export function givenName({ attributes, children }: XmlElement, note: (text: string) => void): string | undefined {
   const label =
     attributes['inkscape:label'] ??
     attributes['data-name'] ??
@@ -26,5 +29,11 @@ export function givenName({ attributes, children }: XmlElement): string | undefi
     children.find(child => child.name === 'title')?.text ??
     wordsOfId(attributes.id ?? '');
   const name = label.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
-  return AUTOMATIC.test(name) || /^[a-z]{1,2}\d*$/.test(name) ? undefined : name.slice(0, NAME_LENGTH);
+  if (name.includes(UNDECODED)) {
+    note(`could not read the name "${name}"; save the file as UTF-8`);
+    return undefined;
+  }
+  return AUTOMATIC.test(name) || /^[a-z]{1,2}\d*$/.test(name)
+    ? undefined
+    : name.slice(0, NAME_LENGTH).replace(CUT_END, '');
 }

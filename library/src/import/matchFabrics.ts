@@ -1,11 +1,13 @@
 import { CUTTABLE, regionArea, type Fabric, type Region } from '@pressleaf/core';
-import { differenceCiede2000, differenceEuclidean, lab65, type Lab65 } from 'culori';
+import { differenceCiede2000, differenceEuclidean, lab65, oklch, type Lab65 } from 'culori';
 import { RECIPES } from '../batik/recipes';
 import type { StyleName } from '../batik/styles';
 import { mayTouch } from '../finish/neighbors';
 
 /** How far, in OKLab, any dye may be from the cloth's mean color. A bold print matches only on average. */
 const QUIET_SPREAD = 0.13;
+/** Of any batik, in OKLCH. */
+const BRIGHTEST_CHROMA = 0.2;
 const PLAIN_STYLES: readonly StyleName[] = ['wash', 'salt', 'crackle'];
 /** In CIEDE2000 units. */
 const DIFFERENCE = {
@@ -27,6 +29,13 @@ const recipes = new Map(RECIPES.map(recipe => [recipe.id, recipe]));
 const dyeDistance = differenceEuclidean('oklab');
 const difference = differenceCiede2000();
 const labOf = (hex: string): Lab65 => lab65(hex) ?? { mode: 'lab65', l: 0, a: 0, b: 0 };
+
+/** Dulled at its own hue to what a dye can reach. CIEDE2000 would take a screen's pure blue for violet. */
+function dyeable(hex: string): Lab65 {
+  const color = oklch(labOf(hex));
+  return lab65({ ...color, c: Math.min(color.c, BRIGHTEST_CHROMA) });
+}
+
 const tintMiss = (one: Lab65, other: Lab65): number => Math.hypot(one.a - other.a, one.b - other.b);
 
 function swatchOf({ id, color, colorFamily, discontinued }: Fabric): Swatch[] {
@@ -60,7 +69,7 @@ export function matchFabrics(
   chosenIds: readonly string[],
 ): Map<string, string> {
   const shades = [...regionsByColor].map(([hex, regions]) => {
-    const lab = labOf(hex);
+    const lab = dyeable(hex);
     const [swatch, ...others] = shortlist(lab, fabrics);
     if (!swatch) throw new Error(`There is no fabric for ${hex}`);
     return { hex, lab, regions, area: regionArea(regions.flat()), swatch, others };

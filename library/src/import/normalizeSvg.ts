@@ -1,36 +1,13 @@
 import { Resvg } from '@resvg/resvg-js';
 import { messageOf } from '../messageOf';
-import { brokenFile, ImportError, tooIntricate } from './ImportError';
+import { brokenFile, tooIntricate } from './ImportError';
 import { givenName } from './layerNames';
+import { withPlainStyles } from './plainStyles';
+import { markerFor } from './uncuttable';
 import { descendantsOf, elementsById, parseXml, xmlText, type XmlElement } from './xml';
 
 const MOST_SHAPES = 2000;
 const SHAPES = ['path', 'rect', 'circle', 'ellipse', 'line', 'polyline', 'polygon'];
-
-/**
- * Text and pictures are swapped for marker triangles before resvg sees them. So it opens no linked file, and a marker
- * that survives its styling shows that the original was not on a hidden layer.
- */
-const UNCUTTABLE = [
-  {
-    marker: 'M 0 0 L 70001 0 L 0 70001 Z',
-    matches: (element: XmlElement): boolean =>
-      ['text', 'flowRoot'].includes(element.name) && descendantsOf(element).some(({ text }) => text.trim()),
-    cause: 'It has live text, which cannot be cut',
-    cure: 'Turn the text into shapes (Object to Path, Create Outlines or Convert to Curves) or delete it',
-  },
-  {
-    marker: 'M 0 0 L 70002 0 L 0 70002 Z',
-    matches: (element: XmlElement): boolean => element.name === 'image',
-    cause: 'It has an embedded or linked photo, which cannot be cut',
-    cure: 'Trace the photo into shapes, then delete it or hide its layer',
-  },
-];
-
-export function refuseUncuttable({ attributes }: XmlElement): void {
-  const kind = UNCUTTABLE.find(({ marker }) => marker === attributes.d);
-  if (kind) throw new ImportError(kind.cause, kind.cure);
-}
 
 /** Only groups and paths, with every style spelled out as attributes. */
 export interface NormalSvg {
@@ -40,6 +17,8 @@ export interface NormalSvg {
   /** What a value such as `url(#id)` points at. */
   target(reference: string | undefined): XmlElement | undefined;
   nameOf(element: XmlElement): string | undefined;
+  /** The masks that go by shape alone, whatever their color. */
+  readonly alphaMaskIds: readonly (string | undefined)[];
 }
 
 const isLink = (attribute: string): boolean => /(^|:)href$/.test(attribute);
@@ -59,23 +38,28 @@ function refuseTooManyShapes(root: XmlElement): void {
   visit(root);
 }
 
+function withoutOutsideLinks(element: XmlElement, note: (text: string) => void): XmlElement {
+  const entries = Object.entries(element.attributes);
+  const kept = entries.filter(([name, value]) => !isLink(name) || value?.startsWith('#'));
+  if (element.name === 'use' && kept.length < entries.length) note('left out a shape that is in another file');
+  return { ...element, attributes: Object.fromEntries(kept) };
+}
+
+const isAlphaMask = ({ attributes }: XmlElement): boolean =>
+  attributes['mask-type'] === 'alpha' || /mask-type\s*:\s*alpha/.test(attributes.style ?? '');
+
 export function normalizeSvg(text: string, note: (text: string) => void): NormalSvg {
   const names = new Map<string | undefined, string>();
-  const prepare = (element: XmlElement): XmlElement => {
-    const entries = Object.entries(element.attributes);
-    const kept = entries.filter(([name, value]) => !isLink(name) || value?.startsWith('#'));
-    const attributes = Object.fromEntries(kept);
-    const uncuttable = UNCUTTABLE.find(kind => kind.matches(element));
-    if (uncuttable) {
-      const style = `${attributes.style ?? ''};fill:#000`.replace(/^;|;\s*(?=;)/g, '');
-      return { name: 'path', attributes: { ...attributes, style, d: uncuttable.marker }, children: [], text: '' };
-    }
-    if (element.name === 'use' && kept.length < entries.length) note('left out a shape that is in another file');
-    const name = givenName(element);
+  const prepare = (written: XmlElement): XmlElement => {
+    const element = withPlainStyles(withoutOutsideLinks(written, note), note);
+    const marker = markerFor(element);
+    if (marker) return marker;
+    const { attributes } = element;
+    const name = givenName(element, note);
     // Figma uses layer names as ids, and resvg writes ids back unescaped.
     if (/[&<"]/.test(attributes.id ?? '')) delete attributes.id;
     if (name) names.set((attributes.id ||= `pressleaf-${names.size}`), name);
-    return { ...element, attributes, children: element.children.map(prepare) };
+    return { ...element, children: element.children.map(prepare) };
   };
 
   const source = parseXml(text);
@@ -85,9 +69,12 @@ export function normalizeSvg(text: string, note: (text: string) => void): Normal
   const byId = elementsById(root);
   return {
     root,
-    onlyLayerName: givenName({ ...source, children: [] }),
+    onlyLayerName: givenName({ ...source, children: [] }, note),
     target: reference => byId.get(reference?.match(/^url\(#(.*)\)$/)?.[1]),
     nameOf: element => names.get(element.attributes.id),
+    alphaMaskIds: descendantsOf(source)
+      .filter(isAlphaMask)
+      .map(mask => mask.attributes.id),
   };
 }
 

@@ -1,7 +1,8 @@
 import { boxHeight, boxWidth, regionBounds, sumOf, transformRegion } from '@pressleaf/core';
 import { ImportError, tooIntricate } from './ImportError';
+import { HAIRLINE_NOTE, type Mark } from './MarkReader';
 import type { NormalSvg } from './normalizeSvg';
-import { HAIRLINE_NOTE, svgMarks, type Mark } from './svgMarks';
+import { pageMarks } from './pageMarks';
 
 const FULL_PAGE = 0.9;
 const MOST_OUTLINES = 3000;
@@ -17,7 +18,7 @@ interface Reading {
 
 function read(svg: NormalSvg, pageIn: number): Reading {
   const notes: string[] = [];
-  return { pageIn, notes, marks: svgMarks(svg, pageIn, remark => notes.push(remark)) };
+  return { pageIn, notes, marks: pageMarks(svg, pageIn, remark => notes.push(remark)) };
 }
 
 function longerSide({ marks, notes }: Reading): number {

@@ -1,13 +1,20 @@
-import { sumOf } from '@pressleaf/core';
-import { rgb, type Rgb } from 'culori';
-import { refuseUncuttable, type NormalSvg } from './normalizeSvg';
-import { descendantsOf, type XmlElement } from './xml';
+import { regionArea, subtract, sumOf, type Region } from '@pressleaf/core';
+import { blend, rgb, type Rgb } from 'culori';
+import { mayTouch } from '../finish/neighbors';
+import type { XmlElement } from './xml';
 
 export type Ink = Required<Rgb>;
 
+// prettier-ignore
+export const BLEND_MODES = [
+  'multiply', 'screen', 'overlay', 'darken', 'lighten', 'color-dodge', 'color-burn', 'hard-light', 'soft-light',
+  'difference', 'exclusion',
+] as const;
+export type BlendMode = (typeof BLEND_MODES)[number];
+
 export const WHITE: Ink = { mode: 'rgb', r: 1, g: 1, b: 1, alpha: 1 };
 
-const inkOf = (color = '#000', opacity = '1'): Ink => ({
+export const inkOf = (color = '#000', opacity = '1'): Ink => ({
   ...(rgb(color) ?? WHITE),
   alpha: color === 'none' ? 0 : Number(opacity),
 });
@@ -20,14 +27,14 @@ function meanInk(parts: readonly (readonly [Ink, share: number])[]): Ink {
   return { mode: 'rgb', r: channel('r'), g: channel('g'), b: channel('b'), alpha };
 }
 
-export const inkOver = (ink: Ink, beneath: Ink): Ink =>
-  meanInk([
-    [ink, 1],
-    [beneath, 1 - ink.alpha],
-  ]);
+/** Over an opaque ink. */
+export const inkOver = (ink: Ink, beneath: Ink, mode?: BlendMode): Ink => ({
+  ...blend([beneath, ink], mode),
+  alpha: 1,
+});
 
 /** Each stop counts for the stretch of the gradient that is nearest to it. */
-function gradientInk({ children: stops }: XmlElement): Ink {
+export function gradientInk({ children: stops }: XmlElement): Ink {
   const offsets = stops.map(stop => Number(stop.attributes.offset));
   const border = (index: number): number =>
     index === 0 ? 0 : index === stops.length ? 1 : ((offsets[index - 1] ?? 0) + (offsets[index] ?? 1)) / 2;
@@ -39,18 +46,20 @@ function gradientInk({ children: stops }: XmlElement): Ink {
   );
 }
 
-function patternInk(svg: NormalSvg, pattern: XmlElement): Ink {
-  const paths = descendantsOf(pattern).filter(({ name }) => name === 'path');
-  paths.forEach(refuseUncuttable);
-  const inks = paths.flatMap(path => [paintOf(svg, path, 'fill'), paintOf(svg, path, 'stroke')]);
-  return { ...meanInk(inks.map(ink => [ink, 1 / inks.length])), alpha: 1 };
-}
-
-/** A path's fill or stroke as one color. */
-export function paintOf(svg: NormalSvg, { attributes }: XmlElement, part: 'fill' | 'stroke'): Ink {
-  const server = svg.target(attributes[part]);
-  const opacity = attributes[`${part}-opacity`];
-  if (!server) return inkOf(attributes[part], opacity);
-  const ink = server.name === 'pattern' ? patternInk(svg, server) : gradientInk(server);
-  return { ...ink, alpha: ink.alpha * Number(opacity ?? 1) };
+/** Each shape of a pattern, given back to front, counts for the area of it that shows. */
+export function printInk(shapes: readonly { ink: Ink; region: Region }[]): Ink {
+  const showing = shapes.map(({ ink, region }, index) => {
+    const cover = shapes.slice(index + 1).filter(upper => upper.ink.alpha === 1 && mayTouch(region, upper.region));
+    return {
+      ink,
+      area: regionArea(
+        subtract(
+          region,
+          cover.flatMap(upper => upper.region),
+        ),
+      ),
+    };
+  });
+  const whole = sumOf(showing, ({ area }) => area) || 1;
+  return { ...meanInk(showing.map(({ ink, area }) => [ink, area / whole])), alpha: shapes.length > 0 ? 1 : 0 };
 }

@@ -1,5 +1,13 @@
 import { Path2D, StrokeCap, StrokeJoin } from '@napi-rs/canvas';
-import { determinant, fillEvenOdd, transformRegion, unite, type Matrix, type Region } from '@pressleaf/core';
+import {
+  chainMatrices,
+  determinant,
+  fillEvenOdd,
+  transformRegion,
+  unite,
+  type Matrix,
+  type Region,
+} from '@pressleaf/core';
 import svgpath from 'svgpath';
 import { svgRings } from '../finish/svgRings';
 import type { XmlElement } from './xml';
@@ -12,15 +20,11 @@ const JOINS: Record<string, StrokeJoin> = { round: StrokeJoin.Round, bevel: Stro
 
 export const numbersIn = (text = ''): number[] => (text.match(/-?[\d.]+(e[+-]?\d+)?/g) ?? []).map(Number);
 
-/** The inner matrix acts first. */
-export const compose = (outer: Matrix, [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: readonly number[]): Matrix => [
-  outer[0] * a + outer[2] * b,
-  outer[1] * a + outer[3] * b,
-  outer[0] * c + outer[2] * d,
-  outer[1] * c + outer[3] * d,
-  outer[0] * e + outer[2] * f + outer[4],
-  outer[1] * e + outer[3] * f + outer[5],
-];
+/** resvg writes every transform as one `matrix()`. */
+export function transformOf({ attributes }: XmlElement): Matrix {
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = numbersIn(attributes.transform);
+  return [a, b, c, d, e, f];
+}
 
 const scaleOf = (matrix: Matrix): number => Math.sqrt(Math.abs(determinant(matrix)));
 
@@ -55,5 +59,5 @@ export function strokeRegion({ attributes }: XmlElement, matrix: Matrix, widthIn
     join: JOINS[attributes['stroke-linejoin'] ?? ''] ?? StrokeJoin.Miter,
     miterLimit: Number(attributes['stroke-miterlimit'] ?? 4),
   });
-  return unite(ringsOf(line.toSVGString(), compose(matrix, [1 / zoom, 0, 0, 1 / zoom])));
+  return unite(ringsOf(line.toSVGString(), chainMatrices([1 / zoom, 0, 0, 1 / zoom, 0, 0], matrix)));
 }

@@ -1,28 +1,29 @@
 import {
   boxHeight,
-  boxRing,
   boxWidth,
+  chainMatrices,
+  IDENTITY,
   intersect,
-  regionArea,
   regionBounds,
   subtract,
-  transformRegion,
   unite,
-  boxContainsBox,
   type Matrix,
   type Region,
 } from '@pressleaf/core';
 import { SAFE_WIDTH_IN } from '../finish/repair';
 import { FAINT } from './glazes';
-import { refuseUncuttable, type NormalSvg } from './normalizeSvg';
-import { paintOf, type Ink } from './svgColors';
-import { compose, fillRegion, numbersIn, strokeRegion, strokeWidthIn } from './svgGeometry';
+import type { NormalSvg } from './normalizeSvg';
+import { BLEND_MODES, gradientInk, inkOf, printInk, type BlendMode, type Ink } from './svgColors';
+import { fillRegion, strokeRegion, strokeWidthIn, transformOf } from './svgGeometry';
+import { refuseUncuttable } from './uncuttable';
 import type { XmlElement } from './xml';
 
 /** One area of one color, in inches. */
 export interface Mark {
   readonly name: string | undefined;
   readonly ink: Ink;
+  /** How its ink mixes with what lies beneath, if it does not just cover it. */
+  readonly blendMode?: BlendMode;
   readonly region: Region;
 }
 
@@ -37,10 +38,12 @@ const FAINTEST = { fill: 0.03, stroke: FAINT };
 /** A finer line would change the picture if it were made wide enough to cut. */
 const HAIRLINE_IN = 0.04;
 export const HAIRLINE_NOTE = 'left out a hairline';
-const NEARLY_ALL = 0.98;
-const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
 
-class MarkReader {
+// A pattern is slow to measure, and may fill any number of shapes.
+const patternInks = new WeakMap<XmlElement, Ink>();
+
+/** Reads the shapes of a drawing, back to front, with their clips and masks applied. */
+export class MarkReader {
   constructor(
     private readonly svg: NormalSvg,
     private readonly note: (text: string) => void,
@@ -50,14 +53,27 @@ class MarkReader {
     return parent.children.flatMap(element => {
       const { attributes } = element;
       const own = {
-        matrix: compose(inherited.matrix, numbersIn(attributes.transform)),
+        matrix: chainMatrices(transformOf(element), inherited.matrix),
         opacity: inherited.opacity * Number(attributes.opacity ?? 1),
         name: this.svg.nameOf(element) ?? inherited.name,
       };
       if (attributes.filter) this.note('ignored a blur, shadow or other filter');
-      if (element.name === 'g') return this.trimmed(this.inside(element, own), element, element, own.matrix);
+      if (element.name === 'g') return this.ofGroup(element, own);
       return element.name === 'path' && !attributes.visibility ? this.ofPath(element, own) : [];
     });
+  }
+
+  private ofGroup(group: XmlElement, own: Inherited): Mark[] {
+    const marks = this.trimmed(this.inside(group, own), group, group, own.matrix);
+    const [, wanted = 'normal'] = group.attributes.style?.match(/mix-blend-mode:([\w-]+)/) ?? [];
+    const blendMode = BLEND_MODES.find(mode => mode === wanted);
+    if (!blendMode && wanted !== 'normal') this.note(`ignored the blend mode "${wanted}"`);
+    return marks.map(mark => ({ ...mark, blendMode: mark.blendMode ?? blendMode }));
+  }
+
+  /** For shapes that are not cut themselves, so that nothing need be said of them. */
+  private quietlyInside(parent: XmlElement, matrix: Matrix): Mark[] {
+    return new MarkReader(this.svg, () => undefined).inside(parent, { matrix, opacity: 1 });
   }
 
   /** Applies the clip and the mask that `owner` names, which may have their own in turn. */
@@ -71,24 +87,38 @@ class MarkReader {
   }
 
   private openingOf(stencil: XmlElement, group: XmlElement, outer: Matrix): Region {
-    const quiet = new MarkReader(this.svg, () => undefined);
-    const { transform, clipPathUnits, maskContentUnits } = stencil.attributes;
-    let matrix = compose(outer, numbersIn(transform));
+    const { clipPathUnits, maskContentUnits } = stencil.attributes;
+    let matrix = chainMatrices(transformOf(stencil), outer);
     if ((clipPathUnits ?? maskContentUnits) === 'objectBoundingBox') {
-      const box = regionBounds(quiet.inside(group, { matrix: IDENTITY, opacity: 1 }).flatMap(mark => mark.region));
-      matrix = compose(matrix, [boxWidth(box), 0, 0, boxHeight(box), box.left, box.top]);
+      const box = regionBounds(this.quietlyInside(group, IDENTITY).flatMap(mark => mark.region));
+      matrix = chainMatrices([boxWidth(box), 0, 0, boxHeight(box), box.left, box.top], matrix);
     }
-    const marks = quiet.inside(stencil, { matrix, opacity: 1 });
+    const marks = this.quietlyInside(stencil, matrix);
     const isDark = ({ ink }: Mark): boolean => ink.r + ink.g + ink.b < 1;
-    // A mask with nothing light in it is one of Figma's, which go by shape alone.
-    const darkHides = stencil.name === 'mask' && !marks.every(isDark);
+    // A mask with nothing light in it would hide everything, so it too must be meant to go by shape.
+    const darkHides =
+      stencil.name === 'mask' && !this.svg.alphaMaskIds.includes(stencil.attributes.id) && !marks.every(isDark);
     return marks.reduce<Region>((open, mark) => (darkHides && isDark(mark) ? subtract : unite)(open, mark.region), []);
+  }
+
+  /** A path's fill or stroke as one color. */
+  private paintOf({ attributes }: XmlElement, part: 'fill' | 'stroke'): Ink {
+    const server = this.svg.target(attributes[part]);
+    const ink = server ? this.serverInk(server) : inkOf(attributes[part]);
+    return { ...ink, alpha: ink.alpha * Number(attributes[`${part}-opacity`] ?? 1) };
+  }
+
+  private serverInk(server: XmlElement): Ink {
+    if (server.name !== 'pattern') return gradientInk(server);
+    const ink = patternInks.get(server) ?? printInk(this.quietlyInside(server, IDENTITY));
+    patternInks.set(server, ink);
+    return ink;
   }
 
   private ofPath(path: XmlElement, { matrix, opacity, name }: Inherited): Mark[] {
     if (opacity > 0) refuseUncuttable(path);
     const [fillInk, strokeInk] = (['fill', 'stroke'] as const).map(part => {
-      const ink = paintOf(this.svg, path, part);
+      const ink = this.paintOf(path, part);
       const alpha = ink.alpha * opacity;
       if (alpha > 0 && alpha < FAINTEST[part]) this.note('left out a nearly transparent shape');
       return alpha < FAINTEST[part] ? undefined : { ...ink, alpha };
@@ -114,26 +144,4 @@ class MarkReader {
     };
     return fill ? [fill, stroke] : [stroke];
   }
-}
-
-/** All that shows on the page, back to front, when the page's longer side is `pageIn`. */
-export function svgMarks(svg: NormalSvg, pageIn: number, note: (text: string) => void): Mark[] {
-  const [left = 0, top = 0, width = 1, height = 1] = numbersIn(svg.root.attributes.viewBox);
-  const factor = pageIn / Math.max(width, height);
-  const matrix: Matrix = [factor, 0, 0, factor, -left * factor, -top * factor];
-  const page = transformRegion([boxRing({ left, top, right: left + width, bottom: top + height })], matrix);
-  const onPage = (region: Region): Region =>
-    boxContainsBox(regionBounds(page), regionBounds(region)) ? region : intersect(region, page);
-  const marks = new MarkReader(svg, note)
-    .inside(svg.root, { matrix, opacity: 1, name: svg.onlyLayerName })
-    .map(mark => ({ ...mark, region: onPage(mark.region) }))
-    .filter(mark => mark.region.length > 0);
-
-  // Figma's frames and Affinity's artboards are saved as a white rectangle behind the drawing.
-  const isPaper = ({ ink, region }: Mark): boolean =>
-    Math.min(ink.r, ink.g, ink.b) > NEARLY_ALL && regionArea(region) > NEARLY_ALL * regionArea(page);
-  const firstDrawn = marks.findIndex(mark => !isPaper(mark));
-  if (firstDrawn <= 0) return marks;
-  note('left out the white background');
-  return marks.slice(firstDrawn);
 }
