@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { failCommand } from '@pressleaf/library';
 import { buildServer, SERVER_WORKSPACES } from './buildServer';
 import { buildPhone } from './release/buildPhone';
 import { assertNoDevCode, compiledSources } from './release/devCode';
@@ -20,7 +21,4 @@ async function build(): Promise<void> {
   PLATFORMS.forEach(buildPhone);
 }
 
-build().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+build().catch(failCommand);

@@ -1,17 +1,15 @@
 import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import sharp from 'sharp';
 import { buildFabrics, checkFabrics, tilePath } from '../src/batik/buildFabrics';
 import { RECIPES } from '../src/batik/recipes';
 import { CATALOG_DIR } from '../src/folders';
+import { scratchFolder } from './support/scratch';
 
 const recipes = RECIPES.filter(({ id }) => id === 'rust' || id === 'jewel');
-const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'pressleaf-batik-'));
+const dir = scratchFolder();
 const tileOf = (id: string) => fs.readFileSync(tilePath(id, dir));
 
 beforeEach(() => buildFabrics(dir, recipes));
-afterAll(() => fs.rmSync(dir, { recursive: true }));
 
 describe('building fabrics', () => {
   it('dyes nothing when no recipe changed', async () => {

@@ -101,6 +101,14 @@ describe('building', () => {
     await expectStaleUntilBuilt();
   });
 
+  test('a design checked out with Windows line endings is not stale', async () => {
+    const folders = foldersWith({});
+    await buildDesigns(folders);
+    const file = `${folders.catalog}/designs/01-tulip.json`;
+    writeScratch(file, fs.readFileSync(file, 'utf8').replaceAll('\n', '\r\n'));
+    expect(checkDesigns(folders).problems).toEqual([]);
+  });
+
   test.each([
     [{ background: 'tartan' }, 'tulip: there is no fabric "tartan"'],
     [{ overBorders: [{ ...TULIP, motif: 'dodo' }] }, 'tulip: There is no bundled motif "dodo"'],

@@ -7,7 +7,7 @@ import { sourcesOf } from './sourceMaps';
 export const PLATFORMS = ['android', 'ios'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-export interface PhoneBundle {
+interface PhoneBundle {
   readonly file: string;
   /** The absolute path of everything in it. */
   readonly sources: string[];

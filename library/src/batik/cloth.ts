@@ -1,16 +1,17 @@
 import { convertLrgbToRgb, convertOklabToLrgb, oklab } from 'culori';
-import { at, fieldOf, mix, TILE_AREA, type Field } from './field';
+import { mix } from '../kit/points';
+import { at, fieldOf, TILE_AREA, type Field } from './field';
 import type { Random } from './random';
 import { broadNoise, dyeBlotches, fineNoise, mediumNoise } from './textures';
 
-/** A colour in OKLab. */
-export interface Dye {
+/** A color in OKLab. */
+interface Dye {
   readonly l: number;
   readonly a: number;
   readonly b: number;
 }
 
-export interface Dyes {
+interface Dyes {
   readonly base: Dye;
   readonly light: Dye;
   readonly deep: Dye;

@@ -1,3 +1,5 @@
+import { mix } from '../kit/points';
+
 export const TILE_PX = 512;
 export const TILE_AREA = TILE_PX * TILE_PX;
 const WRAP = TILE_PX - 1;
@@ -16,8 +18,6 @@ export function fieldOf(valueAt: (pixel: number, x: number, y: number) => number
   }
   return field;
 }
-
-export const mix = (from: number, to: number, amount: number): number => from + (to - from) * amount;
 
 export function smoothstep(low: number, high: number, value: number): number {
   const along = (value - low) / (high - low);

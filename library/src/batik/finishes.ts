@@ -37,7 +37,7 @@ const hairlineCracks =
 /** Hot wax creeps along the threads, so no edge stays as it was stamped. */
 const crept = (cloth: Cloth, wax: Field): Field => warped(warped(blurred(wax, 1), cloth.medium, 0.9), cloth.fine, 0.35);
 
-/** Shows the resist's colour, itself unevenly dyed, wherever the pattern puts wax. */
+/** Shows the resist's color, itself unevenly dyed, wherever the pattern puts wax. */
 export const waxResist =
   (pattern: WaxPattern, strength = 1): Step =>
   cloth => {

@@ -12,7 +12,7 @@ import { STYLES } from './styles';
 const MAKER_VERSION = 1;
 const JPEG_QUALITY = 74;
 
-export interface Tile {
+interface Tile {
   readonly jpeg: Buffer;
   /** The mean, as hex. */
   readonly color: string;

@@ -1,5 +1,6 @@
+import { mix } from '../kit/points';
 import { seededRandom } from '../kit/random';
-import { at, fieldOf, mix, standardized, TILE_PX, wrappedOffset, type Field } from './field';
+import { at, fieldOf, standardized, TILE_PX, wrappedOffset, type Field } from './field';
 import { times, TURN, type Random } from './random';
 
 const ease = (along: number): number => along * along * along * (along * (along * 6 - 15) + 10);
@@ -53,6 +54,8 @@ const CELL_SQUASH = 0.6;
 export function cellWalls(seed: number, count: number): Field {
   const random = seededRandom(seed);
   const centers = times(count, () => ({ x: random() * TILE_PX, y: random() * TILE_PX }));
+  const offsetsAcross = times(TILE_PX, pixelX => centers.map(({ x }) => wrappedOffset(x - pixelX)));
+  const offsetsDown = times(TILE_PX, pixelY => centers.map(({ y }) => wrappedOffset(y - pixelY) * CELL_SQUASH));
   const nearest = { squared: 0, x: 0, y: 0 };
   const next = { ...nearest };
   const note = (cell: typeof nearest, squared: number, x: number, y: number): void => {
@@ -62,9 +65,11 @@ export function cellWalls(seed: number, count: number): Field {
   };
   return fieldOf((_, pixelX, pixelY) => {
     nearest.squared = next.squared = Infinity;
-    for (const center of centers) {
-      const x = wrappedOffset(center.x - pixelX);
-      const y = wrappedOffset(center.y - pixelY) * CELL_SQUASH;
+    const across = offsetsAcross[pixelX] ?? [];
+    const down = offsetsDown[pixelY] ?? [];
+    for (let cell = 0; cell < count; cell++) {
+      const x = across[cell] ?? 0;
+      const y = down[cell] ?? 0;
       const squared = x * x + y * y;
       if (squared < nearest.squared) {
         note(next, nearest.squared, nearest.x, nearest.y);

@@ -9,7 +9,7 @@ import { fern, ginkgo, leaves, maple, needles, sprigs } from './stamps/foliage';
 import { beads, dots, pebbles, rice, spirals } from './stamps/marks';
 import { scatter, type Stamp } from './stamps/scatter';
 
-export interface Style {
+interface Style {
   readonly steps: readonly Step[];
   readonly repeatIn: number;
   readonly pricePerYardCents: number;

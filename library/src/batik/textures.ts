@@ -6,7 +6,7 @@ import type { Random } from './random';
  * Noise is slow to make, so every fabric shares a few fields, each made on first use.
  * A texture hands out a copy that is shifted and mirrored at random.
  */
-export type Texture = (random: Random) => Field;
+type Texture = (random: Random) => Field;
 
 function texture(variants: number, make: (variant: number) => Field): Texture {
   const made: Field[] = [];

@@ -11,13 +11,13 @@ import { motifFile, recipesOf, thumbnailFile, type Entry, type Library } from '.
 /** Letters are typed, not picked, so their pictures only ever appear in lists. */
 const LETTER_THUMBNAIL_PX = 96;
 
-export interface MotifJob {
+interface MotifJob {
   readonly library: Library;
   readonly id: string;
   readonly isReleased: boolean;
 }
 
-export interface MotifOutcome {
+interface MotifOutcome {
   readonly id: string;
   /** Missing when the motif was left as it was. */
   readonly entry?: Entry;

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import type { Motif } from '@pressleaf/core';
+import { listText, mapText } from '../catalog/builtText';
 import { readBuilt } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
 import type { Folders } from '../folders';
@@ -12,8 +13,6 @@ import { buildMotif } from './buildMotif';
 import { indexFiles, orphansOf, outputsOf } from './indexes';
 import {
   ledgerFile,
-  listText,
-  mapText,
   motifFile,
   readLedger,
   readReleased,
@@ -23,7 +22,7 @@ import {
   type Library,
 } from './ledger';
 
-export interface BuildReport {
+interface BuildReport {
   readonly total: number;
   readonly built: number;
   readonly problems: string[];

@@ -1,11 +1,12 @@
 import path from 'node:path';
 import { summaryOf, type Motif } from '@pressleaf/core';
 import { folderCatalog } from '../catalog/artCatalog';
+import { listText } from '../catalog/builtText';
 import { filesIn, readBuilt } from '../catalog/files';
 import { PACK_FILE, type PackDetails } from '../catalog/packs';
 import type { Folders } from '../folders';
 import { PACK_TITLES, releaseDateOf, STUDIO_CREDIT, STUDIO_LICENSE } from '../sources/packs';
-import { listText, motifFile, thumbnailFile, type Entry } from './ledger';
+import { motifFile, thumbnailFile, type Entry } from './ledger';
 
 type Ledger = ReadonlyMap<string, Entry>;
 

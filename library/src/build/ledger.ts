@@ -41,12 +41,3 @@ export const readLedger = (folders: Folders): Map<string, Entry> => readMap(ledg
 
 /** The geometry fingerprint of each released motif, by id. */
 export const readReleased = (folders: Folders): Map<string, string> => readMap(releasedFile(folders));
-
-/** One item a line, so that diffs stay readable. */
-export const listText = (items: readonly unknown[]): string =>
-  `[\n${items.map(item => JSON.stringify(item)).join(',\n')}\n]\n`;
-
-export function mapText(map: ReadonlyMap<string, unknown>): string {
-  const lines = [...map.keys()].sort().map(key => `${JSON.stringify(key)}:${JSON.stringify(map.get(key))}`);
-  return `{\n${lines.join(',\n')}\n}\n`;
-}

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { z } from 'zod';
 import { messageOf } from '../messageOf';
@@ -24,3 +25,6 @@ export function readChecked<T>(file: string, schema: z.ZodType<T>): T {
     throw new Error(`${file}: ${cause instanceof z.ZodError ? z.prettifyError(cause) : messageOf(cause)}`, { cause });
   }
 }
+
+/** The default export of a drawing's or a design's file. */
+export const loadSource = <T>(file: string): T => (createRequire(file)(file) as { default: T }).default;

@@ -4,7 +4,7 @@ const UNKNOWN_FABRIC_COLOR = '#808080';
 
 export const svgUrlOf = (motifId: string): string => `/motifs/${motifId}/svg`;
 
-/** The motif at its default size, each piece in the mean colour of its fabric. */
+/** The motif at its default size, each piece in the mean color of its fabric. */
 export function motifSvg({ widthIn, heightIn, pieces }: Motif, catalog: Catalog): string {
   const paths = pieces.map(({ pieceId, pathData, defaultFabricId }) => {
     const fill = catalog.fabric(defaultFabricId)?.color ?? UNKNOWN_FABRIC_COLOR;

@@ -4,15 +4,13 @@ import { isFresh, repeatsAmong } from '../build/buildMotifs';
 import { indexFiles, orphansOf } from '../build/indexes';
 import { motifFile, readLedger, readReleased, recipesOf, type Entry, type Library } from '../build/ledger';
 import { bundledCatalog } from '../catalog/artCatalog';
+import { hasText } from '../catalog/builtText';
 import { readChecked } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
 import { cuttabilityProblems } from '../finish/rules';
 import { lookalikes } from './lookalikes';
 
 const REBUILD = 'run `npm run library -- build`';
-
-const hasText = (file: string, text: string): boolean =>
-  fs.existsSync(file) && fs.readFileSync(file, 'utf8').replaceAll('\r', '') === text;
 
 function staleness(library: Library, ledger: ReadonlyMap<string, Entry>): string[] {
   const recipes = recipesOf(library);

@@ -5,7 +5,7 @@ import { cellsPerPage, contactSheet, type SheetLayout } from '../paint/contactSh
 import { writeWhole } from '../writeWhole';
 import { reviewSources } from './verdicts';
 
-export interface SheetOptions extends SheetLayout {
+interface SheetOptions extends SheetLayout {
   readonly out: string;
   readonly blind?: boolean;
   readonly names?: boolean;

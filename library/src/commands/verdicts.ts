@@ -19,7 +19,7 @@ function verdictOn(id: string, { motif, problems, notes }: Made, listNames: bool
   ].join('\n       ');
 }
 
-export interface Review {
+interface Review {
   readonly motifs: Motif[];
   readonly verdicts: string[];
   readonly passed: boolean;

@@ -1,10 +1,9 @@
 import fs from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { checkDesign, missingArtwork, type Catalog, type Design } from '@pressleaf/core';
-import { listText } from '../build/ledger';
 import { folderCatalog } from '../catalog/artCatalog';
-import { filesIn } from '../catalog/files';
+import { hasText, listText } from '../catalog/builtText';
+import { filesIn, loadSource } from '../catalog/files';
 import { messageOf } from '../messageOf';
 import { writeWhole } from '../writeWhole';
 import { composeDesign } from './composeDesign';
@@ -15,7 +14,7 @@ export interface DesignFolders {
   readonly catalog: string;
 }
 
-export interface DesignReport {
+interface DesignReport {
   readonly total: number;
   readonly problems: string[];
 }
@@ -49,7 +48,7 @@ function composeAll(folders: DesignFolders): Composed {
     // A file's number only sets its place in the gallery.
     const slug = path.basename(file, '.ts').replace(/^\d+-/, '');
     try {
-      const design = composeDesign(slug, (createRequire(file)(file) as { default: QuiltSource }).default, catalog);
+      const design = composeDesign(slug, loadSource<QuiltSource>(file), catalog);
       const found = problemsOf(design, catalog);
       if (found.length === 0) texts.set(builtFile(file), textOf(design));
       return found.map(problem => `${slug}: ${problem}`);
@@ -71,7 +70,7 @@ export async function buildDesigns(folders: DesignFolders): Promise<DesignReport
 
 export function checkDesigns(folders: DesignFolders): DesignReport {
   const { texts, orphans, total, problems } = composeAll(folders);
-  const stale = [...texts].filter(([file, text]) => !fs.existsSync(file) || fs.readFileSync(file, 'utf8') !== text);
+  const stale = [...texts].filter(([file, text]) => !hasText(file, text));
   const outOfDate = [...stale.map(([file]) => file), ...orphans].map(
     file => `designs/${path.basename(file)} is stale: run \`npm run library -- designs\``,
   );

@@ -1,8 +1,9 @@
 import {
-  CUTTABLE,
   boxCenter,
   boxHeight,
   boxWidth,
+  chainMatrices,
+  CUTTABLE,
   fitPathData,
   invertMatrix,
   regionBounds,
@@ -23,7 +24,7 @@ const FIT_TOLERANCE_IN = 0.009;
 
 export type Geometry = Pick<Motif, 'widthIn' | 'heightIn' | 'minScale' | 'pieces'>;
 
-export interface Finished {
+interface Finished {
   readonly geometry: Geometry;
   /** In the drawing's own coordinates. */
   readonly dropped: readonly Dropped[];
@@ -32,7 +33,7 @@ export interface Finished {
   readonly matrix: Matrix;
 }
 
-/** Centres layers on 0,0 and makes their longer side `sizeIn`. */
+/** Centers layers on 0,0 and makes their longer side `sizeIn`. */
 function fittingMatrix(layers: readonly Layer[], sizeIn: number | undefined): Matrix {
   const bounds = regionBounds(layers.flatMap(layer => layer.region));
   const factor = sizeIn === undefined ? 1 : sizeIn / Math.max(boxWidth(bounds), boxHeight(bounds));
@@ -71,7 +72,6 @@ export function finishLayers(layers: readonly Layer[], sizeIn?: number): Finishe
       trim,
     ),
   );
-  const factor = toInches[0] * trim[0];
   return {
     geometry: {
       widthIn: roundInches(boxWidth(bounds)),
@@ -81,6 +81,6 @@ export function finishLayers(layers: readonly Layer[], sizeIn?: number): Finishe
     },
     dropped: cut.dropped.map(part => ({ ...part, region: transformRegion(part.region, invertMatrix(toInches)) })),
     repairs: cut.repairs,
-    matrix: [factor, 0, 0, factor, toInches[4] * trim[0] + trim[4], toInches[5] * trim[0] + trim[5]],
+    matrix: chainMatrices(toInches, trim),
   };
 }

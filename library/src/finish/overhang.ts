@@ -19,15 +19,15 @@ const EDGES_PER_STRETCH = 24;
 
 function probesOf(region: Region): Point[] {
   const probes: Point[] = [];
-  let travelled = 0;
+  let traveled = 0;
   for (const ring of region) {
     ring.forEach((point, index) => {
       const next = vertexAt(ring, index + 1);
-      travelled += distance(point, next);
-      if (travelled < PROBE_SPACING_IN) return;
+      traveled += distance(point, next);
+      if (traveled < PROBE_SPACING_IN) return;
       probes.push(midpoint(point, next));
       if (distance(point, next) > 2 * PROBE_SPACING_IN) probes.push(point, next);
-      travelled = 0;
+      traveled = 0;
     });
   }
   return probes;

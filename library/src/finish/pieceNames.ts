@@ -22,7 +22,7 @@ export const slugOf = (text: string): string =>
     .replace(/^-|-$/g, '');
 
 /** Adds a number if the slug is taken, and marks the result as taken. */
-export function claimSlug(slug: string, taken: Set<string>): string {
+function claimSlug(slug: string, taken: Set<string>): string {
   let unique = slug;
   for (let number = 2; taken.has(unique); number++) unique = `${slug}-${number}`;
   taken.add(unique);

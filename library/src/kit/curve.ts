@@ -51,7 +51,7 @@ export function sampleCurve(points: Points, ends: 'open' | 'closed'): GuidePoint
   });
 }
 
-export interface Station extends Point {
+interface Station extends Point {
   /** The way the curve is heading. */
   readonly degrees: number;
   /** From 0 at the start to 1 at the end. */

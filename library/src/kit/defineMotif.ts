@@ -3,7 +3,7 @@ import type { PaletteFabricId } from '../batik/palette';
 import type { PackId } from '../sources/packs';
 
 /** Lays a shape over those before it, trimmed to `clipTo` if given, and returns it untrimmed. */
-export type AddPiece = (name: string, fabricId: PaletteFabricId, shape: Region, clipTo?: Region) => Region;
+type AddPiece = (name: string, fabricId: PaletteFabricId, shape: Region, clipTo?: Region) => Region;
 
 export interface MotifDrawing {
   readonly title: string;

@@ -3,7 +3,7 @@ export { intersect, unite, type Region } from '@pressleaf/core';
 export type { PaletteFabricId } from '../batik/palette';
 export { band, grow, rim, soften, subtract, weld } from './combine';
 export { along } from './curve';
-export { defineMotif, type AddPiece } from './defineMotif';
+export { defineMotif } from './defineMotif';
 export { mix, polar, range } from './points';
 export { seededRandom } from './random';
 export * from './shapes';

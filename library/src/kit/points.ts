@@ -27,7 +27,7 @@ export function parsePoints(points: Points): GuidePoint[] {
   return parsed;
 }
 
-export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 export const mix = (from: number, to: number, t: number): number => from + (to - from) * t;
 

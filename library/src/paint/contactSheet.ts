@@ -8,7 +8,7 @@ export const NEUTRAL_GROUND = '#dcdcd3';
 const PAGE_PX = 1280;
 const CAPTION_PX = 24;
 
-export interface SheetCell {
+interface SheetCell {
   readonly motif: Motif;
   readonly caption: string;
 }

@@ -23,7 +23,7 @@ function atRest(motif: Motif, piece: Piece): PlacedPiece {
   return { placement, motif, piece, shape, matrix: placementMatrix(placement), bounds: shape.bounds };
 }
 
-/** The motif in its default batiks, centred on a square that is transparent unless given a ground colour. */
+/** The motif in its default batiks, centered on a square that is transparent unless given a ground color. */
 export async function motifPicture(
   motif: Motif,
   catalog: ArtCatalog,

@@ -1,9 +1,8 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { boxCenter, MOTIF_CATEGORIES, motifSchema, regionBounds, type Motif } from '@pressleaf/core';
 import { z } from 'zod';
 import { PALETTE_FABRIC_IDS } from '../batik/palette';
-import { filesIn } from '../catalog/files';
+import { filesIn, loadSource } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
 import type { Dropped } from '../finish/cutPieces';
@@ -21,7 +20,7 @@ function noteOn({ layer, region, reason }: Dropped): string {
   return `dropped "${layer.name}" at ${Math.round(x)},${Math.round(y)}: too small to cut`;
 }
 
-export function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing): Made {
+function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing): Made {
   const category = MOTIF_CATEGORIES.find(name => slugOf(name) === categorySlug);
   if (!category) throw new Error(`Its folder must be one of ${MOTIF_CATEGORIES.map(slugOf).join(', ')}`);
   if (drawing.pack && !(drawing.pack in PACK_TITLES)) throw new Error(`There is no pack "${drawing.pack}"`);
@@ -53,12 +52,11 @@ export function drawingRecipes(sourcesDir: string): Recipe[] {
     .flatMap(folder => filesIn(folder, '.ts'))
     .map(file => {
       const [id, group] = [path.basename(file, '.ts'), path.basename(path.dirname(file))];
-      const load = (): MotifDrawing => (createRequire(file)(file) as { default: MotifDrawing }).default;
       return {
         id,
         group,
         hash: () => hashOf(group, hashOfFiles([file]), hashOfTools()),
-        make: () => finishDrawing(id, group, load()),
+        make: () => finishDrawing(id, group, loadSource<MotifDrawing>(file)),
       };
     });
 }
