@@ -28,9 +28,12 @@ describe('without a DSN', () => {
 describe('with a DSN', () => {
   let report: (error: unknown) => void;
   let nativeOptions: unknown;
+  let rejections: { onUnhandled(id: number, error: unknown): void };
 
   beforeAll(() => {
     ErrorUtils.setGlobalHandler(jest.fn());
+    const HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: given => (rejections = given) };
+    Object.assign(globalThis, { HermesInternal });
     ({ report } = startCrashReports('https://key@sentry.invalid/1'));
     nativeOptions = nativeSentry.initNativeSdk.mock.lastCall?.[0];
   });
@@ -49,6 +52,12 @@ describe('with a DSN', () => {
     ErrorUtils.getGlobalHandler()(new TypeError('The canvas broke'), true);
     expect(await envelope).toContain('The canvas broke');
     expect(await envelope).toContain('"handled":false');
+  });
+
+  it('so is a rejection that Hermes finds unhandled', async () => {
+    const envelope = nextEnvelope();
+    rejections.onUnhandled(1, new Error('Nobody waited'));
+    expect(await envelope).toContain('Nobody waited');
   });
 
   const request = { headers: { Authorization: `Bearer ${TOKEN}` }, data: { street: '12 Batik Lane' } };

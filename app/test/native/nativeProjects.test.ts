@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import mark from '../../assets/brand/mark.json';
+import { version } from '../../package.json';
 import { colors } from '../../src/presentation/theme';
 import { APP_LINK_PREFIX } from '@pressleaf/core/api';
 import { linkedLibraries } from '../../../scripts/release/autolinking';
@@ -8,8 +9,27 @@ import { APP, ROOT } from '../../../scripts/release/paths';
 
 const manifest = readFileSync(join(APP, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
 const infoPlist = readFileSync(join(APP, 'ios/Pressleaf/Info.plist'), 'utf8');
+const gradle = readFileSync(join(APP, 'android/app/build.gradle'), 'utf8');
+const xcodeProject = readFileSync(join(APP, 'ios/Pressleaf.xcodeproj/project.pbxproj'), 'utf8');
+
+const valuesOf = (setting: RegExp) => new Set([...(gradle + xcodeProject).matchAll(setting)].map(([, value]) => value));
 
 describe('the native projects', () => {
+  it("have the app's id and version, in every configuration", () => {
+    const ids = valuesOf(/(?:namespace "|applicationId "|PRODUCT_BUNDLE_IDENTIFIER = )([^";]+)/g);
+    const versions = valuesOf(/(?:versionName "|MARKETING_VERSION = )([^";]+)/g);
+    expect([...ids, ...versions]).toEqual(['com.pressleaf.app', version]);
+  });
+
+  it("sign a release with the builder's own key or none", () => {
+    expect([...valuesOf(/\bsigningConfig\b[ =]*(.+)/g)]).toEqual(["signingConfigs.findByName('release')"]);
+  });
+
+  it('give the purpose that the App Store wants for the Photos calls in react-native-share', () => {
+    const instagram = readFileSync(join(ROOT, 'node_modules/react-native-share/ios/InstagramShare.m'), 'utf8');
+    expect(infoPlist.includes('<key>NSPhotoLibraryUsageDescription</key>')).toBe(instagram.includes('PHPhotoLibrary'));
+  });
+
   it('ask Android only for the network, whatever the linked libraries ask for', () => {
     const libraryManifests = linkedLibraries('android')
       .map(name => join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))

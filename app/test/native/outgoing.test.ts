@@ -1,8 +1,12 @@
+import { emptyDesign } from '@pressleaf/core/test';
 import { Platform } from 'react-native';
+import { DesignStore } from '../../src/data/designs';
+import { sharePicture } from '../../src/data/designs/sharePicture';
 import { outgoingFile } from '../../src/domain/services';
 import { files } from '../../src/infrastructure/adapters/files';
 import { mail } from '../../src/infrastructure/adapters/mail';
 import { share } from '../../src/infrastructure/adapters/share';
+import { provideTestServices } from '../support/services';
 import { disk } from './support/fakeDisk';
 import { nativeMail, nativePicker, nativeShare } from './support/nativeModules';
 
@@ -33,6 +37,19 @@ describe.each(['android', 'ios'] as const)('on %s', os => {
       await share.shareFile(pattern);
       await files.remove('patterns');
       expect(disk.size).toBe(0);
+    });
+
+    it('leaves a quilt’s picture for the chosen app to read, until the design goes', async () => {
+      const { storage } = provideTestServices({ files, share });
+      const design = { ...emptyDesign(), name: 'Heron' };
+      const pictures = () => [...disk.keys()].filter(path => path.endsWith('.png'));
+      nativeShare.open.mockResolvedValue({ success: true });
+      await sharePicture(design, btoa('picture'));
+      const { url, urls = [url] } = nativeShare.open.mock.lastCall[0];
+      expect(pictures().map(path => `file://${path}`)).toContain(urls[0]);
+      new DesignStore(storage, files).remove(design.id);
+      await new Promise(resolve => setImmediate(resolve));
+      expect(pictures()).toEqual([]);
     });
 
     it('can be dismissed', async () => {
