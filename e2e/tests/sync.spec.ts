@@ -4,7 +4,7 @@ import type { Backend } from '../support/Backend';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/editorFixtures';
 import type { Phone } from '../support/Phone';
-import { foxQuilt, listed } from '../support/quilts';
+import { foxQuilt, listed, openFromAccount } from '../support/quilts';
 
 const NAME = 'Fox at Dawn';
 
@@ -174,4 +174,17 @@ test('A 401 in mid-edit loses no edit, which waits for its own account', async (
   await phone.signIn(session);
   await expect(card(phone, 28, 'Synced')).toBeVisible();
   expect((await onServer(backend, session, design)).design.borders).toHaveLength(2);
+
+  await test.step('deleting that account erases it alone, though the reply is lost', async () => {
+    await phone.page.route(`${backend.url}/account`, route =>
+      route.request().method() === 'DELETE' ? route.fetch().then(() => route.abort()) : route.continue(),
+    );
+    await openFromAccount(phone, 'Delete account', 'Delete forever');
+    await expect(phone.text(/^(You're offline|Your account has been deleted)\./)).toBeVisible();
+    await phone.returnToApp();
+    await expect(phone.text('Your account has been deleted.')).toBeVisible();
+    await expect(phone.page.getByRole('dialog')).toBeHidden();
+    const keys = Object.keys(await editor.storage.rows());
+    expect(keys.filter(key => /^(accounts|designs)\//.test(key))).toEqual([`accounts/${next.user.id}/owner`]);
+  });
 });

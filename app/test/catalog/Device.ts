@@ -1,6 +1,6 @@
 import { CatalogStore } from '../../src/data/catalog/CatalogStore';
 import { DownloadError, type FileService } from '../../src/domain/services';
-import { memoryStorage, provideTestServices } from '../support/services';
+import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 import { aBundle } from './artwork';
 
 /** A phone whose storage and files outlast each launch. */
@@ -10,20 +10,15 @@ export class Device {
   readonly services;
 
   constructor(apiUrl: string) {
-    const files: Partial<FileService> = {
-      download: async ({ url, name }) => {
-        const response = await fetch(url).catch(() => Promise.reject(new DownloadError(null)));
-        await response.arrayBuffer();
-        this.files.add(name);
-      },
-      exists: async name => this.files.has(name),
-      remove: async name => void this.files.delete(name),
-      uri: name => name,
+    const download: FileService['download'] = async ({ url, name }) => {
+      const response = await fetch(url).catch(() => Promise.reject(new DownloadError(null)));
+      await response.arrayBuffer();
+      this.files.add(name);
     };
     this.services = provideTestServices({
       config: { apiUrl },
       storage: memoryStorage(this.rows),
-      files: files as FileService,
+      files: { ...memoryFiles(this.files), download },
     });
   }
 

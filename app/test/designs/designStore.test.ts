@@ -1,7 +1,7 @@
 import { EMPTY_HISTORY, NO_SELECTION, recordStep, travelTo, type Timeline } from '@pressleaf/core';
 import { designWith, emptyDesign, nextId } from '@pressleaf/core/test';
 import { DesignStore, UnreadableDesignError } from '../../src/data/designs';
-import { memoryFiles, memoryStorage } from '../support/services';
+import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 
 function device() {
   const rows = new Map<string, string>();
@@ -57,7 +57,8 @@ test('history survives a restart, and steps that fall off it leave nothing behin
   expect([...rows.keys()].filter(key => key.includes('/history/'))).toHaveLength(50);
 });
 
-test('a failed write shows, loses nothing stored, and is retried', async () => {
+test('a failed write shows, is reported once, loses nothing stored, and is retried', async () => {
+  const { crashReports } = provideTestServices();
   const { launch, disk } = device();
   const store = await launch();
   const design = emptyDesign();
@@ -70,6 +71,8 @@ test('a failed write shows, loses nothing stored, and is retried', async () => {
   expect(store.state.getState().saveState).toBe('failed');
   expect((await store.read(design.id)).name).toBe('Renamed');
   expect(await (await launch()).read(design.id)).toEqual(design);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(jest.mocked(crashReports.report).mock.calls).toEqual([[new Error('disk full')]]);
 
   disk.full = false;
   await jest.advanceTimersByTimeAsync(5000);

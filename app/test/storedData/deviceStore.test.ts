@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { designSchema, NO_SELECTION, travelTo } from '@pressleaf/core';
+import { readOwner } from '../../src/data/account/owner';
 import { claimKeptReceipts } from '../../src/data/account/receipts';
 import { api } from '../../src/data/api/client';
 import { CatalogStore } from '../../src/data/catalog/CatalogStore';
@@ -57,6 +58,7 @@ describe.each(readdirSync(RELEASES))('the device store in %s opens whole', relea
   test('the session, and the account’s designs with their histories and pictures', async () => {
     const device = await launch();
     expect(device.session?.user.email).toBe('recorded@example.com');
+    expect(device.session.user).toMatchObject(await readOwner(services().storage, device.session.user.id));
     expect(device.cards).toEqual(['Pending Border: pending', 'Synced Vixen: synced', 'Zoë’s Pebble 🪨: pending']);
     expect(await travel(device, 'Pending Border')).toMatchObject({
       first: { borders: [] },

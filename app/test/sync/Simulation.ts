@@ -21,10 +21,6 @@ export const ODDS = {
   crash: 2,
 };
 export type Move = keyof typeof ODDS;
-export interface Step {
-  move: Move;
-  pick: number;
-}
 
 const FATES: Fate[] = [...Array(6).fill('arrives'), 'requestLost', 'replyLost'];
 const CHOICES: ConflictChoice[] = ['this', 'other', 'both'];
@@ -89,7 +85,7 @@ export class Simulation {
   }
 
   /** One device syncs each of these steps over a good connection, while the other lies in a drawer. */
-  async workAlone(device: Device, steps: Step[] = []) {
+  async workAlone(device: Device, steps: { move: Move; pick: number }[] = []) {
     await this.runFreely('requestLost');
     device.signIn(this.accounts[0]);
     await device.sync();

@@ -76,6 +76,7 @@ describe('saving', () => {
     phone.diskFull = true;
     await renameAndSync(phone, 'Rescued');
     expect(await namesOnServer()).toEqual(['Rescued']);
+    expect(server.crashes.splice(0)).toEqual([new Error('disk full')]);
     phone.diskFull = false;
     await phone.designs.flush();
   });

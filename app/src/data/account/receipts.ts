@@ -10,7 +10,7 @@ import { accountFolder, keysUnder, signedInUserId } from './accountFolder';
 export const entitlements = pagedSource('/entitlements', entitlementSchema);
 
 /** `waiting` means paid for, but the server has not answered. `known` means credited before. */
-export type ClaimResult = 'credited' | 'known' | 'refused' | 'waiting';
+type ClaimResult = 'credited' | 'known' | 'refused' | 'waiting';
 
 const receiptsFolder = (userId: string): string => `${accountFolder(userId)}/receipts`;
 

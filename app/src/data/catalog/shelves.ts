@@ -12,7 +12,7 @@ export const motifsByCategory = memoizeOne((motifs: readonly ListedMotif[]): Map
   return new Map([...categories].sort(([a], [b]) => order.indexOf(a) - order.indexOf(b)));
 });
 
-export interface PackShelf extends PackSummary {
+interface PackShelf extends PackSummary {
   readonly isNew: boolean;
   readonly motifs: ListedMotif[];
 }

@@ -17,7 +17,7 @@ export interface DesignsState {
 export class UnreadableDesignError extends Error {}
 
 /** Told at once when a design's content is replaced, or with null when it is removed. */
-export type ContentListener = (id: string, content: Content | null) => void;
+type ContentListener = (id: string, content: Content | null) => void;
 
 export const isVisible = (summary: DesignSummary, accountId: string | null): boolean =>
   !summary.deleted && summary.ownerId === accountId;

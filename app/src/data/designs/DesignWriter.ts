@@ -1,6 +1,6 @@
 import { EMPTY_HISTORY, type Design, type History } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
-import type { KeyValueStorage } from '../../domain/services';
+import { reportError, type KeyValueStorage } from '../../domain/services';
 import { historyWrite, readHistory } from './historyRecords';
 import { contentEntries, designPrefix, readContent, summaryEntries } from './records';
 import type { DesignSummary } from './summary';
@@ -50,7 +50,9 @@ export class DesignWriter {
       clearTimeout(this.timer);
       this.timer = undefined;
       const results = await Promise.allSettled([...this.unsaved].map(([id, change]) => this.write(id, change)));
-      this.failing = results.some(result => result.status === 'rejected');
+      const failure = results.find(result => result.status === 'rejected');
+      if (failure && !this.failing) reportError(failure.reason);
+      this.failing = failure !== undefined;
       this.report();
       return !this.failing;
     });

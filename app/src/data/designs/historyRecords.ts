@@ -37,7 +37,7 @@ export async function readHistory(storage: KeyValueStorage, id: string): Promise
   return steps.length === keys.length ? { steps, position: index.position } : EMPTY_HISTORY;
 }
 
-export interface HistoryWrite {
+interface HistoryWrite {
   readonly entries: Record<string, string>;
   readonly staleKeys: string[];
 }

@@ -14,7 +14,7 @@ const summaryKey = (id: string): string => `${designPrefix(id)}summary`;
 const spareOf = (key: string): string => `${key}.spare`;
 const SUMMARY_KEY = /^(designs\/[^/]+\/summary)(?:\.spare)?$/;
 
-export interface StoredContent {
+interface StoredContent {
   readonly design: Design;
   readonly text: string;
   /** The record was damaged, and this is the copy from the save before it. */

@@ -3,6 +3,7 @@ import { DownloadError, services, type FileKind } from '../../domain/services';
 import { accountFolder, keysUnder, signedInUserId } from '../account/accountFolder';
 import { absoluteUrl, bearerHeaders } from '../api/client';
 import type { Source } from '../api/source';
+import { currentUser } from '../session/sessionState';
 import { readJson, writeJson } from '../storedJson';
 import { fetchPattern, whenMade } from './making';
 
@@ -49,12 +50,24 @@ async function shelve(patternId: string, place: string): Promise<ShelvedPattern>
   return shelved;
 }
 
+async function clear(place: string): Promise<void> {
+  await services().storage.removeMany([place]);
+  await services().files.remove(place);
+}
+
 /** From the device when it is there, and otherwise downloaded to it. */
 export const shelvedPattern = (patternId: string): Source<ShelvedPattern> => ({
   queryKey: ['shelf', patternId],
   async queryFn() {
-    const place = placeOf(patternId);
-    return (await readShelved(place)) ?? shelve(patternId, place);
+    const [userId, place] = [signedInUserId(), placeOf(patternId)];
+    const found = await readShelved(place);
+    if (found) return found;
+    try {
+      return await shelve(patternId, place);
+    } finally {
+      // The account may have been deleted meanwhile, and its folder already removed.
+      if (currentUser()?.id !== userId) await clear(place);
+    }
   },
 });
 
@@ -68,7 +81,4 @@ export const shelvedPatterns: Source<ShelvedPattern[]> = {
 };
 
 /** For a copy that will not open, so that the next try downloads a fresh one. */
-export async function unshelve(patternId: string): Promise<void> {
-  await services().storage.removeMany([placeOf(patternId)]);
-  await services().files.remove(placeOf(patternId));
-}
+export const unshelve = async (patternId: string): Promise<void> => clear(placeOf(patternId));

@@ -1,16 +1,16 @@
-export interface GemPack {
+interface GemPack {
   readonly id: string;
   readonly gems: number;
   /** As the phone's store words it, in the buyer's currency. */
   readonly price: string;
 }
 
-export interface PassOffer {
+interface PassOffer {
   readonly days: number;
   readonly price: string;
 }
 
-export interface Products {
+interface Products {
   readonly gemPacks: readonly GemPack[];
   readonly passes: readonly PassOffer[];
 }
@@ -18,7 +18,7 @@ export interface Products {
 /** Opaque to the app. The server verifies it. */
 export type Receipt = string;
 
-export type PurchaseFailure = 'cancelled' | 'unavailable' | 'refused';
+type PurchaseFailure = 'cancelled' | 'unavailable' | 'refused';
 
 export class PurchaseError extends Error {
   readonly reason: PurchaseFailure;

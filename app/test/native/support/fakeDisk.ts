@@ -8,7 +8,7 @@ const folders = new Set<string>();
 const within = (path: string, folder: string) => `${path}/`.startsWith(`${folder}/`);
 const exists = (path: string) => disk.has(path) || folders.has(path);
 
-export interface Transfer {
+interface Transfer {
   readonly headers: Record<string, string>;
   receive(bytes: Buffer | string): void;
   finish(status: number): void;
