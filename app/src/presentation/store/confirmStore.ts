@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface Question {
+interface Question {
   readonly title: string;
   readonly message: string;
   readonly confirmLabel: string;

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { failureMessage } from '../strings/failure';
 
-export type ToastKind = 'info' | 'success' | 'error';
+type ToastKind = 'info' | 'success' | 'error';
 
 export interface ToastMessage {
   readonly text: string;

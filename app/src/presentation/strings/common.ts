@@ -1,7 +1,13 @@
 import { characterCount } from '@pressleaf/core/api';
 import { format } from 'date-fns/format';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const formatDate = (isoTime: string): string => format(isoTime, 'MMM d, yyyy');
+
+/** Short facts on one line, which wraps between them and never inside one. */
+export const dotted = (...facts: string[]): string =>
+  facts.map(fact => fact.replace(/ /g, NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `);
 
 /** Counts characters under a field, once they are worth watching. */
 export function lengthHint(text: string, most: number): string | undefined {
@@ -17,9 +23,10 @@ export const commonStrings = {
   done: 'Done',
   save: 'Save',
   retry: 'Retry',
-  loading: 'Loading',
+  loading: 'Loading…',
   offline: { title: "You're offline", message: 'Check your connection, then try again.' },
-  failure: { title: 'Something went wrong', message: 'That did not work. Please try again.' },
+  failure: { title: 'This did not load', message: 'Something went wrong. Please try again.' },
+  unavailable: { title: 'Not available', action: 'Go back' },
   showMore: 'Show more',
   cutOff: 'The download did not finish, so nothing was kept. Please try again.',
   discard: {

@@ -80,5 +80,11 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
 
-/** How far the system's text size enlarges text in bars, which cannot wrap or scroll. */
+/** How far the system's text size enlarges text. */
+export const TEXT_SCALE = 2;
+
+/** Titles start large, so they grow less, as the phones' own do. */
+export const TITLE_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.7 };
+
+/** The same for bars and whatever else is pinned, which cannot scroll out of the way. */
 export const BAR_TEXT_SCALE = 1.3;

@@ -18,6 +18,7 @@ export interface ButtonProps {
   readonly disabled?: boolean;
   /** For a button that is on or off. */
   readonly selected?: boolean;
+  /** For a button inside a row. It keeps its width while busy, so that the row holds still. */
   readonly compact?: boolean;
   /** For a screen reader, where the label alone does not say enough. */
   readonly spokenLabel?: string;
@@ -46,7 +47,7 @@ export default function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colors[tone]} />
+        <ActivityIndicator aria-hidden color={colors[tone]} style={compact && StyleSheet.absoluteFill} />
       ) : (
         icon && <Icon icon={icon} tone={tone} size={20} filled={selected} />
       )}
@@ -55,7 +56,7 @@ export default function Button(props: ButtonProps): ReactElement {
         tone={tone}
         centered
         maxFontSizeMultiplier={compact ? BAR_TEXT_SCALE : undefined}
-        style={styles.label}
+        style={[styles.label, compact && busy && styles.behindSpinner]}
       >
         {label}
       </Text>
@@ -84,4 +85,5 @@ const styles = StyleSheet.create({
   quiet: {},
   danger: { backgroundColor: colors.dangerTint, borderColor: colors.danger },
   label: { flexShrink: 1 },
+  behindSpinner: { opacity: 0 },
 });

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: colors.border,

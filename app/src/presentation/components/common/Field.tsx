@@ -1,4 +1,4 @@
-import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -9,7 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { colors, radius, size, space, typography } from '../../theme';
+import { colors, radius, size, space, TEXT_SCALE, typography } from '../../theme';
+import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
 import { FocusedFieldContext } from './ScrollArea';
 import Text from './Text';
@@ -25,6 +26,10 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   readonly suffix?: string;
   /** A button inside each end of the box, with the text centred between them. */
   readonly ends?: readonly [ReactNode, ReactNode];
+  /** A button inside the box, where the keyboard cannot cover it. */
+  readonly action?: ButtonProps;
+  /** More under the box, which stays above the keyboard with it. */
+  readonly children?: ReactNode;
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<TextInput>;
 }
@@ -36,14 +41,21 @@ const SELECTION_COLORS = Platform.select<TextInputProps>({
 });
 
 export default function Field(props: FieldProps): ReactElement {
-  const { label, hideLabel, error, hint, icon, suffix, ends, style, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, error, hint, icon, suffix, ends, action, children, style, onFocus, onBlur, ...input } =
+    props;
   const [focused, setFocused] = useState(false);
   const frame = useRef<View>(null);
   const focusedField = useContext(FocusedFieldContext);
+  useEffect(() => (focused ? focusedField.follow(frame.current) : undefined), [focused, focusedField]);
   const note = error ?? hint;
   useAnnouncement(error);
   return (
-    <View ref={frame} collapsable={false} style={[styles.field, style]}>
+    <View
+      ref={frame}
+      collapsable={false}
+      onLayout={() => focused && focusedField.reveal()}
+      style={[styles.field, style]}
+    >
       {!hideLabel && (
         <Text aria-hidden variant="label" tone="muted">
           {label}
@@ -59,17 +71,15 @@ export default function Field(props: FieldProps): ReactElement {
           aria-invalid={error !== undefined}
           accessibilityHint={note}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={TEXT_SCALE}
           placeholderTextColor={colors.muted}
           {...SELECTION_COLORS}
           onFocus={event => {
             setFocused(true);
-            focusedField.current = frame.current;
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
-            if (focusedField.current === frame.current) focusedField.current = null;
             onBlur?.(event);
           }}
           style={[styles.input, ends && styles.centered, input.multiline && styles.multiline]}
@@ -77,12 +87,14 @@ export default function Field(props: FieldProps): ReactElement {
         />
         {suffix ? <Text tone="muted">{suffix}</Text> : null}
         {ends?.[1]}
+        {action && <Button variant="quiet" compact {...action} style={styles.action} />}
       </View>
       {note ? (
         <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'}>
           {note}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }
@@ -100,6 +112,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tight: { gap: 0, paddingHorizontal: 0 },
+  action: { alignSelf: 'flex-end', marginRight: -space.sm, marginBottom: space.xxs },
   centered: { textAlign: 'center' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

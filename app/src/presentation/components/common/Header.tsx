@@ -16,10 +16,14 @@ export interface HeaderProps {
   readonly actions?: ReactNode;
 }
 
+/** About what fits one line of a phone at the larger size. */
+const SHORT_TITLE_LENGTH = 24;
+
 /** A tab's header opens with the mark, and any other screen's with a back arrow. */
 export default function Header({ title, subtitle, actions }: HeaderProps): ReactElement {
   const navigation = useNavigation();
   const inTabs = useIsInTabs();
+  const tight = (actions && !inTabs) || title.length > SHORT_TITLE_LENGTH;
   return (
     <View style={[styles.header, inTabs && styles.tabHeader]}>
       {inTabs ? (
@@ -28,7 +32,7 @@ export default function Header({ title, subtitle, actions }: HeaderProps): React
         <IconButton icon={ArrowLeft} label={commonStrings.back} onPress={navigation.goBack} />
       )}
       <View style={styles.words}>
-        <BarTitle title={title} subtitle={subtitle} variant={actions && !inTabs ? 'heading' : 'title'} />
+        <BarTitle title={title} subtitle={subtitle} variant={tight ? 'heading' : 'title'} lines={actions ? 1 : 2} />
       </View>
       <View style={styles.actions}>{actions}</View>
     </View>

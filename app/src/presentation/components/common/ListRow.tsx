@@ -1,10 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { size, space } from '../../theme';
 import Icon, { type IconGlyph } from './Icon';
 import Tappable from './Tappable';
 import Text from './Text';
+import { toggledProps } from './toggledProps';
 
 interface Props {
   readonly title: string;
@@ -15,6 +18,8 @@ interface Props {
   /** A row that can be pressed ends in a chevron unless this is given; null leaves it bare. */
   readonly trailing?: ReactNode;
   readonly onPress?: () => void;
+  /** For one of several choices. The chosen row ends in a check. */
+  readonly selected?: boolean;
   readonly destructive?: boolean;
   readonly disabled?: boolean;
   /** More, under the subtitle. */
@@ -23,7 +28,8 @@ interface Props {
 
 /** Has no side padding: its card, sheet or screen supplies the gutter. */
 export default function ListRow(props: Props): ReactElement {
-  const { title, subtitle, icon, leading, trailing, onPress, destructive, disabled, children } = props;
+  const { title, subtitle, icon, leading, trailing, onPress, selected, destructive, disabled, children } = props;
+  const hasChevron = !useIsLargeText() && onPress && trailing === undefined && selected === undefined;
   const content = (
     <>
       {icon ? <Icon icon={icon} tone={destructive ? 'danger' : 'muted'} /> : leading}
@@ -36,12 +42,13 @@ export default function ListRow(props: Props): ReactElement {
         ) : null}
         {children}
       </View>
-      {trailing === undefined && onPress ? <Icon icon={ChevronRight} tone="muted" size={size.iconSmall} /> : trailing}
+      {hasChevron ? <Icon icon={ChevronRight} tone="muted" size={size.iconSmall} /> : trailing}
+      {selected && <Icon icon={Check} tone="accent" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable disabled={disabled} onPress={onPress} style={styles.row}>
+    <Tappable {...toggledProps(selected)} disabled={disabled} onPress={onPress} style={styles.row}>
       {content}
     </Tappable>
   );

@@ -4,15 +4,13 @@ import { commonStrings } from '../../strings/common';
 import { colors, space } from '../../theme';
 import Text from './Text';
 
-export default function LoadingState({ message }: { readonly message?: string }): ReactElement {
+export default function LoadingState({ message = commonStrings.loading }: { readonly message?: string }): ReactElement {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={message ?? commonStrings.loading} size="large" color={colors.accent} />
-      {message ? (
-        <Text tone="muted" centered>
-          {message}
-        </Text>
-      ) : null}
+      <ActivityIndicator aria-label={message} size="large" color={colors.accent} />
+      <Text aria-hidden tone="muted" centered>
+        {message}
+      </Text>
     </View>
   );
 }

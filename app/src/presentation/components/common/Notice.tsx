@@ -32,7 +32,7 @@ export default function Notice({
   return (
     <View role="alert" style={[styles.notice, action && styles.withAction, { backgroundColor: tints[tint] }, style]}>
       <Icon icon={icon ?? (tint === 'danger' ? TriangleAlert : Info)} tone={tint} size={20} />
-      <View style={styles.words}>
+      <View style={[styles.words, action && styles.besideAction]}>
         {title ? <Text variant="strong">{title}</Text> : null}
         {message ? <Text variant="small">{message}</Text> : null}
         {children}
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.control },
   withAction: { alignItems: 'center', paddingVertical: space.xs, paddingRight: space.xs },
   words: { flex: 1, gap: space.xs },
+  besideAction: { paddingVertical: space.sm },
 });

@@ -10,18 +10,19 @@ import { colors, motion } from '../../theme';
 
 interface Props {
   readonly onClose: () => void;
-  readonly seeThrough?: boolean;
   readonly children: ReactNode;
 }
 
-function Layer({ onClose, seeThrough, children }: Props): ReactElement {
+function Layer({ onClose, children }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const entrance = useEntrance();
   useAndroidBack(onClose);
+  // Someone who taps outside to put the keyboard away must not lose what they typed.
+  const tapOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     <Animated.View exiting={FadeOut.duration(motion.quickMs)} onAccessibilityEscape={onClose} style={styles.layer}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, !seeThrough && styles.scrim, entrance]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.layer} />
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, entrance]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={styles.layer} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -2,13 +2,15 @@ import { formatSize } from '@pressleaf/core';
 import type { QuiltFacts } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { commonStrings } from '../../strings/common';
 import { space } from '../../theme';
 import Text from './Text';
 
 function Fact({ label, value }: { readonly label: string; readonly value: string }): ReactElement {
+  const style = useIsLargeText() ? styles.line : styles.column;
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.fact}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
       <Text variant="heading">{value}</Text>
       <Text variant="small" tone="muted">
         {label}
@@ -29,5 +31,13 @@ export default function QuiltFactsRow({ facts }: { readonly facts: QuiltFacts })
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: space.md, padding: space.md },
-  fact: { alignItems: 'center' },
+  column: { alignItems: 'center' },
+  line: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
 });

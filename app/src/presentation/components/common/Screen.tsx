@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsInTabs } from '../../hooks/useIsInTabs';
 import { colors, size, space } from '../../theme';
 import Header, { type HeaderProps } from './Header';
+import Pinned from './Pinned';
 import ScrollArea from './ScrollArea';
 
 interface Props extends Partial<HeaderProps> {
@@ -29,7 +30,9 @@ export default function Screen({ title, subtitle, actions, scroll, footer, child
         )}
         {footer ? (
           <View style={styles.footerBar}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
+            <View style={[styles.column, styles.footer]}>
+              <Pinned>{footer}</Pinned>
+            </View>
           </View>
         ) : null}
       </KeyboardAvoidingView>

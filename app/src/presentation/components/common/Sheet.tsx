@@ -11,6 +11,7 @@ import { colors, radius, size, space } from '../../theme';
 import BarTitle from './BarTitle';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
+import Pinned from './Pinned';
 import ScrollArea from './ScrollArea';
 
 interface Props {
@@ -19,17 +20,13 @@ interface Props {
   readonly title: string;
   readonly subtitle?: string;
   readonly onClose: () => void;
-  /** `fit` pads and scrolls its children. `half` and `tall` give them bare space, for a list of their own. */
-  readonly height?: 'fit' | 'half' | 'tall';
-  /** No scrim, so that the quilt behind keeps its true colours. */
-  readonly seeThrough?: boolean;
-  /** Buttons beside Close. */
-  readonly actions?: ReactNode;
+  /** `fit` pads and scrolls its children. `tall` gives them bare space, for a list of their own. */
+  readonly height?: 'fit' | 'tall';
   readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
-function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, children }: Props): ReactElement {
+function Panel({ title, subtitle, onClose, height = 'fit', footer, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const entrance = useEntrance(80);
   const drag = useDragToClose(onClose);
@@ -40,7 +37,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, chil
         role="dialog"
         aria-modal
         aria-label={title}
-        style={[styles.panel, styles[height], { paddingBottom: bottom }, drag.style]}
+        style={[styles.panel, height === 'tall' && styles.tall, { paddingBottom: bottom }, drag.style]}
       >
         <View style={styles.top}>
           <View style={styles.grabber} />
@@ -49,8 +46,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, chil
               <BarTitle title={title} subtitle={subtitle} level={2} lines={2} />
             </View>
           </GestureDetector>
-          <View style={styles.actions}>
-            {actions}
+          <View style={styles.close}>
             <IconButton icon={X} tone="muted" label={commonStrings.close} onPress={onClose} />
           </View>
         </View>
@@ -59,7 +55,11 @@ function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, chil
         ) : (
           <View style={styles.bare}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </Animated.View>
     </Animated.View>
   );
@@ -68,7 +68,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', actions, footer, chil
 export default function Sheet({ visible = true, ...props }: Props): ReactElement | null {
   if (!visible) return null;
   return (
-    <Overlay onClose={props.onClose} seeThrough={props.seeThrough}>
+    <Overlay onClose={props.onClose}>
       <Panel {...props} />
     </Overlay>
   );
@@ -86,9 +86,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },
-  fit: {},
-  // At least a phone's half, so that a keyboard or landscape leaves a usable list; taller screens add a share.
-  half: { flexBasis: 380, flexGrow: 0.22 },
   tall: { flex: 1 },
   top: { flexDirection: 'row', paddingRight: space.xs },
   grabber: {
@@ -102,7 +99,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
   },
   words: { flex: 1, justifyContent: 'center', paddingLeft: space.lg, paddingTop: space.xl, paddingBottom: space.md },
-  actions: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
+  close: { justifyContent: 'center', paddingTop: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   bare: { flex: 1 },
   footer: {

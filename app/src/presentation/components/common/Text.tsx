@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { colors, typography, type TextVariant, type Tone } from '../../theme';
+import { BAR_TEXT_SCALE, colors, TEXT_SCALE, TITLE_SCALES, typography, type TextVariant, type Tone } from '../../theme';
+import { PinnedContext } from './Pinned';
 
 interface Props extends TextProps {
   readonly variant?: TextVariant;
@@ -9,10 +10,11 @@ interface Props extends TextProps {
 }
 
 export default function Text(props: Props): ReactElement {
-  const { variant = 'body', tone = 'text', centered, maxFontSizeMultiplier = 2, style, ...rest } = props;
+  const { variant = 'body', tone = 'text', centered, maxFontSizeMultiplier, style, ...rest } = props;
+  const usualScale = useContext(PinnedContext) ? BAR_TEXT_SCALE : (TITLE_SCALES[variant] ?? TEXT_SCALE);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? usualScale}
       style={[styles[variant], { color: colors[tone] }, centered && styles.centered, style]}
       {...rest}
     />

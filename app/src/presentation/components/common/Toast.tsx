@@ -7,7 +7,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance';
 import { hideToast, useToastStore, type ToastMessage } from '../../store/toastStore';
-import { colors, radius, size, space } from '../../theme';
+import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -33,7 +33,9 @@ function Bubble({ toast }: { readonly toast: ToastMessage }): ReactElement {
     <Animated.View style={[styles.lane, { top: top + space.xs }, entrance]}>
       <View role="status" style={[styles.bubble, { borderColor: colors[tone] }]}>
         <Icon icon={icon} tone={tone} size={20} />
-        <Text style={styles.text}>{toast.text}</Text>
+        <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.text}>
+          {toast.text}
+        </Text>
       </View>
     </Animated.View>
   );

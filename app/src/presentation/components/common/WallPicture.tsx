@@ -6,8 +6,6 @@ import Mark from './Mark';
 
 interface Props {
   readonly source: ImageSource | null;
-  /** Leave it out where words beside the picture already name it. */
-  readonly label?: string;
   /** The size that leads a list row. */
   readonly small?: boolean;
   readonly style?: StyleProp<ViewStyle>;
@@ -29,11 +27,11 @@ function useRetryKey(): [number, () => void] {
 }
 
 /** A whole quilt, never cropped, on a square of design wall. The mark stands in until it has loaded. */
-export default function WallPicture({ source, label = '', small, style, children }: Props): ReactElement {
+export default function WallPicture({ source, small, style, children }: Props): ReactElement {
   const [retryKey, onError] = useRetryKey();
   const [loadedUri, setLoadedUri] = useState<string>();
   return (
-    <View aria-hidden={label === ''} style={[styles.wall, small && styles.small, style]}>
+    <View aria-hidden style={[styles.wall, small && styles.small, style]}>
       {(!source || source.uri !== loadedUri) && (
         <View style={styles.waiting}>
           <Mark size={small ? 28 : 48} />
@@ -48,7 +46,7 @@ export default function WallPicture({ source, label = '', small, style, children
           recyclingKey={source.uri}
           // A picture that needs a token is private, and should not outlast its account on the disk.
           cachePolicy={source.headers ? 'memory' : 'memory-disk'}
-          accessibilityLabel={label}
+          accessibilityLabel=""
           contentFit="contain"
           style={styles.picture}
         />

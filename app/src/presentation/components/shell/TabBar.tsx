@@ -32,7 +32,11 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               key={route.key}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // The open tab's list hears this, and goes back to its top.
+                navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={styles.tab}
             >
               <View style={[styles.pill, selected && styles.selected]}>
