@@ -5,7 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { foxQuilt, openFromAccount, openGeneratePattern, pdfPage } from '../support/quilts';
 import { catalog } from '../support/scenes';
 
-test('A bad address and a wrong code each show at their field', async ({ phone, backend }) => {
+test('A bad address and a wrong code each show at their field, above the keyboard', async ({ phone, backend }) => {
   const email = newEmail();
   await openFromAccount(phone, 'Sign in');
   await phone.field('E-mail address').fill('quilter at home');
@@ -17,9 +17,17 @@ test('A bad address and a wrong code each show at their field', async ({ phone, 
   const field = phone.field('Six-digit code');
   await expect(field).toBeFocused();
   const code = await backend.latestCode(email);
+  await phone.page.setViewportSize({ width: 320, height: 260 });
+  await expect(field).toBeInViewport({ ratio: 0.99 });
   await field.fill(code === '000000' ? '111111' : '000000');
   await expect(field).toHaveAttribute('aria-invalid', 'true');
+  await expect(phone.page.getByRole('alert')).toBeInViewport({ ratio: 0.99 });
+
+  await phone.setServerReachable(false);
   await field.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(phone.button('Retry')).toBeInViewport({ ratio: 0.99 });
+  await phone.setServerReachable(true);
+  await phone.tap('Retry');
   await expect(phone.button('Sign out')).toBeVisible();
   await phone.expectAccessible();
 });
@@ -58,6 +66,9 @@ test('A 401 returns to guest with a prompt, and loses neither a design nor typed
   await phone.restart();
   const session = await phone.signIn();
   await openFromAccount(phone, 'Feedback', 'A pattern error', 'Link a design', design.name);
+  await phone.tap(/^Link a design/);
+  await expect(phone.button(/^Fox at Dawn/)).toHaveAttribute('aria-pressed', 'true');
+  await phone.tap('Close');
   await phone.field('Message').fill('The tail is on page 9 twice.');
 
   // The session ends just as the feedback sets out.

@@ -51,10 +51,11 @@ export const accountStrings = {
       `${counted(count, areLetters ? 'letter' : 'motif')} · ${license}`,
     fabrics: 'Fabrics',
     batiks: (count: number) => counted(count, 'batik'),
-    fonts: 'Fonts',
-    typefaces: [
+    fonts: 'Fonts and icons',
+    fontMakers: [
       { title: 'Fraunces', subtitle: 'The Fraunces Project Authors · SIL Open Font License 1.1' },
       { title: 'Inter', subtitle: 'The Inter Project Authors · SIL Open Font License 1.1' },
+      { title: 'Lucide', subtitle: 'Lucide Icons and Contributors · ISC License' },
     ],
   },
 } as const;

@@ -34,5 +34,6 @@ export const storeStrings = {
   history: {
     title: 'Purchase history',
     empty: { title: 'No purchases yet', message: 'Gems and passes that you buy will be listed here.' },
+    openStore: 'Open the Store',
   },
 } as const;

@@ -16,6 +16,7 @@ export const syncStrings = {
     conflict: 'Saved here',
     problem: 'Saved here',
   },
+  stopped: 'Your designs could not sync',
   problem: (name: string | undefined) => (name ? `“${name}” could not sync` : 'A design could not be downloaded'),
   broughtBack: (name: string) => `“${name}” is back, because it was changed on another device.`,
   conflict: {

@@ -1,11 +1,9 @@
 import { formatSize } from '@pressleaf/core';
-import Check from 'lucide-react-native/icons/check';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { useDesignSummaries } from '../../hooks/useDesigns';
 import { accountStrings } from '../../strings/account';
 import Card from '../common/Card';
-import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
 
@@ -42,7 +40,7 @@ export default function DesignLink({ designId, onChange }: Props): ReactElement 
               key={id}
               title={title}
               subtitle={subtitle}
-              trailing={id === designId ? <Icon icon={Check} tone="accent" /> : null}
+              selected={id === designId}
               onPress={() => {
                 onChange(id);
                 setPicking(false);

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { changeAccount } from '../../../data/account/account';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showFailure } from '../../store/toastStore';
 import { accountStrings } from '../../strings/account';
 import { patternStrings } from '../../strings/patterns';
@@ -13,19 +14,19 @@ const PAPERS = paperSchema.options.map(value => ({ value, label: patternStrings.
 
 export default function PaperRow({ paper }: { readonly paper: Paper }): ReactElement {
   const saving = useMutation({ mutationFn: changeAccount, scope: { id: 'paper' }, onError: showFailure });
-  return (
-    <ListRow
-      icon={Printer}
-      title={accountStrings.paper}
-      trailing={
-        <ChipRow
-          wrap
-          label={accountStrings.paper}
-          options={PAPERS}
-          value={saving.isPending ? saving.variables.paper : paper}
-          onChange={chosen => saving.mutate({ paper: chosen })}
-        />
-      }
+  const stacked = useIsLargeText();
+  const choices = (
+    <ChipRow
+      wrap
+      label={accountStrings.paper}
+      options={PAPERS}
+      value={saving.isPending ? saving.variables.paper : paper}
+      onChange={chosen => saving.mutate({ paper: chosen })}
     />
+  );
+  return (
+    <ListRow icon={Printer} title={accountStrings.paper} trailing={!stacked && choices}>
+      {stacked && choices}
+    </ListRow>
   );
 }

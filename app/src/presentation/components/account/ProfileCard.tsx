@@ -2,6 +2,7 @@ import type { User } from '@pressleaf/core/api';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { accountStrings } from '../../strings/account';
 import { space } from '../../theme';
 import Card from '../common/Card';
@@ -12,13 +13,16 @@ import HandleDialog from './HandleDialog';
 
 export default function ProfileCard({ user }: { readonly user: User }): ReactElement {
   const [editing, setEditing] = useState(false);
+  const roomy = !useIsLargeText();
   return (
     <Card style={styles.card}>
-      <Patch size={56}>
-        <Text variant="title" tone="accent" allowFontScaling={false}>
-          {[...user.handle][0]?.toUpperCase()}
-        </Text>
-      </Patch>
+      {roomy && (
+        <Patch size={56}>
+          <Text variant="title" tone="accent" allowFontScaling={false}>
+            {[...user.handle][0]?.toUpperCase()}
+          </Text>
+        </Patch>
+      )}
       <View style={styles.words}>
         <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.75}>
           {user.handle}

@@ -8,8 +8,8 @@ import { showFailure, showToast } from '../../store/toastStore';
 import { signInStrings } from '../../strings/signIn';
 import Button from '../common/Button';
 import ButtonPair from '../common/ButtonPair';
-import FailureNotice from '../common/FailureNotice';
 import FormField from '../common/FormField';
+import SendFailure from '../common/SendFailure';
 import StepIntro from './StepIntro';
 
 interface Props {
@@ -30,6 +30,7 @@ export default function CodeStep({ email, onSignedIn, onChangeEmail }: Props): R
     mutationFn: () => requestCode({ email }),
     onSuccess: () => {
       form.reset();
+      verifying.reset();
       showToast(signInStrings.resent, 'success');
     },
     onError: showFailure,
@@ -56,8 +57,9 @@ export default function CodeStep({ email, onSignedIn, onChangeEmail }: Props): R
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={() => submit()}
-      />
-      {!isRefusal(verifying.error, 'wrong_code') && <FailureNotice error={verifying.error} onRetry={submit} />}
+      >
+        {!isRefusal(verifying.error, 'wrong_code') && <SendFailure error={verifying.error} onRetry={submit} />}
+      </FormField>
       <Button label={signInStrings.title} busy={verifying.isPending} onPress={submit} />
       <ButtonPair
         even

@@ -6,8 +6,8 @@ import type { SignInReason } from '../../../infrastructure/navigation/routes';
 import { useZodForm } from '../../hooks/useZodForm';
 import { signInStrings } from '../../strings/signIn';
 import Button from '../common/Button';
-import FailureNotice from '../common/FailureNotice';
 import FormField from '../common/FormField';
+import SendFailure from '../common/SendFailure';
 import StepIntro from './StepIntro';
 
 interface Props {
@@ -36,8 +36,9 @@ export default function EmailStep({ reason, email, onSent }: Props): ReactElemen
         autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
-      />
-      <FailureNotice error={sending.error} onRetry={submit} />
+      >
+        <SendFailure error={sending.error} onRetry={submit} />
+      </FormField>
       <Button label={signInStrings.sendCode} busy={sending.isPending} onPress={submit} />
     </>
   );

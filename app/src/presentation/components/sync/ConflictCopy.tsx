@@ -1,6 +1,6 @@
 import { counted, finishedSize, formatSize, pieceCount, type Design } from '@pressleaf/core';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ensureArtwork } from '../../../data/catalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { syncStrings } from '../../strings/sync';
@@ -17,15 +17,16 @@ interface Props {
   readonly named: boolean;
   readonly busy: boolean;
   readonly onKeep: () => void;
+  readonly style: StyleProp<ViewStyle>;
 }
 
-export default function ConflictCopy({ side, design, updatedAt, named, busy, onKeep }: Props): ReactElement {
+export default function ConflictCopy({ side, design, updatedAt, named, busy, onKeep, style }: Props): ReactElement {
   const { picture, changedAt, [side]: words } = syncStrings.conflict;
   const [wall, onLayout] = useContainerSize();
   const room = wall && wall.width - 2 * space.sm;
   useEffect(() => void ensureArtwork(design), [design]);
   return (
-    <View role="group" aria-label={words.title} style={styles.copy}>
+    <View role="group" aria-label={words.title} style={[styles.copy, style]}>
       <Text variant="strong">{words.title}</Text>
       <View
         accessible
@@ -37,7 +38,11 @@ export default function ConflictCopy({ side, design, updatedAt, named, busy, onK
         {room ? <QuiltPicture design={design} maxWidth={room} maxHeight={room} /> : null}
       </View>
       <View style={styles.facts}>
-        {named && <Text variant="label">{design.name}</Text>}
+        {named && (
+          <Text variant="label" numberOfLines={2}>
+            {design.name}
+          </Text>
+        )}
         <Text variant="small">{changedAt(updatedAt)}</Text>
         <Text variant="small" tone="muted">
           {formatSize(finishedSize(design))}
@@ -52,7 +57,7 @@ export default function ConflictCopy({ side, design, updatedAt, named, busy, onK
 }
 
 const styles = StyleSheet.create({
-  copy: { flex: 1, gap: space.sm },
+  copy: { gap: space.sm },
   wall: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -4,13 +4,18 @@ import { StyleSheet } from 'react-native';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
 import Notice from '../common/Notice';
+import Pinned from '../common/Pinned';
 import { openConflictChoice } from './useSync';
 
 /** In the editor, the way back to a choice that was put off. */
 export default function ConflictNotice({ designId }: { readonly designId: string }): ReactElement {
   const { title, choose } = syncStrings.conflict;
   const action = { label: choose, onPress: () => void openConflictChoice(designId) };
-  return <Notice icon={Copy} message={title} action={action} style={styles.notice} />;
+  return (
+    <Pinned>
+      <Notice icon={Copy} message={title} action={action} style={styles.notice} />
+    </Pinned>
+  );
 }
 
 const styles = StyleSheet.create({ notice: { marginHorizontal: space.sm, marginBottom: space.sm } });

@@ -7,6 +7,7 @@ import type { DesignSummary } from '../../../data/designs';
 import { syncEngine, type ConflictChoice } from '../../../data/sync';
 import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showFailure, showToast } from '../../store/toastStore';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
@@ -20,6 +21,7 @@ const strings = syncStrings.conflict;
 
 function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other: StoredDesign }): ReactElement {
   const content = useDesignContent(mine.id, mine.revision);
+  const stacked = useIsLargeText();
   const keeping = useMutation({
     mutationFn: async (choice: ConflictChoice) => {
       await syncEngine().resolve(other, choice);
@@ -38,7 +40,7 @@ function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other:
     >
       <Loaded from={content}>
         {design => (
-          <View style={styles.copies}>
+          <View style={stacked ? styles.stacked : styles.sideBySide}>
             {(['this', 'other'] as const).map(side => (
               <ConflictCopy
                 key={side}
@@ -48,6 +50,7 @@ function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other:
                 named={design.name !== other.design.name}
                 busy={chosen === side}
                 onKeep={() => keep(side)}
+                style={!stacked && styles.half}
               />
             ))}
           </View>
@@ -64,4 +67,8 @@ export default function ConflictSheet(): ReactElement | null {
   return other && mine?.syncState === 'conflict' ? <Choice key={other.id} mine={mine} other={other} /> : null;
 }
 
-const styles = StyleSheet.create({ copies: { flexDirection: 'row', gap: space.md } });
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', gap: space.md },
+  half: { flex: 1 },
+  stacked: { gap: space.xl },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { OfflineError } from '../../../data/api/errors';
 import { UnreadableDesignError } from '../../../data/designs';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { commonStrings } from '../../strings/common';
@@ -9,6 +10,7 @@ import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
 import FailureNotice from '../common/FailureNotice';
 import Notice from '../common/Notice';
+import Pinned from '../common/Pinned';
 import { useSyncNow, useSyncStatus } from './useSync';
 
 /** Why sync has stopped, or else why one design is left behind. Draws nothing while all is well. */
@@ -17,20 +19,23 @@ export default function SyncNotice(): ReactElement | null {
   const [busy, retry] = useSyncNow();
   const [id = '', problem] = Object.entries(problems)[0] ?? [];
   const name = useDesignSummary(id)?.name;
-  if (failure) return <FailureNotice error={failure} onRetry={retry} busy={busy} style={styles.notice} />;
-  if (!problem) return null;
+  if (!failure && !problem) return null;
+  const cause = failure ?? problem;
   return (
-    <Notice
-      tint="danger"
-      title={syncStrings.problem(name)}
-      message={problem instanceof UnreadableDesignError ? designStrings.unreadable : failureMessage(problem)}
-      action={{ label: commonStrings.retry, onPress: retry, busy }}
-      style={[styles.notice, styles.problem]}
-    />
+    <Pinned>
+      {cause instanceof OfflineError ? (
+        <FailureNotice error={cause} onRetry={retry} busy={busy} style={styles.notice} />
+      ) : (
+        <Notice
+          tint="danger"
+          title={failure ? syncStrings.stopped : syncStrings.problem(name)}
+          message={cause instanceof UnreadableDesignError ? designStrings.unreadable : failureMessage(cause)}
+          action={{ label: commonStrings.retry, onPress: retry, busy }}
+          style={styles.notice}
+        />
+      )}
+    </Pinned>
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.lg, marginBottom: space.sm },
-  problem: { paddingVertical: space.md },
-});
+const styles = StyleSheet.create({ notice: { marginHorizontal: space.lg, marginBottom: space.sm } });

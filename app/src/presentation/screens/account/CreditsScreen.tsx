@@ -36,8 +36,8 @@ export default function CreditsScreen(): ReactElement {
       </Section>
       <Section title={words.fonts}>
         <Card rows>
-          {words.typefaces.map(typeface => (
-            <ListRow key={typeface.title} {...typeface} />
+          {words.fontMakers.map(maker => (
+            <ListRow key={maker.title} {...maker} />
           ))}
         </Card>
       </Section>

@@ -8,10 +8,10 @@ import DesignLink from '../../components/account/DesignLink';
 import Button from '../../components/common/Button';
 import ChipRow from '../../components/common/ChipRow';
 import EmptyState from '../../components/common/EmptyState';
-import FailureNotice from '../../components/common/FailureNotice';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
+import SendFailure from '../../components/common/SendFailure';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRetryId } from '../../hooks/useRetryId';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
@@ -50,7 +50,7 @@ export default function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>):
       scroll
       footer={
         <>
-          <FailureNotice error={sending.error} onRetry={send} />
+          <SendFailure error={sending.error} onRetry={send} />
           <Button label={words.send} busy={sending.isPending} onPress={send} />
         </>
       }

@@ -3,6 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { entitlements } from '../../../data/account/receipts';
+import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
 import ListRow from '../../components/common/ListRow';
@@ -12,11 +13,15 @@ import { usePages } from '../../hooks/usePages';
 import { formatDate } from '../../strings/common';
 import { storeStrings } from '../../strings/store';
 
-export default function PurchaseHistoryScreen(): ReactElement {
+export default function PurchaseHistoryScreen({ navigation }: ScreenProps<'PurchaseHistory'>): ReactElement {
   const pages = usePages(entitlements);
+  const openStore = { label: storeStrings.history.openStore, onPress: () => navigation.navigate('Store') };
   return (
     <Screen title={storeStrings.history.title} scroll>
-      <PagedList pages={pages} empty={<EmptyState icon={ReceiptText} {...storeStrings.history.empty} />}>
+      <PagedList
+        pages={pages}
+        empty={<EmptyState icon={ReceiptText} {...storeStrings.history.empty} action={openStore} />}
+      >
         {purchases => (
           <Card rows>
             {purchases.map(({ id, kind, quantity, daysGranted, createdAt }) => (
