@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import type { Route } from '@playwright/test';
 import type { GalleryComment } from '@pressleaf/core/api';
 import { newEmail } from '../support/Backend';
+import { PHONE } from '../support/browser';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
@@ -71,6 +74,23 @@ test('A guest’s favorite carries on after sign-in, and one that fails is taken
   await expect(phone.text("You're offline. Check")).toBeVisible();
   await expect(heart).toHaveAttribute('aria-pressed', 'true');
   await phone.setServerReachable(true);
+
+  await test.step('two taps that both fail end where the server is', async () => {
+    const calls: Route[] = [];
+    await phone.page.route('**/favorite', route => void calls.push(route));
+    await heart.tap();
+    await expect(heart).toHaveAttribute('aria-pressed', 'false');
+    await heart.tap();
+    for (const sent of [1, 2]) {
+      await expect.poll(() => calls.length).toBe(sent);
+      const json = { code: 'server_error', message: `Refusal ${sent}` };
+      await calls.at(-1)?.fulfill({ status: 503, headers: { 'access-control-allow-origin': '*' }, json });
+    }
+    await expect(phone.text('Refusal 2')).toBeVisible();
+    await phone.page.unroute('**/favorite');
+    await expect(heart).toHaveAttribute('aria-pressed', 'true');
+  });
+
   await heart.tap();
   await expect(phone.heading('No favorites yet')).toBeVisible();
 });
@@ -83,6 +103,9 @@ test('A link opens its quilt, which a guest shares, and comments on without rety
 
   const box = phone.field('Add a comment');
   await box.fill('x'.repeat(501));
+  await phone.page.setViewportSize({ width: 320, height: 300 });
+  await expect(phone.button('Post'), 'Post is above the keyboard').toBeInViewport({ ratio: 0.99 });
+  await phone.page.setViewportSize(PHONE.viewport);
   await phone.tap('Post');
   await expect(phone.text('Use at most 500 characters')).toBeVisible();
   await box.fill('<b>Lovely</b> 🦊');
@@ -93,7 +116,21 @@ test('A link opens its quilt, which a guest shares, and comments on without rety
   await expect(box).toHaveValue('');
   await expect(phone.text('<b>Lovely</b> 🦊')).toBeVisible();
 
+  await test.step('words typed while a comment is on its way are kept', async () => {
+    await box.fill('First thought');
+    await phone.page.route(`${backend.url}/comments`, route => box.fill('Second').then(() => route.continue()));
+    await phone.tap('Post');
+    await expect(phone.text('First thought').and(phone.page.locator('div'))).toBeVisible();
+    await expect(box).toHaveValue('Second');
+    await box.clear();
+  });
+
   await phone.tap('Back');
+  await expect(phone.heading('My Designs')).toBeVisible();
+
+  await phone.restart(`gallery/${randomUUID()}`);
+  await expect(phone.text('That quilt could not be found.')).toBeVisible();
+  await phone.tap('Go back');
   await expect(phone.heading('My Designs')).toBeVisible();
 });
 
@@ -134,11 +171,22 @@ test('A gallery pattern costs one gem and comes on the paper chosen in Account',
   expect(await gemsOf(backend, session)).toBe(1);
 });
 
-test('The feed loads its next page as the end comes into view', async ({ phone, backend }) => {
+test('The feed loads its next page as the end comes into view, and its tab leads back to the top', async ({
+  phone,
+  backend,
+}) => {
   await publishedQuilt(backend, 'Older Fox');
   await publishedQuilt(backend, 'Newer Fox');
   await phone.page.route('**/gallery?*', route => route.continue({ url: `${route.request().url()}&limit=1` }));
   await phone.openTab('Gallery');
   const picture = phone.button(/^Older Fox by /).locator('img');
   await expect.poll(() => picture.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+
+  await expect(async () => {
+    await phone.page.mouse.move(200, 400);
+    await phone.page.mouse.wheel(0, 400);
+    await expect(picture).not.toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await phone.openTab('Gallery');
+  await expect(picture).toBeInViewport({ ratio: 0.99 });
 });

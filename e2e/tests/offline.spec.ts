@@ -8,7 +8,7 @@ async function failsThenRetries(phone: Phone, act: () => Promise<void>, result: 
   await act();
   await expect(phone.text("You're offline")).toBeVisible();
   await phone.setServerReachable(true);
-  await phone.tap('Retry');
+  await phone.button('Retry').first().tap();
   await expect(result).toBeVisible();
   await expect(phone.text("You're offline")).toBeHidden();
 }
@@ -24,6 +24,11 @@ test('Generation, kit orders, the Store and the Gallery say "You\'re offline" an
   await failsThenRetries(phone, () => phone.tap('Order Kit'), phone.button(/^Pay /));
   await phone.restart();
   await failsThenRetries(phone, () => phone.openTab('Gallery'), phone.button(/^Patient Fox by /));
+  // Each of these two screens makes two calls, and one Retry mends both.
+  await failsThenRetries(phone, () => phone.tap(/^Patient Fox by /), phone.text('No comments yet'));
+  await failsThenRetries(phone, () => phone.tap('Download Pattern'), phone.text('You have 0 gems.'));
+  await phone.tap('Back');
+  await phone.tap('Back');
   await failsThenRetries(phone, () => openFromAccount(phone, 'Store'), wallet(phone));
 });
 

@@ -10,7 +10,6 @@ export const galleryStrings = {
   by: (handle: string) => `by ${handle}`,
   card: (item: GalleryItem) =>
     `${item.title} by ${item.authorHandle}, ${formatSize(item)}, ${counted(item.favoriteCount, 'favorite')}`,
-  favorite: 'Favorite',
   favoriteWithCount: (count: number) => (count > 0 ? `Favorite · ${count.toLocaleString('en-US')}` : 'Favorite'),
   favoriteQuilt: (title: string) => `Favorite ${title}`,
   share: 'Share',
@@ -19,6 +18,7 @@ export const galleryStrings = {
   comments: {
     title: 'Comments',
     none: 'No comments yet. Be the first.',
+    notLoaded: 'The comments did not load.',
     field: 'Add a comment',
     post: 'Post',
     report: 'Report',

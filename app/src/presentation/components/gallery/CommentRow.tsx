@@ -58,7 +58,7 @@ export default function CommentRow({ comment }: { readonly comment: GalleryComme
 
 const styles = StyleSheet.create({
   comment: { gap: space.xs, paddingVertical: space.md },
-  top: { flexDirection: 'row', alignItems: 'center' },
-  byline: { flex: 1 },
-  report: { minHeight: size.target, justifyContent: 'center', paddingLeft: space.md },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  byline: { flexGrow: 1, maxWidth: '100%' },
+  report: { minWidth: size.target, minHeight: size.target, justifyContent: 'center' },
 });

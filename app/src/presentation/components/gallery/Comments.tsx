@@ -2,17 +2,45 @@ import { COMMENT_MAX_LENGTH } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
 import { galleryComments } from '../../../data/api/gallery';
 import { usePages } from '../../hooks/usePages';
-import { lengthHint } from '../../strings/common';
+import { commonStrings, lengthHint } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
-import Button from '../common/Button';
 import Card from '../common/Card';
-import FailureNotice from '../common/FailureNotice';
 import FormField from '../common/FormField';
+import Notice from '../common/Notice';
 import PagedList from '../common/PagedList';
 import Section from '../common/Section';
+import SendFailure from '../common/SendFailure';
 import Text from '../common/Text';
 import CommentRow from './CommentRow';
 import type { CommentDraft } from './useCommentDraft';
+
+const words = galleryStrings.comments;
+
+function CommentList({ galleryId }: { readonly galleryId: string }): ReactElement {
+  const pages = usePages(galleryComments(galleryId));
+  if (pages.error && !pages.data)
+    return (
+      <Notice tint="muted" message={words.notLoaded} action={{ label: commonStrings.retry, onPress: pages.refetch }} />
+    );
+  return (
+    <PagedList
+      pages={pages}
+      empty={
+        <Text tone="muted" centered>
+          {words.none}
+        </Text>
+      }
+    >
+      {comments => (
+        <Card rows>
+          {comments.map(comment => (
+            <CommentRow key={comment.id} comment={comment} />
+          ))}
+        </Card>
+      )}
+    </PagedList>
+  );
+}
 
 interface Props {
   readonly galleryId: string;
@@ -20,8 +48,6 @@ interface Props {
 }
 
 export default function Comments({ galleryId, draft }: Props): ReactElement {
-  const words = galleryStrings.comments;
-  const pages = usePages(galleryComments(galleryId));
   return (
     <Section title={words.title}>
       <FormField
@@ -30,25 +56,11 @@ export default function Comments({ galleryId, draft }: Props): ReactElement {
         label={words.field}
         hint={lengthHint(draft.text, COMMENT_MAX_LENGTH)}
         multiline
-      />
-      <FailureNotice error={draft.error} onRetry={draft.post} />
-      <Button variant="secondary" label={words.post} busy={draft.posting} onPress={draft.post} />
-      <PagedList
-        pages={pages}
-        empty={
-          <Text tone="muted" centered>
-            {words.none}
-          </Text>
-        }
+        action={{ label: words.post, busy: draft.posting, onPress: draft.post }}
       >
-        {comments => (
-          <Card rows>
-            {comments.map(comment => (
-              <CommentRow key={comment.id} comment={comment} />
-            ))}
-          </Card>
-        )}
-      </PagedList>
+        <SendFailure error={draft.error} onRetry={draft.post} />
+      </FormField>
+      <CommentList galleryId={galleryId} />
     </Section>
   );
 }

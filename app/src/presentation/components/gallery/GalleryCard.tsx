@@ -5,6 +5,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../../../data/api/client';
+import { galleryItem } from '../../../data/api/gallery';
+import { queryClient } from '../../../data/api/queryClient';
 import { galleryStrings } from '../../strings/gallery';
 import { space } from '../../theme';
 import CornerButton from '../common/CornerButton';
@@ -20,12 +22,19 @@ interface Props {
 
 function GalleryCard({ item, onFavorite }: Props): ReactElement {
   const navigation = useNavigation();
+
+  function open(): void {
+    // The feed has all that the detail shows, so it opens with no wait.
+    queryClient.setQueryData(galleryItem(item.id).queryKey, item);
+    navigation.navigate('GalleryDetail', { galleryId: item.id });
+  }
+
   return (
     <PictureCard
       picture={<WallPicture source={{ uri: absoluteUrl(item.thumbnailUrl) }} />}
       title={item.title}
       label={galleryStrings.card(item)}
-      onPress={() => navigation.navigate('GalleryDetail', { galleryId: item.id })}
+      onPress={open}
       corner={
         <CornerButton
           icon={Heart}

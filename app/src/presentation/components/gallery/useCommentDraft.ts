@@ -28,10 +28,13 @@ export function useCommentDraft(galleryId: string): CommentDraft {
   useDiscardGuard(text.trim() !== '');
   const posting = useMutation({
     mutationFn: postComment,
-    onSuccess: () => {
+    onSuccess: (_posted, sent) => {
       retryId.forget();
-      form.reset();
-      Keyboard.dismiss();
+      // Whatever was typed while it was on its way has not been sent.
+      if (draftSchema.safeParse(form.getValues()).data?.text === sent.text) {
+        form.reset();
+        Keyboard.dismiss();
+      }
       return reload({ queryKey: galleryComments(galleryId).queryKey });
     },
   });

@@ -8,6 +8,12 @@ import { showFailure } from '../../store/toastStore';
 
 const mutationKey = ['favorite'];
 
+/** For each quilt with taps on their way, what the server last said of it. */
+const confirmed = new Map<string, FavoriteState>();
+
+const tapsOnTheirWay = (id: string): number =>
+  queryClient.isMutating({ mutationKey, predicate: ({ state }) => (state.variables as GalleryItem).id === id });
+
 function showEverywhere(id: string, { isFavorite, favoriteCount }: FavoriteState): void {
   const update = (item: GalleryItem): GalleryItem => (item.id === id ? { ...item, isFavorite, favoriteCount } : item);
   queryClient.setQueryData<GalleryItem>(galleryItem(id).queryKey, item => item && update(item));
@@ -33,16 +39,20 @@ export function useFavorite(): (item: GalleryItem) => void {
     // Quick taps reach the server in order.
     scope: { id: 'favorite' },
     mutationFn: (before: GalleryItem) => setFavorite(before.id, !before.isFavorite),
-    onMutate: ({ id, isFavorite, favoriteCount }) =>
-      showEverywhere(id, { isFavorite: !isFavorite, favoriteCount: favoriteCount + (isFavorite ? -1 : 1) }),
+    onMutate: ({ id, isFavorite, favoriteCount }) => {
+      if (!confirmed.has(id)) confirmed.set(id, { isFavorite, favoriteCount });
+      showEverywhere(id, { isFavorite: !isFavorite, favoriteCount: favoriteCount + (isFavorite ? -1 : 1) });
+    },
     onSuccess: (state, { id }) => {
+      confirmed.set(id, state);
       restartLoads();
-      if (queryClient.isMutating({ mutationKey }) === 1) showEverywhere(id, state);
       void reload({ queryKey: galleryFeed('favorites').queryKey });
     },
-    onError: (error, before) => {
-      showEverywhere(before.id, before);
-      showFailure(error);
+    onError: showFailure,
+    onSettled: (_state, _error, before) => {
+      if (tapsOnTheirWay(before.id) > 1) return;
+      showEverywhere(before.id, confirmed.get(before.id) ?? before);
+      confirmed.delete(before.id);
     },
   });
   return useCallback(item => signInFirst('favorite', () => mutate(item)), [signInFirst, mutate]);

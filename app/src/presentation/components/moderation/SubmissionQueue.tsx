@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { absoluteUrl, privatePicture } from '../../../data/api/client';
 import { reviewQueues } from '../../../data/api/moderation';
 import { usePages } from '../../hooks/usePages';
-import { formatDate } from '../../strings/common';
+import { dotted, formatDate } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
 import { moderationStrings } from '../../strings/moderation';
 import EmptyState from '../common/EmptyState';
@@ -20,7 +20,7 @@ function SubmissionReview({ submission }: { readonly submission: Submission }): 
   const navigation = useNavigation();
   const { id, title, authorHandle, createdAt, pictureUrl, source } = submission;
   return (
-    <Section title={title} hint={`${galleryStrings.by(authorHandle)} · ${formatDate(createdAt)}`}>
+    <Section title={title} hint={dotted(galleryStrings.by(authorHandle), formatDate(createdAt))}>
       <QuiltCard name={title} facts={submission} picture={privatePicture(pictureUrl)} />
       {source && (
         <ListRow

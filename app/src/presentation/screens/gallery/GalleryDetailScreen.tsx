@@ -6,6 +6,7 @@ import { galleryItem } from '../../../data/api/gallery';
 import { services } from '../../../domain/services';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import ButtonPair from '../../components/common/ButtonPair';
+import { isUnavailable } from '../../components/common/FailureState';
 import Loaded from '../../components/common/Loaded';
 import QuiltCard from '../../components/common/QuiltCard';
 import Screen from '../../components/common/Screen';
@@ -14,7 +15,7 @@ import MakeItFooter from '../../components/gallery/MakeItFooter';
 import { useCommentDraft } from '../../components/gallery/useCommentDraft';
 import { useFavorite } from '../../components/gallery/useFavorite';
 import { useSource } from '../../hooks/useSource';
-import { showFailure } from '../../store/toastStore';
+import { useSystemSheet } from '../../hooks/useSystemSheet';
 import { galleryStrings } from '../../strings/gallery';
 
 export default function GalleryDetailScreen({ route }: ScreenProps<'GalleryDetail'>): ReactElement {
@@ -22,12 +23,13 @@ export default function GalleryDetailScreen({ route }: ScreenProps<'GalleryDetai
   const quilt = useSource(galleryItem(galleryId));
   const draft = useCommentDraft(galleryId);
   const toggleFavorite = useFavorite();
+  const send = useSystemSheet();
   return (
     <Screen
       title={quilt.data?.title ?? galleryStrings.title}
       subtitle={quilt.data && galleryStrings.by(quilt.data.authorHandle)}
       scroll
-      footer={quilt.data && <MakeItFooter item={quilt.data} />}
+      footer={quilt.data && !isUnavailable(quilt.error) && <MakeItFooter item={quilt.data} />}
     >
       <Loaded from={quilt}>
         {item => (
@@ -45,7 +47,7 @@ export default function GalleryDetailScreen({ route }: ScreenProps<'GalleryDetai
                 variant: 'secondary',
                 icon: Share2,
                 label: galleryStrings.share,
-                onPress: () => services().share.shareLink({ title: item.title, url: item.shareUrl }).catch(showFailure),
+                onPress: () => send(() => services().share.shareLink({ title: item.title, url: item.shareUrl })),
               }}
             />
             <Comments galleryId={galleryId} draft={draft} />
