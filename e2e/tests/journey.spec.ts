@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { fabricIdsOf } from '@pressleaf/core';
 import fabrics from '@pressleaf/library/catalog/fabrics.json';
 import { newEmail } from '../support/Backend';
@@ -28,7 +29,12 @@ test('A newcomer designs a quilt, signs in, buys a gem and gets a pattern and it
   await phone.tap('Generate');
   await expect(wallet(phone)).toContainText('0 gems');
   await phone.expectAccessible();
+  const quoting = new Promise<Route>(resolve => void phone.page.route('**/patterns/quote*', resolve, { times: 1 }));
   await phone.tap(/^Buy 1 gem /);
+  const quote = await quoting;
+  await expect(phone.button('Generate')).toBeVisible();
+  await expect(phone.text('You have 0 gems.')).toBeHidden();
+  await quote.continue();
 
   await expect(phone.text('You have 1 gem.')).toBeVisible();
   await phone.tap('Generate');
@@ -40,7 +46,13 @@ test('A newcomer designs a quilt, signs in, buys a gem and gets a pattern and it
   const saved = await phone.tapForFile('Save to Files');
   const pdf = await readPdf(saved.bytes);
   expect(saved.name).toBe('Heron Lake pattern.pdf');
-  await expect(phone.text(`Page 2 of ${pdf.pageCount}`)).toBeVisible();
+  await phone.tap(`Page 2 of ${pdf.pageCount}`);
+  await phone.field('Page number').fill(String(pdf.pageCount + 1));
+  await phone.tap('Go');
+  await expect(phone.page.getByRole('alert')).toHaveText(`Enter a number from 1 to ${pdf.pageCount}`);
+  await phone.field('Page number').fill(String(pdf.pageCount));
+  await phone.tap('Go');
+  await expect(pdfPage(phone, pdf.pageCount)).toBeVisible();
   expect(pdf.sizesInPoints).toEqual(['612×792']);
   for (const words of [/Heron Lake/, /28 ?× ?28/, /materials/i, /tracing/i, /fusing guide/i])
     expect(pdf.text).toMatch(words);

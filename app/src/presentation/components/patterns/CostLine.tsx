@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_TEXT_SCALE, size, space } from '../../theme';
+import { size, space } from '../../theme';
 import Icon, { type IconGlyph } from '../common/Icon';
 import Text from '../common/Text';
 
@@ -16,11 +16,9 @@ export default function CostLine({ icon, price, note }: Props): ReactElement {
     <View style={styles.line}>
       <Icon icon={icon} tone="accent" size={size.iconSmall} />
       <View style={styles.words}>
-        <Text variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-          {price}
-        </Text>
+        <Text variant="label">{price}</Text>
         {note ? (
-          <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text variant="small" tone="muted">
             {note}
           </Text>
         ) : null}

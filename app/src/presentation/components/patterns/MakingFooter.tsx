@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { Pattern } from '@pressleaf/core/api';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { commonStrings } from '../../strings/common';
@@ -10,44 +11,52 @@ import Notice from '../common/Notice';
 import Text from '../common/Text';
 import type { PatternMaking } from './usePatternMaking';
 
+function Progress({ of: pattern }: { readonly of: Pattern | null }): ReactElement {
+  const progress = pattern?.progress ?? 0;
+  const stage = patternStrings.progress[pattern?.status === 'generating' ? 'generating' : 'starting'];
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={stage}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(progress * 100)}
+      style={styles.progress}
+    >
+      <Text centered>{stage}</Text>
+      <Bar
+        progress={progress}
+        indeterminate={progress === 0}
+        width={null}
+        height={8}
+        borderWidth={0}
+        color={colors.accent}
+        unfilledColor={colors.raised}
+      />
+    </View>
+  );
+}
+
 interface Props {
   readonly action: string;
   readonly making: PatternMaking;
+  readonly cost: ReactNode;
 }
 
 /** The button that starts a pattern, then its progress, then what went wrong. */
-export default function MakingFooter({ action, making }: Props): ReactElement {
+export default function MakingFooter({ action, making, cost }: Props): ReactElement {
   const { start, working, inFlight, failed, error } = making;
-  if (working) {
-    const progress = inFlight?.progress ?? 0;
-    const stage = patternStrings.progress[inFlight?.status === 'generating' ? 'generating' : 'starting'];
-    return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={stage}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(progress * 100)}
-        style={styles.progress}
-      >
-        <Text centered>{stage}</Text>
-        <Bar
-          progress={progress}
-          width={null}
-          height={8}
-          borderWidth={0}
-          color={colors.accent}
-          unfilledColor={colors.raised}
-        />
-      </View>
-    );
-  }
   return (
     <>
       {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}
       <FailureNotice error={error} />
-      <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
+      {cost}
+      {working ? (
+        <Progress of={inFlight} />
+      ) : (
+        <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
+      )}
     </>
   );
 }

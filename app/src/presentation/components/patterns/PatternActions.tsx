@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
@@ -8,7 +7,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { exportCutFiles, mailPattern, savePattern } from '../../../data/patterns/sending';
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
-import { showFailure, showToast } from '../../store/toastStore';
+import { useSystemSheet } from '../../hooks/useSystemSheet';
+import { showToast } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
 import IconButton from '../common/IconButton';
@@ -16,10 +16,7 @@ import IconButton from '../common/IconButton';
 export default function PatternActions({ pattern }: { readonly pattern: ShelvedPattern }): ReactElement {
   const navigation = useNavigation();
   const { viewer } = patternStrings;
-  const { mutate: send } = useMutation({
-    mutationFn: (action: () => Promise<unknown>) => action(),
-    onError: showFailure,
-  });
+  const send = useSystemSheet();
   const save = async (): Promise<void> => {
     if ((await savePattern(pattern)) === 'done') showToast(viewer.saved, 'success');
   };

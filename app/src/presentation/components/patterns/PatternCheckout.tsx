@@ -9,6 +9,7 @@ import { useUser } from '../../hooks/useUser';
 import { patternStrings } from '../../strings/patterns';
 import Card from '../common/Card';
 import FailureNotice from '../common/FailureNotice';
+import { isUnavailable } from '../common/FailureState';
 import ListRow from '../common/ListRow';
 import Loaded from '../common/Loaded';
 import Screen from '../common/Screen';
@@ -40,22 +41,28 @@ export default function PatternCheckout<Quilt>(props: Props<Quilt>): ReactElemen
     placeholderData: last => (making.working ? last : undefined),
   });
   const price = quote.data ? cost[quote.data.cost] : cost[quote.isFetching ? 'checking' : 'unknown'];
-  const balance = quote.data?.cost === 'gem' ? cost.balance(quote.data.gemBalance) : undefined;
+  // Back from the Store, the last balance is out of date until the new one has come.
+  const current = quote.isSuccess && !quote.isFetching;
+  const balance = current && quote.data.cost === 'gem' ? cost.balance(quote.data.gemBalance) : undefined;
   return (
     <Screen
       title={title}
       subtitle={subtitle}
       scroll
       footer={
-        quilt.data !== undefined && (
-          <>
-            <CostLine
-              icon={quote.data?.cost === 'pass' ? Ticket : Gem}
-              price={price}
-              note={user ? balance : cost.guest}
-            />
-            <MakingFooter action={action} making={making} />
-          </>
+        quilt.data !== undefined &&
+        !isUnavailable(quilt.error) && (
+          <MakingFooter
+            action={action}
+            making={making}
+            cost={
+              <CostLine
+                icon={quote.data?.cost === 'pass' ? Ticket : Gem}
+                price={price}
+                note={user ? balance : cost.guest}
+              />
+            }
+          />
         )
       }
     >

@@ -3,10 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { services } from '../../../domain/services';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { patternStrings } from '../../strings/patterns';
 import { colors, space } from '../../theme';
+import Button from '../common/Button';
 import IconButton from '../common/IconButton';
-import Text from '../common/Text';
+import PageDialog from './PageDialog';
 
 interface Props {
   readonly path: string;
@@ -18,6 +20,9 @@ export default function PatternPages({ path, onError }: Props): ReactElement {
   const { viewer } = patternStrings;
   const [page, setPage] = useState(1);
   const [pageCount, setPageCount] = useState(0);
+  const [choosing, setChoosing] = useState(false);
+  const place = pageCount > 0 ? viewer.page(page, pageCount) : viewer.opening;
+  useAnnouncement(place);
   return (
     <>
       <View style={styles.table}>
@@ -27,9 +32,14 @@ export default function PatternPages({ path, onError }: Props): ReactElement {
       </View>
       <View style={styles.pager}>
         <IconButton icon={ChevronLeft} label={viewer.previous} disabled={page <= 1} onPress={() => setPage(page - 1)} />
-        <Text aria-live="polite" variant="label" centered style={styles.place}>
-          {pageCount > 0 ? viewer.page(page, pageCount) : viewer.opening}
-        </Text>
+        <Button
+          variant="secondary"
+          compact
+          label={place}
+          disabled={pageCount === 0}
+          onPress={() => setChoosing(true)}
+          style={styles.place}
+        />
         <IconButton
           icon={ChevronRight}
           label={viewer.next}
@@ -37,6 +47,7 @@ export default function PatternPages({ path, onError }: Props): ReactElement {
           onPress={() => setPage(page + 1)}
         />
       </View>
+      {choosing && <PageDialog pageCount={pageCount} onChoose={setPage} onClose={() => setChoosing(false)} />}
     </>
   );
 }
@@ -44,6 +55,6 @@ export default function PatternPages({ path, onError }: Props): ReactElement {
 const styles = StyleSheet.create({
   table: { flex: 1, padding: space.sm, backgroundColor: colors.wall },
   paper: { flex: 1 },
-  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxs },
-  place: { minWidth: 130, flexShrink: 1 },
+  pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xs },
+  place: { minWidth: 140, flexShrink: 1, borderColor: colors.border, backgroundColor: colors.card },
 });

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { privatePicture } from '../../../data/api/client';
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
 import { services } from '../../../domain/services';
-import { formatDate } from '../../strings/common';
+import { dotted, formatDate } from '../../strings/common';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
 import Badge from '../common/Badge';
@@ -30,7 +30,7 @@ export default function PatternRow({ pattern, shelved }: Props): ReactElement {
     <ListRow
       leading={<WallPicture source={shelved ? { uri: services().files.uri(shelved.thumbnailPath) } : remote} small />}
       title={name}
-      subtitle={[formatSize(pattern), papers[paper], formatDate(createdAt)].join(' · ')}
+      subtitle={dotted(formatSize(pattern), papers[paper], formatDate(createdAt))}
       onPress={() => navigation.navigate('PatternViewer', { patternId: id })}
     >
       <View style={styles.badges}>

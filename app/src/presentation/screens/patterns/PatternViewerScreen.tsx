@@ -22,7 +22,7 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
   const pattern = opening.data;
   const [unreadable, setUnreadable] = useState(false);
   const short = useIsShortScreen();
-  const actions = pattern && <PatternActions pattern={pattern} />;
+  const actions = pattern && !unreadable && <PatternActions pattern={pattern} />;
 
   const onError = useCallback((error: unknown) => {
     reportError(error);
@@ -42,10 +42,10 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
       actions={short && actions}
       footer={!short && actions}
     >
-      <Loaded from={opening} edgeToEdge>
+      <Loaded from={opening} waiting={viewer.fetching} edgeToEdge>
         {({ localPath }) =>
           unreadable ? (
-            <ErrorState message={viewer.unreadable} onRetry={() => downloadAgain().catch(showFailure)} />
+            <ErrorState {...viewer.unreadable} onRetry={() => downloadAgain().catch(showFailure)} />
           ) : (
             <PatternPages path={localPath} onError={onError} />
           )

@@ -1,0 +1,103 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import type { ComponentProps, ReactElement } from 'react';
+import { Keyboard, Text } from 'react-native';
+import { act, create, type ReactTestRenderer } from 'react-test-renderer';
+import { shelvedPattern } from '../../src/data/patterns/shelf';
+import type { Outcome, Services } from '../../src/domain/services';
+import Button from '../../src/presentation/components/common/Button';
+import Dialog from '../../src/presentation/components/common/Dialog';
+import Notice from '../../src/presentation/components/common/Notice';
+import OverlayHost from '../../src/presentation/components/common/OverlayHost';
+import Screen from '../../src/presentation/components/common/Screen';
+import PatternViewerScreen from '../../src/presentation/screens/patterns/PatternViewerScreen';
+import { provideTestServices } from '../support/services';
+
+// What a browser has not got: a keyboard on the screen, the system's sheets and its text size.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+const queryClient = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity } } });
+let screen: ReactTestRenderer;
+
+async function show(content: ReactElement) {
+  screen = await act(async () =>
+    create(
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer>
+          <OverlayHost>{content}</OverlayHost>
+        </NavigationContainer>
+      </QueryClientProvider>,
+    ),
+  );
+}
+
+const buttons = (name: string) => screen.root.findAll(({ props }) => props.onPress && props['aria-label'] === name);
+const tap = (name: string) => act(async () => void buttons(name)[0]?.props.onPress());
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(async () => {
+  await act(async () => screen.unmount());
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+it('a tap outside a dialog puts the keyboard away, and only the next one closes it', async () => {
+  const onClose = jest.fn();
+  await show(<Dialog title="Rename" onClose={onClose} action={{ label: 'Save', onPress: jest.fn() }} />);
+  const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => void isVisible.mockReturnValue(false));
+  const scrim = screen.root.findByProps({ accessible: false, tabIndex: -1 });
+  scrim.props.onPress();
+  expect(onClose).not.toHaveBeenCalled();
+  scrim.props.onPress();
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('large text doubles where it can scroll, and grows less in a footer', async () => {
+  const footer = <Button label="Pay" onPress={jest.fn()} />;
+  await show(
+    <Screen scroll footer={footer}>
+      <Notice message="Swap a fabric" />
+    </Screen>,
+  );
+  const scales = screen.root.findAllByType(Text).map(({ props }) => [props.children, props.maxFontSizeMultiplier]);
+  expect(Object.fromEntries(scales)).toEqual({ 'Swap a fabric': 2, Pay: 1.3 });
+});
+
+describe('the Pattern Viewer', () => {
+  const PdfView = () => null;
+  const openSheets: ((outcome: Outcome) => void)[] = [];
+  const openSheet = () => new Promise<Outcome>(close => openSheets.push(close));
+
+  beforeEach(async () => {
+    const files = { uri: (name: string) => name, saveToFiles: openSheet } as Partial<Services['files']>;
+    provideTestServices({
+      PdfView,
+      files: files as Services['files'],
+      share: { shareFile: openSheet, shareLink: openSheet },
+    });
+    const pattern = { id: 'fox', name: 'Fox', paper: 'letter', localPath: 'fox.pdf', cutFilesPath: 'fox.zip' };
+    queryClient.setQueryData(shelvedPattern(pattern.id).queryKey, pattern);
+    const props = { route: { params: { patternId: pattern.id } } } as ComponentProps<typeof PatternViewerScreen>;
+    await show(<PatternViewerScreen {...props} />);
+  });
+
+  it('opens one system sheet at a time', async () => {
+    for (const name of ['Save to Files', 'Save to Files', 'Export SVG cut files']) await tap(name);
+    expect(openSheets).toHaveLength(1);
+    await act(async () => openSheets[0]?.('cancelled'));
+    await tap('Export SVG cut files');
+    expect(openSheets).toHaveLength(2);
+  });
+
+  it('does not offer to send a copy that will not open', async () => {
+    expect(buttons('E-mail')).not.toHaveLength(0);
+    await act(async () => screen.root.findByType(PdfView).props.onError(new Error('Not a PDF')));
+    expect(buttons('E-mail')).toHaveLength(0);
+    expect(buttons('Retry')).not.toHaveLength(0);
+  });
+});
