@@ -3,12 +3,13 @@ import type { Address } from '@pressleaf/core/api';
 
 export const kitStrings = {
   title: 'Order Kit',
+  pricing: 'Pricing your fabrics…',
   fabrics: {
     title: 'Fabrics',
     hint: 'Yardage goes by area. Where a cut needs more cloth than that, the kit holds more.',
   },
-  amount: (yards: number, buyYards: number) =>
-    buyYards > yards ? `Buy ${formatYards(buyYards)}\nYardage ${formatYards(yards)}` : formatYards(buyYards),
+  amounts: (yards: number, buyYards: number) =>
+    buyYards > yards ? [`Yardage ${formatYards(yards)}`, `Buy ${formatYards(buyYards)}`] : [formatYards(buyYards)],
   total: 'Total',
   discontinued: 'Discontinued',
   swapped: 'Swapped in',
@@ -46,5 +47,6 @@ export const kitStrings = {
   history: {
     title: 'Kit orders',
     empty: { title: 'No kit orders yet', message: 'Open any of your patterns to order all of its fabrics at once.' },
+    openPatterns: 'Open My Patterns',
   },
 } as const;

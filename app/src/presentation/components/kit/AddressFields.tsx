@@ -1,7 +1,7 @@
 import type { Address, addressSchema } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { z } from 'zod';
 import { kitStrings } from '../../strings/kit';
 import { space } from '../../theme';
@@ -19,7 +19,11 @@ const FIELDS = [
   { name: 'country', autoComplete: 'country', width: 'whole' },
 ] as const;
 
+const HALF_LABEL_WIDTH = 130;
+
 export default function AddressFields({ form }: { readonly form: AddressForm }): ReactElement {
+  // With large text the halves stack, before a label would wrap and put them out of line.
+  const flexBasis = HALF_LABEL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.fields}>
       {FIELDS.map(({ name, autoComplete, width }, index) => {
@@ -36,7 +40,7 @@ export default function AddressFields({ form }: { readonly form: AddressForm }):
             enterKeyHint={next ? 'next' : 'done'}
             submitBehavior={next ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={() => next && form.setFocus(next.name)}
-            style={styles[width]}
+            style={width === 'half' ? [styles.half, { flexBasis }] : styles.whole}
           />
         );
       })}
@@ -47,5 +51,5 @@ export default function AddressFields({ form }: { readonly form: AddressForm }):
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   whole: { width: '100%' },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  half: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import { formatMoney } from '@pressleaf/core';
 import type { ReactElement, ReactNode } from 'react';
-import ListRow from '../common/ListRow';
+import { StyleSheet, View } from 'react-native';
+import { dotted } from '../../strings/common';
+import { space } from '../../theme';
 import Text from '../common/Text';
 import FabricSwatch from '../fabricPicker/FabricSwatch';
 
@@ -8,30 +10,34 @@ interface Props {
   readonly fabricId: string;
   readonly name: string;
   readonly sku: string;
-  readonly amount: string;
+  readonly amounts: readonly string[];
   readonly priceCents: number;
   readonly currency: string;
   readonly children?: ReactNode;
 }
 
-export default function FabricLine({
-  fabricId,
-  name,
-  sku,
-  amount,
-  priceCents,
-  currency,
-  children,
-}: Props): ReactElement {
+export default function FabricLine(props: Props): ReactElement {
+  const { fabricId, name, sku, amounts, priceCents, currency, children } = props;
   return (
-    <ListRow
-      leading={<FabricSwatch fabricId={fabricId} size={48} />}
-      title={name}
-      subtitle={sku}
-      trailing={<Text>{formatMoney(priceCents, currency)}</Text>}
-    >
-      <Text variant="small">{amount}</Text>
-      {children}
-    </ListRow>
+    <View style={styles.line}>
+      <FabricSwatch fabricId={fabricId} size={48} />
+      <View style={styles.words}>
+        <View style={styles.top}>
+          <Text style={styles.name}>{name}</Text>
+          <Text>{formatMoney(priceCents, currency)}</Text>
+        </View>
+        <Text variant="small" tone="muted">
+          {dotted(sku, ...amounts)}
+        </Text>
+        {children}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
+  words: { flex: 1, gap: space.xs },
+  top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  name: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,11 +1,10 @@
 import { formatMoney } from '@pressleaf/core';
 import type { KitQuote } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
-import { OfflineError } from '../../../data/api/errors';
 import { kitStrings } from '../../strings/kit';
 import Button from '../common/Button';
-import FailureNotice from '../common/FailureNotice';
 import Notice from '../common/Notice';
+import SendFailure from '../common/SendFailure';
 import type { KitCheckout } from './useKitCheckout';
 
 interface Props {
@@ -17,14 +16,13 @@ interface Props {
 
 export default function PayFooter({ quote, repricing, checkout }: Props): ReactElement {
   const { pay, paying, error } = checkout;
-  if (!quote.orderingOpen) return <Notice {...kitStrings.closed} />;
   const discontinued = quote.lines.filter(line => line.fabric.discontinued).length;
   return (
     <>
       {discontinued > 0 ? (
         <Notice tint="danger" message={kitStrings.mustSwap(discontinued)} />
       ) : (
-        <FailureNotice error={error} onRetry={error instanceof OfflineError ? pay : undefined} />
+        <SendFailure error={error} onRetry={pay} />
       )}
       <Button
         label={kitStrings.pay(formatMoney(quote.totalCents, quote.currency))}

@@ -23,7 +23,7 @@ export default function QuoteLine({ line, currency, onSwap }: Props): ReactEleme
         fabricId={fabric.id}
         name={fabric.name}
         sku={fabric.sku}
-        amount={kitStrings.amount(yards, buyYards)}
+        amounts={kitStrings.amounts(yards, buyYards)}
         priceCents={priceCents}
         currency={currency}
       >

@@ -11,21 +11,25 @@ import PagedList from '../../components/common/PagedList';
 import Screen from '../../components/common/Screen';
 import { ORDER_LOOKS } from '../../components/kit/orderLooks';
 import { usePages } from '../../hooks/usePages';
-import { formatDate } from '../../strings/common';
+import { dotted, formatDate } from '../../strings/common';
 import { kitStrings } from '../../strings/kit';
 
 export default function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>): ReactElement {
   const pages = usePages(kitOrders);
+  const openPatterns = { label: kitStrings.history.openPatterns, onPress: () => navigation.navigate('MyPatterns') };
   return (
     <Screen title={kitStrings.history.title} scroll>
-      <PagedList pages={pages} empty={<EmptyState icon={Package} {...kitStrings.history.empty} />}>
+      <PagedList
+        pages={pages}
+        empty={<EmptyState icon={Package} {...kitStrings.history.empty} action={openPatterns} />}
+      >
         {orders => (
           <Card rows>
             {orders.map(({ id, name, number, totalCents, currency, status, createdAt }) => (
               <ListRow
                 key={id}
                 title={name}
-                subtitle={[number, formatMoney(totalCents, currency), formatDate(createdAt)].join(' · ')}
+                subtitle={dotted(number, formatMoney(totalCents, currency), formatDate(createdAt))}
                 onPress={() => navigation.navigate('Order', { orderId: id })}
               >
                 <Badge {...ORDER_LOOKS[status]} label={kitStrings.order.statuses[status]} />

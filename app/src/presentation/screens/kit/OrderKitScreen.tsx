@@ -5,6 +5,7 @@ import { kitQuote } from '../../../data/api/kits';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/Card';
 import Loaded from '../../components/common/Loaded';
+import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import AddressFields from '../../components/kit/AddressFields';
@@ -31,12 +32,15 @@ export default function OrderKitScreen({ route }: ScreenProps<'OrderKit'>): Reac
       subtitle={quoting.data?.name}
       scroll
       footer={
-        quoting.data && <PayFooter quote={quoting.data} repricing={quoting.isPlaceholderData} checkout={checkout} />
+        quoting.data?.orderingOpen && (
+          <PayFooter quote={quoting.data} repricing={quoting.isPlaceholderData} checkout={checkout} />
+        )
       }
     >
-      <Loaded from={quoting}>
+      <Loaded from={quoting} waiting={kitStrings.pricing}>
         {quote => (
           <>
+            {!quote.orderingOpen && <Notice {...kitStrings.closed} />}
             <Section {...kitStrings.fabrics}>
               <Card rows>
                 {swappableFirst(quote.lines).map(line => (

@@ -17,7 +17,7 @@ import { ORDER_LOOKS } from '../../components/kit/orderLooks';
 import TotalRow from '../../components/kit/TotalRow';
 import { useSource } from '../../hooks/useSource';
 import { showFailure } from '../../store/toastStore';
-import { commonStrings, formatDate } from '../../strings/common';
+import { commonStrings, dotted, formatDate } from '../../strings/common';
 import { kitStrings } from '../../strings/kit';
 
 const PAYMENT_POLL_MS = 1500;
@@ -48,7 +48,7 @@ export default function OrderScreen({ navigation, route }: ScreenProps<'Order'>)
   return (
     <Screen
       title={kitStrings.order.title}
-      subtitle={loaded && `${loaded.number} · ${formatDate(loaded.createdAt)}`}
+      subtitle={loaded && dotted(loaded.number, formatDate(loaded.createdAt))}
       scroll
       footer={loaded && <Button {...nextStep(loaded)} />}
     >
@@ -66,7 +66,7 @@ export default function OrderScreen({ navigation, route }: ScreenProps<'Order'>)
             <Section title={order.name}>
               <Card rows>
                 {order.lines.map((line, index) => (
-                  <FabricLine key={index} {...line} amount={formatYards(line.yards)} currency={order.currency} />
+                  <FabricLine key={index} {...line} amounts={[formatYards(line.yards)]} currency={order.currency} />
                 ))}
                 <TotalRow of={order} />
               </Card>
