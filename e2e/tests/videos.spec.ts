@@ -2,7 +2,7 @@ import type { Video } from '@pressleaf/core/api';
 import { expect, test } from '../support/fixtures';
 import { listed } from '../support/quilts';
 
-test('A guest plays every tutorial, and can skip to its end', async ({ phone, backend }) => {
+test('A guest plays every tutorial in turn, and can skip to its end', async ({ phone, backend }) => {
   const videos = await listed<Video>(backend, '/videos');
   expect(videos.length).toBeGreaterThanOrEqual(5);
   await phone.openTab('Videos');
@@ -10,13 +10,15 @@ test('A guest plays every tutorial, and can skip to its end', async ({ phone, ba
   await phone.expectAccessible();
 
   const player = phone.page.locator('video');
-  for (const { title, durationSec } of videos) {
-    await phone.tap(`Play ${title}`);
+  for (const [index, { title, durationSec }] of videos.entries()) {
+    await phone.tap(index === 0 ? `Play ${title}` : `Next: ${title}`);
+    await expect(phone.heading(`Tutorial ${index + 1} of ${videos.length}`)).toBeVisible();
     await expect.poll(() => player.evaluate((video: HTMLVideoElement) => video.currentTime)).toBeGreaterThan(0);
     expect(await player.evaluate((video: HTMLVideoElement) => video.duration)).toBeCloseTo(durationSec, 0);
     await player.evaluate((video: HTMLVideoElement) => (video.currentTime = video.duration - 0.2));
     await expect(player).toHaveJSProperty('ended', true);
-    await phone.tap('Back');
-    await expect(player).toHaveCount(0);
   }
+  await expect(phone.button(/^Next: /)).toBeHidden();
+  await phone.tap('Back');
+  await expect(player).toHaveCount(0);
 });

@@ -6,5 +6,7 @@ export const videoStrings = {
     const whole = Math.round(seconds);
     return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
   },
-  unplayable: 'The video would not play. Check your connection, then try again.',
+  place: (number: number, count: number) => `Tutorial ${number} of ${count}`,
+  next: (title: string) => `Next: ${title}`,
+  unplayable: { title: 'The video would not play', message: 'Check your connection, then try again.' },
 } as const;

@@ -27,7 +27,7 @@ function VideoCard({ video }: { readonly video: Video }): ReactElement {
         </WallPicture>
       }
     >
-      <Text variant="small" tone="muted" numberOfLines={2}>
+      <Text variant="small" tone="muted">
         {video.summary}
       </Text>
     </PictureCard>

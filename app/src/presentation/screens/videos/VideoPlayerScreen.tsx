@@ -1,44 +1,46 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { absoluteUrl } from '../../../data/api/client';
+import type { ReactElement } from 'react';
 import { videos } from '../../../data/api/videos';
-import { services } from '../../../domain/services';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import Button from '../../components/common/Button';
 import ErrorState from '../../components/common/ErrorState';
 import Loaded from '../../components/common/Loaded';
 import Screen from '../../components/common/Screen';
-import Text from '../../components/common/Text';
+import Player from '../../components/videos/Player';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSource } from '../../hooks/useSource';
 import { videoStrings } from '../../strings/videos';
-import { colors } from '../../theme';
 
-export default function VideoPlayerScreen({ route }: ScreenProps<'VideoPlayer'>): ReactElement {
-  const { VideoView } = services();
+/** A tutorial carries its title in the picture, so the header gives its place in the course. */
+export default function VideoPlayerScreen({ navigation, route }: ScreenProps<'VideoPlayer'>): ReactElement {
   const list = useSource(videos, { staleTime: Infinity });
-  const video = list.data?.items.find(({ id }) => id === route.params.videoId);
-  const focused = useIsFocused();
-  const [failed, setFailed] = useState(false);
+  const course = list.data?.items ?? [];
+  const index = course.findIndex(({ id }) => id === route.params.videoId);
+  const video = course[index];
+  const next = video && course[index + 1];
+  const roomy = !useIsShortScreen();
   return (
     <Screen
-      title={video?.title ?? videoStrings.title}
-      footer={video?.summary && <Text tone="muted">{video.summary}</Text>}
+      title={video ? videoStrings.place(index + 1, course.length) : videoStrings.title}
+      footer={
+        roomy &&
+        next && (
+          <Button
+            variant="secondary"
+            label={videoStrings.next(next.title)}
+            onPress={() => navigation.setParams({ videoId: next.id })}
+          />
+        )
+      }
     >
       <Loaded from={list} edgeToEdge>
         {() =>
-          video && !failed ? (
-            <View style={styles.stage}>
-              {focused && (
-                <VideoView url={absoluteUrl(video.streamUrl)} title={video.title} onError={() => setFailed(true)} />
-              )}
-            </View>
+          video ? (
+            <Player key={video.id} video={video} />
           ) : (
-            <ErrorState message={videoStrings.unplayable} onRetry={() => setFailed(false)} />
+            <ErrorState {...videoStrings.unplayable} onRetry={list.refetch} />
           )
         }
       </Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stage: { flex: 1, backgroundColor: colors.black } });
