@@ -19,7 +19,7 @@ const DEFAULTS = {
 const LOOPBACK = '127.0.0.1';
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-export interface DevServer {
+interface DevServer {
   readonly url: string;
   readonly dataDir: string;
   close(): Promise<void>;

@@ -7,7 +7,7 @@ const SIGNATURE_HEADER = 'x-signature';
 
 export const outcomeSchema = z.object({ outcome: z.enum(['paid', 'declined']) });
 
-export interface CheckoutSession extends Checkout {
+interface CheckoutSession extends Checkout {
   outcome?: PaymentResult['outcome'];
 }
 

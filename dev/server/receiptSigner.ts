@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Purchase } from '@pressleaf/server';
 import { SignJWT } from 'jose';
 
-export interface SignedPurchase extends Purchase {
+interface SignedPurchase extends Purchase {
   readonly receipt: string;
 }
 

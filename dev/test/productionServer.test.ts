@@ -74,6 +74,13 @@ test('the built server goes from sign-in to a finished pattern, and logs no secr
   expect([EMAIL, code, token, receipt].filter(secret => logged.includes(secret))).toEqual([]);
 });
 
+test('a save large enough for a worker thread is stored', async () => {
+  const design = emptyDesign();
+  const padded = JSON.stringify({ baseVersion: 0, design }) + ' '.repeat(100_000);
+  await api().put(`/designs/${design.id}`).type('json').send(padded).expect(200);
+  expect((await api().get(`/designs/${design.id}`)).body.design).toEqual(design);
+});
+
 test.each([
   ['kill -9', 'SIGKILL', null],
   ['a graceful shutdown', 'SIGTERM', 0],

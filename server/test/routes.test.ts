@@ -27,7 +27,6 @@ function stepsFor({ design, item, pattern, submission, comment, order, motif, fa
     ['GET /designs/{id}', owned(), design],
     ['GET /designs/{id}/versions/{version}', owned(), design],
     ['PUT /designs/{id}', owned(), { id: design.id, body: { baseVersion: 1, design } }],
-    ['GET /products', open()],
     ['POST /entitlements', signedIn(422), { body: { receipt: 'unsigned' } }],
     ['GET /entitlements', signedIn()],
     ['GET /patterns/quote', signedIn()],

@@ -17,7 +17,7 @@ export const newCommentSchema = z.strictObject({
 });
 export type NewComment = z.infer<typeof newCommentSchema>;
 
-export const commentStatusSchema = z.enum(['visible', 'reported', 'hidden']);
+const commentStatusSchema = z.enum(['visible', 'reported', 'hidden']);
 export type CommentStatus = z.infer<typeof commentStatusSchema>;
 
 export const galleryCommentSchema = z.object({

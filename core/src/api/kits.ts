@@ -32,7 +32,7 @@ export const kitChoiceSchema = z.strictObject({
 });
 export type KitChoice = z.infer<typeof kitChoiceSchema>;
 
-export const kitQuoteLineSchema = z.object({
+const kitQuoteLineSchema = z.object({
   patternFabricId: slugSchema,
   /** What would be sent, after swaps. */
   fabric: fabricSchema,
@@ -70,7 +70,7 @@ export type NewKitOrder = z.infer<typeof newKitOrderSchema>;
 export const kitOrderStatusSchema = z.enum(['pending', 'paid', 'shipped', 'failed']);
 export type KitOrderStatus = z.infer<typeof kitOrderStatusSchema>;
 
-export const kitOrderLineSchema = fabricSchema
+const kitOrderLineSchema = fabricSchema
   .pick({ name: true, manufacturer: true, sku: true })
   .extend({ fabricId: slugSchema, yards: z.number(), priceCents: z.int() });
 export type KitOrderLine = z.infer<typeof kitOrderLineSchema>;

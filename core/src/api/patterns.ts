@@ -42,10 +42,10 @@ export const patternRequestSchema = z.union(
 );
 export type PatternRequest = z.infer<typeof patternRequestSchema>;
 
-export const patternStatusSchema = z.enum(['queued', 'generating', 'ready', 'failed']);
+const patternStatusSchema = z.enum(['queued', 'generating', 'ready', 'failed']);
 export type PatternStatus = z.infer<typeof patternStatusSchema>;
 
-export const storeReviewSchema = z.enum(['none', 'pending', 'approved', 'rejected']);
+const storeReviewSchema = z.enum(['none', 'pending', 'approved', 'rejected']);
 export type StoreReview = z.infer<typeof storeReviewSchema>;
 
 export const patternSchema = quiltFactsSchema.extend({

@@ -1,11 +1,10 @@
-// GET  /products      open         -> ProductList
 // POST /entitlements  ReceiptClaim -> Credit; receipt_refused
 // GET  /entitlements  ?PageQuery   -> Page<Entitlement>, newest first
 import { z } from 'zod';
 import { userSchema } from './account';
 import { timeSchema } from './values';
 
-export const productSchema = z.object({
+const productSchema = z.object({
   id: z.string(),
   kind: z.enum(['gems', 'pass']),
   /** Gems; 0 for a pass. */
@@ -23,9 +22,6 @@ export const PRODUCTS: readonly Product[] = [
   { id: 'pass-30', kind: 'pass', quantity: 0, daysGranted: 30 },
   { id: 'pass-365', kind: 'pass', quantity: 0, daysGranted: 365 },
 ];
-
-export const productListSchema = z.object({ items: z.array(productSchema) });
-export type ProductList = z.infer<typeof productListSchema>;
 
 export const receiptClaimSchema = z.strictObject({
   /** A signed JWT: `sub` is the user's id, `jti` the transaction's and `productId` the product's. */

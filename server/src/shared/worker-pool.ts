@@ -15,9 +15,16 @@ interface PoolOptions {
   readonly execArgv?: string[];
 }
 
+const SCHEDULING = {
+  minThreads: 0,
+  idleTimeout: 10 * MINUTE_MS,
+  // Otherwise a task that finds every thread busy goes to the back of the queue.
+  stricterFIFO: true,
+};
+
 /** Threads start when there is work, and end after a while with none. */
 export function openPool<Task, Result>(options: PoolOptions): Piscina<Task, Result> {
-  const pool = new Piscina<Task, Result>({ ...options, minThreads: 0, idleTimeout: 10 * MINUTE_MS });
+  const pool = new Piscina<Task, Result>({ ...options, ...SCHEDULING });
   return pool.on('error', error => {
     logger.error(`A ${options.name} worker stopped`, stackOf(error));
     // Fails the tasks that would wait for good on a thread that never started. The next task starts another.

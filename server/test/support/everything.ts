@@ -34,7 +34,7 @@ export async function fillWithEverything(server: TestServer) {
 
 export type Everything = Awaited<ReturnType<typeof fillWithEverything>>;
 
-export interface Reading {
+interface Reading {
   token: string;
   path: string;
   reply?: unknown;

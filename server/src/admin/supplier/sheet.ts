@@ -22,7 +22,7 @@ export interface SheetRow {
   readonly cells: Partial<Record<Column, string>>;
 }
 
-export interface Sheet {
+interface Sheet {
   readonly rows: SheetRow[];
   readonly ignoredColumns: string[];
 }

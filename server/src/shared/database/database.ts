@@ -6,7 +6,7 @@ import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm'
 /** A turn in the queue. It leaves out the methods that would start a transaction of their own. */
 export type Tx = Omit<EntityManager, 'save' | 'remove' | 'softRemove' | 'recover' | 'transaction'>;
 
-export type Schema = Pick<DataSourceOptions, 'entities' | 'migrations'>;
+type Schema = Pick<DataSourceOptions, 'entities' | 'migrations'>;
 
 /** Tells a writer how its work went. */
 type Answer = () => void;

@@ -5,7 +5,7 @@ import type { MotifRow, PackRow } from './catalog.entities';
 
 export const releaseTime = ({ releaseDate }: Pick<PackRow, 'releaseDate'>): number => Date.parse(releaseDate);
 
-export interface CatalogState {
+interface CatalogState {
   readonly now: number;
   readonly storedPack: PackRow | null;
   readonly storedMotifs: ReadonlyMap<string, MotifRow>;

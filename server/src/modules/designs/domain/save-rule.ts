@@ -1,6 +1,6 @@
 import type { DesignRow } from './design.entities';
 
-export type SaveOutcome = { action: 'store' | 'confirm'; version: number } | { action: 'conflict' };
+type SaveOutcome = { action: 'store' | 'confirm'; version: number } | { action: 'conflict' };
 
 export function decideSave(stored: DesignRow | null, baseVersion: number, contentHash: string): SaveOutcome {
   // The base is above 0 here only when the server was restored from a backup older than the design.

@@ -5,7 +5,7 @@ import type { Tx } from '../../../shared/database/database';
 import { readCursor, toPage, type SortKey } from '../../../shared/database/paging';
 import { ANONYMOUS_HANDLE, PUBLISHER_HANDLE } from '../../users/domain/handles';
 
-export interface FeedContext {
+interface FeedContext {
   readonly publicUrl: string;
   /** Null for a guest. */
   readonly viewerId: string | null;

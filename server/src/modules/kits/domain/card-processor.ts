@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 
 export const PAYMENT_RESULT_PATH = '/kit-orders/payment-result';
 
-export interface Charge {
+interface Charge {
   readonly orderId: string;
   readonly amountCents: number;
   readonly currency: string;
