@@ -4,7 +4,7 @@ import { DeviceStorage } from './DeviceStorage';
 import { Fingers } from './Fingers';
 import type { Phone } from './Phone';
 
-async function boxOf(locator: Locator) {
+export async function boxOf(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not on screen`);
   return box;
@@ -58,7 +58,7 @@ export class EditorDriver {
 
   async addMotif(title: string) {
     await this.phone.tap('Motifs');
-    await this.phone.field('Search motifs').fill(title);
+    await this.search('Search motifs', title);
     await this.phone.tap(new RegExp(`^${title}, \\d+ piece`));
     await expect(this.selection).toHaveText(title);
     await expect(this.phone.page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
@@ -71,9 +71,16 @@ export class EditorDriver {
   }
 
   /** With the fabrics open. */
-  async findFabric(name: string) {
-    if (await this.phone.button('Search fabrics').isVisible()) await this.phone.tap('Search fabrics');
-    await this.phone.field('Search fabrics').fill(name);
+  findFabric(name: string) {
+    return this.search('Search fabrics', name);
+  }
+
+  /** Where room is short, a button stands in for a picker's search box. */
+  private async search(box: string, query: string) {
+    const opener = this.phone.button(box);
+    await expect(opener.or(this.phone.field(box))).toBeVisible();
+    if (await opener.isVisible()) await opener.tap();
+    await this.phone.field(box).fill(query);
   }
 
   async chooseFabric(name: string) {

@@ -1,5 +1,6 @@
-import { applyMatrix, distance, pivotMatrix } from '@pressleaf/core';
+import { applyMatrix, boxContainsPoint, distance, pivotMatrix } from '@pressleaf/core';
 import { OTHER_SCREENS } from '../support/browser';
+import { boxOf } from '../support/EditorDriver';
 import { expect, near, plus, test } from '../support/editorFixtures';
 import { objectIn, objectsIn, scene, spotOn } from '../support/scenes';
 
@@ -93,6 +94,25 @@ test('a pinch zooms about the fingers, deep enough to tap an eye on a 120 in qui
   await expect(phone.button('Undo')).toBeDisabled();
 });
 
+test('a zoomed view keeps the selection in sight when a panel opens, and goes to one chosen in Layers', async ({
+  phone,
+  editor,
+}) => {
+  const design = scene(60, ['simple-tulip', 20, 46, 0.5], ['poppy', 55, 5, 0.3]);
+  await editor.load(design);
+  await editor.fingers.pinch(await editor.onScreen({ x: 20, y: 30 }), 60, 150);
+  const expectInSight = async (index: number) => {
+    const shownAt = await editor.onScreen(objectIn(design, index).center);
+    const { x, y, width, height } = await boxOf(phone.page.getByTestId('canvas'));
+    expect(boxContainsPoint({ left: x, top: y, right: x + width, bottom: y + height }, shownAt)).toBe(true);
+  };
+  await editor.tapAt(spotOn(design));
+  await phone.tap('Layers');
+  await expectInSight(0);
+  await phone.tap(/^Poppy \d+ pieces/);
+  await expectInSight(1);
+});
+
 test('a second finger mid-drag makes nothing jump, and a cancelled drag changes nothing', async ({ phone, editor }) => {
   const design = scene(40, ['red-fox', 12, 12]);
   await editor.load(design);
@@ -144,12 +164,18 @@ test('the canvas and its tools fit a small phone, landscape and a tablet', async
     }
     await expect(editor.quilt).toBeInViewport({ ratio: 0.99 });
     const canvasShare = async () => {
-      const canvas = await phone.page.getByTestId('canvas').boundingBox();
-      return ((canvas?.width ?? 0) * (canvas?.height ?? 0)) / (width * height);
+      const canvas = await boxOf(phone.page.getByTestId('canvas'));
+      return (canvas.width * canvas.height) / (width * height);
     };
     await expect.poll(canvasShare).toBeGreaterThan(0.5);
   }
+
+  await phone.page.setViewportSize({ width: 1180, height: 820 });
+  for (const tool of ['Fabric', 'Flip horizontally', 'Layers']) await phone.tap(tool);
+  await expect(phone.heading('Layers'), 'a tablet on its side keeps the tools beside a panel').toBeVisible();
   await phone.expectAccessible();
+  await phone.tap('Layers');
+  await expect(phone.heading('Layers')).toBeHidden();
 });
 
 test('a panel keeps what is being typed in view, in the height that a keyboard leaves', async ({ phone, editor }) => {
@@ -158,7 +184,7 @@ test('a panel keeps what is being typed in view, in the height that a keyboard l
   await editor.tapAt(spotOn(design));
   await phone.tap('Adjust');
   await phone.field('Angle').focus();
-  await phone.page.setViewportSize({ width: 320, height: 360 });
+  await phone.page.setViewportSize({ width: 320, height: 310 });
   await expect(phone.field('Angle')).toBeInViewport({ ratio: 0.99 });
   await expect(phone.button('Done')).toBeInViewport({ ratio: 0.99 });
   await phone.tap('Done');

@@ -93,7 +93,9 @@ test('Share sends a picture of the quilt, and hints show on a first visit only',
   // Flat colour would pack into a small fraction of this.
   expect(bytes.length).toBeGreaterThan(400_000);
 
-  for (const button of ['Next', 'Next', 'Got it']) await phone.tap(button);
+  await expect(phone.text(/^Tap Motifs/)).toBeVisible();
+  await editor.addMotif('Simple Tulip');
+  for (const button of ['Next', 'Got it']) await phone.tap(button);
   await expect.poll(async () => (await editor.storage.rows())['editor/hintsSeen']).toBe('3');
   await phone.restart();
   await editor.open('Poppy / Field?');

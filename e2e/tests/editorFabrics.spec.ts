@@ -1,4 +1,4 @@
-import { formatMoney, formatYards } from '@pressleaf/core';
+import { fabricIdsOf, formatMoney, formatYards } from '@pressleaf/core';
 import { materialsOf } from '@pressleaf/core/yardage';
 import { expect, test } from '../support/editorFixtures';
 import { catalog, fabricName, scene, spotOn } from '../support/scenes';
@@ -25,6 +25,20 @@ test('fabrics are auditioned on a piece, in its object or everywhere, as one und
   await phone.tap('Undo');
   expect(await editor.saved()).toEqual(design);
   await expect(phone.button('Undo')).toBeDisabled();
+});
+
+test('fabrics still apply after an undo selects a whole object, and Done leaves it whole', async ({
+  phone,
+  editor,
+}) => {
+  const design = scene(20, ['red-fox', 10, 10]);
+  await editor.load(design);
+  await editor.tapAt(spotOn(design));
+  for (const button of ['Flip horizontally', 'Fabric', 'Undo']) await phone.tap(button);
+  await editor.chooseFabric(fabricName('teal'));
+  expect(fabricIdsOf(await editor.saved())).toContain('teal');
+  await phone.tap('Done');
+  await expect(editor.selection).toHaveText('Red Fox');
 });
 
 test('the background, the backing and a border each take their own fabric', async ({ phone, editor }) => {

@@ -64,12 +64,18 @@ test('a full disk is shown, loses nothing already stored, and the save is retrie
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     };
-    return () => void (IDBObjectStore.prototype.put = put);
+    const { error } = console;
+    const reports: string[] = [];
+    console.error = report => reports.push(String(report));
+    return () => {
+      [IDBObjectStore.prototype.put, console.error] = [put, error];
+      return reports;
+    };
   });
   await editor.addBorder();
   await expect(phone.page.getByRole('alert')).toContainText('not saved yet');
   expect(await editor.storage.designs()).toEqual([design]);
-  await freeSpace.evaluate(free => free());
+  expect(await freeSpace.evaluate(free => free()), 'crash reports').toEqual([expect.stringContaining('disk is full')]);
   expect((await editor.saved()).borders).toHaveLength(1);
 });
 

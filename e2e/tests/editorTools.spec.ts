@@ -1,6 +1,6 @@
 import { drawOval } from '../support/drawOval';
 import { expect, near, test } from '../support/editorFixtures';
-import { objectIn, objectsIn, scene, spotOn } from '../support/scenes';
+import { fabricName, objectIn, objectsIn, scene, spotOn } from '../support/scenes';
 
 test('objects are restacked, tucked, flipped, duplicated, locked and deleted', async ({ phone, editor }) => {
   const design = scene(50, ['red-fox', 12, 12], ['fir', 40, 40], ['poppy', 20, 20]);
@@ -53,14 +53,16 @@ test('several objects are aligned, spaced, grouped and moved as one', async ({ p
   expect(objectsIn(await editor.saved()).map(({ center }) => center)).toEqual([8, 24, 40].map(x => near({ x, y: 30 })));
 });
 
-test('a motif is broken apart, and one piece deleted', async ({ phone, editor }) => {
+test('one piece is deleted from a motif, whole or broken apart', async ({ phone, editor }) => {
   const design = scene(24, ['great-blue-heron', 12, 12]);
   await editor.load(design);
   await editor.tapAt(spotOn(design));
   await editor.tapAt(spotOn(design, 0, 'beak'));
-  for (const tool of ['More', 'Break apart', 'Done', 'Delete']) await phone.tap(tool);
-  const left = objectsIn(await editor.saved()).map(({ pieceId }) => pieceId);
-  expect(left).toEqual(design.placements.map(({ pieceId }) => pieceId).filter(id => id !== 'beak'));
+  const kept = design.placements.filter(({ pieceId }) => pieceId !== 'beak');
+  for (const tool of ['More', 'Delete piece']) await phone.tap(tool);
+  expect((await editor.saved()).placements).toEqual(kept);
+  for (const tool of ['Undo', 'Break apart', 'Done', 'Delete']) await phone.tap(tool);
+  expect(objectsIn(await editor.saved()).map(({ id }) => id)).toEqual(kept.map(({ id }) => id));
 });
 
 test('exact size, position and angle are typed or nudged, and a bad value is named', async ({ phone, editor }) => {
@@ -84,7 +86,7 @@ test('exact size, position and angle are typed or nudged, and a bad value is nam
   await phone.expectAccessible();
 });
 
-test('Layers selects, reorders and locks, and names the pieces', async ({ phone, editor }) => {
+test('Layers selects, reorders and locks, and leads to each piece’s fabric', async ({ phone, editor }) => {
   await editor.load(scene(40, ['red-fox', 10, 10], ['great-blue-heron', 28, 25]));
   await editor.addBorder();
   for (const button of ['Layers', 'Move Red Fox up', 'Lock Red Fox', 'Move Great Blue Heron down'])
@@ -96,6 +98,13 @@ test('Layers selects, reorders and locks, and names the pieces', async ({ phone,
   await phone.tap(/^Great Blue Heron \d+ pieces/);
   await phone.tap('pupil');
   await phone.expectAccessible();
+  await phone.tap('pupil fabric');
+  await editor.chooseFabric(fabricName('teal'));
+  expect((await editor.saved()).placements.filter(each => each.fabricId === 'teal')).toMatchObject([
+    { pieceId: 'pupil' },
+  ]);
+  await phone.tap('Done');
+  await expect(phone.button('pupil')).toBeInViewport();
   await phone.tap('Done');
   await expect(editor.selection).toHaveText('Great Blue Heron: pupil');
 });

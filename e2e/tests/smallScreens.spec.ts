@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
+import { boxOf } from '../support/EditorDriver';
 import { expect, test } from '../support/editorFixtures';
 import { foxQuilt, openGeneratePattern } from '../support/quilts';
-import { spotOn } from '../support/scenes';
+import { objectIn, spotOn } from '../support/scenes';
 
 const SCREENS = { narrow: { width: 320, height: 568 }, sideways: { width: 667, height: 375 } };
 
@@ -30,6 +31,8 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       for (const button of ['Close', 'Borders', 'Add border']) await phone.tap(button);
       for (const button of ['Border 1 fabric', 'Remove Border 2', 'Add border'])
         await expectWhollyInView(phone.button(button));
+      for (const button of ['Add border', 'Add border']) await phone.tap(button);
+      await expectWhollyInView(phone.button('Add border'));
       await phone.tap('Done');
       await editor.tapAt(spotOn(design));
       await phone.tap('Adjust');
@@ -40,6 +43,26 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
     });
   });
 }
+
+test('On a narrow phone, no panel crowds the quilt and the selection’s name does not cover it', async ({
+  phone,
+  editor,
+}) => {
+  await phone.page.setViewportSize(SCREENS.narrow);
+  await editor.start();
+  await editor.addMotif('Red Fox');
+  expect(objectIn(await editor.saved())).toMatchObject({ x: 10, y: 10 });
+  const name = await boxOf(phone.button('Deselect'));
+  expect((await boxOf(editor.quilt)).y).toBeGreaterThan(name.y + name.height);
+  for (const panel of ['Fabric', 'Layers', 'Adjust', 'More', 'Borders']) {
+    await phone.tap(panel);
+    await expect(phone.button('Done')).toBeVisible();
+    await editor.settle();
+    await expect.poll(async () => (await boxOf(editor.quilt)).width).toBeGreaterThan(0.7 * SCREENS.narrow.width);
+    await phone.tap('Done');
+  }
+  await expectWhollyInView(phone.button('Generate Pattern'));
+});
 
 test('A mouse wheel reaches the chips that do not fit', async ({ phone, editor }) => {
   await editor.start();

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { addMotif } from '@pressleaf/core';
 import { emptyDesign, nextId } from '@pressleaf/core/test';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { act, create, type ReactTestInstance, type ReactTestRenderer } from 'react-test-renderer';
 import { currentCatalog } from '../../src/data/catalog';
 import { designStore } from '../../src/data/designs';
@@ -9,7 +9,6 @@ import { readContent } from '../../src/data/designs/records';
 import { createApp } from '../../src/infrastructure/createApp';
 import { boundedCameraAt } from '../../src/presentation/components/editor/canvas/camera';
 import { poseTransform, undoPoseTransform } from '../../src/presentation/components/editor/canvas/pose';
-import EditorScreen from '../../src/presentation/screens/editor/EditorScreen';
 import { provideTestServices } from '../support/services';
 
 // The whole app on React Native's own JavaScript, with libraries' own Jest mocks for their native halves.
@@ -32,9 +31,10 @@ const shows = (text: string) => views(props => props.children === text).length >
 const tap = (name: string) =>
   act(async () => view(props => props.onPress && props['aria-label']?.split(',')[0] === name).props.onPress());
 const pressBack = () => act(async () => [...backHandlers].reverse().some(handle => handle({} as never)));
-const hasOnLayout = (node: ReactTestInstance) => Boolean(node.props.onLayout);
-const layOut = (parent: ReactTestInstance, height: number) =>
-  act(async () => parent.find(hasOnLayout).props.onLayout({ nativeEvent: { layout: { width: 390, height } } }));
+const layOut = (testID: string, height: number) =>
+  act(async () =>
+    view(props => props.testID === testID).props.onLayout({ nativeEvent: { layout: { width: 390, height } } }),
+  );
 const stored = async () => (await readContent(services.storage, designId))?.design;
 
 beforeEach(async () => {
@@ -51,14 +51,8 @@ beforeEach(async () => {
   designStore().create(design);
   screen = await act(async () => create(<App />));
   await act(async () => view(props => props.route?.name === 'Home').props.navigation.navigate('Editor', { designId }));
-  await layOut(
-    screen.root.findByType(EditorScreen).find(node => node.props.editor && node.findAll(hasOnLayout).length > 0),
-    700,
-  );
-  await layOut(
-    view(props => props.testID === 'canvas'),
-    500,
-  );
+  await layOut('workbench', 700);
+  await layOut('canvas', 500);
 });
 
 afterEach(async () => {
@@ -78,6 +72,14 @@ it("Android's back button closes a panel, then ends a mode, then leaves", async 
   expect(state()).toEqual([false, false, true]);
   await pressBack();
   expect(state()).toEqual([false, false, false]);
+});
+
+it('trying a fabric puts the keyboard away, so that the quilt shows', async () => {
+  await tap('Fabric');
+  await tap('Closer look at First Light');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await tap('Use this fabric');
+  expect(dismiss).toHaveBeenCalled();
 });
 
 it('an error in a touch handler saves the open design and offers a way back', async () => {

@@ -3,6 +3,7 @@ import { counted } from '@pressleaf/core';
 export const panelStrings = {
   less: (name: string) => `Decrease ${name.toLowerCase()}`,
   more: (name: string) => `Increase ${name.toLowerCase()}`,
+  fabricOf: (name: string) => `${name} fabric`,
   inches: 'in',
   fabric: {
     reach: 'Where the fabric goes',
@@ -19,7 +20,6 @@ export const panelStrings = {
     empty: 'Borders frame the block and add to the finished size. Motifs can overlap them.',
     selected: (name: string) => `${name}, selected`,
     width: (name: string) => `${name} width`,
-    fabric: (name: string) => `${name} fabric`,
     inward: (name: string) => `Move ${name} inward`,
     outward: (name: string) => `Move ${name} outward`,
     remove: (name: string) => `Remove ${name}`,
@@ -62,7 +62,7 @@ export const panelStrings = {
     title: 'Block size',
     subtitle: 'The background, inside the borders',
     artwork: 'Artwork',
-    centered: 'Keep its size, centered',
+    centered: 'Keep its size',
     scaled: 'Scale with the block',
     apply: 'Resize block',
   },

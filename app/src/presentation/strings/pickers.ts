@@ -55,7 +55,6 @@ export const fabricStrings = {
   discontinued: 'Discontinued',
   discontinuedNote: 'You can still design with it, but kits no longer include it.',
   use: 'Use this fabric',
-  nothingSelected: 'Tap a fabric to try it. Hold for a closer look.',
   swatch: ({ name, discontinued }: Fabric) => spoken(name, discontinued && 'discontinued'),
   closerLook: ({ name }: Fabric) => `Closer look at ${name}`,
   skuAndPrice: ({ sku, pricePerYardCents }: Fabric) => `${sku} · ${formatMoney(pricePerYardCents)} a yard`,

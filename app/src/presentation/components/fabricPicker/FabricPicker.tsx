@@ -18,8 +18,7 @@ import SelectedFabricBar from './SelectedFabricBar';
 import { useAudition, type Audition } from './useAudition';
 
 interface Props {
-  /** Null when the pieces being changed have several fabrics. */
-  readonly selectedId: string | null | undefined;
+  readonly selectedId: string | undefined;
   readonly inQuiltIds: readonly string[];
   readonly onPick: (fabricId: string) => void;
 }
@@ -41,7 +40,7 @@ const Shelves = memo(function Shelves(props: Audition & Pick<Props, 'selectedId'
   const catalog = useCatalog();
   const [shelf, setShelf] = useState<Shelf>('all');
   const [query, setQuery] = useState('');
-  const [previewId, setPreviewId] = useState<string>();
+  const [previewed, setPreviewed] = useState<Fabric>();
   const [container, onLayout] = useContainerSize();
   const isRoomy = !container || container.height >= ROOMY_HEIGHT;
   const families = fabricsByFamily(catalog.fabrics);
@@ -62,13 +61,13 @@ const Shelves = memo(function Shelves(props: Audition & Pick<Props, 'selectedId'
         side={side}
         selected={fabric.id === selectedId}
         onPick={pick}
-        onPreview={setPreviewId}
+        onPreview={setPreviewed}
       />
     ),
     [pick, selectedId],
   );
 
-  const previewed = previewId ? catalog.fabric(previewId) : undefined;
+  const selected = selectedId ? catalog.fabric(selectedId) : undefined;
   return (
     <View onLayout={onLayout} style={styles.picker}>
       <PickerBar<Shelf>
@@ -95,23 +94,14 @@ const Shelves = memo(function Shelves(props: Audition & Pick<Props, 'selectedId'
         renderTile={renderTile}
         leastTileSide={LEAST_SWATCH_SIDE}
         gap={space.xs}
-        startAt={selectedId && !sought ? { anchor: selectedId, offset: -LEAST_SWATCH_SIDE / 2 } : undefined}
-        followId={selectedId ?? undefined}
+        startAt={
+          selectedId && !sought ? { anchor: selectedId, offset: isRoomy ? -LEAST_SWATCH_SIDE / 2 : 0 } : undefined
+        }
+        followId={selectedId}
         emptyMessage={sought ? fabricStrings.empty.search(sought) : fabricStrings.empty.recent}
       />
-      {isRoomy && (
-        <SelectedFabricBar fabric={selectedId ? catalog.fabric(selectedId) : undefined} onPreview={setPreviewId} />
-      )}
-      {previewed && (
-        <FabricPreviewSheet
-          fabric={previewed}
-          onClose={() => setPreviewId(undefined)}
-          onUse={() => {
-            setPreviewId(undefined);
-            pick(previewed.id);
-          }}
-        />
-      )}
+      {isRoomy && selected && <SelectedFabricBar fabric={selected} onPreview={setPreviewed} />}
+      {previewed && <FabricPreviewSheet fabric={previewed} onPick={pick} onClose={() => setPreviewed(undefined)} />}
     </View>
   );
 });

@@ -14,15 +14,19 @@ import PreviewLayout from '../picker/PreviewLayout';
 
 interface Props {
   readonly fabric: Fabric;
-  readonly onUse: () => void;
+  readonly onPick: (fabricId: string) => void;
   readonly onClose: () => void;
 }
 
-export default function FabricPreviewSheet({ fabric, onUse, onClose }: Props): ReactElement {
+export default function FabricPreviewSheet({ fabric, onPick, onClose }: Props): ReactElement {
   const tile = useCatalog().fabricTile(fabric.id);
   const { facts } = fabricStrings;
+  const pick = (): void => {
+    onClose();
+    onPick(fabric.id);
+  };
   return (
-    <Sheet title={fabric.name} onClose={onClose} footer={<Button label={fabricStrings.use} onPress={onUse} />}>
+    <Sheet title={fabric.name} onClose={onClose} footer={<Button label={fabricStrings.use} onPress={pick} />}>
       <PreviewLayout
         pictureLabel={fabric.name}
         picture={<Image source={tile} accessibilityLabel={fabric.name} style={StyleSheet.absoluteFill} />}

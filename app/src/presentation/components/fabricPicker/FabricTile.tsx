@@ -14,7 +14,7 @@ interface Props {
   readonly side: number;
   readonly selected: boolean;
   readonly onPick: (fabricId: string) => void;
-  readonly onPreview: (fabricId: string) => void;
+  readonly onPreview: (fabric: Fabric) => void;
 }
 
 const MARK_ICON = 14;
@@ -25,7 +25,7 @@ function FabricTile({ fabric, side, selected, onPick, onPreview }: Props): React
       label={fabricStrings.swatch(fabric)}
       selected={selected}
       onPick={() => onPick(fabric.id)}
-      onPreview={() => onPreview(fabric.id)}
+      onPreview={() => onPreview(fabric)}
     >
       <FabricSwatch fabricId={fabric.id} size={side} />
       {selected && (

@@ -10,25 +10,16 @@ import Text from '../common/Text';
 import FabricSwatch from './FabricSwatch';
 
 interface Props {
-  readonly fabric: Fabric | undefined;
-  readonly onPreview: (fabricId: string) => void;
+  readonly fabric: Fabric;
+  readonly onPreview: (fabric: Fabric) => void;
 }
 
 const SWATCH_SIDE = 36;
 
 /** Names the fabric being auditioned. */
 export default function SelectedFabricBar({ fabric, onPreview }: Props): ReactElement {
-  if (!fabric) {
-    return (
-      <View style={styles.bar}>
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.words}>
-          {fabricStrings.nothingSelected}
-        </Text>
-      </View>
-    );
-  }
   return (
-    <Tappable aria-label={fabricStrings.closerLook(fabric)} onPress={() => onPreview(fabric.id)} style={styles.bar}>
+    <Tappable aria-label={fabricStrings.closerLook(fabric)} onPress={() => onPreview(fabric)} style={styles.bar}>
       <FabricSwatch fabricId={fabric.id} size={SWATCH_SIDE} />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>

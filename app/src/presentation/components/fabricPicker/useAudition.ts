@@ -1,4 +1,5 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { noteRecentFabric, usePickerStore } from '../../store/pickerStore';
 
 interface Lists {
@@ -15,7 +16,7 @@ export interface Audition extends Lists {
  * still, so that no swatch moves under the finger and the piece's first fabric can be had back.
  */
 export function useAudition(
-  selectedId: string | null | undefined,
+  selectedId: string | undefined,
   inQuiltIds: readonly string[],
   onPick: (fabricId: string) => void,
 ): Audition {
@@ -34,6 +35,8 @@ export function useAudition(
     latest.current = { lists, onPick };
   });
   const pick = useCallback((fabricId: string) => {
+    // After a search, the keyboard leaves no room to see the fabric on the quilt.
+    Keyboard.dismiss();
     const before = latest.current.lists;
     setTrial({ fabricId, before });
     noteRecentFabric(fabricId, before.recentIds);

@@ -10,13 +10,12 @@ import MotifBrowser from './MotifBrowser';
 import MotifPreviewSheet from './MotifPreviewSheet';
 
 interface Props {
-  readonly visible: boolean;
   /** The caller places the motif and hides the sheet. */
   readonly onPick: (motif: Motif) => void;
   readonly onClose: () => void;
 }
 
-function OpenPicker({ onPick, onClose }: Omit<Props, 'visible'>): ReactElement {
+export default function MotifPickerSheet({ onPick, onClose }: Props): ReactElement {
   const [previewed, setPreviewed] = useState<ListedMotif>();
   // A monthly motif is read from storage first. Only the last tap counts, and none once the sheet has closed.
   const lastTap = useRef<Promise<Motif | undefined>>(null);
@@ -51,8 +50,4 @@ function OpenPicker({ onPick, onClose }: Omit<Props, 'visible'>): ReactElement {
       )}
     </>
   );
-}
-
-export default function MotifPickerSheet({ visible, ...handlers }: Props): ReactElement | null {
-  return visible ? <OpenPicker {...handlers} /> : null;
 }

@@ -3,7 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { newId } from '../../../data/newId';
 import { useCatalog } from '../../hooks/useCatalog';
-import { cutEdgeIn, painter } from '../quilt/paint';
+import { cutEdgeIn } from '../quilt/cutEdge';
+import { usePaints } from '../quilt/paint';
 import { runsOf } from '../quilt/stack';
 import StackNode from '../quilt/StackNode';
 
@@ -13,7 +14,7 @@ const USUAL_SIDE_POINTS = 320;
 /** One motif in its own batiks, drawn from its curves because a thumbnail would blur this large. Fills its parent. */
 export default function MotifPicture({ motif }: { readonly motif: Motif }): ReactElement {
   const catalog = useCatalog();
-  const paintOf = useMemo(() => painter(catalog), [catalog]);
+  const paintOf = usePaints();
   const runs = useMemo(() => {
     const block = { blockWidthIn: motif.widthIn, blockHeightIn: motif.heightIn };
     const bare = newDesign({ id: newId(), name: motif.title, backgroundFabricId: '', ...block });

@@ -1,17 +1,18 @@
+import type { Fabric } from '@pressleaf/core';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useContainerSize } from '../../hooks/useContainerSize';
 import { commonStrings } from '../../strings/common';
 import { designStrings as strings } from '../../strings/designs';
-import { colors, radius, space } from '../../theme';
+import { space } from '../../theme';
 import Button from '../common/Button';
 import Section from '../common/Section';
 import Sheet from '../common/Sheet';
-import Tappable from '../common/Tappable';
-import { toggledProps } from '../common/toggledProps';
 import FabricPicker from '../fabricPicker/FabricPicker';
-import FabricSwatch from '../fabricPicker/FabricSwatch';
+import FabricPreviewSheet from '../fabricPicker/FabricPreviewSheet';
+import FabricTile from '../fabricPicker/FabricTile';
 
 /** Quiet cloths that most motifs show well on. The first is the default. */
 export const BACKGROUND_IDS = [
@@ -27,7 +28,13 @@ export const BACKGROUND_IDS = [
   'black',
 ] as const;
 const NONE_YET: readonly string[] = [];
-const SWATCH_SIDE = 58;
+/** From this width the ten stand in one row, and below it in two. */
+const ONE_ROW_WIDTH = 520;
+
+function swatchSide(width: number): number {
+  const columns = BACKGROUND_IDS.length / (width < ONE_ROW_WIDTH ? 2 : 1);
+  return Math.floor((width + space.sm) / columns) - space.sm;
+}
 
 interface Props {
   readonly fabricId: string;
@@ -37,24 +44,29 @@ interface Props {
 export default function BackgroundChoice({ fabricId, onChange }: Props): ReactElement {
   const catalog = useCatalog();
   const [browsing, setBrowsing] = useState(false);
+  const [previewed, setPreviewed] = useState<Fabric>();
+  const [container, onLayout] = useContainerSize();
   const offered: string[] = BACKGROUND_IDS.filter(id => !catalog.fabric(id)?.discontinued);
   const shown = offered.includes(fabricId) ? offered : [fabricId, ...offered.slice(0, -1)];
   const close = (): void => setBrowsing(false);
   return (
     <Section title={strings.background} hint={catalog.fabric(fabricId)?.name}>
-      <View style={styles.swatches}>
-        {shown.map(id => (
-          <Tappable
-            key={id}
-            aria-label={catalog.fabric(id)?.name}
-            {...toggledProps(id === fabricId)}
-            onPress={() => onChange(id)}
-            style={[styles.swatch, id === fabricId && styles.chosen]}
-          >
-            <FabricSwatch fabricId={id} size={SWATCH_SIDE} />
-          </Tappable>
-        ))}
+      <View onLayout={onLayout} style={styles.swatches}>
+        {container &&
+          shown
+            .flatMap(id => catalog.fabric(id) ?? [])
+            .map(fabric => (
+              <FabricTile
+                key={fabric.id}
+                fabric={fabric}
+                side={swatchSide(container.width)}
+                selected={fabric.id === fabricId}
+                onPick={onChange}
+                onPreview={setPreviewed}
+              />
+            ))}
       </View>
+      {previewed && <FabricPreviewSheet fabric={previewed} onPick={onChange} onClose={() => setPreviewed(undefined)} />}
       <Button variant="secondary" icon={SwatchBook} label={strings.allFabrics} onPress={() => setBrowsing(true)} />
       <Sheet
         visible={browsing}
@@ -69,8 +81,4 @@ export default function BackgroundChoice({ fabricId, onChange }: Props): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  swatch: { padding: 3, borderRadius: radius.control, borderWidth: 2, borderColor: colors.clear },
-  chosen: { borderColor: colors.accent },
-});
+const styles = StyleSheet.create({ swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

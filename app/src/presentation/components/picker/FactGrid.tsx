@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme';
 import Text from '../common/Text';
 
@@ -7,11 +7,15 @@ interface Props {
   readonly facts: readonly (readonly [label: string, value: string])[];
 }
 
+const LEAST_FACT_WIDTH = 110;
+
+/** Two to a row, or one with large text. */
 export default function FactGrid({ facts }: Props): ReactElement {
+  const minWidth = LEAST_FACT_WIDTH * Math.min(2, useWindowDimensions().fontScale);
   return (
     <View style={styles.facts}>
       {facts.map(([label, value]) => (
-        <View key={label} accessible style={styles.fact}>
+        <View key={label} accessible style={[styles.fact, { minWidth }]}>
           <Text variant="small" tone="muted">
             {label}
           </Text>

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { pickerStrings } from '../../strings/pickers';
-import { size, space } from '../../theme';
+import { BAR_TEXT_SCALE, size, space } from '../../theme';
 import ChipRow, { type ChipOption } from '../common/ChipRow';
 import Field from '../common/Field';
 import IconButton from '../common/IconButton';
@@ -54,6 +54,7 @@ export default function PickerBar<Shelf>(props: Props<Shelf>): ReactElement {
             autoCorrect={false}
             enterKeyHint="search"
             maxLength={LONGEST_QUERY}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             style={styles.fill}
           />
           {(compact || query !== '') && (

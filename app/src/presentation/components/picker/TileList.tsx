@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { Fragment, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { motion, space } from '../../theme';
+import { BAR_TEXT_SCALE, motion, space } from '../../theme';
 import Text from '../common/Text';
 import { gridRows, rowIndexOf, type GridPlace, type GridRow, type Section } from './gridRows';
 
@@ -66,12 +66,13 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
             aria-level={3}
             variant={dense ? 'caption' : 'heading'}
             tone={dense ? 'muted' : 'text'}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             style={styles.title}
           >
             {row.title}
           </Text>
           {row.note ? (
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {row.note}
             </Text>
           ) : null}

@@ -1,8 +1,7 @@
 import { boundsOf, type PlacedPiece } from '@pressleaf/core';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
-import { useCatalog } from '../../hooks/useCatalog';
-import { painter } from './paint';
+import { usePaints } from './paint';
 import { viewBoxOf } from './QuiltPicture';
 import { runsOf } from './stack';
 import StackNode from './StackNode';
@@ -15,8 +14,7 @@ interface Props {
 
 /** Some pieces on their own, in flat colour, which is light enough for a row of a list. */
 export default function PiecesPicture({ pieces, width, height }: Props): ReactElement {
-  const catalog = useCatalog();
-  const paintOf = useMemo(() => painter(catalog), [catalog]);
+  const paintOf = usePaints();
   return (
     <Svg aria-hidden width={width} height={height} viewBox={viewBoxOf(boundsOf(pieces))}>
       {runsOf(pieces).map(run => (

@@ -1,8 +1,9 @@
 import { boxHeight, boxWidth, quiltBox, sceneOf, type Box, type Design } from '@pressleaf/core';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import Svg from 'react-native-svg';
 import { useCatalog } from '../../hooks/useCatalog';
-import { cutEdgeIn, painter } from './paint';
+import { cutEdgeIn } from './cutEdge';
+import { usePaints } from './paint';
 import { stackOf } from './stack';
 import StackNode from './StackNode';
 
@@ -18,7 +19,7 @@ export const viewBoxOf = (box: Box): string => `${box.left} ${box.top} ${boxWidt
 /** The whole quilt, as large as fits. Too heavy for lists, which show stored thumbnails. */
 export default function QuiltPicture({ design, maxWidth, maxHeight, ref }: Props): ReactElement {
   const catalog = useCatalog();
-  const paintOf = useMemo(() => painter(catalog), [catalog]);
+  const paintOf = usePaints();
   const box = quiltBox(design);
   const pointsPerInch = Math.min(maxWidth / boxWidth(box), maxHeight / boxHeight(box));
   const stack = stackOf(design, sceneOf(design, catalog).pieces, box, pointsPerInch);

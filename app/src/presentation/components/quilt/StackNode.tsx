@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import ClothBox from './ClothBox';
 import ClothFill from './ClothFill';
-import { CUT_EDGE, type PaintOf } from './paint';
+import { CUT_EDGE } from './cutEdge';
+import type { PaintOf } from './paint';
 import { drawsTheSame, type StackItem } from './stack';
 
 interface PieceProps {

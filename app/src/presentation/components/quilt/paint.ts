@@ -1,6 +1,7 @@
-import { clamp } from '@pressleaf/core';
+import { useCallback } from 'react';
 import type { AppCatalog } from '../../../data/catalog';
 import { lightnessOf } from '../../../data/catalog/lightness';
+import { useCatalog } from '../../hooks/useCatalog';
 import { colors } from '../../theme';
 
 /** How one fabric is drawn. Without a tile it is flat colour. */
@@ -12,18 +13,17 @@ export interface Paint {
 }
 export type PaintOf = (fabricId: string) => Paint;
 
-export const CUT_EDGE = 'rgba(20, 10, 10, 0.3)';
-
-/** A thread wide on the cloth, within what reads as a faint line on screen. Half of it lies under the piece. */
-export const cutEdgeIn = (pointsPerInch: number): number =>
-  clamp(0.05 * pointsPerInch, { min: 0.9, max: 3 }) / pointsPerInch;
-
 const grayOf = (hex: string): string => `hsl(0, 0%, ${(100 * lightnessOf(hex)).toFixed(1)}%)`;
 
-export const painter =
-  (catalog: AppCatalog, showValues = false): PaintOf =>
-  fabricId => {
-    const { color, repeatIn } = catalog.fabric(fabricId) ?? { color: colors.muted, repeatIn: 1 };
-    if (showValues) return { fabricId, color: grayOf(color), repeatIn, tile: undefined };
-    return { fabricId, color, repeatIn, tile: catalog.fabricTile(fabricId) };
-  };
+/** The same function until artwork arrives, so that drawn pieces can be left alone. */
+export function usePaints(showValues = false): PaintOf {
+  const catalog = useCatalog();
+  return useCallback(
+    fabricId => {
+      const { color, repeatIn } = catalog.fabric(fabricId) ?? { color: colors.muted, repeatIn: 1 };
+      if (showValues) return { fabricId, color: grayOf(color), repeatIn, tile: undefined };
+      return { fabricId, color, repeatIn, tile: catalog.fabricTile(fabricId) };
+    },
+    [catalog, showValues],
+  );
+}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
@@ -15,9 +15,13 @@ import ConflictNotice from '../../components/sync/ConflictNotice';
 import { useSyncState } from '../../components/sync/useSync';
 import { useDesignName, useSaveState } from '../../hooks/useDesigns';
 import { useOpenDesign } from '../../hooks/useOpenDesign';
+import { useEditor, type EditorProps } from '../../store/editorStore';
 import { editorStrings as strings } from '../../strings/editor';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
+
+/** On a screen shorter than this, the header gives its room to the quilt while a panel is open. */
+const ROOMY_HEIGHT = 750;
 
 function RecoveredNotice(): ReactElement | null {
   const [read, setRead] = useState(false);
@@ -31,33 +35,49 @@ function RecoveredNotice(): ReactElement | null {
   );
 }
 
+interface OpenProps extends EditorProps {
+  readonly title: string;
+  readonly recovered: boolean;
+}
+
+function OpenEditor({ editor, title, recovered }: OpenProps): ReactElement {
+  const designId = editor.state.design.id;
+  const saveState = useSaveState();
+  const syncState = useSyncState(designId);
+  const small = useWindowDimensions().height < ROOMY_HEIGHT;
+  const headerYields = useEditor(editor, state => small && state.panel !== null);
+  return (
+    <Screen
+      title={headerYields ? undefined : title}
+      subtitle={saveState === 'saved' ? syncStrings.saved[syncState] : strings.saveState[saveState]}
+      actions={<HeaderActions editor={editor} />}
+    >
+      <SaveFailureNotice />
+      {syncState === 'conflict' && <ConflictNotice designId={designId} />}
+      {recovered && <RecoveredNotice />}
+      <Workbench key={designId} editor={editor} />
+    </Screen>
+  );
+}
+
 export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'>): ReactElement {
   const { designId } = route.params;
   const opened = useOpenDesign(designId);
   const name = useDesignName(designId);
-  const saveState = useSaveState();
-  const syncState = useSyncState(designId);
-  const standing = saveState === 'saved' ? syncStrings.saved[syncState] : strings.saveState[saveState];
   const focused = useIsFocused();
-  const editor = opened.status === 'open' && opened.editor.state.design.id === designId ? opened.editor : undefined;
 
   // The design was deleted on another device, or its account signed out.
   useEffect(() => {
     if (name === undefined && focused) navigation.goBack();
   }, [name, focused, navigation]);
 
+  const title = name ?? strings.title;
+  if (opened.status === 'open' && opened.editor.state.design.id === designId) {
+    return <OpenEditor editor={opened.editor} title={title} recovered={opened.recovered} />;
+  }
   return (
-    <Screen
-      title={name ?? strings.title}
-      subtitle={editor && standing}
-      actions={editor && <HeaderActions editor={editor} />}
-    >
-      <SaveFailureNotice />
-      {syncState === 'conflict' && <ConflictNotice designId={designId} />}
-      {opened.status === 'open' && opened.recovered && <RecoveredNotice />}
-      {editor && <Workbench key={designId} editor={editor} />}
-      {opened.status === 'opening' && <LoadingState />}
-      {opened.status === 'unreadable' && <EmptyState icon={FileX} {...strings.unreadable} />}
+    <Screen title={title}>
+      {opened.status === 'unreadable' ? <EmptyState icon={FileX} {...strings.unreadable} /> : <LoadingState />}
     </Screen>
   );
 }

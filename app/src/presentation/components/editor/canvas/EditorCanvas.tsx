@@ -1,5 +1,5 @@
 import { finishedSize, formatSize, quiltBox } from '@pressleaf/core';
-import { memo, useLayoutEffect, type ReactElement } from 'react';
+import { memo, useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useContainerSize } from '../../../hooks/useContainerSize';
@@ -7,14 +7,14 @@ import { useEditor } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { colors } from '../../../theme';
 import { useCanvasInput } from '../gestures/useCanvasInput';
-import { boxToScreen } from './camera';
+import { boxToScreen, type Viewport } from './camera';
 import Carrier from './Carrier';
 import DragSigns from './DragSigns';
-import { placedAt } from './SceneLayer';
 import SceneLayers from './SceneLayers';
 import SelectionHandles from './SelectionHandles';
 import SelectionOutline from './SelectionOutline';
 import { useStage, type StageProps } from './Stage';
+import { placedAt } from './surfaces';
 import Surround from './Surround';
 
 /** Tells a screen reader where the quilt is. The Layers and Adjust panels do for its user all that fingers do here. */
@@ -25,7 +25,7 @@ function QuiltLabel({ stage }: StageProps): ReactElement {
   return <View accessible role="img" aria-label={label} style={placedAt(boxToScreen(camera, quiltBox(design)))} />;
 }
 
-function Drawing({ stage }: StageProps): ReactElement | null {
+const Drawing = memo(function Drawing({ stage }: StageProps): ReactElement | null {
   const camera = useStage(stage, state => state.camera);
   const measured = useStage(stage, state => state.viewport.width > 0);
   if (!measured) return null;
@@ -44,14 +44,20 @@ function Drawing({ stage }: StageProps): ReactElement | null {
       <DragSigns stage={stage} />
     </View>
   );
+});
+
+interface Props extends StageProps {
+  /** The strip along the top that the whole quilt keeps out of. It is read when the canvas changes size. */
+  readonly headroom: number;
 }
 
-function EditorCanvas({ stage }: StageProps): ReactElement {
+export default function EditorCanvas({ stage, headroom }: Props): ReactElement {
   const [viewport, onLayout] = useContainerSize();
   const { gesture, wheelProps } = useCanvasInput(stage);
+  const resize = useEffectEvent((measured: Viewport) => stage.resize(measured, headroom));
   useLayoutEffect(() => {
-    if (viewport) stage.resize(viewport);
-  }, [stage, viewport]);
+    if (viewport) resize(viewport);
+  }, [viewport]);
   return (
     <GestureDetector gesture={gesture}>
       <View testID="canvas" collapsable={false} onLayout={onLayout} style={styles.wall} {...wheelProps}>
@@ -60,8 +66,6 @@ function EditorCanvas({ stage }: StageProps): ReactElement {
     </GestureDetector>
   );
 }
-
-export default memo(EditorCanvas);
 
 const styles = StyleSheet.create({
   wall: { flex: 1, overflow: 'hidden', backgroundColor: colors.wall },

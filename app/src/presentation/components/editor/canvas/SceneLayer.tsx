@@ -1,20 +1,13 @@
 import { boxHeight, boxWidth, type Box } from '@pressleaf/core';
 import { memo, useState, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { cutEdgeIn, type PaintOf } from '../../quilt/paint';
+import { cutEdgeIn } from '../../quilt/cutEdge';
+import type { PaintOf } from '../../quilt/paint';
 import { drawsTheSame, type StackItem } from '../../quilt/stack';
 import StackNode, { type StackNodeProps } from '../../quilt/StackNode';
 import type { Camera } from './camera';
-import { OWN_SURFACE } from './Carrier';
-
-export const placedAt = (box: Box): ViewStyle => ({
-  position: 'absolute',
-  left: box.left,
-  top: box.top,
-  width: boxWidth(box),
-  height: boxHeight(box),
-});
+import { OWN_SURFACE, placedAt } from './surfaces';
 
 // An item that leaves a layer stays mounted there, hidden and not updated, so coming back costs next to nothing.
 const Slot = memo(

@@ -1,8 +1,7 @@
 import { boundsOf, boxesOverlap, clamp, growBox, selectedIds, type Box, type ObjectIds } from '@pressleaf/core';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useCatalog } from '../../../hooks/useCatalog';
 import { useEditor } from '../../../store/editorStore';
-import { painter } from '../../quilt/paint';
+import { usePaints } from '../../quilt/paint';
 import { stackOf, type StackItem } from '../../quilt/stack';
 import { boxToQuilt, boxToScreen, viewportBox, type Viewport } from './camera';
 import Carrier from './Carrier';
@@ -58,8 +57,7 @@ export default function SceneLayers({ stage }: StageProps): ReactElement[] {
   const camera = useStage(stage, state => state.camera);
   const lift = useStage(stage, state => state.lift);
   const liftedIds = new Set(useLiftedIds({ stage }));
-  const catalog = useCatalog();
-  const paintOf = useMemo(() => painter(catalog, showValues), [catalog, showValues]);
+  const paintOf = usePaints(showValues);
   const view = useMemo(() => boxToQuilt(camera, viewportBox(viewport)), [camera, viewport]);
   const stack = useMemo(() => stackOf(design, pieces, view, camera.scale), [design, pieces, view, camera]);
 

@@ -1,10 +1,9 @@
-import { stanceOf } from '@pressleaf/core';
 import Move from 'lucide-react-native/icons/move';
 import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isLocked, useEditor, type EditorState } from '../../../store/editorStore';
+import { useEditor } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { colors, radius, size } from '../../../theme';
 import Icon from '../../common/Icon';
@@ -13,18 +12,12 @@ import { useStage, type StageProps } from './Stage';
 
 const ICONS = { rotate: RotateCw, resize: MoveDiagonal, move: Move };
 
-export const hasHandles = ({ selected, mode, panel }: EditorState): boolean =>
-  selected.length > 0 && !isLocked(selected) && mode === 'edit' && panel !== 'fabric' && panel !== 'wreath';
-
 /** Only drawn here. The canvas takes the touches, so that a pinch can start on a handle. */
 export default function SelectionHandles({ stage }: StageProps): ReactElement[] | null {
-  const selected = useEditor(stage.editor, state => state.selected);
-  const shown = useEditor(stage.editor, hasHandles);
-  const camera = useStage(stage, state => state.camera);
-  const viewport = useStage(stage, state => state.viewport);
-  const atRest = useStage(stage, state => state.gesture === 'none');
-  if (!shown || !atRest) return null;
-  const places = placeHandles(stanceOf(selected), camera, viewport);
+  const editing = useEditor(stage.editor, state => state);
+  const atRest = useStage(stage, state => state.gesture === 'none' && state);
+  const places = atRest && placeHandles(editing, atRest);
+  if (!places) return null;
   return HANDLE_KINDS.map(kind => (
     <View
       key={kind}

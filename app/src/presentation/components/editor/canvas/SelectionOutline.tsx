@@ -15,9 +15,9 @@ import Svg, { Path } from 'react-native-svg';
 import { pickedPiece, useEditor, type EditorState } from '../../../store/editorStore';
 import { colors } from '../../../theme';
 import { toScreen, type Camera } from './camera';
-import { OWN_SURFACE } from './Carrier';
 import { frameCorners } from './handles';
 import { useStage, type StageProps } from './Stage';
+import { OWN_SURFACE } from './surfaces';
 
 const linePath = (points: Ring): string =>
   points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
@@ -65,7 +65,7 @@ function Line({ path, color, dashed }: { path: string; color: string; dashed?: b
   return (
     <>
       <Path d={path} stroke={colors.scrim} strokeWidth={3.5} />
-      <Path d={path} stroke={color} strokeWidth={1.5} strokeDasharray={dashed ? [5, 3] : undefined} />
+      <Path d={path} stroke={color} strokeWidth={2} strokeDasharray={dashed ? [5, 3] : undefined} />
     </>
   );
 }
@@ -77,7 +77,7 @@ export default function SelectionOutline({ stage }: StageProps): ReactElement {
   const stroke = useStage(stage, ({ stroke: points }) => points);
   const moving = useStage(stage, ({ gesture }) => gesture === 'objects' || gesture === 'camera');
   // Once fabrics are being tried, the outline would only hide them.
-  const outlined = stage.editor.auditionStart && state.panel === 'fabric' ? [] : singledOut(state);
+  const outlined = state.auditionStart && state.panel === 'fabric' ? [] : singledOut(state);
   const edges = closedPath(outlined.map(ring => ring.map(point => toScreen(camera, point))));
   return (
     <View style={[OWN_SURFACE, moving && { display: 'none' }]}>

@@ -1,9 +1,11 @@
 import {
+  boundsOf,
   boxCenter,
+  boxesOverlap,
   boxHeight,
   boxWidth,
-  finishedSize,
   growBox,
+  ORIGIN,
   quiltBox,
   type Box,
   type Motion,
@@ -11,12 +13,15 @@ import {
 } from '@pressleaf/core';
 import { makeMutable } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
-import type { Editor } from '../../../store/editorStore';
+import { shallow } from 'zustand/shallow';
+import { pickedPiece, type Editor } from '../../../store/editorStore';
 import {
   boundedCameraAt,
+  boxToQuilt,
+  boxWithin,
   cameraAt,
   fitCamera,
-  toQuilt,
+  panToShow,
   toScreen,
   viewportBox,
   type Camera,
@@ -41,7 +46,6 @@ export interface StageState {
 }
 
 const IDLE = { gesture: 'none', readout: null, guideX: null, guideY: null, stroke: [] } as const;
-const STILL: Point = { x: 0, y: 0 };
 /** A camera that rests this long is redrawn sharp, even with the fingers still down. */
 const RESTING_MS = 200;
 /** Nobody reads figures faster than this, and setting them on every frame cost more than the drag itself. */
@@ -65,17 +69,17 @@ export class Stage {
   readonly liveLift = makeMutable<Pose>(AT_REST);
   /** Where the camera is now. Reading a shared value would wait on the UI thread. */
   camera: Camera = AT_REST;
+  private headroom = 0;
   private lift = AT_REST;
   private readout: string | null = null;
   private readoutDue: ReturnType<typeof setTimeout> | undefined;
   private resting: ReturnType<typeof setTimeout> | undefined;
 
   constructor(readonly editor: Editor) {
-    editor.store.subscribe(({ design }, { design: before }) => {
-      if (design === before) return;
+    editor.store.subscribe(({ design, selection }, before) => {
       // A quilt of another size may lie wholly outside a zoomed view.
-      const [now, was] = [finishedSize(design), finishedSize(before)];
-      if (this.state.fitted || now.widthIn !== was.widthIn || now.heightIn !== was.heightIn) this.fit();
+      if (!shallow(quiltBox(design), quiltBox(before.design))) this.fit();
+      else if (selection !== before.selection && !this.state.fitted) this.findSelection();
     });
   }
 
@@ -83,17 +87,25 @@ export class Stage {
     return this.store.getState();
   }
 
-  resize(viewport: Viewport): void {
-    const centered = cameraAt(this.editor.viewCenter, boxCenter(viewportBox(viewport)), this.camera.scale);
+  /** Where new artwork goes: the middle of the quilt, or of as much as a zoomed view shows. */
+  get center(): Point {
+    return boxCenter(this.state.fitted ? quiltBox(this.editor.state.design) : this.view);
+  }
+
+  /** A fitted quilt keeps out of the `headroom` along the top. A zoomed one keeps what showed of the selection in view. */
+  resize(viewport: Viewport, headroom: number): void {
+    const { selectionBox, view } = this;
+    this.headroom = headroom;
     this.store.setState({ viewport });
-    if (this.state.fitted) this.fit();
-    else this.settleCamera(centered, false);
+    if (this.state.fitted) return this.fit();
+    const centered = cameraAt(boxCenter(view), boxCenter(viewportBox(viewport)), this.camera.scale);
+    const watched = selectionBox && boxesOverlap(selectionBox, view) && boxWithin(selectionBox, view);
+    this.settleCamera(watched ? panToShow(centered, watched, viewport) : centered, false);
   }
 
   fit(): void {
-    const camera = fitCamera(quiltBox(this.editor.state.design), this.state.viewport);
-    const unmoved = (['x', 'y', 'scale'] as const).every(part => camera[part] === this.camera[part]);
-    this.settleCamera(unmoved ? this.camera : camera, true);
+    const camera = fitCamera(quiltBox(this.editor.state.design), this.state.viewport, this.headroom);
+    this.settleCamera(shallow(camera, this.camera) ? this.camera : camera, true);
   }
 
   /** Zooms to a part of the quilt, with some of what surrounds it. */
@@ -118,7 +130,7 @@ export class Stage {
   }
 
   /** Shows the selection as a motion, given in the quilt's inches, would leave it. */
-  moveObjects({ pivot = STILL, factor = 1, degrees = 0, shift = STILL }: Motion, signs: Partial<StageState>): void {
+  moveObjects({ pivot = ORIGIN, factor = 1, degrees = 0, shift = ORIGIN }: Motion, signs: Partial<StageState>): void {
     const { scale } = this.camera;
     this.lift = movePose(this.state.lift, {
       pivot: toScreen(this.camera, pivot),
@@ -143,10 +155,26 @@ export class Stage {
     this.store.setState({ ...IDLE, lift: this.lift });
   }
 
+  /** The part of the quilt that is on screen. */
+  private get view(): Box {
+    return boxToQuilt(this.camera, viewportBox(this.state.viewport));
+  }
+
+  private get selectionBox(): Box | undefined {
+    const { state } = this.editor;
+    return state.selected.length === 0 ? undefined : (pickedPiece(state)?.bounds ?? boundsOf(state.selected));
+  }
+
+  /** A list or an undo can select what a zoomed view leaves out. */
+  private findSelection(): void {
+    const box = this.selectionBox;
+    if (box && !boxesOverlap(box, this.view))
+      this.settleCamera(panToShow(this.camera, box, this.state.viewport), false);
+  }
+
   private settleCamera(camera: Camera, fitted: boolean): void {
     clearTimeout(this.resting);
     this.liveCamera.set((this.camera = camera));
-    this.editor.viewCenter = toQuilt(camera, boxCenter(viewportBox(this.state.viewport)));
     this.store.setState({ camera, fitted });
   }
 }

@@ -1,29 +1,16 @@
-import { blockBox, borderRings, clamp, growBox, quiltBox, type Box } from '@pressleaf/core';
+import { blockBox, borderRings, growBox, quiltBox, type Box } from '@pressleaf/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCatalog } from '../../../hooks/useCatalog';
 import { useEditor } from '../../../store/editorStore';
 import { colors } from '../../../theme';
-import { painter } from '../../quilt/paint';
-import { boxToScreen, viewportBox } from './camera';
-import { OWN_SURFACE } from './Carrier';
-import { placedAt } from './SceneLayer';
+import { usePaints } from '../../quilt/paint';
+import { boxToScreen, boxWithin, viewportBox } from './camera';
 import { useStage, type StageProps } from './Stage';
+import { OWN_SURFACE, placedAt } from './surfaces';
 
 const VEIL_OPACITY = 0.8;
 /** How far past the screen the flat stand-in for the quilt reaches, in points. */
 const UNDERLAY_REACH = 1500;
-
-function within(box: Box, { left, top, right, bottom }: Box): Box {
-  const across = { min: left, max: right };
-  const down = { min: top, max: bottom };
-  return {
-    left: clamp(box.left, across),
-    top: clamp(box.top, down),
-    right: clamp(box.right, across),
-    bottom: clamp(box.bottom, down),
-  };
-}
 
 const sidesAround = (hole: Box, area: Box): Box[] => [
   { ...area, bottom: hole.top },
@@ -41,9 +28,9 @@ export default function Surround({ stage, children }: StageProps & { readonly ch
   const showValues = useEditor(stage.editor, state => state.showValues);
   const camera = useStage(stage, state => state.camera);
   const screen = viewportBox(useStage(stage, state => state.viewport));
-  const paintOf = painter(useCatalog(), showValues);
+  const paintOf = usePaints(showValues);
   const reach = growBox(screen, UNDERLAY_REACH);
-  const onScreen = (box: Box): Box => within(boxToScreen(camera, box), reach);
+  const onScreen = (box: Box): Box => boxWithin(boxToScreen(camera, box), reach);
   const flats = [
     { box: blockBox(design), fabricId: design.backgroundFabricId },
     ...borderRings(design).map(({ outer, border }) => ({ box: outer, fabricId: border.fabricId })),

@@ -1,4 +1,14 @@
-import { boxCenter, boxHeight, boxOfPoints, boxRing, boxWidth, clamp, type Box, type Point } from '@pressleaf/core';
+import {
+  boxCenter,
+  boxHeight,
+  boxOfPoints,
+  boxRing,
+  boxWidth,
+  clamp,
+  growBox,
+  type Box,
+  type Point,
+} from '@pressleaf/core';
 
 /** A point of the quilt is on screen at its inches times `scale`, plus `x` and `y`. */
 export interface Camera extends Point {
@@ -10,7 +20,7 @@ export interface Viewport {
   readonly height: number;
 }
 
-const FIT_MARGIN = 16;
+const FIT_MARGIN = 12;
 /** At this scale a ⅛ in eye is wider than a fingertip. */
 const CLOSEST_POINTS_PER_INCH = 400;
 /** Far enough out to find artwork that was dragged off the quilt. */
@@ -30,6 +40,18 @@ export const toQuilt = (camera: Camera, point: Point): Point => ({
 
 export const viewportBox = ({ width, height }: Viewport): Box => ({ left: 0, top: 0, right: width, bottom: height });
 
+/** The part of a box that lies within a limit. */
+export function boxWithin(box: Box, { left, top, right, bottom }: Box): Box {
+  const across = { min: left, max: right };
+  const down = { min: top, max: bottom };
+  return {
+    left: clamp(box.left, across),
+    top: clamp(box.top, down),
+    right: clamp(box.right, across),
+    bottom: clamp(box.bottom, down),
+  };
+}
+
 export const boxToScreen = (camera: Camera, box: Box): Box => boxOfPoints(boxRing(box).map(at => toScreen(camera, at)));
 
 export const boxToQuilt = (camera: Camera, box: Box): Box => boxOfPoints(boxRing(box).map(at => toQuilt(camera, at)));
@@ -41,10 +63,25 @@ export const cameraAt = (onQuilt: Point, onScreen: Point, scale: number): Camera
   y: onScreen.y - onQuilt.y * scale,
 });
 
-export function fitCamera(box: Box, viewport: Viewport): Camera {
-  const room = (side: number): number => Math.max(FIT_MARGIN, side - 2 * FIT_MARGIN);
-  const scale = Math.min(room(viewport.width) / boxWidth(box), room(viewport.height) / boxHeight(box));
-  return cameraAt(boxCenter(box), boxCenter(viewportBox(viewport)), Math.min(scale, CLOSEST_POINTS_PER_INCH));
+/** Shows the whole box, in the middle unless that would put it in the `headroom` along the top. */
+export function fitCamera(box: Box, viewport: Viewport, headroom = 0): Camera {
+  const top = Math.max(headroom, FIT_MARGIN);
+  const across = Math.max(FIT_MARGIN, viewport.width - 2 * FIT_MARGIN) / boxWidth(box);
+  const down = Math.max(FIT_MARGIN, viewport.height - top - FIT_MARGIN) / boxHeight(box);
+  const scale = Math.min(across, down, CLOSEST_POINTS_PER_INCH);
+  const { x, y } = boxCenter(viewportBox(viewport));
+  return cameraAt(boxCenter(box), { x, y: Math.max(y, top + (boxHeight(box) * scale) / 2) }, scale);
+}
+
+/** Pans no further than it takes to show a box of the quilt. One too large to show is centered. */
+export function panToShow(camera: Camera, box: Box, viewport: Viewport): Camera {
+  const { left, top, right, bottom } = growBox(boxToScreen(camera, box), FIT_MARGIN);
+  const shift = (min: number, max: number): number => (min <= max ? clamp(0, { min, max }) : (min + max) / 2);
+  return {
+    scale: camera.scale,
+    x: camera.x + shift(-left, viewport.width - right),
+    y: camera.y + shift(-top, viewport.height - bottom),
+  };
 }
 
 /** Like `cameraAt`, within the zoom limits, and never so far away that the quilt is lost. */

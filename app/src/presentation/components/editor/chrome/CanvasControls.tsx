@@ -69,7 +69,7 @@ export default function CanvasControls({ stage }: StageProps): ReactElement | nu
 const styles = StyleSheet.create({
   strip: {
     position: 'absolute',
-    top: space.sm,
+    top: space.xs,
     left: space.sm,
     right: space.sm,
     flexDirection: 'row',

@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { readJson, writeJson } from '../../../../data/storedJson';
 import { reportError } from '../../../../domain/services';
+import type { EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
 import Button from '../../common/Button';
@@ -11,18 +12,23 @@ import Text from '../../common/Text';
 const SEEN_KEY = 'editor/hintsSeen';
 const { texts, next, last } = editorStrings.hints;
 
-/** A few short hints, each shown until it is dismissed, and never again. */
-export default function FirstHints(): ReactElement | null {
+/** A few short hints, each shown until it is dismissed, and never again. Adding artwork answers the first. */
+export default function FirstHints({ editor }: EditorProps): ReactElement | null {
   const [seen, setSeen] = useState<number>(texts.length);
   useEffect(() => {
     readJson(SEEN_KEY, z.int()).then(count => setSeen(count ?? 0), reportError);
   }, []);
-  const text = texts[seen];
-  if (!text) return null;
   const dismiss = (): void => {
     setSeen(seen + 1);
     writeJson(SEEN_KEY, seen + 1).catch(reportError);
   };
+  const onArtwork = useEffectEvent(() => seen === 0 && dismiss());
+  useEffect(
+    () => editor.store.subscribe((now, before) => now.pieces.length > before.pieces.length && onArtwork()),
+    [editor],
+  );
+  const text = texts[seen];
+  if (!text) return null;
   return (
     <View style={styles.hint}>
       <Text variant="small" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.words}>

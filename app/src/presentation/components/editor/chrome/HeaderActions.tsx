@@ -12,7 +12,7 @@ function HeaderActions({ editor }: EditorProps): ReactElement {
   const navigation = useNavigation();
   const generate = (): void => {
     // Closing the panel enters a number that was left half typed, so that the pattern has it.
-    editor.arrange({ panel: null });
+    editor.closePanels();
     navigation.navigate('GeneratePattern', { designId: editor.state.design.id });
   };
   return (

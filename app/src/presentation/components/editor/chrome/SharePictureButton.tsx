@@ -1,7 +1,8 @@
 import type { Design } from '@pressleaf/core';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { outgoingFile, reportError, services } from '../../../../domain/services';
+import { sharePicture } from '../../../../data/designs/sharePicture';
+import { reportError } from '../../../../domain/services';
 import type { EditorProps } from '../../../store/editorStore';
 import { showToast } from '../../../store/toastStore';
 import { editorStrings } from '../../../strings/editor';
@@ -9,14 +10,10 @@ import IconButton from '../../common/IconButton';
 import QuiltCapture from '../../quilt/QuiltCapture';
 
 const PICTURE_PX = 1600;
-const PICTURE_FILE = 'shared/quilt.png';
 
-async function sharePicture(png: Promise<string>, title: string): Promise<void> {
-  const { files, share } = services();
+async function share(design: Design, png: Promise<string>): Promise<void> {
   try {
-    await files.writeBase64(PICTURE_FILE, await png);
-    await share.shareFile(outgoingFile(PICTURE_FILE, 'png', title));
-    await files.remove(PICTURE_FILE);
+    await sharePicture(design, await png);
   } catch (error) {
     reportError(error);
     showToast(editorStrings.shareFailed, 'error');
@@ -37,7 +34,7 @@ export default function SharePictureButton({ editor }: EditorProps): ReactElemen
         <QuiltCapture
           design={captured}
           longSidePx={PICTURE_PX}
-          onCapture={png => void sharePicture(png, captured.name).then(() => setCaptured(null))}
+          onCapture={png => void share(captured, png).then(() => setCaptured(null))}
         />
       )}
     </>

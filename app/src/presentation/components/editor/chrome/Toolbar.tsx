@@ -10,7 +10,7 @@ import * as workspace from '../tools/workspaceTools';
 const { motifs, fabric, borders, layers, palette, size, adjust, more } = workspace;
 const { lettering, draw, pick, values, snap, history } = workspace;
 
-const ROOMY_WIDTH = 360;
+const ROOMY_WIDTH = 320;
 
 type Rows = readonly [readonly Tool[], readonly Tool[]];
 
@@ -30,19 +30,24 @@ function rowsFor({ selected }: EditorState): Rows {
   return isLocked(selected) ? LOCKED_ROWS : OBJECT_ROWS;
 }
 
-export interface ToolbarProps extends EditorProps {
+interface Props extends EditorProps {
   readonly beside: boolean;
   readonly width: number;
 }
 
-export default function Toolbar({ editor, beside, width }: ToolbarProps): ReactElement {
+export default function Toolbar({ editor, beside, width }: Props): ReactElement {
   const rows = useEditor(editor, rowsFor);
-  // Equal columns where the labels allow. On the narrowest phones, or with large text, each takes what it needs.
+  // Equal columns where the labels allow. With large text, each takes what it needs.
   const roomy = width / useWindowDimensions().fontScale >= ROOMY_WIDTH;
-  const inRow = useMemo(() => [styles.tool, roomy && { minWidth: Math.min(width / 6 - 1, 96) }], [roomy, width]);
+  const inRow = useMemo(() => [styles.tool, roomy && { minWidth: Math.min(width / 6 - 3, 96) }], [roomy, width]);
   const buttons = (tools: readonly Tool[]): ReactElement[] =>
     tools.map(tool => <ToolButton key={tool.name} editor={editor} tool={tool} style={beside ? styles.cell : inRow} />);
-  if (beside) return <ScrollView contentContainerStyle={styles.grid}>{buttons(rows.flat())}</ScrollView>;
+  if (beside)
+    return (
+      <ScrollView role="toolbar" contentContainerStyle={styles.grid}>
+        {buttons(rows.flat())}
+      </ScrollView>
+    );
   return (
     <View role="toolbar">
       {rows.map((tools, index) => (

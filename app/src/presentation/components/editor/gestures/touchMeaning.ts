@@ -12,10 +12,9 @@ import {
   type PlacedPiece,
   type Point,
 } from '@pressleaf/core';
-import { isLocked, pickedPiece } from '../../../store/editorStore';
+import { isAuditionPanel, isLocked, pickedPiece } from '../../../store/editorStore';
 import { toQuilt } from '../canvas/camera';
 import { frameCorners, handleAt, placeHandles, type HandleKind } from '../canvas/handles';
-import { hasHandles } from '../canvas/SelectionHandles';
 import type { Stage } from '../canvas/Stage';
 import { drawDrag, panDrag, type Drag } from './drags';
 import { HANDLE_DRAGS } from './objectDrags';
@@ -27,9 +26,9 @@ function hitAt({ editor, camera }: Stage, point: Point): Hit {
   return hitTest(design, pieces, toQuilt(camera, point), HIT_MARGIN_POINTS / camera.scale);
 }
 
-function handleUnder({ editor, camera, state }: Stage, point: Point): HandleKind | undefined {
-  if (!hasHandles(editor.state)) return undefined;
-  return handleAt(placeHandles(stanceOf(editor.state.selected), camera, state.viewport), point);
+function handleUnder({ editor, state }: Stage, point: Point): HandleKind | undefined {
+  const places = placeHandles(editor.state, state);
+  return places && handleAt(places, point);
 }
 
 export function tap(stage: Stage, point: Point): void {
@@ -65,8 +64,7 @@ export function startDrag(stage: Stage, from: Point): Drag {
   const { editor } = stage;
   const { design, mode, panel } = editor.state;
   if (mode === 'draw') return drawDrag(stage, from);
-  // While fabrics or a wreath are being tried, a finger only looks around.
-  if (panel === 'fabric' || panel === 'wreath') return panDrag(stage, from);
+  if (isAuditionPanel(panel)) return panDrag(stage, from);
   const handle = handleUnder(stage, from);
   if (handle) return HANDLE_DRAGS[handle](stage, from);
 

@@ -17,14 +17,13 @@ import { newId } from '../../../../data/newId';
 import { useEditor, type Editor, type EditorProps } from '../../../store/editorStore';
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import { colors, radius, size, space } from '../../../theme';
+import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../../theme';
 import Button from '../../common/Button';
 import IconButton from '../../common/IconButton';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import { contrastingFabricId } from '../contrast';
-import { openFabrics } from '../tools/workspaceTools';
 import { BORDER_WIDTH } from './measures';
 import NudgeField from './NudgeField';
 import Panel from './Panel';
@@ -53,10 +52,7 @@ interface RowProps extends EditorProps {
 function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: RowProps): ReactElement {
   const name = editorStrings.parts.border(index + 1);
   const selected = useEditor(editor, ({ selection }) => selection.kind === 'border' && selection.borderId === id);
-  const chooseFabric = (): void => {
-    editor.select({ kind: 'border', borderId: id });
-    openFabrics(editor);
-  };
+  const chooseFabric = (): void => editor.openFabrics({ kind: 'border', borderId: id });
   const resize = (width: number): string | undefined =>
     editor.attempt(stepLabel('resize', name), ({ design }) => resizeBorder(design, id, width));
   const move = (direction: 'inward' | 'outward'): void =>
@@ -72,7 +68,7 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
       aria-label={selected ? strings.selected(name) : name}
       style={[styles.row, selected && styles.selected]}
     >
-      <Tappable aria-label={strings.fabric(name)} onPress={chooseFabric} style={styles.swatch}>
+      <Tappable aria-label={panelStrings.fabricOf(name)} onPress={chooseFabric} style={styles.swatch}>
         <FabricSwatch fabricId={fabricId} size={size.target} />
       </Tappable>
       <View style={styles.width}>
@@ -100,12 +96,20 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
 export default function BordersPanel({ editor }: EditorProps): ReactElement {
   const rings = borderRings(useEditor(editor, state => state.design));
   return (
-    <Panel editor={editor} title={strings.title} subtitle={rings.length > 0 ? strings.subtitle : undefined}>
-      {rings.length === 0 && <Text tone="muted">{strings.empty}</Text>}
+    <Panel
+      editor={editor}
+      title={strings.title}
+      subtitle={rings.length > 0 ? strings.subtitle : undefined}
+      footer={<Button compact variant="secondary" icon={Plus} label={strings.add} onPress={() => add(editor)} />}
+    >
+      {rings.length === 0 && (
+        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {strings.empty}
+        </Text>
+      )}
       {rings.map(({ border }, index) => (
         <BorderRow key={border.id} editor={editor} border={border} index={index} count={rings.length} />
       ))}
-      <Button variant="secondary" icon={Plus} label={strings.add} onPress={() => add(editor)} />
     </Panel>
   );
 }

@@ -1,22 +1,20 @@
 import { applyFabric, fabricIdsOf, selectedFabricId, type Reach, type Selection } from '@pressleaf/core';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { showRefusal, useEditor } from '../../../store/editorStore';
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import { space } from '../../../theme';
-import ChipRow, { type ChipOption } from '../../common/ChipRow';
 import FabricPicker from '../../fabricPicker/FabricPicker';
 import { selectionName } from '../selectionName';
 import Panel, { type DockedProps } from './Panel';
+import Tabs, { type Tab } from './Tabs';
 
 const strings = panelStrings.fabric;
 
 type Target = Reach | 'background' | 'backing';
 
-const EVERYWHERE: ChipOption<Target> = { value: 'everywhere', label: strings.everywhere };
+const EVERYWHERE: Tab<Target> = { value: 'everywhere', label: strings.everywhere };
 
-function targetsFor({ kind }: Selection): ChipOption<Target>[] {
+function targetsFor({ kind }: Selection): Tab<Target>[] {
   if (kind === 'fabric') return [];
   if (kind === 'border') return [{ value: 'part', label: strings.border }, EVERYWHERE];
   if (kind === 'objects')
@@ -38,7 +36,7 @@ export default function FabricPanel({ editor, cramped }: DockedProps): ReactElem
   const name = useEditor(editor, selectionName);
   const fabricId = useEditor(editor, selectedFabricId);
   // Taken from before the tries, so that the "In this quilt" swatches do not shift under the finger.
-  const settled = useEditor(editor, state => editor.auditionStart?.design ?? state.design);
+  const settled = useEditor(editor, state => state.auditionStart?.design ?? state.design);
   const inQuiltIds = useMemo(() => fabricIdsOf(settled), [settled]);
 
   const tryFabric = (id: string, withReach: Reach): void => {
@@ -50,20 +48,16 @@ export default function FabricPanel({ editor, cramped }: DockedProps): ReactElem
     const isPart = target === 'background' || target === 'backing';
     if (isPart && target !== currentTarget(selection, 'part')) editor.select({ kind: target });
     editor.arrange({ reach: isPart ? 'part' : target });
-    if (editor.auditionStart && fabricId) tryFabric(fabricId, editor.state.reach);
+    if (editor.state.auditionStart && fabricId) tryFabric(fabricId, editor.state.reach);
   };
 
   const targets = targetsFor(selection);
   return (
     <Panel bare editor={editor} title={selection.kind === 'fabric' ? strings.swapTitle : name}>
       {targets.length > 0 && !cramped && (
-        <View style={styles.targets}>
-          <ChipRow label={strings.reach} options={targets} value={currentTarget(selection, reach)} onChange={aim} />
-        </View>
+        <Tabs label={strings.reach} tabs={targets} value={currentTarget(selection, reach)} onChange={aim} />
       )}
-      <FabricPicker selectedId={fabricId ?? null} inQuiltIds={inQuiltIds} onPick={id => tryFabric(id, reach)} />
+      <FabricPicker selectedId={fabricId} inQuiltIds={inQuiltIds} onPick={id => tryFabric(id, reach)} />
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ targets: { paddingBottom: space.sm } });

@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '../../../theme';
+import { space } from '../../../theme';
 
-/** Nudge fields, two to a row. */
+/** Nudge fields, two to a row on a phone and more on a tablet. */
 export default function FieldGrid({ children }: { readonly children: ReactNode }): ReactElement {
   return (
     <View style={styles.grid}>
@@ -15,11 +15,10 @@ export default function FieldGrid({ children }: { readonly children: ReactNode }
 
 const styles = StyleSheet.create({
   grid: {
-    maxWidth: size.column,
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: space.sm,
     marginHorizontal: -space.xs,
   },
-  cell: { width: '50%', flexDirection: 'row', paddingHorizontal: space.xs },
+  cell: { width: '50%', maxWidth: 264, flexDirection: 'row', paddingHorizontal: space.xs },
 });

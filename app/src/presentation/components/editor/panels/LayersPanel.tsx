@@ -7,6 +7,7 @@ import {
   setUnderBorders,
   toggleSelected,
   type PlacedPiece,
+  type Selection,
   type Toward,
 } from '@pressleaf/core';
 import { FlashList } from '@shopify/flash-list';
@@ -21,9 +22,11 @@ import { editorStrings, nameOfPieces, stepLabel } from '../../../strings/editor'
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';
 import IconButton from '../../common/IconButton';
+import Tappable from '../../common/Tappable';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import PiecesPicture from '../../quilt/PiecesPicture';
-import { layerRows, type LayerRow, type Neighbor, type UnitRow } from './layerRows';
+import { borders } from '../tools/workspaceTools';
+import { layerRows, selectedRowIndex, type LayerRow, type Neighbor, type UnitRow } from './layerRows';
 import Panel from './Panel';
 import PanelRow from './PanelRow';
 
@@ -97,15 +100,24 @@ function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement
 function Layer({ editor, row, onToggle }: LayerProps<LayerRow>): ReactElement {
   if (row.kind === 'unit') return <UnitLayer editor={editor} row={row} onToggle={onToggle} />;
   if (row.kind === 'piece') {
-    const pick = (): void => editor.select(selectPiece(editor.state.design, row.piece.placement));
+    const { piece, placement } = row.piece;
+    const picking = (): Selection => selectPiece(editor.state.design, placement);
     return (
       <PanelRow
         indented
-        title={row.piece.piece.name}
+        title={piece.name}
         picture={thumbnail([row.piece])}
         selected={row.selected}
-        onPress={pick}
-      />
+        onPress={() => editor.select(picking())}
+      >
+        <Tappable
+          aria-label={panelStrings.fabricOf(piece.name)}
+          onPress={() => editor.openFabrics(picking())}
+          style={styles.swatch}
+        >
+          <FabricSwatch fabricId={placement.fabricId} size={PICTURE_SIDE} />
+        </Tappable>
+      </PanelRow>
     );
   }
   const isBorders = row.kind === 'borders';
@@ -114,7 +126,7 @@ function Layer({ editor, row, onToggle }: LayerProps<LayerRow>): ReactElement {
       title={isBorders ? strings.borders : editorStrings.parts.background}
       picture={<FabricSwatch fabricId={row.fabricId} size={size.target} />}
       selected={row.selected}
-      onPress={() => (isBorders ? editor.arrange({ panel: 'borders' }) : editor.select({ kind: 'background' }))}
+      onPress={() => (isBorders ? borders.run(editor) : editor.select({ kind: 'background' }))}
     />
   );
 }
@@ -126,7 +138,7 @@ export default function LayersPanel({ editor }: EditorProps): ReactElement {
     useEditor(editor, state => state),
     openedKey,
   );
-  const [firstShown] = useState(() => Math.max(0, rows.findIndex(row => row.selected) - 1));
+  const [firstShown] = useState(() => Math.max(0, selectedRowIndex(rows) - 1));
   return (
     <Panel bare editor={editor} title={strings.title} subtitle={strings.subtitle}>
       <FlashList
@@ -143,4 +155,5 @@ export default function LayersPanel({ editor }: EditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   thumbnail: { padding: space.xs, borderRadius: radius.chip, backgroundColor: colors.mat },
+  swatch: { padding: space.xs },
 });

@@ -10,7 +10,7 @@ import { ALIGN_TOOLS } from '../tools/alignTools';
 import * as tools from '../tools/objectTools';
 import type { Tool } from '../tools/tool';
 import ToolButton from '../tools/ToolButton';
-import { history, pickMore, snap, values } from '../tools/workspaceTools';
+import { pickMore, snap, values } from '../tools/workspaceTools';
 import Panel from './Panel';
 
 export default function MorePanel({ editor }: EditorProps): ReactElement {
@@ -33,11 +33,11 @@ export default function MorePanel({ editor }: EditorProps): ReactElement {
         tools.quarterTurn,
         tools.wreath,
         tools.split,
-        !several && selected.some(piece => piece.placement.groupId !== null) ? tools.ungroup : tools.group,
+        tools.removePiece,
         pickMore,
+        !several && selected.some(piece => piece.placement.groupId !== null) ? tools.ungroup : tools.group,
         snap,
         values,
-        history,
       ])}
       <Text variant="label" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {several ? panelStrings.arrange.together : panelStrings.arrange.withBlock}

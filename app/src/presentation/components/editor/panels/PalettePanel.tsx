@@ -7,7 +7,7 @@ import { size } from '../../../theme';
 import Button from '../../common/Button';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import ToolButton from '../tools/ToolButton';
-import { openFabrics, values } from '../tools/workspaceTools';
+import { values } from '../tools/workspaceTools';
 import Panel from './Panel';
 import PanelRow from './PanelRow';
 
@@ -19,11 +19,6 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
   const catalog = useEditor(editor, state => state.catalog);
   const shownId = useEditor(editor, ({ selection }) => (selection.kind === 'fabric' ? selection.fabricId : null));
   const { lines } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
-  const show = (fabricId: string): void => editor.select({ kind: 'fabric', fabricId });
-  const swap = (fabricId: string): void => {
-    show(fabricId);
-    openFabrics(editor);
-  };
   return (
     <Panel
       bare
@@ -44,14 +39,14 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
               detail={uses.join('; ')}
               picture={<FabricSwatch fabricId={fabricId} size={size.target} />}
               selected={fabricId === shownId}
-              onPress={() => show(fabricId)}
+              onPress={() => editor.select({ kind: 'fabric', fabricId })}
             >
               <Button
                 compact
                 variant="quiet"
                 label={strings.swap}
                 spokenLabel={strings.swapNamed(name)}
-                onPress={() => swap(fabricId)}
+                onPress={() => editor.openFabrics({ kind: 'fabric', fabricId })}
               />
             </PanelRow>
           );

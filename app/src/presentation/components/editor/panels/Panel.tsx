@@ -19,10 +19,12 @@ interface Props extends EditorProps {
   readonly action?: ReactNode;
   /** The children bring their own list. Otherwise they are padded and scroll. */
   readonly bare?: boolean;
+  /** Stays in view below the children. */
+  readonly footer?: ReactNode;
   readonly children: ReactNode;
 }
 
-export default function Panel({ editor, title, subtitle, action, bare, children }: Props): ReactElement {
+export default function Panel({ editor, title, subtitle, action, bare, footer, children }: Props): ReactElement {
   const close = (): void => {
     Keyboard.dismiss();
     editor.closePanel();
@@ -38,19 +40,21 @@ export default function Panel({ editor, title, subtitle, action, bare, children 
         <Button compact variant="quiet" label={commonStrings.done} onPress={close} />
       </View>
       {bare ? children : <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, backgroundColor: colors.sheet },
+  panel: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.sheet },
   top: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
   },
   words: { flex: 1, paddingVertical: space.xs },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  content: { gap: space.md, paddingTop: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

@@ -40,7 +40,7 @@ export default function WreathPanel({ editor }: EditorProps): ReactElement {
 
   const change = (part: Partial<Wreath>): string | undefined => {
     // A number left half typed when the wreath was undone or deselected has nothing to change.
-    if (!editor.auditionStart) return undefined;
+    if (!editor.state.auditionStart) return undefined;
     const refusal = tryWreath(editor, { ...wreath, ...part });
     if (!refusal) setWreath({ ...wreath, ...part });
     return refusal;

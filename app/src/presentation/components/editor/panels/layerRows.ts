@@ -65,3 +65,10 @@ export function layerRows({ design, pieces, selection, selected }: EditorState, 
   const fabricId = design.backgroundFabricId;
   return [...rows, { kind: 'background', key: 'background', fabricId, selected: selection.kind === 'background' }];
 }
+
+/** The picked piece's row, or else the first that is selected. */
+export const selectedRowIndex = (rows: readonly LayerRow[]): number =>
+  Math.max(
+    rows.findIndex(row => row.selected),
+    rows.findIndex(row => row.selected && row.kind === 'piece'),
+  );

@@ -23,7 +23,7 @@ export default function BlockSizeSheet({
   editor,
   onClose,
 }: EditorProps & { readonly onClose: () => void }): ReactElement {
-  const { blockWidthIn, blockHeightIn } = editor.state.design;
+  const { blockWidthIn, blockHeightIn, placements } = editor.state.design;
   const form = useZodForm(schema, { widthIn: formatInches(blockWidthIn), heightIn: formatInches(blockHeightIn) });
   const [fit, setFit] = useState<ArtworkFit>('centered');
   const [refusal, setRefusal] = useState<string>();
@@ -40,10 +40,14 @@ export default function BlockSizeSheet({
       footer={<Button label={strings.apply} onPress={submit} />}
     >
       <BlockSizeFields control={form.control} />
-      <Text variant="label" tone="muted">
-        {strings.artwork}
-      </Text>
-      <ChipRow wrap label={strings.artwork} options={FITS} value={fit} onChange={setFit} />
+      {placements.length > 0 && (
+        <>
+          <Text variant="label" tone="muted">
+            {strings.artwork}
+          </Text>
+          <ChipRow wrap label={strings.artwork} options={FITS} value={fit} onChange={setFit} />
+        </>
+      )}
       {refusal ? <Notice tint="danger" message={refusal} /> : null}
     </Sheet>
   );

@@ -20,7 +20,6 @@ import Notice from '../../common/Notice';
 import Text from '../../common/Text';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import type { StageProps } from '../canvas/Stage';
-import { openFabrics } from '../tools/workspaceTools';
 
 const strings = panelStrings.info;
 const FAULTS: readonly PieceFault[] = ['outside', 'tooSmall', 'hidden'];
@@ -40,7 +39,8 @@ export default function ChecksSection({ stage, design }: StageProps & { readonly
     return <Notice tint="success" icon={CircleCheck} message={strings.allGood} />;
   }
   const showPiece = ({ placement, bounds }: PlacedPiece): void => {
-    editor.arrange({ sheet: null, panel: null, mode: 'edit' });
+    editor.closePanels();
+    editor.arrange({ sheet: null, mode: 'edit' });
     editor.select(selectPiece(design, placement));
     stage.reveal(bounds);
   };
@@ -50,8 +50,7 @@ export default function ChecksSection({ stage, design }: StageProps & { readonly
   };
   const swapFabric = (fabricId: string): void => {
     editor.arrange({ sheet: null });
-    editor.select({ kind: 'fabric', fabricId });
-    openFabrics(editor);
+    editor.openFabrics({ kind: 'fabric', fabricId });
   };
   return (
     <>

@@ -22,11 +22,13 @@ function FabricLine({ line }: { readonly line: MaterialLine }): ReactElement {
   return (
     <ListRow
       title={`${code} · ${fabric?.name ?? strings.unknownFabric}`}
-      subtitle={uses.join('; ')}
       leading={<FabricSwatch fabricId={fabricId} size={size.target} />}
     >
       <Text variant="label" tone="accent">
         {`${strings.yardage(formatYards(yards))} · ${strings.buy(formatYards(buyYards))}`}
+      </Text>
+      <Text variant="small" numberOfLines={2}>
+        {uses.join('; ')}
       </Text>
       {reason ? (
         <Text variant="small" tone="muted">

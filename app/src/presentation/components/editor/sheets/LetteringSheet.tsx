@@ -1,4 +1,12 @@
-import { addLettering, letteringProblem, placedPieces, type Alphabet, type Design, type Draft } from '@pressleaf/core';
+import {
+  addLettering,
+  letteringProblem,
+  placedPieces,
+  type Alphabet,
+  type Design,
+  type Draft,
+  type Point,
+} from '@pressleaf/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../../data/newId';
@@ -12,7 +20,7 @@ import Button from '../../common/Button';
 import ChipRow from '../../common/ChipRow';
 import Field from '../../common/Field';
 import Sheet from '../../common/Sheet';
-import { painter } from '../../quilt/paint';
+import { usePaints } from '../../quilt/paint';
 import PiecesPicture from '../../quilt/PiecesPicture';
 import { contrastingFabricId } from '../contrast';
 
@@ -20,18 +28,25 @@ const strings = panelStrings.lettering;
 const PREVIEW_HEIGHT = 56;
 
 interface Props extends EditorProps {
+  readonly at: Point;
   readonly onClose: () => void;
 }
 
-function LetteringForm({ editor, onClose, firstAlphabet }: Props & { readonly firstAlphabet: Alphabet }): ReactElement {
+function LetteringForm({
+  editor,
+  at,
+  onClose,
+  firstAlphabet,
+}: Props & { readonly firstAlphabet: Alphabet }): ReactElement {
   const catalog = useCatalog();
+  const paintOf = usePaints();
   const [text, setText] = useState('');
   const [alphabet, setAlphabet] = useState(firstAlphabet);
   const [refusal, setRefusal] = useState<string>();
   const { design } = editor.state;
   const fabricId = contrastingFabricId(catalog, design.backgroundFabricId);
   const letter = (onto: Design, words: string): Draft =>
-    addLettering(onto, catalog, { text: words, alphabet, fabricId, at: editor.viewCenter }, newId);
+    addLettering(onto, catalog, { text: words, alphabet, fabricId, at }, newId);
 
   const problem = letteringProblem(text, alphabet);
   const preview = letter({ ...design, placements: [] }, problem ? strings.sample : text).design;
@@ -45,7 +60,7 @@ function LetteringForm({ editor, onClose, firstAlphabet }: Props & { readonly fi
   };
   return (
     <Sheet title={strings.title} onClose={leave} footer={<Button label={strings.add} onPress={add} />}>
-      <View style={[styles.preview, { backgroundColor: painter(catalog)(design.backgroundFabricId).color }]}>
+      <View style={[styles.preview, { backgroundColor: paintOf(design.backgroundFabricId).color }]}>
         <PiecesPicture pieces={placedPieces(preview, catalog)} width="100%" height={PREVIEW_HEIGHT} />
       </View>
       <Field

@@ -1,11 +1,13 @@
 import {
   breakApart,
   deleteObjects,
+  deletePlacements,
   duplicateObjects,
   flipObjects,
   moveToEnd,
   objectsOf,
   piecesOf,
+  selectObjects,
   setGroup,
   setLocked,
   setUnderBorders,
@@ -17,6 +19,7 @@ import {
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Group from 'lucide-react-native/icons/group';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
 import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
@@ -32,6 +35,8 @@ import MirroredDown from 'lucide-react-native/icons/triangles-centerline-dashed-
 import MirroredAcross from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Ungroup from 'lucide-react-native/icons/ungroup';
 import { newId } from '../../../../data/newId';
+import { pickedPiece } from '../../../store/editorStore';
+import { nameOfPiece, stepLabel } from '../../../strings/editor';
 import { canChangeSelection, editTool, type Tool } from './tool';
 
 const always = (): boolean => true;
@@ -69,6 +74,19 @@ export const duplicate = editTool(
   always,
 );
 export const remove = editTool('remove', Trash, 'remove', ({ design, ids }) => deleteObjects(design, ids));
+export const removePiece: Tool = {
+  name: 'removePiece',
+  icon: Eraser,
+  enabled: state => canChangeSelection(state) && pickedPiece(state) !== undefined,
+  run(editor) {
+    const picked = pickedPiece(editor.state);
+    if (!picked) return;
+    editor.edit(stepLabel('remove', nameOfPiece(picked)), ({ design, ids }) => {
+      const rest = deletePlacements(design, [picked.placement]).design;
+      return { design: rest, selection: selectObjects(rest, ids) };
+    });
+  },
+};
 export const lock = editTool('lock', Lock, 'lock', ({ design, ids }) => setLocked(design, ids, true));
 export const unlock = editTool(
   'unlock',
@@ -98,5 +116,5 @@ export const wreath: Tool = {
   name: 'wreath',
   icon: Loader,
   enabled: canChangeSelection,
-  run: editor => editor.arrange({ panel: 'wreath', mode: 'edit' }),
+  run: editor => editor.openPanel('wreath'),
 };

@@ -1,4 +1,4 @@
-import { areaOf, NO_SELECTION } from '@pressleaf/core';
+import { NO_SELECTION } from '@pressleaf/core';
 import Bird from 'lucide-react-native/icons/bird';
 import Contrast from 'lucide-react-native/icons/contrast';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -13,16 +13,21 @@ import Marquee from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 import SquareSquare from 'lucide-react-native/icons/square-square';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import Type from 'lucide-react-native/icons/type';
-import type { Editor, PanelName, SheetName } from '../../../store/editorStore';
+import type { Editor, Mode, PanelName, SheetName } from '../../../store/editorStore';
 import type { ToolName } from '../../../strings/editor';
 import type { IconGlyph } from '../../common/Icon';
 import { canChangeSelection, type Tool } from './tool';
 
-const panelTool = (name: PanelName & ToolName, icon: IconGlyph): Tool => ({
+/** Where the tools stay in view beside a panel, its tool also closes it. */
+const panelTool = (name: PanelName & ToolName, icon: IconGlyph, open: (editor: Editor) => void): Tool => ({
   name,
   icon,
-  run: editor => editor.arrange({ panel: name, mode: editor.state.mode === 'pick' ? 'pick' : 'edit' }),
+  on: state => state.panel === name,
+  run: editor => (editor.state.panel === name ? editor.closePanel() : open(editor)),
 });
+
+const plainPanelTool = (name: Exclude<PanelName, 'fabric'>, icon: IconGlyph): Tool =>
+  panelTool(name, icon, editor => editor.openPanel(name));
 
 const sheetTool = (name: SheetName & ToolName, icon: IconGlyph): Tool => ({
   name,
@@ -30,42 +35,34 @@ const sheetTool = (name: SheetName & ToolName, icon: IconGlyph): Tool => ({
   run: editor => editor.arrange({ sheet: name, mode: 'edit' }),
 });
 
-/** With a whole object selected, the fabric to change is that of its largest piece, wherever the object has it. */
-export function openFabrics(editor: Editor): void {
-  const { selection, selected } = editor.state;
-  const whole = selection.kind === 'objects' && selection.placementId === undefined;
-  const [largest] = [...selected].sort((a, b) => areaOf(b) - areaOf(a));
-  if (whole) editor.select({ ...selection, placementId: largest?.placement.id });
-  editor.arrange({ panel: 'fabric', mode: 'edit', reach: whole ? 'object' : 'part' });
-}
+const modeTool = (mode: Mode & ToolName, icon: IconGlyph): Tool => ({
+  name: mode,
+  icon,
+  on: state => state.mode === mode,
+  run(editor) {
+    editor.closePanels();
+    if (editor.state.selected.length === 0) editor.select(NO_SELECTION);
+    editor.arrange({ mode: editor.state.mode === mode ? 'edit' : mode });
+  },
+});
 
 export const motifs = sheetTool('motifs', Bird);
 export const lettering = sheetTool('lettering', Type);
 export const size = sheetTool('size', Ruler);
-export const borders = panelTool('borders', SquareSquare);
-export const layers = panelTool('layers', Layers);
-export const palette = panelTool('palette', Palette);
-export const history = panelTool('history', History);
-export const more = panelTool('more', Ellipsis);
-export const adjust: Tool = { ...panelTool('adjust', Sliders), enabled: canChangeSelection };
-export const fabric: Tool = { name: 'fabric', icon: SwatchBook, run: openFabrics };
+export const layers = plainPanelTool('layers', Layers);
+export const palette = plainPanelTool('palette', Palette);
+export const history = plainPanelTool('history', History);
+export const more = plainPanelTool('more', Ellipsis);
+export const adjust: Tool = { ...plainPanelTool('adjust', Sliders), enabled: canChangeSelection };
+export const fabric = panelTool('fabric', SwatchBook, editor => editor.openFabrics());
+export const borders = panelTool('borders', SquareSquare, editor => {
+  // An object's frame and handles would only be in the way.
+  if (editor.state.selection.kind !== 'border') editor.select(NO_SELECTION);
+  editor.openPanel('borders');
+});
 
-export const draw: Tool = {
-  name: 'draw',
-  icon: PenLine,
-  on: state => state.mode === 'draw',
-  run(editor) {
-    editor.select(NO_SELECTION);
-    editor.arrange({ mode: editor.state.mode === 'draw' ? 'edit' : 'draw' });
-  },
-};
-
-export const pick: Tool = {
-  name: 'pick',
-  icon: Marquee,
-  on: state => state.mode === 'pick',
-  run: editor => editor.arrange({ mode: editor.state.mode === 'pick' ? 'edit' : 'pick', panel: null }),
-};
+export const draw = modeTool('draw', PenLine);
+export const pick = modeTool('pick', Marquee);
 export const pickMore: Tool = { ...pick, name: 'pickMore' };
 
 export const values: Tool = {

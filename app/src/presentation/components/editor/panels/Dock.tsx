@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PanelName } from '../../../store/editorStore';
+import AdjustPanel from './AdjustPanel';
+import BordersPanel from './BordersPanel';
+import FabricPanel from './FabricPanel';
+import HistoryPanel from './HistoryPanel';
+import LayersPanel from './LayersPanel';
+import MorePanel from './MorePanel';
+import PalettePanel from './PalettePanel';
+import type { DockedProps } from './Panel';
+import WreathPanel from './WreathPanel';
+
+interface Props extends DockedProps {
+  readonly panel: PanelName;
+  /** Below the quilt, a list takes this height and a form no more of it than it needs. Left out, they fill their column. */
+  readonly height: number | undefined;
+}
+
+const PANELS: Readonly<Record<PanelName, readonly [(props: DockedProps) => ReactElement, 'list' | 'form']>> = {
+  fabric: [FabricPanel, 'list'],
+  layers: [LayersPanel, 'list'],
+  palette: [PalettePanel, 'list'],
+  history: [HistoryPanel, 'list'],
+  borders: [BordersPanel, 'form'],
+  adjust: [AdjustPanel, 'form'],
+  more: [MorePanel, 'form'],
+  wreath: [WreathPanel, 'form'],
+};
+
+export default function Dock({ panel, height, ...props }: Props): ReactElement {
+  const [Panel, kind] = PANELS[panel];
+  const below = [styles.below, kind === 'list' ? { height } : { maxHeight: height }];
+  return (
+    <View style={height === undefined ? styles.beside : below}>
+      <Panel {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ below: { flexShrink: 1 }, beside: { flex: 1 } });
