@@ -12,6 +12,8 @@ export const boxWidth = (box: Box): number => box.right - box.left;
 
 export const boxHeight = (box: Box): number => box.bottom - box.top;
 
+export const boxArea = (box: Box): number => boxWidth(box) * boxHeight(box);
+
 export const boxCenter = (box: Box): Point => ({ x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 });
 
 export const growBox = (box: Box, margin: number): Box => ({

@@ -32,7 +32,10 @@ export function regionPerimeter(region: Region): number {
   return length;
 }
 
-export const regionBounds = (region: Region): Box => boxOfPoints((region.length === 1 && region[0]) || region.flat());
+/** Many times quicker than `flat`. */
+export const pointsOf = (region: Region): Point[] => ([] as Point[]).concat(...region);
+
+export const regionBounds = (region: Region): Box => boxOfPoints(pointsOf(region));
 
 export const reverseRegion = (region: Region): Region => region.map(ring => [...ring].reverse());
 
@@ -74,6 +77,6 @@ function halfHull(sorted: readonly Point[]): Point[] {
 }
 
 export function convexHull(region: Region): Ring {
-  const sorted = region.flat().sort((a, b) => a.x - b.x || a.y - b.y);
+  const sorted = pointsOf(region).sort((a, b) => a.x - b.x || a.y - b.y);
   return [...halfHull(sorted), ...halfHull(sorted.reverse())];
 }

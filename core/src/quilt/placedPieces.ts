@@ -1,4 +1,4 @@
-import { boxesOverlap, boxContainsBox, boxOfPoints, boxRing, type Box } from '../geometry/box';
+import { boxesOverlap, boxContainsBox, boxContainsPoint, boxOfPoints, boxRing, type Box } from '../geometry/box';
 import { intersect } from '../geometry/clipping';
 import type { Matrix } from '../geometry/matrix';
 import { transformRegion, type Region } from '../geometry/region';
@@ -7,6 +7,8 @@ import type { Design, Placement } from '../schema/design';
 import type { Motif, Piece } from '../schema/motif';
 import { motifOf, type Catalog } from './catalog';
 import { showingBox } from './frame';
+
+const WELL_INSIDE_IN = 0.05;
 
 /** A placement with its artwork looked up. */
 export interface PlacedPiece {
@@ -94,5 +96,9 @@ export const areaOf = ({ shape, placement }: PlacedPiece): number => shape.area 
 export function isOffQuilt(design: Design, placed: PlacedPiece): boolean {
   const box = showingBox(design, placed.placement.underBorders);
   if (boxContainsBox(box, placed.bounds)) return false;
-  return !boxesOverlap(box, placed.bounds) || intersect(outlineOf(placed), [boxRing(box)]).length === 0;
+  if (!boxesOverlap(box, placed.bounds)) return true;
+  const outline = outlineOf(placed);
+  // One point well inside settles nearly every piece that crosses the edge, without any clipping.
+  const reachesIn = outline.some(ring => ring.some(point => boxContainsPoint(box, point, -WELL_INSIDE_IN)));
+  return !reachesIn && intersect(outline, [boxRing(box)]).length === 0;
 }

@@ -1,5 +1,5 @@
 import { sumOf } from '../collections';
-import { boxHeight, boxWidth, type Box } from '../geometry/box';
+import { boxArea } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
 import { fabricIdsOf } from '../quilt/counts';
 import { blockBox, borderRings, type Size } from '../quilt/frame';
@@ -48,8 +48,6 @@ interface Demand {
 }
 
 const noDemand = (): Demand => ({ area: 0, frameCuts: [], patches: [], pieces: [] });
-
-const boxArea = (box: Box): number => boxWidth(box) * boxHeight(box);
 
 /** No I or O: after a piece's number, "11 I" and "8 O" read as 111 and 80. */
 const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';

@@ -19,7 +19,8 @@ function measurePatch(design: Design, placed: PlacedPiece): Size | null {
   if (isOffQuilt(design, placed)) return null;
   const limit = cuttingBox(design, placed.placement.underBorders);
   if (boxContainsBox(limit, placed.bounds)) return patchAround(placed.bounds);
-  return patchAround(regionBounds(intersect(outlineOf(placed), [boxRing(limit)])));
+  const trimmed = intersect(outlineOf(placed), [boxRing(limit)]);
+  return trimmed.length > 0 ? patchAround(regionBounds(trimmed)) : null;
 }
 
 // Trimming is the slow part, so it is done again only when the piece or the quilt's size changes.
