@@ -29,8 +29,11 @@ test('a dragged object stays under the finger, keeps its depth, and snaps unless
   await editor.fingers.press(from);
   await editor.fingers.slide([to]);
   await expect(phone.page.getByRole('status')).toHaveText('20 in across, 14 in down');
-  await expect(phone.page.getByTestId('guide')).toHaveCount(1);
+  const guide = phone.page.getByTestId('upright guide');
+  expect((await boxOf(guide)).x).toBeCloseTo((await editor.onScreen({ x: 20, y: 0 })).x - 1, 0);
+  await expect(phone.page.getByTestId('level guide')).not.toBeInViewport();
   await editor.fingers.lift();
+  await expect(guide).not.toBeInViewport();
   expect(objectsIn(await editor.saved())).toMatchObject([
     { motifId: 'red-fox', center: near({ x: 20, y: 14 }) },
     { motifId: 'poppy' },

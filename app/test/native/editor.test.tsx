@@ -44,9 +44,9 @@ beforeEach(async () => {
     backHandlers.add(handler);
     return { remove: () => backHandlers.delete(handler) };
   });
-  const fox = currentCatalog().motif('red-fox');
-  if (!fox) throw new Error('The catalog has no fox');
-  const { design } = addMotif(emptyDesign({ backgroundFabricId: 'dawn' }), fox, { x: 10, y: 10 }, nextId);
+  const tulip = currentCatalog().motif('simple-tulip');
+  if (!tulip) throw new Error('The catalog has no tulip');
+  const { design } = addMotif(emptyDesign({ backgroundFabricId: 'dawn' }), tulip, { x: 10, y: 10 }, nextId);
   designId = design.id;
   designStore().create(design);
   screen = await act(async () => create(<App />));
@@ -80,6 +80,18 @@ it('trying a fabric puts the keyboard away, so that the quilt shows', async () =
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
   await tap('Use this fabric');
   expect(dismiss).toHaveBeenCalled();
+});
+
+it('a number being typed is entered when its panel closes, and undoes no nudge made meanwhile', async () => {
+  for (const name of ['Select several', 'Select all', 'More', 'Wreath']) await tap(name);
+  await act(async () => view(props => props['aria-label'] === 'Size of each').props.onChangeText('20'));
+  // On a phone, tapping a button leaves the focus in the field.
+  await tap('Increase repeats');
+  await pressBack();
+  await act(() => designStore().flush());
+  const placements = (await stored())?.placements ?? [];
+  expect(new Set(placements.map(({ objectId }) => objectId)).size).toBe(9);
+  expect(new Set(placements.map(({ scale }) => scale))).toEqual(new Set([0.2]));
 });
 
 it('an error in a touch handler saves the open design and offers a way back', async () => {

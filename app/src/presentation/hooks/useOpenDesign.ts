@@ -5,7 +5,7 @@ import { reportError } from '../../domain/services';
 import { Editor } from '../store/editorStore';
 import { useCatalog } from './useCatalog';
 
-export type OpenDesign =
+type OpenDesign =
   | { readonly status: 'opening' | 'unreadable' }
   | { readonly status: 'open'; readonly editor: Editor; readonly recovered: boolean };
 

@@ -43,7 +43,7 @@ export interface EditorState extends Timeline, Scene, Workspace {
   readonly auditionStart: Timeline | null;
 }
 
-export interface EditContext extends Draft {
+interface EditContext extends Draft {
   readonly catalog: Catalog;
   readonly ids: ObjectIds;
 }

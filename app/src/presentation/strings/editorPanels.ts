@@ -27,6 +27,7 @@ export const panelStrings = {
   layers: {
     title: 'Layers',
     subtitle: 'Front first. Tap for pieces.',
+    empty: 'Add a motif to list it here',
     borders: 'Borders',
     raise: (name: string) => `Move ${name} up`,
     lower: (name: string) => `Move ${name} down`,

@@ -3,7 +3,7 @@ import { motifsByCategory, packShelves } from '../../../data/catalog/shelves';
 import { motifStrings, pickerStrings } from '../../strings/pickers';
 import type { Section } from '../picker/gridRows';
 
-export interface MotifShelf {
+interface MotifShelf {
   readonly value: string;
   readonly label: string;
   /** Worked out only for the shelf that is open. */

@@ -4,12 +4,15 @@ import { useSaveState } from '../../hooks/useDesigns';
 import { editorStrings } from '../../strings/editor';
 import { space } from '../../theme';
 import Notice from '../common/Notice';
+import Pinned from '../common/Pinned';
 
 export default function SaveFailureNotice(): ReactElement | null {
   if (useSaveState() !== 'failed') return null;
   return (
     <View style={styles.room}>
-      <Notice tint="danger" message={editorStrings.saveFailed} />
+      <Pinned>
+        <Notice tint="danger" message={editorStrings.saveFailed} />
+      </Pinned>
     </View>
   );
 }

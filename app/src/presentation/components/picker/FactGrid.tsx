@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { space } from '../../theme';
 import Text from '../common/Text';
 
@@ -7,15 +8,13 @@ interface Props {
   readonly facts: readonly (readonly [label: string, value: string])[];
 }
 
-const LEAST_FACT_WIDTH = 110;
-
 /** Two to a row, or one with large text. */
 export default function FactGrid({ facts }: Props): ReactElement {
-  const minWidth = LEAST_FACT_WIDTH * Math.min(2, useWindowDimensions().fontScale);
+  const width = useIsLargeText() ? '100%' : '50%';
   return (
     <View style={styles.facts}>
       {facts.map(([label, value]) => (
-        <View key={label} accessible style={[styles.fact, { minWidth }]}>
+        <View key={label} accessible style={[styles.fact, { width }]}>
           <Text variant="small" tone="muted">
             {label}
           </Text>
@@ -28,5 +27,5 @@ export default function FactGrid({ facts }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  fact: { width: '50%', paddingRight: space.sm },
+  fact: { paddingRight: space.sm },
 });

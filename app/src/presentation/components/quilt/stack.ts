@@ -9,7 +9,7 @@ export interface Run {
   readonly textured: boolean[];
 }
 
-export interface FramePart {
+interface FramePart {
   readonly kind: 'background' | 'borders';
   readonly key: string;
   readonly design: Design;

@@ -7,6 +7,7 @@ import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import LoadingState from '../../components/common/LoadingState';
 import Notice from '../../components/common/Notice';
+import Pinned from '../../components/common/Pinned';
 import Screen from '../../components/common/Screen';
 import HeaderActions from '../../components/editor/chrome/HeaderActions';
 import Workbench from '../../components/editor/chrome/Workbench';
@@ -54,8 +55,10 @@ function OpenEditor({ editor, title, recovered }: OpenProps): ReactElement {
     >
       <SaveFailureNotice />
       {syncState === 'conflict' && <ConflictNotice designId={designId} />}
-      {recovered && <RecoveredNotice />}
-      <Workbench key={designId} editor={editor} />
+      <Pinned>
+        {recovered && <RecoveredNotice />}
+        <Workbench key={designId} editor={editor} />
+      </Pinned>
     </Screen>
   );
 }

@@ -39,13 +39,20 @@ export interface StageState {
   /** The sum of all finished drags, which the lifted layer undoes. */
   readonly lift: Pose;
   readonly readout: string | null;
-  /** Snapping guides, in screen points. */
-  readonly guideX: number | null;
-  readonly guideY: number | null;
   readonly stroke: readonly Point[];
 }
 
-const IDLE = { gesture: 'none', readout: null, guideX: null, guideY: null, stroke: [] } as const;
+/** A held selection at one moment, in the quilt's inches, with the lines that it has snapped to. */
+export interface Reading {
+  readonly motion: Motion;
+  readonly readout: string;
+  readonly guideX?: number | null;
+  readonly guideY?: number | null;
+}
+
+const IDLE = { gesture: 'none', readout: null, stroke: [] } as const;
+/** Where a guide waits while nothing snaps to it. */
+const OFF_SCREEN = -10;
 /** A camera that rests this long is redrawn sharp, even with the fingers still down. */
 const RESTING_MS = 200;
 /** Nobody reads figures faster than this, and setting them on every frame cost more than the drag itself. */
@@ -67,6 +74,8 @@ export class Stage {
   }));
   readonly liveCamera = makeMutable<Pose>(AT_REST);
   readonly liveLift = makeMutable<Pose>(AT_REST);
+  readonly liveGuideX = makeMutable(OFF_SCREEN);
+  readonly liveGuideY = makeMutable(OFF_SCREEN);
   /** Where the camera is now. Reading a shared value would wait on the UI thread. */
   camera: Camera = AT_REST;
   private headroom = 0;
@@ -129,8 +138,9 @@ export class Stage {
     this.store.setState(IDLE);
   }
 
-  /** Shows the selection as a motion, given in the quilt's inches, would leave it. */
-  moveObjects({ pivot = ORIGIN, factor = 1, degrees = 0, shift = ORIGIN }: Motion, signs: Partial<StageState>): void {
+  /** Shows the selection as a motion would leave it. */
+  moveObjects({ motion, readout, guideX = null, guideY = null }: Reading): void {
+    const { pivot = ORIGIN, factor = 1, degrees = 0, shift = ORIGIN } = motion;
     const { scale } = this.camera;
     this.lift = movePose(this.state.lift, {
       pivot: toScreen(this.camera, pivot),
@@ -139,8 +149,8 @@ export class Stage {
       shift: { x: shift.x * scale, y: shift.y * scale },
     });
     this.liveLift.set(this.lift);
-    const { readout = null, ...guides } = signs;
-    this.store.setState({ gesture: 'objects', ...guides });
+    this.showGuides(guideX, guideY);
+    if (this.state.gesture !== 'objects') this.store.setState({ gesture: 'objects' });
     this.readout = readout;
     this.readoutDue ??= setTimeout(() => {
       this.readoutDue = undefined;
@@ -152,7 +162,14 @@ export class Stage {
   release(): void {
     if (Math.max(this.lift.scale, 1 / this.lift.scale) > MOST_LIFT_SCALE) this.liveLift.set((this.lift = AT_REST));
     this.readout = null;
+    this.showGuides(null, null);
     this.store.setState({ ...IDLE, lift: this.lift });
+  }
+
+  private showGuides(acrossIn: number | null, downIn: number | null): void {
+    const { x, y } = toScreen(this.camera, { x: acrossIn ?? 0, y: downIn ?? 0 });
+    this.liveGuideX.set(acrossIn === null ? OFF_SCREEN : x);
+    this.liveGuideY.set(downIn === null ? OFF_SCREEN : y);
   }
 
   /** The part of the quilt that is on screen. */

@@ -7,7 +7,7 @@ import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { isLocked, useEditor, type EditorProps, type EditorState } from '../../../store/editorStore';
 import { commonStrings } from '../../../strings/common';
 import { editorStrings } from '../../../strings/editor';
-import { BAR_TEXT_SCALE, colors, radius, space } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import Button from '../../common/Button';
 import IconButton from '../../common/IconButton';
 import Text from '../../common/Text';
@@ -31,14 +31,7 @@ function SelectionTag({ editor }: EditorProps): ReactElement | null {
   const selectAll = (): void => editor.select(selectionOf(editor.state.design.placements.filter(each => !each.locked)));
   return (
     <View style={styles.tag}>
-      <Text
-        testID="selection"
-        aria-live="polite"
-        variant="label"
-        numberOfLines={2}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        style={styles.words}
-      >
+      <Text testID="selection" aria-live="polite" variant="label" numberOfLines={2} style={styles.words}>
         {text}
       </Text>
       {mode === 'pick' && <Button compact variant="quiet" label={strings.selectAll} onPress={selectAll} />}

@@ -5,7 +5,7 @@ import { readJson, writeJson } from '../../../../data/storedJson';
 import { reportError } from '../../../../domain/services';
 import type { EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
-import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
+import { colors, space } from '../../../theme';
 import Button from '../../common/Button';
 import Text from '../../common/Text';
 
@@ -31,7 +31,7 @@ export default function FirstHints({ editor }: EditorProps): ReactElement | null
   if (!text) return null;
   return (
     <View style={styles.hint}>
-      <Text variant="small" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.words}>
+      <Text variant="small" style={styles.words}>
         {text}
       </Text>
       <Button compact variant="quiet" label={seen === texts.length - 1 ? last : next} onPress={dismiss} />

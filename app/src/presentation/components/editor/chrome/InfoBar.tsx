@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEditor, type EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import { BAR_TEXT_SCALE, colors, size, space } from '../../../theme';
+import { colors, size, space } from '../../../theme';
 import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
 import Tappable from '../../common/Tappable';
@@ -24,10 +24,8 @@ function InfoBox({ editor }: EditorProps): ReactElement {
     >
       <Icon icon={Info} tone="accent" size={20} />
       <View style={styles.figures}>
-        <Text variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-          {finished}
-        </Text>
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text variant="label">{finished}</Text>
+        <Text variant="small" tone="muted">
           {counts.join(' · ')}
         </Text>
       </View>

@@ -4,7 +4,7 @@ import type { Stage } from '../canvas/Stage';
 import { panDrag, type Drag } from './drags';
 import { startDrag, tap } from './touchMeaning';
 
-export interface Finger extends Point {
+interface Finger extends Point {
   readonly id: number;
 }
 

@@ -23,7 +23,7 @@ import {
 import { editorStrings, stepLabel, type StepName } from '../../../strings/editor';
 import { toScreen } from '../canvas/camera';
 import type { HandleKind } from '../canvas/handles';
-import type { Stage, StageState } from '../canvas/Stage';
+import type { Reading, Stage } from '../canvas/Stage';
 import type { Drag } from './drags';
 
 const SNAP_POINTS = 8;
@@ -32,8 +32,6 @@ const SNAP_NEIGHBORS = 3;
 /** A handle pushed close to the centre by the screen's edge would otherwise resize wildly. */
 const LEAST_LEVER = 48;
 
-type Reading = { readonly motion: Motion } & Partial<StageState>;
-
 /** Moves only the drawn layer while the finger is down, and changes the design once, at the end. */
 function objectDrag(stage: Stage, step: StepName, read: (to: Point) => Reading): Drag {
   const { editor } = stage;
@@ -41,8 +39,9 @@ function objectDrag(stage: Stage, step: StepName, read: (to: Point) => Reading):
   let last: Motion = {};
   return {
     move(to) {
-      const { motion, ...signs } = read(to);
-      stage.moveObjects((last = motion), signs);
+      const reading = read(to);
+      last = reading.motion;
+      stage.moveObjects(reading);
     },
     end(how) {
       // An undo, or a change from another device, during the drag leaves it nothing to apply to.
@@ -75,11 +74,10 @@ function moveDrag(stage: Stage, from: Point): Drag {
     const neighbors = (): Box[] => nearestTo({ x: center.x + free.x, y: center.y + free.y }, others);
     const tiers = snapping ? [blockLines, snapLinesOf(neighbors())] : [];
     const { shift, guideX, guideY } = snapShift(bounds, free, tiers, SNAP_POINTS / camera.scale);
-    const guide = toScreen(camera, { x: guideX ?? 0, y: guideY ?? 0 });
     return {
       motion: { shift },
-      guideX: guideX === null ? null : guide.x,
-      guideY: guideY === null ? null : guide.y,
+      guideX,
+      guideY,
       readout: editorStrings.canvas.position(ruled(center.x + shift.x), ruled(center.y + shift.y)),
     };
   });

@@ -17,7 +17,7 @@ import { newId } from '../../../../data/newId';
 import { useEditor, type Editor, type EditorProps } from '../../../store/editorStore';
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../../theme';
+import { colors, radius, size, space } from '../../../theme';
 import Button from '../../common/Button';
 import IconButton from '../../common/IconButton';
 import Tappable from '../../common/Tappable';
@@ -103,7 +103,7 @@ export default function BordersPanel({ editor }: EditorProps): ReactElement {
       footer={<Button compact variant="secondary" icon={Plus} label={strings.add} onPress={() => add(editor)} />}
     >
       {rings.length === 0 && (
-        <Text variant="small" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text variant="small" tone="muted">
           {strings.empty}
         </Text>
       )}

@@ -140,7 +140,12 @@ export default function LayersPanel({ editor }: EditorProps): ReactElement {
   );
   const [firstShown] = useState(() => Math.max(0, selectedRowIndex(rows) - 1));
   return (
-    <Panel bare editor={editor} title={strings.title} subtitle={strings.subtitle}>
+    <Panel
+      bare
+      editor={editor}
+      title={strings.title}
+      subtitle={rows.some(row => row.kind === 'unit') ? strings.subtitle : strings.empty}
+    >
       <FlashList
         data={rows}
         initialScrollIndex={firstShown}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isLocked, useEditor, type EditorProps } from '../../../store/editorStore';
 import { nameOfPieces } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import { BAR_TEXT_SCALE, space } from '../../../theme';
+import { space } from '../../../theme';
 import Text from '../../common/Text';
 import { ALIGN_TOOLS } from '../tools/alignTools';
 import * as tools from '../tools/objectTools';
@@ -39,7 +39,7 @@ export default function MorePanel({ editor }: EditorProps): ReactElement {
         snap,
         values,
       ])}
-      <Text variant="label" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+      <Text variant="label" tone="muted">
         {several ? panelStrings.arrange.together : panelStrings.arrange.withBlock}
       </Text>
       {grid(ALIGN_TOOLS)}

@@ -1,10 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { showToast } from '../../../store/toastStore';
+import { showRefusal } from '../../../store/editorStore';
 import { panelStrings } from '../../../strings/editorPanels';
 import { BAR_TEXT_SCALE, space } from '../../../theme';
 import Field from '../../common/Field';
@@ -33,8 +32,6 @@ interface Props {
 export default function NudgeField({ label, hideLabel, value, measure, onChange }: Props): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
-  const unsent = useRef<(() => string | undefined) | null>(null);
-  useAnnouncement(error);
 
   // Refused text must not hide a value that an undo or a drag has changed since.
   const [lastValue, setLastValue] = useState(value);
@@ -45,7 +42,6 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   }
 
   const send = (text: string): string | undefined => {
-    unsent.current = null;
     const parsed = measure.schema.safeParse(text);
     const refusal = parsed.success ? onChange(parsed.data) : parsed.error.issues[0]?.message;
     setError(refusal);
@@ -58,19 +54,15 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
     setTyped(null);
     send(String(steps * measure.step));
   };
+  const sendTyped = (): string | undefined => (typed === null || error ? undefined : send(typed));
   // A phone sends no blur to a field that is taken away while it has the focus.
-  useEffect(
-    () => () => {
-      const refusal = unsent.current?.();
-      if (refusal) showToast(refusal, 'error');
-    },
-    [],
-  );
+  const onRemoved = useEffectEvent(() => void showRefusal(sendTyped()));
+  useEffect(() => () => onRemoved(), []);
 
   return (
     <View style={styles.field}>
       {!hideLabel && (
-        <Text aria-hidden variant="label" tone="muted" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        <Text aria-hidden variant="label" tone="muted" centered>
           {measure.unit ? `${label} (${measure.unit})` : label}
         </Text>
       )}
@@ -79,6 +71,7 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
         hideLabel
         label={label}
         value={typed ?? measure.format(value)}
+        error={error}
         ends={[
           <IconButton key="less" icon={Minus} label={panelStrings.less(label)} onPress={() => nudge(-1)} />,
           <IconButton key="more" icon={Plus} label={panelStrings.more(label)} onPress={() => nudge(1)} />,
@@ -87,15 +80,10 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
         returnKeyType="done"
         onChangeText={text => {
           setTyped(text);
-          unsent.current = () => send(text);
+          setError(undefined);
         }}
-        onBlur={() => unsent.current?.()}
+        onBlur={sendTyped}
       />
-      {error ? (
-        <Text role="alert" variant="small" tone="danger" centered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-          {error}
-        </Text>
-      ) : null}
     </View>
   );
 }

@@ -39,7 +39,13 @@ export default function Panel({ editor, title, subtitle, action, bare, footer, c
         {action}
         <Button compact variant="quiet" label={commonStrings.done} onPress={close} />
       </View>
-      {bare ? children : <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>}
+      {bare ? (
+        children
+      ) : (
+        <ScrollArea style={styles.form} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollArea>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -55,6 +61,7 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
   },
   words: { flex: 1, paddingVertical: space.xs },
+  form: { flexGrow: 0 },
   content: { gap: space.md, paddingTop: space.xs, paddingHorizontal: space.lg, paddingBottom: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 });

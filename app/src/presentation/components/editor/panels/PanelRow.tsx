@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../../theme';
+import { colors, radius, size, space } from '../../../theme';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import { toggledProps } from '../../common/toggledProps';
@@ -26,11 +26,11 @@ export default function PanelRow(props: Props): ReactElement {
       <Tappable {...toggledProps(selected)} onPress={onPress} style={styles.face}>
         {picture}
         <View style={styles.words}>
-          <Text tone={selected ? 'accent' : restingTone} numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text tone={selected ? 'accent' : restingTone} numberOfLines={2}>
             {title}
           </Text>
           {detail ? (
-            <Text variant="small" tone="muted" numberOfLines={selected ? 4 : 1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            <Text variant="small" tone="muted" numberOfLines={selected ? 4 : 1}>
               {detail}
             </Text>
           ) : null}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BAR_TEXT_SCALE, colors, size, space } from '../../../theme';
+import { colors, size, space } from '../../../theme';
 import Tappable from '../../common/Tappable';
 import Text from '../../common/Text';
 import { toggledProps } from '../../common/toggledProps';
@@ -30,7 +30,7 @@ export default function Tabs<Value>({ label, tabs, value, onChange }: Props<Valu
           onPress={() => onChange(tab.value)}
           style={[styles.tab, tab.value === value && styles.chosen]}
         >
-          <Text variant="label" tone={tab.value === value ? 'accent' : 'muted'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          <Text variant="label" tone={tab.value === value ? 'accent' : 'muted'}>
             {tab.label}
           </Text>
         </Tappable>
