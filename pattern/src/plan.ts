@@ -2,7 +2,7 @@ import { LimitError, placedPieces, sumOf, type Catalog, type Design } from '@pre
 import type { Paper } from '@pressleaf/core/api';
 import { patchMeasurer, type Materials } from '@pressleaf/core/yardage';
 import { hasFabric, type FabricLine } from './artwork';
-import { draftFusingGuide, fusingGrid } from './layout/fusingGuide';
+import { draftFusingGuide } from './layout/fusingGuide';
 import { windowOf } from './layout/paper';
 import { tileDrawing, type TiledSheet } from './layout/tiling';
 import { layOutTracingGuide, type TracingPage } from './layout/tracingGuide';
@@ -45,8 +45,8 @@ export function planPattern(
   onProgress(0.6);
   const tracing = layOutTracingGuide(stack.pieces, lines, windowOf(paper));
   onProgress(0.8);
-  const grid = fusingGrid(design, windowOf(paper));
-  const fusing = tileDrawing(draftFusingGuide(design, stack, grid), grid);
+  const { drawing, grid } = draftFusingGuide(design, stack, windowOf(paper));
+  const fusing = tileDrawing(drawing, grid);
   onProgress(1);
   return { design, paper, lines, onQuilt: stack.pieces, offQuilt, tracing, fusing };
 }

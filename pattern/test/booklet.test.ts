@@ -152,28 +152,6 @@ it('maps no row or column for the blank paper beyond the quilt', async () => {
   expect(text).toContain('The next 3 pages make one full-size sheet, in 1 row and 3 columns.');
 });
 
-describe('saving fusible sheets', () => {
-  const labelsByPage = async (pieces: PieceSpec[]) => {
-    const { pages } = await generateAndRead(designWith({ pieces }));
-    return guidePages(pages, 'Tracing guide').map(page => page.labels.map(label => label.text).sort());
-  };
-
-  it('puts small templates in the room that a large one of their fabric leaves', async () => {
-    const pages = await labelsByPage([{ shape: 'reed', scale: 2 }, { shape: 'flag' }, { shape: 'seed' }]);
-    expect(pages).toHaveLength(2);
-    expect(pages.flat().sort()).toEqual(['1 B', '2 B', '3 B']);
-  });
-
-  it('goes back to the foot of an earlier page for a fabric that fits there', async () => {
-    const pages = await labelsByPage([
-      { shape: 'square', scale: 2.5 },
-      { shape: 'flag', scale: 2.8, fabricId: 'teal' },
-      { shape: 'reed', fabricId: 'plum' },
-    ]);
-    expect(pages).toEqual([['1 B', '3 D'], ['2 C']]);
-  });
-});
-
 it('makes a pattern for a quilt with no appliqué', async () => {
   const { bookmarks, svgs, text } = await generateAndRead(designWith({ blockWidthIn: 6, blockHeightIn: 6 }));
   expect(bookmarks).not.toContain('Tracing guide');

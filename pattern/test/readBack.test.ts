@@ -6,19 +6,26 @@ import {
   boxHeight,
   boxOfBoxes,
   boxOfPoints,
+  boxRing,
   boxWidth,
   distanceToEdge,
   fabricCount,
   growBox,
+  intersect,
   offset,
+  outlinesOf,
+  pointsOf,
   regionArea,
   regionBounds,
   regionContains,
+  simplify,
   subtract,
+  unite,
   type Box,
   type Region,
 } from '@pressleaf/core';
 import { randomDesigns } from './support/designs';
+import { findTemplate } from './support/findTemplate';
 import { generateAndRead, type ReadPattern } from './support/generate';
 import { Ink, TOLERANCE_IN } from './support/ink';
 import { guidePages, holdsTogether, isBlack, linesOf, tapeTogether, tracingSheets } from './support/sheets';
@@ -38,15 +45,12 @@ function moveTo(region: Region, left: number, top: number) {
   return mapPoints(region, ({ x, y }) => ({ x: x - box.left + left, y: y - box.top + top }));
 }
 
-/** The outline's mirror image where the ink shows it, by the label if there is one. */
-function findMirrored(outline: Region, ink: Ink, label?: Box) {
+/** The outline's mirror image where the ink shows it. */
+function findMirrored(outline: Region, ink: Ink) {
   const clusters = ink.clusters();
   for (const image of mirrorImages(outline)) {
-    const [width, height] = [boxWidth(regionBounds(image)), boxHeight(regionBounds(image))];
     for (const { left } of clusters) {
       for (const { top } of clusters) {
-        if (label && !boxesOverlap(label, growBox({ left, top, right: left + width, bottom: top + height }, 0.2)))
-          continue;
         const moved = moveTo(image, left, top);
         if (moved.every(ring => ring.every(point => ink.passesThrough(point)))) return moved;
       }
@@ -57,6 +61,24 @@ function findMirrored(outline: Region, ink: Ink, label?: Box) {
 
 const crowdedPairs = (boxes: Box[], gapIn: number) =>
   boxes.flatMap((box, index) => boxes.slice(0, index).filter(other => boxesOverlap(growBox(box, gapIn), other)));
+
+/** Where two outlines come within a gap of each other, or one lies within another. */
+function crowdedPlaces(outlines: Region[], gapIn: number) {
+  const grown = outlines.map(outline => offset(outlinesOf(simplify(unite(outline), 0.001)), gapIn / 2 + 0.005));
+  return grown
+    .flatMap((one, index) => grown.slice(0, index).flatMap(other => intersect(one, other)))
+    .map(ring => ring[0]);
+}
+
+const gapBetween = (label: Box, outline: Region) =>
+  regionContains(outline, boxCenter(label))
+    ? 0
+    : Math.min(
+        ...boxRing(label).map(corner => distanceToEdge(outline, corner)),
+        ...pointsOf(outline)
+          .filter(point => boxContainsPoint(label, point, 0.5))
+          .map(point => distanceToEdge([boxRing(label)], point)),
+      );
 
 function expectSameLines(ink: Ink, outlines: Region) {
   const truth = Ink.ofRegion(outlines);
@@ -77,7 +99,7 @@ describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
     pattern = await generateAndRead(design, paper);
   });
 
-  it('has each piece once in the tracing guide: mirrored, true to size, apart, and dashed where covered', () => {
+  it('has each piece once in the tracing guide: mirrored, true to size, apart, labeled, and dashed where covered', () => {
     const found: number[] = [];
     for (const sheet of tracingSheets(pattern.pages)) {
       const ink = new Ink(linesOf(sheet, isBlack));
@@ -87,15 +109,20 @@ describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
         const label = sheet.labels.find(({ text }) => text === `${piece.number} ${codeOf(piece.fabricId)}`);
         if (!label) return [];
         found.push(piece.number);
-        const template = findMirrored(piece.outline, ink, label.box);
+        const template = findTemplate(piece, ink, label.box);
         const [corner = { x: 0, y: 0 }, printed = corner] = [piece.outline[0]?.[0], template[0]?.[0]];
         const covers = above(piece).filter(upper => regionContains(upper, corner));
         if (covers.length === 0) expect(solids.misses([printed])).toEqual([]);
         if (covers.some(upper => distanceToEdge(upper, corner) > 0.05)) expect(dashes.misses([printed])).toEqual([]);
-        return [template];
+        return [{ text: label.text, template }];
       });
-      expectSameLines(ink, templates.flat());
-      expect(crowdedPairs(templates.map(regionBounds), 0.25)).toEqual([]);
+      const outlines = templates.map(({ template }) => template);
+      expectSameLines(ink, outlines.flat());
+      expect(crowdedPlaces(outlines, 0.25)).toEqual([]);
+      for (const { text, box } of sheet.labels) {
+        const gaps = outlines.map(outline => gapBetween(box, outline));
+        expect(templates[gaps.indexOf(Math.min(...gaps))]?.text).toBe(text);
+      }
       expect(holdsTogether(sheet)).toBe(true);
     }
     expect(found.sort((a, b) => a - b)).toEqual(onQuilt.map(piece => piece.number));

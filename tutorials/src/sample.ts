@@ -2,7 +2,7 @@
 import { blockBox, boxCenter, growBox, quiltBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
-import { MIRRORED, planPattern, templateOf } from '@pressleaf/pattern/layout';
+import { planPattern } from '@pressleaf/pattern/layout';
 import { sampleDesign } from './design';
 import { required } from './required';
 
@@ -24,11 +24,12 @@ const piece = required(
   bird.find(({ placed }) => placed.piece.name === 'wing coverts'),
   'the bluebird’s wing coverts',
 );
-const line = required(
-  plan.lines.find(({ fabricId }) => fabricId === piece.placed.placement.fabricId),
-  'the wing’s fabric',
+const template = required(
+  plan.tracing.flatMap(page => page.templates).find(({ number }) => number === piece.number),
+  'the wing’s template',
 );
+const label = required(template.drawing.labels[0], 'the wing’s label');
 
 /** The piece that is traced, cut and peeled in close-up. */
-export const wing = { piece, line, template: templateOf(piece, line.code, MIRRORED) };
+export const wing = { piece, line: template.line, template, label };
 export const overWing = bird.filter(({ number }) => number > piece.number);

@@ -5,7 +5,7 @@ import { plan, wing } from './sample';
 
 /** The words that the videos take from the sample's pattern, as it is now. */
 export const SHOWN = {
-  wingLabel: wing.template.text,
+  wingLabel: wing.label.text,
   wingFabric: wing.line.fabric.name,
   cutFile: cutFileName(wing.line),
   mat: formatSize(MAT),

@@ -1,25 +1,27 @@
-import { boxHeight, boxOfBoxes, type Box, type Matrix, type Point, type Size } from '@pressleaf/core';
-import { strToU8, zipSync } from 'fflate';
+import { boxOfBoxes, boxRing, chainMatrices, ORIGIN, type Box, type Matrix, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
-import { MIRRORED, mirrorToFit, shiftBy, transformBox } from '../geometry/moves';
-import { fitsIn, packFromTop, tallestFirst } from '../geometry/skyline';
+import { boxOfSize, fitsIn, MIRRORED, MIRRORED_ON_ITS_SIDE, transformBox } from '../geometry/moves';
+import { boxOfBerth, largestFirst, nest, shiftTo, type Berth, type Pose } from '../geometry/nesting';
+import { GAP_IN, Room } from '../geometry/room';
+import { silhouetteOf } from '../geometry/silhouette';
 import type { PatternPieces } from '../pieces/patternPieces';
 import { cutShapesOf, type CutShape } from './cutShapes';
+import { zipOf } from './zip';
 
 /** What a 12×24 in Cricut mat really cuts. */
 export const MAT: Size = { widthIn: 11.5, heightIn: 23.5 };
 
 /** Cricut and Silhouette both read this many units as an inch, whatever the file says. */
 const UNITS_PER_INCH = 72;
-const GAP_IN = 0.25;
 
 interface Mirrored {
   readonly shape: CutShape;
-  readonly mirror: Matrix;
-  readonly box: Box;
+  readonly poses: readonly [Pose];
 }
 
-type Laid = Mirrored & { readonly shift: Point };
+/** Upright if that fits the area, else on its side; undefined if neither does. */
+const mirrorToFit = (box: Box, area: Size): Matrix | undefined =>
+  [MIRRORED, MIRRORED_ON_ITS_SIDE].find(mirror => fitsIn(transformBox(box, mirror), area));
 
 export const fitsMat = (box: Box): boolean => mirrorToFit(box, MAT) !== undefined;
 
@@ -32,55 +34,51 @@ export function cutFileName({ code, fabric }: FabricLine): string {
   return `${[code, ...words].join('-')}.svg`;
 }
 
+/** Each keeps its whole box, so that it can be picked and moved by itself in a cutter's software. */
 function mirrored(shape: CutShape): Mirrored {
-  const mirror = mirrorToFit(shape.box, MAT) ?? mirrorToFit(shape.box, { ...MAT, heightIn: Infinity }) ?? MIRRORED;
-  return { shape, mirror, box: transformBox(shape.box, mirror) };
+  const matrix = mirrorToFit(shape.box, MAT) ?? mirrorToFit(shape.box, { ...MAT, heightIn: Infinity }) ?? MIRRORED;
+  return { shape, poses: [{ matrix, silhouette: silhouetteOf([boxRing(transformBox(shape.box, matrix))]) }] };
 }
 
 /** One matful under another, then whatever is too large for a mat. */
-function layOut(shapes: readonly Mirrored[]): Laid[] {
-  const laid: Laid[] = [];
+function layOut(shapes: readonly Mirrored[]): Berth<Mirrored>[] {
+  const laid: Berth<Mirrored>[] = [];
   let top = 0;
-  for (let waiting = shapes.filter(({ box }) => fitsIn(box, MAT)); waiting.length > 0;) {
-    const { placed, leftOver, usedHeightIn } = packFromTop(waiting, MAT, GAP_IN);
-    for (const { item, shift } of placed) laid.push({ ...item, shift: { x: shift.x, y: shift.y + top } });
-    top += usedHeightIn + GAP_IN;
+  const addBelow = (berths: readonly Berth<Mirrored>[]): void => {
+    laid.push(...berths.map(berth => ({ ...berth, corner: { x: berth.corner.x, y: berth.corner.y + top } })));
+    top += boxOfBoxes(berths.map(boxOfBerth)).bottom + GAP_IN;
+  };
+  for (let waiting = shapes.filter(({ shape }) => fitsMat(shape.box)); waiting.length > 0;) {
+    const { berths, leftOver } = nest(waiting, new Room(boxOfSize(MAT)));
+    addBelow(berths);
     waiting = leftOver;
   }
-  for (const item of shapes.filter(({ box }) => !fitsIn(box, MAT))) {
-    laid.push({ ...item, shift: { x: -item.box.left, y: top - item.box.top } });
-    top += boxHeight(item.box) + GAP_IN;
-  }
+  for (const item of shapes) if (!fitsMat(item.shape.box)) addBelow([{ item, pose: item.poses[0], corner: ORIGIN }]);
   return laid;
 }
 
 const toUnits = (inches: number): number => Math.round(inches * UNITS_PER_INCH * 1000) / 1000 + 0;
 
-function pathData({ shape, mirror, shift }: Laid): string {
+function pathData(berth: Berth<Mirrored>): string {
   const commands: string[] = [];
-  shape.path
-    .matrix([...mirror])
-    .translate(shift.x, shift.y)
-    .iterate(([command, ...numbers]) => {
-      if (command === 'M' && commands.length > 0) commands.push('Z');
-      if (command !== 'Z') commands.push(command + numbers.map(toUnits).join(' '));
-    });
+  for (const [command, ...numbers] of berth.item.shape.pathAfter(chainMatrices(berth.pose.matrix, shiftTo(berth)))) {
+    if (command === 'M' && commands.length > 0) commands.push('Z');
+    if (command !== 'Z') commands.push(command + numbers.map(toUnits).join(' '));
+  }
   return `${commands.join(' ')} Z`;
 }
 
 function cutFileOf(line: FabricLine, pieces: PatternPieces): string {
-  const laid = layOut(tallestFirst(cutShapesOf(line, pieces).map(mirrored)));
-  const { right, bottom } = boxOfBoxes(laid.map(({ box, shift }) => transformBox(box, shiftBy(shift))));
+  const laid = layOut(largestFirst(cutShapesOf(line, pieces).map(mirrored)));
+  const { right, bottom } = boxOfBoxes(laid.map(boxOfBerth));
   const size = `width="${Number(right.toFixed(5))}in" height="${Number(bottom.toFixed(5))}in"`;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" version="1.1" ${size} viewBox="0 0 ${toUnits(right)} ${toUnits(bottom)}">`,
-    ...laid.map(item => `  <path id="${item.shape.id}" fill="${line.fabric.color}" d="${pathData(item)}"/>`),
+    ...laid.map(berth => `  <path id="${berth.item.shape.id}" fill="${line.fabric.color}" d="${pathData(berth)}"/>`),
     '</svg>\n',
   ].join('\n');
 }
 
 /** A zip of exactly one SVG for each fabric. */
-export function zipCutFiles(lines: readonly FabricLine[], pieces: PatternPieces): Buffer {
-  const files = lines.map(line => [cutFileName(line), strToU8(cutFileOf(line, pieces))] as const);
-  return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
-}
+export const zipCutFiles = (lines: readonly FabricLine[], pieces: PatternPieces): Buffer =>
+  zipOf(lines.map(line => ({ name: cutFileName(line), text: cutFileOf(line, pieces) })));

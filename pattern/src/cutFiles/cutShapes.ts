@@ -1,27 +1,47 @@
-import { boxRing, type Box, type Region } from '@pressleaf/core';
+import {
+  boxRing,
+  chainMatrices,
+  transformRegion,
+  type Box,
+  type Matrix,
+  type PlacedPiece,
+  type Region,
+} from '@pressleaf/core';
 import type { Cut } from '@pressleaf/core/yardage';
 import svgpath from 'svgpath';
 import type { FabricLine } from '../artwork';
+import { boxOfSize } from '../geometry/moves';
 import { ofFabric, type CutPiece, type PatternPieces } from '../pieces/patternPieces';
 
 /** Something to cut, in inches and the right way round. */
 export interface CutShape {
   readonly id: string;
-  readonly path: ReturnType<typeof svgpath>;
   readonly box: Box;
+  /** Its path once it is moved, as absolute M, L, C and Z commands with their numbers. */
+  pathAfter(move: Matrix): PathStep[];
 }
 
-const pathOfRegion = (region: Region): CutShape['path'] =>
-  svgpath(region.map(ring => `M${ring.map(({ x, y }) => `${x} ${y}`).join('L')}Z`).join(''));
+type PathStep = readonly [command: string, ...numbers: number[]];
+
+const polygonPath = (region: Region, move: Matrix): PathStep[] =>
+  transformRegion(region, move).flatMap(ring => ring.map(({ x, y }, index): PathStep => [index ? 'L' : 'M', x, y]));
+
+function curvedPath({ piece, matrix }: PlacedPiece, move: Matrix): PathStep[] {
+  const steps: PathStep[] = [];
+  svgpath(piece.pathData)
+    .matrix([...chainMatrices(matrix, move)])
+    .iterate(step => void steps.push(step));
+  return steps;
+}
 
 /** A whole piece keeps its curves, which a blade follows more smoothly than short lines. */
 function pieceShape(id: string, { placed, outline, box, trimmed }: CutPiece): CutShape {
-  return { id, box, path: trimmed ? pathOfRegion(outline) : svgpath(placed.piece.pathData).matrix([...placed.matrix]) };
+  return { id, box, pathAfter: move => (trimmed ? polygonPath(outline, move) : curvedPath(placed, move)) };
 }
 
 function rectangle(id: string, widthIn: number, heightIn: number): CutShape {
-  const box = { left: 0, top: 0, right: widthIn, bottom: heightIn };
-  return { id, box, path: pathOfRegion([boxRing(box)]) };
+  const box = boxOfSize({ widthIn, heightIn });
+  return { id, box, pathAfter: move => polygonPath([boxRing(box)], move) };
 }
 
 export function rectanglesOf(cut: Cut): CutShape[] {

@@ -1,14 +1,22 @@
-import { applyMatrix, boxOfPoints, boxRing, type Box, type Matrix, type Point, type Size } from '@pressleaf/core';
-import { fitsIn } from './skyline';
+import {
+  boxHeight,
+  boxOfPoints,
+  boxRing,
+  boxWidth,
+  type Box,
+  type Matrix,
+  type Point,
+  type Size,
+} from '@pressleaf/core';
 
 /** Templates are ironed to the back of the cloth, so each is the mirror image of its piece. */
 export const MIRRORED: Matrix = [-1, 0, 0, 1, 0, 0];
 export const MIRRORED_ON_ITS_SIDE: Matrix = [0, 1, 1, 0, 0, 0];
+export const HALF_TURN: Matrix = [-1, 0, 0, -1, 0, 0];
 
-export const shiftBy = ({ x, y }: Point): Matrix => [1, 0, 0, 1, x, y];
+export const boxOfSize = ({ widthIn, heightIn }: Size): Box => ({ left: 0, top: 0, right: widthIn, bottom: heightIn });
 
-export const transformBox = (box: Box, matrix: Matrix): Box =>
-  boxOfPoints(boxRing(box).map(corner => applyMatrix(matrix, corner)));
+export const transformBox = (box: Box, matrix: Matrix): Box => boxOfPoints(boxRing(box), matrix);
 
 export const boxAround = ({ x, y }: Point, width: number, height: number): Box => ({
   left: x - width / 2,
@@ -17,6 +25,5 @@ export const boxAround = ({ x, y }: Point, width: number, height: number): Box =
   bottom: y + height / 2,
 });
 
-/** Upright if that fits the area, else on its side; undefined if neither does. */
-export const mirrorToFit = (box: Box, area: Size): Matrix | undefined =>
-  [MIRRORED, MIRRORED_ON_ITS_SIDE].find(mirror => fitsIn(transformBox(box, mirror), area));
+export const fitsIn = (box: Box, area: Size): boolean =>
+  boxWidth(box) <= area.widthIn && boxHeight(box) <= area.heightIn;

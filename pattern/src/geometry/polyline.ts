@@ -1,12 +1,9 @@
-import { boxContainsPoint, distance, sumOf, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
+import { boxContainsPoint, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
 
 /** Open, unless its last point repeats its first. */
 export type Polyline = readonly Point[];
 
 export const closeRing = (ring: Ring): Polyline => [...ring, ...ring.slice(0, 1)];
-
-export const lengthAround = (ring: Ring): number =>
-  sumOf(ring, (point, index) => distance(ring.at(index - 1) ?? point, point));
 
 export const pointAlong = (start: Point, end: Point, share: number): Point => ({
   x: start.x + (end.x - start.x) * share,
@@ -47,13 +44,23 @@ function spanInBox(start: Point, end: Point, box: Box): [number, number] | null 
   return enter <= leave ? [enter, leave] : null;
 }
 
-const segmentTouchesBox = (start: Point, end: Point, box: Box): boolean => spanInBox(start, end, box) !== null;
+/** Whether the line from `start` through the points touches a box. */
+function runTouchesBox(start: Point | undefined, points: readonly Point[], box: Box): boolean {
+  if (!start) return false;
+  let startSides = sidesBeyond(start, box);
+  for (const end of points) {
+    const endSides = sidesBeyond(end, box);
+    if (!(startSides & endSides) && spanInBox(start, end, box)) return true;
+    start = end;
+    startSides = endSides;
+  }
+  return false;
+}
 
-export const polylineTouchesBox = (line: Polyline, box: Box): boolean =>
-  line.some((point, index) => segmentTouchesBox(line[index + 1] ?? point, point, box));
+export const polylineTouchesBox = (line: Polyline, box: Box): boolean => runTouchesBox(line[0], line, box);
 
 export const edgeTouchesBox = (region: Region, box: Box): boolean =>
-  region.some(ring => ring.some((point, index) => segmentTouchesBox(ring[index + 1] ?? ring[0] ?? point, point, box)));
+  region.some(ring => runTouchesBox(ring.at(-1), ring, box));
 
 /** The stretches of a line that lie in a box. */
 export function clipPolyline(line: Polyline, box: Box): Polyline[] {

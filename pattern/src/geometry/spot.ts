@@ -1,18 +1,20 @@
 import {
   distanceToEdge,
   distanceToSegment,
-  regionContains,
   islands,
+  outlinesOf,
   regionArea,
-  sumOf,
+  regionContains,
+  regionPerimeter,
   type Point,
   type Region,
   type Ring,
 } from '@pressleaf/core';
 import polylabel from 'polylabel';
-import { lengthAround } from './polyline';
 
 const PRECISION_IN = 0.015;
+/** How far from its spot the middle of a label may be: enough to step off the strip where two pages overlap. */
+export const FARTHEST_NUDGE_IN = 0.45;
 
 /** The point of a region that is furthest from its edges. */
 export interface Spot {
@@ -23,10 +25,10 @@ export interface Spot {
 
 /** Each separate outline with its holes. */
 export function partsOf(region: Region): Region[] {
-  const outlines = region.filter(ring => regionArea([ring]) > 0);
+  const outlines = outlinesOf(region);
   if (outlines.length === region.length) return outlines.map(outline => [outline]);
-  if (outlines.length > 1) return islands(region);
-  return [[...outlines, ...region.filter(ring => !outlines.includes(ring))]];
+  const parts = outlines.length > 1 ? islands(region) : [];
+  return parts.length > 0 ? parts : [[...outlines, ...region.filter(ring => !outlines.includes(ring))]];
 }
 
 /** The search visits every vertex many times, so those that hardly bend the outline are left out of it. */
@@ -41,7 +43,7 @@ function coarsened(ring: Ring, toleranceIn: number): [number, number][] {
 
 export function spotIn(part: Region): Spot {
   // A thick part has room to spare, and a fine search of it is slow.
-  const thickness = (2 * Math.abs(regionArea(part))) / (sumOf(part, lengthAround) || 1);
+  const thickness = (2 * Math.abs(regionArea(part))) / (regionPerimeter(part) || 1);
   const precision = Math.max(PRECISION_IN, thickness / 12);
   const [x, y] = polylabel(
     part.map(ring => coarsened(ring, precision / 4)),
@@ -51,6 +53,10 @@ export function spotIn(part: Region): Spot {
   return { region: part, point, clearanceIn: regionContains(part, point) ? distanceToEdge(part, point) : 0 };
 }
 
+export const roomiestOf = (spots: readonly Spot[]): Spot =>
+  spots.reduce((best, spot) => (spot.clearanceIn > best.clearanceIn ? spot : best));
+
+/** Searches only the parts that are large enough to win. */
 export function roomiestSpot(region: Region): Spot | null {
   const parts = partsOf(region).map(part => ({ part, area: regionArea(part) }));
   let best: Spot | null = null;

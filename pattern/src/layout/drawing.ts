@@ -1,6 +1,6 @@
-import { applyMatrix, type Box, type Matrix } from '@pressleaf/core';
+import { applyMatrix, boxesOverlap, type Box, type Matrix } from '@pressleaf/core';
 import { transformBox } from '../geometry/moves';
-import type { Polyline } from '../geometry/polyline';
+import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 
 /** `under` is a covered edge that is still cut along; `ghost` is the same edge on the fusing guide. */
 export type StrokeKind = 'ghost' | 'seam' | 'center' | 'under' | 'edge' | 'leader' | 'dot';
@@ -23,12 +23,21 @@ export interface Drawing {
   readonly labels: readonly Label[];
 }
 
-export const transformDrawing = ({ strokes, labels }: Drawing, matrix: Matrix): Drawing => ({
-  strokes: strokes.map(({ kind, points }) => ({ kind, points: points.map(point => applyMatrix(matrix, point)) })),
-  labels: labels.map(label => ({ ...label, box: transformBox(label.box, matrix) })),
+export const transformStroke = ({ kind, points }: Stroke, matrix: Matrix): Stroke => ({
+  kind,
+  points: points.map(point => applyMatrix(matrix, point)),
+});
+
+/** The text stays upright, so the matrix must leave its box level. */
+export const transformLabel = (label: Label, matrix: Matrix): Label => ({
+  ...label,
+  box: transformBox(label.box, matrix),
 });
 
 export const mergeDrawings = (drawings: readonly Drawing[]): Drawing => ({
   strokes: drawings.flatMap(drawing => drawing.strokes),
   labels: drawings.flatMap(drawing => drawing.labels),
 });
+
+export const showsIn = ({ strokes, labels }: Drawing, box: Box): boolean =>
+  labels.some(label => boxesOverlap(label.box, box)) || strokes.some(stroke => polylineTouchesBox(stroke.points, box));

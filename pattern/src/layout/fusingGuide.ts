@@ -11,7 +11,13 @@ const FAR_MARGIN_IN = 0.2;
 const CENTER_ARM_IN = 0.5;
 const SIDE_MARK_IN = 0.4;
 
-export function fusingGrid(design: Design, window: Size): TileGrid {
+export interface FusingDraft {
+  readonly drawing: Drawing;
+  /** The pages whose joins its numbers keep clear of. */
+  readonly grid: TileGrid;
+}
+
+function fusingGrid(design: Design, window: Size): TileGrid {
   const surround = growBox(quiltBox(design), SURROUND_IN);
   const overhangs = design.borders.length === 0 && design.placements.some(placement => placement.underBorders);
   const { right, bottom } = overhangs ? surround : growBox(quiltBox(design), FAR_MARGIN_IN);
@@ -34,7 +40,8 @@ function centerMarks(block: Box): Stroke[] {
 }
 
 /** The whole quilt at full size, the right way round. */
-export function draftFusingGuide(design: Design, { pieces, seams }: Stack, grid: TileGrid): Drawing {
+export function draftFusingGuide(design: Design, { pieces, seams }: Stack, window: Size): FusingDraft {
+  const grid = fusingGrid(design, window);
   const strokes = [
     ...pieces.flatMap(({ edges, showing }) =>
       edges.map(({ covered, points }): Stroke => ({ kind: covered || !showing ? 'ghost' : 'edge', points })),
@@ -43,5 +50,5 @@ export function draftFusingGuide(design: Design, { pieces, seams }: Stack, grid:
     ...centerMarks(blockBox(design)),
   ];
   const lines = strokes.filter(stroke => stroke.kind !== 'ghost').map(stroke => stroke.points);
-  return mergeDrawings([{ strokes, labels: [] }, numberPieces(pieces, lines, grid)]);
+  return { grid, drawing: mergeDrawings([{ strokes, labels: [] }, numberPieces(pieces, lines, grid)]) };
 }

@@ -1,10 +1,9 @@
 // Where things lie on a pattern's pages, for the tutorials that animate them.
 export { cutFileName, MAT } from '../cutFiles/cutFiles';
-export { boxAround, MIRRORED } from '../geometry/moves';
+export { boxAround } from '../geometry/moves';
 export { closeRing, pointAlong, type Polyline } from '../geometry/polyline';
 export type { StackedPiece } from '../pieces/stack';
 export { planPattern } from '../plan';
 export { HEADER_IN, MARGIN_IN, PAPERS, POINTS_PER_INCH, windowOf } from './paper';
-export { templateOf } from './templates';
 export { cellName, heartOf, OVERLAP_IN } from './tileGrid';
 export type { Tile } from './tiling';

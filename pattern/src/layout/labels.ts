@@ -1,16 +1,15 @@
-import { boxCenter, regionContains, type Box, type Point, type Range } from '@pressleaf/core';
+import { boxCenter, growBox, regionContains, type Box, type Point, type Range } from '@pressleaf/core';
 import { fontOf } from '../fonts';
 import { boxAround } from '../geometry/moves';
-import { edgeTouchesBox } from '../geometry/polyline';
-import type { Spot } from '../geometry/spot';
+import { edgeTouchesBox, straightenOutside } from '../geometry/polyline';
+import { FARTHEST_NUDGE_IN, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
 import { POINTS_PER_INCH } from './paper';
 
 const INSIDE_SIZES_PT = [11, 9, 7.5];
 const BESIDE_SIZE_PT = 8;
 const AIR_IN = 0.022;
-/** Far enough to step off the strip where two pages overlap. */
-const INSIDE_NUDGES_IN = [0.06, 0.14, 0.28, 0.45];
+const INSIDE_NUDGES_IN = [0.06, 0.14, 0.28, FARTHEST_NUDGE_IN];
 const SEARCH_STEP_IN = 0.06;
 
 /** Level ones first, since a label reads best to the side of its piece. */
@@ -43,9 +42,12 @@ export function labelInside(text: string, { region, point, clearanceIn }: Spot, 
   for (const sizePt of INSIDE_SIZES_PT) {
     const [width, height] = measure(text, sizePt);
     if (2 * clearanceIn < height) continue;
+    // Every try is near the spot, so the rest of a long outline is left out of them.
+    const near = growBox(boxAround(point, width, height), FARTHEST_NUDGE_IN);
+    const edges = region.map(ring => straightenOutside(ring, near));
     for (const offset of INSIDE_OFFSETS) {
       const box = boxAround({ x: point.x + offset.x, y: point.y + offset.y }, width, height);
-      if (!edgeTouchesBox(region, box) && regionContains(region, boxCenter(box)) && isFree(box)) {
+      if (!edgeTouchesBox(edges, box) && regionContains(edges, boxCenter(box)) && isFree(box)) {
         return { text, sizePt, box };
       }
     }

@@ -2,7 +2,7 @@ import { boxContainsPoint, boxOfPoints, clamp, growBox, type Box, type Point } f
 import { BoxIndex } from '../geometry/boxIndex';
 import { boxAround } from '../geometry/moves';
 import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
-import { roomiestSpot, type Spot } from '../geometry/spot';
+import { roomiestOf, type Spot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import type { Drawing, Label, Stroke } from './drawing';
 import { labelBeside, labelInside } from './labels';
@@ -136,8 +136,8 @@ export function numberPieces(pieces: readonly StackedPiece[], lines: readonly Po
   for (const [text, spot] of cramped) SEARCHES.some(search => placer.callOut(text, spot, search));
 
   // A hidden piece gets only the room that is left, so that a pile does not bury the numbers that matter.
-  for (const { number, showing, outline } of pieces) {
-    const spot = showing ? null : roomiestSpot(outline);
+  for (const { number, showing, middles } of pieces) {
+    const spot = showing ? null : roomiestOf(middles);
     if (spot && !placer.placeInside(`(${number})`, spot)) placer.callOut(`(${number})`, spot, CLOSE_BY);
   }
   return placer;

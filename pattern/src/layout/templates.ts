@@ -1,55 +1,49 @@
-import {
-  boxesOverlap,
-  boxOfBoxes,
-  growBox,
-  regionBounds,
-  transformRegion,
-  type Box,
-  type Matrix,
-  type Region,
-} from '@pressleaf/core';
-import { edgeTouchesBox } from '../geometry/polyline';
-import { partsOf, spotIn } from '../geometry/spot';
+import { chainMatrices, type Matrix, type Size } from '@pressleaf/core';
+import type { FabricLine } from '../artwork';
+import { shiftTo, type Berth, type Nestable } from '../geometry/nesting';
 import type { StackedPiece } from '../pieces/stack';
-import { transformDrawing, type Drawing, type Label, type Stroke } from './drawing';
-import { labelBeside, labelInside, type BoxTest } from './labels';
+import { mergeDrawings, transformLabel, transformStroke, type Drawing } from './drawing';
+import { posesWithin, unlabeledPoses, type TemplatePose } from './poses';
 
-const BESIDE_GAP_IN = 0.02;
-const BESIDE_REACH_IN = 6;
+/** A piece that has yet to be given its place in the tracing guide. */
+export interface LooseTemplate extends Nestable<TemplatePose> {
+  readonly piece: StackedPiece;
+  readonly line: FabricLine;
+  readonly text: string;
+  /** Whether it fits one page. */
+  readonly isSmall: boolean;
+}
 
-/** One piece of the tracing guide: reversed, with its number and fabric code. */
+export type TemplateBerth = Berth<LooseTemplate>;
+
+/** One piece where it lies in the tracing guide: reversed, with its number and fabric code. */
 export interface Template {
   readonly number: number;
-  readonly text: string;
-  readonly outline: Region;
+  readonly line: FabricLine;
+  /** From the quilt's inches to the guide's. */
+  readonly matrix: Matrix;
   readonly drawing: Drawing;
-  /** Round the outline and the labels. */
-  readonly box: Box;
 }
 
-/** One label for each part, since trimming can leave a piece in several. Fewer if `isAllowed` leaves no room. */
-export function labelParts(text: string, outline: Region, isAllowed: BoxTest = () => true): Label[] {
-  const labels: Label[] = [];
-  const isFree: BoxTest = box => isAllowed(box) && !labels.some(label => boxesOverlap(label.box, box));
-  const isClear: BoxTest = box => isFree(box) && !edgeTouchesBox(outline, growBox(box, BESIDE_GAP_IN));
-  for (const spot of partsOf(outline).map(spotIn)) {
-    const reach = { min: spot.clearanceIn + 2 * BESIDE_GAP_IN, max: BESIDE_REACH_IN };
-    const label = labelInside(text, spot, isFree) ?? labelBeside(text, spot.point, reach, isClear);
-    if (label) labels.push(label);
-  }
-  return labels;
+export function looseTemplate(piece: StackedPiece, line: FabricLine, page: Size): LooseTemplate {
+  const text = `${piece.number} ${line.code}`;
+  const onOnePage = posesWithin(piece, text, page);
+  const isSmall = onOnePage.length > 0;
+  return { piece, line, text, isSmall, poses: isSmall ? onOnePage : unlabeledPoses(piece) };
 }
 
-export function templateOf(piece: StackedPiece, fabricCode: string, mirror: Matrix): Template {
-  const text = `${piece.number} ${fabricCode}`;
-  const outline = transformRegion(piece.outline, mirror);
-  const labels = labelParts(text, outline);
-  const strokes = piece.edges.map(({ covered, points }): Stroke => ({ kind: covered ? 'under' : 'edge', points }));
-  return {
-    number: piece.number,
-    text,
-    outline,
-    drawing: { ...transformDrawing({ strokes, labels: [] }, mirror), labels },
-    box: boxOfBoxes([regionBounds(outline), ...labels.map(label => label.box)]),
+export function templateAt(berth: TemplateBerth): Template {
+  const { piece, line } = berth.item;
+  const shift = shiftTo(berth);
+  const matrix = chainMatrices(berth.pose.matrix, shift);
+  const drawing = {
+    strokes: piece.edges.map(({ covered, points }) =>
+      transformStroke({ kind: covered ? 'under' : 'edge', points }, matrix),
+    ),
+    labels: berth.pose.labels.map(label => transformLabel(label, shift)),
   };
+  return { number: piece.number, line, matrix, drawing };
 }
+
+export const drawingOf = (templates: readonly Template[]): Drawing =>
+  mergeDrawings(templates.map(template => template.drawing));

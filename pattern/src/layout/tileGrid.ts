@@ -33,6 +33,9 @@ function indexesTouching(from: number, to: number, step: number, count: number):
   return indexes;
 }
 
+const indexUnder = (at: number, step: number, count: number): number =>
+  Math.max(0, Math.min(count - 1, Math.floor((at - OVERLAP_IN / 2) / step)));
+
 /** The fewest overlapping pages that cover a box, starting from its top-left corner. */
 export class TileGrid {
   readonly rows: number;
@@ -69,6 +72,26 @@ export class TileGrid {
     const left = this.box.left + column * this.step.x;
     const top = this.box.top + row * this.step.y;
     return { left, top, right: left + this.step.x + OVERLAP_IN, bottom: top + this.step.y + OVERLAP_IN };
+  }
+
+  /** The part of the whole that a page answers for: its window, less the outer half of each overlap. */
+  shareOf(cell: Cell): Box {
+    const window = this.windowAt(cell);
+    const heart = heartOf(window);
+    return {
+      left: (cell.column === 0 ? window : heart).left,
+      top: (cell.row === 0 ? window : heart).top,
+      right: (cell.column === this.columns - 1 ? window : heart).right,
+      bottom: (cell.row === this.rows - 1 ? window : heart).bottom,
+    };
+  }
+
+  /** The page whose share holds a point. */
+  cellUnder({ x, y }: Point): Cell {
+    return {
+      row: indexUnder(y - this.box.top, this.step.y, this.rows),
+      column: indexUnder(x - this.box.left, this.step.x, this.columns),
+    };
   }
 
   rowsTouching(box: Box): number[] {

@@ -1,7 +1,7 @@
-import { boxesOverlap, boxOfPoints, type Box } from '@pressleaf/core';
-import { clipPolyline, polylineTouchesBox } from '../geometry/polyline';
-import type { Drawing, Label, Stroke } from './drawing';
-import { heartOf, type Cell, type TileGrid } from './tileGrid';
+import { boxOfPoints, type Box } from '@pressleaf/core';
+import { clipPolyline } from '../geometry/polyline';
+import { showsIn, type Drawing, type Label, type Stroke } from './drawing';
+import type { Cell, TileGrid } from './tileGrid';
 
 export interface Tile extends Cell {
   readonly window: Box;
@@ -41,21 +41,6 @@ function cutUp({ strokes, labels }: Drawing, grid: TileGrid): Tile[] {
   return tiles;
 }
 
-/** Lines in the outer half of an overlap do not count: the neighboring page has them too. */
-function hasOwnContent({ row, column, window, drawing }: Tile, grid: TileGrid): boolean {
-  const heart = heartOf(window);
-  const own = {
-    left: (column === 0 ? window : heart).left,
-    top: (row === 0 ? window : heart).top,
-    right: (column === grid.columns - 1 ? window : heart).right,
-    bottom: (row === grid.rows - 1 ? window : heart).bottom,
-  };
-  return (
-    drawing.strokes.some(stroke => polylineTouchesBox(stroke.points, own)) ||
-    drawing.labels.some(label => boxesOverlap(label.box, own))
-  );
-}
-
 /** The shortest run of pages from those already joined to the nearest wanted one; empty when none is left. */
 function pathToNearest(joined: ReadonlySet<number>, wanted: ReadonlySet<number>, grid: TileGrid): number[] {
   const paths = new Map([...joined].map((index): [number, number[]] => [index, []]));
@@ -78,7 +63,8 @@ function withSpacers(wanted: ReadonlySet<number>, grid: TileGrid): Set<number> {
 
 export function tileDrawing(drawing: Drawing, grid: TileGrid): TiledSheet {
   const tiles = cutUp(drawing, grid);
-  const wanted = tiles.filter(tile => hasOwnContent(tile, grid)).map(tile => grid.indexOf(tile));
+  // Lines in the outer half of an overlap do not count: the neighboring page has them too.
+  const wanted = tiles.filter(tile => showsIn(tile.drawing, grid.shareOf(tile))).map(tile => grid.indexOf(tile));
   const kept = withSpacers(new Set(wanted), grid);
   return {
     grid,

@@ -1,65 +1,77 @@
-import { boxHeight, boxWidth, type Size } from '@pressleaf/core';
+import { batchesOf, groupBy, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
-import { MIRRORED, MIRRORED_ON_ITS_SIDE } from '../geometry/moves';
-import { fitsIn, tallestFirst } from '../geometry/skyline';
+import { largestFirst } from '../geometry/nesting';
 import { ofFabric } from '../pieces/patternPieces';
 import type { StackedPiece } from '../pieces/stack';
-import { gridFor, sheetsOf, type TemplateSheet } from './largeTemplates';
-import { addToSharedPages, roomBelow, type GroupsPage, type TemplateGroup } from './sharedPages';
-import type { TemplateTile } from './spareRoom';
-import { templateOf, type Template } from './templates';
+import { belowHeading, SharedPage } from './sharedPage';
+import { looseTemplate, type LooseTemplate } from './templates';
+import { TemplateSet, type TilePage } from './templateSet';
 
-const TEMPLATE_GAP_IN = 0.3;
-/** Times as long as it is wide. */
-const SLENDER = 2;
+export type TracingPage = SharedPage | TilePage;
 
-export interface TilePage {
-  readonly kind: 'tile';
-  readonly line: FabricLine;
-  readonly sheet: TemplateSheet;
-  readonly tile: TemplateTile;
+/** Every template is tried on the pages of every other, so thousands are nested this many at a time. */
+const MOST_AT_ONCE = 250;
+
+/** Each goes where there is room beside its own fabric, or else beside another, and only then on new pages. */
+function setsFor(large: readonly LooseTemplate[], window: Size): TemplateSet[] {
+  const sets: TemplateSet[] = [];
+  for (const loose of large) {
+    const ownFirst = [...sets.filter(set => set.holds(loose.line)), ...sets.filter(set => !set.holds(loose.line))];
+    if (!ownFirst.some(set => set.addLarge(loose))) sets.push(new TemplateSet(loose, window));
+  }
+  return sets;
 }
 
-export type TracingPage = GroupsPage | TilePage;
-
-/**
- * Upright, unless it takes fewer pages on its side. A slender one lies down if it fits a page that way, to leave the
- * rest for other fabrics; if it needs several pages it stands on end, to share them.
- */
-function bestTemplate(piece: StackedPiece, code: string, window: Size): Template {
-  const tiles = (template: Template): number =>
-    fitsIn(template.box, roomBelow(0, window)) ? 0 : gridFor(template, window).count;
-  const upright = templateOf(piece, code, MIRRORED);
-  const [width, height] = [boxWidth(upright.box), boxHeight(upright.box)];
-  const towers = height > SLENDER * width && height > window.heightIn / 3;
-  if (tiles(upright) === 0 && !towers) return upright;
-  const onItsSide = templateOf(piece, code, MIRRORED_ON_ITS_SIDE);
-  const saved = tiles(upright) - tiles(onItsSide);
-  return saved > 0 || tiles(onItsSide) === 0 || (saved === 0 && width > SLENDER * height) ? onItsSide : upright;
+/** Fills new pages until the rest can all go together on an earlier one, so that no fabric is scattered. */
+function pagesFor(
+  line: FabricLine,
+  small: readonly LooseTemplate[],
+  earlier: readonly (SharedPage | TemplateSet)[],
+  window: Size,
+): SharedPage[] {
+  const pages: SharedPage[] = [];
+  let waiting = small;
+  while (waiting.length > 0 && !earlier.some(host => host.addTogether(line, waiting))) {
+    const page = new SharedPage(line, waiting, window);
+    pages.push(page);
+    waiting = page.leftOver;
+  }
+  return pages;
 }
 
+/** Fabric by fabric. Small templates first fill the room round the large ones of their own fabric. */
 export function layOutTracingGuide(
   pieces: readonly StackedPiece[],
   lines: readonly FabricLine[],
   window: Size,
 ): TracingPage[] {
-  const pages: TracingPage[] = [];
-  const fitsPage = (template: Template): boolean => fitsIn(template.box, roomBelow(0, window));
-  for (const line of lines) {
-    const templates = tallestFirst(
-      ofFabric(pieces, line.fabricId).map(piece => bestTemplate(piece, line.code, window)),
-    );
-    const large = templates.filter(template => !fitsPage(template));
-    const { sheets, smallLeft } = sheetsOf(large, templates.filter(fitsPage), window, TEMPLATE_GAP_IN);
-    const shared = pages.filter(page => page.kind === 'groups');
-    pages.push(...addToSharedPages(shared, line, smallLeft, window, TEMPLATE_GAP_IN));
-    for (const sheet of sheets) for (const tile of sheet.tiles) pages.push({ kind: 'tile', line, sheet, tile });
-  }
-  return pages;
+  const all = largestFirst(
+    lines.flatMap(line =>
+      ofFabric(pieces, line.fabricId).map(piece => looseTemplate(piece, line, belowHeading(window))),
+    ),
+  );
+  const large = all.filter(loose => !loose.isSmall);
+  const sets = batchesOf(large, MOST_AT_ONCE).flatMap(batch => setsFor(batch, window));
+  const small = groupBy(
+    all.filter(loose => loose.isSmall),
+    loose => loose.line,
+  );
+  const shared: SharedPage[] = [];
+  const inOrder = lines.flatMap(line => {
+    const earlier = [...shared, ...sets];
+    let waiting: readonly LooseTemplate[] = small.get(line) ?? [];
+    for (const set of sets) if (set.holds(line)) waiting = set.addSome(waiting);
+    const own = batchesOf(waiting, MOST_AT_ONCE).flatMap(batch => pagesFor(line, batch, earlier, window));
+    shared.push(...own);
+    return [...own, ...sets.filter(set => set.owner === line)];
+  });
+  return inOrder.flatMap((part): TracingPage[] => (part instanceof TemplateSet ? part.pages() : [part]));
 }
 
 export const spansPages = (page: TracingPage): boolean => page.kind === 'tile' && page.sheet.tiles.length > 1;
 
-/** What a page holds, fabric by fabric. */
-export const contentsOf = (page: TracingPage): Pick<TemplateGroup, 'line' | 'numbers'>[] =>
-  page.kind === 'groups' ? page.groups : [{ line: page.line, numbers: [...page.sheet.numbers, ...page.tile.fillers] }];
+/** In the order of their letters. */
+export const fabricsOn = ({ templates }: TracingPage): FabricLine[] =>
+  [...new Set(templates.map(template => template.line))].sort(
+    (a, b) => a.code.length - b.code.length || (a.code < b.code ? -1 : 1),
+  );

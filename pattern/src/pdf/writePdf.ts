@@ -1,4 +1,4 @@
-import { contentsOf } from '../layout/tracingGuide';
+import { fabricsOn } from '../layout/tracingGuide';
 import type { Pictures } from '../pictures/patternPictures';
 import type { Plan } from '../plan';
 import { Booklet, type Picture } from './Booklet';
@@ -61,7 +61,7 @@ function drawTracingGuide(booklet: Booklet, { tracing }: Plan): void {
   for (const page of tracing) {
     drawTracingPage(booklet, page);
     bookmark ??= booklet.outline.addItem(TRACING_TITLE);
-    for (const { line } of contentsOf(page)) {
+    for (const line of fabricsOn(page)) {
       if (!marked.has(line.code)) bookmark.addItem(fabricTitle(line));
       marked.add(line.code);
     }

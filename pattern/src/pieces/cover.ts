@@ -1,9 +1,9 @@
 import {
-  boxContainsPoint,
   boxHeight,
   distanceToSegment,
   regionBounds,
   sumOf,
+  windingOf,
   type Box,
   type Point,
   type Region,
@@ -14,7 +14,8 @@ export const WELL_UNDER_IN = 0.03;
 
 const EDGES_PER_BAND = 3;
 
-interface Edge {
+/** Its box reaches as far as a point could be less than well under it. */
+interface Edge extends Box {
   readonly start: Point;
   readonly end: Point;
 }
@@ -22,47 +23,50 @@ interface Edge {
 /** Cloth that lies over other pieces. Its edges are sorted into level bands, since it is asked about many points. */
 export class Cover {
   private bands: Edge[][] | undefined;
+  private readonly bandCount: number;
+  private readonly bandsPerInch: number;
 
   constructor(
     readonly region: Region,
     readonly box: Box = regionBounds(region),
-  ) {}
+  ) {
+    this.bandCount = Math.ceil(sumOf(region, ring => ring.length) / EDGES_PER_BAND);
+    this.bandsPerInch = this.bandCount / boxHeight(box);
+  }
 
   /** How far inside a point is, up to `WELL_UNDER_IN`; 0 outside. */
   depthAt(point: Point): number {
-    if (!boxContainsPoint(this.box, point)) return 0;
-    const bands = (this.bands ??= this.sortEdges());
     const { x, y } = point;
-    const edges = bands[this.bandAt(y, bands.length)] ?? [];
+    const { box } = this;
+    if (x < box.left || x > box.right || y < box.top || y > box.bottom) return 0;
     let winding = 0;
-    for (const { start, end } of edges) {
-      if (start.y > y !== end.y > y && x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)) {
-        winding += end.y > start.y ? 1 : -1;
-      }
-    }
-    if (winding === 0) return 0;
     let depth = WELL_UNDER_IN;
-    for (const { start, end } of edges) {
-      if (x > Math.min(start.x, end.x) - depth && x < Math.max(start.x, end.x) + depth) {
-        depth = Math.min(depth, distanceToSegment(point, start, end));
-      }
+    for (const edge of (this.bands ??= this.sortEdges())[this.bandAt(y)] ?? []) {
+      if (x > edge.right || y < edge.top || y > edge.bottom) continue;
+      winding += windingOf(edge.start, edge.end, point);
+      if (x > edge.left) depth = Math.min(depth, distanceToSegment(point, edge.start, edge.end));
     }
-    return depth;
+    return winding === 0 ? 0 : depth;
   }
 
-  private bandAt(y: number, count: number): number {
-    return Math.max(0, Math.min(count - 1, Math.floor(((y - this.box.top) / boxHeight(this.box)) * count)));
+  private bandAt(y: number): number {
+    return Math.max(0, Math.min(this.bandCount - 1, Math.floor((y - this.box.top) * this.bandsPerInch)));
   }
 
   private sortEdges(): Edge[][] {
-    const count = Math.ceil(sumOf(this.region, ring => ring.length) / EDGES_PER_BAND);
-    const bands = Array.from({ length: count }, (): Edge[] => []);
+    const bands = Array.from({ length: this.bandCount }, (): Edge[] => []);
     for (const ring of this.region) {
       ring.forEach((end, index) => {
-        const edge: Edge = { start: ring.at(index - 1) ?? end, end };
-        const first = this.bandAt(Math.min(edge.start.y, end.y) - WELL_UNDER_IN, count);
-        const last = this.bandAt(Math.max(edge.start.y, end.y) + WELL_UNDER_IN, count);
-        for (let band = first; band <= last; band++) bands[band]?.push(edge);
+        const start = ring.at(index - 1) ?? end;
+        const edge: Edge = {
+          left: Math.min(start.x, end.x) - WELL_UNDER_IN,
+          top: Math.min(start.y, end.y) - WELL_UNDER_IN,
+          right: Math.max(start.x, end.x) + WELL_UNDER_IN,
+          bottom: Math.max(start.y, end.y) + WELL_UNDER_IN,
+          start,
+          end,
+        };
+        for (let band = this.bandAt(edge.top); band <= this.bandAt(edge.bottom); band++) bands[band]?.push(edge);
       });
     }
     return bands;

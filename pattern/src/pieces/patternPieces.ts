@@ -2,13 +2,11 @@ import {
   boxContainsBox,
   boxRing,
   cuttingBox,
-  flattenPath,
   intersect,
   isOffQuilt,
   placedPieces,
-  regionArea,
   regionBounds,
-  reverseRegion,
+  Shape,
   transformRegion,
   type Box,
   type Catalog,
@@ -43,8 +41,8 @@ export interface PatternPieces {
 
 // The editor's outline is flattened at scale 1, and enlarged tenfold its chords would be off by 1/32 in.
 function wholePiece(placed: PlacedPiece, toleranceIn = CURVE_TOLERANCE_IN): CutPiece {
-  const rings = flattenPath(placed.piece.pathData, toleranceIn / placed.placement.scale);
-  const outline = transformRegion(regionArea(rings) < 0 ? reverseRegion(rings) : rings, placed.matrix);
+  const { region } = new Shape(placed.piece.pathData, toleranceIn / placed.placement.scale);
+  const outline = transformRegion(region, placed.matrix);
   return { placed, outline, box: regionBounds(outline), trimmed: false };
 }
 
@@ -68,3 +66,11 @@ export function patternPieces(design: Design, catalog: Catalog): PatternPieces {
 
 export const ofFabric = <Piece extends CutPiece>(pieces: readonly Piece[], fabricId: string): Piece[] =>
   pieces.filter(piece => piece.placed.placement.fabricId === fabricId);
+
+/** Those under the borders and those over them, each in the order given. */
+export const splitAtBorders = <Piece extends CutPiece>(
+  pieces: readonly Piece[],
+): Record<'tucked' | 'over', Piece[]> => ({
+  tucked: pieces.filter(piece => piece.placed.placement.underBorders),
+  over: pieces.filter(piece => !piece.placed.placement.underBorders),
+});

@@ -1,9 +1,9 @@
 import { blockBox, borderRings, boxContainsBox, boxRing, growBox, type Box, type Design } from '@pressleaf/core';
 import { BoxIndex } from '../geometry/boxIndex';
-import type { Spot } from '../geometry/spot';
+import { partsOf, roomiestOf, spotIn, type Spot } from '../geometry/spot';
 import { Cover } from './cover';
 import { CoverProbe, splitEdges, type Stretch } from './edges';
-import type { NumberedPiece } from './patternPieces';
+import { splitAtBorders, type NumberedPiece } from './patternPieces';
 import { visibleSpot } from './visibleSpot';
 
 const INDEX_CELL_IN = 6;
@@ -11,6 +11,8 @@ const INDEX_CELL_IN = 6;
 /** A piece, with what the pieces above it leave showing. */
 export interface StackedPiece extends NumberedPiece {
   readonly edges: readonly Stretch[];
+  /** One for each of its parts, whatever covers them. */
+  readonly middles: readonly Spot[];
   /** Null when it is wholly hidden. */
   readonly showing: Spot | null;
 }
@@ -31,19 +33,20 @@ export function stackPieces(design: Design, pieces: readonly NumberedPiece[]): S
   const lookUnder = (piece: NumberedPiece): StackedPiece => {
     const probe = new CoverProbe(above.overlapping(piece.box));
     const edges = splitEdges(piece.outline, probe);
-    const showing = visibleSpot(piece.outline, probe);
+    const middles = partsOf(piece.outline).map(spotIn);
+    const showing = visibleSpot(piece.outline, roomiestOf(middles), probe);
     if (showing) above.add(new Cover(piece.outline, piece.box));
-    return { ...piece, edges, showing };
+    return { ...piece, edges, middles, showing };
   };
-  const topDown = pieces.toReversed();
+  const topDown = splitAtBorders(pieces.toReversed());
 
-  const overBorders = topDown.filter(piece => !piece.placed.placement.underBorders).map(lookUnder);
+  const overBorders = topDown.over.map(lookUnder);
   const seams = [blockBox(design), ...borderRings(design).map(ring => ring.outer)].flatMap(box => {
     const crossing = above.overlapping(box).filter(cover => !boxContainsBox(box, cover.box));
     return splitEdges([boxRing(box)], new CoverProbe(crossing));
   });
   above.add(coverBeyond(blockBox(design)));
-  const tucked = topDown.filter(piece => piece.placed.placement.underBorders).map(lookUnder);
+  const tucked = topDown.tucked.map(lookUnder);
 
   return { pieces: [...overBorders, ...tucked].reverse(), seams };
 }

@@ -1,7 +1,7 @@
-import { boxesOverlap, growBox, regionBounds, subtract, type Region } from '@pressleaf/core';
+import { boxesOverlap, growBox, regionBounds, subtract, type Point, type Region } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
 import { edgeTouchesBox, straightenOutside } from '../geometry/polyline';
-import { roomiestSpot, type Spot } from '../geometry/spot';
+import { FARTHEST_NUDGE_IN, roomiestSpot, type Spot } from '../geometry/spot';
 import type { Cover } from './cover';
 import type { CoverProbe } from './edges';
 
@@ -11,12 +11,9 @@ const LABEL_ROOM_IN = 0.2;
 /** Clipping slows down sharply with the number of outlines that cross each other. */
 const COVERS_AT_ONCE = 6;
 
-function crowding(covers: readonly Cover[], { point, clearanceIn }: Spot): Cover[] {
-  const side = 2 * Math.min(clearanceIn, LABEL_ROOM_IN);
-  const room = boxAround(point, side, side);
-  return covers
-    .filter(cover => boxesOverlap(cover.box, room) && (cover.depthAt(point) > 0 || edgeTouchesBox(cover.region, room)))
-    .slice(0, COVERS_AT_ONCE);
+function crowds(point: Point, roomIn: number): (cover: Cover) => boolean {
+  const room = boxAround(point, 2 * roomIn, 2 * roomIn);
+  return cover => boxesOverlap(cover.box, room) && (cover.depthAt(point) > 0 || edgeTouchesBox(cover.region, room));
 }
 
 function uncovered(region: Region, covers: readonly Cover[]): Region {
@@ -30,20 +27,22 @@ function uncovered(region: Region, covers: readonly Cover[]): Region {
 }
 
 /**
- * The roomiest spot in what shows of a piece, or null if it is hidden. It takes away only the covers that were met
- * along the outline, then any that turn out to lie on the spot found: in a pile, a handful out of hundreds.
+ * A roomy spot in what shows of a piece, or null if it is hidden. That is its middle, if nothing lies near it. Otherwise
+ * this takes away the covers that were met along the outline, then any that turn out to lie on the spot found: in a
+ * pile, a handful out of hundreds.
  */
-export function visibleSpot(outline: Region, probe: CoverProbe): Spot | null {
+export function visibleSpot(outline: Region, middle: Spot, probe: CoverProbe): Spot | null {
+  if (!probe.covers.some(crowds(middle.point, FARTHEST_NUDGE_IN))) return middle;
   let showing = outline;
   let untried = probe.covers;
   let next = [...probe.met];
   for (;;) {
     showing = uncovered(showing, next);
-    const spot = roomiestSpot(showing);
+    const spot = showing === outline ? middle : roomiestSpot(showing);
     if (!spot || (showing !== outline && spot.clearanceIn < SLIVER_IN)) return null;
     const tried = new Set(next);
     untried = untried.filter(cover => !tried.has(cover));
-    next = crowding(untried, spot);
+    next = untried.filter(crowds(spot.point, Math.min(spot.clearanceIn, LABEL_ROOM_IN))).slice(0, COVERS_AT_ONCE);
     if (next.length === 0) return spot;
   }
 }

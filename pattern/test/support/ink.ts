@@ -19,7 +19,7 @@ export class Ink {
     return new Ink(region.map(ring => [...ring, ...ring.slice(0, 1)]));
   }
 
-  constructor(lines: readonly Line[]) {
+  constructor(readonly lines: readonly Line[]) {
     for (const line of lines) line.forEach((end, index) => this.addSegment(line[index - 1] ?? end, end));
   }
 

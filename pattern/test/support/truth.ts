@@ -1,8 +1,16 @@
-import { boxRing, intersect, type Design, type Placement, type Point, type Region } from '@pressleaf/core';
+import {
+  boxRing,
+  distanceToEdge,
+  intersect,
+  type Design,
+  type Placement,
+  type Point,
+  type Region,
+} from '@pressleaf/core';
 
 // What a pattern ought to show, worked out from the format's definition and not by the code under test.
 
-export function ringsOfPath(pathData: string): Point[][] {
+export function ringsOfPath(pathData: string, steps = 400): Point[][] {
   const rings: Point[][] = [];
   let ring: Point[] = [];
   for (const [, command, text = ''] of pathData.matchAll(/([MLC])([^MLCZ]+)/g)) {
@@ -10,8 +18,8 @@ export function ringsOfPath(pathData: string): Point[][] {
     const { x, y } = ring.at(-1) ?? { x: 0, y: 0 };
     if (command === 'M') rings.push((ring = []));
     if (command !== 'C') ring.push({ x: x1, y: y1 });
-    for (let step = 1; command === 'C' && step <= 400; step++) {
-      const [t, u] = [step / 400, 1 - step / 400];
+    for (let step = 1; command === 'C' && step <= steps; step++) {
+      const [t, u] = [step / steps, 1 - step / steps];
       const blend = (a: number, b: number, c: number, d: number) =>
         u ** 3 * a + 3 * u * u * t * b + 3 * u * t * t * c + t ** 3 * d;
       ring.push({ x: blend(x, x1, x2, x3), y: blend(y, y1, y2, y3) });
@@ -22,9 +30,13 @@ export function ringsOfPath(pathData: string): Point[][] {
 
 export const mapPoints = (region: Region, move: (point: Point) => Point) => region.map(ring => ring.map(move));
 
-function wholeOutline(design: Design, { motifId, flipH, flipV, scale, rotationDeg, x, y }: Placement): Region {
+function wholeOutline(
+  design: Design,
+  { motifId, flipH, flipV, scale, rotationDeg, x, y }: Placement,
+  steps?: number,
+): Region {
   const pathData = design.ownMotifs.find(motif => motif.id === motifId)?.pieces[0]?.pathData ?? '';
-  return mapPoints(ringsOfPath(pathData), point => {
+  return mapPoints(ringsOfPath(pathData, steps), point => {
     const angle = Math.atan2(flipV ? -point.y : point.y, flipH ? -point.x : point.x) + (rotationDeg * Math.PI) / 180;
     const radius = Math.hypot(point.x, point.y) * scale;
     return { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
@@ -43,7 +55,16 @@ export function truePieces(design: Design) {
       const whole = wholeOutline(design, placement);
       const shows = intersect(whole, blockGrownBy(design, placement.underBorders ? 0 : bordersIn)).length > 0;
       const cut = intersect(whole, blockGrownBy(design, placement.underBorders ? 0.25 : bordersIn));
-      return { fabricId: placement.fabricId, tucked: placement.underBorders, shows, outline: shows ? cut : whole };
+      const nodes = wholeOutline(design, placement, 1)
+        .flat()
+        .filter(node => distanceToEdge(cut, node) < 0.0002);
+      return {
+        nodes,
+        fabricId: placement.fabricId,
+        tucked: placement.underBorders,
+        shows,
+        outline: shows ? cut : whole,
+      };
     });
   return {
     onQuilt: pieces.filter(piece => piece.shows).map((piece, index) => ({ ...piece, number: index + 1 })),

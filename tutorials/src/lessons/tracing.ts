@@ -1,8 +1,17 @@
-import { boxCenter, growBox, transformRegion, type Point } from '@pressleaf/core';
-import { heartOf, MIRRORED, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
+import {
+  applyMatrix,
+  bearingDeg,
+  boxOfPoints,
+  growBox,
+  invertMatrix,
+  ORIGIN,
+  transformRegion,
+  type Point,
+} from '@pressleaf/core';
+import { heartOf, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
-import { FRAME, page, PAGE, PAGE_CENTER, tracingPage, WING_PAGE } from '../props/pages';
+import { cornerOf, FRAME, page, PAGE, PAGE_CENTER, tracingPage, WING_PAGE } from '../props/pages';
 import { block, border, finishedQuilt, pieces } from '../props/quilt';
 import { pencil, printer, PRINTER_VIEW, scissors } from '../props/tools';
 import {
@@ -59,7 +68,7 @@ function readLabel(stage: Stage, t: number): void {
   stage.tag(`${wing.piece.number}: fusing order`, { x: 5.1, y: label.y - 0.4 }, eased(t, 0.5, 0.6));
   stage.at({ alpha: eased(t, 0.8, 0.95) }, () => {
     stage.fill(rounded({ left: 0.35, top: headingY, right: 2.9, bottom: headingY + 0.26 }, 0.06), COLORS.tape);
-    stage.cloth({ left: 4.5, top: headingY + 0.3, right: 5.7, bottom: headingY + 1.5 }, wing.line.fabricId);
+    stage.cloth({ left: 4.9, top: label.y + 0.9, right: 6.1, bottom: label.y + 2.1 }, wing.line.fabricId);
     stage.tag(`${wing.line.code}: ${wing.line.fabric.name}`, { x: 5.1, y: label.y + 0.4 });
   });
 }
@@ -95,15 +104,18 @@ function dashedEdges(stage: Stage, t: number): void {
   const covered = wing.template.drawing.strokes.filter(stroke => stroke.kind === 'under');
   stage.at({ alpha: 0.8 * eased(t, 0.45, 0.7) }, () => {
     for (const { outline, placed } of overWing.slice(0, 1))
-      stage.cloth(transformRegion(outline, MIRRORED), placed.placement.fabricId, 'wrong');
+      stage.cloth(transformRegion(outline, wing.template.matrix), placed.placement.fabricId, 'wrong');
   });
   stage.at({ alpha: eased(t, 0.2, 0.35) }, () => {
     for (const { points } of covered) stage.line(points, { color: COLORS.highlight, width: 0.05, dash: [0.1, 0.11] });
-    stage.tag('Dashed: tucks under', nearWing(1.7, 1.9));
+    stage.tag('Dashed: tucks under', nearWing(1.7, -1.7));
   });
 }
 
 function whyReversed(stage: Stage, t: number): void {
+  const { matrix } = wing.template;
+  const turnOnPageDeg = bearingDeg(applyMatrix(matrix, { x: 1, y: 0 }), applyMatrix(matrix, ORIGIN));
+  const landed = eased(t, 0.6, 0.85);
   stage.look({ x: 2.6, y: 5, span: 16.6 });
   block(stage);
   border(stage);
@@ -112,7 +124,8 @@ function whyReversed(stage: Stage, t: number): void {
     bird.filter(piece => piece.number < wing.piece.number),
   );
   cutWing(stage, {
-    ...pointAlong({ x: -4.2, y: 4 }, boxCenter(wing.piece.box), eased(t, 0.6, 0.85)),
+    ...pointAlong({ x: -4.2, y: 4 }, applyMatrix(invertMatrix(matrix), WING_CENTER), landed),
+    deg: turnOnPageDeg * landed,
     turn: eased(t, 0.3, 0.55),
   });
   pieces(stage, overWing);
@@ -141,21 +154,33 @@ function buttPages(stage: Stage, t: number): void {
     'a template on two pages',
   );
   const upper = tracingPage(plan.tracing.indexOf(large));
+  const { line, drawing } = required(large.templates[0], 'a large template');
+  const corner = cornerOf(large.tile);
+  const roughCut = growBox(
+    boxOfPoints(
+      drawing.strokes.flatMap(stroke => stroke.points),
+      [1, 0, 0, 1, -corner.x, -corner.y],
+    ),
+    0.14,
+  );
+  const step = FRAME.bottom - FRAME.top - OVERLAP_IN;
+  const others = 1 - eased(t, 0.65, 0.75);
   const marks = heartOf(FRAME);
   const gap = 1 - eased(t, 0.72, 0.95);
-  const lowerY = FRAME.bottom - FRAME.top - OVERLAP_IN + 2.8 * gap;
+  const lowerY = step + 2.8 * gap;
   const cutAt = (y: number): Point[] => [PAGE.right, 0].map(x => ({ x, y }));
   stage.look({ x: PAGE_CENTER.x, y: marks.bottom + 1.4 * gap, span: 9.6 });
-  stage.at({ y: 5, alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(PAGE, 0.8), large.line.fabricId, 'wrong'));
+  stage.at({ y: 5, alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(PAGE, 0.8), line.fabricId, 'wrong'));
   stage.at({ alpha: 1 - eased(t, 0.3, 0.4) }, () => page(stage, upper));
-  page(stage, upper, { ...PAGE, bottom: marks.bottom });
+  stage.at({ alpha: others }, () => page(stage, upper, { ...PAGE, bottom: marks.bottom }));
+  page(stage, upper, { ...roughCut, bottom: marks.bottom });
   stage.at({ y: lowerY }, () => {
     stage.at({ alpha: 1 - eased(t, 0.62, 0.72) }, () => page(stage, upper + 1));
-    page(stage, upper + 1, { ...PAGE, top: marks.top });
+    stage.at({ alpha: others }, () => page(stage, upper + 1, { ...PAGE, top: marks.top }));
+    page(stage, upper + 1, { ...roughCut, top: marks.top, bottom: roughCut.bottom - step });
     scissors(stage, cutAt(marks.top), during(t, 0.36, 0.62), 4);
   });
   scissors(stage, cutAt(marks.bottom), during(t, 0.04, 0.3), 4);
-  for (const x of [marks.left, marks.right]) spotlight(stage, { x, y: marks.bottom }, 0.35, eased(t, 0.92, 1));
 }
 
 export const tracing: Lesson = {

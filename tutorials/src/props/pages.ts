@@ -26,21 +26,19 @@ export const fusingPage = (tile: Tile): number => plan.fusing.tiles.indexOf(tile
 export const MAP_PAGE = -plan.fusing.tiles.length - 1;
 export const tracingPage = (index: number): number => MAP_PAGE - plan.tracing.length + index;
 
-const labels = plan.tracing.flatMap((sheet, index) =>
-  (sheet.kind === 'groups' ? sheet.groups : []).flatMap(({ drawing, topIn }) =>
-    drawing.labels.map(label => ({ ...label, index, topIn })),
-  ),
-);
-const printed = required(
-  labels.find(({ text }) => text === wing.template.text),
-  'the wing’s template',
+const wingIndex = plan.tracing.findIndex(sheet => sheet.templates.includes(wing.template));
+const wingGroup = required(
+  plan.tracing
+    .flatMap(sheet => (sheet.kind === 'groups' ? sheet.groups : []))
+    .find(group => group.templates.includes(wing.template)),
+  'the wing’s template under a heading',
 );
 
 /** Where the wing is printed. */
 export const WING_PAGE = {
-  index: tracingPage(printed.index),
-  label: { x: FRAME.left + boxCenter(printed.box).x, y: FRAME.top + boxCenter(printed.box).y },
-  headingY: FRAME.top + printed.topIn,
+  index: tracingPage(wingIndex),
+  label: { x: FRAME.left + boxCenter(wing.label.box).x, y: FRAME.top + boxCenter(wing.label.box).y },
+  headingY: FRAME.top + wingGroup.box.top,
 };
 
 export function page(stage: Stage, index: number, part = PAGE): void {

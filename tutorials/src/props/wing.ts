@@ -1,5 +1,5 @@
-// The wing on its way from template to cloth, all in the template's reversed inches.
-import { boxCenter, growBox, offset, type Region } from '@pressleaf/core';
+// The wing on its way from template to cloth, reversed and turned as the tracing guide prints it.
+import { boxCenter, growBox, offset, regionBounds, transformRegion, type Region } from '@pressleaf/core';
 import { ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { boxAround, closeRing, type Polyline } from '@pressleaf/pattern/layout';
 import { required } from '../required';
@@ -10,19 +10,20 @@ import type { Pen, Pose, Stage } from '../stage/Stage';
 
 export const edgeOf = (region: Region): Polyline => closeRing(required(region[0], 'an outline'));
 
-export const WING = wing.template.outline;
-export const WING_CENTER = boxCenter(wing.template.box);
-export const WING_LABEL = boxCenter(required(wing.template.drawing.labels[0], 'the wing’s label').box);
+export const WING = transformRegion(wing.piece.outline, wing.template.matrix);
+const WING_BOX = regionBounds(WING);
+export const WING_CENTER = boxCenter(WING_BOX);
+export const WING_LABEL = boxCenter(wing.label.box);
 export const WING_VIEW = { ...WING_CENTER, span: 7.4 };
 export const ROUGH_CUT = offset(WING, ROUGH_CUT_MARGIN_IN);
-export const WEB = { ...growBox(wing.template.box, 0.42), right: wing.template.box.right + 1.2 };
+export const WEB = { ...growBox(WING_BOX, 0.42), right: WING_BOX.right + 1.2 };
 export const WING_CLOTH = boxAround(WING_CENTER, 6.4, 6.6);
 export const PENCIL_LINE: Pen = { color: COLORS.graphite, width: 0.04 };
 export const CUT_LINE: Pen = { color: COLORS.raised, width: 0.06 };
 
 export const nearWing = (x: number, y: number): typeof WING_CENTER => ({ x: WING_CENTER.x + x, y: WING_CENTER.y + y });
 
-export const pencilLabel = (stage: Stage): void => stage.write(wing.template.text, WING_LABEL, 0.42);
+export const pencilLabel = (stage: Stage): void => stage.write(wing.label.text, WING_LABEL, 0.42);
 
 /** Fusible web of any shape, paper side up, with the wing traced on it. */
 export function tracedWeb(stage: Stage, shape: Shape): void {

@@ -21,7 +21,7 @@ import { inches, size } from '../words';
 
 type RotaryCut = Exclude<Cut, AppliqueCut>;
 
-export type CutFrom<Kind = RotaryCut> = Kind & { readonly line: FabricLine };
+type CutFrom = RotaryCut & { readonly line: FabricLine };
 
 const COLUMNS: Column[] = [{ title: 'For', width: 70 }, { title: 'Fabric', width: 122 }, { title: 'Cut' }];
 

@@ -1,6 +1,6 @@
-import { clamp, counted } from '@pressleaf/core';
+import { batchesOf, clamp, counted } from '@pressleaf/core';
 import { nameOnQuilt } from '@pressleaf/core/yardage';
-import { contentsOf } from '../../layout/tracingGuide';
+import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
@@ -23,8 +23,8 @@ const MOST_TITLES_NAMED = 30;
 function whereabouts({ tracing }: Plan, pages: GuidePages): Map<number, string> {
   const found = new Map<number, string>();
   tracing.forEach((page, index) => {
-    for (const { line, numbers } of contentsOf(page)) {
-      for (const number of numbers) if (!found.has(number)) found.set(number, `${line.code} · ${pages.tracing[index]}`);
+    for (const { line, number } of page.templates) {
+      if (!found.has(number)) found.set(number, `${line.code} · ${pages.tracing[index]}`);
     }
   });
   return found;
@@ -89,8 +89,7 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
 
   const listOf = ({ title, pieces }: PieceRun): Block[] => {
     const continuation = runTitle(booklet, `${title}, continued`);
-    const slabs = Array.from({ length: Math.ceil(pieces.length / PER_SLAB) }, (_, slab): Block => {
-      const entries = pieces.slice(slab * PER_SLAB, (slab + 1) * PER_SLAB);
+    const slabs = batchesOf(pieces, PER_SLAB).map((entries, slab): Block => {
       const rows = Math.ceil(entries.length / COLUMNS);
       return {
         height: rows * ROW_HEIGHT,
@@ -109,9 +108,7 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
     return [runTitle(booklet, title), ...slabs];
   };
 
-  const tucked = plan.onQuilt.filter(piece => piece.placed.placement.underBorders);
-  const over = plan.onQuilt.slice(tucked.length);
-
+  const { tucked, over } = splitAtBorders(plan.onQuilt);
   const hidden = plan.onQuilt.some(piece => !piece.showing) ? ' A piece in parentheses ends up wholly covered.' : '';
   return [
     chapter(booklet, 'Fusing order'),

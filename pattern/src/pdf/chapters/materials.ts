@@ -2,7 +2,7 @@ import { counted, formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
 import { PAPERS } from '../../layout/paper';
-import { contentsOf, spansPages } from '../../layout/tracingGuide';
+import { spansPages } from '../../layout/tracingGuide';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, keepTogether, paragraph, type Block } from '../flow';
@@ -40,20 +40,13 @@ function usesText(uses: readonly string[]): string {
   return `${text.slice(0, MOST_USE_LETTERS).replace(/[;,][^;,]*$/, '')}; and the rest listed under Fusing order`;
 }
 
-/** By fabric id. Fabrics share pages, so the templates of one may lie far apart. */
-function templatePages({ tracing }: Plan, pages: GuidePages): Map<string, number[]> {
-  const found = new Map<string, number[]>();
-  pages.tracing.forEach((number, index) => {
-    const page = tracing[index];
-    for (const { line } of page ? contentsOf(page) : [])
-      found.set(line.fabricId, [...(found.get(line.fabricId) ?? []), number]);
-  });
-  return found;
-}
+/** Fabrics share pages, so the templates of one may lie far apart. */
+const templatePages = (line: FabricLine, { tracing }: Plan, pages: GuidePages): number[] =>
+  pages.tracing.filter((_, index) => tracing[index]?.templates.some(template => template.line === line));
 
-function fabricRow(booklet: Booklet, line: FabricLine, swatch?: Buffer, pages?: readonly number[]): Row {
+function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefined, pages: readonly number[]): Row {
   const { name, manufacturer, sku, discontinued } = line.fabric;
-  const note = [pages && `Templates on ${numbered('page', pages)}.`, line.reason].filter(Boolean).join(' ');
+  const note = [pages.length > 0 && `Templates on ${numbered('page', pages)}.`, line.reason].filter(Boolean).join(' ');
   const notes: Words = note ? [[note, TYPE.note]] : [];
   return [
     swatchWithCode(booklet, line.code, swatch),
@@ -97,9 +90,8 @@ export function materialsChapter(
   pages: GuidePages,
   swatches: ReadonlyMap<string, Buffer>,
 ): Block[] {
-  const templates = templatePages(plan, pages);
   const fabricRows = plan.lines.map(line =>
-    fabricRow(booklet, line, swatches.get(line.fabricId), templates.get(line.fabricId)),
+    fabricRow(booklet, line, swatches.get(line.fabricId), templatePages(line, plan, pages)),
   );
   const supplyRows = supplies(plan).map(([item, amount]): Row => [[[item, TYPE.cellStrong]], [[amount, TYPE.measure]]]);
   return [

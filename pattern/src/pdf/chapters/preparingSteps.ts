@@ -58,16 +58,28 @@ function rectangleTip({ onQuilt, paper }: Plan): string | false {
   );
 }
 
+function joiningTemplates({ tracing }: Plan): string[] {
+  if (!tracing.some(spansPages)) return [];
+  const leavesOut = tracing.some(page => page.kind === 'tile' && page.sheet.leftOut.length > 0);
+  return [
+    `Large templates span several pages, labeled by row and column. ${HOW_TO_JOIN_PAGES}` +
+      (leavesOut
+        ? ' A page that is gray on the small map would be blank, so it is left out; the middle of a large piece needs no web.'
+        : ''),
+    'With printable fusible, use no tape. Where two pages meet, trim both through the centers of the marks. Cut the ' +
+      'parts of each template out roughly, and butt them together on its fabric so that their lines meet.',
+  ];
+}
+
 export const tracing = (plan: Plan): Step => ({
   title: 'Trace or print the templates',
   paragraphs: [
     'Lay fusible web over the tracing guide, paper side up, and trace each template with its number and fabric letter. ' +
-      'A dashed edge tucks under another piece or into a seam; it is cut just like a solid one.',
+      'A dashed edge tucks under another piece or into a seam; it is cut just like a solid one. To save ' +
+      'paper, templates are turned any way round and fabrics share pages, so go by each one’s label.',
     'To skip tracing, print the tracing guide straight onto printable fusible sheets. Use an inkjet printer only: ' +
       'the heat of a laser printer or copier melts the glue.',
-    plan.tracing.some(spansPages) &&
-      `Large templates span several pages, labeled by row and column. ${HOW_TO_JOIN_PAGES} With printable fusible, ` +
-        'trim both pages through the centers of the marks instead, and butt them together on the fabric without tape.',
+    ...joiningTemplates(plan),
     rectangleTip(plan),
   ],
 });

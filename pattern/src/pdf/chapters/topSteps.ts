@@ -1,4 +1,5 @@
 import { finishedSize, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
 import { fabricName, inches, size } from '../words';
@@ -54,8 +55,7 @@ export function topSteps(plan: Plan, pages: GuidePages): (Step | false)[] {
     const fusing = { title: 'Fuse the pieces', paragraphs: [`${fuseInOrder(onQuilt)} ${HOW_TO_FUSE}`] };
     return [background(plan, pages), onQuilt.length > 0 && fusing];
   }
-  const tucked = onQuilt.filter(piece => piece.placed.placement.underBorders);
-  const over = onQuilt.slice(tucked.length);
+  const { tucked, over } = splitAtBorders(onQuilt);
   return [
     background(plan, pages),
     tucked.length > 0 && {

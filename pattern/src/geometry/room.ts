@@ -1,0 +1,99 @@
+import { boxWidth, roundStored, type Box, type Point } from '@pressleaf/core';
+import { ROW_IN, rowsIn, RowSpans, type Silhouette, type Span } from './silhouette';
+
+const GAP_ROWS = 2;
+/** The least distance between two shapes. */
+export const GAP_IN = GAP_ROWS * ROW_IN;
+
+/** The blank part of a sheet of paper, as shapes are nested on it. */
+export class Room {
+  /** In square inches. */
+  area: number;
+  /** For each row, its blank stretches from left to right. */
+  private rows: (readonly Span[])[];
+
+  constructor(readonly box: Box) {
+    const whole = [{ left: box.left, right: box.right }];
+    this.rows = Array<readonly Span[]>(rowsIn(box)).fill(whole);
+    this.area = this.rows.length * ROW_IN * boxWidth(box);
+  }
+
+  copy(): Room {
+    const copy = new Room(this.box);
+    copy.rows = [...this.rows];
+    copy.area = this.area;
+    return copy;
+  }
+
+  /** The highest place for the shape's top-left corner, and of those the leftmost. */
+  findCorner({ widthIn, heightIn, spans, area }: Silhouette, within: Box): Point | undefined {
+    const lastX = within.right - widthIn;
+    if (area > this.area || lastX < within.left) return undefined;
+    const lastRow = (within.bottom - this.box.top - heightIn) / ROW_IN;
+    // The span that was blocked in one row is likely to be blocked in the next, so the round goes on from it.
+    let next = 0;
+    for (let row = Math.ceil((within.top - this.box.top) / ROW_IN); row <= lastRow; row++) {
+      let x = within.left;
+      for (let fitted = 0; x <= lastX;) {
+        const span = spans[next];
+        if (!span || fitted === spans.length) return { x, y: this.box.top + row * ROW_IN };
+        const slid = this.slideRight(span, row + span.row, x);
+        fitted = slid === x ? fitted + 1 : 1;
+        x = slid;
+        if (x <= lastX) next = (next + 1) % spans.length;
+      }
+    }
+    return undefined;
+  }
+
+  isBlank(box: Box): boolean {
+    for (let row = this.rowAt(box.top); row <= this.rowAt(box.bottom); row++) {
+      if (this.slideRight(box, row, 0) > 0) return false;
+    }
+    return true;
+  }
+
+  /** Takes up the shape and the gap round it. */
+  take({ box, spans }: Silhouette, corner: Point): void {
+    // Unless the corner is at the top of a row, each span lies across two.
+    const top = roundStored((corner.y - this.box.top) / ROW_IN);
+    const first = Math.floor(top) - GAP_ROWS;
+    const reach = Math.ceil(top) + GAP_ROWS - first;
+    const grown = new RowSpans(rowsIn(box) + reach);
+    for (const { row, left, right } of spans) {
+      for (let step = 0; step <= reach; step++) grown.widen(row + step, left - GAP_IN, right + GAP_IN);
+    }
+    for (const { row, left, right } of grown.filled()) this.strikeOut(first + row, corner.x + left, corner.x + right);
+  }
+
+  takeBox({ left, top, right, bottom }: Box): void {
+    for (let row = this.rowAt(top) - GAP_ROWS; row <= this.rowAt(bottom) + GAP_ROWS; row++) {
+      this.strikeOut(row, left - GAP_IN, right + GAP_IN);
+    }
+  }
+
+  private rowAt(y: number): number {
+    return Math.floor((y - this.box.top) / ROW_IN);
+  }
+
+  /** The least shift, from `x` on, that puts the span on blank paper. */
+  private slideRight(span: Span, row: number, x: number): number {
+    for (const blank of this.rows[row] ?? []) {
+      const shift = Math.max(x, blank.left - span.left);
+      if (shift + span.right <= blank.right) return shift;
+    }
+    return Infinity;
+  }
+
+  private strikeOut(row: number, left: number, right: number): void {
+    const blanks = this.rows[row];
+    if (!blanks) return;
+    const kept: Span[] = [];
+    for (const blank of blanks) {
+      this.area -= ROW_IN * Math.max(0, Math.min(right, blank.right) - Math.max(left, blank.left));
+      if (blank.left < left) kept.push({ left: blank.left, right: Math.min(left, blank.right) });
+      if (blank.right > right) kept.push({ left: Math.max(right, blank.left), right: blank.right });
+    }
+    this.rows[row] = kept;
+  }
+}

@@ -1,0 +1,101 @@
+import {
+  applyMatrix,
+  bearingDeg,
+  boxArea,
+  boxCenter,
+  boxHeight,
+  boxOfPoints,
+  boxRing,
+  boxWidth,
+  chainMatrices,
+  distance,
+  ORIGIN,
+  pivotMatrix,
+  pointsOf,
+  transformRegion,
+  type Matrix,
+  type Point,
+  type Region,
+  type Size,
+} from '@pressleaf/core';
+import { fitsIn, HALF_TURN, MIRRORED } from '../geometry/moves';
+import type { Pose } from '../geometry/nesting';
+import { halfTurned, silhouetteOf } from '../geometry/silhouette';
+import type { StackedPiece } from '../pieces/stack';
+import { transformLabel, type Label } from './drawing';
+import { labelEachPart } from './templateLabels';
+
+/** A piece keeps the slant that it has on the quilt unless leveling it shrinks its box to this share. */
+const WORTH_LEVELING = 0.85;
+/** Turning a piece smaller than this saves no paper. */
+const WORTH_TURNING_IN = 1.5;
+const SLANTS_DEG = Array.from({ length: 36 }, (_, step) => 5 * step);
+
+/** Reversed, then turned. The silhouette takes in the labels. */
+export interface TemplatePose extends Pose {
+  readonly labels: readonly Label[];
+}
+
+const turnedBy = (degrees: number): Matrix => chainMatrices(MIRRORED, pivotMatrix(ORIGIN, degrees));
+
+function farthestFrom(from: Point, points: readonly Point[]): Point {
+  let farthest = from;
+  let reach = 0;
+  for (const point of points) {
+    const away = distance(from, point);
+    if (away <= reach) continue;
+    farthest = point;
+    reach = away;
+  }
+  return farthest;
+}
+
+/** The turns that lay a reversed piece level, and on end. */
+function squareTurns({ outline, box }: StackedPiece): number[] {
+  const points = pointsOf(outline);
+  const tip = farthestFrom(boxCenter(box), points);
+  const degrees = bearingDeg(tip, farthestFrom(tip, points));
+  const level = boxOfPoints(points, turnedBy(degrees));
+  return boxArea(level) < WORTH_LEVELING * boxArea(box) ? [degrees, degrees + 90] : [0, 90];
+}
+
+/** `outline` is as the matrix leaves it. Upside down, a label still has room, so none is placed twice. */
+function bothWaysUp(matrix: Matrix, outline: Region, labels: readonly Label[]): TemplatePose[] {
+  const silhouette = silhouetteOf([...outline, ...labels.map(label => boxRing(label.box))]);
+  const upsideDown = {
+    matrix: chainMatrices(matrix, HALF_TURN),
+    labels: labels.map(label => transformLabel(label, HALF_TURN)),
+    silhouette: halfTurned(silhouette),
+  };
+  return [{ matrix, labels, silhouette }, upsideDown];
+}
+
+/** The ways in which a piece and its label fit an area: square to it, or failing that, corner to corner. */
+export function posesWithin(piece: StackedPiece, text: string, area: Size): TemplatePose[] {
+  const lengthIn = Math.max(boxWidth(piece.box), boxHeight(piece.box));
+  if (lengthIn > Math.hypot(area.widthIn, area.heightIn)) return [];
+  const points = pointsOf(piece.outline);
+  const fittingAt = (degrees: number): TemplatePose[] => {
+    const matrix = turnedBy(degrees);
+    if (!fitsIn(boxOfPoints(points, matrix), area)) return [];
+    const moved = piece.middles.map(spot => ({
+      ...spot,
+      region: transformRegion(spot.region, matrix),
+      point: applyMatrix(matrix, spot.point),
+    }));
+    const outline = moved.flatMap(spot => spot.region);
+    return bothWaysUp(matrix, outline, labelEachPart(text, outline, moved)).filter(pose =>
+      fitsIn(pose.silhouette.box, area),
+    );
+  };
+  let poses = (lengthIn < WORTH_TURNING_IN ? [0] : squareTurns(piece)).flatMap(fittingAt);
+  for (const degrees of SLANTS_DEG) if (poses.length === 0) poses = fittingAt(degrees);
+  return poses;
+}
+
+/** A large piece is labeled only once it is known which pages it lies on. */
+export function unlabeledPoses(piece: StackedPiece): TemplatePose[] {
+  return [...new Set([...squareTurns(piece), 0, 90])]
+    .map(turnedBy)
+    .flatMap(matrix => bothWaysUp(matrix, transformRegion(piece.outline, matrix), []));
+}

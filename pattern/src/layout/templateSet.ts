@@ -1,0 +1,119 @@
+import { growBox, transformRegion, type Box, type Size } from '@pressleaf/core';
+import type { FabricLine } from '../artwork';
+import { allFit, highestBerth, nest } from '../geometry/nesting';
+import { Room } from '../geometry/room';
+import { showsIn } from './drawing';
+import { FRAME_INSET_IN, onFewestPages, spreadAlone, spreadOf } from './fewestPages';
+import { labelEachPage } from './templateLabels';
+import { drawingOf, templateAt, type LooseTemplate, type Template, type TemplateBerth } from './templates';
+import { OVERLAP_IN, type TileGrid } from './tileGrid';
+import { tileDrawing, type Tile, type TiledSheet } from './tiling';
+
+/** Keeps a small template off the overlaps and their marks. */
+const SMALL_INSET_IN = OVERLAP_IN + 0.02;
+/** Any more would be a chore to sort, and would save next to no paper. */
+const MOST_FABRICS = 3;
+
+export interface TilePage {
+  readonly kind: 'tile';
+  readonly sheet: TiledSheet;
+  readonly tile: Tile;
+  /** Those with a line on this page. */
+  readonly templates: readonly Template[];
+}
+
+/** The pages that are joined for one large template, and whatever else fits in the room that it leaves on them. */
+export class TemplateSet {
+  /** The fabric of the template that it was made for. */
+  readonly owner: FabricLine;
+  private readonly lines = new Set<FabricLine>();
+  private readonly templates: Template[] = [];
+  private readonly grid: TileGrid;
+  private readonly room: Room;
+  private readonly windows: readonly Box[];
+
+  constructor(first: LooseTemplate, window: Size) {
+    const { berth, grid, pages } = spreadAlone(first, window);
+    const cells = grid.cellsTouching(grid.box);
+    this.owner = first.line;
+    this.grid = grid;
+    this.room = new Room(grid.box);
+    this.windows = cells.filter(cell => pages.has(grid.indexOf(cell))).map(cell => grid.windowAt(cell));
+    this.keepLarge(this.labeled(berth).template, berth);
+    for (const cell of cells) if (!pages.has(grid.indexOf(cell))) this.room.takeBox(grid.shareOf(cell));
+  }
+
+  holds(line: FabricLine): boolean {
+    return this.lines.has(line);
+  }
+
+  /** False, and nothing added, if there is no room for it and its labels. */
+  addLarge(loose: LooseTemplate): boolean {
+    const { grid, room } = this;
+    const berthFrom = ({ left, top }: Box): TemplateBerth | undefined =>
+      highestBerth(loose, room, growBox({ ...grid.box, left, top }, -FRAME_INSET_IN));
+    const highest = this.admits(loose.line) && berthFrom(grid.box);
+    if (!highest) return false;
+    // One that starts on a later page may cross fewer joins.
+    const berths = [highest, ...this.windows.flatMap(window => berthFrom(window) ?? [])];
+    const { berth } = onFewestPages(berths.map(each => spreadOf(each, grid)));
+    const { template, namesEveryPart } = this.labeled(berth);
+    if (namesEveryPart) this.keepLarge(template, berth);
+    return namesEveryPart;
+  }
+
+  /** Puts each small template wholly on one page, and returns those that did not fit. */
+  addSome(small: readonly LooseTemplate[]): readonly LooseTemplate[] {
+    return this.pageInteriors().reduce((waiting, interior) => this.fill(interior, waiting), small);
+  }
+
+  /** False, and nothing added, unless the small templates all fit on the same page. */
+  addTogether(line: FabricLine, small: readonly LooseTemplate[]): boolean {
+    if (!this.admits(line)) return false;
+    const interior = this.pageInteriors().find(each => allFit(small, this.room, each));
+    if (interior) this.fill(interior, small);
+    return interior !== undefined;
+  }
+
+  pages(): TilePage[] {
+    const sheet = tileDrawing(drawingOf(this.templates), this.grid);
+    return sheet.tiles.map(tile => {
+      const templates = this.templates.filter(({ drawing }) => showsIn(drawing, this.grid.shareOf(tile)));
+      return { kind: 'tile', sheet, tile, templates };
+    });
+  }
+
+  private admits(line: FabricLine): boolean {
+    return this.holds(line) || this.lines.size < MOST_FABRICS;
+  }
+
+  private pageInteriors(): Box[] {
+    return this.windows.map(window => growBox(window, -SMALL_INSET_IN));
+  }
+
+  private fill(interior: Box, small: readonly LooseTemplate[]): readonly LooseTemplate[] {
+    const { berths, leftOver } = nest(small, this.room, interior);
+    for (const berth of berths) this.keep(templateAt(berth));
+    return leftOver;
+  }
+
+  private labeled(berth: TemplateBerth): { template: Template; namesEveryPart: boolean } {
+    const bare = templateAt(berth);
+    const outline = transformRegion(berth.item.piece.outline, bare.matrix);
+    const { labels, namesEveryPart } = labelEachPage(berth.item.text, outline, this.grid, box =>
+      this.room.isBlank(box),
+    );
+    return { template: { ...bare, drawing: { ...bare.drawing, labels } }, namesEveryPart };
+  }
+
+  private keepLarge(template: Template, { pose, corner }: TemplateBerth): void {
+    this.room.take(pose.silhouette, corner);
+    for (const { box } of template.drawing.labels) this.room.takeBox(box);
+    this.keep(template);
+  }
+
+  private keep(template: Template): void {
+    this.templates.push(template);
+    this.lines.add(template.line);
+  }
+}
