@@ -22,7 +22,7 @@ export const mirror = (shape: Region, axisX = 0): Region => unite(shape, flip(sh
 export const radial = (shape: Region, count: number, x = 0, y = 0): Region =>
   unite(...range(count).map(index => turn(shape, (index * 360) / count, x, y)));
 
-interface Pose {
+export interface Pose {
   readonly x?: number;
   readonly y?: number;
   readonly turn?: number;
