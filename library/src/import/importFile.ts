@@ -56,8 +56,9 @@ export async function importFile({
       ...geometry,
     };
     const preview = await previewOf(motif, catalog);
-    await writeWhole(motifFile, `${JSON.stringify(motif, null, 2)}\n`);
-    await writeWhole(path.join(outDir, `${id}.png`), preview);
+    // Both can be made again, so a batch need not wait for the disk.
+    await writeWhole(motifFile, `${JSON.stringify(motif, null, 2)}\n`, { flush: false });
+    await writeWhole(path.join(outDir, `${id}.png`), preview, { flush: false });
     return { file, motif, problems: cuttabilityProblems(motif), ...report };
   } catch (error) {
     return { file, refusal: messageOf(error) };
