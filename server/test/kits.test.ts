@@ -101,6 +101,31 @@ test('a discontinued fabric is flagged and blocks the order until it is swapped,
   await changeBacking('Discontinued', 'no');
 });
 
+test('an unpaid order loses its checkout when a fabric is discontinued, and a paid one stands', async () => {
+  const paid = await orderKit(quilter, kitRequest(patternId));
+  await reportPayment(server, paid).expect(204);
+  const request = kitRequest(patternId);
+  await orderKit(quilter, request);
+  await changeBacking('Discontinued', 'yes');
+  const closed = { status: 'failed', checkoutUrl: null };
+  expect(await orderKit(quilter, request)).toMatchObject(closed);
+  expect(await itemsAt(quilter, '/kit-orders')).toMatchObject([closed, { status: 'paid' }]);
+  await changeBacking('Discontinued', 'no');
+});
+
+test('ordering a pattern again replaces its unpaid order, but a payment for that one still counts', async () => {
+  const otherKit = await orderKit(quilter, kitRequest((await generate(quilter, await uploaded(quilter))).id));
+  const first = await orderKit(quilter, kitRequest(patternId));
+  const second = await orderKit(quilter, kitRequest(patternId));
+  expect(await Promise.all([otherKit, first, second].map(({ id }) => statusOf(id)))).toEqual([
+    'pending',
+    'failed',
+    'pending',
+  ]);
+  await reportPayment(server, first).expect(204);
+  expect(await statusOf(first.id)).toBe('paid');
+});
+
 test('with no card processor a kit is listed, but ordering is closed', async () => {
   await server.restart({ noCardProcessor: true });
   quilter = await server.signIn(quilter.user.email);

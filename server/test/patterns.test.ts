@@ -89,6 +89,21 @@ test("the same version is free again, on the account's paper too, and a new vers
   expect((await quilter.post('/patterns').send({ ...request, designVersion: 2 })).status).toBe(402);
 });
 
+test('an edit that was saved and then undone costs no second gem', async () => {
+  const quilter = await server.customer();
+  const design = aDesign();
+  const request = await uploaded(quilter, design);
+  const { id } = await generate(quilter, request);
+  await save(quilter, { ...design, blockWidthIn: 30 }, 1);
+  await save(quilter, design, 2);
+  const undone = { ...request, designVersion: 3 };
+  expect((await quote(quilter, undone)).cost).toBe('owned');
+  expect((await generate(quilter, undone)).id).toBe(id);
+  expect((await generate(quilter, { ...undone, paper: 'a4' })).status).toBe('ready');
+  expect(await gemsOf(quilter)).toBe(4);
+  expect((await quote(await server.signIn(), undone)).cost).toBe('gem');
+});
+
 test('a pass that is active at the request covers the pattern', async () => {
   const quilter = await server.customer('pass-30');
   await server.buy(quilter, 'gems-1');

@@ -4,6 +4,8 @@
 // GET  /kit-orders        ?PageQuery  -> Page<KitOrder>, newest first
 // GET  /kit-orders/:id                -> KitOrder; open its checkoutUrl, then poll until it is paid or failed
 // POST /kit-orders/payment-result  open, for the card processor -> 204
+//
+// An unpaid order also fails when its pattern is ordered again, or one of its fabrics is discontinued.
 import { z } from 'zod';
 import { fabricSchema } from '../schema/fabric';
 import { slugSchema, uuidSchema } from '../schema/ids';

@@ -61,6 +61,13 @@ export class DesignsService {
     });
   }
 
+  /** Every version with the same content as this one, as after an edit that was undone. */
+  async versionsLike(tx: Tx, designId: string, version: number): Promise<number[]> {
+    const saved = await tx.findOneBy(DesignVersionRow, { designId, version });
+    const alike = saved ? await tx.findBy(DesignVersionRow, { designId, contentHash: saved.contentHash }) : [];
+    return alike.map(row => row.version);
+  }
+
   save(ownerId: string, { id, baseVersion, matchEarlier, document, contentHash }: CheckedSave): Promise<DesignVersion> {
     return this.database.write(async tx => {
       const [row] = await tx.query<(Omit<DesignRow, 'deleted'> & { deleted: 0 | 1 })[]>(FIND, [id]);

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import type { Fabric } from '@pressleaf/core';
 import type { KitChoice, KitOrder, KitOrderLine, KitQuote, KitQuoteLine, NewKitOrder } from '@pressleaf/core/api';
 import type { Page, PageQuery } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
@@ -20,6 +21,12 @@ function toOrderLine({ fabric, buyYards, priceCents }: KitQuoteLine): KitOrderLi
 const hashOf = ({ patternId, swaps, address }: NewKitOrder): string =>
   digest(JSON.stringify([patternId, Object.entries(swaps).sort(), address]));
 
+/** An unpaid order has no checkout while one of its fabrics is discontinued. */
+function presentToBuyer(row: KitOrderRow, fabrics: ReadonlyMap<string, Fabric>): KitOrder {
+  const isBlocked = row.status === 'pending' && row.lines.some(line => fabrics.get(line.fabricId)?.discontinued);
+  return presentOrder(isBlocked ? { ...row, status: 'failed' } : row);
+}
+
 @Injectable()
 export class KitOrdersService {
   constructor(
@@ -38,25 +45,31 @@ export class KitOrdersService {
   }
 
   async place(userId: string, request: NewKitOrder): Promise<KitOrder> {
-    const row = await this.database.write(async tx => {
+    const order = await this.database.write(async tx => {
       const earlier = await tx.findOneBy(KitOrderRow, { id: request.id });
-      if (!earlier) return this.create(tx, userId, request);
+      if (!earlier) return presentOrder(await this.create(tx, userId, request));
       if (earlier.userId !== userId) throw notFound('order');
       if (earlier.requestHash !== hashOf(request)) {
         throw new ApiError('order_changed', 'This order was already placed with other details. Start a new order.');
       }
-      return earlier;
+      return presentToBuyer(earlier, await this.artwork.fabrics(tx));
     });
-    if (row.status === 'pending' && !row.checkoutUrl) await this.payments.openCheckout(presentOrder(row));
-    return this.get(userId, row.id);
+    if (order.status === 'pending' && !order.checkoutUrl) await this.payments.openCheckout(order);
+    return this.get(userId, order.id);
   }
 
-  async get(userId: string, id: string): Promise<KitOrder> {
-    return presentOrder(found(await this.database.read(tx => tx.findOneBy(KitOrderRow, { id, userId })), 'order'));
+  get(userId: string, id: string): Promise<KitOrder> {
+    return this.database.read(async tx => {
+      const row = found(await tx.findOneBy(KitOrderRow, { id, userId }), 'order');
+      return presentToBuyer(row, await this.artwork.fabrics(tx));
+    });
   }
 
-  async list(userId: string, query: PageQuery): Promise<Page<KitOrder>> {
-    return mapPage(await this.database.read(tx => findPage(tx, KitOrderRow, { userId }, query)), presentOrder);
+  list(userId: string, query: PageQuery): Promise<Page<KitOrder>> {
+    return this.database.read(async tx => {
+      const fabrics = await this.artwork.fabrics(tx);
+      return mapPage(await findPage(tx, KitOrderRow, { userId }, query), row => presentToBuyer(row, fabrics));
+    });
   }
 
   private async price(tx: Tx, ownerId: string, choice: KitChoice): Promise<{ kit: PricedKit; designId: string }> {
@@ -68,6 +81,8 @@ export class KitOrdersService {
     const { kit, designId } = await this.price(tx, userId, request);
     requireOrderable(kit, request.expectedTotalCents);
     this.payments.requireProcessor();
+    // A new order, as after a corrected address, replaces any that was left unpaid.
+    await tx.update(KitOrderRow, { userId, patternId: request.patternId, status: 'pending' }, { status: 'failed' });
     const lastSerial = await tx.maximum(KitOrderRow, 'serial');
     const row: KitOrderRow = {
       ...kit,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { measureQuilt, missingArtwork, type Design } from '@pressleaf/core';
 import type { PatternQuote, PatternQuoteQuery, PatternRequest, User } from '@pressleaf/core/api';
-import { Not } from 'typeorm';
+import { In, Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { ApiError, found } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
@@ -40,7 +40,8 @@ export class PatternRequestsService {
 
   quote(userId: string, { designId, designVersion, galleryId }: PatternQuoteQuery): Promise<PatternQuote> {
     return this.database.read(async tx => {
-      const ofDesign = designId && designVersion ? designEdition(userId, designId, designVersion) : UNSAVED_EDITION;
+      const ofDesign =
+        designId && designVersion ? await this.editionOf(tx, userId, designId, designVersion) : UNSAVED_EDITION;
       const edition = galleryId ? await this.gallery.editionOf(tx, galleryId) : ofDesign;
       return priceFor(tx, await this.users.get(tx, userId), edition);
     });
@@ -72,7 +73,15 @@ export class PatternRequestsService {
     }
     const { design, version } = found(await this.designs.find(tx, ownerId, request.designId), 'design');
     if (version !== request.designVersion) throw versionConflict();
-    return { edition: designEdition(ownerId, design.id, version), galleryId: null, designVersion: version, design };
+    const edition = await this.editionOf(tx, ownerId, design.id, version);
+    return { edition, galleryId: null, designVersion: version, design };
+  }
+
+  /** A version that only undid edits is the edition that it went back to, so the same quilt is not paid for twice. */
+  private async editionOf(tx: Tx, ownerId: string, designId: string, version: number): Promise<string> {
+    const designVersion = In(await this.designs.versionsLike(tx, designId, version));
+    const earlier = await tx.findOneBy(PatternRow, { ownerId, designId, designVersion, status: Not('failed') });
+    return earlier?.edition ?? designEdition(ownerId, designId, version);
   }
 
   private async enqueue(tx: Tx, user: User, source: Source, paper: User['paper']): Promise<string> {
