@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import type { GalleryComment } from '@pressleaf/core/api';
 import { newEmail } from '../support/Backend';
 import { PHONE } from '../support/browser';
+import { doubleTap } from '../support/doubleTap';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
@@ -148,9 +149,23 @@ test('A third report hides a comment until a moderator approves it', async ({ ph
   await phone.tap('Report');
   await expect(phone.text('No comments yet')).toBeVisible();
 
+  const next = await backend.call<GalleryComment>('POST /comments', {
+    as: await backend.createUser(),
+    body: { galleryId, text: 'Too green' },
+  });
+  await backend.call(`POST /comments/${next.id}/report`, { as: await backend.createUser() });
   await phone.tap('Back');
   await openFromAccount(phone, 'Moderation', 'Comments');
   await expect(phone.text('3 reports · hidden')).toBeVisible();
+
+  await test.step('a double tap does not approve the comment that moves up', async () => {
+    const decisions: string[] = [];
+    phone.page.on('request', request => request.method() === 'POST' && decisions.push(request.url()));
+    await doubleTap(phone.button(/^Approve the comment/).first());
+    await expect(phone.button(/^Approve the comment/)).toHaveCount(1);
+    await phone.button(/^Approve the comment/).tap({ trial: true });
+    expect(decisions).toHaveLength(1);
+  });
   await phone.tap(/^Approve the comment/);
   await expect(phone.heading('No reported comments')).toBeVisible();
   await phone.restart(`gallery/${galleryId}`);

@@ -1,4 +1,5 @@
 import type { User } from '@pressleaf/core/api';
+import { doubleTap } from '../support/doubleTap';
 import { expect, test } from '../support/fixtures';
 import { gemsOf, openFromAccount, wallet } from '../support/quilts';
 
@@ -11,7 +12,7 @@ test('Acceptance check 8: a 30-day pass moves an active pass’s expiry 30 days 
   await openFromAccount(phone, 'Store');
   await expect(wallet(phone)).toContainText(`Pass expires ${shown(before)}`);
 
-  await phone.tap(/^Buy 30-day pass/);
+  await doubleTap(phone.button(/^Buy 30-day pass/));
   await expect(wallet(phone)).toContainText(`Pass expires ${shown(before + 30 * DAY_MS)}`);
   const { passExpiresAt } = await backend.call<User>('GET /account', { as: session });
   expect(Date.parse(passExpiresAt ?? '') - before).toBe(30 * DAY_MS);

@@ -36,6 +36,7 @@ export default function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       {...toggledProps(selected)}
       disabled={disabled || busy}
+      once
       onPress={onPress}
       style={[
         styles.button,

@@ -14,18 +14,21 @@ interface Props {
   readonly caption?: boolean | string;
   readonly selected?: boolean;
   readonly disabled?: boolean;
+  /** A double tap counts as one. */
+  readonly once?: boolean;
   readonly tone?: Tone;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 export default function IconButton(props: Props): ReactElement {
-  const { icon, label, onPress, caption, selected, disabled, style } = props;
+  const { icon, label, onPress, caption, selected, disabled, once, style } = props;
   const tone = selected ? 'accent' : props.tone;
   return (
     <Tappable
       aria-label={label}
       {...toggledProps(selected)}
       disabled={disabled}
+      once={once}
       onPress={onPress}
       style={[styles.button, selected && styles.selected, style]}
     >

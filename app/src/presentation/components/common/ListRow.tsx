@@ -48,7 +48,7 @@ export default function ListRow(props: Props): ReactElement {
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable {...toggledProps(selected)} disabled={disabled} onPress={onPress} style={styles.row}>
+    <Tappable {...toggledProps(selected)} disabled={disabled} once onPress={onPress} style={styles.row}>
       {content}
     </Tappable>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlayStore } from '../../store/overlayStore';
+import TapShield from './TapShield';
 
 /** Stacks the open overlays on the app, and hides all but the top one from screen readers. */
 export default function OverlayHost({ children }: { readonly children: ReactNode }): ReactElement {
@@ -15,6 +16,7 @@ export default function OverlayHost({ children }: { readonly children: ReactNode
           {content}
         </View>
       ))}
+      <TapShield />
     </View>
   );
 }

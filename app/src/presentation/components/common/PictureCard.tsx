@@ -28,7 +28,7 @@ export default function PictureCard({
 }: Props): ReactElement {
   return (
     <View style={styles.card}>
-      <Tappable aria-label={label} onPress={onPress} onLongPress={onLongPress} style={styles.face}>
+      <Tappable aria-label={label} once onPress={onPress} onLongPress={onLongPress} style={styles.face}>
         {picture}
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>

@@ -42,6 +42,7 @@ export default function PatternActions({ pattern }: { readonly pattern: ShelvedP
         icon={Package}
         tone="accent"
         label={viewer.orderKit}
+        once
         onPress={() => navigation.navigate('OrderKit', { patternId: pattern.id })}
         style={styles.action}
       />
