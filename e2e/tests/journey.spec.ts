@@ -63,6 +63,9 @@ test('A newcomer designs a quilt, signs in, buys a gem and gets a pattern and it
   expect(svgs).toHaveLength(fabricIdsOf(design).length);
   expect(svgs.flatMap(({ markup }) => markup.match(/<path /g)).length).toBeGreaterThanOrEqual(design.placements.length);
 
+  await phone.page.setViewportSize({ width: 320, height: 330 });
+  await expect(phone.button('Order Kit'), 'in half of a split screen').toBeInViewport({ ratio: 0.99 });
+
   // The browser has no mail account, so the PDF goes to the share sheet.
   expect((await phone.tapForFile('E-mail')).bytes.equals(saved.bytes)).toBe(true);
 });

@@ -12,6 +12,8 @@ const ADDRESS = {
   'ZIP or postal code': '42001',
 };
 
+const ONE_ORDER = /\/kit-orders\/[\da-f-]{36}$/;
+
 async function fillAddress(phone: Phone) {
   for (const [field, text] of Object.entries(ADDRESS)) await phone.field(field).fill(text);
 }
@@ -41,7 +43,10 @@ test('Acceptance check 12: a discontinued fabric is flagged and blocks checkout 
   await expect(phone.button(/^Pay /)).toBeDisabled();
   await phone.expectAccessible();
 
-  await phone.page.getByRole('group', { name: 'Swap for a close match' }).getByRole('button').first().tap();
+  const match = phone.page.getByRole('group', { name: 'Swap for a close match' }).getByRole('button').first();
+  const chosenBeforePriced = expect(match).toHaveAttribute('aria-pressed', 'true');
+  await phone.page.route('**/kit-orders/quote', route => chosenBeforePriced.then(() => route.continue()));
+  await Promise.all([chosenBeforePriced, match.tap()]);
   await expect(phone.text('Swapped in')).toBeVisible();
   await checkOut(phone, 'Pay');
   await expect(phone.text('Order confirmed')).toBeVisible();
@@ -64,7 +69,10 @@ test('A kit is ordered once through a lost reply and a declined card, and its ad
   await phone.page.route('**/kit-orders', route => route.fetch().then(() => route.abort()), { times: 1 });
   await phone.tap(/^Pay /);
   await expect(phone.text("You're offline")).toBeVisible();
+  await phone.page.route(ONE_ORDER, route => route.abort());
   await checkOut(phone, 'Decline');
+  await expect(phone.button('Open checkout'), 'a placed order shows without another call').toBeVisible();
+  await phone.page.unroute(ONE_ORDER);
   await expect(phone.text('The payment did not go through')).toBeVisible();
   expect(await statuses()).toEqual(['failed']);
 

@@ -22,6 +22,10 @@ test('Acceptance check 5: with no gems and no pass, Generate opens the Store and
   await expect(phone.heading('Store')).toBeVisible();
   await expect(wallet(phone)).toContainText('0 gems');
   expect(await listed(backend, '/patterns', session)).toEqual([]);
+
+  await phone.restart();
+  await openFromAccount(phone, 'Kit orders', 'Open My Patterns', 'Browse the Gallery');
+  await expect(phone.heading('Gallery')).toBeVisible();
 });
 
 test('Acceptance check 6: a failed pattern leaves the balance at 2 and offers Retry', async ({ phone, backend }) => {

@@ -1,15 +1,19 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
-import { Keyboard, Text } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Text } from 'react-native';
 import { act, create, type ReactTestRenderer } from 'react-test-renderer';
+import { galleryComments, galleryItem } from '../../src/data/api/gallery';
 import { shelvedPattern } from '../../src/data/patterns/shelf';
 import type { Outcome, Services } from '../../src/domain/services';
+import type { StackRoutes } from '../../src/infrastructure/navigation/routes';
 import Button from '../../src/presentation/components/common/Button';
 import Dialog from '../../src/presentation/components/common/Dialog';
 import Notice from '../../src/presentation/components/common/Notice';
 import OverlayHost from '../../src/presentation/components/common/OverlayHost';
 import Screen from '../../src/presentation/components/common/Screen';
+import GalleryDetailScreen from '../../src/presentation/screens/gallery/GalleryDetailScreen';
 import PatternViewerScreen from '../../src/presentation/screens/patterns/PatternViewerScreen';
 import { provideTestServices } from '../support/services';
 
@@ -66,6 +70,23 @@ it('large text doubles where it can scroll, and grows less in a footer', async (
   );
   const scales = screen.root.findAllByType(Text).map(({ props }) => [props.children, props.maxFontSizeMultiplier]);
   expect(Object.fromEntries(scales)).toEqual({ 'Swap a fabric': 2, Pay: 1.3 });
+});
+
+it('Customize makes way while a comment is typed', async () => {
+  const facts = { widthIn: 20, heightIn: 20, pieceCount: 1, fabricCount: 1 };
+  queryClient.setQueryData(galleryItem('fox').queryKey, { id: 'fox', title: 'Fox', pictureUrl: 'fox.jpg', ...facts });
+  queryClient.setQueryData(galleryComments('fox').queryKey, { pages: [{ items: [] }], pageParams: [undefined] });
+  const Stack = createNativeStackNavigator<StackRoutes>();
+  await show(
+    <Stack.Navigator>
+      <Stack.Screen name="GalleryDetail" component={GalleryDetailScreen} initialParams={{ galleryId: 'fox' }} />
+    </Stack.Navigator>,
+  );
+  const shown = () => ['Post', 'Customize'].filter(name => buttons(name).length > 0);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  expect(shown()).toEqual(['Post']);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(shown()).toEqual(['Post', 'Customize']);
 });
 
 describe('the Pattern Viewer', () => {

@@ -3,11 +3,12 @@ import { format } from 'date-fns/format';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export const formatDate = (isoTime: string): string => format(isoTime, 'MMM d, yyyy');
+const unbroken = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
+
+export const formatDate = (isoTime: string): string => unbroken(format(isoTime, 'MMM d, yyyy'));
 
 /** Short facts on one line, which wraps between them and never inside one. */
-export const dotted = (...facts: string[]): string =>
-  facts.map(fact => fact.replace(/ /g, NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `);
+export const dotted = (...facts: string[]): string => facts.map(unbroken).join(`${NO_BREAK_SPACE}· `);
 
 /** Counts characters under a field, once they are worth watching. */
 export function lengthHint(text: string, most: number): string | undefined {

@@ -15,7 +15,7 @@ export const signInStrings = {
   email: 'E-mail address',
   emailExample: 'name@example.com',
   sendCode: 'Send code',
-  checkMail: 'Check your e-mail',
+  checkMail: 'Check your inbox',
   codeSent: (email: string) => `We sent a code to ${email}. It is good for ${SIGN_IN_CODE.minutes} minutes.`,
   code: 'Six-digit code',
   resend: 'Send a new code',

@@ -59,6 +59,6 @@ export default function CommentRow({ comment }: { readonly comment: GalleryComme
 const styles = StyleSheet.create({
   comment: { gap: space.xs, paddingVertical: space.md },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
-  byline: { flexGrow: 1, maxWidth: '100%' },
-  report: { minWidth: size.target, minHeight: size.target, justifyContent: 'center' },
+  byline: { maxWidth: '100%' },
+  report: { marginLeft: 'auto', minWidth: size.target, minHeight: size.target, justifyContent: 'center' },
 });

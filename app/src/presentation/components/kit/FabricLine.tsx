@@ -24,7 +24,7 @@ export default function FabricLine(props: Props): ReactElement {
       <View style={styles.words}>
         <View style={styles.top}>
           <Text style={styles.name}>{name}</Text>
-          <Text>{formatMoney(priceCents, currency)}</Text>
+          <Text style={styles.price}>{formatMoney(priceCents, currency)}</Text>
         </View>
         <Text variant="small" tone="muted">
           {dotted(sku, ...amounts)}
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
   words: { flex: 1, gap: space.xs },
   top: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  name: { flexGrow: 1, maxWidth: '100%' },
+  name: { maxWidth: '100%' },
+  price: { marginLeft: 'auto' },
 });

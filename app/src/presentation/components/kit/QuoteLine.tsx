@@ -12,10 +12,12 @@ import FabricLine from './FabricLine';
 interface Props {
   readonly line: KitQuoteLine;
   readonly currency: string;
+  /** The match that was tapped, which shows as chosen before its price has come. */
+  readonly swap: string | undefined;
   readonly onSwap: (fabricId: string) => void;
 }
 
-export default function QuoteLine({ line, currency, onSwap }: Props): ReactElement {
+export default function QuoteLine({ line, currency, swap, onSwap }: Props): ReactElement {
   const { fabric, patternFabricId, yards, buyYards, priceCents, matches } = line;
   return (
     <View>
@@ -43,7 +45,7 @@ export default function QuoteLine({ line, currency, onSwap }: Props): ReactEleme
               label: name,
               leading: <FabricSwatch fabricId={id} size={28} />,
             }))}
-            value={fabric.id}
+            value={swap}
             onChange={onSwap}
           />
         </View>

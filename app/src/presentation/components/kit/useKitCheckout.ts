@@ -4,7 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { isRefusal } from '../../../data/api/errors';
-import { kitQuote, placeKitOrder } from '../../../data/api/kits';
+import { kitOrder, kitQuote, placeKitOrder } from '../../../data/api/kits';
 import { services } from '../../../domain/services';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRetryId } from '../../hooks/useRetryId';
@@ -52,6 +52,7 @@ export function useKitCheckout(choice: KitChoice, quote: KitQuote | undefined): 
       retryId.forget();
       return placeKitOrder(retryId.stamp(wanted));
     },
+    onSuccess: order => queryClient.setQueryData(kitOrder(order.id).queryKey, order),
     onError: error => {
       if (isRefusal(error, 'fabric_discontinued', 'price_changed', 'ordering_closed')) {
         void queryClient.invalidateQueries({ queryKey: kitQuote(choice).queryKey });

@@ -1,6 +1,6 @@
 import { counted, finishedSize, formatSize, pieceCount, type Design } from '@pressleaf/core';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ensureArtwork } from '../../../data/catalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { syncStrings } from '../../strings/sync';
@@ -20,10 +20,14 @@ interface Props {
   readonly style: StyleProp<ViewStyle>;
 }
 
+/** The most of the screen's height that a picture takes. */
+const HEIGHT_SHARE = 0.22;
+
 export default function ConflictCopy({ side, design, updatedAt, named, busy, onKeep, style }: Props): ReactElement {
   const { picture, changedAt, [side]: words } = syncStrings.conflict;
   const [wall, onLayout] = useContainerSize();
-  const room = wall && wall.width - 2 * space.sm;
+  const tallest = useWindowDimensions().height * HEIGHT_SHARE;
+  const room = wall ? Math.min(wall.width - 2 * space.sm, tallest) : 0;
   useEffect(() => void ensureArtwork(design), [design]);
   return (
     <View role="group" aria-label={words.title} style={[styles.copy, style]}>
@@ -33,7 +37,7 @@ export default function ConflictCopy({ side, design, updatedAt, named, busy, onK
         role="img"
         aria-label={picture(words.title, design.name)}
         onLayout={onLayout}
-        style={styles.wall}
+        style={[styles.wall, { height: room + 2 * space.sm }]}
       >
         {room ? <QuiltPicture design={design} maxWidth={room} maxHeight={room} /> : null}
       </View>
@@ -59,7 +63,6 @@ export default function ConflictCopy({ side, design, updatedAt, named, busy, onK
 const styles = StyleSheet.create({
   copy: { gap: space.sm },
   wall: {
-    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

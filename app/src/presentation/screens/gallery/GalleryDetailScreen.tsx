@@ -14,6 +14,7 @@ import Comments from '../../components/gallery/Comments';
 import MakeItFooter from '../../components/gallery/MakeItFooter';
 import { useCommentDraft } from '../../components/gallery/useCommentDraft';
 import { useFavorite } from '../../components/gallery/useFavorite';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useSource } from '../../hooks/useSource';
 import { useSystemSheet } from '../../hooks/useSystemSheet';
 import { galleryStrings } from '../../strings/gallery';
@@ -24,12 +25,14 @@ export default function GalleryDetailScreen({ route }: ScreenProps<'GalleryDetai
   const draft = useCommentDraft(galleryId);
   const toggleFavorite = useFavorite();
   const send = useSystemSheet();
+  // Over the keyboard, Customize would look like the way to send a comment.
+  const typing = useIsKeyboardOpen();
   return (
     <Screen
       title={quilt.data?.title ?? galleryStrings.title}
       subtitle={quilt.data && galleryStrings.by(quilt.data.authorHandle)}
       scroll
-      footer={quilt.data && !isUnavailable(quilt.error) && <MakeItFooter item={quilt.data} />}
+      footer={quilt.data && !typing && !isUnavailable(quilt.error) && <MakeItFooter item={quilt.data} />}
     >
       <Loaded from={quilt}>
         {item => (

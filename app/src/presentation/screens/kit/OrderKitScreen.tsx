@@ -48,6 +48,7 @@ export default function OrderKitScreen({ route }: ScreenProps<'OrderKit'>): Reac
                     key={line.patternFabricId}
                     line={line}
                     currency={quote.currency}
+                    swap={swaps[line.patternFabricId]}
                     onSwap={fabricId => setSwaps({ ...swaps, [line.patternFabricId]: fabricId })}
                   />
                 ))}

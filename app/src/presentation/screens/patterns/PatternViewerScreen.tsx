@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { shelvedPattern, unshelve } from '../../../data/patterns/shelf';
 import { reportError } from '../../../domain/services';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
@@ -13,6 +14,9 @@ import { useSource } from '../../hooks/useSource';
 import { showFailure } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
 
+/** Holds a title and all four actions. Half of a split screen is short, but not this wide. */
+const WIDE_HEADER = 540;
+
 export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewer'>): ReactElement {
   const { patternId } = route.params;
   const { viewer, papers } = patternStrings;
@@ -21,7 +25,8 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
   const opening = useSource(source);
   const pattern = opening.data;
   const [unreadable, setUnreadable] = useState(false);
-  const short = useIsShortScreen();
+  const { width } = useWindowDimensions();
+  const inHeader = useIsShortScreen() && width >= WIDE_HEADER;
   const actions = pattern && !unreadable && <PatternActions pattern={pattern} />;
 
   const onError = useCallback((error: unknown) => {
@@ -39,8 +44,8 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
     <Screen
       title={pattern?.name ?? viewer.title}
       subtitle={pattern && viewer.printHint(papers[pattern.paper])}
-      actions={short && actions}
-      footer={!short && actions}
+      actions={inHeader && actions}
+      footer={!inHeader && actions}
     >
       <Loaded from={opening} waiting={viewer.fetching} edgeToEdge>
         {({ localPath }) =>
