@@ -5,6 +5,7 @@ import { loadImage } from '@napi-rs/canvas';
 import { videoSchema } from '@pressleaf/core/api';
 import { LESSONS } from '../src/lessons';
 import { listingOf, VIDEOS_DIR, type Listing } from '../src/shipped';
+import { SHOWN, SHOWN_FILE } from '../src/shown';
 
 const read = (name: string) => readFileSync(join(VIDEOS_DIR, name));
 const shipped: Listing[] = JSON.parse(read('videos.json').toString());
@@ -27,6 +28,10 @@ test('the server ships every lesson, and nothing else, in under 15 MB', () => {
   const files = readdirSync(VIDEOS_DIR).filter(name => !name.startsWith('.'));
   expect(files.sort()).toEqual(['videos.json', ...shipped.flatMap(video => [video.file, video.poster])].sort());
   expect(files.reduce((sum, name) => sum + statSync(join(VIDEOS_DIR, name)).size, 0)).toBeLessThan(15_000_000);
+});
+
+test('the videos were made from the pattern as it now prints', () => {
+  expect(JSON.parse(readFileSync(SHOWN_FILE, 'utf8'))).toEqual(SHOWN);
 });
 
 test.each(shipped)('$id is fast-start H.264 of its listed length, with a 16:9 poster', async video => {

@@ -16,6 +16,7 @@ import {
   WING_CENTER,
   WING_CLOTH,
   WING_LABEL,
+  WING_TURN_DEG,
   WING_VIEW,
 } from '../props/wing';
 import { BACKGROUND, BACKING, TOP, wing } from '../sample';
@@ -67,7 +68,7 @@ function roughCut(stage: Stage, t: number): void {
     tracedWeb(stage, WEB);
     stage.line(partOf(edgeOf(ROUGH_CUT), cut), { ...CUT_LINE, width: 0.1 });
   });
-  stage.within(ROUGH_CUT, () => tracedWeb(stage, WEB));
+  if (cut === 1) stage.within(ROUGH_CUT, () => tracedWeb(stage, WEB));
   scissors(stage, edgeOf(ROUGH_CUT), cut, 10);
 }
 
@@ -100,13 +101,13 @@ function cutOnLine(stage: Stage, t: number): void {
 }
 
 function keepPaper(stage: Stage, t: number): void {
-  const apart = 2 * eased(t, 0, 0.5);
-  stage.look(WING_VIEW);
+  const apart = 2.4 * eased(t, 0, 0.5);
+  stage.look(WING_VIEW, WIDE_VIEW, eased(t, 0, 0.5));
   cutWing(stage, { ...nearWing(apart, 0), turn: eased(t, 0.1, 0.6) });
   cutWing(stage, nearWing(-apart, 0));
   spotlight(stage, { ...WING_LABEL, x: WING_LABEL.x - apart }, 0.65, eased(t, 0.8, 1));
-  stage.tag('Back', nearWing(-2, 3.15), eased(t, 0.5, 0.7));
-  stage.tag('Front', nearWing(2, 3.15), eased(t, 0.5, 0.7));
+  stage.tag('Back', nearWing(-apart, 2.7), eased(t, 0.5, 0.7));
+  stage.tag('Front', nearWing(apart, 2.7), eased(t, 0.5, 0.7));
 }
 
 export const cutting: Lesson = {
@@ -115,7 +116,7 @@ export const cutting: Lesson = {
   summary: 'Fuse the templates to your fabrics and cut them out with scissors, or use the SVG cut files.',
   poster: stage => {
     cutOnLine(stage, 0.42);
-    cutWing(stage, { ...nearWing(-4.9, 0), turn: 1, deg: 8 });
+    cutWing(stage, { ...nearWing(-4.8, 0), turn: 1, deg: WING_TURN_DEG, scale: 0.72 });
   },
   scenes: [
     {

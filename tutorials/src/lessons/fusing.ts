@@ -53,14 +53,14 @@ function matchMarks(stage: Stage, t: number): void {
 
 function peel(stage: Stage, t: number): void {
   const turn = eased(t, 0.75, 0.95);
-  const edge = pointAlong(nearWing(1.6, -3), nearWing(-1, 3), eased(t, 0.05, 0.7));
+  const edge = pointAlong(nearWing(2.4, 1.8), nearWing(-2.2, -1), eased(t, 0.05, 0.7));
   stage.look(WING_VIEW);
   stage.at({ ...WING_CENTER, turn, anchor: WING_CENTER }, () =>
     stage.cloth(WING, wing.line.fabricId, turn > 0.5 ? 'right' : 'wrong'),
   );
   stage.at({ alpha: 1 - eased(t, 0.62, 0.72) }, () =>
     stage.fold(
-      { ...edge, deg: -50 },
+      { ...edge, deg: 15 },
       0.8,
       () => tracedWeb(stage, WING),
       () => {

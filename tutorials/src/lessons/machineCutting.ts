@@ -2,7 +2,7 @@ import { formatSize, ORIGIN } from '@pressleaf/core';
 import { boxAround, cutFileName, MAT, pointAlong } from '@pressleaf/pattern/layout';
 import type { Scene } from '../lesson';
 import { doThis, notThis } from '../props/callouts';
-import { CUT_LINE, edgeOf, nearWing, PENCIL_LINE, WING, WING_CENTER, WING_CLOTH } from '../props/wing';
+import { CUT_LINE, edgeOf, nearWing, PENCIL_LINE, WING, WING_CENTER, WING_CLOTH, WING_TURN_DEG } from '../props/wing';
 import { wing } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased, partOf, toolOn } from '../stage/motion';
@@ -14,7 +14,7 @@ function cutFile(stage: Stage, t: number): void {
   stage.fill(rounded(boxAround(ORIGIN, 10, 8.4), 0.35), COLORS.page);
   stage.write(cutFileName(wing.line), { x: 0, y: -3.55 }, 0.48, COLORS.text);
   stage.fill(rounded({ left: -4.7, top: -2.9, right: 0.5, bottom: 3.9 }, 0.2), COLORS.paper);
-  stage.at({ x: -2.1, y: 0.5, anchor: WING_CENTER }, () => {
+  stage.at({ x: -2.1, y: 0.5, deg: -WING_TURN_DEG, anchor: WING_CENTER }, () => {
     stage.line(partOf(edgeOf(WING), eased(t, 0, 0.35)), PENCIL_LINE);
     stage.at({ alpha: eased(t, 0.3, 0.45) }, () => stage.fill(WING, wing.line.fabric.color));
   });

@@ -1,5 +1,5 @@
 import { boxRing, ORIGIN } from '@pressleaf/core';
-import { boxAround, cellName, heartOf, MARGIN_IN, type Tile } from '@pressleaf/pattern/layout';
+import { boxAround, cellName, heartOf, MARGIN_IN, pointAlong, type Tile } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
 import {
@@ -16,7 +16,7 @@ import {
 } from '../props/pages';
 import { finishedQuilt, pieces } from '../props/quilt';
 import { printer, PRINTER_VIEW, ruler, scissors } from '../props/tools';
-import { WING, WING_LABEL } from '../props/wing';
+import { WING, WING_CENTER, WING_LABEL, WING_ON_QUILT, WING_TURN_DEG } from '../props/wing';
 import { required } from '../required';
 import { bird, CENTER, plan, wing } from '../sample';
 import { COLORS } from '../stage/look';
@@ -60,19 +60,25 @@ function testSquare(stage: Stage, t: number): void {
 }
 
 function twoGuides(stage: Stage, t: number): void {
+  const [tracingX, fusingX] = [-8.75, 0.25];
+  const guide = (x: number, index: number, title: string): void =>
+    stage.at({ x }, () => {
+      page(stage, index);
+      stage.tag(title, { ...PAGE_CENTER, y: -1.2 });
+    });
   stage.look({ x: 0, y: 4.9, span: 16.2 });
-  stage.at({ x: -8.75 }, () => {
-    page(stage, WING_PAGE.index);
-    stage.at({ ...WING_PAGE.label, anchor: WING_LABEL, alpha: eased(t, 0.1, 0.3) }, () =>
-      stage.cloth(WING, wing.line.fabricId, 'wrong'),
+  guide(tracingX, WING_PAGE.index, 'Tracing guide');
+  guide(fusingX, fusingPage(first), 'Fusing guide');
+
+  const { label } = WING_PAGE;
+  const printed = { x: tracingX + label.x + WING_CENTER.x - WING_LABEL.x, y: label.y + WING_CENTER.y - WING_LABEL.y };
+  const fused = { x: fusingX + WING_ON_QUILT.x - cornerOf(first).x, y: WING_ON_QUILT.y - cornerOf(first).y };
+  for (const turn of [0, eased(t, 0.4, 0.95)]) {
+    const pose = { ...pointAlong(printed, fused, turn), deg: WING_TURN_DEG * turn, turn, anchor: WING_CENTER };
+    stage.at({ ...pose, alpha: eased(t, 0.1, 0.3) }, () =>
+      stage.cloth(WING, wing.line.fabricId, turn > 0.5 ? 'right' : 'wrong'),
     );
-    stage.tag('Tracing guide', { ...PAGE_CENTER, y: -1.2 });
-  });
-  stage.at({ x: 0.25 }, () => {
-    page(stage, fusingPage(first));
-    stage.at({ anchor: cornerOf(first), alpha: eased(t, 0.7, 0.9) }, () => pieces(stage, [wing.piece]));
-    stage.tag('Fusing guide', { ...PAGE_CENTER, y: -1.2 });
-  });
+  }
 }
 
 /** A page of the fusing guide, some inches out from its joined place. */
@@ -186,7 +192,7 @@ export const printing: Lesson = {
     {
       draw: twoGuides,
       actionSec: 4,
-      caption: 'The tracing guide is already reversed. The fusing guide shows the quilt as it will hang.',
+      caption: 'Tracing templates are reversed, and may be turned. The fusing guide shows the quilt as it will hang.',
     },
     {
       draw: layOut,
@@ -195,7 +201,11 @@ export const printing: Lesson = {
     },
     { draw: trim, actionSec: 5.5, caption: 'Trim each page along its top and left frame lines.' },
     { draw: lap, actionSec: 5.5, caption: 'Lap it ½ inch over its neighbor, so that the round marks match.' },
-    { draw: tape, actionSec: 5, caption: 'Add the next row, and tape. Large templates join in just the same way.' },
+    {
+      draw: tape,
+      actionSec: 5,
+      caption: 'Add the next row. Use paper tape, since plastic melts. Large templates join in just the same way.',
+    },
     { draw: fullSize, actionSec: 3, caption: 'There’s your quilt at full size. Keep it flat until it’s time to fuse.' },
   ],
 };

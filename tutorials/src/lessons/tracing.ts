@@ -1,17 +1,8 @@
-import {
-  applyMatrix,
-  bearingDeg,
-  boxOfPoints,
-  growBox,
-  invertMatrix,
-  ORIGIN,
-  transformRegion,
-  type Point,
-} from '@pressleaf/core';
+import { boxCenter, boxHeight, growBox, transformRegion, type Box, type Point } from '@pressleaf/core';
 import { heartOf, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
-import { cornerOf, FRAME, page, PAGE, PAGE_CENTER, tracingPage, WING_PAGE } from '../props/pages';
+import { FRAME, LARGE_TEMPLATE, page, PAGE, PAGE_CENTER, WING_PAGE } from '../props/pages';
 import { block, border, finishedQuilt, pieces } from '../props/quilt';
 import { pencil, printer, PRINTER_VIEW, scissors } from '../props/tools';
 import {
@@ -24,12 +15,13 @@ import {
   WING,
   WING_CENTER,
   WING_LABEL,
+  WING_ON_QUILT,
+  WING_TURN_DEG,
   WING_VIEW,
 } from '../props/wing';
-import { required } from '../required';
-import { bird, CENTER, overWing, plan, wing } from '../sample';
+import { bird, CENTER, overWing, wing } from '../sample';
 import { COLORS } from '../stage/look';
-import { during, eased, partOf, toolOn } from '../stage/motion';
+import { during, eased, mix, partOf, toolOn } from '../stage/motion';
 import { rounded } from '../stage/shapes';
 import type { Stage } from '../stage/Stage';
 
@@ -62,14 +54,14 @@ function twoSides(stage: Stage, t: number): void {
 
 function readLabel(stage: Stage, t: number): void {
   const { index, label, headingY } = WING_PAGE;
-  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 3.5, y: headingY + 2.8, span: 6.8 }, eased(t, 0.1, 0.4));
+  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 3.6, y: headingY + 1.9, span: 6.8 }, eased(t, 0.1, 0.4));
   page(stage, index);
   spotlight(stage, label, 0.42, eased(t, 0.4, 0.5));
-  stage.tag(`${wing.piece.number}: fusing order`, { x: 5.1, y: label.y - 0.4 }, eased(t, 0.5, 0.6));
+  stage.tag(`${wing.piece.number}: fusing order`, { x: 5.7, y: label.y - 0.4 }, eased(t, 0.5, 0.6));
   stage.at({ alpha: eased(t, 0.8, 0.95) }, () => {
     stage.fill(rounded({ left: 0.35, top: headingY, right: 2.9, bottom: headingY + 0.26 }, 0.06), COLORS.tape);
-    stage.cloth({ left: 4.9, top: label.y + 0.9, right: 6.1, bottom: label.y + 2.1 }, wing.line.fabricId);
-    stage.tag(`${wing.line.code}: ${wing.line.fabric.name}`, { x: 5.1, y: label.y + 0.4 });
+    stage.cloth({ left: 5.1, top: label.y + 0.9, right: 6.3, bottom: label.y + 2.1 }, wing.line.fabricId);
+    stage.tag(`${wing.line.code}: ${wing.line.fabric.name}`, { x: 5.7, y: label.y + 0.4 });
   });
 }
 
@@ -113,10 +105,8 @@ function dashedEdges(stage: Stage, t: number): void {
 }
 
 function whyReversed(stage: Stage, t: number): void {
-  const { matrix } = wing.template;
-  const turnOnPageDeg = bearingDeg(applyMatrix(matrix, { x: 1, y: 0 }), applyMatrix(matrix, ORIGIN));
   const landed = eased(t, 0.6, 0.85);
-  stage.look({ x: 2.6, y: 5, span: 16.6 });
+  stage.look({ x: 2.6, y: 5, span: 17 });
   block(stage);
   border(stage);
   pieces(
@@ -124,8 +114,8 @@ function whyReversed(stage: Stage, t: number): void {
     bird.filter(piece => piece.number < wing.piece.number),
   );
   cutWing(stage, {
-    ...pointAlong({ x: -4.2, y: 4 }, applyMatrix(invertMatrix(matrix), WING_CENTER), landed),
-    deg: turnOnPageDeg * landed,
+    ...pointAlong({ x: -4.2, y: 4 }, WING_ON_QUILT, landed),
+    deg: WING_TURN_DEG * landed,
     turn: eased(t, 0.3, 0.55),
   });
   pieces(stage, overWing);
@@ -149,35 +139,27 @@ function inkjetOnly(stage: Stage, t: number): void {
 }
 
 function buttPages(stage: Stage, t: number): void {
-  const large = required(
-    plan.tracing.find(sheet => sheet.kind === 'tile'),
-    'a template on two pages',
-  );
-  const upper = tracingPage(plan.tracing.indexOf(large));
-  const { line, drawing } = required(large.templates[0], 'a large template');
-  const corner = cornerOf(large.tile);
-  const roughCut = growBox(
-    boxOfPoints(
-      drawing.strokes.flatMap(stroke => stroke.points),
-      [1, 0, 0, 1, -corner.x, -corner.y],
-    ),
-    0.14,
-  );
-  const step = FRAME.bottom - FRAME.top - OVERLAP_IN;
-  const others = 1 - eased(t, 0.65, 0.75);
+  const { index: upper, fabricId, roughCut } = LARGE_TEMPLATE;
+  const pageStep = boxHeight(FRAME) - OVERLAP_IN;
   const marks = heartOf(FRAME);
   const gap = 1 - eased(t, 0.72, 0.95);
-  const lowerY = step + 2.8 * gap;
   const cutAt = (y: number): Point[] => [PAGE.right, 0].map(x => ({ x, y }));
-  stage.look({ x: PAGE_CENTER.x, y: marks.bottom + 1.4 * gap, span: 9.6 });
-  stage.at({ y: 5, alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(PAGE, 0.8), line.fabricId, 'wrong'));
-  stage.at({ alpha: 1 - eased(t, 0.3, 0.4) }, () => page(stage, upper));
-  stage.at({ alpha: others }, () => page(stage, upper, { ...PAGE, bottom: marks.bottom }));
+  const fading = (index: number, part: Box, from: number): void =>
+    stage.at({ alpha: 1 - eased(t, from, from + 0.1) }, () => page(stage, index, part));
+
+  stage.look({
+    x: mix(boxCenter(roughCut).x, PAGE_CENTER.x, gap),
+    y: marks.bottom + 1.4 * gap,
+    span: mix(7, 9.6, gap),
+  });
+  stage.at({ alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(roughCut, 1), fabricId, 'wrong'));
   page(stage, upper, { ...roughCut, bottom: marks.bottom });
-  stage.at({ y: lowerY }, () => {
-    stage.at({ alpha: 1 - eased(t, 0.62, 0.72) }, () => page(stage, upper + 1));
-    stage.at({ alpha: others }, () => page(stage, upper + 1, { ...PAGE, top: marks.top }));
-    page(stage, upper + 1, { ...roughCut, top: marks.top, bottom: roughCut.bottom - step });
+  fading(upper, PAGE, 0.3);
+  fading(upper, { ...PAGE, bottom: marks.bottom }, 0.65);
+  stage.at({ y: pageStep + 2.8 * gap }, () => {
+    page(stage, upper + 1, { ...roughCut, top: marks.top, bottom: roughCut.bottom - pageStep });
+    fading(upper + 1, PAGE, 0.62);
+    fading(upper + 1, { ...PAGE, top: marks.top }, 0.65);
     scissors(stage, cutAt(marks.top), during(t, 0.36, 0.62), 4);
   });
   scissors(stage, cutAt(marks.bottom), during(t, 0.04, 0.3), 4);
@@ -227,7 +209,8 @@ export const tracing: Lesson = {
     {
       draw: buttPages,
       actionSec: 7.5,
-      caption: 'To join fusible sheets, trim both through the marks’ centers and butt them on the fabric. No tape.',
+      caption:
+        'Don’t tape fusible sheets. Trim both through the marks’ centers, and butt each template’s parts on its fabric.',
     },
   ],
 };

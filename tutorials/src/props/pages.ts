@@ -1,5 +1,5 @@
 // The sample's real PDF, page by page.
-import { boxCenter, type Box, type Point } from '@pressleaf/core';
+import { boxCenter, boxOfPoints, growBox, type Box, type Point } from '@pressleaf/core';
 import { HEADER_IN, MARGIN_IN, PAPERS, windowOf, type Tile } from '@pressleaf/pattern/layout';
 import { required } from '../required';
 import { plan, wing } from '../sample';
@@ -26,6 +26,9 @@ export const fusingPage = (tile: Tile): number => plan.fusing.tiles.indexOf(tile
 export const MAP_PAGE = -plan.fusing.tiles.length - 1;
 export const tracingPage = (index: number): number => MAP_PAGE - plan.tracing.length + index;
 
+/** Where a page's corner lies once it is joined to its neighbors. */
+export const cornerOf = (tile: Tile): Point => ({ x: tile.window.left - FRAME.left, y: tile.window.top - FRAME.top });
+
 const wingIndex = plan.tracing.findIndex(sheet => sheet.templates.includes(wing.template));
 const wingGroup = required(
   plan.tracing
@@ -41,14 +44,26 @@ export const WING_PAGE = {
   headingY: FRAME.top + wingGroup.box.top,
 };
 
+const tiled = required(
+  plan.tracing.find(sheet => sheet.kind === 'tile'),
+  'tracing pages that are joined',
+);
+const large = required(tiled.templates[0], 'a template on two pages');
+const corner = cornerOf(tiled.tile);
+const largeLines = large.drawing.strokes.flatMap(stroke => stroke.points);
+
+/** One that runs on to the next page. It is cut out closely, since its neighbors are near. */
+export const LARGE_TEMPLATE = {
+  index: tracingPage(plan.tracing.indexOf(tiled)),
+  fabricId: large.line.fabricId,
+  roughCut: growBox(boxOfPoints(largeLines, [1, 0, 0, 1, -corner.x, -corner.y]), 0.14),
+};
+
 export function page(stage: Stage, index: number, part = PAGE): void {
   const picture = required(stage.supplies.pages.at(index), `page ${index}`);
   stage.outline(part, { color: COLORS.shadow, width: 0.04 });
   stage.within(part, () => stage.context.drawImage(picture, 0, 0, PAGE.right, PAGE.bottom));
 }
-
-/** Where a page's corner lies once it is joined to its neighbors. */
-export const cornerOf = (tile: Tile): Point => ({ x: tile.window.left - FRAME.left, y: tile.window.top - FRAME.top });
 
 /** Taped together, in the quilt's own inches. */
 export function fusingGuide(stage: Stage): void {

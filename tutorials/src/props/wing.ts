@@ -1,5 +1,16 @@
 // The wing on its way from template to cloth, reversed and turned as the tracing guide prints it.
-import { boxCenter, growBox, offset, regionBounds, transformRegion, type Region } from '@pressleaf/core';
+import {
+  applyMatrix,
+  bearingDeg,
+  boxCenter,
+  growBox,
+  invertMatrix,
+  offset,
+  ORIGIN,
+  regionBounds,
+  transformRegion,
+  type Region,
+} from '@pressleaf/core';
 import { ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { boxAround, closeRing, type Polyline } from '@pressleaf/pattern/layout';
 import { required } from '../required';
@@ -10,10 +21,16 @@ import type { Pen, Pose, Stage } from '../stage/Stage';
 
 export const edgeOf = (region: Region): Polyline => closeRing(required(region[0], 'an outline'));
 
-export const WING = transformRegion(wing.piece.outline, wing.template.matrix);
+const { matrix } = wing.template;
+
+export const WING = transformRegion(wing.piece.outline, matrix);
 const WING_BOX = regionBounds(WING);
 export const WING_CENTER = boxCenter(WING_BOX);
 export const WING_LABEL = boxCenter(wing.label.box);
+/** How far the tracing guide turns it to save paper. */
+export const WING_TURN_DEG = bearingDeg(applyMatrix(matrix, { x: 1, y: 0 }), applyMatrix(matrix, ORIGIN));
+/** Where its center lands, in the quilt's own inches. */
+export const WING_ON_QUILT = applyMatrix(invertMatrix(matrix), WING_CENTER);
 export const WING_VIEW = { ...WING_CENTER, span: 7.4 };
 export const ROUGH_CUT = offset(WING, ROUGH_CUT_MARGIN_IN);
 export const WEB = { ...growBox(WING_BOX, 0.42), right: WING_BOX.right + 1.2 };
