@@ -12,6 +12,7 @@ import {
   readyPattern,
   wallet,
 } from '../support/quilts';
+import { scene } from '../support/scenes';
 
 test('Acceptance check 5: with no gems and no pass, Generate opens the Store and makes no pattern', async ({
   phone,
@@ -76,12 +77,39 @@ test('A pass covers a pattern, which is of the very latest edit', async ({ phone
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toContain('Cardinal');
 });
 
-test('Pieces wholly outside the quilt bring a warning before anything is spent', async ({ phone }) => {
+test('A pattern that was shown as free never takes a gem unasked', async ({ phone, backend }) => {
+  const QUOTE = '**/patterns/quote*';
+  // The price as it stood before a pass ran out.
+  await phone.page.route(QUOTE, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), cost: 'pass' } });
+  });
+  const session = await openGeneratePattern(phone, { gems: 1 });
+  await expect(phone.text('Free with your pass')).toBeVisible();
+  await phone.page.unroute(QUOTE);
+  await phone.tap('Generate');
+  await expect(phone.text('This pattern is no longer free')).toBeVisible();
+  await expect(phone.text(/^1 pattern gem$/)).toBeVisible();
+  expect(await listed(backend, '/patterns', session)).toEqual([]);
+});
+
+test('Pieces outside the quilt or too small to cut, or none at all, bring a warning before anything is spent', async ({
+  phone,
+}) => {
   const design = foxQuilt({ x: 80 });
   await new EditorDriver(phone).load(design);
   await phone.tap('Generate Pattern');
   await expect(phone.text(`${design.placements.length} pieces are outside the quilt`)).toBeVisible();
   await expect(phone.text(/Red Fox/)).toBeVisible();
+
+  for (const [other, warning] of [
+    [{ ...scene(20, ['red-fox', 10, 10, 0.1]), name: 'Tiny' }, /^\d+ pieces are too small to cut$/],
+    [{ ...scene(20), name: 'Bare' }, 'This quilt has no motifs yet'],
+  ] as const) {
+    await new EditorDriver(phone).load(other);
+    await phone.tap('Generate Pattern');
+    await expect(phone.text(warning)).toBeVisible();
+  }
 });
 
 test('A cut-off or false download is never kept, and a whole one opens without the server', async ({

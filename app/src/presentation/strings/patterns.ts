@@ -1,5 +1,7 @@
 import { counted } from '@pressleaf/core';
 
+const piecesAre = (pieces: number): string => `${counted(pieces, 'piece')} ${pieces === 1 ? 'is' : 'are'}`;
+
 export const patternStrings = {
   generate: { title: 'Generate Pattern', action: 'Generate' },
   download: { title: 'Download Pattern', action: 'Download' },
@@ -9,6 +11,7 @@ export const patternStrings = {
     owned: 'Free: you already own this pattern',
     checking: 'Checking the cost…',
     unknown: '1 pattern gem, or free with a pass',
+    noLongerFree: 'This pattern is no longer free, so nothing was made or spent. It now takes 1 gem.',
     guest: 'You’ll sign in first.',
     balance: (gems: number) => `You have ${counted(gems, 'gem')}.`,
   },
@@ -18,8 +21,17 @@ export const patternStrings = {
     subtitle: 'Materials, steps, and full-size tracing and fusing guides.',
   },
   submit: { label: 'Submit to store', hint: 'Offer this design to other quilters in the Gallery, after a review.' },
+  submission: {
+    waiting: 'Submitted. My Patterns will show how the review goes.',
+    repeated: 'This version was submitted before. Change the design to submit it again.',
+  },
+  noMotifs: { title: 'This quilt has no motifs yet', message: 'Its pattern would have nothing to trace or fuse.' },
+  tooSmall: {
+    title: (pieces: number) => `${piecesAre(pieces)} too small to cut`,
+    message: (motifs: readonly string[]) => `Stitch or ink them instead, or go back to enlarge: ${motifs.join(', ')}.`,
+  },
   offQuilt: {
-    title: (pieces: number) => `${counted(pieces, 'piece')} ${pieces === 1 ? 'is' : 'are'} outside the quilt`,
+    title: (pieces: number) => `${piecesAre(pieces)} outside the quilt`,
     message: (motifs: readonly string[]) =>
       `The pattern leaves out what is not on the quilt. Go back to move: ${motifs.join(', ')}.`,
   },

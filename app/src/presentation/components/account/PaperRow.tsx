@@ -12,8 +12,11 @@ import ListRow from '../common/ListRow';
 
 const PAPERS = paperSchema.options.map(value => ({ value, label: patternStrings.papers[value] }));
 
+/** Changes of paper reach the server in order, and before a pattern that is asked for after them. */
+export const PAPER_SCOPE = { id: 'paper' };
+
 export default function PaperRow({ paper }: { readonly paper: Paper }): ReactElement {
-  const saving = useMutation({ mutationFn: changeAccount, scope: { id: 'paper' }, onError: showFailure });
+  const saving = useMutation({ mutationFn: changeAccount, scope: PAPER_SCOPE, onError: showFailure });
   const stacked = useIsLargeText();
   const choices = (
     <ChipRow

@@ -1,22 +1,13 @@
-import { isOffQuilt, measureQuilt, placedPieces, type Design } from '@pressleaf/core';
+import { measureQuilt, type Design } from '@pressleaf/core';
 import { memo, type ReactElement } from 'react';
-import { useCatalog } from '../../hooks/useCatalog';
-import { patternStrings } from '../../strings/patterns';
-import Notice from '../common/Notice';
 import QuiltCard from '../common/QuiltCard';
 import QuiltPicture from '../quilt/QuiltPicture';
+import DesignWarnings from './DesignWarnings';
 
 function DesignPreview({ design }: { readonly design: Design }): ReactElement {
-  const strays = placedPieces(design, useCatalog()).filter(placed => isOffQuilt(design, placed));
   return (
     <>
-      {strays.length > 0 && (
-        <Notice
-          tint="danger"
-          title={patternStrings.offQuilt.title(strays.length)}
-          message={patternStrings.offQuilt.message([...new Set(strays.map(({ motif }) => motif.title))])}
-        />
-      )}
+      <DesignWarnings design={design} />
       <QuiltCard
         short
         name={design.name}

@@ -42,20 +42,22 @@ interface Props {
   readonly action: string;
   readonly making: PatternMaking;
   readonly cost: ReactNode;
+  readonly free: boolean;
 }
 
 /** The button that starts a pattern, then its progress, then what went wrong. */
-export default function MakingFooter({ action, making, cost }: Props): ReactElement {
-  const { start, working, inFlight, failed, error } = making;
+export default function MakingFooter({ action, making, cost, free }: Props): ReactElement {
+  const { start, working, inFlight, failed, noLongerFree, error } = making;
   return (
     <>
       {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}
+      {noLongerFree && <Notice message={patternStrings.cost.noLongerFree} />}
       <FailureNotice error={error} />
       {cost}
       {working ? (
         <Progress of={inFlight} />
       ) : (
-        <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
+        <Button label={failed || error ? commonStrings.retry : action} onPress={() => start(free)} />
       )}
     </>
   );

@@ -27,7 +27,7 @@ export default function PatternActions({ pattern }: { readonly pattern: ShelvedP
         icon={Mail}
         label={viewer.mail}
         onPress={() => send(() => mailPattern(pattern, viewer.letter(pattern.name)))}
-        style={styles.action}
+        style={[styles.action, styles.oneWord]}
       />
       <IconButton caption icon={FolderDown} label={viewer.save} onPress={() => send(save)} style={styles.action} />
       <IconButton
@@ -53,4 +53,5 @@ export default function PatternActions({ pattern }: { readonly pattern: ShelvedP
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   action: { flexGrow: 1, flexShrink: 1 },
+  oneWord: { flexShrink: 0 },
 });

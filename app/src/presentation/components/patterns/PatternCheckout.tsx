@@ -7,6 +7,7 @@ import { patternQuote } from '../../../data/patterns/making';
 import { useSource, type Loading } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
 import { patternStrings } from '../../strings/patterns';
+import PaperRow from '../account/PaperRow';
 import Card from '../common/Card';
 import FailureNotice from '../common/FailureNotice';
 import { isUnavailable } from '../common/FailureState';
@@ -55,6 +56,7 @@ export default function PatternCheckout<Quilt>(props: Props<Quilt>): ReactElemen
           <MakingFooter
             action={action}
             making={making}
+            free={quote.data !== undefined && quote.data.cost !== 'gem'}
             cost={
               <CostLine
                 icon={quote.data?.cost === 'pass' ? Ticket : Gem}
@@ -78,6 +80,7 @@ export default function PatternCheckout<Quilt>(props: Props<Quilt>): ReactElemen
                 title={contents.title(papers[user?.paper ?? 'letter'])}
                 subtitle={contents.subtitle}
               />
+              {user && <PaperRow paper={user.paper} />}
             </Card>
           </>
         )}
