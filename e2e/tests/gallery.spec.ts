@@ -7,7 +7,15 @@ import { doubleTap } from '../support/doubleTap';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
-import { foxQuilt, gemsOf, openFromAccount, openGeneratePattern, pdfPage, publishedQuilt } from '../support/quilts';
+import {
+  foxQuilt,
+  gemsOf,
+  listed,
+  openFromAccount,
+  openGeneratePattern,
+  pdfPage,
+  publishedQuilt,
+} from '../support/quilts';
 
 test('Acceptance check 9: Customize copies a gallery quilt into My Designs and opens the Editor', async ({
   phone,
@@ -37,6 +45,7 @@ test('Acceptance check 11: a submitted pattern that a moderator approves appears
   await openGeneratePattern(phone, { gems: 1 }, foxQuilt({ name: 'Submitted Fox' }));
   await phone.page.getByRole('switch', { name: 'Submit to store' }).tap();
   await phone.tap('Generate');
+  await expect(phone.text(/^Submitted\. /)).toBeVisible();
   await expect(pdfPage(phone)).toBeVisible();
   await phone.restart();
   await phone.openTab('Account');
@@ -58,6 +67,13 @@ test('Acceptance check 11: a submitted pattern that a moderator approves appears
   await expect(phone.button(/^Submitted Fox by /)).toBeVisible();
   await openFromAccount(phone, 'My Patterns');
   await expect(phone.button(/^Submitted Fox/)).toContainText('In the Gallery');
+
+  await phone.restart();
+  await new EditorDriver(phone).open('Submitted Fox');
+  await phone.tap('Generate Pattern');
+  await phone.page.getByRole('switch', { name: 'Submit to store' }).tap();
+  await phone.tap('Generate');
+  await expect(phone.text('This version was submitted before.')).toBeVisible();
 });
 
 test('A guest’s favorite carries on after sign-in, and one that fails is taken back', async ({ phone, backend }) => {
@@ -114,6 +130,7 @@ test('A link opens its quilt, which a guest shares, and comments on without rety
   await phone.tap('Keep typing');
   await phone.tap('Post');
   await phone.enterEmailAndCode(newEmail());
+  await expect(phone.text('Your comment is posted.')).toBeVisible();
   await expect(box).toHaveValue('');
   await expect(phone.text('<b>Lovely</b> 🦊')).toBeVisible();
 
@@ -178,8 +195,10 @@ test('A gallery pattern costs one gem and comes on the paper chosen in Account',
   await openFromAccount(phone, 'A4');
   await phone.openTab('Gallery');
   await phone.tap(/^Bought Fox by /);
-  await phone.tap('Download Pattern');
+  await doubleTap(phone.button('Download Pattern'));
   await expect(phone.text('A4 PDF and SVG cut files')).toBeVisible();
+  await expect(phone.button('A4')).toHaveAttribute('aria-pressed', 'true');
+  expect(await listed(backend, '/patterns', session), 'a double tap buys nothing').toEqual([]);
   await phone.tap('Download');
   await expect(pdfPage(phone)).toBeVisible();
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).sizesInPoints).toEqual(['595×842']);

@@ -21,6 +21,7 @@ export const galleryStrings = {
     notLoaded: 'The comments did not load.',
     field: 'Add a comment',
     post: 'Post',
+    posted: 'Your comment is posted.',
     report: 'Report',
     reportBy: (handle: string) => `Report the comment by ${handle}`,
     reported: 'Reported',

@@ -12,7 +12,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radius, size, space, TEXT_SCALE, typography } from '../../theme';
 import Button, { type ButtonProps } from './Button';
 import Icon, { type IconGlyph } from './Icon';
-import { FocusedFieldContext } from './ScrollArea';
+import { RevealContext } from './ScrollArea';
 import Text from './Text';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -28,8 +28,6 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   readonly ends?: readonly [ReactNode, ReactNode];
   /** A button inside the box, where the keyboard cannot cover it. */
   readonly action?: ButtonProps;
-  /** More under the box, which stays above the keyboard with it. */
-  readonly children?: ReactNode;
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<TextInput>;
 }
@@ -41,19 +39,18 @@ const SELECTION_COLORS = Platform.select<TextInputProps>({
 });
 
 export default function Field(props: FieldProps): ReactElement {
-  const { label, hideLabel, error, hint, icon, suffix, ends, action, children, style, onFocus, onBlur, ...input } =
-    props;
+  const { label, hideLabel, error, hint, icon, suffix, ends, action, style, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const frame = useRef<View>(null);
-  const focusedField = useContext(FocusedFieldContext);
-  useEffect(() => (focused ? focusedField.follow(frame.current) : undefined), [focused, focusedField]);
+  const area = useContext(RevealContext);
+  useEffect(() => (focused ? area?.follow(frame.current) : undefined), [focused, area]);
   const note = error ?? hint;
   useAnnouncement(error);
   return (
     <View
       ref={frame}
       collapsable={false}
-      onLayout={() => focused && focusedField.reveal()}
+      onLayout={() => focused && area?.reveal(frame.current)}
       style={[styles.field, style]}
     >
       {!hideLabel && (
@@ -94,7 +91,6 @@ export default function Field(props: FieldProps): ReactElement {
           {note}
         </Text>
       ) : null}
-      {children}
     </View>
   );
 }

@@ -2,40 +2,39 @@ import { createContext, useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { space } from '../../theme';
 
-interface FocusedField {
-  /** A Field calls this when it takes the keyboard, and what comes back when it lets go. */
-  readonly follow: (field: View | null) => () => void;
-  /** Scrolls until the whole of it is above the keyboard. */
-  readonly reveal: () => void;
+interface Revealing {
+  /** Scrolls until the whole of a view is above the keyboard and the footer. */
+  readonly reveal: (view: View | null) => void;
+  /** Reveals a view each time that the area changes height, until the function that comes back is called. */
+  readonly follow: (view: View | null) => () => void;
 }
 
-export const FocusedFieldContext = createContext<FocusedField>({
-  follow: () => () => undefined,
-  reveal: () => undefined,
-});
+export const RevealContext = createContext<Revealing | null>(null);
 
 /** A scrolling column. When the keyboard shortens it, the field being typed in stays in view. */
 export default function ScrollArea({ children, ...rest }: ScrollViewProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const frame = useRef<View>(null);
+  const followed = useRef<View>(null);
   const offset = useRef(0);
 
-  const focusedField = useMemo((): FocusedField => {
-    const reveal = (): void =>
-      frame.current?.measureInWindow((_fieldLeft, fieldTop, _fieldWidth, fieldHeight) => {
-        scroller.current?.getNativeScrollRef()?.measureInWindow((_left, top, _width, height) => {
-          const hidden = fieldTop + fieldHeight + space.md - (top + height);
-          if (hidden > 0) scroller.current?.scrollTo({ y: offset.current + hidden });
-        });
-      });
-    const follow = (field: View | null): (() => void) => {
-      frame.current = field;
-      return () => {
-        if (frame.current === field) frame.current = null;
-      };
-    };
-    return { follow, reveal };
-  }, []);
+  const revealing = useMemo(
+    (): Revealing => ({
+      reveal: view =>
+        view?.measureInWindow((_viewLeft, viewTop, _viewWidth, viewHeight) => {
+          scroller.current?.getNativeScrollRef()?.measureInWindow((_left, top, _width, height) => {
+            const hidden = viewTop + viewHeight + space.md - (top + height);
+            if (hidden > 0) scroller.current?.scrollTo({ y: offset.current + hidden });
+          });
+        }),
+      follow: view => {
+        followed.current = view;
+        return () => {
+          if (followed.current === view) followed.current = null;
+        };
+      },
+    }),
+    [],
+  );
 
   return (
     <ScrollView
@@ -44,10 +43,10 @@ export default function ScrollArea({ children, ...rest }: ScrollViewProps): Reac
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={focusedField.reveal}
+      onLayout={() => revealing.reveal(followed.current)}
       {...rest}
     >
-      <FocusedFieldContext value={focusedField}>{children}</FocusedFieldContext>
+      <RevealContext value={revealing}>{children}</RevealContext>
     </ScrollView>
   );
 }

@@ -1,19 +1,23 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useContext, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { OfflineError } from '../../../data/api/errors';
-import { space } from '../../theme';
 import FailureNotice from './FailureNotice';
+import { RevealContext } from './ScrollArea';
 
 interface Props {
   readonly error: unknown;
+  /** Offered with "You're offline". A refusal is left to the form's own button. */
   readonly onRetry: () => void;
 }
 
-/** Why a form did not go through. "You're offline" comes with Retry; a refusal is left to the form's own button. */
-export default function SendFailure({ error, onRetry }: Props): ReactElement {
+/** Why a form did not go through. It scrolls into view, and draws nothing without an error. */
+export default function SendFailure({ error, onRetry }: Props): ReactElement | null {
+  const frame = useRef<View>(null);
+  const area = useContext(RevealContext);
+  if (!error) return null;
   return (
-    <FailureNotice error={error} onRetry={error instanceof OfflineError ? onRetry : undefined} style={styles.notice} />
+    <View ref={frame} collapsable={false} onLayout={() => area?.reveal(frame.current)}>
+      <FailureNotice error={error} onRetry={error instanceof OfflineError ? onRetry : undefined} />
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginTop: space.xs } });

@@ -57,9 +57,8 @@ export default function Comments({ galleryId, draft }: Props): ReactElement {
         hint={lengthHint(draft.text, COMMENT_MAX_LENGTH)}
         multiline
         action={{ label: words.post, busy: draft.posting, onPress: draft.post }}
-      >
-        <SendFailure error={draft.error} onRetry={draft.post} />
-      </FormField>
+      />
+      <SendFailure error={draft.error} onRetry={draft.post} />
       <CommentList galleryId={galleryId} />
     </Section>
   );

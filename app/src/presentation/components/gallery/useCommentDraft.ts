@@ -8,6 +8,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRetryId } from '../../hooks/useRetryId';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useZodForm } from '../../hooks/useZodForm';
+import { showToast } from '../../store/toastStore';
+import { galleryStrings } from '../../strings/gallery';
 
 const draftSchema = newCommentSchema.pick({ text: true });
 
@@ -30,6 +32,7 @@ export function useCommentDraft(galleryId: string): CommentDraft {
     mutationFn: postComment,
     onSuccess: (_posted, sent) => {
       retryId.forget();
+      showToast(galleryStrings.comments.posted, 'success');
       // Whatever was typed while it was on its way has not been sent.
       if (draftSchema.safeParse(form.getValues()).data?.text === sent.text) {
         form.reset();

@@ -57,9 +57,8 @@ export default function CodeStep({ email, onSignedIn, onChangeEmail }: Props): R
         autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={() => submit()}
-      >
-        {!isRefusal(verifying.error, 'wrong_code') && <SendFailure error={verifying.error} onRetry={submit} />}
-      </FormField>
+      />
+      {!isRefusal(verifying.error, 'wrong_code') && <SendFailure error={verifying.error} onRetry={submit} />}
       <Button label={signInStrings.title} busy={verifying.isPending} onPress={submit} />
       <ButtonPair
         even

@@ -36,9 +36,8 @@ export default function EmailStep({ reason, email, onSent }: Props): ReactElemen
         autoCorrect={false}
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
-      >
-        <SendFailure error={sending.error} onRetry={submit} />
-      </FormField>
+      />
+      <SendFailure error={sending.error} onRetry={submit} />
       <Button label={signInStrings.sendCode} busy={sending.isPending} onPress={submit} />
     </>
   );
