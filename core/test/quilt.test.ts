@@ -53,6 +53,13 @@ describe('the design schema', () => {
     expect(core.designSchema.safeParse(emptyDesign(fields)).error?.issues[0]?.message).toContain(message);
   });
 
+  test('a typed name must show, but a stored one that does not still opens', () => {
+    const problems = (name: string) => core.designNameSchema.safeParse(name).error?.issues.map(issue => issue.message);
+    expect(['', '\u200b \u200e'].map(problems)).toEqual([['Give the design a name'], ['Give the design a name']]);
+    expect(problems('👩\u200d🌾')).toBeUndefined();
+    expect(core.designSchema.safeParse(emptyDesign({ name: '\u200b' })).success).toBe(true);
+  });
+
   test('fills in the fields that a placement may leave out', () => {
     const { design } = designWith(['square', 1, 1]);
     const placements = design.placements.map(({ groupId, underBorders, locked, ...rest }) => rest);

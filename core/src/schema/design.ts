@@ -16,16 +16,24 @@ export const blockSideSchema = inchesWithin(LIMITS.blockSideIn);
 export const borderWidthSchema = inchesWithin(LIMITS.borderWidthIn);
 export const positionSchema = inchesWithin({ min: -LIMITS.positionIn, max: LIMITS.positionIn });
 
-export const designNameSchema = z
+const NAME_NEEDED = 'Give the design a name';
+
+const storedNameSchema = z
   .string()
   .trim()
   .normalize()
-  .min(LIMITS.nameLength.min, 'Give the design a name')
+  .min(LIMITS.nameLength.min, NAME_NEEDED)
   // Counted in code points, so that an emoji is one character.
   .refine(
     name => [...name].length <= LIMITS.nameLength.max,
     `Use at most ${LIMITS.nameLength.max} characters in the name`,
   );
+
+/** Spaces, joiners, direction marks and fillers, which arrive by pasting. */
+const UNSEEN = /[\s\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164]/g;
+
+/** A name as it is typed. One that would show as nothing is refused, though a design that has one still opens. */
+export const designNameSchema = storedNameSchema.refine(name => !name || name.replace(UNSEEN, ''), NAME_NEEDED);
 
 const borderSchema = z.object({
   id: uuidSchema,
@@ -63,7 +71,7 @@ export const designSchema = z
   .object({
     format: z.literal(DESIGN_FORMAT, 'This design was made with a newer version of Pressleaf'),
     id: uuidSchema,
-    name: designNameSchema,
+    name: storedNameSchema,
     blockWidthIn: blockSideSchema,
     blockHeightIn: blockSideSchema,
     backgroundFabricId: slugSchema,
