@@ -54,9 +54,9 @@ const faces: Partial<Record<Face, Font>> = {};
 export const fontOf = (face: Face): Font =>
   (faces[face] ??= face === 'title' ? fontAt(FILES[face]) : shapedSparingly(fontAt(FILES[face])));
 
+/** Every face has all of printable ASCII, so only the rest is looked up. */
 export const canSet = (face: Face, text: string): boolean =>
-  /^[ -~]*$/.test(text) ||
-  [...text].every(character => fontOf(face).hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+  (text.match(/[^ -~]/gu) ?? []).every(character => fontOf(face).hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
 
 /** Leaves out what the text face has no letters for, which would otherwise print as empty boxes. */
 export function printable(text: string): string {

@@ -147,6 +147,19 @@ it('leaves out empty tiles, but not so many that the guide falls apart', async (
   expect(text).toContain('2 panels, each 30½×60½ in');
 });
 
+it('names the pages of the fusing guide that hold only border', async () => {
+  const design = designWith({
+    blockWidthIn: 8,
+    blockHeightIn: 8,
+    borderWidths: [4],
+    pieces: [{ shape: 'flag', x: 4, y: 4 }],
+  });
+  const { pages, text } = await generateAndRead(design);
+  const lastColumn = pages.flatMap((page, index) => (cellOf(page).column === 3 ? [index + 1] : []));
+  expect(lastColumn).toHaveLength(2);
+  expect(text).toContain(`you can skip pages ${lastColumn.join(', ')}, where`);
+});
+
 it('maps no row or column for the blank paper beyond the quilt', async () => {
   const { text } = await generateAndRead(designWith({ blockWidthIn: 21, blockHeightIn: 6 }));
   expect(text).toContain('The next 3 pages make one full-size sheet, in 1 row and 3 columns.');
@@ -156,6 +169,7 @@ it('makes a pattern for a quilt with no appliqué', async () => {
   const { bookmarks, svgs, text } = await generateAndRead(designWith({ blockWidthIn: 6, blockHeightIn: 6 }));
   expect(bookmarks).not.toContain('Tracing guide');
   expect(text).not.toContain('Fusible web');
+  expect(text).toContain('printing the fusing guide is optional');
   expect(svgs).toHaveLength(1);
 });
 

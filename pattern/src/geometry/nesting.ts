@@ -39,11 +39,13 @@ export function shiftTo({ pose, corner }: Berth): Matrix {
 
 /** The berth that reaches least far down. */
 export function highestBerth<Item extends Nestable>(item: Item, room: Room, within: Box): Berth<Item> | undefined {
+  const limit = { left: within.left, top: within.top, right: within.right, bottom: within.bottom };
   let best: Berth<Item> | undefined;
   for (const pose of item.poses) {
-    const limit: Box = best ? { ...within, bottom: boxOfBerth(best).bottom - WORTH_TURNING_IN } : within;
     const corner = room.findCorner(pose.silhouette, limit);
-    if (corner) best = { item, pose, corner };
+    if (!corner) continue;
+    best = { item, pose, corner };
+    limit.bottom = corner.y + pose.silhouette.heightIn - WORTH_TURNING_IN;
   }
   return best;
 }

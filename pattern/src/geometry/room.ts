@@ -1,9 +1,14 @@
 import { boxWidth, roundStored, type Box, type Point } from '@pressleaf/core';
-import { ROW_IN, rowsIn, RowSpans, type Silhouette, type Span } from './silhouette';
+import { ROW_IN, rowsIn, RowSpans, type Silhouette } from './silhouette';
 
 const GAP_ROWS = 2;
 /** The least distance between two shapes. */
 export const GAP_IN = GAP_ROWS * ROW_IN;
+
+interface Span {
+  readonly left: number;
+  readonly right: number;
+}
 
 /** The blank part of a sheet of paper, as shapes are nested on it. */
 export class Room {
@@ -15,7 +20,8 @@ export class Room {
   constructor(readonly box: Box) {
     const whole = [{ left: box.left, right: box.right }];
     this.rows = Array<readonly Span[]>(rowsIn(box)).fill(whole);
-    this.area = this.rows.length * ROW_IN * boxWidth(box);
+    // Multiplied in the same order as a silhouette's, so that one which fills the room is never rounded past it.
+    this.area = ROW_IN * (this.rows.length * boxWidth(box));
   }
 
   copy(): Room {
@@ -35,12 +41,11 @@ export class Room {
     for (let row = Math.ceil((within.top - this.box.top) / ROW_IN); row <= lastRow; row++) {
       let x = within.left;
       for (let fitted = 0; x <= lastX;) {
-        const span = spans[next];
-        if (!span || fitted === spans.length) return { x, y: this.box.top + row * ROW_IN };
-        const slid = this.slideRight(span, row + span.row, x);
+        if (fitted === spans.count) return { x, y: this.box.top + row * ROW_IN };
+        const slid = this.slideRight(row + next, spans.left(next), spans.right(next), x);
         fitted = slid === x ? fitted + 1 : 1;
         x = slid;
-        if (x <= lastX) next = (next + 1) % spans.length;
+        if (x <= lastX) next = (next + 1) % spans.count;
       }
     }
     return undefined;
@@ -48,22 +53,24 @@ export class Room {
 
   isBlank(box: Box): boolean {
     for (let row = this.rowAt(box.top); row <= this.rowAt(box.bottom); row++) {
-      if (this.slideRight(box, row, 0) > 0) return false;
+      if (this.slideRight(row, box.left, box.right, 0) > 0) return false;
     }
     return true;
   }
 
   /** Takes up the shape and the gap round it. */
-  take({ box, spans }: Silhouette, corner: Point): void {
+  take({ spans }: Silhouette, corner: Point): void {
     // Unless the corner is at the top of a row, each span lies across two.
     const top = roundStored((corner.y - this.box.top) / ROW_IN);
     const first = Math.floor(top) - GAP_ROWS;
     const reach = Math.ceil(top) + GAP_ROWS - first;
-    const grown = new RowSpans(rowsIn(box) + reach);
-    for (const { row, left, right } of spans) {
-      for (let step = 0; step <= reach; step++) grown.widen(row + step, left - GAP_IN, right + GAP_IN);
+    const grown = new RowSpans(spans.count + reach);
+    for (let row = 0; row < spans.count; row++) {
+      for (let step = 0; step <= reach; step++) grown.widen(row + step, spans.left(row), spans.right(row));
     }
-    for (const { row, left, right } of grown.filled()) this.strikeOut(first + row, corner.x + left, corner.x + right);
+    for (let row = 0; row < grown.count; row++) {
+      this.strikeOut(first + row, corner.x + grown.left(row) - GAP_IN, corner.x + grown.right(row) + GAP_IN);
+    }
   }
 
   takeBox({ left, top, right, bottom }: Box): void {
@@ -76,18 +83,18 @@ export class Room {
     return Math.floor((y - this.box.top) / ROW_IN);
   }
 
-  /** The least shift, from `x` on, that puts the span on blank paper. */
-  private slideRight(span: Span, row: number, x: number): number {
+  /** The least shift, from `x` on, that puts a span on blank paper. */
+  private slideRight(row: number, left: number, right: number, x: number): number {
     for (const blank of this.rows[row] ?? []) {
-      const shift = Math.max(x, blank.left - span.left);
-      if (shift + span.right <= blank.right) return shift;
+      const shift = Math.max(x, blank.left - left);
+      if (shift + right <= blank.right) return shift;
     }
     return Infinity;
   }
 
   private strikeOut(row: number, left: number, right: number): void {
     const blanks = this.rows[row];
-    if (!blanks) return;
+    if (!blanks || left > right) return;
     const kept: Span[] = [];
     for (const blank of blanks) {
       this.area -= ROW_IN * Math.max(0, Math.min(right, blank.right) - Math.max(left, blank.left));

@@ -4,50 +4,51 @@ import { HALF_TURN, transformBox } from './moves';
 /** Shapes are nested a row of this height at a time. */
 export const ROW_IN = 0.14;
 
-export interface Span {
-  readonly left: number;
-  readonly right: number;
+/** A span for each of a number of rows, which starts empty and only widens. Plain numbers, since there are millions. */
+export class RowSpans {
+  private readonly lefts: number[];
+  private readonly rights: number[];
+
+  constructor(readonly count: number) {
+    this.lefts = Array<number>(count).fill(Infinity);
+    this.rights = Array<number>(count).fill(-Infinity);
+  }
+
+  left(row: number): number {
+    return this.lefts[row] ?? Infinity;
+  }
+
+  right(row: number): number {
+    return this.rights[row] ?? -Infinity;
+  }
+
+  widen(row: number, left: number, right: number): void {
+    if (left < this.left(row)) this.lefts[row] = left;
+    if (right > this.right(row)) this.rights[row] = right;
+  }
+
+  get area(): number {
+    return ROW_IN * sumOf(this.lefts, (left, row) => Math.max(0, this.right(row) - left));
+  }
 }
 
 /** How far a shape reaches each way in each row. Holes count as solid, so nothing is nested where scissors cannot go. */
 export interface Silhouette extends Size {
   readonly box: Box;
-  /** From the box's top-left corner. A row that falls between two parts of the shape is missing. */
-  readonly spans: readonly (Span & { readonly row: number })[];
+  /** From the box's top-left corner. */
+  readonly spans: RowSpans;
   readonly area: number;
-}
-
-/** A span for each of a number of rows, which starts empty and only widens. */
-export class RowSpans {
-  private readonly rows: { row: number; left: number; right: number }[] = [];
-
-  constructor(count: number) {
-    for (let row = 0; row < count; row++) this.rows.push({ row, left: Infinity, right: -Infinity });
-  }
-
-  widen(row: number, left: number, right: number): void {
-    const span = this.rows[row];
-    if (span && left < span.left) span.left = left;
-    if (span && right > span.right) span.right = right;
-  }
-
-  filled(): Silhouette['spans'] {
-    return this.rows.filter(span => span.left <= span.right);
-  }
 }
 
 export const rowsIn = (box: Box): number => Math.floor(boxHeight(box) / ROW_IN) + 1;
 
-function silhouetteFrom(box: Box, rows: RowSpans): Silhouette {
-  const spans = rows.filled();
-  return {
-    box,
-    widthIn: boxWidth(box),
-    heightIn: boxHeight(box),
-    spans,
-    area: ROW_IN * sumOf(spans, span => span.right - span.left),
-  };
-}
+const silhouetteFrom = (box: Box, spans: RowSpans): Silhouette => ({
+  box,
+  widthIn: boxWidth(box),
+  heightIn: boxHeight(box),
+  spans,
+  area: spans.area,
+});
 
 export function silhouetteOf(region: Region): Silhouette {
   const box = regionBounds(region);
@@ -74,11 +75,12 @@ export function silhouetteOf(region: Region): Silhouette {
 
 /** Upside down. Rows count from the top, so each span now lies across two. */
 export function halfTurned({ box, widthIn, spans }: Silhouette): Silhouette {
-  const count = rowsIn(box);
-  const rows = new RowSpans(count);
-  for (const { row, left, right } of spans) {
-    rows.widen(count - 1 - row, widthIn - right, widthIn - left);
-    rows.widen(Math.max(0, count - 2 - row), widthIn - right, widthIn - left);
+  const rows = new RowSpans(spans.count);
+  for (let row = 0; row < spans.count; row++) {
+    const left = widthIn - spans.right(spans.count - 1 - row);
+    const right = widthIn - spans.left(spans.count - 1 - row);
+    rows.widen(row, left, right);
+    if (row > 0) rows.widen(row - 1, left, right);
   }
   return silhouetteFrom(transformBox(box, HALF_TURN), rows);
 }

@@ -8,7 +8,7 @@ import { TileGrid } from './tileGrid';
 export const FRAME_INSET_IN = 0.1;
 
 /** A large template's place on a grid of pages. */
-export interface Spread {
+interface Spread {
   readonly berth: TemplateBerth;
   readonly grid: TileGrid;
   /** The indexes of those that it lies on. */
@@ -17,10 +17,11 @@ export interface Spread {
 
 function pagesUnder({ pose: { silhouette }, corner }: Berth, grid: TileGrid): Set<number> {
   const pages = new Set<number>();
-  for (const span of silhouette.spans) {
-    const first = grid.cellUnder({ x: corner.x + span.left, y: corner.y + span.row * ROW_IN });
-    const foot = Math.min(silhouette.heightIn, (span.row + 1) * ROW_IN);
-    const last = grid.cellUnder({ x: corner.x + span.right, y: corner.y + foot });
+  const { spans, heightIn } = silhouette;
+  for (let span = 0; span < spans.count; span++) {
+    const foot = Math.min(heightIn, (span + 1) * ROW_IN);
+    const first = grid.cellUnder({ x: corner.x + spans.left(span), y: corner.y + span * ROW_IN });
+    const last = grid.cellUnder({ x: corner.x + spans.right(span), y: corner.y + foot });
     for (let row = first.row; row <= last.row; row++) {
       for (let column = first.column; column <= last.column; column++) pages.add(grid.indexOf({ row, column }));
     }

@@ -50,12 +50,12 @@ export class TemplateSet {
   /** False, and nothing added, if there is no room for it and its labels. */
   addLarge(loose: LooseTemplate): boolean {
     const { grid, room } = this;
-    const berthFrom = ({ left, top }: Box): TemplateBerth | undefined =>
-      highestBerth(loose, room, growBox({ ...grid.box, left, top }, -FRAME_INSET_IN));
-    const highest = this.admits(loose.line) && berthFrom(grid.box);
+    const from = ({ left, top }: Box): Box => growBox({ ...grid.box, left, top }, -FRAME_INSET_IN);
+    const highest = this.admits(loose.line) && highestBerth(loose, room, from(grid.box));
     if (!highest) return false;
-    // One that starts on a later page may cross fewer joins.
-    const berths = [highest, ...this.windows.flatMap(window => berthFrom(window) ?? [])];
+    // Starting from a later page, it may cross fewer joins.
+    const corners = this.windows.flatMap(window => room.findCorner(highest.pose.silhouette, from(window)) ?? []);
+    const berths = [highest, ...corners.map(corner => ({ ...highest, corner }))];
     const { berth } = onFewestPages(berths.map(each => spreadOf(each, grid)));
     const { template, namesEveryPart } = this.labeled(berth);
     if (namesEveryPart) this.keepLarge(template, berth);

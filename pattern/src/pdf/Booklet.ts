@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { constants, deflateSync } from 'node:zlib';
 import type { Point } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import PDFDocument from 'pdfkit';
@@ -147,13 +148,18 @@ export class Booklet extends PDFDocument {
     return { x: x + (width - lineWidth) * ALIGN_SHARE[align], y: y + (style.leading + CAP_HEIGHT * style.size) / 2 };
   }
 
+  /** pdfkit's own compression has no setting, and is several times slower for a file that is 5% smaller. */
   private closePage(): void {
-    if (this.pageContent) super.addContent(this.pageContent);
+    if (!this.pageContent) return;
+    const { content } = this.page;
+    content.compress = false;
+    Object.assign(content.data, { Filter: 'FlateDecode' });
+    content.write(deflateSync(Buffer.from(this.pageContent, 'latin1'), { level: constants.Z_BEST_SPEED }));
     this.pageContent = '';
   }
 
   private setLine(line: string, style: TextStyle, frame: Frame): void {
-    const { x, y } = this.penPosition(this.widthOfText(line, style), style, frame);
+    const { x, y } = this.penPosition(frame.align ? this.widthOfText(line, style) : 0, style, frame);
     const options = { lineBreak: false, baseline: 'alphabetic', characterSpacing: style.tracking } as const;
     this.font(faceFor(line, style.face), style.size);
     this.fillColor(style.color).text(line, x, y, options);

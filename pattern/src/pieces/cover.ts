@@ -14,8 +14,7 @@ export const WELL_UNDER_IN = 0.03;
 
 const EDGES_PER_BAND = 3;
 
-/** Its box reaches as far as a point could be less than well under it. */
-interface Edge extends Box {
+interface Edge {
   readonly start: Point;
   readonly end: Point;
 }
@@ -41,10 +40,10 @@ export class Cover {
     if (x < box.left || x > box.right || y < box.top || y > box.bottom) return 0;
     let winding = 0;
     let depth = WELL_UNDER_IN;
-    for (const edge of (this.bands ??= this.sortEdges())[this.bandAt(y)] ?? []) {
-      if (x > edge.right || y < edge.top || y > edge.bottom) continue;
-      winding += windingOf(edge.start, edge.end, point);
-      if (x > edge.left) depth = Math.min(depth, distanceToSegment(point, edge.start, edge.end));
+    for (const { start, end } of (this.bands ??= this.sortEdges())[this.bandAt(y)] ?? []) {
+      if (x > Math.max(start.x, end.x) + depth) continue;
+      winding += windingOf(start, end, point);
+      if (x > Math.min(start.x, end.x) - depth) depth = Math.min(depth, distanceToSegment(point, start, end));
     }
     return winding === 0 ? 0 : depth;
   }
@@ -57,16 +56,10 @@ export class Cover {
     const bands = Array.from({ length: this.bandCount }, (): Edge[] => []);
     for (const ring of this.region) {
       ring.forEach((end, index) => {
-        const start = ring.at(index - 1) ?? end;
-        const edge: Edge = {
-          left: Math.min(start.x, end.x) - WELL_UNDER_IN,
-          top: Math.min(start.y, end.y) - WELL_UNDER_IN,
-          right: Math.max(start.x, end.x) + WELL_UNDER_IN,
-          bottom: Math.max(start.y, end.y) + WELL_UNDER_IN,
-          start,
-          end,
-        };
-        for (let band = this.bandAt(edge.top); band <= this.bandAt(edge.bottom); band++) bands[band]?.push(edge);
+        const edge: Edge = { start: ring.at(index - 1) ?? end, end };
+        const first = this.bandAt(Math.min(edge.start.y, end.y) - WELL_UNDER_IN);
+        const last = this.bandAt(Math.max(edge.start.y, end.y) + WELL_UNDER_IN);
+        for (let band = first; band <= last; band++) bands[band]?.push(edge);
       });
     }
     return bands;

@@ -68,7 +68,7 @@ function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][]
     'Fusible web',
     `${counted(tracing.length, 'printable sheet')} (${PAPERS[paper].name}), or ${yards(roll)} of a ` +
       `${inches(WEB_ROLL_IN)} roll to trace onto. Choose a lightweight, paper-backed web that can be sewn through.` +
-      (tiled > 0 ? ` Large templates take ${tiled} of the sheets, and are easier to trace onto a roll.` : ''),
+      (tiled > 0 ? ` The ${tiled} pages that join up for large templates are easier to trace onto a roll.` : ''),
   ];
   return [
     ...(onQuilt.length > 0 ? [web] : []),

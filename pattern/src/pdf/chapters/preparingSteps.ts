@@ -1,4 +1,13 @@
-import { boxHeight, boxWidth, counted, nearestEighth, regionArea } from '@pressleaf/core';
+import {
+  blockBox,
+  boxesOverlap,
+  boxHeight,
+  boxOfBoxes,
+  boxWidth,
+  counted,
+  nearestEighth,
+  regionArea,
+} from '@pressleaf/core';
 import { CLOTH_WIDTH_IN, cutName, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { fitsMat, MAT } from '../../cutFiles/cutFiles';
 import { rectanglesOf } from '../../cutFiles/cutShapes';
@@ -23,13 +32,23 @@ export const HOW_TO_JOIN_PAGES =
   `Trim each page along its top and left frame lines, lap it ${inches(OVERLAP_IN)} over its neighbors ` +
   'so that the round marks match, and tape.';
 
-export const printing = ({ paper, tracing }: Plan, pages: GuidePages): Step => ({
+/** The fusing guide is the whole quilt, but nothing is placed by the pages beyond the block and its pieces. */
+function pagesToSkip({ design, onQuilt, fusing: { grid, tiles } }: Plan, pages: GuidePages): string | false {
+  if (onQuilt.length === 0) return 'This quilt has no appliqué to place, so printing the fusing guide is optional.';
+  const needed = boxOfBoxes([blockBox(design), ...onQuilt.map(piece => piece.box)]);
+  const isNeeded = tiles.map(tile => tile.drawing.labels.length > 0 || boxesOverlap(grid.shareOf(tile), needed));
+  const spare = pages.fusing.filter((_, index) => !isNeeded[index]);
+  return spare.length > 0 && `To save paper you can skip ${numbered('page', spare)}, where there is only plain border.`;
+}
+
+export const printing = (plan: Plan, pages: GuidePages): Step => ({
   title: 'Print the guides',
   paragraphs: [
-    `Print on one side of ${PAPERS[paper].name} paper at 100% or “Actual size,” never “Fit to page.” ` +
+    `Print on one side of ${PAPERS[plan.paper].name} paper at 100% or “Actual size,” never “Fit to page.” ` +
       `Measure the test square: it must be exactly ${inches(1)} each way.`,
-    (tracing.length > 0 ? `The tracing guide (${numbered('page', pages.tracing)}) is already reversed. ` : '') +
+    (plan.tracing.length > 0 ? `The tracing guide (${numbered('page', pages.tracing)}) is already reversed. ` : '') +
       `The fusing guide (${numbered('page', pages.fusing)}) shows the quilt as it will hang.`,
+    pagesToSkip(plan, pages),
   ],
 });
 
@@ -76,7 +95,7 @@ export const tracing = (plan: Plan): Step => ({
   paragraphs: [
     'Lay fusible web over the tracing guide, paper side up, and trace each template with its number and fabric letter. ' +
       'A dashed edge tucks under another piece or into a seam; it is cut just like a solid one. To save ' +
-      'paper, templates are turned any way round and fabrics share pages, so go by each one’s label.',
+      'paper, templates may be turned and fabrics share pages, so go by each one’s label.',
     'To skip tracing, print the tracing guide straight onto printable fusible sheets. Use an inkjet printer only: ' +
       'the heat of a laser printer or copier melts the glue.',
     ...joiningTemplates(plan),
