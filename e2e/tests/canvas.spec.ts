@@ -190,6 +190,7 @@ test('a panel keeps what is being typed in view, in the height that a keyboard l
   await phone.page.setViewportSize({ width: 320, height: 310 });
   await expect(phone.field('Angle')).toBeInViewport({ ratio: 0.99 });
   await expect(phone.button('Done')).toBeInViewport({ ratio: 0.99 });
+  await expect(phone.page.getByRole('img', { name: / handle$/ })).toHaveCount(0);
   await phone.tap('Done');
 
   await phone.tap('Fabric');

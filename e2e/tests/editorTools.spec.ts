@@ -1,3 +1,4 @@
+import { doubleTap } from '../support/doubleTap';
 import { drawOval } from '../support/drawOval';
 import { expect, near, test } from '../support/editorFixtures';
 import { fabricName, objectIn, objectsIn, scene, spotOn } from '../support/scenes';
@@ -36,6 +37,11 @@ test('objects are restacked, tucked, flipped, duplicated, locked and deleted', a
   await phone.tap('Duplicate');
   expect(await stack()).toBe('red-fox red-fox fir poppy');
   await phone.tap('Delete');
+  expect(await stack()).toBe('red-fox fir poppy');
+
+  await editor.tapAt(spotOn(await editor.saved()));
+  await doubleTap(phone.button('Unlock'));
+  await expect(phone.button('Delete'), 'it takes the place of Unlock, but not the second tap').toBeVisible();
   expect(await stack()).toBe('red-fox fir poppy');
 });
 

@@ -47,7 +47,7 @@ export const editorStrings = {
     next: 'Next',
     last: 'Got it',
     texts: [
-      'Tap Motifs to add artwork. Everything saves by itself.',
+      'Tap Motifs to add some artwork. Your design saves by itself.',
       'Drag an object to move it. Tap it twice to pick one piece.',
       'Pinch to zoom. Drag the background to look around.',
     ],

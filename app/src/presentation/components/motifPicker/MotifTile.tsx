@@ -26,6 +26,7 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
   const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
   return (
     <PickerTile
+      once
       label={motifStrings.tile(motif, isStarred)}
       onPick={() => onPick(motif)}
       onPreview={() => onPreview(motif)}

@@ -7,6 +7,8 @@ import { toggledProps } from '../common/toggledProps';
 interface Props {
   readonly label: string;
   readonly selected?: boolean;
+  /** A double tap counts as one, for a tile that closes its picker. */
+  readonly once?: boolean;
   readonly onPick: () => void;
   readonly onPreview: () => void;
   readonly style?: StyleProp<ViewStyle>;
@@ -16,11 +18,12 @@ interface Props {
 const SCREEN_READER_ACTIONS = [{ name: 'longpress', label: pickerStrings.closerLook }];
 
 /** A tap picks it, and a long press previews it. */
-export default function PickerTile({ label, selected, onPick, onPreview, style, children }: Props): ReactElement {
+export default function PickerTile({ label, selected, once, onPick, onPreview, style, children }: Props): ReactElement {
   return (
     <Tappable
       aria-label={label}
       {...toggledProps(selected)}
+      once={once}
       onPress={onPick}
       onLongPress={onPreview}
       accessibilityActions={SCREEN_READER_ACTIONS}

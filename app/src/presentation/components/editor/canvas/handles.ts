@@ -1,5 +1,6 @@
 import {
   applyMatrix,
+  boxHeight,
   boxRing,
   clamp,
   distance,
@@ -52,6 +53,8 @@ export function placeHandles(
 ): HandlePlaces | undefined {
   if (selected.length === 0 || isLocked(selected) || mode !== 'edit' || isAuditionPanel(panel)) return undefined;
   const room = { ...viewportBox(viewport), top: panel && fitted ? 0 : CONTROLS_HEIGHT };
+  // Above a keyboard, what is left of the canvas cannot keep them apart.
+  if (boxHeight(room) < 2 * HANDLE_TARGET) return undefined;
   const stance = stanceOf(selected);
   const center = toScreen(camera, stance.center);
   const reach = (sideIn: number): number => Math.max(LEAST_REACH, (sideIn * camera.scale) / 2 + STANDOFF);

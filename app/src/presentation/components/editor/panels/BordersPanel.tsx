@@ -68,7 +68,7 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
       aria-label={selected ? strings.selected(name) : name}
       style={[styles.row, selected && styles.selected]}
     >
-      <Tappable aria-label={panelStrings.fabricOf(name)} onPress={chooseFabric} style={styles.swatch}>
+      <Tappable once aria-label={panelStrings.fabricOf(name)} onPress={chooseFabric} style={styles.swatch}>
         <FabricSwatch fabricId={fabricId} size={size.target} />
       </Tappable>
       <View style={styles.width}>
@@ -87,7 +87,7 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
           disabled={index === count - 1}
           onPress={() => move('outward')}
         />
-        <IconButton icon={Trash} tone="danger" label={strings.remove(name)} onPress={remove} />
+        <IconButton once icon={Trash} tone="danger" label={strings.remove(name)} onPress={remove} />
       </View>
     </View>
   );

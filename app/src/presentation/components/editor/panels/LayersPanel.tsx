@@ -111,6 +111,7 @@ function Layer({ editor, row, onToggle }: LayerProps<LayerRow>): ReactElement {
         onPress={() => editor.select(picking())}
       >
         <Tappable
+          once
           aria-label={panelStrings.fabricOf(piece.name)}
           onPress={() => editor.openFabrics(picking())}
           style={styles.swatch}

@@ -20,6 +20,7 @@ function ToolButton({ editor, tool, style }: Props): ReactElement {
       label={label}
       caption={caption ?? true}
       selected={on}
+      once={tool.once}
       disabled={!enabled}
       tone={tool.name === 'motifs' ? 'accent' : undefined}
       onPress={() => tool.run(editor)}

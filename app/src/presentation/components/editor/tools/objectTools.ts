@@ -73,7 +73,10 @@ export const duplicate = editTool(
   ({ design, ids }) => duplicateObjects(design, ids, newId),
   always,
 );
-export const remove = editTool('remove', Trash, 'remove', ({ design, ids }) => deleteObjects(design, ids));
+export const remove: Tool = {
+  ...editTool('remove', Trash, 'remove', ({ design, ids }) => deleteObjects(design, ids)),
+  once: true,
+};
 export const removePiece: Tool = {
   name: 'removePiece',
   icon: Eraser,
@@ -88,13 +91,10 @@ export const removePiece: Tool = {
   },
 };
 export const lock = editTool('lock', Lock, 'lock', ({ design, ids }) => setLocked(design, ids, true));
-export const unlock = editTool(
-  'unlock',
-  LockOpen,
-  'unlock',
-  ({ design, ids }) => setLocked(design, ids, false),
-  always,
-);
+export const unlock: Tool = {
+  ...editTool('unlock', LockOpen, 'unlock', ({ design, ids }) => setLocked(design, ids, false), always),
+  once: true,
+};
 
 export const group = editTool(
   'group',
@@ -115,6 +115,7 @@ export const split = editTool(
 export const wreath: Tool = {
   name: 'wreath',
   icon: Loader,
+  once: true,
   enabled: canChangeSelection,
   run: editor => editor.openPanel('wreath'),
 };

@@ -10,6 +10,8 @@ export interface Tool {
   readonly enabled?: (state: EditorState) => boolean;
   /** For a tool that switches something on and off. */
   readonly on?: (state: EditorState) => boolean;
+  /** For a tool whose place something else takes, which the second half of a double tap must not reach. */
+  readonly once?: boolean;
 }
 
 export const canChangeSelection = ({ selected }: EditorState): boolean => selected.length > 0 && !isLocked(selected);

@@ -22,6 +22,7 @@ import { canChangeSelection, type Tool } from './tool';
 const panelTool = (name: PanelName & ToolName, icon: IconGlyph, open: (editor: Editor) => void): Tool => ({
   name,
   icon,
+  once: true,
   on: state => state.panel === name,
   run: editor => (editor.state.panel === name ? editor.closePanel() : open(editor)),
 });
@@ -32,6 +33,7 @@ const plainPanelTool = (name: Exclude<PanelName, 'fabric'>, icon: IconGlyph): To
 const sheetTool = (name: SheetName & ToolName, icon: IconGlyph): Tool => ({
   name,
   icon,
+  once: true,
   run: editor => editor.arrange({ sheet: name, mode: 'edit' }),
 });
 
