@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 import { fabricIdsOf } from '@pressleaf/core';
 import fabrics from '@pressleaf/library/catalog/fabrics.json';
 import { newEmail } from '../support/Backend';
+import { PHONE } from '../support/browser';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf, readSvgs } from '../support/patternFiles';
@@ -68,4 +69,9 @@ test('A newcomer designs a quilt, signs in, buys a gem and gets a pattern and it
 
   // The browser has no mail account, so the PDF goes to the share sheet.
   expect((await phone.tapForFile('E-mail')).bytes.equals(saved.bytes)).toBe(true);
+
+  await phone.page.setViewportSize(PHONE.viewport);
+  await phone.restart();
+  await phone.tap('My Patterns');
+  await expect(phone.button(/^Heron Lake.*On this device/)).toBeVisible();
 });

@@ -73,7 +73,7 @@ test('A kit is ordered once through a lost reply and a declined card, and its ad
   await checkOut(phone, 'Decline');
   await expect(phone.button('Open checkout'), 'a placed order shows without another call').toBeVisible();
   await phone.page.unroute(ONE_ORDER);
-  await expect(phone.text('The payment did not go through')).toBeVisible();
+  await expect(phone.text('This order was not paid')).toBeVisible();
   expect(await statuses()).toEqual(['failed']);
 
   await phone.tap('Try again');

@@ -40,7 +40,7 @@ export const kitStrings = {
       },
       paid: { title: 'Order confirmed', message: 'Thank you! We’ll cut your fabric and send it to you.' },
       shipped: { title: 'Your kit has shipped', message: 'It is on its way. Happy quilting!' },
-      failed: { title: 'The payment did not go through', message: 'You were not charged, and nothing was ordered.' },
+      failed: { title: 'This order was not paid', message: 'You were not charged, and nothing was ordered.' },
     },
     statuses: { pending: 'Awaiting payment', paid: 'Paid', shipped: 'Shipped', failed: 'Not paid' },
   },

@@ -20,6 +20,7 @@ export const patternStrings = {
     title: (paper: string) => `${paper} PDF and SVG cut files`,
     subtitle: 'Materials, steps, and full-size tracing and fusing guides.',
   },
+  oneVersion: 'Making this same design again is free. Any change, even to its name, makes it a new pattern.',
   submit: { label: 'Submit to store', hint: 'Offer this design to other quilters in the Gallery, after a review.' },
   submission: {
     waiting: 'Submitted. My Patterns will show how the review goes.',
@@ -68,6 +69,7 @@ export const patternStrings = {
   },
   mine: {
     title: 'My Patterns',
+    short: 'Patterns',
     empty: {
       title: 'No patterns yet',
       message: 'Generate one from a design of your own, or download one from the Gallery.',

@@ -10,6 +10,7 @@ import DesignCard from '../../components/myDesigns/DesignCard';
 import DesignMenu from '../../components/myDesigns/DesignMenu';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
 import ThumbnailMaker from '../../components/myDesigns/ThumbnailMaker';
+import MyPatternsButton from '../../components/patterns/MyPatternsButton';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useSyncNow } from '../../components/sync/useSync';
 import { useDesignSummaries } from '../../hooks/useDesigns';
@@ -30,7 +31,7 @@ export default function MyDesignsScreen(): ReactElement {
 
   if (summaries.length === 0) {
     return (
-      <Screen title={strings.title}>
+      <Screen title={strings.title} actions={<MyPatternsButton />}>
         <SyncNotice />
         <EmptyState {...strings.empty} action={create} />
       </Screen>
@@ -39,7 +40,7 @@ export default function MyDesignsScreen(): ReactElement {
   return (
     <Screen
       title={strings.title}
-      actions={short && <Button compact {...create} />}
+      actions={short ? <Button compact {...create} /> : <MyPatternsButton />}
       footer={!short && <Button {...create} />}
     >
       <SaveFailureNotice />

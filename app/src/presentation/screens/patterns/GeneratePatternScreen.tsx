@@ -3,6 +3,7 @@ import { uploadNow } from '../../../data/sync';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/Card';
 import SwitchRow from '../../components/common/SwitchRow';
+import Text from '../../components/common/Text';
 import DesignPreview from '../../components/patterns/DesignPreview';
 import PatternCheckout from '../../components/patterns/PatternCheckout';
 import { useDesignContent } from '../../hooks/useDesignContent';
@@ -22,7 +23,14 @@ export default function GeneratePatternScreen({ route }: ScreenProps<'GeneratePa
       quoteFor={summary?.syncState === 'synced' ? { designId, designVersion: summary.version } : {}}
       // Edits go up first, so that the pattern is of what is on screen.
       prepare={async () => ({ designId, designVersion: await uploadNow(designId), submitToStore })}
-      renderSummary={loaded => <DesignPreview design={loaded} />}
+      renderSummary={loaded => (
+        <>
+          <DesignPreview design={loaded} />
+          <Text variant="small" tone="muted">
+            {patternStrings.oneVersion}
+          </Text>
+        </>
+      )}
       renderOptions={locked => (
         <Card>
           <SwitchRow {...patternStrings.submit} value={submitToStore} onChange={setSubmitToStore} disabled={locked} />
