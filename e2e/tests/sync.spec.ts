@@ -147,6 +147,23 @@ test('A conflict can be put off, and settled later in the editor', async ({ phon
   await expect(phone.text('Saved, synced')).toBeVisible();
 });
 
+test('A conflict whose copy on this device is damaged offers the other', async ({ phone, editor, backend }) => {
+  const { session, design } = await syncedQuilt(backend, phone);
+  await phone.setServerReachable(false);
+  await addBorders(phone, 1);
+  const larger = { ...design, blockWidthIn: 28, blockHeightIn: 28 };
+  await backend.call(`PUT /designs/${design.id}`, { as: session, body: { baseVersion: 1, design: larger } });
+  await phone.setServerReachable(true);
+  await phone.returnToApp();
+  await phone.tap('Close');
+
+  await editor.storage.write({ [`designs/${design.id}/content`]: '{', [`designs/${design.id}/content.spare`]: '{' });
+  await card(phone, 28, 'Choose a copy').tap();
+  await expect(choice(phone)).toContainText('file on this device is damaged');
+  await phone.tap('Keep the other');
+  await expect(editor.infoBox).toContainText('32×32 in');
+});
+
 test('A 401 in mid-edit loses no edit, which waits for its own account', async ({ phone, editor, backend }) => {
   const { session, design } = await syncedQuilt(backend, phone);
   const as = { ...session, token: await phone.token() };

@@ -1,5 +1,6 @@
 import type { ApiErrorBody, ErrorCode } from '@pressleaf/core/api';
 import { DownloadError, PurchaseError, reportError } from '../../domain/services';
+import { UnreadableDesignError } from '../designs/UnreadableDesignError';
 
 /** No reply came: the device is offline, or the server is unreachable or too slow. The call may still have landed. */
 export class OfflineError extends Error {}
@@ -23,6 +24,6 @@ export const isRefusal = (error: unknown, ...codes: ErrorCode[]): boolean =>
 
 /** Being offline or refused is part of life. Anything else is a fault of ours. */
 export function reportIfUnexpected(error: unknown): void {
-  if (![OfflineError, ApiError, DownloadError, PurchaseError].some(expected => error instanceof expected))
-    reportError(error);
+  const expected = [OfflineError, ApiError, DownloadError, PurchaseError, UnreadableDesignError];
+  if (!expected.some(kind => error instanceof kind)) reportError(error);
 }

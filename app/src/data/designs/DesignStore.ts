@@ -5,6 +5,7 @@ import { newId } from '../newId';
 import { DesignWriter, type Content, type LoadedContent, type SaveState } from './DesignWriter';
 import { picturesFolder, readSummaries } from './records';
 import { editedSummary, type DesignSummary } from './summary';
+import { UnreadableDesignError } from './UnreadableDesignError';
 
 export interface DesignsState {
   /** Every account's, and those that wait to be deleted on the server. */
@@ -14,8 +15,6 @@ export interface DesignsState {
 }
 
 /** Neither the design's record nor its spare copy can be read, or it was deleted. */
-export class UnreadableDesignError extends Error {}
-
 /** Told at once when a design's content is replaced, or with null when it is removed. */
 type ContentListener = (id: string, content: Content | null) => void;
 

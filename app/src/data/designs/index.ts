@@ -4,6 +4,7 @@ import { DesignStore } from './DesignStore';
 export * from './DesignStore';
 export type { Content, SaveState } from './DesignWriter';
 export type { DesignSummary, SyncState } from './summary';
+export { UnreadableDesignError } from './UnreadableDesignError';
 
 let store: DesignStore | undefined;
 

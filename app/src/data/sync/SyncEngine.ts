@@ -4,7 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import { reportError } from '../../domain/services';
 import { rememberOwner, type Owner } from '../account/owner';
 import { ApiError, reportIfUnexpected, signedOut } from '../api/errors';
-import { UnreadableDesignError } from '../designs';
 import { isCutOff, Reconciler, type ConflictChoice } from './Reconciler';
 import { ALL_WELL, type SyncParts, type SyncStatus } from './status';
 
@@ -97,7 +96,7 @@ export class SyncEngine {
             this.stalledId = id;
             throw error;
           }
-          if (!(id in known.problems || error instanceof UnreadableDesignError)) reportIfUnexpected(error);
+          if (!(id in known.problems)) reportIfUnexpected(error);
           problems[id] = error;
         });
       }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { reportIfUnexpected } from '../../data/api/errors';
 import { currentCatalog, ensureArtwork } from '../../data/catalog';
-import { designStore, UnreadableDesignError } from '../../data/designs';
-import { reportError } from '../../domain/services';
+import { designStore } from '../../data/designs';
 import { Editor } from '../store/editorStore';
 import { useCatalog } from './useCatalog';
 
@@ -17,23 +17,26 @@ export function useOpenDesign(designId: string): OpenDesign {
     const designs = designStore();
     let editor: Editor | undefined;
     let left = false;
-    const stopFollowing = designs.onContent((id, content) => {
-      if (id !== designId || !content || content.design === editor?.state.design) return;
-      editor?.follow(content);
-      void ensureArtwork(content.design);
-    });
-    designs.open(designId).then(
-      content => {
+    async function open(): Promise<void> {
+      try {
+        const content = await designs.open(designId);
         if (left) return;
         editor = new Editor(content, currentCatalog(), designs);
         setOpened({ status: 'open', editor, recovered: content.recovered });
         void ensureArtwork(content.design);
-      },
-      (error: unknown) => {
-        if (!(error instanceof UnreadableDesignError)) reportError(error);
+      } catch (error) {
+        reportIfUnexpected(error);
         setOpened({ status: 'unreadable' });
-      },
-    );
+      }
+    }
+    let opening = open();
+    const stopFollowing = designs.onContent((id, content) => {
+      if (id !== designId || !content || content.design === editor?.state.design) return;
+      if (editor) editor.follow(content);
+      // Sync has brought a sound copy of a design that may not have opened.
+      else opening = opening.then(() => (editor || left ? undefined : open()));
+      void ensureArtwork(content.design);
+    });
     return () => {
       left = true;
       stopFollowing();

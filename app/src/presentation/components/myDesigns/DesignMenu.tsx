@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { designStore, UnreadableDesignError, type DesignSummary } from '../../../data/designs';
-import { reportError } from '../../../domain/services';
+import { reportIfUnexpected } from '../../../data/api/errors';
+import { designStore, type DesignSummary } from '../../../data/designs';
 import { useZodForm } from '../../hooks/useZodForm';
 import { confirm } from '../../store/confirmStore';
-import { showToast } from '../../store/toastStore';
+import { showFailure } from '../../store/toastStore';
 import { commonStrings } from '../../strings/common';
 import { designStrings as strings } from '../../strings/designs';
 import Dialog from '../common/Dialog';
@@ -25,9 +25,8 @@ interface Props {
 const renameSchema = z.object({ name: designNameSchema });
 
 function showDesignFailure(error: unknown): void {
-  const damaged = error instanceof UnreadableDesignError;
-  if (!damaged) reportError(error);
-  showToast(damaged ? strings.unreadable : commonStrings.failure.message, 'error');
+  reportIfUnexpected(error);
+  showFailure(error);
 }
 
 function RenameDialog({ summary, onClose }: Props): ReactElement {

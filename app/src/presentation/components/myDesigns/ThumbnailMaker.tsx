@@ -1,8 +1,8 @@
 import { lacksArtwork, type Design } from '@pressleaf/core';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { reportIfUnexpected } from '../../../data/api/errors';
 import { currentCatalog, ensureArtwork } from '../../../data/catalog';
-import { designStore, UnreadableDesignError, type DesignSummary } from '../../../data/designs';
-import { reportError } from '../../../domain/services';
+import { designStore, type DesignSummary } from '../../../data/designs';
 import QuiltCapture from '../quilt/QuiltCapture';
 
 const THUMBNAIL_PX = 480;
@@ -18,7 +18,7 @@ interface JobProps {
 function ThumbnailJob({ id, revision, onDone }: JobProps): ReactElement | null {
   const [design, setDesign] = useState<Design | null>(null);
   const giveUp = (error: unknown): void => {
-    if (!(error instanceof UnreadableDesignError)) reportError(error);
+    reportIfUnexpected(error);
     onDone();
   };
   const onUnread = useEffectEvent(giveUp);

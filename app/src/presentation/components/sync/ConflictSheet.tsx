@@ -3,7 +3,7 @@ import type { StoredDesign } from '@pressleaf/core/api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DesignSummary } from '../../../data/designs';
+import { UnreadableDesignError, type DesignSummary } from '../../../data/designs';
 import { syncEngine, type ConflictChoice } from '../../../data/sync';
 import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
@@ -31,12 +31,15 @@ function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other:
   });
   const chosen = keeping.isPending ? keeping.variables : null;
   const keep = (choice: ConflictChoice): void => void (chosen ?? keeping.mutate(choice));
+  // A damaged copy cannot be kept.
+  const safest = content.error instanceof UnreadableDesignError ? 'other' : 'both';
+  const label = safest === 'both' ? strings.both : strings.other.keep;
   return (
     <Sheet
       title={strings.title}
       subtitle={strings.question(mine.name)}
       onClose={() => syncEngine().askAbout(null)}
-      footer={<Button label={strings.both} busy={chosen === 'both'} onPress={() => keep('both')} />}
+      footer={<Button label={label} busy={chosen === safest} onPress={() => keep(safest)} />}
     >
       <Loaded from={content}>
         {design => (

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { OfflineError } from '../../../data/api/errors';
-import { UnreadableDesignError } from '../../../data/designs';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { commonStrings } from '../../strings/common';
-import { designStrings } from '../../strings/designs';
 import { failureMessage } from '../../strings/failure';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
@@ -29,7 +27,7 @@ export default function SyncNotice(): ReactElement | null {
         <Notice
           tint="danger"
           title={failure ? syncStrings.stopped : syncStrings.problem(name)}
-          message={cause instanceof UnreadableDesignError ? designStrings.unreadable : failureMessage(cause)}
+          message={failureMessage(cause)}
           action={{ label: commonStrings.retry, onPress: retry, busy }}
           style={styles.notice}
         />

@@ -17,6 +17,7 @@ import { useSyncState } from '../../components/sync/useSync';
 import { useDesignName, useSaveState } from '../../hooks/useDesigns';
 import { useOpenDesign } from '../../hooks/useOpenDesign';
 import { useEditor, type EditorProps } from '../../store/editorStore';
+import { commonStrings } from '../../strings/common';
 import { editorStrings as strings } from '../../strings/editor';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
@@ -78,9 +79,14 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
   if (opened.status === 'open' && opened.editor.state.design.id === designId) {
     return <OpenEditor editor={opened.editor} title={title} recovered={opened.recovered} />;
   }
+  const goBack = { label: commonStrings.unavailable.action, onPress: navigation.goBack };
   return (
     <Screen title={title}>
-      {opened.status === 'unreadable' ? <EmptyState icon={FileX} {...strings.unreadable} /> : <LoadingState />}
+      {opened.status === 'unreadable' ? (
+        <EmptyState icon={FileX} {...strings.unreadable} action={goBack} />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }
