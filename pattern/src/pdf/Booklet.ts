@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-import { constants, deflateSync } from 'node:zlib';
 import type { Point } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import PDFDocument from 'pdfkit';
@@ -148,13 +147,8 @@ export class Booklet extends PDFDocument {
     return { x: x + (width - lineWidth) * ALIGN_SHARE[align], y: y + (style.leading + CAP_HEIGHT * style.size) / 2 };
   }
 
-  /** pdfkit's own compression has no setting, and is several times slower for a file that is 5% smaller. */
   private closePage(): void {
-    if (!this.pageContent) return;
-    const { content } = this.page;
-    content.compress = false;
-    Object.assign(content.data, { Filter: 'FlateDecode' });
-    content.write(deflateSync(Buffer.from(this.pageContent, 'latin1'), { level: constants.Z_BEST_SPEED }));
+    if (this.pageContent) super.addContent(this.pageContent);
     this.pageContent = '';
   }
 
