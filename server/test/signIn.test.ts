@@ -91,10 +91,12 @@ test('a handle can be changed, but not to an address, markup, a taken name or th
   expect(first.user.handle).not.toMatch(/marguerite/i);
   expect((await first.patch('/account').send({ handle: ' @Batik  Zoë ' })).body.handle).toBe('Batik Zoë');
   const statuses = [];
-  for (const handle of ['marguerite@example.com', '<b>bold</b>', MARKUP, 'batik zoë', 'Press Leaf']) {
+  for (const handle of ['marguerite@example.com', '<b>bold</b>', MARKUP, 'batik zoë', 'BATIK ZOË', 'Press Leaf']) {
     statuses.push((await second.patch('/account').send({ handle })).status);
   }
-  expect(statuses).toEqual([422, 422, 422, 409, 409]);
+  expect(statuses).toEqual([422, 422, 422, 409, 409, 409]);
+  await second.patch('/account').send({ handle: 'Batik Zoe' }).expect(200);
+  await first.patch('/account').send({ handle: 'BATIK ZOË' }).expect(200);
 });
 
 test('one client is limited across addresses, whatever it says it is forwarding', async () => {

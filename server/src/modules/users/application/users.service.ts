@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { AccountChange, Product, Role, User } from '@pressleaf/core/api';
-import { In, Not } from 'typeorm';
+import { In, Not, Raw } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
 import { ApiError, signedOut } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
-import { ANONYMOUS_HANDLE, isReservedHandle, randomHandle } from '../domain/handles';
+import { ANONYMOUS_HANDLE, inAnyCase, isReservedHandle, randomHandle } from '../domain/handles';
 import { extendedPass, isPassActive } from '../domain/pass';
 import { UserRow } from '../domain/user.entity';
 
@@ -49,7 +49,7 @@ export class UsersService {
 
   async change(tx: Tx, id: string, change: AccountChange & { role?: Role }): Promise<User> {
     const { handle } = change;
-    if (handle && (isReservedHandle(handle) || (await tx.existsBy(UserRow, { handle, id: Not(id) })))) {
+    if (handle && (isReservedHandle(handle) || (await this.isAnothers(tx, id, handle)))) {
       throw new ApiError('handle_taken', 'That handle is taken. Try another.', 'handle');
     }
     if (Object.values(change).some(Boolean)) await tx.update(UserRow, { id }, change);
@@ -82,6 +82,11 @@ export class UsersService {
   /** Foreign keys remove or anonymize the user's rows in every other table. */
   async remove(tx: Tx, id: string): Promise<void> {
     await tx.delete(UserRow, { id });
+  }
+
+  private isAnothers(tx: Tx, id: string, handle: string): Promise<boolean> {
+    const alike = Raw(column => `${column} GLOB :pattern`, { pattern: inAnyCase(handle) });
+    return tx.existsBy(UserRow, { handle: alike, id: Not(id) });
   }
 
   private async row(tx: Tx, id: string): Promise<UserRow> {

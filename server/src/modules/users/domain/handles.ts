@@ -8,6 +8,13 @@ export function isReservedHandle(handle: string): boolean {
   return /pressleaf|^anonymous/i.test(letters);
 }
 
+/** A GLOB pattern for the handle in any letter case. SQLite's own NOCASE knows only A to Z. */
+export const inAnyCase = (handle: string): string =>
+  handle.replace(/\p{L}/gu, letter => {
+    const cases = [letter, letter.toLowerCase(), letter.toUpperCase()];
+    return `[${cases.filter(each => each.length === letter.length).join('')}]`;
+  });
+
 const COLORS = ['Indigo', 'Marigold', 'Teal', 'Coral', 'Sage', 'Plum', 'Amber', 'Russet', 'Violet', 'Jade'];
 const SUBJECTS = ['Heron', 'Thimble', 'Fern', 'Bobbin', 'Wren', 'Poppy', 'Spool', 'Willow', 'Otter', 'Stitch'];
 
