@@ -41,6 +41,8 @@ export class Database {
         connection.pragma('secure_delete = ON');
         // Otherwise a savepoint's undo record goes through a temporary file.
         connection.pragma('temp_store = MEMORY');
+        // Forty large saves fill the default 4 MB log. With 32 MB, a design saved often is copied out of it only once.
+        connection.pragma('wal_autocheckpoint = 8000');
         this.connection = connection;
       },
     });
