@@ -24,7 +24,7 @@ export const TRIMMED: Box = { ...PAGE, left: FRAME.left, top: FRAME.top };
 // The guides end the PDF, so their pages are counted back from its end.
 export const fusingPage = (tile: Tile): number => plan.fusing.tiles.indexOf(tile) - plan.fusing.tiles.length;
 export const MAP_PAGE = -plan.fusing.tiles.length - 1;
-export const tracingPage = (index: number): number => MAP_PAGE - plan.tracing.length + index;
+const tracingPage = (index: number): number => MAP_PAGE - plan.tracing.length + index;
 
 /** Where a page's corner lies once it is joined to its neighbors. */
 export const cornerOf = (tile: Tile): Point => ({ x: tile.window.left - FRAME.left, y: tile.window.top - FRAME.top });
