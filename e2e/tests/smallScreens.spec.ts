@@ -64,6 +64,15 @@ test('On a narrow phone, no panel crowds the quilt and the selection’s name do
   await expectWhollyInView(phone.button('Generate Pattern'));
 });
 
+test('On a narrow phone, the last border’s refused width scrolls into view', async ({ phone, editor }) => {
+  await phone.page.setViewportSize(SCREENS.narrow);
+  await editor.start();
+  await phone.tap('Borders');
+  for (let added = 0; added < 4; added++) await phone.tap('Add border');
+  await editor.type('Border 4 width', '13');
+  await expectWhollyInView(phone.page.getByRole('alert'));
+});
+
 test('A mouse wheel reaches the chips that do not fit', async ({ phone, editor }) => {
   await editor.start();
   await phone.tap('Fabric');

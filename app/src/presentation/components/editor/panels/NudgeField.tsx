@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { showRefusal } from '../../../store/editorStore';
@@ -8,6 +8,7 @@ import { panelStrings } from '../../../strings/editorPanels';
 import { BAR_TEXT_SCALE, space } from '../../../theme';
 import Field from '../../common/Field';
 import IconButton from '../../common/IconButton';
+import { RevealContext } from '../../common/ScrollArea';
 import Text from '../../common/Text';
 import { SIZE_KEYBOARD } from '../../quilt/BlockSizeFields';
 
@@ -32,6 +33,8 @@ interface Props {
 export default function NudgeField({ label, hideLabel, value, measure, onChange }: Props): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
+  const frame = useRef<View>(null);
+  const area = useContext(RevealContext);
 
   // Refused text must not hide a value that an undo or a drag has changed since.
   const [lastValue, setLastValue] = useState(value);
@@ -60,7 +63,8 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   useEffect(() => () => onRemoved(), []);
 
   return (
-    <View style={styles.field}>
+    // A refusal comes once the focus has left, when the field itself no longer keeps in view.
+    <View ref={frame} collapsable={false} onLayout={() => error && area?.reveal(frame.current)} style={styles.field}>
       {!hideLabel && (
         <Text aria-hidden variant="label" tone="muted" centered>
           {measure.unit ? `${label} (${measure.unit})` : label}
