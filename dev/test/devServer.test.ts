@@ -10,9 +10,13 @@ import { spawnServer, type ServerProcess } from '../tools/serverProcess';
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'pressleaf-dev-'));
 let server: ServerProcess;
 beforeAll(async () => {
-  server = await spawnServer(['-r', '@swc-node/register', 'dev/server/main.ts'], join(__dirname, '../..'), {
-    DATA_DIR,
-  });
+  server = await spawnServer(
+    [process.execPath, '-r', '@swc-node/register', 'dev/server/main.ts'],
+    join(__dirname, '../..'),
+    {
+      DATA_DIR,
+    },
+  );
 });
 afterAll(async () => {
   await server.stop();

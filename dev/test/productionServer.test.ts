@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import type { Pattern } from '@pressleaf/core/api';
 import { emptyDesign } from '@pressleaf/core/test';
@@ -18,7 +18,8 @@ const vendor = new ReceiptSigner(folder);
 let inbox: Inbox, server: ServerProcess, settings: Record<string, string>;
 let token = 'none';
 
-const start = (changes = {}) => spawnServer(scripts.start.split(' ').slice(1), folder, { ...settings, ...changes });
+// Through a shell, as npm runs it: a signal must reach the server, and not end only the shell.
+const start = (changes = {}) => spawnServer(['/bin/sh', '-c', scripts.start], folder, { ...settings, ...changes });
 const api = () => agent(server.url).auth(token, { type: 'bearer' });
 const gems = async () => (await api().get('/account')).body.gemBalance;
 
@@ -42,6 +43,7 @@ beforeAll(async () => {
   await installForProduction(folder);
   inbox = await Inbox.open('127.0.0.1');
   settings = {
+    PATH: dirname(process.execPath),
     DATA_DIR: join(folder, 'data'),
     PUBLIC_URL: 'https://api.pressleaf.example',
     SMTP_URL: inbox.smtpUrl,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { spawnApi } from './spawnApi';
+import { spawnApi, type Command } from './spawnApi';
 
 export interface ServerProcess {
   readonly url: string;
@@ -10,9 +10,9 @@ export interface ServerProcess {
 }
 
 /** For tests and benchmarks: resolves once the server listens, on a free port. */
-export async function spawnServer(args: string[], cwd: string, env: NodeJS.ProcessEnv): Promise<ServerProcess> {
+export async function spawnServer(command: Command, cwd: string, env: NodeJS.ProcessEnv): Promise<ServerProcess> {
   let output = '';
-  const { child, url } = spawnApi(args, cwd, { PORT: '0', ...env }, line => (output += `${line}\n`));
+  const { child, url } = spawnApi(command, cwd, { PORT: '0', ...env }, line => (output += `${line}\n`));
   const closed = once(child, 'close').then(() => child.exitCode);
   return {
     url: await url.catch(() => {

@@ -8,11 +8,17 @@ export interface SpawnedServer {
   readonly url: Promise<string>;
 }
 
+export type Command = readonly [program: string, ...args: string[]];
 type OnLine = (line: string) => void;
 
-/** Runs `node ARGS`, and reads the API's address from what it prints. */
-export function spawnApi(args: string[], cwd: string, env: NodeJS.ProcessEnv, onLine: OnLine): SpawnedServer {
-  const child = spawn(process.execPath, args, { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
+/** Runs a command, and reads the API's address from what it prints. */
+export function spawnApi(
+  [program, ...args]: Command,
+  cwd: string,
+  env: NodeJS.ProcessEnv,
+  onLine: OnLine,
+): SpawnedServer {
+  const child = spawn(program, args, { cwd, env, stdio: ['ignore', 'pipe', 'pipe'] });
   createInterface(child.stderr).on('line', onLine);
   const url = new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
@@ -27,6 +33,6 @@ export function spawnApi(args: string[], cwd: string, env: NodeJS.ProcessEnv, on
 
 /** Runs the dev API in a process of its own. */
 export function spawnDevServer(env: Record<string, string>, onLine: OnLine): SpawnedServer {
-  const args = ['-r', '@swc-node/register', 'dev/server/main.ts'];
-  return spawnApi(args, path.resolve(__dirname, '../..'), { ...process.env, ...env }, onLine);
+  const command: Command = [process.execPath, '-r', '@swc-node/register', 'dev/server/main.ts'];
+  return spawnApi(command, path.resolve(__dirname, '../..'), { ...process.env, ...env }, onLine);
 }
