@@ -6,6 +6,7 @@ import { slugSchema } from './ids';
 export const MOTIF_CATEGORIES = [
   'Birds',
   'Wild animals',
+  'Dogs and cats',
   'Farm and pets',
   'Sea and shore',
   'Insects and pond',
@@ -14,9 +15,18 @@ export const MOTIF_CATEGORIES = [
   'Trees',
   'Land, water and sky',
   'Buildings and boats',
+  'Vehicles',
+  'Outdoors',
+  'People',
+  'Babies and children',
+  'Dinosaurs and fantasy',
+  'Hobbies, music and sports',
+  'Kitchen and garden',
   'Fruit and harvest',
   'Holidays and home',
+  'Occasions and faith',
   'Folk and medallions',
+  'Parts and borders',
   'Basic shapes',
 ] as const;
 

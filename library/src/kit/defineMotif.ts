@@ -12,6 +12,8 @@ export interface MotifDrawing {
   readonly sizeIn: number;
   /** The monthly pack that it comes out in. Without one it is bundled with the app. */
   readonly pack?: PackId;
+  /** The names of the pieces that are only its setting, such as a patch of lawn. The subject stands whole without them. */
+  readonly scenery?: readonly string[];
   /** Hidden from the picker, but still drawn in the quilts that use it. */
   readonly retired?: boolean;
   draw(piece: AddPiece): void;

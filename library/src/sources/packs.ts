@@ -3,6 +3,15 @@ export const PACK_TITLES = {
   '2027-01': 'Winter Woods',
   '2027-02': 'Hearts and Hearth',
   '2027-03': 'First Signs of Spring',
+  '2027-04': 'Spring Celebrations',
+  '2027-05': 'May Gardens',
+  '2027-06': 'Summer by the Sea',
+  '2027-07': 'Picnics and Fireworks',
+  '2027-08': 'County Fair',
+  '2027-09': 'Apples and School Days',
+  '2027-10': 'October Nights',
+  '2027-11': 'Giving Thanks',
+  '2027-12': 'Winter Holidays',
 } as const;
 export type PackId = keyof typeof PACK_TITLES;
 
