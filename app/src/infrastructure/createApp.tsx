@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/api/queryClient';
 import { provideServices, type Services } from '../domain/services';
-import ErrorState from '../presentation/components/common/ErrorState';
-import Toast from '../presentation/components/common/Toast';
+import EmptyState, { withRetry } from '../presentation/components/common/status/EmptyState';
+import Toast from '../presentation/components/common/overlays/Toast';
 import CrashBoundary from '../presentation/components/shell/CrashBoundary';
 import Splash from '../presentation/components/shell/Splash';
 import { commonStrings } from '../presentation/strings/common';
@@ -16,7 +16,7 @@ import { useStartup } from './startup/useStartup';
 
 function Content(): ReactElement {
   const { phase, retry } = useStartup();
-  if (phase === 'failed') return <ErrorState message={commonStrings.startFailed} onRetry={retry} />;
+  if (phase === 'failed') return <EmptyState {...withRetry(retry)} message={commonStrings.startFailed} />;
   if (phase !== 'ready') return <Splash />;
   return <CrashBoundary>{recovered => <Navigation skipLaunchLink={recovered} />}</CrashBoundary>;
 }

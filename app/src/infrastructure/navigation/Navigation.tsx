@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import ConfirmDialog from '../../presentation/components/common/ConfirmDialog';
-import OverlayHost from '../../presentation/components/common/OverlayHost';
+import ConfirmDialog from '../../presentation/components/common/overlays/ConfirmDialog';
+import OverlayHost from '../../presentation/components/common/overlays/OverlayHost';
 import SignedOutDialog from '../../presentation/components/shell/SignedOutDialog';
 import Splash from '../../presentation/components/shell/Splash';
 import ConflictSheet from '../../presentation/components/sync/ConflictSheet';

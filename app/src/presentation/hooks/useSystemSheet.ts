@@ -1,6 +1,5 @@
 import { useRef } from 'react';
-import { reportIfUnexpected } from '../../data/api/errors';
-import { showFailure } from '../store/toastStore';
+import { reportAndShowFailure } from '../store/toastStore';
 
 /** Opens the phone's share sheet, mail composer or file picker, one at a time: iOS cannot present one over another. */
 export function useSystemSheet(): (open: () => Promise<unknown>) => Promise<void> {
@@ -11,8 +10,7 @@ export function useSystemSheet(): (open: () => Promise<unknown>) => Promise<void
     try {
       await open();
     } catch (error) {
-      reportIfUnexpected(error);
-      showFailure(error);
+      reportAndShowFailure(error);
     } finally {
       isOpen.current = false;
     }

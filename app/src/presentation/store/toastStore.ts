@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { reportIfUnexpected } from '../../data/api/errors';
 import { failureMessage } from '../strings/failure';
 
 type ToastKind = 'info' | 'success' | 'error';
@@ -16,3 +17,9 @@ export const showToast = (text: string, kind: ToastKind = 'info'): void =>
 export const hideToast = (): void => useToastStore.setState({ toast: null });
 
 export const showFailure = (error: unknown): void => showToast(failureMessage(error), 'error');
+
+/** For work outside the query client, which reports its own errors. */
+export function reportAndShowFailure(error: unknown): void {
+  reportIfUnexpected(error);
+  showFailure(error);
+}

@@ -3,9 +3,9 @@ import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactElement } from 'react';
 import { useDesignSummaries } from '../../hooks/useDesigns';
 import { accountStrings } from '../../strings/account';
-import Card from '../common/Card';
-import ListRow from '../common/ListRow';
-import Sheet from '../common/Sheet';
+import Card from '../common/cards/Card';
+import ListRow from '../common/cards/ListRow';
+import Sheet from '../common/overlays/Sheet';
 
 interface Props {
   readonly designId: string | null;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { accountStrings } from '../../strings/account';
 import { signInStrings } from '../../strings/signIn';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import Text from '../common/Text';
+import Button from '../common/buttons/Button';
+import Card from '../common/cards/Card';
+import Text from '../common/basics/Text';
 
 export default function GuestCard(): ReactElement {
   const navigation = useNavigation();

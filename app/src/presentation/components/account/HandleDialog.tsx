@@ -6,8 +6,8 @@ import { useZodForm } from '../../hooks/useZodForm';
 import { accountStrings } from '../../strings/account';
 import { commonStrings } from '../../strings/common';
 import { failureMessage } from '../../strings/failure';
-import Dialog from '../common/Dialog';
-import FormField from '../common/FormField';
+import Dialog from '../common/overlays/Dialog';
+import FormField from '../common/forms/FormField';
 
 interface Props {
   readonly handle: string;

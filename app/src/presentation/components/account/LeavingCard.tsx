@@ -11,8 +11,8 @@ import { confirm } from '../../store/confirmStore';
 import { showFailure, showToast } from '../../store/toastStore';
 import { accountStrings } from '../../strings/account';
 import { colors } from '../../theme';
-import Card from '../common/Card';
-import ListRow from '../common/ListRow';
+import Card from '../common/cards/Card';
+import ListRow from '../common/cards/ListRow';
 
 export default function LeavingCard(): ReactElement {
   const { deletion } = accountStrings;

@@ -7,8 +7,8 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showFailure } from '../../store/toastStore';
 import { accountStrings } from '../../strings/account';
 import { patternStrings } from '../../strings/patterns';
-import ChipRow from '../common/ChipRow';
-import ListRow from '../common/ListRow';
+import ChipRow from '../common/buttons/ChipRow';
+import ListRow from '../common/cards/ListRow';
 
 const PAPERS = paperSchema.options.map(value => ({ value, label: patternStrings.papers[value] }));
 

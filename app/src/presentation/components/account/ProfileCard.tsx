@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { accountStrings } from '../../strings/account';
 import { space } from '../../theme';
-import Card from '../common/Card';
-import IconButton from '../common/IconButton';
-import Patch from '../common/Patch';
-import Text from '../common/Text';
+import Card from '../common/cards/Card';
+import IconButton from '../common/buttons/IconButton';
+import Patch from '../common/basics/Patch';
+import Text from '../common/basics/Text';
 import HandleDialog from './HandleDialog';
 
 export default function ProfileCard({ user }: { readonly user: User }): ReactElement {

@@ -7,7 +7,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { fabricStrings, pickerStrings } from '../../strings/pickers';
 import { space } from '../../theme';
-import type { ChipOption } from '../common/ChipRow';
+import type { ChipOption } from '../common/buttons/ChipRow';
 import type { Section } from '../picker/gridRows';
 import PickerBar from '../picker/PickerBar';
 import PickerGrid from '../picker/PickerGrid';

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { fabricStrings } from '../../strings/pickers';
-import Badge from '../common/Badge';
-import Button from '../common/Button';
-import Sheet from '../common/Sheet';
-import Text from '../common/Text';
+import Badge from '../common/basics/Badge';
+import Button from '../common/buttons/Button';
+import Sheet from '../common/overlays/Sheet';
+import Text from '../common/basics/Text';
 import FactGrid from '../picker/FactGrid';
 import PreviewLayout from '../picker/PreviewLayout';
 

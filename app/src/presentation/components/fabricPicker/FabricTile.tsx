@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fabricStrings } from '../../strings/pickers';
 import { colors, radius, space } from '../../theme';
-import Icon from '../common/Icon';
+import Icon from '../common/basics/Icon';
 import PickerTile from '../picker/PickerTile';
 import FabricSwatch from './FabricSwatch';
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fabricStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, colors, size, space } from '../../theme';
-import Icon from '../common/Icon';
-import Tappable from '../common/Tappable';
-import Text from '../common/Text';
+import Icon from '../common/basics/Icon';
+import Tappable from '../common/buttons/Tappable';
+import Text from '../common/basics/Text';
 import FabricSwatch from './FabricSwatch';
 
 interface Props {

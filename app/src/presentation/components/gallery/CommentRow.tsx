@@ -11,8 +11,8 @@ import { showFailure, showToast } from '../../store/toastStore';
 import { formatDate } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
 import { size, space } from '../../theme';
-import Tappable from '../common/Tappable';
-import Text from '../common/Text';
+import Tappable from '../common/buttons/Tappable';
+import Text from '../common/basics/Text';
 
 export default function CommentRow({ comment }: { readonly comment: GalleryComment }): ReactElement {
   const words = galleryStrings.comments;

@@ -4,13 +4,13 @@ import { galleryComments } from '../../../data/api/gallery';
 import { usePages } from '../../hooks/usePages';
 import { commonStrings, lengthHint } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
-import Card from '../common/Card';
-import FormField from '../common/FormField';
-import Notice from '../common/Notice';
-import PagedList from '../common/PagedList';
-import Section from '../common/Section';
-import SendFailure from '../common/SendFailure';
-import Text from '../common/Text';
+import Card from '../common/cards/Card';
+import FormField from '../common/forms/FormField';
+import Notice from '../common/status/Notice';
+import PagedList from '../common/cards/PagedList';
+import Section from '../common/layout/Section';
+import FailureNotice from '../common/status/FailureNotice';
+import Text from '../common/basics/Text';
 import CommentRow from './CommentRow';
 import type { CommentDraft } from './useCommentDraft';
 
@@ -58,7 +58,7 @@ export default function Comments({ galleryId, draft }: Props): ReactElement {
         multiline
         action={{ label: words.post, busy: draft.posting, onPress: draft.post }}
       />
-      <SendFailure error={draft.error} onRetry={draft.post} />
+      <FailureNotice inForm error={draft.error} onRetry={draft.post} />
       <CommentList galleryId={galleryId} />
     </Section>
   );

@@ -9,11 +9,11 @@ import { galleryItem } from '../../../data/api/gallery';
 import { queryClient } from '../../../data/api/queryClient';
 import { galleryStrings } from '../../strings/gallery';
 import { space } from '../../theme';
-import CornerButton from '../common/CornerButton';
-import Icon from '../common/Icon';
-import PictureCard from '../common/PictureCard';
-import Text from '../common/Text';
-import WallPicture from '../common/WallPicture';
+import CornerButton from '../common/buttons/CornerButton';
+import Icon from '../common/basics/Icon';
+import PictureCard from '../common/cards/PictureCard';
+import Text from '../common/basics/Text';
+import WallPicture from '../common/cards/WallPicture';
 
 interface Props {
   readonly item: GalleryItem;

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { galleryFeed } from '../../../data/api/gallery';
 import { usePages } from '../../hooks/usePages';
 import { galleryStrings } from '../../strings/gallery';
-import CardGrid from '../common/CardGrid';
-import EmptyState from '../common/EmptyState';
-import Loaded from '../common/Loaded';
-import LoadingState from '../common/LoadingState';
+import CardGrid from '../common/cards/CardGrid';
+import EmptyState from '../common/status/EmptyState';
+import Loaded from '../common/status/Loaded';
+import LoadingState from '../common/status/LoadingState';
 import GalleryCard from './GalleryCard';
 import { useFavorite } from './useFavorite';
 

@@ -8,7 +8,7 @@ import { designStore } from '../../../data/designs';
 import { newId } from '../../../data/newId';
 import { showFailure } from '../../store/toastStore';
 import { galleryStrings } from '../../strings/gallery';
-import ButtonPair from '../common/ButtonPair';
+import ButtonPair from '../common/buttons/ButtonPair';
 
 /** The two ways to make a gallery quilt: as it is, or changed first. */
 export default function MakeItFooter({ item }: { readonly item: GalleryItem }): ReactElement {

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { z } from 'zod';
 import { kitStrings } from '../../strings/kit';
 import { space } from '../../theme';
-import FormField from '../common/FormField';
+import FormField from '../common/forms/FormField';
 
 export type AddressForm = UseFormReturn<z.input<typeof addressSchema>, unknown, Address>;
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '../../strings/common';
 import { space } from '../../theme';
-import Text from '../common/Text';
+import Text from '../common/basics/Text';
 import FabricSwatch from '../fabricPicker/FabricSwatch';
 
 interface Props {

@@ -2,9 +2,9 @@ import { formatMoney } from '@pressleaf/core';
 import type { KitQuote } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
 import { kitStrings } from '../../strings/kit';
-import Button from '../common/Button';
-import Notice from '../common/Notice';
-import SendFailure from '../common/SendFailure';
+import Button from '../common/buttons/Button';
+import Notice from '../common/status/Notice';
+import FailureNotice from '../common/status/FailureNotice';
 import type { KitCheckout } from './useKitCheckout';
 
 interface Props {
@@ -22,7 +22,7 @@ export default function PayFooter({ quote, repricing, checkout }: Props): ReactE
       {discontinued > 0 ? (
         <Notice tint="danger" message={kitStrings.mustSwap(discontinued)} />
       ) : (
-        <SendFailure error={error} onRetry={pay} />
+        <FailureNotice inForm error={error} onRetry={pay} />
       )}
       <Button
         label={kitStrings.pay(formatMoney(quote.totalCents, quote.currency))}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kitStrings } from '../../strings/kit';
 import { space } from '../../theme';
-import Badge from '../common/Badge';
-import ChipRow from '../common/ChipRow';
-import Text from '../common/Text';
+import Badge from '../common/basics/Badge';
+import ChipRow from '../common/buttons/ChipRow';
+import Text from '../common/basics/Text';
 import FabricSwatch from '../fabricPicker/FabricSwatch';
 import FabricLine from './FabricLine';
 

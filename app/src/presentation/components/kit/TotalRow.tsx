@@ -2,8 +2,8 @@ import { formatMoney } from '@pressleaf/core';
 import type { KitQuote } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
 import { kitStrings } from '../../strings/kit';
-import ListRow from '../common/ListRow';
-import Text from '../common/Text';
+import ListRow from '../common/cards/ListRow';
+import Text from '../common/basics/Text';
 
 export default function TotalRow({ of }: { readonly of: Pick<KitQuote, 'totalCents' | 'currency'> }): ReactElement {
   return (

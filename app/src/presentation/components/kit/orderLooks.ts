@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import type { Tint } from '../../theme';
-import type { IconGlyph } from '../common/Icon';
+import type { IconGlyph } from '../common/basics/Icon';
 
 export const ORDER_LOOKS: Record<KitOrderStatus, { readonly icon: IconGlyph; readonly tint: Tint }> = {
   pending: { icon: Clock, tint: 'accent' },

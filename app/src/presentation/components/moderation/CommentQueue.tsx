@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { reviewQueues } from '../../../data/api/moderation';
 import { usePages } from '../../hooks/usePages';
 import { moderationStrings } from '../../strings/moderation';
-import Badge from '../common/Badge';
-import Card from '../common/Card';
-import EmptyState from '../common/EmptyState';
-import PagedList from '../common/PagedList';
-import Text from '../common/Text';
+import Badge from '../common/basics/Badge';
+import Card from '../common/cards/Card';
+import EmptyState from '../common/status/EmptyState';
+import PagedList from '../common/cards/PagedList';
+import Text from '../common/basics/Text';
 import Verdict from './Verdict';
 
 export default function CommentQueue(): ReactElement {

@@ -8,12 +8,12 @@ import { usePages } from '../../hooks/usePages';
 import { dotted, formatDate } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
 import { moderationStrings } from '../../strings/moderation';
-import EmptyState from '../common/EmptyState';
-import ListRow from '../common/ListRow';
-import PagedList from '../common/PagedList';
-import QuiltCard from '../common/QuiltCard';
-import Section from '../common/Section';
-import WallPicture from '../common/WallPicture';
+import EmptyState from '../common/status/EmptyState';
+import ListRow from '../common/cards/ListRow';
+import PagedList from '../common/cards/PagedList';
+import QuiltCard from '../common/cards/QuiltCard';
+import Section from '../common/layout/Section';
+import WallPicture from '../common/cards/WallPicture';
 import Verdict from './Verdict';
 
 function SubmissionReview({ submission }: { readonly submission: Submission }): ReactElement {

@@ -6,8 +6,8 @@ import { reviewQueues, sendReview, type ReviewQueue } from '../../../data/api/mo
 import { reload } from '../../../data/api/queryClient';
 import { showFailure, showToast } from '../../store/toastStore';
 import { moderationStrings } from '../../strings/moderation';
-import type { ButtonProps } from '../common/Button';
-import ButtonPair from '../common/ButtonPair';
+import type { ButtonProps } from '../common/buttons/Button';
+import ButtonPair from '../common/buttons/ButtonPair';
 
 interface Props {
   readonly queue: ReviewQueue;

@@ -5,7 +5,7 @@ import { loadMotif, type ListedMotif } from '../../../data/catalog';
 import { noteRecentMotif } from '../../store/pickerStore';
 import { showToast } from '../../store/toastStore';
 import { motifStrings } from '../../strings/pickers';
-import Sheet from '../common/Sheet';
+import Sheet from '../common/overlays/Sheet';
 import MotifBrowser from './MotifBrowser';
 import MotifPreviewSheet from './MotifPreviewSheet';
 

@@ -6,8 +6,8 @@ import { currentCatalog, type ListedMotif } from '../../../data/catalog';
 import { usePickerStore } from '../../store/pickerStore';
 import { motifStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, colors, radius, space } from '../../theme';
-import Icon from '../common/Icon';
-import Text from '../common/Text';
+import Icon from '../common/basics/Icon';
+import Text from '../common/basics/Text';
 import PickerTile from '../picker/PickerTile';
 
 interface Props {

@@ -5,10 +5,10 @@ import type { DesignSummary } from '../../../data/designs';
 import { services } from '../../../domain/services';
 import { designStrings } from '../../strings/designs';
 import { syncStrings } from '../../strings/sync';
-import CornerButton from '../common/CornerButton';
-import PictureCard from '../common/PictureCard';
-import Text from '../common/Text';
-import WallPicture from '../common/WallPicture';
+import CornerButton from '../common/buttons/CornerButton';
+import PictureCard from '../common/cards/PictureCard';
+import Text from '../common/basics/Text';
+import WallPicture from '../common/cards/WallPicture';
 import SyncMark from '../sync/SyncMark';
 import { openConflictChoice, useSyncState } from '../sync/useSync';
 

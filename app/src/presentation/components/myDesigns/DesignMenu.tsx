@@ -5,17 +5,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { reportIfUnexpected } from '../../../data/api/errors';
 import { designStore, type DesignSummary } from '../../../data/designs';
 import { useZodForm } from '../../hooks/useZodForm';
 import { confirm } from '../../store/confirmStore';
-import { showFailure } from '../../store/toastStore';
+import { reportAndShowFailure } from '../../store/toastStore';
 import { commonStrings } from '../../strings/common';
 import { designStrings as strings } from '../../strings/designs';
-import Dialog from '../common/Dialog';
-import FormField from '../common/FormField';
-import ListRow from '../common/ListRow';
-import Sheet from '../common/Sheet';
+import Dialog from '../common/overlays/Dialog';
+import FormField from '../common/forms/FormField';
+import ListRow from '../common/cards/ListRow';
+import Sheet from '../common/overlays/Sheet';
 
 interface Props {
   readonly summary: DesignSummary;
@@ -24,14 +23,11 @@ interface Props {
 
 const renameSchema = z.object({ name: designNameSchema });
 
-function showDesignFailure(error: unknown): void {
-  reportIfUnexpected(error);
-  showFailure(error);
-}
-
 function RenameDialog({ summary, onClose }: Props): ReactElement {
   const form = useZodForm(renameSchema, { name: summary.name });
-  const save = form.handleSubmit(({ name }) => designStore().rename(summary.id, name).then(onClose, showDesignFailure));
+  const save = form.handleSubmit(({ name }) =>
+    designStore().rename(summary.id, name).then(onClose, reportAndShowFailure),
+  );
   return (
     <Dialog title={strings.renameTitle} action={{ label: commonStrings.save, onPress: save }} onClose={onClose}>
       <FormField
@@ -53,7 +49,7 @@ export default function DesignMenu({ summary, onClose }: Props): ReactElement {
 
   const duplicate = (): void => {
     onClose();
-    designStore().duplicate(summary.id).catch(showDesignFailure);
+    designStore().duplicate(summary.id).catch(reportAndShowFailure);
   };
   const remove = async (): Promise<void> => {
     onClose();

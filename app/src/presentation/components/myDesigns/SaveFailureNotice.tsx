@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSaveState } from '../../hooks/useDesigns';
 import { editorStrings } from '../../strings/editor';
 import { space } from '../../theme';
-import Notice from '../common/Notice';
-import Pinned from '../common/Pinned';
+import Notice from '../common/status/Notice';
+import Pinned from '../common/layout/Pinned';
 
 export default function SaveFailureNotice(): ReactElement | null {
   if (useSaveState() !== 'failed') return null;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
-import Icon, { type IconGlyph } from '../common/Icon';
-import Text from '../common/Text';
+import Icon, { type IconGlyph } from '../common/basics/Icon';
+import Text from '../common/basics/Text';
 
 interface Props {
   readonly icon: IconGlyph;

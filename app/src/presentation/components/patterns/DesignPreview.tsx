@@ -1,6 +1,6 @@
 import { measureQuilt, type Design } from '@pressleaf/core';
 import { memo, type ReactElement } from 'react';
-import QuiltCard from '../common/QuiltCard';
+import QuiltCard from '../common/cards/QuiltCard';
 import QuiltPicture from '../quilt/QuiltPicture';
 import DesignWarnings from './DesignWarnings';
 

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
 import { patternStrings } from '../../strings/patterns';
 import type { Tint } from '../../theme';
-import Notice from '../common/Notice';
+import Notice from '../common/status/Notice';
 
 interface WarningProps {
   readonly fault: 'offQuilt' | 'tooSmall';

@@ -5,10 +5,10 @@ import { Bar } from 'react-native-progress';
 import { commonStrings } from '../../strings/common';
 import { patternStrings } from '../../strings/patterns';
 import { colors, size, space } from '../../theme';
-import Button from '../common/Button';
-import FailureNotice from '../common/FailureNotice';
-import Notice from '../common/Notice';
-import Text from '../common/Text';
+import Button from '../common/buttons/Button';
+import FailureNotice from '../common/status/FailureNotice';
+import Notice from '../common/status/Notice';
+import Text from '../common/basics/Text';
 import type { PatternMaking } from './usePatternMaking';
 
 function Progress({ of: pattern }: { readonly of: Pattern | null }): ReactElement {

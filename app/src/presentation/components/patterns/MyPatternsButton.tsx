@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useUser } from '../../hooks/useUser';
 import { patternStrings } from '../../strings/patterns';
-import IconButton from '../common/IconButton';
+import IconButton from '../common/buttons/IconButton';
 
 /** Draws nothing for a guest, who has no patterns. */
 export default function MyPatternsButton(): ReactElement | null {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useZodForm } from '../../hooks/useZodForm';
 import { patternStrings } from '../../strings/patterns';
-import Dialog from '../common/Dialog';
-import FormField from '../common/FormField';
+import Dialog from '../common/overlays/Dialog';
+import FormField from '../common/forms/FormField';
 
 interface Props {
   readonly pageCount: number;

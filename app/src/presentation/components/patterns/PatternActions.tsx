@@ -11,7 +11,7 @@ import { useSystemSheet } from '../../hooks/useSystemSheet';
 import { showToast } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
-import IconButton from '../common/IconButton';
+import IconButton from '../common/buttons/IconButton';
 
 export default function PatternActions({ pattern }: { readonly pattern: ShelvedPattern }): ReactElement {
   const navigation = useNavigation();

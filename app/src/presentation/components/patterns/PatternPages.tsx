@@ -6,8 +6,8 @@ import { services } from '../../../domain/services';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { patternStrings } from '../../strings/patterns';
 import { colors, space } from '../../theme';
-import Button from '../common/Button';
-import IconButton from '../common/IconButton';
+import Button from '../common/buttons/Button';
+import IconButton from '../common/buttons/IconButton';
 import PageDialog from './PageDialog';
 
 interface Props {

@@ -10,9 +10,9 @@ import { services } from '../../../domain/services';
 import { dotted, formatDate } from '../../strings/common';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
-import Badge from '../common/Badge';
-import ListRow from '../common/ListRow';
-import WallPicture from '../common/WallPicture';
+import Badge from '../common/basics/Badge';
+import ListRow from '../common/cards/ListRow';
+import WallPicture from '../common/cards/WallPicture';
 
 interface Props {
   readonly pattern: Pattern;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { space } from '../../theme';
-import Text from '../common/Text';
+import Text from '../common/basics/Text';
 
 interface Props {
   readonly facts: readonly (readonly [label: string, value: string])[];

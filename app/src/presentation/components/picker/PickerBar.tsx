@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { pickerStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, size, space } from '../../theme';
-import ChipRow, { type ChipOption } from '../common/ChipRow';
-import Field from '../common/Field';
-import IconButton from '../common/IconButton';
+import ChipRow, { type ChipOption } from '../common/buttons/ChipRow';
+import Field from '../common/forms/Field';
+import IconButton from '../common/buttons/IconButton';
 
 interface Props<Shelf> {
   readonly searchLabel: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { space } from '../../theme';
-import Text from '../common/Text';
+import Text from '../common/basics/Text';
 import TileList, { type TileListProps } from './TileList';
 
 interface Props<Item> extends Omit<TileListProps<Item>, 'columns' | 'side'> {

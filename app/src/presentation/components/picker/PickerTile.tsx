@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { pickerStrings } from '../../strings/pickers';
-import Tappable from '../common/Tappable';
-import { toggledProps } from '../common/toggledProps';
+import Tappable from '../common/buttons/Tappable';
+import { toggledProps } from '../common/buttons/toggledProps';
 
 interface Props {
   readonly label: string;

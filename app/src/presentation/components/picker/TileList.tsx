@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { Fragment, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { BAR_TEXT_SCALE, motion, space } from '../../theme';
-import Text from '../common/Text';
+import Text from '../common/basics/Text';
 import { gridRows, rowIndexOf, type GridPlace, type GridRow, type Section } from './gridRows';
 
 export interface TileListProps<Item> {

@@ -4,7 +4,7 @@ import type { Control, FieldPath } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { designStrings } from '../../strings/designs';
 import { space } from '../../theme';
-import FormField from '../common/FormField';
+import FormField from '../common/forms/FormField';
 
 /** A number pad has no space or slash, and quilters type "20 1/2". */
 export const SIZE_KEYBOARD = {

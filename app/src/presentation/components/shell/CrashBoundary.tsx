@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { designStore } from '../../../data/designs';
 import { reportError } from '../../../domain/services';
 import { commonStrings } from '../../strings/common';
-import EmptyState from '../common/EmptyState';
+import EmptyState from '../common/status/EmptyState';
 
 function Recovery({ resetErrorBoundary }: FallbackProps): ReactElement {
   const [work, setWork] = useState<'saving' | 'saved' | 'notSaved'>('saving');

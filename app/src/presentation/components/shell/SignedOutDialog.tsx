@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { acknowledgeExpiry, sessionState } from '../../../data/session/sessionState';
 import { signInStrings } from '../../strings/signIn';
-import Dialog from '../common/Dialog';
+import Dialog from '../common/overlays/Dialog';
 
 /** Comes up when the server ends the session. */
 export default function SignedOutDialog(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStrings } from '../../strings/common';
-import Mark from '../common/Mark';
+import Mark from '../common/basics/Mark';
 
 /** Matches the native launch screen, so that the hand-over is unseen. */
 export default function Splash(): ReactElement {

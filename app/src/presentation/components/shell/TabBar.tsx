@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 import type { TabRoutes } from '../../../infrastructure/navigation/routes';
 import { commonStrings } from '../../strings/common';
 import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../theme';
-import Icon, { type IconGlyph } from '../common/Icon';
-import Tappable from '../common/Tappable';
-import Text from '../common/Text';
+import Icon, { type IconGlyph } from '../common/basics/Icon';
+import Tappable from '../common/buttons/Tappable';
+import Text from '../common/basics/Text';
 
 const ICONS: Record<keyof TabRoutes, IconGlyph> = {
   MyDesigns: Scissors,

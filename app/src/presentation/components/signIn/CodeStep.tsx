@@ -6,10 +6,10 @@ import { isRefusal } from '../../../data/api/errors';
 import { useZodForm } from '../../hooks/useZodForm';
 import { showFailure, showToast } from '../../store/toastStore';
 import { signInStrings } from '../../strings/signIn';
-import Button from '../common/Button';
-import ButtonPair from '../common/ButtonPair';
-import FormField from '../common/FormField';
-import SendFailure from '../common/SendFailure';
+import Button from '../common/buttons/Button';
+import ButtonPair from '../common/buttons/ButtonPair';
+import FormField from '../common/forms/FormField';
+import FailureNotice from '../common/status/FailureNotice';
 import StepIntro from './StepIntro';
 
 interface Props {
@@ -58,7 +58,7 @@ export default function CodeStep({ email, onSignedIn, onChangeEmail }: Props): R
         autoFocus
         onSubmitEditing={() => submit()}
       />
-      {!isRefusal(verifying.error, 'wrong_code') && <SendFailure error={verifying.error} onRetry={submit} />}
+      {!isRefusal(verifying.error, 'wrong_code') && <FailureNotice inForm error={verifying.error} onRetry={submit} />}
       <Button label={signInStrings.title} busy={verifying.isPending} onPress={submit} />
       <ButtonPair
         even

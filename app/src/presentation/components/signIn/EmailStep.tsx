@@ -5,9 +5,9 @@ import { requestCode } from '../../../data/account/account';
 import type { SignInReason } from '../../../infrastructure/navigation/routes';
 import { useZodForm } from '../../hooks/useZodForm';
 import { signInStrings } from '../../strings/signIn';
-import Button from '../common/Button';
-import FormField from '../common/FormField';
-import SendFailure from '../common/SendFailure';
+import Button from '../common/buttons/Button';
+import FormField from '../common/forms/FormField';
+import FailureNotice from '../common/status/FailureNotice';
 import StepIntro from './StepIntro';
 
 interface Props {
@@ -37,7 +37,7 @@ export default function EmailStep({ reason, email, onSent }: Props): ReactElemen
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
-      <SendFailure error={sending.error} onRetry={submit} />
+      <FailureNotice inForm error={sending.error} onRetry={submit} />
       <Button label={signInStrings.sendCode} busy={sending.isPending} onPress={submit} />
     </>
   );

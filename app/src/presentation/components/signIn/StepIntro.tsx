@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import Text from '../common/Text';
+import Text from '../common/basics/Text';
 
 export default function StepIntro({
   title,

@@ -7,13 +7,13 @@ import { useSource } from '../../hooks/useSource';
 import { commonStrings } from '../../strings/common';
 import { storeStrings } from '../../strings/store';
 import { colors } from '../../theme';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import type { IconGlyph } from '../common/Icon';
-import ListRow from '../common/ListRow';
-import LoadingState from '../common/LoadingState';
-import Notice from '../common/Notice';
-import Section from '../common/Section';
+import Button from '../common/buttons/Button';
+import Card from '../common/cards/Card';
+import type { IconGlyph } from '../common/basics/Icon';
+import ListRow from '../common/cards/ListRow';
+import LoadingState from '../common/status/LoadingState';
+import Notice from '../common/status/Notice';
+import Section from '../common/layout/Section';
 import { usePurchase, type Offer, type Purchase } from './usePurchase';
 
 interface RowProps extends Offer {

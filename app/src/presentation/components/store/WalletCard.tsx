@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { storeStrings } from '../../strings/store';
 import { space } from '../../theme';
-import Card from '../common/Card';
-import Icon from '../common/Icon';
-import Patch from '../common/Patch';
-import Text from '../common/Text';
+import Card from '../common/cards/Card';
+import Icon from '../common/basics/Icon';
+import Patch from '../common/basics/Patch';
+import Text from '../common/basics/Text';
 
 export default function WalletCard({ user }: { readonly user: User }): ReactElement {
   return (

@@ -5,8 +5,8 @@ import { ensureArtwork } from '../../../data/catalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { syncStrings } from '../../strings/sync';
 import { colors, radius, space } from '../../theme';
-import Button from '../common/Button';
-import Text from '../common/Text';
+import Button from '../common/buttons/Button';
+import Text from '../common/basics/Text';
 import QuiltPicture from '../quilt/QuiltPicture';
 
 interface Props {

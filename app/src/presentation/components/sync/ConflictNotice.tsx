@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
-import Notice from '../common/Notice';
-import Pinned from '../common/Pinned';
+import Notice from '../common/status/Notice';
+import Pinned from '../common/layout/Pinned';
 import { openConflictChoice } from './useSync';
 
 /** In the editor, the way back to a choice that was put off. */

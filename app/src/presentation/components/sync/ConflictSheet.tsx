@@ -11,9 +11,9 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showFailure, showToast } from '../../store/toastStore';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
-import Button from '../common/Button';
-import Loaded from '../common/Loaded';
-import Sheet from '../common/Sheet';
+import Button from '../common/buttons/Button';
+import Loaded from '../common/status/Loaded';
+import Sheet from '../common/overlays/Sheet';
 import ConflictCopy from './ConflictCopy';
 import { useSyncStatus } from './useSync';
 

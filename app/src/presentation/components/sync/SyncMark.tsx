@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { syncStrings } from '../../strings/sync';
 import { space, type Tone } from '../../theme';
-import Icon, { type IconGlyph } from '../common/Icon';
-import Text from '../common/Text';
+import Icon, { type IconGlyph } from '../common/basics/Icon';
+import Text from '../common/basics/Text';
 import type { ShownSyncState } from './useSync';
 
 const LOOKS: Record<ShownSyncState, { icon: IconGlyph; tone: Tone }> = {

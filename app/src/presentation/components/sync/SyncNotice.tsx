@@ -6,9 +6,9 @@ import { commonStrings } from '../../strings/common';
 import { failureMessage } from '../../strings/failure';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
-import FailureNotice from '../common/FailureNotice';
-import Notice from '../common/Notice';
-import Pinned from '../common/Pinned';
+import FailureNotice from '../common/status/FailureNotice';
+import Notice from '../common/status/Notice';
+import Pinned from '../common/layout/Pinned';
 import { useSyncNow, useSyncStatus } from './useSync';
 
 /** Why sync has stopped, or else why one design is left behind. Draws nothing while all is well. */

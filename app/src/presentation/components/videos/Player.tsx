@@ -6,14 +6,14 @@ import { absoluteUrl } from '../../../data/api/client';
 import { services } from '../../../domain/services';
 import { videoStrings } from '../../strings/videos';
 import { colors } from '../../theme';
-import ErrorState from '../common/ErrorState';
+import EmptyState, { withRetry } from '../common/status/EmptyState';
 
 /** Plays while its screen is in front. */
 export default function Player({ video }: { readonly video: Video }): ReactElement {
   const { VideoView } = services();
   const focused = useIsFocused();
   const [failed, setFailed] = useState(false);
-  if (failed) return <ErrorState {...videoStrings.unplayable} onRetry={() => setFailed(false)} />;
+  if (failed) return <EmptyState {...withRetry(() => setFailed(false))} {...videoStrings.unplayable} />;
   return (
     <View style={styles.stage}>
       {focused && <VideoView url={absoluteUrl(video.streamUrl)} title={video.title} onError={() => setFailed(true)} />}

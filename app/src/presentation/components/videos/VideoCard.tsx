@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../../../data/api/client';
 import { videoStrings } from '../../strings/videos';
 import { colors, radius, space } from '../../theme';
-import Icon from '../common/Icon';
-import PictureCard from '../common/PictureCard';
-import Text from '../common/Text';
-import WallPicture from '../common/WallPicture';
+import Icon from '../common/basics/Icon';
+import PictureCard from '../common/cards/PictureCard';
+import Text from '../common/basics/Text';
+import WallPicture from '../common/cards/WallPicture';
 
 function VideoCard({ video }: { readonly video: Video }): ReactElement {
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { groupBy, LETTERS_CATEGORY } from '@pressleaf/core';
 import { motifSummaries } from '@pressleaf/library/catalog';
 import type { ReactElement } from 'react';
-import Card from '../../components/common/Card';
-import ListRow from '../../components/common/ListRow';
-import Screen from '../../components/common/Screen';
-import Section from '../../components/common/Section';
+import Card from '../../components/common/cards/Card';
+import ListRow from '../../components/common/cards/ListRow';
+import Screen from '../../components/common/layout/Screen';
+import Section from '../../components/common/layout/Section';
 import { useCatalog } from '../../hooks/useCatalog';
 import { accountStrings } from '../../strings/account';
 

@@ -5,13 +5,13 @@ import { sendFeedback } from '../../../data/api/feedback';
 import { uploadNow } from '../../../data/sync';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import DesignLink from '../../components/account/DesignLink';
-import Button from '../../components/common/Button';
-import ChipRow from '../../components/common/ChipRow';
-import EmptyState from '../../components/common/EmptyState';
-import FormField from '../../components/common/FormField';
-import Screen from '../../components/common/Screen';
-import Section from '../../components/common/Section';
-import SendFailure from '../../components/common/SendFailure';
+import Button from '../../components/common/buttons/Button';
+import ChipRow from '../../components/common/buttons/ChipRow';
+import EmptyState from '../../components/common/status/EmptyState';
+import FormField from '../../components/common/forms/FormField';
+import Screen from '../../components/common/layout/Screen';
+import Section from '../../components/common/layout/Section';
+import FailureNotice from '../../components/common/status/FailureNotice';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRetryId } from '../../hooks/useRetryId';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
@@ -50,7 +50,7 @@ export default function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>):
       scroll
       footer={
         <>
-          <SendFailure error={sending.error} onRetry={send} />
+          <FailureNotice inForm error={sending.error} onRetry={send} />
           <Button label={words.send} busy={sending.isPending} onPress={send} />
         </>
       }

@@ -1,8 +1,8 @@
 import { GALLERY_FILTERS, type GalleryFilter } from '@pressleaf/core/api';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ChipRow from '../../components/common/ChipRow';
-import Screen from '../../components/common/Screen';
+import ChipRow from '../../components/common/buttons/ChipRow';
+import Screen from '../../components/common/layout/Screen';
 import GalleryFeed from '../../components/gallery/GalleryFeed';
 import { galleryStrings } from '../../strings/gallery';
 import { space } from '../../theme';

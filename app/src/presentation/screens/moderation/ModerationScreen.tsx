@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { ReviewQueue } from '../../../data/api/moderation';
-import ChipRow from '../../components/common/ChipRow';
-import Screen from '../../components/common/Screen';
+import ChipRow from '../../components/common/buttons/ChipRow';
+import Screen from '../../components/common/layout/Screen';
 import CommentQueue from '../../components/moderation/CommentQueue';
 import SubmissionQueue from '../../components/moderation/SubmissionQueue';
 import { moderationStrings } from '../../strings/moderation';

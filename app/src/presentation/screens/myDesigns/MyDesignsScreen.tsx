@@ -2,10 +2,10 @@ import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/n
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState, type ReactElement } from 'react';
 import { syncNow } from '../../../data/sync';
-import Button, { type ButtonProps } from '../../components/common/Button';
-import CardGrid from '../../components/common/CardGrid';
-import EmptyState from '../../components/common/EmptyState';
-import Screen from '../../components/common/Screen';
+import Button, { type ButtonProps } from '../../components/common/buttons/Button';
+import CardGrid from '../../components/common/cards/CardGrid';
+import EmptyState from '../../components/common/status/EmptyState';
+import Screen from '../../components/common/layout/Screen';
 import DesignCard from '../../components/myDesigns/DesignCard';
 import DesignMenu from '../../components/myDesigns/DesignMenu';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { absoluteUrl } from '../../../data/api/client';
 import { galleryItem } from '../../../data/api/gallery';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import QuiltCard from '../../components/common/QuiltCard';
+import QuiltCard from '../../components/common/cards/QuiltCard';
 import PatternCheckout from '../../components/patterns/PatternCheckout';
 import { useSource } from '../../hooks/useSource';
 import { patternStrings } from '../../strings/patterns';

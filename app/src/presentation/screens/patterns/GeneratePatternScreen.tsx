@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { uploadNow } from '../../../data/sync';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Card from '../../components/common/Card';
-import SwitchRow from '../../components/common/SwitchRow';
-import Text from '../../components/common/Text';
+import Card from '../../components/common/cards/Card';
+import SwitchRow from '../../components/common/forms/SwitchRow';
+import Text from '../../components/common/basics/Text';
 import DesignPreview from '../../components/patterns/DesignPreview';
 import PatternCheckout from '../../components/patterns/PatternCheckout';
 import { useDesignContent } from '../../hooks/useDesignContent';

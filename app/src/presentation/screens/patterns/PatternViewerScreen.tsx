@@ -4,9 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { shelvedPattern, unshelve } from '../../../data/patterns/shelf';
 import { reportError } from '../../../domain/services';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import ErrorState from '../../components/common/ErrorState';
-import Loaded from '../../components/common/Loaded';
-import Screen from '../../components/common/Screen';
+import EmptyState, { withRetry } from '../../components/common/status/EmptyState';
+import Loaded from '../../components/common/status/Loaded';
+import Screen from '../../components/common/layout/Screen';
 import PatternActions from '../../components/patterns/PatternActions';
 import PatternPages from '../../components/patterns/PatternPages';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -50,7 +50,7 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
       <Loaded from={opening} waiting={viewer.fetching} edgeToEdge>
         {({ localPath }) =>
           unreadable ? (
-            <ErrorState {...viewer.unreadable} onRetry={() => downloadAgain().catch(showFailure)} />
+            <EmptyState {...withRetry(() => downloadAgain().catch(showFailure))} {...viewer.unreadable} />
           ) : (
             <PatternPages path={localPath} onError={onError} />
           )

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Screen from '../../components/common/Screen';
+import Screen from '../../components/common/layout/Screen';
 import CodeStep from '../../components/signIn/CodeStep';
 import EmailStep from '../../components/signIn/EmailStep';
 import { signInStrings } from '../../strings/signIn';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { account } from '../../../data/account/account';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Loaded from '../../components/common/Loaded';
-import Notice from '../../components/common/Notice';
-import Screen from '../../components/common/Screen';
+import Loaded from '../../components/common/status/Loaded';
+import Notice from '../../components/common/status/Notice';
+import Screen from '../../components/common/layout/Screen';
 import Offers from '../../components/store/Offers';
 import WalletCard from '../../components/store/WalletCard';
 import { useSource } from '../../hooks/useSource';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { videos } from '../../../data/api/videos';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Button from '../../components/common/Button';
-import ErrorState from '../../components/common/ErrorState';
-import Loaded from '../../components/common/Loaded';
-import Screen from '../../components/common/Screen';
+import Button from '../../components/common/buttons/Button';
+import EmptyState, { withRetry } from '../../components/common/status/EmptyState';
+import Loaded from '../../components/common/status/Loaded';
+import Screen from '../../components/common/layout/Screen';
 import Player from '../../components/videos/Player';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSource } from '../../hooks/useSource';
@@ -37,7 +37,7 @@ export default function VideoPlayerScreen({ navigation, route }: ScreenProps<'Vi
           video ? (
             <Player key={video.id} video={video} />
           ) : (
-            <ErrorState {...videoStrings.unplayable} onRetry={list.refetch} />
+            <EmptyState {...withRetry(list.refetch)} {...videoStrings.unplayable} />
           )
         }
       </Loaded>

@@ -1,10 +1,10 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import type { ReactElement } from 'react';
 import { videos } from '../../../data/api/videos';
-import CardGrid from '../../components/common/CardGrid';
-import EmptyState from '../../components/common/EmptyState';
-import Loaded from '../../components/common/Loaded';
-import Screen from '../../components/common/Screen';
+import CardGrid from '../../components/common/cards/CardGrid';
+import EmptyState from '../../components/common/status/EmptyState';
+import Loaded from '../../components/common/status/Loaded';
+import Screen from '../../components/common/layout/Screen';
 import VideoCard from '../../components/videos/VideoCard';
 import { useSource } from '../../hooks/useSource';
 import { videoStrings } from '../../strings/videos';

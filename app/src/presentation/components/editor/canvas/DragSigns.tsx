@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, radius, space } from '../../../theme';
-import Text from '../../common/Text';
+import Text from '../../common/basics/Text';
 import { useStage, type StageProps } from './Stage';
 import { OWN_SURFACE } from './surfaces';
 

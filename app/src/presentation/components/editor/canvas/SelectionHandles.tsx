@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEditor } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { colors, radius, size } from '../../../theme';
-import Icon from '../../common/Icon';
+import Icon from '../../common/basics/Icon';
 import { HANDLE_KINDS, HANDLE_TARGET, placeHandles } from './handles';
 import { useStage, type StageProps } from './Stage';
 

@@ -8,9 +8,9 @@ import { isLocked, useEditor, type EditorProps, type EditorState } from '../../.
 import { commonStrings } from '../../../strings/common';
 import { editorStrings } from '../../../strings/editor';
 import { colors, radius, space } from '../../../theme';
-import Button from '../../common/Button';
-import IconButton from '../../common/IconButton';
-import Text from '../../common/Text';
+import Button from '../../common/buttons/Button';
+import IconButton from '../../common/buttons/IconButton';
+import Text from '../../common/basics/Text';
 import { useStage, type StageProps } from '../canvas/Stage';
 import { selectionName } from '../selectionName';
 

@@ -6,8 +6,8 @@ import { reportError } from '../../../../domain/services';
 import type { EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { colors, space } from '../../../theme';
-import Button from '../../common/Button';
-import Text from '../../common/Text';
+import Button from '../../common/buttons/Button';
+import Text from '../../common/basics/Text';
 
 const SEEN_KEY = 'editor/hintsSeen';
 const { texts, next, last } = editorStrings.hints;

@@ -3,7 +3,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { memo, type ReactElement } from 'react';
 import type { EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
-import Button from '../../common/Button';
+import Button from '../../common/buttons/Button';
 import SharePictureButton from './SharePictureButton';
 
 const { short, full } = editorStrings.generate;

@@ -8,10 +8,10 @@ import { useEditor, type EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size, space } from '../../../theme';
-import Icon from '../../common/Icon';
-import IconButton from '../../common/IconButton';
-import Tappable from '../../common/Tappable';
-import Text from '../../common/Text';
+import Icon from '../../common/basics/Icon';
+import IconButton from '../../common/buttons/IconButton';
+import Tappable from '../../common/buttons/Tappable';
+import Text from '../../common/basics/Text';
 
 function InfoBox({ editor }: EditorProps): ReactElement {
   const design = useEditor(editor, state => state.design);

@@ -6,7 +6,7 @@ import { reportError } from '../../../../domain/services';
 import type { EditorProps } from '../../../store/editorStore';
 import { showToast } from '../../../store/toastStore';
 import { editorStrings } from '../../../strings/editor';
-import IconButton from '../../common/IconButton';
+import IconButton from '../../common/buttons/IconButton';
 import QuiltCapture from '../../quilt/QuiltCapture';
 
 const PICTURE_PX = 1600;

@@ -18,10 +18,10 @@ import { useEditor, type Editor, type EditorProps } from '../../../store/editorS
 import { editorStrings, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';
-import Button from '../../common/Button';
-import IconButton from '../../common/IconButton';
-import Tappable from '../../common/Tappable';
-import Text from '../../common/Text';
+import Button from '../../common/buttons/Button';
+import IconButton from '../../common/buttons/IconButton';
+import Tappable from '../../common/buttons/Tappable';
+import Text from '../../common/basics/Text';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import { contrastingFabricId } from '../contrast';
 import { BORDER_WIDTH } from './measures';

@@ -21,8 +21,8 @@ import { isLocked, useEditor, type EditorProps } from '../../../store/editorStor
 import { editorStrings, nameOfPieces, stepLabel } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';
-import IconButton from '../../common/IconButton';
-import Tappable from '../../common/Tappable';
+import IconButton from '../../common/buttons/IconButton';
+import Tappable from '../../common/buttons/Tappable';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import PiecesPicture from '../../quilt/PiecesPicture';
 import { borders } from '../tools/workspaceTools';

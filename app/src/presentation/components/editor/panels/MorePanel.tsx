@@ -5,7 +5,7 @@ import { isLocked, useEditor, type EditorProps } from '../../../store/editorStor
 import { nameOfPieces } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { space } from '../../../theme';
-import Text from '../../common/Text';
+import Text from '../../common/basics/Text';
 import { ALIGN_TOOLS } from '../tools/alignTools';
 import * as tools from '../tools/objectTools';
 import type { Tool } from '../tools/tool';

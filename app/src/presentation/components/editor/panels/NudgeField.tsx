@@ -6,10 +6,10 @@ import type { z } from 'zod';
 import { showRefusal } from '../../../store/editorStore';
 import { panelStrings } from '../../../strings/editorPanels';
 import { BAR_TEXT_SCALE, space } from '../../../theme';
-import Field from '../../common/Field';
-import IconButton from '../../common/IconButton';
-import { RevealContext } from '../../common/ScrollArea';
-import Text from '../../common/Text';
+import Field from '../../common/forms/Field';
+import IconButton from '../../common/buttons/IconButton';
+import { RevealContext } from '../../common/layout/ScrollArea';
+import Text from '../../common/basics/Text';
 import { SIZE_KEYBOARD } from '../../quilt/BlockSizeFields';
 
 export interface Measure {

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useEditor, type EditorProps } from '../../../store/editorStore';
 import { panelStrings } from '../../../strings/editorPanels';
 import { size } from '../../../theme';
-import Button from '../../common/Button';
+import Button from '../../common/buttons/Button';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import ToolButton from '../tools/ToolButton';
 import { values } from '../tools/workspaceTools';

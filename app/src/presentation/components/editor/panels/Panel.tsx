@@ -4,9 +4,9 @@ import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import type { EditorProps } from '../../../store/editorStore';
 import { commonStrings } from '../../../strings/common';
 import { colors, space } from '../../../theme';
-import BarTitle from '../../common/BarTitle';
-import Button from '../../common/Button';
-import ScrollArea from '../../common/ScrollArea';
+import BarTitle from '../../common/layout/BarTitle';
+import Button from '../../common/buttons/Button';
+import ScrollArea from '../../common/layout/ScrollArea';
 
 export interface DockedProps extends EditorProps {
   /** The keyboard has left little room. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../../theme';
-import Tappable from '../../common/Tappable';
-import Text from '../../common/Text';
-import { toggledProps } from '../../common/toggledProps';
+import Tappable from '../../common/buttons/Tappable';
+import Text from '../../common/basics/Text';
+import { toggledProps } from '../../common/buttons/toggledProps';
 
 interface Props {
   readonly title: string;

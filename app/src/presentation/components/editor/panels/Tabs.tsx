@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, size, space } from '../../../theme';
-import Tappable from '../../common/Tappable';
-import Text from '../../common/Text';
-import { toggledProps } from '../../common/toggledProps';
+import Tappable from '../../common/buttons/Tappable';
+import Text from '../../common/basics/Text';
+import { toggledProps } from '../../common/buttons/toggledProps';
 
 export interface Tab<Value> {
   readonly value: Value;

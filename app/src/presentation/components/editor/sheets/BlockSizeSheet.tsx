@@ -5,11 +5,11 @@ import { useZodForm } from '../../../hooks/useZodForm';
 import type { EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
-import Button from '../../common/Button';
-import ChipRow, { type ChipOption } from '../../common/ChipRow';
-import Notice from '../../common/Notice';
-import Sheet from '../../common/Sheet';
-import Text from '../../common/Text';
+import Button from '../../common/buttons/Button';
+import ChipRow, { type ChipOption } from '../../common/buttons/ChipRow';
+import Notice from '../../common/status/Notice';
+import Sheet from '../../common/overlays/Sheet';
+import Text from '../../common/basics/Text';
 import BlockSizeFields, { blockSizeShape } from '../../quilt/BlockSizeFields';
 
 const strings = panelStrings.size;

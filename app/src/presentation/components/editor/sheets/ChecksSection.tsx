@@ -14,10 +14,10 @@ import { commonStrings } from '../../../strings/common';
 import { nameOfPiece } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size } from '../../../theme';
-import Button from '../../common/Button';
-import ListRow from '../../common/ListRow';
-import Notice from '../../common/Notice';
-import Text from '../../common/Text';
+import Button from '../../common/buttons/Button';
+import ListRow from '../../common/cards/ListRow';
+import Notice from '../../common/status/Notice';
+import Text from '../../common/basics/Text';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import type { StageProps } from '../canvas/Stage';
 

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useEditor, type EditorProps } from '../../../store/editorStore';
 import { editorStrings } from '../../../strings/editor';
-import IconButton from '../../common/IconButton';
+import IconButton from '../../common/buttons/IconButton';
 import type { Tool } from './tool';
 
 interface Props extends EditorProps {

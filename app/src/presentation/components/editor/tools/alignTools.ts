@@ -8,7 +8,7 @@ import AlignTop from 'lucide-react-native/icons/align-start-horizontal';
 import AlignLeft from 'lucide-react-native/icons/align-start-vertical';
 import SpaceDown from 'lucide-react-native/icons/align-vertical-space-between';
 import type { ToolName } from '../../../strings/editor';
-import type { IconGlyph } from '../../common/Icon';
+import type { IconGlyph } from '../../common/basics/Icon';
 import { canChangeSelection, editTool, type Tool } from './tool';
 
 const align = (name: ToolName, icon: IconGlyph, axis: Axis, edge: Edge): Tool =>

@@ -1,6 +1,6 @@
 import { isLocked, type Edit, type Editor, type EditorState } from '../../../store/editorStore';
 import { stepLabel, type StepName, type ToolName } from '../../../strings/editor';
-import type { IconGlyph } from '../../common/Icon';
+import type { IconGlyph } from '../../common/basics/Icon';
 
 /** A button of the editor: its name, when it can be used, and what it does. */
 export interface Tool {

@@ -15,7 +15,7 @@ import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import Type from 'lucide-react-native/icons/type';
 import type { Editor, Mode, PanelName, SheetName } from '../../../store/editorStore';
 import type { ToolName } from '../../../strings/editor';
-import type { IconGlyph } from '../../common/Icon';
+import type { IconGlyph } from '../../common/basics/Icon';
 import { canChangeSelection, type Tool } from './tool';
 
 /** Where the tools stay in view beside a panel, its tool also closes it. */

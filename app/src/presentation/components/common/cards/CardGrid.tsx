@@ -1,0 +1,69 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useContainerSize } from '../../../hooks/useContainerSize';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { colors, space } from '../../../theme';
+
+type Passed = 'onEndReached' | 'ListHeaderComponent' | 'ListFooterComponent';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, Passed> {
+  readonly items: readonly Item[];
+  readonly keyOf: (item: Item) => string;
+  readonly renderCard: (item: Item) => ReactElement;
+  /** Wide cards stand one to a row on a phone, and others two. */
+  readonly wide?: boolean;
+  readonly refreshing?: boolean;
+  readonly onRefresh?: () => void;
+}
+
+const CARD_WIDTH = 230;
+const WIDE_CARD_WIDTH = 340;
+/** On a phone held sideways, a card of full width would be taller than the list. */
+const SHORT_SCREEN_SHARE = 0.65;
+const HALF_GAP = space.md / 2;
+
+/** Fills its parent, and adds columns as that widens. */
+export default function CardGrid<Item>(props: Props<Item>): ReactElement {
+  const { items, keyOf, renderCard, wide, refreshing = false, onRefresh, ...list } = props;
+  const [container, onLayout] = useContainerSize();
+  const scroller = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(scroller);
+  const roomy = useIsLargeText() || wide;
+  const cardWidth = (roomy ? WIDE_CARD_WIDTH : CARD_WIDTH) * (useIsShortScreen() ? SHORT_SCREEN_SHARE : 1);
+  return (
+    <View onLayout={onLayout} style={styles.grid}>
+      {container && (
+        <FlashList
+          ref={scroller}
+          data={items}
+          keyExtractor={keyOf}
+          numColumns={Math.max(roomy ? 1 : 2, Math.floor(container.width / cardWidth))}
+          renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.accent}
+                colors={[colors.accent]}
+                progressBackgroundColor={colors.raised}
+              />
+            )
+          }
+          contentContainerStyle={styles.content}
+          {...list}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingHorizontal: space.lg - HALF_GAP, paddingBottom: space.lg },
+  cell: { flexGrow: 1, padding: HALF_GAP },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsInTabs } from '../../../hooks/useIsInTabs';
+import { colors, size, space } from '../../../theme';
+import Header, { type HeaderProps } from './Header';
+import Pinned from './Pinned';
+import ScrollArea from './ScrollArea';
+
+interface Props extends Partial<HeaderProps> {
+  /** Lays the children out as a scrolling column with gutters and gaps. Otherwise they get the bare space. */
+  readonly scroll?: boolean;
+  /** Pinned at the bottom, above the keyboard. */
+  readonly footer?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the keyboard, and a header when it has a title. */
+export default function Screen({ title, subtitle, actions, scroll, footer, children }: Props): ReactElement {
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const paddingBottom = useIsInTabs() ? 0 : bottom;
+  return (
+    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title !== undefined && <Header title={title} subtitle={subtitle} actions={actions} />}
+        {scroll ? (
+          <ScrollArea contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollArea>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.footerBar}>
+            <View style={[styles.column, styles.footer]}>
+              <Pinned>{footer}</Pinned>
+            </View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.lg },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  footerBar: { borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { gap: space.sm, paddingVertical: space.md },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../../theme';
+import Text from '../basics/Text';
+
+interface Props {
+  readonly title: string;
+  readonly hint?: string;
+  readonly children: ReactNode;
+}
+
+export default function Section({ title, hint, children }: Props): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View style={styles.words}>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {hint ? (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: space.md, paddingTop: space.xs }, words: { gap: space.xxs } });

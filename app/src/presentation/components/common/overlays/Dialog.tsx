@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntrance } from '../../../hooks/useEntrance';
+import { commonStrings } from '../../../strings/common';
+import { colors, radius, space } from '../../../theme';
+import type { ButtonProps } from '../buttons/Button';
+import ButtonPair from '../buttons/ButtonPair';
+import Overlay from './Overlay';
+import ScrollArea from '../layout/ScrollArea';
+import Text from '../basics/Text';
+
+interface Props {
+  /** Leave it out when the dialog is mounted only while open. */
+  readonly visible?: boolean;
+  readonly title: string;
+  readonly message?: string;
+  readonly action: ButtonProps;
+  readonly cancelLabel?: string;
+  readonly onClose: () => void;
+  readonly children?: ReactNode;
+}
+
+function Panel({ title, message, action, cancelLabel = commonStrings.cancel, onClose, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const entrance = useEntrance(space.lg);
+  return (
+    <Animated.View style={[styles.stage, { marginBottom: bottom }, entrance]}>
+      <View role="dialog" aria-modal aria-label={title} style={styles.panel}>
+        <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="title">
+            {title}
+          </Text>
+          {message ? <Text tone="muted">{message}</Text> : null}
+          {children}
+          <View style={styles.buttons}>
+            <ButtonPair secondary={{ label: cancelLabel, onPress: onClose }} primary={action} />
+          </View>
+        </ScrollArea>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** For a plain yes or no, `confirm()` is shorter. */
+export default function Dialog({ visible = true, ...props }: Props): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Overlay onClose={props.onClose}>
+      <Panel {...props} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg, pointerEvents: 'box-none' },
+  panel: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  content: { gap: space.md, padding: space.xl },
+  buttons: { paddingTop: space.sm },
+});

@@ -1,0 +1,58 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
+import { commonStrings } from '../../../strings/common';
+import { space } from '../../../theme';
+import Button, { type ButtonProps } from '../buttons/Button';
+import Icon, { type IconGlyph } from '../basics/Icon';
+import Mark from '../basics/Mark';
+import Patch from '../basics/Patch';
+import Text from '../basics/Text';
+
+interface Props {
+  /** The mark, when left out. */
+  readonly icon?: IconGlyph;
+  readonly title: string;
+  readonly message?: string;
+  readonly action?: ButtonProps;
+  readonly children?: ReactNode;
+}
+
+/** The icon, title and button of a state that is empty because something failed. */
+export const withRetry = (onRetry: () => void): Props => ({
+  icon: TriangleAlert,
+  title: commonStrings.failure.title,
+  action: { label: commonStrings.retry, variant: 'secondary', onPress: onRetry },
+});
+
+/** A stitched patch, a sentence and the next thing to do, centred in whatever space there is. */
+export default function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
+  const roomy = !useIsShortScreen();
+  return (
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
+      {roomy && (
+        <View style={styles.patch}>
+          <Patch size={96}>{icon ? <Icon icon={icon} tone="accent" size={36} /> : <Mark size={46} />}</Patch>
+        </View>
+      )}
+      <Text role="heading" aria-level={2} variant="title" centered style={styles.words}>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" centered style={styles.words}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
+  patch: { marginBottom: space.sm },
+  words: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 180, marginTop: space.md },
+});
