@@ -10,7 +10,6 @@ export interface SessionStore {
   clear(): Promise<void>;
 }
 
-/** Keep each value under 2 MB, which is the most that Android reads back. */
 export interface KeyValueStorage {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;

@@ -25,6 +25,7 @@ NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'unknown', is
 
 export const nativeStorage = (NativeModules.RNAsyncStorage = {
   getValues: jest.fn(),
+  getKeys: jest.fn(async () => []),
   setValues: jest.fn(),
   removeValues: jest.fn(),
 });
