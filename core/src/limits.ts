@@ -8,11 +8,14 @@ export const LIMITS = {
   blockSideIn: { min: 6, max: 120 },
   borderWidthIn: { min: 0.5, max: 12 },
   scale: { min: 0.1, max: 10 },
+  stretch: { min: 0.1, max: 10 },
   pieces: 4000,
   borders: 12,
   finishedSideIn: 192,
-  /** With the piece limit, this keeps a design under Android's 2 MB row. */
-  drawnShapeBytes: 200_000,
+  ownShapeBytes: 1_000_000,
+  ownFabrics: 100,
+  groupDepth: 20,
+  letteringLength: 200,
   /** How far from the block's corner a motif's centre may be parked. */
   positionIn: 1000,
   motifSideIn: 192,

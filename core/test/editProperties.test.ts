@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   boxCenter,
   boundsOf,
-  designSchema,
+  readDesign,
   EMPTY_HISTORY,
   flipObjects,
   inStackOrder,
@@ -46,7 +46,7 @@ test('every edit leaves a valid design that survives save and load, and measures
       all.reduce((timeline, step) => {
         const next = step(timeline);
         const { design } = next;
-        expect(designSchema.parse(JSON.parse(JSON.stringify(design)))).toEqual(design);
+        expect(readDesign(JSON.parse(JSON.stringify(design)))).toEqual(design);
         const afresh = { ...design, placements: design.placements.map(placement => ({ ...placement })) };
         expect(measures(design)).toBe(measures(afresh));
         expect(missingArtwork(design, catalog).motifIds).toEqual([]);

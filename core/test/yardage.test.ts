@@ -44,6 +44,7 @@ function quilt(
       groupId: null,
       underBorders: false,
       locked: false,
+      stretch: 1,
       ...changes,
     })),
   };

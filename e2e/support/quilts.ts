@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { designSchema, motifPlacements, newDesign, type Design } from '@pressleaf/core';
+import { readDesign, motifPlacements, newDesign, type Design } from '@pressleaf/core';
 import type { DesignVersion, GalleryItem, Page, Pattern, Session, Submission, User } from '@pressleaf/core/api';
 import fox from '@pressleaf/library/catalog/motifs/red-fox.json';
 import type { Backend, NewUser } from './Backend';
@@ -11,7 +11,7 @@ import type { Phone } from './Phone';
 /** A fox on a 20 in block, in a 2 in border. */
 export function foxQuilt({ name = 'Fox at Dawn', x = 10, borderFabricId = 'jewel' } = {}): Design {
   const placements = motifPlacements(fox, { x, y: 10, scale: 1 }, randomUUID);
-  return designSchema.parse({
+  return readDesign({
     ...newDesign({ id: randomUUID(), name, blockWidthIn: 20, blockHeightIn: 20, backgroundFabricId: 'dawn' }),
     borders: [{ id: randomUUID(), order: 0, widthIn: 2, fabricId: borderFabricId }],
     placements: placements.map((placement, z) => ({ ...placement, z })),

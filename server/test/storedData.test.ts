@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
+import { DESIGN_FORMAT, readDesign } from '@pressleaf/core';
 import { UserRow } from '../src/modules/users/domain/user.entity';
 import { ENTITIES, openStorage } from '../src/storage';
 import { fillWithEverything, readingsOf, takeReadings, type Everything } from './support/everything';
@@ -11,12 +12,34 @@ let restored: TestServer;
 beforeEach(() => void (restored = new TestServer()));
 afterEach(() => restored.discard());
 
-test.each(readdirSync(RELEASES))('the data of release %s opens whole', async release => {
-  const readings = JSON.parse(readFileSync(join(RELEASES, release, 'readings.json'), 'utf8'));
-  await restored.admin('restore', join(RELEASES, release));
-  await restored.start();
-  expect(await takeReadings(restored, readings)).toMatchObject(readings);
-  expect(await restored.admin('feedback', 'list')).toContain('Piece 1');
+describe.each(readdirSync(RELEASES))('the data of release %s', release => {
+  const recorded = readFileSync(join(RELEASES, release, 'readings.json'), 'utf8');
+  const { token, path, reply: saved } = JSON.parse(recorded).find(({ reply }) => reply.design);
+  beforeEach(async () => {
+    await restored.admin('restore', join(RELEASES, release));
+    await restored.start();
+  });
+
+  test('opens whole, with each design in today’s format', async () => {
+    const readings = JSON.parse(recorded, (key, value) => (key === 'format' ? DESIGN_FORMAT : value));
+    expect(await takeReadings(restored, readings)).toMatchObject(readings);
+    const feedback = await restored.admin('feedback', 'list');
+    expect(feedback).toContain('Piece 1');
+    const file = join(restored.dataDir, 'reported.json');
+    await restored.admin('feedback', 'design', /(\S+) +\(with a design/.exec(feedback)[1], file);
+    expect(JSON.parse(readFileSync(file, 'utf8'))).toEqual(readDesign(saved.design));
+  });
+
+  test('an untouched design keeps its version and stays paid, whichever format it is sent in', async () => {
+    const owner = restored.withToken(token);
+    for (const design of [saved.design, readDesign(saved.design)]) {
+      for (const baseVersion of [0, saved.version]) {
+        expect((await owner.put(path).send({ baseVersion, design }).expect(200)).body.version).toBe(saved.version);
+      }
+    }
+    const quote = await owner.get(`/patterns/quote?designId=${saved.id}&designVersion=${saved.version}`).expect(200);
+    expect(quote.body.cost).toBe('owned');
+  });
 });
 
 describe('a server with data of every kind', () => {

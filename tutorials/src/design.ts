@@ -1,12 +1,4 @@
-import {
-  addBorder,
-  addMotif,
-  designSchema,
-  motifPlacements,
-  newDesign,
-  type Design,
-  type Motif,
-} from '@pressleaf/core';
+import { addBorder, addMotif, readDesign, motifPlacements, newDesign, type Design, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '@pressleaf/library';
 import { required } from './required';
 
@@ -28,7 +20,7 @@ export function sampleDesign(): Design {
   });
   const hills = addMotif(block, motif('rolling-hills'), { x: 5, y: 8 }, newId).design.placements;
   const bird = motifPlacements(motif('bluebird'), { x: 4.2, y: 3.8, scale: 0.8 }, newId);
-  return designSchema.parse({
+  return readDesign({
     ...addBorder(block, { id: newId(), widthIn: 1.5, fabricId: FABRICS.border }),
     backingFabricId: FABRICS.backing,
     placements: [...hills, ...bird].map((placement, z) => ({ ...placement, z })),

@@ -1,6 +1,7 @@
-import { EMPTY_HISTORY, NO_SELECTION, recordStep, travelTo, type Timeline } from '@pressleaf/core';
+import { deletePlacements, EMPTY_HISTORY, NO_SELECTION, recordStep, travelTo, type Timeline } from '@pressleaf/core';
 import { designWith, emptyDesign, nextId } from '@pressleaf/core/test';
 import { DesignStore, UnreadableDesignError } from '../../src/data/designs';
+import { splitRows } from '../../src/data/splitRows';
 import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 
 function device() {
@@ -9,8 +10,12 @@ function device() {
   const disk = { full: false };
   const setMany = (entries: Record<string, string>) =>
     disk.full ? Promise.reject(new Error('disk full')) : storage.setMany(entries);
+  const getMany = (keys: string[]) =>
+    keys.some(key => (rows.get(key)?.length ?? 0) > 2e6)
+      ? Promise.reject(new Error('Row too big'))
+      : storage.getMany(keys);
   const launch = async () => {
-    const store = new DesignStore({ ...storage, setMany }, memoryFiles());
+    const store = new DesignStore(splitRows({ ...storage, setMany, getMany }), memoryFiles());
     await store.hydrate();
     return store;
   };
@@ -55,6 +60,44 @@ test('history survives a restart, and steps that fall off it leave nothing behin
   expect(reopened).toEqual({ design: timeline.design, history: timeline.history, recovered: false });
   expect(travelTo({ ...reopened, selection: NO_SELECTION }, 0).design.blockWidthIn).toBe(30);
   expect([...rows.keys()].filter(key => key.includes('/history/'))).toHaveLength(50);
+});
+
+test('deleting 4,000 pieces writes no row over 1 MB, and is undone after a restart', async () => {
+  const { launch, rows } = device();
+  const store = await launch();
+  const { design: one } = designWith(['square', 5, 5]);
+  const placements = Array.from({ length: 4000 }, (_, z) => ({ ...one.placements[0], id: nextId(), z }));
+  const design = { ...one, placements };
+  store.create(design);
+  await store.flush();
+  const start = { design, selection: NO_SELECTION, history: EMPTY_HISTORY };
+  const emptied = recordStep(start, deletePlacements(design, placements), { id: nextId(), label: 'Delete' });
+  store.save(emptied.design, emptied.history);
+  await store.flush();
+  expect(Math.max(...[...rows.values()].map(row => Buffer.byteLength(row)))).toBeLessThanOrEqual(1e6);
+  const reopened = await (await launch()).open(design.id);
+  expect(travelTo({ ...reopened, selection: NO_SELECTION }, 0).design).toEqual(design);
+});
+
+test('undo and redo reach as far as the steps that can be read, and the design opens', async () => {
+  const { launch, rows } = device();
+  const store = await launch();
+  let timeline: Timeline = { design: emptyDesign(), selection: NO_SELECTION, history: EMPTY_HISTORY };
+  for (let edit = 0; edit < 8; edit++) timeline = widen(timeline);
+  const { design, history } = travelTo(timeline, 4);
+  store.save(design, history);
+  await store.flush();
+  rows.set(`designs/${design.id}/history/${history.steps[1].id}`, 'x'.repeat(2.1e6));
+  rows.set(`designs/${design.id}/history/${history.steps[5].id}`, '{"id":');
+
+  const restarted = await launch();
+  const reopened = { ...(await restarted.open(design.id)), selection: NO_SELECTION };
+  expect(reopened.design).toEqual(design);
+  expect([0, 50].map(position => travelTo(reopened, position).design.blockWidthIn)).toEqual([22, 25]);
+  const edited = widen(reopened);
+  restarted.save(edited.design, edited.history);
+  await restarted.flush();
+  expect([...rows.keys()].filter(key => key.includes('/history/'))).toHaveLength(3);
 });
 
 test('a failed write shows, is reported once, loses nothing stored, and is retried', async () => {

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { designSchema, NO_SELECTION, travelTo } from '@pressleaf/core';
+import { readDesign, NO_SELECTION, travelTo } from '@pressleaf/core';
 import { readOwner } from '../../src/data/account/owner';
 import { claimKeptReceipts } from '../../src/data/account/receipts';
 import { api } from '../../src/data/api/client';
@@ -40,10 +40,10 @@ describe.each(readdirSync(RELEASES))('the device store in %s opens whole', relea
     const { id } = device.shown.find(summary => summary.name === name);
     const { design, history, recovered } = await device.designs.open(id);
     expect(recovered).toBe(false);
-    expect(design).toMatchObject(JSON.parse(JSON.parse(recorded).rows[`designs/${id}/content`]));
+    expect(design).toMatchObject({ ...JSON.parse(JSON.parse(recorded).rows[`designs/${id}/content`]), format: 2 });
     const start = travelTo({ design, history, selection: NO_SELECTION }, 0);
     expect(travelTo(start, history.position).design).toEqual(design);
-    return { design, first: start.design, last: designSchema.parse(travelTo(start, history.steps.length).design) };
+    return { design, first: start.design, last: readDesign(travelTo(start, history.steps.length).design) };
   }
 
   test('a guest’s design, with its drawn shape, undo and redo', async () => {

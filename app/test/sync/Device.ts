@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { EMPTY_HISTORY, type Design } from '@pressleaf/core';
+import { EMPTY_HISTORY, readDesign, type Design } from '@pressleaf/core';
 import type { Session } from '@pressleaf/core/api';
 import { OfflineError } from '../../src/data/api/errors';
 import { DesignStore, isVisible } from '../../src/data/designs';
@@ -110,7 +110,7 @@ export class Device {
 
   /** What an editor open on the design would be showing. */
   onScreen(id: string): Design {
-    return this.inMemory.get(id) ?? JSON.parse(this.rows.get(`designs/${id}/content`) ?? '');
+    return this.inMemory.get(id) ?? readDesign(JSON.parse(this.rows.get(`designs/${id}/content`) ?? ''));
   }
 
   edit(id: string, change: Partial<Design>) {

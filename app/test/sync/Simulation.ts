@@ -32,7 +32,7 @@ const editsIn = (design: Design) => design.placements.map(({ z }) => z);
 const onlyIn = (design: Design, other: Design) => editsIn(design).filter(edit => !editsIn(other).includes(edit));
 
 const PIECE = { motifId: 'leaf', pieceId: 'leaf', fabricId: 'moss', x: 1, y: 1, scale: 1, rotationDeg: 0 };
-const PLAIN = { flipH: false, flipV: false, groupId: null, underBorders: false, locked: false };
+const PLAIN = { flipH: false, flipV: false, groupId: null, underBorders: false, locked: false, stretch: 1 };
 
 /** Two devices and two accounts. Nothing moves until a step lets it, so a seed always plays out the same way. */
 export class Simulation {

@@ -30,6 +30,7 @@ export function motifPlacements(motif: Motif, pose: Pose, newId: NewId): Omit<Pl
     groupId: pose.groupId ?? null,
     underBorders: pose.underBorders ?? false,
     locked: false,
+    stretch: 1,
   }));
 }
 

@@ -1,7 +1,8 @@
 import { boxCenter } from '../geometry/box';
 import { roundStored } from '../limits';
 import { blockBox, borderRings, type Size } from '../quilt/frame';
-import type { Border, Design } from '../schema/design';
+import type { Border } from '../schema/border';
+import type { Design } from '../schema/design';
 import { withinLimits } from './placements';
 import { movedPose } from './transform';
 

@@ -8,8 +8,7 @@ import { turnAt, vertexAt } from '../geometry/vertices';
 import { LimitError, LIMITS } from '../limits';
 import { plainMotif } from '../quilt/plainMotif';
 import type { Design } from '../schema/design';
-import type { NewId } from '../schema/ids';
-import { OWN_MOTIF_PREFIX } from '../schema/motif';
+import { OWN_PREFIX, type NewId } from '../schema/ids';
 import { motifPlacements } from './addMotif';
 import { addPlacements } from './placements';
 import type { Draft } from './selection';
@@ -57,7 +56,7 @@ export function addDrawnShape(design: Design, stroke: Stroke, newId: NewId): Dra
     throw new LimitError(`A drawn shape is at most ${LIMITS.motifSideIn} in across`);
   }
   const motif = plainMotif({
-    id: OWN_MOTIF_PREFIX + newId(),
+    id: OWN_PREFIX + newId(),
     title: 'Drawn Shape',
     category: 'Drawn shapes',
     widthIn: Number(boxWidth(bounds).toFixed(3)),

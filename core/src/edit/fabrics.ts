@@ -31,6 +31,7 @@ function swapFabric(design: Design, fromId: string, toId: string): Design {
     ...design,
     backgroundFabricId: swapId(design.backgroundFabricId),
     backingFabricId: swapId(design.backingFabricId),
+    bindingFabricId: design.bindingFabricId && swapId(design.bindingFabricId),
     borders: design.borders.map(swapIn),
     placements: design.placements.map(swapIn),
   };

@@ -4,6 +4,7 @@ import type { NewId } from '../schema/ids';
 import { addPlacements, changeObjects } from './placements';
 import { NO_SELECTION, placementsOf, selectedIds, selectionOf, type Draft, type ObjectIds } from './selection';
 import { movedPose, type Motion } from './transform';
+import { withoutUnused } from './unused';
 
 /** Unlocked copies with ids of their own, grouped as the originals are. */
 export function copyPlacements(placements: readonly Placement[], motion: Motion, newId: NewId): Placement[] {
@@ -29,14 +30,10 @@ export function duplicateObjects(design: Design, objectIds: ObjectIds, newId: Ne
   return addPlacements(design, copyPlacements(placementsOf(design, objectIds), motion, newId));
 }
 
-/** Drawn shapes that nothing uses any more go too. */
 export function deletePlacements(design: Design, deleted: readonly Placement[]): Draft {
   const gone = new Set(deleted.map(placement => placement.id));
   const placements = design.placements.filter(placement => !gone.has(placement.id));
-  const used = new Set(placements.map(placement => placement.motifId));
-  const kept = design.ownMotifs.filter(motif => used.has(motif.id));
-  const ownMotifs = kept.length === design.ownMotifs.length ? design.ownMotifs : kept;
-  return { design: { ...design, placements, ownMotifs }, selection: NO_SELECTION };
+  return { design: withoutUnused({ ...design, placements }), selection: NO_SELECTION };
 }
 
 export const deleteObjects = (design: Design, objectIds: ObjectIds): Draft =>

@@ -1,4 +1,5 @@
 import type { Draft, Selection } from '../edit/selection';
+import { withoutUnused } from '../edit/unused';
 import { clamp } from '../limits';
 import { applyPatch, diffDesigns, isEmptyPatch, type DesignPatch } from './patch';
 
@@ -31,7 +32,8 @@ export interface Timeline extends Draft {
 
 /** An edit that changes nothing takes no step and keeps what can be redone. */
 export function recordStep(from: Timeline, to: Draft, name: Pick<Step, 'id' | 'label'>): Timeline {
-  const { forward, back } = diffDesigns(from.design, to.design);
+  const design = withoutUnused(to.design);
+  const { forward, back } = diffDesigns(from.design, design);
   if (isEmptyPatch(forward)) return { design: from.design, selection: to.selection, history: from.history };
   const step: Step = {
     ...name,
@@ -39,7 +41,7 @@ export function recordStep(from: Timeline, to: Draft, name: Pick<Step, 'id' | 'l
     redo: { patch: forward, selection: to.selection },
   };
   const steps = [...from.history.steps.slice(0, from.history.position), step].slice(-UNDO_STEPS);
-  return { design: to.design, selection: to.selection, history: { steps, position: steps.length } };
+  return { design, selection: to.selection, history: { steps, position: steps.length } };
 }
 
 /** Undoes or redoes until the design holds that many steps, or as near as the history reaches. */

@@ -1,6 +1,7 @@
 import type { Design } from '../schema/design';
-import type { Fabric } from '../schema/fabric';
-import { OWN_MOTIF_PREFIX, type Motif } from '../schema/motif';
+import type { Fabric, FabricLook } from '../schema/fabric';
+import { OWN_PREFIX } from '../schema/ids';
+import type { Motif } from '../schema/motif';
 import { fabricIdsOf } from './counts';
 
 /** Return the same object for an id each time: parsed geometry is cached on it. */
@@ -10,7 +11,10 @@ export interface Catalog {
 }
 
 export const motifOf = (design: Design, catalog: Catalog, motifId: string): Motif | undefined =>
-  motifId.startsWith(OWN_MOTIF_PREFIX) ? design.ownMotifs.find(own => own.id === motifId) : catalog.motif(motifId);
+  motifId.startsWith(OWN_PREFIX) ? design.ownMotifs.find(own => own.id === motifId) : catalog.motif(motifId);
+
+export const fabricLookOf = (design: Design, catalog: Catalog, fabricId: string): FabricLook | undefined =>
+  design.ownFabrics.find(own => own.id === fabricId) ?? catalog.fabric(fabricId);
 
 export interface MissingArtwork {
   /** Motifs that are unknown, or that lack a piece which the design names. */
@@ -23,7 +27,7 @@ export function missingArtwork(design: Design, catalog: Catalog): MissingArtwork
   for (const { motifId, pieceId } of design.placements) {
     if (!motifOf(design, catalog, motifId)?.pieces.some(piece => piece.pieceId === pieceId)) motifIds.add(motifId);
   }
-  return { motifIds: [...motifIds], fabricIds: fabricIdsOf(design).filter(id => !catalog.fabric(id)) };
+  return { motifIds: [...motifIds], fabricIds: fabricIdsOf(design).filter(id => !fabricLookOf(design, catalog, id)) };
 }
 
 export function lacksArtwork(design: Design, catalog: Catalog): boolean {

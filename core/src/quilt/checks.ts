@@ -22,8 +22,9 @@ export interface Checks {
 const VISIBLE_SQ_IN = 0.0005;
 const CLEAR_OF_COVER_IN = 0.02;
 
-function isTooSmall({ motif, shape, placement: { scale } }: PlacedPiece): boolean {
-  return scale < motif.minScale && narrowPart(shape.region, CUTTABLE.finestWidthIn / scale) !== undefined;
+function isTooSmall({ motif, shape, placement: { scale, stretch } }: PlacedPiece): boolean {
+  if (scale * Math.min(1, stretch) >= motif.minScale) return false;
+  return narrowPart(shape.region, CUTTABLE.finestWidthIn / scale) !== undefined;
 }
 
 function isHidden(design: Design, piece: PlacedPiece, above: readonly PlacedPiece[]): boolean {

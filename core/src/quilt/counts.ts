@@ -5,12 +5,16 @@ import { borderRings, finishedSize } from './frame';
 
 export const pieceCount = (design: Design): number => design.placements.length + design.borders.length + 1;
 
-/** Each fabric once: background, borders from the block outward, pieces, backing. */
+/** The one that was chosen, or else the outermost border's, or else the background's. */
+export const bindingFabricIdOf = (design: Design): string =>
+  design.bindingFabricId ?? borderRings(design).at(-1)?.border.fabricId ?? design.backgroundFabricId;
+
+/** Each fabric once: background, borders from the block outward, pieces, backing, binding. */
 export function fabricIdsOf(design: Design): string[] {
   const ids = new Set([design.backgroundFabricId]);
   for (const { border } of borderRings(design)) ids.add(border.fabricId);
   for (const placement of design.placements) ids.add(placement.fabricId);
-  return [...ids.add(design.backingFabricId)];
+  return [...ids.add(design.backingFabricId).add(bindingFabricIdOf(design))];
 }
 
 export const fabricCount = (design: Design): number => fabricIdsOf(design).length;

@@ -1,4 +1,6 @@
+import { sumOf } from '../collections';
 import { LIMITS } from '../limits';
+import { nestWithinLimit, type Group } from '../schema/group';
 import type { Motif } from '../schema/motif';
 import { finishedSize, type Framed } from './frame';
 
@@ -8,6 +10,17 @@ export const TOO_MANY_BORDERS = `A design holds at most ${LIMITS.borders} border
 interface Limited extends Framed {
   readonly placements: readonly unknown[];
   readonly ownMotifs: readonly Motif[];
+  readonly ownFabrics: readonly unknown[];
+  readonly groups: readonly Group[];
+}
+
+// Every edit checks the limits, and a motif made from a photo is long, so each is measured once.
+const motifBytes = new WeakMap<Motif, number>();
+
+function bytesOf(motif: Motif): number {
+  let bytes = motifBytes.get(motif);
+  if (!bytes) motifBytes.set(motif, (bytes = JSON.stringify(motif).length));
+  return bytes;
 }
 
 /** The message for the first whole-design limit that is passed, if any. */
@@ -18,8 +31,11 @@ export function exceededLimit(design: Limited): string | null {
   if (Math.max(widthIn, heightIn) > LIMITS.finishedSideIn) {
     return `A finished quilt is at most ${LIMITS.finishedSideIn} in on a side`;
   }
-  if (JSON.stringify(design.ownMotifs).length > LIMITS.drawnShapeBytes) {
-    return `A design holds at most ${LIMITS.drawnShapeBytes / 1000} KB of drawn shapes`;
+  if (sumOf(design.ownMotifs, bytesOf) > LIMITS.ownShapeBytes) {
+    return `A design holds at most ${LIMITS.ownShapeBytes / 1e6} MB of your own shapes`;
   }
+  if (design.ownFabrics.length > LIMITS.ownFabrics)
+    return `A design holds at most ${LIMITS.ownFabrics} of your own fabrics`;
+  if (!nestWithinLimit(design.groups)) return `Groups nest at most ${LIMITS.groupDepth} deep`;
   return null;
 }

@@ -1,7 +1,7 @@
 import { sumOf } from '../collections';
 import { growBox, type Box } from '../geometry/box';
 import { roundStored } from '../limits';
-import type { Border } from '../schema/design';
+import type { Border } from '../schema/border';
 
 export const SEAM_ALLOWANCE_IN = 0.25;
 

@@ -15,6 +15,12 @@ export const newDesign = ({ id, name, blockWidthIn, blockHeightIn, backgroundFab
   borders: [],
   placements: [],
   ownMotifs: [],
+  groups: [],
+  bindingFabricId: null,
+  ownFabrics: [],
+  names: [],
+  pinnedFabricIds: [],
+  pinnedObjectIds: [],
 });
 
 const COPY_SUFFIX = ' (copy)';

@@ -1,3 +1,4 @@
+import svgpath from 'svgpath';
 import { boxesOverlap, boxContainsBox, boxContainsPoint, boxOfPoints, boxRing, type Box } from '../geometry/box';
 import { intersect } from '../geometry/clipping';
 import type { Matrix } from '../geometry/matrix';
@@ -14,8 +15,9 @@ const WELL_INSIDE_IN = 0.05;
 export interface PlacedPiece {
   readonly placement: Placement;
   readonly motif: Motif;
+  /** Its outline already has the placement's stretch. The matrix has none, so the cloth is never stretched. */
   readonly piece: Piece;
-  /** In the motif's own inches. */
+  /** The piece's outline, in the motif's own inches. */
   readonly shape: Shape;
   /** From the motif's inches to the quilt's. */
   readonly matrix: Matrix;
@@ -46,6 +48,19 @@ export function inStackOrder(placements: readonly Placement[]): readonly Placeme
   return stack;
 }
 
+// Copies of an object have the same stretch, and so share one outline.
+const lastStretched = new WeakMap<Piece, { stretch: number; piece: Piece }>();
+
+function stretched(original: Piece, stretch: number): Piece {
+  if (stretch === 1) return original;
+  let last = lastStretched.get(original);
+  if (last?.stretch !== stretch) {
+    const pathData = svgpath(original.pathData).scale(1, stretch).round(4).toString();
+    lastStretched.set(original, (last = { stretch, piece: { ...original, pathData } }));
+  }
+  return last.piece;
+}
+
 // Edits keep the placements that they leave alone, so only changed pieces are measured again.
 const placedCache = new WeakMap<Placement, PlacedPiece>();
 
@@ -56,8 +71,9 @@ export const placePiece = (design: Design, catalog: Catalog, placement: Placemen
 function placeFrom(motif: Motif | undefined, placement: Placement): PlacedPiece | undefined {
   const cached = placedCache.get(placement);
   if (cached && cached.motif === motif) return cached;
-  const piece = motif?.pieces.find(candidate => candidate.pieceId === placement.pieceId);
-  if (!motif || !piece) return undefined;
+  const original = motif?.pieces.find(candidate => candidate.pieceId === placement.pieceId);
+  if (!motif || !original) return undefined;
+  const piece = stretched(original, placement.stretch);
   const shape = shapeOf(piece);
   const matrix = placementMatrix(placement);
   const extremes = placement.rotationDeg % 90 === 0 ? boxRing(shape.bounds) : shape.hull;

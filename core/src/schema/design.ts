@@ -1,20 +1,14 @@
 import { z } from 'zod';
-import { LIMITS, normalizeDegrees, type Range } from '../limits';
+import { LIMITS, normalizeDegrees } from '../limits';
 import { exceededLimit, TOO_MANY_BORDERS, TOO_MANY_PIECES } from '../quilt/designLimits';
-import { formatInches } from '../units/format';
-import { slugSchema, uuidSchema } from './ids';
-import { motifSchema, OWN_MOTIF_PREFIX } from './motif';
+import { borderSchema } from './border';
+import { ownFabricSchema } from './fabric';
+import { groupSchema } from './group';
+import { OWN_PREFIX, slugSchema, uuidSchema } from './ids';
+import { motifSchema } from './motif';
+import { blockSideSchema, positionSchema } from './sizes';
 
-export const DESIGN_FORMAT = 1;
-
-function inchesWithin({ min, max }: Range): z.ZodNumber {
-  const message = `Enter a size from ${formatInches(min)} to ${formatInches(max)} in`;
-  return z.number(message).min(min, message).max(max, message);
-}
-
-export const blockSideSchema = inchesWithin(LIMITS.blockSideIn);
-export const borderWidthSchema = inchesWithin(LIMITS.borderWidthIn);
-export const positionSchema = inchesWithin({ min: -LIMITS.positionIn, max: LIMITS.positionIn });
+export const DESIGN_FORMAT = 2;
 
 const NAME_NEEDED = 'Give the design a name';
 
@@ -35,14 +29,6 @@ const UNSEEN = /[\s\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u31
 /** A name as it is typed. One that would show as nothing is refused, though a design that has one still opens. */
 export const designNameSchema = storedNameSchema.refine(name => !name || name.replace(UNSEEN, ''), NAME_NEEDED);
 
-const borderSchema = z.object({
-  id: uuidSchema,
-  order: z.int().nonnegative(),
-  widthIn: borderWidthSchema,
-  fabricId: slugSchema,
-});
-export type Border = z.infer<typeof borderSchema>;
-
 export const placementSchema = z.object({
   id: uuidSchema,
   objectId: uuidSchema,
@@ -59,17 +45,22 @@ export const placementSchema = z.object({
   groupId: uuidSchema.nullable().default(null),
   underBorders: z.boolean().default(false),
   locked: z.boolean().default(false),
+  /** Height against width: the outline is scaled by `scale` across, and by `scale × stretch` down. */
+  stretch: z.number().min(LIMITS.stretch.min).max(LIMITS.stretch.max).default(1),
 });
 export type Placement = z.infer<typeof placementSchema>;
 
 const hasUniqueIds = (items: readonly { id: string }[]): boolean =>
   new Set(items.map(item => item.id)).size === items.length;
 
-const ownMotifSchema = motifSchema.extend({ id: slugSchema.startsWith(OWN_MOTIF_PREFIX) });
+export const ownMotifSchema = motifSchema.extend({ id: slugSchema.startsWith(OWN_PREFIX) });
 
+/** The rules of `readDesign`, for a message or a stored row that has a design inside it. */
 export const designSchema = z
   .object({
-    format: z.literal(DESIGN_FORMAT, 'This design was made with a newer version of Pressleaf'),
+    format: z
+      .literal([1, DESIGN_FORMAT], 'This design was made with a newer version of Pressleaf')
+      .overwrite(() => DESIGN_FORMAT),
     id: uuidSchema,
     name: storedNameSchema,
     blockWidthIn: blockSideSchema,
@@ -86,9 +77,43 @@ export const designSchema = z
       .max(LIMITS.pieces, { error: TOO_MANY_PIECES, abort: true })
       .refine(hasUniqueIds, 'Two placements share an id'),
     ownMotifs: z.array(ownMotifSchema).refine(hasUniqueIds, 'Two drawn shapes share an id').default([]),
+    /** A `groupId` that is not listed here names a plain group that is in no other. */
+    groups: z.array(groupSchema).max(LIMITS.pieces).refine(hasUniqueIds, 'Two groups share an id').default([]),
+    /** Null follows the outermost border, or else the background. */
+    bindingFabricId: slugSchema.nullable().default(null),
+    ownFabrics: z.array(ownFabricSchema).refine(hasUniqueIds, 'Two of your fabrics share an id').default([]),
+    /** What the quilter has named an object or a group. */
+    names: z
+      .array(z.object({ id: uuidSchema, name: storedNameSchema }))
+      .max(LIMITS.pieces)
+      .default([]),
+    /** Colorways and Fewer fabrics leave what is pinned as it is. */
+    pinnedFabricIds: z.array(slugSchema).max(LIMITS.pieces).default([]),
+    pinnedObjectIds: z.array(uuidSchema).max(LIMITS.pieces).default([]),
   })
   .superRefine((design, context) => {
     const message = exceededLimit(design);
     if (message) context.addIssue({ code: 'custom', message });
   });
 export type Design = z.infer<typeof designSchema>;
+
+/**
+ * The one way in for a design, whether from the device, the wire, a database row or a file. It takes format 1 or 2 and
+ * gives 2. Format 2 only adds fields that may be left out, so their defaults are the whole upgrade.
+ */
+export const readDesign = (json: unknown): Design => designSchema.parse(json);
+
+/**
+ * The text that is hashed to tell whether two designs from `readDesign` are the same. A design that uses nothing of
+ * format 2 gives its format 1 text, so the hashes that were stored of it still match.
+ */
+export function comparableText(design: Design): string {
+  const { groups, bindingFabricId, ownFabrics, names, pinnedFabricIds, pinnedObjectIds, ...older } = design;
+  const newer = Object.entries({ groups, bindingFabricId, ownFabrics, names, pinnedFabricIds, pinnedObjectIds });
+  return JSON.stringify({
+    ...older,
+    format: 1,
+    placements: older.placements.map(each => (each.stretch === 1 ? { ...each, stretch: undefined } : each)),
+    ...Object.fromEntries(newer.filter(([, value]) => value?.length)),
+  });
+}

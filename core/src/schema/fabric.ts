@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { slugSchema } from './ids';
+import { OWN_PREFIX, slugSchema } from './ids';
 
 export const fabricSchema = z.object({
   id: slugSchema,
@@ -12,7 +12,21 @@ export const fabricSchema = z.object({
   swatchUrl: z.string().max(500),
   /** The side of the square of cloth that one swatch tile shows. */
   repeatIn: z.number().min(1).max(60),
+  /** Skies, water, bark and stripes have an up, and are cut the way that the screen shows them. */
+  directional: z.boolean().optional(),
   pricePerYardCents: z.int().nonnegative(),
   discontinued: z.boolean(),
 });
 export type Fabric = z.infer<typeof fabricSchema>;
+
+const fabricLookSchema = fabricSchema.pick({ id: true, name: true, color: true, repeatIn: true, directional: true });
+/** How a fabric looks, apart from how it is sold. */
+export type FabricLook = z.infer<typeof fabricLookSchema>;
+
+/** A fabric that the quilter photographed. */
+export const ownFabricSchema = fabricLookSchema.extend({
+  id: slugSchema.startsWith(OWN_PREFIX),
+  /** The SHA-256 of its picture's bytes. */
+  pictureId: z.string().regex(/^[0-9a-f]{64}$/),
+});
+export type OwnFabric = z.infer<typeof ownFabricSchema>;

@@ -8,4 +8,7 @@ export const slugSchema = z
   .max(48)
   .regex(/^[A-Za-z0-9][A-Za-z0-9_-]*$/, 'Use letters, digits and hyphens only');
 
+/** The id of a motif or fabric that a design carries with it starts with this. */
+export const OWN_PREFIX = 'own-';
+
 export type NewId = () => string;

@@ -31,7 +31,6 @@ export const MOTIF_CATEGORIES = [
 ] as const;
 
 export const LETTERS_CATEGORY = 'Letters';
-export const OWN_MOTIF_PREFIX = 'own-';
 
 /** A motif with this tag (hills, water) starts as wide as the block and tucked under the borders. */
 export const BACKDROP_TAG = 'backdrop';

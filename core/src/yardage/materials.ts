@@ -1,7 +1,7 @@
 import { sumOf } from '../collections';
 import { boxArea } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
-import { fabricIdsOf } from '../quilt/counts';
+import { bindingFabricIdOf, fabricIdsOf } from '../quilt/counts';
 import { blockBox, borderRings, type Size } from '../quilt/frame';
 import { areaOf, placePiece, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design } from '../schema/design';
@@ -67,15 +67,13 @@ function demandsOf(design: Design, catalog: Catalog): Map<string, Demand> {
   };
 
   ask(design.backgroundFabricId, boxArea(blockBox(design))).frameCuts.push(backgroundCut(design));
-  let outermostFabricId = design.backgroundFabricId;
   borderRings(design).forEach((ring, index) => {
-    outermostFabricId = ring.border.fabricId;
-    ask(outermostFabricId, boxArea(ring.outer) - boxArea(ring.inner)).frameCuts.push(borderCut(ring, index + 1));
+    ask(ring.border.fabricId, boxArea(ring.outer) - boxArea(ring.inner)).frameCuts.push(borderCut(ring, index + 1));
   });
   const backing = backingCut(design);
   ask(design.backingFabricId, backing.size.widthIn * backing.size.heightIn).frameCuts.push(backing);
   // The area formula leaves the binding out; only Buy allows for it.
-  ask(outermostFabricId, 0).frameCuts.push(bindingCut(design));
+  ask(bindingFabricIdOf(design), 0).frameCuts.push(bindingCut(design));
 
   const patchOf = patchMeasurer(design);
   for (const placement of design.placements) {

@@ -4,7 +4,7 @@ import {
   boundsOf,
   boxWidth,
   checkDesign,
-  designSchema,
+  readDesign,
   motifPlacements,
   newDesign,
   piecesOf,
@@ -81,5 +81,5 @@ export function composeDesign(slug: string, source: QuiltSource, catalog: Bundle
   for (const part of source.overBorders) {
     design = 'text' in part ? addWords(design, part, bench) : addFigure(design, part, false, bench);
   }
-  return designSchema.parse(withoutUnseenPieces(design, catalog));
+  return readDesign(withoutUnseenPieces(design, catalog));
 }

@@ -16,7 +16,7 @@ function atRest(motif: Motif, piece: Piece): PlacedPiece {
     motifId: motif.id,
     pieceId: piece.pieceId,
     fabricId: piece.defaultFabricId,
-    ...{ x: 0, y: 0, z: 0, scale: 1, rotationDeg: 0, flipH: false, flipV: false },
+    ...{ x: 0, y: 0, z: 0, scale: 1, stretch: 1, rotationDeg: 0, flipH: false, flipV: false },
     ...{ groupId: null, underBorders: false, locked: false },
   };
   const shape = shapeOf(piece);

@@ -1,4 +1,4 @@
-import { fabricCount, finishedSize, OWN_MOTIF_PREFIX, pieceCount, type Design, type Size } from '@pressleaf/core';
+import { fabricCount, finishedSize, OWN_PREFIX, pieceCount, type Design, type Size } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import { PAPERS, POINTS_PER_INCH } from '../layout/paper';
 import type { Plan } from '../plan';
@@ -48,7 +48,7 @@ export function coverPicturePx(design: Design, paper: Paper): number {
 function credits({ onQuilt, offQuilt }: Plan): string {
   const motifs = new Set([...onQuilt, ...offQuilt].map(piece => piece.placed.motif));
   const names = [...motifs].map(({ id, artistCredit }) =>
-    id.startsWith(OWN_MOTIF_PREFIX) ? 'shapes drawn by the quilt’s designer' : artistCredit,
+    id.startsWith(OWN_PREFIX) ? 'shapes drawn by the quilt’s designer' : artistCredit,
   );
   const named = [...new Set(names)].filter(Boolean);
   return `${named.length > 0 ? `Artwork: ${named.join('; ')}. ` : ''}Pattern made with Pressleaf.`;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { designSchema, newDesign, type Design, type Placement } from '@pressleaf/core';
+import { readDesign, newDesign, type Design, type Placement } from '@pressleaf/core';
 import fc from 'fast-check';
 
 /** None is its own mirror image, at any angle. */
@@ -35,7 +35,7 @@ export type PieceSpec = Partial<Placement> & { shape: ShapeName };
 type DesignSpec = Partial<Design> & { pieces?: PieceSpec[]; borderWidths?: number[] };
 
 export function designWith({ pieces = [], borderWidths = [], ...rest }: DesignSpec = {}): Design {
-  return designSchema.parse({
+  return readDesign({
     ...newDesign({
       id: randomUUID(),
       name: 'Sampler',

@@ -1,4 +1,4 @@
-import { missingArtwork, OWN_MOTIF_PREFIX, type Design, type Motif } from '@pressleaf/core';
+import { missingArtwork, OWN_PREFIX, type Design, type Motif } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
 import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -54,7 +54,7 @@ export class CatalogStore {
   /** Never rejects: what can't be had stays missing, and arrives with a later check. */
   ensureArtwork(design: Design): Promise<void> {
     const { motifIds, fabricIds } = missingArtwork(design, this.latest());
-    const libraryIds = motifIds.filter(id => !id.startsWith(OWN_MOTIF_PREFIX));
+    const libraryIds = motifIds.filter(id => !id.startsWith(OWN_PREFIX));
     return this.obtain(libraryIds, fabricIds);
   }
 

@@ -1,7 +1,7 @@
 import { EMPTY_HISTORY, type Design, type History } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
 import { reportError, type KeyValueStorage } from '../../domain/services';
-import { historyWrite, readHistory } from './historyRecords';
+import { historyWrite, readHistory, type StoredHistory } from './historyRecords';
 import { contentEntries, designPrefix, readContent, summaryEntries } from './records';
 import type { DesignSummary } from './summary';
 
@@ -32,7 +32,7 @@ export class DesignWriter {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failing = false;
   /** What storage holds of the design last loaded for editing. */
-  private stored: { id: string; text: string; history: History } | undefined;
+  private stored: { id: string; text: string; steps: StoredHistory | undefined } | undefined;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -62,12 +62,12 @@ export class DesignWriter {
   load(id: string, withHistory: boolean): Promise<LoadedContent | null> {
     return this.turn.runExclusive(async () => {
       const found = this.unsaved.get(id)?.content === undefined ? await readContent(this.storage, id) : null;
-      const history = found && withHistory && !found.recovered ? await readHistory(this.storage, id) : EMPTY_HISTORY;
-      if (found && withHistory) this.stored = { id, text: found.text, history };
+      const steps = found && withHistory && !found.recovered ? await readHistory(this.storage, id) : undefined;
+      if (found && withHistory) this.stored = { id, text: found.text, steps };
       // Looked up again, since a change may have been queued during the read.
       const waiting = this.unsaved.get(id)?.content;
       if (waiting !== undefined) return waiting && { ...waiting, recovered: false };
-      return found && { design: found.design, history, recovered: found.recovered };
+      return found && { design: found.design, history: steps?.history ?? EMPTY_HISTORY, recovered: found.recovered };
     });
   }
 
@@ -84,10 +84,10 @@ export class DesignWriter {
     if (change.content) {
       const { design, history } = change.content;
       const text = JSON.stringify(design);
-      const steps = historyWrite(id, history, known?.history ?? EMPTY_HISTORY);
+      const steps = historyWrite(id, history, known?.steps);
       Object.assign(entries, contentEntries(id, text, known?.text), steps.entries);
       await this.storage.setMany(entries);
-      if (known || history.steps.length > 0) this.stored = { id, text, history };
+      if (known || history.steps.length > 0) this.stored = { id, text, steps: steps.stored };
       await this.remove(known ? steps.staleKeys : await this.keysBeside(id, entries));
     } else {
       if (change.summary) await this.storage.setMany(entries);

@@ -6,7 +6,7 @@ import { UNREADABLE_REQUEST } from './input';
 import type { RunningHandlers } from './running-handlers';
 
 /** Above the largest legal design, even when its JSON is indented. */
-export const BODY_LIMIT_MB = 4;
+export const BODY_LIMIT_MB = 8;
 
 /** Refusals that Express and Nest make before a route runs. */
 const FRAMEWORK_ERRORS: Record<number, ApiErrorBody> = {

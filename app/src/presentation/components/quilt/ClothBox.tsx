@@ -24,5 +24,5 @@ export default function ClothBox({ box, hole, fabricId, paintOf }: Props): React
   const needsTile = (left: number, top: number): boolean =>
     !hole || !boxContainsBox(hole, { left, top, right: left + tileSide, bottom: top + tileSide });
   // Android keeps a mounted clip, so a new size mounts a new one.
-  return <ClothFill key={pathData} pathData={pathData} paint={paint} layout={layout} needsTile={needsTile} />;
+  return <ClothFill pathData={pathData} paint={paint} layout={layout} needsTile={needsTile} />;
 }

@@ -67,11 +67,11 @@ function Tiles({ pathData, paint, layout: { origin, tileSide, columns, rows }, n
  */
 export default function ClothFill(props: Props): ReactElement {
   const { pathData, paint, layout } = props;
-  // Android keeps a mounted clip as it was first drawn, so a resized piece mounts another.
+  // Android keeps a mounted clip as it was first drawn, so a resized or reshaped piece mounts another.
   return (
     <>
       <Path d={pathData} fill={paint.color} />
-      {paint.tile ? <Tiles key={layout.tileSide} {...props} /> : null}
+      {paint.tile ? <Tiles key={layout.tileSide + pathData} {...props} /> : null}
     </>
   );
 }

@@ -44,10 +44,9 @@ const Content = memo(
           <ClothBox key={border.id} box={outer} hole={inner} fabricId={border.fabricId} paintOf={paintOf} />
         ));
       case 'run':
-        // Android keeps a mounted clip, so a placeholder's real artwork mounts a new node.
         return item.pieces.map((placed, index) => (
           <PieceNode
-            key={placed.placement.id + placed.motif.title}
+            key={placed.placement.id}
             placed={placed}
             textured={item.textured[index] === true}
             paintOf={paintOf}

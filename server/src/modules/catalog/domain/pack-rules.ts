@@ -1,4 +1,4 @@
-import { OWN_MOTIF_PREFIX, type Motif } from '@pressleaf/core';
+import { OWN_PREFIX, type Motif } from '@pressleaf/core';
 import { bundledCatalog, geometryFingerprint, svgUrlOf, type Pack } from '@pressleaf/library';
 import { isoDate } from '../../../shared/time';
 import type { MotifRow, PackRow } from './catalog.entities';
@@ -14,7 +14,7 @@ interface CatalogState {
 
 function motifProblem(motif: Motif, packId: string, { now, storedMotifs, fabricIds }: CatalogState): string | null {
   const stored = storedMotifs.get(motif.id);
-  if (motif.id.startsWith(OWN_MOTIF_PREFIX)) return `ids that start "${OWN_MOTIF_PREFIX}" are for quilters' own shapes`;
+  if (motif.id.startsWith(OWN_PREFIX)) return `ids that start "${OWN_PREFIX}" are for quilters' own shapes`;
   if (bundledCatalog().motif(motif.id))
     return 'the app already has a motif with this id. Rename your file and import it again';
   if (stored && stored.packId !== packId)

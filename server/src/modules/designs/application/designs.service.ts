@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Design } from '@pressleaf/core';
+import { readDesign } from '@pressleaf/core';
 import type { DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { MoreThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
@@ -50,7 +50,7 @@ export class DesignsService {
   async find(tx: Tx, ownerId: string, id: string): Promise<StoredDesign | null> {
     const query = tx.createQueryBuilder(DesignRow, 'design').addSelect('design.document');
     const row = await query.where({ id, ownerId }).getOne();
-    return row?.document ? { ...present(row), design: JSON.parse(row.document) as Design } : null;
+    return row?.document ? { ...present(row), design: readDesign(JSON.parse(row.document)) } : null;
   }
 
   savedVersion(ownerId: string, id: string, version: number): Promise<DesignVersion> {

@@ -1,3 +1,4 @@
+import { comparableText } from '@pressleaf/core';
 import { designSaveSchema, type DesignSave } from '@pressleaf/core/api';
 import { z } from 'zod';
 import { digest } from '../../../shared/digest';
@@ -20,7 +21,6 @@ const schema = z.compile(designSaveSchema);
 
 export function checkSave(body: Uint8Array): CheckedSave {
   const { design, ...terms } = parseInput(schema, parseJson(body));
-  // Parsing put the fields in one order and filled in the defaults, so equal designs give equal text.
   const document = Buffer.from(JSON.stringify(design));
-  return { ...terms, id: design.id, document, contentHash: digest(document) };
+  return { ...terms, id: design.id, document, contentHash: digest(comparableText(design)) };
 }

@@ -1,6 +1,7 @@
 import type { Design } from '@pressleaf/core';
 import type { FeedbackCategory } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { DesignColumn } from '../../../shared/database/design-column';
 
 @Entity('feedback')
 export class FeedbackRow {
@@ -11,5 +12,5 @@ export class FeedbackRow {
   @Column('integer') createdAt!: number;
   @Column('text') message!: string;
   /** The linked design as it was then, so that staff can reproduce a pattern error after later edits. */
-  @Column('simple-json', { nullable: true, select: false }) design?: Design | null;
+  @DesignColumn({ nullable: true, select: false }) design?: Design | null;
 }

@@ -1,5 +1,6 @@
 import type { Design } from '@pressleaf/core';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { DesignColumn } from '../../../shared/database/design-column';
 import { QuiltFactsColumns } from '../../../shared/database/quilt-facts';
 
 @Entity('gallery_items')
@@ -19,7 +20,7 @@ export class GalleryItemRow extends QuiltFactsColumns {
 @Entity('gallery_snapshots')
 export class GallerySnapshotRow {
   @PrimaryColumn('text') galleryId!: string;
-  @Column('simple-json') design!: Design;
+  @DesignColumn() design!: Design;
 }
 
 @Entity('favorites')

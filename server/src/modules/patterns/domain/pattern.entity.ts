@@ -1,6 +1,7 @@
 import type { Design } from '@pressleaf/core';
 import type { Paper, PatternStatus, StoreReview } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { DesignColumn } from '../../../shared/database/design-column';
 import { QuiltFactsColumns } from '../../../shared/database/quilt-facts';
 
 /** A pattern, and until it is ready, its job in the queue. */
@@ -26,5 +27,5 @@ export class PatternRow extends QuiltFactsColumns {
   /** At most one pattern of an edition carries its review. */
   @Column('text') storeReview!: StoreReview;
   @Column('integer') createdAt!: number;
-  @Column('simple-json', { select: false }) design?: Design;
+  @DesignColumn({ select: false }) design?: Design;
 }
