@@ -10,7 +10,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: process.env.E2E_APP_URL ? 1 : 2,
+  workers: process.env.E2E_APP_URL ? 1 : '100%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
