@@ -10,12 +10,10 @@ import { PAYMENT_RESULT_PATH } from './modules/kits/domain/card-processor';
 import { PatternQueue } from './modules/patterns/application/pattern-queue';
 import { serviceProviders, type Services } from './services';
 import { BODY_LIMIT_MB, ErrorFilter } from './shared/http/error.filter';
-import { HttpAdapter } from './shared/http/http-adapter';
 import { listen, stopListening } from './shared/http/listening';
-import { noStore } from './shared/http/no-store';
+import { noStore } from './shared/http/caching';
 import { serveOpenApi } from './shared/http/open-api';
-import { requestLog } from './shared/http/request-log';
-import { RunningHandlers } from './shared/http/running-handlers';
+import { requestLog, RunningHandlers } from './shared/http/request-tracking';
 import { openStorage, storageProviders } from './storage';
 
 export interface RunningServer {
@@ -29,7 +27,7 @@ const jsonLogger = (from: LogLevel): ConsoleLogger => new ConsoleLogger({ json: 
 
 function setUpHttp(app: NestExpressApplication, { config }: Services, handlers: RunningHandlers): void {
   app.set('trust proxy', config.TRUSTED_PROXIES);
-  // A reply that nobody stores needs no hash to revalidate it by.
+  // Replies are never cached, so an ETag would be of no use.
   app.disable('etag');
   app.use(requestLog, noStore);
   // Pictures are shown on other sites, and HTTPS is the proxy's job.
@@ -39,11 +37,11 @@ function setUpHttp(app: NestExpressApplication, { config }: Services, handlers: 
       contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
     }),
   );
-  // Designs and motifs are worth compressing; a page of a list is not worth the processor time.
-  app.use(compression({ threshold: '32kb' }));
-  // A processor signs the exact bytes that it posts.
+  app.use(compression());
+  // The card processor signs the exact bytes that it posts, so they must reach the route unparsed.
   app.useBodyParser('raw', { type: (request: IncomingMessage) => request.url?.split('?')[0] === PAYMENT_RESULT_PATH });
   app.useBodyParser('raw', { type: 'application/json', limit: `${BODY_LIMIT_MB}mb` });
+  app.useGlobalInterceptors(handlers);
   app.useGlobalFilters(new ErrorFilter(handlers));
   serveOpenApi(app);
 }
@@ -58,7 +56,7 @@ export async function startServer(
   const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
   const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
   const handlers = new RunningHandlers();
-  const app = await NestFactory.create<NestExpressApplication>(module, new HttpAdapter(handlers), options);
+  const app = await NestFactory.create<NestExpressApplication>(module, options);
   const queue = app.get(PatternQueue);
 
   async function close(): Promise<void> {

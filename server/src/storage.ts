@@ -17,7 +17,7 @@ import { EntitlementRow } from './modules/store/domain/entitlement.entity';
 import { UserRow } from './modules/users/domain/user.entity';
 import { VideoRow } from './modules/videos/domain/video.entity';
 import { Database } from './shared/database/database';
-import { DataPaths } from './shared/files/data-paths';
+import { DataPaths } from './shared/files';
 
 export const ENTITIES = [
   CommentReportRow,

@@ -1,4 +1,5 @@
 import { boxOfBoxes, boxRing, chainMatrices, ORIGIN, type Box, type Matrix, type Size } from '@pressleaf/core';
+import { strToU8, zipSync } from 'fflate';
 import type { FabricLine } from '../artwork';
 import { boxOfSize, fitsIn, MIRRORED, MIRRORED_ON_ITS_SIDE, transformBox } from '../geometry/moves';
 import { boxOfBerth, largestFirst, nest, shiftTo, type Berth, type Pose } from '../geometry/nesting';
@@ -6,7 +7,6 @@ import { GAP_IN, Room } from '../geometry/room';
 import { silhouetteOf } from '../geometry/silhouette';
 import type { PatternPieces } from '../pieces/patternPieces';
 import { cutShapesOf, type CutShape } from './cutShapes';
-import { zipOf } from './zip';
 
 /** What a 12×24 in Cricut mat really cuts. */
 export const MAT: Size = { widthIn: 11.5, heightIn: 23.5 };
@@ -81,4 +81,4 @@ function cutFileOf(line: FabricLine, pieces: PatternPieces): string {
 
 /** A zip of exactly one SVG for each fabric. */
 export const zipCutFiles = (lines: readonly FabricLine[], pieces: PatternPieces): Buffer =>
-  zipOf(lines.map(line => ({ name: cutFileName(line), text: cutFileOf(line, pieces) })));
+  Buffer.from(zipSync(Object.fromEntries(lines.map(line => [cutFileName(line), strToU8(cutFileOf(line, pieces))]))));

@@ -3,7 +3,7 @@ import { basename, join, resolve } from 'node:path';
 import { cuttabilityProblems, messageOf, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
 import { OperatorError } from '../shared/errors';
 import { slugOf } from '../shared/text';
-import { checked } from './checked';
+import { checked } from './inputs';
 
 export type PackOptions = Partial<Record<'id' | 'title' | 'date' | 'credit' | 'license', string>>;
 

@@ -7,23 +7,23 @@ import { addModeratorCommands } from './commands/moderators';
 import { addOrderCommands } from './commands/orders';
 import { addPackCommands } from './commands/packs';
 import { addVideoCommands } from './commands/videos';
-import { Office, type Surroundings } from './office';
+import { AdminContext, type AdminOptions } from './context';
 
-export async function runAdmin(args: string[], surroundings: Surroundings): Promise<void> {
-  const office = new Office(surroundings);
+export async function runAdmin(args: string[], options: AdminOptions): Promise<void> {
+  const admin = new AdminContext(options);
   const program = new Command('npm run admin --')
     .description('Staff tasks on the data in DATA_DIR. They take effect at once, with the server running or not.')
     .showHelpAfterError();
-  addModeratorCommands(program, office);
-  addPackCommands(program, office);
-  addFabricCommands(program, office);
-  addOrderCommands(program, office);
-  addFeedbackCommands(program, office);
-  addVideoCommands(program, office);
-  addBackupCommands(program, office);
+  addModeratorCommands(program, admin);
+  addPackCommands(program, admin);
+  addFabricCommands(program, admin);
+  addOrderCommands(program, admin);
+  addFeedbackCommands(program, admin);
+  addVideoCommands(program, admin);
+  addBackupCommands(program, admin);
   try {
     await program.parseAsync(args, { from: 'user' });
   } finally {
-    await office.close();
+    await admin.close();
   }
 }

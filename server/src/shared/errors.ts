@@ -1,6 +1,6 @@
 import type { ApiErrorBody, ErrorCode } from '@pressleaf/core/api';
 
-/** The one exception that requests end in. Its message is shown to the quilter. */
+/** The exception that refuses a request. Its message is shown to the quilter. */
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
@@ -19,7 +19,7 @@ export const signedOut = (): ApiError => new ApiError('signed_out', 'Please sign
 
 export const notFound = (what: string): ApiError => new ApiError('not_found', `That ${what} could not be found.`);
 
-/** For things that belong to someone else too, so that a reply never confirms that they exist. */
+/** Returns the value or throws not_found. Use it for other people's things too, so no reply reveals that they exist. */
 export function found<Value>(value: Value | null | undefined, what: string): Value {
   if (value === null || value === undefined) throw notFound(what);
   return value;

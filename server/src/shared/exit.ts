@@ -1,7 +1,7 @@
 import { messageOf } from '@pressleaf/library';
 import { OperatorError, stackOf } from './errors';
 
-/** A mistake gets its message, and a fault in the program its stack. */
+/** An operator's mistake is shown as a message, and a bug as a stack trace. */
 function describeFailure(error: unknown): string {
   const { code, syscall, path } = (error ?? {}) as Partial<NodeJS.ErrnoException>;
   if (code === 'ENOENT' && path) return `There is no file or folder ${path}.`;

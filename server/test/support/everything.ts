@@ -1,4 +1,4 @@
-import { digest } from '../../src/shared/digest';
+import { digest } from '../../src/shared/text';
 import { addVideo, aMotif, importFabrics, publishPack } from './artwork';
 import { aDesign, itemsAt, kitRequest, orderKit, placementsOf, publish, reportPayment, submit } from './journeys';
 import type { TestServer } from './testServer';

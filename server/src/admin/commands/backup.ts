@@ -4,9 +4,8 @@ import { PARTIAL_SUFFIX, userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { isWholeDatabase } from '../../shared/database/database';
 import { OperatorError } from '../../shared/errors';
-import { DataPaths, KEPT_FOLDERS } from '../../shared/files/data-paths';
-import { removePath } from '../../shared/files/remove-path';
-import type { Office } from '../office';
+import { DataPaths, KEPT_FOLDERS, removePath } from '../../shared/files';
+import type { AdminContext } from '../context';
 
 /**
  * The database is copied first: files are written before the rows that name them, so every row finds its file.
@@ -29,32 +28,32 @@ async function copyData(from: DataPaths, to: DataPaths, copyDatabase: (file: str
   }
 }
 
-async function backUp(office: Office, folder: string): Promise<void> {
-  const { paths, database } = await office.storage();
+async function backUp(admin: AdminContext, folder: string): Promise<void> {
+  const { paths, database } = await admin.storage();
   await copyData(paths, new DataPaths(folder), file => database.backUpTo(file));
-  office.print(`Backed up to ${folder}.`);
+  admin.print(`Backed up to ${folder}.`);
 }
 
-async function restore(office: Office, folder: string): Promise<void> {
+async function restore(admin: AdminContext, folder: string): Promise<void> {
   const backup = new DataPaths(folder);
   if (!existsSync(backup.database)) throw new OperatorError(`${folder} is not a finished backup: it has no database.`);
   if (existsSync(`${backup.database}-wal`)) {
     throw new OperatorError(`${folder} is a server's own folder. Make a backup of it, and restore that.`);
   }
-  await copyData(backup, new DataPaths(office.dataDir), async file => {
+  await copyData(backup, new DataPaths(admin.dataDir), async file => {
     await copyFile(backup.database, file);
     if (!isWholeDatabase(file)) throw new OperatorError(`The database in ${folder} is damaged. Use another backup.`);
   });
-  office.print(`Restored into ${office.dataDir}. Start the server with that DATA_DIR.`);
+  admin.print(`Restored into ${admin.dataDir}. Start the server with that DATA_DIR.`);
 }
 
-export function addBackupCommands(program: Command, office: Office): void {
+export function addBackupCommands(program: Command, admin: AdminContext): void {
   program
     .command('backup <folder>')
     .description('copy the database and files into a new folder')
-    .action((folder: string) => backUp(office, userPath(folder)));
+    .action((folder: string) => backUp(admin, userPath(folder)));
   program
     .command('restore <folder>')
     .description('copy a backup into DATA_DIR, which must be new or empty')
-    .action((folder: string) => restore(office, userPath(folder)));
+    .action((folder: string) => restore(admin, userPath(folder)));
 }

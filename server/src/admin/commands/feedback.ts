@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { FeedbackService, type SignedFeedback } from '../../modules/feedback/application/feedback.service';
 import { OperatorError } from '../../shared/errors';
 import { isoDate } from '../../shared/time';
-import { checked } from '../checked';
-import type { Office } from '../office';
+import { checked } from '../inputs';
+import type { AdminContext } from '../context';
 
 const describe = ({ id, createdAt, category, email, designId, message }: SignedFeedback): string[] => [
   `${isoDate(createdAt)}  ${category}  ${email}  ${id}${designId ? '  (with a design)' : ''}`,
@@ -15,24 +15,24 @@ const describe = ({ id, createdAt, category, email, designId, message }: SignedF
   '',
 ];
 
-export function addFeedbackCommands(program: Command, office: Office): void {
+export function addFeedbackCommands(program: Command, admin: AdminContext): void {
   const feedback = program.command('feedback').description('read what quilters sent');
   feedback
     .command('list')
     .option('--last <count>', 'how many, newest first', '50')
     .action(async ({ last }: { last: string }) => {
       const count = checked('--last', z.coerce.number().int().positive(), last);
-      const messages = await (await office.get(FeedbackService)).newest(count);
-      for (const message of messages) office.print(...describe(message));
-      office.print(counted(messages.length, 'message'));
+      const messages = await (await admin.get(FeedbackService)).newest(count);
+      for (const message of messages) admin.print(...describe(message));
+      admin.print(counted(messages.length, 'message'));
     });
   feedback
     .command('design <feedback-id> <file.json>')
     .description('save the design that a message is about, for npm run pattern')
     .action(async (id: string, file: string) => {
-      const design = await (await office.get(FeedbackService)).linkedDesign(id);
+      const design = await (await admin.get(FeedbackService)).linkedDesign(id);
       if (!design) throw new OperatorError(`No message ${id} has a design that had been uploaded.`);
       await writeFile(userPath(file), JSON.stringify(design, null, 2));
-      office.print(`Saved ${file}.`);
+      admin.print(`Saved ${file}.`);
     });
 }

@@ -2,23 +2,23 @@ import { counted } from '@pressleaf/core';
 import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { PacksService, type PackListing } from '../../modules/catalog/application/packs.service';
-import type { Office } from '../office';
+import type { AdminContext } from '../context';
 import { readPackFolder, type PackOptions } from '../pack-folder';
 
 const describe = ({ id, title, motifCount, isReleased, releaseDate }: PackListing): string =>
   `${id}  ${title}: ${counted(motifCount, 'motif')}, ${isReleased ? 'released' : 'scheduled for'} ${releaseDate}`;
 
-async function publish(office: Office, folder: string, options: PackOptions): Promise<void> {
-  const packs = await office.get(PacksService);
+async function publish(admin: AdminContext, folder: string, options: PackOptions): Promise<void> {
+  const packs = await admin.get(PacksService);
   const pack = readPackFolder(folder, options);
   const changes = await packs.publish(pack);
-  office.print(
+  admin.print(
     changes > 0 ? `Published, with ${counted(changes, 'change')}.` : 'Already published: nothing changed.',
     ...(await packs.list()).filter(({ id }) => id === pack.id).map(describe),
   );
 }
 
-export function addPackCommands(program: Command, office: Office): void {
+export function addPackCommands(program: Command, admin: AdminContext): void {
   const packs = program.command('packs').description('publish and list motif packs, and retire motifs');
   packs
     .command('publish <folder>')
@@ -28,16 +28,16 @@ export function addPackCommands(program: Command, office: Office): void {
     .option('--credit <text>', 'the artist')
     .option('--license <text>', 'the terms that quilters get')
     .option('--id <id>', "the pack's id (default: the folder's name)")
-    .action((folder: string, options: PackOptions) => publish(office, userPath(folder), options));
+    .action((folder: string, options: PackOptions) => publish(admin, userPath(folder), options));
   packs.command('list').action(async () => {
-    const listings = await (await office.get(PacksService)).list();
-    office.print(...listings.map(describe), counted(listings.length, 'pack'));
+    const listings = await (await admin.get(PacksService)).list();
+    admin.print(...listings.map(describe), counted(listings.length, 'pack'));
   });
   packs
     .command('retire <motif-id>')
     .description('take a motif out of the picker')
     .action(async (id: string) => {
-      await (await office.get(PacksService)).retire(id);
-      office.print(`${id} is retired. Designs that use it keep it.`);
+      await (await admin.get(PacksService)).retire(id);
+      admin.print(`${id} is retired. Designs that use it keep it.`);
     });
 }

@@ -6,11 +6,10 @@ import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { VideosService } from '../../modules/videos/application/videos.service';
-import { digest } from '../../shared/digest';
+import { digest } from '../../shared/text';
 import { OperatorError } from '../../shared/errors';
-import { checked } from '../checked';
-import type { Office } from '../office';
-import { readAsJpeg } from '../pictures';
+import { checked, readAsJpeg } from '../inputs';
+import type { AdminContext } from '../context';
 
 type VideoOptions = Record<'title' | 'summary' | 'length' | 'poster', string>;
 
@@ -22,7 +21,7 @@ const secondsSchema = z
   .transform(text => text.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0))
   .pipe(videoSchema.shape.durationSec);
 
-async function add(office: Office, file: string, options: VideoOptions): Promise<void> {
+async function add(admin: AdminContext, file: string, options: VideoOptions): Promise<void> {
   const title = checked('--title', videoSchema.shape.title, options.title);
   const summary = checked('--summary', videoSchema.shape.summary, options.summary);
   const durationSec = checked('--length', secondsSchema, options.length);
@@ -30,11 +29,11 @@ async function add(office: Office, file: string, options: VideoOptions): Promise
   if (signature.toString() !== 'ftyp') throw new OperatorError(`${file} is not an MP4. Export it as MP4 (H.264).`);
   const poster = await readAsJpeg(userPath(options.poster), POSTER_SIZE);
   const id = digest(title).slice(0, 8);
-  await (await office.get(VideosService)).add({ id, title, summary, durationSec }, file, poster);
-  office.print(`Added ${id}  ${title}`);
+  await (await admin.get(VideosService)).add({ id, title, summary, durationSec }, file, poster);
+  admin.print(`Added ${id}  ${title}`);
 }
 
-export function addVideoCommands(program: Command, office: Office): void {
+export function addVideoCommands(program: Command, admin: AdminContext): void {
   const videos = program.command('videos').description('add tutorials of your own');
   videos
     .command('add <file.mp4>')
@@ -43,13 +42,13 @@ export function addVideoCommands(program: Command, office: Office): void {
     .requiredOption('--length <m:ss>')
     .requiredOption('--poster <picture>')
     .option('--summary <text>', 'a line under the title', '')
-    .action((file: string, options: VideoOptions) => add(office, userPath(file), options));
+    .action((file: string, options: VideoOptions) => add(admin, userPath(file), options));
   videos.command('list').action(async () => {
-    const { items } = await (await office.get(VideosService)).list();
-    office.print(...items.map(video => `${video.id}  ${video.title}`), counted(items.length, 'video'));
+    const { items } = await (await admin.get(VideosService)).list();
+    admin.print(...items.map(video => `${video.id}  ${video.title}`), counted(items.length, 'video'));
   });
   videos.command('remove <id>').action(async (id: string) => {
-    await (await office.get(VideosService)).remove(id);
-    office.print(`Removed ${id}.`);
+    await (await admin.get(VideosService)).remove(id);
+    admin.print(`Removed ${id}.`);
   });
 }

@@ -1,9 +1,8 @@
 import { fabricSchema, type Fabric } from '@pressleaf/core';
 import { colorFamilyOf } from '@pressleaf/library';
 import type { FabricUpdate } from '../../modules/catalog/application/fabrics.service';
-import { digest } from '../../shared/digest';
+import { digest, looseKey, slugOf } from '../../shared/text';
 import { OperatorError } from '../../shared/errors';
-import { looseKey, slugOf } from '../../shared/text';
 import { readListing, type Listing } from './cells';
 import type { SheetRow } from './sheet';
 import type { Swatch, SwatchFolder } from './swatches';

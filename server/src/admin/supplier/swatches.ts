@@ -3,7 +3,7 @@ import { join, parse } from 'node:path';
 import sharp from 'sharp';
 import { OperatorError } from '../../shared/errors';
 import { looseKey } from '../../shared/text';
-import { readAsJpeg } from '../pictures';
+import { readAsJpeg } from '../inputs';
 
 const TILE_SIDE_PX = 512;
 const PICTURE = /^[^.].*\.(jpe?g|png|webp|tiff?)$/i;

@@ -3,12 +3,12 @@ import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import { DataSource, type DataSourceOptions, type EntityManager } from 'typeorm';
 
-/** A turn in the queue. It leaves out the methods that would start a transaction of their own. */
+/** What `read` and `write` hand to their work: TypeORM's manager without the methods that start a transaction. */
 export type Tx = Omit<EntityManager, 'save' | 'remove' | 'softRemove' | 'recover' | 'transaction'>;
 
 type Schema = Pick<DataSourceOptions, 'entities' | 'migrations'>;
 
-/** Tells a writer how its work went. */
+/** Resolves or rejects a write's promise. It is called only after the commit. */
 type Answer = () => void;
 
 interface Write {
@@ -39,10 +39,6 @@ export class Database {
         connection.pragma('synchronous = FULL');
         // A deleted account's details must not linger in free pages.
         connection.pragma('secure_delete = ON');
-        // Otherwise a savepoint's undo record goes through a temporary file.
-        connection.pragma('temp_store = MEMORY');
-        // Forty large saves fill the default 4 MB log. With 32 MB, a design saved often is copied out of it only once.
-        connection.pragma('wal_autocheckpoint = 8000');
         this.connection = connection;
       },
     });
@@ -54,9 +50,7 @@ export class Database {
     return database;
   }
 
-  async read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
-    // Requests that arrived together then take each step together, which is quicker and lets writes share a commit.
-    await setImmediate();
+  read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     return this.queue.runExclusive(() => work(this.source.manager));
   }
 
@@ -66,7 +60,7 @@ export class Database {
    */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (!this.waiting) this.commitSoon((this.waiting = []));
+      if (!this.waiting) void this.commitSoon((this.waiting = []));
       this.waiting.push({ work: tx => work(tx).then(result => () => resolve(result)), reject });
     });
   }
@@ -85,11 +79,14 @@ export class Database {
     return this.read(() => this.source.destroy());
   }
 
-  private commitSoon(writes: readonly Write[]): void {
-    this.read(tx => this.commit(tx, writes)).then(
-      answers => answers.forEach(answer => answer()),
-      error => writes.forEach(write => write.reject(error)),
-    );
+  private async commitSoon(writes: readonly Write[]): Promise<void> {
+    // Lets the other requests that have already arrived add their writes to this commit.
+    await setImmediate();
+    try {
+      for (const answer of await this.read(tx => this.commit(tx, writes))) answer();
+    } catch (error) {
+      for (const write of writes) write.reject(error);
+    }
   }
 
   /** It takes SQLite's write lock at once, which also keeps it apart from `npm run admin`. */
@@ -121,7 +118,7 @@ export class Database {
   }
 }
 
-/** For a copy that nothing else has open. */
+/** Checks a backup's database file for damage. Nothing else may have the file open. */
 export function isWholeDatabase(file: string): boolean {
   const connection = new Sqlite(file);
   try {

@@ -3,7 +3,7 @@ import { ERROR_STATUS, type ApiErrorBody } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { ApiError, codeOf, stackOf } from '../errors';
 import { UNREADABLE_REQUEST } from './input';
-import type { RunningHandlers } from './running-handlers';
+import type { RunningHandlers } from './request-tracking';
 
 /** Above the largest legal design, even when its JSON is indented. */
 export const BODY_LIMIT_MB = 8;

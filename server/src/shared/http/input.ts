@@ -15,7 +15,7 @@ export function parseJson(body: Uint8Array): unknown {
   }
 }
 
-/** zod describes every fault that it finds, which for the million that nested lists can hold takes minutes. */
+/** Checked before the schema, because zod would spend minutes describing each fault in a million bad entries. */
 const MAX_LIST_ENTRIES = 3 * LIMITS.pieces;
 
 const isContainer = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && value !== null;

@@ -6,7 +6,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { counted } from '@pressleaf/core';
 import type { Config } from '../config';
 import { codeOf, OperatorError } from '../errors';
-import type { RunningHandlers } from './running-handlers';
+import type { RunningHandlers } from './request-tracking';
 
 /** Longer than proxies keep an idle connection, so that one is never closed just as it is reused. */
 const KEEP_ALIVE_MS = 75_000;
@@ -27,7 +27,7 @@ export async function listen(app: NestExpressApplication, { HOST, PORT }: Config
   return `http://${isIPv6(address) ? `[${address}]` : address}:${port}`;
 }
 
-/** Waits for the requests under way, though not for the whole of a video. */
+/** Gives the requests under way a few seconds to finish, then closes whatever is left, such as video streams. */
 export async function stopListening(app: NestExpressApplication, handlers: RunningHandlers): Promise<void> {
   const server = app.getHttpServer();
   const grace = AbortSignal.timeout(SHUTDOWN_GRACE_MS);

@@ -1,7 +1,7 @@
 import { MessageChannel } from 'node:worker_threads';
 import { LimitError } from '@pressleaf/core';
 import type { Config } from '../config';
-import { DataPaths } from '../files/data-paths';
+import { DataPaths } from '../files';
 import { openPool } from '../worker-pool';
 import type { Renderer } from './renderer';
 import type { PatternResult, PatternTask, PictureTask } from './worker';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { AccountChange, AccountStatus, User } from '@pressleaf/core/api';
 import { Database } from '../../../shared/database/database';
-import { digest } from '../../../shared/digest';
+import { digest } from '../../../shared/text';
 import { SignInService } from '../../auth/application/sign-in.service';
 import { FavoritesService } from '../../gallery/application/favorites.service';
 import { Fulfillment } from '../../kits/application/fulfillment';

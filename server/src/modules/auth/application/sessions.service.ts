@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Database, type Tx } from '../../../shared/database/database';
-import { digest } from '../../../shared/digest';
+import { digest } from '../../../shared/text';
 import type { Caller } from '../../../shared/http/access';
 import { Clock } from '../../../shared/time';
 import { SessionRow } from '../domain/auth.entities';

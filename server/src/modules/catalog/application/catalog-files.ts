@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { Fabric, Motif } from '@pressleaf/core';
 import { writeWhole } from '@pressleaf/library';
-import { DataPaths } from '../../../shared/files/data-paths';
+import { DataPaths } from '../../../shared/files';
 
 /**
  * A copy of the published artwork as plain files, laid out like library/catalog, for the pattern workers and

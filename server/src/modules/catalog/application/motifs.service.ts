@@ -5,9 +5,9 @@ import type { CatalogQuery, MotifChanges, PublishedMotif } from '@pressleaf/core
 import { bundledCatalog, motifSvg } from '@pressleaf/library';
 import { In, LessThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
-import { digest } from '../../../shared/digest';
+import { digest } from '../../../shared/text';
 import { found } from '../../../shared/errors';
-import { DataPaths } from '../../../shared/files/data-paths';
+import { DataPaths } from '../../../shared/files';
 import { PictureCache } from '../../../shared/rendering/picture-cache';
 import { Clock, isoTime } from '../../../shared/time';
 import { FabricRow, MotifRow, PackRow } from '../domain/catalog.entities';

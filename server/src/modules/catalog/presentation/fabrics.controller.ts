@@ -4,7 +4,7 @@ import { catalogQuerySchema, fabricChangesSchema, type CatalogQuery, type Fabric
 import type { Response } from 'express';
 import { Open } from '../../../shared/http/access';
 import { QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/send-file';
+import { sendFile } from '../../../shared/http/caching';
 import { FabricsService } from '../application/fabrics.service';
 
 @Controller('fabrics')

@@ -4,7 +4,7 @@ import type { CatalogQuery, MotifChanges, PublishedMotif } from '@pressleaf/core
 import type { Response } from 'express';
 import { Open } from '../../../shared/http/access';
 import { QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/send-file';
+import { sendFile } from '../../../shared/http/caching';
 import { MotifsService } from '../application/motifs.service';
 
 @Controller('motifs')

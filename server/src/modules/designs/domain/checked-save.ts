@@ -1,7 +1,7 @@
 import { comparableText } from '@pressleaf/core';
 import { designSaveSchema, type DesignSave } from '@pressleaf/core/api';
 import { z } from 'zod';
-import { digest } from '../../../shared/digest';
+import { digest } from '../../../shared/text';
 import { parseInput, parseJson } from '../../../shared/http/input';
 
 export interface CheckedSave extends Omit<DesignSave, 'design'> {

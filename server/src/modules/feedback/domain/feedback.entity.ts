@@ -1,7 +1,7 @@
 import type { Design } from '@pressleaf/core';
 import type { FeedbackCategory } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import { DesignColumn } from '../../../shared/database/design-column';
+import { DesignColumn } from '../../../shared/database/columns';
 
 @Entity('feedback')
 export class FeedbackRow {

@@ -1,9 +1,12 @@
-// The busiest queries, as plain SQL: each walks one index from its cursor, so a deep page costs what the first does.
-// SQLite writes the JSON too, which is quicker than making objects of the rows and then text of the objects.
-import type { GalleryFilter, GalleryItem, GalleryQuery } from '@pressleaf/core/api';
+// Plain SQL, because TypeORM cannot compare several columns with a cursor at once. That comparison lets each feed read
+// one index from the cursor onward, so a deep page is as quick as the first.
+import type { GalleryFilter, GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
+import { factsOf } from '../../../shared/database/columns';
 import type { Tx } from '../../../shared/database/database';
-import { readCursor, toPage, type SortKey } from '../../../shared/database/paging';
+import { mapPage, readCursor, toPage, type SortKey } from '../../../shared/database/paging';
+import { isoTime } from '../../../shared/time';
 import { ANONYMOUS_HANDLE, PUBLISHER_HANDLE } from '../../users/domain/handles';
+import type { GalleryItemRow } from '../domain/gallery.entities';
 
 interface FeedContext {
   readonly publicUrl: string;
@@ -11,63 +14,72 @@ interface FeedContext {
   readonly viewerId: string | null;
 }
 
-const asBoolean = (condition: string): string => `iif(${condition}, json('true'), json('false'))`;
-const urlOf = (file: string): string => `concat('/gallery/', item.id, '/${file}')`;
+interface FeedRow extends Omit<GalleryItemRow, 'byPublisher'> {
+  readonly byPublisher: 0 | 1;
+  readonly handle: string | null;
+  /** When the viewer made it a favorite. */
+  readonly favoritedAt: number | null;
+}
 
-const FIELDS: Record<keyof GalleryItem, string> = {
-  id: 'item.id',
-  title: 'title',
-  authorHandle: `iif(byPublisher, '${PUBLISHER_HANDLE}', coalesce(handle, '${ANONYMOUS_HANDLE}'))`,
-  byPublisher: asBoolean('byPublisher'),
-  widthIn: 'widthIn',
-  heightIn: 'heightIn',
-  pieceCount: 'pieceCount',
-  fabricCount: 'fabricCount',
-  favoriteCount: 'favoriteCount',
-  isFavorite: asBoolean('favorite.userId IS NOT NULL'),
-  thumbnailUrl: urlOf('thumbnail'),
-  pictureUrl: urlOf('picture'),
-  designSnapshotUrl: urlOf('design'),
-  shareUrl: `concat(?, '/quilts/', item.id)`,
-  publishedAt: `replace(datetime(publishedAt / 1000.0, 'unixepoch', 'subsec'), ' ', 'T') || 'Z'`,
-};
-
-const ITEM = `json_object(${Object.entries(FIELDS)
-  .map(([name, value]) => `'${name}', ${value}`)
-  .join()}) AS json`;
-
-const FROM = `
+const SELECT = `
+  SELECT item.*, author.handle, favorite.createdAt AS favoritedAt
   FROM gallery_items item
   LEFT JOIN favorites favorite ON favorite.galleryId = item.id AND favorite.userId = ?
   LEFT JOIN users author ON author.id = item.authorId`;
 
-const FEEDS: Record<GalleryFilter, { where: string; sortBy: string[] }> = {
-  newest: { where: 'TRUE', sortBy: ['publishedAt', 'item.id'] },
-  publisher: { where: 'byPublisher = 1', sortBy: ['publishedAt', 'item.id'] },
-  popular: { where: 'TRUE', sortBy: ['favoriteCount', 'publishedAt', 'item.id'] },
-  favorites: { where: 'favorite.createdAt > 0', sortBy: ['favorite.createdAt', 'favorite.galleryId'] },
+interface Feed {
+  readonly where: string;
+  readonly sortBy: string[];
+  readonly keyOf: (row: FeedRow) => SortKey;
+}
+
+const NEWEST: Feed = {
+  where: 'TRUE',
+  sortBy: ['item.publishedAt', 'item.id'],
+  keyOf: row => [row.publishedAt, row.id],
 };
 
-/** The JSON of a `Page<GalleryItem>`. */
-export async function feedJson(tx: Tx, { publicUrl, viewerId }: FeedContext, query: GalleryQuery): Promise<string> {
-  const { where, sortBy } = FEEDS[query.filter];
+const FEEDS: Record<GalleryFilter, Feed> = {
+  newest: NEWEST,
+  publisher: { ...NEWEST, where: 'item.byPublisher = 1' },
+  popular: {
+    where: 'TRUE',
+    sortBy: ['item.favoriteCount', ...NEWEST.sortBy],
+    keyOf: row => [row.favoriteCount, ...NEWEST.keyOf(row)],
+  },
+  favorites: {
+    where: 'favorite.createdAt > 0',
+    sortBy: ['favorite.createdAt', 'favorite.galleryId'],
+    keyOf: row => [row.favoritedAt ?? 0, row.id],
+  },
+};
+
+const present = (row: FeedRow, { publicUrl }: FeedContext): GalleryItem => ({
+  id: row.id,
+  title: row.title,
+  authorHandle: row.byPublisher ? PUBLISHER_HANDLE : (row.handle ?? ANONYMOUS_HANDLE),
+  byPublisher: row.byPublisher === 1,
+  ...factsOf(row),
+  favoriteCount: row.favoriteCount,
+  isFavorite: row.favoritedAt !== null,
+  thumbnailUrl: `/gallery/${row.id}/thumbnail`,
+  pictureUrl: `/gallery/${row.id}/picture`,
+  designSnapshotUrl: `/gallery/${row.id}/design`,
+  shareUrl: `${publicUrl}/quilts/${row.id}`,
+  publishedAt: isoTime(row.publishedAt),
+});
+
+export async function feedPage(tx: Tx, context: FeedContext, query: GalleryQuery): Promise<Page<GalleryItem>> {
+  const { where, sortBy, keyOf } = FEEDS[query.filter];
   const after = query.cursor ? readCursor(query.cursor, sortBy.length) : [];
   const beyond = query.cursor ? `AND (${sortBy.join()}) < (${after.map(() => '?').join()})` : '';
   const order = sortBy.map(column => `${column} DESC`).join();
-  const rows = await tx.query<{ json: string; sortKey: string }[]>(
-    `SELECT ${ITEM}, json_array(${sortBy.join()}) AS sortKey ${FROM}
-     WHERE ${where} ${beyond} ORDER BY ${order} LIMIT ${query.limit + 1}`,
-    [publicUrl, viewerId, ...after],
-  );
-  const { items, nextCursor } = toPage(rows, query.limit, row => JSON.parse(row.sortKey) as SortKey);
-  return `{"items":[${items.map(row => row.json).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const sql = `${SELECT} WHERE ${where} ${beyond} ORDER BY ${order} LIMIT ?`;
+  const rows = await tx.query<FeedRow[]>(sql, [context.viewerId, ...after, query.limit + 1]);
+  return mapPage(toPage(rows, query.limit, keyOf), row => present(row, context));
 }
 
-export async function findItem(tx: Tx, { publicUrl, viewerId }: FeedContext, id: string): Promise<GalleryItem | null> {
-  const [row] = await tx.query<{ json: string }[]>(`SELECT ${ITEM} ${FROM} WHERE item.id = ?`, [
-    publicUrl,
-    viewerId,
-    id,
-  ]);
-  return row ? (JSON.parse(row.json) as GalleryItem) : null;
+export async function findItem(tx: Tx, context: FeedContext, id: string): Promise<GalleryItem | null> {
+  const [row] = await tx.query<FeedRow[]>(`${SELECT} WHERE item.id = ?`, [context.viewerId, id]);
+  return row ? present(row, context) : null;
 }

@@ -1,14 +1,14 @@
 import { join } from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
 import type { Design } from '@pressleaf/core';
-import type { GalleryItem, GalleryQuery } from '@pressleaf/core/api';
+import type { GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database, type Tx } from '../../../shared/database/database';
 import { found, signedOut } from '../../../shared/errors';
-import { DataPaths } from '../../../shared/files/data-paths';
+import { DataPaths } from '../../../shared/files';
 import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
 import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
-import { feedJson, findItem } from './feed-queries';
+import { feedPage, findItem } from './feed-queries';
 
 @Injectable()
 export class GalleryService {
@@ -19,9 +19,9 @@ export class GalleryService {
     private readonly pictures: PictureCache,
   ) {}
 
-  async feedJson(viewerId: string | null, query: GalleryQuery): Promise<string> {
+  async feed(viewerId: string | null, query: GalleryQuery): Promise<Page<GalleryItem>> {
     if (query.filter === 'favorites' && !viewerId) throw signedOut();
-    return this.database.read(tx => feedJson(tx, { publicUrl: this.config.PUBLIC_URL, viewerId }, query));
+    return this.database.read(tx => feedPage(tx, { publicUrl: this.config.PUBLIC_URL, viewerId }, query));
   }
 
   async get(viewerId: string | null, id: string): Promise<GalleryItem> {

@@ -1,7 +1,6 @@
 import type { Design } from '@pressleaf/core';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import { DesignColumn } from '../../../shared/database/design-column';
-import { QuiltFactsColumns } from '../../../shared/database/quilt-facts';
+import { DesignColumn, QuiltFactsColumns } from '../../../shared/database/columns';
 
 @Entity('gallery_items')
 export class GalleryItemRow extends QuiltFactsColumns {

@@ -1,11 +1,11 @@
-import { Controller, Delete, Get, Header, Param, Put, Res } from '@nestjs/common';
+import { Controller, Delete, Get, Param, Put, Res } from '@nestjs/common';
 import { designSchema, type Design } from '@pressleaf/core';
 import { favoriteStateSchema, galleryItemSchema, galleryQuerySchema, pageOf } from '@pressleaf/core/api';
-import type { FavoriteState, GalleryItem, GalleryQuery } from '@pressleaf/core/api';
+import type { FavoriteState, GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open, UserId } from '../../../shared/http/access';
 import { QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/send-file';
+import { sendFile } from '../../../shared/http/caching';
 import { FavoritesService } from '../application/favorites.service';
 import { GalleryService } from '../application/gallery.service';
 
@@ -18,10 +18,9 @@ export class GalleryController {
 
   @Get()
   @Open()
-  @Header('Content-Type', 'application/json')
   @Returns(pageOf(galleryItemSchema))
-  feed(@UserId() userId: string | null, @QueryOf(galleryQuerySchema) query: GalleryQuery): Promise<string> {
-    return this.gallery.feedJson(userId, query);
+  feed(@UserId() userId: string | null, @QueryOf(galleryQuerySchema) query: GalleryQuery): Promise<Page<GalleryItem>> {
+    return this.gallery.feed(userId, query);
   }
 
   @Get(':id')

@@ -4,7 +4,7 @@ import { formatFacts } from '@pressleaf/core';
 import { galleryLink } from '@pressleaf/core/api';
 import { Eta } from 'eta';
 import { CONFIG, type Config } from '../../../shared/config';
-import { ASSETS_DIR } from '../../../shared/files/data-paths';
+import { ASSETS_DIR } from '../../../shared/files';
 import { Open } from '../../../shared/http/access';
 import { ReturnsFile } from '../../../shared/http/schemas';
 import { GalleryService } from '../application/gallery.service';

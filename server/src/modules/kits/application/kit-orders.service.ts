@@ -4,7 +4,7 @@ import type { KitChoice, KitOrder, KitOrderLine, KitQuote, KitQuoteLine, NewKitO
 import type { Page, PageQuery } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
-import { digest } from '../../../shared/digest';
+import { digest } from '../../../shared/text';
 import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
 import { Artwork } from '../../catalog/application/artwork';

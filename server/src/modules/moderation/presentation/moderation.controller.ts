@@ -4,7 +4,7 @@ import type { Page, PageQuery, ReportedComment, Review, Submission } from '@pres
 import type { Response } from 'express';
 import { ModeratorsOnly } from '../../../shared/http/access';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/send-file';
+import { sendFile } from '../../../shared/http/caching';
 import { CommentReportsService } from '../../comments/application/comment-reports.service';
 import { SubmissionsService } from '../../patterns/application/submissions.service';
 

@@ -3,7 +3,7 @@ import type { Page, PageQuery, Pattern } from '@pressleaf/core/api';
 import { In, Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
-import { factsOf } from '../../../shared/database/quilt-facts';
+import { factsOf } from '../../../shared/database/columns';
 import { found } from '../../../shared/errors';
 import { isoTime } from '../../../shared/time';
 import { PatternRow } from '../domain/pattern.entity';

@@ -3,7 +3,7 @@ import type { Page, PageQuery, Review, Submission } from '@pressleaf/core/api';
 import { Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage } from '../../../shared/database/paging';
-import { factsOf } from '../../../shared/database/quilt-facts';
+import { factsOf } from '../../../shared/database/columns';
 import { ApiError, found } from '../../../shared/errors';
 import { isoTime } from '../../../shared/time';
 import { GalleryPublisher } from '../../gallery/application/gallery-publisher';

@@ -1,8 +1,7 @@
 import type { Design } from '@pressleaf/core';
 import type { Paper, PatternStatus, StoreReview } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import { DesignColumn } from '../../../shared/database/design-column';
-import { QuiltFactsColumns } from '../../../shared/database/quilt-facts';
+import { DesignColumn, QuiltFactsColumns } from '../../../shared/database/columns';
 
 /** A pattern, and until it is ready, its job in the queue. */
 @Entity('patterns')

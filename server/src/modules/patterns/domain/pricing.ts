@@ -1,5 +1,5 @@
 import type { PatternQuote, User } from '@pressleaf/core/api';
-import { digest } from '../../../shared/digest';
+import { digest } from '../../../shared/text';
 import type { PatternRow } from './pattern.entity';
 
 /** Hashed, because a gallery item keeps it after its author's account is gone. */

@@ -11,7 +11,7 @@ import type { Page, PageQuery, Pattern, PatternQuote, PatternQuoteQuery, Pattern
 import type { Response } from 'express';
 import { UserId } from '../../../shared/http/access';
 import { BodyOf, QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/send-file';
+import { sendFile } from '../../../shared/http/caching';
 import { PatternFiles } from '../application/pattern-files';
 import { PatternRequestsService } from '../application/pattern-requests.service';
 import { PatternsService } from '../application/patterns.service';

@@ -6,8 +6,7 @@ import type { Tx } from '../../../shared/database/database';
 import { ApiError, signedOut } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { ANONYMOUS_HANDLE, inAnyCase, isReservedHandle, randomHandle } from '../domain/handles';
-import { extendedPass, isPassActive } from '../domain/pass';
-import { UserRow } from '../domain/user.entity';
+import { extendedPass, isPassActive, UserRow } from '../domain/user.entity';
 
 /** Other modules change users as part of their own transactions, so every method takes one. */
 @Injectable()

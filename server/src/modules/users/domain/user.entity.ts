@@ -1,5 +1,6 @@
 import type { Paper, Role } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { DAY_MS } from '../../../shared/time';
 
 @Entity('users')
 export class UserRow {
@@ -12,3 +13,9 @@ export class UserRow {
   @Column('text') paper!: Paper;
   @Column('integer') createdAt!: number;
 }
+
+export const isPassActive = (expiresAt: number | null, now: number): boolean => expiresAt !== null && now < expiresAt;
+
+/** An active pass is extended from its expiry, and any other from now. */
+export const extendedPass = (expiresAt: number | null, days: number, now: number): number =>
+  Math.max(expiresAt ?? now, now) + days * DAY_MS;

@@ -6,8 +6,7 @@ import type { VideoList } from '@pressleaf/core/api';
 import { writeWhole } from '@pressleaf/library';
 import { Database } from '../../../shared/database/database';
 import { found, OperatorError } from '../../../shared/errors';
-import { ASSETS_DIR, DataPaths } from '../../../shared/files/data-paths';
-import { removePath } from '../../../shared/files/remove-path';
+import { ASSETS_DIR, DataPaths, removePath } from '../../../shared/files';
 import { Clock } from '../../../shared/time';
 import { VideoRow, type VideoDetails, type VideoOnDisk } from '../domain/video.entity';
 

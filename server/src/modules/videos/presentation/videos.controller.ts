@@ -3,7 +3,7 @@ import { videoListSchema, type VideoList } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open } from '../../../shared/http/access';
 import { Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/send-file';
+import { sendFile } from '../../../shared/http/caching';
 import { VideosService } from '../application/videos.service';
 
 @Controller('videos')

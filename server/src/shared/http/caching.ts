@@ -1,4 +1,10 @@
-import type { Response } from 'express';
+import type { RequestHandler, Response } from 'express';
+
+/** A phone's HTTP cache would keep an account's replies on disk after it signs out. Public files override this. */
+export const noStore: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
 
 const HEADERS = { private: {}, public: { 'Cache-Control': 'public, max-age=86400' } };
 

@@ -12,11 +12,11 @@ import { UsersService } from '../modules/users/application/users.service';
 import { VideosService } from '../modules/videos/application/videos.service';
 import { readDataDir, type Settings } from '../shared/config';
 import { OperatorError } from '../shared/errors';
-import { DataPaths } from '../shared/files/data-paths';
+import { DataPaths } from '../shared/files';
 import { Clock } from '../shared/time';
 import { openStorage, storageProviders, type Storage } from '../storage';
 
-/** The server's own services, less those that need mail, payments or workers. */
+/** The server's services that staff commands use. None of them needs mail, payments or workers. */
 @Module({
   providers: [
     Artwork,
@@ -32,21 +32,21 @@ import { openStorage, storageProviders, type Storage } from '../storage';
 })
 class StaffModule {}
 
-export interface Surroundings {
+export interface AdminOptions {
   readonly settings: Settings;
   readonly clock: Clock;
   readonly print: (text: string) => void;
 }
 
-/** What a command works with. The database is opened only when one asks, so `--help` needs no settings. */
-export class Office {
+/** Gives a command its storage, services and output. The database is opened on first use, so `--help` needs no settings. */
+export class AdminContext {
   private opened?: Storage;
   private services?: INestApplicationContext;
 
-  constructor(private readonly surroundings: Surroundings) {}
+  constructor(private readonly options: AdminOptions) {}
 
   get dataDir(): string {
-    return readDataDir(this.surroundings.settings);
+    return readDataDir(this.options.settings);
   }
 
   async storage(): Promise<Storage> {
@@ -57,15 +57,15 @@ export class Office {
   }
 
   async get<Service>(service: Type<Service>): Promise<Service> {
-    const clock = { provide: Clock, useValue: this.surroundings.clock };
+    const clock = { provide: Clock, useValue: this.options.clock };
     const module = { module: StaffModule, providers: [clock, ...storageProviders(await this.storage())] };
     this.services ??= await NestFactory.createApplicationContext(module, { logger: false, abortOnError: false });
     return this.services.get(service);
   }
 
-  /** Drops control characters, so that what a quilter typed cannot steer the terminal. */
+  /** Drops control characters, so that what a quilter typed cannot send commands to the terminal. */
   print(...lines: string[]): void {
-    this.surroundings.print(lines.map(line => line.replace(/\p{Cc}/gu, ' ')).join('\n'));
+    this.options.print(lines.map(line => line.replace(/\p{Cc}/gu, ' ')).join('\n'));
   }
 
   async close(): Promise<void> {

@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** The folders of DATA_DIR that a backup needs beside the database. `cache` is redrawn on demand. */
@@ -19,5 +20,7 @@ export class DataPaths {
   }
 }
 
-/** What ships with the server. It is as far from dist/ as from src/. */
-export const ASSETS_DIR = join(__dirname, '../../../assets');
+/** The pages and videos that ship with the server. The same relative path works from src/ and from dist/. */
+export const ASSETS_DIR = join(__dirname, '../../assets');
+
+export const removePath = (path: string): Promise<void> => rm(path, { recursive: true, force: true, maxRetries: 3 });
