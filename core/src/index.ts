@@ -29,6 +29,7 @@ export * from './limits';
 export * from './quilt/catalog';
 export * from './quilt/checks';
 export * from './quilt/cloth';
+export * from './quilt/clothText';
 export * from './quilt/counts';
 export * from './quilt/designLimits';
 export * from './quilt/frame';
