@@ -23,6 +23,8 @@ const esmOnly = [
   'unicode-properties',
   'unicode-trie',
   'polylabel',
+  'quickselect',
+  'rbush',
   'tinyqueue',
   'uuid',
 ];

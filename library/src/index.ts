@@ -1,11 +1,10 @@
 // What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
 export { bundledCatalog, catalogWith, type ArtCatalog } from './catalog/artCatalog';
-export { colorFamilyOf, nearestFabrics } from './catalog/colors';
+export { colorFamilyOf } from './catalog/colors';
 export { geometryFingerprint } from './catalog/fingerprint';
 export { motifSvg, svgUrlOf } from './catalog/motifSvg';
 export { packDetailsSchema, publisherDesigns, readMotifs, readPack, shippedPacks, type Pack } from './catalog/packs';
 export { failCommand, userPath } from './commandLine';
-export { cuttabilityProblems } from './finish/rules';
 export { messageOf } from './messageOf';
 export { BatikPainter } from './paint/BatikPainter';
 export { motifThumbnail } from './paint/motifPicture';

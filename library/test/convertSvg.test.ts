@@ -1,6 +1,14 @@
-import { holesOf, intersect, regionArea, regionBounds, regionContains, type Region } from '@pressleaf/core';
+import {
+  cuttabilityProblems,
+  holesOf,
+  intersect,
+  type Region,
+  regionArea,
+  regionBounds,
+  regionContains,
+} from '@pressleaf/core';
 import { lab65 } from 'culori';
-import { bundledCatalog, cuttabilityProblems, motifSvg } from '../src';
+import { bundledCatalog, motifSvg } from '../src';
 import { convertSvg } from '../src/import/convertSvg';
 import { circle, limb, mirror, rectangle, ring, subtract, unite, wedge } from '../src/kit';
 import { overlapShare, regionOf, silhouetteOf } from './support/shapes';

@@ -1,14 +1,21 @@
-import { fitPathData, holesOf, intersect, regionArea, regionBounds, type Region } from '@pressleaf/core';
+import {
+  cuttabilityProblems,
+  finishArtwork,
+  fitPathData,
+  holesOf,
+  intersect,
+  type Region,
+  regionArea,
+  regionBounds,
+} from '@pressleaf/core';
 import fc from 'fast-check';
-import { finishLayers } from '../src/finish/finishLayers';
-import { cuttabilityProblems } from '../src/finish/rules';
 import { circle, leaf, mirror, radial, range, rectangle, ring, spline, subtract, tufts, unite } from '../src/kit';
 import { regionOf } from './support/shapes';
 
 const finish = (shapes: Record<string, Region>, sizeIn?: number) =>
-  finishLayers(
+  finishArtwork(
     Object.entries(shapes).map(([name, region]) => ({ name, region, fabricId: 'red' })),
-    sizeIn,
+    { sizeIn },
   );
 
 const unfinished = (...regions: Region[]) => ({

@@ -36,6 +36,10 @@ export const boxContainsPoint = (box: Box, point: Point, margin = 0): boolean =>
   point.y >= box.top - margin &&
   point.y <= box.bottom + margin;
 
+/** One bit for each side of a box that a point lies beyond. A segment whose ends share a bit misses the box. */
+export const sidesBeyond = ({ x, y }: Point, box: Box): number =>
+  (x < box.left ? 1 : 0) | (x > box.right ? 2 : 0) | (y < box.top ? 4 : 0) | (y > box.bottom ? 8 : 0);
+
 /** The corners, clockwise from the top left. */
 export const boxRing = ({ left, top, right, bottom }: Box): [Point, Point, Point, Point] => [
   { x: left, y: top },

@@ -14,12 +14,21 @@ export const fabricSchema = z.object({
   repeatIn: z.number().min(1).max(60),
   /** Skies, water, bark and stripes have an up, and are cut the way that the screen shows them. */
   directional: z.boolean().optional(),
+  /** How bold its print is, as `printBoldness` measures it. Missing if it was never measured. */
+  boldness: z.number().min(0).max(1).optional(),
   pricePerYardCents: z.int().nonnegative(),
   discontinued: z.boolean(),
 });
 export type Fabric = z.infer<typeof fabricSchema>;
 
-const fabricLookSchema = fabricSchema.pick({ id: true, name: true, color: true, repeatIn: true, directional: true });
+const fabricLookSchema = fabricSchema.pick({
+  id: true,
+  name: true,
+  color: true,
+  repeatIn: true,
+  directional: true,
+  boldness: true,
+});
 /** How a fabric looks, apart from how it is sold. */
 export type FabricLook = z.infer<typeof fabricLookSchema>;
 

@@ -12,3 +12,13 @@ export const slugSchema = z
 export const OWN_PREFIX = 'own-';
 
 export type NewId = () => string;
+
+/** Text as an id: "Mother’s Café" gives "mothers-cafe". The default length leaves room in an id for a number. */
+export const slugOf = (text: string, maxLength = 44): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\p{Mark}'’]/gu, '')
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '-')
+    .slice(0, maxLength)
+    .replace(/^-|-$/g, '');

@@ -1,9 +1,8 @@
-import { boxContainsBox, boxHeight, boxRing, boxWidth, type Box } from '../geometry/box';
-import { intersect } from '../geometry/clipping';
-import { regionBounds } from '../geometry/region';
+import { type Box, boxHeight, boxWidth } from '../geometry/box';
 import { roundStored } from '../limits';
-import { cuttingBox, quiltBox, type Size } from '../quilt/frame';
-import { isOffQuilt, outlineOf, type PlacedPiece } from '../quilt/placedPieces';
+import { quiltBox, type Size } from '../quilt/frame';
+import type { PlacedPiece } from '../quilt/placedPieces';
+import { trimmedBox } from '../quilt/trimming';
 import type { Design } from '../schema/design';
 
 /** Left all round a template when it is cut out roughly. */
@@ -16,11 +15,8 @@ export const patchAround = (bounds: Box): Size => ({
 });
 
 function measurePatch(design: Design, placed: PlacedPiece): Size | null {
-  if (isOffQuilt(design, placed)) return null;
-  const limit = cuttingBox(design, placed.placement.underBorders);
-  if (boxContainsBox(limit, placed.bounds)) return patchAround(placed.bounds);
-  const trimmed = intersect(outlineOf(placed), [boxRing(limit)]);
-  return trimmed.length > 0 ? patchAround(regionBounds(trimmed)) : null;
+  const box = trimmedBox(design, placed);
+  return box ? patchAround(box) : null;
 }
 
 // Trimming is the slow part, so it is done again only when the piece or the quilt's size changes.

@@ -11,7 +11,7 @@ import { STYLES } from './styles';
 const MANUFACTURER = 'Pressleaf Batiks';
 
 /** What each tile on disk was made from, by fabric id. */
-type DyeLog = Record<string, { hash: string; color: string } | undefined>;
+type DyeLog = Record<string, { hash: string; color: string; boldness: number } | undefined>;
 
 const listPath = (dir: string): string => path.join(dir, 'fabrics.json');
 const logPath = (dir: string): string => path.join(dir, 'fabrics', 'dye-log.json');
@@ -38,6 +38,8 @@ const fabricsOf = (recipes: readonly Recipe[], log: DyeLog): Fabric[] =>
     color: log[id]?.color ?? '',
     swatchUrl: `fabrics/${id}.jpg`,
     repeatIn: STYLES[style].repeatIn,
+    directional: STYLES[style].directional,
+    boldness: log[id]?.boldness,
     pricePerYardCents: STYLES[style].pricePerYardCents,
     discontinued: false,
   }));
@@ -47,9 +49,9 @@ export async function buildFabrics(dir = CATALOG_DIR, recipes = RECIPES): Promis
   const log = readLog(dir);
   const stale = staleRecipes(recipes, log, dir);
   for (const recipe of stale) {
-    const { jpeg, color } = await makeTile(recipe);
+    const { jpeg, ...measures } = await makeTile(recipe);
     await writeWhole(tilePath(recipe.id, dir), jpeg);
-    log[recipe.id] = { hash: recipeHash(recipe), color };
+    log[recipe.id] = { hash: recipeHash(recipe), ...measures };
   }
   for (const file of strayTiles(recipes, dir)) fs.rmSync(file);
   await writeWhole(logPath(dir), jsonText(Object.fromEntries(recipes.map(({ id }) => [id, log[id]]))));

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { printBoldness } from '@pressleaf/core';
 import { formatHex } from 'culori';
 import sharp from 'sharp';
 import { seededRandom } from '../kit/random';
@@ -16,6 +17,7 @@ interface Tile {
   readonly jpeg: Buffer;
   /** The mean, as hex. */
   readonly color: string;
+  readonly boldness: number;
 }
 
 const digestOf = (text: string): Buffer => createHash('sha256').update(text).digest();
@@ -40,5 +42,5 @@ export async function makeTile({ id, style, dyes }: Recipe): Promise<Tile> {
   const jpeg = await sharp(rgb, { raw: { width: TILE_PX, height: TILE_PX, channels: 3 } })
     .jpeg({ quality: JPEG_QUALITY, mozjpeg: true })
     .toBuffer();
-  return { jpeg, color: meanColor(rgb) };
+  return { jpeg, color: meanColor(rgb), boldness: printBoldness(await sharp(jpeg).raw().toBuffer(), 3) };
 }

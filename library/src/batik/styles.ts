@@ -13,18 +13,26 @@ interface Style {
   readonly steps: readonly Step[];
   readonly repeatIn: number;
   readonly pricePerYardCents: number;
+  /** Whether the cloth looks wrong on its side. */
+  readonly directional: boolean;
 }
 
-const dyed = (...finishes: Step[]): Style => ({ steps: [mottle, ...finishes], repeatIn: 8, pricePerYardCents: 1250 });
+const dyed = (...finishes: Step[]): Style => ({
+  steps: [mottle, ...finishes],
+  repeatIn: 8,
+  pricePerYardCents: 1250,
+  directional: false,
+});
 const waxed = (pattern: WaxPattern): Style => ({ ...dyed(waxResist(pattern)), pricePerYardCents: 1400 });
 const stamped = (stamp: Stamp): Style => waxed(scatter(stamp));
-const scenic = (...steps: Step[]): Style => ({ steps, repeatIn: 24, pricePerYardCents: 1550 });
+const scenic = (...steps: Step[]): Style => ({ steps, repeatIn: 24, pricePerYardCents: 1550, directional: true });
+const oneWay = (style: Style): Style => ({ ...style, directional: true });
 
 export const STYLES = {
   wash: dyed(),
   salt: dyed(salt),
   crackle: dyed(crackle),
-  woodgrain: dyed(woodgrain),
+  woodgrain: oneWay(dyed(woodgrain)),
 
   beads: stamped(beads),
   blossoms: stamped(blossoms),
@@ -49,11 +57,11 @@ export const STYLES = {
   sprigs: stamped(sprigs),
   sunflowers: stamped(sunflowers),
 
-  bamboo: waxed(bamboo),
+  bamboo: oneWay(waxed(bamboo)),
   basket: waxed(basket),
-  grasses: waxed(grasses),
+  grasses: oneWay(waxed(grasses)),
   kawung: waxed(kawung),
-  scallops: waxed(scallops),
+  scallops: oneWay(waxed(scallops)),
 
   streak: scenic(streak),
   clouds: scenic(billow),

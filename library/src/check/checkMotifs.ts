@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { isPickable, motifSchema, type Motif } from '@pressleaf/core';
+import { cuttabilityProblems, isPickable, type Motif, motifSchema } from '@pressleaf/core';
 import { isFresh, repeatsAmong } from '../build/buildMotifs';
 import { indexFiles, orphansOf } from '../build/indexes';
 import { motifFile, readLedger, readReleased, recipesOf, type Entry, type Library } from '../build/ledger';
@@ -7,7 +7,6 @@ import { bundledCatalog } from '../catalog/artCatalog';
 import { hasText } from '../catalog/builtText';
 import { readChecked } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
-import { cuttabilityProblems } from '../finish/rules';
 import { lookalikes } from './lookalikes';
 
 const REBUILD = 'run `npm run library -- build`';

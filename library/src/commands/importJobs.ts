@@ -1,11 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches } from '@pressleaf/core';
+import { LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches, slugOf } from '@pressleaf/core';
 import { formatHex } from 'culori';
 import type { z } from 'zod';
 import { bundledCatalog } from '../catalog/artCatalog';
 import { filesIn } from '../catalog/files';
-import { slugOf } from '../finish/pieceNames';
 import { CATALOG_DIR, PACKS_DIR } from '../folders';
 import { motifIdOf } from '../import/fileNames';
 import type { ImportJob } from '../import/importFile';

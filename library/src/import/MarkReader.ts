@@ -4,13 +4,13 @@ import {
   chainMatrices,
   IDENTITY,
   intersect,
-  regionBounds,
-  subtract,
-  unite,
   type Matrix,
   type Region,
+  regionBounds,
+  SAFE_WIDTH_IN,
+  subtract,
+  unite,
 } from '@pressleaf/core';
-import { SAFE_WIDTH_IN } from '../finish/repair';
 import { FAINT } from './glazes';
 import type { NormalSvg } from './normalizeSvg';
 import { BLEND_MODES, gradientInk, inkOf, printInk, type BlendMode, type Ink } from './svgColors';

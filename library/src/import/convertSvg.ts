@@ -1,14 +1,11 @@
-import type { Fabric } from '@pressleaf/core';
-import type { Dropped } from '../finish/cutPieces';
-import { finishLayers, type Geometry } from '../finish/finishLayers';
+import { type Dropped, type Fabric, finishArtwork, MOTIF_UNDERLAP_IN, type MotifGeometry } from '@pressleaf/core';
 import { fabricLayers, UNNAMED, type FabricChoices } from './fabricLayers';
 import { madeOpaque } from './glazes';
 import { normalizeSvg } from './normalizeSvg';
 import { sizedMarks } from './sizedMarks';
-import { withUnderlaps } from './underlaps';
 
 export interface Conversion {
-  readonly geometry: Geometry;
+  readonly geometry: MotifGeometry;
   /** The fabric that each color, or each layer with a chosen fabric, went to. */
   readonly matches: ReadonlyMap<string, string>;
   /** What was left out or repaired. */
@@ -40,7 +37,7 @@ export function convertSvg(
   const marks = sizedMarks(normalizeSvg(text, note), sizeIn, note);
   const { layers, matches } = fabricLayers(madeOpaque(marks, note), fabrics, choices);
   if (layers.some(layer => layer.name === UNNAMED)) note('some shapes have no layer name for quilters to read');
-  const { geometry, dropped, repairs } = finishLayers(withUnderlaps(layers, note), sizeIn);
+  const { geometry, dropped, repairs } = finishArtwork(layers, { sizeIn, underlapIn: MOTIF_UNDERLAP_IN });
   notes.push(
     ...repairs,
     ...dropped.map(({ layer, reason }) => `left out a part of "${layer.name}" that ${DROPPED[reason]}`),

@@ -1,6 +1,6 @@
 import path from 'node:path';
+import { slugOf } from '@pressleaf/core';
 import { hashOf } from '../catalog/fingerprint';
-import { slugOf } from '../finish/pieceNames';
 
 const TITLE_LENGTH = 80;
 

@@ -1,5 +1,4 @@
-import { intersect, regionArea } from '@pressleaf/core';
-import { mayTouch, shows } from '../finish/neighbors';
+import { intersect, mayTouch, regionArea, shows } from '@pressleaf/core';
 import type { Mark } from './MarkReader';
 import { inkOver, WHITE, type Ink } from './svgColors';
 

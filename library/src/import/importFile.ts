@@ -1,10 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { motifSchema, type Motif } from '@pressleaf/core';
+import { cuttabilityProblems, type Motif, motifSchema } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
 import { readChecked } from '../catalog/files';
 import { svgUrlOf } from '../catalog/motifSvg';
-import { cuttabilityProblems } from '../finish/rules';
 import { messageOf } from '../messageOf';
 import { writeWhole } from '../writeWhole';
 import { convertSvg, type Conversion } from './convertSvg';

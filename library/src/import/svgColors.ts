@@ -1,6 +1,5 @@
-import { regionArea, subtract, sumOf, type Region } from '@pressleaf/core';
+import { mayTouch, type Region, regionArea, subtract, sumOf } from '@pressleaf/core';
 import { blend, rgb, type Rgb } from 'culori';
-import { mayTouch } from '../finish/neighbors';
 import type { XmlElement } from './xml';
 
 export type Ink = Required<Rgb>;

@@ -9,7 +9,7 @@ import {
   type Region,
 } from '@pressleaf/core';
 import svgpath from 'svgpath';
-import { svgRings } from '../finish/svgRings';
+import { svgRings } from '../svgRings';
 import type { XmlElement } from './xml';
 
 const FLATTEN_TOLERANCE_IN = 0.0025;

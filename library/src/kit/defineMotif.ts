@@ -1,4 +1,4 @@
-import { intersect, type Region } from '@pressleaf/core';
+import { intersect, type Layer, type Region } from '@pressleaf/core';
 import type { PaletteFabricId } from '../batik/palette';
 import type { PackId } from '../sources/packs';
 
@@ -17,13 +17,6 @@ export interface MotifDrawing {
   /** Hidden from the picker, but still drawn in the quilts that use it. */
   readonly retired?: boolean;
   draw(piece: AddPiece): void;
-}
-
-/** One fabric laid down in one go. Each of its islands becomes a piece. */
-export interface Layer {
-  readonly name: string;
-  readonly fabricId: string;
-  readonly region: Region;
 }
 
 export const defineMotif = (drawing: MotifDrawing): MotifDrawing => drawing;

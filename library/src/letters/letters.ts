@@ -1,22 +1,21 @@
 import fs from 'node:fs';
 import {
+  type Alphabet,
+  cuttabilityProblems,
+  finishArtwork,
+  type Glyph,
   islands,
   LETTERS_CATEGORY,
   regionArea,
   roundStored,
   transformRegion,
-  type Alphabet,
-  type Glyph,
 } from '@pressleaf/core';
 import { create, type Font } from 'fontkit';
-import { filesIn } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
-import { finishLayers } from '../finish/finishLayers';
-import { cuttabilityProblems } from '../finish/rules';
-import { svgRings } from '../finish/svgRings';
+import { svgRings } from '../svgRings';
 import { releaseDateOf } from '../sources/packs';
-import { hashOfFiles, hashOfTools, type Made, type Recipe } from '../sources/recipe';
+import { hashOfFiles, type Made, type Recipe } from '../sources/recipe';
 import { CHARACTERS, FONT_LICENSE, nameOfCharacter, type Typeface } from './typefaces';
 
 const LETTER_FABRIC = 'indigo';
@@ -52,7 +51,7 @@ function makeLetter(typeface: Typeface, character: string): Made {
     .sort((a, b) => regionArea(b) - regionArea(a))
     .map((region, index) => ({ name: index ? nameOfLesserPart(character) : name, fabricId: LETTER_FABRIC, region }));
 
-  const { geometry, dropped, matrix } = finishLayers(layers);
+  const { geometry, dropped, matrix } = finishArtwork(layers);
   const id = letterId(typeface, character);
   return {
     motif: {
@@ -79,11 +78,11 @@ function makeLetter(typeface: Typeface, character: string): Made {
 }
 
 export function letterRecipes(typeface: Typeface): Recipe[] {
-  const hash = hashOf(hashOfFiles([...filesIn(__dirname, '.ts'), require.resolve(typeface.fontModule)]), hashOfTools());
+  const fontHash = hashOfFiles([require.resolve(typeface.fontModule)]);
   return CHARACTERS.map(character => ({
     id: letterId(typeface, character),
     group: typeface.id,
-    hash: () => hash,
+    hash: () => hashOf(fontHash, JSON.stringify(typeface), nameOfCharacter(character)),
     make: () => makeLetter(typeface, character),
   }));
 }

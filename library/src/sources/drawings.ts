@@ -1,17 +1,23 @@
 import path from 'node:path';
-import { boxCenter, MOTIF_CATEGORIES, motifSchema, regionBounds, type Motif } from '@pressleaf/core';
+import {
+  boxCenter,
+  cuttabilityProblems,
+  type Dropped,
+  finishArtwork,
+  type Motif,
+  MOTIF_CATEGORIES,
+  motifSchema,
+  regionBounds,
+  slugOf,
+} from '@pressleaf/core';
 import { z } from 'zod';
 import { PALETTE_FABRIC_IDS } from '../batik/palette';
 import { filesIn, loadSource } from '../catalog/files';
 import { hashOf } from '../catalog/fingerprint';
 import { svgUrlOf } from '../catalog/motifSvg';
-import type { Dropped } from '../finish/cutPieces';
-import { finishLayers } from '../finish/finishLayers';
-import { slugOf } from '../finish/pieceNames';
-import { cuttabilityProblems } from '../finish/rules';
 import { layersOf, type MotifDrawing } from '../kit/defineMotif';
 import { PACK_TITLES, releaseDateOf, STUDIO_CREDIT, STUDIO_LICENSE } from './packs';
-import { hashOfFiles, hashOfTools, type Made, type Recipe } from './recipe';
+import { hashOfFiles, type Made, type Recipe } from './recipe';
 
 function noteOn({ layer, region, reason }: Dropped): string {
   if (reason === 'empty') return `"${layer.name}" is empty`;
@@ -28,7 +34,7 @@ function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing):
   const stray = layers.find(layer => !PALETTE_FABRIC_IDS.some(known => known === layer.fabricId));
   if (stray) throw new Error(`"${stray.name}" uses "${stray.fabricId}", which is not in the palette`);
 
-  const { geometry, dropped } = finishLayers(layers, drawing.sizeIn);
+  const { geometry, dropped } = finishArtwork(layers, { sizeIn: drawing.sizeIn });
   const motif: Motif = {
     id,
     title: drawing.title,
@@ -55,7 +61,7 @@ export function drawingRecipes(sourcesDir: string): Recipe[] {
       return {
         id,
         group,
-        hash: () => hashOf(group, hashOfFiles([file]), hashOfTools()),
+        hash: () => hashOf(group, hashOfFiles([file])),
         make: () => finishDrawing(id, group, loadSource<MotifDrawing>(file)),
       };
     });

@@ -23,7 +23,7 @@ export interface Recipe {
   readonly id: string;
   /** The category's folder, or the alphabet's id. */
   readonly group: string;
-  /** Changes with the source and with the code that finishes it. */
+  /** Changes with the motif's own source only, so that an edit to the tools leaves the committed ledger alone. */
   hash(): string;
   make(): Made;
 }
@@ -35,20 +35,21 @@ export const hashOfFiles = (files: readonly string[]): string =>
 let toolsHash: string | undefined;
 
 function toolFiles(): string[] {
-  const geometry = path.join(path.dirname(require.resolve('@pressleaf/core')), 'geometry');
+  const core = path.dirname(require.resolve('@pressleaf/core'));
   return [
-    ...['kit', 'finish', 'sources'].flatMap(folder => filesIn(path.join(__dirname, '..', folder), '.ts')),
-    ...['cubic.ts', 'curveFit.ts', 'cuttable.ts'].map(name => path.join(geometry, name)),
-  ];
+    ...['kit', 'letters', 'sources'].map(folder => path.join(__dirname, '..', folder)),
+    ...['finish', 'geometry'].map(folder => path.join(core, folder)),
+  ].flatMap(folder => filesIn(folder, '.ts'));
 }
 
-export const hashOfTools = (): string => (toolsHash ??= hashOfFiles(toolFiles()));
+/** The cache is not committed, so it can afford to go stale with any change to the code that draws and finishes. */
+const hashOfTools = (): string => (toolsHash ??= hashOfFiles(toolFiles()));
 
 /** Never throws: a source that fails is a problem of that motif alone. */
 export async function makeCached(recipe: Recipe): Promise<Made> {
   const file = path.join(CACHE_DIR, 'motifs', `${recipe.id}.json`);
   try {
-    const hash = recipe.hash();
+    const hash = hashOf(recipe.hash(), hashOfTools());
     const cached = fs.existsSync(file) ? readBuilt<{ hash: string; made: Made }>(file) : undefined;
     if (cached?.hash === hash) return cached.made;
     const made = recipe.make();

@@ -1,17 +1,18 @@
 import {
+  type Box,
   boxRing,
   chainMatrices,
-  transformRegion,
-  type Box,
+  type CutPiece,
   type Matrix,
   type PlacedPiece,
   type Region,
+  transformRegion,
 } from '@pressleaf/core';
 import type { Cut } from '@pressleaf/core/yardage';
 import svgpath from 'svgpath';
 import type { FabricLine } from '../artwork';
 import { boxOfSize } from '../geometry/moves';
-import { ofFabric, type CutPiece, type PatternPieces } from '../pieces/patternPieces';
+import { ofFabric, type PatternPieces } from '../pieces/patternPieces';
 
 /** Something to cut, in inches and the right way round. */
 export interface CutShape {

@@ -1,4 +1,4 @@
-import { boxContainsPoint, type Box, type Point, type Region, type Ring } from '@pressleaf/core';
+import { type Box, boxContainsPoint, type Point, type Region, type Ring, sidesBeyond } from '@pressleaf/core';
 
 /** Open, unless its last point repeats its first. */
 export type Polyline = readonly Point[];
@@ -9,22 +9,6 @@ export const pointAlong = (start: Point, end: Point, share: number): Point => ({
   x: start.x + (end.x - start.x) * share,
   y: start.y + (end.y - start.y) * share,
 });
-
-/** One bit for each side of a box that a point lies beyond. A segment whose ends share a bit misses the box. */
-const sidesBeyond = ({ x, y }: Point, box: Box): number =>
-  (x < box.left ? 1 : 0) | (x > box.right ? 2 : 0) | (y < box.top ? 4 : 0) | (y > box.bottom ? 8 : 0);
-
-/** A ring that covers the same part of a box, with short cuts outside it. */
-export function straightenOutside(ring: Ring, box: Box): Ring {
-  let lastKept = 0;
-  return ring.filter((point, index) => {
-    const sides = sidesBeyond(point, box);
-    const next = ring[index + 1];
-    if (next && lastKept & sides & sidesBeyond(next, box)) return false;
-    lastKept = sides;
-    return true;
-  });
-}
 
 /** The shares of a segment at which it enters and leaves a box, or null if it misses. */
 function spanInBox(start: Point, end: Point, box: Box): [number, number] | null {

@@ -1,7 +1,15 @@
-import { boxCenter, growBox, regionContains, type Box, type Point, type Range } from '@pressleaf/core';
+import {
+  type Box,
+  boxCenter,
+  growBox,
+  type Point,
+  type Range,
+  regionContains,
+  straightenOutside,
+} from '@pressleaf/core';
 import { fontOf } from '../fonts';
 import { boxAround } from '../geometry/moves';
-import { edgeTouchesBox, straightenOutside } from '../geometry/polyline';
+import { edgeTouchesBox } from '../geometry/polyline';
 import { FARTHEST_NUDGE_IN, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
 import { POINTS_PER_INCH } from './paper';

@@ -1,5 +1,4 @@
-import { boxContainsPoint, boxOfPoints, clamp, growBox, type Box, type Point } from '@pressleaf/core';
-import { BoxIndex } from '../geometry/boxIndex';
+import { type Box, boxContainsPoint, BoxIndex, boxOfPoints, clamp, growBox, type Point } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
 import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 import { roomiestOf, type Spot } from '../geometry/spot';
@@ -8,7 +7,6 @@ import type { Drawing, Label, Stroke } from './drawing';
 import { labelBeside, labelInside } from './labels';
 import type { TileGrid } from './tileGrid';
 
-const INDEX_CELL_IN = 1;
 const POINTS_PER_CHUNK = 12;
 const DOT_ROOM_IN = 0.06;
 const SHORTEST_LEADER_IN = 0.1;
@@ -48,10 +46,10 @@ const crosses = (index: BoxIndex<Chunk>, box: Box): boolean =>
 class NumberPlacer implements Drawing {
   readonly labels: Label[] = [];
   readonly strokes: Stroke[] = [];
-  private readonly lines = new BoxIndex<Chunk>(INDEX_CELL_IN);
-  private readonly leaders = new BoxIndex<Chunk>(INDEX_CELL_IN);
-  private readonly dots = new BoxIndex<{ box: Box }>(INDEX_CELL_IN);
-  private readonly taken = new BoxIndex<Label>(INDEX_CELL_IN);
+  private readonly lines = new BoxIndex<Chunk>();
+  private readonly leaders = new BoxIndex<Chunk>();
+  private readonly dots = new BoxIndex<{ box: Box }>();
+  private readonly taken = new BoxIndex<Label>();
   private readonly failed = new Set<string>();
 
   constructor(

@@ -1,5 +1,14 @@
-import { boxContainsBox, boxesOverlap, boxRing, growBox, intersect, regionBounds, type Region } from '@pressleaf/core';
-import { edgeTouchesBox, straightenOutside } from '../geometry/polyline';
+import {
+  boxContainsBox,
+  boxesOverlap,
+  boxRing,
+  growBox,
+  intersect,
+  type Region,
+  regionBounds,
+  straightenOutside,
+} from '@pressleaf/core';
+import { edgeTouchesBox } from '../geometry/polyline';
 import { partsOf, roomiestSpot, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
 import { labelBeside, labelInside, type BoxTest } from './labels';

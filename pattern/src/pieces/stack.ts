@@ -1,12 +1,18 @@
-import { blockBox, borderRings, boxContainsBox, boxRing, growBox, type Box, type Design } from '@pressleaf/core';
-import { BoxIndex } from '../geometry/boxIndex';
+import {
+  blockBox,
+  borderRings,
+  type Box,
+  boxContainsBox,
+  BoxIndex,
+  boxRing,
+  type Design,
+  growBox,
+} from '@pressleaf/core';
 import { partsOf, roomiestOf, spotIn, type Spot } from '../geometry/spot';
 import { Cover } from './cover';
 import { CoverProbe, splitEdges, type Stretch } from './edges';
 import { splitAtBorders, type NumberedPiece } from './patternPieces';
 import { visibleSpot } from './visibleSpot';
-
-const INDEX_CELL_IN = 6;
 
 /** A piece, with what the pieces above it leave showing. */
 export interface StackedPiece extends NumberedPiece {
@@ -29,7 +35,7 @@ const coverBeyond = (block: Box): Cover => new Cover([boxRing(growBox(block, 1))
 
 /** Works from the top down, so that a hidden piece never has to be tested against those below it. */
 export function stackPieces(design: Design, pieces: readonly NumberedPiece[]): Stack {
-  const above = new BoxIndex<Cover>(INDEX_CELL_IN);
+  const above = new BoxIndex<Cover>();
   const lookUnder = (piece: NumberedPiece): StackedPiece => {
     const probe = new CoverProbe(above.overlapping(piece.box));
     const edges = splitEdges(piece.outline, probe);

@@ -1,29 +1,17 @@
-import { boxesOverlap, growBox, regionBounds, subtract, type Point, type Region } from '@pressleaf/core';
+import { boxesOverlap, type Point, type Region, runWhole, visiblePart } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
-import { edgeTouchesBox, straightenOutside } from '../geometry/polyline';
+import { edgeTouchesBox } from '../geometry/polyline';
 import { FARTHEST_NUDGE_IN, roomiestSpot, type Spot } from '../geometry/spot';
 import type { Cover } from './cover';
 import type { CoverProbe } from './edges';
 
-/** What shows along an edge that two pieces share is thinner than this. */
-const SLIVER_IN = 0.012;
 const LABEL_ROOM_IN = 0.2;
-/** Clipping slows down sharply with the number of outlines that cross each other. */
-const COVERS_AT_ONCE = 6;
+/** More may lie on a spot, but these few usually move it clear of the rest. */
+const COVERS_PER_TRY = 6;
 
 function crowds(point: Point, roomIn: number): (cover: Cover) => boolean {
   const room = boxAround(point, 2 * roomIn, 2 * roomIn);
   return cover => boxesOverlap(cover.box, room) && (cover.depthAt(point) > 0 || edgeTouchesBox(cover.region, room));
-}
-
-function uncovered(region: Region, covers: readonly Cover[]): Region {
-  for (let start = 0; start < covers.length && region.length > 0; start += COVERS_AT_ONCE) {
-    const batch = covers.slice(start, start + COVERS_AT_ONCE).flatMap(cover => cover.region);
-    const box = growBox(regionBounds(region), SLIVER_IN);
-    const nearby = batch.map(ring => straightenOutside(ring, box));
-    region = subtract(region, nearby);
-  }
-  return region;
 }
 
 /**
@@ -37,12 +25,17 @@ export function visibleSpot(outline: Region, middle: Spot, probe: CoverProbe): S
   let untried = probe.covers;
   let next = [...probe.met];
   for (;;) {
-    showing = uncovered(showing, next);
+    showing = runWhole(
+      visiblePart(
+        showing,
+        next.map(cover => cover.region),
+      ),
+    );
     const spot = showing === outline ? middle : roomiestSpot(showing);
-    if (!spot || (showing !== outline && spot.clearanceIn < SLIVER_IN)) return null;
+    if (!spot) return null;
     const tried = new Set(next);
     untried = untried.filter(cover => !tried.has(cover));
-    next = untried.filter(crowds(spot.point, Math.min(spot.clearanceIn, LABEL_ROOM_IN))).slice(0, COVERS_AT_ONCE);
+    next = untried.filter(crowds(spot.point, Math.min(spot.clearanceIn, LABEL_ROOM_IN))).slice(0, COVERS_PER_TRY);
     if (next.length === 0) return spot;
   }
 }

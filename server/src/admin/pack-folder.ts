@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
-import { cuttabilityProblems, messageOf, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
+import { cuttabilityProblems, slugOf } from '@pressleaf/core';
+import { messageOf, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
 import { OperatorError } from '../shared/errors';
-import { slugOf } from '../shared/text';
 import { checked } from './inputs';
 
 export type PackOptions = Partial<Record<'id' | 'title' | 'date' | 'credit' | 'license', string>>;

@@ -8,6 +8,3 @@ export const looseKey = (text: string): string =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
-
-/** Short enough to take a suffix and still be an id. It is empty when the text has no Latin letter or digit. */
-export const slugOf = (text: string): string => (text.toLowerCase().match(/[a-z0-9]+/g) ?? []).join('-').slice(0, 40);

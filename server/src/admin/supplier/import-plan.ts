@@ -1,7 +1,7 @@
-import { fabricSchema, type Fabric } from '@pressleaf/core';
+import { type Fabric, fabricSchema, slugOf } from '@pressleaf/core';
 import { colorFamilyOf } from '@pressleaf/library';
 import type { FabricUpdate } from '../../modules/catalog/application/fabrics.service';
-import { digest, looseKey, slugOf } from '../../shared/text';
+import { digest, looseKey } from '../../shared/text';
 import { OperatorError } from '../../shared/errors';
 import { readListing, type Listing } from './cells';
 import type { SheetRow } from './sheet';
@@ -33,9 +33,14 @@ function findFabric({ sku, manufacturer }: Listing, fabrics: readonly Fabric[]):
   return match;
 }
 
+/** Leaves room in an id for the hash. */
+const SKU_SLUG_LENGTH = 40;
+
 /** The hash keeps apart SKUs that differ only in punctuation or in their manufacturer. */
 const newFabricId = ({ sku, manufacturer = '' }: Listing): string =>
-  [slugOf(sku), digest(`${looseKey(manufacturer)} ${skuKey(sku)}`).slice(0, 6)].filter(Boolean).join('-');
+  [slugOf(sku, SKU_SLUG_LENGTH), digest(`${looseKey(manufacturer)} ${skuKey(sku)}`).slice(0, 6)]
+    .filter(Boolean)
+    .join('-');
 
 function newLook(id: string, swatch: Swatch | undefined, before: Fabric | undefined): Partial<Fabric> | undefined {
   if (!swatch) return undefined;

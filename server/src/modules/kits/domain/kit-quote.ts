@@ -1,7 +1,6 @@
-import { sumOf, type Design } from '@pressleaf/core';
+import { type Design, nearestFabrics, sumOf } from '@pressleaf/core';
 import type { KitChoice, KitQuote, KitQuoteLine } from '@pressleaf/core/api';
 import { costOf, materialsOf } from '@pressleaf/core/yardage';
-import { nearestFabrics } from '@pressleaf/library';
 import { ApiError } from '../../../shared/errors';
 import type { CurrentCatalog } from '../../catalog/application/artwork';
 

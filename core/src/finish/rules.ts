@@ -1,21 +1,16 @@
-import {
-  CUTTABLE,
-  narrowPart,
-  outlinesOf,
-  regionArea,
-  shapeOf,
-  type Motif,
-  type Piece,
-  type Region,
-} from '@pressleaf/core';
-import { shows } from './neighbors';
+import { CUTTABLE, narrowPart, outlinesOf } from '../geometry/cuttable';
+import { type Region, regionArea } from '../geometry/region';
+import { shapeOf } from '../geometry/shape';
+import { shows } from '../geometry/visible';
+import type { Motif, Piece } from '../schema/motif';
 
-const VISIBLE_SQ_IN = 0.002;
+/** Any cuttable piece can be shrunk this far and still be cut. */
+export const SAFE_SCALE = CUTTABLE.finestWidthIn / CUTTABLE.widthIn;
 const SMALLER_SCALES = [0.4, 0.3, 0.25, 0.2, 0.15, 0.1];
 
 export function smallestScale(regions: readonly Region[]): number {
   const smallestFirst = [...regions].sort((a, b) => regionArea(a) - regionArea(b));
-  let smallest = CUTTABLE.finestWidthIn / CUTTABLE.widthIn;
+  let smallest = SAFE_SCALE;
   for (const scale of SMALLER_SCALES) {
     if (smallestFirst.some(region => narrowPart(region, CUTTABLE.finestWidthIn / scale))) break;
     smallest = scale;
@@ -33,16 +28,16 @@ export function narrowPartOf(piece: Piece): ReturnType<typeof narrowPart> {
   return narrowParts.get(piece);
 }
 
-function pieceProblem(piece: Piece, above: readonly Region[]): string | undefined {
+/** Why a piece cannot be cut, as words that follow its name. */
+export function outlineProblem(piece: Piece): string | undefined {
   const { region } = shapeOf(piece);
   if (outlinesOf(region).length > 1) return 'is more than one island';
   const narrow = narrowPartOf(piece);
   if (narrow) return NARROW[narrow];
-  if (regionArea(region) < CUTTABLE.areaSqIn) return `is under ${CUTTABLE.areaSqIn} in²`;
-  return shows(region, above, VISIBLE_SQ_IN) ? undefined : 'is hidden by the pieces above it';
+  return regionArea(region) < CUTTABLE.areaSqIn ? `is under ${CUTTABLE.areaSqIn} in²` : undefined;
 }
 
-/** Each rule that a motif breaks at its default size. */
+/** Each of the library's rules that a motif breaks at its default size. */
 export function cuttabilityProblems({ pieces }: Pick<Motif, 'pieces'>): string[] {
   const problems: string[] = [];
   const fabrics = new Set(pieces.map(piece => piece.defaultFabricId)).size;
@@ -51,8 +46,11 @@ export function cuttabilityProblems({ pieces }: Pick<Motif, 'pieces'>): string[]
   if (new Set(pieces.map(piece => piece.pieceId)).size < pieces.length) problems.push('two pieces share an id');
   const regions = pieces.map(piece => shapeOf(piece).region);
   pieces.forEach((piece, index) => {
-    const problem = pieceProblem(piece, regions.slice(index + 1));
+    const problem = outlineProblem(piece);
     if (problem) problems.push(`"${piece.name}" ${problem}`);
+    else if (!shows(shapeOf(piece).region, regions.slice(index + 1))) {
+      problems.push(`"${piece.name}" is hidden by the pieces above it`);
+    }
   });
   return problems;
 }

@@ -1,15 +1,9 @@
-import {
-  boxContainsPoint,
-  boxOfBoxes,
-  boxOfPoints,
-  distance,
-  distanceToSegment,
-  midpoint,
-  vertexAt,
-  type Point,
-  type Region,
-} from '@pressleaf/core';
-import { mayTouch } from './neighbors';
+import { type Box, boxContainsPoint, boxOfBoxes, boxOfPoints, growBox } from '../geometry/box';
+import { BoxIndex } from '../geometry/boxIndex';
+import { distance, distanceToSegment, midpoint, type Point } from '../geometry/point';
+import { type Region, regionBounds } from '../geometry/region';
+import { vertexAt } from '../geometry/vertices';
+import { mapInSteps, type Work } from '../work';
 
 const STEP_IN = 0.013;
 const MOST_IN = 0.026;
@@ -58,18 +52,19 @@ function edgeTest(region: Region): (probe: Point) => boolean {
  * How much to grow each piece, back to front. Pieces are fitted with curves one by one, so where two share an edge the
  * lower would peep out in slivers. The upper one overhangs by a thread's width instead.
  */
-export function overhangs(regions: readonly Region[]): number[] {
-  const laid: { region: Region; isOnEdge: (probe: Point) => boolean; growth: number }[] = [];
-  for (const region of regions) {
+export function overhangs(regions: readonly Region[]): Work<number[]> {
+  const laid = new BoxIndex<{ box: Box; isOnEdge: (probe: Point) => boolean; growth: number }>();
+  return mapInSteps(regions, region => {
     const probes = probesOf(region);
+    const box = regionBounds(region);
     // Edges that only cross have one probe in common, not two in a row.
     const sharing = laid
-      .filter(lower => mayTouch(region, lower.region, SAME_EDGE_IN))
+      .overlapping(growBox(box, SAME_EDGE_IN))
       .filter(({ isOnEdge }) =>
         probes.some((probe, index) => isOnEdge(probe) && isOnEdge(vertexAt(probes, index + 1))),
       );
     const growth = Math.min(MOST_IN, Math.max(0, ...sharing.map(lower => lower.growth + STEP_IN)));
-    laid.push({ region, isOnEdge: edgeTest(region), growth });
-  }
-  return laid.map(({ growth }) => growth);
+    laid.add({ box, isOnEdge: edgeTest(region), growth });
+    return growth;
+  });
 }

@@ -1,6 +1,5 @@
-import { regionContains } from '@pressleaf/core';
 import fc from 'fast-check';
-import { straightenOutside } from '../src/geometry/polyline';
+import { regionContains, straightenOutside } from '../src';
 
 const BOX = { left: -3, top: -3, right: 3, bottom: 3 };
 

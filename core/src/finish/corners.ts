@@ -1,4 +1,8 @@
-import { CUTTABLE, distance, offset, turnAt, vertexAt, type Point, type Region, type Ring } from '@pressleaf/core';
+import { offset } from '../geometry/clipping';
+import { CUTTABLE } from '../geometry/cuttable';
+import { distance, type Point } from '../geometry/point';
+import type { Region, Ring } from '../geometry/region';
+import { turnAt, vertexAt } from '../geometry/vertices';
 
 /** Fine enough for the curve fitter to read true tangents from the points. */
 const ARC_TOLERANCE_IN = 0.0004;

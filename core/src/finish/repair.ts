@@ -1,32 +1,21 @@
-import {
-  coreOf,
-  CUTTABLE,
-  holdsCircle,
-  holesOf,
-  outlinesOf,
-  intersect,
-  islands,
-  offset,
-  regionArea,
-  subtract,
-  unite,
-  type Region,
-} from '@pressleaf/core';
+import { intersect, islands, offset, subtract, unite } from '../geometry/clipping';
+import { coreOf, CUTTABLE, holdsCircle, holesOf, outlinesOf } from '../geometry/cuttable';
+import { mayTouch } from '../geometry/neighbors';
+import { type Region, regionArea } from '../geometry/region';
 import { fineOffset, isConvex } from './corners';
-import { mayTouch } from './neighbors';
 
-/** The rule, plus what fitting curves may take off both sides. */
+/** The narrowest cuttable width, plus what fitting curves may take off both sides. */
 export const SAFE_WIDTH_IN = CUTTABLE.widthIn + 0.012;
 const SAFE_AREA_SQ_IN = CUTTABLE.areaSqIn * 1.08;
-const PLUMPING_STEPS_IN = [0.008, 0.016, 0.024, 0.032];
+const ENLARGING_STEPS_IN = [0.008, 0.016, 0.024, 0.032];
 const FILLET_IN = 0.04;
 
 export const isBigEnough = (region: Region): boolean =>
   regionArea(region) >= SAFE_AREA_SQ_IN && holdsCircle(region, SAFE_WIDTH_IN);
 
 /** Grows a piece that is only a little too small to cut. */
-export function plump(region: Region): Region | undefined {
-  return PLUMPING_STEPS_IN.map(step => fineOffset(region, step)).find(isBigEnough);
+export function enlargeToCut(region: Region): Region | undefined {
+  return ENLARGING_STEPS_IN.map(step => fineOffset(region, step)).find(isBigEnough);
 }
 
 export function fillSmallHoles(region: Region): Region {

@@ -1,8 +1,11 @@
-import { boxCenter, boxHeight, boxOfPoints, boxWidth, regionBounds } from '@pressleaf/core';
-import type { Layer } from '../kit/defineMotif';
+import { groupBy } from '../collections';
+import { boxCenter, boxHeight, boxOfPoints, boxWidth } from '../geometry/box';
+import { regionBounds } from '../geometry/region';
+import { slugOf } from '../schema/ids';
+import type { Layer } from './layers';
 
-/** Leaves room in a 48-character id for a number. */
-const SLUG_LENGTH = 44;
+/** Leaves room in a piece's 80 characters for the words that tell it apart. */
+const SHARED_NAME_LENGTH = 68;
 
 const AXES = {
   x: { taken: /\b(left|middle|right)\b/, words: { 2: ['left', 'right'], 3: ['left', 'middle', 'right'] } },
@@ -12,15 +15,6 @@ const AXES = {
   },
 };
 
-export const slugOf = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\p{Mark}'’]/gu, '')
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, '-')
-    .slice(0, SLUG_LENGTH)
-    .replace(/^-|-$/g, '');
-
 /** Adds a number if the slug is taken, and marks the result as taken. */
 function claimSlug(slug: string, taken: Set<string>): string {
   let unique = slug;
@@ -29,25 +23,28 @@ function claimSlug(slug: string, taken: Set<string>): string {
   return unique;
 }
 
-function nameAmong(piece: Layer, namesakes: readonly Layer[]): string {
-  const { name } = piece;
+/** A name of its own for each of the pieces that share one. */
+function distinctNames(name: string, namesakes: readonly Layer[]): [Layer, string][] {
   const count = namesakes.length;
-  if (count === 1) return name;
+  if (count === 1) return [];
   const placed = namesakes.map(layer => ({ layer, ...boxCenter(regionBounds(layer.region)) }));
   const spread = boxOfPoints(placed);
   const axis = boxWidth(spread) >= boxHeight(spread) ? 'x' : 'y';
-  const rank = placed.sort((a, b) => a[axis] - b[axis]).findIndex(({ layer }) => layer === piece);
   const { taken, words } = AXES[axis];
-  if ((count === 2 || count === 3) && !taken.test(name)) return `${words[count][rank]} ${name}`;
-  return /\d$/.test(name) ? `${name}, part ${rank + 1}` : `${name} ${rank + 1}`;
+  const nameAt = (rank: number): string => {
+    if ((count === 2 || count === 3) && !taken.test(name)) return `${words[count][rank]} ${name}`;
+    return /\d$/.test(name) ? `${name}, part ${rank + 1}` : `${name} ${rank + 1}`;
+  };
+  return placed.sort((a, b) => a[axis] - b[axis]).map(({ layer }, rank) => [layer, nameAt(rank)]);
 }
 
 /** Tells pieces of one name apart by where they lie: "left ear", "upper leaf", "petal 3". */
 export function namePieces<T extends Layer>(pieces: readonly T[]): (T & { readonly pieceId: string })[] {
+  const byName = groupBy(pieces, piece => piece.name.slice(0, SHARED_NAME_LENGTH));
+  const names = new Map([...byName].flatMap(([name, namesakes]) => distinctNames(name, namesakes)));
   const ids = new Set<string>();
   return pieces.map(piece => {
-    const namesakes = pieces.filter(other => other.name === piece.name);
-    const name = nameAmong(piece, namesakes);
+    const name = names.get(piece) ?? piece.name;
     return { ...piece, name, pieceId: claimSlug(slugOf(name) || 'piece', ids) };
   });
 }

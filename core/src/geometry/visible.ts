@@ -1,0 +1,96 @@
+import { runWhole, type Work } from '../work';
+import {
+  type Box,
+  boxArea,
+  boxContainsPoint,
+  boxesOverlap,
+  boxHeight,
+  boxOfBoxes,
+  boxOfPoints,
+  boxWidth,
+  growBox,
+  sidesBeyond,
+} from './box';
+import { islands, subtract } from './clipping';
+import { holdsCircle, outlinesOf } from './cuttable';
+import { keptBounds, mayTouch } from './neighbors';
+import { distanceToEdge, type Region, regionArea, regionContains, type Ring } from './region';
+
+/** A strip narrower than this, such as is left along an edge that two pieces share, does not count as showing. */
+export const SLIVER_WIDTH_IN = 0.024;
+/** Clipping slows down sharply with the number of outlines that cross each other. */
+const COVERS_AT_ONCE = 6;
+const PROBE_SHARES = [0.5, 0.3, 0.7, 0.1, 0.9];
+
+/** A ring that covers the same part of a box, with fewer points outside it. */
+export function straightenOutside(ring: Ring, box: Box): Ring {
+  let lastKept = 0;
+  return ring.filter((point, index) => {
+    const sides = sidesBeyond(point, box);
+    const next = ring[index + 1];
+    if (next && lastKept & sides & sidesBeyond(next, box)) return false;
+    lastKept = sides;
+    return true;
+  });
+}
+
+/** Takes the largest covers away first, so that most of the small ones no longer touch what is left. */
+function* uncoveredPart(region: Region, covers: readonly Region[]): Work<Region> {
+  const waiting = covers
+    .filter(cover => mayTouch(region, cover))
+    .map(cover => ({ cover, box: keptBounds(cover) }))
+    .sort((a, b) => boxArea(a.box) - boxArea(b.box));
+  let left = region;
+  while (waiting.length > 0 && left.length > 0) {
+    const boxes = left.map(ring => boxOfPoints(ring));
+    // Each subtraction goes over all that is left, so a region that is already full of holes takes more at once.
+    const batchSize = Math.max(COVERS_AT_ONCE, (left.length - outlinesOf(left).length) / 2);
+    const batch: Region[] = [];
+    while (batch.length < batchSize) {
+      const next = waiting.pop();
+      if (!next) break;
+      if (boxes.some(box => boxesOverlap(box, next.box))) batch.push(next.cover);
+    }
+    if (batch.length === 0) break;
+    const around = growBox(boxOfBoxes(boxes), SLIVER_WIDTH_IN);
+    const nearby = batch.flat().map(ring => straightenOutside(ring, around));
+    left = subtract(left, nearby);
+    yield;
+  }
+  return left;
+}
+
+/** What shows of a region under those that cover it, without slivers. It is the region itself if none comes near. */
+export function* visiblePart(region: Region, covers: readonly Region[]): Work<Region> {
+  const uncovered = yield* uncoveredPart(region, covers);
+  if (uncovered === region) return region;
+  // A piece that is itself as thin as a sliver still shows while most of it is bare.
+  const half = regionArea(region) / 2;
+  return islands(uncovered)
+    .filter(part => regionArea(part) > half || holdsCircle(part, SLIVER_WIDTH_IN))
+    .flat();
+}
+
+/** Looks in a few places for an uncovered disc, which is far quicker than clipping. */
+function hasBareDisc(region: Region, covers: readonly Region[], radius: number): boolean {
+  const bounds = keptBounds(region);
+  return PROBE_SHARES.some(across =>
+    PROBE_SHARES.some(down => {
+      const center = { x: bounds.left + across * boxWidth(bounds), y: bounds.top + down * boxHeight(bounds) };
+      const isNear = (cover: Region): boolean => boxContainsPoint(keptBounds(cover), center, radius);
+      return (
+        regionContains(region, center) &&
+        !covers.some(cover => isNear(cover) && regionContains(cover, center)) &&
+        [region, ...covers.filter(isNear)].every(near => distanceToEdge(near, center) > radius)
+      );
+    }),
+  );
+}
+
+/** Whether `visiblePart` would have more than this area. Most regions are settled without working it out. */
+export function shows(region: Region, covers: readonly Region[], leastSqIn = 0): boolean {
+  const near = covers.filter(cover => mayTouch(region, cover));
+  const radius = Math.max(SLIVER_WIDTH_IN / 2, Math.sqrt(leastSqIn / Math.PI));
+  if (near.length > 0 && hasBareDisc(region, near, radius)) return true;
+  return regionArea(runWhole(visiblePart(region, near))) > leastSqIn;
+}
