@@ -6,7 +6,7 @@ import { boundsOf, unitIdOf, unitsOf } from '../quilt/objects';
 import type { Design } from '../schema/design';
 import { changeObjects } from './placements';
 import { piecesOf, type ObjectIds } from './selection';
-import { movedPose, type Axis } from './transform';
+import { placementAfter, type Axis } from './transform';
 
 export type Edge = 'start' | 'center' | 'end';
 
@@ -22,7 +22,7 @@ const unitSpans = (design: Design, catalog: Catalog, objectIds: ObjectIds, axis:
 
 const shiftUnits = (design: Design, objectIds: ObjectIds, axis: Axis, shifts: Map<string, number>): Design =>
   changeObjects(design, objectIds, placement =>
-    movedPose(placement, { shift: { x: 0, y: 0, [axis]: shifts.get(unitIdOf(placement)) ?? 0 } }),
+    placementAfter(placement, { shift: { x: 0, y: 0, [axis]: shifts.get(unitIdOf(placement)) ?? 0 } }),
   );
 
 /** Lines several objects up with each other, or a single one with the block. */

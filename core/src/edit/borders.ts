@@ -4,7 +4,7 @@ import { blockBox, borderRings, type Size } from '../quilt/frame';
 import type { Border } from '../schema/border';
 import type { Design } from '../schema/design';
 import { withinLimits } from './placements';
-import { movedPose } from './transform';
+import { placementAfter } from './transform';
 
 const outward = (design: Design): Border[] => borderRings(design).map(ring => ring.border);
 
@@ -52,5 +52,5 @@ export function resizeBlock(design: Design, { widthIn, heightIn }: Size, fit: Ar
   const pivot = boxCenter(blockBox(design));
   const factor = fit === 'scaled' ? Math.min(widthIn / design.blockWidthIn, heightIn / design.blockHeightIn) : 1;
   const motion = { pivot, factor, shift: { x: widthIn / 2 - pivot.x, y: heightIn / 2 - pivot.y } };
-  return { ...resized, placements: design.placements.map(old => ({ ...old, ...movedPose(old, motion) })) };
+  return { ...resized, placements: design.placements.map(old => ({ ...old, ...placementAfter(old, motion) })) };
 }

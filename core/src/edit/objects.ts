@@ -3,7 +3,7 @@ import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import { addPlacements, changeObjects } from './placements';
 import { NO_SELECTION, placementsOf, selectedIds, selectionOf, type Draft, type ObjectIds } from './selection';
-import { movedPose, type Motion } from './transform';
+import { placementAfter, type Motion } from './transform';
 import { withoutUnused } from './unused';
 
 /** Unlocked copies with ids of their own, grouped as the originals are. */
@@ -16,7 +16,7 @@ export function copyPlacements(placements: readonly Placement[], motion: Motion,
   };
   return inStackOrder(placements).map(placement => ({
     ...placement,
-    ...movedPose(placement, motion),
+    ...placementAfter(placement, motion),
     id: newId(),
     objectId: twinOf(placement.objectId),
     groupId: placement.groupId && twinOf(placement.groupId),

@@ -38,7 +38,7 @@ function storedScale(exact: number): number {
   return scale;
 }
 
-export function movedPose(
+export function placementAfter(
   placement: Placement,
   { pivot = ORIGIN, factor = 1, degrees = 0, shift = ORIGIN }: Motion,
 ): Pick<Placement, 'x' | 'y' | 'scale' | 'rotationDeg'> {
@@ -53,7 +53,7 @@ export function movedPose(
 }
 
 export const transformObjects = (design: Design, objectIds: ObjectIds, motion: Motion): Design =>
-  changeObjects(design, objectIds, placement => movedPose(placement, motion));
+  changeObjects(design, objectIds, placement => placementAfter(placement, motion));
 
 export type Axis = 'x' | 'y';
 

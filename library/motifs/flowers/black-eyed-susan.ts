@@ -14,7 +14,7 @@ import {
   turn,
   unite,
   weld,
-  type Pose,
+  type PartPlacement,
   type Region,
 } from '../../src/kit';
 
@@ -43,9 +43,9 @@ export default defineMotif({
       const blade = piece('leaf', 'forest', leaf(x, y, bearing, length, length * 0.3, bend));
       piece('leaf light', 'green', rim(blade, 0, length * 0.15));
     }
-    const bloom = (name: string, pose: Pose, tilt: number, seed: number): void => {
+    const bloom = (name: string, placement: PartPlacement, tilt: number, seed: number): void => {
       const random = seededRandom(seed);
-      const face = (shape: Region): Region => place(stretch(shape, 1, tilt), pose);
+      const face = (shape: Region): Region => place(stretch(shape, 1, tilt), placement);
       const rays = (start: number): Region =>
         face(
           unite(
@@ -61,8 +61,8 @@ export default defineMotif({
       piece(`${name} back petals`, 'gold', rays(0));
       piece(`${name} front petals`, 'yellow', rays(30));
       piece(`${name} blush`, 'orange', face(turn(star(0, 0, 12, 14, 7), 5)));
-      piece(`${name} eye`, 'black', place(spline('-7.4,1 -5,-6 0,-8.4 5,-6 7.4,1 0,5.4'), pose));
-      piece(`${name} eye light`, 'bark', place(spline('-5,-1! -3.4,-5 0,-6.6 3,-5.4! -1,-3.6'), pose));
+      piece(`${name} eye`, 'black', place(spline('-7.4,1 -5,-6 0,-8.4 5,-6 7.4,1 0,5.4'), placement));
+      piece(`${name} eye light`, 'bark', place(spline('-5,-1! -3.4,-5 0,-6.6 3,-5.4! -1,-3.6'), placement));
     };
     bloom('far bloom', { x: 73, y: 16, turn: 22, scale: 0.72 }, 0.56, 2);
     bloom('large bloom', { x: 30, y: 33, turn: -20 }, 0.9, 5);

@@ -9,7 +9,7 @@ import {
   tufts,
   unite,
   weld,
-  type Pose,
+  type PartPlacement,
   type Region,
 } from '../../src/kit';
 
@@ -32,37 +32,41 @@ export default defineMotif({
       weld(unite(stroke('52.6,58,4 47,84,3.4 45,113,3.4'), stroke('30.8,70,3.2 39,92,3 44,113,3')), 0.6),
     );
     // The spathe is one sheet rolled into a cone: its two edges cross in front of the spadix.
-    const bloom = (name: string, pose: Pose): void => {
-      const posed = (outline: string): Region => place(spline(outline), pose);
+    const bloom = (name: string, placement: PartPlacement): void => {
+      const placementd = (outline: string): Region => place(spline(outline), placement);
       const spathe = piece(
         `${name} spathe`,
         'white',
-        posed('0,16! -13,1 -20,-10 -17,-21 -5,-27 9,-28 19,-31 25,-38! 24,-26 22,-14 17,-2'),
+        placementd('0,16! -13,1 -20,-10 -17,-21 -5,-27 9,-28 19,-31 25,-38! 24,-26 22,-14 17,-2'),
       );
       piece(
         `${name} hollow`,
         'silver',
-        posed('0,14! -11,-4 -11,-18! -7,-13! -3,-20 5,-24! 3,-18! 12,-22 20,-29! 15,-17 13,-3'),
+        placementd('0,14! -11,-4 -11,-18! -7,-13! -3,-20 5,-24! 3,-18! 12,-22 20,-29! 15,-17 13,-3'),
         spathe,
       );
-      piece(`${name} throat`, 'slate', posed('0,12! -7,0 -6,-9! -3,-5! 4,-8 10,-14! 9,-1'), spathe);
-      const spadix = piece(`${name} spadix`, 'yellow', place(limb('0,8,4.4 0,-5,5 3,-17,3'), pose));
+      piece(`${name} throat`, 'slate', placementd('0,12! -7,0 -6,-9! -3,-5! 4,-8 10,-14! 9,-1'), spathe);
+      const spadix = piece(`${name} spadix`, 'yellow', place(limb('0,8,4.4 0,-5,5 3,-17,3'), placement));
       piece(`${name} spadix shadow`, 'orange', rim(spadix, -1.6, 0));
-      const under = piece(`${name} inner wrap`, 'mist', posed('-2,32! -3,8! 7,1 16,-5 22,-14! 19,-1 11,11 5,22 2,32!'));
+      const under = piece(
+        `${name} inner wrap`,
+        'mist',
+        placementd('-2,32! -3,8! 7,1 16,-5 22,-14! 19,-1 11,11 5,22 2,32!'),
+      );
       const over = piece(
         `${name} outer wrap`,
         'silver',
-        posed('-2,32! -5,20 -11,7 -17,-3 -20,-12! -11,-6 -1,0 6,9 5,21 2,32!'),
+        placementd('-2,32! -5,20 -11,7 -17,-3 -20,-12! -11,-6 -1,0 6,9 5,21 2,32!'),
       );
       piece(
         `${name} rolled lip`,
         'white',
-        posed('-19.6,-15! -12,-7 -1,-1 6,8 5,20 1,30! -1,17 -5,7 -11,1 -19,-2 -23,-8'),
+        placementd('-19.6,-15! -12,-7 -1,-1 6,8 5,20 1,30! -1,17 -5,7 -11,1 -19,-2 -23,-8'),
       );
       piece(
         `${name} green base`,
         'lime',
-        place(unite(circle(0, 31, 5), tufts('-2,30 2,30', 3, -102, -78, 15, 3.4)), pose),
+        place(unite(circle(0, 31, 5), tufts('-2,30 2,30', 3, -102, -78, 15, 3.4)), placement),
         unite(under, over),
       );
     };

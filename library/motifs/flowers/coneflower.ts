@@ -11,7 +11,7 @@ import {
   tufts,
   unite,
   weld,
-  type Pose,
+  type PartPlacement,
   type Region,
 } from '../../src/kit';
 
@@ -33,28 +33,29 @@ export default defineMotif({
       piece('leaf', 'forest', leaf(x, y, bearing, length, length * 0.28, bend));
       piece('leaf vein', 'lime', leaf(x, y, bearing, length * 0.86, 1.4, bend));
     }
-    const bloom = (name: string, pose: Pose, back: string[], middle: string[], front: string[]): void => {
-      const skirt = (rays: string[]): Region => place(unite(ellipse(0, -1, 9, 3), ...rays.map(ray => limb(ray))), pose);
+    const bloom = (name: string, placement: PartPlacement, back: string[], middle: string[], front: string[]): void => {
+      const skirt = (rays: string[]): Region =>
+        place(unite(ellipse(0, -1, 9, 3), ...rays.map(ray => limb(ray))), placement);
       piece(`${name} back petals`, 'magenta', skirt(back));
       piece(`${name} middle petals`, 'coral', skirt(middle));
       const near = piece(`${name} front petals`, 'pink', skirt(front));
       piece(
         `${name} petal shading`,
         'magenta',
-        place(unite(ellipse(0, 0, 13, 6), ...front.map(ray => scale(grow(stroke(ray), -2.9), 0.8))), pose),
+        place(unite(ellipse(0, 0, 13, 6), ...front.map(ray => scale(grow(stroke(ray), -2.9), 0.8))), placement),
         near,
       );
       const cone = spline('-12,0 -10,-9 -5,-15 0,-16.4 5,-15 10,-9 12,0 0,4');
       piece(
         `${name} cone spines`,
         'orange',
-        place(unite(cone, tufts('-9,-1 -7,-9 0,-13 7,-9 9,-1', 13, -185, 5, 5.2, 2.8)), pose),
+        place(unite(cone, tufts('-9,-1 -7,-9 0,-13 7,-9 9,-1', 13, -185, 5, 5.2, 2.8)), placement),
       );
       piece(
         `${name} cone`,
         'rust',
-        place(unite(ellipse(0, -2, 11, 6), tufts('-8,-2 0,-6 8,-2', 6, -120, -60, 8, 4)), pose),
-        place(cone, pose),
+        place(unite(ellipse(0, -2, 11, 6), tufts('-8,-2 0,-6 8,-2', 6, -120, -60, 8, 4)), placement),
+        place(cone, placement),
       );
       piece(
         `${name} cone base`,
@@ -63,7 +64,7 @@ export default defineMotif({
           spline(
             '-12.4,0! -9,-4! -7,-1! -4,-5! -2,-1.6! 1,-5.6! 3,-1.6! 6.4,-5.4! 7.6,-2! 11,-5! 12.4,0! 7,3.6 0,4.6 -7,3.6',
           ),
-          pose,
+          placement,
         ),
       );
     };

@@ -12,7 +12,7 @@ import {
   subtract,
   unite,
   weld,
-  type Pose,
+  type PartPlacement,
   type Region,
 } from '../../src/kit';
 
@@ -21,8 +21,8 @@ export default defineMotif({
   tags: ['easy', 'beginner', 'white', 'wake robin', 'woodland', 'wildflower', 'spring', 'ontario'],
   sizeIn: 10,
   draw(piece) {
-    const whorl = (shape: Region, poses: readonly Pose[]): Region =>
-      unite(circle(0, 0, 4), ...poses.map(pose => place(shape, pose)));
+    const whorl = (shape: Region, placements: readonly PartPlacement[]): Region =>
+      unite(circle(0, 0, 4), ...placements.map(placement => place(shape, placement)));
     const leaves = [
       { turn: -6, scale: 0.92 },
       { turn: 112, flip: true },

@@ -28,7 +28,7 @@ function staleness(library: Library, ledger: ReadonlyMap<string, Entry>): string
   ];
 }
 
-function brokenPromises(library: Library, motifs: readonly Motif[]): string[] {
+function changesSinceRelease(library: Library, motifs: readonly Motif[]): string[] {
   const fingerprints = new Map(motifs.map(motif => [motif.id, geometryFingerprint(motif)]));
   return [...readReleased(library)]
     .filter(([id, fingerprint]) => fingerprints.get(id) !== fingerprint)
@@ -55,7 +55,7 @@ export function checkMotifs(library: Library): { total: number; problems: string
       ...staleness(library, ledger),
       ...motifs.flatMap(problemsOf),
       ...lookalikes(pictures).map(([first, second]) => `${first}: nearly the same drawing as ${second}`),
-      ...brokenPromises(library, motifs),
+      ...changesSinceRelease(library, motifs),
     ],
   };
 }

@@ -11,9 +11,8 @@ import {
   subtract,
   unite,
 } from '@pressleaf/core';
-import { FAINT } from './glazes';
 import type { NormalSvg } from './normalizeSvg';
-import { BLEND_MODES, gradientInk, inkOf, printInk, type BlendMode, type Ink } from './svgColors';
+import { BLEND_MODES, FAINT, gradientInk, inkOf, printInk, type BlendMode, type Ink } from './svgColors';
 import { fillRegion, strokeRegion, strokeWidthIn, transformOf } from './svgGeometry';
 import { refuseUncuttable } from './uncuttable';
 import type { XmlElement } from './xml';

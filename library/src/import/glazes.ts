@@ -1,11 +1,9 @@
 import { intersect, mayTouch, regionArea, shows } from '@pressleaf/core';
 import type { Mark } from './MarkReader';
-import { inkOver, WHITE, type Ink } from './svgColors';
+import { FAINT, inkOver, WHITE, type Ink } from './svgColors';
 
-/** Through a thinner glaze, what lies beneath is the picture. */
+/** At this opacity or less, the details under a see-through shape matter more than the shape does. */
 const SHEER = 0.5;
-/** A fainter one hardly tints other shapes. It counts only on the bare page, where it is a thing, like glass. */
-export const FAINT = 0.12;
 const BARE_SHARE = 0.05;
 
 const mostlyCovers = ({ region: cover }: Mark, { region }: Mark): boolean =>

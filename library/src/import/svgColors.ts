@@ -11,6 +11,9 @@ export const BLEND_MODES = [
 ] as const;
 export type BlendMode = (typeof BLEND_MODES)[number];
 
+/** Ink with less opacity than this hardly tints other shapes, so it is kept only where it lies on the bare page. */
+export const FAINT = 0.12;
+
 export const WHITE: Ink = { mode: 'rgb', r: 1, g: 1, b: 1, alpha: 1 };
 
 export const inkOf = (color = '#000', opacity = '1'): Ink => ({

@@ -22,7 +22,7 @@ export const mirror = (shape: Region, axisX = 0): Region => unite(shape, flip(sh
 export const radial = (shape: Region, count: number, x = 0, y = 0): Region =>
   unite(...range(count).map(index => turn(shape, (index * 360) / count, x, y)));
 
-export interface Pose {
+export interface PartPlacement {
   readonly x?: number;
   readonly y?: number;
   readonly turn?: number;
@@ -31,7 +31,7 @@ export interface Pose {
 }
 
 /** Takes a part drawn around 0,0, then flips, scales, turns and moves it. */
-export function place(shape: Region, pose: Pose): Region {
-  const sized = scale(pose.flip ? flip(shape) : shape, pose.scale ?? 1);
-  return move(turn(sized, pose.turn ?? 0), pose.x ?? 0, pose.y ?? 0);
+export function place(shape: Region, placement: PartPlacement): Region {
+  const sized = scale(placement.flip ? flip(shape) : shape, placement.scale ?? 1);
+  return move(turn(sized, placement.turn ?? 0), placement.x ?? 0, placement.y ?? 0);
 }

@@ -2,8 +2,8 @@ import { boxOfBoxes, boxRing, chainMatrices, ORIGIN, type Box, type Matrix, type
 import { strToU8, zipSync } from 'fflate';
 import type { FabricLine } from '../artwork';
 import { boxOfSize, fitsIn, MIRRORED, MIRRORED_ON_ITS_SIDE, transformBox } from '../geometry/moves';
-import { boxOfBerth, largestFirst, nest, shiftTo, type Berth, type Pose } from '../geometry/nesting';
-import { GAP_IN, Room } from '../geometry/room';
+import { boxOfPosition, largestFirst, nest, shiftTo, type Position, type Orientation } from '../geometry/nesting';
+import { GAP_IN, FreeSpace } from '../geometry/freeSpace';
 import { silhouetteOf } from '../geometry/silhouette';
 import type { PatternPieces } from '../pieces/patternPieces';
 import { cutShapesOf, type CutShape } from './cutShapes';
@@ -16,7 +16,7 @@ const UNITS_PER_INCH = 72;
 
 interface Mirrored {
   readonly shape: CutShape;
-  readonly poses: readonly [Pose];
+  readonly orientations: readonly [Orientation];
 }
 
 /** Upright if that fits the area, else on its side; undefined if neither does. */
@@ -37,31 +37,36 @@ export function cutFileName({ code, fabric }: FabricLine): string {
 /** Each keeps its whole box, so that it can be picked and moved by itself in a cutter's software. */
 function mirrored(shape: CutShape): Mirrored {
   const matrix = mirrorToFit(shape.box, MAT) ?? mirrorToFit(shape.box, { ...MAT, heightIn: Infinity }) ?? MIRRORED;
-  return { shape, poses: [{ matrix, silhouette: silhouetteOf([boxRing(transformBox(shape.box, matrix))]) }] };
+  return { shape, orientations: [{ matrix, silhouette: silhouetteOf([boxRing(transformBox(shape.box, matrix))]) }] };
 }
 
 /** One matful under another, then whatever is too large for a mat. */
-function layOut(shapes: readonly Mirrored[]): Berth<Mirrored>[] {
-  const laid: Berth<Mirrored>[] = [];
+function layOut(shapes: readonly Mirrored[]): Position<Mirrored>[] {
+  const laid: Position<Mirrored>[] = [];
   let top = 0;
-  const addBelow = (berths: readonly Berth<Mirrored>[]): void => {
-    laid.push(...berths.map(berth => ({ ...berth, corner: { x: berth.corner.x, y: berth.corner.y + top } })));
-    top += boxOfBoxes(berths.map(boxOfBerth)).bottom + GAP_IN;
+  const addBelow = (positions: readonly Position<Mirrored>[]): void => {
+    laid.push(
+      ...positions.map(position => ({ ...position, corner: { x: position.corner.x, y: position.corner.y + top } })),
+    );
+    top += boxOfBoxes(positions.map(boxOfPosition)).bottom + GAP_IN;
   };
   for (let waiting = shapes.filter(({ shape }) => fitsMat(shape.box)); waiting.length > 0;) {
-    const { berths, leftOver } = nest(waiting, new Room(boxOfSize(MAT)));
-    addBelow(berths);
+    const { positions, leftOver } = nest(waiting, new FreeSpace(boxOfSize(MAT)));
+    addBelow(positions);
     waiting = leftOver;
   }
-  for (const item of shapes) if (!fitsMat(item.shape.box)) addBelow([{ item, pose: item.poses[0], corner: ORIGIN }]);
+  for (const item of shapes)
+    if (!fitsMat(item.shape.box)) addBelow([{ item, orientation: item.orientations[0], corner: ORIGIN }]);
   return laid;
 }
 
 const toUnits = (inches: number): number => Math.round(inches * UNITS_PER_INCH * 1000) / 1000 + 0;
 
-function pathData(berth: Berth<Mirrored>): string {
+function pathData(position: Position<Mirrored>): string {
   const commands: string[] = [];
-  for (const [command, ...numbers] of berth.item.shape.pathAfter(chainMatrices(berth.pose.matrix, shiftTo(berth)))) {
+  for (const [command, ...numbers] of position.item.shape.pathAfter(
+    chainMatrices(position.orientation.matrix, shiftTo(position)),
+  )) {
     if (command === 'M' && commands.length > 0) commands.push('Z');
     if (command !== 'Z') commands.push(command + numbers.map(toUnits).join(' '));
   }
@@ -70,11 +75,13 @@ function pathData(berth: Berth<Mirrored>): string {
 
 function cutFileOf(line: FabricLine, pieces: PatternPieces): string {
   const laid = layOut(largestFirst(cutShapesOf(line, pieces).map(mirrored)));
-  const { right, bottom } = boxOfBoxes(laid.map(boxOfBerth));
+  const { right, bottom } = boxOfBoxes(laid.map(boxOfPosition));
   const size = `width="${Number(right.toFixed(5))}in" height="${Number(bottom.toFixed(5))}in"`;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" version="1.1" ${size} viewBox="0 0 ${toUnits(right)} ${toUnits(bottom)}">`,
-    ...laid.map(berth => `  <path id="${berth.item.shape.id}" fill="${line.fabric.color}" d="${pathData(berth)}"/>`),
+    ...laid.map(
+      position => `  <path id="${position.item.shape.id}" fill="${line.fabric.color}" d="${pathData(position)}"/>`,
+    ),
     '</svg>\n',
   ].join('\n');
 }

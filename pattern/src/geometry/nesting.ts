@@ -1,51 +1,55 @@
 import { boxArea, sumOf, type Box, type Matrix, type Point } from '@pressleaf/core';
-import type { Room } from './room';
+import type { FreeSpace } from './freeSpace';
 import type { Silhouette } from './silhouette';
 
-/** A later pose has to end this much higher to be chosen over an earlier one. */
+/** A less preferred orientation is chosen only if it saves at least this much height. */
 const WORTH_TURNING_IN = 0.05;
 
 /** One way to lay a shape down. */
-export interface Pose {
+export interface Orientation {
   readonly matrix: Matrix;
   /** Of the shape as the matrix leaves it. */
   readonly silhouette: Silhouette;
 }
 
-export interface Nestable<Kind extends Pose = Pose> {
+export interface Nestable<Kind extends Orientation = Orientation> {
   /** In order of preference. */
-  readonly poses: readonly Kind[];
+  readonly orientations: readonly Kind[];
 }
 
-/** Where an item goes: its pose, and the top-left corner of that pose's box. */
-export interface Berth<Item extends Nestable = Nestable> {
+/** Where an item goes: its orientation, and the top-left corner of that orientation's box. */
+export interface Position<Item extends Nestable = Nestable> {
   readonly item: Item;
-  readonly pose: Item['poses'][number];
+  readonly orientation: Item['orientations'][number];
   readonly corner: Point;
 }
 
-export const boxOfBerth = ({ pose: { silhouette }, corner: { x, y } }: Berth): Box => ({
+export const boxOfPosition = ({ orientation: { silhouette }, corner: { x, y } }: Position): Box => ({
   left: x,
   top: y,
   right: x + silhouette.widthIn,
   bottom: y + silhouette.heightIn,
 });
 
-/** Takes the posed shape to its berth. */
-export function shiftTo({ pose, corner }: Berth): Matrix {
-  const { left, top } = pose.silhouette.box;
+/** Takes the turned shape to its position. */
+export function shiftTo({ orientation, corner }: Position): Matrix {
+  const { left, top } = orientation.silhouette.box;
   return [1, 0, 0, 1, corner.x - left, corner.y - top];
 }
 
-/** The berth that reaches least far down. */
-export function highestBerth<Item extends Nestable>(item: Item, room: Room, within: Box): Berth<Item> | undefined {
+/** The position that reaches least far down. */
+export function highestPosition<Item extends Nestable>(
+  item: Item,
+  room: FreeSpace,
+  within: Box,
+): Position<Item> | undefined {
   const limit = { left: within.left, top: within.top, right: within.right, bottom: within.bottom };
-  let best: Berth<Item> | undefined;
-  for (const pose of item.poses) {
-    const corner = room.findCorner(pose.silhouette, limit);
+  let best: Position<Item> | undefined;
+  for (const orientation of item.orientations) {
+    const corner = room.findCorner(orientation.silhouette, limit);
     if (!corner) continue;
-    best = { item, pose, corner };
-    limit.bottom = corner.y + pose.silhouette.heightIn - WORTH_TURNING_IN;
+    best = { item, orientation, corner };
+    limit.bottom = corner.y + orientation.silhouette.heightIn - WORTH_TURNING_IN;
   }
   return best;
 }
@@ -53,34 +57,37 @@ export function highestBerth<Item extends Nestable>(item: Item, room: Room, with
 /** Takes room for each item in turn, passing over those that do not fit. */
 export function nest<Item extends Nestable>(
   items: readonly Item[],
-  room: Room,
+  room: FreeSpace,
   within: Box = room.box,
-): { berths: Berth<Item>[]; leftOver: Item[] } {
-  const berths: Berth<Item>[] = [];
+): { positions: Position<Item>[]; leftOver: Item[] } {
+  const positions: Position<Item>[] = [];
   const leftOver: Item[] = [];
   for (const item of items) {
-    const berth = highestBerth(item, room, within);
-    if (berth) {
-      room.take(berth.pose.silhouette, berth.corner);
-      berths.push(berth);
+    const position = highestPosition(item, room, within);
+    if (position) {
+      room.take(position.orientation.silhouette, position.corner);
+      positions.push(position);
     } else {
       leftOver.push(item);
     }
   }
-  return { berths, leftOver };
+  return { positions, leftOver };
 }
 
-/** Whether `nest` would leave none over. Their area, and then each alone, rule out most rooms far more quickly. */
-export const allFit = (items: readonly Nestable[], room: Room, within: Box = room.box): boolean =>
-  sumOf(items, item => item.poses[0]?.silhouette.area ?? 0) <= Math.min(room.area, boxArea(within)) &&
-  items.every(({ poses }) => poses.some(pose => room.findCorner(pose.silhouette, within))) &&
+/** Whether `nest` would leave none over. It first checks their total area and each item alone, which is far quicker. */
+export const allFit = (items: readonly Nestable[], room: FreeSpace, within: Box = room.box): boolean =>
+  sumOf(items, item => item.orientations[0]?.silhouette.area ?? 0) <= Math.min(room.area, boxArea(within)) &&
+  items.every(({ orientations }) =>
+    orientations.some(orientation => room.findCorner(orientation.silhouette, within)),
+  ) &&
   nest(items, room.copy(), within).leftOver.length === 0;
 
-const bulkOf = ({ poses }: Nestable): number => Math.min(...poses.map(pose => boxArea(pose.silhouette.box)));
+const leastBoxArea = ({ orientations }: Nestable): number =>
+  Math.min(...orientations.map(orientation => boxArea(orientation.silhouette.box)));
 
 /** The order that nests best. */
 export const largestFirst = <Item extends Nestable>(items: readonly Item[]): Item[] =>
   items
-    .map(item => ({ item, bulk: bulkOf(item) }))
-    .sort((a, b) => b.bulk - a.bulk)
+    .map(item => ({ item, area: leastBoxArea(item) }))
+    .sort((a, b) => b.area - a.area)
     .map(({ item }) => item);

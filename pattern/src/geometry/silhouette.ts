@@ -1,4 +1,4 @@
-import { boxHeight, boxWidth, regionBounds, sumOf, type Box, type Region, type Size } from '@pressleaf/core';
+import { type Box, boxHeight, boxWidth, clamp, type Region, regionBounds, type Size, sumOf } from '@pressleaf/core';
 import { HALF_TURN, transformBox } from './moves';
 
 /** Shapes are nested a row of this height at a time. */
@@ -53,7 +53,7 @@ const silhouetteFrom = (box: Box, spans: RowSpans): Silhouette => ({
 export function silhouetteOf(region: Region): Silhouette {
   const box = regionBounds(region);
   const { left, top } = box;
-  const width = boxWidth(box);
+  const across = { min: 0, max: boxWidth(box) };
   const rows = new RowSpans(rowsIn(box));
   for (const ring of region) {
     ring.forEach((end, index) => {
@@ -64,7 +64,7 @@ export function silhouetteOf(region: Region): Silhouette {
       for (let row = Math.min(from, to) + 1; row <= Math.max(from, to); row++) {
         const exact = start.x - left + ((end.x - start.x) * (top + row * ROW_IN - start.y)) / (end.y - start.y);
         // Rounding must not leave a span wider than the box, or a shape that just fits a page would find no place on it.
-        const crossing = Math.max(0, Math.min(width, exact));
+        const crossing = clamp(exact, across);
         rows.widen(row - 1, crossing, crossing);
         rows.widen(row, crossing, crossing);
       }

@@ -1,21 +1,21 @@
 import { boxRing, growBox, type Size } from '@pressleaf/core';
-import type { Berth } from '../geometry/nesting';
+import type { Position } from '../geometry/nesting';
 import { ROW_IN } from '../geometry/silhouette';
-import type { LooseTemplate, TemplateBerth } from './templates';
+import type { LooseTemplate, TemplatePosition } from './templates';
 import { TileGrid } from './tileGrid';
 
 /** Keeps a template's straight edge from being taken for the page's frame. */
 export const FRAME_INSET_IN = 0.1;
 
 /** A large template's place on a grid of pages. */
-interface Spread {
-  readonly berth: TemplateBerth;
+interface PagePosition {
+  readonly position: TemplatePosition;
   readonly grid: TileGrid;
   /** The indexes of those that it lies on. */
   readonly pages: ReadonlySet<number>;
 }
 
-function pagesUnder({ pose: { silhouette }, corner }: Berth, grid: TileGrid): Set<number> {
+function pagesUnder({ orientation: { silhouette }, corner }: Position, grid: TileGrid): Set<number> {
   const pages = new Set<number>();
   const { spans, heightIn } = silhouette;
   for (let span = 0; span < spans.count; span++) {
@@ -29,26 +29,26 @@ function pagesUnder({ pose: { silhouette }, corner }: Berth, grid: TileGrid): Se
   return pages;
 }
 
-export const spreadOf = (berth: TemplateBerth, grid: TileGrid): Spread => ({
-  berth,
+export const positionOnPages = (position: TemplatePosition, grid: TileGrid): PagePosition => ({
+  position,
   grid,
-  pages: pagesUnder(berth, grid),
+  pages: pagesUnder(position, grid),
 });
 
-/** Of equals, a tall grid wins: pages joined by their short sides leave more room for other long templates. */
-export const onFewestPages = (spreads: readonly Spread[]): Spread =>
-  spreads.reduce((best, next) =>
+/** In a tie, a tall grid wins: pages joined by their short sides leave more room for other long templates. */
+export const onFewestPages = (positions: readonly PagePosition[]): PagePosition =>
+  positions.reduce((best, next) =>
     (next.pages.size - best.pages.size || next.grid.columns - best.grid.columns) < 0 ? next : best,
   );
 
-/** Tries each pose in each corner of the pages that its box needs. */
-export const spreadAlone = (item: LooseTemplate, window: Size): Spread =>
+/** Tries each orientation in each corner of the pages that its box needs. */
+export const positionOnOwnPages = (item: LooseTemplate, window: Size): PagePosition =>
   onFewestPages(
-    item.poses.flatMap(pose => {
-      const { box, widthIn, heightIn } = pose.silhouette;
+    item.orientations.flatMap(orientation => {
+      const { box, widthIn, heightIn } = orientation.silhouette;
       const grid = new TileGrid(growBox(box, FRAME_INSET_IN), window);
       const far = growBox(grid.box, -FRAME_INSET_IN);
       const corners = boxRing({ ...box, right: far.right - widthIn, bottom: far.bottom - heightIn });
-      return corners.map(corner => spreadOf({ item, pose, corner }, grid));
+      return corners.map(corner => positionOnPages({ item, orientation, corner }, grid));
     }),
   );

@@ -5,5 +5,5 @@ export { closeRing, pointAlong, type Polyline } from '../geometry/polyline';
 export type { StackedPiece } from '../pieces/stack';
 export { planPattern } from '../plan';
 export { HEADER_IN, MARGIN_IN, PAPERS, POINTS_PER_INCH, windowOf } from './paper';
-export { cellName, heartOf, OVERLAP_IN } from './tileGrid';
+export { cellName, withinJoins, OVERLAP_IN } from './tileGrid';
 export type { Tile } from './tiling';

@@ -14,12 +14,12 @@ const SAME_PLACE_IN = 0.25;
 
 interface Search {
   readonly reachIn: number;
-  /** Each includes those after it. */
+  /** What to keep clear of. Avoiding lines also avoids leaders, and avoiding leaders also avoids numbers. */
   readonly avoid: 'lines' | 'leaders' | 'numbers';
 }
 
 const CLOSE_BY: Search = { reachIn: 0.9, avoid: 'lines' };
-/** In a thicket a number goes further off, then over the lines, and at last wherever no other number is. */
+/** Where pieces are crowded, a number goes further off, then over the lines, and at last wherever no other number is. */
 const SEARCHES: readonly Search[] = [
   CLOSE_BY,
   { reachIn: 1.8, avoid: 'lines' },

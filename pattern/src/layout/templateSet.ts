@@ -1,17 +1,17 @@
 import { growBox, transformRegion, type Box, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
-import { allFit, highestBerth, nest } from '../geometry/nesting';
-import { Room } from '../geometry/room';
+import { allFit, highestPosition, nest } from '../geometry/nesting';
+import { FreeSpace } from '../geometry/freeSpace';
 import { showsIn } from './drawing';
-import { FRAME_INSET_IN, onFewestPages, spreadAlone, spreadOf } from './fewestPages';
+import { FRAME_INSET_IN, onFewestPages, positionOnOwnPages, positionOnPages } from './fewestPages';
 import { labelEachPage } from './templateLabels';
-import { drawingOf, templateAt, type LooseTemplate, type Template, type TemplateBerth } from './templates';
+import { drawingOf, templateAt, type LooseTemplate, type Template, type TemplatePosition } from './templates';
 import { OVERLAP_IN, type TileGrid } from './tileGrid';
 import { tileDrawing, type Tile, type TiledSheet } from './tiling';
 
 /** Keeps a small template off the overlaps and their marks. */
 const SMALL_INSET_IN = OVERLAP_IN + 0.02;
-/** Any more would be a chore to sort, and would save next to no paper. */
+/** More fabrics on one set of pages would be a chore to sort, and would save next to no paper. */
 const MOST_FABRICS = 3;
 
 export interface TilePage {
@@ -29,17 +29,17 @@ export class TemplateSet {
   private readonly lines = new Set<FabricLine>();
   private readonly templates: Template[] = [];
   private readonly grid: TileGrid;
-  private readonly room: Room;
+  private readonly room: FreeSpace;
   private readonly windows: readonly Box[];
 
   constructor(first: LooseTemplate, window: Size) {
-    const { berth, grid, pages } = spreadAlone(first, window);
+    const { position, grid, pages } = positionOnOwnPages(first, window);
     const cells = grid.cellsTouching(grid.box);
     this.owner = first.line;
     this.grid = grid;
-    this.room = new Room(grid.box);
+    this.room = new FreeSpace(grid.box);
     this.windows = cells.filter(cell => pages.has(grid.indexOf(cell))).map(cell => grid.windowAt(cell));
-    this.keepLarge(this.labeled(berth).template, berth);
+    this.keepLarge(this.labeled(position).template, position);
     for (const cell of cells) if (!pages.has(grid.indexOf(cell))) this.room.takeBox(grid.shareOf(cell));
   }
 
@@ -51,14 +51,14 @@ export class TemplateSet {
   addLarge(loose: LooseTemplate): boolean {
     const { grid, room } = this;
     const from = ({ left, top }: Box): Box => growBox({ ...grid.box, left, top }, -FRAME_INSET_IN);
-    const highest = this.admits(loose.line) && highestBerth(loose, room, from(grid.box));
+    const highest = this.admits(loose.line) && highestPosition(loose, room, from(grid.box));
     if (!highest) return false;
     // Starting from a later page, it may cross fewer joins.
-    const corners = this.windows.flatMap(window => room.findCorner(highest.pose.silhouette, from(window)) ?? []);
-    const berths = [highest, ...corners.map(corner => ({ ...highest, corner }))];
-    const { berth } = onFewestPages(berths.map(each => spreadOf(each, grid)));
-    const { template, namesEveryPart } = this.labeled(berth);
-    if (namesEveryPart) this.keepLarge(template, berth);
+    const corners = this.windows.flatMap(window => room.findCorner(highest.orientation.silhouette, from(window)) ?? []);
+    const positions = [highest, ...corners.map(corner => ({ ...highest, corner }))];
+    const { position } = onFewestPages(positions.map(each => positionOnPages(each, grid)));
+    const { template, namesEveryPart } = this.labeled(position);
+    if (namesEveryPart) this.keepLarge(template, position);
     return namesEveryPart;
   }
 
@@ -92,22 +92,22 @@ export class TemplateSet {
   }
 
   private fill(interior: Box, small: readonly LooseTemplate[]): readonly LooseTemplate[] {
-    const { berths, leftOver } = nest(small, this.room, interior);
-    for (const berth of berths) this.keep(templateAt(berth));
+    const { positions, leftOver } = nest(small, this.room, interior);
+    for (const position of positions) this.keep(templateAt(position));
     return leftOver;
   }
 
-  private labeled(berth: TemplateBerth): { template: Template; namesEveryPart: boolean } {
-    const bare = templateAt(berth);
-    const outline = transformRegion(berth.item.piece.outline, bare.matrix);
-    const { labels, namesEveryPart } = labelEachPage(berth.item.text, outline, this.grid, box =>
+  private labeled(position: TemplatePosition): { template: Template; namesEveryPart: boolean } {
+    const bare = templateAt(position);
+    const outline = transformRegion(position.item.piece.outline, bare.matrix);
+    const { labels, namesEveryPart } = labelEachPage(position.item.text, outline, this.grid, box =>
       this.room.isBlank(box),
     );
     return { template: { ...bare, drawing: { ...bare.drawing, labels } }, namesEveryPart };
   }
 
-  private keepLarge(template: Template, { pose, corner }: TemplateBerth): void {
-    this.room.take(pose.silhouette, corner);
+  private keepLarge(template: Template, { orientation, corner }: TemplatePosition): void {
+    this.room.take(orientation.silhouette, corner);
     for (const { box } of template.drawing.labels) this.room.takeBox(box);
     this.keep(template);
   }

@@ -1,12 +1,12 @@
 import { chainMatrices, type Matrix, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
-import { shiftTo, type Berth, type Nestable } from '../geometry/nesting';
+import { shiftTo, type Position, type Nestable } from '../geometry/nesting';
 import type { StackedPiece } from '../pieces/stack';
 import { mergeDrawings, transformLabel, transformStroke, type Drawing } from './drawing';
-import { posesWithin, unlabeledPoses, type TemplatePose } from './poses';
+import { orientationsWithin, unlabeledOrientations, type TemplateOrientation } from './orientations';
 
 /** A piece that has yet to be given its place in the tracing guide. */
-export interface LooseTemplate extends Nestable<TemplatePose> {
+export interface LooseTemplate extends Nestable<TemplateOrientation> {
   readonly piece: StackedPiece;
   readonly line: FabricLine;
   readonly text: string;
@@ -14,7 +14,7 @@ export interface LooseTemplate extends Nestable<TemplatePose> {
   readonly isSmall: boolean;
 }
 
-export type TemplateBerth = Berth<LooseTemplate>;
+export type TemplatePosition = Position<LooseTemplate>;
 
 /** One piece where it lies in the tracing guide: reversed, with its number and fabric code. */
 export interface Template {
@@ -27,20 +27,20 @@ export interface Template {
 
 export function looseTemplate(piece: StackedPiece, line: FabricLine, page: Size): LooseTemplate {
   const text = `${piece.number} ${line.code}`;
-  const onOnePage = posesWithin(piece, text, page);
+  const onOnePage = orientationsWithin(piece, text, page);
   const isSmall = onOnePage.length > 0;
-  return { piece, line, text, isSmall, poses: isSmall ? onOnePage : unlabeledPoses(piece) };
+  return { piece, line, text, isSmall, orientations: isSmall ? onOnePage : unlabeledOrientations(piece) };
 }
 
-export function templateAt(berth: TemplateBerth): Template {
-  const { piece, line } = berth.item;
-  const shift = shiftTo(berth);
-  const matrix = chainMatrices(berth.pose.matrix, shift);
+export function templateAt(position: TemplatePosition): Template {
+  const { piece, line } = position.item;
+  const shift = shiftTo(position);
+  const matrix = chainMatrices(position.orientation.matrix, shift);
   const drawing = {
     strokes: piece.edges.map(({ covered, points }) =>
       transformStroke({ kind: covered ? 'under' : 'edge', points }, matrix),
     ),
-    labels: berth.pose.labels.map(label => transformLabel(label, shift)),
+    labels: position.orientation.labels.map(label => transformLabel(label, shift)),
   };
   return { number: piece.number, line, matrix, drawing };
 }

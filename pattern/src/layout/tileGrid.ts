@@ -1,11 +1,12 @@
 import {
+  type Box,
   boxContainsBox,
   boxContainsPoint,
   boxHeight,
   boxRing,
   boxWidth,
+  clamp,
   growBox,
-  type Box,
   type Point,
   type Size,
 } from '@pressleaf/core';
@@ -22,9 +23,9 @@ export interface Cell {
 export const cellName = ({ row, column }: Cell): string => `${row + 1}-${column + 1}`;
 
 /** A page's window as far as the middle of each overlap. Its corners are where the join marks go. */
-export const heartOf = (window: Box): Box => growBox(window, -OVERLAP_IN / 2);
+export const withinJoins = (window: Box): Box => growBox(window, -OVERLAP_IN / 2);
 
-export const joinMarksOf = (window: Box): Point[] => boxRing(heartOf(window));
+export const joinMarksOf = (window: Box): Point[] => boxRing(withinJoins(window));
 
 function indexesTouching(from: number, to: number, step: number, count: number): number[] {
   const indexes: number[] = [];
@@ -34,7 +35,7 @@ function indexesTouching(from: number, to: number, step: number, count: number):
 }
 
 const indexUnder = (at: number, step: number, count: number): number =>
-  Math.max(0, Math.min(count - 1, Math.floor((at - OVERLAP_IN / 2) / step)));
+  clamp(Math.floor((at - OVERLAP_IN / 2) / step), { min: 0, max: count - 1 });
 
 /** The fewest overlapping pages that cover a box, starting from its top-left corner. */
 export class TileGrid {
@@ -74,10 +75,10 @@ export class TileGrid {
     return { left, top, right: left + this.step.x + OVERLAP_IN, bottom: top + this.step.y + OVERLAP_IN };
   }
 
-  /** The part of the whole that a page answers for: its window, less the outer half of each overlap. */
+  /** The part of the drawing that belongs to this page alone: its window, less the outer half of each overlap. */
   shareOf(cell: Cell): Box {
     const window = this.windowAt(cell);
-    const heart = heartOf(window);
+    const heart = withinJoins(window);
     return {
       left: (cell.column === 0 ? window : heart).left,
       top: (cell.row === 0 ? window : heart).top,

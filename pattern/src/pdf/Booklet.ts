@@ -127,6 +127,15 @@ export class Booklet extends PDFDocument {
       .stroke(color);
   }
 
+  /** The design's name, on one line whatever its length. */
+  designName(style: TextStyle, frame: Frame): void {
+    const { nameplate } = this;
+    if (typeof nameplate === 'string') return this.caption(nameplate, style, frame);
+    const size = Math.min(style.size, frame.width / nameplate.width);
+    const { x, y } = this.penPosition(nameplate.width * size, style, frame);
+    this.image(nameplate.dataUrl, x, y - nameplate.baseline * size, { height: nameplate.height * size });
+  }
+
   /** A line of running stitches, as in Pressleaf's mark. */
   stitches(x: number, y: number, width: number): void {
     this.save().dash(5, { space: 4 }).lineCap('round').lineWidth(1.2);

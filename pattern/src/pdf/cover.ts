@@ -4,7 +4,6 @@ import { PAPERS, POINTS_PER_INCH } from '../layout/paper';
 import type { Plan } from '../plan';
 import type { Booklet, Frame, Picture } from './Booklet';
 import { SIDE_MARGIN, textWidth } from './flow';
-import { drawName } from './nameplate';
 import { COLORS, TYPE, type TextStyle } from './theme';
 import { size } from './words';
 
@@ -63,7 +62,7 @@ function drawTitle(booklet: Booklet, frame: Frame): void {
       return;
     }
   }
-  drawName(booklet, TYPE.coverTitle, frame);
+  booklet.designName(TYPE.coverTitle, frame);
 }
 
 function drawFacts(booklet: Booklet, design: Design, y: number): void {

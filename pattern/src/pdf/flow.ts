@@ -1,6 +1,5 @@
 import { batchesOf } from '@pressleaf/core';
 import type { Booklet } from './Booklet';
-import { drawName } from './nameplate';
 import { TYPE, type TextStyle } from './theme';
 
 export const SIDE_MARGIN = 54;
@@ -98,6 +97,6 @@ export const chapter = (booklet: Booklet, title: string): Block => ({
 
 export function drawFooter(booklet: Booklet): void {
   const frame = { x: SIDE_MARGIN, y: booklet.pageHeight - 46, width: textWidth(booklet) };
-  drawName(booklet, TYPE.note, { ...frame, width: frame.width - 120 });
+  booklet.designName(TYPE.note, { ...frame, width: frame.width - 120 });
   booklet.caption(`Pressleaf · page ${booklet.pageNumber}`, TYPE.note, { ...frame, align: 'right' });
 }

@@ -31,7 +31,7 @@ function layOutText(booklet: Booklet, plan: Plan, { swatches }: Pictures): { tex
     const lists = [...materialsChapter(booklet, plan, guides, swatches), ...cuttingChapter(booklet, plan)];
     const steps = [...instructionsChapter(booklet, plan, guides), ...fusingOrderChapter(booklet, plan, guides)];
     const text = paginate(booklet, [...lists, ...steps]);
-    // Narrower digits can save a line, and so a page. A blank one then keeps every number true.
+    // New page numbers can make the text a page shorter. A blank page then keeps those numbers true.
     while (text.length < expected) text.push([]);
     if (text.length === expected) return { text, guides };
     expected = text.length;

@@ -1,12 +1,13 @@
 import {
+  type Box,
   boxHeight,
+  clamp,
   distanceToSegment,
+  type Point,
+  type Region,
   regionBounds,
   sumOf,
   windingOf,
-  type Box,
-  type Point,
-  type Region,
 } from '@pressleaf/core';
 
 /** An edge this far inside an upper piece is really under it, and not just sharing its outline. */
@@ -49,7 +50,7 @@ export class Cover {
   }
 
   private bandAt(y: number): number {
-    return Math.max(0, Math.min(this.bandCount - 1, Math.floor((y - this.box.top) * this.bandsPerInch)));
+    return clamp(Math.floor((y - this.box.top) * this.bandsPerInch), { min: 0, max: this.bandCount - 1 });
   }
 
   private sortEdges(): Edge[][] {

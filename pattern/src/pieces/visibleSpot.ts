@@ -6,7 +6,7 @@ import type { Cover } from './cover';
 import type { CoverProbe } from './edges';
 
 const LABEL_ROOM_IN = 0.2;
-/** More may lie on a spot, but these few usually move it clear of the rest. */
+/** Taking away a few of the covers on a spot usually moves it clear of the others too. */
 const COVERS_PER_TRY = 6;
 
 function crowds(point: Point, roomIn: number): (cover: Cover) => boolean {

@@ -1,5 +1,5 @@
 import { boxRing, ORIGIN } from '@pressleaf/core';
-import { boxAround, cellName, heartOf, MARGIN_IN, pointAlong, type Tile } from '@pressleaf/pattern/layout';
+import { boxAround, cellName, withinJoins, MARGIN_IN, pointAlong, type Tile } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
 import {
@@ -25,7 +25,7 @@ import type { Stage } from '../stage/Stage';
 
 const { tiles } = plan.fusing;
 const first = required(tiles[0], 'a fusing guide');
-const joins = heartOf(first.window);
+const joins = withinJoins(first.window);
 const GUIDE_VIEW = { x: joins.right, y: joins.bottom, span: 20.5 };
 
 function contents(stage: Stage, t: number): void {

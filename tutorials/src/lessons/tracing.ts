@@ -1,5 +1,5 @@
 import { boxCenter, boxHeight, growBox, transformRegion, type Box, type Point } from '@pressleaf/core';
-import { heartOf, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
+import { withinJoins, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
 import { FRAME, LARGE_TEMPLATE, page, PAGE, PAGE_CENTER, WING_PAGE } from '../props/pages';
@@ -141,7 +141,7 @@ function inkjetOnly(stage: Stage, t: number): void {
 function buttPages(stage: Stage, t: number): void {
   const { index: upper, fabricId, roughCut } = LARGE_TEMPLATE;
   const pageStep = boxHeight(FRAME) - OVERLAP_IN;
-  const marks = heartOf(FRAME);
+  const marks = withinJoins(FRAME);
   const gap = 1 - eased(t, 0.72, 0.95);
   const cutAt = (y: number): Point[] => [PAGE.right, 0].map(x => ({ x, y }));
   const fading = (index: number, part: Box, from: number): void =>

@@ -10,8 +10,8 @@ import { pieceRuns, type PieceRun } from './pieceRuns';
 import type { GuidePages } from './step';
 
 const COLUMNS = 3;
-/** The list reads down its columns, and breaks across pages only between slabs. */
-const PER_SLAB = 15 * COLUMNS;
+/** The list reads down its columns, and breaks across pages only between blocks. */
+const PIECES_PER_BLOCK = 15 * COLUMNS;
 const GUTTER = 16;
 const ROW_HEIGHT = 14;
 const NAME_STYLE = { ...TYPE.cell, size: 9 };
@@ -89,12 +89,12 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
 
   const listOf = ({ title, pieces }: PieceRun): Block[] => {
     const continuation = runTitle(booklet, `${title}, continued`);
-    const slabs = batchesOf(pieces, PER_SLAB).map((entries, slab): Block => {
+    const blocks = batchesOf(pieces, PIECES_PER_BLOCK).map((entries, batch): Block => {
       const rows = Math.ceil(entries.length / COLUMNS);
       return {
         height: rows * ROW_HEIGHT,
-        spaceAbove: slab > 0 ? ROW_HEIGHT / 2 : 0,
-        continuation: slab > 0 ? continuation : undefined,
+        spaceAbove: batch > 0 ? ROW_HEIGHT / 2 : 0,
+        continuation: batch > 0 ? continuation : undefined,
         draw: top =>
           entries.forEach((piece, index) =>
             drawEntry(
@@ -105,7 +105,7 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
           ),
       };
     });
-    return [runTitle(booklet, title), ...slabs];
+    return [runTitle(booklet, title), ...blocks];
   };
 
   const { tucked, over } = splitAtBorders(plan.onQuilt);

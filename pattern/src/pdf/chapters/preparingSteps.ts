@@ -32,7 +32,7 @@ export const HOW_TO_JOIN_PAGES =
   `Trim each page along its top and left frame lines, lap it ${inches(OVERLAP_IN)} over its neighbors ` +
   'so that the round marks match, and tape.';
 
-/** The fusing guide is the whole quilt, but nothing is placed by the pages beyond the block and its pieces. */
+/** The fusing guide covers the whole quilt, but only the pages that show the block or a piece are needed. */
 function pagesToSkip({ design, onQuilt, fusing: { grid, tiles } }: Plan, pages: GuidePages): string | false {
   if (onQuilt.length === 0) return 'This quilt has no appliqué to place, so printing the fusing guide is optional.';
   const needed = boxOfBoxes([blockBox(design), ...onQuilt.map(piece => piece.box)]);

@@ -1,6 +1,6 @@
 import { boxCenter, boxHeight, boxWidth, counted, quiltBox, type Box } from '@pressleaf/core';
 import { transformBox } from '../../geometry/moves';
-import { heartOf, type Cell } from '../../layout/tileGrid';
+import { withinJoins, type Cell } from '../../layout/tileGrid';
 import type { Tile, TiledSheet } from '../../layout/tiling';
 import type { Plan } from '../../plan';
 import type { Booklet, Picture } from '../Booklet';
@@ -57,7 +57,7 @@ function drawMap(booklet: Booklet, { design, fusing }: Plan, picture: Picture, t
   const left = (booklet.pageWidth - boxWidth(grid.box) * scale) / 2;
   const onPage = (box: Box): Box =>
     transformBox(box, [scale, 0, 0, scale, left - grid.box.left * scale, top - grid.box.top * scale]);
-  const cellBox = (cell: Cell): Box => onPage(heartOf(grid.windowAt(cell)));
+  const cellBox = (cell: Cell): Box => onPage(withinJoins(grid.windowAt(cell)));
   const outline = (box: Box): Booklet => booklet.rect(box.left, box.top, boxWidth(box), boxHeight(box));
 
   const quilt = onPage(quiltBox(design));

@@ -1,7 +1,6 @@
 import type { Point } from '@pressleaf/core';
 import { HEADER_IN, MARGIN_IN, POINTS_PER_INCH, windowOf } from '../../layout/paper';
 import type { Booklet } from '../Booklet';
-import { drawName } from '../nameplate';
 import { COLORS, TYPE } from '../theme';
 
 const SQUARE = POINTS_PER_INCH;
@@ -9,7 +8,7 @@ const GUTTER = 12;
 
 export interface GuideHeader {
   readonly title: string;
-  /** Which way round the page is. */
+  /** Says whether the page is reversed. */
   readonly facing: string;
   readonly notes: readonly [string, string];
 }
@@ -41,7 +40,7 @@ export function startGuidePage(booklet: Booklet, { title, facing, notes }: Guide
   const folio = `Page ${booklet.pageNumber} ·`;
   const afterFolio = booklet.widthOfText(`${folio} `, TYPE.note);
   booklet.caption(folio, TYPE.note, { x, y: y + 61, width });
-  drawName(booklet, TYPE.note, { x: x + afterFolio, y: y + 61, width: width - afterFolio });
+  booklet.designName(TYPE.note, { x: x + afterFolio, y: y + 61, width: width - afterFolio });
 
   const square = { x: end + GUTTER, width: SQUARE, align: 'center' } as const;
   booklet.rect(square.x, y, SQUARE, SQUARE).lineWidth(0.5).stroke(COLORS.ink);

@@ -19,7 +19,7 @@ import {
   type Size,
 } from '@pressleaf/core';
 import { fitsIn, HALF_TURN, MIRRORED } from '../geometry/moves';
-import type { Pose } from '../geometry/nesting';
+import type { Orientation } from '../geometry/nesting';
 import { halfTurned, silhouetteOf } from '../geometry/silhouette';
 import type { StackedPiece } from '../pieces/stack';
 import { transformLabel, type Label } from './drawing';
@@ -32,7 +32,7 @@ const WORTH_TURNING_IN = 1.5;
 const SLANTS_DEG = Array.from({ length: 36 }, (_, step) => 5 * step);
 
 /** Reversed, then turned. The silhouette takes in the labels. */
-export interface TemplatePose extends Pose {
+export interface TemplateOrientation extends Orientation {
   readonly labels: readonly Label[];
 }
 
@@ -59,8 +59,8 @@ function squareTurns({ outline, box }: StackedPiece): number[] {
   return boxArea(level) < WORTH_LEVELING * boxArea(box) ? [degrees, degrees + 90] : [0, 90];
 }
 
-/** `outline` is as the matrix leaves it. Upside down, a label still has room, so none is placed twice. */
-function bothWaysUp(matrix: Matrix, outline: Region, labels: readonly Label[]): TemplatePose[] {
+/** `outline` is as the matrix leaves it. The labels turn with the piece, so they need not be placed again. */
+function bothWaysUp(matrix: Matrix, outline: Region, labels: readonly Label[]): TemplateOrientation[] {
   const silhouette = silhouetteOf([...outline, ...labels.map(label => boxRing(label.box))]);
   const upsideDown = {
     matrix: chainMatrices(matrix, HALF_TURN),
@@ -71,11 +71,11 @@ function bothWaysUp(matrix: Matrix, outline: Region, labels: readonly Label[]): 
 }
 
 /** The ways in which a piece and its label fit an area: square to it, or failing that, corner to corner. */
-export function posesWithin(piece: StackedPiece, text: string, area: Size): TemplatePose[] {
+export function orientationsWithin(piece: StackedPiece, text: string, area: Size): TemplateOrientation[] {
   const lengthIn = Math.max(boxWidth(piece.box), boxHeight(piece.box));
   if (lengthIn > Math.hypot(area.widthIn, area.heightIn)) return [];
   const points = pointsOf(piece.outline);
-  const fittingAt = (degrees: number): TemplatePose[] => {
+  const fittingAt = (degrees: number): TemplateOrientation[] => {
     const matrix = turnedBy(degrees);
     if (!fitsIn(boxOfPoints(points, matrix), area)) return [];
     const moved = piece.middles.map(spot => ({
@@ -84,17 +84,17 @@ export function posesWithin(piece: StackedPiece, text: string, area: Size): Temp
       point: applyMatrix(matrix, spot.point),
     }));
     const outline = moved.flatMap(spot => spot.region);
-    return bothWaysUp(matrix, outline, labelEachPart(text, outline, moved)).filter(pose =>
-      fitsIn(pose.silhouette.box, area),
+    return bothWaysUp(matrix, outline, labelEachPart(text, outline, moved)).filter(orientation =>
+      fitsIn(orientation.silhouette.box, area),
     );
   };
-  let poses = (lengthIn < WORTH_TURNING_IN ? [0] : squareTurns(piece)).flatMap(fittingAt);
-  for (const degrees of SLANTS_DEG) if (poses.length === 0) poses = fittingAt(degrees);
-  return poses;
+  let orientations = (lengthIn < WORTH_TURNING_IN ? [0] : squareTurns(piece)).flatMap(fittingAt);
+  for (const degrees of SLANTS_DEG) if (orientations.length === 0) orientations = fittingAt(degrees);
+  return orientations;
 }
 
 /** A large piece is labeled only once it is known which pages it lies on. */
-export function unlabeledPoses(piece: StackedPiece): TemplatePose[] {
+export function unlabeledOrientations(piece: StackedPiece): TemplateOrientation[] {
   return [...new Set([...squareTurns(piece), 0, 90])]
     .map(turnedBy)
     .flatMap(matrix => bothWaysUp(matrix, transformRegion(piece.outline, matrix), []));

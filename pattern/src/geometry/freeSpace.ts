@@ -11,7 +11,7 @@ interface Span {
 }
 
 /** The blank part of a sheet of paper, as shapes are nested on it. */
-export class Room {
+export class FreeSpace {
   /** In square inches. */
   area: number;
   /** For each row, its blank stretches from left to right. */
@@ -24,8 +24,8 @@ export class Room {
     this.area = ROW_IN * (this.rows.length * boxWidth(box));
   }
 
-  copy(): Room {
-    const copy = new Room(this.box);
+  copy(): FreeSpace {
+    const copy = new FreeSpace(this.box);
     copy.rows = [...this.rows];
     copy.area = this.area;
     return copy;
@@ -36,7 +36,7 @@ export class Room {
     const lastX = within.right - widthIn;
     if (area > this.area || lastX < within.left) return undefined;
     const lastRow = (within.bottom - this.box.top - heightIn) / ROW_IN;
-    // The span that was blocked in one row is likely to be blocked in the next, so the round goes on from it.
+    // The span that was blocked in one row is likely to be blocked in the next, so it is tested first.
     let next = 0;
     for (let row = Math.ceil((within.top - this.box.top) / ROW_IN); row <= lastRow; row++) {
       let x = within.left;
