@@ -32,6 +32,7 @@ export * from './geometry/cuttable';
 export * from './geometry/matrix';
 export * from './geometry/neighbors';
 export * from './geometry/pathData';
+export * from './geometry/pixels';
 export * from './geometry/point';
 export * from './geometry/region';
 export * from './geometry/shape';

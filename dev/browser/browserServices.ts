@@ -7,6 +7,7 @@ import { SETTING_KEYS } from './settings';
 import { captureSvg } from './standIns/captureSvg';
 import { openBrowserFiles } from './standIns/files';
 import PdfView from './standIns/PdfView';
+import { browserPictures } from './standIns/pictures';
 import { purchaseOutcome } from './standIns/purchaseOutcome';
 import VideoView from './standIns/VideoView';
 
@@ -33,6 +34,7 @@ export async function browserServices(): Promise<Services> {
     },
     storage,
     files,
+    pictures: browserPictures(files),
     share: { shareLink: copyLink, shareFile: files.saveToFiles },
     // Like a phone with no mail account.
     mail: { compose: async () => 'unavailable' },

@@ -1,5 +1,6 @@
 /** The browser's stand-ins keep these in localStorage, where the dev panel and the browser tests set them. */
 export const SETTING_KEYS = {
+  cameraRefused: 'pressleaf.cameraRefused',
   apiUrl: 'pressleaf.apiUrl',
   token: 'pressleaf.token',
   purchaseOutcome: 'pressleaf.purchaseOutcome',

@@ -30,6 +30,16 @@ describe('the native projects', () => {
     expect(infoPlist.includes('<key>NSPhotoLibraryUsageDescription</key>')).toBe(instagram.includes('PHPhotoLibrary'));
   });
 
+  it("can ask for iOS's camera, and declare all that the image picker's privacy manifest does", () => {
+    const declared = (file: string) => readFileSync(file, 'utf8').match(/<string>.+<\/string>/g) ?? [];
+    const pickers = declared(join(ROOT, 'node_modules/react-native-image-picker/ios/PrivacyInfo.xcprivacy'));
+
+    expect(pickers).toContain('<string>3B52.1</string>');
+    expect(declared(join(APP, 'ios/Pressleaf/PrivacyInfo.xcprivacy'))).toEqual(expect.arrayContaining(pickers));
+    expect(infoPlist).toContain('<key>NSCameraUsageDescription</key>');
+    expect(readFileSync(join(APP, 'ios/Podfile'), 'utf8')).toContain("setup_permissions(['Camera'])");
+  });
+
   it('ask Android only for the network, whatever the linked libraries ask for', () => {
     const libraryManifests = linkedLibraries('android')
       .map(name => join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))

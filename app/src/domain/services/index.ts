@@ -1,12 +1,14 @@
 import type { ComponentType } from 'react';
 import type { AppConfig, Connectivity, CrashReports, KeyValueStorage, SessionStore } from './device';
 import type { FileService } from './files';
+import type { PictureService } from './pictures';
 import type { PurchaseService } from './purchases';
 import type { MailService, ShareService } from './sharing';
 import type { CaptureSvg, PdfViewProps, VideoViewProps } from './views';
 
 export * from './device';
 export * from './files';
+export * from './pictures';
 export * from './purchases';
 export * from './sharing';
 export * from './views';
@@ -18,6 +20,7 @@ export interface Services {
   readonly sessionStore: SessionStore;
   readonly storage: KeyValueStorage;
   readonly files: FileService;
+  readonly pictures: PictureService;
   readonly share: ShareService;
   readonly mail: MailService;
   readonly openLink: (url: string) => Promise<void>;

@@ -11,6 +11,8 @@ export const outgoingFolder = (name: string): string => `${fs.dirs.CacheDir}/out
 
 export const fileUri = (path: string): string => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
+export const pathOfUri = (uri: string): string => decodeURIComponent(uri.replace('file://', ''));
+
 export async function removePath(path: string): Promise<void> {
   try {
     await fs.unlink(path);

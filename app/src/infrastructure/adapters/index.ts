@@ -9,6 +9,7 @@ import { startCrashReports } from './crashReports';
 import { files } from './files';
 import { mail } from './mail';
 import PdfView from './PdfView';
+import { pictures } from './pictures';
 import { createSessionStore } from './sessionStore';
 import { share } from './share';
 import { storage } from './storage';
@@ -21,6 +22,7 @@ export const phoneServices: Omit<Services, 'config' | 'purchases'> = {
   sessionStore: createSessionStore(storage, crashReports),
   storage,
   files,
+  pictures,
   share,
   mail,
   openLink: url => Linking.openURL(url),

@@ -43,6 +43,10 @@ export const blobUtil = (NativeModules.ReactNativeBlobUtil = {
   fetchBlobForm: jest.fn(),
   cancelRequest: jest.fn(),
   exists: (path: string, reply: Reply) => reply(exists(path), folders.has(path)),
+  df: jest.fn((reply: Reply) => reply(null, { free: 1e10 })),
+  ls: async (folder: string) =>
+    [...disk.keys()].filter(path => posix.dirname(path) === folder).map(path => posix.basename(path)),
+  excludeFromBackupKey: jest.fn(),
   stat: (path: string, reply: Reply) => reply(null, { size: String(read(path).length) }),
   readFile: async (path: string) => [...Int8Array.from(read(path))],
   writeFile: async (path: string, encoding: 'base64', data: string) => put(path, Buffer.from(data, encoding)),

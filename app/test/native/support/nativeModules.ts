@@ -1,5 +1,6 @@
 import { NativeModules } from 'react-native';
 import './fakeDisk';
+import './fakeManipulator';
 
 // Only the native halves are replaced, so each library's own JavaScript runs. Replies copy those in its native source.
 
@@ -14,6 +15,13 @@ export const nativeShare = (NativeModules.RNShare = {
 export const nativeMail = (NativeModules.RNMail = { mail: jest.fn() });
 
 export const nativePicker = (NativeModules.RNDocumentPicker = { saveDocument: jest.fn(), writeDocuments: jest.fn() });
+
+export const nativeImagePicker = (NativeModules.ImagePicker = {
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+});
+
+export const nativePermissions = (NativeModules.RNPermissions = { request: jest.fn(async () => 'granted') });
 
 export const nativeKeychain = (NativeModules.RNKeychainManager = {
   getGenericPasswordForOptions: jest.fn(),

@@ -1,0 +1,112 @@
+import sharp from 'sharp';
+import type { Picture } from '../../src/domain/services';
+import { pictures } from '../../src/infrastructure/adapters/pictures';
+import { blobUtil, disk } from './support/fakeDisk';
+import { heldBitmaps } from './support/fakeManipulator';
+import { nativeImagePicker, nativePermissions } from './support/nativeModules';
+
+const PICKED = '/cache/rn_image_picker_lib_temp_1';
+
+/** 400×200, with its left half red. */
+const halves = (right = 'blue') =>
+  sharp(
+    Buffer.from(
+      `<svg width="400" height="200"><path d="M0 0H200V200H0Z" fill="red"/><path d="M200 0H400V200H200Z" fill="${right}"/></svg>`,
+    ),
+  );
+
+function pickerReplies(reply: object) {
+  Object.values(nativeImagePicker).forEach(launch => launch.mockImplementation((_options, done) => done(reply)));
+}
+
+function pickerGives(bytes: Buffer | undefined, type: string) {
+  if (bytes) disk.set(PICKED, bytes).set('/cache/rn_image_picker_lib_temp_original', bytes);
+  pickerReplies({ assets: [{ uri: `file://${PICKED}`, type }] });
+}
+
+async function firstAndLastPixels() {
+  const picture = (await pictures.pick('library')) as Picture;
+  const whole = { left: 0, top: 0, right: picture.width, bottom: picture.height };
+  const { data } = await pictures.readPixels(picture, whole, { width: 150, height: 300 });
+  return { picture, first: [...data.subarray(0, 4)], last: [...data.subarray(-4)] };
+}
+
+const near = (...channels: number[]) => channels.map(value => expect.closeTo(value, -1));
+
+it('turns a sideways photo upright, drops its location, and leaves no other copy or bitmap behind', async () => {
+  const sideways = halves()
+    .withExif({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } })
+    .withMetadata({ orientation: 8 });
+  pickerGives(await sideways.jpeg().toBuffer(), 'image/jpeg');
+
+  const { picture, first, last } = await firstAndLastPixels();
+
+  expect(picture).toMatchObject({ width: 200, height: 400 });
+  expect([first, last]).toEqual([near(0, 0, 255, 255), near(255, 0, 0, 255)]);
+  expect([...disk.keys()].map(path => `file://${path}`)).toEqual([picture.uri]);
+  expect((await sharp([...disk.values()][0]).metadata()).exif).toBeUndefined();
+  expect(heldBitmaps.size).toBe(0);
+});
+
+it('has the phone shrink a huge photo, and asks for no permission to choose one', async () => {
+  pickerReplies({ didCancel: true });
+  expect(await pictures.pick('library')).toBeNull();
+  expect(nativeImagePicker.launchImageLibrary.mock.lastCall[0]).toMatchObject({
+    maxWidth: 2048,
+    maxHeight: 2048,
+    includeExtra: false,
+    includeBase64: false,
+  });
+  expect(nativePermissions.request).not.toHaveBeenCalled();
+});
+
+it('keeps transparency', async () => {
+  pickerGives(await halves('none').png().toBuffer(), 'image/png');
+  const { first, last } = await firstAndLastPixels();
+  expect([first, last[3]]).toEqual([[255, 0, 0, 255], 0]);
+});
+
+it('reads a grayscale picture as four channels', async () => {
+  pickerGives(await halves('white').toColourspace('b-w').jpeg().toBuffer(), 'image/jpg');
+  expect((await firstAndLastPixels()).last).toEqual(near(255, 255, 255, 255));
+});
+
+it('reads only the part that is asked for', async () => {
+  pickerGives(await halves().png().toBuffer(), 'image/png');
+  const picture = (await pictures.pick('camera')) as Picture;
+  const part = { left: 220, top: 50, right: 320, bottom: 100 };
+  const { data } = await pictures.readPixels(picture, part, { width: 2, height: 1 });
+  expect([...data]).toEqual([0, 0, 255, 255, 0, 0, 255, 255]);
+});
+
+it('keeps a picture out of the cloud backup', async () => {
+  disk.set('/cache/my picture', Buffer.from('picture'));
+  await pictures.keep({ uri: 'file:///cache/my%20picture', width: 1, height: 1 }, 'traces/1');
+  expect(disk.get('/my documents/traces/1')?.toString()).toBe('picture');
+  expect(blobUtil.excludeFromBackupKey).toHaveBeenCalledWith('file:///my documents/traces/1');
+});
+
+describe('names the problem', () => {
+  it('of a damaged picture', async () => {
+    pickerGives(Buffer.from('not a picture'), 'image/jpeg');
+    await expect(pictures.pick('library')).rejects.toMatchObject({ problem: 'unreadable' });
+    expect(disk.size).toBe(0);
+  });
+
+  it('of a full device, where the picker names a file that it could not write', async () => {
+    pickerGives(undefined, 'image/jpg');
+    blobUtil.df.mockImplementationOnce(reply => reply(null, { internal_free: '4096' }));
+    await expect(pictures.pick('library')).rejects.toMatchObject({ problem: 'deviceFull' });
+  });
+
+  it('of a refused camera, without opening it', async () => {
+    nativePermissions.request.mockResolvedValueOnce('blocked');
+    await expect(pictures.pick('camera')).rejects.toMatchObject({ problem: 'cameraRefused' });
+    expect(nativeImagePicker.launchCamera).not.toHaveBeenCalled();
+  });
+
+  it('of a device with no camera', async () => {
+    pickerReplies({ errorCode: 'camera_unavailable' });
+    await expect(pictures.pick('camera')).rejects.toMatchObject({ problem: 'noCamera' });
+  });
+});
