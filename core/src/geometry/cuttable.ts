@@ -1,5 +1,5 @@
-import { offset } from './clipping';
-import { regionArea, regionPerimeter, reverseRegion, type Region } from './region';
+import { islands, offset } from './clipping';
+import { type Region, regionArea, regionPerimeter, reverseRegion } from './region';
 
 /** What scissors and cutting machines can manage, at a motif's default size. */
 export const CUTTABLE = {
@@ -24,13 +24,22 @@ export const outlinesOf = (region: Region): Region => region.filter(ring => regi
 export const holesOf = (region: Region): Region[] =>
   region.filter(ring => regionArea([ring]) < 0).map(ring => reverseRegion([ring]));
 
+/** Each separate outline with its holes, like `islands`, but without clipping unless it has to. */
+export function partsOf(region: Region): Region[] {
+  const outlines = outlinesOf(region);
+  if (outlines.length === region.length) return outlines.map(outline => [outline]);
+  const parts = outlines.length > 1 ? islands(region) : [];
+  return parts.length > 0 ? parts : [[...outlines, ...region.filter(ring => !outlines.includes(ring))]];
+}
+
 /** Where the centre of a circle of this width can go. */
 export const coreOf = (region: Region, widthIn: number): Region => offset(region, -widthIn / 2);
 
 export function holdsCircle(region: Region, widthIn: number): boolean {
-  // A shape without holes always holds a circle whose radius is its area over its perimeter.
-  if (region.length === 1 && regionArea(region) > (regionPerimeter(region) * widthIn) / 2) return true;
-  return coreOf(region, widthIn).length > 0;
+  // No more than this lies within a radius of the edges, so any further area has room for the circle's centre.
+  const radius = widthIn / 2;
+  const nearEdgesSqIn = regionPerimeter(region) * radius + Math.max(0, region.length - 1) * Math.PI * radius ** 2;
+  return regionArea(region) > nearEdgesSqIn || coreOf(region, widthIn).length > 0;
 }
 
 /** What about a piece is narrower than a width, if anything is. */

@@ -11,8 +11,8 @@ import {
   growBox,
   sidesBeyond,
 } from './box';
-import { islands, subtract } from './clipping';
-import { holdsCircle, outlinesOf } from './cuttable';
+import { subtract } from './clipping';
+import { holdsCircle, outlinesOf, partsOf } from './cuttable';
 import { keptBounds, mayTouch } from './neighbors';
 import { distanceToEdge, type Region, regionArea, regionContains, type Ring } from './region';
 
@@ -60,14 +60,17 @@ function* uncoveredPart(region: Region, covers: readonly Region[]): Work<Region>
   return left;
 }
 
+const isSliver = (part: Region): boolean =>
+  regionArea(part) < Math.PI * (SLIVER_WIDTH_IN / 2) ** 2 || !holdsCircle(part, SLIVER_WIDTH_IN);
+
 /** What shows of a region under those that cover it, without slivers. It is the region itself if none comes near. */
 export function* visiblePart(region: Region, covers: readonly Region[]): Work<Region> {
   const uncovered = yield* uncoveredPart(region, covers);
   if (uncovered === region) return region;
   // A piece that is itself as thin as a sliver still shows while most of it is bare.
   const half = regionArea(region) / 2;
-  return islands(uncovered)
-    .filter(part => regionArea(part) > half || holdsCircle(part, SLIVER_WIDTH_IN))
+  return partsOf(uncovered)
+    .filter(part => regionArea(part) > half || !isSliver(part))
     .flat();
 }
 

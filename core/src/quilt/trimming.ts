@@ -4,7 +4,7 @@ import { type Region, regionBounds, transformRegion } from '../geometry/region';
 import { Shape } from '../geometry/shape';
 import type { Design } from '../schema/design';
 import { cuttingBox } from './frame';
-import { isOffQuilt, type PlacedPiece } from './placedPieces';
+import { isOffQuilt, outlineOf, type PlacedPiece } from './placedPieces';
 
 const CURVE_TOLERANCE_IN = 0.003;
 /** Where a curve meets the trimming line at a shallow angle, a small error moves the tip a long way. */
@@ -28,20 +28,23 @@ export function wholePiece(placed: PlacedPiece): CutPiece {
   return { placed, outline, box: regionBounds(outline), trimmed: false };
 }
 
-const isWithinCut = (design: Design, placed: PlacedPiece): boolean =>
-  boxContainsBox(cuttingBox(design, placed.placement.underBorders), placed.bounds);
-
-/** Cuts a piece to the quilt's edge, or a tucked one to the block's seam. Null for a piece that is off the quilt. */
-export function trimToQuilt(design: Design, placed: PlacedPiece): CutPiece | null {
+/** `flatten` is only called for a piece that needs trimming, which few do. */
+function trim(design: Design, placed: PlacedPiece, flatten: () => Region): CutPiece | 'whole' | null {
   if (isOffQuilt(design, placed)) return null;
-  if (isWithinCut(design, placed)) return wholePiece(placed);
   const limit = cuttingBox(design, placed.placement.underBorders);
-  const outline = intersect(exactOutlineOf(placed, TRIMMED_TOLERANCE_IN), [boxRing(limit)]);
+  if (boxContainsBox(limit, placed.bounds)) return 'whole';
+  const outline = intersect(flatten(), [boxRing(limit)]);
   return outline.length > 0 ? { placed, outline, box: regionBounds(outline), trimmed: true } : null;
 }
 
-/** The box of `trimToQuilt`, without the cost of an outline for a piece that stays whole. */
+/** Cuts a piece to the quilt's edge, or a tucked one to the block's seam. Null for a piece that is off the quilt. */
+export function trimToQuilt(design: Design, placed: PlacedPiece): CutPiece | null {
+  const cut = trim(design, placed, () => exactOutlineOf(placed, TRIMMED_TOLERANCE_IN));
+  return cut === 'whole' ? wholePiece(placed) : cut;
+}
+
+/** The box of `trimToQuilt`, from the editor's coarser outline, since yardage is worked out after every edit. */
 export function trimmedBox(design: Design, placed: PlacedPiece): Box | undefined {
-  const staysWhole = isWithinCut(design, placed) && !isOffQuilt(design, placed);
-  return staysWhole ? placed.bounds : trimToQuilt(design, placed)?.box;
+  const cut = trim(design, placed, () => outlineOf(placed));
+  return cut === 'whole' ? placed.bounds : cut?.box;
 }

@@ -1,13 +1,12 @@
 import {
   distanceToEdge,
   distanceToSegment,
-  islands,
-  outlinesOf,
+  partsOf,
+  type Point,
+  type Region,
   regionArea,
   regionContains,
   regionPerimeter,
-  type Point,
-  type Region,
   type Ring,
 } from '@pressleaf/core';
 import polylabel from 'polylabel';
@@ -21,14 +20,6 @@ export interface Spot {
   readonly region: Region;
   readonly point: Point;
   readonly clearanceIn: number;
-}
-
-/** Each separate outline with its holes. */
-export function partsOf(region: Region): Region[] {
-  const outlines = outlinesOf(region);
-  if (outlines.length === region.length) return outlines.map(outline => [outline]);
-  const parts = outlines.length > 1 ? islands(region) : [];
-  return parts.length > 0 ? parts : [[...outlines, ...region.filter(ring => !outlines.includes(ring))]];
 }
 
 /** The search visits every vertex many times, so those that hardly bend the outline are left out of it. */

@@ -4,12 +4,13 @@ import {
   boxRing,
   growBox,
   intersect,
+  partsOf,
   type Region,
   regionBounds,
   straightenOutside,
 } from '@pressleaf/core';
 import { edgeTouchesBox } from '../geometry/polyline';
-import { partsOf, roomiestSpot, type Spot } from '../geometry/spot';
+import { roomiestSpot, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
 import { labelBeside, labelInside, type BoxTest } from './labels';
 import type { TileGrid } from './tileGrid';

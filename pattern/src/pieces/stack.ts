@@ -7,8 +7,9 @@ import {
   boxRing,
   type Design,
   growBox,
+  partsOf,
 } from '@pressleaf/core';
-import { partsOf, roomiestOf, spotIn, type Spot } from '../geometry/spot';
+import { roomiestOf, spotIn, type Spot } from '../geometry/spot';
 import { Cover } from './cover';
 import { CoverProbe, splitEdges, type Stretch } from './edges';
 import { splitAtBorders, type NumberedPiece } from './patternPieces';
