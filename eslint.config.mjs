@@ -63,4 +63,8 @@ export default defineConfig(
   restrict(['app/index.ts', 'app/src/**'], ...appRules),
   restrict(['app/src/data/**'], ...appRules, noLayers('presentation', 'infrastructure')),
   restrict(['app/src/domain/**'], ...appRules, noLayers('presentation', 'infrastructure', 'data')),
+  restrict(['app/src/domain/editor/**'], ...appRules, noLayers('presentation', 'infrastructure', 'data'), {
+    regex: '^(react|expo|lucide|zustand$)',
+    message: "The editor's logic runs, and is tested, without React.",
+  }),
 );

@@ -62,7 +62,7 @@ test('Record a device that holds something of every kind', async ({ phone, edito
     await phone.tap('Fabric');
     await editor.chooseFabric('Poppy Field');
     await phone.tap('Done');
-    await phone.tap('Draw');
+    await editor.use('Create', 'Draw');
     await drawOval(editor, { x: 6, y: 8 });
     await editor.addMotif('Cardinal');
     await phone.tap('Undo');

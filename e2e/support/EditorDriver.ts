@@ -56,6 +56,11 @@ export class EditorDriver {
     await this.open(design.name);
   }
 
+  /** Taps buttons in turn, such as a menu and then a button in it. */
+  async use(...buttons: string[]) {
+    for (const button of buttons) await this.phone.tap(button);
+  }
+
   async addMotif(title: string) {
     await this.phone.tap('Motifs');
     await this.search('Search motifs', title);
@@ -65,9 +70,8 @@ export class EditorDriver {
   }
 
   async addBorder() {
-    await this.phone.tap('Borders');
-    await this.phone.tap('Add border');
-    await this.phone.tap('Done');
+    if (await this.phone.button('Deselect').isVisible()) await this.phone.tap('Deselect');
+    await this.use('Borders', 'Add border', 'Done');
   }
 
   /** With the fabrics open. */

@@ -26,7 +26,7 @@ test('Acceptance check 4: flip, rotate 90° and two undos restore the motif', as
   await editor.addMotif('Red Fox');
   const original = await editor.saved();
   await phone.tap('Flip horizontally');
-  await phone.tap('More');
+  await phone.tap('Arrange');
   await phone.tap('Rotate 90°');
   expect(objectIn(await editor.saved())).toMatchObject({ flipH: true, rotationDeg: 90 });
   await phone.tap('Undo');

@@ -26,12 +26,12 @@ test('a whole landscape is made from nothing, with fingers only and no server', 
   await place('Grassy Bank', { x: 20, y: 27 });
   await place('Ripples', { x: 15, y: 21 });
   await place('Fir', { x: 6.5, y: 15.6 }, 0.62);
-  await place('Fir', { x: 2, y: 13.6 }, 1, 'More', 'Under borders', 'Done');
+  await place('Fir', { x: 2, y: 13.6 }, 1, 'Arrange', 'Under borders', 'Done');
   await place('Boulder', { x: 21.6, y: 28.2 });
   await place('Lily Pad', { x: 8, y: 26 }, 0.75, 'Duplicate', 'Flip horizontally');
   await place('Great Blue Heron', { x: 18.4, y: 17.6 });
 
-  await phone.tap('Borders');
+  await editor.use('Deselect', 'Borders');
   for (const [index, [width, fabricId]] of (
     [
       ['1/2', 'gold'],

@@ -26,7 +26,7 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       const design = foxQuilt();
       await editor.load(design);
       await expect(phone.button('Layers')).toBeInViewport();
-      await phone.tap('Lettering');
+      await editor.use('Create', 'Lettering');
       await expectWhollyInView(phone.button('Add lettering'));
       for (const button of ['Close', 'Borders', 'Add border']) await phone.tap(button);
       for (const button of ['Border 1 fabric', 'Remove Border 2', 'Add border'])
@@ -35,7 +35,7 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       await expectWhollyInView(phone.button('Add border'));
       await phone.tap('Done');
       await editor.tapAt(spotOn(design));
-      await phone.tap('Adjust');
+      await editor.use('Shape', 'Size & angle');
       for (const field of ['Width', 'Height', 'Center from left', 'Center from top']) {
         await expectWhollyInView(phone.field(field));
         expect(await phone.field(field).evaluate(input => input.scrollWidth - input.clientWidth)).toBe(0);
@@ -54,8 +54,14 @@ test('On a narrow phone, no panel crowds the quilt and the selection’s name do
   expect(objectIn(await editor.saved())).toMatchObject({ x: 10, y: 10 });
   const name = await boxOf(phone.button('Deselect'));
   expect((await boxOf(editor.quilt)).y).toBeGreaterThan(name.y + name.height);
-  for (const panel of ['Fabric', 'Layers', 'Adjust', 'More', 'Borders']) {
-    await phone.tap(panel);
+  for (const buttons of [
+    ['Fabric'],
+    ['Arrange', 'Layers'],
+    ['Shape', 'Size & angle'],
+    ['Arrange'],
+    ['Deselect', 'Borders'],
+  ]) {
+    await editor.use(...buttons);
     await expect(phone.button('Done')).toBeVisible();
     await editor.settle();
     await expect.poll(async () => (await boxOf(editor.quilt)).width).toBeGreaterThan(0.7 * SCREENS.narrow.width);

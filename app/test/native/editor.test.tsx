@@ -7,8 +7,8 @@ import { currentCatalog } from '../../src/data/catalog';
 import { designStore } from '../../src/data/designs';
 import { readContent } from '../../src/data/designs/records';
 import { createApp } from '../../src/infrastructure/createApp';
-import { boundedCameraAt } from '../../src/presentation/components/editor/canvas/camera';
-import { poseTransform, undoPoseTransform } from '../../src/presentation/components/editor/canvas/pose';
+import { boundedCameraAt } from '../../src/domain/editor/canvas/camera';
+import { transformStyle, inverseTransformStyle } from '../../src/presentation/components/editor/canvas/transformStyles';
 import { provideTestServices } from '../support/services';
 
 // The whole app on React Native's own JavaScript, with libraries' own Jest mocks for their native halves.
@@ -61,7 +61,7 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-it("Android's back button closes a panel, then ends a mode, then leaves", async () => {
+it("Android's back button closes a panel, then ends a tool, then leaves", async () => {
   await tap('Select several');
   await tap('Borders');
   const state = () => ['Add border', 'Tap objects to select them', 'Motifs'].map(shows);
@@ -83,7 +83,7 @@ it('trying a fabric puts the keyboard away, so that the quilt shows', async () =
 });
 
 it('a number being typed is entered when its panel closes, and undoes no nudge made meanwhile', async () => {
-  for (const name of ['Select several', 'Select all', 'More', 'Wreath']) await tap(name);
+  for (const name of ['Select several', 'Select all', 'Arrange', 'Wreath']) await tap(name);
   await act(async () => view(props => props['aria-label'] === 'Size of each').props.onChangeText('20'));
   // On a phone, tapping a button leaves the focus in the field.
   await tap('Increase repeats');
@@ -125,7 +125,7 @@ it.each([0, Infinity])('at the zoom nearest %d, no view is shrunk to what Androi
     { left: 0, top: 0, right: 200, bottom: 200 },
   ];
   const camera = boundedCameraAt(corner, corner, scale, quilt, { width: 320, height: 64 });
-  for (const transform of [poseTransform(camera), undoPoseTransform(camera)]) {
+  for (const transform of [transformStyle(camera), inverseTransformStyle(camera)]) {
     // The least determinant in React Native's MatrixMathHelper.
     expect(Object.assign({}, ...(transform as object[])).scale ** 2).toBeGreaterThan(1e-5);
   }

@@ -3,7 +3,7 @@ import { LimitError, LIMITS } from '../limits';
 import type { Catalog } from '../quilt/catalog';
 import { TOO_MANY_PIECES } from '../quilt/designLimits';
 import { blockBox } from '../quilt/frame';
-import { stanceOf } from '../quilt/objects';
+import { turnedBoxOf } from '../quilt/objects';
 import type { Design } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import { copyPlacements, setGroup } from './objects';
@@ -31,7 +31,7 @@ export function makeWreath(
   const pieces = piecesOf(design, catalog, objectIds);
   if (design.placements.length + pieces.length * (count - 1) > LIMITS.pieces) throw new LimitError(TOO_MANY_PIECES);
   const hub = boxCenter(blockBox(design));
-  const { center } = stanceOf(pieces);
+  const { center } = turnedBoxOf(pieces);
   const shift = { x: hub.x - center.x, y: hub.y - radiusIn - center.y };
   const started = transformObjects(design, objectIds, { pivot: center, factor, degrees: turnDeg, shift });
   const first = placementsOf(started, objectIds);

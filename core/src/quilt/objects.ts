@@ -33,7 +33,7 @@ export function objectName({ pieces }: QuiltObject): string {
 }
 
 /** The box around a selection, turned with it. */
-export interface Stance {
+export interface TurnedBox {
   readonly center: Point;
   readonly widthIn: number;
   readonly heightIn: number;
@@ -41,7 +41,7 @@ export interface Stance {
 }
 
 /** Pieces at one angle get a box at that angle, so that turning them does not move their centre. */
-export function stanceOf(pieces: readonly PlacedPiece[]): Stance {
+export function turnedBoxOf(pieces: readonly PlacedPiece[]): TurnedBox {
   const firstAngle = pieces[0]?.placement.rotationDeg ?? 0;
   const angleDeg = pieces.every(piece => piece.placement.rotationDeg === firstAngle) ? firstAngle : 0;
   const upright = pivotMatrix(ORIGIN, -angleDeg);
@@ -51,4 +51,12 @@ export function stanceOf(pieces: readonly PlacedPiece[]): Stance {
       : boxOfBoxes(pieces.map(({ shape, matrix }) => boxOfPoints(shape.hull, chainMatrices(matrix, upright))));
   const center = applyMatrix(pivotMatrix(ORIGIN, angleDeg), boxCenter(box));
   return { center, widthIn: boxWidth(box), heightIn: boxHeight(box), angleDeg };
+}
+
+/** Clockwise from the corner that is at the top left when the box is upright. */
+export function cornersOf({ center, widthIn, heightIn, angleDeg }: TurnedBox): [Point, Point, Point, Point] {
+  const turn = pivotMatrix(center, angleDeg);
+  const corner = (across: number, down: number): Point =>
+    applyMatrix(turn, { x: center.x + (across * widthIn) / 2, y: center.y + (down * heightIn) / 2 });
+  return [corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1)];
 }

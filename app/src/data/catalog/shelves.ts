@@ -1,7 +1,7 @@
 import { groupBy, MOTIF_CATEGORIES, type Fabric } from '@pressleaf/core';
 import type { PackSummary } from '@pressleaf/core/api';
 import memoizeOne from 'memoize-one';
-import { lightnessOf } from './lightness';
+import { lightnessOf } from '../../domain/lightness';
 import type { ListedMotif } from './types';
 
 /** Known categories come first, in their set order. New motifs lead their category. */

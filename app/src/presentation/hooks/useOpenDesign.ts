@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { reportIfUnexpected } from '../../data/api/errors';
 import { currentCatalog, ensureArtwork } from '../../data/catalog';
 import { designStore } from '../../data/designs';
-import { Editor } from '../store/editorStore';
+import { newId } from '../../data/newId';
+import { Editor } from '../../domain/editor/Editor';
+import { showToast } from '../store/toastStore';
 import { useCatalog } from './useCatalog';
 
 type OpenDesign =
@@ -21,7 +23,11 @@ export function useOpenDesign(designId: string): OpenDesign {
       try {
         const content = await designs.open(designId);
         if (left) return;
-        editor = new Editor(content, currentCatalog(), designs);
+        editor = new Editor(content, currentCatalog(), {
+          newId,
+          notify: showToast,
+          save: (design, history) => designs.save(design, history),
+        });
         setOpened({ status: 'open', editor, recovered: content.recovered });
         void ensureArtwork(content.design);
       } catch (error) {

@@ -23,3 +23,8 @@ export function reportAndShowFailure(error: unknown): void {
   reportIfUnexpected(error);
   showFailure(error);
 }
+
+/** Shows why an edit was refused, if it was. */
+export function showRefusal(refusal: string | undefined): void {
+  if (refusal) showToast(refusal, 'error');
+}

@@ -1,19 +1,3 @@
-import { counted, LETTERS_CATEGORY, objectName, objectsOf, unitsOf, type PlacedPiece } from '@pressleaf/core';
-
-/** "Red Fox", "Lettering", "Poppy group" or "3 objects". */
-export function nameOfPieces(pieces: readonly PlacedPiece[]): string {
-  const [first, second] = objectsOf(pieces);
-  if (first && !second) return objectName(first);
-  const units = unitsOf(pieces).length;
-  if (!first || units > 1) return counted(units, 'object');
-  if (pieces.every(({ motif }) => motif.category === LETTERS_CATEGORY)) return 'Lettering';
-  return `${first.pieces[0].motif.title} group`;
-}
-
-/** "Red Fox: tail", or just "Letter H" for a motif of one piece. */
-export const nameOfPiece = ({ motif, piece }: PlacedPiece): string =>
-  motif.pieces.length > 1 ? `${motif.title}: ${piece.name}` : motif.title;
-
 export const editorStrings = {
   title: 'Editor',
   saveState: { saving: 'Saving…', failed: 'Not saved' },
@@ -35,14 +19,15 @@ export const editorStrings = {
     quilt: (size: string) => `Quilt, ${size}`,
     fit: 'Fit quilt to screen',
     deselect: 'Deselect',
-    selectAll: 'Select all',
-    pick: 'Tap objects to select them',
-    draw: 'Draw a closed shape',
-    handles: { move: 'Move handle', resize: 'Resize handle', rotate: 'Rotate handle' },
-    position: (across: string, down: string) => `${across} in across, ${down} in down`,
+    handles: {
+      move: 'Move handle',
+      resize: 'Resize handle',
+      rotate: 'Rotate handle',
+      smoothPoint: 'Smooth point',
+      sharpPoint: 'Sharp point',
+    },
     locked: (name: string) => `${name}, locked`,
   },
-  parts: { background: 'Background', backing: 'Backing', border: (number: number) => `Border ${number}` },
   hints: {
     next: 'Next',
     last: 'Got it',
@@ -52,8 +37,8 @@ export const editorStrings = {
       'Pinch to zoom. Drag the background to look around.',
     ],
   },
-  /** A tool's full name, then the shorter one under its icon. */
-  tools: {
+  /** A button's full name, then the shorter one under its icon. */
+  buttons: {
     motifs: ['Motifs'],
     fabric: ['Fabric'],
     borders: ['Borders'],
@@ -67,15 +52,17 @@ export const editorStrings = {
     values: ['Values in gray', 'Values'],
     snap: ['Snap to guides', 'Snap'],
     history: ['History'],
-    adjust: ['Adjust'],
-    more: ['More'],
+    adjust: ['Size & angle'],
+    create: ['Create'],
+    color: ['Color'],
+    shape: ['Shape'],
+    arrange: ['Arrange'],
     flipH: ['Flip horizontally', 'Flip H'],
     flipV: ['Flip vertically', 'Flip V'],
     forward: ['Bring forward', 'Forward'],
-    back: ['Send back', 'Back'],
+    back: ['Send back'],
     duplicate: ['Duplicate'],
     remove: ['Delete'],
-    removePiece: ['Delete piece'],
     toFront: ['To front'],
     toBack: ['To back'],
     quarterTurn: ['Rotate 90°'],
@@ -96,36 +83,6 @@ export const editorStrings = {
     spaceAcross: ['Space across'],
     spaceDown: ['Space down'],
   },
-  /** Names of undo steps. A verb is followed by the name of what it was done to. */
-  steps: {
-    add: 'Add',
-    move: 'Move',
-    resize: 'Resize',
-    rotate: 'Rotate',
-    flip: 'Flip',
-    raise: 'Bring forward',
-    lower: 'Send back',
-    duplicate: 'Duplicate',
-    remove: 'Delete',
-    lock: 'Lock',
-    unlock: 'Unlock',
-    tuck: 'Tuck in',
-    untuck: 'Untuck',
-    group: 'Group',
-    ungroup: 'Ungroup',
-    breakApart: 'Break apart',
-    align: 'Align',
-    space: 'Space out',
-    wreath: 'Make a wreath',
-    draw: 'Draw a shape',
-    fabric: 'Change fabric of',
-    swap: 'Swap a fabric',
-    blockSize: 'Resize block',
-  },
 } as const;
 
-export type ToolName = keyof typeof editorStrings.tools;
-export type StepName = keyof typeof editorStrings.steps;
-
-export const stepLabel = (step: StepName, subject: string | readonly PlacedPiece[]): string =>
-  `${editorStrings.steps[step]} ${typeof subject === 'string' ? subject : nameOfPieces(subject)}`;
+export type ButtonName = keyof typeof editorStrings.buttons;

@@ -88,7 +88,6 @@ export const panelStrings = {
     cost: 'Estimated fabric cost',
     yardage: (yards: string) => `Yardage ${yards}`,
     buy: (yards: string) => `Buy ${yards}`,
-    unknownFabric: 'Fabric not downloaded yet',
     incomplete: 'Some artwork is not downloaded yet, so the yardage and cost are too low.',
   },
 } as const;

@@ -15,7 +15,7 @@ import FabricPreviewSheet from './FabricPreviewSheet';
 import FabricTile from './FabricTile';
 import FamilyStripes from './FamilyStripes';
 import SelectedFabricBar from './SelectedFabricBar';
-import { useAudition, type Audition } from './useAudition';
+import { useFabricTries, type FabricTries } from './useFabricTries';
 
 interface Props {
   readonly selectedId: string | undefined;
@@ -35,7 +35,7 @@ const familyChip = ([family, fabrics]: [string, Fabric[]]): ChipOption<Shelf> =>
   leading: <FamilyStripes fabrics={fabrics} />,
 });
 
-const Shelves = memo(function Shelves(props: Audition & Pick<Props, 'selectedId'>): ReactElement {
+const Shelves = memo(function Shelves(props: FabricTries & Pick<Props, 'selectedId'>): ReactElement {
   const { selectedId, inQuiltIds, recentIds, pick } = props;
   const catalog = useCatalog();
   const [shelf, setShelf] = useState<Shelf>('all');
@@ -109,7 +109,7 @@ const Shelves = memo(function Shelves(props: Audition & Pick<Props, 'selectedId'
 /** Fills its parent, which may be a short panel under the quilt. */
 export default function FabricPicker({ selectedId, inQuiltIds, onPick }: Props): ReactElement {
   // The quilt shows a new fabric first, and the check mark follows.
-  return <Shelves {...useDeferredValue({ selectedId, ...useAudition(selectedId, inQuiltIds, onPick) })} />;
+  return <Shelves {...useDeferredValue({ selectedId, ...useFabricTries(selectedId, inQuiltIds, onPick) })} />;
 }
 
 const styles = StyleSheet.create({ picker: { flex: 1 } });

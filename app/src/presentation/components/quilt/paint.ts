@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { AppCatalog } from '../../../data/catalog';
-import { lightnessOf } from '../../../data/catalog/lightness';
+import { lightnessOf } from '../../../domain/lightness';
 import { useCatalog } from '../../hooks/useCatalog';
 import { colors } from '../../theme';
 

@@ -4,19 +4,19 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Button from '../../components/common/buttons/Button';
+import Pinned from '../../components/common/layout/Pinned';
+import Screen from '../../components/common/layout/Screen';
 import EmptyState from '../../components/common/status/EmptyState';
 import LoadingState from '../../components/common/status/LoadingState';
 import Notice from '../../components/common/status/Notice';
-import Pinned from '../../components/common/layout/Pinned';
-import Screen from '../../components/common/layout/Screen';
 import HeaderActions from '../../components/editor/chrome/HeaderActions';
 import Workbench from '../../components/editor/chrome/Workbench';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
 import ConflictNotice from '../../components/sync/ConflictNotice';
 import { useSyncState } from '../../components/sync/useSync';
 import { useDesignName, useSaveState } from '../../hooks/useDesigns';
+import { useEditor, type EditorProps } from '../../hooks/useEditor';
 import { useOpenDesign } from '../../hooks/useOpenDesign';
-import { useEditor, type EditorProps } from '../../store/editorStore';
 import { commonStrings } from '../../strings/common';
 import { editorStrings as strings } from '../../strings/editor';
 import { syncStrings } from '../../strings/sync';
@@ -47,7 +47,7 @@ function OpenEditor({ editor, title, recovered }: OpenProps): ReactElement {
   const saveState = useSaveState();
   const syncState = useSyncState(designId);
   const small = useWindowDimensions().height < ROOMY_HEIGHT;
-  const headerYields = useEditor(editor, state => small && state.panel !== null);
+  const headerYields = useEditor(editor.panels, state => small && state.panel !== null);
   return (
     <Screen
       title={headerYields ? undefined : title}

@@ -9,17 +9,19 @@ interface Props {
   readonly label: string;
   readonly onPress: () => void;
   readonly selected?: boolean;
+  readonly disabled?: boolean;
   /** A colour dot or small icon. */
   readonly leading?: ReactNode;
   readonly inBar?: boolean;
   readonly onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export default function Chip({ label, onPress, selected, leading, inBar, onLayout }: Props): ReactElement {
+export default function Chip({ label, onPress, selected, disabled, leading, inBar, onLayout }: Props): ReactElement {
   return (
     <Tappable
       aria-label={label}
       {...toggledProps(selected)}
+      disabled={disabled}
       onPress={onPress}
       onLayout={onLayout}
       style={[styles.chip, selected && styles.selected]}

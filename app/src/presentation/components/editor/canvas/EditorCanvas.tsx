@@ -2,66 +2,63 @@ import { finishedSize, formatSize, quiltBox } from '@pressleaf/core';
 import { memo, useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { boxToScreen, type Viewport } from '../../../../domain/editor/canvas/camera';
 import { useContainerSize } from '../../../hooks/useContainerSize';
-import { useEditor } from '../../../store/editorStore';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { editorStrings } from '../../../strings/editor';
 import { colors } from '../../../theme';
-import { useCanvasInput } from '../gestures/useCanvasInput';
-import { boxToScreen, type Viewport } from './camera';
-import Carrier from './Carrier';
-import DragSigns from './DragSigns';
+import DragGuides from './DragGuides';
+import LiveTransform from './LiveTransform';
 import SceneLayers from './SceneLayers';
-import SelectionHandles from './SelectionHandles';
-import SelectionOutline from './SelectionOutline';
-import { useStage, type StageProps } from './Stage';
 import { placedAt } from './surfaces';
 import Surround from './Surround';
+import ToolOverlay from './ToolOverlay';
+import { useCanvasInput } from './useCanvasInput';
 
-/** Tells a screen reader where the quilt is. The Layers and Adjust panels do for its user all that fingers do here. */
-function QuiltLabel({ stage }: StageProps): ReactElement {
-  const design = useEditor(stage.editor, state => state.design);
-  const camera = useStage(stage, state => state.camera);
+/** Tells a screen reader where the quilt is. Its user selects in Layers, and moves things in Size & angle. */
+function QuiltLabel({ editor }: EditorProps): ReactElement {
+  const design = useEditor(editor, state => state.design);
+  const camera = useEditor(editor.view, state => state.camera);
   const label = editorStrings.canvas.quilt(formatSize(finishedSize(design)));
   return <View accessible role="img" aria-label={label} style={placedAt(boxToScreen(camera, quiltBox(design)))} />;
 }
 
-const Drawing = memo(function Drawing({ stage }: StageProps): ReactElement | null {
-  const camera = useStage(stage, state => state.camera);
-  const measured = useStage(stage, state => state.viewport.width > 0);
+const Drawing = memo(function Drawing({ editor }: EditorProps): ReactElement | null {
+  const camera = useEditor(editor.view, state => state.camera);
+  const measured = useEditor(editor.view, state => state.viewport.width > 0);
   if (!measured) return null;
   return (
     <View style={styles.drawing}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Carrier live={stage.liveCamera} drawn={camera}>
-          <Surround stage={stage}>
-            <SceneLayers stage={stage} />
+        <LiveTransform live={editor.view.liveCamera} drawn={camera}>
+          <Surround editor={editor}>
+            <SceneLayers editor={editor} />
           </Surround>
-          <SelectionOutline stage={stage} />
-        </Carrier>
+        </LiveTransform>
       </View>
-      <QuiltLabel stage={stage} />
-      <SelectionHandles stage={stage} />
-      <DragSigns stage={stage} />
+      <QuiltLabel editor={editor} />
+      <ToolOverlay editor={editor} />
+      <DragGuides editor={editor} />
     </View>
   );
 });
 
-interface Props extends StageProps {
+interface Props extends EditorProps {
   /** The strip along the top that the whole quilt keeps out of. It is read when the canvas changes size. */
-  readonly headroom: number;
+  readonly topInset: number;
 }
 
-export default function EditorCanvas({ stage, headroom }: Props): ReactElement {
+export default function EditorCanvas({ editor, topInset }: Props): ReactElement {
   const [viewport, onLayout] = useContainerSize();
-  const { gesture, wheelProps } = useCanvasInput(stage);
-  const resize = useEffectEvent((measured: Viewport) => stage.resize(measured, headroom));
+  const { gesture, wheelProps } = useCanvasInput(editor.touches);
+  const resize = useEffectEvent((measured: Viewport) => editor.view.resize(measured, topInset));
   useLayoutEffect(() => {
     if (viewport) resize(viewport);
   }, [viewport]);
   return (
     <GestureDetector gesture={gesture}>
       <View testID="canvas" collapsable={false} onLayout={onLayout} style={styles.wall} {...wheelProps}>
-        <Drawing stage={stage} />
+        <Drawing editor={editor} />
       </View>
     </GestureDetector>
   );

@@ -2,11 +2,11 @@ import { boxHeight, boxWidth, type Box } from '@pressleaf/core';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
+import type { Camera } from '../../../../domain/editor/canvas/camera';
 import { cutEdgeIn } from '../../quilt/cutEdge';
 import type { PaintOf } from '../../quilt/paint';
 import { drawsTheSame, type StackItem } from '../../quilt/stack';
 import StackNode, { type StackNodeProps } from '../../quilt/StackNode';
-import type { Camera } from './camera';
 import { OWN_SURFACE, placedAt } from './surfaces';
 
 // An item that leaves a layer stays mounted there, hidden and not updated, so coming back costs next to nothing.

@@ -1,18 +1,17 @@
 import { boundsOf, boxesOverlap, clamp, growBox, selectedIds, type Box, type ObjectIds } from '@pressleaf/core';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { useEditor } from '../../../store/editorStore';
+import { boxToQuilt, boxToScreen, viewportBox, type Viewport } from '../../../../domain/editor/canvas/camera';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { usePaints } from '../../quilt/paint';
 import { stackOf, type StackItem } from '../../quilt/stack';
-import { boxToQuilt, boxToScreen, viewportBox, type Viewport } from './camera';
-import Carrier from './Carrier';
+import LiveTransform from './LiveTransform';
 import SceneLayer from './SceneLayer';
-import { useStage, type StageProps } from './Stage';
 
-/** A lifted object is drawn this far past the screen's edge, so that dragging it inward shows no cut-off side. */
+/** The selection is drawn this far past the screen's edge, so that dragging it inward shows no cut-off side. */
 const OVERSCAN = 0.5;
 const EDGE_ROOM = 3;
 
-function liftedArea(onScreen: Box, viewport: Viewport): Box {
+function selectionArea(onScreen: Box, viewport: Viewport): Box {
   const limit = growBox(viewportBox(viewport), Math.round(OVERSCAN * Math.min(viewport.width, viewport.height)));
   const left = clamp(Math.floor(onScreen.left - EDGE_ROOM), { min: limit.left, max: limit.right - 1 });
   const top = clamp(Math.floor(onScreen.top - EDGE_ROOM), { min: limit.top, max: limit.bottom - 1 });
@@ -37,50 +36,49 @@ function bandsOf(stack: readonly StackItem[], pieceCount: number): StackItem[][]
   return bands;
 }
 
-/** The last objects that were selected. Leaving them lifted after they are deselected saves a redraw. */
-function useLiftedIds({ stage }: StageProps): ObjectIds {
-  const ids = useEditor(stage.editor, state => selectedIds(state.selection));
+/** The last objects that were selected. Leaving them on their own layer after they are deselected saves a redraw. */
+function useMovableIds({ editor }: EditorProps): ObjectIds {
+  const ids = useEditor(editor, state => selectedIds(state.selection));
   const [last, setLast] = useState(ids);
   if (ids.length > 0 && ids !== last) setLast(ids);
-  // Lifting changes nothing that shows, so it waits until the selection has been painted, unless a drag needs it now.
+  // Giving them a layer changes nothing that shows, so it waits until the handles are painted, unless a drag needs it.
   const unhurried = useDeferredValue(last);
-  return useStage(stage, state => (state.gesture === 'objects' ? last : unhurried));
+  return useEditor(editor.dragPreview, state => (state.dragging ? last : unhurried));
 }
 
 /** The quilt as a few layers, back to front. The one that holds the selection is split into below it, it, and above it. */
-export default function SceneLayers({ stage }: StageProps): ReactElement[] {
-  const { editor } = stage;
+export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const design = useEditor(editor, state => state.design);
   const pieces = useEditor(editor, state => state.pieces);
-  const showValues = useEditor(editor, state => state.showValues);
-  const viewport = useStage(stage, state => state.viewport);
-  const camera = useStage(stage, state => state.camera);
-  const lift = useStage(stage, state => state.lift);
-  const liftedIds = new Set(useLiftedIds({ stage }));
+  const showValues = useEditor(editor.options, state => state.showValues);
+  const viewport = useEditor(editor.view, state => state.viewport);
+  const camera = useEditor(editor.view, state => state.camera);
+  const finishedDrags = useEditor(editor.dragPreview, state => state.finished);
+  const movableIds = new Set(useMovableIds({ editor }));
   const paintOf = usePaints(showValues);
   const view = useMemo(() => boxToQuilt(camera, viewportBox(viewport)), [camera, viewport]);
   const stack = useMemo(() => stackOf(design, pieces, view, camera.scale), [design, pieces, view, camera]);
 
   const isChosen = (item: StackItem): boolean =>
-    item.kind === 'run' && liftedIds.has(item.pieces[0].placement.objectId);
+    item.kind === 'run' && movableIds.has(item.pieces[0].placement.objectId);
   const chosen = stack.filter(isChosen);
   const adjacent = stack[stack.findIndex(isChosen) + chosen.length - 1] === chosen.at(-1);
-  // Objects with others between them share one depth only while they are held.
-  const lifted = useStage(stage, state => adjacent || state.gesture === 'objects') ? chosen : [];
+  // Selected objects with others between them are put on one layer only during a drag, since that changes their order.
+  const movable = useEditor(editor.dragPreview, state => adjacent || state.dragging) ? chosen : [];
   const rests = (item: StackItem): boolean =>
-    !(lifted.length > 0 && isChosen(item)) &&
+    !(movable.length > 0 && isChosen(item)) &&
     (item.kind !== 'run' || item.pieces.some(piece => boxesOverlap(piece.bounds, view)));
 
   const layer = { camera, paintOf, area: viewportBox(viewport) };
   return bandsOf(stack, pieces.length).flatMap((band, number) => {
-    const top = band.findIndex(item => item === lifted.at(-1));
+    const top = band.findIndex(item => item === movable.at(-1));
     if (top < 0) return <SceneLayer key={number} {...layer} stack={band} shows={rests} />;
-    const liftedBox = boxToScreen(camera, boundsOf(lifted.flatMap(item => (item.kind === 'run' ? item.pieces : []))));
+    const movableBox = boxToScreen(camera, boundsOf(movable.flatMap(item => (item.kind === 'run' ? item.pieces : []))));
     return [
       <SceneLayer key={number} {...layer} stack={band} shows={(item, index) => index < top && rests(item)} />,
-      <Carrier key={`lifted from ${number}`} live={stage.liveLift} drawn={lift}>
-        <SceneLayer {...layer} stack={lifted} shows={isChosen} area={liftedArea(liftedBox, viewport)} />
-      </Carrier>,
+      <LiveTransform key={`selection in ${number}`} live={editor.dragPreview.liveTransform} drawn={finishedDrags}>
+        <SceneLayer {...layer} stack={movable} shows={isChosen} area={selectionArea(movableBox, viewport)} />
+      </LiveTransform>,
       <SceneLayer
         key={`above in ${number}`}
         {...layer}

@@ -1,11 +1,10 @@
 import { blockBox, borderRings, growBox, quiltBox, type Box } from '@pressleaf/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useEditor } from '../../../store/editorStore';
+import { boxToScreen, boxWithin, viewportBox } from '../../../../domain/editor/canvas/camera';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { colors } from '../../../theme';
 import { usePaints } from '../../quilt/paint';
-import { boxToScreen, boxWithin, viewportBox } from './camera';
-import { useStage, type StageProps } from './Stage';
 import { OWN_SURFACE, placedAt } from './surfaces';
 
 const VEIL_OPACITY = 0.8;
@@ -20,14 +19,14 @@ const sidesAround = (hole: Box, area: Box): Box[] => [
 ];
 
 /**
- * Under the drawn layers, the quilt in flat colour, which shows where a pan outruns them. Over them, a veil on what
- * hangs past the quilt's edge: it will be cut off, but can still be found and dragged back.
+ * Draws the quilt in flat color under the layers, to fill in where a pan goes beyond what is drawn. Over the layers, it
+ * dims whatever hangs past the quilt's edge, which will be cut off but can still be found and dragged back.
  */
-export default function Surround({ stage, children }: StageProps & { readonly children: ReactNode }): ReactElement {
-  const design = useEditor(stage.editor, state => state.design);
-  const showValues = useEditor(stage.editor, state => state.showValues);
-  const camera = useStage(stage, state => state.camera);
-  const screen = viewportBox(useStage(stage, state => state.viewport));
+export default function Surround({ editor, children }: EditorProps & { readonly children: ReactNode }): ReactElement {
+  const design = useEditor(editor, state => state.design);
+  const showValues = useEditor(editor.options, state => state.showValues);
+  const camera = useEditor(editor.view, state => state.camera);
+  const screen = viewportBox(useEditor(editor.view, state => state.viewport));
   const paintOf = usePaints(showValues);
   const reach = growBox(screen, UNDERLAY_REACH);
   const onScreen = (box: Box): Box => boxWithin(boxToScreen(camera, box), reach);

@@ -1,60 +1,72 @@
-import { NO_SELECTION, selectionOf } from '@pressleaf/core';
+import { NO_SELECTION } from '@pressleaf/core';
 import Scan from 'lucide-react-native/icons/scan';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isLocked, type EditState } from '../../../../domain/editor/editState';
+import { selectionName } from '../../../../domain/editor/names';
+import type { ToolBar } from '../../../../domain/editor/tools/tool';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { isLocked, useEditor, type EditorProps, type EditorState } from '../../../store/editorStore';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { commonStrings } from '../../../strings/common';
 import { editorStrings } from '../../../strings/editor';
 import { colors, radius, space } from '../../../theme';
+import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import IconButton from '../../common/buttons/IconButton';
-import Text from '../../common/basics/Text';
-import { useStage, type StageProps } from '../canvas/Stage';
-import { selectionName } from '../selectionName';
 
 const strings = editorStrings.canvas;
 
-function caption(state: EditorState): string | null {
-  const { mode, panel, selection, selected } = state;
-  if (mode === 'draw') return strings.draw;
-  if (mode === 'pick' && selected.length === 0) return strings.pick;
-  if (panel !== null || selection.kind === 'none') return null;
-  return isLocked(selected) ? strings.locked(selectionName(state)) : selectionName(state);
-}
-
-function SelectionTag({ editor }: EditorProps): ReactElement | null {
-  const text = useEditor(editor, caption);
-  const mode = useEditor(editor, state => state.mode);
-  if (text === null) return null;
-  const selectAll = (): void => editor.select(selectionOf(editor.state.design.placements.filter(each => !each.locked)));
+function Tag({ text, children }: { readonly text: string; readonly children: ReactNode }): ReactElement {
   return (
     <View style={styles.tag}>
       <Text testID="selection" aria-live="polite" variant="label" numberOfLines={2} style={styles.words}>
         {text}
       </Text>
-      {mode === 'pick' && <Button compact variant="quiet" label={strings.selectAll} onPress={selectAll} />}
-      {mode === 'edit' ? (
-        <IconButton icon={X} tone="muted" label={strings.deselect} onPress={() => editor.select(NO_SELECTION)} />
-      ) : (
-        <Button compact variant="quiet" label={commonStrings.done} onPress={() => editor.arrange({ mode: 'edit' })} />
-      )}
+      {children}
     </View>
   );
 }
 
-/** Floats along the top of the canvas: what is selected, and the way back to the whole quilt. */
-export default function CanvasControls({ stage }: StageProps): ReactElement | null {
-  const fitted = useStage(stage, state => state.fitted);
-  const dragging = useStage(stage, state => state.gesture === 'objects');
-  const inMode = useEditor(stage.editor, state => state.mode !== 'edit');
-  useAndroidBack(() => stage.editor.arrange({ mode: 'edit' }), inMode);
+function caption(state: EditState): string | null {
+  if (state.selection.kind === 'none') return null;
+  return isLocked(state.selected) ? strings.locked(selectionName(state)) : selectionName(state);
+}
+
+function SelectionTag({ editor }: EditorProps): ReactElement | null {
+  const text = useEditor(editor, caption);
+  const panel = useEditor(editor.panels, state => state.panel);
+  if (text === null || panel) return null;
+  return (
+    <Tag text={text}>
+      <IconButton icon={X} tone="muted" label={strings.deselect} onPress={() => editor.select(NO_SELECTION)} />
+    </Tag>
+  );
+}
+
+function ToolTag({ editor: { tool }, bar }: EditorProps & { readonly bar: ToolBar }): ReactElement {
+  return (
+    <Tag text={bar.prompt}>
+      {bar.controls?.map(control => (
+        <Button key={control.label} compact variant="quiet" label={control.label} onPress={() => tool.press(control)} />
+      ))}
+      <Button compact variant="quiet" label={commonStrings.done} onPress={() => tool.finish()} />
+    </Tag>
+  );
+}
+
+/** Floats along the top of the canvas: the selection's name, and the button that shows the whole quilt again. */
+export default function CanvasControls({ editor }: EditorProps): ReactElement | null {
+  const fitted = useEditor(editor.view, view => view.fitted);
+  const dragging = useEditor(editor.dragPreview, preview => preview.dragging);
+  const bar = useEditor(editor.tool, tool => tool.bar);
+  const barFloats = useEditor(editor.tool, tool => tool.current.keepsToolbar);
+  useAndroidBack(() => editor.tool.finish(), bar !== undefined);
   if (dragging) return null;
   return (
     <View style={styles.strip}>
-      <SelectionTag editor={stage.editor} />
-      {!fitted && <IconButton icon={Scan} label={strings.fit} onPress={() => stage.fit()} style={styles.fit} />}
+      {bar ? barFloats && <ToolTag editor={editor} bar={bar} /> : <SelectionTag editor={editor} />}
+      {!fitted && <IconButton icon={Scan} label={strings.fit} onPress={() => editor.view.fit()} style={styles.fit} />}
     </View>
   );
 }

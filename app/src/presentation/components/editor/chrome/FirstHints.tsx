@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { readJson, writeJson } from '../../../../data/storedJson';
 import { reportError } from '../../../../domain/services';
-import type { EditorProps } from '../../../store/editorStore';
+import type { EditorProps } from '../../../hooks/useEditor';
 import { editorStrings } from '../../../strings/editor';
 import { colors, space } from '../../../theme';
-import Button from '../../common/buttons/Button';
 import Text from '../../common/basics/Text';
+import Button from '../../common/buttons/Button';
 
 const SEEN_KEY = 'editor/hintsSeen';
 const { texts, next, last } = editorStrings.hints;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { memo, type ReactElement } from 'react';
-import type { EditorProps } from '../../../store/editorStore';
+import type { EditorProps } from '../../../hooks/useEditor';
 import { editorStrings } from '../../../strings/editor';
 import Button from '../../common/buttons/Button';
 import SharePictureButton from './SharePictureButton';
@@ -12,7 +12,7 @@ function HeaderActions({ editor }: EditorProps): ReactElement {
   const navigation = useNavigation();
   const generate = (): void => {
     // Closing the panel enters a number that was left half typed, so that the pattern has it.
-    editor.closePanels();
+    editor.panels.closeAll();
     navigation.navigate('GeneratePattern', { designId: editor.state.design.id });
   };
   return (

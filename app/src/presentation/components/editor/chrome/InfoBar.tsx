@@ -4,14 +4,14 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size, space } from '../../../theme';
 import Icon from '../../common/basics/Icon';
+import Text from '../../common/basics/Text';
 import IconButton from '../../common/buttons/IconButton';
 import Tappable from '../../common/buttons/Tappable';
-import Text from '../../common/basics/Text';
 
 function InfoBox({ editor }: EditorProps): ReactElement {
   const design = useEditor(editor, state => state.design);
@@ -19,7 +19,7 @@ function InfoBox({ editor }: EditorProps): ReactElement {
   return (
     <Tappable
       aria-label={panelStrings.info.open([finished, ...counts].join(', '))}
-      onPress={() => editor.arrange({ sheet: 'info' })}
+      onPress={() => editor.panels.openSheet('info')}
       style={styles.box}
     >
       <Icon icon={Info} tone="accent" size={20} />

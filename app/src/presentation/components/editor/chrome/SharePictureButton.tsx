@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { sharePicture } from '../../../../data/designs/sharePicture';
 import { reportError } from '../../../../domain/services';
-import type { EditorProps } from '../../../store/editorStore';
+import type { EditorProps } from '../../../hooks/useEditor';
 import { showToast } from '../../../store/toastStore';
 import { editorStrings } from '../../../strings/editor';
 import IconButton from '../../common/buttons/IconButton';

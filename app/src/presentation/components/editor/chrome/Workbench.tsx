@@ -1,18 +1,18 @@
 import { clamp } from '@pressleaf/core';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CONTROLS_HEIGHT } from '../../../../domain/editor/canvas/CanvasView';
 import { useContainerSize, type ContainerSize } from '../../../hooks/useContainerSize';
-import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { size } from '../../../theme';
 import EditorCanvas from '../canvas/EditorCanvas';
-import { CONTROLS_HEIGHT } from '../canvas/handles';
-import { Stage } from '../canvas/Stage';
 import Dock from '../panels/Dock';
 import EditorSheets from '../sheets/EditorSheets';
+import ActiveToolBar from '../toolbar/ActiveToolBar';
+import Toolbar from '../toolbar/Toolbar';
 import CanvasControls from './CanvasControls';
 import FirstHints from './FirstHints';
 import InfoBar from './InfoBar';
-import Toolbar from './Toolbar';
 
 const LEAST_CANVAS_HEIGHT = 64;
 /** Half of a split screen can be wider than it is tall, and still have no room for a column of tools. */
@@ -27,8 +27,8 @@ const TALL_COLUMN = 640;
 
 /** The canvas with its tools: below it on an upright screen, and beside it on a wide one. */
 function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactElement {
-  const [stage] = useState(() => new Stage(editor));
-  const panel = useEditor(editor, state => state.panel);
+  const panel = useEditor(editor.panels, state => state.panel);
+  const toolBar = useEditor(editor.tool, ({ current, bar }) => (current.keepsToolbar ? undefined : bar));
   // The window's height, since a keyboard that shortens the screen must not rearrange it.
   const beside = width > Math.max(useWindowDimensions().height, LEAST_WIDTH_BESIDE);
   const cramped = panel !== null && height < ROOMY_HEIGHT[beside ? 'beside' : 'upright'];
@@ -39,19 +39,23 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
     <View style={[styles.fill, beside && styles.sideBySide]}>
       {!beside && infoBar}
       <View style={styles.canvas}>
-        <EditorCanvas stage={stage} headroom={beside || panel ? 0 : CONTROLS_HEIGHT} />
-        <CanvasControls stage={stage} />
+        <EditorCanvas editor={editor} topInset={beside || panel ? 0 : CONTROLS_HEIGHT} />
+        <CanvasControls editor={editor} />
       </View>
       {/* One place in the tree for both, so that turning the phone keeps an open panel as it was. */}
       <View style={beside ? styles.side : styles.shrinkable}>
         {beside && infoBar}
         <View style={showsTools ? styles.shrinkable : styles.hidden}>
           <FirstHints editor={editor} />
-          <Toolbar editor={editor} width={width} beside={beside} />
+          {toolBar ? (
+            <ActiveToolBar editor={editor} bar={toolBar} />
+          ) : (
+            <Toolbar editor={editor} width={width} beside={beside} />
+          )}
         </View>
         {panel && <Dock editor={editor} panel={panel} height={dockHeight} cramped={cramped} />}
       </View>
-      <EditorSheets stage={stage} />
+      <EditorSheets editor={editor} />
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { piecesOf, selectedIds, stanceOf, transformObjects, type Motion, type Stance } from '@pressleaf/core';
+import { piecesOf, selectedIds, turnedBoxOf, transformObjects, type Motion, type TurnedBox } from '@pressleaf/core';
 import type { ReactElement } from 'react';
-import { useEditor, type EditorProps } from '../../../store/editorStore';
-import { nameOfPieces, stepLabel, type StepName } from '../../../strings/editor';
+import { nameOfPieces } from '../../../../domain/editor/names';
+import { stepLabel, type StepName } from '../../../../domain/editor/stepNames';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import FieldGrid from './FieldGrid';
 import { ANGLE, POSITION, SIDE } from './measures';
@@ -13,14 +14,14 @@ const strings = panelStrings.adjust;
 export default function AdjustPanel({ editor }: EditorProps): ReactElement {
   const selected = useEditor(editor, state => state.selected);
   const ids = useEditor(editor, state => selectedIds(state.selection));
-  const { center, widthIn, heightIn, angleDeg } = stanceOf(selected);
+  const { center, widthIn, heightIn, angleDeg } = turnedBoxOf(selected);
 
   // The ids are those of this render: a value typed for one object must not land on the next one that is tapped.
   const setting =
-    (step: StepName, motionTo: (value: number, now: Stance) => Motion) =>
+    (step: StepName, motionTo: (value: number, now: TurnedBox) => Motion) =>
     (value: number): string | undefined =>
       editor.attempt(stepLabel(step, selected), ({ design, catalog }) => {
-        const now = stanceOf(piecesOf(design, catalog, ids));
+        const now = turnedBoxOf(piecesOf(design, catalog, ids));
         return transformObjects(design, ids, { pivot: now.center, ...motionTo(value, now) });
       });
   const setWidth = setting('resize', (width, now) => ({ factor: width / now.widthIn }));

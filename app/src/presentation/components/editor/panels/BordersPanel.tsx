@@ -14,16 +14,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../../data/newId';
-import { useEditor, type Editor, type EditorProps } from '../../../store/editorStore';
-import { editorStrings, stepLabel } from '../../../strings/editor';
+import { contrastingFabricId } from '../../../../domain/editor/contrast';
+import type { Editor } from '../../../../domain/editor/Editor';
+import { partNames } from '../../../../domain/editor/names';
+import { stepLabel } from '../../../../domain/editor/stepNames';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';
+import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import IconButton from '../../common/buttons/IconButton';
 import Tappable from '../../common/buttons/Tappable';
-import Text from '../../common/basics/Text';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
-import { contrastingFabricId } from '../contrast';
 import { BORDER_WIDTH } from './measures';
 import NudgeField from './NudgeField';
 import Panel from './Panel';
@@ -32,7 +34,7 @@ const strings = panelStrings.borders;
 const FIRST_WIDTH_IN = 2;
 
 function add(editor: Editor): void {
-  const name = editorStrings.parts.border(editor.state.design.borders.length + 1);
+  const name = partNames.border(editor.state.design.borders.length + 1);
   editor.edit(stepLabel('add', name), ({ design, catalog }) => {
     const besideId = borderRings(design).pop()?.border.fabricId ?? design.backgroundFabricId;
     return addBorder(design, {
@@ -50,9 +52,9 @@ interface RowProps extends EditorProps {
 }
 
 function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: RowProps): ReactElement {
-  const name = editorStrings.parts.border(index + 1);
+  const name = partNames.border(index + 1);
   const selected = useEditor(editor, ({ selection }) => selection.kind === 'border' && selection.borderId === id);
-  const chooseFabric = (): void => editor.openFabrics({ kind: 'border', borderId: id });
+  const chooseFabric = (): void => editor.panels.openFabrics({ kind: 'border', borderId: id });
   const resize = (width: number): string | undefined =>
     editor.attempt(stepLabel('resize', name), ({ design }) => resizeBorder(design, id, width));
   const move = (direction: 'inward' | 'outward'): void =>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PanelName } from '../../../store/editorStore';
+import type { PanelName } from '../../../../domain/editor/panels/panelRules';
 import AdjustPanel from './AdjustPanel';
 import BordersPanel from './BordersPanel';
 import FabricPanel from './FabricPanel';
 import HistoryPanel from './HistoryPanel';
 import LayersPanel from './LayersPanel';
-import MorePanel from './MorePanel';
+import MenuPanel from './MenuPanel';
 import PalettePanel from './PalettePanel';
 import type { DockedProps } from './Panel';
 import WreathPanel from './WreathPanel';
@@ -18,13 +18,16 @@ interface Props extends DockedProps {
 }
 
 const PANELS: Readonly<Record<PanelName, readonly [(props: DockedProps) => ReactElement, 'list' | 'form']>> = {
+  create: [props => <MenuPanel {...props} menu="create" />, 'form'],
+  color: [props => <MenuPanel {...props} menu="color" />, 'form'],
+  shape: [props => <MenuPanel {...props} menu="shape" />, 'form'],
+  arrange: [props => <MenuPanel {...props} menu="arrange" />, 'form'],
   fabric: [FabricPanel, 'list'],
   layers: [LayersPanel, 'list'],
   palette: [PalettePanel, 'list'],
   history: [HistoryPanel, 'list'],
   borders: [BordersPanel, 'form'],
   adjust: [AdjustPanel, 'form'],
-  more: [MorePanel, 'form'],
   wreath: [WreathPanel, 'form'],
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import Panel from './Panel';
 import PanelRow from './PanelRow';

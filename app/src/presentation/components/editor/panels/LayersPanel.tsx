@@ -17,16 +17,25 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isLocked, useEditor, type EditorProps } from '../../../store/editorStore';
-import { editorStrings, nameOfPieces, stepLabel } from '../../../strings/editor';
+import { openBorders } from '../../../../domain/editor/commands/navigationCommands';
+import { isLocked } from '../../../../domain/editor/editState';
+import { nameOfPieces, partNames } from '../../../../domain/editor/names';
+import {
+  layerRows,
+  selectedRowIndex,
+  type LayerRow,
+  type Neighbor,
+  type UnitRow,
+} from '../../../../domain/editor/panels/layerRows';
+import { stepLabel } from '../../../../domain/editor/stepNames';
+import { selectSeveralTool } from '../../../../domain/editor/tools/selectSeveralTool';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';
 import IconButton from '../../common/buttons/IconButton';
 import Tappable from '../../common/buttons/Tappable';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import PiecesPicture from '../../quilt/PiecesPicture';
-import { borders } from '../tools/workspaceTools';
-import { layerRows, selectedRowIndex, type LayerRow, type Neighbor, type UnitRow } from './layerRows';
 import Panel from './Panel';
 import PanelRow from './PanelRow';
 
@@ -52,8 +61,9 @@ function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement
   const locked = isLocked(pieces);
 
   const select = (): void => {
-    const { design, mode } = editor.state;
-    if (mode === 'pick') return editor.select(toggleSelected(editor.state, pieces[0].placement.objectId));
+    const { design } = editor.state;
+    if (editor.tool.state.factory === selectSeveralTool)
+      return editor.select(toggleSelected(editor.state, pieces[0].placement.objectId));
     editor.select(selectObjects(design, ids));
     onToggle(row.key);
   };
@@ -113,7 +123,7 @@ function Layer({ editor, row, onToggle }: LayerProps<LayerRow>): ReactElement {
         <Tappable
           once
           aria-label={panelStrings.fabricOf(piece.name)}
-          onPress={() => editor.openFabrics(picking())}
+          onPress={() => editor.panels.openFabrics(picking())}
           style={styles.swatch}
         >
           <FabricSwatch fabricId={placement.fabricId} size={PICTURE_SIDE} />
@@ -124,10 +134,10 @@ function Layer({ editor, row, onToggle }: LayerProps<LayerRow>): ReactElement {
   const isBorders = row.kind === 'borders';
   return (
     <PanelRow
-      title={isBorders ? strings.borders : editorStrings.parts.background}
+      title={isBorders ? strings.borders : partNames.background}
       picture={<FabricSwatch fabricId={row.fabricId} size={size.target} />}
       selected={row.selected}
-      onPress={() => (isBorders ? borders.run(editor) : editor.select({ kind: 'background' }))}
+      onPress={() => (isBorders ? openBorders.run(editor) : editor.select({ kind: 'background' }))}
     />
   );
 }

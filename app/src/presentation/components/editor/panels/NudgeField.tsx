@@ -3,13 +3,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
-import { showRefusal } from '../../../store/editorStore';
+import { showRefusal } from '../../../store/toastStore';
 import { panelStrings } from '../../../strings/editorPanels';
 import { BAR_TEXT_SCALE, space } from '../../../theme';
-import Field from '../../common/forms/Field';
-import IconButton from '../../common/buttons/IconButton';
-import { RevealContext } from '../../common/layout/ScrollArea';
 import Text from '../../common/basics/Text';
+import IconButton from '../../common/buttons/IconButton';
+import Field from '../../common/forms/Field';
+import { RevealContext } from '../../common/layout/ScrollArea';
 import { SIZE_KEYBOARD } from '../../quilt/BlockSizeFields';
 
 export interface Measure {
@@ -59,7 +59,7 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
   };
   const sendTyped = (): string | undefined => (typed === null || error ? undefined : send(typed));
   // A phone sends no blur to a field that is taken away while it has the focus.
-  const onRemoved = useEffectEvent(() => void showRefusal(sendTyped()));
+  const onRemoved = useEffectEvent(() => showRefusal(sendTyped()));
   useEffect(() => () => onRemoved(), []);
 
   return (

@@ -1,13 +1,14 @@
 import { materialsOf } from '@pressleaf/core/yardage';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { useEditor, type EditorProps } from '../../../store/editorStore';
+import { partNames } from '../../../../domain/editor/names';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { size } from '../../../theme';
 import Button from '../../common/buttons/Button';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
-import ToolButton from '../tools/ToolButton';
-import { values } from '../tools/workspaceTools';
+import { VALUES } from '../toolbar/buttons';
+import CommandButton from '../toolbar/CommandButton';
 import Panel from './Panel';
 import PanelRow from './PanelRow';
 
@@ -25,14 +26,14 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
       editor={editor}
       title={strings.title}
       subtitle={strings.subtitle}
-      action={<ToolButton editor={editor} tool={values} style={null} />}
+      action={<CommandButton editor={editor} button={VALUES} />}
     >
       <FlashList
         data={lines}
         extraData={shownId}
         keyExtractor={line => line.fabricId}
         renderItem={({ item: { fabricId, fabric, uses } }) => {
-          const name = fabric?.name ?? panelStrings.info.unknownFabric;
+          const name = fabric?.name ?? partNames.unknownFabric;
           return (
             <PanelRow
               title={name}
@@ -46,7 +47,7 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
                 variant="quiet"
                 label={strings.swap}
                 spokenLabel={strings.swapNamed(name)}
-                onPress={() => editor.openFabrics({ kind: 'fabric', fabricId })}
+                onPress={() => editor.panels.openFabrics({ kind: 'fabric', fabricId })}
               />
             </PanelRow>
           );

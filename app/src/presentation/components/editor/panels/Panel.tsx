@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import type { EditorProps } from '../../../store/editorStore';
+import type { EditorProps } from '../../../hooks/useEditor';
 import { commonStrings } from '../../../strings/common';
 import { colors, space } from '../../../theme';
-import BarTitle from '../../common/layout/BarTitle';
 import Button from '../../common/buttons/Button';
+import BarTitle from '../../common/layout/BarTitle';
 import ScrollArea from '../../common/layout/ScrollArea';
 
 export interface DockedProps extends EditorProps {
@@ -27,7 +27,7 @@ interface Props extends EditorProps {
 export default function Panel({ editor, title, subtitle, action, bare, footer, children }: Props): ReactElement {
   const close = (): void => {
     Keyboard.dismiss();
-    editor.closePanel();
+    editor.panels.close();
   };
   useAndroidBack(close);
   return (

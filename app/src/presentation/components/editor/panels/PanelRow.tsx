@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../../../theme';
-import Tappable from '../../common/buttons/Tappable';
 import Text from '../../common/basics/Text';
+import Tappable from '../../common/buttons/Tappable';
 import { toggledProps } from '../../common/buttons/toggledProps';
 
 interface Props {

@@ -1,8 +1,11 @@
-import { clamp, factorRange, LIMITS, makeWreath, stanceOf, type Wreath } from '@pressleaf/core';
+import { clamp, factorRange, LIMITS, makeWreath, turnedBoxOf, type Wreath } from '@pressleaf/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { newId } from '../../../../data/newId';
-import { showRefusal, type Editor, type EditorProps, type EditorState } from '../../../store/editorStore';
-import { editorStrings } from '../../../strings/editor';
+import type { Editor } from '../../../../domain/editor/Editor';
+import type { EditState } from '../../../../domain/editor/editState';
+import { stepNames } from '../../../../domain/editor/stepNames';
+import type { EditorProps } from '../../../hooks/useEditor';
+import { showRefusal } from '../../../store/toastStore';
 import { panelStrings } from '../../../strings/editorPanels';
 import FieldGrid from './FieldGrid';
 import { PERCENT, REPEATS, SIDE, TURN } from './measures';
@@ -13,9 +16,9 @@ const strings = panelStrings.wreath;
 /** The radius, and the size of each repeat, as a share of the block: eight of them then just meet. */
 const BLOCK_SHARE = 0.3;
 
-function firstWreath({ design, selected }: EditorState): Wreath {
+function firstWreath({ design, selected }: EditState): Wreath {
   const reachIn = BLOCK_SHARE * Math.min(design.blockWidthIn, design.blockHeightIn);
-  const { widthIn, heightIn } = stanceOf(selected);
+  const { widthIn, heightIn } = turnedBoxOf(selected);
   const fitting = Math.min(1, reachIn / Math.max(widthIn, heightIn));
   const least = factorRange(selected.map(piece => piece.placement)).min;
   const room = 1 + Math.floor((LIMITS.pieces - design.placements.length) / selected.length);
@@ -28,19 +31,17 @@ function firstWreath({ design, selected }: EditorState): Wreath {
 }
 
 const tryWreath = (editor: Editor, wreath: Wreath): string | undefined =>
-  editor.audition(editorStrings.steps.wreath, ({ design, catalog, ids }) =>
-    makeWreath(design, catalog, ids, wreath, newId),
-  );
+  editor.tryEdit(stepNames.wreath, ({ design, catalog, ids }) => makeWreath(design, catalog, ids, wreath, newId));
 
 /** The wreath shows on the quilt at once, and all its adjusting is one undo step. */
 export default function WreathPanel({ editor }: EditorProps): ReactElement {
   const [first] = useState(() => firstWreath(editor.state));
   const [wreath, setWreath] = useState(first);
-  useEffect(() => void showRefusal(tryWreath(editor, first)), [editor, first]);
+  useEffect(() => showRefusal(tryWreath(editor, first)), [editor, first]);
 
   const change = (part: Partial<Wreath>): string | undefined => {
     // A number left half typed when the wreath was undone or deselected has nothing to change.
-    if (!editor.state.auditionStart) return undefined;
+    if (!editor.state.beforeTries) return undefined;
     const refusal = tryWreath(editor, { ...wreath, ...part });
     if (!refusal) setWreath({ ...wreath, ...part });
     return refusal;

@@ -1,15 +1,15 @@
 import { formatInches, resizeBlock, type ArtworkFit } from '@pressleaf/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { stepNames } from '../../../../domain/editor/stepNames';
+import type { EditorSheetProps } from '../../../hooks/useEditor';
 import { useZodForm } from '../../../hooks/useZodForm';
-import type { EditorProps } from '../../../store/editorStore';
-import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
+import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import ChipRow, { type ChipOption } from '../../common/buttons/ChipRow';
-import Notice from '../../common/status/Notice';
 import Sheet from '../../common/overlays/Sheet';
-import Text from '../../common/basics/Text';
+import Notice from '../../common/status/Notice';
 import BlockSizeFields, { blockSizeShape } from '../../quilt/BlockSizeFields';
 
 const strings = panelStrings.size;
@@ -19,16 +19,13 @@ const FITS: ChipOption<ArtworkFit>[] = [
   { value: 'scaled', label: strings.scaled },
 ];
 
-export default function BlockSizeSheet({
-  editor,
-  onClose,
-}: EditorProps & { readonly onClose: () => void }): ReactElement {
+export default function BlockSizeSheet({ editor, onClose }: EditorSheetProps): ReactElement {
   const { blockWidthIn, blockHeightIn, placements } = editor.state.design;
   const form = useZodForm(schema, { widthIn: formatInches(blockWidthIn), heightIn: formatInches(blockHeightIn) });
   const [fit, setFit] = useState<ArtworkFit>('centered');
   const [refusal, setRefusal] = useState<string>();
   const submit = form.handleSubmit(size => {
-    const refused = editor.attempt(editorStrings.steps.blockSize, ({ design }) => resizeBlock(design, size, fit));
+    const refused = editor.attempt(stepNames.blockSize, ({ design }) => resizeBlock(design, size, fit));
     if (refused) setRefusal(refused);
     else onClose();
   });

@@ -9,25 +9,24 @@ import {
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { nameOfPiece } from '../../../../domain/editor/names';
 import { useCatalog } from '../../../hooks/useCatalog';
+import type { EditorProps } from '../../../hooks/useEditor';
 import { commonStrings } from '../../../strings/common';
-import { nameOfPiece } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size } from '../../../theme';
+import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import ListRow from '../../common/cards/ListRow';
 import Notice from '../../common/status/Notice';
-import Text from '../../common/basics/Text';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
-import type { StageProps } from '../canvas/Stage';
 
 const strings = panelStrings.info;
 const FAULTS: readonly PieceFault[] = ['outside', 'tooSmall', 'hidden'];
 const LISTED = 3;
 
 /** Each finding leads to the piece or the fabric at fault. */
-export default function ChecksSection({ stage, design }: StageProps & { readonly design: Design }): ReactElement {
-  const { editor } = stage;
+export default function ChecksSection({ editor, design }: EditorProps & { readonly design: Design }): ReactElement {
   const catalog = useCatalog();
   // Finding hidden pieces takes a moment on a large quilt, so the sheet opens first.
   const checked = useDeferredValue<Design | null>(design, null);
@@ -39,18 +38,17 @@ export default function ChecksSection({ stage, design }: StageProps & { readonly
     return <Notice tint="success" icon={CircleCheck} message={strings.allGood} />;
   }
   const showPiece = ({ placement, bounds }: PlacedPiece): void => {
-    editor.closePanels();
-    editor.arrange({ sheet: null, mode: 'edit' });
+    editor.panels.closeAll();
     editor.select(selectPiece(design, placement));
-    stage.reveal(bounds);
+    editor.view.reveal(bounds);
   };
   const leaveOut = (pieces: readonly PlacedPiece[]): void => {
     const placements = pieces.map(piece => piece.placement);
     editor.edit(strings.leaveOut(pieces.length), current => deletePlacements(current.design, placements));
   };
   const swapFabric = (fabricId: string): void => {
-    editor.arrange({ sheet: null });
-    editor.openFabrics({ kind: 'fabric', fabricId });
+    editor.panels.closeSheet();
+    editor.panels.openFabrics({ kind: 'fabric', fabricId });
   };
   return (
     <>

@@ -1,33 +1,33 @@
 import { addMotif, type Motif } from '@pressleaf/core';
-import type { ReactElement } from 'react';
-import { newId } from '../../../../data/newId';
-import { useEditor } from '../../../store/editorStore';
-import { stepLabel } from '../../../strings/editor';
+import type { ComponentType, ReactElement } from 'react';
+import type { SheetName } from '../../../../domain/editor/panels/panelRules';
+import { stepLabel } from '../../../../domain/editor/stepNames';
+import { useEditor, type EditorProps, type EditorSheetProps } from '../../../hooks/useEditor';
 import MotifPickerSheet from '../../motifPicker/MotifPickerSheet';
-import type { StageProps } from '../canvas/Stage';
 import BlockSizeSheet from './BlockSizeSheet';
 import InfoSheet from './InfoSheet';
 import LetteringSheet from './LetteringSheet';
 
-/** Whichever sheet is open. */
-export default function EditorSheets({ stage }: StageProps): ReactElement | null {
-  const { editor } = stage;
-  const sheet = useEditor(editor, state => state.sheet);
-  const close = (): void => editor.arrange({ sheet: null });
+function MotifsSheet({ editor, onClose }: EditorSheetProps): ReactElement {
   const place = (motif: Motif): void => {
-    editor.edit(stepLabel('add', motif.title), ({ design }) => addMotif(design, motif, stage.center, newId));
-    close();
+    editor.edit(stepLabel('add', motif.title), ({ design, newId }) =>
+      addMotif(design, motif, editor.view.center, newId),
+    );
+    onClose();
   };
-  switch (sheet) {
-    case 'motifs':
-      return <MotifPickerSheet onPick={place} onClose={close} />;
-    case 'lettering':
-      return <LetteringSheet editor={editor} at={stage.center} onClose={close} />;
-    case 'size':
-      return <BlockSizeSheet editor={editor} onClose={close} />;
-    case 'info':
-      return <InfoSheet stage={stage} onClose={close} />;
-    case null:
-      return null;
-  }
+  return <MotifPickerSheet onPick={place} onClose={onClose} />;
+}
+
+const SHEETS: Readonly<Record<SheetName, ComponentType<EditorSheetProps>>> = {
+  motifs: MotifsSheet,
+  lettering: LetteringSheet,
+  size: BlockSizeSheet,
+  info: InfoSheet,
+};
+
+/** Whichever sheet is open. */
+export default function EditorSheets({ editor }: EditorProps): ReactElement | null {
+  const sheet = useEditor(editor.panels, state => state.sheet);
+  const Sheet = sheet && SHEETS[sheet];
+  return Sheet && <Sheet editor={editor} onClose={() => editor.panels.closeSheet()} />;
 }

@@ -1,18 +1,18 @@
 import { formatFacts, formatMoney, formatYards, lacksArtwork, measureQuilt } from '@pressleaf/core';
 import { materialsOf, type MaterialLine } from '@pressleaf/core/yardage';
 import { useMemo, type ReactElement } from 'react';
+import { partNames } from '../../../../domain/editor/names';
 import { useCatalog } from '../../../hooks/useCatalog';
-import { useEditor } from '../../../store/editorStore';
+import { useEditor, type EditorSheetProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { size } from '../../../theme';
+import Text from '../../common/basics/Text';
 import Card from '../../common/cards/Card';
 import ListRow from '../../common/cards/ListRow';
-import Notice from '../../common/status/Notice';
 import Section from '../../common/layout/Section';
 import Sheet from '../../common/overlays/Sheet';
-import Text from '../../common/basics/Text';
+import Notice from '../../common/status/Notice';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
-import type { StageProps } from '../canvas/Stage';
 import ChecksSection from './ChecksSection';
 
 const strings = panelStrings.info;
@@ -21,7 +21,7 @@ function FabricLine({ line }: { readonly line: MaterialLine }): ReactElement {
   const { fabricId, fabric, code, yards, buyYards, reason, uses } = line;
   return (
     <ListRow
-      title={`${code} · ${fabric?.name ?? strings.unknownFabric}`}
+      title={`${code} · ${fabric?.name ?? partNames.unknownFabric}`}
       leading={<FabricSwatch fabricId={fabricId} size={size.target} />}
     >
       <Text variant="label" tone="accent">
@@ -39,8 +39,8 @@ function FabricLine({ line }: { readonly line: MaterialLine }): ReactElement {
   );
 }
 
-export default function InfoSheet({ stage, onClose }: StageProps & { readonly onClose: () => void }): ReactElement {
-  const design = useEditor(stage.editor, state => state.design);
+export default function InfoSheet({ editor, onClose }: EditorSheetProps): ReactElement {
+  const design = useEditor(editor, state => state.design);
   const catalog = useCatalog();
   const { lines, costCents } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
   const figures = formatFacts(measureQuilt(design));
@@ -49,7 +49,7 @@ export default function InfoSheet({ stage, onClose }: StageProps & { readonly on
       {lacksArtwork(design, catalog) ? (
         <Notice message={strings.incomplete} />
       ) : (
-        <ChecksSection stage={stage} design={design} />
+        <ChecksSection editor={editor} design={design} />
       )}
       <Card rows>
         <ListRow title={strings.cost} trailing={<Text variant="heading">{formatMoney(costCents)}</Text>} />

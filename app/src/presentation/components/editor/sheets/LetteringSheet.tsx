@@ -1,19 +1,12 @@
-import {
-  addLettering,
-  letteringProblem,
-  placedPieces,
-  type Alphabet,
-  type Design,
-  type Draft,
-  type Point,
-} from '@pressleaf/core';
+import { addLettering, letteringProblem, placedPieces, type Alphabet, type Design, type Draft } from '@pressleaf/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../../data/newId';
+import { contrastingFabricId } from '../../../../domain/editor/contrast';
+import { stepLabel } from '../../../../domain/editor/stepNames';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
-import type { EditorProps } from '../../../store/editorStore';
-import { stepLabel } from '../../../strings/editor';
+import type { EditorSheetProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { radius, space } from '../../../theme';
 import Button from '../../common/buttons/Button';
@@ -22,22 +15,15 @@ import Field from '../../common/forms/Field';
 import Sheet from '../../common/overlays/Sheet';
 import { usePaints } from '../../quilt/paint';
 import PiecesPicture from '../../quilt/PiecesPicture';
-import { contrastingFabricId } from '../contrast';
 
 const strings = panelStrings.lettering;
 const PREVIEW_HEIGHT = 56;
 
-interface Props extends EditorProps {
-  readonly at: Point;
-  readonly onClose: () => void;
-}
-
 function LetteringForm({
   editor,
-  at,
   onClose,
   firstAlphabet,
-}: Props & { readonly firstAlphabet: Alphabet }): ReactElement {
+}: EditorSheetProps & { readonly firstAlphabet: Alphabet }): ReactElement {
   const catalog = useCatalog();
   const paintOf = usePaints();
   const [text, setText] = useState('');
@@ -46,7 +32,7 @@ function LetteringForm({
   const { design } = editor.state;
   const fabricId = contrastingFabricId(catalog, design.backgroundFabricId);
   const letter = (onto: Design, words: string): Draft =>
-    addLettering(onto, catalog, { text: words, alphabet, fabricId, at }, newId);
+    addLettering(onto, catalog, { text: words, alphabet, fabricId, at: editor.view.center }, newId);
 
   const problem = letteringProblem(text, alphabet);
   const preview = letter({ ...design, placements: [] }, problem ? strings.sample : text).design;
@@ -86,7 +72,7 @@ function LetteringForm({
   );
 }
 
-export default function LetteringSheet(props: Props): ReactElement | undefined {
+export default function LetteringSheet(props: EditorSheetProps): ReactElement | undefined {
   const [firstAlphabet] = useCatalog().alphabets;
   return firstAlphabet && <LetteringForm {...props} firstAlphabet={firstAlphabet} />;
 }

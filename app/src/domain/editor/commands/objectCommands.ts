@@ -1,0 +1,97 @@
+import {
+  alignObjects,
+  breakApart,
+  deleteObjects,
+  deletePlacements,
+  distributeObjects,
+  duplicateObjects,
+  flipObjects,
+  objectsOf,
+  piecesOf,
+  selectObjects,
+  setGroup,
+  setLocked,
+  transformObjects,
+  turnedBoxOf,
+  unitsOf,
+  type Axis,
+  type Edge,
+} from '@pressleaf/core';
+import type { Editor } from '../Editor';
+import { canChangeSelection, isLocked, pickedPiece } from '../editState';
+import { selectionName } from '../names';
+import { stepLabel } from '../stepNames';
+import { editCommand, type Command } from './command';
+
+const evenIfLocked = (): boolean => true;
+
+export const flip = (axis: Axis): Command =>
+  editCommand('flip', ({ design, catalog, ids }) => flipObjects(design, catalog, ids, axis));
+
+export const quarterTurn = editCommand('rotate', ({ design, catalog, ids }) =>
+  transformObjects(design, ids, { pivot: turnedBoxOf(piecesOf(design, catalog, ids)).center, degrees: 90 }),
+);
+
+export const align = (axis: Axis, edge: Edge): Command =>
+  editCommand('align', ({ design, catalog, ids }) => alignObjects(design, catalog, ids, axis, edge));
+
+export const spaceEvenly = (axis: Axis): Command =>
+  editCommand(
+    'space',
+    ({ design, catalog, ids }) => distributeObjects(design, catalog, ids, axis),
+    state => canChangeSelection(state) && unitsOf(state.selected).length > 2,
+  );
+
+export const duplicate = editCommand(
+  'duplicate',
+  ({ design, ids, newId }) => duplicateObjects(design, ids, newId),
+  evenIfLocked,
+);
+
+/** Deletes the picked piece, or else all that is selected. */
+export const remove: Command = {
+  once: true,
+  shown: ({ state }) => !isLocked(state.selected),
+  run(editor) {
+    const picked = pickedPiece(editor.state);
+    editor.edit(stepLabel('remove', selectionName(editor.state)), ({ design, ids }) => {
+      if (!picked) return deleteObjects(design, ids);
+      const rest = deletePlacements(design, [picked.placement]).design;
+      return { design: rest, selection: selectObjects(rest, ids) };
+    });
+  },
+};
+
+export const lock: Command = {
+  ...editCommand('lock', ({ design, ids }) => setLocked(design, ids, true)),
+  shown: ({ state }) => !isLocked(state.selected),
+};
+
+export const unlock: Command = {
+  ...editCommand('unlock', ({ design, ids }) => setLocked(design, ids, false), evenIfLocked),
+  shown: ({ state }) => isLocked(state.selected),
+  once: true,
+};
+
+const isOneGroup = ({ state: { selected } }: Editor): boolean =>
+  selected.some(piece => piece.placement.groupId !== null) && unitsOf(selected).length === 1;
+
+export const group: Command = {
+  ...editCommand(
+    'group',
+    ({ design, ids, newId }) => setGroup(design, ids, newId()),
+    state => canChangeSelection(state) && unitsOf(state.selected).length > 1,
+  ),
+  shown: editor => !isOneGroup(editor),
+};
+
+export const ungroup: Command = {
+  ...editCommand('ungroup', ({ design, ids }) => setGroup(design, ids, null)),
+  shown: isOneGroup,
+};
+
+export const split = editCommand(
+  'breakApart',
+  context => breakApart(context, context.newId),
+  state => canChangeSelection(state) && objectsOf(state.selected).length < state.selected.length,
+);

@@ -1,0 +1,39 @@
+import { canChangeSelection, type EditState } from '../editState';
+import { fabricTool } from '../tools/fabricTool';
+import { tapOnlyTool } from '../tools/tapOnlyTool';
+import type { ToolFactory } from '../tools/tool';
+
+export interface PanelRule {
+  /** The panel closes when a change makes this false. */
+  readonly needs?: (state: EditState) => boolean;
+  /** What touches on the quilt mean while the panel is open. Left out, they select and move as usual. */
+  readonly tool?: ToolFactory;
+  /** Done in a Fabric panel that was opened from this one comes back here. */
+  readonly leadsToFabric?: boolean;
+  /** A menu of buttons, which has done its job once one of them opens a sheet. */
+  readonly isMenu?: boolean;
+}
+
+const hasObjects = ({ selected }: EditState): boolean => selected.length > 0;
+
+const RULES = {
+  create: { isMenu: true },
+  color: { isMenu: true },
+  shape: { isMenu: true, needs: hasObjects },
+  arrange: { isMenu: true, needs: hasObjects },
+  fabric: { tool: fabricTool },
+  palette: { leadsToFabric: true },
+  borders: { leadsToFabric: true },
+  layers: { leadsToFabric: true },
+  adjust: { needs: canChangeSelection },
+  history: {},
+  wreath: { tool: tapOnlyTool, needs: state => state.beforeTries !== null },
+} satisfies Record<string, PanelRule>;
+
+/** A panel is docked beside the quilt, which stays in view and can still be touched. */
+export type PanelName = keyof typeof RULES;
+
+/** A sheet covers the quilt. */
+export type SheetName = 'motifs' | 'lettering' | 'size' | 'info';
+
+export const ruleOf = (panel: PanelName | null): PanelRule => (panel ? RULES[panel] : {});

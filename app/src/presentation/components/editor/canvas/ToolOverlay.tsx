@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { Overlay, OverlayLine } from '../../../../domain/editor/tools/tool';
+import { useEditor, type EditorProps } from '../../../hooks/useEditor';
+import { colors } from '../../../theme';
+import HandleKnob from './HandleKnob';
+import { OWN_SURFACE } from './surfaces';
+
+const pathOf = ({ points, closed }: OverlayLine): string =>
+  points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`).join('') +
+  (closed ? 'Z' : '');
+
+/** Light lines on dark ones, which show on any cloth. */
+function Lines({ lines, dashed }: { lines: readonly OverlayLine[]; dashed?: boolean }): ReactElement | null {
+  const path = lines.map(pathOf).join('');
+  if (path === '') return null;
+  return (
+    <>
+      <Path d={path} stroke={colors.scrim} strokeWidth={3.5} />
+      <Path
+        d={path}
+        stroke={dashed ? colors.text : colors.accent}
+        strokeWidth={2}
+        strokeDasharray={dashed ? [5, 3] : undefined}
+      />
+    </>
+  );
+}
+
+/** Draws the lines and handles of whichever tool is in use. */
+export default function ToolOverlay({ editor }: EditorProps): ReactElement {
+  useEditor(editor.tool.overlayChanges, changes => changes.count);
+  const viewport = useEditor(editor.view, view => view.viewport);
+  const cameraMoving = useEditor(editor.view, view => view.moving);
+  const hidden = useEditor(editor.dragPreview, preview => preview.dragging) || cameraMoving;
+  const { lines = [], handles = [] }: Overlay = hidden ? {} : editor.tool.overlay;
+  return (
+    <>
+      <View aria-hidden style={[OWN_SURFACE, hidden && { display: 'none' }]}>
+        <Svg {...viewport} fill="none" strokeLinejoin="round">
+          <Lines lines={lines.filter(line => !line.dashed)} />
+          <Lines lines={lines.filter(line => line.dashed)} dashed />
+        </Svg>
+      </View>
+      {handles.map((handle, index) => (
+        <HandleKnob key={index} handle={handle} />
+      ))}
+    </>
+  );
+}
