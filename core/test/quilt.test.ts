@@ -130,3 +130,11 @@ test('snapping prefers the block to a nearer neighbor, and lets go out of reach'
   });
   expect([86, 84, -93].map(core.snapAngle)).toEqual([90, 84, -90]);
 });
+
+test('a published price keeps a bundled fabric’s direction, but a new picture does not', () => {
+  const published = { ...(catalog.fabric('gold') as core.Fabric), pricePerYardCents: 99 };
+  const bundled = [{ ...published, pricePerYardCents: 1550, directional: true }];
+  expect(core.mergeFabrics(bundled, [published]).get('gold')).toEqual({ ...published, directional: true });
+  const rephotographed = { ...published, swatchUrl: '/fabrics/gold/swatch?v=2' };
+  expect(core.mergeFabrics(bundled, [rephotographed]).get('gold')).toEqual(rephotographed);
+});

@@ -1,7 +1,9 @@
 import fs from 'node:fs';
+import { BOLD_PRINT } from '@pressleaf/core';
 import sharp from 'sharp';
 import { buildFabrics, checkFabrics, tilePath } from '../src/batik/buildFabrics';
 import { RECIPES } from '../src/batik/recipes';
+import { folderCatalog } from '../src/catalog/artCatalog';
 import { CATALOG_DIR } from '../src/folders';
 import { scratchFolder } from './support/scratch';
 
@@ -15,6 +17,16 @@ describe('building fabrics', () => {
   it('dyes nothing when no recipe changed', async () => {
     expect(checkFabrics(dir, recipes)).toEqual([]);
     expect(await buildFabrics(dir, recipes)).toEqual({ total: 2, rendered: 0 });
+  });
+
+  it('says which fabrics have a direction, and how bold each print is', async () => {
+    await buildFabrics(
+      dir,
+      RECIPES.filter(({ id }) => ['rust', 'jewel', 'sky'].includes(id)),
+    );
+    const { fabrics } = folderCatalog(dir);
+    expect(fabrics.filter(fabric => fabric.directional).map(({ id }) => id)).toEqual(['sky']);
+    expect(fabrics.filter(({ boldness = 1 }) => boldness >= BOLD_PRINT).map(({ id }) => id)).toEqual(['jewel']);
   });
 
   it('dyes a lost tile again, byte for byte', async () => {

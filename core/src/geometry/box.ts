@@ -48,7 +48,7 @@ export const boxRing = ({ left, top, right, bottom }: Box): [Point, Point, Point
   { x: left, y: bottom },
 ];
 
-/** Round the points as a matrix moves them. It makes no moved points, since every edit runs it on phones with no JIT. */
+/** The box around points after a matrix moves them. It allocates no points, since phones run it on every edit. */
 export function boxOfPoints(points: readonly Point[], matrix: Matrix = IDENTITY): Box {
   const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = matrix;
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };

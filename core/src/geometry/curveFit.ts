@@ -14,11 +14,11 @@ interface Segment {
 const SHARP_TURN = (50 * Math.PI) / 180;
 const LONE_TURN = (15 * Math.PI) / 180;
 const MOST_TURN = (200 * Math.PI) / 180;
-/** An edge that is this share of itself and the next is a straight side, not a chord. */
+/** An edge is a straight side, not part of a curve, if it makes up this share of its own and the next edge's length. */
 const STRAIGHT_SHARE = 0.85;
 const TARGETS_PER_CURVE = 10;
 const TIGHTENING_STEPS = 3;
-/** Tightening does not save a curve that misses by this many tolerances. */
+/** A curve that misses by this many times the tolerance is not worth refining. */
 const HOPELESS = 2.5;
 /** A handle this long keeps its direction well enough with one decimal fewer. */
 const LONG_HANDLE_IN = { smooth: 0.25, corner: 0.08 };

@@ -15,7 +15,7 @@ export const CUTTABLE = {
 
 /** Flattened curves lie a little inside the true ones. */
 const MEASURING_SLACK_IN = 0.005;
-/** A swelling smaller than this beyond a narrow place is only a tip, so the place is no neck. */
+/** A narrow place counts as a neck only if the part beyond it is larger than this. */
 const LOBE_SQ_IN = 0.003;
 
 export const outlinesOf = (region: Region): Region => region.filter(ring => regionArea([ring]) > 0);

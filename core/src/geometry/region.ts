@@ -25,7 +25,7 @@ export function regionArea(region: Region): number {
   return twice / 2;
 }
 
-/** Round the outlines and the holes. */
+/** The total length of the edges, those of holes included. */
 export function regionPerimeter(region: Region): number {
   let length = 0;
   forEachEdge(region, (start, end) => (length += distance(start, end)));

@@ -16,6 +16,19 @@ export const motifOf = (design: Design, catalog: Catalog, motifId: string): Moti
 export const fabricLookOf = (design: Design, catalog: Catalog, fabricId: string): FabricLook | undefined =>
   design.ownFabrics.find(own => own.id === fabricId) ?? catalog.fabric(fabricId);
 
+/**
+ * The bundled fabrics by id, with the published ones over them. A published change that keeps the bundled picture, such
+ * as a new price, also keeps what only the bundle knows about that picture, such as its direction.
+ */
+export function mergeFabrics(bundled: readonly Fabric[], published: Iterable<Fabric>): Map<string, Fabric> {
+  const fabrics = new Map(bundled.map(fabric => [fabric.id, fabric]));
+  for (const fabric of published) {
+    const original = fabrics.get(fabric.id);
+    fabrics.set(fabric.id, original?.swatchUrl === fabric.swatchUrl ? { ...original, ...fabric } : fabric);
+  }
+  return fabrics;
+}
+
 export interface MissingArtwork {
   /** Motifs that are unknown, or that lack a piece which the design names. */
   readonly motifIds: string[];

@@ -21,7 +21,7 @@ export interface PlacedPiece {
   readonly shape: Shape;
   /** From the motif's inches to the quilt's. */
   readonly matrix: Matrix;
-  /** Tight, on the quilt, and untrimmed. */
+  /** The smallest box around the whole piece, in the quilt's inches. */
   readonly bounds: Box;
 }
 

@@ -1,6 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { slugSchema, type Alphabet, type Catalog, type Fabric, type Motif, type MotifSummary } from '@pressleaf/core';
+import {
+  type Alphabet,
+  type Catalog,
+  type Fabric,
+  mergeFabrics,
+  type Motif,
+  type MotifSummary,
+  slugSchema,
+} from '@pressleaf/core';
 import { CATALOG_DIR } from '../folders';
 import { readBuilt } from './files';
 
@@ -47,9 +55,10 @@ export const bundledCatalog = (): BundledCatalog => (bundled ??= folderCatalog(C
 /** A folder laid out like library/catalog, over the bundled catalog. */
 export function catalogWith(dir: string): ArtCatalog {
   const [over, under] = [folderCatalog(dir), bundledCatalog()];
+  const fabrics = mergeFabrics(under.fabrics, over.fabrics);
   return {
     motif: id => over.motif(id) ?? under.motif(id),
-    fabric: id => over.fabric(id) ?? under.fabric(id),
+    fabric: id => fabrics.get(id),
     tilePath: id => over.tilePath(id) ?? under.tilePath(id),
   };
 }

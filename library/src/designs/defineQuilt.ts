@@ -38,7 +38,7 @@ export interface QuiltSource {
   readonly borders: readonly (readonly [widthIn: number, fabric: string])[];
   /** Made after each figure's own, to merge near twins and so keep the kit small. */
   readonly swaps?: Swaps;
-  /** Back to front, as is the next. */
+  /** Back to front, like the list below. */
   readonly underBorders?: readonly Figure[];
   readonly overBorders: readonly (Figure | Words)[];
 }

@@ -70,7 +70,7 @@ export class MarkReader {
     return marks.map(mark => ({ ...mark, blendMode: mark.blendMode ?? blendMode }));
   }
 
-  /** For shapes that are not cut themselves, so that nothing need be said of them. */
+  /** Makes no notes, for reading shapes that do not become pieces themselves. */
   private quietlyInside(parent: XmlElement, matrix: Matrix): Mark[] {
     return new MarkReader(this.svg, () => undefined).inside(parent, { matrix, opacity: 1 });
   }
@@ -94,7 +94,7 @@ export class MarkReader {
     }
     const marks = this.quietlyInside(stencil, matrix);
     const isDark = ({ ink }: Mark): boolean => ink.r + ink.g + ink.b < 1;
-    // A mask with nothing light in it would hide everything, so it too must be meant to go by shape.
+    // An all-dark mask would hide everything, so the artist must have meant its shapes to be what is kept.
     const darkHides =
       stencil.name === 'mask' && !this.svg.alphaMaskIds.includes(stencil.attributes.id) && !marks.every(isDark);
     return marks.reduce<Region>((open, mark) => (darkHides && isDark(mark) ? subtract : unite)(open, mark.region), []);

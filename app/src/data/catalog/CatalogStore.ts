@@ -1,11 +1,11 @@
-import { missingArtwork, OWN_PREFIX, type Design, type Motif } from '@pressleaf/core';
+import { type Design, mergeFabrics, missingArtwork, type Motif, OWN_PREFIX } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
 import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { services } from '../../domain/services';
 import { isRefusal, reportIfUnexpected } from '../api/errors';
 import { FabricAdditions } from './FabricAdditions';
-import { listMotifs, mergeFabrics } from './listing';
+import { listMotifs } from './listing';
 import { MotifAdditions } from './MotifAdditions';
 import { thumbnailName, tileDownload } from './pictures';
 import type { AppCatalog, Bundle, Picture } from './types';
@@ -104,7 +104,7 @@ export class CatalogStore {
     const { bundle } = this;
     const added = this.motifs.list.items;
     const loaded = new Map(this.motifs.loaded);
-    const fabrics = mergeFabrics(bundle, this.fabrics.list.items);
+    const fabrics = mergeFabrics(bundle.fabrics, this.fabrics.list.items.values());
     return {
       motifs: this.listedMotifs(bundle, added),
       fabrics: [...fabrics.values()],

@@ -1,4 +1,4 @@
-import { isPickable, type Fabric } from '@pressleaf/core';
+import { isPickable } from '@pressleaf/core';
 import { millisecondsInWeek } from 'date-fns/constants';
 import type { AddedMotif, Bundle, ListedMotif } from './types';
 
@@ -21,6 +21,3 @@ export function listMotifs(
     .filter(isPickable)
     .map(motif => ({ ...motif, isNew: motif.pack !== null && Date.parse(motif.addedAt) > latest - NEW_SPAN_MS }));
 }
-
-export const mergeFabrics = (bundle: Bundle, added: ReadonlyMap<string, Fabric>): Map<string, Fabric> =>
-  new Map([...bundle.fabrics.map(fabric => [fabric.id, fabric] as const), ...added]);

@@ -45,8 +45,10 @@ const newFabricId = ({ sku, manufacturer = '' }: Listing): string =>
 function newLook(id: string, swatch: Swatch | undefined, before: Fabric | undefined): Partial<Fabric> | undefined {
   if (!swatch) return undefined;
   const swatchUrl = `/fabrics/${id}/swatch?v=${digest(swatch.tile).slice(0, 12)}`;
-  const { color } = swatch;
-  return swatchUrl === before?.swatchUrl ? undefined : { swatchUrl, color, colorFamily: colorFamilyOf(color) };
+  const { color, boldness } = swatch;
+  return swatchUrl === before?.swatchUrl
+    ? undefined
+    : { swatchUrl, color, boldness, colorFamily: colorFamilyOf(color) };
 }
 
 function planUpdate(listing: Listing, before: Fabric | undefined, swatch: Swatch | undefined): PlannedUpdate {

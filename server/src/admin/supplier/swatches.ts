@@ -1,5 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { join, parse } from 'node:path';
+import { printBoldness } from '@pressleaf/core';
 import sharp from 'sharp';
 import { OperatorError } from '../../shared/errors';
 import { looseKey } from '../../shared/text';
@@ -12,6 +13,7 @@ export interface Swatch {
   readonly tile: Buffer;
   /** Its mean, as hex. */
   readonly color: string;
+  readonly boldness: number;
 }
 
 /** Pictures named by SKU, whatever their case and punctuation. */
@@ -30,6 +32,7 @@ export class SwatchFolder {
     if (rival) throw new OperatorError(`both ${file.path} and ${rival.path} could be its swatch. Remove one`);
     const tile = await readAsJpeg(file.path, { width: TILE_SIDE_PX, height: TILE_SIDE_PX });
     const { channels } = await sharp(tile).stats();
-    return { tile, color: `#${Buffer.from(channels.map(({ mean }) => Math.round(mean))).toString('hex')}` };
+    const boldness = printBoldness(await sharp(tile).raw().toBuffer(), 3);
+    return { tile, boldness, color: `#${Buffer.from(channels.map(({ mean }) => Math.round(mean))).toString('hex')}` };
   }
 }

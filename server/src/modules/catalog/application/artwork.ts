@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Catalog, Design, Fabric } from '@pressleaf/core';
+import { type Catalog, type Design, type Fabric, mergeFabrics } from '@pressleaf/core';
 import { bundledCatalog } from '@pressleaf/library';
 import { In, LessThanOrEqual } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
@@ -17,7 +17,7 @@ export class Artwork {
 
   async fabrics(tx: Tx): Promise<Map<string, Fabric>> {
     const published = (await tx.find(FabricRow)).map(row => row.fabric);
-    return new Map([...bundledCatalog().fabrics, ...published].map(fabric => [fabric.id, fabric]));
+    return mergeFabrics(bundledCatalog().fabrics, published);
   }
 
   /** Every fabric, and of the published motifs, those that the design names. */
