@@ -41,8 +41,8 @@ export async function startDevServer(settings: Settings): Promise<DevServer> {
 
   const services = productionServices(config);
   const cardProcessor = new FakeCardProcessor();
-  const renderer = new FailingRenderer(services.renderer);
-  const server = await startServer({ ...services, cardProcessor, renderer }, async app => {
+  const renderer = new FailingRenderer(services.patternRenderer);
+  const server = await startServer({ ...services, cardProcessor, patternRenderer: renderer }, async app => {
     app.enableCors({ origin: LOCAL_ORIGIN, maxAge: 600 });
     app.use('/dev', await devRoutes(app, { inbox, receipts, cardProcessor, renderer }));
   });

@@ -1,21 +1,24 @@
-import type { Renderer } from '@pressleaf/server';
+import type { PatternRenderer } from '@pressleaf/server';
 
 /** The real renderer, except that a user's next pattern can be made to fail. */
-export class FailingRenderer implements Renderer {
+export class FailingRenderer implements PatternRenderer {
   private readonly doomedOwnerIds = new Set<string>();
 
-  constructor(private readonly real: Renderer) {}
+  constructor(private readonly real: PatternRenderer) {}
 
   failNextPatternOf(userId: string): void {
     this.doomedOwnerIds.add(userId);
   }
 
-  pattern: Renderer['pattern'] = (job, onProgress) =>
+  pattern: PatternRenderer['pattern'] = (job, watch) =>
     this.doomedOwnerIds.delete(job.ownerId)
       ? Promise.reject(new Error('Failed on purpose, as /dev/fail-next-pattern asked'))
-      : this.real.pattern(job, onProgress);
+      : this.real.pattern(job, watch);
 
-  picture: Renderer['picture'] = job => this.real.picture(job);
+  outline: PatternRenderer['outline'] = (...given) => this.real.outline(...given);
 
-  close: Renderer['close'] = () => this.real.close();
+  firstReleaseMaterials: PatternRenderer['firstReleaseMaterials'] = (...given) =>
+    this.real.firstReleaseMaterials(...given);
+
+  close: PatternRenderer['close'] = () => this.real.close();
 }

@@ -8,7 +8,7 @@ const SIGNATURE_HEADER = 'x-signature';
 export const outcomeSchema = z.object({ outcome: z.enum(['paid', 'declined']) });
 
 interface CheckoutSession extends Checkout {
-  outcome?: PaymentResult['outcome'];
+  outcome?: PaymentResult['outcome'] | 'closed';
 }
 
 /** Behaves as a hosted checkout does: it takes the payment on a page of its own, then posts a signed result. */
@@ -19,6 +19,11 @@ export class FakeCardProcessor implements CardProcessor {
   async openCheckout(checkout: Checkout): Promise<string> {
     if (!this.sessions.has(checkout.orderId)) this.sessions.set(checkout.orderId, { ...checkout });
     return new URL(`/dev/checkout/${checkout.orderId}`, checkout.resultUrl).href;
+  }
+
+  async closeCheckout(orderId: string): Promise<void> {
+    const session = this.sessions.get(orderId);
+    if (session) session.outcome ??= 'closed';
   }
 
   async verifyResult(body: Buffer, headers: IncomingHttpHeaders): Promise<PaymentResult | null> {
@@ -33,6 +38,7 @@ export class FakeCardProcessor implements CardProcessor {
   async settle(orderId: string, outcome: PaymentResult['outcome']): Promise<void> {
     const session = this.session(orderId);
     session.outcome ??= outcome;
+    if (session.outcome === 'closed') return;
     const { amountCents, currency } = session;
     const body = JSON.stringify({ orderId, amountCents, currency, outcome: session.outcome });
     const headers = { 'Content-Type': 'application/json', [SIGNATURE_HEADER]: this.signatureOf(body) };

@@ -12,7 +12,7 @@ import { ModerationModule } from './modules/moderation/moderation.module';
 import { PatternsModule } from './modules/patterns/patterns.module';
 import { StoreModule } from './modules/store/store.module';
 import { VideosModule } from './modules/videos/videos.module';
-import { PictureCache } from './shared/rendering/picture-cache';
+import { PictureCache } from './modules/pictures/application/picture-cache';
 
 @Module({})
 class SharedModule {}

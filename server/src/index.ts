@@ -2,6 +2,8 @@
 export { SessionsService } from './modules/auth/application/sessions.service';
 export { FabricsService } from './modules/catalog/application/fabrics.service';
 export type { CardProcessor, Checkout, PaymentResult } from './modules/kits/domain/card-processor';
+export type { PatternRenderer } from './modules/patterns/domain/pattern-renderer';
+export type { PictureRenderer } from './modules/pictures/application/picture-renderer';
 export type { Purchase, ReceiptVerifier } from './modules/store/domain/receipt-verifier';
 export { UsersService } from './modules/users/application/users.service';
 export { startServer, type RunningServer } from './server';
@@ -12,6 +14,5 @@ export { found } from './shared/errors';
 export { closeOnSignal, exitWithError } from './shared/exit';
 export { parseInput } from './shared/http/input';
 export type { Mail, Mailer } from './shared/mailer';
-export type { Renderer } from './shared/rendering/renderer';
 export { systemClock } from './shared/time';
 export { openStorage } from './storage';

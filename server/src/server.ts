@@ -6,6 +6,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import helmet from 'helmet';
 import { AppModule } from './app.module';
+import { OrderFollowUp } from './modules/kits/application/order-follow-up';
 import { PAYMENT_RESULT_PATH } from './modules/kits/domain/card-processor';
 import { PatternQueue } from './modules/patterns/application/pattern-queue';
 import { serviceProviders, type Services } from './services';
@@ -51,17 +52,19 @@ export async function startServer(
   services: Services,
   prepare?: (app: NestExpressApplication) => void | Promise<void>,
 ): Promise<RunningServer> {
-  const { config, renderer, saveChecker } = services;
+  const { config, patternRenderer, pictureRenderer, saveChecker } = services;
   const storage = await openStorage(config.DATA_DIR);
   const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
   const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
   const handlers = new RunningHandlers();
   const app = await NestFactory.create<NestExpressApplication>(module, options);
   const queue = app.get(PatternQueue);
+  const orders = app.get(OrderFollowUp);
 
   async function close(): Promise<void> {
     await stopListening(app, handlers);
-    await Promise.all([queue.stop(), renderer.close(), saveChecker.close()]);
+    const workers = [patternRenderer, pictureRenderer, saveChecker];
+    await Promise.all([queue.stop(), orders.stop(), ...workers.map(each => each.close())]);
     await storage.database.close();
   }
 
@@ -72,6 +75,7 @@ export async function startServer(
     Logger.overrideLogger(jsonLogger(config.LOG_LEVEL));
     // Only once the port is ours: a second server started by mistake must not take over the first one's jobs.
     await queue.start();
+    orders.start();
     return { app, url, close };
   } catch (error) {
     await close();

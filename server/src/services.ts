@@ -2,11 +2,12 @@ import type { Provider } from '@nestjs/common';
 import { workerSaveChecker } from './modules/designs/application/worker-save-checker';
 import { SaveChecker } from './modules/designs/domain/checked-save';
 import { CardProcessor } from './modules/kits/domain/card-processor';
+import { workerPatternRenderer } from './modules/patterns/application/worker-pattern-renderer';
+import { PatternRenderer } from './modules/patterns/domain/pattern-renderer';
+import { PictureRenderer, workerPictureRenderer } from './modules/pictures/application/picture-renderer';
 import { ReceiptVerifier, signedReceipts } from './modules/store/domain/receipt-verifier';
 import { CONFIG, type Config } from './shared/config';
 import { Mailer, smtpMailer } from './shared/mailer';
-import { Renderer } from './shared/rendering/renderer';
-import { workerRenderer } from './shared/rendering/worker-renderer';
 import { Clock, systemClock } from './shared/time';
 
 /** All that the server takes from outside. An entry point hands them in. */
@@ -14,10 +15,12 @@ export interface Services {
   readonly config: Config;
   readonly clock: Clock;
   readonly mailer: Mailer;
-  readonly receipts: ReceiptVerifier;
+  /** With none, gems and passes cannot be bought. */
+  readonly receipts: ReceiptVerifier | null;
   /** With none, kits are priced but cannot be ordered. */
   readonly cardProcessor: CardProcessor | null;
-  readonly renderer: Renderer;
+  readonly patternRenderer: PatternRenderer;
+  readonly pictureRenderer: PictureRenderer;
   readonly saveChecker: SaveChecker;
 }
 
@@ -25,9 +28,10 @@ export const productionServices = (config: Config): Services => ({
   config,
   clock: systemClock,
   mailer: smtpMailer(config),
-  receipts: signedReceipts(config.RECEIPT_PUBLIC_KEY),
+  receipts: config.RECEIPT_PUBLIC_KEY ? signedReceipts(config.RECEIPT_PUBLIC_KEY) : null,
   cardProcessor: null,
-  renderer: workerRenderer(config),
+  patternRenderer: workerPatternRenderer(config),
+  pictureRenderer: workerPictureRenderer(config),
   saveChecker: workerSaveChecker(),
 });
 
@@ -37,6 +41,7 @@ export const serviceProviders = (services: Services): Provider[] => [
   { provide: Mailer, useValue: services.mailer },
   { provide: ReceiptVerifier, useValue: services.receipts },
   { provide: CardProcessor, useValue: services.cardProcessor },
-  { provide: Renderer, useValue: services.renderer },
+  { provide: PatternRenderer, useValue: services.patternRenderer },
+  { provide: PictureRenderer, useValue: services.pictureRenderer },
   { provide: SaveChecker, useValue: services.saveChecker },
 ];

@@ -4,6 +4,8 @@ import { DesignHistory1799360000000 } from './migrations/1799360000000-design-hi
 import { EveryVersion1799370000000 } from './migrations/1799370000000-every-version';
 import { DeletedAccounts1799371000000 } from './migrations/1799371000000-deleted-accounts';
 import { NoHistoryGaps1799372000000 } from './migrations/1799372000000-no-history-gaps';
+import { PatternSnapshots1799498064000 } from './migrations/1799498064000-pattern-snapshots';
+import { ClosedOrders1799498065000 } from './migrations/1799498065000-closed-orders';
 import { DeletedAccountRow } from './modules/account/domain/deleted-account.entity';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
@@ -11,8 +13,8 @@ import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.
 import { DesignRow, DesignVersionRow } from './modules/designs/domain/design.entities';
 import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
 import { FavoriteRow, GalleryItemRow, GallerySnapshotRow } from './modules/gallery/domain/gallery.entities';
-import { KitOrderRow } from './modules/kits/domain/kit-order.entity';
-import { PatternRow } from './modules/patterns/domain/pattern.entity';
+import { KitOrderRow, RefundRow } from './modules/kits/domain/kit-order.entity';
+import { PatternRow, PatternSnapshotRow } from './modules/patterns/domain/pattern.entity';
 import { EntitlementRow } from './modules/store/domain/entitlement.entity';
 import { UserRow } from './modules/users/domain/user.entity';
 import { VideoRow } from './modules/videos/domain/video.entity';
@@ -35,6 +37,8 @@ export const ENTITIES = [
   MotifRow,
   PackRow,
   PatternRow,
+  PatternSnapshotRow,
+  RefundRow,
   SessionRow,
   SignInCodeRow,
   UserRow,
@@ -47,6 +51,8 @@ const MIGRATIONS = [
   EveryVersion1799370000000,
   DeletedAccounts1799371000000,
   NoHistoryGaps1799372000000,
+  PatternSnapshots1799498064000,
+  ClosedOrders1799498065000,
 ];
 
 export interface Storage {

@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LimitError } from '@pressleaf/core';
+import { Database } from '../src';
 import { DAY_MS } from '../src/shared/time';
 import { aMotif } from './support/artwork';
 import { aDesign, gemsOf, generate, itemsAt, patternOnce, placementsOf, save, uploaded } from './support/journeys';
@@ -20,7 +22,7 @@ async function startHeld(quilter: Quilter, request: object) {
 test('without a gem or a pass no pattern is created', async () => {
   const quilter = await server.signIn();
   const request = await uploaded(quilter);
-  expect(await quote(quilter, request)).toEqual({ cost: 'gem', canGenerate: false, gemBalance: 0 });
+  expect(await quote(quilter, request)).toEqual({ cost: 'gem', canGenerate: false, gemBalance: 0, gemsHeld: 0 });
   expect((await quilter.post('/patterns').send(request).expect(402)).body.code).toBe('no_gems');
   expect(await itemsAt(quilter, '/patterns')).toEqual([]);
 });
@@ -29,7 +31,7 @@ test('a pattern in flight shows its progress and holds the gem, which is debited
   const quilter = await server.customer('gems-1');
   const { release, pattern } = await startHeld(quilter, await uploaded(quilter));
   expect(pattern).toMatchObject({ status: 'generating', progress: 0.5, pdfUrl: null });
-  expect(await quote(quilter, {})).toEqual({ cost: 'gem', canGenerate: false, gemBalance: 1 });
+  expect(await quote(quilter, {})).toEqual({ cost: 'gem', canGenerate: false, gemBalance: 1, gemsHeld: 1 });
   await quilter.get(`/patterns/${pattern.id}/pdf`).expect(404);
   release();
   expect(await patternOnce(quilter, pattern.id)).toMatchObject({ status: 'ready', progress: 1 });
@@ -38,7 +40,9 @@ test('a pattern in flight shows its progress and holds the gem, which is debited
 
 test('fifty different designs generated at once on one gem give one pattern and a balance of 0', async () => {
   const quilter = await server.customer('gems-1');
-  const requests = await Promise.all(Array.from({ length: 50 }, () => uploaded(quilter)));
+  const requests = await Promise.all(
+    Array.from({ length: 50 }, (_, index) => uploaded(quilter, aDesign({ blockWidthIn: 10 + index }))),
+  );
   const replies = await Promise.all(requests.map(request => quilter.post('/patterns').send(request)));
   expect(replies.map(reply => reply.status).sort()).toEqual([201, ...Array(49).fill(402)]);
   const patterns = await itemsAt(quilter, '/patterns');
@@ -104,6 +108,107 @@ test('an edit that was saved and then undone costs no second gem', async () => {
   expect((await quote(await server.signIn(), undone)).cost).toBe('gem');
 });
 
+test('a rename or a lock costs no second gem, and the new name is printed', async () => {
+  const quilter = await server.customer('gems-1');
+  const own = aMotif('own-patch');
+  const design = aDesign({ ownMotifs: [own], placements: placementsOf(own) });
+  const request = await uploaded(quilter, design);
+  const { id } = await generate(quilter, request);
+  const placements = design.placements.map(each => ({ ...each, locked: true, groupId: randomUUID() }));
+  await save(quilter, { ...design, placements }, 1).expect(200);
+  expect((await generate(quilter, { ...request, designVersion: 2 })).id).toBe(id);
+
+  await save(quilter, { ...design, name: 'Renamed' }, 2).expect(200);
+  expect((await quote(quilter, { ...request, designVersion: 3 })).cost).toBe('owned');
+  const renamed = await generate(quilter, { ...request, designVersion: 3, expectedCost: 'owned' });
+  expect(String((await quilter.get(renamed.pdfUrl)).body)).toBe('Renamed on letter');
+});
+
+test('a gallery quilt and an unchanged copy of it cost one gem between them, in either order', async () => {
+  const [item] = await itemsAt(server.guest, '/gallery');
+  const { body: snapshot } = await server.guest.get(item.designSnapshotUrl);
+  for (const copyFirst of [false, true]) {
+    const quilter = await server.customer('gems-1');
+    const copy = await uploaded(quilter, { ...snapshot, id: randomUUID(), name: 'Mine', sourceGalleryId: item.id });
+    const [first, second] = copyFirst ? [copy, { galleryId: item.id }] : [{ galleryId: item.id }, copy];
+    await generate(quilter, first);
+    expect((await quote(quilter, second)).cost).toBe('owned');
+    expect((await generate(quilter, second)).status).toBe('ready');
+  }
+});
+
+test('a request that gives the cost that was shown is never charged more', async () => {
+  const quilter = await server.customer('gems-1');
+  const request = await uploaded(quilter);
+  for (const expectedCost of ['pass', 'owned']) {
+    expect((await quilter.post('/patterns').send({ ...request, expectedCost })).body.code).toBe('price_changed');
+  }
+  expect(await itemsAt(quilter, '/patterns')).toEqual([]);
+  await server.buy(quilter, 'pass-30');
+  await generate(quilter, { ...request, expectedCost: 'gem' });
+  expect(await gemsOf(quilter)).toBe(1);
+});
+
+test('a failed pattern stays listed, and is retried from its own copy or removed', async () => {
+  const quilter = await server.customer('gems-1');
+  const fail = async () => {
+    server.renderer.nextFailure = new Error('A fault');
+    return generate(quilter, { ...(await uploaded(quilter)), submitToStore: true });
+  };
+  const [retried, removed] = [await fail(), await fail()];
+  expect(await itemsAt(quilter, '/patterns')).toMatchObject([{ status: 'failed' }, { status: 'failed' }]);
+  await quilter.delete(`/designs/${retried.designId}?baseVersion=1`).expect(200);
+  await (await server.customer()).post('/patterns').send({ patternId: retried.id }).expect(404);
+  await generate(quilter, { patternId: retried.id });
+  await quilter.delete(`/patterns/${removed.id}`).expect(204);
+  expect(await itemsAt(quilter, '/patterns')).toMatchObject([
+    { id: retried.id, status: 'ready', storeReview: 'pending' },
+  ]);
+  expect(await gemsOf(quilter)).toBe(0);
+});
+
+test("an account queues five patterns at most, and they hold up nobody else's", async () => {
+  const [busy, other] = [await server.customer('pass-30'), await server.customer()];
+  const { release } = await startHeld(busy, await uploaded(busy));
+  const replies = [];
+  for (let count = 0; count < 5; count++) replies.push(await busy.post('/patterns').send(await uploaded(busy)));
+  expect(replies.map(reply => reply.status)).toEqual([201, 201, 201, 201, 429]);
+  expect(replies[4].body.message).toContain('5 patterns being made');
+
+  const small = await startHeld(other, await uploaded(other));
+  small.release();
+  expect((await patternOnce(other, small.pattern.id)).status).toBe('ready');
+  expect((await busy.get(`/patterns/${replies[0].body.id}`)).body.status).toBe('queued');
+  release();
+  expect((await patternOnce(busy, replies[3].body.id)).status).toBe('ready');
+});
+
+test('when the disk takes no more, the pattern fails and frees its gem, and health says so until it does', async () => {
+  const refuseWrites = (on: boolean) => server.app.get(Database).read(tx => tx.query(`PRAGMA query_only = ${on}`));
+  const quilter = await server.customer('gems-1');
+  const request = await uploaded(quilter);
+  const { release, pattern } = await startHeld(quilter, request);
+  await refuseWrites(true);
+  server.renderer.nextFailure = Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+  release();
+  expect((await patternOnce(quilter, pattern.id)).failureMessage).toContain('ran out of room');
+  expect(await quote(quilter, {})).toMatchObject({ canGenerate: true, gemBalance: 1, gemsHeld: 0 });
+  await server.guest.get('/health').expect(503);
+
+  await refuseWrites(false);
+  expect(await generate(quilter, request)).toMatchObject({ id: pattern.id, status: 'ready' });
+  await server.guest.get('/health').expect(200);
+});
+
+test('health fails while no file can be written', async () => {
+  const cache = join(server.dataDir, 'cache');
+  rmSync(cache, { recursive: true, force: true });
+  writeFileSync(cache, 'in the way');
+  expect((await server.guest.get('/health').expect(503)).body.code).toBe('storage_unavailable');
+  rmSync(cache);
+  await server.guest.get('/health').expect(200);
+});
+
 test('a pass that is active at the request covers the pattern', async () => {
   const quilter = await server.customer('pass-30');
   await server.buy(quilter, 'gems-1');
@@ -134,11 +239,12 @@ test('a design with unknown artwork is refused by name', async () => {
 });
 
 test('an account deleted during generation leaves no files', async () => {
-  const [leaver, next] = [await server.customer(), await server.customer()];
+  const leaver = await server.customer();
   const { release } = await startHeld(leaver, await uploaded(leaver));
   await leaver.delete('/account').expect(204);
   release();
-  await generate(next, await uploaded(next));
+  // Stopping waits for the job to end.
+  await server.restart();
   expect(existsSync(join(server.dataDir, 'patterns', leaver.user.id))).toBe(false);
 });
 
@@ -162,11 +268,15 @@ test('a job cut off by a restart resumes', async () => {
 });
 
 test.each([
-  ['cannot start', { workerOptions: ['-r', './no-such-module'] }],
-  ['hangs', { workerOptions: ['-r', join(__dirname, 'support/hang.js')], settings: { PATTERN_TIMEOUT_SEC: '1' } }],
-])('a worker that %s fails its pattern at no cost, and the server stays up', async (_, options) => {
+  ['cannot start', { workerOptions: ['-r', './no-such-module'] }, null],
+  [
+    'hangs',
+    { workerOptions: ['-r', join(__dirname, 'support/hang.js')], settings: { PATTERN_TIMEOUT_SEC: '1' } },
+    expect.stringContaining('took too long'),
+  ],
+])('a worker that %s fails its pattern at no cost, and the server stays up', async (_, options, failureMessage) => {
   await server.restart(options);
   const quilter = await server.customer('gems-1');
-  expect((await generate(quilter, await uploaded(quilter))).status).toBe('failed');
+  expect(await generate(quilter, await uploaded(quilter))).toMatchObject({ status: 'failed', failureMessage });
   expect(await quote(quilter, {})).toMatchObject({ canGenerate: true, gemBalance: 1 });
 });

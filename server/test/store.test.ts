@@ -52,8 +52,26 @@ test('the history lists purchases newest first, across pages', async () => {
   expect((await itemsAt(quilter, '/entitlements', 2)).map(item => item.productId)).toEqual(bought.reverse());
 });
 
-test('with no key configured, every receipt is refused', async () => {
+test('staff grant gems and passes, which show in the history', async () => {
+  const quilter = await server.signIn();
+  const { email } = quilter.user;
+  expect(await server.admin('gems', 'grant', email.toUpperCase(), '3')).toBe(`${email} now has 3 gems.`);
+  await server.admin('passes', 'grant', email, '14');
+  for (const count of ['0', '1.5', 'many', '100000']) {
+    await expect(server.admin('gems', 'grant', email, count)).rejects.toThrow('a whole number from 1 to 1000');
+  }
+  await expect(server.admin('passes', 'grant', 'nobody@example.com', '1')).rejects.toThrow('No account has');
+  expect((await quilter.get('/account')).body).toMatchObject({ gemBalance: 3, hasActivePass: true });
+  expect(await itemsAt(quilter, '/entitlements')).toMatchObject([
+    { productId: 'grant', kind: 'pass', daysGranted: 14 },
+    { productId: 'grant', kind: 'gems', quantity: 3 },
+  ]);
+});
+
+test('with no key configured, buying is not open and every receipt is refused', async () => {
+  await (await server.signIn()).get('/store').expect(200, { buyingOpen: true });
   await server.restart({ settings: { RECEIPT_PUBLIC_KEY: '' } });
   const quilter = await server.signIn();
+  await quilter.get('/store').expect(200, { buyingOpen: false });
   await claim(quilter, await server.vendor.receipt(quilter.user.id, 'gems-1')).expect(422);
 });

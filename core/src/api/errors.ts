@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   mail_unavailable: 503,
   ordering_closed: 503,
   checkout_unavailable: 503,
+  storage_unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -5,6 +5,7 @@
  * strings. A `…Url` that starts with a slash is relative to the API's address.
  */
 export * from './account';
+export * from './address';
 export * from './auth';
 export * from './catalog';
 export * from './comments';

@@ -3,34 +3,28 @@
 //                                        checkout_unavailable
 // GET  /kit-orders        ?PageQuery  -> Page<KitOrder>, newest first
 // GET  /kit-orders/:id                -> KitOrder; open its checkoutUrl, then poll until it is paid or failed
+// POST /kit-orders/:id/checkout       -> KitOrder, with a checkoutUrl if it is pending; checkout_unavailable
+// POST /kit-orders/:id/cancel         -> KitOrder; one that is already paid stays paid
 // POST /kit-orders/payment-result  open, for the card processor -> 204
 //
-// An unpaid order also fails when its pattern is ordered again, or one of its fabrics is discontinued.
+// An unpaid order is also closed when its pattern is ordered again, or one of its fabrics is discontinued.
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { fabricSchema } from '../schema/fabric';
 import { slugSchema, uuidSchema } from '../schema/ids';
+import { addressSchema, storedAddressSchema } from './address';
 import { APP_LINK_PREFIX } from './gallery';
-import { timeSchema, typedText } from './values';
+import { timeSchema } from './values';
 
 /** Where the hosted checkout sends the quilter afterwards. */
 export const kitOrderLink = (id: string): string => `${APP_LINK_PREFIX}orders/${id}`;
-
-export const addressSchema = z.strictObject({
-  name: typedText(80, 'Enter the name for the parcel'),
-  line1: typedText(100, 'Enter the street address'),
-  line2: typedText(100).default(''),
-  city: typedText(60, 'Enter the city or town'),
-  /** State or province. Not every country has one. */
-  region: typedText(60).default(''),
-  postalCode: typedText(16, 'Enter the ZIP or postal code'),
-  country: typedText(60, 'Enter the country'),
-});
-export type Address = z.infer<typeof addressSchema>;
 
 export const kitChoiceSchema = z.strictObject({
   patternId: uuidSchema,
   /** From a line's `patternFabricId` to the fabric to send in its place. */
   swaps: z.record(slugSchema, slugSchema).default({}),
+  /** The `patternFabricId`s of the lines to leave out, because the quilter has that cloth already. */
+  atHome: z.array(slugSchema).max(LIMITS.pieces).default([]),
 });
 export type KitChoice = z.infer<typeof kitChoiceSchema>;
 
@@ -43,6 +37,8 @@ const kitQuoteLineSchema = z.object({
   /** What the kit holds and is priced by. */
   buyYards: z.number(),
   priceCents: z.int(),
+  /** False when it is at home. Its price is then not in the total. */
+  included: z.boolean(),
   /** Fabrics still sold, nearest in color first. Empty unless this one or the pattern's is discontinued. */
   matches: z.array(fabricSchema),
 });
@@ -56,7 +52,7 @@ export const kitQuoteSchema = z.object({
   /** False when the server has no card processor. */
   orderingOpen: z.boolean(),
   /** From the last order. */
-  address: addressSchema.nullable(),
+  address: storedAddressSchema.nullable(),
 });
 export type KitQuote = z.infer<typeof kitQuoteSchema>;
 
@@ -71,6 +67,9 @@ export type NewKitOrder = z.infer<typeof newKitOrderSchema>;
 
 export const kitOrderStatusSchema = z.enum(['pending', 'paid', 'shipped', 'failed']);
 export type KitOrderStatus = z.infer<typeof kitOrderStatusSchema>;
+
+const kitOrderClosureSchema = z.enum(['cancelled', 'replaced', 'discontinued']);
+export type KitOrderClosure = z.infer<typeof kitOrderClosureSchema>;
 
 const kitOrderLineSchema = fabricSchema
   .pick({ name: true, manufacturer: true, sku: true })
@@ -88,9 +87,13 @@ export const kitOrderSchema = z.object({
   totalCents: z.int(),
   currency: z.string(),
   status: kitOrderStatusSchema,
+  /** Why a failed order can never be paid. Null when its card was declined. */
+  closure: kitOrderClosureSchema.nullable(),
+  /** A payment that arrives for a closed order is refunded, and nothing ships. */
+  refund: z.enum(['none', 'due', 'made']),
   /** Null once the account is deleted. */
-  address: addressSchema.nullable(),
-  /** A full address, while the order is pending. */
+  address: storedAddressSchema.nullable(),
+  /** A full address, while the order is pending. Null if the card processor has not opened a page yet. */
   checkoutUrl: z.string().nullable(),
   createdAt: timeSchema,
 });

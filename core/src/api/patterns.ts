@@ -1,10 +1,12 @@
 // GET  /patterns/quote  ?PatternQuoteQuery -> PatternQuote
-// POST /patterns        PatternRequest     -> Pattern; no_gems, version_conflict, unknown_artwork
-// GET  /patterns        ?PageQuery         -> Page<Pattern>, newest first, without failed ones
+// POST /patterns        PatternRequest     -> Pattern; no_gems, price_changed, version_conflict, unknown_artwork,
+//                                             too_many_requests
+// GET  /patterns        ?PageQuery         -> Page<Pattern>, newest first
 // GET  /patterns/:id                       -> Pattern; poll it for progress
+// DELETE /patterns/:id                     -> 204; only for a failed one
 // GET  /patterns/:id/pdf, /cut-files, /thumbnail -> the files, for their owner only
 //
-// Asking again for the same quilt on the same paper returns the pattern that exists, unless that one failed.
+// Asking again for the same quilt on the same paper returns the pattern that exists. If that one failed, it is made again.
 import { z } from 'zod';
 import { uuidSchema } from '../schema/ids';
 import { paperSchema } from './account';
@@ -12,33 +14,57 @@ import { versionInQuerySchema, versionSchema } from './designs';
 import { galleryIdSchema } from './gallery';
 import { quiltFactsSchema, timeSchema } from './values';
 
-/** Give a design and its version, or a gallery id. With neither, the quote is for edits not yet saved. */
+/** The most patterns that one account can have queued or generating. */
+export const PATTERNS_IN_THE_MAKING = 5;
+
+/** Give a `PatternQuilt`. With none, the quote is for a quilt that the user does not own. */
 export const patternQuoteQuerySchema = z
-  .object({ designId: uuidSchema, designVersion: versionInQuerySchema, galleryId: galleryIdSchema })
+  .object({
+    designId: uuidSchema,
+    designVersion: versionInQuerySchema,
+    galleryId: galleryIdSchema,
+    patternId: uuidSchema,
+  })
   .partial();
 export type PatternQuoteQuery = z.infer<typeof patternQuoteQuerySchema>;
 
+/** One gem, free with the pass, or free because it is paid for. */
+const patternCostSchema = z.enum(['gem', 'pass', 'owned']);
+export type PatternCost = z.infer<typeof patternCostSchema>;
+
 export const patternQuoteSchema = z.object({
-  /** One gem, free with the pass, or free because it is paid for. */
-  cost: z.enum(['gem', 'pass', 'owned']),
-  /** False when asking would give no_gems. Patterns in flight each hold a gem. */
+  cost: patternCostSchema,
+  /** False when asking would give no_gems. */
   canGenerate: z.boolean(),
   gemBalance: z.int(),
+  /** How many of those are set aside for patterns that are being made. */
+  gemsHeld: z.int(),
 });
 export type PatternQuote = z.infer<typeof patternQuoteSchema>;
 
-/** Without `paper`, the account's is used. */
+const savedDesignSchema = z.object({ designId: uuidSchema, designVersion: versionSchema });
+const galleryQuiltSchema = z.object({ galleryId: galleryIdSchema });
+/** That pattern's own copy of its design, which outlasts edits and deletion. */
+const earlierPatternSchema = z.object({ patternId: uuidSchema });
+
+/** The ways to name the quilt that a pattern is of. */
+export const patternQuiltSchema = z.union([galleryQuiltSchema, earlierPatternSchema, savedDesignSchema]);
+export type PatternQuilt = z.infer<typeof patternQuiltSchema>;
+
+const patternChoices = {
+  /** Without it, the account's is used. */
+  paper: paperSchema.optional(),
+  /** The cost that the quilter saw. If that was free and a gem is now needed, the request is refused. */
+  expectedCost: patternCostSchema.optional(),
+};
+
 export const patternRequestSchema = z.union(
   [
-    z.strictObject({
-      designId: uuidSchema,
-      designVersion: versionSchema,
-      paper: paperSchema.optional(),
-      submitToStore: z.boolean().optional(),
-    }),
-    z.strictObject({ galleryId: galleryIdSchema, paper: paperSchema.optional() }),
+    z.strictObject({ ...savedDesignSchema.shape, ...patternChoices, submitToStore: z.boolean().optional() }),
+    z.strictObject({ ...galleryQuiltSchema.shape, ...patternChoices }),
+    z.strictObject({ ...earlierPatternSchema.shape, ...patternChoices }),
   ],
-  'Give designId and designVersion, or galleryId, and letter or a4 as the paper',
+  'Give designId and designVersion, galleryId or patternId. The paper is letter or a4, and expectedCost is gem, pass or owned',
 );
 export type PatternRequest = z.infer<typeof patternRequestSchema>;
 
@@ -59,7 +85,7 @@ export const patternSchema = quiltFactsSchema.extend({
   status: patternStatusSchema,
   /** From 0 to 1, as the generator reports it. */
   progress: z.number(),
-  /** Set when it failed for a reason that a retry will not cure. Fit to show. */
+  /** Why it failed, fit to show. Null for a fault of the server's that only its log explains. */
   failureMessage: z.string().nullable(),
   // These five are null until it is ready. The sizes let a download be checked for completeness.
   pdfUrl: z.string().nullable(),

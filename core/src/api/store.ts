@@ -1,3 +1,4 @@
+// GET  /store                      -> StoreStatus
 // POST /entitlements  ReceiptClaim -> Credit; receipt_refused
 // GET  /entitlements  ?PageQuery   -> Page<Entitlement>, newest first
 import { z } from 'zod';
@@ -22,6 +23,15 @@ export const PRODUCTS: readonly Product[] = [
   { id: 'pass-30', kind: 'pass', quantity: 0, daysGranted: 30 },
   { id: 'pass-365', kind: 'pass', quantity: 0, daysGranted: 365 },
 ];
+
+/** The `productId` of gems or a pass that staff gave. */
+export const GRANT_PRODUCT_ID = 'grant';
+
+export const storeStatusSchema = z.object({
+  /** False when the server has no way to verify a receipt. */
+  buyingOpen: z.boolean(),
+});
+export type StoreStatus = z.infer<typeof storeStatusSchema>;
 
 export const receiptClaimSchema = z.strictObject({
   /** A signed JWT: `sub` is the user's id, `jti` the transaction's and `productId` the product's. */

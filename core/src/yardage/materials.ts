@@ -118,3 +118,9 @@ export function materialsOf(design: Design, catalog: Catalog): Materials {
   });
   return { lines, costCents: sumOf(lines, line => line.costCents) };
 }
+
+/**
+ * The cloth for a pattern that release 1.0.0 made, which stored no materials. Its kit must hold what its PDF asks for,
+ * so each fabric's Buy must never fall below 1.0.0's, however `materialsOf` changes.
+ */
+export const firstReleaseMaterialsOf = (design: Design, catalog: Catalog): Materials => materialsOf(design, catalog);

@@ -8,6 +8,8 @@ import { PacksService } from '../modules/catalog/application/packs.service';
 import { DesignsService } from '../modules/designs/application/designs.service';
 import { FeedbackService } from '../modules/feedback/application/feedback.service';
 import { Fulfillment } from '../modules/kits/application/fulfillment';
+import { OrderCloser } from '../modules/kits/application/order-closer';
+import { EntitlementsService } from '../modules/store/application/entitlements.service';
 import { UsersService } from '../modules/users/application/users.service';
 import { VideosService } from '../modules/videos/application/videos.service';
 import { readDataDir, type Settings } from '../shared/config';
@@ -22,9 +24,11 @@ import { openStorage, storageProviders, type Storage } from '../storage';
     Artwork,
     CatalogFiles,
     DesignsService,
+    EntitlementsService,
     FabricsService,
     FeedbackService,
     Fulfillment,
+    OrderCloser,
     PacksService,
     UsersService,
     VideosService,

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { addBackupCommands } from './commands/backup';
 import { addFabricCommands } from './commands/fabrics';
 import { addFeedbackCommands } from './commands/feedback';
+import { addGrantCommands } from './commands/grants';
 import { addModeratorCommands } from './commands/moderators';
 import { addOrderCommands } from './commands/orders';
 import { addPackCommands } from './commands/packs';
@@ -18,6 +19,7 @@ export async function runAdmin(args: string[], options: AdminOptions): Promise<v
   addPackCommands(program, admin);
   addFabricCommands(program, admin);
   addOrderCommands(program, admin);
+  addGrantCommands(program, admin);
   addFeedbackCommands(program, admin);
   addVideoCommands(program, admin);
   addBackupCommands(program, admin);

@@ -1,8 +1,12 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
+import { readDesign } from '@pressleaf/core';
+import { materialsOf } from '@pressleaf/core/yardage';
+import { bundledCatalog } from '@pressleaf/library';
 import { SignJWT } from 'jose';
-import type { CardProcessor, Checkout, Mail, Mailer, Renderer } from '../../src';
+import type { CardProcessor, Checkout, Mail, Mailer, PatternRenderer, PictureRenderer } from '../../src';
+import { outlineOf } from '../../src/modules/patterns/domain/design-outline';
 
 /** Starts after the shipped packs' release dates, and ticks at every reading, as a real clock seems to. */
 export class TestClock {
@@ -49,11 +53,17 @@ export const GENUINE = { 'x-signature': 'genuine' };
 
 export class RecordingProcessor implements CardProcessor {
   readonly checkouts: Checkout[] = [];
+  readonly closedOrderIds: string[] = [];
   isDown = false;
 
   async openCheckout(checkout: Checkout) {
     if (this.isDown) throw new Error('The processor is down');
     return `https://checkout.example/${this.checkouts.push(checkout)}`;
+  }
+
+  async closeCheckout(orderId: string) {
+    if (this.isDown) throw new Error('The processor is down');
+    this.closedOrderIds.push(orderId);
   }
 
   async verifyResult(body: Buffer, headers: IncomingHttpHeaders) {
@@ -62,7 +72,7 @@ export class RecordingProcessor implements CardProcessor {
 }
 
 /** For tests of the rules around patterns. It answers at once, unless told to wait or to fail. */
-export class InstantRenderer implements Renderer {
+export class InstantRenderer implements PatternRenderer, PictureRenderer {
   nextFailure?: Error;
   private picturesBegun = 0;
   private gate = Promise.resolve();
@@ -86,13 +96,25 @@ export class InstantRenderer implements Renderer {
     return release;
   }
 
-  pattern: Renderer['pattern'] = async ({ design, paper }, onProgress) => {
+  outline: PatternRenderer['outline'] = async (_, document) => outlineOf(document);
+
+  firstReleaseMaterials = () => Promise.reject(new Error('Old patterns need the real workers'));
+
+  pattern: PatternRenderer['pattern'] = async ({ document, paper }, { onProgress }) => {
     onProgress(0.5);
     await this.gate;
     const failure = this.nextFailure;
     this.nextFailure = undefined;
     if (failure) throw failure;
-    return { pdf: Buffer.from(`${design.name} on ${paper}`), cutFiles: Buffer.from(`cut files of ${design.name}`) };
+    const design = readDesign(JSON.parse(document));
+    return {
+      files: { pdf: Buffer.from(`${design.name} on ${paper}`), cutFiles: Buffer.from(`cut files of ${design.name}`) },
+      materials: materialsOf(design, bundledCatalog()).lines.map(({ fabricId, yards, buyYards }) => ({
+        fabricId,
+        yards,
+        buyYards,
+      })),
+    };
   };
 
   picture = async () => {

@@ -26,6 +26,7 @@ export async function fillWithEverything(server: TestServer) {
   await moderator.post(`/comments/${comment.id}/report`).expect(204);
   const order = await orderKit(owner, kitRequest(pattern.id));
   await reportPayment(server, order).expect(204);
+  await reportPayment(server, order, { orderId: 'forgotten' }).expect(204);
   await owner.post('/feedback').send({ category: 'patternError', message: 'Piece 1', designId: design.id }).expect(204);
   await (await server.signIn()).delete('/account').expect(204);
 

@@ -91,3 +91,15 @@ export const reportPayment = (server: TestServer, order: KitOrder, changes = {},
     .post('/kit-orders/payment-result')
     .set(headers)
     .send({ orderId: order.id, amountCents: order.totalCents, currency: 'USD', outcome: 'paid', ...changes });
+
+/** Waits for work that the server does after it has answered. */
+export async function eventually(check: () => unknown) {
+  for (let triesLeft = 500; ; triesLeft--) {
+    try {
+      return await check();
+    } catch (error) {
+      if (triesLeft === 0) throw error;
+      await setTimeout(10);
+    }
+  }
+}

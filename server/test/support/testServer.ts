@@ -7,7 +7,8 @@ import { agent } from 'supertest';
 import { productionServices, readConfig, startServer, type RunningServer, type Settings } from '../../src';
 import { runAdmin } from '../../src/admin/run-admin';
 import { workerSaveChecker } from '../../src/modules/designs/application/worker-save-checker';
-import { workerRenderer } from '../../src/shared/rendering/worker-renderer';
+import { workerPatternRenderer } from '../../src/modules/patterns/application/worker-pattern-renderer';
+import { workerPictureRenderer } from '../../src/modules/pictures/application/picture-renderer';
 import { BillingVendor, InstantRenderer, Outbox, RecordingProcessor, TestClock } from './doubles';
 
 export const RUN_TYPESCRIPT = ['-r', '@swc-node/register'];
@@ -51,7 +52,8 @@ export class TestServer {
       clock: this.clock,
       mailer: this.outbox,
       cardProcessor: noCardProcessor ? null : this.processor,
-      renderer: workerOptions ? workerRenderer(config, workerOptions) : this.renderer,
+      patternRenderer: workerOptions ? workerPatternRenderer(config, workerOptions) : this.renderer,
+      pictureRenderer: workerOptions ? workerPictureRenderer(config, workerOptions) : this.renderer,
       saveChecker: workerSaveChecker(workerOptions ?? RUN_TYPESCRIPT),
     });
   }

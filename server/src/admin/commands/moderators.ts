@@ -2,7 +2,6 @@ import { counted } from '@pressleaf/core';
 import { emailSchema, type Role } from '@pressleaf/core/api';
 import type { Command } from 'commander';
 import { UsersService } from '../../modules/users/application/users.service';
-import { OperatorError } from '../../shared/errors';
 import { checked } from '../inputs';
 import type { AdminContext } from '../context';
 
@@ -11,8 +10,7 @@ async function setRole(admin: AdminContext, address: string, role: Role): Promis
   const { database } = await admin.storage();
   const users = await admin.get(UsersService);
   await database.write(async tx => {
-    const user = await users.findByEmail(tx, email);
-    if (!user) throw new OperatorError(`No account has the address ${email}. Ask them to sign in once first.`);
+    const user = await users.namedByStaff(tx, email);
     await users.change(tx, user.id, { role });
   });
   admin.print(`${email} is now a ${role}.`);

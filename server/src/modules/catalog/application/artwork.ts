@@ -1,14 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { type Catalog, type Design, type Fabric, mergeFabrics } from '@pressleaf/core';
+import { mergeFabrics, type Fabric, type MissingArtwork } from '@pressleaf/core';
 import { bundledCatalog } from '@pressleaf/library';
 import { In, LessThanOrEqual } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
 import { FabricRow, MotifRow } from '../domain/catalog.entities';
-
-export interface CurrentCatalog extends Catalog {
-  readonly fabrics: readonly Fabric[];
-}
 
 /** The bundled catalog with everything that has been published over it. */
 @Injectable()
@@ -20,16 +16,14 @@ export class Artwork {
     return mergeFabrics(bundledCatalog().fabrics, published);
   }
 
-  /** Every fabric, and of the published motifs, those that the design names. */
-  async catalogFor(tx: Tx, design: Design): Promise<CurrentCatalog> {
-    const ids = [...new Set(design.placements.map(placement => placement.motifId))];
-    const rows = await tx.findBy(MotifRow, { id: In(ids), changedAt: LessThanOrEqual(this.clock.now()) });
-    const motifs = new Map(rows.map(row => [row.id, row.motif]));
+  /** Those of these motifs and fabrics that are unknown, or not released yet. */
+  async unknownAmong(tx: Tx, { motifIds, fabricIds }: MissingArtwork): Promise<string[]> {
+    const where = { id: In(motifIds), changedAt: LessThanOrEqual(this.clock.now()) };
+    const published = new Set((await tx.find(MotifRow, { select: { id: true }, where })).map(row => row.id));
     const fabrics = await this.fabrics(tx);
-    return {
-      motif: id => motifs.get(id) ?? bundledCatalog().motif(id),
-      fabric: id => fabrics.get(id),
-      fabrics: [...fabrics.values()],
-    };
+    return [
+      ...motifIds.filter(id => !published.has(id) && !bundledCatalog().motif(id)),
+      ...fabricIds.filter(id => !fabrics.has(id)),
+    ];
   }
 }

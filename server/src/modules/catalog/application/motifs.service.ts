@@ -8,7 +8,7 @@ import { Database, type Tx } from '../../../shared/database/database';
 import { digest } from '../../../shared/text';
 import { found } from '../../../shared/errors';
 import { DataPaths } from '../../../shared/files';
-import { PictureCache } from '../../../shared/rendering/picture-cache';
+import { PictureCache } from '../../pictures/application/picture-cache';
 import { Clock, isoTime } from '../../../shared/time';
 import { FabricRow, MotifRow, PackRow } from '../domain/catalog.entities';
 import { Artwork } from './artwork';

@@ -61,11 +61,11 @@ export class DesignsService {
     });
   }
 
-  /** Every version with the same content as this one, as after an edit that was undone. */
-  async versionsLike(tx: Tx, designId: string, version: number): Promise<number[]> {
-    const saved = await tx.findOneBy(DesignVersionRow, { designId, version });
-    const alike = saved ? await tx.findBy(DesignVersionRow, { designId, contentHash: saved.contentHash }) : [];
-    return alike.map(row => row.version);
+  /** The stored JSON, unparsed, to hand to a worker. */
+  async documentOf(tx: Tx, ownerId: string, id: string): Promise<{ document: string; version: number } | null> {
+    const select = { id: true, version: true, document: true };
+    const row = await tx.findOne(DesignRow, { select, where: { id, ownerId, deleted: false } });
+    return row?.document ? { document: row.document, version: row.version } : null;
   }
 
   save(ownerId: string, { id, baseVersion, matchEarlier, document, contentHash }: CheckedSave): Promise<DesignVersion> {

@@ -1,10 +1,7 @@
 import { ApiError } from '../../../shared/errors';
-import { openPool } from '../../../shared/worker-pool';
+import { openPool, WORTH_A_WORKER_BYTES } from '../../../shared/worker-pool';
 import { checkSave, type SaveChecker } from '../domain/checked-save';
 import type { SaveResult } from './save-worker';
-
-/** About a hundred pieces. A smaller save is checked about as quickly as it is handed over. */
-const HANDED_OVER_FROM_BYTES = 32_000;
 
 // Two keep up with the thread that stores the saves. Each is given several, so that neither idles during a commit.
 const CAPACITY = { maxThreads: 2, concurrentTasksPerWorker: 16 };
@@ -14,7 +11,7 @@ export function workerSaveChecker(execArgv?: string[]): SaveChecker {
   const pool = openPool<Uint8Array, SaveResult>({ filename, name: 'save', execArgv, ...CAPACITY });
   return {
     check: async body => {
-      const result = body.length < HANDED_OVER_FROM_BYTES ? checkSave(body) : await pool.run(body);
+      const result = body.length < WORTH_A_WORKER_BYTES ? checkSave(body) : await pool.run(body);
       if (!('refusal' in result)) return result;
       const { code, message, field } = result.refusal;
       throw new ApiError(code, message, field);

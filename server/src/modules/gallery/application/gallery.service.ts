@@ -6,7 +6,7 @@ import { CONFIG, type Config } from '../../../shared/config';
 import { Database, type Tx } from '../../../shared/database/database';
 import { found, signedOut } from '../../../shared/errors';
 import { DataPaths } from '../../../shared/files';
-import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
+import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
 import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
 import { feedPage, findItem } from './feed-queries';
 
@@ -40,12 +40,22 @@ export class GalleryService {
     return found(await tx.findOneBy(GallerySnapshotRow, { galleryId }), 'quilt').design;
   }
 
+  /** The snapshot's JSON, unparsed, to hand to a worker. */
+  async documentOf(tx: Tx, galleryId: string): Promise<string> {
+    const rows = await tx.query<{ design: string }[]>('SELECT design FROM gallery_snapshots WHERE galleryId = ?', [
+      galleryId,
+    ]);
+    return found(rows[0], 'quilt').design;
+  }
+
   design(id: string): Promise<Design> {
     return this.database.read(tx => this.snapshotOf(tx, id));
   }
 
   async pictureFile(id: string, size: PictureSize): Promise<string> {
     const item = await this.get(null, id);
-    return this.pictures.quilt(join(this.paths.cache, 'gallery', item.id), size, () => this.design(item.id));
+    return this.pictures.quilt(join(this.paths.cache, 'gallery', item.id), size, () =>
+      this.database.read(tx => this.documentOf(tx, item.id)),
+    );
   }
 }

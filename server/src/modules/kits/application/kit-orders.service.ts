@@ -1,104 +1,110 @@
 import { Injectable } from '@nestjs/common';
-import type { Fabric } from '@pressleaf/core';
-import type { KitChoice, KitOrder, KitOrderLine, KitQuote, KitQuoteLine, NewKitOrder } from '@pressleaf/core/api';
-import type { Page, PageQuery } from '@pressleaf/core/api';
+import type { KitChoice, KitOrder, KitQuote, NewKitOrder, Page, PageQuery } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
-import { digest } from '../../../shared/text';
 import { ApiError, found, notFound } from '../../../shared/errors';
+import { digest } from '../../../shared/text';
 import { Clock } from '../../../shared/time';
 import { Artwork } from '../../catalog/application/artwork';
-import { snapshotOf } from '../../patterns/application/snapshot';
-import { FIRST_SERIAL, KitOrderRow, presentOrder } from '../domain/kit-order.entity';
-import { priceKit, requireOrderable, type PricedKit } from '../domain/kit-quote';
+import { PatternMaterials, type PatternCloth } from '../../patterns/application/pattern-materials';
+import { UsersService } from '../../users/application/users.service';
+import { KitOrderRow, nextSerial, presentOrder } from '../domain/kit-order.entity';
+import { orderLinesOf, priceKit } from '../domain/kit-quote';
+import { OrderCloser } from './order-closer';
+import { OrderFollowUp } from './order-follow-up';
 import { PaymentsService } from './payments.service';
 
-function toOrderLine({ fabric, buyYards, priceCents }: KitQuoteLine): KitOrderLine {
-  const { id: fabricId, name, manufacturer, sku } = fabric;
-  return { fabricId, name, manufacturer, sku, yards: buyYards, priceCents };
-}
-
-const hashOf = ({ patternId, swaps, address }: NewKitOrder): string =>
-  digest(JSON.stringify([patternId, Object.entries(swaps).sort(), address]));
-
-/** An unpaid order has no checkout while one of its fabrics is discontinued. */
-function presentToBuyer(row: KitOrderRow, fabrics: ReadonlyMap<string, Fabric>): KitOrder {
-  const isBlocked = row.status === 'pending' && row.lines.some(line => fabrics.get(line.fabricId)?.discontinued);
-  return presentOrder(isBlocked ? { ...row, status: 'failed' } : row);
-}
+const hashOf = ({ patternId, swaps, address, atHome }: NewKitOrder): string =>
+  digest(JSON.stringify([patternId, Object.entries(swaps).sort(), address, ...atHome.toSorted()]));
 
 @Injectable()
 export class KitOrdersService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly artwork: Artwork,
+    private readonly materials: PatternMaterials,
     private readonly payments: PaymentsService,
+    private readonly closer: OrderCloser,
+    private readonly followUp: OrderFollowUp,
   ) {}
 
-  quote(userId: string, choice: KitChoice): Promise<KitQuote> {
-    return this.database.read(async tx => {
-      const { kit } = await this.price(tx, userId, choice);
-      const lastOrder = await tx.findOne(KitOrderRow, { where: { userId }, order: { serial: 'DESC' } });
-      return { ...kit, orderingOpen: this.payments.isOpen, address: lastOrder?.address ?? null };
-    });
+  async quote(userId: string, choice: KitChoice): Promise<KitQuote> {
+    const pattern = await this.materials.of(userId, choice.patternId);
+    const { fabrics, lastOrder } = await this.database.read(async tx => ({
+      fabrics: await this.artwork.fabrics(tx),
+      lastOrder: await tx.findOne(KitOrderRow, { where: { userId }, order: { serial: 'DESC' } }),
+    }));
+    const kit = priceKit(pattern, fabrics, choice);
+    return { ...kit, orderingOpen: this.payments.isOpen, address: lastOrder?.address ?? null };
   }
 
   async place(userId: string, request: NewKitOrder): Promise<KitOrder> {
-    const order = await this.database.write(async tx => {
+    const pattern = await this.materials.of(userId, request.patternId);
+    await this.database.write(async tx => {
       const earlier = await tx.findOneBy(KitOrderRow, { id: request.id });
-      if (!earlier) return presentOrder(await this.create(tx, userId, request));
-      if (earlier.userId !== userId) throw notFound('order');
-      if (earlier.requestHash !== hashOf(request)) {
+      if (!earlier) await this.create(tx, userId, pattern, request);
+      else if (earlier.userId !== userId) throw notFound('order');
+      else if (earlier.requestHash !== hashOf(request)) {
         throw new ApiError('order_changed', 'This order was already placed with other details. Start a new order.');
       }
-      return presentToBuyer(earlier, await this.artwork.fabrics(tx));
     });
-    if (order.status === 'pending' && !order.checkoutUrl) await this.payments.openCheckout(order);
-    return this.get(userId, order.id);
+    this.followUp.catchUp({ userId });
+    return this.withCheckout(userId, request.id);
+  }
+
+  /** Gives a pending order its checkout page, if the processor has not opened one yet. */
+  async withCheckout(userId: string, id: string): Promise<KitOrder> {
+    const order = await this.get(userId, id);
+    if (order.status !== 'pending' || order.checkoutUrl) return order;
+    await this.payments.openCheckout(order);
+    return this.get(userId, id);
+  }
+
+  /** An order that was paid meanwhile stays paid, as the reply shows. */
+  async cancel(userId: string, id: string): Promise<KitOrder> {
+    await this.database.write(tx => this.closer.close(tx, { id, userId }, 'cancelled'));
+    this.followUp.catchUp({ id, userId });
+    return this.get(userId, id);
   }
 
   get(userId: string, id: string): Promise<KitOrder> {
-    return this.database.read(async tx => {
-      const row = found(await tx.findOneBy(KitOrderRow, { id, userId }), 'order');
-      return presentToBuyer(row, await this.artwork.fabrics(tx));
+    return this.database.write(async tx => {
+      await this.closer.closeIfDiscontinued(tx, { id, userId });
+      return presentOrder(found(await tx.findOneBy(KitOrderRow, { id, userId }), 'order'));
     });
   }
 
   list(userId: string, query: PageQuery): Promise<Page<KitOrder>> {
-    return this.database.read(async tx => {
-      const fabrics = await this.artwork.fabrics(tx);
-      return mapPage(await findPage(tx, KitOrderRow, { userId }, query), row => presentToBuyer(row, fabrics));
+    return this.database.write(async tx => {
+      await this.closer.closeIfDiscontinued(tx, { userId });
+      return mapPage(await findPage(tx, KitOrderRow, { userId }, query), presentOrder);
     });
   }
 
-  private async price(tx: Tx, ownerId: string, choice: KitChoice): Promise<{ kit: PricedKit; designId: string }> {
-    const design = await snapshotOf(tx, { id: choice.patternId, ownerId });
-    return { kit: priceKit(design, await this.artwork.catalogFor(tx, design), choice.swaps), designId: design.id };
-  }
-
-  private async create(tx: Tx, userId: string, request: NewKitOrder): Promise<KitOrderRow> {
-    const { kit, designId } = await this.price(tx, userId, request);
-    requireOrderable(kit, request.expectedTotalCents);
+  private async create(tx: Tx, userId: string, pattern: PatternCloth, request: NewKitOrder): Promise<void> {
+    const { id, patternId, address } = request;
+    const kit = priceKit(pattern, await this.artwork.fabrics(tx), request);
+    const lines = orderLinesOf(kit, request.expectedTotalCents);
     this.payments.requireProcessor();
+    await this.users.requireLive(tx, userId);
     // A new order, as after a corrected address, replaces any that was left unpaid.
-    await tx.update(KitOrderRow, { userId, patternId: request.patternId, status: 'pending' }, { status: 'failed' });
-    const lastSerial = await tx.maximum(KitOrderRow, 'serial');
-    const row: KitOrderRow = {
+    await this.closer.close(tx, { userId, patternId }, 'replaced');
+    const createdAt = this.clock.now();
+    await tx.insert(KitOrderRow, {
       ...kit,
-      lines: kit.lines.map(toOrderLine),
-      id: request.id,
-      serial: lastSerial ? lastSerial + 1 : FIRST_SERIAL,
+      lines,
+      id,
+      serial: nextSerial(await tx.maximum(KitOrderRow, 'serial'), createdAt),
       userId,
-      patternId: request.patternId,
-      designId,
+      patternId,
+      designId: pattern.designId,
       requestHash: hashOf(request),
       status: 'pending',
-      checkoutUrl: null,
-      address: request.address,
-      createdAt: this.clock.now(),
-    };
-    await tx.insert(KitOrderRow, row);
-    return row;
+      refund: 'none',
+      address,
+      createdAt,
+    });
   }
 }

@@ -24,6 +24,11 @@ export interface PaymentResult extends Charge {
 export abstract class CardProcessor {
   /** Returns that page's address. It can be asked twice for one order: use `orderId` as the idempotency key. */
   abstract openCheckout(checkout: Checkout): Promise<string>;
+  /**
+   * Stops the order's page from taking a payment. Resolve if it has no page, or one that is already closed or paid.
+   * After a rejection it is asked again.
+   */
+  abstract closeCheckout(orderId: string): Promise<void>;
   /** Checks the signature on what was posted to `resultUrl`. Null unless it is a genuine result. */
   abstract verifyResult(body: Buffer, headers: IncomingHttpHeaders): Promise<PaymentResult | null>;
 }

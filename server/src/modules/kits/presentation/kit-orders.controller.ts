@@ -46,6 +46,18 @@ export class KitOrdersController {
     return this.orders.get(userId, id);
   }
 
+  @Post('kit-orders/:id/checkout')
+  @Returns(kitOrderSchema)
+  checkout(@UserId() userId: string, @Param('id') id: string): Promise<KitOrder> {
+    return this.orders.withCheckout(userId, id);
+  }
+
+  @Post('kit-orders/:id/cancel')
+  @Returns(kitOrderSchema)
+  cancel(@UserId() userId: string, @Param('id') id: string): Promise<KitOrder> {
+    return this.orders.cancel(userId, id);
+  }
+
   @Post(PAYMENT_RESULT_PATH)
   @Open()
   @ReturnsNothing()

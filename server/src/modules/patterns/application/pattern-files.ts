@@ -4,12 +4,10 @@ import { writeWhole } from '@pressleaf/library';
 import { Database } from '../../../shared/database/database';
 import { notFound } from '../../../shared/errors';
 import { DataPaths, removePath } from '../../../shared/files';
-import { PictureCache, type PictureSize } from '../../../shared/rendering/picture-cache';
-import type { RenderedPattern } from '../../../shared/rendering/renderer';
+import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
+import { PATTERN_FILE_NAMES, type PatternFile, type RenderedPattern } from '../domain/pattern-renderer';
 import { PatternRow } from '../domain/pattern.entity';
-import { snapshotOf, type PatternRef } from './snapshot';
-
-const FILE_NAMES: Record<keyof RenderedPattern, string> = { pdf: 'pattern.pdf', cutFiles: 'cut-files.zip' };
+import { documentOf, type PatternRef } from './snapshot';
 
 @Injectable()
 export class PatternFiles {
@@ -19,13 +17,13 @@ export class PatternFiles {
     private readonly pictures: PictureCache,
   ) {}
 
-  path(pattern: PatternRef, file: keyof RenderedPattern): string {
-    return join(this.folder(pattern), FILE_NAMES[file]);
+  path(pattern: PatternRef, file: PatternFile): string {
+    return join(this.folder(pattern), PATTERN_FILE_NAMES[file]);
   }
 
   async picture(pattern: PatternRef, size: PictureSize): Promise<string> {
     const path = await this.pictures.quilt(this.folder(pattern), size, () =>
-      this.database.read(tx => snapshotOf(tx, pattern)),
+      this.database.read(tx => documentOf(tx, pattern)),
     );
     if (await this.database.read(tx => tx.existsBy(PatternRow, { id: pattern.id }))) return path;
     // The account was deleted while the picture was being drawn.
@@ -33,9 +31,8 @@ export class PatternFiles {
     throw notFound('pattern');
   }
 
-  async store(pattern: PatternRef, { pdf, cutFiles }: RenderedPattern): Promise<void> {
-    await writeWhole(this.path(pattern, 'pdf'), pdf);
-    await writeWhole(this.path(pattern, 'cutFiles'), cutFiles);
+  async store(pattern: PatternRef, files: RenderedPattern['files']): Promise<void> {
+    for (const [file, bytes] of Object.entries(files)) await writeWhole(this.path(pattern, file as PatternFile), bytes);
   }
 
   remove(pattern: PatternRef): Promise<void> {

@@ -2,108 +2,133 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { LimitError } from '@pressleaf/core';
 import { MoreThanOrEqual } from 'typeorm';
 import { CONFIG, type Config } from '../../../shared/config';
-import { Database } from '../../../shared/database/database';
-import { stackOf } from '../../../shared/errors';
-import { Renderer, type RenderedPattern } from '../../../shared/rendering/renderer';
+import { Database, type Tx } from '../../../shared/database/database';
+import { codeOf, stackOf } from '../../../shared/errors';
+import { FairQueue } from '../../../shared/fair-queue';
+import { BackgroundWork } from '../../../shared/shared-work';
 import { UsersService } from '../../users/application/users.service';
-import { PatternRow } from '../domain/pattern.entity';
+import { PatternRenderer, variantOf, type PatternJob, type RenderedPattern } from '../domain/pattern-renderer';
+import { PatternRow, PatternSnapshotRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
-import { snapshotOf } from './snapshot';
+import { documentOf, type PatternRef } from './snapshot';
 
 /** A job that was under way at this many crashes may be their cause. */
 const MAX_ATTEMPTS = 5;
+const RECORD_AGAIN_MS = 5000;
 
-const FAILED = { status: 'failed', holdsGem: false, storeReview: 'none' } as const;
+const FAILED = { status: 'failed', holdsGem: false } as const;
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
-/** Works through the patterns that the database lists as queued, oldest first. */
+function reasonFor(error: unknown): string | null {
+  if (DISK_FULL_CODES.includes(codeOf(error) ?? '')) return 'Our server ran out of room. Please try again later.';
+  return error instanceof LimitError ? error.message : null;
+}
+
+/** Makes the patterns that the database lists as queued. */
 @Injectable()
 export class PatternQueue {
+  /** All work for the pattern workers takes its turn here. */
+  readonly turns: FairQueue;
   private readonly logger = new Logger('Patterns');
+  private readonly background = new BackgroundWork(this.logger);
   private readonly progress = new Map<string, number>();
-  /** One chain of work for each worker. Empty while the queue is stopped. */
-  private lanes: Promise<void>[] = [];
+  /** Failed patterns, with their reasons, that the database has not taken yet. On a full disk it takes nothing. */
+  private readonly unrecorded = new Map<string, string | null>();
 
   constructor(
-    @Inject(CONFIG) private readonly config: Config,
+    @Inject(CONFIG) config: Config,
     private readonly database: Database,
-    private readonly renderer: Renderer,
+    private readonly renderer: PatternRenderer,
     private readonly files: PatternFiles,
     private readonly users: UsersService,
-  ) {}
+  ) {
+    this.turns = new FairQueue({ workers: config.PATTERN_WORKERS });
+  }
 
   /** Also takes up again the jobs that the last run left unfinished. */
   async start(): Promise<void> {
-    await this.database.write(async tx => {
+    this.background.start(RECORD_AGAIN_MS, () =>
+      this.background.run('A failed pattern could not be recorded', () => this.recordFailures()),
+    );
+    const queued = await this.database.write(async tx => {
       await tx.update(PatternRow, { status: 'generating', attempts: MoreThanOrEqual(MAX_ATTEMPTS) }, FAILED);
       await tx.update(PatternRow, { status: 'generating' }, { status: 'queued' });
+      return tx.find(PatternRow, { where: { status: 'queued' }, order: { createdAt: 'ASC' } });
     });
-    this.lanes = Array.from({ length: this.config.PATTERN_WORKERS }, () => Promise.resolve());
-    this.wake();
-  }
-
-  wake(): void {
-    this.lanes = this.lanes.map(lane =>
-      lane.then(() => this.drain()).catch(error => this.logger.error('The queue was interrupted', stackOf(error))),
-    );
+    for (const pattern of queued) this.add(pattern);
   }
 
   /** Resolves once the jobs under way have ended. Those that the closing renderer cuts off are queued again. */
-  async stop(): Promise<void> {
-    await Promise.all(this.lanes.splice(0));
+  stop(): Promise<void> {
+    return this.background.stop();
   }
 
-  progressOf({ id, status }: PatternRow): number {
-    return status === 'ready' ? 1 : (this.progress.get(id) ?? 0);
+  add(pattern: PatternRef): void {
+    this.background.run(`The outcome of pattern ${pattern.id} could not be recorded`, () =>
+      this.turns.run(pattern.ownerId, signal => this.make(pattern, signal)),
+    );
   }
 
-  private get isRunning(): boolean {
-    return this.lanes.length > 0;
+  /** The row as it stands this moment, which can be ahead of the database. */
+  current(row: PatternRow): PatternRow & { progress: number } {
+    const failureMessage = this.unrecorded.get(row.id);
+    if (failureMessage !== undefined) return { ...row, ...FAILED, failureMessage, progress: 0 };
+    return { ...row, progress: row.status === 'ready' ? 1 : (this.progress.get(row.id) ?? 0) };
   }
 
-  private async drain(): Promise<void> {
-    while (this.isRunning) {
-      const job = await this.claimNext();
-      if (!job) return;
-      await this.run(job);
+  async recordFailures(): Promise<void> {
+    for (const [id, failureMessage] of this.unrecorded) {
+      await this.database.write(async tx => {
+        if (this.unrecorded.has(id)) await tx.update(PatternRow, { id }, { ...FAILED, failureMessage });
+      });
+      this.unrecorded.delete(id);
     }
   }
 
-  private claimNext(): Promise<PatternRow | null> {
-    return this.database.write(async tx => {
-      const job = await tx.findOne(PatternRow, { where: { status: 'queued' }, order: { createdAt: 'ASC' } });
-      if (job) await tx.update(PatternRow, { id: job.id }, { status: 'generating', attempts: job.attempts + 1 });
-      return job;
-    });
-  }
-
-  private async run(job: PatternRow): Promise<void> {
-    const { id, ownerId, paper, attempts } = job;
+  private async make(pattern: PatternRef, signal: AbortSignal): Promise<void> {
+    const { id, ownerId } = pattern;
     try {
-      const design = await this.database.read(tx => snapshotOf(tx, job));
-      const rendered = await this.renderer.pattern({ ownerId, design, paper }, done => this.progress.set(id, done));
-      await this.files.store(job, rendered);
-      const ownerExists = await this.markReady(job, rendered);
+      const job = this.background.isStarted && (await this.database.write(tx => this.claim(tx, id)));
+      if (!job) return;
+      const rendered = await this.renderer.pattern(job, { signal, onProgress: done => this.progress.set(id, done) });
+      await this.files.store(pattern, rendered.files);
+      const ownerExists = await this.database.write(tx => this.markReady(tx, id, rendered));
       if (!ownerExists) await this.files.removeAllOf(ownerId);
     } catch (error) {
-      if (this.isRunning) this.logger.error(`Pattern ${id} failed`, stackOf(error));
-      const failureMessage = error instanceof LimitError ? error.message : null;
-      const outcome = this.isRunning ? { ...FAILED, failureMessage } : ({ status: 'queued', attempts } as const);
-      await this.database.write(tx => tx.update(PatternRow, { id }, outcome));
-      await this.files.remove(job);
+      if (this.background.isStarted && !signal.aborted) return await this.fail(pattern, error);
+      // It was stopped for another job or for a shutdown, which is no fault of its own.
+      const queuedAgain = { status: 'queued', attempts: () => 'attempts - 1' } as const;
+      await this.database.write(tx => tx.update(PatternRow, { id, status: 'generating' }, queuedAgain));
+      throw error;
     } finally {
       this.progress.delete(id);
     }
   }
 
-  /** The debit and the ready state are one transaction. */
-  private markReady({ id, ownerId, edition }: PatternRow, { pdf, cutFiles }: RenderedPattern): Promise<boolean> {
-    return this.database.write(async tx => {
-      const pattern = await tx.findOneBy(PatternRow, { id });
-      if (!pattern) return false;
-      if (pattern.holdsGem) await this.users.debitGem(tx, ownerId);
-      await tx.update(PatternRow, { ownerId, edition }, { holdsGem: false });
-      await tx.update(PatternRow, { id }, { status: 'ready', pdfBytes: pdf.length, svgZipBytes: cutFiles.length });
-      return true;
-    });
+  private async claim(tx: Tx, id: string): Promise<PatternJob | null> {
+    const row = await tx.findOneBy(PatternRow, { id });
+    if (row?.status !== 'queued' && row?.status !== 'generating') return null;
+    await tx.update(PatternRow, { id }, { status: 'generating', attempts: row.attempts + 1 });
+    return { ...variantOf(row), ownerId: row.ownerId, document: await documentOf(tx, row) };
+  }
+
+  /** The debit and the ready state are one transaction. Gives false when the account was deleted meanwhile. */
+  private async markReady(tx: Tx, id: string, { files, materials }: RenderedPattern): Promise<boolean> {
+    const pattern = await tx.findOneBy(PatternRow, { id });
+    if (!pattern) return false;
+    const { ownerId, clothHash, holdsGem } = pattern;
+    if (holdsGem) await this.users.debitGem(tx, ownerId);
+    await tx.update(PatternRow, { ownerId, clothHash }, { holdsGem: false });
+    const sizes = { pdfBytes: files.pdf.length, svgZipBytes: files.cutFiles.length };
+    await tx.update(PatternRow, { id }, { status: 'ready', ...sizes });
+    await tx.update(PatternSnapshotRow, { patternId: id }, { materials });
+    return true;
+  }
+
+  private async fail(pattern: PatternRef, error: unknown): Promise<void> {
+    this.logger.error(`Pattern ${pattern.id} failed`, stackOf(error));
+    // The files go first, which on a full disk may leave room to record the failure.
+    await this.files.remove(pattern).finally(() => this.unrecorded.set(pattern.id, reasonFor(error)));
+    await this.recordFailures();
   }
 }

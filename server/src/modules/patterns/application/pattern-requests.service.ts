@@ -1,29 +1,43 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { measureQuilt, missingArtwork, type Design } from '@pressleaf/core';
+import { PATTERNS_IN_THE_MAKING, patternQuiltSchema } from '@pressleaf/core/api';
 import type { PatternQuote, PatternQuoteQuery, PatternRequest, User } from '@pressleaf/core/api';
-import { In, Not } from 'typeorm';
+import { In, IsNull } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
-import { ApiError, found } from '../../../shared/errors';
+import { ApiError } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
 import { Artwork } from '../../catalog/application/artwork';
-import { DesignsService, versionConflict } from '../../designs/application/designs.service';
-import { GalleryService } from '../../gallery/application/gallery.service';
 import { UsersService } from '../../users/application/users.service';
-import { PatternRow } from '../domain/pattern.entity';
-import { designEdition, priceEdition } from '../domain/pricing';
+import { variantOf } from '../domain/pattern-renderer';
+import { PatternRow, PatternSnapshotRow } from '../domain/pattern.entity';
+import { priceCloth, requirePayable } from '../domain/pricing';
 import { PatternQueue } from './pattern-queue';
+import { PatternSources, type PatternSource } from './pattern-sources';
 
-type Source = Pick<PatternRow, 'edition' | 'designVersion' | 'galleryId'> & { design: Design };
+const UNSAVED_CLOTH = 'unsaved';
 
-const UNSAVED_EDITION = 'unsaved';
+/** A design that the server lacks, or has in another version, is priced as a new quilt. */
+function asUnsaved(error: unknown): null {
+  if (error instanceof ApiError && ['not_found', 'version_conflict'].includes(error.code)) return null;
+  throw error;
+}
 
-async function priceFor(tx: Tx, user: User, edition: string): Promise<PatternQuote> {
-  const patterns = await tx.findBy(PatternRow, [
-    { ownerId: user.id, edition },
-    { ownerId: user.id, holdsGem: true },
-  ]);
-  return priceEdition(user, edition, patterns);
+/** A design keeps its edition for as long as its pattern would print the same. */
+async function editionOf(tx: Tx, ownerId: string, source: PatternSource): Promise<string> {
+  const { edition, designId, clothHash, name } = source;
+  if (edition) return edition;
+  const earlier = await tx.findOneBy(PatternRow, { ownerId, designId, clothHash, name, galleryId: IsNull() });
+  return earlier?.edition ?? randomUUID();
+}
+
+/** An edition is submitted once. A failed pattern's submission never reached a moderator, so it gives way. */
+async function submitOnce(
+  tx: Tx,
+  { id, ownerId, edition }: Pick<PatternRow, 'id' | 'ownerId' | 'edition'>,
+): Promise<void> {
+  await tx.update(PatternRow, { ownerId, edition, status: 'failed' }, { storeReview: 'none' });
+  const rows = await tx.findBy(PatternRow, { ownerId, edition });
+  if (rows.every(row => row.storeReview === 'none')) await tx.update(PatternRow, { id }, { storeReview: 'pending' });
 }
 
 @Injectable()
@@ -32,83 +46,79 @@ export class PatternRequestsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly users: UsersService,
-    private readonly designs: DesignsService,
-    private readonly gallery: GalleryService,
+    private readonly sources: PatternSources,
     private readonly artwork: Artwork,
     private readonly queue: PatternQueue,
   ) {}
 
-  quote(userId: string, { designId, designVersion, galleryId }: PatternQuoteQuery): Promise<PatternQuote> {
-    return this.database.read(async tx => {
-      const ofDesign =
-        designId && designVersion ? await this.editionOf(tx, userId, designId, designVersion) : UNSAVED_EDITION;
-      const edition = galleryId ? await this.gallery.editionOf(tx, galleryId) : ofDesign;
-      return priceFor(tx, await this.users.get(tx, userId), edition);
-    });
+  async quote(userId: string, query: PatternQuoteQuery): Promise<PatternQuote> {
+    const quilt = patternQuiltSchema.safeParse(query).data;
+    const finding = quilt && this.sources.get(userId, quilt);
+    const source = await (query.designId ? finding?.catch(asUnsaved) : finding);
+    const clothHash = source?.clothHash ?? UNSAVED_CLOTH;
+    return this.database.read(async tx => this.price(tx, await this.users.get(tx, userId), clothHash));
   }
 
-  /** Returns the id of the pattern, which is an existing one when the same was asked for before. */
+  /** Returns the pattern's id. It is an existing pattern's when the same was asked for before. */
   async request(ownerId: string, request: PatternRequest): Promise<string> {
-    const patternId = await this.database.write(async tx => {
-      const user = await this.users.get(tx, ownerId);
-      const source = await this.sourceOf(tx, ownerId, request);
-      const paper = request.paper ?? user.paper;
-      const earlier = await tx.findBy(PatternRow, { ownerId, edition: source.edition, status: Not('failed') });
-      const id = earlier.find(row => row.paper === paper)?.id ?? (await this.enqueue(tx, user, source, paper));
-      const submits = 'submitToStore' in request && request.submitToStore;
-      if (submits && earlier.every(row => row.storeReview === 'none')) {
-        await tx.update(PatternRow, { id }, { storeReview: 'pending' });
-      }
-      return id;
+    const source = await this.sources.get(ownerId, request);
+    await this.queue.recordFailures();
+    const { id, isQueued } = await this.database.write(async tx => {
+      const edition = await editionOf(tx, ownerId, source);
+      const pattern = await this.findOrQueue(tx, await this.users.get(tx, ownerId), { ...source, edition }, request);
+      if ('submitToStore' in request && request.submitToStore) await submitOnce(tx, { ...pattern, ownerId, edition });
+      return pattern;
     });
-    this.queue.wake();
-    return patternId;
+    if (isQueued) this.queue.add({ id, ownerId });
+    return id;
   }
 
-  private async sourceOf(tx: Tx, ownerId: string, request: PatternRequest): Promise<Source> {
-    if ('galleryId' in request) {
-      const { galleryId } = request;
-      const edition = await this.gallery.editionOf(tx, galleryId);
-      return { edition, galleryId, designVersion: 0, design: await this.gallery.snapshotOf(tx, galleryId) };
-    }
-    const { design, version } = found(await this.designs.find(tx, ownerId, request.designId), 'design');
-    if (version !== request.designVersion) throw versionConflict();
-    const edition = await this.editionOf(tx, ownerId, design.id, version);
-    return { edition, galleryId: null, designVersion: version, design };
+  private async price(tx: Tx, user: User, clothHash: string): Promise<PatternQuote> {
+    const rows = await tx.findBy(PatternRow, [
+      { ownerId: user.id, clothHash },
+      { ownerId: user.id, holdsGem: true },
+    ]);
+    const patterns = rows.map(row => this.queue.current(row));
+    return priceCloth(user, clothHash, patterns);
   }
 
-  /** A version that only undid edits is the edition that it went back to, so the same quilt is not paid for twice. */
-  private async editionOf(tx: Tx, ownerId: string, designId: string, version: number): Promise<string> {
-    const designVersion = In(await this.designs.versionsLike(tx, designId, version));
-    const earlier = await tx.findOneBy(PatternRow, { ownerId, designId, designVersion, status: Not('failed') });
-    return earlier?.edition ?? designEdition(ownerId, designId, version);
-  }
+  private async findOrQueue(
+    tx: Tx,
+    user: User,
+    source: PatternSource & { edition: string },
+    request: PatternRequest,
+  ): Promise<{ id: string; isQueued: boolean }> {
+    const wanted = { ownerId: user.id, edition: source.edition, ...variantOf({ paper: user.paper, ...request }) };
+    const earlier = await tx.findOneBy(PatternRow, wanted);
+    if (earlier && earlier.status !== 'failed') return { id: earlier.id, isQueued: false };
 
-  private async enqueue(tx: Tx, user: User, source: Source, paper: User['paper']): Promise<string> {
-    const { cost, canGenerate } = await priceFor(tx, user, source.edition);
-    if (!canGenerate) throw new ApiError('no_gems', 'You need a gem or a pass for this pattern.');
+    const quote = await this.price(tx, user, source.clothHash);
+    requirePayable(quote, request.expectedCost);
+    await this.requireMakeable(tx, user.id, source);
 
-    const { design } = source;
-    const { motifIds, fabricIds } = missingArtwork(design, await this.artwork.catalogFor(tx, design));
-    const missing = [...motifIds, ...fabricIds].slice(0, 5).join(', ');
-    if (missing) throw new ApiError('unknown_artwork', `This design uses artwork that we don't have: ${missing}.`);
-
-    const id = randomUUID();
+    // A failed pattern is made again under its own id. A retry by that id also keeps the wish to submit it.
+    const id = earlier?.id ?? randomUUID();
+    await tx.delete(PatternRow, { id });
     await tx.insert(PatternRow, {
       ...source,
-      ...measureQuilt(design),
+      ...wanted,
       id,
-      ownerId: user.id,
-      designId: design.id,
-      sourceGalleryId: design.sourceGalleryId,
-      name: design.name,
-      paper,
       status: 'queued',
-      holdsGem: cost === 'gem',
+      holdsGem: quote.cost === 'gem',
       attempts: 0,
-      storeReview: 'none',
+      storeReview: earlier && 'patternId' in request ? earlier.storeReview : 'none',
       createdAt: this.clock.now(),
     });
-    return id;
+    await tx.insert(PatternSnapshotRow, { patternId: id, materials: null, document: source.document });
+    return { id, isQueued: true };
+  }
+
+  private async requireMakeable(tx: Tx, ownerId: string, { artwork }: PatternSource): Promise<void> {
+    const missing = (await this.artwork.unknownAmong(tx, artwork)).slice(0, 5).join(', ');
+    if (missing) throw new ApiError('unknown_artwork', `This design uses artwork that we don't have: ${missing}.`);
+    if ((await tx.countBy(PatternRow, { ownerId, status: In(['queued', 'generating']) })) >= PATTERNS_IN_THE_MAKING) {
+      const message = `You already have ${PATTERNS_IN_THE_MAKING} patterns being made. Try again when one is ready.`;
+      throw new ApiError('too_many_requests', message);
+    }
   }
 }

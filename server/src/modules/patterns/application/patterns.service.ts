@@ -4,15 +4,19 @@ import { In, Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
 import { factsOf } from '../../../shared/database/columns';
-import { found } from '../../../shared/errors';
+import { ApiError, found } from '../../../shared/errors';
 import { isoTime } from '../../../shared/time';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternQueue } from './pattern-queue';
-import type { PatternRef } from './snapshot';
 
 /** The patterns that carry a review of these editions, which may be the ones on the other paper. */
 const submittedAmong = (tx: Tx, ownerId: string, rows: PatternRow[]): Promise<PatternRow[]> =>
-  tx.findBy(PatternRow, { ownerId, edition: In(rows.map(row => row.edition)), storeReview: Not('none') });
+  tx.findBy(PatternRow, {
+    ownerId,
+    edition: In(rows.map(row => row.edition)),
+    storeReview: Not('none'),
+    status: Not('failed'),
+  });
 
 @Injectable()
 export class PatternsService {
@@ -23,7 +27,7 @@ export class PatternsService {
 
   list(ownerId: string, query: PageQuery): Promise<Page<Pattern>> {
     return this.database.read(async tx => {
-      const page = await findPage<PatternRow>(tx, PatternRow, { ownerId, status: Not('failed') }, query);
+      const page = await findPage<PatternRow>(tx, PatternRow, { ownerId }, query);
       const submitted = await submittedAmong(tx, ownerId, page.items);
       return mapPage(page, row => this.present(row, submitted));
     });
@@ -36,11 +40,22 @@ export class PatternsService {
     });
   }
 
-  async getReady(ownerId: string, id: string): Promise<PatternRef> {
+  async getReady(ownerId: string, id: string): Promise<PatternRow> {
     return found(await this.database.read(tx => tx.findOneBy(PatternRow, { id, ownerId, status: 'ready' })), 'pattern');
   }
 
-  private present(row: PatternRow, submitted: PatternRow[]): Pattern {
+  /** Only a failed pattern can be removed. A ready one is the proof that its quilt is paid for. */
+  async removeFailed(ownerId: string, id: string): Promise<void> {
+    await this.queue.recordFailures();
+    await this.database.write(async tx => {
+      const { status } = found(await tx.findOneBy(PatternRow, { id, ownerId }), 'pattern');
+      if (status !== 'failed') throw new ApiError('forbidden', 'Only a pattern that could not be made can be removed.');
+      await tx.delete(PatternRow, { id });
+    });
+  }
+
+  private present(stored: PatternRow, submitted: PatternRow[]): Pattern {
+    const row = this.queue.current(stored);
     const { id, name, designId, designVersion, galleryId, paper, status, pdfBytes, svgZipBytes } = row;
     const storeReview = submitted.find(other => other.edition === row.edition)?.storeReview ?? 'none';
     const urlOf = (file: string): string | null => (status === 'ready' ? `/patterns/${id}/${file}` : null);
@@ -53,7 +68,7 @@ export class PatternsService {
       ...factsOf(row),
       paper,
       status,
-      progress: this.queue.progressOf(row),
+      progress: row.progress,
       failureMessage: row.failureMessage,
       pdfUrl: urlOf('pdf'),
       pdfBytes,

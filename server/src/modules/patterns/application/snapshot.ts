@@ -1,12 +1,18 @@
-import type { Design } from '@pressleaf/core';
+import { readDesign, type Design } from '@pressleaf/core';
 import type { Tx } from '../../../shared/database/database';
 import { found } from '../../../shared/errors';
-import { PatternRow } from '../domain/pattern.entity';
+import { PatternSnapshotRow, type PatternRow } from '../domain/pattern.entity';
 
 export type PatternRef = Pick<PatternRow, 'id' | 'ownerId'>;
 
-/** The pattern's own copy of its design, which ordinary queries leave unread. */
-export async function snapshotOf(tx: Tx, { id, ownerId }: PatternRef): Promise<Design> {
-  const row = await tx.findOne(PatternRow, { select: { id: true, design: true }, where: { id, ownerId } });
-  return found(row?.design, 'pattern');
+/** The JSON of the pattern's own copy of its design, unparsed, to hand to a worker. */
+export async function documentOf(tx: Tx, { id: patternId }: PatternRef): Promise<string> {
+  const row = await tx.findOne(PatternSnapshotRow, {
+    select: { patternId: true, document: true },
+    where: { patternId },
+  });
+  return found(row?.document, 'pattern');
 }
+
+export const snapshotOf = async (tx: Tx, pattern: PatternRef): Promise<Design> =>
+  readDesign(JSON.parse(await documentOf(tx, pattern)));

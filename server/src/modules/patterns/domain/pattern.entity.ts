@@ -1,14 +1,16 @@
-import type { Design } from '@pressleaf/core';
 import type { Paper, PatternStatus, StoreReview } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import { DesignColumn, QuiltFactsColumns } from '../../../shared/database/columns';
+import { QuiltFactsColumns } from '../../../shared/database/columns';
+import type { FabricAmount, PatternVariant } from './pattern-renderer';
 
 /** A pattern, and until it is ready, its job in the queue. */
 @Entity('patterns')
-export class PatternRow extends QuiltFactsColumns {
+export class PatternRow extends QuiltFactsColumns implements PatternVariant {
   @PrimaryColumn('text') id!: string;
   @Column('text') ownerId!: string;
-  /** What a gem buys: one version of one design, on either paper. */
+  /** What a gem buys. See `clothHashOf`. */
+  @Column('text') clothHash!: string;
+  /** Shared by the variants of one design with one name and cloth, and by the gallery quilt that it becomes. */
   @Column('text') edition!: string;
   @Column('text') designId!: string;
   @Column('integer') designVersion!: number;
@@ -23,8 +25,17 @@ export class PatternRow extends QuiltFactsColumns {
   @Column('text', { nullable: true }) failureMessage!: string | null;
   @Column('integer', { nullable: true }) pdfBytes!: number | null;
   @Column('integer', { nullable: true }) svgZipBytes!: number | null;
-  /** At most one pattern of an edition carries its review. */
+  /** At most one pattern of an edition carries its review. A failed pattern's waits for a retry. */
   @Column('text') storeReview!: StoreReview;
   @Column('integer') createdAt!: number;
-  @DesignColumn({ select: false }) design?: Design;
+}
+
+/** What a pattern was made from. It is kept apart, so that lists and changes of status touch only small rows. */
+@Entity('pattern_snapshots')
+export class PatternSnapshotRow {
+  @PrimaryColumn('text') patternId!: string;
+  /** The amounts in its PDF. Null until it is ready, and for a pattern of release 1.0.0 until its kit is first priced. */
+  @Column('simple-json', { nullable: true }) materials!: FabricAmount[] | null;
+  /** The design's JSON. */
+  @Column('text', { select: false }) document?: string;
 }

@@ -1,19 +1,25 @@
-import type { PatternQuote, User } from '@pressleaf/core/api';
-import { digest } from '../../../shared/text';
+import type { PatternCost, PatternQuote, User } from '@pressleaf/core/api';
+import { ApiError } from '../../../shared/errors';
 import type { PatternRow } from './pattern.entity';
 
-/** Hashed, because a gallery item keeps it after its author's account is gone. */
-export const designEdition = (ownerId: string, designId: string, version: number): string =>
-  digest(`${ownerId}:${designId}:${version}`);
-
-/** `patterns` are the user's of this edition, and all of theirs that hold a gem. */
-export function priceEdition(user: User, edition: string, patterns: readonly PatternRow[]): PatternQuote {
-  const { gemBalance } = user;
-  if (patterns.some(pattern => pattern.edition === edition && pattern.status === 'ready')) {
-    return { cost: 'owned', canGenerate: true, gemBalance };
+/**
+ * A gem buys one quilt's cloth, in every variant and under any name. `patterns` are the user's with this cloth, and all
+ * of theirs that hold a gem.
+ */
+export function priceCloth(user: User, clothHash: string, patterns: readonly PatternRow[]): PatternQuote {
+  // Patterns of the same cloth share one held gem.
+  const clothToPayFor = new Set(patterns.filter(pattern => pattern.holdsGem).map(pattern => pattern.clothHash));
+  const wallet = { gemBalance: user.gemBalance, gemsHeld: clothToPayFor.size };
+  if (patterns.some(pattern => pattern.clothHash === clothHash && pattern.status === 'ready')) {
+    return { cost: 'owned', canGenerate: true, ...wallet };
   }
-  if (user.hasActivePass) return { cost: 'pass', canGenerate: true, gemBalance };
-  // Both papers of an edition share one held gem.
-  const editionsToPay = new Set(patterns.filter(pattern => pattern.holdsGem).map(pattern => pattern.edition));
-  return { cost: 'gem', canGenerate: editionsToPay.add(edition).size <= gemBalance, gemBalance };
+  if (user.hasActivePass) return { cost: 'pass', canGenerate: true, ...wallet };
+  return { cost: 'gem', canGenerate: clothToPayFor.add(clothHash).size <= user.gemBalance, ...wallet };
+}
+
+export function requirePayable({ cost, canGenerate }: PatternQuote, expectedCost: PatternCost = cost): void {
+  if (cost === 'gem' && expectedCost !== 'gem') {
+    throw new ApiError('price_changed', 'This pattern is no longer free, so nothing was made. It now takes 1 gem.');
+  }
+  if (!canGenerate) throw new ApiError('no_gems', 'You need a gem or a pass for this pattern.');
 }

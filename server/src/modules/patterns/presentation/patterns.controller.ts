@@ -1,4 +1,4 @@
-import { Controller, Get, Param, Post, Res } from '@nestjs/common';
+import { Controller, Delete, Get, Param, Post, Res } from '@nestjs/common';
 import {
   pageOf,
   pageQuerySchema,
@@ -10,7 +10,7 @@ import {
 import type { Page, PageQuery, Pattern, PatternQuote, PatternQuoteQuery, PatternRequest } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { UserId } from '../../../shared/http/access';
-import { BodyOf, QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
+import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
 import { sendFile } from '../../../shared/http/caching';
 import { PatternFiles } from '../application/pattern-files';
 import { PatternRequestsService } from '../application/pattern-requests.service';
@@ -46,6 +46,12 @@ export class PatternsController {
   @Returns(patternSchema)
   get(@UserId() userId: string, @Param('id') id: string): Promise<Pattern> {
     return this.patterns.get(userId, id);
+  }
+
+  @Delete(':id')
+  @ReturnsNothing()
+  removeFailed(@UserId() userId: string, @Param('id') id: string): Promise<void> {
+    return this.patterns.removeFailed(userId, id);
   }
 
   @Get(':id/pdf')

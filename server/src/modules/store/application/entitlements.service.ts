@@ -1,48 +1,56 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { PRODUCTS, type Credit, type Entitlement, type Page, type PageQuery } from '@pressleaf/core/api';
-import { Database } from '../../../shared/database/database';
+import { GRANT_PRODUCT_ID } from '@pressleaf/core/api';
+import type { Credit, Entitlement, Page, PageQuery, Product, User } from '@pressleaf/core/api';
+import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
-import { ApiError } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { UsersService } from '../../users/application/users.service';
 import { EntitlementRow } from '../domain/entitlement.entity';
-import { ReceiptVerifier } from '../domain/receipt-verifier';
+import { receiptRefused, type Purchase } from '../domain/receipt-verifier';
 
-const refused = (): ApiError => new ApiError('receipt_refused', 'That purchase could not be verified.');
+export type Goods = Omit<Product, 'id'>;
 
 const present = (row: EntitlementRow): Entitlement => ({ ...row, createdAt: isoTime(row.createdAt) });
 
+/** Adds gems and passes to accounts, and keeps the history of them. */
 @Injectable()
 export class EntitlementsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly receipts: ReceiptVerifier,
     private readonly users: UsersService,
   ) {}
 
-  async claim(userId: string, receipt: string): Promise<Credit> {
-    const purchase = await this.receipts.verify(receipt);
-    const product = PRODUCTS.find(({ id }) => id === purchase?.productId);
-    if (purchase?.userId !== userId || !product) throw refused();
-    const { productId, transactionId } = purchase;
-
+  /** A transaction is credited once, however often it is sent. */
+  credit(purchase: Purchase, goods: Goods): Promise<Credit> {
+    const { userId, transactionId } = purchase;
     return this.database.write(async tx => {
       const earlier = await tx.findOneBy(EntitlementRow, { transactionId });
-      if (earlier && earlier.userId !== userId) throw refused();
-      const createdAt = this.clock.now();
-      const row = earlier ?? { ...product, id: randomUUID(), userId, productId, transactionId, createdAt };
-      if (!earlier) {
-        await this.users.grant(tx, userId, product);
-        await tx.insert(EntitlementRow, row);
-      }
+      if (earlier && earlier.userId !== userId) throw receiptRefused();
+      const row = earlier ?? (await this.add(tx, purchase, goods));
       const { gemBalance, passExpiresAt, hasActivePass } = await this.users.get(tx, userId);
       return { gemBalance, passExpiresAt, hasActivePass, credited: !earlier, entitlement: present(row) };
     });
   }
 
+  /** A gift from staff. */
+  grant(email: string, goods: Goods): Promise<User> {
+    return this.database.write(async tx => {
+      const { id: userId } = await this.users.namedByStaff(tx, email);
+      await this.add(tx, { userId, productId: GRANT_PRODUCT_ID, transactionId: `grant-${randomUUID()}` }, goods);
+      return this.users.get(tx, userId);
+    });
+  }
+
   async history(userId: string, query: PageQuery): Promise<Page<Entitlement>> {
     return mapPage(await this.database.read(tx => findPage(tx, EntitlementRow, { userId }, query)), present);
+  }
+
+  private async add(tx: Tx, { userId, productId, transactionId }: Purchase, goods: Goods): Promise<EntitlementRow> {
+    const row = { ...goods, id: randomUUID(), userId, productId, transactionId, createdAt: this.clock.now() };
+    await this.users.grant(tx, userId, goods);
+    await tx.insert(EntitlementRow, row);
+    return row;
   }
 }

@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { jwtVerify } from 'jose';
 import { z } from 'zod';
+import { ApiError } from '../../../shared/errors';
 
 export interface Purchase {
   readonly userId: string;
@@ -13,12 +14,13 @@ export abstract class ReceiptVerifier {
   abstract verify(receipt: string): Promise<Purchase | null>;
 }
 
+export const receiptRefused = (): ApiError => new ApiError('receipt_refused', 'That purchase could not be verified.');
+
 const claimsSchema = z.object({ sub: z.string(), jti: z.string().min(1), productId: z.string() });
 
-/** Takes JWTs signed with the key's private half. With no key it refuses all. */
-export const signedReceipts = (publicKey: KeyObject | undefined): ReceiptVerifier => ({
+/** Takes JWTs signed with the key's private half. */
+export const signedReceipts = (publicKey: KeyObject): ReceiptVerifier => ({
   verify: async receipt => {
-    if (!publicKey) return null;
     try {
       const { sub, jti, productId } = claimsSchema.parse((await jwtVerify(receipt, publicKey)).payload);
       return { userId: sub, transactionId: jti, productId };

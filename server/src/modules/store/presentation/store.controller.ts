@@ -1,21 +1,38 @@
 import { Controller, Get, Post } from '@nestjs/common';
-import { creditSchema, entitlementSchema, pageOf, pageQuerySchema, receiptClaimSchema } from '@pressleaf/core/api';
-import type { Credit, Entitlement, Page, PageQuery, ReceiptClaim } from '@pressleaf/core/api';
+import {
+  creditSchema,
+  entitlementSchema,
+  pageOf,
+  pageQuerySchema,
+  receiptClaimSchema,
+  storeStatusSchema,
+} from '@pressleaf/core/api';
+import type { Credit, Entitlement, Page, PageQuery, ReceiptClaim, StoreStatus } from '@pressleaf/core/api';
 import { UserId } from '../../../shared/http/access';
 import { BodyOf, QueryOf, Returns } from '../../../shared/http/schemas';
 import { EntitlementsService } from '../application/entitlements.service';
+import { ReceiptsService } from '../application/receipts.service';
 
-@Controller('entitlements')
+@Controller()
 export class StoreController {
-  constructor(private readonly entitlements: EntitlementsService) {}
+  constructor(
+    private readonly entitlements: EntitlementsService,
+    private readonly receipts: ReceiptsService,
+  ) {}
 
-  @Post()
-  @Returns(creditSchema)
-  claim(@UserId() userId: string, @BodyOf(receiptClaimSchema) { receipt }: ReceiptClaim): Promise<Credit> {
-    return this.entitlements.claim(userId, receipt);
+  @Get('store')
+  @Returns(storeStatusSchema)
+  status(): StoreStatus {
+    return this.receipts.status;
   }
 
-  @Get()
+  @Post('entitlements')
+  @Returns(creditSchema)
+  claim(@UserId() userId: string, @BodyOf(receiptClaimSchema) { receipt }: ReceiptClaim): Promise<Credit> {
+    return this.receipts.claim(userId, receipt);
+  }
+
+  @Get('entitlements')
   @Returns(pageOf(entitlementSchema))
   history(@UserId() userId: string, @QueryOf(pageQuerySchema) query: PageQuery): Promise<Page<Entitlement>> {
     return this.entitlements.history(userId, query);

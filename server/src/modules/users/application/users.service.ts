@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { AccountChange, Product, Role, User } from '@pressleaf/core/api';
 import { In, Not, Raw } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
-import { ApiError, signedOut } from '../../../shared/errors';
+import { ApiError, OperatorError, signedOut } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { ANONYMOUS_HANDLE, inAnyCase, isReservedHandle, randomHandle } from '../domain/handles';
 import { extendedPass, isPassActive, UserRow } from '../domain/user.entity';
@@ -25,6 +25,13 @@ export class UsersService {
   async findByEmail(tx: Tx, email: string): Promise<User | null> {
     const row = await tx.findOneBy(UserRow, { email });
     return row && this.present(row);
+  }
+
+  /** For staff commands, which name an account by its address. */
+  async namedByStaff(tx: Tx, email: string): Promise<User> {
+    const user = await this.findByEmail(tx, email);
+    if (!user) throw new OperatorError(`No account has the address ${email}. Ask them to sign in once first.`);
+    return user;
   }
 
   async findOrCreate(tx: Tx, email: string): Promise<User> {

@@ -1,10 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
-import type { Design } from '@pressleaf/core';
 import { writeWhole } from '@pressleaf/library';
-import { SharedWork } from '../shared-work';
-import { Renderer, type PictureJob } from './renderer';
+import { SharedWork } from '../../../shared/shared-work';
+import { PictureRenderer, type PictureJob } from './picture-renderer';
 
 const QUILT_SIDE_PX = { thumbnail: 560, picture: 1400 };
 export type PictureSize = keyof typeof QUILT_SIDE_PX;
@@ -14,7 +13,7 @@ export type PictureSize = keyof typeof QUILT_SIDE_PX;
 export class PictureCache {
   private readonly drawing = new SharedWork<string>();
 
-  constructor(private readonly renderer: Renderer) {}
+  constructor(private readonly renderer: PictureRenderer) {}
 
   async file(path: string, loadJob: () => Promise<PictureJob>): Promise<string> {
     if (existsSync(path)) return path;
@@ -24,8 +23,9 @@ export class PictureCache {
     });
   }
 
-  quilt(folder: string, size: PictureSize, loadDesign: () => Promise<Design>): Promise<string> {
+  /** `loadDocument` gives the design's JSON. */
+  quilt(folder: string, size: PictureSize, loadDocument: () => Promise<string>): Promise<string> {
     const sidePx = QUILT_SIDE_PX[size];
-    return this.file(join(folder, `${size}.jpg`), async () => ({ design: await loadDesign(), sidePx }));
+    return this.file(join(folder, `${size}.jpg`), async () => ({ document: await loadDocument(), sidePx }));
   }
 }

@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import type { PatternQuilt } from '@pressleaf/core/api';
+import { Database, type Tx } from '../../../shared/database/database';
+import { found } from '../../../shared/errors';
+import { DesignsService, versionConflict } from '../../designs/application/designs.service';
+import { GalleryService } from '../../gallery/application/gallery.service';
+import type { DesignOutline } from '../domain/design-outline';
+import { PatternRenderer } from '../domain/pattern-renderer';
+import { PatternRow } from '../domain/pattern.entity';
+import { documentOf } from './snapshot';
+
+interface StoredQuilt extends Pick<PatternRow, 'designVersion' | 'galleryId'> {
+  readonly document: string;
+  /** Null for one of the user's designs, which gets its edition with its first pattern. */
+  readonly edition: string | null;
+}
+
+export type PatternSource = StoredQuilt & DesignOutline;
+
+/** Finds the quilt that a quote or a request is about: a saved design, a gallery quilt, or an earlier pattern's copy. */
+@Injectable()
+export class PatternSources {
+  constructor(
+    private readonly database: Database,
+    private readonly designs: DesignsService,
+    private readonly gallery: GalleryService,
+    private readonly renderer: PatternRenderer,
+  ) {}
+
+  async get(ownerId: string, quilt: PatternQuilt): Promise<PatternSource> {
+    const stored = await this.database.read(tx => this.read(tx, ownerId, quilt));
+    return { ...stored, ...(await this.renderer.outline(ownerId, stored.document)) };
+  }
+
+  private async read(tx: Tx, ownerId: string, quilt: PatternQuilt): Promise<StoredQuilt> {
+    if ('galleryId' in quilt) {
+      const { galleryId } = quilt;
+      const edition = await this.gallery.editionOf(tx, galleryId);
+      return { edition, galleryId, designVersion: 0, document: await this.gallery.documentOf(tx, galleryId) };
+    }
+    if ('patternId' in quilt) {
+      const pattern = found(await tx.findOneBy(PatternRow, { id: quilt.patternId, ownerId }), 'pattern');
+      const { edition, galleryId, designVersion } = pattern;
+      return { edition, galleryId, designVersion, document: await documentOf(tx, pattern) };
+    }
+    const { document, version } = found(await this.designs.documentOf(tx, ownerId, quilt.designId), 'design');
+    if (version !== quilt.designVersion) throw versionConflict();
+    return { edition: null, galleryId: null, designVersion: version, document };
+  }
+}
