@@ -9,6 +9,7 @@ const ADDRESS = {
   'Full name': 'A. Quilter',
   'Street address': '1 Main St',
   City: 'Paducah',
+  'State or province': 'KY',
   'ZIP or postal code': '42001',
 };
 
@@ -18,8 +19,14 @@ async function fillAddress(phone: Phone) {
   for (const [field, text] of Object.entries(ADDRESS)) await phone.field(field).fill(text);
 }
 
-async function checkOut(phone: Phone, answer: 'Pay' | 'Decline') {
+async function openCheckout(phone: Phone) {
   const [checkout] = await Promise.all([phone.page.waitForEvent('popup'), phone.tap(/^Pay /)]);
+  await expect(checkout.getByRole('button', { name: 'Pay' })).toBeVisible();
+  return checkout;
+}
+
+async function checkOut(phone: Phone, answer: 'Pay' | 'Decline') {
+  const checkout = await openCheckout(phone);
   await checkout.getByRole('button', { name: answer }).click();
   await expect(checkout.getByRole('button', { name: answer })).toBeHidden();
   await checkout.close();
@@ -88,4 +95,37 @@ test('A kit is ordered once through a lost reply and a declined card, and its ad
   await phone.restart();
   await openFromAccount(phone, 'Kit orders');
   await expect(phone.text(/^Paid$/)).toBeVisible();
+});
+
+test('A corrected address makes one kit, without the fabric that is at home, and an unpaid order can be canceled', async ({
+  phone,
+  backend,
+}) => {
+  const session = await phone.signIn({ gems: 1 });
+  await readyPattern(backend, session);
+  await openFromAccount(phone, 'My Patterns', 'Fox at Dawn', 'Order Kit');
+  await fillAddress(phone);
+  await (await openCheckout(phone)).close();
+  for (const label of ['Cancel order', 'Yes, cancel it']) await phone.tap(label);
+  await expect(phone.text('This order was canceled')).toBeVisible();
+
+  await phone.restart();
+  await openFromAccount(phone, 'My Patterns', 'Fox at Dawn', 'Order Kit');
+  await phone.page.getByRole('checkbox').first().tap();
+  await expect(phone.text(/^At home$/)).toBeVisible();
+  await phone.field('City').fill('Wrong Town');
+  const stale = await openCheckout(phone);
+  await Promise.all([phone.page.waitForResponse('**/kit-orders/quote'), phone.tap('Back')]);
+  await phone.field('City').fill(ADDRESS.City);
+  await checkOut(phone, 'Pay');
+  await expect(phone.text('Order confirmed')).toBeVisible();
+
+  await stale.getByRole('button', { name: 'Pay' }).click();
+  await expect(stale.getByRole('status')).toContainText('This checkout is closed');
+  const orders = await listed<KitOrder>(backend, '/kit-orders', session);
+  expect(orders).toMatchObject([
+    { status: 'paid', address: { city: ADDRESS.City }, lines: orders[2]?.lines.slice(1) },
+    { closure: 'replaced', refund: 'none' },
+    { closure: 'cancelled' },
+  ]);
 });

@@ -42,6 +42,32 @@ test('Acceptance check 6: a failed pattern leaves the balance at 2 and offers Re
   expect(await gemsOf(backend, session)).toBe(1);
 });
 
+test('A pattern that fails after the quilter left says so by itself, and is retried from My Patterns', async ({
+  phone,
+  backend,
+}) => {
+  const session = await openGeneratePattern(phone, { gems: 1 });
+  await backend.call('POST /dev/fail-next-pattern', { body: { email: session.user.email } });
+  // The failure comes at once, so it is kept from the app until the quilter has left.
+  let status = 'generating';
+  await phone.page.route(/\/patterns(\/[\da-f-]{36})?$/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace('"failed"', `"${status}"`) });
+  });
+  await phone.tap('Generate');
+  await expect(phone.text('Drawing your pattern')).toBeVisible();
+  for (const label of ['Back', 'Back', 'My Patterns']) await phone.tap(label);
+  await expect(phone.text('Being made')).toBeVisible();
+  status = 'failed';
+  await expect(phone.text('Retry it in My Patterns')).toBeVisible();
+  await phone.tap(/Could not be made/);
+  await expect(phone.text(/^1 pattern gem$/)).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap('Retry');
+  await expect(pdfPage(phone)).toBeVisible();
+  expect(await listed(backend, '/patterns', session)).toMatchObject([{ status: 'ready' }]);
+});
+
 test('Acceptance check 7: generating takes one of 2 gems, opens the PDF and exports an SVG per fabric', async ({
   phone,
   backend,
@@ -55,9 +81,16 @@ test('Acceptance check 7: generating takes one of 2 gems, opens the PDF and expo
   const svgs = readSvgs((await phone.tapForFile('Export SVG cut files')).bytes);
   expect(svgs).toHaveLength(fabricCount(design));
 
-  await test.step('the same version is free again', async () => {
+  await test.step('the same quilt is free again, straight after an undo', async () => {
     await phone.tap('Back');
+    await new EditorDriver(phone).addMotif('Cardinal');
     await phone.tap('Generate Pattern');
+    await expect(phone.text(/^1 pattern gem$/)).toBeVisible();
+    await phone.tap('Back');
+    await phone.tap('Undo');
+    const firstQuote = phone.page.waitForResponse('**/patterns/quote*');
+    await phone.tap('Generate Pattern');
+    expect((await (await firstQuote).json()).cost).toBe('owned');
     await expect(phone.text('Free: you already own this pattern')).toBeVisible();
     await phone.tap('Generate');
     await expect(pdfPage(phone)).toBeVisible();

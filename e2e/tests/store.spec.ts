@@ -49,7 +49,10 @@ test('A canceled, refused or unavailable purchase says so and changes nothing; a
   expect(await backend.call(`GET /dev/receipts?userId=${session.user.id}`)).toHaveLength(1);
 });
 
-test('A purchase cut off before the server answered is credited at the next launch', async ({ phone, backend }) => {
+test('A purchase cut off before the server answered keeps a notice until it is credited', async ({
+  phone,
+  backend,
+}) => {
   const session = await phone.signIn();
   await openFromAccount(phone, 'Store');
   await phone.page.route('**/entitlements', route => route.abort());
@@ -58,9 +61,26 @@ test('A purchase cut off before the server answered is credited at the next laun
   await expect(phone.text("You're offline")).toBeVisible();
   expect(await gemsOf(backend, session)).toBe(0);
 
+  await phone.restart();
+  await openFromAccount(phone, 'Store');
+  await expect(phone.text('Your purchase went through')).toBeVisible();
+
   await phone.page.unroute('**/entitlements');
   await phone.restart();
   await expect.poll(() => gemsOf(backend, session)).toBe(5);
+  await openFromAccount(phone, 'Store');
+  await expect(wallet(phone)).toContainText('5 gems');
+  await expect(phone.text('Your purchase went through')).toBeHidden();
+});
+
+test('With no billing vendor, the Store says that buying is not open', async ({ phone }) => {
+  await phone.page.route('**/store', async route =>
+    route.fulfill({ response: await route.fetch(), json: { buyingOpen: false } }),
+  );
+  await phone.signIn({ gems: 2 });
+  await openFromAccount(phone, 'Store');
+  await expect(phone.text('Buying is not open yet')).toBeVisible();
+  await expect(wallet(phone)).toContainText('2 gems');
 });
 
 test('Restore credits a purchase that the app never saw, once', async ({ phone, backend }) => {

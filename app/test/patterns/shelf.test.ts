@@ -1,11 +1,12 @@
 import { removeAccountFolder } from '../../src/data/account/accountFolder';
 import { api } from '../../src/data/api/client';
-import { shelvedPattern } from '../../src/data/patterns/shelf';
+import { downloadPdfAgain, shelvedPattern } from '../../src/data/patterns/shelf';
 import { beginSession, endSession } from '../../src/data/session/sessionState';
-import { DownloadError } from '../../src/domain/services';
+import { DownloadError, type FileService } from '../../src/domain/services';
 import { sessionOf } from '../account/sessions';
 import { memoryFiles, provideTestServices } from '../support/services';
 
+const PDF = 'accounts/ada/patterns/heron/pattern.pdf';
 const pattern = { id: 'heron', status: 'ready', pdfUrl: '/pdf', svgZipUrl: '/zip', thumbnailUrl: '/jpg' };
 
 it.each(['pdf', 'jpg'])('keeps nothing of a pattern whose account is deleted while its %s downloads', async kind => {
@@ -19,5 +20,31 @@ it.each(['pdf', 'jpg'])('keeps nothing of a pattern whose account is deleted whi
   };
   await beginSession(sessionOf('ada'));
   await Promise.allSettled([shelvedPattern('heron').queryFn()]);
+  await new Promise(setImmediate);
   expect([...names, ...(await storage.keys())]).toEqual([]);
+});
+
+describe('with a pattern that is ready', () => {
+  let files: FileService;
+  beforeEach(() => {
+    ({ files } = provideTestServices({ config: { apiUrl: '' }, files: memoryFiles() }));
+    jest.spyOn(api, 'get').mockResolvedValue(pattern);
+    return beginSession(sessionOf('ada'));
+  });
+
+  it.each([
+    ['fails', () => Promise.reject(new DownloadError(500))],
+    ['hangs', () => new Promise<void>(() => {})],
+  ])('opens the PDF when the thumbnail %s', async (_, getThumbnail) => {
+    const { download } = files;
+    files.download = wanted => (wanted.kind === 'jpg' ? getThumbnail() : download(wanted));
+    expect(await shelvedPattern('heron').queryFn()).toMatchObject({ localPath: PDF, thumbnailPath: null });
+  });
+
+  it('keeps the only copy when a fresh one cannot be had', async () => {
+    await shelvedPattern('heron').queryFn();
+    files.download = () => Promise.reject(new DownloadError(null));
+    await expect(downloadPdfAgain('heron')).rejects.toThrow(DownloadError);
+    expect(await files.exists(PDF)).toBe(true);
+  });
 });

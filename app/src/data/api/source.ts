@@ -6,11 +6,14 @@ import { api } from './client';
 export interface Source<Data> {
   readonly queryKey: readonly unknown[];
   readonly queryFn: () => Promise<Data>;
+  /** While this holds, a screen that shows the data loads it again every moment. */
+  readonly isChanging?: (data: Data) => boolean;
 }
 
 export interface PagedSource<Item> {
   readonly queryKey: readonly unknown[];
   readonly loadPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  readonly isChanging?: (item: Item) => boolean;
 }
 
 export const source = <Data>(url: string, reply: z.ZodType<Data>, params?: object): Source<Data> => ({

@@ -1,41 +1,90 @@
-import {
-  patternQuoteSchema,
-  patternSchema,
-  type Pattern,
-  type PatternQuote,
-  type PatternQuoteQuery,
-  type PatternRequest,
-} from '@pressleaf/core/api';
-import { api } from '../api/client';
-import { pagedSource, source, type Source } from '../api/source';
+import { patternQuoteSchema, patternSchema } from '@pressleaf/core/api';
+import type { Pattern, PatternCost, PatternQuilt, PatternQuote } from '@pressleaf/core/api';
+import { signedInUserId } from '../account/accountFolder';
+import { api, noReply } from '../api/client';
+import { reload } from '../api/queryClient';
+import { pagedSource, type PagedSource, type Source } from '../api/source';
+import { designStore } from '../designs';
+import { updateUser } from '../session/sessionState';
+import { uploadNow } from '../sync';
 
-const POLL_MS = 400;
+const QUOTE_URL = '/patterns/quote';
+const [FIRST_POLL_MS, SLOWEST_POLL_MS] = [400, 2000];
 
-export const patterns = pagedSource('/patterns', patternSchema);
+/** A design as it is on this device, a gallery quilt, or an earlier pattern's own copy of its design. */
+export type QuiltChoice =
+  { readonly designId: string } | { readonly galleryId: string } | { readonly patternId: string };
 
-export const patternQuote = (query: PatternQuoteQuery): Source<PatternQuote> =>
-  source('/patterns/quote', patternQuoteSchema, query);
+export const isBeingMade = ({ status }: Pattern): boolean => status === 'queued' || status === 'generating';
 
-export const fetchPattern = (id: string): Promise<Pattern> =>
-  api.get(`/patterns/${encodeURIComponent(id)}`, patternSchema);
+export const patterns: PagedSource<Pattern> = { ...pagedSource('/patterns', patternSchema), isChanging: isBeingMade };
 
-/** Asking again picks up the same pattern, so a retry costs nothing. */
-export const requestPattern = (request: PatternRequest): Promise<Pattern> =>
-  api.post('/patterns', patternSchema, request);
+const urlOf = (patternId: string): string => `/patterns/${encodeURIComponent(patternId)}`;
 
-interface Watch {
-  readonly onProgress?: (pattern: Pattern) => void;
-  /** Stops only the watching: the server finishes, and the pattern appears in My Patterns. */
-  readonly signal?: AbortSignal;
+export const fetchPattern = (id: string): Promise<Pattern> => api.get(urlOf(id), patternSchema);
+
+/** Edits go up first, so that the price and the pattern are of what is on screen. */
+const onServer = async (quilt: QuiltChoice): Promise<PatternQuilt> =>
+  'designId' in quilt ? { designId: quilt.designId, designVersion: await uploadNow(quilt.designId) } : quilt;
+
+async function fetchQuote(quilt?: PatternQuilt): Promise<PatternQuote> {
+  const id = signedInUserId();
+  const quote = await api.get(QUOTE_URL, patternQuoteSchema, quilt);
+  updateUser({ id, gemBalance: quote.gemBalance });
+  return quote;
+}
+
+const holdsGems = (quote: PatternQuote): boolean => quote.gemsHeld > 0;
+
+/** The quote for no quilt in particular, which tells how many gems are held. */
+export const gemsQuote: Source<PatternQuote> = {
+  queryKey: [QUOTE_URL],
+  queryFn: () => fetchQuote(),
+  isChanging: holdsGems,
+};
+
+/** A design's quote is asked for anew at each revision. */
+export function patternQuote(quilt: QuiltChoice): Source<PatternQuote> {
+  const summary = 'designId' in quilt ? designStore().summary(quilt.designId) : undefined;
+  return {
+    queryKey: [QUOTE_URL, quilt, summary?.revision],
+    // A design in conflict cannot go up, so it is priced as a new quilt until the quilter has chosen a copy.
+    queryFn: async () => fetchQuote(summary?.syncState === 'conflict' ? undefined : await onServer(quilt)),
+    isChanging: holdsGems,
+  };
 }
 
 /** Follows a pattern until it is ready or has failed. */
-export async function whenMade(started: Pattern, { onProgress, signal }: Watch = {}): Promise<Pattern> {
+export async function whenMade(started: Pattern, onProgress?: (pattern: Pattern) => void): Promise<Pattern> {
   let pattern = started;
-  while ((pattern.status === 'queued' || pattern.status === 'generating') && !signal?.aborted) {
+  for (let waitMs = FIRST_POLL_MS; isBeingMade(pattern); waitMs = Math.min(waitMs * 1.1, SLOWEST_POLL_MS)) {
     onProgress?.(pattern);
-    await new Promise<void>(resolve => setTimeout(resolve, POLL_MS));
+    await new Promise<void>(resolve => setTimeout(resolve, waitMs));
     pattern = await fetchPattern(pattern.id);
   }
   return pattern;
+}
+
+export interface PatternWishes {
+  /** The cost on screen. The server refuses to charge more. */
+  readonly expectedCost?: PatternCost;
+  /** Only for a design. */
+  readonly submitToStore?: boolean;
+}
+
+/** Resolves with a pattern that is ready or has failed. Asking again picks up the same one, so a retry costs nothing. */
+export async function makePattern(
+  quilt: QuiltChoice,
+  wishes: PatternWishes,
+  onProgress: (pattern: Pattern) => void,
+): Promise<Pattern> {
+  const started = await api.post('/patterns', patternSchema, { ...(await onServer(quilt)), ...wishes });
+  const pattern = await whenMade(started, onProgress);
+  void reload({ queryKey: [QUOTE_URL] });
+  return pattern;
+}
+
+export async function removeFailedPattern(id: string): Promise<void> {
+  await api.delete(urlOf(id), noReply);
+  await reload({ queryKey: patterns.queryKey });
 }

@@ -1,73 +1,88 @@
 import { patternSchema, type Pattern } from '@pressleaf/core/api';
-import { DownloadError, services, type FileKind } from '../../domain/services';
+import { DownloadError, services, type Download } from '../../domain/services';
 import { accountFolder, keysUnder, signedInUserId } from '../account/accountFolder';
 import { absoluteUrl, bearerHeaders } from '../api/client';
+import { reportIfUnexpected } from '../api/errors';
 import type { Source } from '../api/source';
 import { currentUser } from '../session/sessionState';
 import { readJson, writeJson } from '../storedJson';
 import { fetchPattern, whenMade } from './making';
 
-/** A pattern whose files are all on this device. */
+/** A pattern whose PDF and cut files are on this device. */
 export interface ShelvedPattern extends Pattern {
   readonly localPath: string;
   readonly cutFilesPath: string;
-  readonly thumbnailPath: string;
+  /** Null until its picture has arrived too. */
+  readonly thumbnailPath: string | null;
 }
+
+export const isShelved = (pattern: Pattern): pattern is ShelvedPattern => 'localPath' in pattern;
 
 const shelfFolder = (): string => `${accountFolder(signedInUserId())}/patterns`;
 
 /** Both the folder of its files and the key of its record. */
 const placeOf = (patternId: string): string => `${shelfFolder()}/${patternId}`;
 
-const atPlace = (pattern: Pattern, place: string): ShelvedPattern => ({
-  ...pattern,
-  localPath: `${place}/pattern.pdf`,
-  cutFilesPath: `${place}/cut-files.zip`,
-  thumbnailPath: `${place}/thumbnail.jpg`,
+type PatternFile = Pick<Download, 'name' | 'kind'> & { readonly url: string | null; readonly bytes: number | null };
+
+const filesOf = (pattern: Pattern, place: string): Record<'pdf' | 'cutFiles' | 'thumbnail', PatternFile> => ({
+  pdf: { url: pattern.pdfUrl, name: `${place}/pattern.pdf`, kind: 'pdf', bytes: pattern.pdfBytes },
+  cutFiles: { url: pattern.svgZipUrl, name: `${place}/cut-files.zip`, kind: 'zip', bytes: pattern.svgZipBytes },
+  thumbnail: { url: pattern.thumbnailUrl, name: `${place}/thumbnail.jpg`, kind: 'jpg', bytes: null },
 });
+
+async function withPaths(pattern: Pattern, place: string): Promise<ShelvedPattern> {
+  const { pdf, cutFiles, thumbnail } = filesOf(pattern, place);
+  const thumbnailPath = (await services().files.exists(thumbnail.name)) ? thumbnail.name : null;
+  return { ...pattern, localPath: pdf.name, cutFilesPath: cutFiles.name, thumbnailPath };
+}
 
 async function readShelved(place: string): Promise<ShelvedPattern | null> {
   const record = await readJson(place, patternSchema);
-  const shelved = record && atPlace(record, place);
+  const shelved = record && (await withPaths(record, place));
   return shelved && (await services().files.exists(shelved.localPath)) ? shelved : null;
 }
 
-async function downloadOnce(url: string | null, name: string, kind: FileKind, bytes: number | null): Promise<void> {
+/** A file that is already there is replaced only by a whole new one. */
+async function download({ url, bytes, ...file }: PatternFile): Promise<void> {
   if (url === null) throw new DownloadError(null);
-  const { files } = services();
-  if (await files.exists(name)) return;
-  await files.download({ url: absoluteUrl(url), name, kind, bytes: bytes ?? undefined, headers: bearerHeaders() });
+  const source = { url: absoluteUrl(url), headers: bearerHeaders() };
+  await services().files.download({ ...file, ...source, bytes: bytes ?? undefined });
 }
 
-async function shelve(patternId: string, place: string): Promise<ShelvedPattern> {
+async function shelve(patternId: string, place: string): Promise<Pattern> {
+  const userId = signedInUserId();
+  const { files, storage } = services();
   const pattern = await whenMade(await fetchPattern(patternId));
-  const shelved = atPlace(pattern, place);
-  await downloadOnce(pattern.pdfUrl, shelved.localPath, 'pdf', pattern.pdfBytes);
-  await downloadOnce(pattern.svgZipUrl, shelved.cutFilesPath, 'zip', pattern.svgZipBytes);
-  await downloadOnce(pattern.thumbnailUrl, shelved.thumbnailPath, 'jpg', null);
-  // Written last, so that a record always has its files.
-  await writeJson(place, pattern);
-  return shelved;
+  if (pattern.status === 'failed') return pattern;
+  try {
+    const { pdf, cutFiles } = filesOf(pattern, place);
+    for (const file of [pdf, cutFiles]) if (!(await files.exists(file.name))) await download(file);
+    // Written last, so that a record always has its files.
+    await writeJson(place, pattern);
+    return await withPaths(pattern, place);
+  } finally {
+    // The account may have been deleted meanwhile, and its folder already removed.
+    if (currentUser()?.id !== userId) await Promise.all([storage.removeMany([place]), files.remove(place)]);
+  }
 }
 
-async function clear(place: string): Promise<void> {
-  await services().storage.removeMany([place]);
-  await services().files.remove(place);
+async function addThumbnail(pattern: Pattern, place: string): Promise<void> {
+  const userId = signedInUserId();
+  const { thumbnail } = filesOf(pattern, place);
+  await download(thumbnail);
+  if (currentUser()?.id !== userId) await services().files.remove(thumbnail.name);
 }
 
-/** From the device when it is there, and otherwise downloaded to it. */
-export const shelvedPattern = (patternId: string): Source<ShelvedPattern> => ({
+/** From the device when it is there, and otherwise downloaded to it. Only a failed pattern comes back unshelved. */
+export const shelvedPattern = (patternId: string): Source<ShelvedPattern | Pattern> => ({
   queryKey: ['shelf', patternId],
   async queryFn() {
-    const [userId, place] = [signedInUserId(), placeOf(patternId)];
-    const found = await readShelved(place);
-    if (found) return found;
-    try {
-      return await shelve(patternId, place);
-    } finally {
-      // The account may have been deleted meanwhile, and its folder already removed.
-      if (currentUser()?.id !== userId) await clear(place);
-    }
+    const place = placeOf(patternId);
+    const pattern = (await readShelved(place)) ?? (await shelve(patternId, place));
+    // The PDF does not wait for its thumbnail, which is tried again at each opening until it has come.
+    if (isShelved(pattern) && !pattern.thumbnailPath) addThumbnail(pattern, place).catch(reportIfUnexpected);
+    return pattern;
   },
 });
 
@@ -80,5 +95,7 @@ export const shelvedPatterns: Source<ShelvedPattern[]> = {
   },
 };
 
-/** For a copy that will not open, so that the next try downloads a fresh one. */
-export const unshelve = async (patternId: string): Promise<void> => clear(placeOf(patternId));
+/** For a PDF that will not open. The copy on the device stays unless a fresh one arrives. */
+export async function downloadPdfAgain(patternId: string): Promise<void> {
+  await download(filesOf(await fetchPattern(patternId), placeOf(patternId)).pdf);
+}

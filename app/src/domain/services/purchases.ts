@@ -31,6 +31,8 @@ export class PurchaseError extends Error {
 
 /** Each call resolves, or rejects with a PurchaseError. */
 export interface PurchaseService {
+  /** Set by the service that ships until a billing vendor is handed in. The Store then says that buying is not open. */
+  readonly hasNoVendor?: true;
   loadProducts(): Promise<Products>;
   buyGems(packId: string): Promise<Receipt>;
   buyPass(days: number): Promise<Receipt>;

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { PagedSource } from '../../data/api/source';
-import type { Loading } from './useSource';
+import { CHANGING_POLL_MS, type Loading } from './useSource';
 
 export interface Pages<Item> extends Loading<Item[]> {
   readonly hasMore: boolean;
@@ -13,13 +13,19 @@ export interface Pages<Item> extends Loading<Item[]> {
 /** Reloading a long list costs a call for each page, and can move what the user was looking at. */
 const LONG_LIST_FRESH_MS = 5 * 60_000;
 
-export function usePages<Item extends { id: string }>({ queryKey, loadPage }: PagedSource<Item>): Pages<Item> {
+export function usePages<Item extends { id: string }>({
+  queryKey,
+  loadPage,
+  isChanging,
+}: PagedSource<Item>): Pages<Item> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? LONG_LIST_FRESH_MS : 0),
+    refetchInterval: ({ state }) =>
+      isChanging && state.data?.pages.some(page => page.items.some(isChanging)) && CHANGING_POLL_MS,
     subscribed: useIsFocused(),
   });
   const pages = query.data?.pages;

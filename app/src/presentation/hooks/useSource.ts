@@ -15,7 +15,17 @@ type Options<Data> = Pick<
   'enabled' | 'placeholderData' | 'refetchInterval' | 'gcTime' | 'staleTime'
 >;
 
+export const CHANGING_POLL_MS = 1500;
+
 /** Loads while the screen is in front, and again each time that it comes back there. */
-export function useSource<Data>(source: Source<Data>, options?: Options<Data>): UseQueryResult<Data> {
-  return useQuery({ ...source, ...options, subscribed: useIsFocused() });
+export function useSource<Data>(
+  { isChanging, ...source }: Source<Data>,
+  options?: Options<Data>,
+): UseQueryResult<Data> {
+  return useQuery({
+    ...source,
+    refetchInterval: ({ state }) => state.data !== undefined && isChanging?.(state.data) && CHANGING_POLL_MS,
+    ...options,
+    subscribed: useIsFocused(),
+  });
 }

@@ -1,4 +1,5 @@
 import { counted } from '@pressleaf/core';
+import { storeStrings } from './store';
 
 const piecesAre = (pieces: number): string => `${counted(pieces, 'piece')} ${pieces === 1 ? 'is' : 'are'}`;
 
@@ -11,16 +12,17 @@ export const patternStrings = {
     owned: 'Free: you already own this pattern',
     checking: 'Checking the cost…',
     unknown: '1 pattern gem, or free with a pass',
-    noLongerFree: 'This pattern is no longer free, so nothing was made or spent. It now takes 1 gem.',
     guest: 'You’ll sign in first.',
-    balance: (gems: number) => `You have ${counted(gems, 'gem')}.`,
+    balance: (gemBalance: number, gemsHeld: number) =>
+      `You have ${counted(gemBalance, 'gem')}${gemsHeld > 0 ? `, with ${storeStrings.held(gemsHeld)}` : ''}.`,
   },
   papers: { letter: 'Letter', a4: 'A4' },
   contents: {
     title: (paper: string) => `${paper} PDF and SVG cut files`,
     subtitle: 'Materials, steps, and full-size tracing and fusing guides.',
   },
-  oneVersion: 'Making this same design again is free. Any change, even to its name, makes it a new pattern.',
+  oneVersion:
+    'Making this same quilt again is free, even under a new name. Changing its pieces, fabrics or size makes it a new pattern.',
   submit: { label: 'Submit to store', hint: 'Offer this design to other quilters in the Gallery, after a review.' },
   submission: {
     waiting: 'Submitted. My Patterns will show how the review goes.',
@@ -41,6 +43,11 @@ export const patternStrings = {
     title: 'The pattern could not be made',
     message: `No gem was spent. ${cause ?? ''}`.trim(),
   }),
+  retrying: { title: 'Trying again', message: 'You can leave this screen. The pattern will be in My Patterns.' },
+  afterLeaving: {
+    ready: (name: string) => `“${name}” is ready in My Patterns.`,
+    failed: (name: string) => `“${name}” could not be made. No gem was spent. Retry it in My Patterns.`,
+  },
   viewer: {
     title: 'Pattern',
     opening: 'Opening…',
@@ -76,6 +83,8 @@ export const patternStrings = {
     },
     browse: 'Browse the Gallery',
     beingMade: 'Being made',
+    failed: 'Could not be made',
+    remove: 'Remove from My Patterns',
     downloaded: 'On this device',
     fromGallery: 'From the Gallery',
     reviews: { pending: 'In review', approved: 'In the Gallery', rejected: 'Not accepted for the Gallery' },

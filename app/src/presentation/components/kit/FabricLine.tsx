@@ -2,6 +2,7 @@ import { formatMoney } from '@pressleaf/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '../../strings/common';
+import { kitStrings } from '../../strings/kit';
 import { space } from '../../theme';
 import Text from '../common/basics/Text';
 import FabricSwatch from '../fabricPicker/FabricSwatch';
@@ -11,7 +12,8 @@ interface Props {
   readonly name: string;
   readonly sku: string;
   readonly amounts: readonly string[];
-  readonly priceCents: number;
+  /** Null for a fabric that is left out, because the quilter has it at home. */
+  readonly priceCents: number | null;
   readonly currency: string;
   readonly children?: ReactNode;
 }
@@ -24,7 +26,9 @@ export default function FabricLine(props: Props): ReactElement {
       <View style={styles.words}>
         <View style={styles.top}>
           <Text style={styles.name}>{name}</Text>
-          <Text style={styles.price}>{formatMoney(priceCents, currency)}</Text>
+          <Text tone={priceCents === null ? 'muted' : 'text'} style={styles.price}>
+            {priceCents === null ? kitStrings.atHome : formatMoney(priceCents, currency)}
+          </Text>
         </View>
         <Text variant="small" tone="muted">
           {dotted(sku, ...amounts)}

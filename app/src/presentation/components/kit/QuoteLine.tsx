@@ -1,57 +1,77 @@
 import type { KitQuoteLine } from '@pressleaf/core/api';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { kitStrings } from '../../strings/kit';
-import { space } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import Badge from '../common/basics/Badge';
-import ChipRow from '../common/buttons/ChipRow';
+import Icon from '../common/basics/Icon';
 import Text from '../common/basics/Text';
+import Tappable from '../common/buttons/Tappable';
+import ListRow from '../common/cards/ListRow';
 import FabricSwatch from '../fabricPicker/FabricSwatch';
 import FabricLine from './FabricLine';
 
 interface Props {
   readonly line: KitQuoteLine;
   readonly currency: string;
-  /** The match that was tapped, which shows as chosen before its price has come. */
+  /** These two follow the quilter's taps at once, before the new price has come. */
+  readonly included: boolean;
   readonly swap: string | undefined;
+  readonly onToggle: () => void;
   readonly onSwap: (fabricId: string) => void;
 }
 
-export default function QuoteLine({ line, currency, swap, onSwap }: Props): ReactElement {
+export default function QuoteLine({ line, currency, included, swap, onToggle, onSwap }: Props): ReactElement {
   const { fabric, patternFabricId, yards, buyYards, priceCents, matches } = line;
   return (
     <View>
-      <FabricLine
-        fabricId={fabric.id}
-        name={fabric.name}
-        sku={fabric.sku}
-        amounts={kitStrings.amounts(yards, buyYards)}
-        priceCents={priceCents}
-        currency={currency}
-      >
-        {fabric.discontinued && <Badge tint="danger" label={kitStrings.discontinued} />}
-        {fabric.id !== patternFabricId && <Badge tint="success" label={kitStrings.swapped} />}
-      </FabricLine>
-      {matches.length > 0 && (
-        <View style={styles.matches}>
+      <Tappable role="checkbox" aria-checked={included} onPress={onToggle} style={styles.row}>
+        <Icon icon={included ? SquareCheck : Square} tone={included ? 'accent' : 'muted'} />
+        <View style={styles.fabric}>
+          <FabricLine
+            fabricId={fabric.id}
+            name={fabric.name}
+            sku={fabric.sku}
+            amounts={kitStrings.amounts(yards, buyYards)}
+            priceCents={included ? priceCents : null}
+            currency={currency}
+          >
+            {fabric.discontinued && <Badge tint="danger" label={kitStrings.discontinued} />}
+            {fabric.id !== patternFabricId && <Badge tint="success" label={kitStrings.swapped} />}
+          </FabricLine>
+        </View>
+      </Tappable>
+      {included && matches.length > 0 && (
+        <View role="group" aria-label={kitStrings.matches} style={styles.matches}>
           <Text variant="label" tone="muted">
             {kitStrings.matches}
           </Text>
-          <ChipRow
-            wrap
-            label={kitStrings.matches}
-            options={matches.map(({ id, name }) => ({
-              value: id,
-              label: name,
-              leading: <FabricSwatch fabricId={id} size={28} />,
-            }))}
-            value={swap}
-            onChange={onSwap}
-          />
+          {matches.map(match => (
+            <ListRow
+              key={match.id}
+              leading={<FabricSwatch fabricId={match.id} size={40} />}
+              title={match.name}
+              subtitle={kitStrings.makerAndSku(match)}
+              selected={match.id === swap}
+              onPress={() => onSwap(match.id)}
+            />
+          ))}
         </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ matches: { gap: space.sm, paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fabric: { flex: 1 },
+  matches: {
+    marginBottom: space.md,
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.raised,
+  },
+});

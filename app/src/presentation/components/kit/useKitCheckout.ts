@@ -1,13 +1,10 @@
 import { addressSchema, type Address, type KitChoice, type KitQuote } from '@pressleaf/core/api';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { isRefusal } from '../../../data/api/errors';
-import { kitOrder, kitQuote, placeKitOrder } from '../../../data/api/kits';
-import { services } from '../../../domain/services';
+import { KitOrdering, openCheckout } from '../../../data/kits/orders';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useRetryId } from '../../hooks/useRetryId';
 import { useZodForm } from '../../hooks/useZodForm';
 import { showFailure } from '../../store/toastStore';
 import type { AddressForm } from './AddressFields';
@@ -32,41 +29,30 @@ const BLANK: Address = {
 /** Takes the address, places the order, and hands over to the card processor's page. */
 export function useKitCheckout(choice: KitChoice, quote: KitQuote | undefined): KitCheckout {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const retryId = useRetryId();
+  const [kitOrdering] = useState(() => new KitOrdering());
   const form = useZodForm(addressSchema, BLANK);
   const { reset, formState } = form;
   const { isDirty } = formState;
 
-  const remembered = quote?.address;
+  // Only the first quote fills the form. A later one has the address of the very order that is being corrected.
+  const hasHadQuote = useRef(false);
   useEffect(() => {
-    if (remembered && !isDirty) reset(remembered);
-  }, [remembered, isDirty, reset]);
+    if (!quote || hasHadQuote.current) return;
+    hasHadQuote.current = true;
+    if (quote.address) reset(quote.address);
+  }, [quote, reset]);
 
   const ordering = useMutation({
-    mutationFn: async (address: Address) => {
-      const wanted = { ...choice, address, expectedTotalCents: quote?.totalCents };
-      const order = await placeKitOrder(retryId.stamp(wanted));
-      if (order.status !== 'failed') return order;
-      // That attempt was declined, so this is a new order and not a retry of it.
-      retryId.forget();
-      return placeKitOrder(retryId.stamp(wanted));
-    },
-    onSuccess: order => queryClient.setQueryData(kitOrder(order.id).queryKey, order),
-    onError: error => {
-      if (isRefusal(error, 'fabric_discontinued', 'price_changed', 'ordering_closed')) {
-        void queryClient.invalidateQueries({ queryKey: kitQuote(choice).queryKey });
-      }
-    },
+    mutationFn: (address: Address) => kitOrdering.place({ ...choice, address, expectedTotalCents: quote?.totalCents }),
   });
   useDiscardGuard(isDirty && !ordering.isSuccess);
 
   const pay = form.handleSubmit(address => {
     Keyboard.dismiss();
     ordering.mutate(address, {
-      onSuccess: ({ id, checkoutUrl }) => {
-        navigation.navigate('Order', { orderId: id });
-        if (checkoutUrl) services().openLink(checkoutUrl).catch(showFailure);
+      onSuccess: order => {
+        navigation.navigate('Order', { orderId: order.id });
+        openCheckout(order).catch(showFailure);
       },
     });
   });

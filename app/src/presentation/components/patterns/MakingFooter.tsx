@@ -1,5 +1,5 @@
 import type { Pattern } from '@pressleaf/core/api';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { commonStrings } from '../../strings/common';
@@ -9,6 +9,7 @@ import Button from '../common/buttons/Button';
 import FailureNotice from '../common/status/FailureNotice';
 import Notice from '../common/status/Notice';
 import Text from '../common/basics/Text';
+import CostLine from './CostLine';
 import type { PatternMaking } from './usePatternMaking';
 
 function Progress({ of: pattern }: { readonly of: Pattern | null }): ReactElement {
@@ -41,23 +42,20 @@ function Progress({ of: pattern }: { readonly of: Pattern | null }): ReactElemen
 interface Props {
   readonly action: string;
   readonly making: PatternMaking;
-  readonly cost: ReactNode;
-  readonly free: boolean;
 }
 
 /** The button that starts a pattern, then its progress, then what went wrong. */
-export default function MakingFooter({ action, making, cost, free }: Props): ReactElement {
-  const { start, working, inFlight, failed, noLongerFree, error } = making;
+export default function MakingFooter({ action, making }: Props): ReactElement {
+  const { quote, start, working, inFlight, failed, error } = making;
   return (
     <>
       {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}
-      {noLongerFree && <Notice message={patternStrings.cost.noLongerFree} />}
       <FailureNotice error={error} />
-      {cost}
+      <CostLine quote={quote} />
       {working ? (
         <Progress of={inFlight} />
       ) : (
-        <Button label={failed || error ? commonStrings.retry : action} onPress={() => start(free)} />
+        <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
       )}
     </>
   );

@@ -5,12 +5,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { privatePicture } from '../../../data/api/client';
+import { isBeingMade } from '../../../data/patterns/making';
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
 import { services } from '../../../domain/services';
-import { dotted, formatDate } from '../../strings/common';
+import { commonStrings, dotted, formatDate } from '../../strings/common';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
 import Badge from '../common/basics/Badge';
+import Text from '../common/basics/Text';
 import ListRow from '../common/cards/ListRow';
 import WallPicture from '../common/cards/WallPicture';
 
@@ -28,13 +30,26 @@ export default function PatternRow({ pattern, shelved }: Props): ReactElement {
   const remote = thumbnailUrl ? privatePicture(thumbnailUrl) : null;
   return (
     <ListRow
-      leading={<WallPicture source={shelved ? { uri: services().files.uri(shelved.thumbnailPath) } : remote} small />}
+      leading={
+        <WallPicture
+          source={shelved?.thumbnailPath ? { uri: services().files.uri(shelved.thumbnailPath) } : remote}
+          small
+        />
+      }
       title={name}
       subtitle={dotted(formatSize(pattern), papers[paper], formatDate(createdAt))}
+      trailing={
+        status === 'failed' ? (
+          <Text variant="label" tone="accent">
+            {commonStrings.retry}
+          </Text>
+        ) : undefined
+      }
       onPress={() => navigation.navigate('PatternViewer', { patternId: id })}
     >
       <View style={styles.badges}>
-        {status !== 'ready' && <Badge tint="accent" label={mine.beingMade} />}
+        {isBeingMade(pattern) && <Badge tint="accent" label={mine.beingMade} />}
+        {status === 'failed' && <Badge tint="danger" label={mine.failed} />}
         {shelved && <Badge icon={Check} label={mine.downloaded} />}
         {galleryId !== null && <Badge label={mine.fromGallery} />}
         {storeReview !== 'none' && <Badge tint={REVIEW_TINTS[storeReview]} label={mine.reviews[storeReview]} />}

@@ -1,34 +1,26 @@
-import type { Pattern, PatternRequest } from '@pressleaf/core/api';
+import type { Pattern, PatternCost, PatternQuote } from '@pressleaf/core/api';
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
-import { account } from '../../../data/account/account';
+import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 import { isRefusal } from '../../../data/api/errors';
 import { newId } from '../../../data/newId';
-import { patternQuote, requestPattern, whenMade } from '../../../data/patterns/making';
-import { currentUser } from '../../../data/session/sessionState';
+import { makePattern, patternQuote, type PatternWishes, type QuiltChoice } from '../../../data/patterns/making';
+import { shelvedPattern } from '../../../data/patterns/shelf';
+import { useSource } from '../../hooks/useSource';
+import { useUser } from '../../hooks/useUser';
 import { showToast } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
 import { PAPER_SCOPE } from '../account/PaperRow';
 
 export interface PatternMaking {
-  readonly start: (shownAsFree: boolean) => void;
+  readonly quote: UseQueryResult<PatternQuote>;
+  readonly start: () => void;
   readonly working: boolean;
   /** Null until the server has taken the request. */
   readonly inFlight: Pattern | null;
   /** One that the server tried, and could not make. */
   readonly failed: Pattern | null;
-  /** Nothing was made, because it was shown as free and has come to cost a gem. */
-  readonly noLongerFree: boolean;
   readonly error: unknown;
-}
-
-async function costsAGem(request: PatternRequest): Promise<boolean> {
-  const quilt =
-    'galleryId' in request
-      ? { galleryId: request.galleryId }
-      : { designId: request.designId, designVersion: request.designVersion };
-  return (await patternQuote(quilt).queryFn()).cost === 'gem';
 }
 
 /** A version is submitted once, so asking again can come to nothing. */
@@ -37,50 +29,61 @@ function tellOfSubmission({ storeReview }: Pattern): void {
   else showToast(patternStrings.submission.repeated);
 }
 
+/** For a quilter who left the screen while the pattern was being made. */
+function tellOfOutcome({ status, name }: Pattern): void {
+  if (status === 'ready') showToast(patternStrings.afterLeaving.ready(name), 'success');
+  else showToast(patternStrings.afterLeaving.failed(name), 'error');
+}
+
 /** Leads a guest to sign-in and someone without gems to the Store. A finished pattern takes this screen's place. */
-export function usePatternMaking(prepare: () => Promise<PatternRequest>): PatternMaking {
+export function usePatternMaking(quilt: QuiltChoice, wishes?: PatternWishes): PatternMaking {
   const navigation = useNavigation();
   const { key } = useRoute();
   const queryClient = useQueryClient();
+  const user = useUser();
   const [inFlight, setInFlight] = useState<Pattern | null>(null);
-  const watching = useRef<AbortController>(null);
-  useEffect(() => () => watching.current?.abort(), []);
 
   const making = useMutation({
     scope: PAPER_SCOPE,
-    mutationFn: async (shownAsFree: boolean): Promise<Pattern | null> => {
-      watching.current?.abort();
-      const { signal } = (watching.current = new AbortController());
-      setInFlight(null);
-      const request = await prepare();
-      if (shownAsFree && (await costsAGem(request))) return null;
-      const pattern = await whenMade(await requestPattern(request), { onProgress: setInFlight, signal });
-      if (pattern.status === 'ready' && 'submitToStore' in request && request.submitToStore) tellOfSubmission(pattern);
-      return pattern;
+    onMutate: () => setInFlight(null),
+    mutationFn: (expectedCost?: PatternCost) => makePattern(quilt, { ...wishes, expectedCost }, setInFlight),
+    onSuccess: pattern => {
+      if (pattern.status === 'ready' && wishes?.submitToStore) tellOfSubmission(pattern);
+      else if (!navigation.isFocused()) tellOfOutcome(pattern);
     },
-    onSuccess: () => void queryClient.prefetchQuery(account),
+  });
+  const working = making.isPending;
+
+  // A price is never shown from an earlier visit, and holds still while the pattern is being made.
+  const quote = useSource(patternQuote(quilt), {
+    enabled: user !== null && !working,
+    gcTime: 0,
+    placeholderData: last => (working ? last : undefined),
   });
 
-  const showViewer = (patternId: string): void =>
+  function showViewer(patternId: string): void {
+    // An earlier look at this pattern may have found it failed.
+    queryClient.removeQueries({ queryKey: shelvedPattern(patternId).queryKey });
     navigation.dispatch(state => {
       const viewer = { key: newId(), name: 'PatternViewer', params: { patternId } };
       return CommonActions.reset({ ...state, routes: state.routes.map(route => (route.key === key ? viewer : route)) });
     });
+  }
 
-  function start(shownAsFree: boolean): void {
-    if (!currentUser()) return navigation.navigate('SignIn', { reason: 'pattern' });
-    return making.mutate(shownAsFree, {
-      onSuccess: pattern => pattern?.status === 'ready' && showViewer(pattern.id),
+  function start(): void {
+    if (!user) return navigation.navigate('SignIn', { reason: 'pattern' });
+    return making.mutate(quote.data?.cost, {
+      onSuccess: pattern => pattern.status === 'ready' && showViewer(pattern.id),
       onError: error => isRefusal(error, 'no_gems') && navigation.navigate('Store', { forPattern: true }),
     });
   }
 
   return {
+    quote,
     start,
-    working: making.isPending,
+    working,
     inFlight,
     failed: making.data?.status === 'failed' ? making.data : null,
-    noLongerFree: making.data === null,
     error: isRefusal(making.error, 'no_gems', 'signed_out') ? null : making.error,
   };
 }

@@ -2,6 +2,7 @@ import type { User } from '@pressleaf/core/api';
 import Gem from 'lucide-react-native/icons/gem';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useGemsHeld } from '../../hooks/useGemsHeld';
 import { storeStrings } from '../../strings/store';
 import { space } from '../../theme';
 import Card from '../common/cards/Card';
@@ -10,13 +11,15 @@ import Patch from '../common/basics/Patch';
 import Text from '../common/basics/Text';
 
 export default function WalletCard({ user }: { readonly user: User }): ReactElement {
+  const gemsHeld = useGemsHeld();
   return (
     <Card style={styles.card}>
       <Patch size={64}>
         <Icon icon={Gem} tone="accent" size={28} />
       </Patch>
-      <View accessible role="group" aria-label={storeStrings.wallet(user)} style={styles.words}>
+      <View accessible role="group" aria-label={storeStrings.wallet(user, gemsHeld)} style={styles.words}>
         <Text variant="display">{storeStrings.gems(user.gemBalance)}</Text>
+        {gemsHeld > 0 && <Text tone="accent">{storeStrings.held(gemsHeld)}</Text>}
         <Text tone={user.hasActivePass ? 'success' : 'muted'}>{storeStrings.passStatus(user)}</Text>
       </View>
     </Card>

@@ -15,6 +15,8 @@ import ProfileCard from '../../components/account/ProfileCard';
 import Card from '../../components/common/cards/Card';
 import ListRow from '../../components/common/cards/ListRow';
 import Screen from '../../components/common/layout/Screen';
+import UncreditedNotice from '../../components/store/UncreditedNotice';
+import { useGemsHeld } from '../../hooks/useGemsHeld';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useSource } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
@@ -28,10 +30,12 @@ export default function AccountScreen(): ReactElement {
   const { navigate } = useNavigation();
   const signInFirst = useSignInFirst();
   const user = useUser();
+  const gemsHeld = useGemsHeld();
   useSource(account, { enabled: user !== null });
   return (
     <Screen title={accountStrings.title} scroll>
       {user ? <ProfileCard user={user} /> : <GuestCard />}
+      <UncreditedNotice />
       {user?.role === 'moderator' && (
         <Card rows>
           <ListRow icon={ShieldCheck} title={moderationStrings.title} onPress={() => navigate('Moderation')} />
@@ -46,7 +50,7 @@ export default function AccountScreen(): ReactElement {
         <ListRow
           icon={Gem}
           title={storeStrings.title}
-          subtitle={user ? storeStrings.wallet(user) : undefined}
+          subtitle={user ? storeStrings.wallet(user, gemsHeld) : undefined}
           onPress={() => signInFirst('buy', () => navigate('Store'))}
         />
         {user && (

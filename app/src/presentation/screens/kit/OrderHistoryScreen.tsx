@@ -1,7 +1,7 @@
 import { formatMoney } from '@pressleaf/core';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
-import { kitOrders } from '../../../data/api/kits';
+import { kitOrders } from '../../../data/kits/orders';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Badge from '../../components/common/basics/Badge';
 import Card from '../../components/common/cards/Card';
@@ -9,7 +9,7 @@ import EmptyState from '../../components/common/status/EmptyState';
 import ListRow from '../../components/common/cards/ListRow';
 import PagedList from '../../components/common/cards/PagedList';
 import Screen from '../../components/common/layout/Screen';
-import { ORDER_LOOKS } from '../../components/kit/orderLooks';
+import { ORDER_LOOKS, stateOf } from '../../components/kit/orderLooks';
 import { usePages } from '../../hooks/usePages';
 import { dotted, formatDate } from '../../strings/common';
 import { kitStrings } from '../../strings/kit';
@@ -25,14 +25,18 @@ export default function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHis
       >
         {orders => (
           <Card rows>
-            {orders.map(({ id, name, number, totalCents, currency, status, createdAt }) => (
+            {orders.map(order => (
               <ListRow
-                key={id}
-                title={name}
-                subtitle={dotted(number, formatMoney(totalCents, currency), formatDate(createdAt))}
-                onPress={() => navigation.navigate('Order', { orderId: id })}
+                key={order.id}
+                title={order.name}
+                subtitle={dotted(
+                  order.number,
+                  formatMoney(order.totalCents, order.currency),
+                  formatDate(order.createdAt),
+                )}
+                onPress={() => navigation.navigate('Order', { orderId: order.id })}
               >
-                <Badge {...ORDER_LOOKS[status]} label={kitStrings.order.statuses[status]} />
+                <Badge {...ORDER_LOOKS[stateOf(order)]} label={kitStrings.order.statuses[stateOf(order)]} />
               </ListRow>
             ))}
           </Card>

@@ -1,7 +1,7 @@
 import type { KitChoice, KitQuoteLine } from '@pressleaf/core/api';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { kitQuote } from '../../../data/api/kits';
+import { kitQuote } from '../../../data/kits/orders';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/cards/Card';
 import Loaded from '../../components/common/status/Loaded';
@@ -23,7 +23,10 @@ const swappableFirst = (lines: KitQuoteLine[]): KitQuoteLine[] => [
 
 export default function OrderKitScreen({ route }: ScreenProps<'OrderKit'>): ReactElement {
   const [swaps, setSwaps] = useState<KitChoice['swaps']>({});
-  const choice = { patternId: route.params.patternId, swaps };
+  const [atHome, setAtHome] = useState<KitChoice['atHome']>([]);
+  const toggle = (id: string): void =>
+    setAtHome(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
+  const choice = { patternId: route.params.patternId, swaps, atHome };
   const quoting = useSource(kitQuote(choice), { placeholderData: keepPreviousData, gcTime: 0 });
   const checkout = useKitCheckout(choice, quoting.data);
   return (
@@ -48,6 +51,8 @@ export default function OrderKitScreen({ route }: ScreenProps<'OrderKit'>): Reac
                     key={line.patternFabricId}
                     line={line}
                     currency={quote.currency}
+                    included={!atHome.includes(line.patternFabricId)}
+                    onToggle={() => toggle(line.patternFabricId)}
                     swap={swaps[line.patternFabricId]}
                     onSwap={fabricId => setSwaps({ ...swaps, [line.patternFabricId]: fabricId })}
                   />

@@ -15,8 +15,7 @@ export default function DownloadPatternScreen({ route }: ScreenProps<'DownloadPa
       {...patternStrings.download}
       subtitle={quilt.data?.title}
       quilt={quilt}
-      quoteFor={{ galleryId }}
-      prepare={async () => ({ galleryId })}
+      choice={{ galleryId }}
       renderSummary={item => (
         <QuiltCard short name={item.title} facts={item} picture={{ uri: absoluteUrl(item.pictureUrl) }} />
       )}

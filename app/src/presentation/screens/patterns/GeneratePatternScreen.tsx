@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { uploadNow } from '../../../data/sync';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/cards/Card';
 import SwitchRow from '../../components/common/forms/SwitchRow';
@@ -20,9 +19,8 @@ export default function GeneratePatternScreen({ route }: ScreenProps<'GeneratePa
       {...patternStrings.generate}
       subtitle={summary?.name}
       quilt={design}
-      quoteFor={summary?.syncState === 'synced' ? { designId, designVersion: summary.version } : {}}
-      // Edits go up first, so that the pattern is of what is on screen.
-      prepare={async () => ({ designId, designVersion: await uploadNow(designId), submitToStore })}
+      choice={{ designId }}
+      wishes={{ submitToStore }}
       renderSummary={loaded => (
         <>
           <DesignPreview design={loaded} />

@@ -1,12 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { shelvedPattern, unshelve } from '../../../data/patterns/shelf';
+import { downloadPdfAgain, isShelved, shelvedPattern } from '../../../data/patterns/shelf';
 import { reportError } from '../../../domain/services';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import EmptyState, { withRetry } from '../../components/common/status/EmptyState';
 import Loaded from '../../components/common/status/Loaded';
 import Screen from '../../components/common/layout/Screen';
+import FailedPattern from '../../components/patterns/FailedPattern';
 import PatternActions from '../../components/patterns/PatternActions';
 import PatternPages from '../../components/patterns/PatternPages';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -20,26 +21,27 @@ const WIDE_HEADER = 540;
 export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewer'>): ReactElement {
   const { patternId } = route.params;
   const { viewer, papers } = patternStrings;
-  const queryClient = useQueryClient();
-  const source = shelvedPattern(patternId);
-  const opening = useSource(source);
+  const opening = useSource(shelvedPattern(patternId), { gcTime: 0 });
   const pattern = opening.data;
+  const shelved = pattern && isShelved(pattern) ? pattern : undefined;
   const [unreadable, setUnreadable] = useState(false);
   const { width } = useWindowDimensions();
   const inHeader = useIsShortScreen() && width >= WIDE_HEADER;
-  const actions = pattern && !unreadable && <PatternActions pattern={pattern} />;
+  const actions = shelved && !unreadable && <PatternActions pattern={shelved} />;
 
   const onError = useCallback((error: unknown) => {
     reportError(error);
     setUnreadable(true);
   }, []);
 
-  async function downloadAgain(): Promise<void> {
-    await unshelve(patternId);
-    void queryClient.resetQueries({ queryKey: source.queryKey });
-    setUnreadable(false);
-  }
+  const downloading = useMutation({
+    mutationFn: () => downloadPdfAgain(patternId),
+    onError: showFailure,
+    // Even when no fresh copy came, the one on the device is tried again.
+    onSettled: () => setUnreadable(false),
+  });
 
+  if (pattern?.status === 'failed') return <FailedPattern pattern={pattern} />;
   return (
     <Screen
       title={pattern?.name ?? viewer.title}
@@ -47,10 +49,14 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
       actions={inHeader && actions}
       footer={!inHeader && actions}
     >
-      <Loaded from={opening} waiting={viewer.fetching} edgeToEdge>
+      <Loaded
+        from={{ ...opening, data: downloading.isPending ? undefined : shelved }}
+        waiting={viewer.fetching}
+        edgeToEdge
+      >
         {({ localPath }) =>
           unreadable ? (
-            <EmptyState {...withRetry(() => downloadAgain().catch(showFailure))} {...viewer.unreadable} />
+            <EmptyState {...withRetry(() => downloading.mutate())} {...viewer.unreadable} />
           ) : (
             <PatternPages path={localPath} onError={onError} />
           )

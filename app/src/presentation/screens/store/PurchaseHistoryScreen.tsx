@@ -1,3 +1,4 @@
+import { GRANT_PRODUCT_ID } from '@pressleaf/core/api';
 import Gem from 'lucide-react-native/icons/gem';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -9,8 +10,9 @@ import EmptyState from '../../components/common/status/EmptyState';
 import ListRow from '../../components/common/cards/ListRow';
 import PagedList from '../../components/common/cards/PagedList';
 import Screen from '../../components/common/layout/Screen';
+import UncreditedNotice from '../../components/store/UncreditedNotice';
 import { usePages } from '../../hooks/usePages';
-import { formatDate } from '../../strings/common';
+import { dotted, formatDate } from '../../strings/common';
 import { storeStrings } from '../../strings/store';
 
 export default function PurchaseHistoryScreen({ navigation }: ScreenProps<'PurchaseHistory'>): ReactElement {
@@ -18,18 +20,22 @@ export default function PurchaseHistoryScreen({ navigation }: ScreenProps<'Purch
   const openStore = { label: storeStrings.history.openStore, onPress: () => navigation.navigate('Store') };
   return (
     <Screen title={storeStrings.history.title} scroll>
+      <UncreditedNotice />
       <PagedList
         pages={pages}
         empty={<EmptyState icon={ReceiptText} {...storeStrings.history.empty} action={openStore} />}
       >
         {purchases => (
           <Card rows>
-            {purchases.map(({ id, kind, quantity, daysGranted, createdAt }) => (
+            {purchases.map(({ id, productId, kind, quantity, daysGranted, createdAt }) => (
               <ListRow
                 key={id}
                 icon={kind === 'gems' ? Gem : Ticket}
                 title={kind === 'gems' ? storeStrings.gems(quantity) : storeStrings.pass(daysGranted)}
-                subtitle={formatDate(createdAt)}
+                subtitle={dotted(
+                  formatDate(createdAt),
+                  ...(productId === GRANT_PRODUCT_ID ? [storeStrings.history.gift] : []),
+                )}
               />
             ))}
           </Card>

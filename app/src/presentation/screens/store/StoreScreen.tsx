@@ -5,6 +5,7 @@ import Loaded from '../../components/common/status/Loaded';
 import Notice from '../../components/common/status/Notice';
 import Screen from '../../components/common/layout/Screen';
 import Offers from '../../components/store/Offers';
+import UncreditedNotice from '../../components/store/UncreditedNotice';
 import WalletCard from '../../components/store/WalletCard';
 import { useSource } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
@@ -16,6 +17,7 @@ export default function StoreScreen({ navigation, route }: ScreenProps<'Store'>)
   const user = useUser();
   return (
     <Screen title={storeStrings.title} subtitle={storeStrings.subtitle} scroll>
+      <UncreditedNotice />
       <Loaded from={loading}>
         {loaded => (
           <>
