@@ -33,7 +33,7 @@ describe('moving, turning and resizing', () => {
     const { design, ids } = designWith(['flag', 10, 10]);
     const turn = (from: core.Design, degrees: number) =>
       core.transformObjects(from, ids[0], {
-        pivot: core.turnedBoxOf(core.piecesOf(from, catalog, ids[0])).center,
+        pivot: core.turnedBoxOf(from, core.piecesOf(from, catalog, ids[0])).center,
         degrees,
       });
     expect(turn(design, -30).placements[0]?.rotationDeg).toBe(330);
@@ -43,7 +43,7 @@ describe('moving, turning and resizing', () => {
   test('the box round a turned object turns with it', () => {
     const { design, ids } = designWith(['flag', 10, 10]);
     const turned = core.transformObjects(design, ids[0], { pivot: { x: 10, y: 10 }, degrees: 40, factor: 2 });
-    expect(core.turnedBoxOf(core.piecesOf(turned, catalog, ids[0]))).toEqual({
+    expect(core.turnedBoxOf(turned, core.piecesOf(turned, catalog, ids[0]))).toEqual({
       center: { x: expect.closeTo(10), y: expect.closeTo(10) },
       widthIn: expect.closeTo(12),
       heightIn: expect.closeTo(16),

@@ -43,7 +43,10 @@ export function scene(sideIn: number, ...motifs: [id: string, x: number, y: numb
 
 /** Each object's place, size and angle, back to front. */
 export const objectsIn = (design: Design) =>
-  objectsOf(placedPieces(design, catalog)).map(({ pieces }) => ({ ...pieces[0].placement, ...turnedBoxOf(pieces) }));
+  objectsOf(placedPieces(design, catalog)).map(({ pieces }) => ({
+    ...pieces[0].placement,
+    ...turnedBoxOf(design, pieces),
+  }));
 
 export const objectIn = (design: Design, index = 0) => found(objectsIn(design)[index], `object ${index}`);
 

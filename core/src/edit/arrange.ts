@@ -2,7 +2,8 @@ import { sumOf } from '../collections';
 import type { Box } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
 import { blockBox } from '../quilt/frame';
-import { boundsOf, unitIdOf, unitsOf } from '../quilt/objects';
+import { unitIdOf } from '../quilt/groups';
+import { boundsOf, unitsOf } from '../quilt/objects';
 import type { Design } from '../schema/design';
 import { changeObjects } from './placements';
 import { piecesOf, type ObjectIds } from './selection';
@@ -18,11 +19,14 @@ function spanOf(box: Box, axis: Axis): Span {
 }
 
 const unitSpans = (design: Design, catalog: Catalog, objectIds: ObjectIds, axis: Axis): (Span & { id: string })[] =>
-  unitsOf(piecesOf(design, catalog, objectIds)).map(unit => ({ id: unit.id, ...spanOf(boundsOf(unit.pieces), axis) }));
+  unitsOf(design, piecesOf(design, catalog, objectIds)).map(unit => ({
+    id: unit.id,
+    ...spanOf(boundsOf(unit.pieces), axis),
+  }));
 
 const shiftUnits = (design: Design, objectIds: ObjectIds, axis: Axis, shifts: Map<string, number>): Design =>
   changeObjects(design, objectIds, placement =>
-    placementAfter(placement, { shift: { x: 0, y: 0, [axis]: shifts.get(unitIdOf(placement)) ?? 0 } }),
+    placementAfter(placement, { shift: { x: 0, y: 0, [axis]: shifts.get(unitIdOf(design, placement)) ?? 0 } }),
   );
 
 /** Lines several objects up with each other, or a single one with the block. */

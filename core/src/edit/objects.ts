@@ -1,33 +1,55 @@
 import { inStackOrder } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
+import { groupsAround } from './groups';
 import { addPlacements, changeObjects } from './placements';
 import { NO_SELECTION, placementsOf, selectedIds, selectionOf, type Draft, type ObjectIds } from './selection';
-import { placementAfter, type Motion } from './transform';
+import { groupAfter, placementAfter, type Motion } from './transform';
 import { withoutUnused } from './unused';
 
-/** Unlocked copies with ids of their own, grouped as the originals are. */
-export function copyPlacements(placements: readonly Placement[], motion: Motion, newId: NewId): Placement[] {
-  const twins = new Map<string, string>();
-  const twinOf = (id: string): string => {
-    const twin = twins.get(id) ?? newId();
-    twins.set(id, twin);
-    return twin;
+type Copy = Pick<Design, 'placements' | 'groups' | 'names' | 'pinnedObjectIds'>;
+
+function copyOf(design: Design, objectIds: ObjectIds, motion: Motion, newId: NewId): Copy {
+  const groups = groupsAround(design, objectIds);
+  const newIds = new Map([...objectIds, ...groups.map(group => group.id)].map(id => [id, newId()]));
+  const copied = (id: string): string => newIds.get(id) ?? id;
+  return {
+    placements: inStackOrder(placementsOf(design, objectIds)).map(placement => ({
+      ...placement,
+      ...placementAfter(placement, motion),
+      id: newId(),
+      objectId: copied(placement.objectId),
+      groupId: placement.groupId && copied(placement.groupId),
+      locked: false,
+    })),
+    groups: groups.map(group => ({
+      ...groupAfter(group, motion),
+      id: copied(group.id),
+      parentId: group.parentId && copied(group.parentId),
+    })),
+    names: design.names.filter(({ id }) => newIds.has(id)).map(({ id, name }) => ({ id: copied(id), name })),
+    pinnedObjectIds: design.pinnedObjectIds.filter(id => newIds.has(id)).map(copied),
   };
-  return inStackOrder(placements).map(placement => ({
-    ...placement,
-    ...placementAfter(placement, motion),
-    id: newId(),
-    objectId: twinOf(placement.objectId),
-    groupId: placement.groupId && twinOf(placement.groupId),
-    locked: false,
-  }));
+}
+
+/** Adds an unlocked copy of the objects for each motion, with their groups, names and pins, and selects the copies. */
+export function copyObjects(design: Design, objectIds: ObjectIds, motions: readonly Motion[], newId: NewId): Draft {
+  const copies = motions.map(motion => copyOf(design, objectIds, motion, newId));
+  const extended = {
+    ...design,
+    groups: [design, ...copies].flatMap(each => each.groups),
+    names: [design, ...copies].flatMap(each => each.names),
+    pinnedObjectIds: [design, ...copies].flatMap(each => each.pinnedObjectIds),
+  };
+  return addPlacements(
+    extended,
+    copies.flatMap(copy => copy.placements),
+  );
 }
 
 export function duplicateObjects(design: Design, objectIds: ObjectIds, newId: NewId): Draft {
   const offsetIn = Math.min(design.blockWidthIn, design.blockHeightIn) / 20;
-  const motion = { shift: { x: offsetIn, y: offsetIn } };
-  return addPlacements(design, copyPlacements(placementsOf(design, objectIds), motion, newId));
+  return copyObjects(design, objectIds, [{ shift: { x: offsetIn, y: offsetIn } }], newId);
 }
 
 export function deletePlacements(design: Design, deleted: readonly Placement[]): Draft {
@@ -42,13 +64,14 @@ export const deleteObjects = (design: Design, objectIds: ObjectIds): Draft =>
 export const setLocked = (design: Design, objectIds: ObjectIds, locked: boolean): Design =>
   changeObjects(design, objectIds, () => ({ locked }));
 
-/** A null group id ungroups. */
-export const setGroup = (design: Design, objectIds: ObjectIds, groupId: string | null): Design =>
-  changeObjects(design, objectIds, () => ({ groupId }));
-
 /** Makes each selected piece an object of its own. A piece that was picked stays selected. */
 export function breakApart({ design, selection }: Draft, newId: NewId): Draft {
   const broken = changeObjects(design, selectedIds(selection), () => ({ objectId: newId(), groupId: null }));
   const pickedId = selection.kind === 'objects' ? selection.placementId : undefined;
-  return { design: broken, selection: selectionOf(broken.placements.filter(({ id }) => id === pickedId)) };
+  const pinned = new Set(design.pinnedObjectIds);
+  const stillPinned = broken.placements.filter((_, index) => pinned.has(design.placements[index]?.objectId ?? ''));
+  return {
+    design: { ...broken, pinnedObjectIds: [...new Set(stillPinned.map(({ objectId }) => objectId))] },
+    selection: selectionOf(broken.placements.filter(({ id }) => id === pickedId)),
+  };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Catalog } from '../quilt/catalog';
-import { unitIdOf } from '../quilt/objects';
+import { unitIdOf } from '../quilt/groups';
 import { placedPieces, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 
@@ -9,7 +9,7 @@ export const selectionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('border'), borderId: z.string() }),
   /** Everything cut from one fabric. */
   z.object({ kind: z.literal('fabric'), fabricId: z.string() }),
-  /** `placementId` narrows a change of fabric to one piece of the objects. */
+  /** `placementId` is the one piece of the objects that is picked, if any. */
   z.object({ kind: z.literal('objects'), objectIds: z.array(z.string()), placementId: z.string().optional() }),
 ]);
 export type Selection = z.infer<typeof selectionSchema>;
@@ -44,11 +44,11 @@ export const selectionOf = (placements: readonly Placement[]): Selection =>
 
 /** Selects the objects and everything grouped with them. */
 export function selectObjects(design: Design, objectIds: ObjectIds): Selection {
-  const units = new Set(placementsOf(design, objectIds).map(unitIdOf));
-  return selectionOf(design.placements.filter(placement => units.has(unitIdOf(placement))));
+  const units = new Set(placementsOf(design, objectIds).map(placement => unitIdOf(design, placement)));
+  return selectionOf(design.placements.filter(placement => units.has(unitIdOf(design, placement))));
 }
 
-/** Selects a piece's object, and singles out the piece. */
+/** Selects a piece's object, and picks the piece. */
 export const selectPiece = (design: Design, { id, objectId }: Placement): Selection => ({
   kind: 'objects',
   objectIds: [...selectedIds(selectObjects(design, [objectId]))],

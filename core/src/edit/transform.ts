@@ -5,6 +5,8 @@ import { clamp, LimitError, LIMITS, normalizeDegrees, roundStored, type Range } 
 import type { Catalog } from '../quilt/catalog';
 import { boundsOf } from '../quilt/objects';
 import type { Design, Placement } from '../schema/design';
+import type { Group } from '../schema/group';
+import { groupsAround, withGroups } from './groups';
 import { changeObjects } from './placements';
 import { piecesOf, type ObjectIds } from './selection';
 
@@ -52,20 +54,35 @@ export function placementAfter(
   };
 }
 
-export const transformObjects = (design: Design, objectIds: ObjectIds, motion: Motion): Design =>
-  changeObjects(design, objectIds, placement => placementAfter(placement, motion));
+export const groupAfter = (group: Group, { degrees = 0 }: Motion): Group => ({
+  ...group,
+  angleDeg: normalizeDegrees(group.angleDeg + Math.round(degrees)),
+});
+
+export function transformObjects(design: Design, objectIds: ObjectIds, motion: Motion): Design {
+  const turned = motion.degrees ? groupsAround(design, objectIds).map(group => groupAfter(group, motion)) : [];
+  return withGroups(
+    changeObjects(design, objectIds, placement => placementAfter(placement, motion)),
+    turned,
+  );
+}
 
 export type Axis = 'x' | 'y';
 
-/** Mirrors the objects as one through their centre: `x` swaps left and right. */
+/** Mirrors the objects as one through their center: `x` swaps left and right. */
 export function flipObjects(design: Design, catalog: Catalog, objectIds: ObjectIds, axis: Axis): Design {
   const pieces = piecesOf(design, catalog, objectIds);
   const anchor = pieces[0]?.placement[axis];
   if (anchor === undefined) return design;
-  // Rounded from a stored position, alike on both sides and clear of ties, so a second flip finds the same mirror.
+  // A second flip must find the same mirror line despite rounding. So the line is measured from a stored position and
+  // rounded alike in both directions, and a tiny irrational amount keeps it from falling exactly between two values.
   const reach = 2 * (boxCenter(boundsOf(pieces))[axis] - anchor);
   const twiceMirror = 2 * anchor + Math.sign(reach) * roundStored(Math.abs(reach) + Math.PI * 1e-9);
-  return changeObjects(design, objectIds, placement => ({
+  const flippedIds = new Set(groupsAround(design, objectIds).map(group => group.id));
+  const groups = design.groups.map(group =>
+    flippedIds.has(group.id) ? { ...group, angleDeg: normalizeDegrees(-group.angleDeg) } : group,
+  );
+  return changeObjects({ ...design, groups }, objectIds, placement => ({
     [axis]: storedPosition(twiceMirror - placement[axis]),
     rotationDeg: normalizeDegrees(-placement.rotationDeg),
     ...(axis === 'x' ? { flipH: !placement.flipH } : { flipV: !placement.flipV }),

@@ -1,4 +1,5 @@
 import { fabricIdsOf } from '../quilt/counts';
+import { groupIdsAround } from '../quilt/groups';
 import type { Design } from '../schema/design';
 
 /** The same list when all of it is used, so that what is cached on it stays. */
@@ -9,21 +10,12 @@ function usedOf<Item>(items: Item[], usedIds: () => Iterable<string>, idOf: (ite
   return kept.length === items.length ? items : kept;
 }
 
-function groupIdsOf({ placements, groups }: Design): Set<string> {
-  const parents = new Map(groups.map(({ id, parentId }) => [id, parentId]));
-  const ids = new Set<string>();
-  for (const { groupId } of placements) {
-    for (let id = groupId; id && !ids.has(id); id = parents.get(id) ?? null) ids.add(id);
-  }
-  return ids;
-}
-
 /** Drops the shapes, fabrics, groups, names and pins that no part of the quilt refers to any more. */
 export function withoutUnused(design: Design): Design {
   const motifIds = (): string[] => design.placements.map(({ motifId }) => motifId);
   const objectIds = (): string[] => design.placements.map(({ objectId }) => objectId);
   const fabricIds = (): string[] => fabricIdsOf(design);
-  const groupIds = (): Set<string> => groupIdsOf(design);
+  const groupIds = (): string[] => design.placements.flatMap(placement => groupIdsAround(design, placement));
   const namedIds = (): string[] => [...objectIds(), ...groupIds()];
   const idOf = ({ id }: { id: string }): string => id;
   return {

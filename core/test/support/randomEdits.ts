@@ -66,7 +66,15 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
     [fc.boolean()],
     grouped =>
       ({ design }, ids) =>
-        core.setGroup(design, ids, grouped ? nextId() : null),
+        grouped ? core.groupObjects(design, ids, core.plainGroup(nextId())) : core.ungroupObjects(design, ids),
+  ),
+  edit(
+    [fc.constantFrom('', 'Barn', 'Zoë')],
+    name =>
+      ({ design }, ids) =>
+        core
+          .placementsOf(design, ids)
+          .reduce((named, each) => core.setName(named, core.unitIdOf(design, each), name), design),
   ),
   edit(
     [],

@@ -1,4 +1,12 @@
-import type { PlacedPiece, Scene, Timeline } from '@pressleaf/core';
+import {
+  turnedBoxOf,
+  unitsOf,
+  type PlacedPiece,
+  type QuiltObject,
+  type Scene,
+  type Timeline,
+  type TurnedBox,
+} from '@pressleaf/core';
 
 export interface EditState extends Timeline, Scene {
   /** The selected objects' pieces, back to front. */
@@ -10,6 +18,11 @@ export interface EditState extends Timeline, Scene {
 export const isLocked = (pieces: readonly PlacedPiece[]): boolean => pieces.some(piece => piece.placement.locked);
 
 export const canChangeSelection = ({ selected }: EditState): boolean => selected.length > 0 && !isLocked(selected);
+
+/** The selected groups, and the selected objects that are in none. */
+export const selectedUnits = ({ design, selected }: EditState): QuiltObject[] => unitsOf(design, selected);
+
+export const selectionBox = ({ design, selected }: EditState): TurnedBox => turnedBoxOf(design, selected);
 
 /** The one piece of the selection that a second tap picked. */
 export const pickedPiece = ({ selection, selected }: EditState): PlacedPiece | undefined =>

@@ -1,10 +1,13 @@
 import {
   borderRings,
   counted,
+  givenName,
+  groupOf,
   LETTERS_CATEGORY,
   objectName,
   objectsOf,
   unitsOf,
+  type Design,
   type PlacedPiece,
 } from '@pressleaf/core';
 import { pickedPiece, type EditState } from './editState';
@@ -16,19 +19,27 @@ export const partNames = {
   unknownFabric: 'Fabric not downloaded yet',
 } as const;
 
-/** "Red Fox", "Lettering", "Poppy group" or "3 objects". */
-export function nameOfPieces(pieces: readonly PlacedPiece[]): string {
-  const [first, second] = objectsOf(pieces);
-  if (first && !second) return objectName(first);
-  const units = unitsOf(pieces).length;
-  if (!first || units > 1) return counted(units, 'object');
+/** The name that the quilter gave, or else one such as "Red Fox", "Lettering", "Poppy group" or "3 objects". */
+export function nameOfPieces(design: Design, pieces: readonly PlacedPiece[]): string {
+  const units = unitsOf(design, pieces);
+  const [unit] = units;
+  if (!unit || units.length > 1) return counted(units.length, 'object');
+  const given = givenName(design, unit.id);
+  if (given) return given;
+  if (objectsOf(pieces).length === 1) return objectName(unit);
   if (pieces.every(({ motif }) => motif.category === LETTERS_CATEGORY)) return 'Lettering';
-  return `${first.pieces[0].motif.title} group`;
+  return `${ownerName(design, unit.pieces[0])} ${groupOf(design, unit.id)?.kind === 'wreath' ? 'wreath' : 'group'}`;
 }
 
+const ownerName = (design: Design, { motif, placement }: PlacedPiece): string =>
+  givenName(design, placement.objectId) ?? motif.title;
+
 /** "Red Fox: tail", or just "Letter H" for a motif of one piece. */
-export const nameOfPiece = ({ motif, piece }: PlacedPiece): string =>
-  motif.pieces.length > 1 ? `${motif.title}: ${piece.name}` : motif.title;
+export const nameOfPiece = (design: Design, placed: PlacedPiece): string =>
+  ownerName(design, placed) + (placed.motif.pieces.length > 1 ? `: ${placed.piece.name}` : '');
+
+/** The selected objects' name, even when one of their pieces is picked. */
+export const nameOfSelected = ({ design, selected }: EditState): string => nameOfPieces(design, selected);
 
 /** With nothing selected it is the background, since that is where a new fabric then goes. */
 export function selectionName(state: EditState): string {
@@ -45,7 +56,7 @@ export function selectionName(state: EditState): string {
       return catalog.fabric(selection.fabricId)?.name ?? partNames.unknownFabric;
     case 'objects': {
       const picked = selected.length > 1 ? pickedPiece(state) : undefined;
-      return picked ? nameOfPiece(picked) : nameOfPieces(selected);
+      return picked ? nameOfPiece(design, picked) : nameOfSelected(state);
     }
   }
 }

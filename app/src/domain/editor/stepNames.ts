@@ -1,6 +1,3 @@
-import type { PlacedPiece } from '@pressleaf/core';
-import { nameOfPieces } from './names';
-
 /** The names of undo steps, which are stored with the history. A bare verb is followed by what it was done to. */
 export const stepNames = {
   add: 'Add',
@@ -29,5 +26,4 @@ export const stepNames = {
 
 export type StepName = keyof typeof stepNames;
 
-export const stepLabel = (step: StepName, subject: string | readonly PlacedPiece[]): string =>
-  `${stepNames[step]} ${typeof subject === 'string' ? subject : nameOfPieces(subject)}`;
+export const stepLabel = (step: StepName, subject: string): string => `${stepNames[step]} ${subject}`;

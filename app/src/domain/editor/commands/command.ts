@@ -1,6 +1,7 @@
 import type { Editor } from '../Editor';
 import type { Edit } from '../EditSession';
 import { canChangeSelection } from '../editState';
+import { nameOfSelected } from '../names';
 import { stepLabel, type StepName } from '../stepNames';
 
 /** What a button of the editor does, and when it can be pressed. */
@@ -18,5 +19,5 @@ export interface Command {
 /** A command that makes one edit to the selected objects. */
 export const editCommand = (step: StepName, edit: Edit, enabled = canChangeSelection): Command => ({
   enabled: editor => enabled(editor.state),
-  run: editor => void editor.edit(stepLabel(step, editor.state.selected), edit),
+  run: editor => void editor.edit(stepLabel(step, nameOfSelected(editor.state)), edit),
 });

@@ -6,19 +6,20 @@ import {
   distributeObjects,
   duplicateObjects,
   flipObjects,
+  groupObjects,
   objectsOf,
   piecesOf,
+  plainGroup,
   selectObjects,
-  setGroup,
   setLocked,
   transformObjects,
   turnedBoxOf,
-  unitsOf,
+  ungroupObjects,
   type Axis,
   type Edge,
 } from '@pressleaf/core';
 import type { Editor } from '../Editor';
-import { canChangeSelection, isLocked, pickedPiece } from '../editState';
+import { canChangeSelection, isLocked, pickedPiece, selectedUnits } from '../editState';
 import { selectionName } from '../names';
 import { stepLabel } from '../stepNames';
 import { editCommand, type Command } from './command';
@@ -29,7 +30,7 @@ export const flip = (axis: Axis): Command =>
   editCommand('flip', ({ design, catalog, ids }) => flipObjects(design, catalog, ids, axis));
 
 export const quarterTurn = editCommand('rotate', ({ design, catalog, ids }) =>
-  transformObjects(design, ids, { pivot: turnedBoxOf(piecesOf(design, catalog, ids)).center, degrees: 90 }),
+  transformObjects(design, ids, { pivot: turnedBoxOf(design, piecesOf(design, catalog, ids)).center, degrees: 90 }),
 );
 
 export const align = (axis: Axis, edge: Edge): Command =>
@@ -39,7 +40,7 @@ export const spaceEvenly = (axis: Axis): Command =>
   editCommand(
     'space',
     ({ design, catalog, ids }) => distributeObjects(design, catalog, ids, axis),
-    state => canChangeSelection(state) && unitsOf(state.selected).length > 2,
+    state => canChangeSelection(state) && selectedUnits(state).length > 2,
   );
 
 export const duplicate = editCommand(
@@ -73,20 +74,20 @@ export const unlock: Command = {
   once: true,
 };
 
-const isOneGroup = ({ state: { selected } }: Editor): boolean =>
-  selected.some(piece => piece.placement.groupId !== null) && unitsOf(selected).length === 1;
+const isOneGroup = ({ state }: Editor): boolean =>
+  state.selected.some(piece => piece.placement.groupId !== null) && selectedUnits(state).length === 1;
 
 export const group: Command = {
   ...editCommand(
     'group',
-    ({ design, ids, newId }) => setGroup(design, ids, newId()),
-    state => canChangeSelection(state) && unitsOf(state.selected).length > 1,
+    ({ design, ids, newId }) => groupObjects(design, ids, plainGroup(newId())),
+    state => canChangeSelection(state) && selectedUnits(state).length > 1,
   ),
   shown: editor => !isOneGroup(editor),
 };
 
 export const ungroup: Command = {
-  ...editCommand('ungroup', ({ design, ids }) => setGroup(design, ids, null)),
+  ...editCommand('ungroup', ({ design, ids }) => ungroupObjects(design, ids)),
   shown: isOneGroup,
 };
 

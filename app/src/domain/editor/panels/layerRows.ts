@@ -28,7 +28,7 @@ export function layerRows({ design, pieces, selection, selected }: EditState, op
   const ids = new Set(selectedIds(selection));
   const pickedId = selection.kind === 'objects' ? selection.placementId : undefined;
   const [border] = design.borders;
-  const units = unitsOf(pieces).reverse();
+  const units = unitsOf(design, pieces).reverse();
   const isTucked = (unit: QuiltObject): boolean => unit.pieces[0].placement.underBorders;
   const layers = [...units.filter(unit => !isTucked(unit)), ...(border ? [border] : []), ...units.filter(isTucked)];
   const neighborAt = (index: number, end: 0 | -1): Neighbor => {

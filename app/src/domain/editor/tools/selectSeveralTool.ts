@@ -1,6 +1,6 @@
 import { selectionOf, toggleSelected } from '@pressleaf/core';
 import type { Editor } from '../Editor';
-import { nameOfPieces } from '../names';
+import { nameOfSelected } from '../names';
 import { HANDLE_DRAGS } from './select/handleDrags';
 import { selectionLines } from './selectionLines';
 import { grabsSelection } from './selectTool';
@@ -23,7 +23,7 @@ export function selectSeveralTool(editor: Editor): Tool {
     bar() {
       const { selected } = editor.state;
       return {
-        prompt: selected.length > 0 ? nameOfPieces(selected) : words.prompt,
+        prompt: selected.length > 0 ? nameOfSelected(editor.state) : words.prompt,
         controls: [{ label: words.selectAll, press: selectAll }],
       };
     },

@@ -6,13 +6,12 @@ import {
   selectedIds,
   selectObjects,
   selectPiece,
-  turnedBoxOf,
   type PlacedPiece,
   type Point,
 } from '@pressleaf/core';
 import { toQuilt } from '../canvas/camera';
 import type { Editor } from '../Editor';
-import { canChangeSelection, pickedPiece } from '../editState';
+import { canChangeSelection, pickedPiece, selectionBox } from '../editState';
 import { HANDLE_DRAGS } from './select/handleDrags';
 import { handlesAround, type BoxHandle } from './select/handles';
 import { selectionLines } from './selectionLines';
@@ -44,7 +43,7 @@ export function grabsSelection(editor: Editor, point: Point): boolean {
   const { selected } = editor.state;
   const { camera } = editor.view;
   const grabbed = draggablePieceAt(editor, point);
-  if (!grabbed) return regionContains([cornersOf(turnedBoxOf(selected))], toQuilt(camera, point));
+  if (!grabbed) return regionContains([cornersOf(selectionBox(editor.state))], toQuilt(camera, point));
   if (selected.includes(grabbed)) return true;
   const beneath = pieceAt(selected, toQuilt(camera, point), HIT_MARGIN_POINTS / camera.scale);
   return beneath !== undefined && !isBackdropOrLocked(beneath);
@@ -70,7 +69,7 @@ function grabObject(editor: Editor, from: Point): Drag | undefined {
 /** The tool in use when no other is: it selects, moves, resizes and turns objects. */
 export function selectTool(editor: Editor): Tool {
   const handles = (): BoxHandle[] =>
-    canChangeSelection(editor.state) ? handlesAround(editor, turnedBoxOf(editor.state.selected)) : [];
+    canChangeSelection(editor.state) ? handlesAround(editor, selectionBox(editor.state)) : [];
   return {
     tap(at) {
       if (!handleAt(handles(), at)) selectAt(editor, at);

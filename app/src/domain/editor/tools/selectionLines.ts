@@ -50,8 +50,8 @@ export const clothEdges = (editor: Editor): OverlayLine[] => regionLines(editor,
 
 /** A box around the selected objects and around each of several, and the edges of the selected cloth. */
 export function selectionLines(editor: Editor): OverlayLine[] {
-  const { selected } = editor.state;
-  const units = unitsOf(selected).map(unit => unit.pieces);
-  const boxes = (units.length > 1 ? [selected, ...units] : units).map(pieces => cornersOf(turnedBoxOf(pieces)));
+  const { design, selected } = editor.state;
+  const units = unitsOf(design, selected).map(unit => unit.pieces);
+  const boxes = (units.length > 1 ? [selected, ...units] : units).map(pieces => cornersOf(turnedBoxOf(design, pieces)));
   return [...regionLines(editor, boxes), ...clothEdges(editor)];
 }

@@ -13,7 +13,6 @@ import {
   snapAngle,
   snapLinesOf,
   snapShift,
-  turnedBoxOf,
   transformObjects,
   unitsOf,
   type Box,
@@ -23,6 +22,8 @@ import {
 import { toScreen } from '../../canvas/camera';
 import type { DragMoment } from '../../canvas/DragPreview';
 import type { Editor } from '../../Editor';
+import { selectionBox } from '../../editState';
+import { nameOfSelected } from '../../names';
 import { stepLabel, type StepName } from '../../stepNames';
 import type { Drag } from '../tool';
 import type { BoxHandle } from './handles';
@@ -35,7 +36,7 @@ const LEAST_LEVER = 48;
 
 /** Moves only the drawn layer while the finger is down, and changes the design once, at the end. */
 function objectDrag(editor: Editor, step: StepName, read: (to: Point) => DragMoment): Drag {
-  const { selection, selected } = editor.state;
+  const { selection } = editor.state;
   let last: Motion = {};
   return {
     move(to) {
@@ -46,7 +47,9 @@ function objectDrag(editor: Editor, step: StepName, read: (to: Point) => DragMom
     end(how) {
       // An undo, or a change from another device, during the drag leaves it nothing to apply to.
       if (how !== 'cancelled' && editor.state.selection === selection) {
-        editor.edit(stepLabel(step, selected), ({ design, ids }) => transformObjects(design, ids, last));
+        editor.edit(stepLabel(step, nameOfSelected(editor.state)), ({ design, ids }) =>
+          transformObjects(design, ids, last),
+        );
       }
       editor.dragPreview.end();
     },
@@ -65,9 +68,12 @@ function moveDrag(editor: Editor, from: Point): Drag {
   const { design, pieces, selected } = editor.state;
   const { snapping } = editor.options.state;
   const bounds = boundsOf(selected);
-  const { center } = turnedBoxOf(selected);
+  const { center } = selectionBox(editor.state);
   const held = new Set(selected);
-  const others = unitsOf(pieces.filter(piece => !held.has(piece))).map(unit => boundsOf(unit.pieces));
+  const others = unitsOf(
+    design,
+    pieces.filter(piece => !held.has(piece)),
+  ).map(unit => boundsOf(unit.pieces));
   const blockLines = snapLinesOf([blockBox(design)]);
   const ruled = (inches: number): string => formatInches(nearestEighth(inches));
   return objectDrag(editor, 'move', to => {
@@ -86,7 +92,7 @@ function moveDrag(editor: Editor, from: Point): Drag {
 
 function resizeDrag(editor: Editor, from: Point): Drag {
   const { selected } = editor.state;
-  const { center, widthIn, heightIn } = turnedBoxOf(selected);
+  const { center, widthIn, heightIn } = selectionBox(editor.state);
   const pivot = toScreen(editor.view.camera, center);
   const range = factorRange(selected.map(piece => piece.placement));
   const lever = distance(pivot, from);
@@ -99,9 +105,8 @@ function resizeDrag(editor: Editor, from: Point): Drag {
 }
 
 function rotateDrag(editor: Editor, from: Point): Drag {
-  const { selected } = editor.state;
   const { snapping } = editor.options.state;
-  const { center, angleDeg } = turnedBoxOf(selected);
+  const { center, angleDeg } = selectionBox(editor.state);
   const pivot = toScreen(editor.view.camera, center);
   return objectDrag(editor, 'rotate', to => {
     const free = angleDeg + bearingDeg(pivot, to) - bearingDeg(pivot, from);

@@ -1,6 +1,7 @@
 import { piecesOf, selectedIds, turnedBoxOf, transformObjects, type Motion, type TurnedBox } from '@pressleaf/core';
 import type { ReactElement } from 'react';
-import { nameOfPieces } from '../../../../domain/editor/names';
+import { selectionBox } from '../../../../domain/editor/editState';
+import { nameOfSelected } from '../../../../domain/editor/names';
 import { stepLabel, type StepName } from '../../../../domain/editor/stepNames';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
@@ -12,16 +13,16 @@ import Panel from './Panel';
 const strings = panelStrings.adjust;
 
 export default function AdjustPanel({ editor }: EditorProps): ReactElement {
-  const selected = useEditor(editor, state => state.selected);
+  const name = useEditor(editor, nameOfSelected);
   const ids = useEditor(editor, state => selectedIds(state.selection));
-  const { center, widthIn, heightIn, angleDeg } = turnedBoxOf(selected);
+  const { center, widthIn, heightIn, angleDeg } = selectionBox(useEditor(editor, state => state));
 
   // The ids are those of this render: a value typed for one object must not land on the next one that is tapped.
   const setting =
     (step: StepName, motionTo: (value: number, now: TurnedBox) => Motion) =>
     (value: number): string | undefined =>
-      editor.attempt(stepLabel(step, selected), ({ design, catalog }) => {
-        const now = turnedBoxOf(piecesOf(design, catalog, ids));
+      editor.attempt(stepLabel(step, name), ({ design, catalog }) => {
+        const now = turnedBoxOf(design, piecesOf(design, catalog, ids));
         return transformObjects(design, ids, { pivot: now.center, ...motionTo(value, now) });
       });
   const setWidth = setting('resize', (width, now) => ({ factor: width / now.widthIn }));
@@ -31,7 +32,7 @@ export default function AdjustPanel({ editor }: EditorProps): ReactElement {
   const setAngle = setting('rotate', (angle, now) => ({ degrees: angle - now.angleDeg }));
 
   return (
-    <Panel editor={editor} title={nameOfPieces(selected)}>
+    <Panel editor={editor} title={name}>
       <FieldGrid key={ids.join()}>
         <NudgeField label={strings.width} measure={SIDE} value={widthIn} onChange={setWidth} />
         <NudgeField label={strings.height} measure={SIDE} value={heightIn} onChange={setHeight} />

@@ -56,7 +56,7 @@ interface LayerProps<Row> extends EditorProps {
 
 function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement {
   const { pieces } = row.unit;
-  const name = nameOfPieces(pieces);
+  const name = nameOfPieces(editor.state.design, pieces);
   const ids = pieces.map(piece => piece.placement.objectId);
   const locked = isLocked(pieces);
 

@@ -18,7 +18,7 @@ const BLOCK_SHARE = 0.3;
 
 function firstWreath({ design, selected }: EditState): Wreath {
   const reachIn = BLOCK_SHARE * Math.min(design.blockWidthIn, design.blockHeightIn);
-  const { widthIn, heightIn } = turnedBoxOf(selected);
+  const { widthIn, heightIn } = turnedBoxOf(design, selected);
   const fitting = Math.min(1, reachIn / Math.max(widthIn, heightIn));
   const least = factorRange(selected.map(piece => piece.placement)).min;
   const room = 1 + Math.floor((LIMITS.pieces - design.placements.length) / selected.length);

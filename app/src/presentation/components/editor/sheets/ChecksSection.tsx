@@ -70,7 +70,7 @@ export default function ChecksSection({ editor, design }: EditorProps & { readon
         return (
           <Notice key={fault} title={strings.faultCount(title, pieces.length)} message={message}>
             {pieces.slice(0, LISTED).map(piece => (
-              <ListRow key={piece.placement.id} title={nameOfPiece(piece)} onPress={() => showPiece(piece)} />
+              <ListRow key={piece.placement.id} title={nameOfPiece(design, piece)} onPress={() => showPiece(piece)} />
             ))}
             {pieces.length > LISTED && (
               <Text variant="small" tone="muted">

@@ -1,4 +1,3 @@
-import { unitsOf } from '@pressleaf/core';
 import AlignMiddle from 'lucide-react-native/icons/align-center-horizontal';
 import AlignCenter from 'lucide-react-native/icons/align-center-vertical';
 import AlignBottom from 'lucide-react-native/icons/align-end-horizontal';
@@ -51,7 +50,7 @@ import {
 } from '../../../../domain/editor/commands/navigationCommands';
 import * as objects from '../../../../domain/editor/commands/objectCommands';
 import * as stack from '../../../../domain/editor/commands/stackCommands';
-import { canChangeSelection, type EditState } from '../../../../domain/editor/editState';
+import { canChangeSelection, selectedUnits, type EditState } from '../../../../domain/editor/editState';
 import { drawTool } from '../../../../domain/editor/tools/drawTool';
 import { selectSeveralTool } from '../../../../domain/editor/tools/selectSeveralTool';
 import type { ButtonName } from '../../../strings/editor';
@@ -148,7 +147,7 @@ const ARRANGE: MenuSection = {
 };
 
 const LINE_UP: MenuSection = {
-  heading: ({ selected }) => panelStrings.arrange[unitsOf(selected).length > 1 ? 'together' : 'withBlock'],
+  heading: state => panelStrings.arrange[selectedUnits(state).length > 1 ? 'together' : 'withBlock'],
   buttons: [
     button('alignLeft', AlignLeft, objects.align('x', 'start')),
     button('alignCenter', AlignCenter, objects.align('x', 'center')),
