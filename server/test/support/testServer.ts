@@ -50,7 +50,8 @@ export class TestServer {
     this.running = await startServer({
       ...productionServices(config),
       clock: this.clock,
-      mailer: this.outbox,
+      // A test that gives its own SMTP_URL gets the real mailer.
+      ...(settings?.SMTP_URL ? {} : { mailer: this.outbox }),
       cardProcessor: noCardProcessor ? null : this.processor,
       patternRenderer: workerOptions ? workerPatternRenderer(config, workerOptions) : this.renderer,
       pictureRenderer: workerOptions ? workerPictureRenderer(config, workerOptions) : this.renderer,
