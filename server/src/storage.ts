@@ -4,9 +4,11 @@ import { DesignHistory1799360000000 } from './migrations/1799360000000-design-hi
 import { EveryVersion1799370000000 } from './migrations/1799370000000-every-version';
 import { DeletedAccounts1799371000000 } from './migrations/1799371000000-deleted-accounts';
 import { NoHistoryGaps1799372000000 } from './migrations/1799372000000-no-history-gaps';
+import { VersionIds1799497975000 } from './migrations/1799497975000-version-ids';
+import { IdleSessions1799497975001 } from './migrations/1799497975001-idle-sessions';
 import { PatternSnapshots1799498064000 } from './migrations/1799498064000-pattern-snapshots';
 import { ClosedOrders1799498065000 } from './migrations/1799498065000-closed-orders';
-import { DeletedAccountRow } from './modules/account/domain/deleted-account.entity';
+import { DeletedAccountRow } from './modules/account/application/account.service';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
 import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
@@ -51,6 +53,8 @@ const MIGRATIONS = [
   EveryVersion1799370000000,
   DeletedAccounts1799371000000,
   NoHistoryGaps1799372000000,
+  VersionIds1799497975000,
+  IdleSessions1799497975001,
   PatternSnapshots1799498064000,
   ClosedOrders1799498065000,
 ];

@@ -40,6 +40,24 @@ test('on request, content that the design had at or since the base is confirmed 
   expect(await listed(design.id)).toMatchObject({ version: 3 });
 });
 
+test('a request that names its base by id is judged by that, whatever its number', async () => {
+  const design = aDesign();
+  const { versionId } = (await save(quilter, design)).body;
+  const saveOn = (baseVersion: number, baseLineage: string[]) =>
+    quilter.put(`/designs/${design.id}`).send({ baseVersion, baseLineage, design: { ...design, name: 'Edited' } });
+  await saveOn(1, ['forgotten']).expect(409);
+  await saveOn(1, []).expect(409);
+  await remove(design.id, 1).query({ baseLineage: 'forgotten' }).expect(409);
+  const { body: edited } = await saveOn(7, ['forgotten', versionId]).expect(200);
+  expect((await quilter.get(`/designs/${design.id}`)).body).toMatchObject({
+    version: 2,
+    lineage: [edited.versionId, versionId],
+  });
+  await remove(design.id, 7)
+    .query({ baseLineage: `forgotten,${edited.versionId}` })
+    .expect(200);
+});
+
 test('every save stays on record as it was answered, when its content comes back and after a deletion', async () => {
   const design = aDesign();
   const answers = [];

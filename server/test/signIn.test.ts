@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openStorage, readConfig } from '../src';
-import { HOUR_MS, MINUTE_MS } from '../src/shared/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/shared/time';
 import { MARKUP } from './support/journeys';
 import { useTestServer } from './support/testServer';
 
@@ -75,6 +75,16 @@ describe('signing in', () => {
       false,
       false,
     ]);
+  });
+
+  test('a session ends after 180 days without use, and one that is used goes on', async () => {
+    const [used, idle] = [await server.signIn(email), await server.signIn(email)];
+    server.clock.advance(179 * DAY_MS);
+    await used.get('/account').expect(200);
+    server.clock.advance(DAY_MS);
+    await idle.get('/account').expect(401);
+    server.clock.advance(178 * DAY_MS);
+    await used.get('/account').expect(200);
   });
 
   test('signing out ends that session only', async () => {

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, truncateSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { DESIGN_FORMAT, readDesign } from '@pressleaf/core';
 import { UserRow } from '../src/modules/users/domain/user.entity';
@@ -16,7 +16,7 @@ describe.each(readdirSync(RELEASES))('the data of release %s', release => {
   const recorded = readFileSync(join(RELEASES, release, 'readings.json'), 'utf8');
   const { token, path, reply: saved } = JSON.parse(recorded).find(({ reply }) => reply.design);
   beforeEach(async () => {
-    await restored.admin('restore', join(RELEASES, release));
+    cpSync(join(RELEASES, release), restored.dataDir, { recursive: true });
     await restored.start();
   });
 
@@ -55,6 +55,10 @@ describe('a server with data of every kind', () => {
 
     await restored.admin('restore', backup);
     await restored.start();
+    for (const { token, user } of [everything.owner, everything.moderator]) {
+      const again = await restored.signIn(user.email);
+      for (const reading of readings) if (reading.token === token) reading.token = again.token;
+    }
     expect(await takeReadings(restored, readings)).toEqual(readings);
   });
 

@@ -6,6 +6,7 @@ import { isWholeDatabase } from '../../shared/database/database';
 import { OperatorError } from '../../shared/errors';
 import { DataPaths, KEPT_FOLDERS, removePath } from '../../shared/files';
 import type { AdminContext } from '../context';
+import { applyDeletions, endSessions, readDeletions } from '../restored-database';
 
 /**
  * The database is copied first: files are written before the rows that name them, so every row finds its file.
@@ -34,17 +35,29 @@ async function backUp(admin: AdminContext, folder: string): Promise<void> {
   admin.print(`Backed up to ${folder}.`);
 }
 
-async function restore(admin: AdminContext, folder: string): Promise<void> {
+interface RestoreOptions {
+  readonly deletionsFrom?: string;
+}
+
+async function restore(admin: AdminContext, folder: string, { deletionsFrom }: RestoreOptions): Promise<void> {
   const backup = new DataPaths(folder);
   if (!existsSync(backup.database)) throw new OperatorError(`${folder} is not a finished backup: it has no database.`);
   if (existsSync(`${backup.database}-wal`)) {
     throw new OperatorError(`${folder} is a server's own folder. Make a backup of it, and restore that.`);
   }
+  const deletions = deletionsFrom === undefined ? null : readDeletions(new DataPaths(userPath(deletionsFrom)));
   await copyData(backup, new DataPaths(admin.dataDir), async file => {
     await copyFile(backup.database, file);
     if (!isWholeDatabase(file)) throw new OperatorError(`The database in ${folder} is damaged. Use another backup.`);
+    endSessions(file);
+    if (deletions) applyDeletions(file, deletions);
   });
-  admin.print(`Restored into ${admin.dataDir}. Start the server with that DATA_DIR.`);
+  admin.print(
+    `Restored into ${admin.dataDir}. Start the server with that DATA_DIR. Everyone must sign in again.`,
+    deletions
+      ? `Accounts and designs that were deleted in ${deletionsFrom} stay deleted.`
+      : 'Accounts deleted since the backup are back. To keep them deleted, restore with --deletions-from instead.',
+  );
 }
 
 export function addBackupCommands(program: Command, admin: AdminContext): void {
@@ -54,6 +67,10 @@ export function addBackupCommands(program: Command, admin: AdminContext): void {
     .action((folder: string) => backUp(admin, userPath(folder)));
   program
     .command('restore <folder>')
-    .description('copy a backup into DATA_DIR, which must be new or empty')
-    .action((folder: string) => restore(admin, userPath(folder)));
+    .description('copy a backup into DATA_DIR, which must be new or empty, and end all its sessions')
+    .option(
+      '--deletions-from <folder>',
+      'the data folder being replaced, whose deleted accounts and designs stay deleted',
+    )
+    .action((folder: string, options: RestoreOptions) => restore(admin, userPath(folder), options));
 }

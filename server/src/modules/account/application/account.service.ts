@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { AccountChange, AccountStatus, User } from '@pressleaf/core/api';
+import { Entity, PrimaryColumn } from 'typeorm';
 import { Database } from '../../../shared/database/database';
 import { digest } from '../../../shared/text';
 import { SignInService } from '../../auth/application/sign-in.service';
@@ -7,10 +8,15 @@ import { FavoritesService } from '../../gallery/application/favorites.service';
 import { Fulfillment } from '../../kits/application/fulfillment';
 import { PatternFiles } from '../../patterns/application/pattern-files';
 import { UsersService } from '../../users/application/users.service';
-import { DeletedAccountRow } from '../domain/deleted-account.entity';
+
+/** All that is left of an account. It lets a device that still holds the account's designs learn of the deletion. */
+@Entity('deleted_accounts')
+export class DeletedAccountRow {
+  @PrimaryColumn('text') idHash!: string;
+}
 
 @Injectable()
-export class AccountService {
+export class AccountService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly users: UsersService,
@@ -19,6 +25,15 @@ export class AccountService {
     private readonly fulfillment: Fulfillment,
     private readonly patternFiles: PatternFiles,
   ) {}
+
+  /** Erases the accounts that `admin restore` has marked as deleted, before the first request is taken. */
+  async onModuleInit(): Promise<void> {
+    const marked = await this.database.read(async tx => {
+      const hashes = new Set((await tx.find(DeletedAccountRow)).map(row => row.idHash));
+      return (await this.users.allIds(tx)).filter(id => hashes.has(digest(id)));
+    });
+    for (const userId of marked) await this.remove(userId);
+  }
 
   get(userId: string): Promise<User> {
     return this.database.read(tx => this.users.get(tx, userId));
@@ -39,7 +54,7 @@ export class AccountService {
       await this.favorites.forget(tx, userId);
       await this.fulfillment.forget(tx, userId);
       await this.users.remove(tx, userId);
-      await tx.insert(DeletedAccountRow, { idHash: digest(userId) });
+      await tx.upsert(DeletedAccountRow, { idHash: digest(userId) }, ['idHash']);
     });
     await this.patternFiles.removeAllOf(userId);
     await this.database.emptyLog();

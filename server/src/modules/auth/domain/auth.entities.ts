@@ -16,5 +16,6 @@ export class SignInCodeRow {
 export class SessionRow {
   @PrimaryColumn('text') tokenHash!: string;
   @Column('text') userId!: string;
-  @Column('integer') createdAt!: number;
+  /** Written at most once a day, so that reading does not become writing. */
+  @Column('integer') lastUsedAt!: number;
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { readDesign } from '@pressleaf/core';
-import type { DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { DesignBase, DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { MoreThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { ApiError, found, notFound } from '../../../shared/errors';
@@ -8,24 +8,26 @@ import { Clock, isoTime } from '../../../shared/time';
 import { UsersService } from '../../users/application/users.service';
 import type { CheckedSave } from '../domain/checked-save';
 import { DesignRow, DesignVersionRow } from '../domain/design.entities';
-import { decideSave } from '../domain/save-rule';
+import { decideSave, newVersionId, sharedVersion } from '../domain/versions';
 
 export const versionConflict = (): ApiError =>
   new ApiError('version_conflict', 'This design was changed on another device.');
 
 // Plain SQL, as this is the commonest write: TypeORM puts numbers in the text, and so compiles it anew every time.
-const FIND = 'SELECT id, ownerId, version, deleted, contentHash, updatedAt FROM designs WHERE id = ?';
+const FIND = 'SELECT id, ownerId, version, versionId, deleted, contentHash, updatedAt FROM designs WHERE id = ?';
 const STORE = `
-  INSERT INTO designs (id, ownerId, version, deleted, contentHash, updatedAt, document)
-  VALUES (?, ?, ?, 0, ?, ?, CAST(? AS TEXT))
-  ON CONFLICT DO UPDATE SET (version, deleted, contentHash, updatedAt, document)
-    = (excluded.version, 0, excluded.contentHash, excluded.updatedAt, excluded.document)`;
-const NOTE_VERSION = 'INSERT INTO design_versions (designId, contentHash, version, updatedAt) VALUES (?, ?, ?, ?)';
+  INSERT INTO designs (id, ownerId, version, versionId, deleted, contentHash, updatedAt, document)
+  VALUES (?, ?, ?, ?, 0, ?, ?, CAST(? AS TEXT))
+  ON CONFLICT DO UPDATE SET (version, versionId, deleted, contentHash, updatedAt, document)
+    = (excluded.version, excluded.versionId, 0, excluded.contentHash, excluded.updatedAt, excluded.document)`;
+const NOTE_VERSION =
+  'INSERT INTO design_versions (designId, contentHash, version, versionId, updatedAt) VALUES (?, ?, ?, ?, ?)';
 
-const present = ({ id, ownerId, version, updatedAt, deleted }: DesignRow): DesignVersion => ({
+const present = ({ id, ownerId, version, versionId, updatedAt, deleted }: DesignRow): DesignVersion => ({
   id,
   ownerId,
   version,
+  versionId,
   updatedAt: isoTime(updatedAt),
   deleted,
 });
@@ -43,11 +45,15 @@ export class DesignsService {
     return rows.map(present);
   }
 
-  async get(ownerId: string, id: string): Promise<StoredDesign> {
-    return found(await this.database.read(tx => this.find(tx, ownerId, id)), 'design');
+  get(ownerId: string, id: string): Promise<StoredDesign> {
+    return this.database.read(async tx => {
+      const stored = found(await this.find(tx, ownerId, id), 'design');
+      const saves = await tx.find(DesignVersionRow, { where: { designId: id }, order: { version: 'DESC' } });
+      return { ...stored, lineage: saves.map(save => save.versionId) };
+    });
   }
 
-  async find(tx: Tx, ownerId: string, id: string): Promise<StoredDesign | null> {
+  async find(tx: Tx, ownerId: string, id: string): Promise<Omit<StoredDesign, 'lineage'> | null> {
     const query = tx.createQueryBuilder(DesignRow, 'design').addSelect('design.document');
     const row = await query.where({ id, ownerId }).getOne();
     return row?.document ? { ...present(row), design: readDesign(JSON.parse(row.document)) } : null;
@@ -68,12 +74,13 @@ export class DesignsService {
     return row?.document ? { document: row.document, version: row.version } : null;
   }
 
-  save(ownerId: string, { id, baseVersion, matchEarlier, document, contentHash }: CheckedSave): Promise<DesignVersion> {
+  save(ownerId: string, { id, matchEarlier, document, contentHash, ...base }: CheckedSave): Promise<DesignVersion> {
     return this.database.write(async tx => {
       const [row] = await tx.query<(Omit<DesignRow, 'deleted'> & { deleted: 0 | 1 })[]>(FIND, [id]);
       const stored = row ? { ...row, deleted: row.deleted === 1 } : null;
       if (!stored) await this.users.requireLive(tx, ownerId);
       else if (stored.ownerId !== ownerId) throw notFound('design');
+      const baseVersion = stored ? await sharedVersion(tx, stored, base) : base.baseVersion;
       if (matchEarlier && stored && baseVersion < stored.version) {
         const where = { designId: id, version: MoreThanOrEqual(baseVersion), contentHash };
         const earlier = await tx.findOne(DesignVersionRow, { where, order: { version: 'DESC' } });
@@ -86,19 +93,26 @@ export class DesignsService {
         const saved = await tx.findOneBy(DesignVersionRow, { designId: id, version });
         return present({ ...stored, ...saved, version, deleted: false });
       }
+      const versionId = newVersionId();
       const updatedAt = this.clock.now();
-      await tx.query(STORE, [id, ownerId, version, contentHash, updatedAt, document]);
-      await tx.query(NOTE_VERSION, [id, contentHash, version, updatedAt]);
-      return present({ id, ownerId, version, deleted: false, contentHash, updatedAt });
+      await tx.query(STORE, [id, ownerId, version, versionId, contentHash, updatedAt, document]);
+      await tx.query(NOTE_VERSION, [id, contentHash, version, versionId, updatedAt]);
+      return present({ id, ownerId, version, versionId, deleted: false, contentHash, updatedAt });
     });
   }
 
-  remove(ownerId: string, id: string, baseVersion: number): Promise<DesignVersion> {
+  remove(ownerId: string, id: string, base: DesignBase): Promise<DesignVersion> {
     return this.database.write(async tx => {
       const stored = found(await tx.findOneBy(DesignRow, { id, ownerId }), 'design');
       if (stored.deleted) return present(stored);
-      if (stored.version !== baseVersion) throw versionConflict();
-      const tombstone = { version: stored.version + 1, deleted: true, updatedAt: this.clock.now(), document: null };
+      if (stored.version !== (await sharedVersion(tx, stored, base))) throw versionConflict();
+      const tombstone = {
+        version: stored.version + 1,
+        versionId: newVersionId(),
+        deleted: true,
+        updatedAt: this.clock.now(),
+        document: null,
+      };
       await tx.update(DesignRow, { id }, tombstone);
       return present({ ...stored, ...tombstone });
     });

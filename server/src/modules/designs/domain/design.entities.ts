@@ -6,6 +6,7 @@ export class DesignRow {
   @PrimaryColumn('text') id!: string;
   @Column('text') ownerId!: string;
   @Column('integer') version!: number;
+  @Column('text') versionId!: string;
   @Column('boolean') deleted!: boolean;
   /** On a tombstone, of the content that was deleted. */
   @Column('text') contentHash!: string;
@@ -19,6 +20,8 @@ export class DesignRow {
 export class DesignVersionRow {
   @PrimaryColumn('text') designId!: string;
   @PrimaryColumn('integer') version!: number;
+  /** Unlike the number, it is not used again after the database goes back to a backup. */
+  @Column('text') versionId!: string;
   @Column('text') contentHash!: string;
   @Column('integer') updatedAt!: number;
 }

@@ -6,7 +6,7 @@ import {
   designVersionSchema,
   storedDesignSchema,
 } from '@pressleaf/core/api';
-import type { DesignDeletion, DesignList, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { DesignBase, DesignList, DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { ApiError } from '../../../shared/errors';
 import { UserId } from '../../../shared/http/access';
 import { BodyBytes, QueryOf, Returns, Takes } from '../../../shared/http/schemas';
@@ -56,8 +56,8 @@ export class DesignsController {
   remove(
     @UserId() userId: string,
     @Param('id') id: string,
-    @QueryOf(designDeletionSchema) { baseVersion }: DesignDeletion,
+    @QueryOf(designDeletionSchema) base: DesignBase,
   ): Promise<DesignVersion> {
-    return this.designs.remove(userId, id, baseVersion);
+    return this.designs.remove(userId, id, base);
   }
 }

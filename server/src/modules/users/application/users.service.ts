@@ -13,6 +13,10 @@ import { extendedPass, isPassActive, UserRow } from '../domain/user.entity';
 export class UsersService {
   constructor(private readonly clock: Clock) {}
 
+  async allIds(tx: Tx): Promise<string[]> {
+    return (await tx.find(UserRow, { select: { id: true } })).map(user => user.id);
+  }
+
   async get(tx: Tx, id: string): Promise<User> {
     return this.present(await this.row(tx, id));
   }

@@ -1,4 +1,21 @@
-import type { DesignRow } from './design.entities';
+import { randomBytes } from 'node:crypto';
+import type { DesignBase } from '@pressleaf/core/api';
+import { In } from 'typeorm';
+import type { Tx } from '../../../shared/database/database';
+import { DesignVersionRow, type DesignRow } from './design.entities';
+
+export const newVersionId = (): string => randomBytes(8).toString('base64url');
+
+/** The number of the newest version in this database that the sender's copy grew from, or 0 if there is none. */
+export async function sharedVersion(
+  tx: Tx,
+  stored: DesignRow,
+  { baseVersion, baseLineage }: DesignBase,
+): Promise<number> {
+  if (!baseLineage) return baseVersion;
+  if (baseLineage.includes(stored.versionId)) return stored.version;
+  return (await tx.maximum(DesignVersionRow, 'version', { designId: stored.id, versionId: In(baseLineage) })) ?? 0;
+}
 
 type SaveOutcome = { action: 'store' | 'confirm'; version: number } | { action: 'conflict' };
 
