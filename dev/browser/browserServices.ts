@@ -1,4 +1,4 @@
-import type { Outcome, Services } from '@pressleaf/app/src/domain/services';
+import type { Outcome, Services, SessionStore } from '@pressleaf/app/src/domain/services';
 import { connectivity } from '@pressleaf/app/src/infrastructure/adapters/connectivity';
 import { storage } from '@pressleaf/app/src/infrastructure/adapters/storage';
 import { showToast } from '@pressleaf/app/src/presentation/store/toastStore';
@@ -20,6 +20,12 @@ async function copyLink({ url }: { url: string }): Promise<Outcome> {
   return 'done';
 }
 
+const keychainEntry = (key: string): SessionStore => ({
+  read: async () => localStorage.getItem(key),
+  write: async secret => localStorage.setItem(key, secret),
+  clear: async () => localStorage.removeItem(key),
+});
+
 export async function browserServices(): Promise<Services> {
   const apiUrl =
     localStorage.getItem(SETTING_KEYS.apiUrl) ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000';
@@ -27,11 +33,8 @@ export async function browserServices(): Promise<Services> {
   return {
     config: { apiUrl },
     purchases: createFakePurchases({ apiUrl, chooseOutcome: async () => purchaseOutcome() }),
-    sessionStore: {
-      read: async () => localStorage.getItem(SETTING_KEYS.token),
-      write: async token => localStorage.setItem(SETTING_KEYS.token, token),
-      clear: async () => localStorage.removeItem(SETTING_KEYS.token),
-    },
+    sessionStore: keychainEntry(SETTING_KEYS.token),
+    signOutStore: keychainEntry(SETTING_KEYS.signOuts),
     storage,
     files,
     pictures: browserPictures(files),

@@ -3,6 +3,7 @@ export const SETTING_KEYS = {
   cameraRefused: 'pressleaf.cameraRefused',
   apiUrl: 'pressleaf.apiUrl',
   token: 'pressleaf.token',
+  signOuts: 'pressleaf.signOuts',
   purchaseOutcome: 'pressleaf.purchaseOutcome',
 } as const;
 

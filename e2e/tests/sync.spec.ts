@@ -36,6 +36,16 @@ async function addBorders(phone: Phone, count: number) {
   await phone.tap('Back');
 }
 
+/** From My Designs and back. */
+async function restore(phone: Phone, label: string) {
+  await phone.tap('Recently deleted');
+  await expect(phone.button(label)).toBeVisible();
+  await phone.expectAccessible();
+  await phone.tap(label);
+  await phone.tap('Restore');
+  await phone.tap('Back');
+}
+
 /** Leaves `phone` asked to choose between its own 28 in copy and the other's 32 in one. */
 async function editOnBoth(backend: Backend, phone: Phone, other: Phone) {
   await syncedQuilt(backend, phone, other);
@@ -69,7 +79,7 @@ test('Acceptance check 10: a design edited in airplane mode goes from pending to
   expect((await onServer(backend, session, design)).design.borders).toHaveLength(2);
 });
 
-test('A guest’s design joins the account, opens on another device, and is deleted from both', async ({
+test('A guest’s design joins the account, opens on another device, is deleted from both, and is restored', async ({
   phone,
   secondPhone,
   editor,
@@ -98,6 +108,7 @@ test('A guest’s design joins the account, opens on another device, and is dele
 
   await phone.returnToApp();
   await expect(card(phone, 24, 'Synced')).toBeVisible();
+  await new EditorDriver(secondPhone).open(NAME);
   await phone.tap(`Options for ${NAME}`);
   await phone.tap('Delete');
   const deleted = phone.page.waitForResponse(response => response.request().method() === 'DELETE');
@@ -107,7 +118,14 @@ test('A guest’s design joins the account, opens on another device, and is dele
     .tap();
   await deleted;
   await secondPhone.returnToApp();
+  await expect(secondPhone.text(/^“Fox at Dawn” was deleted on another device/)).toBeVisible();
   await expect(secondPhone.heading('No designs yet')).toBeVisible();
+
+  await restore(secondPhone, `${NAME}, 24×24 in, Deleted on another device, 30 days left`);
+  await expect(card(secondPhone, 24, 'Synced')).toBeVisible();
+  await phone.returnToApp();
+  await expect(card(phone, 24, 'Synced')).toBeVisible();
+  await expect(phone.button('Recently deleted')).toBeHidden();
 });
 
 const CHOICES = [
@@ -139,12 +157,62 @@ test('A conflict can be put off, and settled later in the editor', async ({ phon
   await phone.expectAccessible();
   await phone.tap('Close');
   await card(phone, 28, 'Choose a copy').tap();
-  await choice(phone).getByRole('button', { name: 'Close' }).tap();
   await expect(editor.infoBox).toContainText('28×28 in');
   await phone.tap('Choose');
   await phone.tap('Keep the other');
   await expect(editor.infoBox).toContainText('32×32 in');
   await expect(phone.text('Saved, synced')).toBeVisible();
+});
+
+test('A conflict found in the editor shows only a banner, and the copy that is not kept can be restored', async ({
+  phone,
+  editor,
+  backend,
+}) => {
+  const { session, design } = await syncedQuilt(backend, phone);
+  await editor.open(NAME);
+  await phone.setServerReachable(false);
+  await editor.addBorder();
+  const larger = { ...design, blockWidthIn: 28, blockHeightIn: 28 };
+  await backend.call(`PUT /designs/${design.id}`, { as: session, body: { baseVersion: 1, design: larger } });
+  await phone.setServerReachable(true);
+  await phone.returnToApp();
+  await expect(phone.button('Choose')).toBeVisible();
+  await expect(choice(phone)).toBeHidden();
+
+  await phone.tap('Choose');
+  await phone.tap('Keep the other');
+  await expect(editor.infoBox).toContainText('32×32 in');
+  await phone.tap('Back');
+  await restore(phone, `${NAME} (copy), 28×28 in, Copy not kept, 30 days left`);
+  await expect(card(phone, 28, 'Synced', `${NAME} (copy)`)).toBeVisible();
+  await expect(card(phone, 32, 'Synced')).toBeVisible();
+});
+
+test('A new device says that it is getting its designs, and a sign-out made offline is sent later', async ({
+  phone,
+  backend,
+}) => {
+  const { session, design } = await syncedQuilt(backend);
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  await phone.page.route(`${backend.url}/designs/${design.id}`, route => released.then(() => route.continue()));
+  await phone.signIn(session);
+  await expect(phone.heading('Getting your designs…')).toBeVisible();
+  await expect(phone.heading('No designs yet')).toBeHidden();
+  release();
+  await expect(card(phone, 24, 'Synced')).toBeVisible();
+
+  const headers = { Authorization: `Bearer ${await phone.token()}` };
+  const statusOfToken = async () => (await fetch(`${backend.url}/account`, { headers })).status;
+  await phone.setServerReachable(false);
+  await openFromAccount(phone, 'Sign out');
+  await expect.poll(() => phone.token()).toBe('');
+  await phone.restart();
+  expect(await statusOfToken()).toBe(200);
+  await phone.setServerReachable(true);
+  await phone.returnToApp();
+  await expect.poll(statusOfToken).toBe(401);
 });
 
 test('A conflict whose copy on this device is damaged offers the other', async ({ phone, editor, backend }) => {
@@ -159,6 +227,7 @@ test('A conflict whose copy on this device is damaged offers the other', async (
 
   await editor.storage.write({ [`designs/${design.id}/content`]: '{', [`designs/${design.id}/content.spare`]: '{' });
   await card(phone, 28, 'Choose a copy').tap();
+  await phone.tap('Choose');
   await expect(choice(phone)).toContainText('file on this device is damaged');
   await phone.tap('Keep the other');
   await expect(editor.infoBox).toContainText('32×32 in');

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@pressleaf/core/api';
 import { emptyDesign } from '@pressleaf/core/test';
-import { account, signOut } from '../../src/data/account/account';
-import { deleteAccount, eraseDeletedAccounts } from '../../src/data/account/deletion';
+import { account } from '../../src/data/account/account';
+import { deleteAccount, DeletionCheck } from '../../src/data/account/deletion';
 import { rememberOwner } from '../../src/data/account/owner';
 import { api } from '../../src/data/api/client';
 import { OfflineError } from '../../src/data/api/errors';
 import { designStore } from '../../src/data/designs';
 import { beginSession, currentUser } from '../../src/data/session/sessionState';
+import { signOut } from '../../src/data/session/signOut';
+import { loadPickerChoices, toggleStar } from '../../src/presentation/store/pickerStore';
 import { memoryFiles, memoryStorage } from '../support/services';
 import { serverForSuite } from '../sync/server';
 
@@ -17,15 +19,17 @@ const storage = memoryStorage(rows);
 const files = memoryFiles(fileNames);
 const server = serverForSuite({ storage, files });
 
-const EVERYTHING = { rows: 7, files: 2 };
+const EVERYTHING = { rows: 8, files: 2 };
 const NOTHING = { rows: 0, files: 0 };
 
-/** Signs in, with a design and a downloaded pattern. Gives a count of what the device holds of that account. */
+/** Signs in, with a design, a star and a downloaded pattern. Gives a count of what the device holds of that account. */
 async function use(session: Session) {
   const design = { ...emptyDesign(), id: randomUUID() };
   const pattern = `accounts/${session.user.id}/patterns/heron`;
   await beginSession(session);
   await rememberOwner(storage, session.user);
+  await loadPickerChoices(session.user.id);
+  toggleStar('fox');
   designStore().setAccount(session.user.id);
   designStore().create(design);
   await designStore().keepThumbnail(design.id, 1, '');
@@ -47,6 +51,7 @@ function loseNextReply() {
   });
 }
 
+const eraseDeletedAccounts = () => new DeletionCheck().eraseDeleted();
 const expectA401 = () => expect(account.queryFn()).rejects.toMatchObject({ code: 'signed_out' });
 
 let session: Session;
@@ -129,5 +134,21 @@ test('an account that a restored server forgot is kept, until the next account o
 
   await use(await server.signIn(forgotten.user.email));
   await deleteAccount();
+  expect(held()).toEqual(NOTHING);
+});
+
+test('repeated checks search storage once, and still notice an account that signed in later', async () => {
+  const check = new DeletionCheck();
+  await check.eraseDeleted();
+  const later = await server.signIn();
+  held = await use(later);
+  check.watch(later.user.id);
+  const listings = jest.spyOn(storage, 'keys');
+  await check.eraseDeleted();
+  expect(listings).not.toHaveBeenCalled();
+
+  await server.as(later).delete('/account').expect(204);
+  await expectA401();
+  expect(await Promise.all([check.eraseDeleted(), check.eraseDeleted()])).toEqual([[later.user.id], []]);
   expect(held()).toEqual(NOTHING);
 });

@@ -8,7 +8,7 @@ const {
   resetGenericPasswordForOptions: reset,
 } = nativeKeychain;
 const report = jest.fn();
-const install = () => createSessionStore(memoryStorage(), { report });
+const install = () => createSessionStore(memoryStorage(), { report }, 'session');
 const keychain = new Map<string, { password: string }>();
 
 beforeEach(() => {
@@ -29,6 +29,16 @@ describe('the session store', () => {
     expect(set.mock.lastCall[0].accessible).toBe('AccessibleAfterFirstUnlockThisDeviceOnly');
     await store.clear();
     expect([await store.read(), keychain.size]).toEqual([null, 0]);
+  });
+
+  it('keeps unsent sign-outs when the session is cleared', async () => {
+    const storage = memoryStorage();
+    const session = createSessionStore(storage, { report }, 'session');
+    const signOuts = createSessionStore(storage, { report }, 'signOuts');
+    await session.write('token');
+    await signOuts.write('token');
+    await session.clear();
+    expect([await session.read(), await signOuts.read()]).toEqual([null, 'token']);
   });
 
   it('removes the token that an earlier install left', async () => {

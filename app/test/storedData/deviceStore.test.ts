@@ -8,7 +8,7 @@ import { CatalogStore } from '../../src/data/catalog/CatalogStore';
 import { shelvedPatterns } from '../../src/data/patterns/shelf';
 import { restoreSession, sessionState } from '../../src/data/session/sessionState';
 import { services } from '../../src/domain/services';
-import { hydratePickers, usePickerStore } from '../../src/presentation/store/pickerStore';
+import { loadPickerChoices, usePickerStore } from '../../src/presentation/store/pickerStore';
 import { aBundle } from '../catalog/artwork';
 import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 import { Device } from '../sync/Device';
@@ -93,8 +93,7 @@ describe.each(readdirSync(RELEASES))('the device store in %s opens whole', relea
   });
 
   test('stars, recent picks and added artwork', async () => {
-    await launch();
-    await hydratePickers();
+    await loadPickerChoices((await launch()).session.user.id);
     const { starredMotifIds, recentMotifIds, recentFabricIds } = usePickerStore.getState();
     expect([recentMotifIds, recentFabricIds.length]).toEqual([['cardinal', ...starredMotifIds], 1]);
     const catalog = new CatalogStore(aBundle());

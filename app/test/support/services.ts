@@ -42,6 +42,7 @@ export function provideTestServices(given: Partial<Services> = {}) {
   const all = {
     storage: memoryStorage(),
     sessionStore: memorySessionStore(),
+    signOutStore: memorySessionStore(),
     connectivity: { subscribe: () => () => undefined },
     crashReports: { report: jest.fn() },
     ...given,

@@ -3,6 +3,7 @@ import { EMPTY_HISTORY, readDesign, type Design } from '@pressleaf/core';
 import type { Session } from '@pressleaf/core/api';
 import { OfflineError } from '../../src/data/api/errors';
 import { DesignStore, isVisible } from '../../src/data/designs';
+import { recentlyDeletedIn } from '../../src/data/designs/recentlyDeleted';
 import { sessionState } from '../../src/data/session/sessionState';
 import { designServer, type DesignServer } from '../../src/data/sync/designServer';
 import { SyncEngine } from '../../src/data/sync/SyncEngine';
@@ -101,6 +102,10 @@ export class Device {
   get shown() {
     const { summaries, accountId } = this.designs.state.getState();
     return Object.values(summaries).filter(summary => isVisible(summary, accountId));
+  }
+
+  get recentlyDeleted() {
+    return recentlyDeletedIn(this.designs.state.getState());
   }
 
   /** My Designs, as `name: state`. */

@@ -1,3 +1,4 @@
+import { cpSync } from 'node:fs';
 import type { Design } from '@pressleaf/core';
 import type { DesignList, Session } from '@pressleaf/core/api';
 import { TestServer } from '../../../server/test/support/testServer';
@@ -33,15 +34,21 @@ export function serverForSuite(device: Partial<Services> = {}) {
       return Promise.all(live.map(async ({ id }) => (await this.as(session).get(`/designs/${id}`)).body.design));
     },
 
-    /** Gives the way back to this moment. As with a disk snapshot, the server is not told that it has gone back. */
+    /** Starts again on a copy of a data folder. As with a disk snapshot, the server is not told that it has gone back. */
+    async startOn(folder: string) {
+      await server.stop();
+      cpSync(folder, (server.dataDir = server.newFolder()), { recursive: true });
+      await server.start();
+      connect();
+    },
+
+    /** Gives the way back to this moment, which can be taken any number of times. */
     async snapshot() {
-      const copy = server.newFolder();
+      const [copy, time] = [server.newFolder(), server.clock.now()];
       await server.admin('backup', copy);
-      return async () => {
-        await server.stop();
-        server.dataDir = copy;
-        await server.start();
-        connect();
+      return ({ withClock = false } = {}) => {
+        if (withClock) server.clock.advance(time - server.clock.now());
+        return this.startOn(copy);
       };
     },
   };

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Session } from '@pressleaf/core/api';
 import { emptyDesign } from '@pressleaf/core/test';
+import { addDays } from 'date-fns/addDays';
 import { OfflineError } from '../../src/data/api/errors';
+import { eraseExpired } from '../../src/data/designs/recentlyDeleted';
 import { Device } from './Device';
 import { serverForSuite } from './server';
 
@@ -26,6 +28,10 @@ async function renameAndSync(device: Device, ...names: string[]) {
 }
 
 const namesOnServer = async (as = account) => (await server.designsOf(as)).map(({ name }) => name).sort();
+
+const restorable = (device: Device) =>
+  device.recentlyDeleted.map(({ name, recentlyDeleted }) => `${name}: ${recentlyDeleted.reason}`);
+const rowsOfDesign = (device: Device) => [...device.rows.keys()].filter(key => key.includes(id));
 
 beforeEach(async () => {
   account = await server.signIn();
@@ -103,20 +109,98 @@ describe('conflicts and deletions', () => {
     expect([phone.cards, phone.status.otherCopies[id]?.design.name]).toEqual([['Crane: conflict'], 'Snowy Egret']);
   });
 
-  test('a deletion reaches the other device, and leaves nothing on either', async () => {
-    phone.designs.remove(id);
-    for (const device of [phone, tablet]) {
-      await device.sync();
-      expect([...device.rows.keys()].filter(key => key.includes(id))).toEqual([]);
-    }
-  });
-
   test.each(['deletion', 'edit'])('a deletion spares an edit that it had not seen, %s first', async first => {
     phone.designs.remove(id);
     tablet.edit(id, { name: 'Egret' });
     for (const device of first === 'edit' ? [tablet, phone] : [phone, tablet, phone]) await device.sync();
     expect([phone.cards, tablet.cards]).toEqual([['Egret: synced'], ['Egret: synced']]);
   });
+});
+
+describe('Recently deleted', () => {
+  function eraseExpiredAfter(days: number, device: Device) {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(addDays(new Date(), days).getTime());
+    eraseExpired(device.designs);
+    clock.mockRestore();
+    return device.designs.flush();
+  }
+
+  test('a deletion reaches the other device, is kept on both for 30 days, and then leaves nothing on either', async () => {
+    phone.designs.remove(id);
+    for (const [device, reason] of [
+      [phone, 'deletedHere'],
+      [tablet, 'deletedElsewhere'],
+    ] as const) {
+      await device.sync();
+      await device.restart();
+      await eraseExpiredAfter(29, device);
+      expect([device.cards, restorable(device)]).toEqual([[], [`Heron: ${reason}`]]);
+      await eraseExpiredAfter(30, device);
+      expect(rowsOfDesign(device)).toEqual([]);
+    }
+  });
+
+  test('a design that is deleted forever while offline is still deleted on the server', async () => {
+    phone.designs.remove(id);
+    phone.designs.deleteForever(id);
+    await phone.restart();
+    await phone.sync();
+    expect([rowsOfDesign(phone), await namesOnServer()]).toEqual([[], []]);
+  });
+
+  test.each(['arrives', 'requestLost', 'replyLost'] as const)(
+    'a design is restored on every device, after a deletion whose fate is %s',
+    async remove => {
+      phone.designs.remove(id);
+      await phone.sync({ remove });
+      await tablet.sync();
+      phone.designs.restore(id);
+      await phone.restart();
+      for (const device of [phone, tablet, phone]) {
+        await device.sync();
+        expect([device.cards, restorable(device)]).toEqual([['Heron: synced'], []]);
+      }
+    },
+  );
+
+  test.each([
+    ['this', 'Crane', 'Egret (copy)'],
+    ['other', 'Egret', 'Crane (copy)'],
+  ] as const)('after "keep %s", the copy that was not kept can be restored', async (choice, kept, discarded) => {
+    await renameAndSync(tablet, 'Egret');
+    await renameAndSync(phone, 'Crane');
+    await phone.engine.resolve(phone.status.otherCopies[id], choice);
+    await phone.restart();
+    await phone.sync();
+    expect([restorable(phone), await namesOnServer()]).toEqual([[`${discarded}: notChosen`], [kept]]);
+    phone.designs.restore(phone.recentlyDeleted[0].id);
+    await phone.sync();
+    expect(await namesOnServer()).toEqual([kept, discarded].sort());
+  });
+
+  test('a deleted copy stays when another device’s edit brings the design back', async () => {
+    phone.edit(id, { name: 'Crane' });
+    phone.designs.remove(id);
+    await renameAndSync(tablet, 'Egret');
+    await phone.sync();
+    expect([phone.cards, restorable(phone)]).toEqual([['Egret: synced'], ['Crane (copy): notChosen']]);
+  });
+
+  test('the next account does not see it', async () => {
+    phone.designs.remove(id);
+    phone.signIn(await server.signIn());
+    expect(restorable(phone)).toEqual([]);
+  });
+});
+
+test('a device waits for its designs until a round has finished', async () => {
+  const device = await new Device().launch();
+  expect(device.status.awaitingDesigns).toBe(false);
+  device.signIn(account);
+  await device.sync({ get: 'replyLost' });
+  expect([device.cards, device.status.awaitingDesigns]).toEqual([[], true]);
+  await device.sync();
+  expect([device.cards, device.status.awaitingDesigns]).toEqual([['Heron: synced'], false]);
 });
 
 test('after a change of account in mid-upload, edits wait unseen for their own account', async () => {
@@ -145,7 +229,7 @@ describe('one bad design', () => {
     expect(Object.keys(phone.status.problems)).toEqual([refused, damaged]);
     expect(await namesOnServer()).toEqual(['Heron', 'Sound']);
 
-    phone.edit(refused, { blockWidthIn: 50 });
+    create(phone, 'Refused', { id: refused, blockWidthIn: 50 });
     phone.designs.remove(damaged);
     await phone.sync();
     expect([phone.status.problems, await namesOnServer()]).toEqual([{}, ['Heron', 'Refused', 'Sound']]);
@@ -226,6 +310,58 @@ describe('a server that has gone back to a backup or a disk snapshot', () => {
     await renameAndSync(tablet, 'Crane', 'Sandhill Crane');
     await phone.sync();
     expect([phone.cards, await namesOnServer()]).toEqual([['Egret: conflict'], ['Sandhill Crane']]);
+  });
+
+  test('asks, when the restored server’s clock was set back too', async () => {
+    const restore = await server.snapshot();
+    await renameAndSync(phone, 'Egret', 'Snowy Egret', 'Great Egret');
+    await restore({ withClock: true });
+    await renameAndSync(tablet, 'Crane');
+    await phone.sync();
+    expect([phone.cards, await namesOnServer()]).toEqual([['Great Egret: conflict'], ['Crane']]);
+  });
+
+  test('asks, when a newer backup is restored after an older one has taken edits', async () => {
+    const restoreFirst = await server.snapshot();
+    await renameAndSync(phone, 'Egret');
+    const restoreSecond = await server.snapshot();
+    await restoreFirst();
+    await renameAndSync(tablet, 'Crane', 'Sandhill Crane');
+    await restoreSecond();
+    for (const device of [tablet, phone]) await device.sync();
+    expect([phone.cards, tablet.cards]).toEqual([['Egret: synced'], ['Sandhill Crane: conflict']]);
+  });
+
+  test.each(['save', 'remove'])(
+    'refuses a %s whose version number was used again after the device’s listing',
+    async method => {
+      const restore = await server.snapshot();
+      await renameAndSync(phone, 'Egret');
+      if (method === 'save') phone.edit(id, { name: 'Snowy Egret' });
+      else phone.designs.remove(id);
+      await phone.sync({ [method]: () => restore().then(() => renameAndSync(tablet, 'Crane')) });
+      expect(await namesOnServer()).toEqual(['Crane']);
+      expect(phone.cards).toEqual([method === 'save' ? 'Snowy Egret: conflict' : 'Crane: synced']);
+    },
+  );
+
+  test('does not replace a copy with one from a server that was restored during the download', async () => {
+    const restore = await server.snapshot();
+    await renameAndSync(phone, 'Egret');
+    await tablet.sync();
+    await renameAndSync(tablet, 'Snowy Egret');
+    await phone.sync({ get: restore });
+    expect(phone.cards).toEqual(['Egret: synced']);
+  });
+
+  test('hears again of a deletion that it forgot', async () => {
+    const restore = await server.snapshot();
+    await renameAndSync(phone, 'Egret');
+    phone.designs.remove(id);
+    await phone.sync();
+    await restore();
+    await phone.sync();
+    expect([restorable(phone), await namesOnServer()]).toEqual([['Egret: deletedHere'], []]);
   });
 
   test('keeps the edits that it forgot, when another device has since deleted the design', async () => {

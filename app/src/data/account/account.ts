@@ -7,21 +7,14 @@ import {
   type User,
 } from '@pressleaf/core/api';
 import { api, noReply } from '../api/client';
-import { reportIfUnexpected } from '../api/errors';
 import type { Source } from '../api/source';
-import { beginSession, endSession, updateUser } from '../session/sessionState';
+import { beginSession, updateUser } from '../session/sessionState';
 import { claimKeptReceipts } from './receipts';
 
 export const requestCode = (request: CodeRequest): Promise<void> => api.post('/auth/request-code', noReply, request);
 
 export async function signIn(entry: CodeEntry): Promise<void> {
   await beginSession(await api.post('/auth/verify', sessionSchema, entry));
-}
-
-/** Works offline too: the device forgets the token whether or not the server hears. */
-export function signOut(): Promise<void> {
-  api.post('/auth/signout', noReply).catch(reportIfUnexpected);
-  return endSession();
 }
 
 /** Loading it also brings the session's user up to date, with any purchase that was cut off. */

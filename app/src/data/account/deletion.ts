@@ -1,4 +1,5 @@
 import { accountStatusSchema } from '@pressleaf/core/api';
+import { Mutex } from 'async-mutex';
 import { isBefore } from 'date-fns/isBefore';
 import { services } from '../../domain/services';
 import { api, noReply } from '../api/client';
@@ -44,13 +45,30 @@ export async function deleteAccount(): Promise<void> {
   await Promise.all([endSession(), erase(userId)]);
 }
 
-/** For deletions that this device did not hear of, or did not finish. Gives the ids of the accounts that it erased. */
-export async function eraseDeletedAccounts(): Promise<string[]> {
-  const erased: string[] = [];
-  for (const id of await accountsOnDevice()) {
-    if (id === currentUser()?.id || !(await isAccountDeleted(id))) continue;
-    await erase(id);
-    erased.push(id);
+/** Finds the deletions that this device did not hear of, or did not finish. */
+export class DeletionCheck {
+  private readonly turn = new Mutex();
+  private readonly accountIds = new Set<string>();
+  private hasListed = false;
+
+  /** Storage is searched for accounts only once, so each sign-in must be reported here. */
+  watch(userId: string): void {
+    this.accountIds.add(userId);
   }
-  return erased;
+
+  /** Gives the ids of the accounts that it erased. */
+  eraseDeleted(): Promise<string[]> {
+    return this.turn.runExclusive(async () => {
+      if (!this.hasListed) for (const id of await accountsOnDevice()) this.watch(id);
+      this.hasListed = true;
+      const erased: string[] = [];
+      for (const id of [...this.accountIds]) {
+        if (id === currentUser()?.id || !(await isAccountDeleted(id))) continue;
+        await erase(id);
+        this.accountIds.delete(id);
+        erased.push(id);
+      }
+      return erased;
+    });
+  }
 }

@@ -16,8 +16,7 @@ export const noReply = z.literal('').transform((): void => undefined);
 /** The server's `…Url`s are relative to its address when they start with a slash. */
 export const absoluteUrl = (url: string): string => (url.startsWith('/') ? services().config.apiUrl + url : url);
 
-export function bearerHeaders(): Record<string, string> {
-  const token = currentToken();
+export function bearerHeaders(token = currentToken()): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
@@ -27,13 +26,16 @@ export const privatePicture = (url: string): { uri: string; headers: Record<stri
   headers: bearerHeaders(),
 });
 
-async function call<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
-  const token = currentToken();
+async function call<Reply>(
+  request: AxiosRequestConfig,
+  schema: z.ZodType<Reply>,
+  token = currentToken(),
+): Promise<Reply> {
   const { status, data } = await axios
     .request<unknown>({
       ...request,
       baseURL: services().config.apiUrl,
-      headers: bearerHeaders(),
+      headers: bearerHeaders(token),
       timeout: CALL_TIMEOUT_MS,
       validateStatus: null,
     })
@@ -63,3 +65,7 @@ export const api: Record<'get' | 'delete', Read> & Record<'post' | 'put' | 'patc
   put: (url, reply, data) => call({ method: 'PUT', url, data }, reply),
   patch: (url, reply, data) => call({ method: 'PATCH', url, data }, reply),
 };
+
+/** The one call that is made for a session other than the current one. */
+export const closeSession = (token: string): Promise<void> =>
+  call({ method: 'POST', url: '/auth/signout' }, noReply, token);

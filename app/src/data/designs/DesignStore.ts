@@ -4,17 +4,16 @@ import { reportError, type FileService, type KeyValueStorage } from '../../domai
 import { newId } from '../newId';
 import { DesignWriter, type Content, type LoadedContent, type SaveState } from './DesignWriter';
 import { picturesFolder, readSummaries } from './records';
-import { editedSummary, type DesignSummary } from './summary';
+import { deletedNow, editedSummary, NO_BASE, type Base, type DesignSummary } from './summary';
 import { UnreadableDesignError } from './UnreadableDesignError';
 
 export interface DesignsState {
-  /** Every account's, and those that wait to be deleted on the server. */
+  /** Every account's, deleted ones included. */
   readonly summaries: Readonly<Record<string, DesignSummary>>;
   readonly accountId: string | null;
   readonly saveState: SaveState;
 }
 
-/** Neither the design's record nor its spare copy can be read, or it was deleted. */
 /** Told at once when a design's content is replaced, or with null when it is removed. */
 type ContentListener = (id: string, content: Content | null) => void;
 
@@ -79,9 +78,9 @@ export class DesignStore {
   }
 
   /** Takes the server's copy in place of this device's, whose undo history no longer applies. */
-  replace(design: Design, server: Pick<DesignSummary, 'ownerId' | 'version' | 'updatedAt'>): void {
+  replace(design: Design, server: Base & Pick<DesignSummary, 'ownerId' | 'updatedAt'>): void {
     const summary = editedSummary(design, this.summary(design.id), server.ownerId);
-    const synced = { ...summary, ...server, versionAt: server.updatedAt, syncState: 'synced' } as const;
+    const synced = { ...summary, ...server, restored: false, syncState: 'synced' } as const;
     this.put(design.id, synced, { design, history: EMPTY_HISTORY });
   }
 
@@ -113,14 +112,34 @@ export class DesignStore {
     void this.flush();
   }
 
-  /** An account's design leaves its summary behind, for sync to send the deletion. */
+  /** Moves a design to Recently deleted. */
   remove(id: string): void {
+    this.changeHere(id, deletedNow('deletedHere'));
+  }
+
+  /** Takes a design out of Recently deleted, with its undo history. */
+  restore(id: string): void {
+    if (this.summary(id)?.recentlyDeleted)
+      this.changeHere(id, { deleted: false, recentlyDeleted: null, restored: true });
+  }
+
+  /** Puts a copy that is about to be replaced in Recently deleted, as a design of its own. */
+  keepDiscarded(copy: Design, ownerId: string): void {
+    const design = { ...copy, id: newId(), name: copyName(copy.name) };
+    // It is new to the server, so there is no deletion to send.
+    const summary = {
+      ...editedSummary(design, undefined, ownerId),
+      ...deletedNow('notChosen'),
+      syncState: 'synced',
+    } as const;
+    this.put(design.id, summary, { design, history: EMPTY_HISTORY });
+  }
+
+  /** Erases a deleted design. Its summary stays while sync has still to send the deletion. */
+  deleteForever(id: string): void {
     const summary = this.summary(id);
-    const revision = (summary?.revision ?? 0) + 1;
-    this.erase(
-      id,
-      summary?.ownerId ? { ...summary, revision, deleted: true, syncState: 'pending', thumbnailPath: null } : null,
-    );
+    if (!summary?.deleted) return;
+    this.erase(id, summary.syncState === 'pending' ? { ...summary, recentlyDeleted: null, thumbnailPath: null } : null);
   }
 
   /** Removes every trace of a design from this device. */
@@ -133,7 +152,7 @@ export class DesignStore {
     const thumbnailPath = `${picturesFolder(id)}/${newId()}.png`;
     await this.files.writeBase64(thumbnailPath, pngBase64);
     const summary = this.summary(id);
-    if (!summary || summary.deleted) return this.files.remove(picturesFolder(id));
+    if (!summary || (summary.deleted && !summary.recentlyDeleted)) return this.files.remove(picturesFolder(id));
     this.amend(id, { thumbnailPath, thumbnailRevision: revision });
     if (summary.thumbnailPath && (await this.flush())) await this.files.remove(summary.thumbnailPath);
   }
@@ -150,15 +169,23 @@ export class DesignStore {
 
   private async load(id: string, forEditing: boolean): Promise<LoadedContent> {
     const loaded = await this.writer.load(id, forEditing);
-    // Version 0 has sync fetch the design again. Were the spare copy taken for the synced version, an edit would undo
-    // the last save everywhere.
-    if ((!loaded || loaded.recovered) && this.summary(id)?.syncState === 'synced') this.amend(id, { version: 0 });
+    // With no base, sync fetches the design again. If the spare copy passed for the synced version, the next edit would
+    // undo the last save on every device.
+    if ((!loaded || loaded.recovered) && this.summary(id)?.syncState === 'synced') this.amend(id, NO_BASE);
     if (!loaded) throw new UnreadableDesignError('The design cannot be read');
     const summary = this.summary(id);
     if (loaded.recovered && forEditing && summary) {
       this.put(id, { ...editedSummary(loaded.design, summary, null), syncState: summary.syncState }, loaded);
     }
     return loaded;
+  }
+
+  /** A change that leaves the content alone, but that the server must hear of. */
+  private changeHere(id: string, fields: Partial<DesignSummary>): void {
+    const summary = this.summary(id);
+    if (!summary) return;
+    this.amend(id, { ...fields, revision: summary.revision + 1, syncState: summary.ownerId ? 'pending' : 'local' });
+    void this.flush();
   }
 
   private erase(id: string, summary: DesignSummary | null): void {

@@ -5,10 +5,15 @@ import { accountFolder } from '../account/accountFolder';
 import type { DesignStore, DesignSummary } from '../designs';
 import { parseRecord } from '../storedJson';
 
-const sentSaveSchema = z.object({ baseVersion: z.int(), revision: z.int(), design: designSchema });
+const sentSaveSchema = z.object({
+  baseVersion: z.int(),
+  baseVersionId: z.string().optional(),
+  revision: z.int(),
+  design: designSchema,
+});
 export type SentSave = z.infer<typeof sentSaveSchema>;
 
-/** An account's saves that have set out and had no answer, at most one a design. */
+/** An account's saves that have been sent and not answered, at most one for each design. */
 export class Outbox {
   /** Held in memory too, so that a device with no room left still uploads. */
   private readonly held = new Map<string, SentSave>();
@@ -19,10 +24,10 @@ export class Outbox {
     private readonly designs: Pick<DesignStore, 'flush'>,
   ) {}
 
-  async find({ id, version }: DesignSummary): Promise<SentSave | null> {
+  async find({ id, version, lineage: [versionId] }: DesignSummary): Promise<SentSave | null> {
     const save = this.held.get(id) ?? parseRecord(sentSaveSchema, await this.storage.get(this.keyOf(id)));
-    // With another base it was answered, and the app stopped before it was dropped.
-    return save?.baseVersion === version ? save : null;
+    // If the design's base has moved on, the save was answered, and the app stopped before its record was removed.
+    return save?.baseVersion === version && (save.baseVersionId ?? versionId) === versionId ? save : null;
   }
 
   async keep(save: SentSave): Promise<void> {

@@ -1,16 +1,16 @@
+import { comparableText, type Design } from '@pressleaf/core';
 import type { DesignVersion, StoredDesign } from '@pressleaf/core/api';
-import type { Owner } from '../account/owner';
-import { isRefusal, OfflineError, signedOut } from '../api/errors';
+import { readOwner, type Owner } from '../account/owner';
+import { isRefusal } from '../api/errors';
 import { UnreadableDesignError, type DesignStore, type DesignSummary } from '../designs';
+import { baseOn, deletedNow } from '../designs/summary';
+import { AccountRequests } from './AccountRequests';
 import type { DesignServer } from './designServer';
-import { Outbox, type SentSave } from './Outbox';
-import { baseAfterRestore, baseOf, reclaimDesigns } from './restoredServer';
+import { Outbox } from './Outbox';
 import { withConflict, withoutConflict, type SyncParts } from './status';
+import { Uploader } from './Uploader';
 
 export type ConflictChoice = 'this' | 'other' | 'both';
-
-/** The fault is not the design's, and a save may have landed all the same. */
-export const isCutOff = (error: unknown): boolean => error instanceof OfflineError || isRefusal(error, 'signed_out');
 
 /**
  * Brings one account's designs into step with the server, a design at a time. Its calls must not overlap. The quilter
@@ -18,40 +18,44 @@ export const isCutOff = (error: unknown): boolean => error instanceof OfflineErr
  */
 export class Reconciler {
   private readonly designs: DesignStore;
+  private readonly requests: AccountRequests<DesignServer>;
   private readonly outbox: Outbox;
+  private readonly uploader: Uploader;
 
   constructor(
     readonly owner: Owner,
     private readonly parts: SyncParts,
   ) {
-    this.designs = parts.designs;
-    this.outbox = new Outbox(owner.id, parts.storage, parts.designs);
+    const { designs, storage, server } = parts;
+    this.designs = designs;
+    this.requests = new AccountRequests(server, () => designs.state.getState().accountId === owner.id);
+    this.outbox = new Outbox(owner.id, storage, designs);
+    this.uploader = new Uploader(designs, this.requests, this.outbox);
   }
 
   /** The server's latest version of each design, by its id. */
   async list(): Promise<Map<string, DesignVersion>> {
-    const { items } = await this.ask(server => server.list());
-    await reclaimDesigns(this.parts, this.owner);
+    const { items } = await this.requests.ask(server => server.list());
+    await this.takeOverForgottenAccounts();
     return new Map(items.map(item => [item.id, item]));
   }
 
   async reconcile(id: string, listed: DesignVersion | undefined): Promise<void> {
     const found = this.designs.summary(id);
     if (found && found.ownerId !== this.owner.id) return;
-    if (found) {
-      const base = await baseAfterRestore(found, listed, version =>
-        this.askIfThere(server => server.getVersion(id, version)),
-      );
-      if (base) this.designs.amend(id, { ...base, syncState: 'pending' });
+    // Unchanged content brings a deleted design back only when its save is based on the deletion.
+    if (found?.restored && listed?.deleted) this.designs.amend(id, baseOn(listed, found.lineage));
+    if (found?.syncState === 'synced' && (await this.isForgotten(found, listed))) {
+      this.designs.amend(id, { syncState: 'pending' });
     }
 
     const other = this.parts.status.getState().otherCopies[id];
     const awaitsChoice = other && this.designs.summary(id)?.syncState === 'conflict';
-    if (awaitsChoice && other.version === listed?.version && other.updatedAt === listed.updatedAt) return;
+    if (awaitsChoice && other.versionId === listed?.versionId) return;
     try {
-      await this.push(id);
+      await this.uploader.upload(id);
     } catch (error) {
-      if (isRefusal(error, 'version_conflict')) return this.meetOtherCopy(id);
+      if (isRefusal(error, 'version_conflict')) return this.handleConflict(id);
       if (error instanceof UnreadableDesignError && listed?.deleted === false) return this.download(id);
       throw error;
     }
@@ -66,116 +70,98 @@ export class Reconciler {
       const summary = this.designs.summary(id);
       return summary?.syncState === 'conflict' && summary.revision === revision;
     };
-    if (choice === 'both' && isAsShown()) {
-      await this.designs.duplicate(id).catch((error: unknown) => {
-        // Unless it was deleted meanwhile, which leaves nothing to copy.
-        if (isAsShown()) throw error;
-      });
-      if (!(await this.designs.flush())) throw new Error('The copy of a design in conflict could not be stored');
-    }
     if (!isAsShown()) return;
-    if (choice === 'this') this.designs.amend(id, { ...baseOf(other), syncState: 'pending' });
+    if (choice === 'both') await this.designs.duplicate(id).then(() => this.requireStored());
+    else await this.discard(choice === 'this' ? other.design : await this.readIfSound(id));
+    if (!isAsShown()) return;
+    if (choice === 'this') this.designs.amend(id, { ...baseOn(other, other.lineage), syncState: 'pending' });
     else this.take(other);
     this.parts.status.setState(status => withoutConflict(status, id));
     await this.outbox.drop(id);
   }
 
-  private async push(id: string): Promise<void> {
-    const waiting = (): DesignSummary | undefined => {
-      const summary = this.designs.summary(id);
-      return summary?.syncState === 'synced' ? undefined : summary;
-    };
-    const found = waiting();
-    const unanswered = found && (await this.outbox.find(found));
-    if (unanswered) await this.send(unanswered);
-
-    const latest = waiting();
-    if (!latest) return undefined;
-    if (latest.deleted) return this.sendDeletion(latest);
-    try {
-      // The revision is taken before the read: an edit in between then counts as still pending, never as sent.
-      const { version: baseVersion, revision } = latest;
-      return await this.send({ baseVersion, revision, design: await this.designs.read(id) });
-    } catch (error) {
-      if (error instanceof UnreadableDesignError && waiting()?.deleted) return this.sendDeletion(latest);
-      throw error;
+  /**
+   * An account that a restored server has forgotten gets a new id at its next sign-in, and its designs follow it. Those
+   * of an account that was deleted do not.
+   */
+  private async takeOverForgottenAccounts(): Promise<void> {
+    const { storage, designs, server } = this.parts;
+    for (const ownerId of designs.ownerIds()) {
+      if (ownerId === this.owner.id || (await readOwner(storage, ownerId))?.email !== this.owner.email) continue;
+      if (await server.isAccountDeleted(ownerId)) continue;
+      for (const { id } of designs.ownedBy(ownerId)) designs.amend(id, { ownerId: this.owner.id });
     }
   }
 
-  private async send(save: SentSave): Promise<void> {
-    const { baseVersion, revision, design } = save;
-    await this.outbox.keep(save);
-    try {
-      const stored = await this.ask(server => server.save({ baseVersion, design, matchEarlier: true }));
-      const isLatest = this.designs.summary(design.id)?.revision === revision;
-      this.designs.amend(design.id, { ...baseOf(stored), syncState: isLatest ? 'synced' : 'pending' });
-    } catch (error) {
-      // With no summary left, the account was deleted meanwhile.
-      if (!isCutOff(error) || !this.designs.summary(design.id)) await this.outbox.drop(design.id);
-      throw error;
-    }
-    await this.outbox.drop(design.id);
+  /** Whether the server lacks a save or a deletion that it once confirmed, as it does after going back to a backup. */
+  private async isForgotten(summary: DesignSummary, listed: DesignVersion | undefined): Promise<boolean> {
+    if (summary.deleted) return listed?.deleted === false;
+    if (!listed) return true;
+    const [baseId] = summary.lineage;
+    if (baseId === undefined || baseId === listed.versionId) return false;
+    const onRecord = await this.requests.askIfThere(server => server.getVersion(summary.id, summary.version));
+    return onRecord?.versionId !== baseId;
   }
 
-  private async sendDeletion({ id, version }: DesignSummary): Promise<void> {
-    await this.askIfThere(server => server.remove(id, version));
-    await this.forget(id);
-  }
-
-  private async meetOtherCopy(id: string): Promise<void> {
+  /** A design that was deleted here comes back. For any other, the quilter is asked. */
+  private async handleConflict(id: string): Promise<void> {
     const other = await this.fetch(id);
-    if (!other) return;
-    const deletedHere = this.designs.summary(id)?.deleted;
-    if (deletedHere) this.take(other);
-    else this.designs.amend(id, { syncState: 'conflict' });
-    this.parts.status.setState(status =>
-      deletedHere
-        ? { ...withoutConflict(status, id), broughtBack: { name: other.design.name } }
-        : withConflict(status, other),
-    );
+    const summary = this.designs.summary(id);
+    if (!other || !summary) return;
+    if (!summary.deleted) {
+      this.designs.amend(id, { syncState: 'conflict' });
+      return this.parts.status.setState(status => withConflict(status, other));
+    }
+    const deleted = await this.readIfSound(id);
+    if (deleted && comparableText(deleted) !== comparableText(other.design)) await this.discard(deleted);
+    if (this.designs.summary(id)?.revision !== summary.revision) return;
+    this.take(other);
+    this.parts.status.setState(status => ({
+      ...withoutConflict(status, id),
+      broughtBack: { name: other.design.name },
+    }));
   }
 
   private async pull({ id, version, deleted }: DesignVersion): Promise<void> {
     const summary = this.designs.summary(id);
-    if (summary && (summary.syncState !== 'synced' || summary.version >= version)) return;
-    if (!deleted) await this.download(id);
-    else if (summary) await this.forget(id);
+    if (summary && (summary.syncState !== 'synced' || summary.deleted || summary.version >= version)) return;
+    if (deleted) this.designs.amend(id, deletedNow('deletedElsewhere'));
+    else await this.download(id, summary?.lineage[0]);
   }
 
-  private async download(id: string): Promise<void> {
+  /** With `baseId`, it takes only a copy that grew from that version: the server may have been restored this minute. */
+  private async download(id: string, baseId?: string): Promise<void> {
     const revision = this.designs.summary(id)?.revision;
     const stored = await this.fetch(id);
-    if (stored && this.designs.summary(id)?.revision === revision) this.take(stored);
+    if (!stored || (baseId && !stored.lineage.includes(baseId))) return;
+    if (this.designs.summary(id)?.revision === revision) this.take(stored);
   }
 
   /** Null when it has just been deleted, which the next round deals with. */
   private fetch(id: string): Promise<StoredDesign | null> {
-    return this.askIfThere(server => server.get(id));
+    return this.requests.askIfThere(server => server.get(id));
   }
 
-  private take({ design, version, updatedAt }: StoredDesign): void {
-    this.designs.replace(design, { ownerId: this.owner.id, version, updatedAt });
+  private take(stored: StoredDesign): void {
+    const { design, lineage, updatedAt } = stored;
+    this.designs.replace(design, { ...baseOn(stored, lineage), ownerId: this.owner.id, updatedAt });
   }
 
-  private async forget(id: string): Promise<void> {
-    this.designs.purge(id);
-    await this.outbox.drop(id);
-  }
-
-  /** Like `ask`, with null for what the server does not have. */
-  private askIfThere<Reply>(request: (server: DesignServer) => Promise<Reply>): Promise<Reply | null> {
-    return this.ask(request).catch((error: unknown) => {
-      if (isRefusal(error, 'not_found')) return null;
+  private readIfSound(id: string): Promise<Design | null> {
+    return this.designs.read(id).catch((error: unknown) => {
+      if (error instanceof UnreadableDesignError) return null;
       throw error;
     });
   }
 
-  /** A request never leaves with another account's token, and a reply that outlives the sign-in changes nothing. */
-  private async ask<Reply>(request: (server: DesignServer) => Promise<Reply>): Promise<Reply> {
-    const checkAccount = (): void => {
-      if (this.designs.state.getState().accountId !== this.owner.id) throw signedOut();
-    };
-    checkAccount();
-    return request(this.parts.server).finally(checkAccount);
+  private async discard(copy: Design | null): Promise<void> {
+    if (!copy) return;
+    this.designs.keepDiscarded(copy, this.owner.id);
+    await this.requireStored();
+  }
+
+  /** A copy must be on the disk before its original is replaced. */
+  private async requireStored(): Promise<void> {
+    if (!(await this.designs.flush())) throw new Error('The copy of a design in conflict could not be stored');
   }
 }

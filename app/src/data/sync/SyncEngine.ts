@@ -4,7 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { reportError } from '../../domain/services';
 import { rememberOwner, type Owner } from '../account/owner';
 import { ApiError, reportIfUnexpected, signedOut } from '../api/errors';
-import { isCutOff, Reconciler, type ConflictChoice } from './Reconciler';
+import { isCutOff } from './AccountRequests';
+import { Reconciler, type ConflictChoice } from './Reconciler';
 import { ALL_WELL, type SyncParts, type SyncStatus } from './status';
 
 const AHEAD_OF_ROUNDS = 1;
@@ -21,7 +22,7 @@ export class SyncEngine {
   private account: Reconciler | undefined;
   private readonly turn = new Mutex();
   private nextRound: Promise<void> | undefined;
-  private errandsWaiting = 0;
+  private urgentWaiting = 0;
   /** The design that the last round was cut off on. It goes last, in case it is too large for the connection. */
   private stalledId: string | undefined;
 
@@ -29,7 +30,7 @@ export class SyncEngine {
 
   setOwner(owner: Owner | null): void {
     this.account = owner ? new Reconciler(owner, { ...this.parts, status: this.status }) : undefined;
-    this.status.setState(ALL_WELL);
+    this.status.setState({ ...ALL_WELL, awaitingDesigns: owner !== null });
     if (owner) rememberOwner(this.parts.storage, owner).catch(reportError);
   }
 
@@ -45,7 +46,7 @@ export class SyncEngine {
   uploadNow(id: string): Promise<number> {
     const { designs } = this.parts;
     const revision = designs.summary(id)?.revision;
-    return this.errand(async account => {
+    return this.runUrgently(async account => {
       await account.reconcile(id, (await account.list()).get(id));
       const summary = designs.summary(id);
       if (summary?.ownerId !== account.owner.id) throw new ApiError(NOT_ON_SERVER.gone);
@@ -65,17 +66,17 @@ export class SyncEngine {
 
   async resolve(other: StoredDesign, choice: ConflictChoice): Promise<void> {
     const revision = this.parts.designs.summary(other.id)?.revision;
-    await this.errand(account => account.resolve(revision, other, choice));
+    await this.runUrgently(account => account.resolve(revision, other, choice));
     void this.syncNow();
   }
 
-  /** Work that someone is waiting for. A round under way stands aside after the design in hand. */
-  private errand<Result>(work: (account: Reconciler) => Promise<Result>): Promise<Result> {
+  /** Work that the quilter is waiting for. A round that is under way stops after its current design, and starts again. */
+  private runUrgently<Result>(work: (account: Reconciler) => Promise<Result>): Promise<Result> {
     const { account } = this;
     if (!account) return Promise.reject(signedOut());
-    this.errandsWaiting += 1;
+    this.urgentWaiting += 1;
     return this.turn.runExclusive(() => {
-      this.errandsWaiting -= 1;
+      this.urgentWaiting -= 1;
       return work(account);
     }, AHEAD_OF_ROUNDS);
   }
@@ -83,14 +84,14 @@ export class SyncEngine {
   private async round(account: Reconciler): Promise<void> {
     const known = this.status.getState();
     const problems: Record<string, unknown> = {};
-    let outcome: Partial<SyncStatus> = { failure: null, problems };
+    let outcome: Partial<SyncStatus> = { failure: null, problems, awaitingDesigns: false };
     try {
       const listing = await account.list();
       const owned = this.parts.designs.ownedBy(account.owner.id).map(({ id }) => id);
       const ids = new Set([...owned, ...listing.keys()]);
       if (this.stalledId && ids.delete(this.stalledId)) ids.add(this.stalledId);
       for (const id of ids) {
-        if (this.errandsWaiting > 0) return void this.syncNow();
+        if (this.urgentWaiting > 0) return void this.syncNow();
         await account.reconcile(id, listing.get(id)).catch((error: unknown) => {
           if (isCutOff(error)) {
             this.stalledId = id;

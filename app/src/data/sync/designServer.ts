@@ -2,6 +2,7 @@ import {
   designListSchema,
   designVersionSchema,
   storedDesignSchema,
+  type DesignBase,
   type DesignList,
   type DesignSave,
   type DesignVersion,
@@ -16,7 +17,7 @@ export interface DesignServer {
   get(id: string): Promise<StoredDesign>;
   getVersion(id: string, version: number): Promise<DesignVersion>;
   save(save: DesignSave): Promise<DesignVersion>;
-  remove(id: string, baseVersion: number): Promise<DesignVersion>;
+  remove(id: string, base: Required<DesignBase>): Promise<DesignVersion>;
   isAccountDeleted(userId: string): Promise<boolean>;
 }
 
@@ -25,6 +26,7 @@ export const designServer: DesignServer = {
   get: id => api.get(`/designs/${id}`, storedDesignSchema),
   getVersion: (id, version) => api.get(`/designs/${id}/versions/${version}`, designVersionSchema),
   save: save => api.put(`/designs/${save.design.id}`, designVersionSchema, save),
-  remove: (id, baseVersion) => api.delete(`/designs/${id}`, designVersionSchema, { baseVersion }),
+  remove: (id, { baseVersion, baseLineage }) =>
+    api.delete(`/designs/${id}`, designVersionSchema, { baseVersion, baseLineage: baseLineage.join() }),
   isAccountDeleted,
 };

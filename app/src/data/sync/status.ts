@@ -6,6 +6,8 @@ import type { DesignServer } from './designServer';
 
 /** How sync stands for the account that is signed in. None of it is stored: the next round finds it out again. */
 export interface SyncStatus {
+  /** No round has finished yet, so the account may have designs that this device lacks. */
+  readonly awaitingDesigns: boolean;
   /** Why the last round stopped, if it did. */
   readonly failure: unknown;
   /** Why a design could not be synced while the others were, by its id. */
@@ -18,7 +20,14 @@ export interface SyncStatus {
   readonly broughtBack: { readonly name: string } | null;
 }
 
-export const ALL_WELL: SyncStatus = { failure: null, problems: {}, otherCopies: {}, askingId: null, broughtBack: null };
+export const ALL_WELL: SyncStatus = {
+  awaitingDesigns: false,
+  failure: null,
+  problems: {},
+  otherCopies: {},
+  askingId: null,
+  broughtBack: null,
+};
 
 export interface SyncParts {
   readonly designs: DesignStore;

@@ -3,7 +3,7 @@ export interface AppConfig {
   readonly apiUrl: string;
 }
 
-/** Holds the session token, and nothing else, in the keychain. */
+/** Holds one secret in the keychain. */
 export interface SessionStore {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;

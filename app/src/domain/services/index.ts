@@ -18,6 +18,8 @@ export interface Services {
   readonly config: AppConfig;
   readonly purchases: PurchaseService;
   readonly sessionStore: SessionStore;
+  /** The tokens of sessions that were signed out here, until the server has heard. */
+  readonly signOutStore: SessionStore;
   readonly storage: KeyValueStorage;
   readonly files: FileService;
   readonly pictures: PictureService;

@@ -19,7 +19,8 @@ const crashReports = startCrashReports(Config.SENTRY_DSN);
 
 /** Import this before the app, so that a crash while the app's modules load is reported too. */
 export const phoneServices: Omit<Services, 'config' | 'purchases'> = {
-  sessionStore: createSessionStore(storage, crashReports),
+  sessionStore: createSessionStore(storage, crashReports, 'session'),
+  signOutStore: createSessionStore(storage, crashReports, 'signOuts'),
   storage,
   files,
   pictures,

@@ -4,7 +4,7 @@ import ConfirmDialog from '../../presentation/components/common/overlays/Confirm
 import OverlayHost from '../../presentation/components/common/overlays/OverlayHost';
 import SignedOutDialog from '../../presentation/components/shell/SignedOutDialog';
 import Splash from '../../presentation/components/shell/Splash';
-import ConflictSheet from '../../presentation/components/sync/ConflictSheet';
+import ConflictQuestion from '../../presentation/components/sync/ConflictQuestion';
 import { colors } from '../../presentation/theme';
 import { linking } from './linking';
 import RootStack from './RootStack';
@@ -38,7 +38,7 @@ export default function Navigation({ skipLaunchLink }: Props): ReactElement {
       <OverlayHost>
         <RootStack />
         <ConfirmDialog />
-        <ConflictSheet />
+        <ConflictQuestion />
         <SignedOutDialog />
       </OverlayHost>
     </NavigationContainer>

@@ -8,6 +8,7 @@ import OrderScreen from '../../presentation/screens/kit/OrderScreen';
 import OrderHistoryScreen from '../../presentation/screens/kit/OrderHistoryScreen';
 import OrderKitScreen from '../../presentation/screens/kit/OrderKitScreen';
 import ModerationScreen from '../../presentation/screens/moderation/ModerationScreen';
+import RecentlyDeletedScreen from '../../presentation/screens/myDesigns/RecentlyDeletedScreen';
 import NewDesignScreen from '../../presentation/screens/newDesign/NewDesignScreen';
 import DownloadPatternScreen from '../../presentation/screens/patterns/DownloadPatternScreen';
 import GeneratePatternScreen from '../../presentation/screens/patterns/GeneratePatternScreen';
@@ -27,6 +28,7 @@ export default function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="NewDesign" component={NewDesignScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       {/* Swiping back would fight with dragging a piece near the edge. */}
       <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="GeneratePattern" component={GeneratePatternScreen} />

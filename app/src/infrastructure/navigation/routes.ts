@@ -14,6 +14,7 @@ export type SignInReason = 'account' | 'pattern' | 'buy' | 'favorite' | 'comment
 export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   NewDesign: undefined;
+  RecentlyDeleted: undefined;
   Editor: { designId: string };
   GeneratePattern: { designId: string };
   DownloadPattern: { galleryId: string };

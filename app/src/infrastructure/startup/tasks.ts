@@ -1,7 +1,8 @@
 import { catalogStore } from '../../data/catalog';
 import { designStore } from '../../data/designs';
-import { restoreSession } from '../../data/session/sessionState';
-import { hydratePickers } from '../../presentation/store/pickerStore';
+import { restoreSession, watchAccount } from '../../data/session/sessionState';
+import { sendSignOuts } from '../../data/session/signOut';
+import { loadPickerChoices } from '../../presentation/store/pickerStore';
 import { loadFonts } from '../../presentation/theme/loadFonts';
 import { keepDeletedAccountsOff } from './keepDeletedAccountsOff';
 import { keepDesignsSafe } from './keepDesignsSafe';
@@ -15,7 +16,6 @@ export const hydrations: readonly (() => Promise<unknown>)[] = [
   restoreSession,
   () => designStore().hydrate(),
   () => catalogStore.hydrate(),
-  hydratePickers,
 ];
 
 /** These start once, in order, just before the first screen, and run for as long as the app does. */
@@ -24,5 +24,7 @@ export const backgroundTasks: readonly (() => unknown)[] = [
   keepDesignsSynced,
   keepQueriesFresh,
   keepDeletedAccountsOff,
+  () => watchAccount(loadPickerChoices),
+  () => whenBackInTouch(sendSignOuts),
   () => whenBackInTouch(() => catalogStore.checkForAdditions()),
 ];

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { designStore, isVisible, type DesignSummary, type SaveState } from '../../data/designs';
+import { recentlyDeletedIn, type DeletedSummary } from '../../data/designs/recentlyDeleted';
 
 /** The designs of whoever is using the app, the last changed first. A covered screen does not follow each edit. */
 export function useDesignSummaries(): DesignSummary[] {
@@ -17,6 +19,8 @@ export function useDesignSummaries(): DesignSummary[] {
     [summaries, accountId],
   );
 }
+
+export const useRecentlyDeleted = (): DeletedSummary[] => useStore(designStore().state, useShallow(recentlyDeletedIn));
 
 export const useDesignSummary = (id: string): DesignSummary | undefined =>
   useStore(designStore().state, state => state.summaries[id]);

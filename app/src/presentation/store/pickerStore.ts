@@ -1,25 +1,55 @@
+import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { accountFolder } from '../../data/account/accountFolder';
 import { readJson, writeJson } from '../../data/storedJson';
-import { reportError } from '../../domain/services';
+import { reportError, services } from '../../domain/services';
 
-const STORAGE_KEY = 'pickers/choices';
+const GUEST_KEY = 'pickers/choices';
 const MOST_RECENT = 24;
 
 const ids = z.array(z.string()).readonly();
 const choicesSchema = z.object({ recentMotifIds: ids, starredMotifIds: ids, recentFabricIds: ids });
 type Choices = z.infer<typeof choicesSchema>;
 
-/** What this device's quilter has picked and starred, the latest first. */
-export const usePickerStore = create<Choices>(() => ({ recentMotifIds: [], starredMotifIds: [], recentFabricIds: [] }));
+const NO_CHOICES: Choices = { recentMotifIds: [], starredMotifIds: [], recentFabricIds: [] };
 
-export async function hydratePickers(): Promise<void> {
-  usePickerStore.setState((await readJson(STORAGE_KEY, choicesSchema)) ?? {});
+/** What the account that is signed in, or the guest, has picked and starred on this device, the latest first. */
+export const usePickerStore = create<Choices>(() => NO_CHOICES);
+
+/** A change waits for any load before it, so that it is made to the right account's lists. */
+const turn = new Mutex();
+let storageKey = GUEST_KEY;
+
+function joined(newer: Choices, older: Choices): Choices {
+  const both = (list: keyof Choices): string[] => [...new Set([...newer[list], ...older[list]])];
+  return {
+    recentMotifIds: both('recentMotifIds').slice(0, MOST_RECENT),
+    starredMotifIds: both('starredMotifIds'),
+    recentFabricIds: both('recentFabricIds').slice(0, MOST_RECENT),
+  };
 }
 
+/** Shows an account's choices, or with null the guest's. As with designs, a guest's join the account that signs in. */
+export const loadPickerChoices = (userId: string | null): Promise<void> =>
+  turn
+    .runExclusive(async () => {
+      usePickerStore.setState(NO_CHOICES);
+      storageKey = userId ? `${accountFolder(userId)}/pickers` : GUEST_KEY;
+      const own = (await readJson(storageKey, choicesSchema)) ?? NO_CHOICES;
+      const guests = userId ? await readJson(GUEST_KEY, choicesSchema) : null;
+      usePickerStore.setState(guests ? joined(guests, own) : own);
+      if (!guests) return;
+      await writeJson(storageKey, usePickerStore.getState());
+      await services().storage.removeMany([GUEST_KEY]);
+    })
+    .catch(reportError);
+
 function remember(change: (choices: Choices) => Partial<Choices>): void {
-  usePickerStore.setState(change);
-  writeJson(STORAGE_KEY, usePickerStore.getState()).catch(reportError);
+  void turn.runExclusive(() => {
+    usePickerStore.setState(change);
+    writeJson(storageKey, usePickerStore.getState()).catch(reportError);
+  });
 }
 
 const without = (id: string, list: readonly string[]): string[] => list.filter(other => other !== id);

@@ -1,3 +1,6 @@
+import { counted } from '@pressleaf/core';
+import { DAYS_KEPT } from '../../data/designs/recentlyDeleted';
+
 export const designStrings = {
   title: 'My Designs',
   newDesign: 'New Design',
@@ -9,9 +12,25 @@ export const designStrings = {
   remove: 'Delete',
   confirmRemove: (name: string) => ({
     title: `Delete “${name}”?`,
-    message: 'This cannot be undone. Patterns that you made from it stay in My Patterns.',
+    message: `You can restore it from Recently deleted for ${DAYS_KEPT} days. Patterns that you made from it stay in My Patterns.`,
     confirmLabel: 'Delete',
   }),
+  recentlyDeleted: {
+    title: 'Recently deleted',
+    about: `Deleted designs, and copies that you did not keep, stay on this device for ${DAYS_KEPT} days.`,
+    howTo: 'Tap one to restore it.',
+    empty: 'Nothing here',
+    reasons: { deletedHere: 'Deleted', deletedElsewhere: 'Deleted on another device', notChosen: 'Copy not kept' },
+    daysLeft: (days: number) => `${counted(days, 'day')} left`,
+    restore: 'Restore',
+    restored: (name: string) => `“${name}” is back in My Designs.`,
+    erase: 'Delete forever',
+    confirmErase: (name: string) => ({
+      title: `Delete “${name}” forever?`,
+      message: 'This cannot be undone.',
+      confirmLabel: 'Delete forever',
+    }),
+  },
   unreadable: 'This design’s file on this device is damaged.',
   name: 'Name',
   namePlaceholder: 'Name your quilt',

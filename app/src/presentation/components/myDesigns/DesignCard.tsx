@@ -10,7 +10,7 @@ import PictureCard from '../common/cards/PictureCard';
 import Text from '../common/basics/Text';
 import WallPicture from '../common/cards/WallPicture';
 import SyncMark from '../sync/SyncMark';
-import { openConflictChoice, useSyncState } from '../sync/useSync';
+import { useSyncState } from '../sync/useSync';
 
 interface Props {
   readonly summary: DesignSummary;
@@ -22,17 +22,13 @@ function DesignCard({ summary, onOpen, onMenu }: Props): ReactElement {
   const { id, name, thumbnailPath } = summary;
   const size = formatSize(summary);
   const syncState = useSyncState(id);
-  const open = (): void => {
-    onOpen(id);
-    if (syncState === 'conflict') void openConflictChoice(id);
-  };
   return (
     <PictureCard
       title={name}
       label={`${name}, ${size}, ${syncStrings.state[syncState]}`}
       picture={<WallPicture source={thumbnailPath ? { uri: services().files.uri(thumbnailPath) } : null} />}
       corner={<CornerButton icon={Ellipsis} label={designStrings.menu(name)} onPress={() => onMenu(id)} />}
-      onPress={open}
+      onPress={() => onOpen(id)}
       onLongPress={() => onMenu(id)}
     >
       <Text variant="small" tone="muted">

@@ -1,10 +1,10 @@
 import { copyName } from '@pressleaf/core';
 import type { StoredDesign } from '@pressleaf/core/api';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnreadableDesignError, type DesignSummary } from '../../../data/designs';
-import { syncEngine, type ConflictChoice } from '../../../data/sync';
+import { syncEngine, syncNow, type ConflictChoice } from '../../../data/sync';
 import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -12,20 +12,33 @@ import { showFailure, showToast } from '../../store/toastStore';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
 import Button from '../common/buttons/Button';
+import FailureState from '../common/status/FailureState';
 import Loaded from '../common/status/Loaded';
+import LoadingState from '../common/status/LoadingState';
 import Sheet from '../common/overlays/Sheet';
 import ConflictCopy from './ConflictCopy';
-import { useSyncStatus } from './useSync';
+import { useSyncNow, useSyncStatus } from './useSync';
 
 const strings = syncStrings.conflict;
 
-function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other: StoredDesign }): ReactElement {
+interface Props {
+  readonly designId: string;
+  readonly onClose: () => void;
+}
+
+interface ChoiceProps extends Pick<Props, 'onClose'> {
+  readonly mine: DesignSummary;
+  readonly other: StoredDesign;
+}
+
+function Choice({ mine, other, onClose }: ChoiceProps): ReactElement {
   const content = useDesignContent(mine.id, mine.revision);
   const stacked = useIsLargeText();
   const keeping = useMutation({
     mutationFn: async (choice: ConflictChoice) => {
       await syncEngine().resolve(other, choice);
       if (choice === 'both') showToast(strings.keptBoth(copyName(mine.name)), 'success');
+      else if (content.data) showToast(strings.keptOne, 'success');
     },
     onError: showFailure,
   });
@@ -38,7 +51,7 @@ function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other:
     <Sheet
       title={strings.title}
       subtitle={strings.question(mine.name)}
-      onClose={() => syncEngine().askAbout(null)}
+      onClose={onClose}
       footer={<Button label={label} busy={chosen === safest} onPress={() => keep(safest)} />}
     >
       <Loaded from={content}>
@@ -63,11 +76,25 @@ function Choice({ mine, other }: { readonly mine: DesignSummary; readonly other:
   );
 }
 
-/** Comes up over any screen when a design was changed on two devices. Closing it puts the choice off. */
-export default function ConflictSheet(): ReactElement | null {
-  const other = useSyncStatus(({ otherCopies, askingId }) => (askingId ? otherCopies[askingId] : undefined));
-  const mine = useDesignSummary(other?.id ?? '');
-  return other && mine?.syncState === 'conflict' ? <Choice key={other.id} mine={mine} other={other} /> : null;
+/** The other copy is not stored, so after a restart it has to be fetched again. */
+function Fetching({ designId, onClose }: Props): ReactElement {
+  const error = useSyncStatus(({ failure, problems }) => failure ?? problems[designId]);
+  const [busy, retry] = useSyncNow();
+  useEffect(() => void syncNow(), []);
+  return (
+    <Sheet title={strings.title} onClose={onClose}>
+      {error && !busy ? <FailureState error={error} onRetry={retry} /> : <LoadingState />}
+    </Sheet>
+  );
+}
+
+/** The choice between the two copies of a design that was changed on two devices. Closing it puts the choice off. */
+export default function ConflictSheet({ designId, onClose }: Props): ReactElement | null {
+  const other = useSyncStatus(({ otherCopies }) => otherCopies[designId]);
+  const mine = useDesignSummary(designId);
+  if (mine?.syncState !== 'conflict') return null;
+  if (!other) return <Fetching designId={designId} onClose={onClose} />;
+  return <Choice key={designId} mine={mine} other={other} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

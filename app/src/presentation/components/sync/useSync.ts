@@ -1,8 +1,11 @@
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { designStore, type SyncState } from '../../../data/designs';
 import { syncEngine, syncNow, type SyncStatus } from '../../../data/sync';
-import { showFailure } from '../../store/toastStore';
+import { useDesignName } from '../../hooks/useDesigns';
+import { showToast } from '../../store/toastStore';
+import { syncStrings } from '../../strings/sync';
 
 export type ShownSyncState = SyncState | 'problem';
 
@@ -24,10 +27,15 @@ export function useSyncNow(): [boolean, () => void] {
   return [busy, start];
 }
 
-/** After a restart the other copy has to be fetched again, and the choice opens when it arrives. */
-export async function openConflictChoice(id: string): Promise<void> {
-  if (id in syncEngine().status.getState().otherCopies) return syncEngine().askAbout(id);
-  await syncNow();
-  const { failure } = syncEngine().status.getState();
-  return failure ? showFailure(failure) : undefined;
+/** Leaves a design's screen when its account signs out, or when another device deletes it, which it explains. */
+export function useLeaveWhenGone(designId: string): void {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const gone = useDesignName(designId) === undefined;
+  useEffect(() => {
+    if (!gone || !focused) return;
+    const summary = designStore().summary(designId);
+    if (summary?.deleted) showToast(syncStrings.deletedElsewhere(summary.name));
+    navigation.goBack();
+  }, [designId, gone, focused, navigation]);
 }

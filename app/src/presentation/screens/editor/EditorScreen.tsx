@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Button from '../../components/common/buttons/Button';
@@ -13,7 +12,7 @@ import HeaderActions from '../../components/editor/chrome/HeaderActions';
 import Workbench from '../../components/editor/chrome/Workbench';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
 import ConflictNotice from '../../components/sync/ConflictNotice';
-import { useSyncState } from '../../components/sync/useSync';
+import { useLeaveWhenGone, useSyncState } from '../../components/sync/useSync';
 import { useDesignName, useSaveState } from '../../hooks/useDesigns';
 import { useEditor, type EditorProps } from '../../hooks/useEditor';
 import { useOpenDesign } from '../../hooks/useOpenDesign';
@@ -68,12 +67,7 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
   const { designId } = route.params;
   const opened = useOpenDesign(designId);
   const name = useDesignName(designId);
-  const focused = useIsFocused();
-
-  // The design was deleted on another device, or its account signed out.
-  useEffect(() => {
-    if (name === undefined && focused) navigation.goBack();
-  }, [name, focused, navigation]);
+  useLeaveWhenGone(designId);
 
   const title = name ?? strings.title;
   if (opened.status === 'open' && opened.editor.state.design.id === designId) {

@@ -4,13 +4,14 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { syncNow } from '../../../data/sync';
 import Button, { type ButtonProps } from '../../components/common/buttons/Button';
 import CardGrid from '../../components/common/cards/CardGrid';
-import EmptyState from '../../components/common/status/EmptyState';
 import Screen from '../../components/common/layout/Screen';
 import DesignCard from '../../components/myDesigns/DesignCard';
 import DesignMenu from '../../components/myDesigns/DesignMenu';
+import NoDesigns from '../../components/myDesigns/NoDesigns';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
 import ThumbnailMaker from '../../components/myDesigns/ThumbnailMaker';
 import MyPatternsButton from '../../components/patterns/MyPatternsButton';
+import RecentlyDeletedButton from '../../components/recentlyDeleted/RecentlyDeletedButton';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useSyncNow } from '../../components/sync/useSync';
 import { useDesignSummaries } from '../../hooks/useDesigns';
@@ -33,7 +34,7 @@ export default function MyDesignsScreen(): ReactElement {
     return (
       <Screen title={strings.title} actions={<MyPatternsButton />}>
         <SyncNotice />
-        <EmptyState {...strings.empty} action={create} />
+        <NoDesigns create={create} />
       </Screen>
     );
   }
@@ -51,6 +52,7 @@ export default function MyDesignsScreen(): ReactElement {
         onRefresh={refresh}
         keyOf={summary => summary.id}
         renderCard={summary => <DesignCard summary={summary} onOpen={open} onMenu={setMenuId} />}
+        ListFooterComponent={RecentlyDeletedButton}
       />
       {focused && <ThumbnailMaker summaries={summaries} />}
       {menuSummary && <DesignMenu summary={menuSummary} onClose={() => setMenuId(null)} />}

@@ -3,10 +3,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Design } from '@pressleaf/core';
 import type { Session } from '@pressleaf/core/api';
 import { emptyDesign } from '@pressleaf/core/test';
-import { ApiError, OfflineError } from '../../src/data/api/errors';
-import type { ConflictChoice } from '../../src/data/sync';
-import { Device, type Fate } from './Device';
-import type { SyncServer } from './server';
+import { ApiError, OfflineError } from '../../../src/data/api/errors';
+import type { ConflictChoice } from '../../../src/data/sync';
+import { Device, type Fate } from '../Device';
+import type { SyncServer } from '../server';
 
 /** How often each thing happens. `advance` lets a device's disk and connection get a little further. */
 export const ODDS = {
@@ -15,6 +15,7 @@ export const ODDS = {
   edit: 14,
   create: 3,
   remove: 2,
+  undelete: 0,
   choose: 6,
   generate: 2,
   account: 2,
@@ -42,8 +43,11 @@ export class Simulation {
   private readonly owners = new Map<string, string>();
   /** The device that made each edit, by the edit's number. */
   private readonly madeOn: Device[] = [];
-  /** Edits that a quilter deleted or chose against with them in view, or that a crash caught before autosave. */
+  /** Edits that a quilter deleted or chose against with them in view. They must be in Recently deleted. */
   private readonly givenUp = new Set<number>();
+  /** Edits that a crash caught before autosave. */
+  private readonly neverStored = new Set<number>();
+  /** Once older content has been put back, a conflict may be between a copy and one that grew from it. */
   private wasRolledBack = false;
 
   constructor(
@@ -77,6 +81,7 @@ export class Simulation {
     if (move === 'create' && device.shown.length < 3) this.edit(device, { ...emptyDesign(), id: randomUUID() });
     if (move === 'edit' && id) this.edit(device, device.onScreen(id));
     if (move === 'remove' && id) this.remove(device, id);
+    if (move === 'undelete') this.undelete(device, pick);
     if (move === 'choose') void this.choose(device, pickFrom(CHOICES, pick));
     if (move === 'generate' && id) this.generate(device, id);
     if (move === 'account') device.signIn(pickFrom([this.accounts[0], ...this.accounts, null], pick));
@@ -84,7 +89,7 @@ export class Simulation {
     await device.idle();
   }
 
-  /** One device syncs each of these steps over a good connection, while the other lies in a drawer. */
+  /** One device syncs each of these steps over a good connection, while the other is offline. */
   async workAlone(device: Device, steps: { move: Move; pick: number }[] = []) {
     await this.runFreely('requestLost');
     device.signIn(this.accounts[0]);
@@ -97,18 +102,16 @@ export class Simulation {
     await this.start();
   }
 
-  async rollServerBack(rollBack: () => Promise<void>) {
-    // Connections do not outlast the server, and it is down for longer than a round.
-    await this.runFreely('requestLost');
-    await rollBack();
+  /** The devices are not told, and carry on from wherever they are in a round. */
+  async restoreServer(restore: () => Promise<void>) {
+    await restore();
     this.wasRolledBack = true;
-    await this.start();
   }
 
   /** With the connection mended and both copies kept in every conflict, everyone must come to hold the same. */
   async finish() {
     await this.runFreely('arrives');
-    const kept = new Set<number>();
+    const [kept, restorable] = [new Set<number>(), new Set<number>()];
     for (const account of this.accounts) {
       for (const device of this.devices) device.signIn(account);
       for (const device of [...this.devices, ...this.devices, ...this.devices]) {
@@ -123,10 +126,13 @@ export class Simulation {
       for (const device of this.devices) {
         expect(device.shown.filter(({ syncState }) => syncState !== 'synced')).toEqual([]);
         expect(new Set(device.shown.map(({ id }) => device.onScreen(id)))).toEqual(new Set(stored));
+        for (const { id } of device.recentlyDeleted) editsIn(device.onScreen(id)).forEach(edit => restorable.add(edit));
       }
     }
     for (const edit of this.madeOn.keys()) {
-      if (!kept.has(edit) && !this.givenUp.has(edit)) this.faults.push(`edit ${edit} is lost`);
+      if (kept.has(edit) || this.neverStored.has(edit)) continue;
+      if (!this.givenUp.has(edit)) this.faults.push(`edit ${edit} is lost`);
+      else if (!restorable.has(edit)) this.faults.push(`edit ${edit} is not in Recently deleted`);
     }
   }
 
@@ -184,6 +190,13 @@ export class Simulation {
     device.designs.remove(id);
   }
 
+  private undelete(device: Device, pick: number) {
+    const { id } = pickFrom(device.recentlyDeleted, pick) ?? {};
+    if (!id) return;
+    this.wasRolledBack = true;
+    device.designs.restore(id);
+  }
+
   private async choose(device: Device, choice: ConflictChoice) {
     const other = device.status.otherCopies[device.status.askingId ?? ''];
     if (device.designs.summary(other?.id)?.syncState !== 'conflict') return device.engine.askAbout(null);
@@ -208,12 +221,11 @@ export class Simulation {
   }
 
   private async crash(device: Device) {
-    const before = Object.values(device.designs.state.getState().summaries).filter(({ deleted }) => !deleted);
-    for (const { id } of before) {
+    for (const id of Object.keys(device.designs.state.getState().summaries)) {
       const stored = JSON.parse(device.rows.get(`designs/${id}/content`) ?? '{"placements":[]}');
       onlyIn(device.onScreen(id), stored)
         .filter(edit => this.madeOn[edit] === device)
-        .forEach(edit => this.givenUp.add(edit));
+        .forEach(edit => this.neverStored.add(edit));
       // A guest's design that had not been stored as the account's is a guest's still.
       if (JSON.parse(device.rows.get(`designs/${id}/summary`) ?? '{}').ownerId === null) this.owners.delete(id);
     }

@@ -1,0 +1,3 @@
+import { playShard } from './shard';
+
+describe('shard 2 of the sync simulation', () => playShard(2));
