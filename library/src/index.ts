@@ -1,9 +1,17 @@
 // What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
-export { bundledCatalog, catalogWith, type ArtCatalog } from './catalog/artCatalog';
+export { bundledCatalog, catalogWith, serverCatalog, type ArtCatalog } from './catalog/artCatalog';
 export { colorFamilyOf } from './catalog/colors';
 export { geometryFingerprint } from './catalog/fingerprint';
 export { motifSvg, svgUrlOf } from './catalog/motifSvg';
-export { packDetailsSchema, publisherDesigns, readMotifs, readPack, shippedPacks, type Pack } from './catalog/packs';
+export {
+  packDetailsSchema,
+  publisherDesigns,
+  readMotifs,
+  readPack,
+  SHIPPED_SUFFIX,
+  shippedPacks,
+  type Pack,
+} from './catalog/packs';
 export { failCommand, userPath } from './commandLine';
 export { messageOf } from './messageOf';
 export { BatikPainter } from './paint/BatikPainter';

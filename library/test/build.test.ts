@@ -40,17 +40,19 @@ test('a build writes the motif, a transparent thumbnail and the indexes, and kee
   expect(await build()).toEqual({ total: 2, built: 2, problems: [], notes: [] });
 
   expect(folderCatalog(library.catalog).motifs).toMatchObject([
-    { id: 'trial-sprig', category: 'Trees', pieceCount: 1, addedAt: '2026-12-01' },
+    { id: 'trial-sprig_pl', category: 'Trees', pieceCount: 1, addedAt: '2026-12-01' },
   ]);
-  expect(await sharp(inRoot('catalog/thumbnails/trial-sprig.webp')).metadata()).toMatchObject({
+  expect(await sharp(inRoot('catalog/thumbnails/trial-sprig_pl.webp')).metadata()).toMatchObject({
     width: 256,
     hasAlpha: true,
   });
-  expect(fs.readFileSync(inRoot('catalog/index.ts'), 'utf8')).toContain("() => require('./motifs/trial-sprig.json')");
+  expect(fs.readFileSync(inRoot('catalog/index.ts'), 'utf8')).toContain(
+    "() => require('./motifs/trial-sprig_pl.json')",
+  );
   expect(readPack(inRoot('packs/2027-02'))).toMatchObject({
     title: 'Hearts and Hearth',
     releaseDate: '2027-02-01',
-    motifs: [{ id: 'trial-pebble', addedAt: '2027-02-01' }],
+    motifs: [{ id: 'trial-pebble_pl', addedAt: '2027-02-01' }],
   });
   expect(problems()).toEqual([]);
 });
@@ -61,7 +63,7 @@ test('only what changed is built again, and check fails until it is', async () =
   await build();
   expect((await build()).built).toBe(0);
   draw('trees/trial-pebble', PEBBLE, 'sizeIn: 5');
-  expect(problems()).toEqual([expect.stringMatching(/^trial-pebble: out of date/)]);
+  expect(problems()).toEqual([expect.stringMatching(/^trial-pebble_pl: out of date/)]);
   expect((await build()).built).toBe(1);
   expect(problems()).toEqual([]);
 });
@@ -81,10 +83,10 @@ test('a broken source is named, and stops no other', async () => {
   draw('trees/trial-typo', PEBBLE, '', 'chartreuse');
   draw('wild-animals/trial-sprig', PEBBLE);
   expect((await build()).problems).toEqual([
-    'wild-animals/trial-sprig: another folder has a motif with this id',
-    'trial-typo: "part" uses "chartreuse", which is not in the palette',
+    'wild-animals/trial-sprig_pl: another folder has a motif with this id',
+    'trial-typo_pl: "part" uses "chartreuse", which is not in the palette',
   ]);
-  expect(built('trial-sprig')?.category).toBe('Trees');
+  expect(built('trial-sprig_pl')?.category).toBe('Trees');
 });
 
 test('a mirrored, resized recolor is found out', async () => {
@@ -92,7 +94,7 @@ test('a mirrored, resized recolor is found out', async () => {
   draw('flowers/trial-twin', `flip(${SPRIG})`, 'sizeIn: 14', 'red');
   draw('flowers/trial-pebble', PEBBLE);
   await build();
-  expect(problems()).toEqual(['trial-sprig: nearly the same drawing as trial-twin']);
+  expect(problems()).toEqual(['trial-sprig_pl: nearly the same drawing as trial-twin_pl']);
 });
 
 describe('a released motif', () => {
@@ -105,26 +107,33 @@ describe('a released motif', () => {
 
   test('takes new words from its source, but never new outlines', async () => {
     const { draw, build, built, problems } = await released();
-    const before = built('trial-sprig');
+    const before = built('trial-sprig_pl');
     draw('trees/trial-sprig', PEBBLE, 'retired: true');
     expect((await build()).notes).toEqual([expect.stringContaining('kept its released outlines')]);
-    expect(built('trial-sprig')).toEqual({ ...before, retired: true });
+    expect(built('trial-sprig_pl')).toEqual({ ...before, retired: true });
     expect(problems()).toEqual([]);
   });
 
   test('cannot be changed by editing its built file', async () => {
     const { inRoot, build, problems } = await released();
-    const file = inRoot('catalog/motifs/trial-sprig.json');
+    const file = inRoot('catalog/motifs/trial-sprig_pl.json');
     fs.writeFileSync(file, fs.readFileSync(file, 'utf8').replace('"pieceId":"part"', '"pieceId":"other"'));
     await build();
     expect(problems()).toEqual([expect.stringContaining('released, but its geometry')]);
+  });
+
+  test('keeps an id that it was released under with no suffix', async () => {
+    const { inRoot, build, built } = newLibrary();
+    writeScratch(inRoot('catalog/released.json'), JSON.stringify({ 'trial-sprig': '' }));
+    await build();
+    expect([built('trial-sprig')?.id, built('trial-sprig_pl')]).toEqual(['trial-sprig', undefined]);
   });
 
   test('outlives its source', async () => {
     const { inRoot, build, built, problems } = await released();
     fs.rmSync(inRoot('motifs'), { recursive: true });
     await build();
-    expect(built('trial-sprig')).toBeDefined();
+    expect(built('trial-sprig_pl')).toBeDefined();
     expect(problems()).toEqual([expect.stringContaining('mark it retired')]);
   });
 });

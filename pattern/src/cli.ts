@@ -1,9 +1,8 @@
-import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { paperSchema, type Paper } from '@pressleaf/core/api';
 import type { MaterialLine } from '@pressleaf/core/yardage';
-import { bundledCatalog, catalogWith, failCommand, userPath, type ArtCatalog } from '@pressleaf/library';
+import { failCommand, serverCatalog, userPath } from '@pressleaf/library';
 import { InvalidArgumentError, program } from 'commander';
 import { MissingArtworkError } from './artwork';
 import { generatePattern } from './generatePattern';
@@ -15,12 +14,6 @@ function parsePaper(text: string): Paper {
   return data;
 }
 
-function catalogFor(dataDir: string | undefined): ArtCatalog {
-  if (!dataDir) return bundledCatalog();
-  if (!existsSync(userPath(dataDir))) throw new Error(`DATA_DIR is ${userPath(dataDir)}, which does not exist`);
-  return catalogWith(join(userPath(dataDir), 'catalog'));
-}
-
 const materialsRow = ({ fabric, ...line }: MaterialLine): object => ({
   ...line,
   name: fabric?.name,
@@ -30,7 +23,7 @@ const materialsRow = ({ fabric, ...line }: MaterialLine): object => ({
 
 async function writePattern(file: string, { out, paper }: { out: string; paper: Paper }): Promise<void> {
   const design = await readDesignFile(userPath(file));
-  const pattern = await generatePattern({ design, paper, catalog: catalogFor(process.env.DATA_DIR) });
+  const pattern = await generatePattern({ design, paper, catalog: serverCatalog(process.env.DATA_DIR) });
   const files = {
     'pattern.pdf': pattern.pdf,
     'cut-files.zip': pattern.cutFiles,

@@ -8,6 +8,7 @@ import { VersionIds1799497975000 } from './migrations/1799497975000-version-ids'
 import { IdleSessions1799497975001 } from './migrations/1799497975001-idle-sessions';
 import { PatternSnapshots1799498064000 } from './migrations/1799498064000-pattern-snapshots';
 import { ClosedOrders1799498065000 } from './migrations/1799498065000-closed-orders';
+import { ShippedPacks1799498315000 } from './migrations/1799498315000-shipped-packs';
 import { DeletedAccountRow } from './modules/account/application/account.service';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
@@ -57,6 +58,7 @@ const MIGRATIONS = [
   IdleSessions1799497975001,
   PatternSnapshots1799498064000,
   ClosedOrders1799498065000,
+  ShippedPacks1799498315000,
 ];
 
 export interface Storage {

@@ -75,6 +75,7 @@ test.each([
   ['changed geometry', () => aMotif('lark-patch', 3), 'its shapes cannot change'],
   ["another pack's id", () => aMotif('owl-patch'), 'pack evening has a motif with this id'],
   ['a bundled id', () => aMotif(bundledId()), 'the app already has'],
+  ['an id like our own', () => aMotif('plow_pl'), 'for motifs that ship with Pressleaf'],
   ['an unknown fabric', () => aMotif('plaid-patch', 2, 'no-such-plaid'), 'no fabric "no-such-plaid"'],
   ['a piece too small to cut', () => aMotif('speck', 0.02), 'speck: "patch"'],
 ])('a pack with %s is refused whole', async (_, badMotif, message) => {
@@ -118,4 +119,19 @@ test('running workers, and npm run pattern, know a motif and a fabric published 
     expect(green - Math.max(red, blue)).toBeGreaterThan(150);
   }
   expect(catalogWith(join(server.dataDir, 'catalog')).motif('lawn-patch')?.pieces).toEqual(motif.pieces);
+});
+
+test('a replaced swatch gives each motif that shows it a new thumbnail', async () => {
+  const before = (await server.guest.get('/motifs/lawn-patch')).body;
+  await importFabrics(server, 'SKU,Name\nG1,Lawn', { 'G1.png': '#c00000' });
+  const [motif, ...others] = await news();
+  expect([motif.id, others]).toEqual(['lawn-patch', []]);
+  expect(motif.thumbnailUrl).not.toBe(before.thumbnailUrl);
+  const { dominant } = await sharp((await server.guest.get(motif.thumbnailUrl)).body).stats();
+  expect(dominant.r - dominant.g).toBeGreaterThan(150);
+
+  const poppy = bundledCatalog().motif('poppy');
+  const { sku, name } = bundledCatalog().fabric(poppy.pieces[0].defaultFabricId);
+  await importFabrics(server, `SKU,Name\n${sku},${name}`, { [`${sku}.png`]: '#0000c0' });
+  expect(await news()).toContainEqual(expect.objectContaining({ id: 'poppy', repainted: true, pieces: poppy.pieces }));
 });

@@ -53,6 +53,7 @@ describe('a server with data of every kind', () => {
     await server.admin('backup', backup);
     await everything.owner.patch('/account').send({ handle: 'After the backup' }).expect(200);
 
+    restored.clock.advance(server.clock.now() - restored.clock.now());
     await restored.admin('restore', backup);
     await restored.start();
     for (const { token, user } of [everything.owner, everything.moderator]) {

@@ -46,8 +46,8 @@ export class Publisher {
     for (const motifId of motifIds) this.publishMotif(aMotif(motifId, { addedAt }), { id, title: id, releaseDate });
   }
 
-  publishMotif(motif: Motif, pack: PublishedMotif['pack'] = null) {
-    const item = { ...motif, pack, thumbnailUrl: `/motifs/${motif.id}/thumbnail` };
+  publishMotif(motif: Motif & Partial<PublishedMotif>, pack: PublishedMotif['pack'] = null) {
+    const item = { thumbnailUrl: `/motifs/${motif.id}/thumbnail`, ...motif, pack };
     this.motifs.set(motif.id, { item, changedAt: this.now++ });
   }
 

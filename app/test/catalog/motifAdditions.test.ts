@@ -78,6 +78,58 @@ describe('monthly motifs', () => {
   });
 });
 
+describe('a published motif', () => {
+  const pack = { id: 'farm', title: 'Farm', releaseDate: '2027-01-01' };
+  const tractor = aMotif('tractor');
+  const withPiece = (changes: object) => ({ ...tractor, pieces: [{ ...tractor.pieces[0], ...changes }] });
+
+  it('shows its new fabrics at once, under a new thumbnail', async () => {
+    publisher.publishMotif(tractor, pack);
+    const store = await device.launch();
+    await store.loadMotif('tractor');
+    const old = catalogOf(store).motifThumbnail('tractor');
+
+    publisher.publishMotif(
+      { ...withPiece({ defaultFabricId: 'green' }), thumbnailUrl: '/motifs/tractor/thumbnail?v=2' },
+      pack,
+    );
+    await store.checkForAdditions();
+    expect(catalogOf(store).motif('tractor')?.pieces).toMatchObject([{ defaultFabricId: 'green' }]);
+    expect([device.has(old), device.has(catalogOf(store).motifThumbnail('tractor'))]).toEqual([false, true]);
+  });
+
+  it('leaves its bundled thumbnail once a swatch in it is replaced', async () => {
+    publisher.publishMotif({ ...aMotif('heron'), repainted: true });
+    await device.launch();
+    expect(device.has(catalogOf(await device.launchOffline()).motifThumbnail('heron'))).toBe(true);
+  });
+
+  it('loses a stale thumbnail that release 1.0.0 stored', async () => {
+    publisher.publishMotif(tractor, pack);
+    const [summary] = aBundle([tractor]).motifSummaries;
+    device.rows.set('catalog/motifs', JSON.stringify({ cursor: { since: '2030-01-01' }, rows: 1 }));
+    device.rows.set('catalog/motifs/0', JSON.stringify([{ ...summary, pack }]));
+    device.files.add('catalog/motifs/tractor.webp');
+    const old = catalogOf(await device.launchOffline()).motifThumbnail('tractor');
+    expect(device.has(old)).toBe(true);
+
+    const fresh = catalogOf(await device.launch()).motifThumbnail('tractor');
+    expect([device.has(old), device.has(fresh)]).toEqual([false, true]);
+  });
+
+  it.each([
+    ['before', aBundle()],
+    ['after', aBundle([withPiece({ pathData: 'M-2 -2L2 -2L0 2Z' })])],
+  ])('is never replaced by a bundled namesake, when it arrives %s the app update', async (_, firstBundle) => {
+    publisher.publishMotif(tractor, pack);
+    expect((await (await device.launch(firstBundle)).loadMotif('tractor'))?.pieces).toEqual(tractor.pieces);
+
+    const catalog = catalogOf(await device.launchOffline(aBundle([withPiece({ pathData: 'M-2 -2L2 -2L0 2Z' })])));
+    expect(catalog.motif('tractor')?.pieces).toEqual(tractor.pieces);
+    expect(device.has(catalog.motifThumbnail('tractor'))).toBe(true);
+  });
+});
+
 describe('nothing is missed or doubled', () => {
   it('by two packs on one day', async () => {
     publisher.publishPack('morning', ['owl']);

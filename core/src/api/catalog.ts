@@ -26,9 +26,12 @@ export const packSummarySchema = z.object({ id: slugSchema, title: z.string(), r
 export type PackSummary = z.infer<typeof packSummarySchema>;
 
 export const publishedMotifSchema = motifSchema.extend({
-  /** Null for a bundled motif, which is listed only once it is retired. */
+  /** Null for a bundled motif, which is listed only once it is retired or repainted. */
   pack: packSummarySchema.nullable(),
+  /** Changes whenever the picture does. */
   thumbnailUrl: z.string(),
+  /** One of its fabrics has had a new swatch, so a thumbnail that the app bundles is out of date. */
+  repainted: z.boolean().optional(),
 });
 export type PublishedMotif = z.infer<typeof publishedMotifSchema>;
 

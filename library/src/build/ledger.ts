@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { Glyph } from '@pressleaf/core';
 import { readBuilt } from '../catalog/files';
+import { SHIPPED_SUFFIX } from '../catalog/packs';
 import type { Folders } from '../folders';
 import { letterRecipes } from '../letters/letters';
 import type { Typeface } from '../letters/typefaces';
@@ -21,10 +22,11 @@ export interface Entry {
   readonly glyph?: Glyph;
 }
 
-export const recipesOf = ({ sources, typefaces }: Library): Recipe[] => [
-  ...drawingRecipes(sources),
-  ...typefaces.flatMap(letterRecipes),
-];
+export function recipesOf(library: Library): Recipe[] {
+  const released = readReleased(library);
+  const idOf = (name: string): string => (released.has(name) ? name : name + SHIPPED_SUFFIX);
+  return [...drawingRecipes(library.sources, idOf), ...library.typefaces.flatMap(letterRecipes)];
+}
 
 export const ledgerFile = ({ catalog }: Folders): string => path.join(catalog, 'ledger.json');
 export const releasedFile = ({ catalog }: Folders): string => path.join(catalog, 'released.json');

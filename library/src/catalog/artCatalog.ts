@@ -1,14 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import {
+  mergeFabrics,
+  slugSchema,
   type Alphabet,
   type Catalog,
   type Fabric,
-  mergeFabrics,
   type Motif,
   type MotifSummary,
-  slugSchema,
 } from '@pressleaf/core';
+import { userPath } from '../commandLine';
 import { CATALOG_DIR } from '../folders';
 import { readBuilt } from './files';
 
@@ -16,9 +17,12 @@ export interface ArtCatalog extends Catalog {
   tilePath(fabricId: string): string | undefined;
 }
 
-export interface BundledCatalog extends ArtCatalog {
-  readonly motifs: readonly MotifSummary[];
+export interface FabricCatalog extends ArtCatalog {
   readonly fabrics: readonly Fabric[];
+}
+
+export interface BundledCatalog extends FabricCatalog {
+  readonly motifs: readonly MotifSummary[];
   readonly alphabets: readonly Alphabet[];
   thumbnailPath(motifId: string): string | undefined;
 }
@@ -53,12 +57,20 @@ let bundled: BundledCatalog | undefined;
 export const bundledCatalog = (): BundledCatalog => (bundled ??= folderCatalog(CATALOG_DIR));
 
 /** A folder laid out like library/catalog, over the bundled catalog. */
-export function catalogWith(dir: string): ArtCatalog {
+export function catalogWith(dir: string): FabricCatalog {
   const [over, under] = [folderCatalog(dir), bundledCatalog()];
   const fabrics = mergeFabrics(under.fabrics, over.fabrics);
   return {
+    fabrics: [...fabrics.values()],
     motif: id => over.motif(id) ?? under.motif(id),
     fabric: id => fabrics.get(id),
     tilePath: id => over.tilePath(id) ?? under.tilePath(id),
   };
+}
+
+/** For commands: the bundled catalog, with what was published in a server's data folder if one is given. */
+export function serverCatalog(dataDir: string | undefined): FabricCatalog {
+  if (!dataDir) return bundledCatalog();
+  if (!fs.existsSync(userPath(dataDir))) throw new Error(`DATA_DIR is ${userPath(dataDir)}, which does not exist`);
+  return catalogWith(path.join(userPath(dataDir), 'catalog'));
 }

@@ -6,6 +6,12 @@ import { filesIn, readChecked } from './files';
 
 export const PACK_FILE = 'pack.json';
 
+/**
+ * Ends the id of each motif that we have drawn since release 1.0.0. A quilt names its motifs by id alone, so ours must
+ * never match one that a publisher's staff have used, and no file's name gives an id with an underscore.
+ */
+export const SHIPPED_SUFFIX = '_pl';
+
 export const packDetailsSchema = z.object({
   id: slugSchema,
   title: z.string().trim().min(1).max(80),

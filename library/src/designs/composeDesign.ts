@@ -15,6 +15,7 @@ import {
 } from '@pressleaf/core';
 import type { BundledCatalog } from '../catalog/artCatalog';
 import { hashOf } from '../catalog/fingerprint';
+import { SHIPPED_SUFFIX } from '../catalog/packs';
 import type { Figure, QuiltSource, Words } from './defineQuilt';
 
 interface Workbench {
@@ -31,7 +32,7 @@ function seededIds(seed: string): NewId {
 }
 
 function addFigure(design: Design, figure: Figure, underBorders: boolean, bench: Workbench): Design {
-  const motif = bench.catalog.motif(figure.motif);
+  const motif = bench.catalog.motif(figure.motif) ?? bench.catalog.motif(figure.motif + SHIPPED_SUFFIX);
   if (!motif) throw new Error(`There is no bundled motif "${figure.motif}"`);
   const [x, y] = figure.at;
   const placements = motifPlacements(motif, { x, y, scale: figure.width / motif.widthIn, underBorders }, bench.newId)

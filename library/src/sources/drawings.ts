@@ -52,12 +52,12 @@ function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing):
   return { motif, pack: drawing.pack, problems: cuttabilityProblems(motif), notes: dropped.map(noteOn) };
 }
 
-/** One for each <category>/<id>.ts in a folder. No source is loaded until it is made. */
-export function drawingRecipes(sourcesDir: string): Recipe[] {
+/** One for each <category>/<name>.ts in a folder. No source is loaded until it is made. */
+export function drawingRecipes(sourcesDir: string, idOf = (name: string): string => name): Recipe[] {
   return filesIn(sourcesDir)
     .flatMap(folder => filesIn(folder, '.ts'))
     .map(file => {
-      const [id, group] = [path.basename(file, '.ts'), path.basename(path.dirname(file))];
+      const [id, group] = [idOf(path.basename(file, '.ts')), path.basename(path.dirname(file))];
       return {
         id,
         group,

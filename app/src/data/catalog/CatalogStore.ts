@@ -1,4 +1,4 @@
-import { type Design, mergeFabrics, missingArtwork, type Motif, OWN_PREFIX } from '@pressleaf/core';
+import { mergeFabrics, missingArtwork, OWN_PREFIX, type Design, type Motif } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
 import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -7,7 +7,7 @@ import { isRefusal, reportIfUnexpected } from '../api/errors';
 import { FabricAdditions } from './FabricAdditions';
 import { listMotifs } from './listing';
 import { MotifAdditions } from './MotifAdditions';
-import { thumbnailName, tileDownload } from './pictures';
+import { tileDownload } from './pictures';
 import type { AppCatalog, Bundle, Picture } from './types';
 
 const storedPicture = (name: string): Picture => ({ uri: services().files.uri(name) });
@@ -33,7 +33,7 @@ export class CatalogStore {
 
   /** Reads the device only. */
   async hydrate(): Promise<void> {
-    await Promise.all([this.motifs.list.read(), this.fabrics.list.read()]);
+    await Promise.all([this.motifs.read(), this.fabrics.list.read()]);
     this.publish();
   }
 
@@ -97,22 +97,23 @@ export class CatalogStore {
   }
 
   private latest(): AppCatalog {
-    return this.catalogFor(this.motifs.list.items, this.motifs.loaded.size, this.fabrics.list.items);
+    return this.catalogFor(this.motifs.list.items, this.motifs.loaded, this.fabrics.list.items);
   }
 
   private buildCatalog(): AppCatalog {
-    const { bundle } = this;
-    const added = this.motifs.list.items;
-    const loaded = new Map(this.motifs.loaded);
+    const { bundle, motifs } = this;
+    const { loaded } = motifs;
     const fabrics = mergeFabrics(bundle.fabrics, this.fabrics.list.items.values());
     return {
-      motifs: this.listedMotifs(bundle, added),
+      motifs: this.listedMotifs(bundle, motifs.list.items),
       fabrics: [...fabrics.values()],
       alphabets: bundle.alphabets,
-      motif: id => bundle.motifGeometry.get(id)?.() ?? loaded.get(id),
+      motif: id => loaded.get(id) ?? bundle.motifGeometry.get(id)?.(),
       fabric: id => fabrics.get(id),
-      motifThumbnail: id =>
-        bundle.motifThumbnails.get(id)?.() ?? (added.has(id) ? storedPicture(thumbnailName(id)) : undefined),
+      motifThumbnail(id) {
+        const name = motifs.thumbnailName(id);
+        return name ? storedPicture(name) : bundle.motifThumbnails.get(id)?.();
+      },
       fabricTile(id) {
         const fabric = fabrics.get(id);
         const download = fabric && tileDownload(bundle, fabric);

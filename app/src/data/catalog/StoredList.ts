@@ -14,7 +14,10 @@ const cursorSchema = z.object({
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
-const headSchema = z.object({ cursor: cursorSchema, rows: z.int().nonnegative() });
+/** Raise it when items gain a field. An older list is still shown, but the server is asked for all of it again. */
+const FORMAT = 2;
+
+const headSchema = z.object({ cursor: cursorSchema, rows: z.int().nonnegative(), format: z.int().optional() });
 
 /** What one of the server's lists has sent so far, by id, with the place to ask from next. */
 export class StoredList<Item extends { readonly id: string }> {
@@ -38,7 +41,7 @@ export class StoredList<Item extends { readonly id: string }> {
       for (const item of stored) items.set(item.id, item);
     }
     this.items = items;
-    this.cursor = head.cursor;
+    this.cursor = head.format === FORMAT ? head.cursor : {};
   }
 
   /** One transaction, so the cursor is never ahead of the items. */
@@ -52,7 +55,11 @@ export class StoredList<Item extends { readonly id: string }> {
           entries[`${this.key}/${row}`] = JSON.stringify(batch);
         });
       }
-      const head = { cursor: { ...this.cursor, ...cursor }, rows: Math.ceil(items.size / ITEMS_PER_ROW) };
+      const head = {
+        cursor: { ...this.cursor, ...cursor },
+        rows: Math.ceil(items.size / ITEMS_PER_ROW),
+        format: FORMAT,
+      };
       await services().storage.setMany({ ...entries, [this.key]: JSON.stringify(head) });
       this.items = items;
       this.cursor = head.cursor;

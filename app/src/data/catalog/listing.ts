@@ -14,7 +14,10 @@ export function listMotifs(
   for (const motif of bundle.motifSummaries) merged.set(motif.id, { ...motif, pack: null });
   let latest = 0;
   for (const motif of added.values()) {
-    merged.set(motif.id, merged.get(motif.id)?.retired ? { ...motif, retired: true } : motif);
+    const bundled = merged.get(motif.id);
+    // The server's copy of a bundled motif may be from an older release.
+    const listed = motif.pack ? motif : (bundled ?? motif);
+    merged.set(motif.id, { ...listed, retired: motif.retired || (bundled?.retired ?? false) });
     if (motif.pack) latest = Math.max(latest, Date.parse(motif.addedAt));
   }
   return [...merged.values()]

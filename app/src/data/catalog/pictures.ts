@@ -1,4 +1,4 @@
-import { batchesOf, type Fabric } from '@pressleaf/core';
+import { batchesOf, type Fabric, type Motif } from '@pressleaf/core';
 import type { PublishedMotif } from '@pressleaf/core/api';
 import { DownloadError, services, type Download } from '../../domain/services';
 import { absoluteUrl } from '../api/client';
@@ -6,20 +6,32 @@ import type { Bundle } from './types';
 
 const DOWNLOADS_AT_ONCE = 6;
 
-/** A released motif never changes, so its id is name enough. */
-export const thumbnailName = (motifId: string): string => `catalog/motifs/${motifId}.webp`;
+/** A new picture has a new address, and so a new name that no cache knows. */
+const pictureAt = (url: string, folder: string, kind: Download['kind']): Download => ({
+  url,
+  name: `catalog/${folder}/${url.slice(1).replace(/[^\w-]+/g, '.')}.${kind}`,
+  kind,
+});
+
+const lookOf = ({ pieces }: Motif): string =>
+  pieces.map(({ pieceId, pathData, defaultFabricId }) => `${pieceId} ${pathData} ${defaultFabricId}`).join();
+
+/** Whether the bundle has this very motif: the same id, outlines and fabrics. */
+export function isBundled(bundle: Bundle, motif: Motif): boolean {
+  const namesake = bundle.motifGeometry.get(motif.id)?.();
+  return namesake !== undefined && lookOf(namesake) === lookOf(motif);
+}
 
 /** Null when the bundle has the picture. */
-export const thumbnailDownload = (bundle: Bundle, { id, thumbnailUrl }: PublishedMotif): Download | null =>
-  bundle.motifThumbnails.has(id) ? null : { url: thumbnailUrl, name: thumbnailName(id), kind: 'webp' };
+export const thumbnailDownload = (bundle: Bundle, motif: PublishedMotif): Download | null =>
+  isBundled(bundle, motif) && !motif.repainted ? null : pictureAt(motif.thumbnailUrl, 'motifs', 'webp');
 
-/** Null when the bundle has the picture. A new tile has a new address, and so a new name that no cache knows. */
+/** Null when the bundle has the picture. */
 export function tileDownload(bundle: Bundle, { id, swatchUrl }: Fabric): Download | null {
   const isPublished = swatchUrl.startsWith('/');
   if (!isPublished && bundle.fabricTiles.has(id)) return null;
   // A newer server can bundle a fabric that this release of the app does not.
-  const url = isPublished ? swatchUrl : `/fabrics/${id}/swatch`;
-  return { url, name: `catalog/tiles/${url.slice(1).replace(/[^\w-]+/g, '.')}.jpg`, kind: 'jpg' };
+  return pictureAt(isPublished ? swatchUrl : `/fabrics/${id}/swatch`, 'tiles', 'jpg');
 }
 
 /** True once the picture is on the device. */

@@ -5,9 +5,13 @@ import { z } from 'zod';
 /** A bundled asset or a stored file. Both react-native-svg's `href` and expo-image's `source` take it. */
 export type Picture = number | { readonly uri: string };
 
-export const addedMotifSchema = motifSchema
-  .omit({ pieces: true })
-  .extend({ pieceCount: z.int(), fabricCount: z.int(), pack: packSummarySchema.nullable() });
+export const addedMotifSchema = motifSchema.omit({ pieces: true }).extend({
+  pieceCount: z.int(),
+  fabricCount: z.int(),
+  pack: packSummarySchema.nullable(),
+  /** The name of its stored thumbnail, or null if the bundled one is right. Release 1.0.0 stored no name. */
+  thumbnail: z.string().nullish(),
+});
 /** What the device keeps in memory of a motif that the server listed. */
 export type AddedMotif = z.infer<typeof addedMotifSchema>;
 

@@ -1,20 +1,32 @@
 import { counted } from '@pressleaf/core';
 import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
-import { PacksService, type PackListing } from '../../modules/catalog/application/packs.service';
+import { PacksService, type PackListing, type Publication } from '../../modules/catalog/application/packs.service';
 import type { AdminContext } from '../context';
 import { readPackFolder, type PackOptions } from '../pack-folder';
 
 const describe = ({ id, title, motifCount, isReleased, releaseDate }: PackListing): string =>
   `${id}  ${title}: ${counted(motifCount, 'motif')}, ${isReleased ? 'released' : 'scheduled for'} ${releaseDate}`;
 
+function report({ changedCount, withdrawnIds, keptIds }: Publication): string[] {
+  const changes = changedCount + withdrawnIds.length;
+  const naming = (what: string, ids: string[]): string[] => (ids.length > 0 ? [`${what}: ${ids.join(', ')}.`] : []);
+  return [
+    changes > 0 ? `Published, with ${counted(changes, 'change')}.` : 'Already published: nothing changed.',
+    ...naming('Withdrawn, since the folder no longer has them', withdrawnIds),
+    ...naming('Not in the folder, but released, so they stay until you retire them', keptIds),
+  ];
+}
+
 async function publish(admin: AdminContext, folder: string, options: PackOptions): Promise<void> {
   const packs = await admin.get(PacksService);
   const pack = readPackFolder(folder, options);
-  const changes = await packs.publish(pack);
+  const publication = await packs.publish(pack);
+  const { packId } = publication;
   admin.print(
-    changes > 0 ? `Published, with ${counted(changes, 'change')}.` : 'Already published: nothing changed.',
-    ...(await packs.list()).filter(({ id }) => id === pack.id).map(describe),
+    ...report(publication),
+    ...(packId === pack.id ? [] : [`Pressleaf ships a pack ${pack.id} too. Both stand, and yours is ${packId}.`]),
+    ...(await packs.list()).filter(({ id }) => id === packId).map(describe),
   );
 }
 

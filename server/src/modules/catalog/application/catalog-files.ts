@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { Fabric, Motif } from '@pressleaf/core';
 import { writeWhole } from '@pressleaf/library';
-import { DataPaths } from '../../../shared/files';
+import { DataPaths, removePath } from '../../../shared/files';
 
 /**
  * A copy of the published artwork as plain files, laid out like library/catalog, for the pattern workers and
@@ -25,6 +25,14 @@ export class CatalogFiles {
   }
 
   writeMotif(motif: Motif): Promise<void> {
-    return writeWhole(join(this.paths.catalog, 'motifs', `${motif.id}.json`), JSON.stringify(motif));
+    return writeWhole(this.motifPath(motif.id), JSON.stringify(motif));
+  }
+
+  removeMotif(id: string): Promise<void> {
+    return removePath(this.motifPath(id));
+  }
+
+  private motifPath(id: string): string {
+    return join(this.paths.catalog, 'motifs', `${id}.json`);
   }
 }

@@ -1,19 +1,38 @@
 import { existsSync } from 'node:fs';
 import { Injectable } from '@nestjs/common';
-import type { Fabric } from '@pressleaf/core';
+import { isPickable, mergeFabrics, type Fabric, type Motif } from '@pressleaf/core';
 import type { CatalogQuery, FabricChanges } from '@pressleaf/core/api';
 import { bundledCatalog } from '@pressleaf/library';
-import { Database } from '../../../shared/database/database';
+import { Database, type Tx } from '../../../shared/database/database';
 import { found } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
-import { FabricRow } from '../domain/catalog.entities';
+import { FabricRow, MotifRow } from '../domain/catalog.entities';
 import { Artwork } from './artwork';
 import { CatalogFiles } from './catalog-files';
 import { changesSince } from './changes';
 
 export interface FabricUpdate {
+  /** Undefined for a new fabric. */
+  readonly before?: Fabric;
   readonly fabric: Fabric;
   readonly tile?: Uint8Array;
+}
+
+const changesLook = ({ before, fabric, tile }: FabricUpdate): boolean =>
+  before !== undefined && (tile !== undefined || before.repeatIn !== fabric.repeatIn);
+
+/** Lists each motif that comes in one of these fabrics as changed, so that devices fetch its new thumbnail. */
+async function repaintMotifs(tx: Tx, fabricIds: readonly string[], now: number): Promise<void> {
+  if (fabricIds.length === 0) return;
+  const rows = new Map((await tx.find(MotifRow)).map(row => [row.id, row]));
+  for (const { id } of bundledCatalog().motifs.filter(isPickable)) {
+    const motif = bundledCatalog().motif(id);
+    if (motif && !rows.has(id)) rows.set(id, { id, packId: null, changedAt: now, motif });
+  }
+  const showsOne = ({ pieces }: Motif): boolean => pieces.some(piece => fabricIds.includes(piece.defaultFabricId));
+  for (const row of [...rows.values()].filter(({ motif }) => showsOne(motif))) {
+    await tx.upsert(MotifRow, { ...row, changedAt: Math.max(now, row.changedAt), repaintedAt: now }, ['id']);
+  }
 }
 
 @Injectable()
@@ -38,7 +57,7 @@ export class FabricsService {
 
   async get(id: string): Promise<Fabric> {
     const row = await this.database.read(tx => tx.findOneBy(FabricRow, { id }));
-    return found(row?.fabric ?? bundledCatalog().fabric(id), 'fabric');
+    return found(mergeFabrics(bundledCatalog().fabrics, row ? [row.fabric] : []).get(id), 'fabric');
   }
 
   async swatchFile(id: string): Promise<string> {
@@ -51,6 +70,8 @@ export class FabricsService {
     await this.database.write(async tx => {
       const changedAt = this.clock.now();
       for (const { fabric } of updates) await tx.upsert(FabricRow, { id: fabric.id, changedAt, fabric }, ['id']);
+      const restyledIds = updates.filter(changesLook).map(({ fabric }) => fabric.id);
+      await repaintMotifs(tx, restyledIds, changedAt);
       // Under the write lock, so that two imports at once cannot leave the older list on disk.
       await this.files.writeFabrics((await tx.find(FabricRow)).map(row => row.fabric));
     });

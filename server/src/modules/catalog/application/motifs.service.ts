@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
-import type { Motif } from '@pressleaf/core';
 import type { CatalogQuery, MotifChanges, PublishedMotif } from '@pressleaf/core/api';
 import { bundledCatalog, motifSvg } from '@pressleaf/library';
 import { In, LessThanOrEqual } from 'typeorm';
@@ -14,19 +13,23 @@ import { FabricRow, MotifRow, PackRow } from '../domain/catalog.entities';
 import { Artwork } from './artwork';
 import { changesSince } from './changes';
 
-/** Changes with the motif's look, so that no cache keeps an old thumbnail. */
-const lookOf = (motif: Motif): string => digest(JSON.stringify(motif.pieces)).slice(0, 12);
+type Shown = Pick<MotifRow, 'motif' | 'repaintedAt'>;
 
-const present = (motif: Motif, pack?: PackRow): PublishedMotif => ({
-  ...motif,
+/** Changes with the motif's look, so that no cache keeps an old thumbnail. */
+const lookOf = ({ motif, repaintedAt }: Shown): string =>
+  digest(`${JSON.stringify(motif.pieces)}${repaintedAt ?? ''}`).slice(0, 12);
+
+const present = (shown: Shown, pack?: PackRow): PublishedMotif => ({
+  ...shown.motif,
   pack: pack ? { id: pack.id, title: pack.title, releaseDate: pack.releaseDate } : null,
-  thumbnailUrl: `/motifs/${motif.id}/thumbnail?v=${lookOf(motif)}`,
+  thumbnailUrl: `/motifs/${shown.motif.id}/thumbnail?v=${lookOf(shown)}`,
+  repainted: Boolean(shown.repaintedAt),
 });
 
 async function withPacks(tx: Tx, rows: MotifRow[]): Promise<PublishedMotif[]> {
   const packs = await tx.findBy(PackRow, { id: In(rows.map(row => row.packId)) });
   const packOf = (row: MotifRow): PackRow | undefined => packs.find(pack => pack.id === row.packId);
-  return rows.map(row => present(row.motif, packOf(row)));
+  return rows.map(row => present(row, packOf(row)));
 }
 
 @Injectable()
@@ -48,21 +51,24 @@ export class MotifsService {
   }
 
   async get(id: string): Promise<PublishedMotif> {
-    const [published] = await this.database.read(async tx =>
-      withPacks(tx, await tx.findBy(MotifRow, { id, changedAt: LessThanOrEqual(this.clock.now()) })),
-    );
-    return published ?? present(found(bundledCatalog().motif(id), 'motif'));
+    const [published] = await this.database.read(async tx => withPacks(tx, await this.releasedRows(tx, id)));
+    return published ?? present({ motif: found(bundledCatalog().motif(id), 'motif') });
   }
 
   async thumbnailFile(id: string): Promise<string> {
-    const motif = await this.get(id);
-    const path = join(this.paths.cache, 'motifs', `${motif.id}-${lookOf(motif)}.webp`);
-    return bundledCatalog().thumbnailPath(motif.id) ?? this.pictures.file(path, async () => ({ motif }));
+    const [row] = await this.database.read(tx => this.releasedRows(tx, id));
+    if (!row?.packId && !row?.repaintedAt) return found(bundledCatalog().thumbnailPath(id), 'motif');
+    const path = join(this.paths.cache, 'motifs', `${row.id}-${lookOf(row)}.webp`);
+    return this.pictures.file(path, async () => ({ motif: row.motif }));
   }
 
   async svg(id: string): Promise<string> {
     const motif = await this.get(id);
     const fabrics = await this.database.read(tx => this.artwork.fabrics(tx));
     return motifSvg(motif, { motif: () => motif, fabric: fabricId => fabrics.get(fabricId) });
+  }
+
+  private releasedRows(tx: Tx, id: string): Promise<MotifRow[]> {
+    return tx.findBy(MotifRow, { id, changedAt: LessThanOrEqual(this.clock.now()) });
   }
 }

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { bundledCatalog, type Pack } from '@pressleaf/library';
-import { In, MoreThan, Not } from 'typeorm';
+import type { Motif } from '@pressleaf/core';
+import { bundledCatalog, shippedPacks, type Pack } from '@pressleaf/library';
+import { In, Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { OperatorError } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
 import { MotifRow, PackRow } from '../domain/catalog.entities';
-import { changedMotifs, packProblems, releaseTime } from '../domain/pack-rules';
+import { areAllAmong, changedMotifs, packProblems, releaseTime, type CatalogState } from '../domain/pack-rules';
 import { Artwork } from './artwork';
 import { CatalogFiles } from './catalog-files';
 
@@ -13,6 +14,20 @@ export interface PackListing extends PackRow {
   readonly motifCount: number;
   readonly isReleased: boolean;
 }
+
+export interface Publication {
+  readonly packId: string;
+  readonly changedCount: number;
+  /** Motifs of the pack that the folder lacks: those not yet released are withdrawn, and the others stay. */
+  readonly withdrawnIds: string[];
+  readonly keptIds: string[];
+}
+
+/** Sets a staff pack apart from the shipped one of the same name. No folder's name gives an id with an underscore. */
+const STAFF_SUFFIX = '_staff';
+
+const motifsIn = async (tx: Tx, packId: string): Promise<Motif[]> =>
+  (await tx.findBy(MotifRow, { packId })).map(row => row.motif);
 
 @Injectable()
 export class PacksService {
@@ -34,25 +49,38 @@ export class PacksService {
     });
   }
 
-  /** All or nothing. Returns how many motifs it added, changed or withdrew: 0 when the pack is published already. */
-  publish(pack: Pack): Promise<number> {
-    const { id: packId, title, releaseDate, artistCredit, license } = pack;
-    const ids = In(pack.motifs.map(motif => motif.id));
-    return this.database.write(async tx => {
-      const now = this.clock.now();
-      const storedPack = await tx.findOneBy(PackRow, { id: packId });
-      const storedMotifs = new Map((await tx.findBy(MotifRow, { id: ids })).map(row => [row.id, row]));
-      const fabricIds = new Set((await this.artwork.fabrics(tx)).keys());
-      const state = { now, storedPack, storedMotifs, fabricIds };
+  /** Publishes a pack of the staff's, all or nothing. */
+  async publish(given: Pack): Promise<Publication> {
+    const publication = await this.database.write(async tx => {
+      const pack = { ...given, id: await this.storedIdOf(tx, given) };
+      const state = await this.stateFor(tx, pack);
       const problems = packProblems(pack, state);
       if (problems.length > 0) throw new OperatorError(['Nothing was published.', ...problems].join('\n'));
 
-      await tx.upsert(PackRow, { id: packId, title, releaseDate, artistCredit, license }, ['id']);
-      const withdrawn = await tx.delete(MotifRow, { packId, id: Not(ids), changedAt: MoreThan(now) });
-      const changed = changedMotifs(pack, state);
-      for (const row of changed) await this.store(tx, row);
-      return changed.length + (withdrawn.affected ?? 0);
+      const leftOut = await tx.findBy(MotifRow, { packId: pack.id, id: Not(In(pack.motifs.map(({ id }) => id))) });
+      const withdrawnIds = leftOut.filter(row => row.changedAt > state.now).map(row => row.id);
+      const keptIds = leftOut.filter(row => row.changedAt <= state.now && !row.motif.retired).map(row => row.id);
+      await tx.delete(MotifRow, { id: In(withdrawnIds) });
+      return { packId: pack.id, changedCount: await this.storePack(tx, pack), withdrawnIds, keptIds };
     });
+    for (const id of publication.withdrawnIds) await this.files.removeMotif(id);
+    return publication;
+  }
+
+  /** Stores a pack without judging it, and returns how many motifs that added or changed. */
+  async storePack(tx: Tx, pack: Pack): Promise<number> {
+    const { id, title, releaseDate, artistCredit, license } = pack;
+    const changed = changedMotifs(pack, await this.stateFor(tx, pack));
+    await tx.upsert(PackRow, { id, title, releaseDate, artistCredit, license }, ['id']);
+    for (const row of changed) await this.store(tx, row);
+    return changed.length;
+  }
+
+  /** Whether a pack id is a shipped pack's. Until the server has marked it so, it is if no staff motif has it. */
+  async isShipped(tx: Tx, id: string, shipped: readonly Pack[] = shippedPacks()): Promise<boolean> {
+    if ((await tx.findOneBy(PackRow, { id }))?.shippedDigest) return true;
+    const namesake = shipped.find(pack => pack.id === id);
+    return namesake !== undefined && areAllAmong(await motifsIn(tx, id), namesake.motifs);
   }
 
   /** Hides a motif from the picker. Designs that use it still draw it. */
@@ -65,6 +93,22 @@ export class PacksService {
       const changedAt = Math.max(this.clock.now(), stored?.changedAt ?? 0);
       await this.store(tx, { id, packId: stored?.packId ?? null, changedAt, motif: { ...motif, retired: true } });
     });
+  }
+
+  /** A folder named like a shipped pack is a pack of its own, unless it holds nothing but that pack's motifs. */
+  private async storedIdOf(tx: Tx, { id, motifs }: Pack): Promise<string> {
+    const isOwnPack = (await this.isShipped(tx, id)) && !areAllAmong(motifs, await motifsIn(tx, id));
+    return isOwnPack ? id + STAFF_SUFFIX : id;
+  }
+
+  private async stateFor(tx: Tx, pack: Pack): Promise<CatalogState> {
+    const rows = await tx.findBy(MotifRow, { id: In(pack.motifs.map(({ id }) => id)) });
+    return {
+      now: this.clock.now(),
+      storedPack: await tx.findOneBy(PackRow, { id: pack.id }),
+      storedMotifs: new Map(rows.map(row => [row.id, row])),
+      fabricIds: new Set((await this.artwork.fabrics(tx)).keys()),
+    };
   }
 
   private async store(tx: Tx, row: MotifRow): Promise<void> {

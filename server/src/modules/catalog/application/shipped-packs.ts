@@ -1,25 +1,48 @@
-import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
-import { shippedPacks } from '@pressleaf/library';
-import { OperatorError } from '../../../shared/errors';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Motif } from '@pressleaf/core';
+import { SHIPPED_SUFFIX, shippedPacks, type Pack } from '@pressleaf/library';
+import { Database, type Tx } from '../../../shared/database/database';
+import { digest } from '../../../shared/text';
+import { MotifRow, PackRow } from '../domain/catalog.entities';
+import { areAllAmong } from '../domain/pack-rules';
 import { PacksService } from './packs.service';
 
-/** Publishes the packs that ship with the server, once each, so that a restart never undoes what staff changed. */
+/** Keeps the fabrics that the motif has on this server. If a motif of the staff's has its id, it takes another. */
+async function motifToStore(tx: Tx, shipped: Motif): Promise<Motif> {
+  const stored = (await tx.findOneBy(MotifRow, { id: shipped.id }))?.motif;
+  if (!stored) return shipped;
+  if (!areAllAmong([stored], [shipped])) return motifToStore(tx, { ...shipped, id: shipped.id + SHIPPED_SUFFIX });
+  const pieces = shipped.pieces.map((piece, index) => ({
+    ...piece,
+    defaultFabricId: (stored.pieces[index] ?? piece).defaultFabricId,
+  }));
+  return { ...shipped, pieces };
+}
+
+/** Publishes the packs that ship with the server, beside any that staff have published under the same names. */
 @Injectable()
 export class ShippedPacks implements OnModuleInit {
-  private readonly logger = new Logger('Catalog');
-
-  constructor(private readonly packs: PacksService) {}
+  constructor(
+    private readonly database: Database,
+    private readonly packs: PacksService,
+  ) {}
 
   async onModuleInit(): Promise<void> {
-    const published = new Set((await this.packs.list()).map(pack => pack.id));
-    for (const pack of shippedPacks().filter(({ id }) => !published.has(id))) {
-      try {
-        await this.packs.publish(pack);
-      } catch (error) {
-        // A clash with one of the publisher's own packs should not keep the server down.
-        if (!(error instanceof OperatorError)) throw error;
-        this.logger.warn(`Pack ${pack.id}: ${error.message}`);
-      }
+    const published = new Set((await this.packs.list()).map(pack => pack.shippedDigest));
+    for (const pack of shippedPacks()) {
+      const shippedDigest = digest(JSON.stringify(pack));
+      // Each edition of a pack is published once, so that a restart never undoes what staff changed.
+      if (!published.has(shippedDigest)) await this.database.write(tx => this.publish(tx, pack, shippedDigest));
     }
+  }
+
+  /** This also brings back motifs that a staff pack of the same name deleted or took in, as release 1.0.0 let it. */
+  private async publish(tx: Tx, pack: Pack, shippedDigest: string): Promise<void> {
+    const id = (await this.packs.isShipped(tx, pack.id, [pack])) ? pack.id : pack.id + SHIPPED_SUFFIX;
+    const { title, releaseDate } = (await tx.findOneBy(PackRow, { id })) ?? pack;
+    const motifs: Motif[] = [];
+    for (const motif of pack.motifs) motifs.push(await motifToStore(tx, motif));
+    await this.packs.storePack(tx, { ...pack, id, title, releaseDate, motifs });
+    await tx.update(PackRow, { id }, { shippedDigest });
   }
 }

@@ -10,15 +10,19 @@ export class PackRow {
   @Column('text') releaseDate!: string;
   @Column('text') artistCredit!: string;
   @Column('text') license!: string;
+  /** For a pack that ships with the server, a hash of the edition that was published. Null for a pack of the staff's. */
+  @Column('text', { nullable: true }) shippedDigest!: string | null;
 }
 
 @Entity('motifs')
 export class MotifRow {
   @PrimaryColumn('text') id!: string;
-  /** Null for a bundled motif that was retired. */
+  /** Null for a bundled motif that was retired or repainted. */
   @Column('text', { nullable: true }) packId!: string | null;
   /** When this state of the motif became visible, or for a scheduled pack, will. */
   @Column('integer') changedAt!: number;
+  /** When one of its fabrics last got a new look, which its thumbnail must show. */
+  @Column('integer', { nullable: true }) repaintedAt?: number | null;
   @Column('simple-json') motif!: Motif;
 }
 
