@@ -1,6 +1,7 @@
 export * from './collections';
 export * from './color/boldness';
 export * from './color/colors';
+export * from './color/families';
 export * from './color/matchFabrics';
 export * from './edit/addMotif';
 export * from './edit/arrange';

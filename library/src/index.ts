@@ -1,6 +1,5 @@
 // What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
 export { bundledCatalog, catalogWith, serverCatalog, type ArtCatalog } from './catalog/artCatalog';
-export { colorFamilyOf } from './catalog/colors';
 export { geometryFingerprint } from './catalog/fingerprint';
 export { motifSvg, svgUrlOf } from './catalog/motifSvg';
 export {

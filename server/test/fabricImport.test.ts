@@ -15,7 +15,7 @@ const changes = async (since?: string) =>
 
 test('an import shows what will change, and changes it only with --apply', async () => {
   const preview = await importFabrics(server, CLEAN, SWATCHES, []);
-  expect(preview).toContain('add     00123  Test Mill, Crème, $12.50 a yard, 8½ in repeat, on sale');
+  expect(preview).toContain('add     00123  Test Mill, Crème, $12.50 a yard, 8½ in repeat, on sale, filed under Red');
   expect((await changes()).fabrics).toEqual([]);
 
   await importFabrics(server, CLEAN, SWATCHES);
@@ -39,6 +39,12 @@ test.each([
     'semicolons and decimal commas',
     `${HEADER.replaceAll(',', ';')}\nTest Mill;00123;Crème;12,5;8,5;no\nTest Mill;tm-9;Sea, deep;9;12;x`,
   ],
+  ['a hint in a heading', CLEAN.replace('Discontinued', 'Discontinued (Y/N)')],
+  ['prices by the yard', CLEAN.replace('12.50', '$12.50/yd').replace('9.00', 'USD 9 per yard')],
+  ['no price on a discontinued row', CLEAN.replace('9.00,12', 'N/A,-')],
+  ['a zero price on a discontinued row', CLEAN.replace('9.00', '$0.00')],
+  ['columns for the currency and unit', 'SKU,Price,Currency,Unit\n00123,12.50,USD,yd\nTM-9,9,$,yard'],
+  ['tables with their own headers', 'SKU,Price\n00123,12.50\nTM-9,9\n\nDiscontinued,SKU\n1,TM-9'],
   ['tabs and fewer columns', 'Price\tSKU\n12.50\t00123\n9\tTM-9'],
 ])('%s reads as the clean file does', async (_, csv) => {
   expect(await importFabrics(server, csv, SWATCHES)).toBe('0 new, 0 changed, 2 unchanged.');
@@ -59,6 +65,74 @@ test.each([
   const { since } = await changes();
   await expect(importFabrics(server, `${HEADER}\nTest Mill,00123,Crème,99,8,no\n${row}`)).rejects.toThrow(message);
   expect((await changes(since)).fabrics).toEqual([]);
+});
+
+test.each([
+  ['a section', 'Reds,,', '2 (Reds)'],
+  ['a section beside the SKU column', ',Spring 2028,', '2 (Spring 2028)'],
+  ['units', '-,,$/yd', '2 (units)'],
+  ['a total', 'Total,,21.50', '2 (Total)'],
+  ['a subtotal', ',Reds subtotal,21.50', '2 (Reds subtotal)'],
+])('a row of %s is passed over, and named', async (_, row, named) => {
+  expect(await importFabrics(server, `SKU,Name,Price\n${row}\n00123,Crème,12.50`)).toBe(
+    `Rows passed over: ${named}\n0 new, 0 changed, 1 unchanged.`,
+  );
+});
+
+test('a SKU alone in its row is not taken for a section, nor an unknown column for the one above it', async () => {
+  expect(await importFabrics(server, 'SKU,Discontinued\nTM-9,', {}, [])).toContain('discontinued -> on sale');
+  await expect(importFabrics(server, 'SKU,Discontinued\nTM-99,')).rejects.toThrow('no fabric with this SKU');
+  expect(await importFabrics(server, 'SKU,Price\nTM-9,9\nSKU,Stock\n00123,40')).toContain('0 changed');
+});
+
+test('a price in euros beside one in dollars is not used', async () => {
+  expect(await importFabrics(server, 'SKU,Price (€),Price ($)\n00123,11,12.50')).toBe(
+    'Columns not used: Price (€)\n0 new, 0 changed, 1 unchanged.',
+  );
+});
+
+test('a fabric that was discontinued before the catalog had it needs no price or picture', async () => {
+  expect(await importFabrics(server, `${HEADER}\nTest Mill,OLD-1,Moth,N/A,8,yes`)).toContain('OLD-1 is discontinued');
+});
+
+test.each([
+  ['SKU,Price (£)\nTM-9,7', 'Row 1: "Price (£)" gives the price in £'],
+  ['sku,price_eur\nTM-9,7', 'gives the price in eur'],
+  ['SKU,Price (CA$)\nTM-9,7', 'gives the price in CA$'],
+  ['SKU,Price per metre\nTM-9,7', 'gives the price in metre'],
+  ['SKU,Repeat\n,cm\nTM-9,30', 'Row 2: "cm" gives the repeat in cm'],
+  ['All prices in EUR\nSKU,Price\nTM-9,7', 'gives prices in EUR'],
+  ['SKU,Price,Currency\nTM-9,7,PLN', 'its price is in "PLN"'],
+  ['SKU,Price\nTM-9,$7/m', 'is not dollars a yard'],
+  ['SKU,Price\n00123,$0.00', 'is not dollars a yard'],
+  ['SKU,Price\nDiscontinued lines,\n00123,7', 'Mark those fabrics in a Discontinued column'],
+  ['SKU,Family\nTM-9,Mauve', 'the family "Mauve" is not one of Red'],
+])('%j is refused, naming the cause', async (csv, message) => {
+  await expect(importFabrics(server, csv)).rejects.toThrow(message);
+});
+
+async function imported(csv: string, swatches = {}) {
+  const { since } = await changes();
+  await importFabrics(server, csv, swatches);
+  return (await changes(since)).fabrics;
+}
+
+test('two makers can share a SKU, and each gets the picture named for it', async () => {
+  const csv = `${HEADER}\nEast Mill,77,Rose,9,8,\nWest Mill,77,Lawn,10,8,`;
+  await expect(importFabrics(server, csv, { '77.png': 'pink' })).rejects.toThrow('name its picture "West Mill 77.png"');
+  expect(await imported(csv, { 'east-mill-77.png': 'pink', 'West Mill 77.png': '#2e8b57' })).toMatchObject([
+    { manufacturer: 'East Mill', colorFamily: 'Pink', directional: false, boldness: 0 },
+    { manufacturer: 'West Mill', colorFamily: 'Green' },
+  ]);
+});
+
+test('columns set the family and the direction, which outlast a list without them', async () => {
+  expect(await imported('SKU,Color family,Directional\n00123,oranges,one-way\nTM-9,Water,')).toMatchObject([
+    { colorFamily: 'Orange', directional: true },
+    { colorFamily: 'Water', directional: true },
+  ]);
+  expect(await imported(CLEAN, SWATCHES)).toEqual([]);
+  expect(await imported('SKU,Family,Direction\nTM-9,Water,no')).toMatchObject([{ directional: false }]);
 });
 
 test('a file that is not UTF-8, or has no header, gets a message with the cure', async () => {

@@ -5,7 +5,7 @@ import { bundledCatalog, catalogWith, shippedPacks } from '@pressleaf/library';
 import { CatalogFiles } from '../src/modules/catalog/application/catalog-files';
 import { MotifRow, PackRow } from '../src/modules/catalog/domain/catalog.entities';
 import { openStorage } from '../src/storage';
-import { aMotif, publishPack } from './support/artwork';
+import { aMotif, importFabrics, publishPack } from './support/artwork';
 import { TestServer } from './support/testServer';
 
 const [january, february] = shippedPacks();
@@ -83,6 +83,12 @@ describe('a data folder of release 1.0.0', () => {
     expect(motifs.filter(({ pack }) => pack.title === 'Winter Woods')).toHaveLength(12);
     expect(await publishPack(server, january.id, '2027-01-01', [aMotif('plow')])).toMatch(
       /stay until you retire them: tractor\.\n2027-01 {2}Pack 2027-01: 2 motifs/,
+    );
+  });
+
+  test('has a supplier’s fabric filed by color when its swatch is imported again', async () => {
+    expect(await importFabrics(server, 'SKU,Price\n007,12.50', { '007.png': 'teal' })).toContain(
+      'filed under Multi -> filed under Teal, print measured',
     );
   });
 

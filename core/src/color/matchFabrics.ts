@@ -5,13 +5,18 @@ import type { Fabric, FabricLook } from '../schema/fabric';
 import { mapInSteps, type Work } from '../work';
 import { BOLD_PRINT } from './boldness';
 import { colorDistance, type Lab, labOf, oklchOf } from './colors';
+import { colorFamilyOf } from './families';
 
 /** The highest OKLCH chroma of any batik. */
 const BRIGHTEST_CHROMA = 0.2;
+/** From this OKLCH chroma up, a color is known by its hue before its exact shade. */
+const VIVID_CHROMA = 0.14;
 /** In the units of `colorDistance`. */
 const DIFFERENCE = {
   /** How much nearer a bold print must be than a solid to win, since a flat color has no snowflakes in it. */
   forPrint: 4,
+  /** How much nearer a fabric of another family must be to win a vivid color: a lemon is yellow, never lime. */
+  forFamily: 5,
   visible: 3,
   visibleInBatik: 5,
   /** How much likeness a color gives up to stand out from its neighbor. */
@@ -28,6 +33,7 @@ export interface MatchOptions {
 interface Swatch {
   readonly id: string;
   readonly lab: Lab;
+  readonly family: string;
   readonly printPenalty: number;
 }
 
@@ -40,6 +46,7 @@ export const quietFabrics = (fabrics: readonly Fabric[]): Fabric[] =>
 const swatchOf = ({ id, color, boldness = BOLD_PRINT }: FabricLook): Swatch => ({
   id,
   lab: labOf(color),
+  family: colorFamilyOf(color),
   printPenalty: (DIFFERENCE.forPrint * boldness) / BOLD_PRINT,
 });
 
@@ -53,7 +60,11 @@ const tintMiss = (one: Lab, other: Lab): number => Math.hypot(one.a - other.a, o
 
 /** The fabrics that could stand for a color, best first. */
 function shortlist(lab: Lab, swatches: readonly Swatch[]): Swatch[] {
-  const scored = swatches.map(swatch => ({ swatch, miss: colorDistance(lab, swatch.lab) + swatch.printPenalty }));
+  const family = oklchOf(lab).c >= VIVID_CHROMA ? colorFamilyOf(lab) : undefined;
+  const scored = swatches.map(swatch => {
+    const familyPenalty = family && family !== swatch.family ? DIFFERENCE.forFamily : 0;
+    return { swatch, miss: colorDistance(lab, swatch.lab) + swatch.printPenalty + familyPenalty };
+  });
   const limit = Math.min(...scored.map(({ miss }) => miss)) + DIFFERENCE.forContrast;
   return scored
     .filter(({ miss }) => miss <= limit)

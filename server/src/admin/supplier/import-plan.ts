@@ -1,15 +1,17 @@
-import { type Fabric, fabricSchema, slugOf } from '@pressleaf/core';
-import { colorFamilyOf } from '@pressleaf/library';
+import { colorFamilyOf, type Fabric, fabricSchema, groupBy } from '@pressleaf/core';
 import type { FabricUpdate } from '../../modules/catalog/application/fabrics.service';
-import { digest, looseKey } from '../../shared/text';
 import { OperatorError } from '../../shared/errors';
+import { digest, looseKey } from '../../shared/text';
 import { readListing, type Listing } from './cells';
 import type { SheetRow } from './sheet';
+import { newFabricId, type SkuIndex } from './skus';
 import type { Swatch, SwatchFolder } from './swatches';
 
-export interface PlannedUpdate extends FabricUpdate {
-  /** Undefined for a new fabric. */
-  readonly before?: Fabric;
+interface ImportPlan {
+  readonly updates: FabricUpdate[];
+  readonly unchangedCount: number;
+  /** Rows of fabrics that were discontinued before the catalog had them. */
+  readonly passedOver: string[];
 }
 
 const NEEDED_WHEN_NEW = {
@@ -20,73 +22,86 @@ const NEEDED_WHEN_NEW = {
   swatchUrl: 'a picture named by its SKU in the --swatches folder',
 };
 
-const skuKey = (sku: string): string => sku.toUpperCase();
+const DIRECTIONAL_FAMILIES = ['Sky', 'Water'];
+const PRINT_FAMILIES = [...DIRECTIONAL_FAMILIES, 'Multi'];
 
-/** Two manufacturers can use the same SKU, so a row that names one matches only that one's fabric. */
-function findFabric({ sku, manufacturer }: Listing, fabrics: readonly Fabric[]): Fabric | undefined {
-  const isTheirs = (fabric: Fabric): boolean =>
-    !manufacturer || looseKey(manufacturer) === looseKey(fabric.manufacturer);
-  const [match, rival] = fabrics.filter(fabric => skuKey(fabric.sku) === skuKey(sku) && isTheirs(fabric));
-  if (rival) throw new OperatorError('two manufacturers have this SKU. Say which under Manufacturer');
-  const withZeros = match ? undefined : fabrics.find(other => other.sku.replace(/^0+/, '') === sku && isTheirs(other));
-  if (withZeros) throw new OperatorError(`this is ${withZeros.sku} without its zeros. Format the SKU column as text`);
-  return match;
+function lookOf(id: string, { tile, color, boldness }: Swatch, before: Fabric | undefined): Partial<Fabric> {
+  const swatchUrl = `/fabrics/${id}/swatch?v=${digest(tile).slice(0, 12)}`;
+  // A fabric that was never measured came from release 1.0.0, which often filed it wrongly.
+  const keepsFamily =
+    before?.boldness !== undefined && (before.swatchUrl === swatchUrl || PRINT_FAMILIES.includes(before.colorFamily));
+  return { swatchUrl, color, boldness, colorFamily: keepsFamily ? before.colorFamily : colorFamilyOf(color) };
 }
 
-/** Leaves room in an id for the hash. */
-const SKU_SLUG_LENGTH = 40;
-
-/** The hash keeps apart SKUs that differ only in punctuation or in their manufacturer. */
-const newFabricId = ({ sku, manufacturer = '' }: Listing): string =>
-  [slugOf(sku, SKU_SLUG_LENGTH), digest(`${looseKey(manufacturer)} ${skuKey(sku)}`).slice(0, 6)]
-    .filter(Boolean)
-    .join('-');
-
-function newLook(id: string, swatch: Swatch | undefined, before: Fabric | undefined): Partial<Fabric> | undefined {
-  if (!swatch) return undefined;
-  const swatchUrl = `/fabrics/${id}/swatch?v=${digest(swatch.tile).slice(0, 12)}`;
-  const { color, boldness } = swatch;
-  return swatchUrl === before?.swatchUrl
-    ? undefined
-    : { swatchUrl, color, boldness, colorFamily: colorFamilyOf(color) };
-}
-
-function planUpdate(listing: Listing, before: Fabric | undefined, swatch: Swatch | undefined): PlannedUpdate {
-  const id = before?.id ?? newFabricId(listing);
-  const look = newLook(id, swatch, before);
-  const known = { discontinued: false, ...before, ...listing, ...look, id, sku: before?.sku ?? listing.sku };
+function planUpdate(
+  id: string,
+  listing: Listing,
+  before: Fabric | undefined,
+  swatch: Swatch | undefined,
+): FabricUpdate {
+  const look = swatch && lookOf(id, swatch, before);
+  const { colorFamily = '' } = listing;
+  const becomesScenery = colorFamily !== before?.colorFamily && DIRECTIONAL_FAMILIES.includes(colorFamily);
+  const known = {
+    ...(before ?? { discontinued: false, directional: false }),
+    ...look,
+    ...(becomesScenery && { directional: true }),
+    ...listing,
+    id,
+    sku: before?.sku ?? listing.sku,
+  };
   const lacking = Object.entries(NEEDED_WHEN_NEW).flatMap(([field, what]) => (field in known ? [] : [what]));
   if (lacking.length > 0) {
     const owner = listing.manufacturer ?? 'the catalog';
     throw new OperatorError(`${owner} has no fabric with this SKU yet, so it needs ${lacking.join(', ')}`);
   }
-  return { before, fabric: fabricSchema.parse(known), tile: look && swatch?.tile };
+  const fabric = fabricSchema.parse(known);
+  return { before, fabric, tile: fabric.swatchUrl === before?.swatchUrl ? undefined : swatch?.tile };
 }
 
-const changesSomething = ({ before, fabric }: PlannedUpdate): boolean =>
+/** Two tables may each say something of one fabric, as long as they agree. */
+function joined(earlier: { number: number; listing: Listing } | undefined, listing: Listing): Listing {
+  if (!earlier) return listing;
+  const both = { ...listing, ...earlier.listing };
+  const facts = Object.keys(listing).filter(key => key !== 'sku' && key !== 'manufacturer') as (keyof Listing)[];
+  if (facts.every(fact => both[fact] === listing[fact])) return both;
+  throw new OperatorError(`row ${earlier.number} has the same SKU, and they disagree`);
+}
+
+const changesSomething = ({ before, fabric }: FabricUpdate): boolean =>
   !before || JSON.stringify(fabricSchema.parse(before)) !== JSON.stringify(fabric);
 
 /** What importing these rows would change. If any row is bad, it names them all and plans nothing. */
 export async function planImport(
   rows: readonly SheetRow[],
-  fabrics: readonly Fabric[],
+  skus: SkuIndex,
   swatches: SwatchFolder,
-): Promise<PlannedUpdate[]> {
-  const updates: PlannedUpdate[] = [];
-  const problems: string[] = [];
-  const rowsBySku = new Map<string, number>();
-  for (const row of rows) {
+): Promise<ImportPlan> {
+  const planned = new Map<string, { number: number; listing: Listing; update: FabricUpdate }>();
+  const [problems, passedOver]: [string[], string[]] = [[], []];
+  const rowsBySku = groupBy(rows, row => looseKey(row.cells.sku ?? ''));
+  const makerCount = ({ sku }: Listing): number =>
+    new Set(rowsBySku.get(looseKey(sku))?.flatMap(row => looseKey(row.cells.manufacturer ?? '') || [])).size;
+
+  for (const { number, cells } of rows) {
     try {
-      const listing = readListing(row);
-      const earlierRow = rowsBySku.get(skuKey(listing.sku));
-      if (earlierRow) throw new OperatorError(`row ${earlierRow} has the same SKU`);
-      rowsBySku.set(skuKey(listing.sku), row.number);
-      updates.push(planUpdate(listing, findFabric(listing, fabrics), await swatches.swatchFor(listing.sku)));
+      const given = readListing(cells);
+      const before = skus.find(given);
+      const id = before?.id ?? newFabricId(given);
+      const listing = joined(planned.get(id), given);
+      if (!before && listing.discontinued && cells.price && !listing.pricePerYardCents) {
+        passedOver.push(`${number} (${listing.sku} is discontinued, and not in the catalog)`);
+      } else {
+        const maker = listing.manufacturer ?? before?.manufacturer ?? '';
+        const swatch = await swatches.swatchFor(maker, listing.sku, makerCount(listing) > 1);
+        planned.set(id, { number, listing, update: planUpdate(id, listing, before, swatch) });
+      }
     } catch (error) {
       if (!(error instanceof OperatorError)) throw error;
-      problems.push(`Row ${row.number}${row.cells.sku ? ` (${row.cells.sku})` : ''}: ${error.message}.`);
+      problems.push(`Row ${number}${cells.sku ? ` (${cells.sku})` : ''}: ${error.message}.`);
     }
   }
   if (problems.length > 0) throw new OperatorError(['Nothing was imported.', ...problems].join('\n'));
-  return updates.filter(changesSomething);
+  const updates = [...planned.values()].map(({ update }) => update).filter(changesSomething);
+  return { updates, unchangedCount: planned.size - updates.length, passedOver };
 }
