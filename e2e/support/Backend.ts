@@ -24,10 +24,10 @@ export class Backend {
     private readonly child: ChildProcess,
   ) {}
 
-  static async start(): Promise<Backend> {
+  static async start(settings: Record<string, string> = {}): Promise<Backend> {
     const dataDir = await mkdtemp(path.join(tmpdir(), 'pressleaf-e2e-'));
     const log: string[] = [];
-    const { child, url } = spawnDevServer({ PORT: '0', DATA_DIR: dataDir }, line => log.push(line));
+    const { child, url } = spawnDevServer({ ...settings, PORT: '0', DATA_DIR: dataDir }, line => log.push(line));
     try {
       return new Backend(await url, dataDir, child);
     } catch (cause) {

@@ -40,9 +40,19 @@ export async function readyPattern(backend: Backend, as: Session, design = foxQu
   return id;
 }
 
-/** Another quilter's approved design. Tests share a server, so give each its own name. */
-export async function publishedQuilt(backend: Backend, name: string): Promise<GalleryItem> {
-  const patternId = await readyPattern(backend, await backend.createUser({ gems: 1 }), foxQuilt({ name }), true);
+let published = 0;
+
+/** Each has its fox in a new spot, since the gallery refuses a copy of a quilt that it has. */
+export const originalQuilt = (name: string) => foxQuilt({ name, x: 10 + ++published / 100 });
+
+/** An approved design, by a new quilter unless one is given. Tests share a server, so give each its own name. */
+export async function publishedQuilt(
+  backend: Backend,
+  name: string,
+  { author, sourceGalleryId = null }: { author?: Session; sourceGalleryId?: string | null } = {},
+): Promise<GalleryItem> {
+  const design = { ...originalQuilt(name), sourceGalleryId };
+  const patternId = await readyPattern(backend, author ?? (await backend.createUser({ gems: 1 })), design, true);
   const as = await backend.createUser({ role: 'moderator' });
   const submission = (await listed<Submission>(backend, '/moderation/submissions', as)).find(
     waiting => waiting.patternId === patternId,

@@ -125,3 +125,14 @@ test('Credits count the motifs, letters and batiks of each maker', async ({ phon
   await expect(phone.text(/^[0-9]+ letters · SIL Open Font License/)).toHaveCount(catalog.alphabets.length);
   await expect(phone.text(`${catalog.fabrics.length} batiks`)).toBeVisible();
 });
+
+test('Feedback is sent even when its linked design has been deleted on another device', async ({ phone, backend }) => {
+  const [as, design] = [await backend.createUser(), foxQuilt()];
+  await backend.call(`PUT /designs/${design.id}`, { as, body: { baseVersion: 0, design } });
+  await phone.signIn(as);
+  await openFromAccount(phone, 'Feedback', 'Link a design', design.name);
+  await phone.field('Message').fill('The ears are too small.');
+  await backend.call(`DELETE /designs/${design.id}?baseVersion=1`, { as });
+  await phone.tap('Send feedback');
+  await expect(phone.heading('Thank you')).toBeVisible();
+});

@@ -8,11 +8,11 @@ import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
 import {
-  foxQuilt,
   gemsOf,
   listed,
   openFromAccount,
   openGeneratePattern,
+  originalQuilt,
   pdfPage,
   publishedQuilt,
 } from '../support/quilts';
@@ -42,7 +42,7 @@ test('Acceptance check 11: a submitted pattern that a moderator approves appears
   phone,
   secondPhone: moderator,
 }) => {
-  await openGeneratePattern(phone, { gems: 1 }, foxQuilt({ name: 'Submitted Fox' }));
+  await openGeneratePattern(phone, { gems: 1 }, originalQuilt('Submitted Fox'));
   await phone.page.getByRole('switch', { name: 'Submit to store' }).tap();
   await phone.tap('Generate');
   await expect(phone.text(/^Submitted\. /)).toBeVisible();

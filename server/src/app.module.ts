@@ -8,8 +8,10 @@ import { FeedbackModule } from './modules/feedback/feedback.module';
 import { GalleryModule } from './modules/gallery/gallery.module';
 import { HealthModule } from './modules/health/health.module';
 import { KitsModule } from './modules/kits/kits.module';
+import { LegalModule } from './modules/legal/legal.module';
 import { ModerationModule } from './modules/moderation/moderation.module';
 import { PatternsModule } from './modules/patterns/patterns.module';
+import { QuotaModule } from './modules/quota/quota.module';
 import { StoreModule } from './modules/store/store.module';
 import { VideosModule } from './modules/videos/videos.module';
 import { PictureCache } from './modules/pictures/application/picture-cache';
@@ -28,8 +30,10 @@ class SharedModule {}
     GalleryModule,
     HealthModule,
     KitsModule,
+    LegalModule,
     ModerationModule,
     PatternsModule,
+    QuotaModule,
     StoreModule,
     VideosModule,
   ],

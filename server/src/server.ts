@@ -27,7 +27,7 @@ export interface RunningServer {
 const jsonLogger = (from: LogLevel): ConsoleLogger => new ConsoleLogger({ json: true, logLevels: [from] });
 
 function setUpHttp(app: NestExpressApplication, { config }: Services, handlers: RunningHandlers): void {
-  app.set('trust proxy', config.TRUSTED_PROXIES);
+  app.set('trust proxy', config.TRUSTED_PROXIES ?? 'loopback');
   // Replies are never cached, so an ETag would be of no use.
   app.disable('etag');
   app.use(requestLog, noStore);

@@ -8,6 +8,7 @@ import { VersionIds1799497975000 } from './migrations/1799497975000-version-ids'
 import { IdleSessions1799497975001 } from './migrations/1799497975001-idle-sessions';
 import { PatternSnapshots1799498064000 } from './migrations/1799498064000-pattern-snapshots';
 import { ClosedOrders1799498065000 } from './migrations/1799498065000-closed-orders';
+import { GallerySafety1799498066000 } from './migrations/1799498066000-gallery-safety';
 import { ShippedPacks1799498315000 } from './migrations/1799498315000-shipped-packs';
 import { DeletedAccountRow } from './modules/account/application/account.service';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
@@ -15,7 +16,13 @@ import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.e
 import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
 import { DesignRow, DesignVersionRow } from './modules/designs/domain/design.entities';
 import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
-import { FavoriteRow, GalleryItemRow, GallerySnapshotRow } from './modules/gallery/domain/gallery.entities';
+import {
+  BlockRow,
+  FavoriteRow,
+  GalleryItemRow,
+  GallerySnapshotRow,
+  QuiltReportRow,
+} from './modules/gallery/domain/gallery.entities';
 import { KitOrderRow, RefundRow } from './modules/kits/domain/kit-order.entity';
 import { PatternRow, PatternSnapshotRow } from './modules/patterns/domain/pattern.entity';
 import { EntitlementRow } from './modules/store/domain/entitlement.entity';
@@ -25,6 +32,7 @@ import { Database } from './shared/database/database';
 import { DataPaths } from './shared/files';
 
 export const ENTITIES = [
+  BlockRow,
   CommentReportRow,
   CommentRow,
   DeletedAccountRow,
@@ -41,6 +49,7 @@ export const ENTITIES = [
   PackRow,
   PatternRow,
   PatternSnapshotRow,
+  QuiltReportRow,
   RefundRow,
   SessionRow,
   SignInCodeRow,
@@ -58,6 +67,7 @@ const MIGRATIONS = [
   IdleSessions1799497975001,
   PatternSnapshots1799498064000,
   ClosedOrders1799498065000,
+  GallerySafety1799498066000,
   ShippedPacks1799498315000,
 ];
 

@@ -22,6 +22,11 @@ function stepsFor({ design, item, pattern, submission, comment, order, motif, fa
     ['POST /auth/verify', open(422), { body: { email: 'nobody@example.com', code: '123456' } }],
     ['GET /account', signedIn()],
     ['PATCH /account', signedIn(), { body: { paper: 'a4' } }],
+    ['GET /account/storage', signedIn()],
+    ['GET /contact', open()],
+    ['GET /terms', open()],
+    ['GET /privacy', open()],
+    ['GET /delete-account', open()],
     ['GET /accounts/{id}/status', open(), { id: 'unknown' }],
     ['GET /designs', signedIn()],
     ['GET /designs/{id}', owned(), design],
@@ -61,6 +66,22 @@ function stepsFor({ design, item, pattern, submission, comment, order, motif, fa
     ['POST /moderation/submissions/{id}', moderated(204), { id: submission.id, body: approve }],
     ['GET /moderation/comments', moderated()],
     ['POST /moderation/comments/{id}', moderated(204), { id: comment.id, body: approve }],
+    ['DELETE /moderation/comments/{id}', moderated(204), comment],
+    ['DELETE /comments/{id}', owned(204), comment],
+    ['POST /gallery/{id}/report', signedIn(204), item],
+    ['GET /moderation/quilts', moderated()],
+    ['GET /moderation/quilts/{id}/picture', moderated(), item],
+    ['POST /moderation/quilts/{id}', moderated(204), { id: item.id, body: approve }],
+    ['GET /submissions', signedIn()],
+    ['DELETE /submissions/{id}', owned(204), submission],
+    ['DELETE /gallery/{id}', owned(204), item],
+    ['DELETE /moderation/quilts/{id}', moderated(204), item],
+    ['GET /moderation/suspensions', moderated()],
+    ['PUT /moderation/suspensions/{id}', moderated(204), { id: item.authorId }],
+    ['DELETE /moderation/suspensions/{id}', moderated(204), { id: item.authorId }],
+    ['GET /blocks', signedIn()],
+    ['PUT /blocks/{id}', [401, 204, 204, 422], { id: item.authorId }],
+    ['DELETE /blocks/{id}', signedIn(204), { id: item.authorId }],
     ['GET /motifs', open()],
     ['GET /motifs/{id}', open(), motif],
     ['GET /motifs/{id}/thumbnail', open(), motif],
@@ -93,7 +114,15 @@ test('the walk covers every route in the OpenAPI description, which says which a
 
 test("lists hold nothing of another quilter's", async () => {
   const stranger = await server.signIn();
-  for (const path of ['/designs', '/patterns', '/entitlements', '/kit-orders', '/gallery?filter=favorites']) {
+  for (const path of [
+    '/designs',
+    '/patterns',
+    '/entitlements',
+    '/kit-orders',
+    '/submissions',
+    '/blocks',
+    '/gallery?filter=favorites',
+  ]) {
     expect((await stranger.get(path)).body.items).toEqual([]);
   }
 });

@@ -4,6 +4,7 @@ import { DESIGN_FORMAT, readDesign } from '@pressleaf/core';
 import { UserRow } from '../src/modules/users/domain/user.entity';
 import { ENTITIES, openStorage } from '../src/storage';
 import { fillWithEverything, readingsOf, takeReadings, type Everything } from './support/everything';
+import { aDesign, generate, itemsAt, save, uploaded } from './support/journeys';
 import { TestServer, useTestServer } from './support/testServer';
 
 const RELEASES = join(__dirname, 'fixtures/releases');
@@ -39,6 +40,22 @@ describe.each(readdirSync(RELEASES))('the data of release %s', release => {
     }
     const quote = await owner.get(`/patterns/quote?designId=${saved.id}&designVersion=${saved.version}`).expect(200);
     expect(quote.body.cost).toBe('owned');
+  });
+
+  test('a published quilt cannot be copied unchanged, and a new version of it takes over its card', async () => {
+    const [copier, moderator] = [await restored.customer(), await restored.moderator()];
+    const copy = await uploaded(copier, { ...saved.design, id: aDesign().id });
+    await copier
+      .post('/patterns')
+      .send({ ...copy, submitToStore: true })
+      .expect(409, /unchanged_copy/);
+
+    const owner = await restored.signIn((await restored.withToken(token).get('/account')).body.email);
+    const [{ id }] = await itemsAt(owner, '/gallery?filter=favorites');
+    const { body } = await save(owner, { ...saved.design, name: 'Revised' }, saved.version).expect(200);
+    const pattern = await generate(owner, { designId: saved.id, designVersion: body.version, submitToStore: true });
+    await moderator.post(`/moderation/submissions/${pattern.id}`).send({ decision: 'approve' }).expect(204);
+    expect((await owner.get(`/gallery/${id}`)).body.title).toBe('Revised');
   });
 });
 

@@ -1,6 +1,9 @@
 // GET    /account                -> User
 // PATCH  /account  AccountChange -> User; handle_taken
 // DELETE /account                -> 204
+// GET    /account/storage        -> StorageUse
+// GET    /contact  open          -> Contact
+// GET    /terms, /privacy, /delete-account  open -> a web page
 // GET    /accounts/:id/status  open -> AccountStatus
 import { z } from 'zod';
 import { timeSchema } from './values';
@@ -32,6 +35,8 @@ export const userSchema = z.object({
   /** By the server's clock. */
   hasActivePass: z.boolean(),
   paper: paperSchema,
+  /** A moderator has stopped this account from posting in the gallery. */
+  isSuspended: z.boolean().default(false),
   createdAt: timeSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -44,3 +49,14 @@ export const accountStatusSchema = z.object({
   deleted: z.boolean(),
 });
 export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
+export const storageUseSchema = z.object({ usedBytes: z.int(), limitBytes: z.int() });
+export type StorageUse = z.infer<typeof storageUseSchema>;
+
+/** Where to write to the publisher. */
+export const contactSchema = z.object({ email: z.string() });
+export type Contact = z.infer<typeof contactSchema>;
+
+/** Each is served at `/NAME`. */
+export const LEGAL_PAGES = ['terms', 'privacy', 'delete-account'] as const;
+export type LegalPage = (typeof LEGAL_PAGES)[number];

@@ -1,5 +1,6 @@
 // GET  /gallery/:id/comments  open  ?PageQuery -> Page<GalleryComment>, newest first, without hidden ones
-// POST /comments              NewComment       -> GalleryComment
+// POST /comments              NewComment       -> GalleryComment; a hidden one is held, and only its writer sees it
+// DELETE /comments/:id                         -> 204; its writer only
 // POST /comments/:id/report                    -> 204; each user counts once
 import { z } from 'zod';
 import { uuidSchema } from '../schema/ids';

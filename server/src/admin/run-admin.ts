@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { Command } from 'commander';
+import { addAccountCommands } from './commands/accounts';
 import { addBackupCommands } from './commands/backup';
 import { addFabricCommands } from './commands/fabrics';
 import { addFeedbackCommands } from './commands/feedback';
@@ -15,6 +16,7 @@ export async function runAdmin(args: string[], options: AdminOptions): Promise<v
   const program = new Command('npm run admin --')
     .description('Staff tasks on the data in DATA_DIR. They take effect at once, with the server running or not.')
     .showHelpAfterError();
+  addAccountCommands(program, admin);
   addModeratorCommands(program, admin);
   addPackCommands(program, admin);
   addFabricCommands(program, admin);

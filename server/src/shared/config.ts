@@ -23,10 +23,17 @@ const configSchema = z.object({
     .overwrite(url => url.replace(/\/+$/, '')),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an address such as smtps://user:password@mail.example.com' }),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
+  LEGAL_PAGES_DIR: z
+    .string()
+    .overwrite(dir => resolve(dir))
+    .refine(dir => existsSync(dir), 'must be a folder that exists')
+    .optional(),
   RECEIPT_PUBLIC_KEY: publicKey.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65535, 'must be at most 65535').default(3000),
-  TRUSTED_PROXIES: count.default(0),
+  TRUSTED_PROXIES: count.optional(),
+  ACCOUNT_STORAGE_MB: positiveCount.default(200),
   CODES_PER_ADDRESS_PER_HOUR: positiveCount.default(5),
   SIGN_INS_PER_CLIENT_PER_HOUR: positiveCount.default(60),
   PATTERN_WORKERS: positiveCount.default(1),
@@ -53,8 +60,9 @@ function parseSettings<Parsed>(schema: z.ZodType<Parsed>, settings: Settings): P
 
 export const readConfig = (settings: Settings): Config => parseSettings(configSchema, settings);
 
-export const readDataDir = (settings: Settings): string =>
-  parseSettings(configSchema.pick({ DATA_DIR: true }), settings).DATA_DIR;
+/** The few settings that staff commands need. */
+export const readAdminConfig = (settings: Settings): Pick<Config, 'DATA_DIR' | 'ACCOUNT_STORAGE_MB'> =>
+  parseSettings(configSchema.pick({ DATA_DIR: true, ACCOUNT_STORAGE_MB: true }), settings);
 
 /** The environment, filled in from a `.env` file in the working directory. */
 export function environment(): Settings {

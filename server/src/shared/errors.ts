@@ -17,6 +17,9 @@ export class ApiError extends Error {
 
 export const signedOut = (): ApiError => new ApiError('signed_out', 'Please sign in to continue.');
 
+export const alreadyReviewed = (what: string, outcome: string): ApiError =>
+  new ApiError('already_reviewed', `This ${what} was already ${outcome}.`);
+
 export const notFound = (what: string): ApiError => new ApiError('not_found', `That ${what} could not be found.`);
 
 /** Returns the value or throws not_found. Use it for other people's things too, so no reply reveals that they exist. */

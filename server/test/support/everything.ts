@@ -24,6 +24,8 @@ export async function fillWithEverything(server: TestServer) {
   await owner.put(`/gallery/${item.id}/favorite`).expect(200);
   const { body: comment } = await owner.post('/comments').send({ galleryId: item.id, text: 'Lovely' }).expect(201);
   await moderator.post(`/comments/${comment.id}/report`).expect(204);
+  await moderator.post(`/gallery/${item.id}/report`).send({ reason: 'copied' }).expect(204);
+  await moderator.put(`/blocks/${owner.user.id}`).expect(204);
   const order = await orderKit(owner, kitRequest(pattern.id));
   await reportPayment(server, order).expect(204);
   await reportPayment(server, order, { orderId: 'forgotten' }).expect(204);

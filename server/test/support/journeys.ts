@@ -28,6 +28,12 @@ export const aDesign = (changes: Partial<Design> = {}): Design => ({
   ...changes,
 });
 
+let originals = 0;
+
+/** Unlike any other design, since the gallery refuses a copy of a quilt that it has. */
+export const anOriginal = (changes: Partial<Design> = {}) =>
+  aDesign({ blockWidthIn: 30 + ++originals / 8, ...changes });
+
 export function placementsOf(motif: Motif) {
   const object = { objectId: randomUUID(), x: 5, y: 5, scale: 1, rotationDeg: 0, flipH: false, flipV: false };
   return motif.pieces.map(({ pieceId, defaultFabricId: fabricId }, z) =>
@@ -59,10 +65,10 @@ export async function generate(quilter: Quilter, request: object) {
   return patternOnce(quilter, body.id);
 }
 
-export const submit = async (author: Quilter, design = aDesign()) =>
+export const submit = async (author: Quilter, design = anOriginal()) =>
   generate(author, { ...(await uploaded(author, design)), submitToStore: true });
 
-export async function publish(author: Quilter, moderator: Quilter, design = aDesign()) {
+export async function publish(author: Quilter, moderator: Quilter, design = anOriginal()) {
   const pattern = await submit(author, design);
   await moderator.post(`/moderation/submissions/${pattern.id}`).send({ decision: 'approve' }).expect(204);
   return galleryItemSchema.parse((await author.get('/gallery?limit=1')).body.items[0]);

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import CreditsScreen from '../../presentation/screens/account/CreditsScreen';
 import FeedbackScreen from '../../presentation/screens/account/FeedbackScreen';
 import EditorScreen from '../../presentation/screens/editor/EditorScreen';
+import BlockedQuiltersScreen from '../../presentation/screens/gallery/BlockedQuiltersScreen';
 import GalleryDetailScreen from '../../presentation/screens/gallery/GalleryDetailScreen';
+import MySubmissionsScreen from '../../presentation/screens/gallery/MySubmissionsScreen';
 import OrderScreen from '../../presentation/screens/kit/OrderScreen';
 import OrderHistoryScreen from '../../presentation/screens/kit/OrderHistoryScreen';
 import OrderKitScreen from '../../presentation/screens/kit/OrderKitScreen';
@@ -42,6 +44,8 @@ export default function RootStack(): ReactElement {
       <Stack.Screen name="PurchaseHistory" component={PurchaseHistoryScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="GalleryDetail" component={GalleryDetailScreen} />
+      <Stack.Screen name="MySubmissions" component={MySubmissionsScreen} />
+      <Stack.Screen name="BlockedQuilters" component={BlockedQuiltersScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />

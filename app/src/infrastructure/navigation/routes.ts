@@ -9,7 +9,7 @@ export type TabRoutes = {
 };
 
 /** What the user was doing when sign-in came up. */
-export type SignInReason = 'account' | 'pattern' | 'buy' | 'favorite' | 'comment' | 'report' | 'feedback';
+export type SignInReason = 'account' | 'pattern' | 'buy' | 'favorite' | 'comment' | 'report' | 'block' | 'feedback';
 
 export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
@@ -27,6 +27,8 @@ export type StackRoutes = {
   GalleryDetail: { galleryId: string };
   VideoPlayer: { videoId: string };
   Moderation: undefined;
+  MySubmissions: undefined;
+  BlockedQuilters: undefined;
   PurchaseHistory: undefined;
   OrderHistory: undefined;
   Feedback: undefined;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface Question {
+export interface Question {
   readonly title: string;
   readonly message: string;
   readonly confirmLabel: string;

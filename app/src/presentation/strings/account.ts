@@ -1,4 +1,7 @@
 import { counted } from '@pressleaf/core';
+import type { StorageUse } from '@pressleaf/core/api';
+
+const megabytes = (bytes: number): string => (Math.ceil(bytes / 100_000) / 10).toLocaleString('en-US');
 
 export const accountStrings = {
   title: 'Account',
@@ -12,6 +15,19 @@ export const accountStrings = {
     hint: 'Other quilters see this name, never your e-mail address.',
   },
   paper: 'Paper size',
+  storage: {
+    title: 'Cloud storage',
+    use: ({ usedBytes, limitBytes }: StorageUse) => `${megabytes(usedBytes)} of ${megabytes(limitBytes)} MB used`,
+    unknown: 'Shown once you are connected',
+  },
+  suspended: {
+    title: 'You are suspended from the Gallery',
+    message:
+      'Your quilts and comments are hidden, and you cannot post. Your designs and patterns are not affected. To appeal, use Contact us below.',
+  },
+  legal: { terms: 'Terms of use', privacy: 'Privacy policy', 'delete-account': 'About deleting an account' },
+  contact: 'Contact us',
+  noMailApp: (email: string) => `No mail app opened. Write to ${email}.`,
   signOut: 'Sign out',
   unsynced: (designs: number) => ({
     title: 'Sign out?',

@@ -3,13 +3,13 @@ import { counted } from '@pressleaf/core';
 import { userPath } from '@pressleaf/library';
 import type { Command } from 'commander';
 import { z } from 'zod';
-import { FeedbackService, type SignedFeedback } from '../../modules/feedback/application/feedback.service';
+import { FeedbackService, type FeedbackWithSender } from '../../modules/feedback/application/feedback.service';
 import { OperatorError } from '../../shared/errors';
 import { isoDate } from '../../shared/time';
 import { checked } from '../inputs';
 import type { AdminContext } from '../context';
 
-const describe = ({ id, createdAt, category, email, designId, message }: SignedFeedback): string[] => [
+const describe = ({ id, createdAt, category, email, designId, message }: FeedbackWithSender): string[] => [
   `${isoDate(createdAt)}  ${category}  ${email}  ${id}${designId ? '  (with a design)' : ''}`,
   ...message.split(/\r?\n/).map(line => `  ${line}`),
   '',

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { SuspensionsService } from './application/suspensions.service';
 import { UsersService } from './application/users.service';
 
-@Module({ providers: [UsersService], exports: [UsersService] })
+@Module({ providers: [UsersService, SuspensionsService], exports: [UsersService, SuspensionsService] })
 export class UsersModule {}

@@ -35,19 +35,32 @@ export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item):
   nextCursor: page.nextCursor,
 });
 
-export async function findPage<Row extends { id: string; createdAt: number }>(
+type Where<Row> = FindOptionsWhere<Row> | FindOptionsWhere<Row>[];
+type First = 'newest' | 'oldest';
+
+/** A page of rows in the order of one of their time columns. */
+export async function findPageBy<Row extends { id: string }>(
   tx: Tx,
   entity: EntityTarget<Row>,
-  where: FindOptionsWhere<Row>,
+  where: Where<Row>,
   { cursor, limit }: PageQuery,
-  first: 'newest' | 'oldest' = 'newest',
+  { time, first }: { time: keyof Row & string; first: First },
 ): Promise<Page<Row>> {
   const [direction, beyond] = first === 'newest' ? (['DESC', '<'] as const) : (['ASC', '>'] as const);
   const query = tx.createQueryBuilder(entity, 'entry').where(where);
   if (cursor) {
-    const [createdAt, id] = readCursor(cursor, 2);
-    query.andWhere(`(entry.createdAt, entry.id) ${beyond} (:createdAt, :id)`, { createdAt, id });
+    const [lastTime, lastId] = readCursor(cursor, 2);
+    query.andWhere(`(entry.${time}, entry.id) ${beyond} (:lastTime, :lastId)`, { lastTime, lastId });
   }
-  query.orderBy({ 'entry.createdAt': direction, 'entry.id': direction }).limit(limit + 1);
-  return toPage(await query.getMany(), limit, row => [row.createdAt, row.id]);
+  query.orderBy({ [`entry.${time}`]: direction, 'entry.id': direction }).limit(limit + 1);
+  return toPage(await query.getMany(), limit, row => [Number(row[time]), row.id]);
 }
+
+/** A page of rows in the order in which they were created. */
+export const findPage = <Row extends { id: string; createdAt: number }>(
+  tx: Tx,
+  entity: EntityTarget<Row>,
+  where: Where<Row>,
+  query: PageQuery,
+  first: First = 'newest',
+): Promise<Page<Row>> => findPageBy(tx, entity, where, query, { time: 'createdAt', first });

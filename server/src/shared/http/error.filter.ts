@@ -1,9 +1,10 @@
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import { ERROR_STATUS, type ApiErrorBody } from '@pressleaf/core/api';
-import type { Response } from 'express';
+import type { Request, Response } from 'express';
 import { ApiError, codeOf, stackOf } from '../errors';
 import { UNREADABLE_REQUEST } from './input';
 import type { RunningHandlers } from './request-tracking';
+import { renderMessage, wantsWebPage } from './web-pages';
 
 /** Above the largest legal design, even when its JSON is indented. */
 export const BODY_LIMIT_MB = 8;
@@ -43,8 +44,12 @@ export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const body = bodyFor(error);
     if (body === FAULT && !this.handlers.areCutOff) this.logger.error('A request failed', stackOf(error));
-    const response = host.switchToHttp().getResponse<Response>();
-    if (response.headersSent) response.destroy();
-    else response.status(ERROR_STATUS[body.code]).type('json').set('Cache-Control', 'no-store').json(body);
+    const http = host.switchToHttp();
+    const response = http.getResponse<Response>();
+    if (response.headersSent) return void response.destroy();
+    response.status(ERROR_STATUS[body.code]).set('Cache-Control', 'no-store');
+    if (wantsWebPage(http.getRequest<Request>()))
+      response.type('html').send(renderMessage('Not available', body.message));
+    else response.type('json').json(body);
   }
 }

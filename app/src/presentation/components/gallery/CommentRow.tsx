@@ -1,64 +1,60 @@
 import type { GalleryComment } from '@pressleaf/core/api';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { galleryComments, reportComment } from '../../../data/api/gallery';
-import { reload } from '../../../data/api/queryClient';
-import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useUser } from '../../hooks/useUser';
-import { confirm } from '../../store/confirmStore';
-import { showFailure, showToast } from '../../store/toastStore';
 import { formatDate } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
 import { size, space } from '../../theme';
-import Tappable from '../common/buttons/Tappable';
+import Badge from '../common/basics/Badge';
 import Text from '../common/basics/Text';
+import Tappable from '../common/buttons/Tappable';
+import { ActionMenu } from './ActionControls';
+import { galleryActions, moreActionsFor } from './galleryActions';
+import { useGalleryAction } from './useGalleryAction';
 
 export default function CommentRow({ comment }: { readonly comment: GalleryComment }): ReactElement {
-  const words = galleryStrings.comments;
-  const mine = useUser()?.id === comment.userId;
-  const signInFirst = useSignInFirst();
-  const reporting = useMutation({
-    mutationFn: reportComment,
-    onSuccess: () => {
-      showToast(words.thanks, 'success');
-      return reload({ queryKey: galleryComments(comment.galleryId).queryKey });
-    },
-    onError: showFailure,
-  });
-  const report = async (): Promise<void> => {
-    if (await confirm(words.reportQuestion)) reporting.mutate(comment.id);
-  };
+  const { comments: words, report } = galleryStrings;
+  const { id, userId, authorHandle, reportedByMe } = comment;
+  const user = useUser();
+  const [run, busy] = useGalleryAction();
+  const action = user?.id === userId ? galleryActions.deleteComment(comment) : galleryActions.reportComment(comment);
   return (
     <View style={styles.comment}>
       <View style={styles.top}>
         <View style={styles.byline}>
-          <Text variant="label">{comment.authorHandle}</Text>
+          <Text variant="label">{authorHandle}</Text>
           <Text variant="small" tone="muted">
             {formatDate(comment.createdAt)}
           </Text>
         </View>
-        {!mine && (
+        <View style={styles.actions}>
           <Tappable
-            aria-label={comment.reportedByMe ? words.reported : words.reportBy(comment.authorHandle)}
-            disabled={comment.reportedByMe || reporting.isPending}
-            onPress={() => signInFirst('report', report)}
-            style={styles.report}
+            aria-label={reportedByMe ? report.reported : action.spokenLabel}
+            disabled={reportedByMe || busy}
+            onPress={() => run(action)}
+            style={styles.action}
           >
             <Text variant="label" tone="muted">
-              {comment.reportedByMe ? words.reported : words.report}
+              {reportedByMe ? report.reported : action.label}
             </Text>
           </Tappable>
-        )}
+          <ActionMenu
+            label={words.more(authorHandle)}
+            title={words.by(authorHandle)}
+            actions={moreActionsFor(user, 'comment', { id, authorId: userId, authorHandle })}
+          />
+        </View>
       </View>
       <Text>{comment.text}</Text>
+      {comment.status === 'hidden' && <Badge tint="accent" label={words.heldBadge} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   comment: { gap: space.xs, paddingVertical: space.md },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   byline: { maxWidth: '100%' },
-  report: { marginLeft: 'auto', minWidth: size.target, minHeight: size.target, justifyContent: 'center' },
+  actions: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
+  action: { minWidth: size.target, minHeight: size.target, justifyContent: 'center' },
 });

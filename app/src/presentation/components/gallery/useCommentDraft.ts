@@ -30,9 +30,10 @@ export function useCommentDraft(galleryId: string): CommentDraft {
   useDiscardGuard(text.trim() !== '');
   const posting = useMutation({
     mutationFn: postComment,
-    onSuccess: (_posted, sent) => {
+    onSuccess: (posted, sent) => {
       retryId.forget();
-      showToast(galleryStrings.comments.posted, 'success');
+      if (posted.status === 'hidden') showToast(galleryStrings.comments.held);
+      else showToast(galleryStrings.comments.posted, 'success');
       // Whatever was typed while it was on its way has not been sent.
       if (draftSchema.safeParse(form.getValues()).data?.text === sent.text) {
         form.reset();

@@ -14,11 +14,11 @@ import PagedList from '../common/cards/PagedList';
 import QuiltCard from '../common/cards/QuiltCard';
 import Section from '../common/layout/Section';
 import WallPicture from '../common/cards/WallPicture';
-import Verdict from './Verdict';
+import ReviewButtons from './ReviewButtons';
 
 function SubmissionReview({ submission }: { readonly submission: Submission }): ReactElement {
   const navigation = useNavigation();
-  const { id, title, authorHandle, createdAt, pictureUrl, source } = submission;
+  const { id, title, authorId, authorHandle, createdAt, pictureUrl, source } = submission;
   return (
     <Section title={title} hint={dotted(galleryStrings.by(authorHandle), formatDate(createdAt))}>
       <QuiltCard name={title} facts={submission} picture={privatePicture(pictureUrl)} />
@@ -30,7 +30,7 @@ function SubmissionReview({ submission }: { readonly submission: Submission }): 
           onPress={() => navigation.navigate('GalleryDetail', { galleryId: source.id })}
         />
       )}
-      <Verdict queue="submissions" id={id} subject={title} />
+      <ReviewButtons queue="submissions" id={id} subject={title} authorId={authorId} authorHandle={authorHandle} />
     </Section>
   );
 }

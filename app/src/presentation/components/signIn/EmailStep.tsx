@@ -5,6 +5,8 @@ import { requestCode } from '../../../data/account/account';
 import type { SignInReason } from '../../../infrastructure/navigation/routes';
 import { useZodForm } from '../../hooks/useZodForm';
 import { signInStrings } from '../../strings/signIn';
+import LegalLinks from '../account/LegalLinks';
+import Text from '../common/basics/Text';
 import Button from '../common/buttons/Button';
 import FormField from '../common/forms/FormField';
 import FailureNotice from '../common/status/FailureNotice';
@@ -39,6 +41,10 @@ export default function EmailStep({ reason, email, onSent }: Props): ReactElemen
       />
       <FailureNotice inForm error={sending.error} onRetry={submit} />
       <Button label={signInStrings.sendCode} busy={sending.isPending} onPress={submit} />
+      <Text variant="small" tone="muted" centered>
+        {signInStrings.agreement}
+      </Text>
+      <LegalLinks />
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Cloud from 'lucide-react-native/icons/cloud';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gem from 'lucide-react-native/icons/gem';
+import Images from 'lucide-react-native/icons/images';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Package from 'lucide-react-native/icons/package';
 import Palette from 'lucide-react-native/icons/palette';
@@ -8,19 +11,23 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { account } from '../../../data/account/account';
+import { storageUse } from '../../../data/account/support';
 import GuestCard from '../../components/account/GuestCard';
 import LeavingCard from '../../components/account/LeavingCard';
+import LegalLinks from '../../components/account/LegalLinks';
 import PaperRow from '../../components/account/PaperRow';
 import ProfileCard from '../../components/account/ProfileCard';
 import Card from '../../components/common/cards/Card';
 import ListRow from '../../components/common/cards/ListRow';
 import Screen from '../../components/common/layout/Screen';
+import Notice from '../../components/common/status/Notice';
 import UncreditedNotice from '../../components/store/UncreditedNotice';
 import { useGemsHeld } from '../../hooks/useGemsHeld';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useSource } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
 import { accountStrings } from '../../strings/account';
+import { galleryStrings } from '../../strings/gallery';
 import { kitStrings } from '../../strings/kit';
 import { moderationStrings } from '../../strings/moderation';
 import { patternStrings } from '../../strings/patterns';
@@ -32,10 +39,12 @@ export default function AccountScreen(): ReactElement {
   const user = useUser();
   const gemsHeld = useGemsHeld();
   useSource(account, { enabled: user !== null });
+  const storage = useSource(storageUse, { enabled: user !== null }).data;
   return (
     <Screen title={accountStrings.title} scroll>
       {user ? <ProfileCard user={user} /> : <GuestCard />}
       <UncreditedNotice />
+      {user?.isSuspended && <Notice tint="danger" {...accountStrings.suspended} />}
       {user?.role === 'moderator' && (
         <Card rows>
           <ListRow icon={ShieldCheck} title={moderationStrings.title} onPress={() => navigate('Moderation')} />
@@ -59,10 +68,22 @@ export default function AccountScreen(): ReactElement {
         {user && <ListRow icon={Package} title={kitStrings.history.title} onPress={() => navigate('OrderHistory')} />}
         {user && <PaperRow paper={user.paper} />}
       </Card>
+      {user && (
+        <Card rows>
+          <ListRow icon={Images} title={galleryStrings.submissions.title} onPress={() => navigate('MySubmissions')} />
+          <ListRow icon={Ban} title={galleryStrings.blocked.title} onPress={() => navigate('BlockedQuilters')} />
+          <ListRow
+            icon={Cloud}
+            title={accountStrings.storage.title}
+            subtitle={storage ? accountStrings.storage.use(storage) : accountStrings.storage.unknown}
+          />
+        </Card>
+      )}
       <Card rows>
         <ListRow icon={MessageSquareText} title={accountStrings.feedback.title} onPress={() => navigate('Feedback')} />
         <ListRow icon={Palette} title={accountStrings.credits.title} onPress={() => navigate('Credits')} />
       </Card>
+      <LegalLinks />
       {user && <LeavingCard />}
     </Screen>
   );

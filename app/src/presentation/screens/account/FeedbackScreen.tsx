@@ -1,8 +1,7 @@
-import { FEEDBACK_CATEGORIES, FEEDBACK_MAX_LENGTH, newFeedbackSchema, type NewFeedback } from '@pressleaf/core/api';
+import { FEEDBACK_CATEGORIES, FEEDBACK_MAX_LENGTH, newFeedbackSchema } from '@pressleaf/core/api';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { sendFeedback } from '../../../data/api/feedback';
-import { uploadNow } from '../../../data/sync';
+import { sendFeedback } from '../../../data/account/support';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import DesignLink from '../../components/account/DesignLink';
 import Button from '../../components/common/buttons/Button';
@@ -22,18 +21,12 @@ import { commonStrings, lengthHint } from '../../strings/common';
 const words = accountStrings.feedback;
 const CATEGORIES = FEEDBACK_CATEGORIES.map(value => ({ value, label: words.categories[value] }));
 
-/** Staff can look at a linked design only once the server has it. */
-async function sendWithDesign(feedback: NewFeedback): Promise<void> {
-  if (feedback.designId) await uploadNow(feedback.designId);
-  await sendFeedback(feedback);
-}
-
 export default function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>): ReactElement {
   const signInFirst = useSignInFirst();
   const retryId = useRetryId();
   const form = useZodForm(newFeedbackSchema, { category: 'feature', message: '', designId: null });
   const { category, message, designId = null } = form.watch();
-  const sending = useMutation({ mutationFn: sendWithDesign });
+  const sending = useMutation({ mutationFn: sendFeedback });
   const send = form.handleSubmit(feedback => signInFirst('feedback', () => sending.mutate(retryId.stamp(feedback))));
   useDiscardGuard(message.trim() !== '' && !sending.isSuccess);
 

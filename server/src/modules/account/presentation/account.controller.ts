@@ -2,6 +2,7 @@ import { Controller, Delete, Get, Param, Patch } from '@nestjs/common';
 import { accountChangeSchema, accountStatusSchema, userSchema } from '@pressleaf/core/api';
 import type { AccountChange, AccountStatus, User } from '@pressleaf/core/api';
 import { Open, UserId } from '../../../shared/http/access';
+import { HourlyLimit } from '../../../shared/http/hourly-limit';
 import { BodyOf, Returns, ReturnsNothing } from '../../../shared/http/schemas';
 import { AccountService } from '../application/account.service';
 
@@ -16,6 +17,7 @@ export class AccountController {
   }
 
   @Patch('account')
+  @HourlyLimit('accountChanges')
   @Returns(userSchema)
   change(@UserId() userId: string, @BodyOf(accountChangeSchema) change: AccountChange): Promise<User> {
     return this.account.change(userId, change);

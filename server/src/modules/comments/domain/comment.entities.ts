@@ -1,8 +1,6 @@
 import type { CommentStatus } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
-export const REPORTS_THAT_HIDE = 3;
-
 @Entity('comments')
 export class CommentRow {
   @PrimaryColumn('text') id!: string;
@@ -11,6 +9,8 @@ export class CommentRow {
   @Column('text') status!: CommentStatus;
   /** Reports that no moderator has answered. */
   @Column('integer') openReports!: number;
+  /** The word filter hid it, and no moderator has read it yet. */
+  @Column('boolean') held!: boolean;
   @Column('integer') createdAt!: number;
   @Column('text') text!: string;
 }

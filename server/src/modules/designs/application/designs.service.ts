@@ -5,6 +5,7 @@ import { MoreThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
+import { designBytes, StorageQuota } from '../../quota/storage-quota';
 import { UsersService } from '../../users/application/users.service';
 import type { CheckedSave } from '../domain/checked-save';
 import { DesignRow, DesignVersionRow } from '../domain/design.entities';
@@ -32,11 +33,14 @@ const present = ({ id, ownerId, version, versionId, updatedAt, deleted }: Design
   deleted,
 });
 
+const SIZE = 'SELECT octet_length(document) AS bytes FROM designs WHERE id = ?';
+
 @Injectable()
 export class DesignsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly quota: StorageQuota,
     private readonly users: UsersService,
   ) {}
 
@@ -88,6 +92,10 @@ export class DesignsService {
       }
       const outcome = decideSave(stored, baseVersion, contentHash);
       if (outcome.action === 'conflict') throw versionConflict();
+      if (outcome.action === 'store') {
+        const [replaced] = await tx.query<{ bytes: number | null }[]>(SIZE, [id]);
+        await this.quota.requireRoom(tx, ownerId, designBytes(document.length) - designBytes(replaced?.bytes ?? 0));
+      }
       const { version } = outcome;
       if (stored && outcome.action === 'confirm') {
         const saved = await tx.findOneBy(DesignVersionRow, { designId: id, version });

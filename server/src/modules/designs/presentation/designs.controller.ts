@@ -9,6 +9,7 @@ import {
 import type { DesignBase, DesignList, DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { ApiError } from '../../../shared/errors';
 import { UserId } from '../../../shared/http/access';
+import { HourlyLimit } from '../../../shared/http/hourly-limit';
 import { BodyBytes, QueryOf, Returns, Takes } from '../../../shared/http/schemas';
 import { DesignsService } from '../application/designs.service';
 import { SaveChecker } from '../domain/checked-save';
@@ -43,6 +44,7 @@ export class DesignsController {
   }
 
   @Put(':id')
+  @HourlyLimit('saves')
   @Takes(designSaveSchema)
   @Returns(designVersionSchema)
   async save(@UserId() userId: string, @Param('id') id: string, @BodyBytes() body: Buffer): Promise<DesignVersion> {

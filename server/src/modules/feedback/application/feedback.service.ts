@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Design } from '@pressleaf/core';
 import type { NewFeedback } from '@pressleaf/core/api';
-import { Database } from '../../../shared/database/database';
+import { Database, type Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
 import { DesignsService } from '../../designs/application/designs.service';
+import { StorageQuota } from '../../quota/storage-quota';
 import { UsersService } from '../../users/application/users.service';
 import { FeedbackRow } from '../domain/feedback.entity';
 
-export type SignedFeedback = FeedbackRow & { email: string };
+export type FeedbackWithSender = FeedbackRow & { email: string };
 
 @Injectable()
 export class FeedbackService {
@@ -16,6 +17,7 @@ export class FeedbackService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly designs: DesignsService,
+    private readonly quota: StorageQuota,
     private readonly users: UsersService,
   ) {}
 
@@ -23,24 +25,29 @@ export class FeedbackService {
     return this.database.write(async tx => {
       await this.users.requireLive(tx, userId);
       if (await tx.existsBy(FeedbackRow, { id })) return;
-      // A design that has not been uploaded yet is no reason to lose the message.
-      const design = designId ? (await this.designs.find(tx, userId, designId))?.design : null;
+      const design = designId ? await this.copyToKeep(tx, userId, designId) : null;
       await tx.insert(FeedbackRow, { id, userId, category, message, designId, design, createdAt: this.clock.now() });
     });
   }
 
-  newest(count: number): Promise<SignedFeedback[]> {
+  newest(count: number): Promise<FeedbackWithSender[]> {
     return this.database.read(async tx => {
-      const signed: SignedFeedback[] = [];
+      const messages: FeedbackWithSender[] = [];
       for (const row of await tx.find(FeedbackRow, { order: { createdAt: 'DESC' }, take: count })) {
-        signed.push({ ...row, email: (await this.users.get(tx, row.userId)).email });
+        messages.push({ ...row, email: (await this.users.get(tx, row.userId)).email });
       }
-      return signed;
+      return messages;
     });
   }
 
   async linkedDesign(id: string): Promise<Design | null> {
     const select = { id: true, design: true };
     return (await this.database.read(tx => tx.findOne(FeedbackRow, { select, where: { id } })))?.design ?? null;
+  }
+
+  /** Null when the design is not on the server or the account has no room for a copy. The message is kept anyway. */
+  private async copyToKeep(tx: Tx, userId: string, designId: string): Promise<Design | null> {
+    const design = (await this.designs.find(tx, userId, designId))?.design;
+    return design && (await this.quota.hasRoom(tx, userId, Buffer.byteLength(JSON.stringify(design)))) ? design : null;
   }
 }

@@ -1,16 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import type { FavoriteState } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
-import { found } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
 import { UsersService } from '../../users/application/users.service';
 import { FavoriteRow, GalleryItemRow } from '../domain/gallery.entities';
+import { GalleryService } from './gallery.service';
 
 @Injectable()
 export class FavoritesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly gallery: GalleryService,
     private readonly users: UsersService,
   ) {}
 
@@ -18,7 +19,7 @@ export class FavoritesService {
   set(userId: string, galleryId: string, isFavorite: boolean): Promise<FavoriteState> {
     return this.database.write(async tx => {
       await this.users.requireLive(tx, userId);
-      let { favoriteCount } = found(await tx.findOneBy(GalleryItemRow, { id: galleryId }), 'quilt');
+      let { favoriteCount } = await this.gallery.publicRow(tx, galleryId);
       if (isFavorite !== (await tx.existsBy(FavoriteRow, { userId, galleryId }))) {
         if (isFavorite) await tx.insert(FavoriteRow, { userId, galleryId, createdAt: this.clock.now() });
         else await tx.delete(FavoriteRow, { userId, galleryId });

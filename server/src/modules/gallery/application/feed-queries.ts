@@ -19,13 +19,28 @@ interface FeedRow extends Omit<GalleryItemRow, 'byPublisher'> {
   readonly handle: string | null;
   /** When the viewer made it a favorite. */
   readonly favoritedAt: number | null;
+  readonly reportedByMe: 0 | 1;
+  /** Null when there is no source to credit. */
+  readonly sourceTitle: string | null;
+  readonly sourceStatus: GalleryItemRow['status'] | null;
+  readonly sourceByPublisher: 0 | 1 | null;
+  readonly sourceHandle: string | null;
 }
 
-const SELECT = `
-  SELECT item.*, author.handle, favorite.createdAt AS favoritedAt
+/** Takes the viewer's id twice. A source that moderation has hidden is not named, since its title may be the reason. */
+const SELECT_PUBLIC = `
+  SELECT item.*, author.handle, favorite.createdAt AS favoritedAt,
+    EXISTS (SELECT 1 FROM quilt_reports WHERE galleryId = item.id AND userId = ?) AS reportedByMe,
+    iif(sourceAuthor.suspendedAt IS NULL, source.title, NULL) AS sourceTitle,
+    source.status AS sourceStatus, source.byPublisher AS sourceByPublisher, sourceAuthor.handle AS sourceHandle
   FROM gallery_items item
   LEFT JOIN favorites favorite ON favorite.galleryId = item.id AND favorite.userId = ?
-  LEFT JOIN users author ON author.id = item.authorId`;
+  LEFT JOIN users author ON author.id = item.authorId
+  LEFT JOIN gallery_items source ON source.id = item.sourceId AND source.status IN ('published', 'withdrawn')
+  LEFT JOIN users sourceAuthor ON sourceAuthor.id = source.authorId
+  WHERE item.status = 'published' AND author.suspendedAt IS NULL`;
+
+const NOT_BLOCKED = 'NOT EXISTS (SELECT 1 FROM blocks WHERE userId = ? AND blockedId = item.authorId)';
 
 interface Feed {
   readonly where: string;
@@ -54,32 +69,51 @@ const FEEDS: Record<GalleryFilter, Feed> = {
   },
 };
 
+export const authorName = (byPublisher: boolean, handle: string | null): string =>
+  byPublisher ? PUBLISHER_HANDLE : (handle ?? ANONYMOUS_HANDLE);
+
+/** A replaced quilt's pictures get new addresses, because phones and browsers keep the old ones. */
+export const pictureQuery = ({ revision }: Pick<GalleryItemRow, 'revision'>): string =>
+  revision ? `?v=${revision}` : '';
+
+function creditOf(row: FeedRow): GalleryItem['basedOn'] {
+  if (row.sourceTitle === null) return null;
+  const id = row.sourceStatus === 'published' ? row.sourceId : null;
+  return { id, title: row.sourceTitle, authorHandle: authorName(row.sourceByPublisher === 1, row.sourceHandle) };
+}
+
 const present = (row: FeedRow, { publicUrl }: FeedContext): GalleryItem => ({
   id: row.id,
   title: row.title,
-  authorHandle: row.byPublisher ? PUBLISHER_HANDLE : (row.handle ?? ANONYMOUS_HANDLE),
+  authorId: row.authorId,
+  authorHandle: authorName(row.byPublisher === 1, row.handle),
   byPublisher: row.byPublisher === 1,
+  basedOn: creditOf(row),
   ...factsOf(row),
   favoriteCount: row.favoriteCount,
   isFavorite: row.favoritedAt !== null,
-  thumbnailUrl: `/gallery/${row.id}/thumbnail`,
-  pictureUrl: `/gallery/${row.id}/picture`,
+  reportedByMe: row.reportedByMe === 1,
+  thumbnailUrl: `/gallery/${row.id}/thumbnail${pictureQuery(row)}`,
+  pictureUrl: `/gallery/${row.id}/picture${pictureQuery(row)}`,
   designSnapshotUrl: `/gallery/${row.id}/design`,
   shareUrl: `${publicUrl}/quilts/${row.id}`,
   publishedAt: isoTime(row.publishedAt),
 });
 
 export async function feedPage(tx: Tx, context: FeedContext, query: GalleryQuery): Promise<Page<GalleryItem>> {
+  const { viewerId } = context;
   const { where, sortBy, keyOf } = FEEDS[query.filter];
   const after = query.cursor ? readCursor(query.cursor, sortBy.length) : [];
   const beyond = query.cursor ? `AND (${sortBy.join()}) < (${after.map(() => '?').join()})` : '';
   const order = sortBy.map(column => `${column} DESC`).join();
-  const sql = `${SELECT} WHERE ${where} ${beyond} ORDER BY ${order} LIMIT ?`;
-  const rows = await tx.query<FeedRow[]>(sql, [context.viewerId, ...after, query.limit + 1]);
+  const sql = `${SELECT_PUBLIC} AND ${NOT_BLOCKED} AND ${where} ${beyond} ORDER BY ${order} LIMIT ?`;
+  const rows = await tx.query<FeedRow[]>(sql, [viewerId, viewerId, viewerId, ...after, query.limit + 1]);
   return mapPage(toPage(rows, query.limit, keyOf), row => present(row, context));
 }
 
+/** Null unless everyone may see the quilt. */
 export async function findItem(tx: Tx, context: FeedContext, id: string): Promise<GalleryItem | null> {
-  const [row] = await tx.query<FeedRow[]>(`${SELECT} WHERE item.id = ?`, [context.viewerId, id]);
+  const { viewerId } = context;
+  const [row] = await tx.query<FeedRow[]>(`${SELECT_PUBLIC} AND item.id = ?`, [viewerId, viewerId, id]);
   return row ? present(row, context) : null;
 }

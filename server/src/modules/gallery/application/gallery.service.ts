@@ -5,11 +5,12 @@ import type { GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database, type Tx } from '../../../shared/database/database';
 import { found, signedOut } from '../../../shared/errors';
-import { DataPaths } from '../../../shared/files';
+import { DataPaths, removePath } from '../../../shared/files';
 import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
 import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
 import { feedPage, findItem } from './feed-queries';
 
+/** Reads the gallery. `GalleryPublisher` changes what is in it. */
 @Injectable()
 export class GalleryService {
   constructor(
@@ -32,15 +33,22 @@ export class GalleryService {
     return findItem(tx, { publicUrl: this.config.PUBLIC_URL, viewerId }, id);
   }
 
+  /** Any quilt, even a hidden or removed one. */
+  async row(tx: Tx, id: string): Promise<GalleryItemRow> {
+    return found(await tx.findOneBy(GalleryItemRow, { id }), 'quilt');
+  }
+
+  /** Refuses a quilt that is hidden or removed just as it does an unknown one. */
+  async publicRow(tx: Tx, id: string): Promise<GalleryItemRow> {
+    found(await this.find(tx, null, id), 'quilt');
+    return this.row(tx, id);
+  }
+
   async editionOf(tx: Tx, id: string): Promise<string> {
-    return found(await tx.findOneBy(GalleryItemRow, { id }), 'quilt').edition;
+    return (await this.publicRow(tx, id)).edition;
   }
 
-  async snapshotOf(tx: Tx, galleryId: string): Promise<Design> {
-    return found(await tx.findOneBy(GallerySnapshotRow, { galleryId }), 'quilt').design;
-  }
-
-  /** The snapshot's JSON, unparsed, to hand to a worker. */
+  /** The snapshot's JSON, unparsed, to hand to a worker. It does not check that the quilt is public. */
   async documentOf(tx: Tx, galleryId: string): Promise<string> {
     const rows = await tx.query<{ design: string }[]>('SELECT design FROM gallery_snapshots WHERE galleryId = ?', [
       galleryId,
@@ -49,13 +57,27 @@ export class GalleryService {
   }
 
   design(id: string): Promise<Design> {
-    return this.database.read(tx => this.snapshotOf(tx, id));
+    return this.database.read(async tx => {
+      await this.publicRow(tx, id);
+      return (await tx.findOneByOrFail(GallerySnapshotRow, { galleryId: id })).design;
+    });
   }
 
   async pictureFile(id: string, size: PictureSize): Promise<string> {
-    const item = await this.get(null, id);
-    return this.pictures.quilt(join(this.paths.cache, 'gallery', item.id), size, () =>
-      this.database.read(tx => this.documentOf(tx, item.id)),
-    );
+    return this.pictureOf(await this.database.read(tx => this.publicRow(tx, id)), size);
+  }
+
+  /** Draws a hidden quilt too, so the caller must have checked who is asking. */
+  pictureOf(item: GalleryItemRow, size: PictureSize): Promise<string> {
+    const folder = join(this.pictureFolder(item.id), String(item.revision));
+    return this.pictures.quilt(folder, size, () => this.database.read(tx => this.documentOf(tx, item.id)));
+  }
+
+  removePictures({ id }: GalleryItemRow): Promise<void> {
+    return removePath(this.pictureFolder(id));
+  }
+
+  private pictureFolder(id: string): string {
+    return join(this.paths.cache, 'gallery', id);
   }
 }

@@ -1,19 +1,28 @@
-import { Controller, Delete, Get, Param, Put, Res } from '@nestjs/common';
+import { Controller, Delete, Get, Param, Post, Put, Res } from '@nestjs/common';
 import { designSchema, type Design } from '@pressleaf/core';
-import { favoriteStateSchema, galleryItemSchema, galleryQuerySchema, pageOf } from '@pressleaf/core/api';
-import type { FavoriteState, GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
+import {
+  favoriteStateSchema,
+  galleryItemSchema,
+  galleryQuerySchema,
+  pageOf,
+  quiltReportSchema,
+} from '@pressleaf/core/api';
+import type { FavoriteState, GalleryItem, GalleryQuery, Page, QuiltReport } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open, UserId } from '../../../shared/http/access';
-import { QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
+import { HourlyLimit } from '../../../shared/http/hourly-limit';
+import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
 import { sendFile } from '../../../shared/http/caching';
 import { FavoritesService } from '../application/favorites.service';
 import { GalleryService } from '../application/gallery.service';
+import { QuiltReportsService } from '../application/quilt-reports.service';
 
 @Controller('gallery')
 export class GalleryController {
   constructor(
     private readonly gallery: GalleryService,
     private readonly favorites: FavoritesService,
+    private readonly reports: QuiltReportsService,
   ) {}
 
   @Get()
@@ -51,7 +60,19 @@ export class GalleryController {
     sendFile(response, await this.gallery.pictureFile(id, 'picture'), 'public');
   }
 
+  @Post(':id/report')
+  @HourlyLimit('reports')
+  @ReturnsNothing()
+  report(
+    @UserId() userId: string,
+    @Param('id') id: string,
+    @BodyOf(quiltReportSchema) report: QuiltReport,
+  ): Promise<void> {
+    return this.reports.report(userId, id, report);
+  }
+
   @Put(':id/favorite')
+  @HourlyLimit('favorites')
   @Returns(favoriteStateSchema)
   favorite(@UserId() userId: string, @Param('id') id: string): Promise<FavoriteState> {
     return this.favorites.set(userId, id, true);

@@ -10,6 +10,7 @@ import {
 } from '@pressleaf/core/api';
 import type { KitChoice, KitOrder, KitQuote, NewKitOrder, Page, PageQuery } from '@pressleaf/core/api';
 import { Open, UserId } from '../../../shared/http/access';
+import { HourlyLimit } from '../../../shared/http/hourly-limit';
 import { BodyBytes, BodyOf, QueryOf, Returns, ReturnsNothing } from '../../../shared/http/schemas';
 import { KitOrdersService } from '../application/kit-orders.service';
 import { PaymentsService } from '../application/payments.service';
@@ -23,12 +24,14 @@ export class KitOrdersController {
   ) {}
 
   @Post('kit-orders/quote')
+  @HourlyLimit('kitQuotes')
   @Returns(kitQuoteSchema)
   quote(@UserId() userId: string, @BodyOf(kitChoiceSchema) choice: KitChoice): Promise<KitQuote> {
     return this.orders.quote(userId, choice);
   }
 
   @Post('kit-orders')
+  @HourlyLimit('kitOrders')
   @Returns(kitOrderSchema, 201)
   place(@UserId() userId: string, @BodyOf(newKitOrderSchema) order: NewKitOrder): Promise<KitOrder> {
     return this.orders.place(userId, order);

@@ -13,6 +13,7 @@ import { PatternRow, PatternSnapshotRow } from '../domain/pattern.entity';
 import { priceCloth, requirePayable } from '../domain/pricing';
 import { PatternQueue } from './pattern-queue';
 import { PatternSources, type PatternSource } from './pattern-sources';
+import { SubmissionsService } from './submissions.service';
 
 const UNSAVED_CLOTH = 'unsaved';
 
@@ -30,16 +31,6 @@ async function editionOf(tx: Tx, ownerId: string, source: PatternSource): Promis
   return earlier?.edition ?? randomUUID();
 }
 
-/** An edition is submitted once. A failed pattern's submission never reached a moderator, so it gives way. */
-async function submitOnce(
-  tx: Tx,
-  { id, ownerId, edition }: Pick<PatternRow, 'id' | 'ownerId' | 'edition'>,
-): Promise<void> {
-  await tx.update(PatternRow, { ownerId, edition, status: 'failed' }, { storeReview: 'none' });
-  const rows = await tx.findBy(PatternRow, { ownerId, edition });
-  if (rows.every(row => row.storeReview === 'none')) await tx.update(PatternRow, { id }, { storeReview: 'pending' });
-}
-
 @Injectable()
 export class PatternRequestsService {
   constructor(
@@ -49,6 +40,7 @@ export class PatternRequestsService {
     private readonly sources: PatternSources,
     private readonly artwork: Artwork,
     private readonly queue: PatternQueue,
+    private readonly submissions: SubmissionsService,
   ) {}
 
   async quote(userId: string, query: PatternQuoteQuery): Promise<PatternQuote> {
@@ -66,7 +58,7 @@ export class PatternRequestsService {
     const { id, isQueued } = await this.database.write(async tx => {
       const edition = await editionOf(tx, ownerId, source);
       const pattern = await this.findOrQueue(tx, await this.users.get(tx, ownerId), { ...source, edition }, request);
-      if ('submitToStore' in request && request.submitToStore) await submitOnce(tx, { ...pattern, ownerId, edition });
+      if ('submitToStore' in request && request.submitToStore) await this.submissions.submit(tx, pattern.id);
       return pattern;
     });
     if (isQueued) this.queue.add({ id, ownerId });

@@ -10,6 +10,7 @@ import {
 import type { Page, PageQuery, Pattern, PatternQuote, PatternQuoteQuery, PatternRequest } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { UserId } from '../../../shared/http/access';
+import { HourlyLimit } from '../../../shared/http/hourly-limit';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
 import { sendFile } from '../../../shared/http/caching';
 import { PatternFiles } from '../application/pattern-files';
@@ -31,6 +32,7 @@ export class PatternsController {
   }
 
   @Post()
+  @HourlyLimit('patterns')
   @Returns(patternSchema, 201)
   async request(@UserId() userId: string, @BodyOf(patternRequestSchema) request: PatternRequest): Promise<Pattern> {
     return this.patterns.get(userId, await this.requests.request(userId, request));

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { AccountChange, Product, Role, User } from '@pressleaf/core/api';
 import { In, Not, Raw } from 'typeorm';
+import { isAbusive } from '../../../shared/abusive-language';
 import type { Tx } from '../../../shared/database/database';
-import { ApiError, OperatorError, signedOut } from '../../../shared/errors';
+import { ApiError, found, OperatorError, signedOut } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { ANONYMOUS_HANDLE, inAnyCase, isReservedHandle, randomHandle } from '../domain/handles';
 import { extendedPass, isPassActive, UserRow } from '../domain/user.entity';
@@ -24,6 +25,18 @@ export class UsersService {
   /** Before adding a row of the user's, since the account can be deleted while a request waits its turn. */
   async requireLive(tx: Tx, id: string): Promise<void> {
     await this.row(tx, id);
+  }
+
+  /** Like `get`, for a user who is about to comment, report or submit a design. */
+  async getUnsuspended(tx: Tx, id: string): Promise<User> {
+    const user = await this.get(tx, id);
+    if (!user.isSuspended) return user;
+    throw new ApiError('suspended', 'Your account is suspended from the Gallery. See Account for how to reach us.');
+  }
+
+  /** Someone other than the caller, who may no longer exist. */
+  async getOther(tx: Tx, id: string): Promise<User> {
+    return this.present(found(await tx.findOneBy(UserRow, { id }), 'quilter'));
   }
 
   async findByEmail(tx: Tx, email: string): Promise<User | null> {
@@ -51,6 +64,7 @@ export class UsersService {
       gemBalance: 0,
       passExpiresAt: null,
       paper: 'letter',
+      suspendedAt: null,
       createdAt: this.clock.now(),
     };
     await tx.insert(UserRow, row);
@@ -61,6 +75,9 @@ export class UsersService {
     const { handle } = change;
     if (handle && (isReservedHandle(handle) || (await this.isAnothers(tx, id, handle)))) {
       throw new ApiError('handle_taken', 'That handle is taken. Try another.', 'handle');
+    }
+    if (handle && isAbusive(handle)) {
+      throw new ApiError('invalid_input', 'That handle has a word that could offend. Try another.', 'handle');
     }
     if (Object.values(change).some(Boolean)) await tx.update(UserRow, { id }, change);
     return this.get(tx, id);
@@ -105,7 +122,17 @@ export class UsersService {
     return row;
   }
 
-  private present({ id, email, handle, role, gemBalance, passExpiresAt, paper, createdAt }: UserRow): User {
+  private present({
+    id,
+    email,
+    handle,
+    role,
+    gemBalance,
+    passExpiresAt,
+    paper,
+    suspendedAt,
+    createdAt,
+  }: UserRow): User {
     return {
       id,
       email,
@@ -115,6 +142,7 @@ export class UsersService {
       passExpiresAt: passExpiresAt === null ? null : isoTime(passExpiresAt),
       hasActivePass: isPassActive(passExpiresAt, this.clock.now()),
       paper,
+      isSuspended: suspendedAt !== null,
       createdAt: isoTime(createdAt),
     };
   }

@@ -11,6 +11,8 @@ export class UserRow {
   @Column('integer') gemBalance!: number;
   @Column('integer', { nullable: true }) passExpiresAt!: number | null;
   @Column('text') paper!: Paper;
+  /** Set while a moderator has suspended the account from the gallery. */
+  @Column('integer', { nullable: true }) suspendedAt!: number | null;
   @Column('integer') createdAt!: number;
 }
 
