@@ -10,8 +10,8 @@ const stack = (design: core.Design) =>
 describe('adding a motif', () => {
   test('keeps its own size when it fits, and shrinks it when it does not', () => {
     const add = (design: core.Design) =>
-      core.addMotif(design, MOTIFS.flag, { x: 3, y: 3 }, nextId).design.placements[0];
-    expect(add(emptyDesign())).toMatchObject({ scale: 1, x: 3, y: 3, underBorders: false });
+      core.addMotif(design, MOTIFS.flag, { x: 3, y: 4 }, nextId).design.placements[0];
+    expect(add(emptyDesign())).toMatchObject({ scale: 1, x: 3, y: 4, underBorders: false });
     expect(add(emptyDesign({ blockHeightIn: 6 }))?.scale).toBeCloseTo((6 * 0.85) / 8);
   });
 
@@ -82,7 +82,7 @@ describe('stacking', () => {
     const { design, ids } = designWith(['hill', 10, 10], ['square', 10, 8], ['frame', 11, 8]);
     const sent = core.stepInStack(design, catalog, ids[1], 'back');
     expect(stack(sent)).toEqual(['square tucked', 'hill tucked', 'frame']);
-    expect(stack(core.moveToEnd(sent, ids[1], 'front'))).toEqual(['hill tucked', 'frame', 'square']);
+    expect(stack(core.moveToEnd(sent, catalog, ids[1], 'front'))).toEqual(['hill tucked', 'frame', 'square']);
     expect(stack(core.setUnderBorders(design, ids[2], true))).toEqual(['hill tucked', 'frame tucked', 'square']);
   });
 });
@@ -122,8 +122,8 @@ describe('borders and block size', () => {
   test('artwork stays centred, or scales along', () => {
     const { design } = designWith(['square', 5, 10]);
     const size = { widthIn: 40, heightIn: 60 };
-    expect(core.resizeBlock(design, size, 'centered').placements[0]).toMatchObject({ x: 15, y: 30, scale: 1 });
-    expect(core.resizeBlock(design, size, 'scaled').placements[0]).toMatchObject({ x: 10, y: 30, scale: 2 });
+    expect(core.resizeBlock(design, catalog, size, 'centered').placements[0]).toMatchObject({ x: 15, y: 30, scale: 1 });
+    expect(core.resizeBlock(design, catalog, size, 'scaled').placements[0]).toMatchObject({ x: 10, y: 30, scale: 2 });
   });
 });
 

@@ -31,11 +31,11 @@ describe('typed sizes', () => {
     expect(core.parseInches(typed)).toBeNull();
   });
 
-  test('every eighth reads back as it is shown', () => {
+  test('every sixteenth reads back as it is shown', () => {
     fc.assert(
       fc.property(
         fc.integer({ min: -8000, max: 8000 }),
-        eighths => core.parseInches(core.formatInches(eighths / 8)) === eighths / 8,
+        count => core.parseInches(core.formatInches(count / 16)) === count / 16,
       ),
     );
   });

@@ -1,3 +1,4 @@
+import { boxOf } from '../support/EditorDriver';
 import { expect, test } from '../support/editorFixtures';
 import { objectIn, scene } from '../support/scenes';
 
@@ -84,6 +85,34 @@ test('My Designs shows thumbnails, and renames, duplicates and deletes', async (
   await phone.restart();
   await editor.open('Vixen (copy)');
   expect(objectIn(await editor.saved()).motifId).toBe('red-fox');
+});
+
+test('a design that is copied or renamed low in My Designs is shown, and no card overlaps another', async ({
+  phone,
+  editor,
+}) => {
+  for (let number = 1; number <= 9; number++)
+    await editor.storage.seed({ ...scene(20), name: `Morning Fox ${number}` });
+  await phone.restart();
+  const card = (name: string) => phone.page.getByRole('button', { name: `${name}, 20×20` });
+  const chooseFor = async (name: string, action: string) => {
+    await phone.page.mouse.move(195, 400);
+    await expect(async () => {
+      await phone.page.mouse.wheel(0, 3000);
+      await expect(card(name)).toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await editor.use(`Options for ${name}`, action);
+  };
+  for (const copy of ['Morning Fox 1 (copy)', 'Morning Fox 1 (copy 2)']) {
+    await chooseFor('Morning Fox 1', 'Duplicate');
+    await expect(card(copy)).toBeInViewport({ ratio: 1 });
+  }
+  await chooseFor('Morning Fox 1', 'Rename');
+  await phone.field('Name').fill('Fox');
+  await phone.tap('Save');
+  await expect(card('Fox')).toBeInViewport({ ratio: 1 });
+  const [twoLines, below] = [await boxOf(card('Morning Fox 1 (copy 2)')), await boxOf(card('Morning Fox 1 (copy)'))];
+  expect(below.y).toBeGreaterThan(twoLines.y + twoLines.height);
 });
 
 test('Share sends a picture of the quilt, and hints show on a first visit only', async ({ phone, editor }) => {

@@ -37,7 +37,7 @@ test('the background, the backing and a border each take their own fabric', asyn
 
 test('the palette merges two fabrics, and Values draws the quilt in gray', async ({ phone, editor }) => {
   await editor.load(scene(20, ['simple-tulip', 10, 10]));
-  await phone.tap('Palette');
+  await editor.use('Color', 'Palette');
   await expect(phone.button(new RegExp(`^${fabricName('red')} Simple Tulip: `))).toBeVisible();
   await phone.tap(`Swap ${fabricName('red')}`);
   await editor.chooseFabric(fabricName('green'));

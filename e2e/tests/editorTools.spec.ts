@@ -1,3 +1,4 @@
+import { setLocked } from '@pressleaf/core';
 import { doubleTap } from '../support/doubleTap';
 import { drawOval } from '../support/drawOval';
 import { expect, near, test } from '../support/editorFixtures';
@@ -42,6 +43,16 @@ test('exact size, position and angle are typed or nudged, and a bad value is nam
   await expect(phone.page.getByRole('alert')).toHaveText('A motif can be from 0.1 to 10 times its own size');
   expect(await editor.saved()).toEqual(adjusted);
   await phone.expectAccessible();
+
+  await editor.use('Increase angle', 'Increase angle', 'Increase angle', 'Undo');
+  expect(await editor.saved(), 'a run of nudges is one step').toEqual(adjusted);
+  await phone.page.getByRole('switch', { name: 'Keep proportions' }).tap();
+  await editor.type('Height', '5');
+  expect(objectIn(await editor.saved()).widthIn).toBeCloseTo(objectIn(adjusted).widthIn);
+  await editor.use('Done', 'Shape', 'Rename');
+  await phone.field('Name').fill('Henry');
+  await phone.tap('Save');
+  await expect(editor.selection).toHaveText('Henry');
 });
 
 test('Layers selects, reorders and locks, and leads to each piece’s fabric', async ({ phone, editor }) => {
@@ -104,4 +115,22 @@ test('borders are added, resized, reordered and removed, and the block resized',
   await phone.tap('Resize block');
   await expect(editor.infoBox).toContainText('41×51 in');
   expect(objectIn(await editor.saved())).toMatchObject({ scale: 2, center: near({ x: 10, y: 25 }) });
+});
+
+test('a hidden object that is locked is kept, and a width in sixteenths stays as it was typed', async ({
+  phone,
+  editor,
+}) => {
+  const tulips = scene(24 + 1 / 16, ['simple-tulip', 5, 10], ['simple-tulip', 5, 10], ['simple-tulip', 5, 10]);
+  await editor.load(setLocked(tulips, [objectIn(tulips).objectId], true));
+  await editor.infoBox.tap();
+  await editor.use('Delete 3 pieces');
+  await expect(phone.text('3 locked pieces will be kept.')).toBeVisible();
+  await expect(phone.button(/^Delete/)).toBeHidden();
+  await editor.use('Close', 'Block size');
+  await expect(phone.field('Block width')).toHaveValue('24 1/16');
+  await phone.field('Block height').fill('30');
+  await phone.tap('Resize block');
+  await expect(editor.infoBox).toContainText('24 1/16×30 in');
+  expect(objectsIn(await editor.saved()).map(({ locked }) => locked)).toEqual([true, false]);
 });

@@ -70,11 +70,13 @@ test('On a narrow phone, no panel crowds the quilt and the selection’s name do
   await expectWhollyInView(phone.button('Generate Pattern'));
 });
 
-test('On a narrow phone, the last border’s refused width scrolls into view', async ({ phone, editor }) => {
+test('On a narrow phone, a new border, and then its refused width, scroll into view', async ({ phone, editor }) => {
   await phone.page.setViewportSize(SCREENS.narrow);
   await editor.start();
   await phone.tap('Borders');
   for (let added = 0; added < 4; added++) await phone.tap('Add border');
+  await expectWhollyInView(phone.button('Border 4 fabric'));
+  await expect(phone.button('Border 4 fabric')).toHaveText('4');
   await editor.type('Border 4 width', '13');
   await expectWhollyInView(phone.page.getByRole('alert'));
 });

@@ -1,4 +1,4 @@
-import { addBorder, addMotif, readDesign, motifPlacements, newDesign, type Design, type Motif } from '@pressleaf/core';
+import { addBorder, readDesign, motifPlacements, newDesign, type Design, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '@pressleaf/library';
 import { required } from './required';
 
@@ -18,7 +18,7 @@ export function sampleDesign(): Design {
     blockHeightIn: 10,
     backgroundFabricId: FABRICS.background,
   });
-  const hills = addMotif(block, motif('rolling-hills'), { x: 5, y: 8 }, newId).design.placements;
+  const hills = motifPlacements(motif('rolling-hills'), { x: 5, y: 8, scale: 0.4375, underBorders: true }, newId);
   const bird = motifPlacements(motif('bluebird'), { x: 4.2, y: 3.8, scale: 0.8 }, newId);
   return readDesign({
     ...addBorder(block, { id: newId(), widthIn: 1.5, fabricId: FABRICS.border }),

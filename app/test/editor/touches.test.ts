@@ -1,8 +1,18 @@
-import { addBorder, applyMatrix, boxContainsPoint, distance, growBox, pivotMatrix } from '@pressleaf/core';
+import {
+  addBorder,
+  applyMatrix,
+  boxContainsPoint,
+  distance,
+  growBox,
+  pieceAt,
+  pivotMatrix,
+  placedPieces,
+  type Point,
+} from '@pressleaf/core';
 import { nextId } from '@pressleaf/core/test';
 import { viewportBox } from '../../src/domain/editor/canvas/camera';
 import { toggleOption } from '../../src/domain/editor/commands/navigationCommands';
-import { objectIn, objectsIn, scene, spotOn } from '../support/scenes';
+import { catalog, objectIn, objectsIn, scene, spotOn } from '../support/scenes';
 import { near, plus, TestEditor } from './TestEditor';
 
 jest.useFakeTimers();
@@ -132,4 +142,35 @@ it('a pinch whose first finger slides on an object only zooms', () => {
   expect(editor.view.camera.scale).toBeCloseTo(2 * scale);
   expect(editor.saved).toBe(design);
   expect(editor.selectionName).toBeNull();
+});
+
+it('a drag in a gap of the selection moves it, and a drag on something in front of it moves that', () => {
+  const design = scene(24, ['oak-tree', 12, 12], ['distant-geese', 12, 9, 0.8], ['chickadee', 6, 12, 0.4]);
+  const pieces = placedPieces(design, catalog);
+  const onlyOak = (point: Point) =>
+    pieceAt(pieces, point, 0)?.motif.id === 'oak-tree' &&
+    !pieceAt(
+      pieces.filter(({ motif }) => motif.id !== 'oak-tree'),
+      point,
+      0.7,
+    );
+  const gaps = [8, 10, 12, 14, 15].flatMap(x => [7.5, 9, 10.5].map(y => ({ x, y }))).filter(onlyOak);
+  const stepsAfterDrag = (selectedIndex: number, from: Point) => {
+    const editor = new TestEditor(design);
+    editor.select({ kind: 'objects', objectIds: [objectIn(design, selectedIndex).objectId] });
+    editor.drag(from, plus(from, 2, 2));
+    return editor.steps;
+  };
+  expect(new Set(gaps.flatMap(gap => stepsAfterDrag(1, gap)))).toEqual(new Set(['Move Distant Geese']));
+  expect(stepsAfterDrag(0, spotOn(design, 2))).toEqual(['Move Chickadee']);
+});
+
+it.each([1, 15, 29])('on a phone on its side, the handles stay by a small object that is %d in down', y => {
+  const design = scene(30, ['poppy', 8, y, 0.15]);
+  const editor = new TestEditor(design);
+  editor.view.resize({ width: 400, height: 310 }, 0);
+  editor.tapAt(spotOn(design));
+  const gaps = editor.tool.overlay.handles?.map(({ at }) => distance(at, editor.onScreen({ x: 8, y }))) ?? [];
+  expect(gaps).toHaveLength(3);
+  expect(gaps.filter(gap => gap < 30 || gap > 60)).toEqual([]);
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  addMotif,
   areaOf,
   newDesign,
   objectsOf,
@@ -8,13 +7,12 @@ import {
   outlineOf,
   pieceAt,
   placedPieces,
-  selectedIds,
   turnedBoxOf,
   subtract,
-  transformObjects,
   type Design,
   type Point,
 } from '@pressleaf/core';
+import { addMotifAt } from '@pressleaf/core/test';
 import { bundledCatalog } from '@pressleaf/library';
 
 export const catalog = bundledCatalog();
@@ -35,10 +33,11 @@ export function scene(sideIn: number, ...motifs: [id: string, x: number, y: numb
     blockHeightIn: sideIn,
     backgroundFabricId: 'dawn',
   };
-  return motifs.reduce((design, [id, x, y, factor]) => {
-    const added = addMotif(design, found(catalog.motif(id), id), { x: 0, y: 0 }, randomUUID);
-    return transformObjects(added.design, selectedIds(added.selection), { factor, shift: { x, y } });
-  }, newDesign(start));
+  return motifs.reduce(
+    (design, [id, x, y, factor]) =>
+      addMotifAt(design, found(catalog.motif(id), id), { x, y }, factor, randomUUID).design,
+    newDesign(start),
+  );
 }
 
 /** Each object's place, size and angle, back to front. */

@@ -1,6 +1,7 @@
+import { boxHeight, boxWidth, type Box } from '../geometry/box';
 import type { Point } from '../geometry/point';
 import { clamp, LIMITS, roundStored } from '../limits';
-import { SEAM_ALLOWANCE_IN } from '../quilt/frame';
+import { blockBox, cuttingBox, quiltBox } from '../quilt/frame';
 import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import { BACKDROP_TAG, type Motif } from '../schema/motif';
@@ -9,9 +10,13 @@ import type { Draft } from './selection';
 
 /** New artwork leaves a margin of background showing. */
 export const BLOCK_FILL = 0.85;
+/** Motifs are drawn at a size for blocks up to this one. On a larger block they start larger in proportion. */
+const DRAWN_FOR_BLOCK_IN = 30;
+/** A backdrop keeps its own proportions on a block up to this much wider than it is tall. */
+const LANDSCAPE_RATIO = 1.25;
 
 type NewPlacement = Pick<Placement, 'x' | 'y' | 'scale'> &
-  Partial<Pick<Placement, 'fabricId' | 'groupId' | 'underBorders'>>;
+  Partial<Pick<Placement, 'fabricId' | 'groupId' | 'underBorders' | 'stretch'>>;
 
 /** One upright object. */
 export function motifPlacements(motif: Motif, placement: NewPlacement, newId: NewId): Omit<Placement, 'z'>[] {
@@ -31,20 +36,52 @@ export function motifPlacements(motif: Motif, placement: NewPlacement, newId: Ne
     groupId: placement.groupId ?? null,
     underBorders: placement.underBorders ?? false,
     locked: false,
-    stretch: 1,
+    stretch: roundStored(placement.stretch ?? 1),
   }));
 }
 
-/** Adds a motif at its own size, or smaller to fit the block. Hills and water span the block, tucked into its seam. */
-export function addMotif(design: Design, motif: Motif, at: Point, newId: NewId): Draft {
-  const { blockWidthIn: width, blockHeightIn: height } = design;
-  const y = clamp(at.y, { min: 0, max: height });
-  const placement: NewPlacement = motif.tags.includes(BACKDROP_TAG)
-    ? { x: width / 2, y, scale: (width + 2 * SEAM_ALLOWANCE_IN) / motif.widthIn, underBorders: true }
-    : {
-        x: clamp(at.x, { min: 0, max: width }),
-        y,
-        scale: Math.min(1, (BLOCK_FILL * width) / motif.widthIn, (BLOCK_FILL * height) / motif.heightIn),
-      };
+/** The center nearest to a point at which something of this size lies within a box. */
+function centerWithin(box: Box, at: Point, widthIn: number, heightIn: number): Point {
+  return {
+    x: clamp(at.x, { min: box.left + widthIn / 2, max: box.right - widthIn / 2 }),
+    y: clamp(at.y, { min: box.top + heightIn / 2, max: box.bottom - heightIn / 2 }),
+  };
+}
+
+/** Hills and water span the block, tucked into its seam. On a wide block they are made lower to suit. */
+function backdropPlacement(design: Design, motif: Motif, at: Point): NewPlacement {
+  const room = cuttingBox(design, true);
+  const scale = boxWidth(room) / motif.widthIn;
+  const heightScale = Math.min(
+    scale,
+    (LANDSCAPE_RATIO * boxHeight(room)) / motif.widthIn,
+    boxHeight(room) / motif.heightIn,
+  );
+  const stretch = clamp(heightScale / scale, LIMITS.stretch);
+  return {
+    ...centerWithin(room, at, boxWidth(room), motif.heightIn * scale * stretch),
+    scale,
+    stretch,
+    underBorders: true,
+  };
+}
+
+function figurePlacement(design: Design, motif: Motif, at: Point, visible: Box | undefined): NewPlacement {
+  const scaleToFit = (box: Box): number =>
+    BLOCK_FILL * Math.min(boxWidth(box) / motif.widthIn, boxHeight(box) / motif.heightIn);
+  const suited = Math.max(1, Math.min(design.blockWidthIn, design.blockHeightIn) / DRAWN_FOR_BLOCK_IN);
+  const inView = visible ? Math.max(scaleToFit(visible), motif.minScale) : Infinity;
+  const scale = clamp(Math.min(suited, inView, scaleToFit(blockBox(design))), LIMITS.scale);
+  return { ...centerWithin(quiltBox(design), at, motif.widthIn * scale, motif.heightIn * scale), scale };
+}
+
+/**
+ * Adds a motif as near to a point as leaves it wholly on the quilt, at a size that suits the block. It is made smaller
+ * to fit the `visible` part of the quilt, though not so small that it could not be cut.
+ */
+export function addMotif(design: Design, motif: Motif, at: Point, newId: NewId, visible?: Box): Draft {
+  const placement = motif.tags.includes(BACKDROP_TAG)
+    ? backdropPlacement(design, motif, at)
+    : figurePlacement(design, motif, at, visible);
   return addPlacements(design, motifPlacements(motif, placement, newId));
 }

@@ -1,10 +1,8 @@
-import { boxCenter } from '../geometry/box';
 import { roundStored } from '../limits';
-import { blockBox, borderRings, type Size } from '../quilt/frame';
+import { borderRings } from '../quilt/frame';
 import type { Border } from '../schema/border';
 import type { Design } from '../schema/design';
 import { withinLimits } from './placements';
-import { placementAfter } from './transform';
 
 const outward = (design: Design): Border[] => borderRings(design).map(ring => ring.border);
 
@@ -42,15 +40,4 @@ export function moveBorder(design: Design, borderId: string, direction: 'inward'
   if (from < 0 || !borders[to]) return design;
   borders.splice(to, 0, ...borders.splice(from, 1));
   return withBorders(design, borders);
-}
-
-export type ArtworkFit = 'centered' | 'scaled';
-
-/** The artwork stays centred on the block, and when `scaled`, grows or shrinks with its tighter side. */
-export function resizeBlock(design: Design, { widthIn, heightIn }: Size, fit: ArtworkFit): Design {
-  const resized = withinLimits({ ...design, blockWidthIn: roundStored(widthIn), blockHeightIn: roundStored(heightIn) });
-  const pivot = boxCenter(blockBox(design));
-  const factor = fit === 'scaled' ? Math.min(widthIn / design.blockWidthIn, heightIn / design.blockHeightIn) : 1;
-  const motion = { pivot, factor, shift: { x: widthIn / 2 - pivot.x, y: heightIn / 2 - pivot.y } };
-  return { ...resized, placements: design.placements.map(old => ({ ...old, ...placementAfter(old, motion) })) };
 }

@@ -1,9 +1,11 @@
-import { boxesOverlap } from '../geometry/box';
+import { boxContainsBox, boxesOverlap, growBox } from '../geometry/box';
 import type { Catalog } from '../quilt/catalog';
-import { boundsOf } from '../quilt/objects';
+import { blockBox, SEAM_ALLOWANCE_IN } from '../quilt/frame';
+import { unitIdOf } from '../quilt/groups';
+import { boundsOf, isBackdrop } from '../quilt/objects';
 import { inStackOrder, placedPieces, restacked, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
-import type { ObjectIds } from './selection';
+import { piecesOf, type ObjectIds } from './selection';
 
 export type Toward = 'front' | 'back';
 
@@ -30,7 +32,7 @@ function restack(
   const order = staying.slice(0, slot).concat(moving, staying.slice(slot));
   if (order.every((placement, index) => placement === layer[index])) return design;
 
-  // Those that are passed give way toward the gap that the objects leave, so the rest keep their z.
+  // Only the pieces that are passed get a new z, toward the gap that the objects leave. That keeps the undo step small.
   const way = toward === 'front' && slot < staying.length ? -1 : 1;
   const changed = new Map<Placement, Placement>();
   let z = (staying.at(way > 0 ? 0 : -1)?.z ?? 0) - way * (moving.length + 1);
@@ -47,26 +49,76 @@ function restack(
 export const movePast = (design: Design, objectIds: ObjectIds, neighbor: Placement, toward: Toward): Design =>
   restack(design, objectIds, neighbor.underBorders, toward, neighbor.objectId);
 
-/** Passes the next object that the selection overlaps, and does nothing without one. */
-export function stepInStack(design: Design, catalog: Catalog, objectIds: ObjectIds, toward: Toward): Design {
-  const wanted = new Set(objectIds);
-  const pieces = placedPieces(design, catalog);
-  const reach = boundsOf(pieces.filter(piece => wanted.has(piece.placement.objectId)));
-  const passing: PlacedPiece[] = [];
-  for (const piece of toward === 'front' ? pieces : pieces.reverse()) {
-    if (wanted.has(piece.placement.objectId)) passing.push(piece);
-    else if (boxesOverlap(reach, piece.bounds) && passing.some(({ bounds }) => boxesOverlap(bounds, piece.bounds))) {
-      const passingIds = passing.map(({ placement }) => placement.objectId);
-      return movePast(design, passingIds, piece.placement, toward);
-    }
-  }
-  return design;
+interface StackStep {
+  /** The selected pieces that move. Any others are already beyond what is passed. */
+  readonly moving: readonly PlacedPiece[];
+  readonly passed: PlacedPiece | 'borders';
 }
 
-export function moveToEnd(design: Design, objectIds: ObjectIds, toward: Toward): Design {
-  const stack = inStackOrder(design.placements);
-  const end = toward === 'front' ? stack[stack.length - 1] : stack[0];
-  return end ? restack(design, objectIds, end.underBorders, toward) : design;
+/** A backdrop's seam allowance always runs under the border, which is no overlap. */
+const overlapsBorders = (design: Design, piece: PlacedPiece): boolean =>
+  design.borders.length > 0 &&
+  !boxContainsBox(growBox(blockBox(design), isBackdrop(piece) ? 2 * SEAM_ALLOWANCE_IN : 0), piece.bounds);
+
+/** The next thing in the stack that the selection overlaps, if any: an object, a whole group, or the borders. */
+export function nextInStack(
+  design: Design,
+  pieces: readonly PlacedPiece[],
+  selected: readonly PlacedPiece[],
+  toward: Toward,
+): StackStep | undefined {
+  const wanted = new Set(selected);
+  const reach = boundsOf(selected);
+  const order = toward === 'front' ? pieces : [...pieces].reverse();
+  const isPastBorders = ({ placement }: PlacedPiece): boolean => placement.underBorders === (toward === 'back');
+  const crossing = selected.filter(piece => !isPastBorders(piece));
+  const meetsBorders = crossing.some(piece => overlapsBorders(design, piece));
+  const moving: PlacedPiece[] = [];
+  let passed: PlacedPiece | undefined;
+  for (const piece of order) {
+    if (meetsBorders && isPastBorders(piece)) break;
+    if (passed) {
+      if (wanted.has(piece) || unitIdOf(design, piece.placement) !== unitIdOf(design, passed.placement)) break;
+      passed = piece;
+    } else if (wanted.has(piece)) {
+      moving.push(piece);
+    } else if (boxesOverlap(reach, piece.bounds) && moving.some(({ bounds }) => boxesOverlap(bounds, piece.bounds))) {
+      passed = piece;
+    }
+  }
+  if (passed) return { moving, passed };
+  return meetsBorders ? { moving: crossing, passed: 'borders' } : undefined;
+}
+
+/**
+ * Where the quilt looks the same either way, hills and water go under the borders and everything else over them. So a
+ * step that is taken back leaves nothing on the wrong side of a border that is added or reached later.
+ */
+function onUsualSide(design: Design, catalog: Catalog, objectIds: ObjectIds): Design {
+  const selected = piecesOf(design, catalog, objectIds);
+  const tucked = selected.every(isBackdrop);
+  if (selected.every(({ placement }) => placement.underBorders === tucked)) return design;
+  const passed = nextInStack(design, placedPieces(design, catalog), selected, tucked ? 'back' : 'front')?.passed;
+  const isBlocked = passed === 'borders' || (passed !== undefined && passed.placement.underBorders !== tucked);
+  return isBlocked ? design : setUnderBorders(design, objectIds, tucked);
+}
+
+/** Passes the next thing that the objects overlap, and does nothing without one. */
+export function stepInStack(design: Design, catalog: Catalog, objectIds: ObjectIds, toward: Toward): Design {
+  const step = nextInStack(design, placedPieces(design, catalog), piecesOf(design, catalog, objectIds), toward);
+  if (!step) return design;
+  const movingIds = step.moving.map(({ placement }) => placement.objectId);
+  if (step.passed === 'borders') return setUnderBorders(design, movingIds, toward === 'back');
+  return onUsualSide(movePast(design, movingIds, step.passed.placement, toward), catalog, movingIds);
+}
+
+/** The objects end on their usual side of the borders, unless there is something on the other side to pass. */
+export function moveToEnd(design: Design, catalog: Catalog, objectIds: ObjectIds, toward: Toward): Design {
+  const end = inStackOrder(design.placements).at(toward === 'front' ? -1 : 0);
+  if (!end) return design;
+  const backdrops = piecesOf(design, catalog, objectIds).every(isBackdrop);
+  const tucked = toward === 'front' ? end.underBorders && backdrops : end.underBorders || backdrops;
+  return restack(design, objectIds, tucked, toward);
 }
 
 /** Moves objects to just under the borders, or just over them. */

@@ -32,7 +32,7 @@ function storedPosition(inches: number): number {
   return roundStored(inches);
 }
 
-function storedScale(exact: number): number {
+export function storedScale(exact: number): number {
   const scale = roundStored(exact);
   if (clamp(scale, LIMITS.scale) !== scale) {
     throw new LimitError(`A motif can be from ${LIMITS.scale.min} to ${LIMITS.scale.max} times its own size`);
@@ -65,6 +65,15 @@ export function transformObjects(design: Design, objectIds: ObjectIds, motion: M
     changeObjects(design, objectIds, placement => placementAfter(placement, motion)),
     turned,
   );
+}
+
+/** Moves single pieces, which stay part of their objects. */
+export function transformPieces(design: Design, placementIds: readonly string[], motion: Motion): Design {
+  const wanted = new Set(placementIds);
+  return {
+    ...design,
+    placements: design.placements.map(old => (wanted.has(old.id) ? { ...old, ...placementAfter(old, motion) } : old)),
+  };
 }
 
 export type Axis = 'x' | 'y';

@@ -23,11 +23,21 @@ export const newDesign = ({ id, name, blockWidthIn, blockHeightIn, backgroundFab
   pinnedObjectIds: [],
 });
 
-const COPY_SUFFIX = ' (copy)';
+const COPY_SUFFIX = / \(copy( \d+)?\)$/;
 
 /** Shortens the name where the suffix would not fit. */
-export const copyName = (name: string): string =>
+const withSuffix = (name: string, suffix: string): string =>
   [...name]
-    .slice(0, LIMITS.nameLength.max - COPY_SUFFIX.length)
+    .slice(0, LIMITS.nameLength.max - suffix.length)
     .join('')
-    .trimEnd() + COPY_SUFFIX;
+    .trimEnd() + suffix;
+
+export const copyName = (name: string): string => withSuffix(name, ' (copy)');
+
+/** "Fox (copy)", or "Fox (copy 2)" and so on when that is taken. */
+export function unusedCopyName(name: string, taken: ReadonlySet<string>): string {
+  const stem = name.replace(COPY_SUFFIX, '');
+  let copy = copyName(stem);
+  for (let number = 2; taken.has(copy); number++) copy = withSuffix(stem, ` (copy ${number})`);
+  return copy;
+}

@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import { boxOfBoxes, type Box } from '../geometry/box';
 import type { Design, Placement } from '../schema/design';
+import { BACKDROP_TAG } from '../schema/motif';
 import { unitIdOf } from './groups';
 import type { PlacedPiece } from './placedPieces';
 
@@ -21,6 +22,9 @@ export const objectsOf = (pieces: readonly PlacedPiece[]): QuiltObject[] =>
 /** Like objects, but all that is in one outermost group counts as one. */
 export const unitsOf = (design: Design, pieces: readonly PlacedPiece[]): QuiltObject[] =>
   gather(pieces, placement => unitIdOf(design, placement));
+
+/** Hills, water and sky, which span the block and belong under the borders. */
+export const isBackdrop = ({ motif }: PlacedPiece): boolean => motif.tags.includes(BACKDROP_TAG);
 
 export const boundsOf = (pieces: readonly PlacedPiece[]): Box => boxOfBoxes(pieces.map(piece => piece.bounds));
 

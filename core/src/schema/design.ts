@@ -12,22 +12,26 @@ export const DESIGN_FORMAT = 2;
 
 const NAME_NEEDED = 'Give the design a name';
 
-const storedNameSchema = z
+const nameTextSchema = z
   .string()
   .trim()
   .normalize()
-  .min(LIMITS.nameLength.min, NAME_NEEDED)
   // Counted in code points, so that an emoji is one character.
   .refine(
     name => [...name].length <= LIMITS.nameLength.max,
     `Use at most ${LIMITS.nameLength.max} characters in the name`,
   );
 
+const storedNameSchema = nameTextSchema.min(LIMITS.nameLength.min, NAME_NEEDED);
+
 /** Spaces, joiners, direction marks and fillers, which arrive by pasting. */
 const UNSEEN = /[\s\u00ad\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164]/g;
 
 /** A name as it is typed. One that would show as nothing is refused, though a design that has one still opens. */
 export const designNameSchema = storedNameSchema.refine(name => !name || name.replace(UNSEEN, ''), NAME_NEEDED);
+
+/** An object's name as it is typed. One that would show as nothing becomes empty, which takes the name away. */
+export const objectNameSchema = nameTextSchema.overwrite(name => (name.replace(UNSEEN, '') ? name : ''));
 
 export const placementSchema = z.object({
   id: uuidSchema,

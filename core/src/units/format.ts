@@ -1,12 +1,17 @@
 const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
-/** "20½" for whole eighths, as a quilter's ruler reads; otherwise up to two decimals. Serves yards too. */
+/** "20½" or "20 1/16", as a quilter's ruler reads. Any other size has up to two decimals. Serves yards too. */
 export function formatInches(value: number): string {
-  const eighths = Math.round(Math.abs(value) * 8);
-  if (Math.abs(eighths / 8 - Math.abs(value)) > 0.0005) return String(Number(value.toFixed(2)));
-  if (eighths === 0) return '0';
-  return `${value < 0 ? '-' : ''}${Math.floor(eighths / 8) || ''}${EIGHTHS[eighths % 8] ?? ''}`;
+  const sixteenths = Math.round(Math.abs(value) * 16);
+  if (Math.abs(sixteenths / 16 - Math.abs(value)) > 0.0005) return String(Number(value.toFixed(2)));
+  if (sixteenths === 0) return '0';
+  const [whole, part] = [Math.floor(sixteenths / 16) || '', sixteenths % 16];
+  return (value < 0 ? '-' : '') + `${whole}${EIGHTHS[part / 2] ?? ` ${part}/16`}`.trim();
 }
+
+/** For a field that is read back: like `formatInches`, but with every decimal that the size has. */
+export const formatExactInches = (value: number): string =>
+  Number.isInteger(value * 16) ? formatInches(value) : String(value);
 
 export const formatSize = ({ widthIn, heightIn }: { widthIn: number; heightIn: number }): string =>
   `${formatInches(widthIn)}×${formatInches(heightIn)} in`;

@@ -112,7 +112,7 @@ export function materialsOf(design: Design, catalog: Catalog): Materials {
       buyYards,
       reason: buyYards > yards ? reasonToBuyMore(cuts, neededIn) : null,
       cuts,
-      uses: [...frameCuts.map(cutName), ...pieceUses(pieces)],
+      uses: [...frameCuts.map(cutName), ...pieceUses(design, pieces)],
       costCents: fabric ? costOf(buyYards, fabric) : 0,
     };
   });

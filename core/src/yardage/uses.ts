@@ -1,9 +1,16 @@
+import { givenName, groupIdsAround } from '../quilt/groups';
 import type { PlacedPiece } from '../quilt/placedPieces';
-import { LETTERS_CATEGORY, type Motif } from '../schema/motif';
+import type { Design } from '../schema/design';
+import { LETTERS_CATEGORY } from '../schema/motif';
 
-/** Every letter is a motif of its own, but a list of pieces reads better with all of them under one title. */
-export const listTitleOf = ({ category, title }: Motif): string =>
-  category === LETTERS_CATEGORY ? 'Lettering' : title;
+/**
+ * The name that the quilter gave a piece's object or group, or else its motif's title. Every letter is a motif of its
+ * own, but a list of pieces reads better with all of them under one title.
+ */
+export function listTitleOf(design: Design, { motif, placement }: PlacedPiece): string {
+  const [given] = [placement.objectId, ...groupIdsAround(design, placement)].flatMap(id => givenName(design, id) ?? []);
+  return given ?? (motif.category === LETTERS_CATEGORY ? 'Lettering' : motif.title);
+}
 
 /** Pieces are named for the side of the picture that they lie on, which a flip or a half turn changes. */
 export const nameOnQuilt = ({ piece, matrix }: PlacedPiece): string =>
@@ -34,10 +41,10 @@ function nameList(names: ReadonlySet<string>): string {
 }
 
 /** Such as "Great Blue Heron: beak, eye". */
-export function pieceUses(pieces: readonly PlacedPiece[]): string[] {
+export function pieceUses(design: Design, pieces: readonly PlacedPiece[]): string[] {
   const namesByTitle = new Map<string, Set<string>>();
   for (const placed of pieces) {
-    const title = listTitleOf(placed.motif);
+    const title = listTitleOf(design, placed);
     let names = namesByTitle.get(title);
     if (!names) namesByTitle.set(title, (names = new Set()));
     names.add(nameOnQuilt(placed));

@@ -3,11 +3,15 @@ import {
   newDesign,
   plainMotif,
   selectedIds,
+  transformObjects,
   type Alphabet,
   type Catalog,
   type Design,
   type Fabric,
   type Motif,
+  type NewId,
+  type Placement,
+  type Point,
 } from '../../src';
 
 /** Ids that are valid, and the same on every run. */
@@ -78,13 +82,26 @@ export const emptyDesign = (fields: Partial<Design> = {}): Design => ({
   ...fields,
 });
 
+/** Adds a motif centered on a point, even off the quilt, and never enlarged to suit it. Hills still span the block. */
+export function addMotifAt(design: Design, added: Motif, at: Point, factor = 1, newId: NewId = nextId) {
+  const draft = addMotif(design, added, at, newId);
+  const { x, y, scale, underBorders } = draft.design.placements.at(-1) as Placement;
+  const toOwnSize = underBorders ? 1 : Math.min(1, 1 / scale);
+  const motion = {
+    pivot: { x, y },
+    factor: factor * toOwnSize,
+    shift: { x: underBorders ? 0 : at.x - x, y: at.y - y },
+  };
+  return { ...draft, design: transformObjects(draft.design, selectedIds(draft.selection), motion) };
+}
+
 /** A design with these motifs at these centres, back to front, and each one's object ids. */
 export function designWith<const Placed extends readonly (readonly [keyof typeof MOTIFS, number, number])[]>(
   ...placed: Placed
 ) {
   let design = emptyDesign();
   const ids = placed.map(([name, x, y]) => {
-    const added = addMotif(design, MOTIFS[name], { x, y }, nextId);
+    const added = addMotifAt(design, MOTIFS[name], { x, y });
     design = added.design;
     return selectedIds(added.selection);
   });

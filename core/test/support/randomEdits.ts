@@ -27,6 +27,19 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
   addition,
   addition,
   edit(
+    [between(1, 30), between(1, 30)],
+    (widthIn, heightIn) =>
+      ({ design }, ids) =>
+        core.stretchToBox(design, catalog, ids, { widthIn, heightIn }),
+  ),
+  edit([point, between(2, 8), between(-90, 90)], (pivot, quarters, degrees) => ({ design }, ids) => {
+    const pieceIds = core
+      .placementsOf(design, ids)
+      .slice(-1)
+      .map(({ id }) => id);
+    return core.transformPieces(design, pieceIds, { pivot, factor: quarters / 4, degrees });
+  }),
+  edit(
     [point, between(1, 8), between(-400, 400), point],
     (pivot, quarters, degrees, shift) =>
       ({ design }, ids) =>
@@ -48,7 +61,7 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
     [toward],
     end =>
       ({ design }, ids) =>
-        core.moveToEnd(design, ids, end),
+        core.moveToEnd(design, catalog, ids, end),
   ),
   edit(
     [fc.boolean()],
@@ -151,7 +164,7 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
     [between(6, 120), between(6, 120), fc.constantFrom<core.ArtworkFit>('centered', 'scaled')],
     (widthIn, heightIn, fit) =>
       ({ design }) =>
-        core.resizeBlock(design, { widthIn, heightIn }, fit),
+        core.resizeBlock(design, catalog, { widthIn, heightIn }, fit),
   ),
 );
 

@@ -1,4 +1,4 @@
-import { copyName, EMPTY_HISTORY, type Design, type History } from '@pressleaf/core';
+import { copyName, EMPTY_HISTORY, unusedCopyName, type Design, type History } from '@pressleaf/core';
 import { createStore } from 'zustand/vanilla';
 import { reportError, type FileService, type KeyValueStorage } from '../../domain/services';
 import { newId } from '../newId';
@@ -106,8 +106,11 @@ export class DesignStore {
   /** The copy has the original's owner, even if the account changes while it is read. */
   async duplicate(id: string): Promise<void> {
     const original = await this.read(id);
-    const design = { ...original, id: newId(), name: copyName(original.name) };
-    const summary = editedSummary(design, undefined, this.summary(id)?.ownerId ?? null);
+    const ownerId = this.summary(id)?.ownerId ?? null;
+    const listed = Object.values(this.state.getState().summaries).filter(each => isVisible(each, ownerId));
+    const name = unusedCopyName(original.name, new Set(listed.map(each => each.name)));
+    const design = { ...original, id: newId(), name };
+    const summary = editedSummary(design, undefined, ownerId);
     this.put(design.id, summary, { design, history: EMPTY_HISTORY });
     void this.flush();
   }

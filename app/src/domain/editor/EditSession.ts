@@ -51,6 +51,9 @@ function stateOf({ design, selection, history }: Timeline, library: Catalog, bef
 
 /** One open design, with its selection and undo history. It saves every change, and knows nothing of panels or touches. */
 export class EditSession extends Observable<EditState> {
+  /** The last edit that had a `runKey`: where its run began, and the history that it left. */
+  private run: { readonly key: string; readonly start: Timeline; readonly history: History } | undefined;
+
   constructor(
     { design, history }: SavedDesign,
     private library: Catalog,
@@ -70,9 +73,12 @@ export class EditSession extends Observable<EditState> {
     return !refusal;
   }
 
-  /** Like `edit`, but returns the reason for a refusal, for a form to show beside its field. */
-  attempt(label: string, edit: Edit): string | undefined {
-    return this.apply(label, edit, null);
+  /**
+   * Like `edit`, but returns the reason for a refusal, for a form to show beside its field. Edits in a row with the
+   * same `runKey`, such as taps on one + button, add up to one undo step.
+   */
+  attempt(label: string, edit: Edit, runKey?: string): string | undefined {
+    return this.apply(label, edit, null, runKey);
   }
 
   /** Makes an edit in place of the last one tried, so that a run of tries is one undo step. */
@@ -108,14 +114,18 @@ export class EditSession extends Observable<EditState> {
     this.set(stateOf(this.state, library, this.state.beforeTries));
   }
 
-  private apply(label: string, edit: Edit, beforeTries: Timeline | null): string | undefined {
+  private apply(label: string, edit: Edit, beforeTries: Timeline | null, runKey?: string): string | undefined {
     const from = beforeTries ?? this.state;
     const { design, selection } = from;
     const { newId } = this.host;
     try {
       const result = edit({ design, selection, catalog: this.state.catalog, ids: selectedIds(selection), newId });
       const draft = 'selection' in result ? result : { design: result, selection };
-      this.commit(recordStep(from, draft, { id: newId(), label }), beforeTries);
+      const { run } = this;
+      const start = run && run.key === runKey && run.history === from.history ? run.start : from;
+      const timeline = recordStep(start, draft, { id: newId(), label });
+      this.run = runKey === undefined ? undefined : { key: runKey, start, history: timeline.history };
+      this.commit(timeline, beforeTries);
       return undefined;
     } catch (error) {
       if (!(error instanceof LimitError)) throw error;

@@ -10,11 +10,13 @@ import { ActiveTool } from './tools/ActiveTool';
 export interface EditorOptions {
   readonly snapping: boolean;
   readonly showValues: boolean;
+  /** A typed width or height changes the other with it. */
+  readonly keepProportions: boolean;
 }
 
 /** An open design, together with the parts that show it and work on it. Each part keeps its own state. */
 export class Editor extends EditSession {
-  readonly options = new Observable<EditorOptions>({ snapping: true, showValues: false });
+  readonly options = new Observable<EditorOptions>({ snapping: true, showValues: false, keepProportions: true });
   readonly panels: Panels = new Panels(this);
   readonly view: CanvasView = new CanvasView(this);
   readonly dragPreview: DragPreview = new DragPreview(this.view);

@@ -3,6 +3,8 @@ export const stepNames = {
   add: 'Add',
   move: 'Move',
   resize: 'Resize',
+  stretch: 'Stretch',
+  rename: 'Rename',
   rotate: 'Rotate',
   flip: 'Flip',
   raise: 'Bring forward',

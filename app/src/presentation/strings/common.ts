@@ -22,6 +22,7 @@ export const commonStrings = {
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
+  name: 'Name',
   save: 'Save',
   retry: 'Retry',
   loading: 'Loading…',

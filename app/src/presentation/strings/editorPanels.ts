@@ -29,6 +29,7 @@ export const panelStrings = {
     subtitle: 'Front first. Tap for pieces.',
     empty: 'Add a motif to list it here',
     borders: 'Borders',
+    partOfGroup: 'Part of a group',
     raise: (name: string) => `Move ${name} up`,
     lower: (name: string) => `Move ${name} down`,
     lock: (name: string) => `Lock ${name}`,
@@ -40,6 +41,7 @@ export const panelStrings = {
     swapNamed: (name: string) => `Swap ${name}`,
   },
   adjust: {
+    keepProportions: 'Keep proportions',
     width: 'Width',
     height: 'Height',
     across: 'Center from left',
@@ -81,6 +83,7 @@ export const panelStrings = {
     },
     faultCount: (fault: string, count: number) => `${fault}: ${counted(count, 'piece')}`,
     leaveOut: (count: number) => `Delete ${counted(count, 'piece')}`,
+    lockedStay: (count: number) => `${counted(count, 'locked piece')} will be kept.`,
     andMore: (count: number) => `and ${count} more`,
     discontinued: { title: 'Discontinued fabric', message: 'Swap it before you order a kit.' },
     fabrics: 'Fabrics',

@@ -113,9 +113,9 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
   return [
     chapter(booklet, 'Fusing order'),
     paragraph(booklet, `Back to front. After each piece come its fabric letter and the page of its template.${hidden}`),
-    ...pieceRuns(tucked).flatMap(listOf),
+    ...pieceRuns(plan.design, tucked).flatMap(listOf),
     ...(plan.design.borders.length > 0 && over.length > 0 ? [borderReminder(booklet, tucked.length + 1)] : []),
-    ...pieceRuns(over).flatMap(listOf),
+    ...pieceRuns(plan.design, over).flatMap(listOf),
     ...offQuiltNote(booklet, plan),
   ];
 }

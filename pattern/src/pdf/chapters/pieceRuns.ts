@@ -1,4 +1,4 @@
-import { LETTERS_CATEGORY } from '@pressleaf/core';
+import { LETTERS_CATEGORY, type Design } from '@pressleaf/core';
 import { listTitleOf } from '@pressleaf/core/yardage';
 import type { StackedPiece } from '../../pieces/stack';
 
@@ -14,10 +14,10 @@ function runKey({ placed: { motif, placement } }: StackedPiece): string {
 }
 
 /** Runs of pieces that follow each other in the stack and belong to one object. */
-export function pieceRuns(pieces: readonly StackedPiece[]): PieceRun[] {
+export function pieceRuns(design: Design, pieces: readonly StackedPiece[]): PieceRun[] {
   const runs: { key: string; title: string; pieces: StackedPiece[] }[] = [];
   for (const piece of pieces) {
-    const [key, title] = [runKey(piece), listTitleOf(piece.placed.motif)];
+    const [key, title] = [runKey(piece), listTitleOf(design, piece.placed)];
     const run = runs.at(-1);
     if (run?.key === key) {
       run.pieces.push(piece);

@@ -27,6 +27,8 @@ import {
 
 interface ViewState {
   readonly viewport: Viewport;
+  /** The height of the strip along the top that a fitted quilt stays out of. */
+  readonly topInset: number;
   /** The camera that the layers are drawn for. It catches up with `liveCamera` when a pan or pinch ends. */
   readonly camera: Camera;
   /** The camera keeps the whole quilt in view as the quilt or the canvas changes size. */
@@ -46,11 +48,10 @@ const RESTING_MS = 200;
 export class CanvasView extends Observable<ViewState> {
   /** Changes on every frame of a pan or pinch. It moves the layers that are already drawn, with no React render. */
   readonly liveCamera = new Observable(FIRST_CAMERA);
-  private topInset = 0;
   private resting: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly session: EditSession) {
-    super({ viewport: { width: 0, height: 0 }, camera: FIRST_CAMERA, fitted: true, moving: false });
+    super({ viewport: { width: 0, height: 0 }, topInset: 0, camera: FIRST_CAMERA, fitted: true, moving: false });
     session.store.subscribe(({ design, selection }, before) => {
       // A quilt of another size may lie wholly outside a zoomed view.
       if (!shallow(quiltBox(design), quiltBox(before.design))) this.fit();
@@ -73,11 +74,10 @@ export class CanvasView extends Observable<ViewState> {
     return boxCenter(this.state.fitted ? this.quiltBox : this.visibleBox);
   }
 
-  /** A fitted quilt stays below `topInset`. A zoomed view keeps as much of the selection in sight as it had. */
+  /** A zoomed view keeps as much of the selection in sight as it had. */
   resize(viewport: Viewport, topInset: number): void {
     const { selectionBox, visibleBox } = this;
-    this.topInset = topInset;
-    this.set({ viewport });
+    this.set({ viewport, topInset });
     if (this.state.fitted) return this.fit();
     const centered = cameraAt(boxCenter(visibleBox), boxCenter(viewportBox(viewport)), this.camera.scale);
     const watched = selectionBox && boxesOverlap(selectionBox, visibleBox) && boxWithin(selectionBox, visibleBox);
@@ -85,13 +85,21 @@ export class CanvasView extends Observable<ViewState> {
   }
 
   fit(): void {
-    this.settleCamera(fitCamera(this.quiltBox, this.state.viewport, this.topInset), true);
+    this.settleCamera(fitCamera(this.quiltBox, this.state.viewport, this.state.topInset), true);
   }
 
   /** Zooms to a part of the quilt, with some of what surrounds it. */
   reveal(box: Box): void {
     const margin = Math.max(0.5, boxWidth(box) / 2, boxHeight(box) / 2);
     this.settleCamera(fitCamera(growBox(box, margin), this.state.viewport), false);
+  }
+
+  /** Pans a zoomed view, or zooms it out, no further than it takes to show all of a box. */
+  showWhole(box: Box): void {
+    const { fitted, viewport } = this.state;
+    if (fitted) return;
+    const whole = fitCamera(box, viewport);
+    this.settleCamera(whole.scale < this.camera.scale ? whole : panToShow(this.camera, box, viewport), false);
   }
 
   /** Shows a point of the quilt under a finger or the pointer. */

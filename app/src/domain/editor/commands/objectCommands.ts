@@ -12,6 +12,7 @@ import {
   plainGroup,
   selectObjects,
   setLocked,
+  setName,
   transformObjects,
   turnedBoxOf,
   ungroupObjects,
@@ -20,7 +21,7 @@ import {
 } from '@pressleaf/core';
 import type { Editor } from '../Editor';
 import { canChangeSelection, isLocked, pickedPiece, selectedUnits } from '../editState';
-import { selectionName } from '../names';
+import { nameOfSelected, selectionName } from '../names';
 import { stepLabel } from '../stepNames';
 import { editCommand, type Command } from './command';
 
@@ -96,3 +97,10 @@ export const split = editCommand(
   context => breakApart(context, context.newId),
   state => canChangeSelection(state) && objectsOf(state.selected).length < state.selected.length,
 );
+
+export function renameSelected(editor: Editor, name: string): void {
+  const [unit] = selectedUnits(editor.state);
+  const oldName = nameOfSelected(editor.state);
+  if (unit && name !== oldName)
+    editor.edit(stepLabel('rename', oldName), ({ design }) => setName(design, unit.id, name));
+}

@@ -34,6 +34,6 @@ const RULES = {
 export type PanelName = keyof typeof RULES;
 
 /** A sheet covers the quilt. */
-export type SheetName = 'motifs' | 'lettering' | 'size' | 'info';
+export type SheetName = 'motifs' | 'lettering' | 'size' | 'info' | 'rename';
 
 export const ruleOf = (panel: PanelName | null): PanelRule => (panel ? RULES[panel] : {});

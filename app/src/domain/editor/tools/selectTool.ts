@@ -1,6 +1,6 @@
 import {
-  BACKDROP_TAG,
   cornersOf,
+  isBackdrop,
   pieceAt,
   regionContains,
   selectedIds,
@@ -13,7 +13,8 @@ import { toQuilt } from '../canvas/camera';
 import type { Editor } from '../Editor';
 import { canChangeSelection, pickedPiece, selectionBox } from '../editState';
 import { HANDLE_DRAGS } from './select/handleDrags';
-import { handlesAround, type BoxHandle } from './select/handles';
+import { handlesAround, sideHandles, type BoxHandle, type SideHandle } from './select/handles';
+import { stretchDrag } from './select/stretchDrag';
 import { selectionLines } from './selectionLines';
 import type { Drag, Tool } from './tool';
 import { handleAt, HIT_MARGIN_POINTS, hitAt } from './touchTargets';
@@ -29,24 +30,24 @@ export function selectAt(editor: Editor, point: Point): void {
 }
 
 /** Hills and water cover much of a quilt, so a drag on them pans unless they were selected first. */
-const isBackdropOrLocked = ({ motif, placement }: PlacedPiece): boolean =>
-  placement.locked || motif.tags.includes(BACKDROP_TAG);
+const isBackdropOrLocked = (piece: PlacedPiece): boolean => isBackdrop(piece) || piece.placement.locked;
 
 function draggablePieceAt(editor: Editor, point: Point): PlacedPiece | undefined {
   const hit = hitAt(editor, point);
   return hit.kind === 'piece' && !isBackdropOrLocked(hit.piece) ? hit.piece : undefined;
 }
 
-/** True on the selection's own cloth, or inside its box with no other object to grab there. */
+/** True on the selection's cloth and in the gaps within its box, unless the finger is on an object in front of it. */
 export function grabsSelection(editor: Editor, point: Point): boolean {
   if (!canChangeSelection(editor.state)) return false;
-  const { selected } = editor.state;
+  const { pieces, selected } = editor.state;
   const { camera } = editor.view;
-  const grabbed = draggablePieceAt(editor, point);
-  if (!grabbed) return regionContains([cornersOf(selectionBox(editor.state))], toQuilt(camera, point));
-  if (selected.includes(grabbed)) return true;
-  const beneath = pieceAt(selected, toQuilt(camera, point), HIT_MARGIN_POINTS / camera.scale);
-  return beneath !== undefined && !isBackdropOrLocked(beneath);
+  const onQuilt = toQuilt(camera, point);
+  const inBox = regionContains([cornersOf(selectionBox(editor.state))], onQuilt);
+  const touched = pieceAt(selected, onQuilt, HIT_MARGIN_POINTS / camera.scale) ?? (inBox ? selected.at(-1) : undefined);
+  if (!touched) return false;
+  const other = draggablePieceAt(editor, point);
+  return !other || selected.includes(other) || pieces.indexOf(other) < pieces.indexOf(touched);
 }
 
 /** Selects the object under the finger and moves it. A cancelled drag gives the earlier selection back. */
@@ -66,16 +67,22 @@ function grabObject(editor: Editor, from: Point): Drag | undefined {
   };
 }
 
-/** The tool in use when no other is: it selects, moves, resizes and turns objects. */
+/** The tool in use when no other is: it selects, moves, resizes, stretches and turns objects. */
 export function selectTool(editor: Editor): Tool {
-  const handles = (): BoxHandle[] =>
-    canChangeSelection(editor.state) ? handlesAround(editor, selectionBox(editor.state)) : [];
+  function handles(): (BoxHandle | SideHandle)[] {
+    if (!canChangeSelection(editor.state)) return [];
+    const box = selectionBox(editor.state);
+    const corners = handlesAround(editor, box);
+    return [...corners, ...sideHandles(editor, box, corners)];
+  }
+
   return {
     tap(at) {
       if (!handleAt(handles(), at)) selectAt(editor, at);
     },
     drag(from) {
       const handle = handleAt(handles(), from);
+      if (handle?.kind === 'stretch') return stretchDrag(editor, from, handle);
       if (handle) return HANDLE_DRAGS[handle.kind](editor, from);
       return grabsSelection(editor, from) ? HANDLE_DRAGS.move(editor, from) : grabObject(editor, from);
     },

@@ -18,11 +18,13 @@ export interface OverlayLine {
   readonly dashed?: boolean;
 }
 
-export type HandleKind = 'move' | 'resize' | 'rotate' | 'smoothPoint' | 'sharpPoint';
+export type HandleKind = 'move' | 'resize' | 'rotate' | 'stretch' | 'smoothPoint' | 'sharpPoint';
 
 export interface Handle {
   readonly kind: HandleKind;
   readonly at: Point;
+  /** The direction in which it pulls, clockwise from the right. */
+  readonly degrees?: number;
   /** Marks the point that the tool's controls would change. */
   readonly chosen?: boolean;
 }

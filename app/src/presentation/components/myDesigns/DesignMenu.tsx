@@ -4,15 +4,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { designStore, type DesignSummary } from '../../../data/designs';
-import { useZodForm } from '../../hooks/useZodForm';
 import { confirm } from '../../store/confirmStore';
 import { reportAndShowFailure } from '../../store/toastStore';
-import { commonStrings } from '../../strings/common';
 import { designStrings as strings } from '../../strings/designs';
-import Dialog from '../common/overlays/Dialog';
-import FormField from '../common/forms/FormField';
+import RenameDialog from '../common/overlays/RenameDialog';
 import ListRow from '../common/cards/ListRow';
 import Sheet from '../common/overlays/Sheet';
 
@@ -21,31 +17,21 @@ interface Props {
   readonly onClose: () => void;
 }
 
-const renameSchema = z.object({ name: designNameSchema });
-
-function RenameDialog({ summary, onClose }: Props): ReactElement {
-  const form = useZodForm(renameSchema, { name: summary.name });
-  const save = form.handleSubmit(({ name }) =>
-    designStore().rename(summary.id, name).then(onClose, reportAndShowFailure),
-  );
-  return (
-    <Dialog title={strings.renameTitle} action={{ label: commonStrings.save, onPress: save }} onClose={onClose}>
-      <FormField
-        autoFocus
-        selectTextOnFocus
-        control={form.control}
-        name="name"
-        label={strings.name}
-        returnKeyType="done"
-        onSubmitEditing={save}
-      />
-    </Dialog>
-  );
-}
-
 export default function DesignMenu({ summary, onClose }: Props): ReactElement {
   const [renaming, setRenaming] = useState(false);
-  if (renaming) return <RenameDialog summary={summary} onClose={onClose} />;
+  if (renaming) {
+    const rename = (name: string): Promise<void> =>
+      designStore().rename(summary.id, name).then(onClose, reportAndShowFailure);
+    return (
+      <RenameDialog
+        title={strings.renameTitle}
+        name={summary.name}
+        schema={designNameSchema}
+        onSave={rename}
+        onClose={onClose}
+      />
+    );
+  }
 
   const duplicate = (): void => {
     onClose();

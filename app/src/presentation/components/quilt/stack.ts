@@ -46,11 +46,15 @@ const movesWith = (a: Placement, b: Placement): boolean =>
   a.flipH === b.flipH &&
   a.flipV === b.flipV;
 
-export function runsOf(pieces: readonly PlacedPiece[], textured: readonly boolean[] = []): Run[] {
+export function runsOf(
+  pieces: readonly PlacedPiece[],
+  textured: readonly boolean[] = [],
+  apart?: ReadonlySet<PlacedPiece>,
+): Run[] {
   const runs: Run[] = [];
   pieces.forEach((piece, index) => {
     const run = runs[runs.length - 1];
-    if (run && movesWith(run.pieces[0].placement, piece.placement)) {
+    if (run && movesWith(run.pieces[0].placement, piece.placement) && apart?.has(run.pieces[0]) === apart?.has(piece)) {
       run.pieces.push(piece);
       run.textured.push(textured[index] === true);
     } else {
@@ -60,9 +64,15 @@ export function runsOf(pieces: readonly PlacedPiece[], textured: readonly boolea
   return runs;
 }
 
-/** All that is drawn of a quilt, back to front. */
-export function stackOf(design: Design, pieces: readonly PlacedPiece[], view: Box, pointsPerInch: number): StackItem[] {
-  const runs = runsOf(pieces, chooseTextured(pieces, view, pointsPerInch));
+/** All that is drawn of a quilt, back to front. The pieces in `apart` share no run with others, so they can move alone. */
+export function stackOf(
+  design: Design,
+  pieces: readonly PlacedPiece[],
+  view: Box,
+  pointsPerInch: number,
+  apart?: ReadonlySet<PlacedPiece>,
+): StackItem[] {
+  const runs = runsOf(pieces, chooseTextured(pieces, view, pointsPerInch), apart);
   const isTucked = (run: Run): boolean => run.pieces[0].placement.underBorders;
   return [
     { kind: 'background', key: 'background', design },

@@ -48,6 +48,7 @@ export default function MyDesignsScreen(): ReactElement {
       <SyncNotice />
       <CardGrid
         items={summaries}
+        topKey={summaries[0]?.id}
         refreshing={refreshing}
         onRefresh={refresh}
         keyOf={summary => summary.id}

@@ -1,6 +1,7 @@
+import { batchesOf } from '@pressleaf/core';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useContainerSize } from '../../../hooks/useContainerSize';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -15,6 +16,8 @@ interface Props<Item> extends Pick<FlashListProps<Item>, Passed> {
   readonly renderCard: (item: Item) => ReactElement;
   /** Wide cards stand one to a row on a phone, and others two. */
   readonly wide?: boolean;
+  /** When this changes, the grid scrolls to its top to show what has arrived there. */
+  readonly topKey?: string;
   readonly refreshing?: boolean;
   readonly onRefresh?: () => void;
 }
@@ -27,21 +30,32 @@ const HALF_GAP = space.md / 2;
 
 /** Fills its parent, and adds columns as that widens. */
 export default function CardGrid<Item>(props: Props<Item>): ReactElement {
-  const { items, keyOf, renderCard, wide, refreshing = false, onRefresh, ...list } = props;
+  const { items, keyOf, renderCard, wide, topKey, refreshing = false, onRefresh, ...list } = props;
   const [container, onLayout] = useContainerSize();
-  const scroller = useRef<FlashListRef<Item>>(null);
+  const scroller = useRef<FlashListRef<Item[]>>(null);
   useScrollToTop(scroller);
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: true }), [topKey]);
   const roomy = useIsLargeText() || wide;
   const cardWidth = (roomy ? WIDE_CARD_WIDTH : CARD_WIDTH) * (useIsShortScreen() ? SHORT_SCREEN_SHARE : 1);
+  const columns = Math.max(roomy ? 1 : 2, Math.floor((container?.width ?? 0) / cardWidth));
+  // FlashList's own columns let a row overlap the one above when cards of different heights change places.
+  const rows = useMemo(() => batchesOf(items, columns), [items, columns]);
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {container && (
         <FlashList
           ref={scroller}
-          data={items}
-          keyExtractor={keyOf}
-          numColumns={Math.max(roomy ? 1 : 2, Math.floor(container.width / cardWidth))}
-          renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+          data={rows}
+          keyExtractor={row => row.map(keyOf).join()}
+          renderItem={({ item: row }) => (
+            <View style={styles.row}>
+              {row.map((item, column) => (
+                <View key={column} style={[styles.cell, { width: `${100 / columns}%` }]}>
+                  {renderCard(item)}
+                </View>
+              ))}
+            </View>
+          )}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={
             onRefresh && (
@@ -65,5 +79,6 @@ export default function CardGrid<Item>(props: Props<Item>): ReactElement {
 const styles = StyleSheet.create({
   grid: { flex: 1 },
   content: { paddingHorizontal: space.lg - HALF_GAP, paddingBottom: space.lg },
-  cell: { flexGrow: 1, padding: HALF_GAP },
+  row: { flexDirection: 'row' },
+  cell: { padding: HALF_GAP },
 });

@@ -1,5 +1,6 @@
 import Move from 'lucide-react-native/icons/move';
 import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +11,31 @@ import { colors, radius, size } from '../../../theme';
 import Icon, { type IconGlyph } from '../../common/basics/Icon';
 
 /** A handle with no icon is a point of an outline: round where it is smooth, and square where it is sharp. */
-const ICONS: Partial<Record<HandleKind, IconGlyph>> = { rotate: RotateCw, resize: MoveDiagonal, move: Move };
+const ICONS: Partial<Record<HandleKind, IconGlyph>> = {
+  rotate: RotateCw,
+  resize: MoveDiagonal,
+  move: Move,
+  stretch: MoveHorizontal,
+};
 
 /** Only draws the handle. The canvas takes the touches, so that a pinch can start on one. */
-export default function HandleKnob({ handle: { kind, at, chosen } }: { readonly handle: Handle }): ReactElement {
+export default function HandleKnob({
+  handle: { kind, at, chosen, degrees = 0 },
+}: {
+  readonly handle: Handle;
+}): ReactElement {
   const icon = ICONS[kind];
   const pointStyle = [chosen ? styles.chosenPoint : styles.point, kind === 'sharpPoint' && styles.sharp];
   return (
     <View role="img" aria-label={editorStrings.canvas.handles[kind]} style={[styles.target, { left: at.x, top: at.y }]}>
-      <View style={[styles.knob, !icon && pointStyle]}>
+      <View
+        style={[
+          styles.knob,
+          !icon && pointStyle,
+          kind === 'stretch' && styles.side,
+          { transform: [{ rotate: `${degrees}deg` }] },
+        ]}
+      >
         {icon && <Icon icon={icon} tone="onAccent" size={size.iconSmall} />}
       </View>
     </View>
@@ -44,6 +61,7 @@ const styles = StyleSheet.create({
     borderColor: colors.page,
     backgroundColor: colors.accent,
   },
+  side: { width: 26, height: 26, backgroundColor: colors.text },
   point: { width: 20, height: 20, backgroundColor: colors.text },
   chosenPoint: { width: 26, height: 26 },
   sharp: { borderRadius: 2 },

@@ -4,7 +4,7 @@ import { boxToQuilt, boxToScreen, viewportBox, type Viewport } from '../../../..
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { usePaints } from '../../quilt/paint';
 import { stackOf, type StackItem } from '../../quilt/stack';
-import LiveTransform from './LiveTransform';
+import MovingSelection from './MovingSelection';
 import SceneLayer from './SceneLayer';
 
 /** The selection is drawn this far past the screen's edge, so that dragging it inward shows no cut-off side. */
@@ -53,14 +53,17 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const showValues = useEditor(editor.options, state => state.showValues);
   const viewport = useEditor(editor.view, state => state.viewport);
   const camera = useEditor(editor.view, state => state.camera);
-  const finishedDrags = useEditor(editor.dragPreview, state => state.finished);
+  const onlyPieces = useEditor(editor.dragPreview, state => state.onlyPieces);
   const movableIds = new Set(useMovableIds({ editor }));
   const paintOf = usePaints(showValues);
   const view = useMemo(() => boxToQuilt(camera, viewportBox(viewport)), [camera, viewport]);
-  const stack = useMemo(() => stackOf(design, pieces, view, camera.scale), [design, pieces, view, camera]);
+  const stack = useMemo(
+    () => stackOf(design, pieces, view, camera.scale, onlyPieces),
+    [design, pieces, view, camera, onlyPieces],
+  );
 
   const isChosen = (item: StackItem): boolean =>
-    item.kind === 'run' && movableIds.has(item.pieces[0].placement.objectId);
+    item.kind === 'run' && (onlyPieces?.has(item.pieces[0]) ?? movableIds.has(item.pieces[0].placement.objectId));
   const chosen = stack.filter(isChosen);
   const adjacent = stack[stack.findIndex(isChosen) + chosen.length - 1] === chosen.at(-1);
   // Selected objects with others between them are put on one layer only during a drag, since that changes their order.
@@ -76,9 +79,9 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
     const movableBox = boxToScreen(camera, boundsOf(movable.flatMap(item => (item.kind === 'run' ? item.pieces : []))));
     return [
       <SceneLayer key={number} {...layer} stack={band} shows={(item, index) => index < top && rests(item)} />,
-      <LiveTransform key={`selection in ${number}`} live={editor.dragPreview.liveTransform} drawn={finishedDrags}>
+      <MovingSelection key={`selection in ${number}`} editor={editor}>
         <SceneLayer {...layer} stack={movable} shows={isChosen} area={selectionArea(movableBox, viewport)} />
-      </LiveTransform>,
+      </MovingSelection>,
       <SceneLayer
         key={`above in ${number}`}
         {...layer}

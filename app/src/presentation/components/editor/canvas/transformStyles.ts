@@ -9,12 +9,19 @@ const SCALE_OFFSET = 2;
 
 type Transform = NonNullable<TransformsStyle['transform']>;
 
-export function transformStyle({ x, y, scale, degrees = 0 }: LayerTransform): Transform {
+export function transformStyle({ x, y, scale, degrees = 0, stretch = 1 }: LayerTransform): Transform {
   'worklet';
-  return [{ translateX: x }, { translateY: y }, { rotate: `${degrees}deg` }, { scale: scale / SCALE_OFFSET }];
+  return [
+    { translateX: x },
+    { translateY: y },
+    { rotate: `${degrees}deg` },
+    { scale: scale / SCALE_OFFSET },
+    { scaleX: stretch },
+  ];
 }
 
-export const inverseTransformStyle = ({ x, y, scale, degrees = 0 }: LayerTransform): Transform => [
+export const inverseTransformStyle = ({ x, y, scale, degrees = 0, stretch = 1 }: LayerTransform): Transform => [
+  { scaleX: 1 / stretch },
   { scale: SCALE_OFFSET / scale },
   { rotate: `${-degrees}deg` },
   { translateX: -x },

@@ -33,7 +33,7 @@ function caption(state: EditState): string | null {
   return isLocked(state.selected) ? strings.locked(selectionName(state)) : selectionName(state);
 }
 
-function SelectionTag({ editor }: EditorProps): ReactElement | null {
+export function SelectionTag({ editor }: EditorProps): ReactElement | null {
   const text = useEditor(editor, caption);
   const panel = useEditor(editor.panels, state => state.panel);
   if (text === null || panel) return null;
@@ -56,7 +56,10 @@ function ToolTag({ editor: { tool }, bar }: EditorProps & { readonly bar: ToolBa
 }
 
 /** Floats along the top of the canvas: the selection's name, and the button that shows the whole quilt again. */
-export default function CanvasControls({ editor }: EditorProps): ReactElement | null {
+export default function CanvasControls({
+  editor,
+  showsName,
+}: EditorProps & { readonly showsName: boolean }): ReactElement | null {
   const fitted = useEditor(editor.view, view => view.fitted);
   const dragging = useEditor(editor.dragPreview, preview => preview.dragging);
   const bar = useEditor(editor.tool, tool => tool.bar);
@@ -65,7 +68,7 @@ export default function CanvasControls({ editor }: EditorProps): ReactElement | 
   if (dragging) return null;
   return (
     <View style={styles.strip}>
-      {bar ? barFloats && <ToolTag editor={editor} bar={bar} /> : <SelectionTag editor={editor} />}
+      {bar ? barFloats && <ToolTag editor={editor} bar={bar} /> : showsName && <SelectionTag editor={editor} />}
       {!fitted && <IconButton icon={Scan} label={strings.fit} onPress={() => editor.view.fit()} style={styles.fit} />}
     </View>
   );

@@ -10,7 +10,7 @@ import Dock from '../panels/Dock';
 import EditorSheets from '../sheets/EditorSheets';
 import ActiveToolBar from '../toolbar/ActiveToolBar';
 import Toolbar from '../toolbar/Toolbar';
-import CanvasControls from './CanvasControls';
+import CanvasControls, { SelectionTag } from './CanvasControls';
 import FirstHints from './FirstHints';
 import InfoBar from './InfoBar';
 
@@ -29,6 +29,7 @@ const TALL_COLUMN = 640;
 function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactElement {
   const panel = useEditor(editor.panels, state => state.panel);
   const toolBar = useEditor(editor.tool, ({ current, bar }) => (current.keepsToolbar ? undefined : bar));
+  const hasToolBar = useEditor(editor.tool, ({ bar }) => bar !== undefined);
   // The window's height, since a keyboard that shortens the screen must not rearrange it.
   const beside = width > Math.max(useWindowDimensions().height, LEAST_WIDTH_BESIDE);
   const cramped = panel !== null && height < ROOMY_HEIGHT[beside ? 'beside' : 'upright'];
@@ -40,7 +41,7 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
       {!beside && infoBar}
       <View style={styles.canvas}>
         <EditorCanvas editor={editor} topInset={beside || panel ? 0 : CONTROLS_HEIGHT} />
-        <CanvasControls editor={editor} />
+        <CanvasControls editor={editor} showsName={!beside} />
       </View>
       {/* One place in the tree for both, so that turning the phone keeps an open panel as it was. */}
       <View style={beside ? styles.side : styles.shrinkable}>
@@ -53,6 +54,12 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
             <Toolbar editor={editor} width={width} beside={beside} />
           )}
         </View>
+        {/* A canvas on its side is too short to give a strip to the name, which would push handles off their object. */}
+        {beside && !hasToolBar && !panel && (
+          <View style={styles.name}>
+            <SelectionTag editor={editor} />
+          </View>
+        )}
         {panel && <Dock editor={editor} panel={panel} height={dockHeight} cramped={cramped} />}
       </View>
       <EditorSheets editor={editor} />
@@ -76,6 +83,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   canvas: { flex: 1, minHeight: LEAST_CANVAS_HEIGHT },
   side: { width: '40%', minWidth: 320, maxWidth: 380 },
+  name: { flexDirection: 'row', justifyContent: 'center' },
   shrinkable: { flexShrink: 1 },
   hidden: { display: 'none' },
 });

@@ -11,7 +11,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useContext, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { newId } from '../../../../data/newId';
 import { contrastingFabricId } from '../../../../domain/editor/contrast';
@@ -25,6 +25,7 @@ import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import IconButton from '../../common/buttons/IconButton';
 import Tappable from '../../common/buttons/Tappable';
+import { RevealContext } from '../../common/layout/ScrollArea';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import { BORDER_WIDTH } from './measures';
 import NudgeField from './NudgeField';
@@ -49,14 +50,18 @@ interface RowProps extends EditorProps {
   readonly border: Border;
   readonly index: number;
   readonly count: number;
+  /** It was added while the panel was open. */
+  readonly isNew: boolean;
 }
 
-function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: RowProps): ReactElement {
+function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count, isNew }: RowProps): ReactElement {
   const name = partNames.border(index + 1);
   const selected = useEditor(editor, ({ selection }) => selection.kind === 'border' && selection.borderId === id);
+  const row = useRef<View>(null);
+  const area = useContext(RevealContext);
   const chooseFabric = (): void => editor.panels.openFabrics({ kind: 'border', borderId: id });
-  const resize = (width: number): string | undefined =>
-    editor.attempt(stepLabel('resize', name), ({ design }) => resizeBorder(design, id, width));
+  const resize = (width: number, runKey?: string): string | undefined =>
+    editor.attempt(stepLabel('resize', name), ({ design }) => resizeBorder(design, id, width), runKey);
   const move = (direction: 'inward' | 'outward'): void =>
     void editor.edit(stepLabel('move', name), ({ design }) => moveBorder(design, id, direction));
   const remove = (): void =>
@@ -66,12 +71,17 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
     }));
   return (
     <View
+      ref={row}
+      onLayout={() => ((isNew && index === count - 1) || selected) && area?.reveal(row.current)}
       role="group"
       aria-label={selected ? strings.selected(name) : name}
       style={[styles.row, selected && styles.selected]}
     >
       <Tappable once aria-label={panelStrings.fabricOf(name)} onPress={chooseFabric} style={styles.swatch}>
         <FabricSwatch fabricId={fabricId} size={size.target} />
+        <View style={styles.number}>
+          <Text variant="label">{index + 1}</Text>
+        </View>
       </Tappable>
       <View style={styles.width}>
         <NudgeField hideLabel label={strings.width(name)} measure={BORDER_WIDTH} value={widthIn} onChange={resize} />
@@ -97,6 +107,7 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count }: 
 
 export default function BordersPanel({ editor }: EditorProps): ReactElement {
   const rings = borderRings(useEditor(editor, state => state.design));
+  const [firstIds] = useState(() => rings.map(ring => ring.border.id));
   return (
     <Panel
       editor={editor}
@@ -110,7 +121,14 @@ export default function BordersPanel({ editor }: EditorProps): ReactElement {
         </Text>
       )}
       {rings.map(({ border }, index) => (
-        <BorderRow key={border.id} editor={editor} border={border} index={index} count={rings.length} />
+        <BorderRow
+          key={border.id}
+          editor={editor}
+          border={border}
+          index={index}
+          count={rings.length}
+          isNew={!firstIds.includes(border.id)}
+        />
       ))}
     </Panel>
   );
@@ -120,6 +138,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -space.xs, marginRight: -space.lg },
   selected: { borderRadius: radius.control, backgroundColor: colors.accentTint },
   swatch: { minHeight: size.control, justifyContent: 'center', marginRight: space.xs },
+  number: {
+    position: 'absolute',
+    alignSelf: 'center',
+    minWidth: 24,
+    alignItems: 'center',
+    padding: space.xxs,
+    borderRadius: radius.round,
+    backgroundColor: colors.page,
+  },
   width: { flex: 1, maxWidth: 200, flexDirection: 'row' },
   buttons: { minHeight: size.control, flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

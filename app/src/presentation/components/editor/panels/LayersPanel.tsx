@@ -1,14 +1,11 @@
 import {
   counted,
-  movePast,
   selectObjects,
   selectPiece,
   setLocked,
-  setUnderBorders,
   toggleSelected,
   type PlacedPiece,
   type Selection,
-  type Toward,
 } from '@pressleaf/core';
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -22,9 +19,9 @@ import { isLocked } from '../../../../domain/editor/editState';
 import { nameOfPieces, partNames } from '../../../../domain/editor/names';
 import {
   layerRows,
+  moveRow,
   selectedRowIndex,
   type LayerRow,
-  type Neighbor,
   type UnitRow,
 } from '../../../../domain/editor/panels/layerRows';
 import { stepLabel } from '../../../../domain/editor/stepNames';
@@ -55,10 +52,10 @@ interface LayerProps<Row> extends EditorProps {
 }
 
 function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement {
-  const { pieces } = row.unit;
+  const { pieces, unit } = row;
   const name = nameOfPieces(editor.state.design, pieces);
-  const ids = pieces.map(piece => piece.placement.objectId);
-  const locked = isLocked(pieces);
+  const ids = unit.pieces.map(piece => piece.placement.objectId);
+  const locked = isLocked(unit.pieces);
 
   const select = (): void => {
     const { design } = editor.state;
@@ -67,19 +64,13 @@ function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement
     editor.select(selectObjects(design, ids));
     onToggle(row.key);
   };
-  const pass = (neighbor: Neighbor, toward: Toward): void =>
-    void editor.edit(stepLabel(toward === 'front' ? 'raise' : 'lower', name), ({ design }) =>
-      typeof neighbor === 'object'
-        ? movePast(design, ids, neighbor, toward)
-        : setUnderBorders(design, ids, toward === 'back'),
-    );
   const toggleLock = (): void =>
     void editor.edit(stepLabel(locked ? 'unlock' : 'lock', name), ({ design }) => setLocked(design, ids, !locked));
 
   return (
     <PanelRow
       title={name}
-      detail={counted(pieces.length, 'piece')}
+      detail={pieces.length < unit.pieces.length ? strings.partOfGroup : counted(pieces.length, 'piece')}
       picture={thumbnail(pieces)}
       selected={row.selected}
       onPress={select}
@@ -88,13 +79,13 @@ function UnitLayer({ editor, row, onToggle }: LayerProps<UnitRow>): ReactElement
         icon={ChevronUp}
         label={strings.raise(name)}
         disabled={locked || !row.inFront}
-        onPress={() => pass(row.inFront, 'front')}
+        onPress={() => moveRow(editor, row, 'front')}
       />
       <IconButton
         icon={ChevronDown}
         label={strings.lower(name)}
         disabled={locked || !row.behind}
-        onPress={() => pass(row.behind, 'back')}
+        onPress={() => moveRow(editor, row, 'back')}
       />
       <IconButton
         icon={locked ? Lock : LockOpen}

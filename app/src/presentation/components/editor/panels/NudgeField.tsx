@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useContext, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useEffectEvent, useId, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { showRefusal } from '../../../store/toastStore';
@@ -25,14 +25,15 @@ interface Props {
   readonly hideLabel?: boolean;
   readonly value: number;
   readonly measure: Measure;
-  /** Returns why the value was refused, if it was. */
-  readonly onChange: (value: number) => string | undefined;
+  /** Returns why the value was refused, if it was. A nudge comes with a `runKey`, to pass on to `editor.attempt`. */
+  readonly onChange: (value: number, runKey?: string) => string | undefined;
 }
 
 /** A number that is typed, or nudged to the next whole step. */
 export default function NudgeField({ label, hideLabel, value, measure, onChange }: Props): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
+  const fieldId = useId();
   const frame = useRef<View>(null);
   const area = useContext(RevealContext);
 
@@ -44,9 +45,9 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
     setError(undefined);
   }
 
-  const send = (text: string): string | undefined => {
+  const send = (text: string, runKey?: string): string | undefined => {
     const parsed = measure.schema.safeParse(text);
-    const refusal = parsed.success ? onChange(parsed.data) : parsed.error.issues[0]?.message;
+    const refusal = parsed.success ? onChange(parsed.data, runKey) : parsed.error.issues[0]?.message;
     setError(refusal);
     if (!refusal) setTyped(null);
     return refusal;
@@ -55,7 +56,7 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
     const from = (typed === null ? undefined : measure.schema.safeParse(typed).data) ?? value;
     const steps = direction * (Math.floor((direction * from) / measure.step + 0.1) + 1);
     setTyped(null);
-    send(String(steps * measure.step));
+    send(String(steps * measure.step), fieldId);
   };
   const sendTyped = (): string | undefined => (typed === null || error ? undefined : send(typed));
   // A phone sends no blur to a field that is taken away while it has the focus.

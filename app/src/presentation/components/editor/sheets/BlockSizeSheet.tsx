@@ -1,4 +1,4 @@
-import { formatInches, resizeBlock, type ArtworkFit } from '@pressleaf/core';
+import { formatExactInches, resizeBlock, type ArtworkFit } from '@pressleaf/core';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { stepNames } from '../../../../domain/editor/stepNames';
@@ -21,11 +21,16 @@ const FITS: ChipOption<ArtworkFit>[] = [
 
 export default function BlockSizeSheet({ editor, onClose }: EditorSheetProps): ReactElement {
   const { blockWidthIn, blockHeightIn, placements } = editor.state.design;
-  const form = useZodForm(schema, { widthIn: formatInches(blockWidthIn), heightIn: formatInches(blockHeightIn) });
+  const form = useZodForm(schema, {
+    widthIn: formatExactInches(blockWidthIn),
+    heightIn: formatExactInches(blockHeightIn),
+  });
   const [fit, setFit] = useState<ArtworkFit>('centered');
   const [refusal, setRefusal] = useState<string>();
   const submit = form.handleSubmit(size => {
-    const refused = editor.attempt(stepNames.blockSize, ({ design }) => resizeBlock(design, size, fit));
+    const refused = editor.attempt(stepNames.blockSize, ({ design, catalog }) =>
+      resizeBlock(design, catalog, size, fit),
+    );
     if (refused) setRefusal(refused);
     else onClose();
   });

@@ -66,6 +66,7 @@ export default function ChecksSection({ editor, design }: EditorProps & { readon
       )}
       {found.map(fault => {
         const pieces = checks.faults[fault];
+        const unlocked = pieces.filter(piece => !piece.placement.locked);
         const { title, message } = strings.faults[fault];
         return (
           <Notice key={fault} title={strings.faultCount(title, pieces.length)} message={message}>
@@ -77,12 +78,19 @@ export default function ChecksSection({ editor, design }: EditorProps & { readon
                 {strings.andMore(pieces.length - LISTED)}
               </Text>
             )}
-            <Button
-              compact
-              variant="secondary"
-              label={strings.leaveOut(pieces.length)}
-              onPress={() => leaveOut(pieces)}
-            />
+            {unlocked.length < pieces.length && (
+              <Text variant="small" tone="muted">
+                {strings.lockedStay(pieces.length - unlocked.length)}
+              </Text>
+            )}
+            {unlocked.length > 0 && (
+              <Button
+                compact
+                variant="secondary"
+                label={strings.leaveOut(unlocked.length)}
+                onPress={() => leaveOut(unlocked)}
+              />
+            )}
           </Notice>
         );
       })}

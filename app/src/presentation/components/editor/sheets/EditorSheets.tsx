@@ -1,18 +1,17 @@
-import { addMotif, type Motif } from '@pressleaf/core';
+import type { Motif } from '@pressleaf/core';
 import type { ComponentType, ReactElement } from 'react';
 import type { SheetName } from '../../../../domain/editor/panels/panelRules';
-import { stepLabel } from '../../../../domain/editor/stepNames';
+import { placeMotif } from '../../../../domain/editor/placeMotif';
 import { useEditor, type EditorProps, type EditorSheetProps } from '../../../hooks/useEditor';
 import MotifPickerSheet from '../../motifPicker/MotifPickerSheet';
 import BlockSizeSheet from './BlockSizeSheet';
 import InfoSheet from './InfoSheet';
 import LetteringSheet from './LetteringSheet';
+import RenameSheet from './RenameSheet';
 
 function MotifsSheet({ editor, onClose }: EditorSheetProps): ReactElement {
   const place = (motif: Motif): void => {
-    editor.edit(stepLabel('add', motif.title), ({ design, newId }) =>
-      addMotif(design, motif, editor.view.center, newId),
-    );
+    placeMotif(editor, motif);
     onClose();
   };
   return <MotifPickerSheet onPick={place} onClose={onClose} />;
@@ -23,6 +22,7 @@ const SHEETS: Readonly<Record<SheetName, ComponentType<EditorSheetProps>>> = {
   lettering: LetteringSheet,
   size: BlockSizeSheet,
   info: InfoSheet,
+  rename: RenameSheet,
 };
 
 /** Whichever sheet is open. */

@@ -12,6 +12,7 @@ import Bird from 'lucide-react-native/icons/bird';
 import Contrast from 'lucide-react-native/icons/contrast';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Group from 'lucide-react-native/icons/group';
+import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
 import Layers from 'lucide-react-native/icons/layers';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
@@ -35,6 +36,7 @@ import SquareArrowUp from 'lucide-react-native/icons/square-arrow-up';
 import Marquee from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 import SquareSquare from 'lucide-react-native/icons/square-square';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import TextCursor from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import MirroredDown from 'lucide-react-native/icons/triangles-centerline-dashed-horizontal';
 import MirroredAcross from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
@@ -52,6 +54,7 @@ import * as objects from '../../../../domain/editor/commands/objectCommands';
 import * as stack from '../../../../domain/editor/commands/stackCommands';
 import { canChangeSelection, selectedUnits, type EditState } from '../../../../domain/editor/editState';
 import { drawTool } from '../../../../domain/editor/tools/drawTool';
+import { movePieceTool } from '../../../../domain/editor/tools/movePieceTool';
 import { selectSeveralTool } from '../../../../domain/editor/tools/selectSeveralTool';
 import type { ButtonName } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
@@ -73,6 +76,9 @@ export interface MenuSection {
   readonly heading?: (state: EditState) => string;
   readonly buttons: readonly EditorButton[];
 }
+
+const hasSeveralPieces = (state: EditState): boolean => canChangeSelection(state) && state.selected.length > 1;
+const isOneUnit = (state: EditState): boolean => selectedUnits(state).length === 1;
 
 export const VALUES = button('values', Contrast, toggleOption('showValues'));
 const SNAP = button('snap', Magnet, toggleOption('snapping'));
@@ -124,7 +130,9 @@ const COLOR: MenuSection = {
 const SHAPE: MenuSection = {
   buttons: [
     button('adjust', Sliders, openPanel('adjust', canChangeSelection)),
+    button('movePiece', Hand, startTool(movePieceTool, hasSeveralPieces)),
     button('breakApart', Puzzle, objects.split),
+    button('rename', TextCursor, openSheet('rename', isOneUnit)),
   ],
 };
 
