@@ -58,7 +58,7 @@ const ledBy = (id: string, list: readonly string[]): string[] => [id, ...without
 export const noteRecentMotif = (id: string): void =>
   remember(({ recentMotifIds }) => ({ recentMotifIds: ledBy(id, recentMotifIds) }));
 
-/** `earlier` is the list from before the audition began, so that of ten fabrics tried only the last is kept. */
+/** `earlier` is the list from before the first try, so that of ten fabrics tried only the last is kept. */
 export const noteRecentFabric = (id: string, earlier: readonly string[]): void =>
   remember(() => ({ recentFabricIds: ledBy(id, earlier) }));
 

@@ -5,6 +5,7 @@ import {
   selectedIds,
   transformPieces,
   turnedBoxOf,
+  unite,
   type PlacedPiece,
   type Point,
 } from '@pressleaf/core';
@@ -78,7 +79,7 @@ export function movePieceTool(editor: Editor): Tool {
             transformPieces(design, ids, motion),
       });
     },
-    overlay: () => ({ lines: regionLines(editor, chosen().flatMap(outlineOf), true), handles: handles() }),
+    overlay: () => ({ lines: regionLines(editor, unite(...chosen().map(outlineOf)), true), handles: handles() }),
     bar() {
       const pickPrompt = several ? words.pickSeveral : words.pickOne;
       const setSeveral = (on: boolean): void => {

@@ -16,7 +16,7 @@ interface Props {
 
 const SWATCH_SIDE = 36;
 
-/** Names the fabric being auditioned. */
+/** Names the fabric being tried. */
 export default function SelectedFabricBar({ fabric, onPreview }: Props): ReactElement {
   return (
     <Tappable aria-label={fabricStrings.closerLook(fabric)} onPress={() => onPreview(fabric)} style={styles.bar}>

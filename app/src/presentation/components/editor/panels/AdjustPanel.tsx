@@ -1,10 +1,12 @@
 import { selectedIds } from '@pressleaf/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { selectionBox } from '../../../../domain/editor/editState';
 import { nameOfSelected } from '../../../../domain/editor/names';
 import { adjust, valueIn } from '../../../../domain/editor/panels/adjustments';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
+import { space } from '../../../theme';
 import SwitchRow from '../../common/forms/SwitchRow';
 import FieldGrid from './FieldGrid';
 import { ANGLE, POSITION, SIDE } from './measures';
@@ -29,11 +31,13 @@ export default function AdjustPanel({ editor }: EditorProps): ReactElement {
   const ids = selectedIds(state.selection);
   return (
     <Panel editor={editor} title={nameOfSelected(state)}>
-      <SwitchRow
-        label={strings.keepProportions}
-        value={linked}
-        onChange={on => editor.options.set({ keepProportions: on })}
-      />
+      <View style={styles.switch}>
+        <SwitchRow
+          label={strings.keepProportions}
+          value={linked}
+          onChange={on => editor.options.set({ keepProportions: on })}
+        />
+      </View>
       <FieldGrid key={ids.join()}>
         {FIELDS.map(({ field, ...shown }) => (
           <NudgeField
@@ -47,3 +51,6 @@ export default function AdjustPanel({ editor }: EditorProps): ReactElement {
     </Panel>
   );
 }
+
+// The row has room of its own. Without these margins, a small phone gives no sign of the field below the fold.
+const styles = StyleSheet.create({ switch: { marginTop: -space.sm, marginBottom: -space.lg } });

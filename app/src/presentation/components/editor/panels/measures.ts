@@ -8,7 +8,8 @@ const { adjust, wreath, inches: inchUnit } = panelStrings;
 const inches = (rule: z.ZodNumber, step: number): Measure => ({
   unit: inchUnit,
   step,
-  format: formatInches,
+  // With a fraction slash, the font sets sixteenths small enough to fit a narrow field.
+  format: value => formatInches(value).replace('/', '\u2044'),
   schema: typedInches(rule),
 });
 
