@@ -52,10 +52,19 @@ test('the stand-ins sell a gem, fail a pattern and take a payment, and markup st
     expect(pattern.status).toBe(outcome);
   }
 
-  const address = { name: 'Test', line1: '1 Main St', city: 'Paducah', postalCode: '42001', country: 'US' };
+  const address = {
+    name: 'Test',
+    line1: '1 Main St',
+    city: 'Paducah',
+    region: 'KY',
+    postalCode: '42001',
+    country: 'US',
+  };
   const { body: order } = await api.post('/kit-orders').send({ id: randomUUID(), patternId: pattern.id, address });
   await api.post(new URL(order.checkoutUrl).pathname).type('form').send({ outcome: 'paid' }).expect(303);
   expect((await api.get(`/kit-orders/${order.id}`)).body.status).toBe('paid');
+  // The confirmation is mailed after the payment has been answered.
+  while (!(await api.get('/dev/inbox')).text.includes(order.number)) await setTimeout(20);
   expect((await api.get('/dev/inbox')).body[0].text).toContain('“<img src=x>”');
   expect((await api.get('/dev/inbox').accept('html')).text).toContain('“&lt;img src=x&gt;”');
 });

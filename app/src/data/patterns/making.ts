@@ -72,17 +72,9 @@ export interface PatternWishes {
   readonly submitToStore?: boolean;
 }
 
-/** Resolves with a pattern that is ready or has failed. Asking again picks up the same one, so a retry costs nothing. */
-export async function makePattern(
-  quilt: QuiltChoice,
-  wishes: PatternWishes,
-  onProgress: (pattern: Pattern) => void,
-): Promise<Pattern> {
-  const started = await api.post('/patterns', patternSchema, { ...(await onServer(quilt)), ...wishes });
-  const pattern = await whenMade(started, onProgress);
-  void reload({ queryKey: [QUOTE_URL] });
-  return pattern;
-}
+/** Asking again picks up the same pattern, so a retry costs nothing. */
+export const requestPattern = async (quilt: QuiltChoice, wishes: PatternWishes): Promise<Pattern> =>
+  api.post('/patterns', patternSchema, { ...(await onServer(quilt)), ...wishes });
 
 export async function removeFailedPattern(id: string): Promise<void> {
   await api.delete(urlOf(id), noReply);

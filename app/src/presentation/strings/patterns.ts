@@ -41,7 +41,7 @@ export const patternStrings = {
   progress: { starting: 'Getting ready…', generating: 'Drawing your pattern…' },
   failed: (cause: string | null) => ({
     title: 'The pattern could not be made',
-    message: `No gem was spent. ${cause ?? ''}`.trim(),
+    message: `No gem was spent. ${cause ?? 'Something went wrong on our side, so please try again.'}`,
   }),
   retrying: { title: 'Trying again', message: 'You can leave this screen. The pattern will be in My Patterns.' },
   afterLeaving: {

@@ -28,7 +28,9 @@ export default function QuoteLine({ line, currency, included, swap, onToggle, on
   return (
     <View>
       <Tappable role="checkbox" aria-checked={included} onPress={onToggle} style={styles.row}>
-        <Icon icon={included ? SquareCheck : Square} tone={included ? 'accent' : 'muted'} />
+        <View style={styles.box}>
+          <Icon icon={included ? SquareCheck : Square} tone={included ? 'accent' : 'muted'} />
+        </View>
         <View style={styles.fabric}>
           <FabricLine
             fabricId={fabric.id}
@@ -65,7 +67,8 @@ export default function QuoteLine({ line, currency, included, swap, onToggle, on
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', gap: space.md },
+  box: { paddingTop: 2 * space.md },
   fabric: { flex: 1 },
   matches: {
     marginBottom: space.md,

@@ -4,7 +4,13 @@ import { useMutation, useQueryClient, type UseQueryResult } from '@tanstack/reac
 import { useState } from 'react';
 import { isRefusal } from '../../../data/api/errors';
 import { newId } from '../../../data/newId';
-import { makePattern, patternQuote, type PatternWishes, type QuiltChoice } from '../../../data/patterns/making';
+import {
+  patternQuote,
+  requestPattern,
+  whenMade,
+  type PatternWishes,
+  type QuiltChoice,
+} from '../../../data/patterns/making';
 import { shelvedPattern } from '../../../data/patterns/shelf';
 import { useSource } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
@@ -43,10 +49,14 @@ export function usePatternMaking(quilt: QuiltChoice, wishes?: PatternWishes): Pa
   const user = useUser();
   const [inFlight, setInFlight] = useState<Pattern | null>(null);
 
-  const making = useMutation({
+  // Only the request waits in line with changes of paper. The watching goes on after the quilter has left.
+  const requesting = useMutation({
     scope: PAPER_SCOPE,
+    mutationFn: (expectedCost?: PatternCost) => requestPattern(quilt, { ...wishes, expectedCost }),
+  });
+  const making = useMutation({
     onMutate: () => setInFlight(null),
-    mutationFn: (expectedCost?: PatternCost) => makePattern(quilt, { ...wishes, expectedCost }, setInFlight),
+    mutationFn: async (expectedCost?: PatternCost) => whenMade(await requesting.mutateAsync(expectedCost), setInFlight),
     onSuccess: pattern => {
       if (pattern.status === 'ready' && wishes?.submitToStore) tellOfSubmission(pattern);
       else if (!navigation.isFocused()) tellOfOutcome(pattern);
