@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { openFromAccount, originalQuilt, publishedQuilt, readyPattern } from '../support/quilts';
+import { gemsOf, openFromAccount, originalQuilt, publishedQuilt, readyPattern } from '../support/quilts';
 
 test('A guest reports a quilt, and a moderator suspends its maker and takes it down', async ({
   phone,
@@ -51,6 +51,19 @@ test('An author withdraws one quilt from review and another from the Gallery', a
   await phone.tap('Withdraw Shown Fox');
   await phone.tap('Withdraw');
   await expect(phone.heading('Nothing submitted yet')).toBeVisible();
+});
+
+test('An unchanged copy cannot be submitted, and trying costs no gem', async ({ phone, backend }) => {
+  const { id } = await publishedQuilt(backend, 'Copied Fox');
+  const session = await phone.signIn({ gems: 1 });
+  await phone.restart(`gallery/${id}`);
+  await phone.tap('Customize');
+  await phone.tap('Generate Pattern');
+  await phone.page.getByRole('switch', { name: 'Submit to store' }).tap();
+  await phone.tap('Generate');
+  await expect(phone.text('This design is an unchanged copy of a Gallery quilt.')).toBeVisible();
+  await expect(phone.page.getByRole('switch', { name: 'Submit to store' })).toBeEnabled();
+  expect(await gemsOf(backend, session)).toBe(1);
 });
 
 test('A quilter deletes a held comment, and blocks and unblocks another quilter', async ({ phone, backend }) => {

@@ -28,7 +28,7 @@ test('A design that finds cloud storage full says so, stays on the device, and s
   await phone.restart();
   await expect(phone.text('cloud storage is full. Your work is safe on this device.')).toBeVisible();
   await backend.call(`DELETE /designs/${fillers[0]?.id}?baseVersion=1`, { as });
-  await phone.tap('Retry');
+  await phone.returnToApp();
   await expect(phone.text('cloud storage is full')).toBeHidden();
   expect(await backend.call(`GET /designs/${design.id}`, { as })).toMatchObject({ design });
 });

@@ -27,6 +27,7 @@ import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useSource } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
 import { accountStrings } from '../../strings/account';
+import { commonStrings } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
 import { kitStrings } from '../../strings/kit';
 import { moderationStrings } from '../../strings/moderation';
@@ -39,7 +40,8 @@ export default function AccountScreen(): ReactElement {
   const user = useUser();
   const gemsHeld = useGemsHeld();
   useSource(account, { enabled: user !== null });
-  const storage = useSource(storageUse, { enabled: user !== null }).data;
+  const storage = useSource(storageUse, { enabled: user !== null });
+  const whileUnknown = storage.error ? accountStrings.storage.unknown : commonStrings.loading;
   return (
     <Screen title={accountStrings.title} scroll>
       {user ? <ProfileCard user={user} /> : <GuestCard />}
@@ -75,7 +77,7 @@ export default function AccountScreen(): ReactElement {
           <ListRow
             icon={Cloud}
             title={accountStrings.storage.title}
-            subtitle={storage ? accountStrings.storage.use(storage) : accountStrings.storage.unknown}
+            subtitle={storage.data ? accountStrings.storage.use(storage.data) : whileUnknown}
           />
         </Card>
       )}
