@@ -24,7 +24,8 @@ import {
   QuiltReportRow,
 } from './modules/gallery/domain/gallery.entities';
 import { KitOrderRow, RefundRow } from './modules/kits/domain/kit-order.entity';
-import { PatternRow, PatternSnapshotRow } from './modules/patterns/domain/pattern.entity';
+import { PatternSnapshotRow } from './modules/patterns/domain/pattern-snapshot';
+import { PatternRow } from './modules/patterns/domain/pattern.entity';
 import { EntitlementRow } from './modules/store/domain/entitlement.entity';
 import { UserRow } from './modules/users/domain/user.entity';
 import { VideoRow } from './modules/videos/domain/video.entity';

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { readDesign } from '@pressleaf/core';
 import type { DesignBase, DesignVersion, StoredDesign } from '@pressleaf/core/api';
 import { MoreThanOrEqual } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
@@ -7,7 +6,7 @@ import { ApiError, found, notFound } from '../../../shared/errors';
 import { Clock, isoTime } from '../../../shared/time';
 import { designBytes, StorageQuota } from '../../quota/storage-quota';
 import { UsersService } from '../../users/application/users.service';
-import type { CheckedSave } from '../domain/checked-save';
+import type { CheckedSave, StoredReply } from '../domain/checked-save';
 import { DesignRow, DesignVersionRow } from '../domain/design.entities';
 import { decideSave, newVersionId, sharedVersion } from '../domain/versions';
 
@@ -49,18 +48,13 @@ export class DesignsService {
     return rows.map(present);
   }
 
-  get(ownerId: string, id: string): Promise<StoredDesign> {
+  get(ownerId: string, id: string): Promise<StoredReply> {
     return this.database.read(async tx => {
-      const stored = found(await this.find(tx, ownerId, id), 'design');
+      const { document, ...stored } = found(await this.documentOf(tx, ownerId, id), 'design');
       const saves = await tx.find(DesignVersionRow, { where: { designId: id }, order: { version: 'DESC' } });
-      return { ...stored, lineage: saves.map(save => save.versionId) };
+      const fields: Omit<StoredDesign, 'design'> = { ...stored, lineage: saves.map(save => save.versionId) };
+      return { document, fields };
     });
-  }
-
-  async find(tx: Tx, ownerId: string, id: string): Promise<Omit<StoredDesign, 'lineage'> | null> {
-    const query = tx.createQueryBuilder(DesignRow, 'design').addSelect('design.document');
-    const row = await query.where({ id, ownerId }).getOne();
-    return row?.document ? { ...present(row), design: readDesign(JSON.parse(row.document)) } : null;
   }
 
   savedVersion(ownerId: string, id: string, version: number): Promise<DesignVersion> {
@@ -72,10 +66,10 @@ export class DesignsService {
   }
 
   /** The stored JSON, unparsed, to hand to a worker. */
-  async documentOf(tx: Tx, ownerId: string, id: string): Promise<{ document: string; version: number } | null> {
-    const select = { id: true, version: true, document: true };
-    const row = await tx.findOne(DesignRow, { select, where: { id, ownerId, deleted: false } });
-    return row?.document ? { document: row.document, version: row.version } : null;
+  async documentOf(tx: Tx, ownerId: string, id: string): Promise<(DesignVersion & { document: string }) | null> {
+    const query = tx.createQueryBuilder(DesignRow, 'design').addSelect('design.document');
+    const row = await query.where({ id, ownerId, deleted: false }).getOne();
+    return row?.document ? { ...present(row), document: row.document } : null;
   }
 
   save(ownerId: string, { id, matchEarlier, document, contentHash, ...base }: CheckedSave): Promise<DesignVersion> {

@@ -1,4 +1,4 @@
-import { comparableText } from '@pressleaf/core';
+import { comparableText, readDesign } from '@pressleaf/core';
 import { designSaveSchema, type ApiErrorBody, type DesignSave } from '@pressleaf/core/api';
 import { z } from 'zod';
 import { digest } from '../../../shared/text';
@@ -12,9 +12,17 @@ export interface CheckedSave extends Omit<DesignSave, 'design'> {
   readonly contentHash: string;
 }
 
-/** Checking is most of the work of a save, so it may be done on other threads. */
+export interface StoredReply {
+  /** A design's JSON, as any release stored it. */
+  readonly document: string;
+  /** With these, the reply is an object that has them and `design`. Without, it is the design alone. */
+  readonly fields?: object;
+}
+
+/** Checking a design is most of the work of saving it or sending it back, so it may be done on other threads. */
 export abstract class SaveChecker {
   abstract check: (body: Uint8Array) => Promise<CheckedSave>;
+  abstract reply: (stored: StoredReply) => Promise<string>;
   abstract close: () => Promise<void>;
 }
 
@@ -32,4 +40,10 @@ export function checkSave(body: Uint8Array): SaveResult {
     if (error instanceof ApiError) return { refusal: error.body };
     throw error;
   }
+}
+
+/** The JSON of a reply, with its design in today's format. */
+export function replyJson({ document, fields }: StoredReply): string {
+  const design = readDesign(JSON.parse(document));
+  return JSON.stringify(fields ? { ...fields, design } : design);
 }

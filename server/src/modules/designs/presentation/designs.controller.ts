@@ -1,4 +1,4 @@
-import { Controller, Delete, Get, Param, ParseIntPipe, Put } from '@nestjs/common';
+import { Controller, Delete, Get, Header, Param, ParseIntPipe, Put } from '@nestjs/common';
 import {
   designDeletionSchema,
   designListSchema,
@@ -6,7 +6,7 @@ import {
   designVersionSchema,
   storedDesignSchema,
 } from '@pressleaf/core/api';
-import type { DesignBase, DesignList, DesignVersion, StoredDesign } from '@pressleaf/core/api';
+import type { DesignBase, DesignList, DesignVersion } from '@pressleaf/core/api';
 import { ApiError } from '../../../shared/errors';
 import { UserId } from '../../../shared/http/access';
 import { HourlyLimit } from '../../../shared/http/hourly-limit';
@@ -29,8 +29,9 @@ export class DesignsController {
 
   @Get(':id')
   @Returns(storedDesignSchema)
-  get(@UserId() userId: string, @Param('id') id: string): Promise<StoredDesign> {
-    return this.designs.get(userId, id);
+  @Header('Content-Type', 'application/json')
+  async get(@UserId() userId: string, @Param('id') id: string): Promise<string> {
+    return this.checker.reply(await this.designs.get(userId, id));
   }
 
   @Get(':id/versions/:version')

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { Design } from '@pressleaf/core';
+import { readDesign, type Design } from '@pressleaf/core';
 import type { NewFeedback } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
@@ -47,7 +47,8 @@ export class FeedbackService {
 
   /** Null when the design is not on the server or the account has no room for a copy. The message is kept anyway. */
   private async copyToKeep(tx: Tx, userId: string, designId: string): Promise<Design | null> {
-    const design = (await this.designs.find(tx, userId, designId))?.design;
+    const stored = await this.designs.documentOf(tx, userId, designId);
+    const design = stored && readDesign(JSON.parse(stored.document));
     return design && (await this.quota.hasRoom(tx, userId, Buffer.byteLength(JSON.stringify(design)))) ? design : null;
   }
 }

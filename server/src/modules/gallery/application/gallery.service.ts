@@ -1,13 +1,12 @@
 import { join } from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
-import type { Design } from '@pressleaf/core';
 import type { GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database, type Tx } from '../../../shared/database/database';
 import { found, signedOut } from '../../../shared/errors';
 import { DataPaths, removePath } from '../../../shared/files';
 import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
-import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
+import { GalleryItemRow } from '../domain/gallery.entities';
 import { feedPage, findItem } from './feed-queries';
 
 /** Reads the gallery. `GalleryPublisher` changes what is in it. */
@@ -56,10 +55,10 @@ export class GalleryService {
     return found(rows[0], 'quilt').design;
   }
 
-  design(id: string): Promise<Design> {
+  publicDocument(id: string): Promise<string> {
     return this.database.read(async tx => {
       await this.publicRow(tx, id);
-      return (await tx.findOneByOrFail(GallerySnapshotRow, { galleryId: id })).design;
+      return this.documentOf(tx, id);
     });
   }
 

@@ -1,5 +1,5 @@
-import { Controller, Delete, Get, Param, Post, Put, Res } from '@nestjs/common';
-import { designSchema, type Design } from '@pressleaf/core';
+import { Controller, Delete, Get, Header, Param, Post, Put, Res } from '@nestjs/common';
+import { designSchema } from '@pressleaf/core';
 import {
   favoriteStateSchema,
   galleryItemSchema,
@@ -13,6 +13,7 @@ import { Open, UserId } from '../../../shared/http/access';
 import { HourlyLimit } from '../../../shared/http/hourly-limit';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
 import { sendFile } from '../../../shared/http/caching';
+import { SaveChecker } from '../../designs/domain/checked-save';
 import { FavoritesService } from '../application/favorites.service';
 import { GalleryService } from '../application/gallery.service';
 import { QuiltReportsService } from '../application/quilt-reports.service';
@@ -23,6 +24,7 @@ export class GalleryController {
     private readonly gallery: GalleryService,
     private readonly favorites: FavoritesService,
     private readonly reports: QuiltReportsService,
+    private readonly checker: SaveChecker,
   ) {}
 
   @Get()
@@ -42,8 +44,9 @@ export class GalleryController {
   @Get(':id/design')
   @Open()
   @Returns(designSchema)
-  design(@Param('id') id: string): Promise<Design> {
-    return this.gallery.design(id);
+  @Header('Content-Type', 'application/json')
+  async design(@Param('id') id: string): Promise<string> {
+    return this.checker.reply({ document: await this.gallery.publicDocument(id) });
   }
 
   @Get(':id/thumbnail')

@@ -7,7 +7,7 @@ import { DataPaths, removePath } from '../../../shared/files';
 import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
 import { PATTERN_FILE_NAMES, type PatternFile, type RenderedPattern } from '../domain/pattern-renderer';
 import { PatternRow } from '../domain/pattern.entity';
-import { documentOf, type PatternRef } from './snapshot';
+import { documentOf, type PatternRef } from '../domain/pattern-snapshot';
 
 @Injectable()
 export class PatternFiles {

@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../../../shared/database/database';
 import { SharedWork } from '../../../shared/shared-work';
 import { PatternRenderer, type FabricAmount } from '../domain/pattern-renderer';
-import { PatternSnapshotRow, type PatternRow } from '../domain/pattern.entity';
+import type { PatternRow } from '../domain/pattern.entity';
 import { PatternQueue } from './pattern-queue';
 import { PatternsService } from './patterns.service';
-import { documentOf } from './snapshot';
+import { documentOf, PatternSnapshotRow } from '../domain/pattern-snapshot';
 
 export interface PatternCloth extends Pick<PatternRow, 'name' | 'designId'> {
   readonly materials: readonly FabricAmount[];

@@ -8,9 +8,9 @@ import { FairQueue } from '../../../shared/fair-queue';
 import { BackgroundWork } from '../../../shared/shared-work';
 import { UsersService } from '../../users/application/users.service';
 import { PatternRenderer, variantOf, type PatternJob, type RenderedPattern } from '../domain/pattern-renderer';
-import { PatternRow, PatternSnapshotRow } from '../domain/pattern.entity';
+import { PatternRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
-import { documentOf, type PatternRef } from './snapshot';
+import { documentOf, PatternSnapshotRow, type PatternRef } from '../domain/pattern-snapshot';
 
 /** A job that was under way at this many crashes may be their cause. */
 const MAX_ATTEMPTS = 5;

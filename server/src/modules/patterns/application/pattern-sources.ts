@@ -7,7 +7,7 @@ import { GalleryService } from '../../gallery/application/gallery.service';
 import type { DesignOutline } from '../domain/design-outline';
 import { PatternRenderer } from '../domain/pattern-renderer';
 import { PatternRow } from '../domain/pattern.entity';
-import { documentOf } from './snapshot';
+import { documentOf } from '../domain/pattern-snapshot';
 
 interface StoredQuilt extends Pick<PatternRow, 'designVersion' | 'galleryId'> {
   readonly document: string;

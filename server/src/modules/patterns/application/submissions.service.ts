@@ -12,7 +12,7 @@ import type { GalleryItemRow } from '../../gallery/domain/gallery.entities';
 import { UsersService } from '../../users/application/users.service';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
-import { snapshotOf } from './snapshot';
+import { snapshotOf } from '../domain/pattern-snapshot';
 
 /** Moderators see a pattern only once it is ready and its owner has submitted it. */
 const getSubmitted = async (tx: Tx, id: string): Promise<PatternRow> =>

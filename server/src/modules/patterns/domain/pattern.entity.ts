@@ -1,7 +1,7 @@
 import type { Paper, PatternStatus, StoreReview } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { QuiltFactsColumns } from '../../../shared/database/columns';
-import type { FabricAmount, PatternVariant } from './pattern-renderer';
+import type { PatternVariant } from './pattern-renderer';
 
 /** A pattern, and until it is ready, its job in the queue. */
 @Entity('patterns')
@@ -28,14 +28,4 @@ export class PatternRow extends QuiltFactsColumns implements PatternVariant {
   /** At most one pattern of an edition carries its review. A failed pattern's waits for a retry. */
   @Column('text') storeReview!: StoreReview;
   @Column('integer') createdAt!: number;
-}
-
-/** What a pattern was made from. It is kept apart, so that lists and changes of status touch only small rows. */
-@Entity('pattern_snapshots')
-export class PatternSnapshotRow {
-  @PrimaryColumn('text') patternId!: string;
-  /** The amounts in its PDF. Null until it is ready, and for a pattern of release 1.0.0 until its kit is first priced. */
-  @Column('simple-json', { nullable: true }) materials!: FabricAmount[] | null;
-  /** The design's JSON. */
-  @Column('text', { select: false }) document?: string;
 }
