@@ -84,11 +84,12 @@ test('a save large enough for a worker thread is stored', async () => {
 });
 
 test.each([
-  ['kill -9', 'SIGKILL', null],
-  ['a graceful shutdown', 'SIGTERM', 0],
-] as const)('%s during generation loses no gem and no pattern', async (_, signal, exitCode) => {
+  ['kill -9', 'SIGKILL', null, 0],
+  ['a graceful shutdown', 'SIGTERM', 0, 1],
+] as const)('%s during generation loses no gem and no pattern', async (_, signal, exitCode, extra) => {
   const before = await gems();
-  const ids = [await requestPattern(30), await requestPattern(6)];
+  // Each run has quilts of its own size, since one that is already paid for would be free.
+  const ids = [await requestPattern(30 + extra), await requestPattern(6 + extra)];
   await patternPast(ids[0], 'queued');
   expect(await server.stop(signal)).toBe(exitCode);
 
