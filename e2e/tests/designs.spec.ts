@@ -80,6 +80,13 @@ test('My Designs shows thumbnails, and renames, duplicates and deletes', async (
   await phone.tap('Delete');
   await expect(phone.heading('Delete “Vixen”?')).toBeVisible();
   await phone.tap('Delete');
+  await phone.tap('Recently deleted');
+  await phone.tap(/^Vixen, .*, Deleted, 30 days left$/);
+  await phone.tap('Delete forever');
+  await phone.page
+    .getByRole('dialog', { name: 'Delete “Vixen” forever?' })
+    .getByRole('button', { name: 'Delete forever' })
+    .tap();
 
   await expect.poll(async () => (await editor.storage.designs()).map(({ name }) => name)).toEqual(['Vixen (copy)']);
   await phone.restart();

@@ -67,6 +67,7 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
   const { designId } = route.params;
   const opened = useOpenDesign(designId);
   const name = useDesignName(designId);
+  const inConflict = useSyncState(designId) === 'conflict';
   useLeaveWhenGone(designId);
 
   const title = name ?? strings.title;
@@ -76,6 +77,7 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
   const goBack = { label: commonStrings.unavailable.action, onPress: navigation.goBack };
   return (
     <Screen title={title}>
+      {inConflict && <ConflictNotice designId={designId} />}
       {opened.status === 'unreadable' ? (
         <EmptyState icon={FileX} {...strings.unreadable} action={goBack} />
       ) : (
