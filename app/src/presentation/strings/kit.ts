@@ -13,7 +13,7 @@ export const kitStrings = {
   total: 'Total',
   atHome: 'At home',
   nothingChosen: 'Check at least one fabric to order.',
-  makerAndSku: ({ manufacturer, sku }: Fabric) => `${manufacturer} · ${sku}`,
+  makerAndSku: ({ manufacturer, sku }: Fabric) => `${manufacturer}\nSKU ${sku}`,
   discontinued: 'Discontinued',
   swapped: 'Swapped in',
   matches: 'Swap for a close match',
