@@ -18,7 +18,7 @@ const NAMESPACES =
   'xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" xmlns:inkscape="urn:i" xmlns:serif="urn:s"';
 const svg = (body: string, page = 'viewBox="0 0 100 100"') => `<svg ${NAMESPACES} ${page}>${body}</svg>`;
 const convert = (text: string, choices: Record<string, string> = {}) =>
-  convertSvg(text, 10, catalog.fabrics, new Map(Object.entries(choices)));
+  convertSvg(text, 10, catalog.fabrics, new Map(Object.entries(choices)))[0];
 const namesIn = (text: string) => convert(text).geometry.pieces.map(piece => piece.name);
 
 const BAR = '<rect width="100" height="50"/>';
@@ -176,8 +176,63 @@ describe('colors', () => {
     ['fill="var(--fill-0, #D92020)"', '#d92020'],
     ['style="fill:#d92020 icc-color(FOGRA39, 0, 0.9, 0.9, 0)"', '#d92020'],
     ['class="red"', '#ff0000'],
+    ['fill="hsl(0.5turn 100% 25%)"', '#008080'],
+    ['fill="hsl(120deg, 100%, 20%)"', '#006600'],
+    ['fill="rgb(203.6,51.2,0)"', '#cc3300'],
+    ['fill="RGB(80% 20% 0% / 100%)"', '#cc3300'],
+    ['fill="#c30f"', '#cc3300'],
+    ['fill="RebeccaPurple"', '#663399'],
+    ['fill="color-mix(in srgb, #c00, #006)"', '#660033'],
+    ['fill="rgb(from #c30 g r calc(b + 17))"', '#33cc11'],
+    ['fill="light-dark(#c30, white)"', '#cc3300'],
+    ['color="#c30" fill="currentcolor"', '#cc3300'],
+    ['style="FILL: #c30 !important; fill: blue"', '#cc3300'],
+    ['style="fill:#c30;fill:no-such-color"', '#cc3300'],
   ])('<g %s> is %s', (attributes, color) => {
     expect(colorsIn(`<style>.red{fill:hwb(0 0% 0%)}</style><g ${attributes}>${DISC}</g>`)).toEqual([color]);
+  });
+
+  test.each([
+    ['on the root', ':root{--coat:#c30} circle{fill:var(--coat, blue)}'],
+    ['by the nearer group', 'svg{--coat:blue} .fox{--coat:#c30} circle{fill:var(--coat)}'],
+    ['by the more specific rule', '#fox{--coat:#c30} g.fox{--coat:blue} g > *{fill:var(--coat)}'],
+    ['from other variables', 'g{fill:var(--coat);--coat:rgb(var(--rgb));--rgb:204 51 0}'],
+    ['for a light screen', 'g{--coat:#c30;fill:var(--coat)} @media (prefers-color-scheme:dark){g{--coat:blue}}'],
+  ])('a variable set %s has its value', (_, sheet) => {
+    expect(colorsIn(`<style>${sheet}</style><g id="fox" class="fox">${DISC}</g>`)).toEqual(['#cc3300']);
+  });
+
+  test('each clone takes its own variables', () => {
+    const berry = '<defs><circle id="b" cy="50" r="20" fill="var(--skin)"/></defs>';
+    const pair = `${berry}<use id="cherry" href="#b" x="20" style="--skin:#c00"/><use href="#b" x="80" style="--skin:#00c"/>`;
+    expect([colorsIn(pair), namesIn(svg(pair))]).toEqual([
+      ['#cc0000', '#0000cc'],
+      ['cherry', 'piece'],
+    ]);
+  });
+
+  const RED_THEN_BLUE = '<stop offset=".5" stop-color="#f00"/><stop offset=".5" stop-color="#00f"/>';
+  const shaded = `<g fill="url(#g)">${SQUARE}</g>`;
+  test.each([
+    ['a glint', 'radialGradient', 'gradientUnits="userSpaceOnUse" cx="25" cy="25" r="4"', shaded, '#0000ff'],
+    ['a wide glow', 'radialGradient', 'r="2" fx=".4"', shaded, '#ff0000'],
+    ['a squeezed one', 'linearGradient', 'gradientTransform="scale(.5)"', shaded, '#4000bf'],
+    ['a mirrored one', 'linearGradient', 'x1="1.5" x2="2.5" spreadMethod="reflect"', shaded, '#0000ff'],
+    ['a half-covered one', 'linearGradient', 'x2="0" y2="1"', shaded + BAR, '#0000ff'],
+    ['one half off the page', 'linearGradient', '', `<g transform="translate(50)">${shaded}</g>`, '#ff0000'],
+    [
+      'a line',
+      'linearGradient',
+      'gradientUnits="userSpaceOnUse" x2="400"',
+      '<path d="M0 50H100" stroke="url(#g)" stroke-width="9"/>',
+      '#ff0000',
+    ],
+  ])('a gradient counts only what shows of %s', (_, kind, attributes, body, color) => {
+    expect(colorsIn(`<${kind} id="g" ${attributes}>${RED_THEN_BLUE}</${kind}>${body}`)[0]).toBe(color);
+  });
+
+  test.each(['#ee0', 'yellow', '#ff6', '#dd2'])("a screen's lemon, %s, stays yellow", color => {
+    expect(fabricsOf(svg(`<g fill="${color}">${DISC}</g>`)).map(fabric => fabric?.colorFamily)).toEqual(['Yellow']);
   });
 
   test('a pattern is the mean of what shows of it', () => {
@@ -243,6 +298,48 @@ describe('colors', () => {
   });
 });
 
+describe('in a file made for a cutter', () => {
+  const cuts = (body: string) => svg(`<g fill="none" stroke="red" stroke-width=".05">${body}</g>`);
+  const HOLE = '<rect x="25" y="25" width="50" height="50"/>';
+  const small = (body: string) => `<g transform="scale(.5)">${body}</g>`;
+
+  test.each([
+    ['a closed hairline', DISC, disc],
+    ['a line that ends where it began', '<polyline points="0 0 100 0 100 50 0 50 0 0"/>', bar],
+    ['a loop within one path', `<path d="${FRAME}"/>`, frame],
+    ['a loop within another path', small(HOLE + SQUARE), frame],
+    ['a shape with a score line', `${BAR}<path d="M0 60Q50 99 90 60"/>`, bar],
+    ['a shape on a white page', `<g fill="#fff" stroke="none">${SQUARE}</g>${DISC}`, disc],
+    ['a shape on an outlined mat', SQUARE + small(DISC), disc],
+    [
+      "Inkscape's hairline",
+      `<g style="stroke-width:1px;vector-effect:non-scaling-stroke;-inkscape-stroke:hairline">${DISC}</g>`,
+      disc,
+    ],
+  ])('%s gives one piece', (_, body, expected) => {
+    const { pieces } = convert(cuts(body)).geometry;
+    expect(pieces).toHaveLength(1);
+    expect(overlapShare(silhouetteOf(pieces), expected)).toBeGreaterThan(0.985);
+  });
+
+  test('an inner line with its own name is a piece on top', () => {
+    expect(namesIn(cuts(`<g id="pane">${HOLE}</g><g id="porthole">${DISC}</g>`))).toEqual(['porthole', 'pane']);
+  });
+});
+
+test('each Inkscape page that has a drawing is converted, and a shape on none is mentioned', () => {
+  const page = (x: number, label = '') =>
+    `<inkscape:page x="${x}" y="0" width="100" height="100" inkscape:label="${label}"/>`;
+  const at = (x: number, body: string) => `<g transform="translate(${x})">${body}</g>`;
+  const text = svg(page(0) + page(110) + page(220, 'Brick') + DISC + at(220, BAR) + at(400, DISC));
+  const pages = convertSvg(text, 10, catalog.fabrics);
+  expect(pages).toMatchObject([
+    { pageName: '1', geometry: { widthIn: 10, heightIn: 10 } },
+    { pageName: 'Brick', geometry: { widthIn: 10, heightIn: 5 } },
+  ]);
+  expect(pages[0].notes).toContain('left out what lies beside the page');
+});
+
 test('says what it left out and repaired', () => {
   const lines =
     '<path d="M0 9H90" stroke="red" stroke-width=".1"/><path id="vein" d="M5 20H90" stroke="red" stroke-width=".7"/>';
@@ -260,7 +357,9 @@ test('says what it left out and repaired', () => {
 
 test.each([
   ['style="transform:rotate(45deg)"', 'ignored a CSS transform'],
-  ['style="--leaf:green"', 'ignored a CSS variable'],
+  ['fill="var(--leaf)"', 'found no value for "var(--leaf)"'],
+  ['style="--a:var(--b);--b:var(--a);fill:var(--a)"', 'found no value'],
+  ['fill="leafy"', 'could not read the color "leafy"'],
   ['vector-effect="non-scaling-stroke"', 'ignored a line width that does not scale'],
   ['style="fill:context-stroke"', "ignored an arrowhead's color"],
   ['style="mix-blend-mode:hue"', 'ignored the blend mode "hue"'],
@@ -273,7 +372,7 @@ test.each([
 test("a library motif's own SVG comes back with the same pieces", () => {
   const poppy = catalog.motif('poppy');
   if (!poppy) throw new Error('The poppy is missing');
-  const { pieces } = convertSvg(motifSvg(poppy, catalog), poppy.heightIn, catalog.fabrics).geometry;
+  const { pieces } = convertSvg(motifSvg(poppy, catalog), poppy.heightIn, catalog.fabrics)[0].geometry;
   expect(pieces.map(piece => piece.name)).toEqual(poppy.pieces.map(piece => piece.name));
   expect(overlapShare(silhouetteOf(pieces), silhouetteOf(poppy.pieces))).toBeGreaterThan(0.98);
 });

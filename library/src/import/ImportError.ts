@@ -5,6 +5,9 @@ export class ImportError extends Error {
   }
 }
 
+/** A blank page, which is no fault in a file that has others. */
+export class NothingToCut extends ImportError {}
+
 export const brokenFile = (detail: string): ImportError =>
   new ImportError(
     `It is not a readable SVG file (${detail.replace(/\.$/, '')})`,

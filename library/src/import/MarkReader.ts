@@ -1,19 +1,19 @@
 import {
-  boxHeight,
-  boxWidth,
   chainMatrices,
   IDENTITY,
   intersect,
+  invertMatrix,
   type Matrix,
   type Region,
-  regionBounds,
   SAFE_WIDTH_IN,
   subtract,
+  transformRegion,
   unite,
 } from '@pressleaf/core';
+import { shadingOf, shownInk, type Shading } from './gradients';
 import type { NormalSvg } from './normalizeSvg';
-import { BLEND_MODES, FAINT, gradientInk, inkOf, printInk, type BlendMode, type Ink } from './svgColors';
-import { fillRegion, strokeRegion, strokeWidthIn, transformOf } from './svgGeometry';
+import { BLEND_MODES, FAINT, inkOf, printInk, type BlendMode, type Ink } from './svgColors';
+import { boundsMatrix, enclosedBy, fillRegion, ringsOf, strokeRegion, strokeWidthIn, transformOf } from './svgGeometry';
 import { refuseUncuttable } from './uncuttable';
 import type { XmlElement } from './xml';
 
@@ -21,10 +21,14 @@ import type { XmlElement } from './xml';
 export interface Mark {
   readonly name: string | undefined;
   readonly ink: Ink;
+  /** For a gradient, whose mean is `ink`. */
+  readonly shading?: Shading;
   /** How its ink mixes with what lies beneath, if it does not just cover it. */
   readonly blendMode?: BlendMode;
   readonly region: Region;
 }
+
+type Paint = Pick<Mark, 'ink' | 'shading'>;
 
 interface Inherited {
   readonly matrix: Matrix;
@@ -46,6 +50,7 @@ export class MarkReader {
   constructor(
     private readonly svg: NormalSvg,
     private readonly note: (text: string) => void,
+    private readonly isCutFile = false,
   ) {}
 
   inside(parent: XmlElement, inherited: Inherited): Mark[] {
@@ -89,8 +94,8 @@ export class MarkReader {
     const { clipPathUnits, maskContentUnits } = stencil.attributes;
     let matrix = chainMatrices(transformOf(stencil), outer);
     if ((clipPathUnits ?? maskContentUnits) === 'objectBoundingBox') {
-      const box = regionBounds(this.quietlyInside(group, IDENTITY).flatMap(mark => mark.region));
-      matrix = chainMatrices([boxWidth(box), 0, 0, boxHeight(box), box.left, box.top], matrix);
+      const whole = this.quietlyInside(group, IDENTITY).flatMap(mark => mark.region);
+      matrix = chainMatrices(boundsMatrix(whole), matrix);
     }
     const marks = this.quietlyInside(stencil, matrix);
     const isDark = ({ ink }: Mark): boolean => ink.r + ink.g + ink.b < 1;
@@ -101,44 +106,62 @@ export class MarkReader {
   }
 
   /** A path's fill or stroke as one color. */
-  private paintOf({ attributes }: XmlElement, part: 'fill' | 'stroke'): Ink {
+  private paintOf({ attributes }: XmlElement, part: 'fill' | 'stroke', { matrix, opacity }: Inherited): Paint {
+    const faded = (ink: Ink): Ink => ({
+      ...ink,
+      alpha: ink.alpha * opacity * Number(attributes[`${part}-opacity`] ?? 1),
+    });
     const server = this.svg.target(attributes[part]);
-    const ink = server ? this.serverInk(server) : inkOf(attributes[part]);
-    return { ...ink, alpha: ink.alpha * Number(attributes[`${part}-opacity`] ?? 1) };
+    if (!server) return { ink: faded(inkOf(attributes[part])) };
+    if (server.name === 'pattern') return { ink: faded(this.patternInk(server)) };
+
+    const outline = ringsOf(attributes.d ?? '', matrix);
+    const units =
+      server.attributes.gradientUnits === 'userSpaceOnUse'
+        ? IDENTITY
+        : boundsMatrix(transformRegion(outline, invertMatrix(matrix)));
+    const inkAt = shadingOf(server, chainMatrices(units, matrix));
+    const shading: Shading = point => faded(inkAt(point));
+    return { ink: shownInk(shading, outline), shading };
   }
 
-  private serverInk(server: XmlElement): Ink {
-    if (server.name !== 'pattern') return gradientInk(server);
-    const ink = patternInks.get(server) ?? printInk(this.quietlyInside(server, IDENTITY));
-    patternInks.set(server, ink);
+  private patternInk(pattern: XmlElement): Ink {
+    const ink = patternInks.get(pattern) ?? printInk(this.quietlyInside(pattern, IDENTITY));
+    patternInks.set(pattern, ink);
     return ink;
   }
 
-  private ofPath(path: XmlElement, { matrix, opacity, name }: Inherited): Mark[] {
+  private ofPath(path: XmlElement, inherited: Inherited): Mark[] {
+    const { matrix, opacity, name } = inherited;
     if (opacity > 0) refuseUncuttable(path);
-    const [fillInk, strokeInk] = (['fill', 'stroke'] as const).map(part => {
-      const ink = this.paintOf(path, part);
-      const alpha = ink.alpha * opacity;
+    const [fillPaint, strokePaint] = (['fill', 'stroke'] as const).map(part => {
+      const paint = this.paintOf(path, part, inherited);
+      const { alpha } = paint.ink;
       if (alpha > 0 && alpha < FAINTEST[part]) this.note('left out a nearly transparent shape');
-      return alpha < FAINTEST[part] ? undefined : { ...ink, alpha };
+      return alpha < FAINTEST[part] ? undefined : paint;
     });
-    const fill = fillInk && { name, ink: fillInk, region: fillRegion(path, matrix) };
+    if (strokePaint && this.isCutFile) {
+      const { region, hasOpenLines } = enclosedBy(path, matrix);
+      if (hasOpenLines) this.note(HAIRLINE_NOTE);
+      return [{ name, ink: { ...strokePaint.ink, alpha: 1 }, region }];
+    }
+    const fill = fillPaint && { name, ...fillPaint, region: fillRegion(path, matrix) };
     const widthIn = strokeWidthIn(path, matrix);
-    if (strokeInk && widthIn < HAIRLINE_IN) this.note(HAIRLINE_NOTE);
-    if (!strokeInk || widthIn < HAIRLINE_IN) return fill ? [fill] : [];
+    if (strokePaint && widthIn < HAIRLINE_IN) this.note(HAIRLINE_NOTE);
+    if (!strokePaint || widthIn < HAIRLINE_IN) return fill ? [fill] : [];
 
     if (fill?.ink.alpha === 1 && fill.region.length > 0) {
       // A thin frame is hard to cut, so the outline is a whole piece, with the fill as a smaller one on top.
       const line = strokeRegion(path, matrix, widthIn);
       return [
-        { name: name && `${name} outline`, ink: strokeInk, region: unite(fill.region, line) },
+        { name: name && `${name} outline`, ...strokePaint, region: unite(fill.region, line) },
         path.attributes['paint-order'] === 'stroke' ? fill : { ...fill, region: subtract(fill.region, line) },
       ];
     }
     if (widthIn < SAFE_WIDTH_IN) this.note('widened a thin line to ⅛ in');
     const stroke = {
       name,
-      ink: strokeInk,
+      ...strokePaint,
       region: strokeRegion(path, matrix, Math.max(widthIn, SAFE_WIDTH_IN + 0.01)),
     };
     return fill ? [fill, stroke] : [stroke];

@@ -2,9 +2,10 @@ import { Resvg } from '@resvg/resvg-js';
 import { messageOf } from '../messageOf';
 import { brokenFile, tooIntricate } from './ImportError';
 import { givenName } from './layerNames';
+import { pagesOf, type Page } from './pages';
 import { withPlainStyles } from './plainStyles';
 import { markerFor } from './uncuttable';
-import { descendantsOf, elementsById, parseXml, xmlText, type XmlElement } from './xml';
+import { descendantsOf, elementsById, isLink, originalOf, parseXml, xmlText, type XmlElement } from './xml';
 
 const MOST_SHAPES = 2000;
 const SHAPES = ['path', 'rect', 'circle', 'ellipse', 'line', 'polyline', 'polygon'];
@@ -12,6 +13,7 @@ const SHAPES = ['path', 'rect', 'circle', 'ellipse', 'line', 'polyline', 'polygo
 /** Only groups and paths, with every style spelled out as attributes. */
 export interface NormalSvg {
   readonly root: XmlElement;
+  readonly pages: readonly Page[];
   /** Illustrator puts the name of a file's only layer on the drawing itself. */
   readonly onlyLayerName: string | undefined;
   /** What a value such as `url(#id)` points at. */
@@ -21,8 +23,6 @@ export interface NormalSvg {
   readonly alphaMaskIds: readonly (string | undefined)[];
 }
 
-const isLink = (attribute: string): boolean => /(^|:)href$/.test(attribute);
-
 /** Counts each clone too, and stops at the limit, so that clones of clones cannot run away. */
 function refuseTooManyShapes(root: XmlElement): void {
   const byId = elementsById(root);
@@ -31,8 +31,7 @@ function refuseTooManyShapes(root: XmlElement): void {
     if ((SHAPES.includes(element.name) || element.name === 'use') && ++shapes > MOST_SHAPES) {
       throw tooIntricate(`It has over ${MOST_SHAPES.toLocaleString('en-US')} shapes`);
     }
-    const link = Object.keys(element.attributes).find(isLink);
-    const original = element.name === 'use' && link && byId.get(element.attributes[link]?.slice(1));
+    const original = originalOf(element, byId);
     (original ? [original] : element.children).forEach(visit);
   };
   visit(root);
@@ -51,7 +50,7 @@ const isAlphaMask = ({ attributes }: XmlElement): boolean =>
 export function normalizeSvg(text: string, note: (text: string) => void): NormalSvg {
   const names = new Map<string | undefined, string>();
   const prepare = (written: XmlElement): XmlElement => {
-    const element = withPlainStyles(withoutOutsideLinks(written, note), note);
+    const element = withoutOutsideLinks(written, note);
     const marker = markerFor(element);
     if (marker) return marker;
     const { attributes } = element;
@@ -65,10 +64,11 @@ export function normalizeSvg(text: string, note: (text: string) => void): Normal
   const source = parseXml(text);
   refuseTooManyShapes(source);
   source.attributes.xmlns ??= 'http://www.w3.org/2000/svg';
-  const root = parseXml(resolveStyles(xmlText(prepare(source))));
+  const root = parseXml(resolveStyles(xmlText(prepare(withPlainStyles(source, note)))));
   const byId = elementsById(root);
   return {
     root,
+    pages: pagesOf(source, root.attributes.viewBox),
     onlyLayerName: givenName({ ...source, children: [] }, note),
     target: reference => byId.get(reference?.match(/^url\(#(.*)\)$/)?.[1]),
     nameOf: element => names.get(element.attributes.id),

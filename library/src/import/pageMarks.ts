@@ -1,45 +1,91 @@
 import {
+  boxArea,
   boxContainsBox,
+  boxesOverlap,
+  boxHeight,
+  boxOfPoints,
   boxRing,
+  boxWidth,
   intersect,
+  keptBounds,
   regionArea,
-  regionBounds,
-  transformRegion,
+  type Box,
   type Matrix,
-  type Region,
 } from '@pressleaf/core';
-import { MarkReader, type Mark } from './MarkReader';
+import { piecesCutBy } from './cutLines';
+import { shownInk } from './gradients';
+import { HAIRLINE_NOTE, MarkReader, type Mark } from './MarkReader';
 import type { NormalSvg } from './normalizeSvg';
+import type { Page } from './pages';
 import { numbersIn } from './svgGeometry';
 import type { XmlElement } from './xml';
 
 const NEARLY_ALL = 0.98;
 
-function pageOf({ attributes }: XmlElement, pageIn: number): { page: Region; matrix: Matrix } {
-  const [left = 0, top = 0, width = 1, height = 1] = numbersIn(attributes.viewBox);
-  const isStretched = attributes.preserveAspectRatio?.startsWith('none');
-  const widening = isStretched ? (Number(attributes.width) * height) / (Number(attributes.height) * width) : 1;
-  const down = pageIn / Math.max(width * widening, height);
-  const across = down * widening;
-  const matrix: Matrix = [across, 0, 0, down, -left * across, -top * down];
-  return { page: transformRegion([boxRing({ left, top, right: left + width, bottom: top + height })], matrix), matrix };
+export interface PageView {
+  readonly page: Page;
+  /** The length of the page's longer side. */
+  readonly pageIn: number;
+  /** Whether it was made for a cutter, where a closed line is the edge of a piece. */
+  readonly isCutFile?: boolean;
 }
 
-/** All that shows on the page, back to front, when the page's longer side is `pageIn`. */
-export function pageMarks(svg: NormalSvg, pageIn: number, note: (text: string) => void): Mark[] {
-  const { page, matrix } = pageOf(svg.root, pageIn);
-  const onPage = (region: Region): Region =>
-    boxContainsBox(regionBounds(page), regionBounds(region)) ? region : intersect(region, page);
-  const marks = new MarkReader(svg, note)
+export interface PageReading extends PageView {
+  /** All that shows on the page, back to front. */
+  readonly marks: Mark[];
+  readonly notes: string[];
+}
+
+function toInches({ attributes }: XmlElement, { page: { box }, pageIn }: PageView): Matrix {
+  const [, , width = 1, height = 1] = numbersIn(attributes.viewBox);
+  const isStretched = attributes.preserveAspectRatio?.startsWith('none');
+  const widening = isStretched ? (Number(attributes.width) * height) / (Number(attributes.height) * width) : 1;
+  const down = pageIn / Math.max(boxWidth(box) * widening, boxHeight(box));
+  const across = down * widening;
+  return [across, 0, 0, down, -box.left * across, -box.top * down];
+}
+
+/** A gradient becomes the mean of what shows of it, once it is clipped and the shapes above it are in place. */
+const withShownInks = (marks: readonly Mark[]): Mark[] =>
+  marks.map((mark, index) => {
+    if (!mark.shading) return mark;
+    const covers = marks.slice(index + 1).filter(({ ink, blendMode }) => ink.alpha === 1 && !blendMode);
+    return {
+      ...mark,
+      ink: shownInk(
+        mark.shading,
+        mark.region,
+        covers.map(cover => cover.region),
+      ),
+    };
+  });
+
+export function readPage(svg: NormalSvg, view: PageView): PageReading {
+  const notes: string[] = [];
+  const matrix = toInches(svg.root, view);
+  const boxOf = ({ box }: Page): Box => boxOfPoints(boxRing(box), matrix);
+  const [edge, allPages] = [boxOf(view.page), svg.pages.map(boxOf)];
+  const drawn = new MarkReader(svg, text => notes.push(text), view.isCutFile)
     .inside(svg.root, { matrix, opacity: 1, name: svg.onlyLayerName })
-    .map(mark => ({ ...mark, region: onPage(mark.region) }))
+    .filter(mark => mark.region.length > 0);
+  if (drawn.some(({ region }) => !allPages.some(box => boxesOverlap(box, keptBounds(region))))) {
+    notes.push('left out what lies beside the page');
+  }
+  const onPage = drawn
+    .map(mark =>
+      boxContainsBox(edge, keptBounds(mark.region))
+        ? mark
+        : { ...mark, region: intersect(mark.region, [boxRing(edge)]) },
+    )
     .filter(mark => mark.region.length > 0);
 
-  // Figma's frames and Affinity's artboards are saved as a white rectangle behind the drawing.
+  // Figma's frames and Affinity's artboards are saved as a white rectangle behind the drawing, and a cutter's mat as a line.
   const isPaper = ({ ink, region }: Mark): boolean =>
-    Math.min(ink.r, ink.g, ink.b) > NEARLY_ALL && regionArea(region) > NEARLY_ALL * regionArea(page);
-  const firstDrawn = marks.findIndex(mark => !isPaper(mark));
-  if (firstDrawn <= 0) return marks;
-  note('left out the white background');
-  return marks.slice(firstDrawn);
+    (view.isCutFile === true || Math.min(ink.r, ink.g, ink.b) > NEARLY_ALL) &&
+    regionArea(region) > NEARLY_ALL * boxArea(edge);
+  const firstDrawn = onPage.findIndex(mark => !isPaper(mark));
+  const hasOnlyHairlines = firstDrawn < 0 && !view.isCutFile && notes.includes(HAIRLINE_NOTE);
+  if (firstDrawn > 0) notes.push('left out the white background');
+  const marks = hasOnlyHairlines ? [] : onPage.slice(Math.max(firstDrawn, 0));
+  return { ...view, notes, marks: view.isCutFile ? piecesCutBy(marks) : withShownInks(marks) };
 }

@@ -1,6 +1,5 @@
 import { mayTouch, type Region, regionArea, subtract, sumOf } from '@pressleaf/core';
 import { blend, rgb, type Rgb } from 'culori';
-import type { XmlElement } from './xml';
 
 export type Ink = Required<Rgb>;
 
@@ -21,11 +20,13 @@ export const inkOf = (color = '#000', opacity = '1'): Ink => ({
   alpha: color === 'none' ? 0 : Number(opacity),
 });
 
-/** The shares add up to 1. Clear inks thin the result without tinting it. */
-function meanInk(parts: readonly (readonly [Ink, share: number])[]): Ink {
-  const total = (value: (ink: Ink) => number): number => sumOf(parts, ([ink, share]) => value(ink) * ink.alpha * share);
-  const alpha = total(() => 1);
-  const channel = (name: 'r' | 'g' | 'b'): number => total(ink => ink[name]) / (alpha || 1);
+/** Clear inks thin the result without tinting it. */
+export function meanInk(parts: readonly (readonly [Ink, weight: number])[]): Ink {
+  const total = (value: (ink: Ink) => number): number =>
+    sumOf(parts, ([ink, weight]) => value(ink) * ink.alpha * weight);
+  const coverage = total(() => 1);
+  const channel = (name: 'r' | 'g' | 'b'): number => total(ink => ink[name]) / (coverage || 1);
+  const alpha = coverage / (sumOf(parts, ([, weight]) => weight) || 1);
   return { mode: 'rgb', r: channel('r'), g: channel('g'), b: channel('b'), alpha };
 }
 
@@ -34,19 +35,6 @@ export const inkOver = (ink: Ink, beneath: Ink, mode?: BlendMode): Ink => ({
   ...blend([beneath, ink], mode),
   alpha: 1,
 });
-
-/** Each stop counts for the stretch of the gradient that is nearest to it. */
-export function gradientInk({ children: stops }: XmlElement): Ink {
-  const offsets = stops.map(stop => Number(stop.attributes.offset));
-  const border = (index: number): number =>
-    index === 0 ? 0 : index === stops.length ? 1 : ((offsets[index - 1] ?? 0) + (offsets[index] ?? 1)) / 2;
-  return meanInk(
-    stops.map(({ attributes }, index) => [
-      inkOf(attributes['stop-color'], attributes['stop-opacity']),
-      border(index + 1) - border(index),
-    ]),
-  );
-}
 
 /** Each shape of a pattern, given back to front, counts for the area of it that shows. */
 export function printInk(shapes: readonly { ink: Ink; region: Region }[]): Ink {
@@ -62,6 +50,5 @@ export function printInk(shapes: readonly { ink: Ink; region: Region }[]): Ink {
       ),
     };
   });
-  const whole = sumOf(showing, ({ area }) => area) || 1;
-  return { ...meanInk(showing.map(({ ink, area }) => [ink, area / whole])), alpha: shapes.length > 0 ? 1 : 0 };
+  return { ...meanInk(showing.map(({ ink, area }) => [ink, area])), alpha: shapes.length > 0 ? 1 : 0 };
 }

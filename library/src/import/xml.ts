@@ -62,3 +62,14 @@ export const descendantsOf = (element: XmlElement): XmlElement[] => [
 
 export const elementsById = (root: XmlElement): Map<string | undefined, XmlElement> =>
   new Map(descendantsOf(root).flatMap(element => (element.attributes.id ? [[element.attributes.id, element]] : [])));
+
+export const isLink = (attribute: string): boolean => /(^|:)href$/.test(attribute);
+
+/** What a `<use>` element is a clone of. */
+export function originalOf(
+  { name, attributes }: XmlElement,
+  byId: ReadonlyMap<string | undefined, XmlElement>,
+): XmlElement | undefined {
+  const link = name === 'use' ? Object.keys(attributes).find(isLink) : undefined;
+  return link ? byId.get(attributes[link]?.slice(1)) : undefined;
+}
