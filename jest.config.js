@@ -13,6 +13,7 @@ const swc = [
 const esmOnly = [
   'clipper2-ts',
   'jose',
+  '@csstools',
   '@noble',
   'brotli',
   'dfa',

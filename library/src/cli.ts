@@ -74,10 +74,11 @@ program
   .option('--category <name>', "one of the picker's categories")
   .option('--tags <words>', 'search words, with commas between them')
   .option('--credit <text>', "the artist, if not the pack's")
+  .option('--maker <name>', "use only this manufacturer's fabrics; a supplier's need DATA_DIR")
   .option('--fabric <color-or-layer=fabric>', 'use this fabric instead of the nearest; may be repeated', collect)
   .action(async (files: string[], options: ImportOptions) => {
     const { importSvgs } = await import('./commands/import');
-    if (!(await importSvgs(files.map(userPath), options))) process.exitCode = 1;
+    if (!(await importSvgs(files.map(userPath), { ...options, dataDir: process.env.DATA_DIR }))) process.exitCode = 1;
   });
 
 program.parseAsync().catch(failCommand);

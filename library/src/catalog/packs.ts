@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import { designSchema, motifSchema, slugSchema, type Design, type Motif } from '@pressleaf/core';
 import { z } from 'zod';
@@ -38,6 +39,9 @@ export const readPack = (dir: string): Pack => ({
 
 /** The monthly packs that come with the server, oldest first. */
 export const shippedPacks = (): Pack[] => filesIn(PACKS_DIR).map(readPack);
+
+export const isInShippedPack = (motifId: string): boolean =>
+  filesIn(PACKS_DIR).some(dir => fs.existsSync(path.join(dir, `${motifId}.json`)));
 
 export const publisherDesigns = (): Design[] =>
   filesIn(path.join(CATALOG_DIR, 'designs'), '.json').map(file => readChecked(file, designSchema));

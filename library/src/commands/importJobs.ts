@@ -1,17 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches, slugOf } from '@pressleaf/core';
-import { formatHex } from 'culori';
 import type { z } from 'zod';
-import { bundledCatalog } from '../catalog/artCatalog';
+import { serverCatalog } from '../catalog/artCatalog';
 import { filesIn } from '../catalog/files';
 import { CATALOG_DIR, PACKS_DIR } from '../folders';
 import { motifIdOf } from '../import/fileNames';
 import type { ImportJob } from '../import/importFile';
+import { fabricChoiceFrom, fabricsBy } from './importFabrics';
 
 const SMALLEST_SIZE_IN = 1;
 
-export interface ImportOptions extends Partial<Record<'title' | 'category' | 'tags' | 'credit', string>> {
+export interface ImportOptions extends Partial<
+  Record<'title' | 'category' | 'tags' | 'credit' | 'maker' | 'dataDir', string>
+> {
   readonly size: string;
   readonly out: string;
   readonly fabric?: readonly string[];
@@ -34,21 +36,6 @@ function categoryFrom(typed: string): string {
   const category = MOTIF_CATEGORIES.find(name => slugOf(name) === slugOf(typed.replace('&', ' and ')));
   if (category) return category;
   throw new Error(`--category "${typed}" is not one of: ${MOTIF_CATEGORIES.join('; ')}.`);
-}
-
-function fabricChoiceFrom(typed: string): [string, string] {
-  const [subject = '', wanted = ''] = typed
-    .normalize()
-    .toLowerCase()
-    .split('=')
-    .map(part => part.trim());
-  const key = subject.startsWith('#') ? formatHex(subject) : subject;
-  if (!key || !wanted) throw new Error(`--fabric "${typed}" must read like "#c08a5a=tan" or "antler=bark".`);
-  const fabric = bundledCatalog().fabrics.find(({ id, sku, name }) =>
-    [id, sku, name].some(word => word.toLowerCase() === wanted),
-  );
-  if (!fabric) throw new Error(`--fabric "${typed}": no bundled fabric has the id, SKU or name "${wanted}".`);
-  return [key, fabric.id];
 }
 
 function checked<T>(option: string, rule: z.ZodType<T>, value: T | undefined): T | undefined {
@@ -75,10 +62,14 @@ export function jobsFrom(filesAndFolders: readonly string[], options: ImportOpti
   }
   const rules = motifSchema.shape;
   const tags = options.tags?.split(/[,;]/).flatMap(tag => tag.trim().toLowerCase() || []);
+  const fabrics = fabricsBy(options.maker, serverCatalog(options.dataDir).fabrics);
   const shared = {
+    dataDir: options.dataDir,
+    fabrics,
+    batchIds: files.map(motifIdOf),
     outDir: outDirFrom(options.out),
     sizeIn: sizeFrom(options.size),
-    fabricChoices: new Map(options.fabric?.map(fabricChoiceFrom)),
+    fabricChoices: new Map(options.fabric?.map(typed => fabricChoiceFrom(typed, fabrics))),
     words: {
       title: checked('--title', rules.title, options.title?.trim()),
       category: options.category === undefined ? undefined : categoryFrom(options.category),

@@ -26,7 +26,10 @@ const YES = /^(yes|y|true|t|1|x)$/i;
 const NO = /^(no|n|false|f|0|-|)$/i;
 
 function readPrice(cell: string): number {
-  const digits = cell.replace(/usd?|\$|dollars?|(\/|per|a)? ?y(ar)?d\.?/gi, '').trim();
+  const digits = cell
+    .normalize('NFKC')
+    .replace(/usd?|\$|dollars?|(\/|per|a)? ?y(ar)?d\.?/gi, '')
+    .trim();
   // Three digits after the mark could as well be thousands.
   if (/[.,]\d{3}$/.test(digits)) throw new OperatorError(`the price "${cell}" is ambiguous. Write it like 12.50`);
   const cents = /^\d{1,4}([.,]\d+)?(E\+0?[0-2])?$/i.test(digits)

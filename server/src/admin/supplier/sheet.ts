@@ -18,6 +18,8 @@ interface Sheet {
 
 type Columns = readonly (Column | undefined)[];
 
+/** An empty cell, or a line of dashes. */
+const RULED_OFF = /^[\p{Pd}=_*`]*$/u;
 const TOTAL = /^((grand|sub)[ -]?)?totals?:?$|^(sum|average|count):?$/i;
 const NAMED_TOTAL = /\b(sub)?totals?\b/i;
 const LIKE_A_SKU = /^(\S*|[A-Z]{1,4} )\d\S*$/;
@@ -72,7 +74,7 @@ export function readSheet(bytes: Uint8Array, isKnownSku: (sku: string) => boolea
   let columns = readHeader(records[start] ?? [], start + 1);
   for (const [index, record] of records.entries()) {
     const number = index + 1;
-    const filled = record.filter(Boolean);
+    const filled = record.filter(cell => !RULED_OFF.test(cell));
     if (index < start || filled.length === 0) refuseMeaningfulNote(filled.join(' '), columns, number);
     else if (record.some(cell => columnOf(cell) === 'sku')) {
       columns = readHeader(record, number);
