@@ -43,10 +43,18 @@ export const quietFabrics = (fabrics: readonly Fabric[]): Fabric[] =>
     ({ discontinued, colorFamily, boldness = 0 }) => !discontinued && colorFamily !== 'Multi' && boldness < BOLD_PRINT,
   );
 
+/** These families are shades of one everyday color. */
+const SHADE_OF: Partial<Record<string, string>> = { Lime: 'Green', Indigo: 'Blue', Pink: 'Red' };
+
+function everydayColorOf(color: Lab | string): string {
+  const family = colorFamilyOf(color);
+  return SHADE_OF[family] ?? family;
+}
+
 const swatchOf = ({ id, color, boldness = BOLD_PRINT }: FabricLook): Swatch => ({
   id,
   lab: labOf(color),
-  family: colorFamilyOf(color),
+  family: everydayColorOf(color),
   printPenalty: (DIFFERENCE.forPrint * boldness) / BOLD_PRINT,
 });
 
@@ -60,7 +68,7 @@ const tintMiss = (one: Lab, other: Lab): number => Math.hypot(one.a - other.a, o
 
 /** The fabrics that could stand for a color, best first. */
 function shortlist(lab: Lab, swatches: readonly Swatch[]): Swatch[] {
-  const family = oklchOf(lab).c >= VIVID_CHROMA ? colorFamilyOf(lab) : undefined;
+  const family = oklchOf(lab).c >= VIVID_CHROMA ? everydayColorOf(lab) : undefined;
   const scored = swatches.map(swatch => {
     const familyPenalty = family && family !== swatch.family ? DIFFERENCE.forFamily : 0;
     return { swatch, miss: colorDistance(lab, swatch.lab) + swatch.printPenalty + familyPenalty };
