@@ -54,3 +54,16 @@ it('Select several goes on beside Layers, but gives way to the Fabric panel', ()
   editor.panels.close();
   expect(editor.tool.state.factory).toBe(selectTool);
 });
+
+it.each([
+  ['tool', startTool(() => ({}))],
+  ['sheet', openSheet('size')],
+])('what a %s tries does not replace what an earlier panel tried', (_, command) => {
+  const editor = new TestEditor(design);
+  editor.press(openPanel('fabric'));
+  editor.tryEdit('First', current => ({ ...current.design, backgroundFabricId: 'gold' }));
+  editor.panels.close();
+  editor.press(command);
+  editor.tryEdit('Second', current => ({ ...current.design, backingFabricId: 'teal' }));
+  expect(editor.steps).toEqual(['First', 'Second']);
+});

@@ -61,6 +61,7 @@ export class Panels extends Observable<PanelsState> {
 
   openSheet(sheet: SheetName): void {
     const { panel } = this.state;
+    if (!panel) this.session.keepTries();
     this.set({ sheet, panel: ruleOf(panel).isMenu ? null : panel });
   }
 

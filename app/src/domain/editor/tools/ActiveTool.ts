@@ -36,6 +36,7 @@ export class ActiveTool extends Observable<ToolState> {
 
   start(factory: ToolFactory): void {
     this.editor.panels.closeAll();
+    this.editor.keepTries();
     this.switchTo(factory);
   }
 
