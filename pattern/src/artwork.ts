@@ -3,7 +3,7 @@ import {
   missingArtwork,
   type Catalog,
   type Design,
-  type Fabric,
+  type FabricLook,
   type MissingArtwork,
 } from '@pressleaf/core';
 import type { MaterialLine } from '@pressleaf/core/yardage';
@@ -22,7 +22,7 @@ export function requireArtwork(design: Design, catalog: Catalog): void {
 }
 
 export interface FabricLine extends MaterialLine {
-  readonly fabric: Fabric;
+  readonly look: FabricLook;
 }
 
-export const hasFabric = (line: MaterialLine): line is FabricLine => line.fabric !== undefined;
+export const hasLook = (line: MaterialLine): line is FabricLine => line.look !== undefined;

@@ -14,16 +14,22 @@ function parsePaper(text: string): Paper {
   return data;
 }
 
-const materialsRow = ({ fabric, ...line }: MaterialLine): object => ({
+const materialsRow = ({ fabric, look, ...line }: MaterialLine): object => ({
   ...line,
-  name: fabric?.name,
+  name: look?.name,
   manufacturer: fabric?.manufacturer,
   sku: fabric?.sku,
 });
 
-async function writePattern(file: string, { out, paper }: { out: string; paper: Paper }): Promise<void> {
+interface Options {
+  readonly out: string;
+  readonly paper: Paper;
+  readonly wholeShapes?: boolean;
+}
+
+async function writePattern(file: string, { out, ...choices }: Options): Promise<void> {
   const design = await readDesignFile(userPath(file));
-  const pattern = await generatePattern({ design, paper, catalog: serverCatalog(process.env.DATA_DIR) });
+  const pattern = await generatePattern({ ...choices, design, catalog: serverCatalog(process.env.DATA_DIR) });
   const files = {
     'pattern.pdf': pattern.pdf,
     'cut-files.zip': pattern.cutFiles,
@@ -40,6 +46,7 @@ program
   .argument('<design.json>', 'a design document')
   .requiredOption('--out <dir>', 'the folder to write to')
   .option('--paper <paper>', 'letter or a4', parsePaper, 'letter')
+  .option('--whole-shapes', 'leave pieces as drawn, with the cloth that other pieces hide')
   .showHelpAfterError()
   .action(writePattern)
   .parseAsync()

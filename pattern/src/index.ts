@@ -1,3 +1,10 @@
 export { MissingArtworkError } from './artwork';
-export { generatePattern, type Pattern, type PatternRequest } from './generatePattern';
+export {
+  generatePattern,
+  summarizePlan,
+  type Pattern,
+  type PatternRequest,
+  type PatternSummary,
+} from './generatePattern';
 export { renderQuiltPicture } from './pictures/quiltPicture';
+export { planPattern, type Plan, type PlanRequest } from './plan';

@@ -15,6 +15,7 @@ describe('a pattern', () => {
     backingFabricId: 'navy',
     pieces: [
       { shape: 'seed', fabricId: 'plum', x: 5, y: 5 },
+      { shape: 'seed', fabricId: 'plum', x: 9, y: 5 },
       { shape: 'square', x: 5, y: 5 },
       { shape: 'square', fabricId: 'moss', y: 14, scale: 10, underBorders: true },
       { shape: 'flag', fabricId: 'rust', x: 60 },
@@ -28,7 +29,7 @@ describe('a pattern', () => {
 
   it('opens with the name, size, counts, credits and a 300 dpi picture', () => {
     const [cover] = pattern.pages;
-    expect(cover?.text).toMatch(/Crème Brûlée 6 PIECES 24×24 in FINISHED SIZE 7 FABRICS .* Artwork: shapes drawn/);
+    expect(cover?.text).toMatch(/Crème Brûlée 7 PIECES 24×24 in FINISHED SIZE 7 FABRICS .* Artwork: shapes drawn/);
     const dpi = cover?.pictures.map(({ box, widthPx, heightPx }) =>
       Math.round(Math.min(widthPx / boxWidth(box), heightPx / boxHeight(box))),
     );
@@ -56,7 +57,7 @@ describe('a pattern', () => {
 
   it('fuses tucked pieces before the borders go on, and the others afterwards', () => {
     expect(pattern.text).toMatch(/Place piece 1\..*Sew on the border.*Place pieces 2–3 in number order/);
-    expect(pattern.text).toMatch(/1 square body.*Sew on every border before you fuse piece 2\. Shapes 2 \(seed body\)/);
+    expect(pattern.text).toMatch(/1 square body.*Sew on every border before you fuse piece 2\. Shapes 2 seed body/);
   });
 
   it('gives the size of a large plain rectangle, to save tracing it', () => {
@@ -67,11 +68,13 @@ describe('a pattern', () => {
     expect(pattern.text).toMatch(/Cut the background, borders, backing and binding.*Cut the appliqué pieces/);
   });
 
-  it('keeps a hidden piece, leaves off one outside the quilt, and names those too large for a mat', () => {
+  it('leaves out a hidden piece and one outside the quilt, and names those too large for a mat', () => {
     const labels = new Set(pattern.pages.flatMap(page => page.labels.map(label => label.text)));
-    expect(labels).toEqual(new Set(['1 E', '2 C', '3 D', '1', '(2)', '3']));
-    expect(pattern.text).toContain('1 piece of the design fell wholly outside the quilt, from: My flag.');
-    expect(pattern.text).toContain('so cut by hand: piece 1; background; border 1; backing.');
+    expect(labels).toEqual(new Set(['1 E', '2 C', '3 D', '1', '2', '3']));
+    expect(pattern.text).toContain(
+      '1 piece of My seed would be wholly covered. 1 piece of My flag would lie outside the quilt.',
+    );
+    expect(pattern.text).toContain('so cut by hand: piece 1; background; border 1; backing; binding.');
   });
 
   it('names the pages that things are really on', () => {
@@ -126,11 +129,10 @@ describe('a pattern', () => {
     const ids = pattern.svgs.map(({ svg }) => svg.children.map(path => path.attributes.id).sort());
     expect(ids).toEqual([
       ['background'],
-      ['border-1-bottom', 'border-1-left', 'border-1-right', 'border-1-top'],
+      ['binding-1', 'binding-2', 'binding-3', 'border-1-bottom', 'border-1-left', 'border-1-right', 'border-1-top'],
       ['piece-2'],
       ['piece-3'],
       ['piece-1'],
-      ['off-quilt-1'],
       ['backing'],
     ]);
   });
@@ -201,7 +203,7 @@ describe('names', () => {
       const fabric = catalog.fabric(id);
       return fabric && { ...fabric, name: '藍 Indigo', sku: id === 'gold' ? '../Été 7/8' : '藍🌸' };
     };
-    const { svgs, pages } = await generateAndRead(designWith(small), 'letter', { ...catalog, fabric: odd });
+    const { svgs, pages } = await generateAndRead(designWith(small), { catalog: { ...catalog, fabric: odd } });
     expect(svgs.map(svg => svg.name)).toEqual(['A.svg', 'B-Ete-7-8.svg']);
     expect(pages.filter(page => page.missingGlyphs > 0)).toEqual([]);
   });

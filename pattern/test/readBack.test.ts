@@ -9,7 +9,6 @@ import {
   boxRing,
   boxWidth,
   distanceToEdge,
-  fabricCount,
   growBox,
   intersect,
   offset,
@@ -38,6 +37,7 @@ const LEADER = '#96600a';
 const cases = randomDesigns(Number(process.env.DESIGNS ?? 10)).map((design, index) => ({
   design,
   paper: index % 2 ? ('a4' as const) : ('letter' as const),
+  wholeShapes: index % 3 === 2,
 }));
 
 function moveTo(region: Region, left: number, top: number) {
@@ -85,30 +85,30 @@ function expectSameLines(ink: Ink, outlines: Region) {
   expect({ gaps: ink.misses(truth.points), strays: truth.misses(ink.points) }).toEqual({ gaps: [], strays: [] });
 }
 
-describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
-  const { onQuilt, offQuilt } = truePieces(design);
+describe.each(cases)('random design $# on $paper, whole shapes $wholeShapes', ({ design, paper, wholeShapes }) => {
+  const onQuilt = truePieces(design, wholeShapes);
   const seam = subtract(blockGrownBy(design, 1), blockGrownBy(design, 0));
   const above = ({ number, tucked }: (typeof onQuilt)[number]) => [
-    ...onQuilt.slice(number).map(upper => upper.outline),
+    ...onQuilt.filter(upper => upper.number > number).map(upper => upper.outline),
     ...(tucked ? [seam] : []),
   ];
   let pattern: ReadPattern;
   const codeOf = (fabricId: string) => pattern.materials.lines.find(line => line.fabricId === fabricId)?.code;
 
   beforeAll(async () => {
-    pattern = await generateAndRead(design, paper);
+    pattern = await generateAndRead(design, { paper, wholeShapes });
   });
 
   it('has each piece once in the tracing guide: mirrored, true to size, apart, labeled, and dashed where covered', () => {
-    const found: number[] = [];
+    const found: string[] = [];
     for (const sheet of tracingSheets(pattern.pages)) {
       const ink = new Ink(linesOf(sheet, isBlack));
       const dashes = new Ink(linesOf(sheet, mark => isBlack(mark) && mark.dashed));
       const solids = new Ink(linesOf(sheet, mark => isBlack(mark) && !mark.dashed));
       const templates = onQuilt.flatMap(piece => {
-        const label = sheet.labels.find(({ text }) => text === `${piece.number} ${codeOf(piece.fabricId)}`);
+        const label = sheet.labels.find(({ text }) => text === `${piece.label} ${codeOf(piece.fabricId)}`);
         if (!label) return [];
-        found.push(piece.number);
+        found.push(piece.label);
         const template = findTemplate(piece, ink, label.box);
         const [corner = { x: 0, y: 0 }, printed = corner] = [piece.outline[0]?.[0], template[0]?.[0]];
         const covers = above(piece).filter(upper => regionContains(upper, corner));
@@ -125,7 +125,7 @@ describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
       }
       expect(holdsTogether(sheet)).toBe(true);
     }
-    expect(found.sort((a, b) => a - b)).toEqual(onQuilt.map(piece => piece.number));
+    expect(found.sort()).toEqual(onQuilt.map(piece => piece.label).sort());
   });
 
   it('has a fusing guide that rejoins into the quilt, the right way round and numbered where each piece shows', () => {
@@ -144,7 +144,7 @@ describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
     for (const piece of onQuilt) {
       const showing = onSheet(above(piece).reduce((left, upper) => subtract(left, upper), piece.outline));
       if (offset(showing, -0.03).length === 0) continue;
-      const box = boxOfBoxes(sheet.labels.filter(label => label.text === `${piece.number}`).map(label => label.box));
+      const box = boxOfBoxes(sheet.labels.filter(label => label.text === piece.label).map(label => label.box));
       const pointedAt = leaders.filter(leader => leader.some(end => boxContainsPoint(box, end, 0.003))).flat();
       const isRight = [boxCenter(box), ...pointedAt].some(point => regionContains(showing, point));
       expect({ number: piece.number, isRight }).toEqual({ number: piece.number, isRight: true });
@@ -173,7 +173,7 @@ describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
   });
 
   it('has one cut file a fabric, with its pieces mirrored, true to size and apart', () => {
-    expect(pattern.svgs).toHaveLength(fabricCount(design));
+    expect(pattern.svgs).toHaveLength(pattern.materials.lines.length);
     for (const { fabricId, code } of pattern.materials.lines) {
       const { attributes, children = [] } = pattern.svgs.find(({ name }) => name.startsWith(`${code}-`))?.svg ?? {};
       const shapes = children.map(path => ({
@@ -189,14 +189,9 @@ describe.each(cases)('random design $# on $paper', ({ design, paper }) => {
       expect(right).toBeLessThan(Math.max(11.5, ...boxes.map(boxWidth)) + TOLERANCE_IN);
       expect(crowdedPairs(boxes, 0.1)).toEqual([]);
 
-      const expected = [
-        ...onQuilt
-          .filter(piece => piece.fabricId === fabricId)
-          .map(piece => ({ ...piece, id: `piece-${piece.number}` })),
-        ...offQuilt
-          .filter(piece => piece.fabricId === fabricId)
-          .map((piece, at) => ({ ...piece, id: `off-quilt-${at + 1}` })),
-      ];
+      const expected = onQuilt
+        .filter(piece => piece.fabricId === fabricId)
+        .map(piece => ({ ...piece, id: `piece-${piece.label}` }));
       if (expected.length > 0) expect(shapes).toHaveLength(expected.length);
       for (const { id, outline } of expected) {
         const rings = shapes.find(shape => shape.id === id)?.rings ?? [];

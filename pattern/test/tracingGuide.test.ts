@@ -1,7 +1,6 @@
 import type { Design } from '@pressleaf/core';
-import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog, publisherDesigns } from '@pressleaf/library';
-import { planPattern } from '../src/layout';
+import { planPattern } from '../src';
 import { designWith, type PieceSpec } from './support/designs';
 import { generateAndRead } from './support/generate';
 import { guidePages } from './support/sheets';
@@ -9,11 +8,13 @@ import { guidePages } from './support/sheets';
 const catalog = bundledCatalog();
 const FABRICS = ['gold', 'teal', 'plum', 'moss'];
 
-const tracingOf = (design: Design) =>
-  planPattern(design, catalog, materialsOf(design, catalog), 'letter', () => undefined).tracing;
+const tracingOf = (design: Design) => planPattern({ design, catalog, paper: 'letter' }).tracing;
+
+const sideBySide = (pieces: PieceSpec[]) =>
+  designWith({ blockWidthIn: 60, pieces: pieces.map((piece, index) => ({ ...piece, x: 10 + 10 * index })) });
 
 const numbersByPage = (pieces: PieceSpec[]) =>
-  tracingOf(designWith({ pieces })).map(page => page.templates.map(template => template.number).sort());
+  tracingOf(sideBySide(pieces)).map(page => page.templates.map(template => template.piece.number).sort());
 
 it('puts small templates in the room that a large one of their fabric leaves, each on one page', () => {
   expect(numbersByPage([{ shape: 'reed', scale: 2.5 }, { shape: 'flag' }, { shape: 'seed' }])).toEqual([
@@ -43,7 +44,7 @@ it('straightens a long slanting template', () => {
 });
 
 it('lets up to three fabrics share joined pages, and says on each what it holds and joins', async () => {
-  const design = designWith({ pieces: FABRICS.map(fabricId => ({ shape: 'reed', scale: 2.5, fabricId })) });
+  const design = sideBySide(FABRICS.map((fabricId, index) => ({ shape: 'reed', scale: 2.5 - index / 100, fabricId })));
   const { pages, text } = await generateAndRead(design);
   const tracing = guidePages(pages, 'Tracing guide');
   const first = pages.findIndex(page => page === tracing[0]) + 1;
@@ -61,7 +62,9 @@ it('lets up to three fabrics share joined pages, and says on each what it holds 
 
 it('finds a place for a piece that fits a page or a mat with nothing to spare', async () => {
   expect(numbersByPage([{ shape: 'square', scale: 7.625 / 2 }])).toEqual([[1]]);
-  const { svgs } = await generateAndRead(designWith({ blockWidthIn: 11, blockHeightIn: 23, backingFabricId: 'navy' }));
+  const { svgs } = await generateAndRead(
+    designWith({ blockWidthIn: 11, blockHeightIn: 23, backingFabricId: 'navy', bindingFabricId: 'navy' }),
+  );
   expect(svgs[0]?.svg.attributes).toMatchObject({ width: '11.5in', height: '23.5in' });
 });
 

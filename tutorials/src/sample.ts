@@ -1,14 +1,13 @@
 // The one quilt that every tutorial follows, as its real pattern lays it out.
 import { blockBox, boxCenter, growBox, quiltBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
-import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
-import { planPattern } from '@pressleaf/pattern/layout';
+import { planPattern } from '@pressleaf/pattern';
 import { sampleDesign } from './design';
 import { required } from './required';
 
 export const catalog = bundledCatalog();
 export const design = sampleDesign();
-export const plan = planPattern(design, catalog, materialsOf(design, catalog), 'letter', () => undefined);
+export const plan = planPattern({ design, catalog, paper: 'letter' });
 
 export const BLOCK = blockBox(design);
 export const BACKGROUND = growBox(BLOCK, SEAM_ALLOWANCE_IN);
@@ -17,15 +16,15 @@ export const TOP = growBox(QUILT, SEAM_ALLOWANCE_IN);
 export const BACKING = growBox(QUILT, 2);
 export const CENTER = boxCenter(BLOCK);
 
-export const hills = plan.onQuilt.filter(piece => piece.placed.placement.underBorders);
-export const bird = plan.onQuilt.slice(hills.length);
+export const hills = plan.pieces.filter(piece => piece.placed.placement.underBorders);
+export const bird = plan.pieces.slice(hills.length);
 
 const piece = required(
   bird.find(({ placed }) => placed.piece.name === 'wing coverts'),
   'the bluebird’s wing coverts',
 );
 const template = required(
-  plan.tracing.flatMap(page => page.templates).find(({ number }) => number === piece.number),
+  plan.tracing.flatMap(page => page.templates).find(each => each.piece === piece),
   'the wing’s template',
 );
 const label = required(template.drawing.labels[0], 'the wing’s label');

@@ -6,7 +6,7 @@ import { plan, wing } from './sample';
 /** The words that the videos take from the sample's pattern, as it is now. */
 export const SHOWN = {
   wingLabel: wing.label.text,
-  wingFabric: wing.line.fabric.name,
+  wingFabric: wing.line.look.name,
   cutFile: cutFileName(wing.line),
   mat: formatSize(MAT),
   fusingPages: plan.fusing.tiles.map(cellName).join(' '),

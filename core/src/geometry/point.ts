@@ -12,6 +12,11 @@ export const distance = (a: Point, b: Point): number => lengthOf(b.x - a.x, b.y 
 
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
+export const pointAlong = (start: Point, end: Point, share: number): Point => ({
+  x: start.x + (end.x - start.x) * share,
+  y: start.y + (end.y - start.y) * share,
+});
+
 /** Clockwise from the x axis, since y points down. */
 export const bearingDeg = (from: Point, to: Point): number =>
   (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;

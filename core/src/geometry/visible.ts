@@ -35,7 +35,7 @@ export function straightenOutside(ring: Ring, box: Box): Ring {
 }
 
 /** Takes the largest covers away first, so that most of the small ones no longer touch what is left. */
-function* uncoveredPart(region: Region, covers: readonly Region[]): Work<Region> {
+export function* uncoveredPart(region: Region, covers: readonly Region[]): Work<Region> {
   const waiting = covers
     .filter(cover => mayTouch(region, cover))
     .map(cover => ({ cover, box: keptBounds(cover) }))
@@ -60,7 +60,7 @@ function* uncoveredPart(region: Region, covers: readonly Region[]): Work<Region>
   return left;
 }
 
-const isSliver = (part: Region): boolean =>
+export const isSliver = (part: Region): boolean =>
   regionArea(part) < Math.PI * (SLIVER_WIDTH_IN / 2) ** 2 || !holdsCircle(part, SLIVER_WIDTH_IN);
 
 /** What shows of a region under those that cover it, without slivers. It is the region itself if none comes near. */
@@ -91,9 +91,12 @@ function hasBareDisc(region: Region, covers: readonly Region[], radius: number):
 }
 
 /** Whether `visiblePart` would have more than this area. Most regions are settled without working it out. */
-export function shows(region: Region, covers: readonly Region[], leastSqIn = 0): boolean {
+export function* workOutIfShows(region: Region, covers: readonly Region[], leastSqIn = 0): Work<boolean> {
   const near = covers.filter(cover => mayTouch(region, cover));
   const radius = Math.max(SLIVER_WIDTH_IN / 2, Math.sqrt(leastSqIn / Math.PI));
   if (near.length > 0 && hasBareDisc(region, near, radius)) return true;
-  return regionArea(runWhole(visiblePart(region, near))) > leastSqIn;
+  return regionArea(yield* visiblePart(region, near)) > leastSqIn;
 }
+
+export const shows = (region: Region, covers: readonly Region[], leastSqIn = 0): boolean =>
+  runWhole(workOutIfShows(region, covers, leastSqIn));

@@ -1,15 +1,17 @@
 import { CUTTABLE, narrowPart } from '../geometry/cuttable';
 import type { Design } from '../schema/design';
 import type { Fabric } from '../schema/fabric';
+import { runWhole, type Work } from '../work';
 import type { Catalog } from './catalog';
-import { fabricIdsOf } from './counts';
-import { isOffQuilt, type PlacedPiece, placedPieces } from './placedPieces';
-import { isHidden, piecesAbove } from './showing';
+import { fabricIdsWithout } from './counts';
+import type { PlacedPiece } from './placedPieces';
+import { sortByShowing } from './showing';
 
 export type PieceFault = 'outside' | 'hidden' | 'tooSmall';
 
 export interface Checks {
-  readonly faults: Readonly<Record<PieceFault, PlacedPiece[]>>;
+  readonly faults: Readonly<Record<PieceFault, readonly PlacedPiece[]>>;
+  /** Only those that have to be bought. */
   readonly discontinued: Fabric[];
 }
 
@@ -19,15 +21,15 @@ function isTooSmall({ motif, shape, placement: { scale, stretch } }: PlacedPiece
 }
 
 /** What would spoil the pattern or the kit. A piece is listed under its first fault only. */
-export function checkDesign(design: Design, catalog: Catalog): Checks {
-  const faults: Checks['faults'] = { outside: [], hidden: [], tooSmall: [] };
-  const pieces = placedPieces(design, catalog);
-  const above = piecesAbove(pieces);
-  pieces.forEach((piece, index) => {
-    if (isOffQuilt(design, piece)) faults.outside.push(piece);
-    else if (isHidden(design, piece, above(index))) faults.hidden.push(piece);
-    else if (isTooSmall(piece)) faults.tooSmall.push(piece);
-  });
-  const fabrics = fabricIdsOf(design).flatMap(id => catalog.fabric(id) ?? []);
-  return { faults, discontinued: fabrics.filter(fabric => fabric.discontinued) };
+export function* workOutChecks(design: Design, catalog: Catalog): Work<Checks> {
+  const { showing, hidden, outside } = yield* sortByShowing(design, catalog);
+  const tooSmall: PlacedPiece[] = [];
+  for (const { placed } of showing) {
+    if (isTooSmall(placed)) tooSmall.push(placed);
+    yield;
+  }
+  const fabrics = fabricIdsWithout(design, [...hidden, ...outside]).flatMap(id => catalog.fabric(id) ?? []);
+  return { faults: { outside, hidden, tooSmall }, discontinued: fabrics.filter(fabric => fabric.discontinued) };
 }
+
+export const checkDesign = (design: Design, catalog: Catalog): Checks => runWhole(workOutChecks(design, catalog));

@@ -2,6 +2,7 @@ import type { QuiltFacts } from '../api/values';
 import type { Design } from '../schema/design';
 import { counted, formatSize } from '../units/format';
 import { borderRings, finishedSize } from './frame';
+import type { PlacedPiece } from './placedPieces';
 
 export const pieceCount = (design: Design): number => design.placements.length + design.borders.length + 1;
 
@@ -15,6 +16,12 @@ export function fabricIdsOf(design: Design): string[] {
   for (const { border } of borderRings(design)) ids.add(border.fabricId);
   for (const placement of design.placements) ids.add(placement.fabricId);
   return [...ids.add(design.backingFabricId).add(bindingFabricIdOf(design))];
+}
+
+/** The fabrics that are still needed when some pieces are not cut. */
+export function fabricIdsWithout(design: Design, uncut: readonly PlacedPiece[]): string[] {
+  const leftOut = new Set(uncut.map(placed => placed.placement));
+  return fabricIdsOf({ ...design, placements: design.placements.filter(placement => !leftOut.has(placement)) });
 }
 
 export const fabricCount = (design: Design): number => fabricIdsOf(design).length;

@@ -1,50 +1,30 @@
-import { type Box, boxContainsBox, boxRing } from '../geometry/box';
+import { isBigEnough } from '../finish/repair';
+import { boxContainsBox, boxesOverlap, boxRing, growBox } from '../geometry/box';
 import { intersect } from '../geometry/clipping';
 import { type Region, regionBounds, transformRegion } from '../geometry/region';
 import { Shape } from '../geometry/shape';
-import type { Design } from '../schema/design';
-import { cuttingBox } from './frame';
-import { isOffQuilt, outlineOf, type PlacedPiece } from './placedPieces';
+import { cuttingBox, type Framed, quiltBox, SEAM_ALLOWANCE_IN } from './frame';
+import type { PlacedPiece } from './placedPieces';
 
 const CURVE_TOLERANCE_IN = 0.003;
-/** Where a curve meets the trimming line at a shallow angle, a small error moves the tip a long way. */
-const TRIMMED_TOLERANCE_IN = 0.0004;
-
-/** A piece as it is cut from cloth, in the quilt's inches and the right way round. */
-export interface CutPiece {
-  readonly placed: PlacedPiece;
-  readonly outline: Region;
-  readonly box: Box;
-  /** Whether the quilt's edge or the block's seam took some of it. */
-  readonly trimmed: boolean;
-}
+/** Fine enough for curves to be fitted to the outline again once it is trimmed. */
+const REFITTING_TOLERANCE_IN = 0.0012;
+/** Where a curve meets the quilt's edge at a shallow angle, a small error moves the tip a long way. */
+const EDGE_TOLERANCE_IN = 0.0004;
 
 /** True to a tolerance on the quilt. `outlineOf` is flattened at scale 1, so enlarged tenfold it is off by 1/32 in. */
 export const exactOutlineOf = (placed: PlacedPiece, toleranceIn = CURVE_TOLERANCE_IN): Region =>
   transformRegion(new Shape(placed.piece.pathData, toleranceIn / placed.placement.scale).region, placed.matrix);
 
-export function wholePiece(placed: PlacedPiece): CutPiece {
-  const outline = exactOutlineOf(placed);
-  return { placed, outline, box: regionBounds(outline), trimmed: false };
-}
+export const runsOffQuilt = (design: Framed, placed: PlacedPiece): boolean =>
+  !boxContainsBox(cuttingBox(design, placed.placement.underBorders), placed.bounds);
 
-/** `flatten` is only called for a piece that needs trimming, which few do. */
-function trim(design: Design, placed: PlacedPiece, flatten: () => Region): CutPiece | 'whole' | null {
-  if (isOffQuilt(design, placed)) return null;
-  const limit = cuttingBox(design, placed.placement.underBorders);
-  if (boxContainsBox(limit, placed.bounds)) return 'whole';
-  const outline = intersect(flatten(), [boxRing(limit)]);
-  return outline.length > 0 ? { placed, outline, box: regionBounds(outline), trimmed: true } : null;
-}
+/** A piece cut to the quilt's edge, or a tucked one to the block's seam. */
+export const outlineOnQuilt = (design: Framed, placed: PlacedPiece): Region =>
+  runsOffQuilt(design, placed)
+    ? intersect(exactOutlineOf(placed, EDGE_TOLERANCE_IN), [boxRing(cuttingBox(design, placed.placement.underBorders))])
+    : exactOutlineOf(placed, REFITTING_TOLERANCE_IN);
 
-/** Cuts a piece to the quilt's edge, or a tucked one to the block's seam. Null for a piece that is off the quilt. */
-export function trimToQuilt(design: Design, placed: PlacedPiece): CutPiece | null {
-  const cut = trim(design, placed, () => exactOutlineOf(placed, TRIMMED_TOLERANCE_IN));
-  return cut === 'whole' ? wholePiece(placed) : cut;
-}
-
-/** The box of `trimToQuilt`, from the editor's coarser outline, since yardage is worked out after every edit. */
-export function trimmedBox(design: Design, placed: PlacedPiece): Box | undefined {
-  const cut = trim(design, placed, () => outlineOf(placed));
-  return cut === 'whole' ? placed.bounds : cut?.box;
-}
+/** Whether a tip that the quilt's edge leaves is too small to cut, and would be covered by the binding anyway. */
+export const isCrumb = (design: Framed, tip: Region): boolean =>
+  !boxesOverlap(regionBounds(tip), growBox(quiltBox(design), -SEAM_ALLOWANCE_IN)) && !isBigEnough(tip);

@@ -26,3 +26,13 @@ export const nearestEighth = (value: number): number => Math.round(value * 8) / 
 /** "1 piece", "1,200 pieces". Locale formatting is too slow for every tile of a scrolling list, so small counts skip it. */
 export const counted = (count: number, noun: string): string =>
   `${count < 1000 ? count : count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "a", "a and b", "a, b and c". */
+export const wordList = (words: readonly string[]): string =>
+  words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}` : words.join('');
+
+/** Counts from 0 in letters: A to Z, then AA, AB and so on. */
+export function letterCode(index: number, letters: string): string {
+  const rounds = Math.floor(index / letters.length);
+  return (rounds > 0 ? letterCode(rounds - 1, letters) : '') + letters.charAt(index % letters.length);
+}

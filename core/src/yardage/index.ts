@@ -1,4 +1,6 @@
 export * from './cuts';
+export * from './firstRelease';
+export * from './layout';
 export * from './materials';
 export * from './packing';
 export * from './patches';

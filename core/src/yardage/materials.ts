@@ -1,32 +1,38 @@
-import { sumOf } from '../collections';
-import { boxArea } from '../geometry/box';
-import type { Catalog } from '../quilt/catalog';
-import { bindingFabricIdOf, fabricIdsOf } from '../quilt/counts';
-import { blockBox, borderRings, type Size } from '../quilt/frame';
-import { areaOf, placePiece, type PlacedPiece } from '../quilt/placedPieces';
+import { groupBy, sumOf } from '../collections';
+import { fabricLookOf, type Catalog } from '../quilt/catalog';
+import { fabricIdsWithout } from '../quilt/counts';
+import { areaOf } from '../quilt/placedPieces';
 import type { Design } from '../schema/design';
-import type { Fabric } from '../schema/fabric';
-import { formatInches } from '../units/format';
-import { appliqueCut, backgroundCut, backingCut, bindingCut, borderCut, cutName, type Cut } from './cuts';
-import { patchMeasurer } from './patches';
-import { pieceUses } from './uses';
-import { costOf, upToEighth, yardsForArea, yardsForLength } from './yards';
+import type { Fabric, FabricLook } from '../schema/fabric';
+import { cutListOf, type CutList, type CutOptions } from '../trim/cutList';
+import { formatInches, letterCode, wordList } from '../units/format';
+import { asStage, mapInSteps, runWhole, type Work } from '../work';
+import { cutName, frameNeeds, type Cut } from './cuts';
+import { layOutCloth, type Cutting } from './layout';
+import type { Bolt } from './packing';
+import { usesOf } from './uses';
+import { CLOTH_WIDTH_IN, costOf, SQUARING_UP_IN, upToEighth, yardsForArea, yardsForLength } from './yards';
 
-const SQUARING_UP_IN = 1;
+/** No I or O: after a piece's number, "11 I" and "8 O" read as 111 and 80. */
+const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
-export interface MaterialLine {
+export interface Amounts {
   readonly fabricId: string;
-  /** Undefined while the catalog lacks it. */
-  readonly fabric: Fabric | undefined;
-  /** A to Z without I and O, then AA, AB and so on. */
-  readonly code: string;
   /** By area, with waste. It can be less than the cuts take. */
   readonly yards: number;
   /** Enough for the cuts, and never less than `yards`. A kit holds this much. */
   readonly buyYards: number;
+}
+
+export interface MaterialLine extends Amounts, Cutting {
+  /** Its name, color and direction. Undefined while the catalog lacks it. */
+  readonly look: FabricLook | undefined;
+  /** How it is sold. Undefined for one of the quilter's own, too. */
+  readonly fabric: Fabric | undefined;
+  /** A to Z without I and O, then AA, AB and so on. */
+  readonly code: string;
   /** Why `buyYards` is more than `yards`, fit to show. */
   readonly reason: string | null;
-  readonly cuts: readonly Cut[];
   /** Such as "Background" and "Great blue heron: beak, eye". */
   readonly uses: readonly string[];
   /** Of `buyYards`. */
@@ -34,93 +40,62 @@ export interface MaterialLine {
 }
 
 export interface Materials {
-  /** One for each fabric that the info box counts. */
+  /** A fabric that is only in pieces that are hidden or off the quilt has no line, though the info box counts it. */
   readonly lines: readonly MaterialLine[];
   readonly costCents: number;
 }
 
-/** All that a design asks of one fabric. */
-interface Demand {
-  area: number;
-  readonly frameCuts: Cut[];
-  readonly patches: Size[];
-  readonly pieces: PlacedPiece[];
+function reasonToBuyMore(cuts: readonly Cut[], neededIn: number, { directional }: Bolt): string {
+  const kinds = wordList([
+    ...new Set(cuts.map(cut => (cut.kind === 'border' ? cut.kind : cutName(cut).toLowerCase()))),
+  ]);
+  const how = directional ? ' with the print the right way up' : '';
+  return `Cutting the ${kinds}${how} takes ${formatInches(upToEighth(neededIn))} in of cloth.`;
 }
 
-const noDemand = (): Demand => ({ area: 0, frameCuts: [], patches: [], pieces: [] });
-
-/** No I or O: after a piece's number, "11 I" and "8 O" read as 111 and 80. */
-const CODE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
-
-function letterCode(index: number): string {
-  const rounds = Math.floor(index / CODE_LETTERS.length);
-  return (rounds > 0 ? letterCode(rounds - 1) : '') + CODE_LETTERS.charAt(index % CODE_LETTERS.length);
-}
-
-function demandsOf(design: Design, catalog: Catalog): Map<string, Demand> {
-  const demands = new Map<string, Demand>();
-  const ask = (fabricId: string, area: number): Demand => {
-    let demand = demands.get(fabricId);
-    if (!demand) demands.set(fabricId, (demand = noDemand()));
-    demand.area += area;
-    return demand;
-  };
-
-  ask(design.backgroundFabricId, boxArea(blockBox(design))).frameCuts.push(backgroundCut(design));
-  borderRings(design).forEach((ring, index) => {
-    ask(ring.border.fabricId, boxArea(ring.outer) - boxArea(ring.inner)).frameCuts.push(borderCut(ring, index + 1));
+/** The cloth for pieces that are already trimmed. */
+export function* materialsFor(design: Design, catalog: Catalog, cutList: CutList): Work<Materials> {
+  const boltOf = (fabricId: string): Bolt => ({
+    widthIn: CLOTH_WIDTH_IN,
+    directional: fabricLookOf(design, catalog, fabricId)?.directional === true,
   });
-  const backing = backingCut(design);
-  ask(design.backingFabricId, backing.size.widthIn * backing.size.heightIn).frameCuts.push(backing);
-  // The area formula leaves the binding out; only Buy allows for it.
-  ask(bindingFabricIdOf(design), 0).frameCuts.push(bindingCut(design));
+  const frame = groupBy(frameNeeds(design, boltOf), need => need.fabricId);
+  const applique = groupBy(cutList.pieces, piece => piece.placed.placement.fabricId);
+  const fabricIds = fabricIdsWithout(design, [...cutList.hidden, ...cutList.outside]);
 
-  const patchOf = patchMeasurer(design);
-  for (const placement of design.placements) {
-    const placed = placePiece(design, catalog, placement);
-    if (!placed) continue;
-    const demand = ask(placement.fabricId, areaOf(placed));
-    demand.pieces.push(placed);
-    const patch = patchOf(placed);
-    if (patch) demand.patches.push(patch);
-  }
-  return demands;
-}
-
-function reasonToBuyMore(cuts: readonly Cut[], neededIn: number): string {
-  const kinds = [...new Set(cuts.map(cut => (cut.kind === 'border' ? cut.kind : cutName(cut).toLowerCase())))];
-  const last = kinds.pop();
-  const list = kinds.length > 0 ? `${kinds.join(', ')} and ${last}` : last;
-  return `Cutting the ${list} takes ${formatInches(upToEighth(neededIn))} in of cloth.`;
-}
-
-/** The one source of the figures in the info box, the PDF and the kit. Pieces whose artwork is unknown add nothing. */
-export function materialsOf(design: Design, catalog: Catalog): Materials {
-  const demands = demandsOf(design, catalog);
-  const lines = fabricIdsOf(design).map((fabricId, index): MaterialLine => {
-    const { area, frameCuts, patches, pieces } = demands.get(fabricId) ?? noDemand();
-    const cuts = patches.length > 0 ? [...frameCuts, appliqueCut(patches)] : frameCuts;
-    const neededIn = cuts.length > 0 ? cuts.reduce((sum, cut) => sum + cut.clothIn, SQUARING_UP_IN) : 0;
-    const yards = yardsForArea(area);
+  const lines = yield* mapInSteps(fabricIds, (fabricId, index): MaterialLine => {
+    const needs = frame.get(fabricId) ?? [];
+    const pieces = applique.get(fabricId) ?? [];
+    const wholePieces = [...new Set(pieces.map(piece => piece.placed))];
+    const frameCuts = needs.map(need => need.cut);
+    const { cuts, layout } = layOutCloth(frameCuts, pieces, boltOf(fabricId));
+    const neededIn = cuts.length > 0 ? SQUARING_UP_IN + sumOf(cuts, cut => cut.clothIn) : 0;
+    const yards = yardsForArea(sumOf(needs, need => need.areaSqIn) + sumOf(wholePieces, areaOf));
     const buyYards = Math.max(yards, yardsForLength(neededIn));
     const fabric = catalog.fabric(fabricId);
     return {
       fabricId,
+      look: fabricLookOf(design, catalog, fabricId),
       fabric,
-      code: letterCode(index),
+      code: letterCode(index, CODE_LETTERS),
       yards,
       buyYards,
-      reason: buyYards > yards ? reasonToBuyMore(cuts, neededIn) : null,
+      reason: buyYards > yards ? reasonToBuyMore(cuts, neededIn, boltOf(fabricId)) : null,
       cuts,
-      uses: [...frameCuts.map(cutName), ...pieceUses(design, pieces)],
+      layout,
+      uses: usesOf(design, needs, wholePieces),
       costCents: fabric ? costOf(buyYards, fabric) : 0,
     };
   });
   return { lines, costCents: sumOf(lines, line => line.costCents) };
 }
 
-/**
- * The cloth for a pattern that release 1.0.0 made, which stored no materials. Its kit must hold what its PDF asks for,
- * so each fabric's Buy must never fall below 1.0.0's, however `materialsOf` changes.
- */
-export const firstReleaseMaterialsOf = (design: Design, catalog: Catalog): Materials => materialsOf(design, catalog);
+/** The one source of the figures in the info box, the PDF and the kit. Pieces whose artwork is unknown add nothing. */
+export function* workOutMaterials(design: Design, catalog: Catalog, options?: CutOptions): Work<Materials> {
+  const cutList = yield* asStage(0, 0.95, cutListOf(design, catalog, options));
+  return yield* asStage(0.95, 1, materialsFor(design, catalog, cutList));
+}
+
+/** In one go, which is too slow for a phone's screen to wait for. */
+export const materialsOf = (design: Design, catalog: Catalog, options?: CutOptions): Materials =>
+  runWhole(workOutMaterials(design, catalog, options));

@@ -1,7 +1,11 @@
+import { groupBy } from '../collections';
+import type { Catalog } from '../quilt/catalog';
+import { fabricIdsOf } from '../quilt/counts';
 import { givenName, groupIdsAround } from '../quilt/groups';
-import type { PlacedPiece } from '../quilt/placedPieces';
+import { placedPieces, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design } from '../schema/design';
 import { LETTERS_CATEGORY } from '../schema/motif';
+import { cutName, frameNeeds, type FrameNeed } from './cuts';
 
 /**
  * The name that the quilter gave a piece's object or group, or else its motif's title. Every letter is a motif of its
@@ -41,7 +45,7 @@ function nameList(names: ReadonlySet<string>): string {
 }
 
 /** Such as "Great Blue Heron: beak, eye". */
-export function pieceUses(design: Design, pieces: readonly PlacedPiece[]): string[] {
+function pieceUses(design: Design, pieces: readonly PlacedPiece[]): string[] {
   const namesByTitle = new Map<string, Set<string>>();
   for (const placed of pieces) {
     const title = listTitleOf(design, placed);
@@ -55,4 +59,19 @@ export function pieceUses(design: Design, pieces: readonly PlacedPiece[]): strin
     uses.push(list.toLowerCase() === title.toLowerCase() ? title : `${title}: ${list}`);
   });
   return uses;
+}
+
+export const usesOf = (design: Design, needs: readonly FrameNeed[], pieces: readonly PlacedPiece[]): string[] => [
+  ...needs.map(need => cutName(need.cut)),
+  ...pieceUses(design, pieces),
+];
+
+/** Every fabric that the info box counts, and where it is, whether or not it shows. This trims nothing, so it is quick. */
+export function fabricUses(design: Design, catalog: Catalog): { fabricId: string; uses: string[] }[] {
+  const frame = groupBy(frameNeeds(design), need => need.fabricId);
+  const applique = groupBy(placedPieces(design, catalog), placed => placed.placement.fabricId);
+  return fabricIdsOf(design).map(fabricId => ({
+    fabricId,
+    uses: usesOf(design, frame.get(fabricId) ?? [], applique.get(fabricId) ?? []),
+  }));
 }

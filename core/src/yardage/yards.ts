@@ -3,7 +3,10 @@ import type { Fabric } from '../schema/fabric';
 /** What is left of quilting cotton between its selvages. */
 export const CLOTH_WIDTH_IN = 40;
 
-const INCHES_PER_YARD = 36;
+/** Lost in cutting the end of the cloth straight. */
+export const SQUARING_UP_IN = 1;
+
+export const INCHES_PER_YARD = 36;
 const WASTE_FACTOR = 1.15;
 
 /** Rounds up, but not for the float noise on a number that is really whole. */

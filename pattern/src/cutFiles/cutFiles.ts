@@ -1,11 +1,19 @@
-import { boxOfBoxes, boxRing, chainMatrices, ORIGIN, type Box, type Matrix, type Size } from '@pressleaf/core';
+import {
+  boxOfBoxes,
+  boxRing,
+  chainMatrices,
+  ORIGIN,
+  type Box,
+  type CutPiece,
+  type Matrix,
+  type Size,
+} from '@pressleaf/core';
 import { strToU8, zipSync } from 'fflate';
 import type { FabricLine } from '../artwork';
 import { boxOfSize, fitsIn, MIRRORED, MIRRORED_ON_ITS_SIDE, transformBox } from '../geometry/moves';
 import { boxOfPosition, largestFirst, nest, shiftTo, type Position, type Orientation } from '../geometry/nesting';
 import { GAP_IN, FreeSpace } from '../geometry/freeSpace';
 import { silhouetteOf } from '../geometry/silhouette';
-import type { PatternPieces } from '../pieces/patternPieces';
 import { cutShapesOf, type CutShape } from './cutShapes';
 
 /** What a 12×24 in Cricut mat really cuts. */
@@ -25,9 +33,9 @@ const mirrorToFit = (box: Box, area: Size): Matrix | undefined =>
 
 export const fitsMat = (box: Box): boolean => mirrorToFit(box, MAT) !== undefined;
 
-export function cutFileName({ code, fabric }: FabricLine): string {
+export function cutFileName({ code, fabric, look }: FabricLine): string {
   const words =
-    fabric.sku
+    (fabric?.sku ?? look.name)
       .normalize('NFKD')
       .replace(/\p{M}/gu, '')
       .match(/[A-Za-z0-9]+/g) ?? [];
@@ -73,19 +81,19 @@ function pathData(position: Position<Mirrored>): string {
   return `${commands.join(' ')} Z`;
 }
 
-function cutFileOf(line: FabricLine, pieces: PatternPieces): string {
+function cutFileOf(line: FabricLine, pieces: readonly CutPiece[]): string {
   const laid = layOut(largestFirst(cutShapesOf(line, pieces).map(mirrored)));
   const { right, bottom } = boxOfBoxes(laid.map(boxOfPosition));
   const size = `width="${Number(right.toFixed(5))}in" height="${Number(bottom.toFixed(5))}in"`;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" version="1.1" ${size} viewBox="0 0 ${toUnits(right)} ${toUnits(bottom)}">`,
     ...laid.map(
-      position => `  <path id="${position.item.shape.id}" fill="${line.fabric.color}" d="${pathData(position)}"/>`,
+      position => `  <path id="${position.item.shape.id}" fill="${line.look.color}" d="${pathData(position)}"/>`,
     ),
     '</svg>\n',
   ].join('\n');
 }
 
 /** A zip of exactly one SVG for each fabric. */
-export const zipCutFiles = (lines: readonly FabricLine[], pieces: PatternPieces): Buffer =>
+export const zipCutFiles = (lines: readonly FabricLine[], pieces: readonly CutPiece[]): Buffer =>
   Buffer.from(zipSync(Object.fromEntries(lines.map(line => [cutFileName(line), strToU8(cutFileOf(line, pieces))]))));

@@ -1,18 +1,9 @@
-import {
-  type Box,
-  boxRing,
-  chainMatrices,
-  type CutPiece,
-  type Matrix,
-  type PlacedPiece,
-  type Region,
-  transformRegion,
-} from '@pressleaf/core';
-import type { Cut } from '@pressleaf/core/yardage';
+import { type Box, curvesOf, type CutPiece, type Matrix } from '@pressleaf/core';
+import { CLOTH_WIDTH_IN, type Cut } from '@pressleaf/core/yardage';
 import svgpath from 'svgpath';
 import type { FabricLine } from '../artwork';
 import { boxOfSize } from '../geometry/moves';
-import { ofFabric, type PatternPieces } from '../pieces/patternPieces';
+import { ofFabric } from '../pieces/patternPieces';
 
 /** Something to cut, in inches and the right way round. */
 export interface CutShape {
@@ -24,30 +15,28 @@ export interface CutShape {
 
 type PathStep = readonly [command: string, ...numbers: number[]];
 
-const polygonPath = (region: Region, move: Matrix): PathStep[] =>
-  transformRegion(region, move).flatMap(ring => ring.map(({ x, y }, index): PathStep => [index ? 'L' : 'M', x, y]));
-
-function curvedPath({ piece, matrix }: PlacedPiece, move: Matrix): PathStep[] {
-  const steps: PathStep[] = [];
-  svgpath(piece.pathData)
-    .matrix([...chainMatrices(matrix, move)])
-    .iterate(step => void steps.push(step));
-  return steps;
+function shapeOfPath(id: string, box: Box, pathData: string): CutShape {
+  const pathAfter = (move: Matrix): PathStep[] => {
+    const steps: PathStep[] = [];
+    svgpath(pathData)
+      .matrix([...move])
+      .iterate(step => void steps.push(step));
+    return steps;
+  };
+  return { id, box, pathAfter };
 }
 
-/** A whole piece keeps its curves, which a blade follows more smoothly than short lines. */
-function pieceShape(id: string, { placed, outline, box, trimmed }: CutPiece): CutShape {
-  return { id, box, pathAfter: move => (trimmed ? polygonPath(outline, move) : curvedPath(placed, move)) };
-}
-
-function rectangle(id: string, widthIn: number, heightIn: number): CutShape {
-  const box = boxOfSize({ widthIn, heightIn });
-  return { id, box, pathAfter: move => polygonPath([boxRing(box)], move) };
-}
+const rectangle = (id: string, widthIn: number, heightIn: number): CutShape =>
+  shapeOfPath(id, boxOfSize({ widthIn, heightIn }), `M0 0L${widthIn} 0L${widthIn} ${heightIn}L0 ${heightIn}Z`);
 
 export function rectanglesOf(cut: Cut): CutShape[] {
   if (cut.kind === 'background' || cut.kind === 'backing') {
     return [rectangle(cut.kind, cut.size.widthIn, cut.size.heightIn)];
+  }
+  if (cut.kind === 'binding') {
+    return Array.from({ length: cut.strips }, (_, index) =>
+      rectangle(`binding-${index + 1}`, cut.stripWidthIn, CLOTH_WIDTH_IN),
+    );
   }
   if (cut.kind !== 'border') return [];
   const lengths = { left: cut.sideIn, right: cut.sideIn, top: cut.topIn, bottom: cut.topIn };
@@ -57,10 +46,9 @@ export function rectanglesOf(cut: Cut): CutShape[] {
 }
 
 /** A fabric's appliqué pieces, or its rectangles if it has none. */
-export function cutShapesOf({ fabricId, cuts }: FabricLine, { onQuilt, offQuilt }: PatternPieces): CutShape[] {
-  const pieces = [
-    ...ofFabric(onQuilt, fabricId).map(piece => pieceShape(`piece-${piece.number}`, piece)),
-    ...ofFabric(offQuilt, fabricId).map((piece, index) => pieceShape(`off-quilt-${index + 1}`, piece)),
-  ];
-  return pieces.length > 0 ? pieces : cuts.flatMap(rectanglesOf);
+export function cutShapesOf({ fabricId, cuts }: FabricLine, pieces: readonly CutPiece[]): CutShape[] {
+  const shapes = ofFabric(pieces, fabricId).map(piece =>
+    shapeOfPath(`piece-${piece.label}`, piece.box, curvesOf(piece)),
+  );
+  return shapes.length > 0 ? shapes : cuts.flatMap(rectanglesOf);
 }

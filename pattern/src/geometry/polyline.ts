@@ -1,14 +1,17 @@
-import { type Box, boxContainsPoint, type Point, type Region, type Ring, sidesBeyond } from '@pressleaf/core';
+import {
+  type Box,
+  boxContainsPoint,
+  type Point,
+  pointAlong,
+  type Region,
+  type Ring,
+  sidesBeyond,
+} from '@pressleaf/core';
 
 /** Open, unless its last point repeats its first. */
 export type Polyline = readonly Point[];
 
 export const closeRing = (ring: Ring): Polyline => [...ring, ...ring.slice(0, 1)];
-
-export const pointAlong = (start: Point, end: Point, share: number): Point => ({
-  x: start.x + (end.x - start.x) * share,
-  y: start.y + (end.y - start.y) * share,
-});
 
 /** The shares of a segment at which it enters and leaves a box, or null if it misses. */
 function spanInBox(start: Point, end: Point, box: Box): [number, number] | null {

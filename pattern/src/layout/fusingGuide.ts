@@ -43,8 +43,8 @@ function centerMarks(block: Box): Stroke[] {
 export function draftFusingGuide(design: Design, { pieces, seams }: Stack, window: Size): FusingDraft {
   const grid = fusingGrid(design, window);
   const strokes = [
-    ...pieces.flatMap(({ edges, showing }) =>
-      edges.map(({ covered, points }): Stroke => ({ kind: covered || !showing ? 'ghost' : 'edge', points })),
+    ...pieces.flatMap(({ edges }) =>
+      edges.map(({ covered, points }): Stroke => ({ kind: covered ? 'ghost' : 'edge', points })),
     ),
     ...seams.filter(seam => !seam.covered).map(({ points }): Stroke => ({ kind: 'seam', points })),
     ...centerMarks(blockBox(design)),

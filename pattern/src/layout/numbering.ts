@@ -1,7 +1,7 @@
 import { type Box, boxContainsPoint, BoxIndex, boxOfPoints, clamp, growBox, type Point } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
 import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
-import { roomiestOf, type Spot } from '../geometry/spot';
+import type { Spot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import type { Drawing, Label, Stroke } from './drawing';
 import { labelBeside, labelInside } from './labels';
@@ -127,16 +127,8 @@ class NumberPlacer implements Drawing {
 export function numberPieces(pieces: readonly StackedPiece[], lines: readonly Polyline[], grid: TileGrid): Drawing {
   const placer = new NumberPlacer(lines, grid);
   const cramped: [string, Spot][] = [];
-  for (const { number, showing } of pieces) {
-    if (showing && !placer.placeInside(`${number}`, showing)) cramped.push([`${number}`, showing]);
-  }
+  for (const { label, showing } of pieces) if (!placer.placeInside(label, showing)) cramped.push([label, showing]);
   for (const [, spot] of cramped) placer.reserveDot(spot);
   for (const [text, spot] of cramped) SEARCHES.some(search => placer.callOut(text, spot, search));
-
-  // A hidden piece gets only the room that is left, so that a pile does not bury the numbers that matter.
-  for (const { number, showing, middles } of pieces) {
-    const spot = showing ? null : roomiestOf(middles);
-    if (spot && !placer.placeInside(`(${number})`, spot)) placer.callOut(`(${number})`, spot, CLOSE_BY);
-  }
   return placer;
 }

@@ -18,7 +18,7 @@ export type TemplatePosition = Position<LooseTemplate>;
 
 /** One piece where it lies in the tracing guide: reversed, with its number and fabric code. */
 export interface Template {
-  readonly number: number;
+  readonly piece: StackedPiece;
   readonly line: FabricLine;
   /** From the quilt's inches to the guide's. */
   readonly matrix: Matrix;
@@ -26,7 +26,7 @@ export interface Template {
 }
 
 export function looseTemplate(piece: StackedPiece, line: FabricLine, page: Size): LooseTemplate {
-  const text = `${piece.number} ${line.code}`;
+  const text = `${piece.label} ${line.code}`;
   const onOnePage = orientationsWithin(piece, text, page);
   const isSmall = onOnePage.length > 0;
   return { piece, line, text, isSmall, orientations: isSmall ? onOnePage : unlabeledOrientations(piece) };
@@ -42,7 +42,7 @@ export function templateAt(position: TemplatePosition): Template {
     ),
     labels: position.orientation.labels.map(label => transformLabel(label, shift)),
   };
-  return { number: piece.number, line, matrix, drawing };
+  return { piece, line, matrix, drawing };
 }
 
 export const drawingOf = (templates: readonly Template[]): Drawing =>

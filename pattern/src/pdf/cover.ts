@@ -44,8 +44,8 @@ export function coverPicturePx(design: Design, paper: Paper): number {
   return Math.ceil((Math.ceil(shortIn * PICTURE_DPI) / shortIn) * Math.max(widthIn, heightIn));
 }
 
-function credits({ onQuilt, offQuilt }: Plan): string {
-  const motifs = new Set([...onQuilt, ...offQuilt].map(piece => piece.placed.motif));
+function credits({ pieces }: Plan): string {
+  const motifs = new Set(pieces.map(piece => piece.placed.motif));
   const names = [...motifs].map(({ id, artistCredit }) =>
     id.startsWith(OWN_PREFIX) ? 'shapes drawn by the quilt’s designer' : artistCredit,
   );

@@ -1,4 +1,4 @@
-import { formatInches, formatSize, formatYards, type Size } from '@pressleaf/core';
+import { formatInches, formatSize, formatYards, type CutPiece, type Size } from '@pressleaf/core';
 import { numberList } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../artwork';
 
@@ -11,8 +11,14 @@ export const size = (value: Size): string => unbroken(formatSize(value));
 
 export const yards = (value: number): string => unbroken(formatYards(value));
 
-export const fabricName = ({ code, fabric }: FabricLine): string => `${unbroken(`fabric ${code}`)} (${fabric.name})`;
+export const fabricName = ({ code, look }: FabricLine): string => `${unbroken(`fabric ${code}`)} (${look.name})`;
 
 /** "piece 4", or "pieces 1–3, 7". */
 export const numbered = (noun: string, numbers: readonly number[]): string =>
   `${noun}${numbers.length === 1 ? '' : 's'} ${numberList(numbers)}`;
+
+/** Stands where the maker and SKU would, for a fabric that the quilter photographed. */
+export const OWN_FABRIC = 'Your fabric';
+
+export const piecesByNumber = (pieces: readonly CutPiece[]): string =>
+  numbered('piece', [...new Set(pieces.map(piece => piece.number))]);

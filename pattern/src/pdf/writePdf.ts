@@ -25,7 +25,11 @@ function guidePagesAfter(textPages: number, { tracing, fusing }: Plan): GuidePag
 }
 
 /** The text names the guides' pages, which follow it, so it is laid out again until the two agree. */
-function layOutText(booklet: Booklet, plan: Plan, { swatches }: Pictures): { text: TextPage[]; guides: GuidePages } {
+function layOutText(
+  booklet: Booklet,
+  plan: Plan,
+  swatches: Pictures['swatches'],
+): { text: TextPage[]; guides: GuidePages } {
   for (let expected = 0; ;) {
     const guides = guidePagesAfter(expected, plan);
     const lists = [...materialsChapter(booklet, plan, guides, swatches), ...cuttingChapter(booklet, plan)];
@@ -77,13 +81,18 @@ function drawFusingGuide(booklet: Booklet, plan: Plan, picture: Picture): void {
   });
 }
 
+export function countPages(plan: Plan): number {
+  const { guides } = layOutText(new Booklet(plan.paper, ''), plan, new Map());
+  return guides.map + guides.fusing.length;
+}
+
 export async function writePdf(
   plan: Plan,
   pictures: Pictures,
   onProgress: (done: number) => void,
 ): Promise<{ pdf: Buffer; pageCount: number }> {
   const booklet = new Booklet(plan.paper, plan.design.name);
-  const { text, guides } = layOutText(booklet, plan, pictures);
+  const { text, guides } = layOutText(booklet, plan, pictures.swatches);
   const pageCount = guides.map + guides.fusing.length;
   booklet.on('pageAdded', () => onProgress(booklet.pageNumber / pageCount));
   const picture = `data:image/jpeg;base64,${pictures.quilt.toString('base64')}`;

@@ -3,13 +3,14 @@ import {
   boxesOverlap,
   distance,
   midpoint,
+  pointAlong,
   type Box,
   type Point,
   type Region,
   type Ring,
 } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
-import { closeRing, pointAlong, type Polyline } from '../geometry/polyline';
+import { closeRing, type Polyline } from '../geometry/polyline';
 import { WELL_UNDER_IN, type Cover } from './cover';
 
 /** Less than half the narrowest piece that scissors can cut, so that none is stepped over. */

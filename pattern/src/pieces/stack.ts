@@ -5,6 +5,7 @@ import {
   boxContainsBox,
   BoxIndex,
   boxRing,
+  type CutPiece,
   type Design,
   growBox,
   partsOf,
@@ -12,16 +13,16 @@ import {
 import { roomiestOf, spotIn, type Spot } from '../geometry/spot';
 import { Cover } from './cover';
 import { CoverProbe, splitEdges, type Stretch } from './edges';
-import { splitAtBorders, type NumberedPiece } from './patternPieces';
+import { splitAtBorders } from './patternPieces';
 import { visibleSpot } from './visibleSpot';
 
 /** A piece, with what the pieces above it leave showing. */
-export interface StackedPiece extends NumberedPiece {
+export interface StackedPiece extends CutPiece {
   readonly edges: readonly Stretch[];
   /** One for each of its parts, whatever covers them. */
   readonly middles: readonly Spot[];
-  /** Null when it is wholly hidden. */
-  readonly showing: Spot | null;
+  /** Where its number goes. */
+  readonly showing: Spot;
 }
 
 export interface Stack {
@@ -35,14 +36,14 @@ export interface Stack {
 const coverBeyond = (block: Box): Cover => new Cover([boxRing(growBox(block, 1)), boxRing(block).reverse()]);
 
 /** Works from the top down, so that a hidden piece never has to be tested against those below it. */
-export function stackPieces(design: Design, pieces: readonly NumberedPiece[]): Stack {
+export function stackPieces(design: Design, pieces: readonly CutPiece[]): Stack {
   const above = new BoxIndex<Cover>();
-  const lookUnder = (piece: NumberedPiece): StackedPiece => {
+  const lookUnder = (piece: CutPiece): StackedPiece => {
     const probe = new CoverProbe(above.overlapping(piece.box));
     const edges = splitEdges(piece.outline, probe);
     const middles = partsOf(piece.outline).map(spotIn);
-    const showing = visibleSpot(piece.outline, roomiestOf(middles), probe);
-    if (showing) above.add(new Cover(piece.outline, piece.box));
+    const showing = visibleSpot(piece.outline, roomiestOf(middles), probe) ?? roomiestOf(middles);
+    above.add(new Cover(piece.outline, piece.box));
     return { ...piece, edges, middles, showing };
   };
   const topDown = splitAtBorders(pieces.toReversed());

@@ -34,7 +34,9 @@ const mirror = ({ x, y }: Point) => ({ x: -x, y });
  */
 export function findTemplate({ outline, nodes }: { outline: Region; nodes: Point[] }, ink: Ink, label: Box) {
   const image = mapPoints(outline, mirror);
-  const corners = cornersOf(image, SHARP_TURN);
+  const sharp = cornersOf(image, SHARP_TURN);
+  // A piece that is trimmed all round has no corner, so every printed vertex has to be tried.
+  const corners = sharp.length > 0 ? sharp : nodes.slice(0, 1).map(mirror);
   const [from, to] = corners
     .flatMap(corner => [...corners, ...nodes.map(mirror)].map(other => [corner, other] as const))
     .reduce((longest, pair) => (distance(...pair) > distance(...longest) ? pair : longest));
@@ -44,14 +46,17 @@ export function findTemplate({ outline, nodes }: { outline: Region; nodes: Point
   const vertices = pointsOf(ink.lines).filter(isNear);
 
   const misfit = (start: Point, end: Point) => Math.abs(distance(start, end) - distance(from, to));
-  const pairs = [...ends, ...cornersOf(ink.lines, SHARP_TURN / 2)]
+  const pairs = (sharp.length > 0 ? [...ends, ...cornersOf(ink.lines, SHARP_TURN / 2)] : vertices)
     .filter(isNear)
     .flatMap(start => vertices.filter(end => misfit(start, end) < TOLERANCE_IN).map(end => [start, end] as const));
 
-  for (const [start, end] of pairs.sort((a, b) => misfit(...a) - misfit(...b))) {
+  pairs.sort((a, b) => misfit(...a) - misfit(...b));
+  // A thin piece can slide along its own ink, so a close fit is looked for first.
+  const tries = [TOLERANCE_IN / 2, TOLERANCE_IN].flatMap(withinIn => pairs.map(pair => [...pair, withinIn] as const));
+  for (const [start, end, withinIn] of tries) {
     const turn = pivotMatrix(start, bearingDeg(start, end) - bearingDeg(from, to));
     const lay = ({ x, y }: Point) => applyMatrix(turn, { x: x - from.x + start.x, y: y - from.y + start.y });
-    if (!image.every(ring => ring.every(point => ink.passesThrough(lay(point))))) continue;
+    if (!image.every(ring => ring.every(point => ink.passesThrough(lay(point), withinIn)))) continue;
     const template = mapPoints(image, lay);
     if (boxesOverlap(label, growBox(regionBounds(template), 0.2))) return template;
   }

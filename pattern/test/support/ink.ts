@@ -23,10 +23,10 @@ export class Ink {
     for (const line of lines) line.forEach((end, index) => this.addSegment(line[index - 1] ?? end, end));
   }
 
-  passesThrough(point: Point) {
+  passesThrough(point: Point, withinIn = TOLERANCE_IN) {
     const cell = cellOf(point);
     return AROUND.some(step =>
-      this.cells.get(cell + step)?.some(([start, end]) => distanceToSegment(point, start, end) <= TOLERANCE_IN),
+      this.cells.get(cell + step)?.some(([start, end]) => distanceToSegment(point, start, end) <= withinIn),
     );
   }
 

@@ -1,12 +1,17 @@
 import {
   boxRing,
+  cutListOf,
   distanceToEdge,
   intersect,
+  islands,
+  regionArea,
+  runWhole,
   type Design,
   type Placement,
   type Point,
   type Region,
 } from '@pressleaf/core';
+import { bundledCatalog } from '@pressleaf/library';
 
 // What a pattern ought to show, worked out from the format's definition and not by the code under test.
 
@@ -47,29 +52,37 @@ export const blockGrownBy = (design: Design, inches: number): Region => [
   boxRing({ left: -inches, top: -inches, right: design.blockWidthIn + inches, bottom: design.blockHeightIn + inches }),
 ];
 
-export function truePieces(design: Design) {
+/** Every piece that is on the quilt, back to front and cut to its edge. */
+export function drawnPieces(design: Design) {
   const bordersIn = design.borders.reduce((sum, border) => sum + border.widthIn, 0);
-  const pieces = design.placements
+  return design.placements
     .toSorted((a, b) => Number(b.underBorders) - Number(a.underBorders) || a.z - b.z)
-    .map(placement => {
+    .flatMap(placement => {
       const whole = wholeOutline(design, placement);
-      const shows = intersect(whole, blockGrownBy(design, placement.underBorders ? 0 : bordersIn)).length > 0;
-      const cut = intersect(whole, blockGrownBy(design, placement.underBorders ? 0.25 : bordersIn));
-      const nodes = wholeOutline(design, placement, 1)
-        .flat()
-        .filter(node => distanceToEdge(cut, node) < 0.0002);
-      return {
-        nodes,
-        fabricId: placement.fabricId,
-        tucked: placement.underBorders,
-        shows,
-        outline: shows ? cut : whole,
-      };
+      if (intersect(whole, blockGrownBy(design, placement.underBorders ? 0 : bordersIn)).length === 0) return [];
+      return [
+        { placement, outline: intersect(whole, blockGrownBy(design, placement.underBorders ? 0.25 : bordersIn)) },
+      ];
     });
-  return {
-    onQuilt: pieces.filter(piece => piece.shows).map((piece, index) => ({ ...piece, number: index + 1 })),
-    offQuilt: pieces.filter(piece => !piece.shows),
-  };
+}
+
+/**
+ * Whole shapes are worked out here. Where a trimmed edge runs is the trimming's own choice, which stacking.test.ts
+ * checks, so those outlines are taken from it.
+ */
+export function truePieces(design: Design, wholeShapes: boolean) {
+  const drawn = new Map(drawnPieces(design).map(({ placement, outline }) => [placement, islands(outline)]));
+  return runWhole(cutListOf(design, bundledCatalog(), { wholeShapes })).pieces.map(piece => {
+    const { placement } = piece.placed;
+    const shared = (part: Region) => regionArea(intersect(part, piece.outline));
+    const [whole = []] = drawn.get(placement)?.toSorted((a, b) => shared(b) - shared(a)) ?? [];
+    const outline = piece.trimmed && !wholeShapes ? piece.outline : whole;
+    const nodes = (outline === whole ? wholeOutline(design, placement, 1) : outline)
+      .flat()
+      .filter(node => distanceToEdge(outline, node) < 0.0002);
+    const { number, label } = piece;
+    return { number, label, nodes, fabricId: placement.fabricId, tucked: placement.underBorders, outline };
+  });
 }
 
 /** The mirror image, at each quarter turn. */

@@ -1,5 +1,4 @@
-import { boxRing, framePath, growBox, midpoint } from '@pressleaf/core';
-import { pointAlong } from '@pressleaf/pattern/layout';
+import { boxRing, framePath, growBox, midpoint, pointAlong } from '@pressleaf/core';
 import { FABRICS } from '../design';
 import type { Lesson } from '../lesson';
 import { spotlight } from '../props/callouts';

@@ -1,5 +1,5 @@
-import { formatSize, ORIGIN } from '@pressleaf/core';
-import { boxAround, cutFileName, MAT, pointAlong } from '@pressleaf/pattern/layout';
+import { formatSize, ORIGIN, pointAlong } from '@pressleaf/core';
+import { boxAround, cutFileName, MAT } from '@pressleaf/pattern/layout';
 import type { Scene } from '../lesson';
 import { doThis, notThis } from '../props/callouts';
 import { CUT_LINE, edgeOf, nearWing, PENCIL_LINE, WING, WING_CENTER, WING_CLOTH, WING_TURN_DEG } from '../props/wing';
@@ -16,7 +16,7 @@ function cutFile(stage: Stage, t: number): void {
   stage.fill(rounded({ left: -4.7, top: -2.9, right: 0.5, bottom: 3.9 }, 0.2), COLORS.paper);
   stage.at({ x: -2.1, y: 0.5, deg: -WING_TURN_DEG, anchor: WING_CENTER }, () => {
     stage.line(partOf(edgeOf(WING), eased(t, 0, 0.35)), PENCIL_LINE);
-    stage.at({ alpha: eased(t, 0.3, 0.45) }, () => stage.fill(WING, wing.line.fabric.color));
+    stage.at({ alpha: eased(t, 0.3, 0.45) }, () => stage.fill(WING, wing.line.look.color));
   });
   doThis(stage, 'Mirror off', { x: 2.75, y: -0.7 }, eased(t, 0.5, 0.6));
   doThis(stage, 'Move', { x: 2.75, y: 0.5 }, eased(t, 0.75, 0.85));

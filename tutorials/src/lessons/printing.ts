@@ -1,5 +1,5 @@
-import { boxRing, ORIGIN } from '@pressleaf/core';
-import { boxAround, cellName, withinJoins, MARGIN_IN, pointAlong, type Tile } from '@pressleaf/pattern/layout';
+import { boxRing, ORIGIN, pointAlong } from '@pressleaf/core';
+import { boxAround, cellName, withinJoins, MARGIN_IN, type Tile } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
 import {

@@ -1,5 +1,5 @@
-import { boxCenter, boxHeight, growBox, transformRegion, type Box, type Point } from '@pressleaf/core';
-import { withinJoins, OVERLAP_IN, pointAlong } from '@pressleaf/pattern/layout';
+import { boxCenter, boxHeight, growBox, pointAlong, transformRegion, type Box, type Point } from '@pressleaf/core';
+import { withinJoins, OVERLAP_IN } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
 import { FRAME, LARGE_TEMPLATE, page, PAGE, PAGE_CENTER, WING_PAGE } from '../props/pages';
@@ -61,7 +61,7 @@ function readLabel(stage: Stage, t: number): void {
   stage.at({ alpha: eased(t, 0.8, 0.95) }, () => {
     stage.fill(rounded({ left: 0.35, top: headingY, right: 2.9, bottom: headingY + 0.26 }, 0.06), COLORS.tape);
     stage.cloth({ left: 5.1, top: label.y + 0.9, right: 6.3, bottom: label.y + 2.1 }, wing.line.fabricId);
-    stage.tag(`${wing.line.code}: ${wing.line.fabric.name}`, { x: 5.7, y: label.y + 0.4 });
+    stage.tag(`${wing.line.code}: ${wing.line.look.name}`, { x: 5.7, y: label.y + 0.4 });
   });
 }
 

@@ -1,5 +1,5 @@
-import { ORIGIN, type Point } from '@pressleaf/core';
-import { boxAround, pointAlong, type Polyline } from '@pressleaf/pattern/layout';
+import { ORIGIN, pointAlong, type Point } from '@pressleaf/core';
+import { boxAround, type Polyline } from '@pressleaf/pattern/layout';
 import { COLORS } from '../stage/look';
 import { during, eased, partOf, toolOn, underWay } from '../stage/motion';
 import { disc, rounded } from '../stage/shapes';

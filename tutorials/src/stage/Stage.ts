@@ -1,7 +1,7 @@
 import type { Image, SKRSContext2D } from '@napi-rs/canvas';
-import { boxCenter, boxHeight, ORIGIN, type Box, type Point } from '@pressleaf/core';
+import { boxCenter, boxHeight, ORIGIN, pointAlong, type Box, type Point } from '@pressleaf/core';
 import type { BatikPainter } from '@pressleaf/library';
-import { boxAround, pointAlong, type Polyline } from '@pressleaf/pattern/layout';
+import { boxAround, type Polyline } from '@pressleaf/pattern/layout';
 import { COLORS } from './look';
 import { mix } from './motion';
 import { lineData, pathOf, rounded, type Shape } from './shapes';

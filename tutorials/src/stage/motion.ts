@@ -1,5 +1,5 @@
-import { bearingDeg, clamp, distance, sumOf, type Point } from '@pressleaf/core';
-import { pointAlong, type Polyline } from '@pressleaf/pattern/layout';
+import { bearingDeg, clamp, distance, pointAlong, sumOf, type Point } from '@pressleaf/core';
+import type { Polyline } from '@pressleaf/pattern/layout';
 
 export const mix = (from: number, to: number, t: number): number => from + (to - from) * t;
 

@@ -76,9 +76,13 @@ export const panelStrings = {
     faults: {
       outside: {
         title: 'Outside the quilt',
-        message: 'These lie past the edge or wholly under a border, and are left off the guides.',
+        message:
+          'These lie past the edge or wholly under a border. The pattern leaves them out, and they take no fabric.',
       },
-      hidden: { title: 'Completely hidden', message: 'These would be cut and fused, but never seen.' },
+      hidden: {
+        title: 'Completely hidden',
+        message: 'Other pieces cover these. The pattern leaves them out, and they take no fabric.',
+      },
       tooSmall: { title: 'Too small to cut', message: 'Enlarge the motif, or stitch or ink these details instead.' },
     },
     faultCount: (fault: string, count: number) => `${fault}: ${counted(count, 'piece')}`,
@@ -89,6 +93,7 @@ export const panelStrings = {
     fabrics: 'Fabrics',
     explanation: 'Yardage is by area. Buy is what the cuts really take, with binding and squaring up.',
     cost: 'Estimated fabric cost',
+    measuring: 'Working out the fabric',
     yardage: (yards: string) => `Yardage ${yards}`,
     buy: (yards: string) => `Buy ${yards}`,
     incomplete: 'Some artwork is not downloaded yet, so the yardage and cost are too low.',

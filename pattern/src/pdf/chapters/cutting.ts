@@ -2,16 +2,14 @@ import { counted, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import {
   CLOTH_WIDTH_IN,
   cutName,
-  needsJoining,
-  patchAround,
-  shortestPanels,
   type AppliqueCut,
   type BorderCut,
   type Cut,
+  type FrameCut,
   type PanelCut,
+  type Panels,
 } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
-import { ofFabric } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, keepTogether, paragraph, type Block } from '../flow';
@@ -19,9 +17,7 @@ import { table, type Column, type Row } from '../table';
 import { TYPE } from '../theme';
 import { inches, size } from '../words';
 
-type RotaryCut = Exclude<Cut, AppliqueCut>;
-
-type CutFrom = RotaryCut & { readonly line: FabricLine };
+type CutFrom = FrameCut & { readonly line: FabricLine };
 
 const COLUMNS: Column[] = [{ title: 'For', width: 70 }, { title: 'Fabric', width: 122 }, { title: 'Cut' }];
 
@@ -36,20 +32,30 @@ export function rotaryCuts(lines: readonly FabricLine[]): CutFrom[] {
     .sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) || borderNumber(a) - borderNumber(b));
 }
 
-function describePanels({ size: whole, panels, seamIn }: Pick<PanelCut, 'size' | 'panels' | 'seamIn'>): string {
-  const direction = `with the ${inches(panels.lengthIn)} side along the selvage`;
-  if (panels.count === 1) return `1 piece, ${size(whole)}${whole.widthIn === whole.heightIn ? '' : `, ${direction}`}.`;
-  return (
-    `${panels.count} panels, each ${size({ widthIn: panels.widthIn, heightIn: panels.lengthIn })}, ${direction}. ` +
-    `Join them along that side with ${inches(seamIn)} seams and trim to ${size(whole)}.`
-  );
+export const joinedPiecesOf = ({ cuts }: FabricLine): AppliqueCut['joined'] =>
+  cuts.flatMap(cut => (cut.kind === 'applique' ? cut.joined : []));
+
+const alongSelvage = ({ lengthIn }: Panels): string => `with the ${inches(lengthIn)} side along the selvage`;
+
+const describeJoining = (panels: Panels, seamIn: number): string =>
+  `${panels.count} panels, each ${size({ widthIn: panels.widthIn, heightIn: panels.lengthIn })}, ` +
+  `${alongSelvage(panels)}. Join them along that side with ${inches(seamIn)} seams`;
+
+function describePanels({ size: whole, panels, seamIn }: PanelCut): string {
+  if (panels.count > 1) return `${describeJoining(panels, seamIn)} and trim to ${size(whole)}.`;
+  return `1 piece, ${size(whole)}${whole.widthIn === whole.heightIn ? '' : `, ${alongSelvage(panels)}`}.`;
 }
 
-function describeLengths({ sideIn, topIn, strips }: BorderCut): string {
+function describeLengths({ sideIn, topIn, strips, stripWidthIn, sidesAlongSelvage }: BorderCut): string {
   const sides = `2 sides ${inches(sideIn)} long`;
   const ends = `a top and a bottom ${inches(topIn)} long`;
   const [shorter, longer] = sideIn < topIn ? [sides, ends] : [ends, sides];
   const joining = `end to end with straight ${inches(SEAM_ALLOWANCE_IN)} seams`;
+  if (sidesAlongSelvage) {
+    const first =
+      topIn > CLOTH_WIDTH_IN ? `Join them ${joining}, then cut` : `From ${strips === 1 ? 'it' : 'them'}, cut`;
+    return `${first} ${ends}. So that their print stands upright too, cut ${sides} and ${inches(stripWidthIn)} wide along the selvage.`;
+  }
   if (Math.min(sideIn, topIn) > CLOTH_WIDTH_IN) return `Join them ${joining}, then cut ${sides}, and ${ends}.`;
   if (Math.max(sideIn, topIn) > CLOTH_WIDTH_IN) return `Cut ${shorter}. Join the rest ${joining}, then cut ${longer}.`;
   if (strips === 2)
@@ -57,27 +63,24 @@ function describeLengths({ sideIn, topIn, strips }: BorderCut): string {
   return `From ${strips === 1 ? 'it' : 'them'}, cut ${longer}, then ${shorter}.`;
 }
 
-function describe(cut: RotaryCut): string {
+function describe(cut: FrameCut): string {
   if ('panels' in cut) return describePanels(cut);
   const strips = `${counted(cut.strips, 'strip')}, ${inches(cut.stripWidthIn)} wide.`;
   return cut.kind === 'border' ? `${strips} ${describeLengths(cut)}` : strips;
 }
 
-const rowOf = (name: string, { code, fabric }: FabricLine, description: string): Row => [
+const rowOf = (name: string, { code, look }: FabricLine, description: string): Row => [
   [[name, TYPE.cellStrong]],
-  [[`${code} · ${fabric.name}`, TYPE.cell]],
+  [[`${code} · ${look.name}`, TYPE.cell]],
   [[description, TYPE.measure]],
 ];
 
 /** Cloth that has to be sewn together before a very large template can be fused to it. */
-const joinedPieceRows = ({ lines, onQuilt }: Plan): Row[] =>
+const joinedPieceRows = ({ lines }: Plan): Row[] =>
   lines.flatMap(line =>
-    ofFabric(onQuilt, line.fabricId).flatMap(({ number, box }) => {
-      const patch = patchAround(box);
-      if (!needsJoining(patch, CLOTH_WIDTH_IN)) return [];
-      const panels = shortestPanels(patch, CLOTH_WIDTH_IN, SEAM_ALLOWANCE_IN);
-      return [rowOf(`Piece ${number}`, line, describePanels({ size: patch, panels, seamIn: SEAM_ALLOWANCE_IN }))];
-    }),
+    joinedPiecesOf(line).map(({ label, panels }) =>
+      rowOf(`Piece ${label}`, line, `${describeJoining(panels, SEAM_ALLOWANCE_IN)}.`),
+    ),
   );
 
 export function cuttingChapter(booklet: Booklet, plan: Plan): Block[] {

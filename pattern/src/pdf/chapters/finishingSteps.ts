@@ -10,7 +10,7 @@ export function sleeveSize(design: Design): Size {
   return { widthIn: Math.floor(widthIn) - 1, heightIn: heightIn < 24 ? 4.5 : 8.5 };
 }
 
-export function finishingSteps({ design, lines, onQuilt }: Plan): Step[] {
+export function finishingSteps({ design, lines, pieces }: Plan): Step[] {
   const cuts = rotaryCuts(lines);
   const seam = inches(SEAM_ALLOWANCE_IN);
   return [
@@ -23,7 +23,7 @@ export function finishingSteps({ design, lines, onQuilt }: Plan): Step[] {
             `Lay the ${size(cut.size)} backing of ${fabricName(cut.line)} wrong side up, then the batting, then the top, ` +
               'right side up and centered. Baste.',
         ),
-        (onQuilt.length > 0 ? 'Stitch just inside the raw edge of each piece, to hold it for good. ' : '') +
+        (pieces.length > 0 ? 'Stitch just inside the raw edge of each piece, to hold it for good. ' : '') +
           `Quilt the open areas as you like, from the center out. Trim all three layers to ${size(finishedSize(design))}.`,
       ],
     },

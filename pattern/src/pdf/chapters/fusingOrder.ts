@@ -1,4 +1,4 @@
-import { batchesOf, clamp, counted } from '@pressleaf/core';
+import { batchesOf, clamp, counted, wordList, type PlacedPiece } from '@pressleaf/core';
 import { nameOnQuilt } from '@pressleaf/core/yardage';
 import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
@@ -19,12 +19,12 @@ const NAME_STYLE = { ...TYPE.cell, size: 9 };
 const NAME_SHRINK = { min: 0.78, max: 1 };
 const MOST_TITLES_NAMED = 30;
 
-/** By piece number: its fabric's letter and the page on which its template starts. */
-function whereabouts({ tracing }: Plan, pages: GuidePages): Map<number, string> {
-  const found = new Map<number, string>();
+/** By a piece's label: its fabric's letter and the page on which its template starts. */
+function whereabouts({ tracing }: Plan, pages: GuidePages): Map<string, string> {
+  const found = new Map<string, string>();
   tracing.forEach((page, index) => {
-    for (const { line, number } of page.templates) {
-      if (!found.has(number)) found.set(number, `${line.code} · ${pages.tracing[index]}`);
+    for (const { line, piece } of page.templates) {
+      if (!found.has(piece.label)) found.set(piece.label, `${line.code} · ${pages.tracing[index]}`);
     }
   });
   return found;
@@ -52,33 +52,36 @@ const borderReminder = (booklet: Booklet, nextNumber: number): Block => ({
   },
 });
 
-function offQuiltNote(booklet: Booklet, { offQuilt }: Plan): Block[] {
-  if (offQuilt.length === 0) return [];
-  const titles = [...new Set(offQuilt.map(piece => piece.placed.motif.title))];
-  const named =
-    titles.slice(0, MOST_TITLES_NAMED).join(', ') + (titles.length > MOST_TITLES_NAMED ? ' and others' : '');
-  const underBorders = offQuilt.some(piece => piece.placed.placement.underBorders) ? ' or under its borders' : '';
+function leftOutNote(booklet: Booklet, { hidden, outside }: Plan): Block[] {
+  const sentences = (pieces: readonly PlacedPiece[], why: string): string[] => {
+    const titles = [...new Set(pieces.map(({ motif }) => motif.title))];
+    const named = [...titles.slice(0, MOST_TITLES_NAMED), ...(titles.length > MOST_TITLES_NAMED ? ['others'] : [])];
+    return pieces.length > 0 ? [`${counted(pieces.length, 'piece')} of ${wordList(named)} would ${why}.`] : [];
+  };
+  const underBorders = outside.some(({ placement }) => placement.underBorders) ? ' or under its borders' : '';
+  const reasons = [
+    ...sentences(hidden, 'be wholly covered'),
+    ...sentences(outside, `lie outside the quilt${underBorders}`),
+  ];
+  if (reasons.length === 0) return [];
   return [
-    heading(booklet, 'Left off the guides'),
-    paragraph(
-      booklet,
-      `${counted(offQuilt.length, 'piece')} of the design fell wholly outside the quilt${underBorders}, from: ${named}.`,
-    ),
+    heading(booklet, 'Pieces that you need not cut'),
+    paragraph(booklet, `${reasons.join(' ')} The cover counts them, but they have no templates and take no fabric.`),
   ];
 }
 
 export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePages): Block[] {
-  if (plan.onQuilt.length === 0) return offQuiltNote(booklet, plan);
+  if (plan.pieces.length === 0) return leftOutNote(booklet, plan);
   const places = whereabouts(plan, pages);
   const width = (textWidth(booklet) - (COLUMNS - 1) * GUTTER) / COLUMNS;
-  const numberWidth = 6.5 * String(plan.onQuilt.length).length;
+  const numberWidth = 6.5 * Math.max(...plan.pieces.map(piece => piece.label.length));
 
-  const drawEntry = ({ number, placed, showing }: StackedPiece, x: number, y: number): void => {
-    const place = places.get(number) ?? '';
+  const drawEntry = ({ label, placed }: StackedPiece, x: number, y: number): void => {
+    const place = places.get(label) ?? '';
     const nameWidth = width - numberWidth - booklet.widthOfText(place, TYPE.note) - 9;
-    const name = showing ? nameOnQuilt(placed) : `(${nameOnQuilt(placed)})`;
+    const name = nameOnQuilt(placed);
     const shrink = clamp((nameWidth - 1) / booklet.widthOfText(name, NAME_STYLE), NAME_SHRINK);
-    booklet.caption(`${number}`, TYPE.cellStrong, { x, y, width: numberWidth, align: 'right' });
+    booklet.caption(label, TYPE.cellStrong, { x, y, width: numberWidth, align: 'right' });
     booklet.caption(
       name,
       { ...NAME_STYLE, size: NAME_STYLE.size * shrink },
@@ -108,14 +111,13 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
     return [runTitle(booklet, title), ...blocks];
   };
 
-  const { tucked, over } = splitAtBorders(plan.onQuilt);
-  const hidden = plan.onQuilt.some(piece => !piece.showing) ? ' A piece in parentheses ends up wholly covered.' : '';
+  const { tucked, over } = splitAtBorders(plan.pieces);
   return [
     chapter(booklet, 'Fusing order'),
-    paragraph(booklet, `Back to front. After each piece come its fabric letter and the page of its template.${hidden}`),
+    paragraph(booklet, 'Back to front. After each piece come its fabric letter and the page of its template.'),
     ...pieceRuns(plan.design, tucked).flatMap(listOf),
-    ...(plan.design.borders.length > 0 && over.length > 0 ? [borderReminder(booklet, tucked.length + 1)] : []),
+    ...(plan.design.borders.length > 0 && over[0] ? [borderReminder(booklet, over[0].number)] : []),
     ...pieceRuns(plan.design, over).flatMap(listOf),
-    ...offQuiltNote(booklet, plan),
+    ...leftOutNote(booklet, plan),
   ];
 }

@@ -3,7 +3,8 @@ import type { Booklet } from '../Booklet';
 import { chapter, heading, passage, SIDE_MARGIN, type Block } from '../flow';
 import { TYPE } from '../theme';
 import { finishingSteps } from './finishingSteps';
-import { cutting, machineCutting, printing, rotaryCutting, tracing } from './preparingSteps';
+import { machineCutting } from './machineCutting';
+import { cutting, printing, rotaryCutting, tracing } from './preparingSteps';
 import type { GuidePages, Step } from './step';
 import { topSteps } from './topSteps';
 
@@ -33,7 +34,7 @@ export function instructionsChapter(booklet: Booklet, plan: Plan, pages: GuidePa
   const steps = [
     printing(plan, pages),
     rotaryCutting(plan),
-    ...(plan.onQuilt.length > 0 ? [tracing(plan), cutting(plan), machineCutting(plan)] : []),
+    ...(plan.pieces.length > 0 ? [tracing(plan), cutting(plan), machineCutting(plan)] : []),
     ...topSteps(plan, pages),
     ...finishingSteps(plan),
   ].filter(step => step !== false);

@@ -1,5 +1,5 @@
 import { counted, formatYards, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
-import { backingSize, CLOTH_WIDTH_IN, lengthInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
+import { backingSize, CLOTH_WIDTH_IN, layInRows, patchAround, yardsForLength } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../../artwork';
 import { PAPERS } from '../../layout/paper';
 import { spansPages } from '../../layout/tracingGuide';
@@ -8,7 +8,7 @@ import type { Booklet } from '../Booklet';
 import { chapter, heading, keepTogether, paragraph, type Block } from '../flow';
 import { table, type Column, type Figure, type Row, type Words } from '../table';
 import { COLORS, TYPE } from '../theme';
-import { inches, numbered, size, yards } from '../words';
+import { inches, numbered, OWN_FABRIC, size, yards } from '../words';
 import { sleeveSize } from './finishingSteps';
 import type { GuidePages } from './step';
 
@@ -45,13 +45,14 @@ const templatePages = (line: FabricLine, { tracing }: Plan, pages: GuidePages): 
   pages.tracing.filter((_, index) => tracing[index]?.templates.some(template => template.line === line));
 
 function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefined, pages: readonly number[]): Row {
-  const { name, manufacturer, sku, discontinued } = line.fabric;
+  const { look, fabric } = line;
+  const source = fabric ? `${fabric.manufacturer} ${fabric.sku}` : OWN_FABRIC;
   const note = [pages.length > 0 && `Templates on ${numbered('page', pages)}.`, line.reason].filter(Boolean).join(' ');
   const notes: Words = note ? [[note, TYPE.note]] : [];
   return [
     swatchWithCode(booklet, line.code, swatch),
     [
-      [`${name} · ${manufacturer} ${sku}${discontinued ? ' (no longer sold)' : ''}`, TYPE.cellStrong],
+      [`${look.name} · ${source}${fabric?.discontinued ? ' (no longer sold)' : ''}`, TYPE.cellStrong],
       [usesText(line.uses), TYPE.cell],
       ...notes,
     ],
@@ -60,9 +61,11 @@ function fabricRow(booklet: Booklet, line: FabricLine, swatch: Buffer | undefine
   ];
 }
 
-function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][] {
-  const patches = onQuilt.map(piece => patchAround(piece.box));
-  const roll = yardsForLength(lengthInRows(patches, WEB_ROLL_IN, SEAM_ALLOWANCE_IN));
+function supplies({ design, paper, pieces, tracing }: Plan): [string, string][] {
+  const patches = pieces.map(piece => patchAround(piece.box));
+  const roll = yardsForLength(
+    layInRows(patches, { widthIn: WEB_ROLL_IN, directional: false }, SEAM_ALLOWANCE_IN).lengthIn,
+  );
   const tiled = tracing.filter(spansPages).length;
   const web: [string, string] = [
     'Fusible web',
@@ -71,7 +74,7 @@ function supplies({ design, paper, onQuilt, tracing }: Plan): [string, string][]
       (tiled > 0 ? ` The ${tiled} pages that join up for large templates are easier to trace onto a roll.` : ''),
   ];
   return [
-    ...(onQuilt.length > 0 ? [web] : []),
+    ...(pieces.length > 0 ? [web] : []),
     ['Batting', `${size(backingSize(design))}. A thin cotton batting hangs flattest.`],
     [
       'Hanging sleeve',

@@ -1,41 +1,23 @@
-import {
-  blockBox,
-  boxesOverlap,
-  boxHeight,
-  boxOfBoxes,
-  boxWidth,
-  counted,
-  nearestEighth,
-  regionArea,
-} from '@pressleaf/core';
-import { CLOTH_WIDTH_IN, cutName, needsJoining, patchAround, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
-import { fitsMat, MAT } from '../../cutFiles/cutFiles';
-import { rectanglesOf } from '../../cutFiles/cutShapes';
+import { blockBox, boxesOverlap, boxHeight, boxOfBoxes, boxWidth, nearestEighth, regionArea } from '@pressleaf/core';
+import { ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { PAPERS, windowOf } from '../../layout/paper';
 import { OVERLAP_IN } from '../../layout/tileGrid';
 import { spansPages } from '../../layout/tracingGuide';
-import type { NumberedPiece } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
-import { inches, numbered, size } from '../words';
-import { rotaryCuts } from './cutting';
+import { inches, numbered, piecesByNumber, size } from '../words';
+import { joinedPiecesOf } from './cutting';
 import type { GuidePages, Step } from './step';
 
 const RECTANGLE_SLACK_SQ_IN = 0.02;
-
-export const piecesByNumber = (pieces: readonly NumberedPiece[]): string =>
-  numbered(
-    'piece',
-    pieces.map(piece => piece.number),
-  );
 
 export const HOW_TO_JOIN_PAGES =
   `Trim each page along its top and left frame lines, lap it ${inches(OVERLAP_IN)} over its neighbors ` +
   'so that the round marks match, and tape.';
 
 /** The fusing guide covers the whole quilt, but only the pages that show the block or a piece are needed. */
-function pagesToSkip({ design, onQuilt, fusing: { grid, tiles } }: Plan, pages: GuidePages): string | false {
-  if (onQuilt.length === 0) return 'This quilt has no appliqué to place, so printing the fusing guide is optional.';
-  const needed = boxOfBoxes([blockBox(design), ...onQuilt.map(piece => piece.box)]);
+function pagesToSkip({ design, pieces, fusing: { grid, tiles } }: Plan, pages: GuidePages): string | false {
+  if (pieces.length === 0) return 'This quilt has no appliqué to place, so printing the fusing guide is optional.';
+  const needed = boxOfBoxes([blockBox(design), ...pieces.map(piece => piece.box)]);
   const isNeeded = tiles.map(tile => tile.drawing.labels.length > 0 || boxesOverlap(grid.shareOf(tile), needed));
   const spare = pages.fusing.filter((_, index) => !isNeeded[index]);
   return spare.length > 0 && `To save paper you can skip ${numbered('page', spare)}, where there is only plain border.`;
@@ -53,23 +35,23 @@ export const printing = (plan: Plan, pages: GuidePages): Step => ({
 });
 
 /** Before any appliqué: Buy counts on these being cut from the full width of the cloth. */
-export const rotaryCutting = ({ design, onQuilt }: Plan): Step => ({
+export const rotaryCutting = ({ design, pieces }: Plan): Step => ({
   title: `Cut the background, ${design.borders.length > 0 ? 'borders, ' : ''}backing and binding`,
   paragraphs: [
     'Press each fabric, square up one end, and cut everything in the cutting chart.' +
-      (onQuilt.length > 0
+      (pieces.length > 0
         ? ' Do this first, while the cloth has its full width, and keep the rest for the appliqué.'
         : ''),
   ],
 });
 
 /** A lake or a sky is often no more than a rectangle, which nobody should tape eight pages together for. */
-function rectangleTip({ onQuilt, paper }: Plan): string | false {
-  const rectangles = onQuilt.flatMap(({ number, box, outline }) => {
+function rectangleTip({ pieces, paper }: Plan): string | false {
+  const rectangles = pieces.flatMap(({ label, box, outline }) => {
     const [width, height] = [boxWidth(box), boxHeight(box)];
     const isLarge = Math.max(width, height) > windowOf(paper).heightIn;
     if (!isLarge || width * height - regionArea(outline) > RECTANGLE_SLACK_SQ_IN) return [];
-    return [`piece ${number} is ${size({ widthIn: nearestEighth(width), heightIn: nearestEighth(height) })}`];
+    return [`piece ${label} is ${size({ widthIn: nearestEighth(width), heightIn: nearestEighth(height) })}`];
   });
   return (
     rectangles.length > 0 &&
@@ -103,8 +85,9 @@ export const tracing = (plan: Plan): Step => ({
   ],
 });
 
-export function cutting({ onQuilt }: Plan): Step {
-  const joined = onQuilt.filter(piece => needsJoining(patchAround(piece.box), CLOTH_WIDTH_IN));
+export function cutting({ pieces, lines }: Plan): Step {
+  const labels = new Set(lines.flatMap(joinedPiecesOf).map(({ label }) => label));
+  const joined = pieces.filter(piece => labels.has(piece.label));
   return {
     title: 'Cut the appliqué pieces',
     paragraphs: [
@@ -116,31 +99,6 @@ export function cutting({ onQuilt }: Plan): Step {
       'Fuse them glue side down, with the heat and time that the maker of your web gives. Let them cool and cut on ' +
         'the lines. Leave the paper on until you need each piece, so that it keeps its number. Where the number is printed ' +
         'beside a small piece, pencil it on or keep the piece in a numbered envelope.',
-    ],
-  };
-}
-
-function tooLargeForMat({ onQuilt, lines }: Plan): string[] {
-  const pieces = onQuilt.filter(piece => !fitsMat(piece.box));
-  const rectangles = rotaryCuts(lines).filter(cut => rectanglesOf(cut).some(({ box }) => !fitsMat(box)));
-  return [...(pieces.length > 0 ? [piecesByNumber(pieces)] : []), ...rectangles.map(cut => cutName(cut).toLowerCase())];
-}
-
-export function machineCutting(plan: Plan): Step {
-  const { offQuilt } = plan;
-  const tooLarge = tooLargeForMat(plan);
-  return {
-    title: 'Or cut by machine',
-    paragraphs: [
-      'There is one SVG cut file for each fabric, named by its letter and SKU. The pieces are already mirrored: fuse ' +
-        'web to the wrong side of the fabric and cut with that side up and Mirror off. Move pieces to suit your cloth, ' +
-        'but do not resize them. The file of a fabric with no appliqué holds its rectangles from the cutting chart.',
-      tooLarge.length > 0
-        ? `Too large for a mat that cuts ${size(MAT)}, so cut by hand: ${tooLarge.join('; ')}.`
-        : `Every piece fits a mat that cuts ${size(MAT)}.`,
-      offQuilt.length > 0 &&
-        `The cut files also hold ${counted(offQuilt.length, 'piece')} lying wholly outside the quilt, named “off-quilt.” ` +
-          'The guides and the cloth do not allow for these, so delete them before you cut.',
     ],
   };
 }

@@ -2,9 +2,8 @@ import { finishedSize, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
-import { fabricName, inches, size } from '../words';
+import { fabricName, inches, piecesByNumber, size } from '../words';
 import { rotaryCuts } from './cutting';
-import { piecesByNumber } from './preparingSteps';
 import type { GuidePages, Step } from './step';
 
 const HOW_TO_FUSE =
@@ -50,12 +49,12 @@ function borders({ design, lines }: Plan): Step {
 
 /** Tucked pieces are fused before the borders go on, and the others afterwards. */
 export function topSteps(plan: Plan, pages: GuidePages): (Step | false)[] {
-  const { design, onQuilt } = plan;
+  const { design, pieces } = plan;
   if (design.borders.length === 0) {
-    const fusing = { title: 'Fuse the pieces', paragraphs: [`${fuseInOrder(onQuilt)} ${HOW_TO_FUSE}`] };
-    return [background(plan, pages), onQuilt.length > 0 && fusing];
+    const fusing = { title: 'Fuse the pieces', paragraphs: [`${fuseInOrder(pieces)} ${HOW_TO_FUSE}`] };
+    return [background(plan, pages), pieces.length > 0 && fusing];
   }
-  const { tucked, over } = splitAtBorders(onQuilt);
+  const { tucked, over } = splitAtBorders(pieces);
   return [
     background(plan, pages),
     tucked.length > 0 && {

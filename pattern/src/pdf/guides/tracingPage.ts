@@ -7,7 +7,7 @@ import type { TilePage } from '../../layout/templateSet';
 import { fabricsOn, type TracingPage } from '../../layout/tracingGuide';
 import type { Booklet } from '../Booklet';
 import { COLORS, TYPE } from '../theme';
-import { numbered } from '../words';
+import { numbered, OWN_FABRIC } from '../words';
 import { startGuidePage, windowCorner } from './guidePage';
 import { drawLineArt } from './lineArt';
 import { drawTilePage } from './tilePage';
@@ -17,7 +17,8 @@ export const TRACING_TITLE = 'Tracing guide';
 const CUT_ON_BOTH = 'Cut on both solid and dashed lines.';
 const HEADER = { title: TRACING_TITLE, facing: 'Reversed · full size' };
 
-export const fabricTitle = ({ code, fabric }: FabricLine): string => `Fabric ${code} · ${fabric.name} · ${fabric.sku}`;
+export const fabricTitle = ({ code, look, fabric }: FabricLine): string =>
+  `Fabric ${code} · ${look.name} · ${fabric?.sku ?? OWN_FABRIC}`;
 
 /** A rule sets it off from the group above, and another from any group to its left. */
 function drawGroup(booklet: Booklet, { line, box, templates }: TemplateGroup): void {
@@ -35,7 +36,7 @@ function fabricsNote(lines: readonly FabricLine[]): string {
   const [first, second] = lines;
   if (!first) return 'A blank page, to space its neighbors.';
   if (!second) return fabricTitle(first);
-  return `Fabrics ${lines.map(line => line.code).join(', ')} · ${lines.map(line => line.fabric.name).join(', ')}`;
+  return `Fabrics ${lines.map(line => line.code).join(', ')} · ${lines.map(line => line.look.name).join(', ')}`;
 }
 
 function drawPartOfSet(booklet: Booklet, page: TilePage): void {

@@ -1,6 +1,7 @@
-import { checkDesign, isOffQuilt, placedPieces, type Design, type PlacedPiece } from '@pressleaf/core';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { isOffQuilt, placedPieces, type Design, type PlacedPiece } from '@pressleaf/core';
+import type { ReactElement } from 'react';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useChecks } from '../../hooks/useWorkedOut';
 import { patternStrings } from '../../strings/patterns';
 import type { Tint } from '../../theme';
 import Notice from '../common/status/Notice';
@@ -22,9 +23,7 @@ function Warning({ fault, pieces, tint }: WarningProps): ReactElement | null {
 export default function DesignWarnings({ design }: { readonly design: Design }): ReactElement {
   const catalog = useCatalog();
   const strays = placedPieces(design, catalog).filter(placed => isOffQuilt(design, placed));
-  // The full check takes a moment on a large quilt, so the screen opens first.
-  const checked = useDeferredValue<Design | null>(design, null);
-  const tooSmall = useMemo(() => (checked ? checkDesign(checked, catalog).faults.tooSmall : []), [checked, catalog]);
+  const tooSmall = useChecks(design).result?.faults.tooSmall ?? [];
   return (
     <>
       {design.placements.length === 0 && <Notice {...patternStrings.noMotifs} />}

@@ -1,6 +1,6 @@
 import type { MessagePort } from 'node:worker_threads';
 import { LimitError, readDesign } from '@pressleaf/core';
-import { firstReleaseMaterialsOf, type Materials } from '@pressleaf/core/yardage';
+import { firstReleaseMaterialsOf, type Amounts } from '@pressleaf/core/yardage';
 import { catalogWith } from '@pressleaf/library';
 import { generatePattern, MissingArtworkError } from '@pressleaf/pattern';
 import type { Refusal } from '../../../shared/worker-pool';
@@ -16,7 +16,7 @@ export interface PatternTask extends DesignTask, PatternJob {
   readonly progress: MessagePort;
 }
 
-const amountsOf = ({ lines }: Materials): FabricAmount[] =>
+const amountsOf = ({ lines }: { readonly lines: readonly Amounts[] }): FabricAmount[] =>
   lines.map(({ fabricId, yards, buyYards }) => ({ fabricId, yards, buyYards }));
 
 export async function pattern(task: PatternTask): Promise<RenderedPattern | Refusal> {

@@ -1,4 +1,5 @@
-import { materialsOf } from '@pressleaf/core/yardage';
+import { fabricLookOf } from '@pressleaf/core';
+import { fabricUses } from '@pressleaf/core/yardage';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { partNames } from '../../../../domain/editor/names';
@@ -19,7 +20,7 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
   const design = useEditor(editor, state => state.design);
   const catalog = useEditor(editor, state => state.catalog);
   const shownId = useEditor(editor, ({ selection }) => (selection.kind === 'fabric' ? selection.fabricId : null));
-  const { lines } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
+  const lines = useMemo(() => fabricUses(design, catalog), [design, catalog]);
   return (
     <Panel
       bare
@@ -32,8 +33,8 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
         data={lines}
         extraData={shownId}
         keyExtractor={line => line.fabricId}
-        renderItem={({ item: { fabricId, fabric, uses } }) => {
-          const name = fabric?.name ?? partNames.unknownFabric;
+        renderItem={({ item: { fabricId, uses } }) => {
+          const name = fabricLookOf(design, catalog, fabricId)?.name ?? partNames.unknownFabric;
           return (
             <PanelRow
               title={name}

@@ -1,17 +1,10 @@
-import {
-  checkDesign,
-  deletePlacements,
-  selectPiece,
-  type Design,
-  type PieceFault,
-  type PlacedPiece,
-} from '@pressleaf/core';
+import { deletePlacements, selectPiece, type Design, type PieceFault, type PlacedPiece } from '@pressleaf/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { nameOfPiece } from '../../../../domain/editor/names';
-import { useCatalog } from '../../../hooks/useCatalog';
 import type { EditorProps } from '../../../hooks/useEditor';
+import { useChecks } from '../../../hooks/useWorkedOut';
 import { commonStrings } from '../../../strings/common';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size } from '../../../theme';
@@ -27,11 +20,8 @@ const LISTED = 3;
 
 /** Each finding leads to the piece or the fabric at fault. */
 export default function ChecksSection({ editor, design }: EditorProps & { readonly design: Design }): ReactElement {
-  const catalog = useCatalog();
-  // Finding hidden pieces takes a moment on a large quilt, so the sheet opens first.
-  const checked = useDeferredValue<Design | null>(design, null);
-  const checks = useMemo(() => checked && checkDesign(checked, catalog), [checked, catalog]);
-  if (!checks) return <ActivityIndicator aria-label={commonStrings.loading} color={colors.accent} />;
+  const { result: checks, isCurrent } = useChecks(design);
+  if (!checks || !isCurrent) return <ActivityIndicator aria-label={commonStrings.loading} color={colors.accent} />;
 
   const found = FAULTS.filter(fault => checks.faults[fault].length > 0);
   if (found.length + checks.discontinued.length === 0) {

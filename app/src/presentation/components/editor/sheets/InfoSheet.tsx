@@ -1,11 +1,13 @@
 import { formatFacts, formatMoney, formatYards, lacksArtwork, measureQuilt } from '@pressleaf/core';
-import { materialsOf, type MaterialLine } from '@pressleaf/core/yardage';
-import { useMemo, type ReactElement } from 'react';
+import type { MaterialLine } from '@pressleaf/core/yardage';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { partNames } from '../../../../domain/editor/names';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useEditor, type EditorSheetProps } from '../../../hooks/useEditor';
+import { useMaterials } from '../../../hooks/useWorkedOut';
 import { panelStrings } from '../../../strings/editorPanels';
-import { size } from '../../../theme';
+import { colors, size } from '../../../theme';
 import Text from '../../common/basics/Text';
 import Card from '../../common/cards/Card';
 import ListRow from '../../common/cards/ListRow';
@@ -18,10 +20,10 @@ import ChecksSection from './ChecksSection';
 const strings = panelStrings.info;
 
 function FabricLine({ line }: { readonly line: MaterialLine }): ReactElement {
-  const { fabricId, fabric, code, yards, buyYards, reason, uses } = line;
+  const { fabricId, look, code, yards, buyYards, reason, uses } = line;
   return (
     <ListRow
-      title={`${code} · ${fabric?.name ?? partNames.unknownFabric}`}
+      title={`${code} · ${look?.name ?? partNames.unknownFabric}`}
       leading={<FabricSwatch fabricId={fabricId} size={size.target} />}
     >
       <Text variant="label" tone="accent">
@@ -42,7 +44,13 @@ function FabricLine({ line }: { readonly line: MaterialLine }): ReactElement {
 export default function InfoSheet({ editor, onClose }: EditorSheetProps): ReactElement {
   const design = useEditor(editor, state => state.design);
   const catalog = useCatalog();
-  const { lines, costCents } = useMemo(() => materialsOf(design, catalog), [design, catalog]);
+  const { result: materials, isCurrent } = useMaterials(design);
+  const cost =
+    materials && isCurrent ? (
+      <Text variant="heading">{formatMoney(materials.costCents)}</Text>
+    ) : (
+      <ActivityIndicator aria-label={strings.measuring} color={colors.accent} />
+    );
   const figures = formatFacts(measureQuilt(design));
   return (
     <Sheet title={strings.title} subtitle={figures.join(' · ')} onClose={onClose}>
@@ -52,15 +60,17 @@ export default function InfoSheet({ editor, onClose }: EditorSheetProps): ReactE
         <ChecksSection editor={editor} design={design} />
       )}
       <Card rows>
-        <ListRow title={strings.cost} trailing={<Text variant="heading">{formatMoney(costCents)}</Text>} />
+        <ListRow title={strings.cost} trailing={cost} />
       </Card>
-      <Section title={strings.fabrics} hint={strings.explanation}>
-        <Card rows>
-          {lines.map(line => (
-            <FabricLine key={line.fabricId} line={line} />
-          ))}
-        </Card>
-      </Section>
+      {materials && (
+        <Section title={strings.fabrics} hint={strings.explanation}>
+          <Card rows>
+            {materials.lines.map(line => (
+              <FabricLine key={line.fabricId} line={line} />
+            ))}
+          </Card>
+        </Section>
+      )}
     </Sheet>
   );
 }
