@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { addMotif, newDesign } from '@pressleaf/core';
+import fabrics from '@pressleaf/library/catalog/fabrics.json';
 import fox from '@pressleaf/library/catalog/motifs/red-fox.json';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test as shared } from '../support/fixtures';
@@ -126,4 +127,28 @@ test('A supplier’s fabrics, prices and discontinuations arrive at launch and l
   const preview = await holdForPreview(phone, phone.button('Poppy Field, discontinued'), 'Poppy Field');
   await expect(preview).toContainText('Discontinued');
   await expect(preview).toContainText('$9.75');
+});
+
+test('A replaced swatch changes the open quilt, and the thumbnails of motifs in that fabric', async ({
+  phone,
+  backend,
+}) => {
+  const editor = new EditorDriver(phone);
+  await editor.start();
+  await editor.addMotif('Red Fox');
+  await phone.tap('Motifs');
+  await phone.field('Search motifs').fill('red fox');
+  const thumbnail = motifTile(phone, 'Red Fox').locator('img');
+  const downloadedCloth = phone.page.getByTestId('canvas').locator('image[href^="blob:"]').first();
+  await expect(thumbnail).not.toHaveAttribute('src', /^blob:/);
+  await expect(downloadedCloth).not.toBeAttached();
+
+  const folder = test.info().outputPath();
+  const sku = fabrics.find(({ id }) => id === fox.pieces[0]?.defaultFabricId)?.sku;
+  await writeFile(path.join(folder, 'fabrics.csv'), `SKU,Repeat\n${sku},8`);
+  await copyFile(require.resolve('@pressleaf/library/catalog/fabrics/navy.jpg'), path.join(folder, `${sku}.jpg`));
+  await admin(backend, 'fabrics', 'import', path.join(folder, 'fabrics.csv'), '--swatches', folder, '--apply');
+  await phone.returnToApp();
+  await expect(downloadedCloth).toBeAttached({ timeout: 90_000 });
+  await expect(thumbnail).toHaveAttribute('src', /^blob:/);
 });

@@ -86,6 +86,14 @@ describe('a data folder of release 1.0.0', () => {
     );
   });
 
+  test('takes a shipped motif’s newer tags, and keeps the fabrics and retirement that staff gave it', async () => {
+    const [shipped] = january.motifs;
+    const pieces = shipped.pieces.map(piece => ({ ...piece, defaultFabricId: 'navy' }));
+    await publishAsThen(january.id, [{ ...shipped, tags: [], pieces, retired: true }], { deletesShipped: true });
+    await server.start();
+    expect(await motif(shipped.id)).toMatchObject({ tags: shipped.tags, pieces, retired: true });
+  });
+
   test('has a supplier’s fabric filed by color when its swatch is imported again', async () => {
     expect(await importFabrics(server, 'SKU,Price\n007,12.50', { '007.png': 'teal' })).toContain(
       'filed under Multi -> filed under Teal, print measured',
