@@ -39,6 +39,10 @@ export class Database {
         connection.pragma('synchronous = FULL');
         // A deleted account's details must not linger in free pages.
         connection.pragma('secure_delete = ON');
+        // Otherwise each write's savepoint copies the pages that it changes to a temporary file.
+        connection.pragma('temp_store = MEMORY');
+        // Forty large saves fill the default 4 MB log, and each time it is full every request waits for a checkpoint.
+        connection.pragma('wal_autocheckpoint = 8000');
         this.connection = connection;
       },
     });
@@ -50,7 +54,10 @@ export class Database {
     return database;
   }
 
-  read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  async read<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+    // SQLite never yields, so without this pause each request would run to its end before the next was even read.
+    // With it, requests that arrive together reach the database together, and their writes can share a commit.
+    await setImmediate();
     return this.queue.runExclusive(() => work(this.source.manager));
   }
 
@@ -80,8 +87,6 @@ export class Database {
   }
 
   private async commitSoon(writes: readonly Write[]): Promise<void> {
-    // Lets the other requests that have already arrived add their writes to this commit.
-    await setImmediate();
     try {
       for (const answer of await this.read(tx => this.commit(tx, writes))) answer();
     } catch (error) {

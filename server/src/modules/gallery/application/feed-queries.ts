@@ -1,6 +1,6 @@
 // Plain SQL, because TypeORM cannot compare several columns with a cursor at once. That comparison lets each feed read
 // one index from the cursor onward, so a deep page is as quick as the first.
-import type { GalleryFilter, GalleryItem, GalleryQuery, Page } from '@pressleaf/core/api';
+import type { GalleryFilter, GalleryItem, GalleryQuery, Page, QuiltFacts } from '@pressleaf/core/api';
 import { factsOf } from '../../../shared/database/columns';
 import type { Tx } from '../../../shared/database/database';
 import { mapPage, readCursor, toPage, type SortKey } from '../../../shared/database/paging';
@@ -14,7 +14,9 @@ interface FeedContext {
   readonly viewerId: string | null;
 }
 
-interface FeedRow extends Omit<GalleryItemRow, 'byPublisher'> {
+type ShownColumn = 'id' | 'title' | 'authorId' | 'sourceId' | 'revision' | 'publishedAt' | 'favoriteCount';
+
+interface FeedRow extends Pick<GalleryItemRow, ShownColumn>, QuiltFacts {
   readonly byPublisher: 0 | 1;
   readonly handle: string | null;
   /** When the viewer made it a favorite. */
@@ -29,7 +31,9 @@ interface FeedRow extends Omit<GalleryItemRow, 'byPublisher'> {
 
 /** Takes the viewer's id twice. A source that moderation has hidden is not named, since its title may be the reason. */
 const SELECT_PUBLIC = `
-  SELECT item.*, author.handle, favorite.createdAt AS favoritedAt,
+  SELECT item.id, item.title, item.authorId, item.byPublisher, item.sourceId, item.revision, item.publishedAt,
+    item.widthIn, item.heightIn, item.pieceCount, item.fabricCount, item.favoriteCount,
+    author.handle, favorite.createdAt AS favoritedAt,
     EXISTS (SELECT 1 FROM quilt_reports WHERE galleryId = item.id AND userId = ?) AS reportedByMe,
     iif(sourceAuthor.suspendedAt IS NULL, source.title, NULL) AS sourceTitle,
     source.status AS sourceStatus, source.byPublisher AS sourceByPublisher, sourceAuthor.handle AS sourceHandle
