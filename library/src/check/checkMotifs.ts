@@ -35,9 +35,9 @@ function changesSinceRelease(library: Library, motifs: readonly Motif[]): string
     .map(([id]) => `${id}: released, but its geometry is missing or has changed; restore its built file`);
 }
 
-function problemsOf(motif: Motif): string[] {
+function problemsOf(motif: Motif, isNew: boolean): string[] {
   const unknown = motif.pieces.map(piece => piece.defaultFabricId).filter(id => !bundledCatalog().fabric(id));
-  const problems = [...cuttabilityProblems(motif), ...unknown.map(id => `there is no fabric "${id}"`)];
+  const problems = [...(isNew ? cuttabilityProblems(motif) : []), ...unknown.map(id => `there is no fabric "${id}"`)];
   return problems.map(problem => `${motif.id}: ${problem}`);
 }
 
@@ -49,12 +49,18 @@ export function checkMotifs(library: Library): { total: number; problems: string
   const motifs = [...ledger].map(([id, { pack }]) => readChecked(motifFile(library, id, pack), motifSchema));
   // A "b" is rightly a mirrored "d", and a redraw resembles the motif that it retired.
   const pictures = motifs.filter(isPickable);
+  // Released outlines passed these checks when they were released, and their fingerprints show them to be unchanged.
+  const released = readReleased(library);
+  const isNew = ({ id }: Motif): boolean => !released.has(id);
   return {
     total: motifs.length,
     problems: [
       ...staleness(library, ledger),
-      ...motifs.flatMap(problemsOf),
-      ...lookalikes(pictures).map(([first, second]) => `${first}: nearly the same drawing as ${second}`),
+      ...motifs.flatMap(motif => problemsOf(motif, isNew(motif))),
+      ...lookalikes(
+        pictures.filter(isNew),
+        pictures.filter(motif => !isNew(motif)),
+      ).map(([first, second]) => `${first}: nearly the same drawing as ${second}`),
       ...changesSinceRelease(library, motifs),
     ],
   };

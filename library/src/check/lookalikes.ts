@@ -32,17 +32,18 @@ function sketchOf({ id, widthIn, heightIn, pieces }: Motif): Sketch {
   return { id, inked, inkedMirrored: inked.map(pixel => pixel + SIDE_PX - 1 - 2 * (pixel % SIDE_PX)), nearInk };
 }
 
-function liesOn(inked: readonly number[], { nearInk }: Sketch, share: number): boolean {
-  let missesLeft = inked.length * (1 - share);
+function liesOn(inked: readonly number[], { nearInk }: Sketch): boolean {
+  let missesLeft = inked.length * (1 - ALIKE);
   return inked.every(pixel => nearInk[pixel] === 1 || --missesLeft >= 0);
 }
 
-/** Pairs of ids whose drawings are nearly the same, whatever their fabrics, size or facing. */
-export function lookalikes(motifs: readonly Motif[], share = ALIKE): [string, string][] {
-  const sketches = motifs.map(sketchOf);
+/** Pairs of ids whose drawings are nearly the same, whatever their fabrics, size or facing. Each has a new motif. */
+export function lookalikes(newMotifs: readonly Motif[], others: readonly Motif[]): [string, string][] {
+  if (newMotifs.length === 0) return [];
+  const sketches = [...newMotifs, ...others].map(sketchOf);
   const areAlike = (a: Sketch, b: Sketch): boolean =>
-    (['inked', 'inkedMirrored'] as const).some(way => liesOn(a[way], b, share) && liesOn(b[way], a, share));
-  return sketches.flatMap((a, index) =>
+    (['inked', 'inkedMirrored'] as const).some(way => liesOn(a[way], b) && liesOn(b[way], a));
+  return sketches.slice(0, newMotifs.length).flatMap((a, index) =>
     sketches
       .slice(index + 1)
       .filter(b => areAlike(a, b))
