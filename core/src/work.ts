@@ -62,3 +62,10 @@ export function* asStage<Result>(from: number, to: number, work: Work<Result>): 
     yield step.value === undefined ? undefined : from + (to - from) * step.value;
   }
 }
+
+/** Runs a small part of a larger job, whose progress it leaves alone. */
+export function* withoutProgress<Result>(work: Work<Result>): Work<Result> {
+  let step = work.next();
+  for (; !step.done; step = work.next()) yield;
+  return step.value;
+}

@@ -1,3 +1,4 @@
+import { PHOTO_DEFAULTS, PHOTO_LIMITS } from '@pressleaf/core/photo';
 import { InvalidArgumentError, program } from 'commander';
 import { failCommand, userPath } from './commandLine';
 import type { ImportOptions } from './commands/importJobs';
@@ -66,10 +67,20 @@ program
 
 program
   .command('import')
-  .description("turn artists' SVG files into motifs, each with a preview")
-  .argument('<files...>', 'SVG files, or folders of them')
+  .description("turn artists' SVG files, or photos, into motifs, each with a preview")
+  .argument('<files...>', 'SVG files, folders of them, or photos')
   .requiredOption('--size <inches>', "each motif's longer side")
   .requiredOption('--out <folder>', 'the folder to publish later as a pack', userPath)
+  .option(
+    '--pieces <count>',
+    `for a photo (default: ${PHOTO_DEFAULTS.pieceCount})`,
+    wholeNumber(PHOTO_LIMITS.pieces.min, PHOTO_LIMITS.pieces.max),
+  )
+  .option(
+    '--fabrics <count>',
+    `for a photo (default: ${PHOTO_DEFAULTS.fabricCount})`,
+    wholeNumber(PHOTO_LIMITS.fabrics.min, PHOTO_LIMITS.fabrics.max),
+  )
   .option('--title <text>', "for a single file (default: the file's name)")
   .option('--category <name>', "one of the picker's categories")
   .option('--tags <words>', 'search words, with commas between them')
@@ -77,8 +88,8 @@ program
   .option('--maker <name>', "use only this manufacturer's fabrics; a supplier's need DATA_DIR")
   .option('--fabric <color-or-layer=fabric>', 'use this fabric instead of the nearest; may be repeated', collect)
   .action(async (files: string[], options: ImportOptions) => {
-    const { importSvgs } = await import('./commands/import');
-    if (!(await importSvgs(files.map(userPath), { ...options, dataDir: process.env.DATA_DIR }))) process.exitCode = 1;
+    const { importArtwork } = await import('./commands/import');
+    if (!(await importArtwork(files.map(userPath), { ...options, dataDir: process.env.DATA_DIR }))) process.exitCode = 1;
   });
 
 program.parseAsync().catch(failCommand);

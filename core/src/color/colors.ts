@@ -9,6 +9,7 @@ import {
   type Lab65,
   type Oklab,
   type Oklch,
+  type Rgb,
 } from 'culori/require';
 
 export type Lab = Lab65;
@@ -16,7 +17,7 @@ export type { Oklab, Oklch };
 export { clampChroma, formatHex, oklab };
 
 /** A CSS color such as `#rrggbb`, or one that is already converted. */
-export type Color = string | Lab65 | Oklab | Oklch;
+export type Color = string | Lab65 | Oklab | Oklch | Rgb;
 
 const ciede2000 = differenceCiede2000();
 

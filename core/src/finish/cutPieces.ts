@@ -8,7 +8,7 @@ import { asStage, mapInSteps, type Work } from '../work';
 import { closeSlits, roundTips } from './corners';
 import type { Layer } from './layers';
 import { overhangs } from './overhang';
-import { enlargeToCut, fillSmallHoles, isBigEnough, SAFE_WIDTH_IN, strengthen } from './repair';
+import { enlargeToCut, fillSmallHoles, isBigEnough, SAFE_WIDTH_IN, strengthening } from './repair';
 
 /** A piece with less than this in view is not worth cutting, and nobody misses it. */
 const NOTICEABLE_SQ_IN = 0.01;
@@ -37,11 +37,13 @@ function isDeliberate({ layer, region }: Island): boolean {
   return layer.region.every(ring => regionArea([ring]) < 3 * regionArea(region));
 }
 
-function repair(island: Island, overhangIn: number): Candidate {
+/** It pauses between steps, since one large piece of a photo can take a tenth of a second. */
+function* repair(island: Island, overhangIn: number): Work<Candidate> {
   const closed = closeSlits(island.region);
   const solid = fillSmallHoles(closed);
-  const sturdy = strengthen(solid, SAFE_WIDTH_IN);
+  const sturdy = yield* strengthening(solid, SAFE_WIDTH_IN);
   const rounded = roundTips(sturdy, overhangIn);
+  yield;
   const [body = []] = rounded.length === 1 ? [rounded] : largestFirst(islands(rounded));
   const sized = isBigEnough(body) ? body : isDeliberate(island) && enlargeToCut(body);
   if (!sized) return { ...island, cuttable: false, repairs: [] };
@@ -86,8 +88,11 @@ export function* cutPieces(
     islands(layer.region).map(region => ({ ...layer, layer, layerIndex, region }));
   const parts = (yield* asStage(0, 0.05, mapInSteps(layers, islandsOf))).flat();
   const growths = overhang ? yield* asStage(0.05, 0.15, overhangs(parts.map(part => part.region))) : [];
-  const repairing = mapInSteps(parts, (part, index) => repair(part, growths[index] ?? 0));
-  const candidates = yield* asStage(0.15, 0.9, repairing);
+  const candidates: Candidate[] = [];
+  for (const [index, part] of parts.entries()) {
+    candidates.push(yield* repair(part, growths[index] ?? 0));
+    yield 0.15 + (0.75 * candidates.length) / parts.length;
+  }
   const inView = yield* asStage(0.9, 1, thoseInView(candidates));
 
   const pieces = inView.filter(({ cuttable }) => cuttable);

@@ -2,6 +2,7 @@ import { intersect, islands, offset, subtract, unite } from '../geometry/clippin
 import { coreOf, CUTTABLE, holdsCircle, holesOf, outlinesOf } from '../geometry/cuttable';
 import { mayTouch } from '../geometry/neighbors';
 import { type Region, regionArea } from '../geometry/region';
+import { mapInSteps, runWhole, withoutProgress, type Work } from '../work';
 import { fineOffset, isConvex } from './corners';
 
 /** The narrowest cuttable width, plus what fitting curves may take off both sides. */
@@ -25,18 +26,22 @@ export function fillSmallHoles(region: Region): Region {
 
 const overlap = (a: Region, b: Region): Region => (mayTouch(a, b) ? intersect(a, b) : []);
 
-function widenNecks(region: Region, core: Region, widthIn: number): Region {
+function* widenNecks(region: Region, core: Region, widthIn: number): Work<Region> {
   const lobes = islands(core).map(part => offset(part, widthIn / 2 + 0.006));
-  const longNecks = islands(subtract(region, lobes.flat())).filter(scrap => {
-    const reach = offset(scrap, 0.015);
-    return lobes.filter(lobe => overlap(lobe, reach).length > 0).length > 1;
-  });
+  yield;
+  const longNecks = yield* withoutProgress(
+    mapInSteps(islands(subtract(region, lobes.flat())), scrap => {
+      const reach = offset(scrap, 0.015);
+      return lobes.filter(lobe => overlap(lobe, reach).length > 0).length > 1 ? [scrap] : [];
+    }),
+  );
   const pinches = lobes.flatMap((lobe, index) => lobes.slice(index + 1).map(other => overlap(lobe, other)));
   const patched = unite(
     region,
-    ...longNecks.map(neck => fineOffset(neck, 0.03)),
+    ...longNecks.flat().map(neck => fineOffset(neck, 0.03)),
     ...pinches.map(pinch => fineOffset(pinch, 0.05)),
   );
+  yield;
   return fineOffset(fineOffset(patched, FILLET_IN), -FILLET_IN);
 }
 
@@ -53,15 +58,19 @@ function thickenWalls(region: Region): Region {
 }
 
 /** Widens every neck and wall of one island that is narrower than a width. */
-export function strengthen(island: Region, widthIn: number): Region {
+export function* strengthening(island: Region, widthIn: number): Work<Region> {
   if (isConvex(island)) return island;
   let region = fillSmallHoles(island);
   for (let pass = 0; pass < 5; pass++) {
+    yield;
     const core = coreOf(region, widthIn);
+    yield;
     if (holesOf(core).length < holesOf(region).length) region = thickenWalls(region);
-    else if (outlinesOf(core).length > 1) region = widenNecks(region, core, widthIn);
+    else if (outlinesOf(core).length > 1) region = yield* widenNecks(region, core, widthIn);
     else break;
     region = fillSmallHoles(region);
   }
   return region;
 }
+
+export const strengthen = (island: Region, widthIn: number): Region => runWhole(strengthening(island, widthIn));

@@ -107,3 +107,4 @@ export function designWith<const Placed extends readonly (readonly [keyof typeof
   });
   return { design, ids: ids as { [Index in keyof Placed]: readonly string[] } };
 }
+export * from './photos';

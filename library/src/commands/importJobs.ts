@@ -1,10 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { LIMITS, MOTIF_CATEGORIES, motifSchema, parseInches, slugOf } from '@pressleaf/core';
+import { PHOTO_DEFAULTS } from '@pressleaf/core/photo';
 import type { z } from 'zod';
 import { serverCatalog } from '../catalog/artCatalog';
 import { filesIn } from '../catalog/files';
 import { CATALOG_DIR, PACKS_DIR } from '../folders';
+import { isPhoto } from '../import/convertPhoto';
 import { motifIdOf } from '../import/fileNames';
 import type { ImportJob } from '../import/importFile';
 import { fabricChoiceFrom, fabricsBy } from './importFabrics';
@@ -16,6 +18,8 @@ export interface ImportOptions extends Partial<
 > {
   readonly size: string;
   readonly out: string;
+  readonly pieces?: number;
+  readonly fabrics?: number;
   readonly fabric?: readonly string[];
 }
 
@@ -60,6 +64,9 @@ export function jobsFrom(filesAndFolders: readonly string[], options: ImportOpti
     const namesake = files.find(other => motifIdOf(other) === motifIdOf(file));
     if (namesake !== file) throw new Error(`${namesake} and ${file} would both be "${motifIdOf(file)}". Rename one.`);
   }
+  if ((options.pieces || options.fabrics) && !files.some(isPhoto))
+    throw new Error('--pieces and --fabrics are for photos. An SVG keeps its own shapes and colors.');
+  if (files.some(file => /\.png$/i.test(file) && path.dirname(file) === options.out)) throw new Error('--out must not be the folder that a PNG photo is in, or its preview would replace it.');
   const rules = motifSchema.shape;
   const tags = options.tags?.split(/[,;]/).flatMap(tag => tag.trim().toLowerCase() || []);
   const fabrics = fabricsBy(options.maker, serverCatalog(options.dataDir).fabrics);
@@ -77,5 +84,6 @@ export function jobsFrom(filesAndFolders: readonly string[], options: ImportOpti
       artistCredit: checked('--credit', rules.artistCredit, options.credit?.trim()),
     },
   };
-  return files.map(file => ({ file, ...shared }));
+  const { pieces: pieceCount = PHOTO_DEFAULTS.pieceCount, fabrics: fabricCount = PHOTO_DEFAULTS.fabricCount } = options;
+  return files.map(file => ({ file, ...shared, photo: isPhoto(file) ? { pieceCount, fabricCount } : undefined }));
 }

@@ -6,6 +6,7 @@ import { readChecked } from '../catalog/files';
 import { svgUrlOf } from '../catalog/motifSvg';
 import { messageOf } from '../messageOf';
 import { writeWhole } from '../writeWhole';
+import { convertPhoto, type PhotoCounts } from './convertPhoto';
 import { convertSvg, type Conversion } from './convertSvg';
 import type { FabricChoices } from './fabricLayers';
 import { namesOf } from './fileNames';
@@ -25,6 +26,8 @@ export interface ImportJob {
   /** The ids of all the files that are imported together, which no page may take. */
   readonly batchIds: readonly string[];
   readonly fabricChoices?: FabricChoices;
+  /** Given when the file is a photo, not an SVG. */
+  readonly photo?: PhotoCounts;
   /** What is left out stays as an earlier import into the same folder set it. */
   readonly words?: Partial<Pick<Motif, 'title' | 'category' | 'tags' | 'artistCredit'>>;
 }
@@ -80,7 +83,7 @@ function refuseClashingPages({ file, batchIds, words }: ImportJob, pages: readon
 export async function importFile(job: ImportJob): Promise<ImportOutcome[]> {
   const { file, sizeIn, fabrics } = job;
   try {
-    const pages = convertSvg(readSvgText(file), sizeIn, fabrics, job.fabricChoices);
+    const pages = job.photo ? [await convertPhoto(file, sizeIn, fabrics, job.photo)] : convertSvg(readSvgText(file), sizeIn, fabrics, job.fabricChoices);
     refuseClashingPages(job, pages);
     return await Promise.all(pages.map(page => writeMotif(job, page)));
   } catch (error) {
