@@ -17,6 +17,8 @@ const esmOnly = [
   '@noble',
   'brotli',
   'dfa',
+  'encoding-sniffer',
+  '@exodus',
   'fontkit',
   'linebreak',
   'png-js',

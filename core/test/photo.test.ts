@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 import {
-  boxCenter, distance, boxRing,
+  boxCenter,
+  distance,
+  boxRing,
   flattenPath,
   growBox,
   oklchOf,
@@ -160,7 +162,8 @@ it('finds a subject inside a loose loop, and a tap adds or drops an area', async
 
 it('spends more pieces where the quilter brushes', async () => {
   const study = await studyOf(samplePhoto('dog'));
-  const onEar = (layers: Layer[]) => layers.filter(({ region }) => distance(boxCenter(regionBounds(region)), { x: 2.3, y: 3.7 }) < 24 / 18).length;
+  const onEar = (layers: Layer[]) =>
+    layers.filter(({ region }) => distance(boxCenter(regionBounds(region)), { x: 2.3, y: 3.7 }) < 24 / 18).length;
   const detail = [{ ...pixelAt(2.3, 3.7), radius: 24 }];
   expect(onEar(layersOf(study, {}, { detail }))).toBeGreaterThan(onEar(layersOf(study)) + 3);
 });

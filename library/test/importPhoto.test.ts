@@ -19,7 +19,10 @@ test('a sideways, grayscale photo becomes an upright motif with a preview', asyn
   const outcome = await imported('Old Tom.JPG', photo);
   const pieces = 'motif' in outcome ? outcome.motif.pieces : [];
 
-  expect(outcome).toMatchObject({ motif: { id: 'old-tom', widthIn: expect.closeTo(6, 1), heightIn: expect.closeTo(9, 1) }, problems: [] });
+  expect(outcome).toMatchObject({
+    motif: { id: 'old-tom', widthIn: expect.closeTo(6, 1), heightIn: expect.closeTo(9, 1) },
+    problems: [],
+  });
   expect(pieces.length).toBeLessThanOrEqual(20);
   expect(new Set(pieces.map(piece => piece.defaultFabricId)).size).toBe(4);
   expect(outcome.written).toEqual(expect.arrayContaining(['pack/old-tom.json', 'pack/old-tom.png']));
@@ -32,7 +35,10 @@ test('a HEIC photo is read', async () => {
 
 test('a photo that was cut short is refused, and nothing is written', async () => {
   const photo = fs.readFileSync(samplePhoto('cat')).subarray(0, 9000);
-  expect(await imported('tom.jpg', photo)).toMatchObject({ refusal: expect.stringContaining('damaged'), written: ['tom.jpg'] });
+  expect(await imported('tom.jpg', photo)).toMatchObject({
+    refusal: expect.stringContaining('damaged'),
+    written: ['tom.jpg'],
+  });
 });
 
 test('a photo is never overwritten by its own preview', () => {

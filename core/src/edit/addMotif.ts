@@ -85,3 +85,9 @@ export function addMotif(design: Design, motif: Motif, at: Point, newId: NewId, 
     : figurePlacement(design, motif, at, visible);
   return addPlacements(design, motifPlacements(motif, placement, newId));
 }
+
+/** Adds a motif of the design's own, at its own size. */
+export function addOwnMotif(design: Design, motif: Motif, center: Point, newId: NewId): Draft {
+  const withMotif = { ...design, ownMotifs: [...design.ownMotifs, motif] };
+  return addPlacements(withMotif, motifPlacements(motif, { ...center, scale: 1 }, newId));
+}

@@ -7,8 +7,7 @@ import { turnAt, vertexAt } from '../geometry/vertices';
 import type { Design } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import { runWhole } from '../work';
-import { motifPlacements } from './addMotif';
-import { addPlacements } from './placements';
+import { addOwnMotif } from './addMotif';
 import type { Draft } from './selection';
 
 export interface Stroke {
@@ -49,6 +48,5 @@ export function addDrawnShape(design: Design, stroke: Stroke, newId: NewId): Dra
   const layers = loops.map(region => ({ name, fabricId: stroke.fabricId, region }));
   const details = { title: 'Drawn Shape', category: 'Drawn shapes', madeAt: stroke.drawnAt };
   const { motif, center } = runWhole(finishOwnMotif(layers, details, newId));
-  const withMotif = { ...design, ownMotifs: [...design.ownMotifs, motif] };
-  return addPlacements(withMotif, motifPlacements(motif, { ...center, scale: 1 }, newId));
+  return addOwnMotif(design, motif, center, newId);
 }

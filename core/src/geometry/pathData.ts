@@ -44,3 +44,7 @@ export function flattenPath(pathData: string, tolerance = FLATTEN_TOLERANCE_IN):
   });
   return rings;
 }
+
+/** A region as straight edges, for drawing. A piece's outline is fitted with curves instead. */
+export const polygonPath = (region: Region, decimals: number): string =>
+  region.map(ring => `M${ring.map(({ x, y }) => `${x.toFixed(decimals)} ${y.toFixed(decimals)}`).join('L')}Z`).join('');

@@ -34,7 +34,8 @@ const ROUNDS = 2;
 /** Whether an area has a clear hue that hardly any of the photo shares, like a green eye in orange fur. */
 function hasRareHue(area: Area, areas: readonly Area[]): boolean {
   const chroma = Math.hypot(area.a, area.b);
-  const sharesHue = ({ a, b }: Area): boolean => a * area.a + b * area.b > Math.cos(RARE_HUE.within) * chroma * Math.hypot(a, b);
+  const sharesHue = ({ a, b }: Area): boolean =>
+    a * area.a + b * area.b > Math.cos(RARE_HUE.within) * chroma * Math.hypot(a, b);
   const sizeOf = (some: readonly Area[]): number => sumOf(some, ({ size }) => size);
   return chroma > RARE_HUE.leastChroma && sizeOf(areas.filter(sharesHue)) < RARE_HUE.share * sizeOf(areas);
 }

@@ -66,7 +66,8 @@ export function jobsFrom(filesAndFolders: readonly string[], options: ImportOpti
   }
   if ((options.pieces || options.fabrics) && !files.some(isPhoto))
     throw new Error('--pieces and --fabrics are for photos. An SVG keeps its own shapes and colors.');
-  if (files.some(file => /\.png$/i.test(file) && path.dirname(file) === options.out)) throw new Error('--out must not be the folder that a PNG photo is in, or its preview would replace it.');
+  if (files.some(file => /\.png$/i.test(file) && path.dirname(file) === options.out))
+    throw new Error('--out must not be the folder that a PNG photo is in, or its preview would replace it.');
   const rules = motifSchema.shape;
   const tags = options.tags?.split(/[,;]/).flatMap(tag => tag.trim().toLowerCase() || []);
   const fabrics = fabricsBy(options.maker, serverCatalog(options.dataDir).fabrics);

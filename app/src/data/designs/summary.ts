@@ -1,6 +1,7 @@
 import { finishedSize, type Design } from '@pressleaf/core';
 import { LINEAGE_LENGTH, type DesignVersion } from '@pressleaf/core/api';
 import { z } from 'zod';
+import { tracePhotoSchema } from '../../domain/editor/tracePhoto';
 
 const summaryFields = z.object({
   id: z.string(),
@@ -29,6 +30,7 @@ const summaryFields = z.object({
   thumbnailPath: z.string().nullable(),
   /** The revision that the thumbnail shows. */
   thumbnailRevision: z.int(),
+  tracePhoto: tracePhotoSchema.optional(),
 });
 /** What the device knows of a design beside its content. Lists and sync read only these. */
 export type DesignSummary = z.infer<typeof summaryFields>;

@@ -5,6 +5,7 @@ import { EditSession } from './EditSession';
 import { Observable } from './Observable';
 import { Panels } from './panels/Panels';
 import { ActiveTool } from './tools/ActiveTool';
+import type { TracePhoto } from './tracePhoto';
 
 /** Switches that change how the quilt is shown or handled, and are no part of the design. */
 export interface EditorOptions {
@@ -17,6 +18,7 @@ export interface EditorOptions {
 /** An open design, together with the parts that show it and work on it. Each part keeps its own state. */
 export class Editor extends EditSession {
   readonly options = new Observable<EditorOptions>({ snapping: true, showValues: false, keepProportions: true });
+  readonly trace = new Observable<{ readonly photo?: TracePhoto }>({});
   readonly panels: Panels = new Panels(this);
   readonly view: CanvasView = new CanvasView(this);
   readonly dragPreview: DragPreview = new DragPreview(this.view);

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import CreditsScreen from '../../presentation/screens/account/CreditsScreen';
 import FeedbackScreen from '../../presentation/screens/account/FeedbackScreen';
 import EditorScreen from '../../presentation/screens/editor/EditorScreen';
@@ -21,9 +21,14 @@ import PurchaseHistoryScreen from '../../presentation/screens/store/PurchaseHist
 import StoreScreen from '../../presentation/screens/store/StoreScreen';
 import VideoPlayerScreen from '../../presentation/screens/videos/VideoPlayerScreen';
 import HomeTabs from './HomeTabs';
-import type { StackRoutes } from './routes';
+import type { ScreenProps, StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+// It brings the whole photo conversion with it, so it is loaded only when it is opened.
+const loadPhotoScreen = (): ComponentType<ScreenProps<'Photo'>> =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('../../presentation/screens/photo/PhotoScreen').default;
 
 export default function RootStack(): ReactElement {
   return (
@@ -33,6 +38,7 @@ export default function RootStack(): ReactElement {
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       {/* Swiping back would fight with dragging a piece near the edge. */}
       <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Photo" getComponent={loadPhotoScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="GeneratePattern" component={GeneratePatternScreen} />
       <Stack.Screen name="DownloadPattern" component={DownloadPatternScreen} />
       <Stack.Screen name="PatternViewer" component={PatternViewerScreen} />

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Picture } from '../../domain/services';
 
 export type TabRoutes = {
   MyDesigns: undefined;
@@ -16,6 +17,7 @@ export type StackRoutes = {
   NewDesign: undefined;
   RecentlyDeleted: undefined;
   Editor: { designId: string };
+  Photo: { designId: string; picture: Picture };
   GeneratePattern: { designId: string };
   DownloadPattern: { galleryId: string };
   PatternViewer: { patternId: string };

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { reportIfUnexpected } from '../../data/api/errors';
 import { currentCatalog, ensureArtwork } from '../../data/catalog';
 import { designStore } from '../../data/designs';
+import { saveTracePhoto } from '../../data/designs/tracePhotos';
 import { newId } from '../../data/newId';
 import { Editor } from '../../domain/editor/Editor';
 import { showToast } from '../store/toastStore';
@@ -28,6 +29,8 @@ export function useOpenDesign(designId: string): OpenDesign {
           notify: showToast,
           save: (design, history) => designs.save(design, history),
         });
+        editor.trace.set({ photo: designs.summary(designId)?.tracePhoto });
+        editor.trace.store.subscribe(({ photo }) => saveTracePhoto(designs, designId, photo).catch(reportIfUnexpected));
         setOpened({ status: 'open', editor, recovered: content.recovered });
         void ensureArtwork(content.design);
       } catch (error) {

@@ -48,6 +48,8 @@ export const editorStrings = {
     size: ['Block size', 'Size'],
     lettering: ['Lettering'],
     draw: ['Draw'],
+    photo: ['Photo'],
+    trace: ['Trace'],
     pick: ['Select several', 'Select'],
     pickMore: ['Select more'],
     values: ['Values in gray', 'Values'],

@@ -2,6 +2,7 @@ import { canChangeSelection, type EditState } from '../editState';
 import { fabricTool } from '../tools/fabricTool';
 import { tapOnlyTool } from '../tools/tapOnlyTool';
 import type { ToolFactory } from '../tools/tool';
+import { traceTool } from '../tools/traceTool';
 
 export interface PanelRule {
   /** The panel closes when a change makes this false. */
@@ -27,6 +28,7 @@ const RULES = {
   layers: { leadsToFabric: true },
   adjust: { needs: canChangeSelection },
   history: {},
+  trace: { tool: traceTool },
   wreath: { tool: tapOnlyTool, needs: state => state.beforeTries !== null },
 } satisfies Record<string, PanelRule>;
 
@@ -34,6 +36,6 @@ const RULES = {
 export type PanelName = keyof typeof RULES;
 
 /** A sheet covers the quilt. */
-export type SheetName = 'motifs' | 'lettering' | 'size' | 'info' | 'rename';
+export type SheetName = 'motifs' | 'lettering' | 'photo' | 'size' | 'info' | 'rename';
 
 export const ruleOf = (panel: PanelName | null): PanelRule => (panel ? RULES[panel] : {});

@@ -27,7 +27,7 @@ export class ActiveTool extends Observable<ToolState> {
       if (replaced || itsPanelClosed || (sheet !== null && sheet !== before.sheet)) this.finish();
       this.refresh();
     });
-    for (const { store } of [editor, editor.view, editor.options]) store.subscribe(() => this.refresh());
+    for (const { store } of [editor, editor.view, editor.options, editor.trace]) store.subscribe(() => this.refresh());
   }
 
   get overlay(): Overlay {

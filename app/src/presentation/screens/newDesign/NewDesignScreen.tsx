@@ -4,18 +4,21 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { designStore } from '../../../data/designs';
 import { newId } from '../../../data/newId';
+import type { Picture } from '../../../domain/services';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Button from '../../components/common/buttons/Button';
+import ButtonPair from '../../components/common/buttons/ButtonPair';
 import ChipRow from '../../components/common/buttons/ChipRow';
 import FormField from '../../components/common/forms/FormField';
 import Screen from '../../components/common/layout/Screen';
 import Text from '../../components/common/basics/Text';
 import BackgroundChoice, { BACKGROUND_IDS } from '../../components/myDesigns/BackgroundChoice';
+import PhotoSourceSheet from '../../components/photo/PhotoSourceSheet';
 import BlockSizeFields, { blockSizeShape } from '../../components/quilt/BlockSizeFields';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import { designStrings as strings } from '../../strings/designs';
+import { photoStrings } from '../../strings/photo';
 
 const schema = z.object({ name: designNameSchema, ...blockSizeShape });
 
@@ -30,14 +33,21 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
   // Made once, so that a double tap cannot start two designs.
   const [id] = useState(newId);
   const [backgroundFabricId, setBackgroundFabricId] = useState<string>(BACKGROUND_IDS[0]);
+  const [choosingPhoto, setChoosingPhoto] = useState(false);
+  const [picture, setPicture] = useState<Picture | null>(null);
   const [typedWidth, typedHeight] = form.watch(['widthIn', 'heightIn']).map(parseInches);
   const created = useDesignSummary(id) !== undefined;
   useDiscardGuard(form.watch('name').trim() !== '' && !created);
   // Leaves only once the guard is down.
   useEffect(() => {
-    if (created)
-      navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Editor', params: { designId: id } }] });
-  }, [created, id, navigation]);
+    if (!created) return;
+    const routes = [
+      { name: 'Home' } as const,
+      { name: 'Editor', params: { designId: id } } as const,
+      ...(picture ? [{ name: 'Photo', params: { designId: id, picture } } as const] : []),
+    ];
+    navigation.reset({ index: routes.length - 1, routes });
+  }, [created, id, picture, navigation]);
 
   const fillSize = (size: Size): void => {
     for (const side of ['widthIn', 'heightIn'] as const)
@@ -48,9 +58,27 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
     designStore().create(newDesign({ id, name, blockWidthIn: widthIn, blockHeightIn: heightIn, backgroundFabricId }));
     Keyboard.dismiss();
   });
+  const choosePhoto = (): void => {
+    if (form.getValues('name').trim() === '') form.setValue('name', photoStrings.designName);
+    void form.handleSubmit(() => setChoosingPhoto(true))();
+  };
+  const createFromPhoto = (picked: Picture): Promise<void> => {
+    setPicture(picked);
+    return create();
+  };
 
   return (
-    <Screen scroll title={strings.newDesign} footer={<Button label={strings.create} onPress={create} />}>
+    <Screen
+      scroll
+      title={strings.newDesign}
+      footer={
+        <ButtonPair
+          secondary={{ label: photoStrings.startFromPhoto, onPress: choosePhoto }}
+          primary={{ label: strings.create, onPress: create }}
+        />
+      }
+    >
+      {choosingPhoto && <PhotoSourceSheet onPicked={createFromPhoto} onClose={() => setChoosingPhoto(false)} />}
       <FormField
         control={form.control}
         name="name"

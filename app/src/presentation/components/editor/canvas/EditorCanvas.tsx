@@ -13,6 +13,7 @@ import SceneLayers from './SceneLayers';
 import { placedAt } from './surfaces';
 import Surround from './Surround';
 import ToolOverlay from './ToolOverlay';
+import TraceLayer from './TraceLayer';
 import { useCanvasInput } from './useCanvasInput';
 
 /** Tells a screen reader where the quilt is. Its user selects in Layers, and moves things in Size & angle. */
@@ -33,6 +34,7 @@ const Drawing = memo(function Drawing({ editor }: EditorProps): ReactElement | n
         <LiveTransform live={editor.view.liveCamera} drawn={camera}>
           <Surround editor={editor}>
             <SceneLayers editor={editor} />
+            <TraceLayer editor={editor} lies="over" />
           </Surround>
         </LiveTransform>
       </View>

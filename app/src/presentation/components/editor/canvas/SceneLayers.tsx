@@ -6,6 +6,7 @@ import { usePaints } from '../../quilt/paint';
 import { stackOf, type StackItem } from '../../quilt/stack';
 import MovingSelection from './MovingSelection';
 import SceneLayer from './SceneLayer';
+import TraceLayer from './TraceLayer';
 
 /** The selection is drawn this far past the screen's edge, so that dragging it inward shows no cut-off side. */
 const OVERSCAN = 0.5;
@@ -73,7 +74,9 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
     (item.kind !== 'run' || item.pieces.some(piece => boxesOverlap(piece.bounds, view)));
 
   const layer = { camera, paintOf, area: viewportBox(viewport) };
-  return bandsOf(stack, pieces.length).flatMap((band, number) => {
+  // A traced photo can lie between the background, which is first in the stack, and everything else.
+  const tracesUnder = useEditor(editor.trace, state => state.photo?.lies === 'under');
+  const layers = bandsOf(tracesUnder ? stack.slice(1) : stack, pieces.length).flatMap((band, number) => {
     const top = band.findIndex(item => item === movable.at(-1));
     if (top < 0) return <SceneLayer key={number} {...layer} stack={band} shows={rests} />;
     const movableBox = boxToScreen(camera, boundsOf(movable.flatMap(item => (item.kind === 'run' ? item.pieces : []))));
@@ -90,4 +93,10 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
       />,
     ];
   });
+  if (!tracesUnder) return layers;
+  return [
+    <SceneLayer key="background" {...layer} stack={stack.slice(0, 1)} shows={rests} />,
+    <TraceLayer key="trace" editor={editor} lies="under" />,
+    ...layers,
+  ];
 }

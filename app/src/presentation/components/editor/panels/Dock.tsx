@@ -9,6 +9,7 @@ import LayersPanel from './LayersPanel';
 import MenuPanel from './MenuPanel';
 import PalettePanel from './PalettePanel';
 import type { DockedProps } from './Panel';
+import TracePanel from './TracePanel';
 import WreathPanel from './WreathPanel';
 
 interface Props extends DockedProps {
@@ -28,6 +29,7 @@ const PANELS: Readonly<Record<PanelName, readonly [(props: DockedProps) => React
   history: [HistoryPanel, 'list'],
   borders: [BordersPanel, 'form'],
   adjust: [AdjustPanel, 'form'],
+  trace: [TracePanel, 'form'],
   wreath: [WreathPanel, 'form'],
 };
 

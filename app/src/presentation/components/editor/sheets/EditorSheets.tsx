@@ -7,6 +7,7 @@ import MotifPickerSheet from '../../motifPicker/MotifPickerSheet';
 import BlockSizeSheet from './BlockSizeSheet';
 import InfoSheet from './InfoSheet';
 import LetteringSheet from './LetteringSheet';
+import PhotoSheet from './PhotoSheet';
 import RenameSheet from './RenameSheet';
 
 function MotifsSheet({ editor, onClose }: EditorSheetProps): ReactElement {
@@ -20,6 +21,7 @@ function MotifsSheet({ editor, onClose }: EditorSheetProps): ReactElement {
 const SHEETS: Readonly<Record<SheetName, ComponentType<EditorSheetProps>>> = {
   motifs: MotifsSheet,
   lettering: LetteringSheet,
+  photo: PhotoSheet,
   size: BlockSizeSheet,
   info: InfoSheet,
   rename: RenameSheet,

@@ -9,11 +9,13 @@ import SpaceDown from 'lucide-react-native/icons/align-vertical-space-between';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Bird from 'lucide-react-native/icons/bird';
+import Camera from 'lucide-react-native/icons/camera';
 import Contrast from 'lucide-react-native/icons/contrast';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Group from 'lucide-react-native/icons/group';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Layers from 'lucide-react-native/icons/layers';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
 import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
@@ -120,7 +122,12 @@ export const OBJECT_ROWS: Rows = [
 ];
 
 const CREATE: MenuSection = {
-  buttons: [button('draw', PenLine, startTool(drawTool)), button('lettering', Type, openSheet('lettering'))],
+  buttons: [
+    button('draw', PenLine, startTool(drawTool)),
+    button('lettering', Type, openSheet('lettering')),
+    button('photo', Camera, openSheet('photo')),
+    button('trace', ImagePlus, openPanel('trace')),
+  ],
 };
 
 const COLOR: MenuSection = {

@@ -1,0 +1,20 @@
+import type { FileChooser } from '@playwright/test';
+import { Fingers } from './Fingers';
+import type { Phone } from './Phone';
+
+export async function choosePhoto(phone: Phone, file: Parameters<FileChooser['setFiles']>[0]) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose a photo');
+  await (await chooser).setFiles(file);
+}
+
+/** Touches a picture or a slider, and drags through any further points. Each is in percent of its width and height. */
+export async function touchAt(phone: Phone, label: string, ...percents: [number, number][]) {
+  const target = phone.page.getByRole('img', { name: label }).or(phone.page.getByRole('slider', { name: label }));
+  const { x = 0, y = 0, width = 0, height = 0 } = (await target.boundingBox()) ?? {};
+  const points = percents.map(([across, down]) => ({ x: x + (width * across) / 100, y: y + (height * down) / 100 }));
+  const fingers = new Fingers(phone.page);
+  await fingers.press(...points.slice(0, 1));
+  for (const point of points.slice(1)) await fingers.slide([point]);
+  await fingers.lift();
+}
