@@ -14,7 +14,8 @@ export async function boxOf(locator: Locator) {
 export class EditorDriver {
   readonly fingers: Fingers;
   readonly storage: DeviceStorage;
-  private name = '';
+  /** Of the open design. */
+  name = '';
 
   constructor(private readonly phone: Phone) {
     this.fingers = new Fingers(phone.page);

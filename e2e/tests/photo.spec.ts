@@ -1,5 +1,6 @@
 import { samplePhoto } from '@pressleaf/core/test';
 import { SETTING_KEYS } from '@pressleaf/dev/browser/settings';
+import { bundledCatalog } from '@pressleaf/library';
 import sharp from 'sharp';
 import { expect, near, plus, test } from '../support/editorFixtures';
 import { choosePhoto, touchAt } from '../support/photos';
@@ -25,11 +26,14 @@ test('a guest makes a pet portrait from a photo, offline', async ({ phone, edito
   await phone.tap('Detail');
   await touchAt(phone, 'in fabric', [58, 35]);
   await expect(phone.button('Clear')).toBeEnabled();
+  await phone.tap('Background');
+  await phone.tap(new RegExp(`^${bundledCatalog().fabric('indigo')?.name}`));
   await phone.tap('Add to quilt');
 
   await expect(editor.infoBox).toContainText(/(1\d|2[01])\spieces/);
-  const { name, ownMotifs, placements } = await editor.saved();
-  expect(name).toBe('Photo Quilt');
+  editor.name = 'Photo Quilt';
+  const { ownMotifs, placements, backgroundFabricId } = await editor.saved();
+  expect(backgroundFabricId).toBe('indigo');
   expect(ownMotifs[0]?.pieces).toHaveLength(placements.length);
   expect(ownMotifs[0]?.heightIn).toBeLessThan(18.5);
   await phone.tap('Undo');

@@ -68,9 +68,5 @@ export function* findCells(image: LabImage): Work<Labels> {
       count--;
     }
   }
-  return yield* asStage(
-    0.9,
-    1,
-    labelSets(grid, sets, at => opaque[at] === 1),
-  );
+  return yield* asStage(0.9, 1, labelSets(grid, sets, opaque, 0));
 }

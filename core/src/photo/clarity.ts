@@ -5,7 +5,7 @@ import { STEPS, type LabImage } from './labImage';
 
 const SURROUND_RADIUS = 12;
 /** Darks are deepened more than lights are lifted, since eyes, nostrils and folds are dark and a halo is light. */
-const GAIN = { dark: 0.7, light: 0.35 };
+const GAIN = { dark: 0.7, light: 0.2 };
 const MOST_CHANGE = 12 * STEPS;
 const STRONG_EDGE = 14 * STEPS;
 const FOCUS_RADIUS = 6;

@@ -10,7 +10,7 @@ const MOST_FEATURES = 4;
 const LEAST_DEPTH = 5 * STEPS;
 /** A spot's radius is this many times that of the dark in its middle, so that it takes in an iris and lids. */
 const SURROUND = 2.2;
-const SMALLEST_RADIUS = 12;
+const SMALLEST_RADIUS = 18;
 
 /** The few spots that are most clearly darker than all round them. In a portrait, these are the eyes and the nose. */
 export function* findFeatures({ grid, l }: LabImage, focus: Int32Array): Work<Spot[]> {

@@ -8,7 +8,7 @@ import { choosePalette, type PaletteSettings } from './palette';
 import type { PhotoPlan } from './plan';
 
 export const PHOTO_LIMITS = { pieces: { min: 20, max: 300 }, fabrics: { min: 3, max: 20 } } as const;
-export const PHOTO_DEFAULTS = { pieceCount: 80, fabricCount: 12 } as const;
+export const PHOTO_DEFAULTS = { pieceCount: 80, fabricCount: 14 } as const;
 
 export interface PhotoSettings extends PaletteSettings {
   /** The longer side of the whole photo. */

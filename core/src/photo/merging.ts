@@ -27,6 +27,8 @@ const SHARPNESS = { least: 2, most: 12, power: 0.7 };
 const WAIST_POWER = 0.4;
 /** In pixels. */
 const EASY_WIDTH = 3;
+/** In pixels. Smaller areas cannot be cut, so they merge early. */
+const GLINT_SIZE = 9;
 
 /** How much a viewer would miss the border between two areas, for each unit of squared color difference. */
 export function prominence(smaller: Area, larger: Area, border: Border): number {
@@ -41,7 +43,9 @@ export function prominence(smaller: Area, larger: Area, border: Border): number 
 }
 
 export const likenessLost: MergeCost = (smaller, larger, border) =>
-  (squaredDifference(smaller, larger) + 2) * prominence(smaller, larger, border);
+  (squaredDifference(smaller, larger) + 2) *
+  Math.min(1, smaller.size / GLINT_SIZE) ** 3 *
+  prominence(smaller, larger, border);
 
 /** Keeps merging the cheapest two neighbors, in place, until `count` areas are left or none touch. */
 export function* mergeCheapest(areas: readonly Area[], count: number, costOf: MergeCost): Work<Merge[]> {

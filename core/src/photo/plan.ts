@@ -1,10 +1,11 @@
 import { LimitError } from '../limits';
 import { asStage, type Work } from '../work';
 import { groupAreas, type Area } from './areas';
-import { emphasize, spreadValues } from './emphasis';
+import { emphasize } from './emphasis';
 import { OUTSIDE, type Spot } from './grid';
 import { likenessLost, mergeCheapest, ownersAfter, type Merge } from './merging';
 import type { PhotoStudy } from './study';
+import { harmonizeColors, spreadValues } from './tones';
 
 /** For each cell of a study, 1 if it is kept. */
 export type Subject = Uint8Array;
@@ -30,6 +31,8 @@ export function* planPhoto(study: PhotoStudy, { subject, detail = [] }: PhotoMar
   if (cells.length === 0) throw new LimitError('Nothing shows in this part of the picture.');
   yield* asStage(0, 0.2, emphasize(study, cells, detail));
   spreadValues(cells);
+  yield;
+  harmonizeColors(cells);
   const copies = yield* groupAreas(cells, ({ id }) => id);
   const merges = yield* asStage(0.2, 1, mergeCheapest(copies, 1, likenessLost));
   const importances = new Float32Array(study.cells.length);

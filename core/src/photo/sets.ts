@@ -13,13 +13,15 @@ export function rootOf(sets: Sets, member: number): number {
   return root;
 }
 
-/** Numbers sets of pixels from 0. */
-export function* labelSets(grid: Grid, sets: Sets, isInside: (at: number) => boolean): Work<Labels> {
+/** Numbers sets of pixels from 0, leaving out those where `mask` has the value `skipped`. */
+export function* labelSets(grid: Grid, sets: Sets, mask: Labels | Uint8Array, skipped: number): Work<Labels> {
   const labels = new Int32Array(grid.length).fill(OUTSIDE);
   let count = 0;
   yield* eachRow(grid, (start, end) => {
     for (let at = start; at < end; at++) {
-      if (!isInside(at)) continue;
+      if (mask[at] === skipped) continue;
+      const parent = sets[at] ?? -1;
+      if (parent >= 0 && (labels[at] = labels[parent] ?? OUTSIDE) >= 0) continue;
       const root = rootOf(sets, at);
       if ((labels[root] ?? 0) < 0) labels[root] = count++;
       labels[at] = labels[root] ?? 0;
@@ -33,15 +35,16 @@ export function* connectedPatches(grid: Grid, labels: Labels): Work<Labels> {
   const { stride } = grid;
   const sets = separateSets(grid.length);
   yield* eachRow(grid, (start, end) => {
-    for (let at = start; at < end; at++) {
+    for (let at = start, root = start; at < end; at++) {
       const label = labels[at];
-      const joinsLeft = labels[at - 1] === label;
-      if (joinsLeft) sets[at] = rootOf(sets, at - 1);
+      const joinsLeft = at > start && labels[at - 1] === label;
+      if (joinsLeft) sets[at] = root;
+      else root = at;
       if (labels[at - stride] !== label || (joinsLeft && labels[at - stride - 1] === label)) continue;
-      const own = rootOf(sets, at);
       const above = rootOf(sets, at - stride);
-      if (own !== above) sets[own] = above;
+      if (root !== above) sets[root] = above;
+      root = above;
     }
   });
-  return yield* labelSets(grid, sets, at => (labels[at] ?? 0) >= 0);
+  return yield* labelSets(grid, sets, labels, OUTSIDE);
 }

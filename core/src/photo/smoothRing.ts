@@ -1,5 +1,5 @@
 import { boxCenter, boxOfPoints } from '../geometry/box';
-import { distance, type Point } from '../geometry/point';
+import type { Point } from '../geometry/point';
 import { regionArea, type Ring } from '../geometry/region';
 import type { Work } from '../work';
 
@@ -30,8 +30,8 @@ const around = <Item>(ring: readonly Item[], index: number): Item =>
 function findCorners(knots: readonly Knot[]): boolean[] {
   const least = CORNER_TURN + (2 * Math.PI * CORNER_REACH) / knots.length;
   const turns = knots.map(({ x, y }, index) => {
-    const before = around(knots, index - CORNER_REACH);
-    const after = around(knots, index + CORNER_REACH);
+    const before = knots[index - CORNER_REACH] ?? around(knots, index - CORNER_REACH);
+    const after = knots[index + CORNER_REACH] ?? around(knots, index + CORNER_REACH);
     const cross = (x - before.x) * (after.y - y) - (y - before.y) * (after.x - x);
     return Math.abs(Math.atan2(cross, (x - before.x) * (after.x - x) + (y - before.y) * (after.y - y)));
   });
@@ -110,9 +110,10 @@ export function* smoothRing(knots: readonly Knot[]): Work<Ring> {
     const smooth = stiffLine(line, holds, stiffness);
     let strays = false;
     smooth.forEach((point, index) => {
-      const excess = distance(point, line[index] ?? point) / MOST_SHIFT;
+      const { x, y } = line[index] ?? point;
+      const excess = ((point.x - x) * (point.x - x) + (point.y - y) * (point.y - y)) / (MOST_SHIFT * MOST_SHIFT);
       if (excess <= 1) return;
-      holds[index] = (holds[index] ?? 0) * 3 * excess ** 2;
+      holds[index] = (holds[index] ?? 0) * 3 * excess;
       strays = true;
     });
     if (!strays || attempt === ATTEMPTS) return withAreaOf(knots, smooth.slice(overrun, overrun + knots.length));

@@ -12,7 +12,7 @@ export interface Swatch extends Shade {
 
 const HANDICAP = { ofBoldPrint: 70, ofAnyPrint: 300, ofDirection: 50 };
 /** A wrong hue is noticed most, then a color gone gray, and least a color that is too rich. */
-const COLOR_MISS = { hue: 4, dull: 2, rich: 0.8 };
+const COLOR_MISS = { hue: 4, dull: 2, rich: 1.4 };
 /** The same miss matters half as much between colors of this chroma as between grays. */
 const VIVID_CHROMA = 20;
 const PHOTO_LIGHTNESS = { min: 8, max: 95 };
@@ -40,7 +40,7 @@ function asValues(swatches: readonly Swatch[]): Swatch[] {
       a,
       b,
       fabric,
-      handicap: handicap + offHue ** 2,
+      handicap: handicap + 2 * offHue ** 2,
       matchesColor: false,
     };
   });

@@ -53,9 +53,10 @@ export function* tidyEdges(
       if (own !== below) claims.push(at, below, at + stride, own);
     }
   });
+  const heard = new Int32Array(grid.length);
   for (let round = 0; round < ROUNDS; round++) {
     const next: number[] = [];
-    const heard = new Int32Array(grid.length).fill(OUTSIDE);
+    heard.fill(OUTSIDE);
     for (let index = 0; index < claims.length; index += 2) {
       if (index % (2 * PIXELS_PER_STEP) === 0) yield;
       const at = claims[index] ?? 0;
@@ -65,8 +66,8 @@ export function* tidyEdges(
       heard[at] = rival;
       let votes = ((missAt(at, own) - missAt(at, rival)) * importanceAt(at)) / COLOR_PER_VOTE;
       votes = votes > MOST_COLOR_VOTES ? MOST_COLOR_VOTES : votes < -MOST_COLOR_VOTES ? -MOST_COLOR_VOTES : votes | 0;
-      for (let voter = 0; voter < voters.length; voter++) {
-        const label = labels[at + (voters[voter] ?? 0)];
+      for (let left = voters.length; left > 0 && votes + left > 0; left--) {
+        const label = labels[at + (voters[left - 1] ?? 0)];
         if (label === rival) votes++;
         else if (label === own) votes--;
       }

@@ -10,7 +10,7 @@ const SIDE_PX = 500;
 export async function previewOf(motif: Motif, catalog: ArtCatalog): Promise<Buffer> {
   const picture = await motifPicture(motif, catalog, SIDE_PX, NEUTRAL_GROUND);
   const { data } = picture.getContext('2d').getImageData(0, 0, SIDE_PX, SIDE_PX);
-  return sharp(data, { raw: { width: SIDE_PX, height: SIDE_PX, channels: 4 } })
+  return sharp(Buffer.from(data.buffer), { raw: { width: SIDE_PX, height: SIDE_PX, channels: 4 } })
     .png({ compressionLevel: 1 })
     .toBuffer();
 }

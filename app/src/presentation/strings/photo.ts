@@ -51,7 +51,7 @@ export const photoStrings = {
     compare: 'Show the photo',
     compareCaption: 'Photo',
     settings: 'Settings',
-    tabs: { counts: 'Pieces', colors: 'Colors', detail: 'Detail' },
+    tabs: { counts: 'Pieces', colors: 'Colors', detail: 'Detail', background: 'Background' },
     pieceCount: 'Pieces',
     fabricCount: 'Fabrics',
     colors: { true: 'True color', values: 'One color', mine: 'My fabrics' },

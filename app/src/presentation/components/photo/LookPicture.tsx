@@ -75,7 +75,12 @@ export default function LookPicture({
             {(showsPhoto || !layers) && <CroppedPhoto {...cropped} />}
             {brushed.length > 0 && (
               <Svg viewBox={`0 0 ${pixels.width} ${pixels.height}`} style={StyleSheet.absoluteFill}>
-                <Path d={brushed.map(circlePath).join('')} fill={colors.highlight} />
+                <Path
+                  d={brushed.map(circlePath).join('')}
+                  fill={colors.accentTint}
+                  stroke={colors.accent}
+                  strokeWidth={1.5 / scale}
+                />
               </Svg>
             )}
           </>

@@ -14,6 +14,7 @@ import IconButton from '../common/buttons/IconButton';
 import SliderRow from '../common/forms/SliderRow';
 import Tabs from '../editor/panels/Tabs';
 import PictureProblem from '../pictures/PictureProblem';
+import BackgroundRow from './BackgroundRow';
 import ColorChoice, { fabricsFor, TRUE_COLOR, type Colors } from './ColorChoice';
 import JobProgress from './JobProgress';
 import LookPicture from './LookPicture';
@@ -21,19 +22,26 @@ import StepLayout from './StepLayout';
 import type { PhotoProps } from './SubjectPicture';
 
 const strings = photoStrings.pieces;
-const TABS = (['counts', 'colors', 'detail'] as const).map(value => ({ value, label: strings.tabs[value] }));
+const TABS = (['counts', 'colors', 'detail', 'background'] as const).map(value => ({
+  value,
+  label: strings.tabs[value],
+}));
 
 interface Look {
   readonly pieceCount: number;
   readonly fabricCount: number;
   readonly colors: Colors;
+  readonly backgroundFabricId: string;
 }
 
-export const FIRST_LOOK: Look = { ...PHOTO_DEFAULTS, colors: TRUE_COLOR };
+export const firstLook = (backgroundFabricId: string): Look => ({
+  ...PHOTO_DEFAULTS,
+  colors: TRUE_COLOR,
+  backgroundFabricId,
+});
 
 interface Props extends PhotoProps {
   readonly size: Size;
-  readonly backgroundFabricId: string;
   readonly myFabrics: readonly FabricLook[];
   readonly look: Look;
   readonly onChange: (look: Look) => void;
@@ -44,7 +52,8 @@ export default function LookStep({ myFabrics, look, onChange, onFinished, ...pho
   const { maker, size } = photo;
   const [tab, setTab] = useState<keyof typeof strings.tabs>('counts');
   const [showsPhoto, setShowsPhoto] = useState(false);
-  const { pieceCount, fabricCount, colors } = look;
+  const { pieceCount, fabricCount, colors, backgroundFabricId } = look;
+  const tabs = TABS.filter(({ value }) => value !== 'background' || maker.state.onlySubject);
   const layers = useStore(maker.store, state => state.layers);
   const detail = useStore(maker.store, state => state.detail);
   const error = useStore(maker.store, state => state.error);
@@ -79,7 +88,14 @@ export default function LookStep({ myFabrics, look, onChange, onFinished, ...pho
           onPress={() => setShowsPhoto(!showsPhoto)}
         />
       }
-      picture={<LookPicture {...photo} showsPhoto={showsPhoto} isBrushing={tab === 'detail' && !isFinishing} />}
+      picture={
+        <LookPicture
+          {...photo}
+          backgroundFabricId={backgroundFabricId}
+          showsPhoto={showsPhoto}
+          isBrushing={tab === 'detail' && !isFinishing}
+        />
+      }
       action={
         isFinishing ? (
           <JobProgress maker={maker} job="finishing" onCancel={() => void maker.preview(settings)} />
@@ -89,8 +105,8 @@ export default function LookStep({ myFabrics, look, onChange, onFinished, ...pho
       }
     >
       <PictureProblem error={error} />
-      <View style={styles.settings}>
-        <Tabs label={strings.settings} tabs={TABS} value={tab} onChange={setTab} />
+      <View style={[styles.settings, isFinishing && styles.waiting]}>
+        <Tabs label={strings.settings} tabs={tabs} value={tab} onChange={setTab} />
         {tab === 'counts' && (
           <View style={styles.tab}>
             <SliderRow
@@ -115,6 +131,9 @@ export default function LookStep({ myFabrics, look, onChange, onFinished, ...pho
             onChange={chosen => onChange({ ...look, colors: chosen })}
           />
         )}
+        {tab === 'background' && (
+          <BackgroundRow fabricId={backgroundFabricId} onChange={id => onChange({ ...look, backgroundFabricId: id })} />
+        )}
         {tab === 'detail' && (
           <View style={[styles.tab, styles.row]}>
             <Text tone="muted" style={styles.hint}>
@@ -137,6 +156,7 @@ export default function LookStep({ myFabrics, look, onChange, onFinished, ...pho
 const styles = StyleSheet.create({
   // As tall as the tallest tab, so that the picture holds still. Tabs and chips bring their own gutters.
   settings: { minHeight: 3 * sizes.target + space.lg, marginHorizontal: -space.lg, marginTop: -space.sm },
+  waiting: { opacity: 0.5, pointerEvents: 'none' },
   tab: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: space.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   hint: { flex: 1 },

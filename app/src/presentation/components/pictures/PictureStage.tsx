@@ -24,7 +24,7 @@ interface Props {
 export default function PictureStage({ label, picture, onTouch, children }: Props): ReactElement {
   const [measured, onLayout] = useContainerSize();
   const room = measured ?? picture;
-  const fit = (side: keyof PixelSize): number => Math.max(1, room[side] - 2 * space.md) / picture[side];
+  const fit = (side: keyof PixelSize): number => Math.max(1, room[side] - 2 * space.lg) / picture[side];
   const scale = Math.min(fit('width'), fit('height'));
   const [width, height] = [picture.width * scale, picture.height * scale];
   const onPicture = ({ x, y }: Point): Point => ({

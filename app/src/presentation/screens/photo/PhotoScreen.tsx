@@ -1,4 +1,4 @@
-import { boxHeight, boxWidth, type Box, type OwnMotif } from '@pressleaf/core';
+import { applyFabric, boxHeight, boxWidth, type Box, type OwnMotif } from '@pressleaf/core';
 import { workingSize } from '@pressleaf/core/photo';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Screen from '../../components/common/layout/Screen';
 import LoadingState from '../../components/common/status/LoadingState';
 import CropStep, { type Framing } from '../../components/photo/CropStep';
-import LookStep, { FIRST_LOOK } from '../../components/photo/LookStep';
+import LookStep, { firstLook } from '../../components/photo/LookStep';
 import SubjectStep from '../../components/photo/SubjectStep';
 import { useDesignName } from '../../hooks/useDesigns';
 import { useEditor, type EditorProps } from '../../hooks/useEditor';
@@ -28,7 +28,7 @@ function PhotoSteps({ editor, picture, onAdded }: StepsProps): ReactElement {
   const blockAspect = design.blockWidthIn / design.blockHeightIn;
   const [step, setStep] = useState<'crop' | 'subject' | 'look'>('crop');
   const [framing, setFraming] = useState<Framing>({ aspect: blockAspect, crop: largestCrop(picture, blockAspect) });
-  const [look, setLook] = useState(FIRST_LOOK);
+  const [look, setLook] = useState(firstLook(design.backgroundFabricId));
   const [maker] = useState(() => new PhotoMaker());
   const studiedCrop = useRef<Box>(null);
   useEffect(() => () => maker.cancel(), [maker]);
@@ -55,7 +55,11 @@ function PhotoSteps({ editor, picture, onAdded }: StepsProps): ReactElement {
 
   function add(finished: OwnMotif): void {
     const label = stepLabel('add', finished.motif.title);
-    if (editor.edit(label, context => placePhoto(context.design, finished, size, context.newId))) onAdded();
+    const wasAdded = editor.edit(label, context => {
+      const backed = applyFabric({ ...context, selection: { kind: 'background' } }, look.backgroundFabricId, 'part');
+      return placePhoto(backed.design, finished, size, context.newId);
+    });
+    if (wasAdded) onAdded();
   }
 
   const photo = { maker, pixels, cropped: { picture, crop } };
@@ -71,7 +75,7 @@ function PhotoSteps({ editor, picture, onAdded }: StepsProps): ReactElement {
         <LookStep
           {...photo}
           size={size}
-          backgroundFabricId={design.backgroundFabricId}
+
           myFabrics={design.ownFabrics}
           look={look}
           onChange={setLook}

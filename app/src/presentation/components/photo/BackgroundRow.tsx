@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useCatalog } from '../../hooks/useCatalog';
+import { space } from '../../theme';
+import FabricTile from '../fabricPicker/FabricTile';
+import { BACKGROUND_IDS } from '../myDesigns/BackgroundChoice';
+
+interface Props {
+  readonly fabricId: string;
+  readonly onChange: (fabricId: string) => void;
+}
+
+const SWATCH_SIDE = 60;
+
+/** Backgrounds to try behind a subject, starting with the quilt's own. */
+export default function BackgroundRow({ fabricId, onChange }: Props): ReactElement {
+  const catalog = useCatalog();
+  const [ids] = useState(() => [
+    ...new Set([fabricId, ...BACKGROUND_IDS.filter(id => !catalog.fabric(id)?.discontinued)]),
+  ]);
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      {ids
+        .flatMap(id => catalog.fabric(id) ?? [])
+        .map(fabric => (
+          <FabricTile
+            key={fabric.id}
+            fabric={fabric}
+            side={SWATCH_SIDE}
+            selected={fabric.id === fabricId}
+            onPick={onChange}
+            onPreview={() => onChange(fabric.id)}
+          />
+        ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg } });
