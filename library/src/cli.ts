@@ -89,7 +89,8 @@ program
   .option('--fabric <color-or-layer=fabric>', 'use this fabric instead of the nearest; may be repeated', collect)
   .action(async (files: string[], options: ImportOptions) => {
     const { importArtwork } = await import('./commands/import');
-    if (!(await importArtwork(files.map(userPath), { ...options, dataDir: process.env.DATA_DIR }))) process.exitCode = 1;
+    if (!(await importArtwork(files.map(userPath), { ...options, dataDir: process.env.DATA_DIR })))
+      process.exitCode = 1;
   });
 
 program.parseAsync().catch(failCommand);

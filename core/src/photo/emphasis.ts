@@ -11,7 +11,7 @@ const DETAIL_CONTRAST = { dark: 0.35, light: 0.15 };
  * Olive eyes look green only beside orange fur, and a fabric has to be greener than the pixels to look the same. So a
  * hue that differs from its surroundings, but not yet plainly, is turned farther away. In radians.
  */
-const HUE_PUSH = { from: 0.15, plainFrom: 1.2, most: 0.3 };
+const HUE_PUSH = { from: 0.17, gain: 2, plainFrom: 1.2, most: 0.36, leastChroma: 15 };
 
 const within = (cells: readonly Area[], { x, y }: Spot, radius: number): Area[] =>
   cells.filter(cell => (cell.x - x) * (cell.x - x) + (cell.y - y) * (cell.y - y) <= radius * radius);
@@ -46,8 +46,12 @@ export function* emphasize(
     cell.l += DETAIL_CONTRAST[cell.l < surround.l ? 'dark' : 'light'] * (cell.l - surround.l);
     const chroma = Math.hypot(cell.a, cell.b);
     const apart = Math.atan2(surround.a * cell.b - surround.b * cell.a, surround.a * cell.a + surround.b * cell.b);
-    const push = Math.min(HUE_PUSH.most, Math.abs(apart) - HUE_PUSH.from, HUE_PUSH.plainFrom - Math.abs(apart));
-    const hue = Math.atan2(cell.b, cell.a) + Math.sign(apart) * Math.max(0, push);
+    const push = Math.min(
+      HUE_PUSH.most,
+      HUE_PUSH.gain * (Math.abs(apart) - HUE_PUSH.from),
+      HUE_PUSH.plainFrom - Math.abs(apart),
+    );
+    const hue = Math.atan2(cell.b, cell.a) + (chroma > HUE_PUSH.leastChroma ? Math.sign(apart) * Math.max(0, push) : 0);
     cell.a = chroma * Math.cos(hue);
     cell.b = chroma * Math.sin(hue);
   }

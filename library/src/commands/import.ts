@@ -10,7 +10,9 @@ import { jobsFrom, type ImportOptions } from './importJobs';
 const isOurs = (id: string): boolean => bundledCatalog().motif(id) !== undefined || isInShippedPack(id);
 
 function obstaclesTo({ file, motif: { id }, problems }: Imported): string[] {
-  const cure = isPhoto(file) ? 'Ask for fewer --pieces or --fabrics.' : 'Simplify the drawing, try another --size, or give several colors one --fabric.';
+  const cure = isPhoto(file)
+    ? 'Ask for fewer --pieces or --fabrics.'
+    : 'Simplify the drawing, try another --size, or give several colors one --fabric.';
   return [
     ...(isOurs(id) ? [`the library has a "${id}". Delete ${id}.json, rename the file and import it.`] : []),
     ...(problems.length > 0 ? [`${problems.join(', and ')}. ${cure}`] : []),
@@ -22,7 +24,9 @@ function describe(outcome: ImportOutcome, catalog: Catalog): string {
   if ('refusal' in outcome) return `${name} was not imported. ${outcome.refusal}`;
   const { motif, matches, notes } = outcome;
   const nameOf = (fabricId: string): string => catalog.fabric(fabricId)?.name ?? fabricId;
-  const fabrics = isPhoto(outcome.file) ? [...new Set(motif.pieces.map(piece => nameOf(piece.defaultFabricId)))] : [...matches].map(([key, fabricId]) => `${key}=${nameOf(fabricId)}`);
+  const fabrics = isPhoto(outcome.file)
+    ? [...new Set(motif.pieces.map(piece => nameOf(piece.defaultFabricId)))]
+    : [...matches].map(([key, fabricId]) => `${key}=${nameOf(fabricId)}`);
   const isPublished = !isOurs(motif.id) && catalog.motif(motif.id) !== undefined;
   return [
     `${name} is now ${motif.id}.json: "${motif.title}" in ${motif.category}, ${formatSize(motif)}, ${counted(motif.pieces.length, 'piece')}`,

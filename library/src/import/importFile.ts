@@ -83,7 +83,9 @@ function refuseClashingPages({ file, batchIds, words }: ImportJob, pages: readon
 export async function importFile(job: ImportJob): Promise<ImportOutcome[]> {
   const { file, sizeIn, fabrics } = job;
   try {
-    const pages = job.photo ? [await convertPhoto(file, sizeIn, fabrics, job.photo)] : convertSvg(readSvgText(file), sizeIn, fabrics, job.fabricChoices);
+    const pages = job.photo
+      ? [await convertPhoto(file, sizeIn, fabrics, job.photo)]
+      : convertSvg(readSvgText(file), sizeIn, fabrics, job.fabricChoices);
     refuseClashingPages(job, pages);
     return await Promise.all(pages.map(page => writeMotif(job, page)));
   } catch (error) {
