@@ -9,8 +9,8 @@ import type { Stack } from './stacking';
 import type { PhotoStudy } from './study';
 import { traceRings, type Side } from './traceRings';
 
-/** How far a piece runs on under those above it, in pixels: about ¼ in. */
-const UNDERLAP = 5;
+/** How far a piece runs on under those above it, in pixels. It is more than smoothing can take from both edges. */
+const UNDERLAP = 7;
 /** A covered hole of fewer pixels is not worth cutting. */
 const SMALLEST_HOLE = 500;
 const SHARP_EDGE = 16 * STEPS;
