@@ -3,6 +3,7 @@ export * from './color/boldness';
 export * from './color/colors';
 export * from './color/families';
 export * from './color/matchFabrics';
+export * from './color/standingOut';
 export * from './edit/addMotif';
 export * from './edit/arrange';
 export * from './edit/blockSize';
@@ -14,8 +15,15 @@ export * from './edit/lettering';
 export * from './edit/objects';
 export * from './edit/placements';
 export * from './edit/selection';
+export * from './edit/shaping/cut';
+export * from './edit/shaping/cutOut';
+export * from './edit/shaping/join';
+export * from './edit/shaping/outline';
+export * from './edit/shaping/reshape';
+export * from './edit/shaping/restore';
 export * from './edit/stacking';
 export * from './edit/stretch';
+export * from './edit/strokeShape';
 export * from './edit/transform';
 export * from './edit/unused';
 export * from './edit/wreath';
@@ -30,9 +38,18 @@ export { MOTIF_UNDERLAP_IN } from './finish/underlaps';
 export * from './geometry/box';
 export * from './geometry/boxIndex';
 export * from './geometry/clipping';
+export * from './geometry/crossing';
 export { direction } from './geometry/cubic';
 export * from './geometry/curveFit';
 export * from './geometry/cuttable';
+export {
+  type EditableOutline,
+  flattenOutline,
+  nearestPlace,
+  type OutlinePoint,
+  pointsOn,
+} from './geometry/editable/outline';
+export * from './geometry/editable/pointEdits';
 export * from './geometry/matrix';
 export * from './geometry/neighbors';
 export * from './geometry/pathData';

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { Point } from '@pressleaf/core';
 import type { EditorDriver } from './EditorDriver';
 
-/** With Draw on, a finger's loop around a point of the quilt. */
+/** With Draw on, a finger's loop around a point of the quilt, and then Done. */
 export async function drawOval(editor: EditorDriver, around: Point) {
   const center = await editor.onScreen(around);
   const loop = Array.from({ length: 20 }, (_, step) => ({
@@ -12,5 +12,6 @@ export async function drawOval(editor: EditorDriver, around: Point) {
   await editor.fingers.press(...loop.slice(0, 1));
   for (const point of loop.slice(1)) await editor.fingers.slide([point], 1);
   await editor.fingers.lift();
+  await editor.use('Done');
   await expect(editor.selection).toHaveText('Drawn Shape');
 }

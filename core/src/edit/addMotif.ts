@@ -89,5 +89,6 @@ export function addMotif(design: Design, motif: Motif, at: Point, newId: NewId, 
 /** Adds a motif of the design's own, at its own size. */
 export function addOwnMotif(design: Design, motif: Motif, center: Point, newId: NewId): Draft {
   const withMotif = { ...design, ownMotifs: [...design.ownMotifs, motif] };
-  return addPlacements(withMotif, motifPlacements(motif, { ...center, scale: 1 }, newId));
+  const underBorders = motif.tags.includes(BACKDROP_TAG);
+  return addPlacements(withMotif, motifPlacements(motif, { ...center, scale: 1, underBorders }, newId));
 }

@@ -2,7 +2,7 @@ import type { Box } from '../geometry/box';
 import { BoxIndex } from '../geometry/boxIndex';
 import { islands } from '../geometry/clipping';
 import { keptBounds } from '../geometry/neighbors';
-import { type Region, regionArea } from '../geometry/region';
+import { largestFirst, type Region, regionArea } from '../geometry/region';
 import { shows } from '../geometry/visible';
 import { asStage, mapInSteps, type Work } from '../work';
 import { closeSlits, roundTips } from './corners';
@@ -29,8 +29,6 @@ interface Candidate extends Island {
   readonly cuttable: boolean;
   readonly repairs: string[];
 }
-
-const largestFirst = (regions: Region[]): Region[] => regions.sort((a, b) => regionArea(b) - regionArea(a));
 
 /** A small piece that was drawn on purpose, like a pupil, is grown. An offcut of a much larger shape is not. */
 function isDeliberate({ layer, region }: Island): boolean {

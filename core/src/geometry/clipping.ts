@@ -1,4 +1,5 @@
 import * as clipper from 'clipper2-ts';
+import type { Point } from './point';
 import type { Region } from './region';
 
 // Clipper works in integers.
@@ -29,6 +30,16 @@ const simplified = (paths: clipper.Paths64, steps: number): Region =>
 
 export const simplify = (region: Region, tolerance: number): Region =>
   simplified(toPaths(region), tolerance * STEPS_PER_UNIT);
+
+/** Like `simplify`, for a line whose two ends stay where they are. */
+export const simplifyLine = (line: readonly Point[], tolerance: number): readonly Point[] =>
+  toRegion(clipper.Clipper.simplifyPathsD(toPaths([line]), tolerance * STEPS_PER_UNIT, false)).flat();
+
+/** The strip that a pen of this width covers along a line. */
+export function stripAlong(line: readonly Point[], width: number): Region {
+  const { JoinType, EndType } = clipper;
+  return toRegion(clipper.inflatePaths(toPaths([line]), (width / 2) * STEPS_PER_UNIT, JoinType.Miter, EndType.Square));
+}
 
 /** Grows a region with round corners, or shrinks it by a negative distance. */
 export function offset(region: Region, distance: number, tolerance = 0.002): Region {

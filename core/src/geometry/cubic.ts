@@ -1,4 +1,4 @@
-import { distance, type Point } from './point';
+import { distance, pointAlong, type Point } from './point';
 import type { Ring } from './region';
 import { vertexAt } from './vertices';
 
@@ -24,6 +24,41 @@ export function pointOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): Point {
 
 export const sampleCubic = (cubic: Cubic): Ring => SAMPLED_AT.map(t => pointOn(cubic, t));
 
+/** The ends of chords that stay within a tolerance of the curve, by Wang's bound. Its start is left out. */
+export function flattenCubic(cubic: Cubic, tolerance: number): Point[] {
+  const { 0: a, 1: b, 2: c, 3: d } = cubic;
+  const bend = Math.max(
+    Math.hypot(a.x - 2 * b.x + c.x, a.y - 2 * b.y + c.y),
+    Math.hypot(b.x - 2 * c.x + d.x, b.y - 2 * c.y + d.y),
+  );
+  const steps = Math.max(1, Math.ceil(Math.sqrt((0.75 * bend) / tolerance)));
+  const points: Point[] = [];
+  for (let step = 1; step <= steps; step++) points.push(pointOn(cubic, step / steps));
+  return points;
+}
+
+export const straightCubic = (start: Point, end: Point): Cubic => [
+  start,
+  pointAlong(start, end, 1 / 3),
+  pointAlong(start, end, 2 / 3),
+  end,
+];
+
+/** The same curve in two parts, by de Casteljau's construction. */
+export function splitCubic([a, b, c, d]: Cubic, t: number): [Cubic, Cubic] {
+  const [ab, bc, cd] = [pointAlong(a, b, t), pointAlong(b, c, t), pointAlong(c, d, t)];
+  const [before, after] = [pointAlong(ab, bc, t), pointAlong(bc, cd, t)];
+  const middle = pointAlong(before, after, t);
+  return [
+    [a, ab, before, middle],
+    [middle, after, cd, d],
+  ];
+}
+
+/** An estimate: a curve is longer than its chord, and shorter than the way through its controls. */
+export const cubicLength = ({ 0: a, 1: b, 2: c, 3: d }: Cubic): number =>
+  (distance(a, d) + distance(a, b) + distance(b, c) + distance(c, d)) / 2;
+
 /** The unit vector from one point toward another. */
 export function direction(from: Point, to: Point): Point {
   const length = distance(from, to) || 1;
@@ -32,10 +67,20 @@ export function direction(from: Point, to: Point): Point {
 
 const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
 const times = ({ x, y }: Point, factor: number): Point => ({ x: x * factor, y: y * factor });
-const along = (from: Point, way: Point, length: number): Point => ({
+export const along = (from: Point, way: Point, length: number): Point => ({
   x: from.x + way.x * length,
   y: from.y + way.y * length,
 });
+
+/**
+ * Whether the handles reach so far past each other that the curve stalls or runs backward in its middle, which makes a
+ * loop. There is a margin, since rounding the numbers moves the handles of a short curve a long way for its size.
+ */
+export function doublesBack({ 0: a, 1: b, 2: c, 3: d }: Cubic): boolean {
+  const advance = (from: Point, to: Point): number => (to.x - from.x) * (d.x - a.x) + (to.y - from.y) * (d.y - a.y);
+  const middle = advance(b, c);
+  return middle < 0 && 2 * middle * middle > advance(a, b) * advance(c, d);
+}
 
 /** Schneider's first guess: least-squares lengths for handles that point `out` from the start and `back` from the end. */
 export function roughCubic(points: Ring, out: Point, back: Point): Cubic {
@@ -67,7 +112,7 @@ function solve({ aa, ab, bb, aMiss, bMiss }: NormalEquations): { a: number; b: n
   return { a: (aMiss * bb - bMiss * ab) / determinant, b: (bMiss * aa - aMiss * ab) / determinant };
 }
 
-function nearestParameter(cubic: Cubic, samples: Ring, target: Point): number {
+export function nearestParameter(cubic: Cubic, samples: Ring, target: Point): number {
   let t = 0;
   for (let step = 0, least = Infinity; step <= SAMPLES; step++) {
     const { x, y } = vertexAt(samples, step);

@@ -1,5 +1,5 @@
-import { simplify } from './clipping';
-import { direction, roughCubic, sampleCubic, tightenCubic } from './cubic';
+import { simplify, simplifyLine } from './clipping';
+import { direction, doublesBack, roughCubic, sampleCubic, tightenCubic } from './cubic';
 import { distance, distanceToSegment, type Point } from './point';
 import type { Region, Ring } from './region';
 import { turnAt, vertexAt } from './vertices';
@@ -62,11 +62,11 @@ class RingFitter {
   private readonly tolerance: number;
   private readonly corners: Set<number>;
 
-  constructor(ring: Ring, tolerance: number) {
+  constructor(ring: Ring, tolerance: number, ends: readonly number[] = []) {
     this.ring = ring;
     this.twiceAround = ring.concat(ring);
     this.tolerance = tolerance;
-    this.corners = new Set([...ring.keys()].filter(index => isCorner(ring, index, tolerance)));
+    this.corners = new Set([...ring.keys()].filter(index => ends.includes(index) || isCorner(ring, index, tolerance)));
   }
 
   /** The last segment ends where the first starts. */
@@ -139,7 +139,8 @@ class RingFitter {
       cubic = tightenCubic(cubic, targets);
       const samples = sampleCubic(cubic);
       if (!staysNear(targets, samples, HOPELESS * allowed)) break;
-      if (staysNear(span, samples, allowed) && staysNear(samples, span, allowed)) {
+      // A loop can be smaller than the tolerance, so staying near is not enough.
+      if (staysNear(span, samples, allowed) && staysNear(samples, span, allowed) && !doublesBack(cubic)) {
         return { controls: [cubic[1], cubic[2]], end };
       }
     }
@@ -173,5 +174,18 @@ export function fitPathData(region: Region, toleranceIn: number): string {
   return simplify(region, toleranceIn / 40)
     .filter(ring => ring.length > 2)
     .map(ring => formatRing(new RingFitter(ring, toleranceIn).segments()))
+    .join('');
+}
+
+/** Like `fitPathData`, for an open line: the L and C commands that lead on from its first point. */
+export function fitLineData(points: readonly Point[], toleranceIn: number): string {
+  const line = simplifyLine(points, toleranceIn / 40);
+  const segments = new RingFitter(line, toleranceIn, [0, line.length - 1]).segments();
+  return segments
+    .slice(0, -1)
+    .map(
+      ({ controls, end }) =>
+        (controls ? 'C' : 'L') + [...(controls ?? []), end].map(point => formatPoint(point, 4)).join(' '),
+    )
     .join('');
 }

@@ -1,6 +1,6 @@
 import svgpath from 'svgpath';
 import { LIMITS } from '../limits';
-import { pointOn, type Cubic } from './cubic';
+import { flattenCubic, type Cubic } from './cubic';
 import type { Point } from './point';
 import type { Region } from './region';
 
@@ -28,19 +28,13 @@ export function flattenPath(pathData: string, tolerance = FLATTEN_TOLERANCE_IN):
     if (segment[0] === 'M' || segment[0] === 'L') ring.push({ x: segment[1], y: segment[2] });
     if (segment[0] !== 'C') return;
     const [, x1, y1, x2, y2, x3, y3] = segment;
-    // Wang's bound on the number of chords that stay within the tolerance.
-    const bend = Math.max(
-      Math.hypot(x0 - 2 * x1 + x2, y0 - 2 * y1 + y2),
-      Math.hypot(x1 - 2 * x2 + x3, y1 - 2 * y2 + y3),
-    );
-    const steps = Math.max(1, Math.ceil(Math.sqrt((0.75 * bend) / tolerance)));
     const cubic: Cubic = [
       { x: x0, y: y0 },
       { x: x1, y: y1 },
       { x: x2, y: y2 },
       { x: x3, y: y3 },
     ];
-    for (let step = 1; step <= steps; step++) ring.push(pointOn(cubic, step / steps));
+    for (const point of flattenCubic(cubic, tolerance)) ring.push(point);
   });
   return rings;
 }

@@ -80,3 +80,14 @@ export function convexHull(region: Region): Ring {
   const sorted = pointsOf(region).sort((a, b) => a.x - b.x || a.y - b.y);
   return [...halfHull(sorted), ...halfHull(sorted.reverse())];
 }
+
+export const largestFirst = (regions: readonly Region[]): Region[] =>
+  [...regions].sort((a, b) => regionArea(b) - regionArea(a));
+
+/** A loop this much smaller than the largest is only where a finger overshot. */
+const STRAY_LOOP_SHARE = 0.05;
+
+export function withoutStrayLoops(loops: readonly Region[]): Region[] {
+  const largest = Math.max(...loops.map(regionArea));
+  return loops.filter(loop => regionArea(loop) >= largest * STRAY_LOOP_SHARE);
+}

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import { boxOfBoxes, type Box } from '../geometry/box';
 import type { Design, Placement } from '../schema/design';
-import { BACKDROP_TAG } from '../schema/motif';
+import { BACKDROP_TAG, type Motif } from '../schema/motif';
 import { unitIdOf } from './groups';
 import type { PlacedPiece } from './placedPieces';
 
@@ -28,8 +28,11 @@ export const isBackdrop = ({ motif }: PlacedPiece): boolean => motif.tags.includ
 
 export const boundsOf = (pieces: readonly PlacedPiece[]): Box => boxOfBoxes(pieces.map(piece => piece.bounds));
 
+/** False for a motif that is a single shape, such as a letter, whose title says all that there is to say. */
+export const hasNamedPieces = ({ pieces, isPart = false }: Motif): boolean => isPart || pieces.length > 1;
+
 /** "Red Fox", or "Red Fox tail" for a piece broken off it. */
 export function objectName({ pieces }: QuiltObject): string {
   const [{ motif, piece }] = pieces;
-  return pieces.length === 1 && motif.pieces.length > 1 ? `${motif.title} ${piece.name}` : motif.title;
+  return pieces.length === 1 && hasNamedPieces(motif) ? `${motif.title} ${piece.name}` : motif.title;
 }

@@ -51,7 +51,7 @@ export function inStackOrder(placements: readonly Placement[]): readonly Placeme
 // Copies of an object have the same stretch, and so share one outline.
 const lastStretched = new WeakMap<Piece, { stretch: number; piece: Piece }>();
 
-function stretched(original: Piece, stretch: number): Piece {
+export function stretched(original: Piece, stretch: number): Piece {
   if (stretch === 1) return original;
   let last = lastStretched.get(original);
   if (last?.stretch !== stretch) {

@@ -9,13 +9,17 @@ const CROSSED_FRAME =
   'M-3 -3L3 -3L3 3L-3 3Z' +
   'M-2.5 -2.7L0 -0.2L2.5 -2.7ZM2.7 -2.5L0.2 0L2.7 2.5ZM2.5 2.7L0 0.2L-2.5 2.7ZM-2.7 2.5L-0.2 0L-2.7 -2.5Z';
 
+const CATEGORY = 'Placeholders';
+
+export const isPlaceholder = ({ motif }: PlacedPiece): boolean => motif.category === CATEGORY;
+
 function placeholderFor(design: Design, id: string): Motif {
   const pieceIds = new Set(design.placements.filter(({ motifId }) => motifId === id).map(({ pieceId }) => pieceId));
   const defaultFabricId = design.backgroundFabricId;
   return plainMotif({
     id,
     title: 'Artwork not downloaded yet',
-    category: 'Placeholders',
+    category: CATEGORY,
     widthIn: 6,
     heightIn: 6,
     minScale: LIMITS.scale.min,

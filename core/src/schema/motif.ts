@@ -59,5 +59,9 @@ export const motifSchema = z.object({
   addedAt: z.union([z.iso.date(), z.iso.datetime({ offset: true })]),
   /** Back to front. */
   pieces: z.array(pieceSchema).min(1),
+  /** Marks a design's own motif that holds one piece of something larger, whose title it bears. */
+  isPart: z.boolean().optional(),
+  /** The piece that a design's own motif was reshaped or cut from. It is kept whole, as its motif may not be at hand. */
+  original: pieceSchema.extend({ motifId: slugSchema }).optional(),
 });
 export type Motif = z.infer<typeof motifSchema>;

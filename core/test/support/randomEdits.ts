@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import * as core from '../../src';
 import { ALPHABET, catalog, MOTIFS, nextId } from '.';
+import { shapingEdits } from './shapingEdits';
 
 type Edit = (draft: core.Draft, ids: core.ObjectIds) => core.Design | core.Draft;
 
@@ -24,6 +25,7 @@ const addition = edit(
 );
 
 const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
+  ...shapingEdits(catalog, point),
   addition,
   addition,
   edit(

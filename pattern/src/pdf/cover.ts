@@ -47,7 +47,7 @@ export function coverPicturePx(design: Design, paper: Paper): number {
 function credits({ pieces }: Plan): string {
   const motifs = new Set(pieces.map(piece => piece.placed.motif));
   const names = [...motifs].map(({ id, artistCredit }) =>
-    id.startsWith(OWN_PREFIX) ? 'shapes drawn by the quilt’s designer' : artistCredit,
+    id.startsWith(OWN_PREFIX) && !artistCredit ? 'shapes drawn by the quilt’s designer' : artistCredit,
   );
   const named = [...new Set(names)].filter(Boolean);
   return `${named.length > 0 ? `Artwork: ${named.join('; ')}. ` : ''}Pattern made with Pressleaf.`;

@@ -27,3 +27,9 @@ export const selectionBox = ({ design, selected }: EditState): TurnedBox => turn
 /** The one piece of the selection that a second tap picked. */
 export const pickedPiece = ({ selection, selected }: EditState): PlacedPiece | undefined =>
   selection.kind === 'objects' ? selected.find(piece => piece.placement.id === selection.placementId) : undefined;
+
+/** The picked piece, or else all of the selection. */
+export function pickedOrSelected(state: EditState): readonly PlacedPiece[] {
+  const picked = pickedPiece(state);
+  return picked ? [picked] : state.selected;
+}

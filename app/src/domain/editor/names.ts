@@ -3,6 +3,7 @@ import {
   counted,
   givenName,
   groupOf,
+  hasNamedPieces,
   LETTERS_CATEGORY,
   objectName,
   objectsOf,
@@ -36,7 +37,7 @@ const ownerName = (design: Design, { motif, placement }: PlacedPiece): string =>
 
 /** "Red Fox: tail", or just "Letter H" for a motif of one piece. */
 export const nameOfPiece = (design: Design, placed: PlacedPiece): string =>
-  ownerName(design, placed) + (placed.motif.pieces.length > 1 ? `: ${placed.piece.name}` : '');
+  ownerName(design, placed) + (hasNamedPieces(placed.motif) ? `: ${placed.piece.name}` : '');
 
 /** The selected objects' name, even when one of their pieces is picked. */
 export const nameOfSelected = ({ design, selected }: EditState): string => nameOfPieces(design, selected);

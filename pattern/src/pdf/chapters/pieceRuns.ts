@@ -1,4 +1,4 @@
-import { LETTERS_CATEGORY, type Design } from '@pressleaf/core';
+import { hasNamedPieces, LETTERS_CATEGORY, type Design } from '@pressleaf/core';
 import { listTitleOf } from '@pressleaf/core/yardage';
 import type { StackedPiece } from '../../pieces/stack';
 
@@ -10,7 +10,7 @@ export interface PieceRun {
 /** A word, or a scatter of one-piece motifs, reads better as one list. */
 function runKey({ placed: { motif, placement } }: StackedPiece): string {
   if (motif.category === LETTERS_CATEGORY) return 'letters';
-  return motif.pieces.length === 1 ? 'shapes' : `${motif.id} ${placement.objectId}`;
+  return hasNamedPieces(motif) ? placement.objectId : 'shapes';
 }
 
 /** Runs of pieces that follow each other in the stack and belong to one object. */

@@ -7,6 +7,7 @@ import {
   turnedBoxOf,
   unitsOf,
   type BorderRing,
+  type PlacedPiece,
   type Region,
 } from '@pressleaf/core';
 import { toScreen } from '../canvas/camera';
@@ -17,6 +18,10 @@ import type { OverlayLine } from './tool';
 /** The rings of a region of the quilt, as closed lines on screen. */
 export const regionLines = ({ view }: Editor, region: Region, dashed = false): OverlayLine[] =>
   region.map(ring => ({ points: ring.map(point => toScreen(view.camera, point)), closed: true, dashed }));
+
+/** Outlines and tints the pieces that a tool would change. */
+export const chosenLines = (editor: Editor, pieces: readonly PlacedPiece[]): OverlayLine[] =>
+  regionLines(editor, pieces.flatMap(outlineOf)).map(line => ({ ...line, tinted: true }));
 
 const edgesOf = ({ inner, outer }: BorderRing): Region => [boxRing(inner), boxRing(outer)];
 

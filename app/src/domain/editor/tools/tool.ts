@@ -16,6 +16,8 @@ export interface OverlayLine {
   readonly closed?: boolean;
   /** A dashed line is white, and marks the edge of cloth. Any other is solid, in the accent color. */
   readonly dashed?: boolean;
+  /** What it encloses is tinted, to show which pieces are chosen. */
+  readonly tinted?: boolean;
 }
 
 export type HandleKind = 'move' | 'resize' | 'rotate' | 'stretch' | 'smoothPoint' | 'sharpPoint';
@@ -40,6 +42,8 @@ export interface ToolControl {
   /** Given for a choice or a switch, and left out for a plain button. */
   readonly on?: boolean;
   readonly disabled?: boolean;
+  /** The tool changes nothing until this is pressed. So it stands out, and Done reads Cancel. */
+  readonly main?: boolean;
   press(): void;
 }
 

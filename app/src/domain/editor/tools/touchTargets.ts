@@ -6,6 +6,8 @@ import type { Editor } from '../Editor';
 export const HIT_MARGIN_POINTS = 8;
 /** The side of the square around a handle that a finger can grab. */
 export const HANDLE_TARGET = 44;
+/** Something this near to a line that it could rest on goes there. */
+export const SNAP_POINTS = 8;
 
 /** The part of the quilt under a point of the screen. */
 export function hitAt({ state, view: { camera } }: Editor, point: Point): Hit {

@@ -29,6 +29,7 @@ import type { Edit } from '../../EditSession';
 import { nameOfSelected } from '../../names';
 import { stepLabel, type StepName } from '../../stepNames';
 import type { Drag } from '../tool';
+import { SNAP_POINTS } from '../touchTargets';
 
 /** What a handle moves: the whole selection, or some of its pieces. */
 export interface Dragged {
@@ -38,7 +39,6 @@ export interface Dragged {
   edit(motion: Motion): Edit;
 }
 
-const SNAP_POINTS = 8;
 /** With more objects than this to snap to, every spot is on some guide and nothing can be placed freely. */
 const SNAP_NEIGHBORS = 3;
 /** A resize is measured as if its handle were at least this far from the center, or a nearer one would be too quick. */

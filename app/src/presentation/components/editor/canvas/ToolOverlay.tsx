@@ -35,10 +35,12 @@ export default function ToolOverlay({ editor }: EditorProps): ReactElement {
   const cameraMoving = useEditor(editor.view, view => view.moving);
   const hidden = useEditor(editor.dragPreview, preview => preview.dragging) || cameraMoving;
   const { lines = [], handles = [] }: Overlay = hidden ? {} : editor.tool.overlay;
+  const tinted = lines.map(line => (line.tinted ? pathOf(line) : '')).join('');
   return (
     <>
       <View aria-hidden style={[OWN_SURFACE, hidden && { display: 'none' }]}>
         <Svg {...viewport} fill="none" strokeLinejoin="round">
+          {tinted !== '' && <Path d={tinted} fill={colors.text} fillOpacity={0.4} />}
           <Lines lines={lines.filter(line => !line.dashed)} />
           <Lines lines={lines.filter(line => line.dashed)} dashed />
         </Svg>

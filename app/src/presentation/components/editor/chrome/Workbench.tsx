@@ -47,7 +47,7 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
       <View style={beside ? styles.side : styles.shrinkable}>
         {beside && infoBar}
         <View style={showsTools ? styles.shrinkable : styles.hidden}>
-          <FirstHints editor={editor} />
+          {!toolBar && <FirstHints editor={editor} />}
           {toolBar ? (
             <ActiveToolBar editor={editor} bar={toolBar} />
           ) : (

@@ -11,20 +11,26 @@ import { TOOLBAR_ROW_HEIGHT } from './Toolbar';
 
 /** Takes the toolbar's place while a tool such as Draw is in use: what to do, the tool's own controls, and Done. */
 export default function ActiveToolBar({ editor, bar }: EditorProps & { readonly bar: ToolBar }): ReactElement {
+  const waitsForPress = bar.controls?.some(control => control.main);
   return (
     <ScrollView role="toolbar" alwaysBounceVertical={false} style={styles.bar} contentContainerStyle={styles.content}>
       <View style={styles.top}>
         <Text testID="prompt" aria-live="polite" variant="label" style={styles.prompt}>
           {bar.prompt}
         </Text>
-        <Button compact label={commonStrings.done} onPress={() => editor.tool.finish()} />
+        <Button
+          compact
+          variant={waitsForPress ? 'secondary' : 'primary'}
+          label={waitsForPress ? commonStrings.cancel : commonStrings.done}
+          onPress={() => editor.tool.finish()}
+        />
       </View>
       <View style={styles.controls}>
         {bar.controls?.map(control => {
           const { label, on, disabled } = control;
           const props = { label, disabled, onPress: () => editor.tool.press(control) };
           return on === undefined ? (
-            <Button key={label} compact variant="secondary" {...props} />
+            <Button key={label} compact variant={control.main ? 'primary' : 'secondary'} {...props} />
           ) : (
             <Chip key={label} selected={on} {...props} />
           );

@@ -10,6 +10,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Bird from 'lucide-react-native/icons/bird';
 import Camera from 'lucide-react-native/icons/camera';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Contrast from 'lucide-react-native/icons/contrast';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Group from 'lucide-react-native/icons/group';
@@ -31,12 +32,16 @@ import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Scissors from 'lucide-react-native/icons/scissors';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
+import SplinePointer from 'lucide-react-native/icons/spline-pointer';
 import SquareArrowDown from 'lucide-react-native/icons/square-arrow-down';
 import SquareArrowUp from 'lucide-react-native/icons/square-arrow-up';
 import Marquee from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 import SquareSquare from 'lucide-react-native/icons/square-square';
+import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
+import SquaresUnite from 'lucide-react-native/icons/squares-unite';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import TextCursor from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
@@ -58,6 +63,11 @@ import { canChangeSelection, selectedUnits, type EditState } from '../../../../d
 import { drawTool } from '../../../../domain/editor/tools/drawTool';
 import { movePieceTool } from '../../../../domain/editor/tools/movePieceTool';
 import { selectSeveralTool } from '../../../../domain/editor/tools/selectSeveralTool';
+import { cutOutTool } from '../../../../domain/editor/tools/shaping/cutOutTool';
+import { cutTool } from '../../../../domain/editor/tools/shaping/cutTool';
+import { joinTool } from '../../../../domain/editor/tools/shaping/joinTool';
+import { outlineTool } from '../../../../domain/editor/tools/shaping/outlineTool';
+import { reshapeTool } from '../../../../domain/editor/tools/shaping/reshapeTool';
 import type { ButtonName } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import type { IconGlyph } from '../../common/basics/Icon';
@@ -138,6 +148,11 @@ const SHAPE: MenuSection = {
   buttons: [
     button('adjust', Sliders, openPanel('adjust', canChangeSelection)),
     button('movePiece', Hand, startTool(movePieceTool, hasSeveralPieces)),
+    button('reshape', SplinePointer, startTool(reshapeTool, canChangeSelection)),
+    button('cut', Scissors, startTool(cutTool, canChangeSelection)),
+    button('join', SquaresUnite, startTool(joinTool, canChangeSelection)),
+    button('cutOut', SquaresSubtract, startTool(cutOutTool, canChangeSelection)),
+    button('outline', CircleDot, startTool(outlineTool, canChangeSelection)),
     button('breakApart', Puzzle, objects.split),
     button('rename', TextCursor, openSheet('rename', isOneUnit)),
   ],

@@ -1,0 +1,64 @@
+import { boxesOverlap, boxHeight, boxWidth, growBox } from '../geometry/box';
+import type { Point } from '../geometry/point';
+import { distanceToEdge, type Region, regionBounds, regionContains } from '../geometry/region';
+import { type Catalog, fabricLookOf } from '../quilt/catalog';
+import { hitTest } from '../quilt/hitTest';
+import type { PlacedPiece } from '../quilt/placedPieces';
+import type { Design } from '../schema/design';
+import { colorDistance, labOf, type Lab } from './colors';
+
+const PROBES_A_SIDE = 9;
+/** Cloth this near, as a share of the region's size, is seen against it even if it is not under it. */
+const BESIDE_SHARE = 0.06;
+/** Quilters tell fabrics apart by value first, so a different hue is not enough. Both are in CIELAB's units. */
+const CLEAR = { lightness: 18, color: 22 };
+
+function probesOver(region: Region): Point[] {
+  const bounds = regionBounds(region);
+  const marginIn = BESIDE_SHARE * Math.min(boxWidth(bounds), boxHeight(bounds));
+  const box = growBox(bounds, marginIn / 2);
+  const shares = Array.from({ length: PROBES_A_SIDE }, (_, step) => step / (PROBES_A_SIDE - 1));
+  return shares
+    .flatMap(across =>
+      shares.map(down => ({ x: box.left + across * boxWidth(box), y: box.top + down * boxHeight(box) })),
+    )
+    .filter(probe => regionContains(region, probe) || distanceToEdge(region, probe) < marginIn);
+}
+
+/** The fabrics that show in a region of the quilt and just around it. `pieces` run from back to front. */
+export function fabricIdsAround(design: Design, pieces: readonly PlacedPiece[], region: Region): string[] {
+  const reach = growBox(regionBounds(region), 1);
+  const nearby = pieces.filter(({ bounds }) => boxesOverlap(bounds, reach));
+  const ids = probesOver(region).flatMap(probe => {
+    const hit = hitTest(design, nearby, probe, 0);
+    if (hit.kind === 'border') return design.borders.find(({ id }) => id === hit.borderId)?.fabricId ?? [];
+    return hit.kind === 'piece' ? hit.piece.placement.fabricId : design.backgroundFabricId;
+  });
+  return [...new Set(ids)];
+}
+
+/** The first of the choices that clearly stands out from all its neighbors, or else the one that comes nearest to it. */
+export function fabricStandingOut(
+  design: Design,
+  catalog: Catalog,
+  choiceIds: readonly string[],
+  neighborIds: readonly string[],
+): string | undefined {
+  const labsOf = (id: string): Lab[] => {
+    const look = fabricLookOf(design, catalog, id);
+    return look ? [labOf(look.color)] : [];
+  };
+  const neighbors = neighborIds.flatMap(labsOf);
+  const clarityOf = (lab: Lab): number =>
+    Math.min(
+      1,
+      ...neighbors.flatMap(other => [
+        Math.abs(lab.l - other.l) / CLEAR.lightness,
+        colorDistance(lab, other) / CLEAR.color,
+      ]),
+    );
+  return [...new Set(choiceIds)]
+    .filter(id => !catalog.fabric(id)?.discontinued)
+    .flatMap(id => labsOf(id).map(lab => ({ id, clarity: clarityOf(lab) })))
+    .sort((a, b) => b.clarity - a.clarity)[0]?.id;
+}

@@ -1,0 +1,34 @@
+import type { Point } from './point';
+import type { Region } from './region';
+import { vertexAt } from './vertices';
+
+interface Edge {
+  readonly start: Point;
+  readonly end: Point;
+  readonly left: number;
+  readonly right: number;
+}
+
+/** Positive on one side of an edge's line, and negative on the other. */
+const sideOf = ({ start, end }: Edge, { x, y }: Point): number =>
+  (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
+
+const straddles = (edge: Edge, other: Edge): boolean => sideOf(edge, other.start) * sideOf(edge, other.end) < 0;
+
+/** Whether any two edges of a region cross. Unlike clipping, which rounds, it misses no loop, however small. */
+export function crossesItself(region: Region): boolean {
+  const edges = region
+    .flatMap(ring =>
+      ring.map((end, index): Edge => {
+        const start = vertexAt(ring, index - 1);
+        return { start, end, left: Math.min(start.x, end.x), right: Math.max(start.x, end.x) };
+      }),
+    )
+    .sort((a, b) => a.left - b.left);
+  return edges.some((edge, index) => {
+    for (let next = index + 1, other = edges[next]; other && other.left < edge.right; other = edges[++next]) {
+      if (straddles(edge, other) && straddles(other, edge)) return true;
+    }
+    return false;
+  });
+}
