@@ -14,6 +14,13 @@ export const LIMITS = {
   finishedSideIn: 192,
   ownShapeBytes: 1_000_000,
   ownFabrics: 100,
+  repeatIn: { min: 1, max: 60 },
+  /** The width of the square of cloth that a quilter photographs. */
+  fabricPhotoIn: { min: 3, max: 60 },
+  fabricPictureBytes: 500_000,
+  fabricPicturePx: 1024,
+  svgBytes: 5 * 1024 * 1024,
+  importedSideIn: { min: 1, max: 120 },
   groupDepth: 20,
   letteringLength: 200,
   /** How far from the block's corner a motif's centre may be parked. */

@@ -4,6 +4,7 @@ import { AuthModule } from './modules/auth/auth.module';
 import { CatalogModule } from './modules/catalog/catalog.module';
 import { CommentsModule } from './modules/comments/comments.module';
 import { DesignsModule } from './modules/designs/designs.module';
+import { FabricPicturesModule } from './modules/fabric-pictures/fabric-pictures.module';
 import { FeedbackModule } from './modules/feedback/feedback.module';
 import { GalleryModule } from './modules/gallery/gallery.module';
 import { HealthModule } from './modules/health/health.module';
@@ -12,6 +13,7 @@ import { LegalModule } from './modules/legal/legal.module';
 import { ModerationModule } from './modules/moderation/moderation.module';
 import { PatternsModule } from './modules/patterns/patterns.module';
 import { QuotaModule } from './modules/quota/quota.module';
+import { ShelvesModule } from './modules/shelves/shelves.module';
 import { StoreModule } from './modules/store/store.module';
 import { VideosModule } from './modules/videos/videos.module';
 import { PictureCache } from './modules/pictures/application/picture-cache';
@@ -26,6 +28,7 @@ class SharedModule {}
     CatalogModule,
     CommentsModule,
     DesignsModule,
+    FabricPicturesModule,
     FeedbackModule,
     GalleryModule,
     HealthModule,
@@ -34,6 +37,7 @@ class SharedModule {}
     ModerationModule,
     PatternsModule,
     QuotaModule,
+    ShelvesModule,
     StoreModule,
     VideosModule,
   ],

@@ -52,7 +52,7 @@ export async function startServer(
   services: Services,
   prepare?: (app: NestExpressApplication) => void | Promise<void>,
 ): Promise<RunningServer> {
-  const { config, patternRenderer, pictureRenderer, saveChecker } = services;
+  const { config, patternRenderer, pictureRenderer, saveChecker, svgImporter } = services;
   const storage = await openStorage(config.DATA_DIR);
   const module = AppModule.with([...serviceProviders(services), ...storageProviders(storage)]);
   const options = { logger: jsonLogger('warn'), bodyParser: false, abortOnError: false };
@@ -63,7 +63,7 @@ export async function startServer(
 
   async function close(): Promise<void> {
     await stopListening(app, handlers);
-    const workers = [patternRenderer, pictureRenderer, saveChecker];
+    const workers = [patternRenderer, pictureRenderer, saveChecker, svgImporter];
     await Promise.all([queue.stop(), orders.stop(), ...workers.map(each => each.close())]);
     await storage.database.close();
   }

@@ -5,6 +5,7 @@ import { CardProcessor } from './modules/kits/domain/card-processor';
 import { workerPatternRenderer } from './modules/patterns/application/worker-pattern-renderer';
 import { PatternRenderer } from './modules/patterns/domain/pattern-renderer';
 import { PictureRenderer, workerPictureRenderer } from './modules/pictures/application/picture-renderer';
+import { SvgImporter, workerSvgImporter } from './modules/shelves/application/svg-importer';
 import { ReceiptVerifier, signedReceipts } from './modules/store/domain/receipt-verifier';
 import { CONFIG, type Config } from './shared/config';
 import { Mailer, smtpMailer } from './shared/mailer';
@@ -22,6 +23,7 @@ export interface Services {
   readonly patternRenderer: PatternRenderer;
   readonly pictureRenderer: PictureRenderer;
   readonly saveChecker: SaveChecker;
+  readonly svgImporter: SvgImporter;
 }
 
 export const productionServices = (config: Config): Services => ({
@@ -33,6 +35,7 @@ export const productionServices = (config: Config): Services => ({
   patternRenderer: workerPatternRenderer(config),
   pictureRenderer: workerPictureRenderer(config),
   saveChecker: workerSaveChecker(),
+  svgImporter: workerSvgImporter(config),
 });
 
 export const serviceProviders = (services: Services): Provider[] => [
@@ -44,4 +47,5 @@ export const serviceProviders = (services: Services): Provider[] => [
   { provide: PatternRenderer, useValue: services.patternRenderer },
   { provide: PictureRenderer, useValue: services.pictureRenderer },
   { provide: SaveChecker, useValue: services.saveChecker },
+  { provide: SvgImporter, useValue: services.svgImporter },
 ];

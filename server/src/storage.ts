@@ -10,11 +10,18 @@ import { PatternSnapshots1799498064000 } from './migrations/1799498064000-patter
 import { ClosedOrders1799498065000 } from './migrations/1799498065000-closed-orders';
 import { GallerySafety1799498066000 } from './migrations/1799498066000-gallery-safety';
 import { ShippedPacks1799498315000 } from './migrations/1799498315000-shipped-packs';
+import { Shelves1799500062000 } from './migrations/1799500062000-shelves';
 import { DeletedAccountRow } from './modules/account/application/account.service';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
 import { CommentReportRow, CommentRow } from './modules/comments/domain/comment.entities';
 import { DesignRow, DesignVersionRow } from './modules/designs/domain/design.entities';
+import {
+  FabricPictureRow,
+  GalleryPictureRow,
+  PatternPictureRow,
+  PictureUseRow,
+} from './modules/fabric-pictures/domain/picture.entities';
 import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
 import {
   BlockRow,
@@ -26,6 +33,7 @@ import {
 import { KitOrderRow, RefundRow } from './modules/kits/domain/kit-order.entity';
 import { PatternSnapshotRow } from './modules/patterns/domain/pattern-snapshot';
 import { PatternRow } from './modules/patterns/domain/pattern.entity';
+import { ShelfItemRow, ShelfItemVersionRow } from './modules/shelves/domain/shelf.entities';
 import { EntitlementRow } from './modules/store/domain/entitlement.entity';
 import { UserRow } from './modules/users/domain/user.entity';
 import { VideoRow } from './modules/videos/domain/video.entity';
@@ -40,19 +48,25 @@ export const ENTITIES = [
   DesignRow,
   DesignVersionRow,
   EntitlementRow,
+  FabricPictureRow,
   FabricRow,
   FavoriteRow,
   FeedbackRow,
   GalleryItemRow,
+  GalleryPictureRow,
   GallerySnapshotRow,
   KitOrderRow,
   MotifRow,
   PackRow,
+  PatternPictureRow,
   PatternRow,
   PatternSnapshotRow,
+  PictureUseRow,
   QuiltReportRow,
   RefundRow,
   SessionRow,
+  ShelfItemRow,
+  ShelfItemVersionRow,
   SignInCodeRow,
   UserRow,
   VideoRow,
@@ -70,6 +84,7 @@ const MIGRATIONS = [
   ClosedOrders1799498065000,
   GallerySafety1799498066000,
   ShippedPacks1799498315000,
+  Shelves1799500062000,
 ];
 
 export interface Storage {

@@ -14,7 +14,9 @@ const PUBLIC_FILE = /^GET \/(gallery|motifs|fabrics|videos)\/\{id\}\/(thumbnail|
 
 type Step = [route: string, statuses: number[], input?: { id?: string; body?: object; query?: object }];
 
-function stepsFor({ design, item, pattern, submission, comment, order, motif, fabric, video }: Everything): Step[] {
+function stepsFor(everything: Everything): Step[] {
+  const { design, item, pattern, submission, comment, order, motif, fabric, video, shelved } = everything;
+  const picture = { id: shelved.item.pictureId };
   const approve = { decision: 'approve' };
   return [
     ['GET /health', open()],
@@ -32,6 +34,16 @@ function stepsFor({ design, item, pattern, submission, comment, order, motif, fa
     ['GET /designs/{id}', owned(), design],
     ['GET /designs/{id}/versions/{version}', owned(), design],
     ['PUT /designs/{id}', owned(), { id: design.id, body: { baseVersion: 1, design } }],
+    ['GET /shelf-items', signedIn()],
+    ['GET /shelf-items/{id}', owned(), shelved.item],
+    ['GET /shelf-items/{id}/versions/{version}', owned(), shelved.item],
+    ['PUT /shelf-items/{id}', owned(), { id: shelved.item.id, body: { baseVersion: 1, item: shelved.item } }],
+    ['GET /pictures', signedIn()],
+    // It is open for the sake of gallery quilts' pictures, and this one is private.
+    ['GET /pictures/{id}', [404, 404, 404, 200], picture],
+    ['PUT /pictures/{id}', signedIn(204), { ...picture, body: { jpeg: shelved.jpeg.toString('base64') } }],
+    ['DELETE /shelf-items/{id}', owned(), { id: shelved.item.id, query: { baseVersion: 1 } }],
+    ['POST /motif-imports', signedIn(422), { body: { fileName: 'empty.svg' } }],
     ['GET /store', signedIn()],
     ['POST /entitlements', signedIn(422), { body: { receipt: 'unsigned' } }],
     ['GET /entitlements', signedIn()],
@@ -116,6 +128,8 @@ test("lists hold nothing of another quilter's", async () => {
   const stranger = await server.signIn();
   for (const path of [
     '/designs',
+    '/shelf-items',
+    '/pictures',
     '/patterns',
     '/entitlements',
     '/kit-orders',

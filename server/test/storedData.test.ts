@@ -153,5 +153,6 @@ describe('a server with data of every kind', () => {
     const bytes = readFileSync(join(server.dataDir, 'pressleaf.sqlite'));
     const details = [owner.user.id, owner.user.email, 'Stitches', 'Bobbin Lane', 'Lovely', 'Piece 1'];
     expect(details.filter(detail => bytes.includes(detail))).toEqual([]);
+    expect(bytes.includes(everything.shelved.jpeg)).toBe(false);
   });
 });

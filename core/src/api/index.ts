@@ -17,6 +17,7 @@ export * from './kits';
 export * from './moderation';
 export * from './paging';
 export * from './patterns';
+export * from './shelves';
 export * from './store';
 export * from './values';
 export * from './videos';

@@ -3,7 +3,7 @@ import type { Point } from '../geometry/point';
 import { clamp, LIMITS, roundStored } from '../limits';
 import { blockBox, cuttingBox, quiltBox } from '../quilt/frame';
 import type { Design, Placement } from '../schema/design';
-import type { NewId } from '../schema/ids';
+import { OWN_PREFIX, type NewId } from '../schema/ids';
 import { BACKDROP_TAG, type Motif } from '../schema/motif';
 import { addPlacements } from './placements';
 import type { Draft } from './selection';
@@ -83,7 +83,10 @@ export function addMotif(design: Design, motif: Motif, at: Point, newId: NewId, 
   const placement = motif.tags.includes(BACKDROP_TAG)
     ? backdropPlacement(design, motif, at)
     : figurePlacement(design, motif, at, visible);
-  return addPlacements(design, motifPlacements(motif, placement, newId));
+  // A design carries its own copy of a motif from the quilter's shelf.
+  const needsCopy = motif.id.startsWith(OWN_PREFIX) && design.ownMotifs.every(own => own.id !== motif.id);
+  const ownMotifs = needsCopy ? [...design.ownMotifs, motif] : design.ownMotifs;
+  return addPlacements({ ...design, ownMotifs }, motifPlacements(motif, placement, newId));
 }
 
 /** Adds a motif of the design's own, at its own size. */

@@ -1,5 +1,5 @@
 import type { Design } from '../schema/design';
-import type { Fabric, FabricLook } from '../schema/fabric';
+import type { Fabric, FabricLook, OwnFabric } from '../schema/fabric';
 import { OWN_PREFIX } from '../schema/ids';
 import type { Motif } from '../schema/motif';
 import { fabricIdsOf } from './counts';
@@ -8,13 +8,15 @@ import { fabricIdsOf } from './counts';
 export interface Catalog {
   motif(id: string): Motif | undefined;
   fabric(id: string): Fabric | undefined;
+  /** The photographed fabrics that an edit may use, by id. */
+  readonly ownFabrics?: ReadonlyMap<string, OwnFabric>;
 }
 
 export const motifOf = (design: Design, catalog: Catalog, motifId: string): Motif | undefined =>
   motifId.startsWith(OWN_PREFIX) ? design.ownMotifs.find(own => own.id === motifId) : catalog.motif(motifId);
 
 export const fabricLookOf = (design: Design, catalog: Catalog, fabricId: string): FabricLook | undefined =>
-  design.ownFabrics.find(own => own.id === fabricId) ?? catalog.fabric(fabricId);
+  design.ownFabrics.find(own => own.id === fabricId) ?? catalog.fabric(fabricId) ?? catalog.ownFabrics?.get(fabricId);
 
 /**
  * The bundled fabrics by id, with the published ones over them. A published change that keeps the bundled picture, such

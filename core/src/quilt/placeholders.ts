@@ -39,6 +39,6 @@ export function sceneOf(design: Design, catalog: Catalog): Scene {
   const pieces = placedPieces(design, catalog);
   if (pieces.length === design.placements.length) return { catalog, pieces };
   const placeholders = new Map(missingArtwork(design, catalog).motifIds.map(id => [id, placeholderFor(design, id)]));
-  const filled: Catalog = { motif: id => catalog.motif(id) ?? placeholders.get(id), fabric: id => catalog.fabric(id) };
+  const filled: Catalog = { ...catalog, motif: id => catalog.motif(id) ?? placeholders.get(id) };
   return { catalog: filled, pieces: placedPieces(design, filled) };
 }

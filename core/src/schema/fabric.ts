@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { OWN_PREFIX, slugSchema } from './ids';
 
 export const fabricSchema = z.object({
@@ -11,7 +12,7 @@ export const fabricSchema = z.object({
   color: z.string().regex(/^#[0-9a-f]{6}$/),
   swatchUrl: z.string().max(500),
   /** The side of the square of cloth that one swatch tile shows. */
-  repeatIn: z.number().min(1).max(60),
+  repeatIn: z.number().min(LIMITS.repeatIn.min).max(LIMITS.repeatIn.max),
   /** Skies, water, bark and stripes have an up, and are cut the way that the screen shows them. */
   directional: z.boolean().optional(),
   /** How bold its print is, as `printBoldness` measures it. Missing if it was never measured. */

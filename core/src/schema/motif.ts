@@ -35,9 +35,11 @@ export const LETTERS_CATEGORY = 'Letters';
 /** A motif with this tag (hills, water) starts as wide as the block and tucked under the borders. */
 export const BACKDROP_TAG = 'backdrop';
 
+export const PIECE_NAME_LENGTH = 80;
+
 const pieceSchema = z.object({
   pieceId: slugSchema,
-  name: z.string().min(1).max(80),
+  name: z.string().min(1).max(PIECE_NAME_LENGTH),
   pathData: z.string().refine(isPathData, `Expected closed absolute M/L/C/Z paths within ${LIMITS.motifSideIn} in`),
   defaultFabricId: slugSchema,
 });

@@ -10,3 +10,4 @@ function inchesWithin({ min, max }: Range): z.ZodNumber {
 export const blockSideSchema = inchesWithin(LIMITS.blockSideIn);
 export const borderWidthSchema = inchesWithin(LIMITS.borderWidthIn);
 export const positionSchema = inchesWithin({ min: -LIMITS.positionIn, max: LIMITS.positionIn });
+export const fabricPhotoWidthSchema = inchesWithin(LIMITS.fabricPhotoIn);

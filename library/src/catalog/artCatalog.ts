@@ -15,6 +15,8 @@ import { readBuilt } from './files';
 
 export interface ArtCatalog extends Catalog {
   tilePath(fabricId: string): string | undefined;
+  /** The JPEGs of a design's own fabrics, by picture id. A fabric whose picture is not here is painted in flat color. */
+  readonly pictures?: ReadonlyMap<string, Uint8Array>;
 }
 
 export interface FabricCatalog extends ArtCatalog {

@@ -22,6 +22,8 @@ const DROPPED: Record<Dropped['reason'], string> = {
   'too small': 'is too small to cut',
 };
 
+export const UNNAMED_NOTE = 'some shapes have no layer name for quilters to read';
+
 function tallied(notes: readonly string[]): string[] {
   return [...new Set(notes)].map(note => {
     const count = notes.filter(other => other === note).length;
@@ -43,7 +45,7 @@ export function convertSvg(
     const notes = [...fileNotes];
     const note = (remark: string): void => void notes.push(remark);
     const { layers, matches } = fabricLayers(madeOpaque(sizedMarks(svg, page, sizeIn, note), note), fabrics, choices);
-    if (layers.some(layer => layer.name === UNNAMED)) note('some shapes have no layer name for quilters to read');
+    if (layers.some(layer => layer.name === UNNAMED)) note(UNNAMED_NOTE);
     const { geometry, dropped, repairs } = finishArtwork(layers, { sizeIn, underlapIn: MOTIF_UNDERLAP_IN });
     notes.push(
       ...repairs,

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import type * as Skia from '@napi-rs/canvas';
-import { boxHeight, boxWidth, clothLayout, type Box, type PlacedPiece, type Point } from '@pressleaf/core';
+import { boxHeight, boxWidth, clothLayout } from '@pressleaf/core';
+import type { Box, Fabric, OwnFabric, PlacedPiece, Point } from '@pressleaf/core';
 import type { ArtCatalog } from '../catalog/artCatalog';
 
 interface Cloth {
@@ -19,12 +20,21 @@ const EDGE_LINES = [
 /** Loaded on first use, so that a server which paints nothing starts without it. */
 export const loadSkia = (): Promise<typeof Skia> => import('@napi-rs/canvas');
 
-async function loadCloth(skia: typeof Skia, catalog: ArtCatalog, id: string, pixelsPerInch: number): Promise<Cloth> {
-  const fabric = catalog.fabric(id);
-  if (!fabric) throw new Error(`There is no fabric "${id}"`);
-  const file = catalog.tilePath(id);
-  if (!file) return { fill: fabric.color, sidePx: 1, repeatIn: fabric.repeatIn };
-  const image = await skia.loadImage(await fs.readFile(file));
+async function pictureOf(fabric: Fabric | OwnFabric, catalog: ArtCatalog): Promise<Uint8Array | undefined> {
+  if ('pictureId' in fabric) return catalog.pictures?.get(fabric.pictureId);
+  const file = catalog.tilePath(fabric.id);
+  return file ? fs.readFile(file) : undefined;
+}
+
+async function loadCloth(
+  skia: typeof Skia,
+  catalog: ArtCatalog,
+  fabric: Fabric | OwnFabric,
+  pixelsPerInch: number,
+): Promise<Cloth> {
+  const picture = await pictureOf(fabric, catalog);
+  if (!picture) return { fill: fabric.color, sidePx: 1, repeatIn: fabric.repeatIn };
+  const image = await skia.loadImage(Buffer.from(picture));
   // Shrinking the tile once is quicker and smoother than shrinking it in every fill.
   const sidePx = Math.min(image.width, Math.ceil(fabric.repeatIn * pixelsPerInch));
   const tile = skia.createCanvas(sidePx, sidePx);
@@ -45,15 +55,26 @@ export class BatikPainter {
     private readonly cloths: ReadonlyMap<string, Cloth>,
   ) {}
 
-  static async load(catalog: ArtCatalog, fabricIds: Iterable<string>, pixelsPerInch: number): Promise<BatikPainter> {
+  static async load(
+    catalog: ArtCatalog,
+    fabricIds: Iterable<string>,
+    pixelsPerInch: number,
+    ownFabrics: readonly OwnFabric[] = [],
+  ): Promise<BatikPainter> {
     const skia = await loadSkia();
     const last = lastLoaded.get(catalog);
-    const shelf =
+    const cloths =
       last?.pixelsPerInch === pixelsPerInch && last.cloths.size < MOST_KEPT ? last.cloths : new Map<string, Cloth>();
-    lastLoaded.set(catalog, { pixelsPerInch, cloths: shelf });
-    const missing = [...new Set(fabricIds)].filter(id => !shelf.has(id));
-    await Promise.all(missing.map(async id => shelf.set(id, await loadCloth(skia, catalog, id, pixelsPerInch))));
-    return new BatikPainter(skia, shelf);
+    lastLoaded.set(catalog, { pixelsPerInch, cloths });
+    const loading = [...new Set(fabricIds)].map(async id => {
+      const own = ownFabrics.find(fabric => fabric.id === id);
+      const fabric = own ?? catalog.fabric(id);
+      if (!fabric) throw new Error(`There is no fabric "${id}"`);
+      // Another design's own fabric may have had the same id.
+      if (own || !cloths.has(id)) cloths.set(id, await loadCloth(skia, catalog, fabric, pixelsPerInch));
+    });
+    await Promise.all(loading);
+    return new BatikPainter(skia, cloths);
   }
 
   paintPiece(context: Skia.SKRSContext2D, placed: PlacedPiece): void {

@@ -17,6 +17,7 @@ export const loadPainter = (design: Design, catalog: ArtCatalog, longSidePx: num
     catalog,
     fabricIdsOf(design),
     Math.max(SWATCH_PIXELS_PER_INCH, pixelsPerInchOf(design, longSidePx)),
+    design.ownFabrics,
   );
 
 function paintSwatch(fabricId: string, painter: BatikPainter): Canvas {

@@ -41,6 +41,11 @@ export function paintQuilt(design: Design, catalog: ArtCatalog, painter: BatikPa
 /** A JPEG of the finished quilt in its real fabrics. */
 export async function renderQuiltPicture(design: Design, catalog: ArtCatalog, longSidePx: number): Promise<Buffer> {
   requireArtwork(design, catalog);
-  const painter = await BatikPainter.load(catalog, fabricIdsOf(design), pixelsPerInchOf(design, longSidePx));
+  const painter = await BatikPainter.load(
+    catalog,
+    fabricIdsOf(design),
+    pixelsPerInchOf(design, longSidePx),
+    design.ownFabrics,
+  );
   return toJpeg(paintQuilt(design, catalog, painter, longSidePx));
 }

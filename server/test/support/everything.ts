@@ -1,6 +1,7 @@
 import { digest } from '../../src/shared/text';
 import { addVideo, aMotif, importFabrics, publishPack } from './artwork';
 import { aDesign, itemsAt, kitRequest, orderKit, placementsOf, publish, reportPayment, submit } from './journeys';
+import { onBackground, shelveFabric } from './ownFabrics';
 import type { TestServer } from './testServer';
 
 /** Puts a row in every table and a file in every folder, as users and staff would. */
@@ -15,7 +16,8 @@ export async function fillWithEverything(server: TestServer) {
 
   const [owner, moderator] = [await server.customer(), await server.moderator()];
   await owner.patch('/account').send({ handle: 'Zoë Stitches', paper: 'a4' }).expect(200);
-  const design = aDesign({ name: 'Lagune à l’aube 🌅', placements: placementsOf(motif) });
+  const [shelved, published] = [await shelveFabric(owner), await shelveFabric(owner)];
+  const design = aDesign({ name: 'Lagune à l’aube 🌅', placements: placementsOf(motif), ...onBackground(published) });
   const item = await publish(owner, moderator, design);
   const [pattern] = await itemsAt(owner, '/patterns');
   const submission = await submit(owner);
@@ -32,7 +34,7 @@ export async function fillWithEverything(server: TestServer) {
   await owner.post('/feedback').send({ category: 'patternError', message: 'Piece 1', designId: design.id }).expect(204);
   await (await server.signIn()).delete('/account').expect(204);
 
-  return { owner, moderator, design, item, pattern, submission, comment, order, motif, fabric, video };
+  return { owner, moderator, design, item, pattern, submission, comment, order, motif, fabric, video, shelved };
 }
 
 export type Everything = Awaited<ReturnType<typeof fillWithEverything>>;
@@ -43,11 +45,22 @@ interface Reading {
   reply?: unknown;
 }
 
-export function readingsOf({ owner, moderator, design, item, pattern, motif, fabric, video }: Everything): Reading[] {
+export function readingsOf({
+  owner,
+  moderator,
+  design,
+  item,
+  pattern,
+  motif,
+  fabric,
+  video,
+  shelved,
+}: Everything): Reading[] {
   const ownerPaths = [
     ...['/account', '/designs', '/entitlements', '/patterns', '/kit-orders', '/gallery?filter=favorites'],
     ...[`/designs/${design.id}`, `/gallery/${item.id}/comments`, `/motifs/${motif.id}`, `/fabrics/${fabric.id}`],
     ...[item.designSnapshotUrl, pattern.pdfUrl, pattern.svgZipUrl, fabric.swatchUrl, video.streamUrl, video.posterUrl],
+    ...['/shelf-items', `/shelf-items/${shelved.item.id}`, shelved.url],
   ];
   return [
     ...ownerPaths.map(path => ({ token: owner.token, path })),

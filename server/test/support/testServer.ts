@@ -9,6 +9,7 @@ import { runAdmin } from '../../src/admin/run-admin';
 import { workerSaveChecker } from '../../src/modules/designs/application/worker-save-checker';
 import { workerPatternRenderer } from '../../src/modules/patterns/application/worker-pattern-renderer';
 import { workerPictureRenderer } from '../../src/modules/pictures/application/picture-renderer';
+import { workerSvgImporter } from '../../src/modules/shelves/application/svg-importer';
 import { BillingVendor, InstantRenderer, Outbox, RecordingProcessor, TestClock } from './doubles';
 
 export const RUN_TYPESCRIPT = ['-r', '@swc-node/register'];
@@ -56,6 +57,7 @@ export class TestServer {
       patternRenderer: workerOptions ? workerPatternRenderer(config, workerOptions) : this.renderer,
       pictureRenderer: workerOptions ? workerPictureRenderer(config, workerOptions) : this.renderer,
       saveChecker: workerSaveChecker(workerOptions ?? RUN_TYPESCRIPT),
+      svgImporter: workerSvgImporter(config, RUN_TYPESCRIPT),
     });
   }
 

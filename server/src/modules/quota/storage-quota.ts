@@ -6,11 +6,11 @@ import { ApiError } from '../../shared/errors';
 
 const MB = 1_000_000;
 
-/** Counting a small design as this much limits how many there can be, which keeps the list of designs quick. */
-const LEAST_DESIGN_BYTES = 20_000;
+/** Counting a small design, shelf item or picture as this much limits how many there can be, which keeps lists quick. */
+const LEAST_BYTES = 20_000;
 
-/** What a design counts as, given the length of its document. A deleted one has none. */
-export const designBytes = (length: number): number => length && Math.max(length, LEAST_DESIGN_BYTES);
+/** What one of those counts as, given its length. A deleted one has none. */
+export const countedBytes = (length: number): number => length && Math.max(length, LEAST_BYTES);
 
 interface StoredKind {
   readonly table: string;
@@ -24,7 +24,9 @@ interface StoredKind {
  * Patterns are left out, because they are paid for and cannot be deleted to make room.
  */
 const STORED_KINDS: StoredKind[] = [
-  { table: 'designs', ownerColumn: 'ownerId', bytes: `max(octet_length(document), ${LEAST_DESIGN_BYTES})` },
+  { table: 'designs', ownerColumn: 'ownerId', bytes: `max(octet_length(document), ${LEAST_BYTES})` },
+  { table: 'shelf_items', ownerColumn: 'ownerId', bytes: `max(octet_length(document), ${LEAST_BYTES})` },
+  { table: 'fabric_pictures', ownerColumn: 'ownerId', bytes: `max(octet_length(jpeg), ${LEAST_BYTES})` },
   { table: 'feedback', ownerColumn: 'userId', bytes: 'octet_length(design)' },
 ];
 
@@ -56,7 +58,7 @@ export class StorageQuota {
     throw new ApiError(
       'storage_full',
       `Your ${this.config.ACCOUNT_STORAGE_MB} MB of cloud storage is full. Your work is safe on this device. ` +
-        'Delete designs that you no longer need to make room.',
+        'Delete designs, fabrics or motifs that you no longer need to make room.',
     );
   }
 }

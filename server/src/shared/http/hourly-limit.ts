@@ -9,6 +9,8 @@ export const HOURLY_LIMITS = {
   saves: 5000,
   favorites: 1000,
   kitQuotes: 600,
+  pictures: 600,
+  imports: 120,
   patterns: 120,
   accountChanges: 120,
   blocks: 120,

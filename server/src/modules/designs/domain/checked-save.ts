@@ -1,5 +1,5 @@
-import { comparableText, readDesign } from '@pressleaf/core';
-import { designSaveSchema, type ApiErrorBody, type DesignSave } from '@pressleaf/core/api';
+import { comparableText, pictureIdsIn, readDesign, type Design, type ShelfItem } from '@pressleaf/core';
+import { designSaveSchema, shelfItemSaveSchema, type ApiErrorBody, type DesignSave } from '@pressleaf/core/api';
 import { z } from 'zod';
 import { digest } from '../../../shared/text';
 import { ApiError } from '../../../shared/errors';
@@ -7,9 +7,15 @@ import { parseInput, parseJson } from '../../../shared/http/input';
 
 export interface CheckedSave extends Omit<DesignSave, 'design'> {
   readonly id: string;
-  /** The design's JSON, in UTF-8. */
+  /** The design's or shelf item's JSON, in UTF-8. */
   readonly document: Uint8Array;
   readonly contentHash: string;
+  readonly pictureIds: string[];
+}
+
+export interface SaveRequest {
+  readonly kind: 'design' | 'item';
+  readonly body: Uint8Array;
 }
 
 export interface StoredReply {
@@ -21,21 +27,31 @@ export interface StoredReply {
 
 /** Checking a design is most of the work of saving it or sending it back, so it may be done on other threads. */
 export abstract class SaveChecker {
-  abstract check: (body: Uint8Array) => Promise<CheckedSave>;
+  abstract check: (request: SaveRequest) => Promise<CheckedSave>;
   abstract reply: (stored: StoredReply) => Promise<string>;
   abstract close: () => Promise<void>;
 }
 
-const schema = z.compile(designSaveSchema);
+const designSave = z.compile(designSaveSchema);
+
+const storedForm = (content: Design | ShelfItem, comparable: string): Omit<CheckedSave, 'baseVersion'> => ({
+  id: content.id,
+  document: Buffer.from(JSON.stringify(content)),
+  contentHash: digest(comparable),
+  pictureIds: pictureIdsIn(content),
+});
 
 export type SaveResult = CheckedSave | { readonly refusal: ApiErrorBody };
 
 /** A refusal is returned, because an error loses its class and its code on the way out of a worker thread. */
-export function checkSave(body: Uint8Array): SaveResult {
+export function checkSave({ kind, body }: SaveRequest): SaveResult {
   try {
-    const { design, ...terms } = parseInput(schema, parseJson(body));
-    const document = Buffer.from(JSON.stringify(design));
-    return { ...terms, id: design.id, document, contentHash: digest(comparableText(design)) };
+    if (kind === 'item') {
+      const { item, ...terms } = parseInput(shelfItemSaveSchema, parseJson(body));
+      return { ...terms, ...storedForm(item, JSON.stringify(item)) };
+    }
+    const { design, ...terms } = parseInput(designSave, parseJson(body));
+    return { ...terms, ...storedForm(design, comparableText(design)) };
   } catch (error) {
     if (error instanceof ApiError) return { refusal: error.body };
     throw error;

@@ -2,24 +2,25 @@ import { randomBytes } from 'node:crypto';
 import type { DesignBase } from '@pressleaf/core/api';
 import { In } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
-import { DesignVersionRow, type DesignRow } from './design.entities';
+import type { DocumentRow, DocumentTables } from './design.entities';
 
 export const newVersionId = (): string => randomBytes(8).toString('base64url');
 
 /** The number of the newest version in this database that the sender's copy grew from, or 0 if there is none. */
 export async function sharedVersion(
   tx: Tx,
-  stored: DesignRow,
+  { versions }: DocumentTables,
+  stored: DocumentRow,
   { baseVersion, baseLineage }: DesignBase,
 ): Promise<number> {
   if (!baseLineage) return baseVersion;
   if (baseLineage.includes(stored.versionId)) return stored.version;
-  return (await tx.maximum(DesignVersionRow, 'version', { designId: stored.id, versionId: In(baseLineage) })) ?? 0;
+  return (await tx.maximum(versions, 'version', { documentId: stored.id, versionId: In(baseLineage) })) ?? 0;
 }
 
 type SaveOutcome = { action: 'store' | 'confirm'; version: number } | { action: 'conflict' };
 
-export function decideSave(stored: DesignRow | null, baseVersion: number, contentHash: string): SaveOutcome {
+export function decideSave(stored: DocumentRow | null, baseVersion: number, contentHash: string): SaveOutcome {
   // The base is above 0 here only when the server was restored from a backup older than the design.
   if (!stored) return { action: 'store', version: baseVersion + 1 };
   const isSame = stored.contentHash === contentHash;

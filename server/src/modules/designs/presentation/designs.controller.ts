@@ -1,47 +1,26 @@
-import { Controller, Delete, Get, Header, Param, ParseIntPipe, Put } from '@nestjs/common';
-import {
-  designDeletionSchema,
-  designListSchema,
-  designSaveSchema,
-  designVersionSchema,
-  storedDesignSchema,
-} from '@pressleaf/core/api';
-import type { DesignBase, DesignList, DesignVersion } from '@pressleaf/core/api';
-import { ApiError } from '../../../shared/errors';
+import { Controller, Get, Header, Param, Put } from '@nestjs/common';
+import { designSaveSchema, designVersionSchema, storedDesignSchema, type DesignVersion } from '@pressleaf/core/api';
 import { UserId } from '../../../shared/http/access';
 import { HourlyLimit } from '../../../shared/http/hourly-limit';
-import { BodyBytes, QueryOf, Returns, Takes } from '../../../shared/http/schemas';
+import { BodyBytes, Returns, Takes } from '../../../shared/http/schemas';
 import { DesignsService } from '../application/designs.service';
 import { SaveChecker } from '../domain/checked-save';
+import { DocumentRoutes } from './document-routes';
 
 @Controller('designs')
-export class DesignsController {
+export class DesignsController extends DocumentRoutes {
   constructor(
-    private readonly designs: DesignsService,
+    protected readonly documents: DesignsService,
     private readonly checker: SaveChecker,
-  ) {}
-
-  @Get()
-  @Returns(designListSchema)
-  async list(@UserId() userId: string): Promise<DesignList> {
-    return { items: await this.designs.list(userId) };
+  ) {
+    super();
   }
 
   @Get(':id')
   @Returns(storedDesignSchema)
   @Header('Content-Type', 'application/json')
   async get(@UserId() userId: string, @Param('id') id: string): Promise<string> {
-    return this.checker.reply(await this.designs.get(userId, id));
-  }
-
-  @Get(':id/versions/:version')
-  @Returns(designVersionSchema)
-  savedVersion(
-    @UserId() userId: string,
-    @Param('id') id: string,
-    @Param('version', ParseIntPipe) version: number,
-  ): Promise<DesignVersion> {
-    return this.designs.savedVersion(userId, id, version);
+    return this.checker.reply(await this.documents.get(userId, id));
   }
 
   @Put(':id')
@@ -49,18 +28,6 @@ export class DesignsController {
   @Takes(designSaveSchema)
   @Returns(designVersionSchema)
   async save(@UserId() userId: string, @Param('id') id: string, @BodyBytes() body: Buffer): Promise<DesignVersion> {
-    const save = await this.checker.check(body);
-    if (save.id !== id) throw new ApiError('invalid_input', 'The address names another design.', 'design.id');
-    return this.designs.save(userId, save);
-  }
-
-  @Delete(':id')
-  @Returns(designVersionSchema)
-  remove(
-    @UserId() userId: string,
-    @Param('id') id: string,
-    @QueryOf(designDeletionSchema) base: DesignBase,
-  ): Promise<DesignVersion> {
-    return this.designs.remove(userId, id, base);
+    return this.store(userId, id, await this.checker.check({ kind: 'design', body }));
   }
 }

@@ -6,7 +6,7 @@ import type { Tx } from '../../../shared/database/database';
 import { mapPage, readCursor, toPage, type SortKey } from '../../../shared/database/paging';
 import { isoTime } from '../../../shared/time';
 import { ANONYMOUS_HANDLE, PUBLISHER_HANDLE } from '../../users/domain/handles';
-import type { GalleryItemRow } from '../domain/gallery.entities';
+import { IS_PUBLIC, type GalleryItemRow } from '../domain/gallery.entities';
 
 interface FeedContext {
   readonly publicUrl: string;
@@ -42,7 +42,7 @@ const SELECT_PUBLIC = `
   LEFT JOIN users author ON author.id = item.authorId
   LEFT JOIN gallery_items source ON source.id = item.sourceId AND source.status IN ('published', 'withdrawn')
   LEFT JOIN users sourceAuthor ON sourceAuthor.id = source.authorId
-  WHERE item.status = 'published' AND author.suspendedAt IS NULL`;
+  WHERE ${IS_PUBLIC}`;
 
 const NOT_BLOCKED = 'NOT EXISTS (SELECT 1 FROM blocks WHERE userId = ? AND blockedId = item.authorId)';
 

@@ -4,6 +4,8 @@ import { measureQuilt, type Design } from '@pressleaf/core';
 import { publisherDesigns } from '@pressleaf/library';
 import { Database, type Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
+import type { Pictures } from '../../fabric-pictures/domain/picture.entities';
+import { keepGalleryPictures } from '../../fabric-pictures/domain/snapshot-pictures';
 import { clothHashOf } from '../../patterns/domain/design-outline';
 import { GalleryItemRow, GallerySnapshotRow, QuiltReportRow, type RemovedStatus } from '../domain/gallery.entities';
 
@@ -70,7 +72,7 @@ export class GalleryPublisher implements OnModuleInit {
   }
 
   /** A design that has been published before gets its card back, with the same link, favorites and comments. */
-  async publish(tx: Tx, candidate: Candidate, design: Design): Promise<void> {
+  async publish(tx: Tx, candidate: Candidate, design: Design, pictures: Pictures): Promise<void> {
     const { ownerId: authorId, designId, clothHash, edition } = candidate;
     const earlier =
       (await this.findFor(tx, candidate)) ??
@@ -79,6 +81,7 @@ export class GalleryPublisher implements OnModuleInit {
       ? { ...earlier, revision: earlier.revision + 1 }
       : { id: randomUUID(), publishedAt: this.clock.now() };
     await storeItem(tx, design, { ...card, status: 'published', authorId, edition, clothHash });
+    await keepGalleryPictures(tx, card.id, pictures);
   }
 
   /** Patterns that were made from the quilt have their own copy of its design, and are not affected. */

@@ -6,6 +6,9 @@ import { DesignColumn, QuiltFactsColumns } from '../../../shared/database/column
 /** Reports by this many different users hide a quilt or a comment until a moderator has looked at it. */
 export const REPORTS_THAT_HIDE = 3;
 
+/** SQL for whether everyone may see the quilt `item`, whose row of users is `author`. */
+export const IS_PUBLIC = `item.status = 'published' AND author.suspendedAt IS NULL`;
+
 export type RemovedStatus = 'withdrawn' | 'takenDown';
 
 /** A quilt that is removed loses its snapshot but keeps this row, so that nobody else can publish it as their own. */

@@ -7,7 +7,7 @@ import { DataPaths, removePath } from '../../../shared/files';
 import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
 import { PATTERN_FILE_NAMES, type PatternFile, type RenderedPattern } from '../domain/pattern-renderer';
 import { PatternRow } from '../domain/pattern.entity';
-import { documentOf, type PatternRef } from '../domain/pattern-snapshot';
+import { quiltToDraw, type PatternRef } from '../domain/pattern-snapshot';
 
 @Injectable()
 export class PatternFiles {
@@ -23,7 +23,7 @@ export class PatternFiles {
 
   async picture(pattern: PatternRef, size: PictureSize): Promise<string> {
     const path = await this.pictures.quilt(this.folder(pattern), size, () =>
-      this.database.read(tx => documentOf(tx, pattern)),
+      this.database.read(tx => quiltToDraw(tx, pattern)),
     );
     if (await this.database.read(tx => tx.existsBy(PatternRow, { id: pattern.id }))) return path;
     // The account was deleted while the picture was being drawn.

@@ -10,7 +10,7 @@ import { UsersService } from '../../users/application/users.service';
 import { PatternRenderer, variantOf, type PatternJob, type RenderedPattern } from '../domain/pattern-renderer';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
-import { documentOf, PatternSnapshotRow, type PatternRef } from '../domain/pattern-snapshot';
+import { PatternSnapshotRow, quiltToDraw, type PatternRef } from '../domain/pattern-snapshot';
 
 /** A job that was under way at this many crashes may be their cause. */
 const MAX_ATTEMPTS = 5;
@@ -109,7 +109,7 @@ export class PatternQueue {
     const row = await tx.findOneBy(PatternRow, { id });
     if (row?.status !== 'queued' && row?.status !== 'generating') return null;
     await tx.update(PatternRow, { id }, { status: 'generating', attempts: row.attempts + 1 });
-    return { ...variantOf(row), ownerId: row.ownerId, document: await documentOf(tx, row) };
+    return { ...variantOf(row), ownerId: row.ownerId, ...(await quiltToDraw(tx, row)) };
   }
 
   /** The debit and the ready state are one transaction. Gives false when the account was deleted meanwhile. */

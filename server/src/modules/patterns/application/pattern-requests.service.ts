@@ -7,6 +7,7 @@ import { Database, type Tx } from '../../../shared/database/database';
 import { ApiError } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
 import { Artwork } from '../../catalog/application/artwork';
+import { keepPatternPictures } from '../../fabric-pictures/domain/snapshot-pictures';
 import { UsersService } from '../../users/application/users.service';
 import { variantOf } from '../domain/pattern-renderer';
 import { PatternSnapshotRow } from '../domain/pattern-snapshot';
@@ -103,6 +104,7 @@ export class PatternRequestsService {
       createdAt: this.clock.now(),
     });
     await tx.insert(PatternSnapshotRow, { patternId: id, materials: null, document: source.document });
+    await keepPatternPictures(tx, { id, ownerId: user.id, createdAt: this.clock.now() }, source.pictureIds);
     return { id, isQueued: true };
   }
 

@@ -24,7 +24,7 @@ export async function pattern(task: PatternTask): Promise<RenderedPattern | Refu
     const { pdf, cutFiles, materials } = await generatePattern({
       ...variantOf(task),
       design: readDesign(JSON.parse(task.document)),
-      catalog: catalogWith(task.catalogDir),
+      catalog: { ...catalogWith(task.catalogDir), pictures: task.pictures },
       onProgress: fraction => task.progress.postMessage(fraction),
     });
     return { files: { pdf, cutFiles }, materials: amountsOf(materials) };

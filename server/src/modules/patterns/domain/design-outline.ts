@@ -1,4 +1,4 @@
-import { clothText, measureQuilt, missingArtwork, readDesign } from '@pressleaf/core';
+import { clothText, measureQuilt, missingArtwork, pictureIdsIn, readDesign } from '@pressleaf/core';
 import type { Catalog, Design, MissingArtwork } from '@pressleaf/core';
 import type { QuiltFacts } from '@pressleaf/core/api';
 import { digest } from '../../../shared/text';
@@ -11,6 +11,7 @@ export interface DesignOutline extends QuiltFacts {
   readonly clothHash: string;
   /** What the design needs from the catalog. */
   readonly artwork: MissingArtwork;
+  readonly pictureIds: string[];
 }
 
 const EMPTY_CATALOG: Catalog = { motif: () => undefined, fabric: () => undefined };
@@ -27,5 +28,6 @@ export function outlineOf(document: string): DesignOutline {
     sourceGalleryId: design.sourceGalleryId,
     clothHash: clothHashOf(design),
     artwork: missingArtwork(design, EMPTY_CATALOG),
+    pictureIds: pictureIdsIn(design),
   };
 }

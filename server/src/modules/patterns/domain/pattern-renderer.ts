@@ -1,5 +1,6 @@
 import type { Paper } from '@pressleaf/core/api';
 import type { MaterialLine } from '@pressleaf/core/yardage';
+import type { QuiltToDraw } from '../../pictures/application/picture-renderer';
 import type { DesignOutline } from './design-outline';
 
 /** The choices that change a pattern's files but not its price. Each is a column of the pattern's row. */
@@ -11,10 +12,8 @@ export const variantOf = ({ paper }: PatternVariant): PatternVariant => ({ paper
 
 export type FabricAmount = Pick<MaterialLine, 'fabricId' | 'yards' | 'buyYards'>;
 
-export interface PatternJob extends PatternVariant {
+export interface PatternJob extends PatternVariant, QuiltToDraw {
   readonly ownerId: string;
-  /** The design's JSON. Only workers parse it. */
-  readonly document: string;
 }
 
 export const PATTERN_FILE_NAMES = { pdf: 'pattern.pdf', cutFiles: 'cut-files.zip' } as const;

@@ -2,6 +2,8 @@ import { readDesign, type Design } from '@pressleaf/core';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
 import { found } from '../../../shared/errors';
+import { picturesOfPattern } from '../../fabric-pictures/domain/snapshot-pictures';
+import type { QuiltToDraw } from '../../pictures/application/picture-renderer';
 import type { FabricAmount } from './pattern-renderer';
 import type { PatternRow } from './pattern.entity';
 
@@ -25,6 +27,11 @@ export async function documentOf(tx: Tx, { id: patternId }: PatternRef): Promise
   });
   return found(row?.document, 'pattern');
 }
+
+export const quiltToDraw = async (tx: Tx, pattern: PatternRef): Promise<QuiltToDraw> => ({
+  document: await documentOf(tx, pattern),
+  pictures: await picturesOfPattern(tx, pattern.id),
+});
 
 export const snapshotOf = async (tx: Tx, pattern: PatternRef): Promise<Design> =>
   readDesign(JSON.parse(await documentOf(tx, pattern)));

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { writeWhole } from '@pressleaf/library';
 import { SharedWork } from '../../../shared/shared-work';
-import { PictureRenderer, type PictureJob } from './picture-renderer';
+import { PictureRenderer, type PictureJob, type QuiltToDraw } from './picture-renderer';
 
 const QUILT_SIDE_PX = { thumbnail: 560, picture: 1400 };
 export type PictureSize = keyof typeof QUILT_SIDE_PX;
@@ -23,9 +23,8 @@ export class PictureCache {
     });
   }
 
-  /** `loadDocument` gives the design's JSON. */
-  quilt(folder: string, size: PictureSize, loadDocument: () => Promise<string>): Promise<string> {
+  quilt(folder: string, size: PictureSize, loadQuilt: () => Promise<QuiltToDraw>): Promise<string> {
     const sidePx = QUILT_SIDE_PX[size];
-    return this.file(join(folder, `${size}.jpg`), async () => ({ document: await loadDocument(), sidePx }));
+    return this.file(join(folder, `${size}.jpg`), async () => ({ ...(await loadQuilt()), sidePx }));
   }
 }

@@ -2,10 +2,17 @@ import type { Motif } from '@pressleaf/core';
 import type { Config } from '../../../shared/config';
 import { DataPaths } from '../../../shared/files';
 import { openPool } from '../../../shared/worker-pool';
+import type { Pictures } from '../../fabric-pictures/domain/picture.entities';
 import type { PictureTask } from './picture-worker';
 
-/** A quilt, given as its design's JSON, becomes a JPEG. A motif becomes a WebP. */
-export type PictureJob = { readonly document: string; readonly sidePx: number } | { readonly motif: Motif };
+export interface QuiltToDraw {
+  /** The design's JSON. Only workers parse it. */
+  readonly document: string;
+  readonly pictures: Pictures;
+}
+
+/** A quilt becomes a JPEG. A motif becomes a WebP. */
+export type PictureJob = (QuiltToDraw & { readonly sidePx: number }) | { readonly motif: Motif };
 
 /** Draws pictures, which is too slow for the thread that answers requests. */
 export abstract class PictureRenderer {

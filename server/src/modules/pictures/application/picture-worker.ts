@@ -12,5 +12,5 @@ export interface PictureTask {
 export function picture({ catalogDir, job }: PictureTask): Promise<Uint8Array> {
   const catalog = catalogWith(catalogDir);
   if ('motif' in job) return motifThumbnail(job.motif, catalog);
-  return renderQuiltPicture(readDesign(JSON.parse(job.document)), catalog, job.sidePx);
+  return renderQuiltPicture(readDesign(JSON.parse(job.document)), { ...catalog, pictures: job.pictures }, job.sidePx);
 }
