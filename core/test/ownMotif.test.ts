@@ -62,6 +62,9 @@ test('any scribble is drawn as valid, cuttable pieces', () => {
       const stroke = { points, tremorIn: 0.05, fabricId: 'gold', drawnAt: new Date(0) };
       const [motif] = core.addDrawnShape(emptyDesign(), stroke, nextId).design.ownMotifs;
       expect(core.cuttabilityProblems(core.ownMotifSchema.parse(motif))).toEqual([]);
+      expect(motif?.pieces.filter(({ pathData }) => core.crossesItself(core.flattenPath(pathData, 0.0001)))).toEqual(
+        [],
+      );
     }),
     { numRuns: 50 },
   );

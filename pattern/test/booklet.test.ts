@@ -1,4 +1,15 @@
-import { boxHeight, boxOfPoints, boxWidth, formatYards, LimitError } from '@pressleaf/core';
+import { randomUUID } from 'node:crypto';
+import {
+  addMotif,
+  boxHeight,
+  boxOfPoints,
+  boxWidth,
+  cutAlong,
+  formatYards,
+  LimitError,
+  placedPieces,
+  type Motif,
+} from '@pressleaf/core';
 import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
 import { generatePattern, MissingArtworkError } from '../src';
@@ -230,4 +241,13 @@ describe('generating', () => {
     const design = designWith({ blockWidthIn: 120, blockHeightIn: 120, pieces });
     await expect(generatePattern({ design, catalog, paper: 'letter' })).rejects.toThrow(LimitError);
   });
+});
+
+it('credits library artwork that was cut in two, and lists its parts by name', async () => {
+  const heart = catalog.motif('heart') as Motif;
+  const whole = addMotif(designWith(), heart, { x: 10, y: 10 }, randomUUID).design;
+  const stroke = { points: [0, 20].map(x => ({ x, y: 10 })), tremorIn: 0.1 };
+  const { text } = await generateAndRead(cutAlong(whole, placedPieces(whole, catalog), stroke, randomUUID).design);
+  expect(text).toContain(`Artwork: ${heart.artistCredit}.`);
+  expect(text).toMatch(/upper heart.*lower heart/i);
 });

@@ -10,8 +10,15 @@ import { colorDistance, labOf, type Lab } from './colors';
 const PROBES_A_SIDE = 9;
 /** Cloth this near, as a share of the region's size, is seen against it even if it is not under it. */
 const BESIDE_SHARE = 0.06;
-/** Quilters tell fabrics apart by value first, so a different hue is not enough. Both are in CIELAB's units. */
-const CLEAR = { lightness: 18, color: 22 };
+/** In CIELAB's units. Quilters tell fabrics apart by value first, so a hue alone must be as far off as red is from green. */
+const CLEAR = { lightness: 18, color: 22, colorAlone: 45 };
+
+/** 1 or more when two colors are clearly different. */
+function clarityBetween(one: Lab, other: Lab): number {
+  const apart = colorDistance(one, other);
+  const byValue = Math.min(Math.abs(one.l - other.l) / CLEAR.lightness, apart / CLEAR.color);
+  return Math.max(byValue, apart / CLEAR.colorAlone);
+}
 
 function probesOver(region: Region): Point[] {
   const bounds = regionBounds(region);
@@ -49,14 +56,7 @@ export function fabricStandingOut(
     return look ? [labOf(look.color)] : [];
   };
   const neighbors = neighborIds.flatMap(labsOf);
-  const clarityOf = (lab: Lab): number =>
-    Math.min(
-      1,
-      ...neighbors.flatMap(other => [
-        Math.abs(lab.l - other.l) / CLEAR.lightness,
-        colorDistance(lab, other) / CLEAR.color,
-      ]),
-    );
+  const clarityOf = (lab: Lab): number => Math.min(1, ...neighbors.map(other => clarityBetween(lab, other)));
   return [...new Set(choiceIds)]
     .filter(id => !catalog.fabric(id)?.discontinued)
     .flatMap(id => labsOf(id).map(lab => ({ id, clarity: clarityOf(lab) })))

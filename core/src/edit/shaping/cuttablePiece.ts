@@ -1,4 +1,5 @@
 import svgpath from 'svgpath';
+import { isConvex } from '../../finish/corners';
 import { finishLayers } from '../../finish/finishLayers';
 import { isBigEnough } from '../../finish/repair';
 import { SAFE_SCALE } from '../../finish/rules';
@@ -67,6 +68,7 @@ export function isCuttable(source: PlacedPiece, piece: Piece): boolean {
   const asShown = shapeOf(stretched(piece, source.placement.stretch)).region;
   if (outlinesOf(region).length !== 1 || [...new Set([region, asShown])].some(crossesItself)) return false;
   const judged = transformRegion(asShown, chainMatrices(source.matrix, enlargement(source)));
+  if (isConvex(judged) && isBigEnough(judged)) return true;
   return regionArea(judged) >= CUTTABLE.areaSqIn && !narrowPart(judged, CUTTABLE.widthIn);
 }
 

@@ -1,29 +1,34 @@
-import { finishOwnMotif } from '../../finish/ownMotif';
 import { fillSmallHoles } from '../../finish/repair';
-import { islands, offset, unite } from '../../geometry/clipping';
+import { boxCenter, boxHeight, boxWidth } from '../../geometry/box';
+import { islands, offset, simplify, unite } from '../../geometry/clipping';
 import { CUTTABLE } from '../../geometry/cuttable';
 import type { Region } from '../../geometry/region';
-import { LimitError } from '../../limits';
-import { objectsOf } from '../../quilt/objects';
-import type { PlacedPiece } from '../../quilt/placedPieces';
+import { LimitError, LIMITS } from '../../limits';
+import { boundsOf, objectsOf } from '../../quilt/objects';
+import { type PlacedPiece, placementMatrix } from '../../quilt/placedPieces';
+import { plainMotif } from '../../quilt/plainMotif';
 import { exactOutlineOf } from '../../quilt/trimming';
-import type { Design } from '../../schema/design';
+import { type Design, objectNameSchema } from '../../schema/design';
 import type { NewId } from '../../schema/ids';
-import { runWhole } from '../../work';
+import type { Motif } from '../../schema/motif';
 import { motifPlacements } from '../addMotif';
 import { DRAWN_CATEGORY } from '../drawing';
-import { groupObjects, plainGroup } from '../groups';
+import { groupObjects, plainGroup, setName } from '../groups';
 import { type Draft, selectPiece } from '../selection';
 import { cuttablePiece, refusePlaceholder } from './cuttablePiece';
 import { type NewPiece, ownPieces, replacePieces } from './ownPieces';
 
 const NAME = 'outline';
-const TOLERANCE_IN = 0.001;
+const TOLERANCE_IN = 0.002;
+/** More would hold a phone's screen still for many seconds. */
+const MOST_PIECES = 400;
 
 export interface OutlineLayer {
   /** How far it shows beyond the pieces. */
   readonly widthIn: number;
   readonly fabricId: string;
+  /** For the group that is made of several objects and their outline. */
+  readonly groupName?: string;
 }
 
 /** Grown a little too far and shrunk back, which fills the notches that scissors could not get into. */
@@ -33,29 +38,52 @@ function regionAround(pieces: readonly PlacedPiece[], widthIn: number): Region {
     ...objectsOf(pieces).map(object => unite(...object.pieces.map(placed => exactOutlineOf(placed)))),
   );
   const extraIn = CUTTABLE.widthIn / 2;
-  return fillSmallHoles(offset(offset(silhouette, widthIn + extraIn, TOLERANCE_IN), -extraIn, TOLERANCE_IN));
+  return fillSmallHoles(
+    offset(offset(simplify(silhouette, TOLERANCE_IN), widthIn + extraIn, TOLERANCE_IN), -extraIn, TOLERANCE_IN),
+  );
 }
 
-function asPartOfObject(back: PlacedPiece, region: Region, fabricId: string, newId: NewId): NewPiece[] {
+/** Stands for a new, upright object in the middle of the pieces, at the depth of the one at the back. */
+function newObjectBehind(back: PlacedPiece, pieces: readonly PlacedPiece[], newId: NewId): PlacedPiece {
+  const bounds = boundsOf(pieces);
+  const size = {
+    widthIn: Math.min(boxWidth(bounds), LIMITS.motifSideIn),
+    heightIn: Math.min(boxHeight(bounds), LIMITS.motifSideIn),
+  };
+  const { id, addedAt, minScale } = back.motif;
+  const motif = plainMotif({
+    id,
+    addedAt,
+    minScale,
+    ...size,
+    title: 'Outline',
+    category: DRAWN_CATEGORY,
+    pieces: [back.piece],
+  });
+  const { underBorders } = back.placement;
+  const placement = {
+    ...back.placement,
+    ...motifPlacements(motif, { ...boxCenter(bounds), scale: 1, underBorders }, newId)[0],
+  };
+  return { ...back, motif, placement, matrix: placementMatrix(placement) };
+}
+
+function outlinePieces(
+  owner: PlacedPiece,
+  region: Region,
+  fabricId: string,
+  newId: NewId,
+  details: Partial<Motif>,
+): NewPiece[] {
   const source = {
-    ...back,
-    piece: { ...back.piece, pieceId: NAME, name: NAME },
-    placement: { ...back.placement, fabricId },
+    ...owner,
+    piece: { ...owner.piece, pieceId: NAME, name: NAME },
+    placement: { ...owner.placement, fabricId },
   };
   return ownPieces(source, islands(region), island => cuttablePiece(source, island), newId, {
-    isPart: true,
+    ...details,
     original: undefined,
   });
-}
-
-function asNewObject(back: PlacedPiece, region: Region, fabricId: string, newId: NewId): NewPiece[] {
-  const details = { title: 'Outline', category: DRAWN_CATEGORY, madeAt: new Date(back.motif.addedAt), overhang: false };
-  const { motif, center } = runWhole(finishOwnMotif([{ name: NAME, fabricId, region }], details, newId));
-  const { z, underBorders } = back.placement;
-  return motifPlacements(motif, { ...center, scale: 1, underBorders }, newId).map((placement, index) => ({
-    placement: { ...placement, z },
-    motif: index === 0 ? motif : undefined,
-  }));
 }
 
 /**
@@ -65,21 +93,24 @@ function asNewObject(back: PlacedPiece, region: Region, fabricId: string, newId:
 export function addOutline(
   design: Design,
   pieces: readonly PlacedPiece[],
-  { widthIn, fabricId }: OutlineLayer,
+  { widthIn, fabricId, groupName = '' }: OutlineLayer,
   newId: NewId,
 ): Draft {
   const [back] = pieces;
   if (!back) throw new LimitError('Select something to outline.');
+  if (pieces.length > MOST_PIECES) throw new LimitError(`Outline at most ${MOST_PIECES} pieces at a time`);
   const objectIds = objectsOf(pieces).map(({ id }) => id);
-  const added = (objectIds.length === 1 ? asPartOfObject : asNewObject)(
-    back,
-    regionAround(pieces, widthIn),
-    fabricId,
-    newId,
-  );
+  const region = regionAround(pieces, widthIn);
+  const added =
+    objectIds.length === 1
+      ? outlinePieces(back, region, fabricId, newId, { isPart: true })
+      : outlinePieces(newObjectBehind(back, pieces, newId), region, fabricId, newId, {});
   const { placement } = added[0] ?? back;
   const layered = replacePieces(design, new Map([[back.placement.id, [...added, { placement: back.placement }]]]));
-  const outlined =
-    objectIds.length === 1 ? layered : groupObjects(layered, [placement.objectId, ...objectIds], plainGroup(newId()));
-  return { design: outlined, selection: selectPiece(outlined, placement) };
+  if (objectIds.length === 1) return { design: layered, selection: selectPiece(layered, placement) };
+
+  const group = plainGroup(newId());
+  const name = objectNameSchema.safeParse(groupName).data ?? '';
+  const grouped = setName(groupObjects(layered, [placement.objectId, ...objectIds], group), group.id, name);
+  return { design: grouped, selection: selectPiece(grouped, placement) };
 }

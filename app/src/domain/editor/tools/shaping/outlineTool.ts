@@ -1,7 +1,7 @@
 import { addOutline, areaOf, boundsOf, boxRing, fabricIdsAround } from '@pressleaf/core';
 import type { Editor } from '../../Editor';
-import { pickedOrSelected } from '../../editState';
-import { selectionName } from '../../names';
+import { pickedOrSelected, selectedUnits } from '../../editState';
+import { nameOfSelected, selectionName } from '../../names';
 import { stepLabel } from '../../stepNames';
 import { newFabricId } from '../newFabric';
 import type { Tool } from '../tool';
@@ -29,15 +29,17 @@ export function outlineTool(editor: Editor): Tool {
   );
   const behindIds = fabricIdsAround(design, behind, [boxRing(boundsOf(pieces))]);
   const fabricId = newFabricId(design, catalog, 'outline', [...largestIds, ...behindIds]);
+  const groupName = selectedUnits(editor.state).length === 1 ? nameOfSelected(editor.state) : undefined;
   let shownIn: number | undefined;
 
   function tryWidth(widthIn: number): void {
-    const refusal = editor.tryEdit(label, ({ newId }) => addOutline(design, pieces, { widthIn, fabricId }, newId));
+    const refusal = editor.tryEdit(label, ({ newId }) =>
+      addOutline(design, pieces, { widthIn, fabricId, groupName }, newId),
+    );
     if (refusal) editor.host.notify(refusal, 'error');
     else shownIn = widthIn;
   }
 
-  editor.keepTries();
   tryWidth(FIRST_WIDTH_IN);
   return {
     canContinue: () => editor.state.beforeTries !== null,

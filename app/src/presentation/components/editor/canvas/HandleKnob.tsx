@@ -1,8 +1,9 @@
+import type { Point } from '@pressleaf/core';
 import Move from 'lucide-react-native/icons/move';
 import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Handle, HandleKind } from '../../../../domain/editor/tools/tool';
 import { HANDLE_TARGET } from '../../../../domain/editor/tools/touchTargets';
@@ -19,15 +20,11 @@ const ICONS: Partial<Record<HandleKind, IconGlyph>> = {
 };
 
 /** Only draws the handle. The canvas takes the touches, so that a pinch can start on one. */
-export default function HandleKnob({
-  handle: { kind, at, chosen, degrees = 0 },
-}: {
-  readonly handle: Handle;
-}): ReactElement {
+function HandleKnob({ kind, x, y, chosen, degrees = 0 }: Omit<Handle, 'at'> & Point): ReactElement {
   const icon = ICONS[kind];
   const pointStyle = [chosen ? styles.chosenPoint : styles.point, kind === 'sharpPoint' && styles.sharp];
   return (
-    <View role="img" aria-label={editorStrings.canvas.handles[kind]} style={[styles.target, { left: at.x, top: at.y }]}>
+    <View role="img" aria-label={editorStrings.canvas.handles[kind]} style={[styles.target, { left: x, top: y }]}>
       <View
         style={[
           styles.knob,
@@ -41,6 +38,9 @@ export default function HandleKnob({
     </View>
   );
 }
+
+// While one point of an outline is dragged, the others are not drawn again.
+export default memo(HandleKnob);
 
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
 

@@ -45,8 +45,8 @@ export default function ToolOverlay({ editor }: EditorProps): ReactElement {
           <Lines lines={lines.filter(line => line.dashed)} dashed />
         </Svg>
       </View>
-      {handles.map((handle, index) => (
-        <HandleKnob key={index} handle={handle} />
+      {handles.map(({ at, ...look }, index) => (
+        <HandleKnob key={index} {...look} x={at.x} y={at.y} />
       ))}
     </>
   );
