@@ -3,6 +3,7 @@ import { simplify } from '../geometry/clipping';
 import { distanceToSegment, midpoint, type Point } from '../geometry/point';
 import { regionArea, regionContains, type Ring } from '../geometry/region';
 import { vertexAt } from '../geometry/vertices';
+import { clamp } from '../limits';
 import { asStage, mapInSteps, type Work } from '../work';
 import type { Area } from './areas';
 import { indexAt, OUTSIDE, type Grid } from './grid';
@@ -19,14 +20,15 @@ const EDGE_SHARE = 0.03;
 const LOOSENESS = 0.1;
 /** How far the subject may stick out where a finger cut across it, in units of that looseness. */
 const SLIP = 0.45;
-const BIN = { lightness: 14, color: 5 };
+const BIN = { lightness: 14, color: 5, hue: 0.25 };
 const BINS_PER_AXIS = 40;
 /** The cost of a pixel's length of outline, between cells of one color and between very different ones. */
 const OUTLINE_COST = { alike: 25, unlike: 2 };
 const UNLIKE_CONTRAST = 5;
-const MOST_COLOR_ODDS = 20;
+const RAREST_COLOR = 0.0005;
+const COLOR_ODDS = { min: 1 / 40, max: 40 };
 /** The deeper inside the loop, the likelier a cell is the subject, whatever its color. */
-const DEPTH_ODDS = { slope: 0.8, evenAt: 0.8 };
+const DEPTH_ODDS = { slope: 0.8, evenAt: 0.8, mostAt: 4 };
 /** A tap adds or drops one of about this many areas. */
 const TAP_AREAS = 80;
 const SPECK_PIXELS = 40;
@@ -50,14 +52,18 @@ function depthIn({ width, height }: Grid, drawn: Ring): (point: Point) => number
   };
 }
 
-/** Two bins of a color histogram, from grids half a bin apart, so that a shade near a bin's wall is not alone. */
-const binsOf = ({ l, a, b }: Shade): number[] =>
-  [0, 1].map(half => {
+/**
+ * A shade's bins in three color histograms. Two are fine and half a bin apart, so that a shade near a bin's wall is not
+ * alone. The third is of hue only, so that dark leaves outside the loop speak for a bright one inside.
+ */
+function binsOf({ l, a, b }: Shade): number[] {
+  const fine = [0, 1].map(half => {
     const step = (value: number, size: number): number => Math.floor(value / size + (half + BINS_PER_AXIS) / 2);
-    return (
-      2 * ((step(l, BIN.lightness) * BINS_PER_AXIS + step(a, BIN.color)) * BINS_PER_AXIS + step(b, BIN.color)) + half
-    );
+    return (step(l, BIN.lightness) * BINS_PER_AXIS + step(a, BIN.color)) * BINS_PER_AXIS + step(b, BIN.color);
   });
+  const hue = Math.hypot(a, b) < BIN.color ? BINS_PER_AXIS : Math.round(Math.atan2(b, a) / BIN.hue);
+  return [...fine, hue].map((bin, histogram) => 3 * bin + histogram);
+}
 
 interface Guess {
   readonly cell: Area;
@@ -67,8 +73,8 @@ interface Guess {
   share: number;
 }
 
-/** Gives how common a cell's color is among the cells, each counted by its weight. */
-function colorFrequency(guesses: readonly Guess[], weightOf: (guess: Guess) => number): (guess: Guess) => number {
+/** Gives the share of the cells that is in a bin, with each cell counted by its weight. */
+function colorFrequency(guesses: readonly Guess[], weightOf: (guess: Guess) => number): (bin: number) => number {
   const counts = new Map<number, number>();
   let total = 1;
   for (const guess of guesses) {
@@ -76,7 +82,7 @@ function colorFrequency(guesses: readonly Guess[], weightOf: (guess: Guess) => n
     total += count;
     if (count > 0) guess.bins.forEach(bin => counts.set(bin, (counts.get(bin) ?? 0) + count));
   }
-  return ({ bins }) => bins.reduce((sum, bin) => sum + (counts.get(bin) ?? 0) / total, 0.001);
+  return bin => RAREST_COLOR + (counts.get(bin) ?? 0) / total;
 }
 
 /** Drops crumbs that lie apart from the subject, and fills pinholes in it. */
@@ -115,10 +121,9 @@ export function* findSubject({ image, cells }: PhotoStudy, loop: Ring): Work<Sub
     const [subject, background] = [newVertex(), newVertex()];
     const vertices = new Map(inside.map(({ cell }) => [cell, newVertex()]));
     const vertexOf = (cell: Area): typeof subject => vertices.get(cell) ?? background;
-    for (const guess of inside) {
-      const { cell, depth } = guess;
-      const odds = Math.min(MOST_COLOR_ODDS, Math.max(1 / MOST_COLOR_ODDS, inSubject(guess) / inBackground(guess)));
-      const leaning = cell.size * (Math.log(odds) + DEPTH_ODDS.slope * (depth - DEPTH_ODDS.evenAt));
+    for (const { cell, bins, depth } of inside) {
+      const byColor = sumOf(bins, bin => Math.log(clamp(inSubject(bin) / inBackground(bin), COLOR_ODDS))) / bins.length;
+      const leaning = cell.size * (byColor + DEPTH_ODDS.slope * (Math.min(depth, DEPTH_ODDS.mostAt) - DEPTH_ODDS.evenAt));
       tie(vertexOf(cell), leaning > 0 ? subject : background, Math.abs(leaning));
       cell.borders.forEach(({ length, contrast }, neighbor) => {
         if (neighbor.id < cell.id && vertices.has(neighbor)) return;
