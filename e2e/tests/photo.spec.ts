@@ -17,6 +17,10 @@ test('a guest makes a pet portrait from a photo, offline', async ({ phone, edito
   await phone.tap('Only the subject');
   await expect(phone.button('Next')).toBeDisabled();
   await touchAt(phone, 'cropped photo', [2, 101], [6, 30], [18, 8], [74, 9], [101, 45], [86, 101]);
+  await expect(phone.button('Next')).toBeEnabled();
+  await touchAt(phone, 'cropped photo', [90, 1]);
+  await expect(phone.button('Next')).toBeEnabled();
+  await phone.tap('Undo');
   await phone.tap('Next');
 
   await expect(phone.text(/(7\d|80)\spieces/)).toBeVisible();

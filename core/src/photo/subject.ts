@@ -123,7 +123,8 @@ export function* findSubject({ image, cells }: PhotoStudy, loop: Ring): Work<Sub
     const vertexOf = (cell: Area): typeof subject => vertices.get(cell) ?? background;
     for (const { cell, bins, depth } of inside) {
       const byColor = sumOf(bins, bin => Math.log(clamp(inSubject(bin) / inBackground(bin), COLOR_ODDS))) / bins.length;
-      const leaning = cell.size * (byColor + DEPTH_ODDS.slope * (Math.min(depth, DEPTH_ODDS.mostAt) - DEPTH_ODDS.evenAt));
+      const leaning =
+        cell.size * (byColor + DEPTH_ODDS.slope * (Math.min(depth, DEPTH_ODDS.mostAt) - DEPTH_ODDS.evenAt));
       tie(vertexOf(cell), leaning > 0 ? subject : background, Math.abs(leaning));
       cell.borders.forEach(({ length, contrast }, neighbor) => {
         if (neighbor.id < cell.id && vertices.has(neighbor)) return;
