@@ -23,6 +23,8 @@ export const LIMITS = {
   importedSideIn: { min: 1, max: 120 },
   groupDepth: 20,
   letteringLength: 200,
+  /** In a wreath, in a row, or along the top of a border. */
+  repeats: { min: 2, max: 36 },
   /** How far from the block's corner a motif's centre may be parked. */
   positionIn: 1000,
   motifSideIn: 192,

@@ -41,7 +41,7 @@ export function motifPlacements(motif: Motif, placement: NewPlacement, newId: Ne
 }
 
 /** The center nearest to a point at which something of this size lies within a box. */
-function centerWithin(box: Box, at: Point, widthIn: number, heightIn: number): Point {
+export function centerWithin(box: Box, at: Point, widthIn: number, heightIn: number): Point {
   return {
     x: clamp(at.x, { min: box.left + widthIn / 2, max: box.right - widthIn / 2 }),
     y: clamp(at.y, { min: box.top + heightIn / 2, max: box.bottom - heightIn / 2 }),
@@ -66,7 +66,12 @@ function backdropPlacement(design: Design, motif: Motif, at: Point): NewPlacemen
   };
 }
 
-function figurePlacement(design: Design, motif: Motif, at: Point, visible: Box | undefined): NewPlacement {
+export function figurePlacement(
+  design: Design,
+  motif: Pick<Motif, 'widthIn' | 'heightIn' | 'minScale'>,
+  at: Point,
+  visible?: Box,
+): NewPlacement {
   const scaleToFit = (box: Box): number =>
     BLOCK_FILL * Math.min(boxWidth(box) / motif.widthIn, boxHeight(box) / motif.heightIn);
   const suited = Math.max(1, Math.min(design.blockWidthIn, design.blockHeightIn) / DRAWN_FOR_BLOCK_IN);

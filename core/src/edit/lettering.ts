@@ -1,58 +1,91 @@
+import { boxCenter, boxHeight, boxOfPoints, boxWidth } from '../geometry/box';
+import { applyMatrix } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
-import { clamp, LimitError, LIMITS } from '../limits';
+import { joiningScale, joinWord } from '../lettering/joinWord';
+import { layOutWords, type Layout, type Words } from '../lettering/layout';
+import { tidyLettering } from '../lettering/text';
+import { LimitError, LIMITS, normalizeDegrees } from '../limits';
 import type { Catalog } from '../quilt/catalog';
-import type { Alphabet } from '../schema/alphabet';
-import type { Design } from '../schema/design';
+import { placementMatrix, type Transform } from '../quilt/placedPieces';
+import type { Design, Placement } from '../schema/design';
+import type { Group } from '../schema/group';
 import type { NewId } from '../schema/ids';
-import { BLOCK_FILL, motifPlacements } from './addMotif';
+import { figurePlacement, motifPlacements } from './addMotif';
+import { plainGroup, withGroups } from './groups';
 import { addPlacements } from './placements';
 import type { Draft } from './selection';
 
-const LETTERING_LENGTH = 40;
-
-export interface Lettering {
-  readonly text: string;
-  readonly alphabet: Alphabet;
+export interface Lettering extends Words {
   readonly fabricId: string;
   readonly at: Point;
 }
 
-// Phone keyboards swap in typographic marks, which an alphabet may hold only in their plain form.
-const PLAIN_MARKS: Readonly<Record<string, string>> = { '‘': "'", '’': "'", '“': '"', '”': '"', '–': '-', '—': '-' };
-
-const charactersOf = (text: string, alphabet: Alphabet): string[] =>
-  [...text.normalize('NFKC').trim().replace(/\s+/g, ' ')].map(character =>
-    alphabet.glyphs[character] ? character : (PLAIN_MARKS[character] ?? character),
-  );
-
-/** Why the text cannot be cut in this alphabet, if it cannot. */
-export function letteringProblem(text: string, alphabet: Alphabet): string | null {
-  const characters = charactersOf(text, alphabet);
-  if (characters.length === 0) return 'Type a word to add';
-  if (characters.length > LETTERING_LENGTH) return `Use at most ${LETTERING_LENGTH} characters in a line`;
-  const unknown = new Set(characters.filter(character => character !== ' ' && !alphabet.glyphs[character]));
-  return unknown.size > 0 ? `This alphabet has no ${[...unknown].join(' ')}` : null;
+/** How a layout lies on the quilt. */
+export interface LetteringStyle extends Transform, Pick<Placement, 'stretch' | 'underBorders'> {
+  readonly group: Pick<Group, 'id' | 'parentId'>;
+  /** By the index of the word, of the object in the word, and of the piece in the object. */
+  fabricOf(word: number, object: number, piece: number): string;
 }
 
-/** Sets a line of letters as one group, centred on a point and no wider than the block. */
-export function addLettering(design: Design, catalog: Catalog, lettering: Lettering, newId: NewId): Draft {
-  const { text, alphabet, fabricId, at } = lettering;
-  const problem = letteringProblem(text, alphabet);
-  if (problem) throw new LimitError(problem);
-
-  let pen = 0;
-  const letters = charactersOf(text, alphabet).flatMap((character, index, characters) => {
-    const glyph = alphabet.glyphs[character];
-    const motif = glyph && catalog.motif(glyph.motifId);
-    const start = pen + (alphabet.kerningIn[`${characters[index - 1] ?? ''}${character}`] ?? 0);
-    pen = start + (glyph?.advanceIn ?? alphabet.spaceIn);
-    return motif ? [{ motif, x: start + glyph.centerXIn, y: glyph.centerYIn + alphabet.capHeightIn / 2 }] : [];
+/** Adds laid out words as one group. Each letter is an object, or in a joined alphabet each word. */
+export function placeWords(design: Design, words: Words, layout: Layout, style: LetteringStyle, newId: NewId): Draft {
+  if (style.scale <= LIMITS.scale.min) throw new LimitError('Those words do not fit. Try shorter lines.');
+  const { alphabet, arcDeg = 0 } = words;
+  const { group, flipH, flipV, stretch, underBorders } = style;
+  const isJoined = alphabet.joined && !words.isPreview;
+  const motifScale = isJoined ? joiningScale(style.scale) : 1;
+  const objects = layout.words.map((letters, word) => {
+    if (!isJoined) return letters;
+    const details = { scale: motifScale, fabricId: style.fabricOf(word, 0, 0), madeAt: new Date() };
+    return [{ ...joinWord(letters, details, newId), angleDeg: 0 }];
   });
 
-  const scale = clamp(Math.min(1, (BLOCK_FILL * design.blockWidthIn) / pen), LIMITS.scale);
-  const groupId = letters.length > 1 ? newId() : null;
-  const placements = letters.flatMap(({ motif, x, y }) =>
-    motifPlacements(motif, { x: at.x + (x - pen / 2) * scale, y: at.y + y * scale, scale, fabricId, groupId }, newId),
+  const shared = { scale: style.scale / motifScale, groupId: group.id, stretch, underBorders };
+  const placements = objects.flatMap((inWord, word) =>
+    inWord.flatMap(({ motif, center, angleDeg }, object) => {
+      const at = applyMatrix(placementMatrix(style), { x: center.x, y: center.y * stretch });
+      const rotationDeg = normalizeDegrees(style.rotationDeg + (flipH === flipV ? angleDeg : -angleDeg));
+      return motifPlacements(motif, { ...at, ...shared }, newId).map((placement, piece) => ({
+        ...placement,
+        rotationDeg,
+        flipH,
+        flipV,
+        fabricId: style.fabricOf(word, object, piece),
+      }));
+    }),
   );
-  return addPlacements(design, placements);
+  const entry: Group = {
+    id: group.id,
+    parentId: group.parentId,
+    angleDeg: style.rotationDeg,
+    kind: 'word',
+    text: tidyLettering(words.text, alphabet),
+    alphabetId: alphabet.id,
+    arcDeg,
+    motifScale,
+  };
+  const ownMotifs = isJoined ? [...design.ownMotifs, ...objects.flat().map(({ motif }) => motif)] : design.ownMotifs;
+  return addPlacements(withGroups({ ...design, ownMotifs }, [entry]), placements);
+}
+
+/** Adds lettering as near to a point as leaves it wholly on the quilt, at a size that suits the block. */
+export function addLettering(design: Design, catalog: Catalog, lettering: Lettering, newId: NewId): Draft {
+  const layout = layOutWords(lettering, catalog);
+  const bounds = boxOfPoints(layout.extremes);
+  const size = { widthIn: boxWidth(bounds), heightIn: boxHeight(bounds), minScale: 0 };
+  const { x, y, scale } = figurePlacement(design, size, lettering.at);
+  const middle = boxCenter(bounds);
+  const style: LetteringStyle = {
+    x: x - middle.x * scale,
+    y: y - middle.y * scale,
+    scale,
+    stretch: 1,
+    rotationDeg: 0,
+    flipH: false,
+    flipV: false,
+    underBorders: false,
+    group: plainGroup(newId()),
+    fabricOf: () => lettering.fabricId,
+  };
+  return placeWords(design, lettering, layout, style, newId);
 }

@@ -49,6 +49,15 @@ function restack(
 export const movePast = (design: Design, objectIds: ObjectIds, neighbor: Placement, toward: Toward): Design =>
   restack(design, objectIds, neighbor.underBorders, toward, neighbor.objectId);
 
+/** Lowers objects that were added on top to the height at which a piece is, or was. */
+export function stackInPlaceOf(design: Design, objectIds: ObjectIds, { z, underBorders }: Placement): Design {
+  const moving = new Set(objectIds);
+  const above = inStackOrder(design.placements).find(
+    other => other.underBorders === underBorders && other.z > z && !moving.has(other.objectId),
+  );
+  return above ? movePast(design, objectIds, above, 'back') : design;
+}
+
 interface StackStep {
   /** The selected pieces that move. Any others are already beyond what is passed. */
   readonly moving: readonly PlacedPiece[];

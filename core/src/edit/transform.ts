@@ -54,16 +54,20 @@ export function placementAfter(
   };
 }
 
-export const groupAfter = (group: Group, { degrees = 0 }: Motion): Group => ({
+export const groupAfter = (group: Group, { degrees = 0, factor = 1 }: Motion): Group => ({
   ...group,
+  ...(group.kind === 'wreath' && { factor: group.factor * factor }),
   angleDeg: normalizeDegrees(group.angleDeg + Math.round(degrees)),
 });
 
 export function transformObjects(design: Design, objectIds: ObjectIds, motion: Motion): Design {
-  const turned = motion.degrees ? groupsAround(design, objectIds).map(group => groupAfter(group, motion)) : [];
+  const around = motion.degrees || motion.factor ? groupsAround(design, objectIds) : [];
+  const changed = around
+    .filter(({ kind }) => motion.degrees || kind === 'wreath')
+    .map(group => groupAfter(group, motion));
   return withGroups(
     changeObjects(design, objectIds, placement => placementAfter(placement, motion)),
-    turned,
+    changed,
   );
 }
 
@@ -78,6 +82,12 @@ export function transformPieces(design: Design, placementIds: readonly string[],
 
 export type Axis = 'x' | 'y';
 
+const mirroredGroup = (group: Group): Group => ({
+  ...group,
+  ...(group.kind === 'wreath' && { turnDeg: roundStored(-group.turnDeg) }),
+  angleDeg: normalizeDegrees(-group.angleDeg),
+});
+
 /** Mirrors the objects as one through their center: `x` swaps left and right. */
 export function flipObjects(design: Design, catalog: Catalog, objectIds: ObjectIds, axis: Axis): Design {
   const pieces = piecesOf(design, catalog, objectIds);
@@ -88,9 +98,7 @@ export function flipObjects(design: Design, catalog: Catalog, objectIds: ObjectI
   const reach = 2 * (boxCenter(boundsOf(pieces))[axis] - anchor);
   const twiceMirror = 2 * anchor + Math.sign(reach) * roundStored(Math.abs(reach) + Math.PI * 1e-9);
   const flippedIds = new Set(groupsAround(design, objectIds).map(group => group.id));
-  const groups = design.groups.map(group =>
-    flippedIds.has(group.id) ? { ...group, angleDeg: normalizeDegrees(-group.angleDeg) } : group,
-  );
+  const groups = design.groups.map(group => (flippedIds.has(group.id) ? mirroredGroup(group) : group));
   return changeObjects({ ...design, groups }, objectIds, placement => ({
     [axis]: storedPosition(twiceMirror - placement[axis]),
     rotationDeg: normalizeDegrees(-placement.rotationDeg),

@@ -1,3 +1,4 @@
+import { groupBy, sumOf } from '../collections';
 import { CUTTABLE, narrowPart } from '../geometry/cuttable';
 import type { Design } from '../schema/design';
 import type { Fabric } from '../schema/fabric';
@@ -18,6 +19,14 @@ export interface Checks {
 function isTooSmall({ motif, shape, placement: { scale, stretch } }: PlacedPiece): boolean {
   if (scale * Math.min(1, stretch) >= motif.minScale) return false;
   return narrowPart(shape.region, CUTTABLE.finestWidthIn / scale) !== undefined;
+}
+
+/** Copies of a piece are measured once, so this is quick for lettering and repeats. */
+export function countTooSmall(pieces: readonly PlacedPiece[]): number {
+  const alike = groupBy(pieces, ({ placement: { motifId, pieceId, scale, stretch } }) =>
+    [motifId, pieceId, scale, stretch].join(),
+  );
+  return sumOf([...alike.values()], copies => (isTooSmall(copies[0]) ? copies.length : 0));
 }
 
 /** What would spoil the pattern or the kit. A piece is listed under its first fault only. */

@@ -25,8 +25,10 @@ export interface PlacedPiece {
   readonly bounds: Box;
 }
 
+export type Transform = Pick<Placement, 'x' | 'y' | 'scale' | 'rotationDeg' | 'flipH' | 'flipV'>;
+
 /** Flip, scale, turn clockwise, then move. */
-export function placementMatrix({ x, y, scale, rotationDeg, flipH, flipV }: Placement): Matrix {
+export function placementMatrix({ x, y, scale, rotationDeg, flipH, flipV }: Transform): Matrix {
   const radians = (rotationDeg * Math.PI) / 180;
   const cos = Math.cos(radians);
   const sin = Math.sin(radians);

@@ -36,8 +36,11 @@ function angleOf(design: Design, pieces: readonly PlacedPiece[]): number {
 }
 
 /** The box turns with the pieces, so turning them changes neither its size nor its center. */
-export function turnedBoxOf(design: Design, pieces: readonly PlacedPiece[]): TurnedBox {
-  const angleDeg = angleOf(design, pieces);
+export function turnedBoxOf(
+  design: Design,
+  pieces: readonly PlacedPiece[],
+  angleDeg = angleOf(design, pieces),
+): TurnedBox {
   const upright = pivotMatrix(ORIGIN, -angleDeg);
   const box =
     angleDeg === 0

@@ -12,6 +12,8 @@ export interface Alphabet {
   readonly id: string;
   readonly title: string;
   readonly capHeightIn: number;
+  /** Its letters run into each other, so a word is cut as one piece. */
+  readonly joined?: boolean;
   readonly spaceIn: number;
   /** By character, in Unicode's composed form. */
   readonly glyphs: Readonly<Record<string, Glyph>>;

@@ -19,11 +19,12 @@ export const groupSchema = z.discriminatedUnion('kind', [
     alphabetId: slugSchema,
     /** How much of a circle the line bends through. Above 0 it arches, and below 0 it hangs. */
     arcDeg: z.number().min(-360).max(360).default(0),
+    /** The size of its motifs against the alphabet's own. Only the joined words of a script differ from 1. */
+    motifScale: z.number().positive().max(1).default(1),
   }),
+  // Each member of a wreath is one repeat. Their number and radius are measured, so that no edit can leave them stale.
   anyGroup.extend({
     kind: z.literal('wreath'),
-    count: z.int().min(1).max(LIMITS.pieces),
-    radiusIn: z.number().nonnegative(),
     /** Resizes each repeat. */
     factor: z.number().positive(),
     /** Turns each repeat about its own center. */

@@ -10,6 +10,12 @@ const point = fc.record({ x: between(-5, 25), y: between(-5, 25) });
 const axis = fc.constantFrom<core.Axis>('x', 'y');
 const toward = fc.constantFrom<core.Toward>('front', 'back');
 const fabricId = fc.constantFrom('red', 'blue', 'white', 'gold');
+const ALPHABETS = [ALPHABET, { ...ALPHABET, id: 'joined', joined: true, kerningIn: { IÉ: -2 } }];
+const words = fc.record({
+  text: fc.constantFrom('IÉ I', 'I\nÉI'),
+  alphabet: fc.constantFrom(...ALPHABETS),
+  arcDeg: fc.constantFrom(0, 90, -200),
+});
 const borderId = (design: core.Design, index: number) => design.borders[index % design.borders.length]?.id ?? '';
 
 const edit = <Values extends unknown[]>(
@@ -123,10 +129,26 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
         core.makeWreath(design, catalog, ids.slice(0, 1), { count, radiusIn: 6, factor: 0.8, turnDeg: 15 }, nextId),
   ),
   edit(
-    [point],
-    at =>
+    [words, point],
+    (typed, at) =>
       ({ design }) =>
-        core.addLettering(design, catalog, { text: 'IÉ I', alphabet: ALPHABET, fabricId: 'blue', at }, nextId),
+        core.addLettering(design, catalog, { ...typed, fabricId: 'blue', at }, nextId),
+  ),
+  edit([words], typed => ({ design }) => {
+    const pieces = core.placedPieces(design, catalog);
+    const letter = pieces.find(({ placement }) => core.groupOf(design, placement.groupId ?? '')?.kind === 'word');
+    const old = letter && core.readLettering(design, pieces, letter, ALPHABETS);
+    return old ? core.retypeLettering(design, catalog, old, typed, nextId) : design;
+  }),
+  edit([fc.integer({ min: 2, max: 6 }), between(1, 9)], (count, radiusIn) => ({ design }, ids) => {
+    const old = core.readWreath(design, catalog, core.selectedIds(core.selectObjects(design, ids.slice(0, 1))));
+    return old ? core.changeWreath(design, old, { count, radiusIn, factor: 0.7, turnDeg: 40 }, nextId) : design;
+  }),
+  edit(
+    [fc.constantFrom<core.Repeat['layout']>('row', 'corners', 'border')],
+    layout =>
+      ({ design }, ids) =>
+        core.repeatObjects(design, catalog, ids.slice(0, 1), { layout, count: 2 }, nextId),
   ),
   edit(
     [fabricId, fc.constantFrom<core.Reach>('part', 'object', 'everywhere')],
