@@ -17,6 +17,9 @@ export interface PanelRule {
 
 const hasObjects = ({ selected }: EditState): boolean => selected.length > 0;
 
+/** For a panel that shows its edit from the start, and so closes when that is cancelled or undone. */
+const TRIAL: PanelRule = { tool: tapOnlyTool, needs: state => state.beforeTries !== null };
+
 const RULES = {
   create: { isMenu: true },
   color: { isMenu: true },
@@ -29,13 +32,14 @@ const RULES = {
   adjust: { needs: canChangeSelection },
   history: {},
   trace: { tool: traceTool },
-  wreath: { tool: tapOnlyTool, needs: state => state.beforeTries !== null },
+  wreath: TRIAL,
+  repeat: TRIAL,
 } satisfies Record<string, PanelRule>;
 
 /** A panel is docked beside the quilt, which stays in view and can still be touched. */
 export type PanelName = keyof typeof RULES;
 
 /** A sheet covers the quilt. */
-export type SheetName = 'motifs' | 'lettering' | 'photo' | 'size' | 'info' | 'rename';
+export type SheetName = 'motifs' | 'lettering' | 'retype' | 'photo' | 'size' | 'info' | 'rename';
 
 export const ruleOf = (panel: PanelName | null): PanelRule => (panel ? RULES[panel] : {});

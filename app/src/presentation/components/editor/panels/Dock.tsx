@@ -10,6 +10,7 @@ import MenuPanel from './MenuPanel';
 import PalettePanel from './PalettePanel';
 import type { DockedProps } from './Panel';
 import TracePanel from './TracePanel';
+import RepeatPanel from './RepeatPanel';
 import WreathPanel from './WreathPanel';
 
 interface Props extends DockedProps {
@@ -30,6 +31,7 @@ const PANELS: Readonly<Record<PanelName, readonly [(props: DockedProps) => React
   borders: [BordersPanel, 'form'],
   adjust: [AdjustPanel, 'form'],
   trace: [TracePanel, 'form'],
+  repeat: [RepeatPanel, 'form'],
   wreath: [WreathPanel, 'form'],
 };
 

@@ -6,9 +6,7 @@ import { space } from '../../../theme';
 export default function FieldGrid({ children }: { readonly children: ReactNode }): ReactElement {
   return (
     <View style={styles.grid}>
-      {Children.map(children, field => (
-        <View style={styles.cell}>{field}</View>
-      ))}
+      {Children.map(children, field => field && <View style={styles.cell}>{field}</View>)}
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { borderWidthSchema, formatInches, positionSchema, typedInches } from '@pressleaf/core';
+import { borderWidthSchema, formatInches, LIMITS, positionSchema, typedInches } from '@pressleaf/core';
 import { z } from 'zod';
 import { panelStrings } from '../../../strings/editorPanels';
 import type { Measure } from './NudgeField';
 
 const { adjust, wreath, inches: inchUnit } = panelStrings;
+const { repeats } = LIMITS;
 
 const inches = (rule: z.ZodNumber, step: number): Measure => ({
   unit: inchUnit,
@@ -34,4 +35,6 @@ export const BORDER_WIDTH = inches(borderWidthSchema, 1 / 4);
 export const ANGLE = whole('°', 1, -3600, 3600, adjust.badAngle);
 export const TURN: Measure = { ...ANGLE, step: 15 };
 export const PERCENT = whole('%', 5, 5, 1000, wreath.badCount(5, 1000));
-export const REPEATS = whole('', 1, 2, 36, wreath.badCount(2, 36));
+export const REPEATS = whole('', 1, repeats.min, repeats.max, wreath.badCount(repeats.min, repeats.max));
+export const CURVE = whole('°', 15, 15, 360, wreath.badCount(15, 360));
+export const MARGIN: Measure = { ...POSITION, step: 1 / 4 };

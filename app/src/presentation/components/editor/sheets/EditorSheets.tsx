@@ -22,6 +22,7 @@ const SHEETS: Readonly<Record<SheetName, ComponentType<EditorSheetProps>>> = {
   motifs: MotifsSheet,
   lettering: LetteringSheet,
   photo: PhotoSheet,
+  retype: props => <LetteringSheet {...props} retype />,
   size: BlockSizeSheet,
   info: InfoSheet,
   rename: RenameSheet,

@@ -1,80 +1,131 @@
-import { addLettering, letteringProblem, placedPieces, type Alphabet, type Design, type Draft } from '@pressleaf/core';
-import { useState, type ReactElement } from 'react';
+import { countTooSmall, letteringProblem, type Alphabet, type Words } from '@pressleaf/core';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { newId } from '../../../../data/newId';
-import { contrastingFabricId } from '../../../../domain/editor/contrast';
-import { stepLabel } from '../../../../domain/editor/stepNames';
+import {
+  applyLettering,
+  isSameWords,
+  LETTERS_TOO_SMALL,
+  previewLettering,
+  selectedLettering,
+} from '../../../../domain/editor/lettering';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
 import type { EditorSheetProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { radius, space } from '../../../theme';
+import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import ChipRow from '../../common/buttons/ChipRow';
 import Field from '../../common/forms/Field';
 import Sheet from '../../common/overlays/Sheet';
 import { usePaints } from '../../quilt/paint';
 import PiecesPicture from '../../quilt/PiecesPicture';
+import FieldGrid from '../panels/FieldGrid';
+import { CURVE } from '../panels/measures';
+import NudgeField from '../panels/NudgeField';
+
+interface Props extends EditorSheetProps {
+  /** Changes the selected lettering, and adds none. */
+  readonly retype?: boolean;
+}
 
 const strings = panelStrings.lettering;
-const PREVIEW_HEIGHT = 56;
+const PREVIEW_HEIGHT = 88;
+const FIRST_ARC_DEG = 90;
+/** By the sign of the arc. */
+const LINE_SHAPES = [
+  { value: 0, label: strings.straight },
+  { value: 1, label: strings.arch },
+  { value: -1, label: strings.smile },
+];
 
 function LetteringForm({
   editor,
   onClose,
+  retype,
   firstAlphabet,
-}: EditorSheetProps & { readonly firstAlphabet: Alphabet }): ReactElement {
-  const catalog = useCatalog();
+}: Props & { readonly firstAlphabet: Alphabet }): ReactElement {
+  const { alphabets } = useCatalog();
   const paintOf = usePaints();
-  const [text, setText] = useState('');
-  const [alphabet, setAlphabet] = useState(firstAlphabet);
+  const [old] = useState(() => (retype ? selectedLettering(editor.state, alphabets) : undefined));
+  const [words, setWords] = useState<Words>(old ?? { text: '', alphabet: firstAlphabet, arcDeg: 0 });
   const [refusal, setRefusal] = useState<string>();
-  const { design } = editor.state;
-  const fabricId = contrastingFabricId(catalog, design.backgroundFabricId);
-  const letter = (onto: Design, words: string): Draft =>
-    addLettering(onto, catalog, { text: words, alphabet, fabricId, at: editor.view.center }, newId);
-
+  const { text, alphabet, arcDeg = 0 } = words;
   const problem = letteringProblem(text, alphabet);
-  const preview = letter({ ...design, placements: [] }, problem ? strings.sample : text).design;
-  const add = (): void => {
-    const refused = editor.attempt(stepLabel('add', `“${text.trim()}”`), current => letter(current.design, text));
+  const preview = useMemo(
+    () => previewLettering(editor, problem ? { ...words, text: old?.text ?? strings.sample } : words, old),
+    [editor, words, old, problem],
+  );
+
+  const change = (part: Partial<Words>): undefined => {
+    setWords(current => ({ ...current, ...part }));
+    setRefusal(undefined);
+  };
+  const apply = (): void => {
+    const refused = applyLettering(editor, words, old);
     if (refused) setRefusal(refused);
     else onClose();
   };
   const leave = async (): Promise<void> => {
-    if (text.trim() === '' || (await confirmDiscard())) onClose();
+    if ((old ? isSameWords(old, words) : text.trim() === '') || (await confirmDiscard())) onClose();
   };
   return (
-    <Sheet title={strings.title} onClose={leave} footer={<Button label={strings.add} onPress={add} />}>
-      <View style={[styles.preview, { backgroundColor: paintOf(design.backgroundFabricId).color }]}>
-        <PiecesPicture pieces={placedPieces(preview, catalog)} width="100%" height={PREVIEW_HEIGHT} />
-      </View>
+    <Sheet
+      title={old ? strings.retypeTitle : strings.title}
+      onClose={leave}
+      footer={<Button label={old ? strings.retype : strings.add} onPress={apply} />}
+    >
       <Field
+        multiline
         label={strings.text}
         placeholder={strings.sample}
+        hint={strings.hint}
         value={text}
-        error={(text.trim() && problem) || refusal}
-        returnKeyType="done"
-        onSubmitEditing={add}
-        onChangeText={typed => {
-          setText(typed);
-          setRefusal(undefined);
-        }}
+        error={(text.trim() && (problem ?? preview.refusal)) || refusal}
+        onChangeText={typed => change({ text: typed })}
       />
+      {/* Between the words and the choices, it stays in view beside either on a small screen. */}
+      <View style={[styles.preview, { backgroundColor: paintOf(preview.groundId).color }]}>
+        {preview.pieces.length > 0 && <PiecesPicture pieces={preview.pieces} width="100%" height={PREVIEW_HEIGHT} />}
+      </View>
+      {!problem && countTooSmall(preview.pieces) > 0 && (
+        <Text role="alert" variant="small" tone="danger">
+          {LETTERS_TOO_SMALL}
+        </Text>
+      )}
       <ChipRow
         wrap
         label={strings.alphabet}
-        options={catalog.alphabets.map(value => ({ value, label: value.title }))}
+        options={alphabets.map(value => ({ value, label: value.title }))}
         value={alphabet}
-        onChange={setAlphabet}
+        onChange={chosen => change({ alphabet: chosen })}
       />
+      <ChipRow
+        wrap
+        label={strings.shape}
+        options={LINE_SHAPES}
+        value={Math.sign(arcDeg)}
+        onChange={way => change({ arcDeg: way * (Math.abs(arcDeg) || FIRST_ARC_DEG) })}
+      />
+      {arcDeg !== 0 && (
+        <FieldGrid>
+          <NudgeField
+            label={strings.curve}
+            measure={CURVE}
+            value={Math.abs(arcDeg)}
+            onChange={degrees => change({ arcDeg: Math.sign(arcDeg) * degrees })}
+          />
+        </FieldGrid>
+      )}
     </Sheet>
   );
 }
 
-export default function LetteringSheet(props: EditorSheetProps): ReactElement | undefined {
+export default function LetteringSheet(props: Props): ReactElement | undefined {
   const [firstAlphabet] = useCatalog().alphabets;
   return firstAlphabet && <LetteringForm {...props} firstAlphabet={firstAlphabet} />;
 }
 
-const styles = StyleSheet.create({ preview: { padding: space.lg, borderRadius: radius.card } });
+const styles = StyleSheet.create({
+  preview: { height: PREVIEW_HEIGHT + 2 * space.md, padding: space.md, borderRadius: radius.card },
+});

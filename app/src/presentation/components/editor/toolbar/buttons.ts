@@ -1,3 +1,5 @@
+import { selectedIds, wreathGroupOf } from '@pressleaf/core';
+import { alphabets } from '@pressleaf/library/catalog';
 import AlignMiddle from 'lucide-react-native/icons/align-center-horizontal';
 import AlignCenter from 'lucide-react-native/icons/align-center-vertical';
 import AlignBottom from 'lucide-react-native/icons/align-end-horizontal';
@@ -30,6 +32,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Puzzle from 'lucide-react-native/icons/puzzle';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -60,6 +63,7 @@ import {
 import * as objects from '../../../../domain/editor/commands/objectCommands';
 import * as stack from '../../../../domain/editor/commands/stackCommands';
 import { canChangeSelection, selectedUnits, type EditState } from '../../../../domain/editor/editState';
+import { selectedLettering } from '../../../../domain/editor/lettering';
 import { drawTool } from '../../../../domain/editor/tools/drawTool';
 import { movePieceTool } from '../../../../domain/editor/tools/movePieceTool';
 import { selectSeveralTool } from '../../../../domain/editor/tools/selectSeveralTool';
@@ -146,6 +150,14 @@ const COLOR: MenuSection = {
 
 const SHAPE: MenuSection = {
   buttons: [
+    button('editWords', Type, {
+      ...openSheet('retype', canChangeSelection),
+      shown: ({ state }) => selectedLettering(state, alphabets) !== undefined,
+    }),
+    button('editWreath', Loader, {
+      ...openPanel('wreath', canChangeSelection),
+      shown: ({ state }) => wreathGroupOf(state.design, selectedIds(state.selection)) !== undefined,
+    }),
     button('adjust', Sliders, openPanel('adjust', canChangeSelection)),
     button('movePiece', Hand, startTool(movePieceTool, hasSeveralPieces)),
     button('reshape', SplinePointer, startTool(reshapeTool, canChangeSelection)),
@@ -172,6 +184,7 @@ const ARRANGE: MenuSection = {
     UNLOCK,
     SNAP,
     button('quarterTurn', RotateCwSquare, objects.quarterTurn),
+    button('repeat', Repeat, openPanel('repeat', canChangeSelection)),
     button('wreath', Loader, openPanel('wreath', canChangeSelection)),
   ],
 };
