@@ -63,19 +63,21 @@ test('a border is painted at true scale, around its hole', async () => {
   expect(Math.max(...patch(100, 100))).toBe(0);
 });
 
-test('there are two alphabets', () => expect(catalog.alphabets).toHaveLength(2));
+test('there are three alphabets, and the last is a joined script', () =>
+  expect(catalog.alphabets.map(({ joined }) => joined ?? false)).toEqual([false, false, true]));
 
 describe.each(catalog.alphabets)('$title', (alphabet: Alphabet) => {
   const letter = (character: string) => catalog.motif(alphabet.glyphs[character]?.motifId ?? '');
   const holesByPiece = (character: string) => letter(character)?.pieces.map(piece => holesOf(regionOf(piece)).length);
 
   test('can spell names and dates, and is credited', () => {
-    expect([...'Zoë&José’sFIRSTquilt,1/9/2027!¿Ñandú?'].filter(character => !letter(character))).toEqual([]);
+    expect([...'Zoë&José’sFIRSTquilt,1/9/2027!¿Ñandú?„‚«»‹›'].filter(character => !letter(character))).toEqual([]);
     expect(letter('A')).toMatchObject({ category: 'Letters', license: 'SIL Open Font License 1.1' });
   });
 
   test('keeps holes, merges strokes, and makes dots and accents pieces', () => {
-    expect([...'O8HXiéü'].map(holesByPiece)).toEqual([[1], [2], [0], [0], [0, 0], [1, 0], [0, 0, 0]]);
+    const loopsOfH = alphabet.joined ? 1 : 0;
+    expect([...'O8HXiéü'].map(holesByPiece)).toEqual([[1], [2], [loopsOfH], [0], [0, 0], [1, 0], [0, 0, 0]]);
   });
 
   test('stands capitals on the baseline, hangs descenders below it, and kerns', () => {
@@ -84,7 +86,10 @@ describe.each(catalog.alphabets)('$title', (alphabet: Alphabet) => {
     expect(letter('H')?.heightIn).toBeCloseTo(alphabet.capHeightIn, 0);
     expect(Math.abs(bottomOf('H'))).toBeLessThan(0.08);
     expect(bottomOf('p')).toBeGreaterThan(0.8);
-    expect(alphabet.glyphs.H?.centerXIn).toBeCloseTo((alphabet.glyphs.H?.advanceIn ?? NaN) / 2, 1);
-    expect(alphabet.kerningIn.AV).toBeLessThan(0);
+    expect(alphabet.glyphs.H?.centerXIn).toBeCloseTo(
+      (alphabet.glyphs.H?.advanceIn ?? NaN) / 2,
+      alphabet.joined ? 0 : 1,
+    );
+    expect(alphabet.kerningIn[alphabet.joined ? 'Do' : 'AV']).toBeLessThan(0);
   });
 });

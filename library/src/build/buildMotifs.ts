@@ -4,6 +4,7 @@ import type { Motif } from '@pressleaf/core';
 import { listText, mapText } from '../catalog/builtText';
 import { readBuilt } from '../catalog/files';
 import { geometryFingerprint } from '../catalog/fingerprint';
+import { SHIPPED_SUFFIX } from '../catalog/packs';
 import type { Folders } from '../folders';
 import { inParallel } from '../inParallel';
 import { alphabetOf } from '../letters/letters';
@@ -59,7 +60,11 @@ export async function buildMotifs(library: Library, { force = false } = {}): Pro
   if (!fs.existsSync(alphabetsFile) || outcomes.some(({ entry }) => entry?.glyph)) {
     await writeWhole(
       alphabetsFile,
-      listText(library.typefaces.map(typeface => alphabetOf(typeface, id => ledger.get(id)?.glyph))),
+      listText(
+        library.typefaces.map(typeface =>
+          alphabetOf(typeface, name => (ledger.get(name) ?? ledger.get(name + SHIPPED_SUFFIX))?.glyph),
+        ),
+      ),
     );
   }
   await writeWhole(ledgerFile(library), mapText(ledger));

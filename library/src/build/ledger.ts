@@ -25,7 +25,10 @@ export interface Entry {
 export function recipesOf(library: Library): Recipe[] {
   const released = readReleased(library);
   const idOf = (name: string): string => (released.has(name) ? name : name + SHIPPED_SUFFIX);
-  return [...drawingRecipes(library.sources, idOf), ...library.typefaces.flatMap(letterRecipes)];
+  return [
+    ...drawingRecipes(library.sources, idOf),
+    ...library.typefaces.flatMap(typeface => letterRecipes(typeface, idOf)),
+  ];
 }
 
 export const ledgerFile = ({ catalog }: Folders): string => path.join(catalog, 'ledger.json');

@@ -5,6 +5,8 @@ export interface Typeface {
   readonly credit: string;
   /** Large enough that the thinnest stroke can be cut. */
   readonly capHeightIn: number;
+  /** Its letters run into each other, so a word is cut as one piece. */
+  readonly joined?: boolean;
 }
 
 export const FONT_LICENSE = 'SIL Open Font License 1.1';
@@ -23,6 +25,14 @@ export const TYPEFACES: readonly Typeface[] = [
     fontModule: '@expo-google-fonts/fredoka/600SemiBold/Fredoka_600SemiBold.ttf',
     credit: 'Fredoka, © 2016 The Fredoka Project Authors',
     capHeightIn: 4,
+  },
+  {
+    id: 'script',
+    title: 'Ribbon Script',
+    fontModule: '@expo-google-fonts/pacifico/400Regular/Pacifico_400Regular.ttf',
+    credit: 'Pacifico, © 2018 The Pacifico Project Authors',
+    capHeightIn: 4,
+    joined: true,
   },
 ];
 
@@ -43,6 +53,12 @@ const MARK_NAMES: Readonly<Record<string, string>> = {
   '"': 'straight quote',
   '“': 'opening quote',
   '”': 'closing quote',
+  '„': 'low quote',
+  '‚': 'low single quote',
+  '«': 'left angle quote',
+  '»': 'right angle quote',
+  '‹': 'left single angle quote',
+  '›': 'right single angle quote',
   '-': 'hyphen',
   '–': 'short dash',
   '—': 'long dash',
