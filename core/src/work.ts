@@ -15,10 +15,11 @@ export interface SliceOptions {
 /** Leaves part of a 60 Hz frame for drawing and touches. */
 const SLICE_MS = 12;
 
-export function runWhole<Result>(work: Work<Result>): Result {
+export function runWhole<Result>(work: Work<Result>, onProgress?: (share: number) => void): Result {
   for (;;) {
     const step = work.next();
     if (step.done) return step.value;
+    if (step.value !== undefined) onProgress?.(step.value);
   }
 }
 

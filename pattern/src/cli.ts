@@ -1,10 +1,12 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { counted, wordList } from '@pressleaf/core';
 import { paperSchema, type Paper } from '@pressleaf/core/api';
 import type { MaterialLine } from '@pressleaf/core/yardage';
 import { failCommand, serverCatalog, userPath } from '@pressleaf/library';
 import { InvalidArgumentError, program } from 'commander';
 import { MissingArtworkError } from './artwork';
+import { generateCopyShopFile } from './copyShop';
 import { generatePattern } from './generatePattern';
 import { readDesignFile } from './readDesignFile';
 
@@ -25,19 +27,25 @@ interface Options {
   readonly out: string;
   readonly paper: Paper;
   readonly wholeShapes?: boolean;
+  readonly copyShop?: boolean;
 }
 
-async function writePattern(file: string, { out, ...choices }: Options): Promise<void> {
+async function writePattern(file: string, { out, copyShop, ...choices }: Options): Promise<void> {
   const design = await readDesignFile(userPath(file));
-  const pattern = await generatePattern({ ...choices, design, catalog: serverCatalog(process.env.DATA_DIR) });
+  const request = { ...choices, design, catalog: serverCatalog(process.env.DATA_DIR) };
+  const pattern = await generatePattern(request);
   const files = {
     'pattern.pdf': pattern.pdf,
     'cut-files.zip': pattern.cutFiles,
     'materials.json': `${JSON.stringify(pattern.materials.lines.map(materialsRow), null, 2)}\n`,
+    ...(copyShop && { 'copy-shop.pdf': await generateCopyShopFile(request) }),
   };
   await mkdir(userPath(out), { recursive: true });
   for (const [name, content] of Object.entries(files)) await writeFile(join(userPath(out), name), content);
-  console.log(`Wrote pattern.pdf (${pattern.pageCount} pages), cut-files.zip and materials.json to ${userPath(out)}`);
+  console.log(`Wrote ${wordList(Object.keys(files))} to ${userPath(out)}`);
+  console.log(
+    `The pattern has ${counted(pattern.pageCount, 'page')} and takes ${counted(pattern.fusibleSheets, 'fusible sheet')}.`,
+  );
 }
 
 program
@@ -47,6 +55,7 @@ program
   .requiredOption('--out <dir>', 'the folder to write to')
   .option('--paper <paper>', 'letter or a4', parsePaper, 'letter')
   .option('--whole-shapes', 'leave pieces as drawn, with the cloth that other pieces hide')
+  .option('--copy-shop', 'also write both guides untiled: 36 in wide, or A0 with --paper a4')
   .showHelpAfterError()
   .action(writePattern)
   .parseAsync()

@@ -1,10 +1,11 @@
 import type { Materials } from '@pressleaf/core/yardage';
 import type { ArtCatalog } from '@pressleaf/library';
 import { zipCutFiles } from './cutFiles/cutFiles';
+import { fusibleSheetsOf } from './fusibleWeb';
 import { coverPicturePx } from './pdf/cover';
 import { countPages, writePdf } from './pdf/writePdf';
 import { loadPainter, paintPictures } from './pictures/patternPictures';
-import { planPattern, type Plan, type PlanRequest } from './plan';
+import { planPattern, requireFeasible, type Plan, type PlanRequest } from './plan';
 
 export interface PatternRequest extends PlanRequest {
   readonly catalog: ArtCatalog;
@@ -28,7 +29,7 @@ export interface Pattern extends PatternSummary {
 const summaryOf = (plan: Plan, pageCount: number): PatternSummary => ({
   materials: plan.materials,
   pageCount,
-  fusibleSheets: plan.tracing.length,
+  fusibleSheets: fusibleSheetsOf(plan),
 });
 
 /** The figures that the finished pattern would have, without painting a picture or drawing a page. */
@@ -42,10 +43,12 @@ export async function generatePattern(request: PatternRequest): Promise<Pattern>
     if (Math.floor(percent) > reported) onProgress?.((reported = Math.floor(percent)) / 100);
   };
 
-  const plan = planPattern(request, done => report(50 * done));
+  requireFeasible(request);
+  // The pictures come first, so that they are compressed, and their memory is freed, while the pattern is planned.
   const picturePx = coverPicturePx(design, paper);
   const pictures = paintPictures(design, catalog, await loadPainter(design, catalog, picturePx), picturePx);
-  report(65);
+  report(15);
+  const plan = planPattern(request, done => report(15 + 50 * done));
   const cutFiles = zipCutFiles(plan.lines, plan.pieces);
   report(70);
   const { pdf, pageCount } = await writePdf(plan, await pictures, done => report(70 + 29 * done));

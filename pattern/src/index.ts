@@ -1,4 +1,5 @@
 export { MissingArtworkError } from './artwork';
+export { generateCopyShopFile } from './copyShop';
 export {
   generatePattern,
   summarizePlan,

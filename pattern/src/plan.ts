@@ -1,28 +1,30 @@
 import {
-  boxArea,
+  boxHeight,
+  boxWidth,
   cutListOf,
-  isOffQuilt,
+  fabricLookOf,
   LimitError,
-  placedPieces,
-  quiltBox,
   runWhole,
-  sumOf,
   type Catalog,
   type CutList,
   type CutOptions,
   type Design,
+  type Size,
 } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import { materialsFor, type Materials } from '@pressleaf/core/yardage';
 import { hasLook, requireArtwork, type FabricLine } from './artwork';
-import { draftFusingGuide } from './layout/fusingGuide';
+import { draftFusingGuide, tileFusingGuide } from './layout/fusingGuide';
 import { windowOf } from './layout/paper';
-import { tileDrawing, type TiledSheet } from './layout/tiling';
-import { layOutTracingGuide, type TracingPage } from './layout/tracingGuide';
-import { stackPieces, type StackedPiece } from './pieces/stack';
-
-/** Twenty reams. The editor allows thousands of quilt-sized pieces, whose pages would not fit in memory. */
-const MOST_TEMPLATE_PAGES = 10_000;
+import { layOutPlacementSheets, type PlacementPage } from './layout/placementSheets';
+import type { TracingPage } from './layout/templatePage';
+import type { TiledSheet } from './layout/tiling';
+import { layOutTracingGuide } from './layout/tracingGuide';
+import { pieceRuns, type PieceRun } from './pieces/pieceRuns';
+import { rectangleSizeOf } from './pieces/rectangles';
+import { stackPieces, type Stack, type StackedPiece } from './pieces/stack';
+import { unitsOf } from './pieces/units';
+import { refusalOf } from './workload';
 
 export interface PlanRequest extends CutOptions {
   readonly design: Design;
@@ -30,42 +32,82 @@ export interface PlanRequest extends CutOptions {
   readonly paper: Paper;
 }
 
-/** Everything that a pattern says, before any of it is drawn. */
-export interface Plan extends CutList, Required<CutOptions> {
+/** What is cut, and from what. */
+export interface PiecePlan extends Stack, Omit<CutList, 'pieces'>, Required<CutOptions> {
   readonly design: Design;
   readonly paper: Paper;
   readonly materials: Materials;
   readonly lines: readonly FabricLine[];
-  readonly pieces: readonly StackedPiece[];
+  /** Plain rectangles larger than a page, which are given as measurements and have no template. */
+  readonly rectangles: ReadonlyMap<StackedPiece, Size>;
+}
+
+/** Everything that a pattern says, before any of it is drawn. */
+export interface Plan extends PiecePlan {
+  readonly runs: readonly PieceRun[];
   readonly tracing: readonly TracingPage[];
+  readonly placement: readonly PlacementPage[];
+  /** It has no tiles if the quilt has no appliqué. */
   readonly fusing: TiledSheet;
 }
 
-function requirePrintableSize({ design, catalog, paper }: PlanRequest): void {
-  const { widthIn, heightIn } = windowOf(paper);
-  const onQuilt = placedPieces(design, catalog).filter(placed => !isOffQuilt(design, placed));
-  const area = sumOf(onQuilt, ({ bounds }) => Math.min(boxArea(bounds), boxArea(quiltBox(design))));
-  if (area / (widthIn * heightIn) > MOST_TEMPLATE_PAGES) {
-    const limit = MOST_TEMPLATE_PAGES.toLocaleString('en-US');
-    throw new LimitError(`A pattern holds at most ${limit} pages of templates. Remove or shrink some large pieces.`);
+function largeRectangles({ design, catalog, paper }: PlanRequest, { pieces }: Stack): Map<StackedPiece, Size> {
+  const page = windowOf(paper);
+  const fitsPage = (...sides: number[]): boolean =>
+    Math.min(...sides) <= page.widthIn && Math.max(...sides) <= page.heightIn;
+  const rectangles = new Map<StackedPiece, Size>();
+  for (const piece of pieces.filter(({ box }) => !fitsPage(boxWidth(box), boxHeight(box)))) {
+    const size = rectangleSizeOf(
+      piece,
+      fabricLookOf(design, catalog, piece.placed.placement.fabricId)?.directional === true,
+    );
+    if (size && !fitsPage(size.widthIn, size.heightIn)) rectangles.set(piece, size);
   }
+  return rectangles;
+}
+
+/** Throws `MissingArtworkError` or `LimitError`, both with a message fit to show. */
+export function requireFeasible({ design, catalog }: PlanRequest): void {
+  requireArtwork(design, catalog);
+  const refusal = refusalOf(design, catalog);
+  if (refusal) throw new LimitError(refusal);
+}
+
+export function planPieces(request: PlanRequest, onProgress?: (done: number) => void): PiecePlan {
+  const { design, catalog, paper, wholeShapes = false } = request;
+  requireFeasible(request);
+  const cutList = runWhole(cutListOf(design, catalog, { wholeShapes }), done => onProgress?.(0.7 * done));
+  const materials = runWhole(materialsFor(design, catalog, cutList));
+  const stack = stackPieces(design, cutList.pieces);
+  const rectangles = largeRectangles(request, stack);
+  onProgress?.(1);
+  return {
+    ...cutList,
+    ...stack,
+    design,
+    paper,
+    wholeShapes,
+    materials,
+    lines: materials.lines.filter(hasLook),
+    rectangles,
+  };
 }
 
 /** Throws `MissingArtworkError` or `LimitError`, both with a message fit to show. */
 export function planPattern(request: PlanRequest, onProgress?: (done: number) => void): Plan {
-  const { design, catalog, paper, wholeShapes = false } = request;
-  requireArtwork(design, catalog);
-  requirePrintableSize(request);
-  const cutList = runWhole(cutListOf(design, catalog, { wholeShapes }));
-  const materials = runWhole(materialsFor(design, catalog, cutList));
-  const lines = materials.lines.filter(hasLook);
-  onProgress?.(0.4);
-  const stack = stackPieces(design, cutList.pieces);
-  onProgress?.(0.6);
-  const tracing = layOutTracingGuide(stack.pieces, lines, windowOf(paper));
+  const plan = planPieces(request, done => onProgress?.(0.65 * done));
+  const { design, pieces, rectangles, lines, wholeShapes } = plan;
+  const window = windowOf(plan.paper);
+  const tracing = layOutTracingGuide(
+    pieces.filter(piece => !rectangles.has(piece)),
+    lines,
+    window,
+  );
   onProgress?.(0.8);
-  const { drawing, grid } = draftFusingGuide(design, stack, windowOf(paper));
-  const fusing = tileDrawing(drawing, grid);
+  const runs = pieceRuns(design, pieces);
+  const placement = layOutPlacementSheets(unitsOf(design, request.catalog, runs, wholeShapes), window);
+  onProgress?.(0.9);
+  const guide = tileFusingGuide(draftFusingGuide(design, plan, window));
   onProgress?.(1);
-  return { ...cutList, design, paper, wholeShapes, materials, lines, pieces: stack.pieces, tracing, fusing };
+  return { ...plan, runs, tracing, placement, fusing: pieces.length > 0 ? guide : { ...guide, tiles: [] } };
 }

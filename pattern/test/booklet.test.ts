@@ -6,13 +6,12 @@ import {
   boxWidth,
   cutAlong,
   formatYards,
-  LimitError,
   placedPieces,
   type Motif,
 } from '@pressleaf/core';
 import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
-import { generatePattern, MissingArtworkError } from '../src';
+import { generatePattern, MissingArtworkError, planPattern, summarizePlan } from '../src';
 import { designWith, type PieceSpec } from './support/designs';
 import { generateAndRead, type ReadPattern } from './support/generate';
 import { cellOf, guidePages, holdsTogether, joinMarksOf, tapeTogether } from './support/sheets';
@@ -54,7 +53,8 @@ describe('a pattern', () => {
         `${code} ${fabric?.name} · ${maker} ${[uses.join('; '), reason].join(' ').trim()} ${formatYards(yards)} ${formatYards(buyYards)}`,
       );
     }
-    expect(pattern.text).toContain(`${guidePages(pattern.pages, 'Tracing guide').length} printable sheets`);
+    expect(pattern.text).toContain(`${guidePages(pattern.pages, 'Tracing guide').length + 1} printable sheets`);
+    expect(pattern.text).toContain('The sheets include 1 to cut into strips');
     expect(pattern.text).toContain('or ¾ yd of a 17 in roll');
     expect(pattern.text).toContain('Batting 28×28 in');
   });
@@ -71,8 +71,24 @@ describe('a pattern', () => {
     expect(pattern.text).toMatch(/1 square body.*Sew on every border before you fuse piece 2\. Shapes 2 seed body/);
   });
 
-  it('gives the size of a large plain rectangle, to save tracing it', () => {
-    expect(pattern.text).toContain('To the nearest ⅛ in, piece 1 is 20×16¼ in.');
+  it('gives a large plain rectangle as measurements, with no template', () => {
+    expect(pattern.text).toMatch(/Piece 1 E · [^.]+ A plain rectangle, 20×16¼ in\./);
+    expect(pattern.text).toContain('1 square body E · 20×16¼ in');
+    expect(guidePages(pattern.pages, 'Tracing guide')).toHaveLength(1);
+  });
+
+  it('has a key with every number on one page, a swatch card, a layout for each fabric and advice', () => {
+    const key = pattern.pages[1];
+    expect(key?.text).toMatch(/^Numbered key/);
+    expect(key?.labels.map(label => label.text).sort()).toEqual(['1', '2', '3']);
+    for (const { code, look, buyYards } of pattern.materials.lines) {
+      expect(pattern.text).toMatch(
+        new RegExp(
+          `Glue a snip.* ${code} ${look?.name}.* Cutting layouts .*${code} · ${look?.name} ${formatYards(buyYards)}`,
+        ),
+      );
+    }
+    expect(pattern.text).toMatch(/Window large pieces.*Dark cloth can show through light.*Needle and thread/);
   });
 
   it('cuts the full-width strips before any appliqué', () => {
@@ -81,7 +97,7 @@ describe('a pattern', () => {
 
   it('leaves out a hidden piece and one outside the quilt, and names those too large for a mat', () => {
     const labels = new Set(pattern.pages.flatMap(page => page.labels.map(label => label.text)));
-    expect(labels).toEqual(new Set(['1 E', '2 C', '3 D', '1', '2', '3']));
+    expect(labels).toEqual(new Set(['2 C', '3 D', '1', '2', '3']));
     expect(pattern.text).toContain(
       '1 piece of My seed would be wholly covered. 1 piece of My flag would lie outside the quilt.',
     );
@@ -98,10 +114,19 @@ describe('a pattern', () => {
     expect(pattern.pages).toHaveLength(pattern.pageCount);
   });
 
+  it('has the pages and sheets that were counted before it was drawn', () => {
+    const { pageCount, fusibleSheets, materials } = pattern;
+    expect(summarizePlan(planPattern({ design, catalog, paper: 'letter' }))).toEqual({
+      pageCount,
+      fusibleSheets,
+      materials,
+    });
+  });
+
   it('asks to be printed unscaled, with a 1 in square on every full-size page', () => {
     expect(pattern.preferences).toMatchObject({ PrintScaling: 'None' });
     const fullSize = pattern.pages.filter(page => page.text.includes('FULL SIZE'));
-    expect(fullSize.length).toBeGreaterThan(12);
+    expect(fullSize.length).toBeGreaterThan(6);
     for (const page of fullSize) {
       const sizes = page.marks.map(mark => boxOfPoints(mark.points)).map(box => [boxWidth(box), boxHeight(box)]);
       expect(sizes).toContainEqual([expect.closeTo(1, 4), expect.closeTo(1, 4)]);
@@ -119,7 +144,9 @@ describe('a pattern', () => {
   it('has a bookmark for each chapter', () => {
     expect(pattern.bookmarks).toEqual([
       'Cover',
+      'Numbered key',
       'Materials',
+      'Swatch card',
       'Cutting chart',
       'Making the quilt',
       'Fusing order',
@@ -149,40 +176,34 @@ describe('a pattern', () => {
   });
 });
 
-it('leaves out empty tiles, but not so many that the guide falls apart', async () => {
-  const design = designWith({ blockWidthIn: 60, blockHeightIn: 60, pieces: [{ shape: 'flag', x: 45, y: 20 }] });
-  const { pages, text } = await generateAndRead(design);
+it('prints only the fusing pages that hold appliqué, and those that join them', async () => {
+  const pieces = [4, 56].map((at): PieceSpec => ({ shape: 'flag', x: at, y: at }));
+  const { pages, text } = await generateAndRead(
+    designWith({ blockWidthIn: 60, blockHeightIn: 60, borderWidths: [9], pieces }),
+  );
   const sheet = tapeTogether(guidePages(pages, 'Fusing guide'));
-  expect(text).toMatch(/in 8 rows and 9 columns.*so they are left out/);
-  expect(sheet.pages.map(cellOf)).not.toContainEqual({ row: 6, column: 3 });
-  expect(sheet.pages.length).toBeLessThan(40);
+  expect(text).toMatch(/in 6 rows and 8 columns.*so they are left out/);
+  expect(sheet.pages.map(cellOf)).not.toContainEqual({ row: 6, column: 1 });
+  expect(sheet.pages).toHaveLength(6 + 8 - 1);
   expect(holdsTogether(sheet)).toBe(true);
   expect(text).toContain('2 panels, each 30½×60½ in');
 });
 
-it('names the pages of the fusing guide that hold only border', async () => {
+it('prints no page for plain border', async () => {
   const design = designWith({
     blockWidthIn: 8,
     blockHeightIn: 8,
     borderWidths: [4],
     pieces: [{ shape: 'flag', x: 4, y: 4 }],
   });
-  const { pages, text } = await generateAndRead(design);
-  const lastColumn = pages.flatMap((page, index) => (cellOf(page).column === 3 ? [index + 1] : []));
-  expect(lastColumn).toHaveLength(2);
-  expect(text).toContain(`you can skip pages ${lastColumn.join(', ')}, where`);
-});
-
-it('maps no row or column for the blank paper beyond the quilt', async () => {
-  const { text } = await generateAndRead(designWith({ blockWidthIn: 21, blockHeightIn: 6 }));
-  expect(text).toContain('The next 3 pages make one full-size sheet, in 1 row and 3 columns.');
+  expect(guidePages((await generateAndRead(design)).pages, 'Fusing guide')).toHaveLength(1);
 });
 
 it('makes a pattern for a quilt with no appliqué', async () => {
   const { bookmarks, svgs, text } = await generateAndRead(designWith({ blockWidthIn: 6, blockHeightIn: 6 }));
   expect(bookmarks).not.toContain('Tracing guide');
   expect(text).not.toContain('Fusible web');
-  expect(text).toContain('printing the fusing guide is optional');
+  expect(text).not.toMatch(/fusing guide/i);
   expect(svgs).toHaveLength(1);
 });
 
@@ -223,7 +244,8 @@ describe('names', () => {
 describe('generating', () => {
   it('reports progress that rises to 1', async () => {
     const reports: number[] = [];
-    await generatePattern({ design: designWith(), catalog, paper: 'a4', onProgress: done => reports.push(done) });
+    const design = designWith({ pieces: [4, 16].map((x): PieceSpec => ({ shape: 'flag', x })) });
+    await generatePattern({ design, catalog, paper: 'a4', onProgress: done => reports.push(done) });
     expect(reports).toEqual([...new Set(reports)].sort((a, b) => a - b));
     expect(reports.length).toBeGreaterThan(10);
     expect(reports.at(-1)).toBe(1);
@@ -234,12 +256,6 @@ describe('generating', () => {
     const attempt = generatePattern({ design, catalog, paper: 'letter' });
     await expect(attempt).rejects.toThrow(MissingArtworkError);
     await expect(attempt).rejects.toThrow(/motif "no-such-bird".*fabric "no-such-plaid"/);
-  });
-
-  it('refuses a design whose templates would fill reams', async () => {
-    const pieces = Array<PieceSpec>(1000).fill({ shape: 'frame', scale: 10, x: 60, y: 60 });
-    const design = designWith({ blockWidthIn: 120, blockHeightIn: 120, pieces });
-    await expect(generatePattern({ design, catalog, paper: 'letter' })).rejects.toThrow(LimitError);
   });
 });
 

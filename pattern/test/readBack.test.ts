@@ -1,4 +1,6 @@
 import {
+  blockBox,
+  borderRings,
   boxCenter,
   boxContainsBox,
   boxContainsPoint,
@@ -31,6 +33,7 @@ import { guidePages, holdsTogether, isBlack, linesOf, tapeTogether, tracingSheet
 import { blockGrownBy, mapPoints, mirrorImages, ringsOfPath, truePieces } from './support/truth';
 
 const SEAM = '#707070';
+const CENTER = '#d9921a';
 const COVERED = '#a8a8a8';
 const LEADER = '#96600a';
 
@@ -130,11 +133,15 @@ describe.each(cases)('random design $# on $paper, whole shapes $wholeShapes', ({
 
   it('has a fusing guide that rejoins into the quilt, the right way round and numbered where each piece shows', () => {
     const sheet = tapeTogether(guidePages(pattern.pages, 'Fusing guide'));
-    const block = boxOfPoints(linesOf(sheet, mark => mark.color === '#d9921a').flat());
-    const onSheet = (region: Region) => mapPoints(region, ({ x, y }) => ({ x: x + block.left, y: y + block.top }));
+    const cross = boxOfPoints(linesOf(sheet, mark => mark.color === CENTER && !mark.dashed).flat());
+    const [left, top] = [boxCenter(cross).x - design.blockWidthIn / 2, boxCenter(cross).y - design.blockHeightIn / 2];
+    const onSheet = (region: Region) => mapPoints(region, ({ x, y }) => ({ x: x + left, y: y + top }));
     expect(holdsTogether(sheet)).toBe(true);
-    expect(boxWidth(block)).toBeCloseTo(design.blockWidthIn, 2);
-    expect(boxHeight(block)).toBeCloseTo(design.blockHeightIn, 2);
+    expect([boxWidth(cross), boxHeight(cross)]).toEqual([expect.closeTo(1, 2), expect.closeTo(1, 2)]);
+    const seams = Ink.ofRegion(
+      onSheet([blockBox(design), ...borderRings(design).map(ring => ring.outer)].map(boxRing)),
+    );
+    expect(seams.misses(new Ink(linesOf(sheet, mark => mark.color === SEAM)).points)).toEqual([]);
     expectSameLines(
       new Ink(linesOf(sheet, mark => isBlack(mark) || mark.color === COVERED)),
       onSheet(onQuilt.flatMap(piece => piece.outline)),
@@ -158,6 +165,15 @@ describe.each(cases)('random design $# on $paper, whole shapes $wholeShapes', ({
       expect(crowdedPairs(boxes, 0)).toEqual([]);
       expect(boxes.filter(box => ink.points.some(point => boxContainsPoint(box, point)))).toEqual([]);
     }
+  });
+
+  it('has each table on the page that the contents give for it', () => {
+    const pageOf = (title: string) =>
+      pattern.pages[Number(pattern.pages[0]?.text.match(`${title} page (\\d+)`)?.[1]) - 1]?.text;
+    expect(pageOf('Materials')).toMatch(/Materials .* YARDAGE BUY A /);
+    expect(pageOf('Swatch card')).toMatch(/Swatch card .* by letter\. A /);
+    expect(pageOf('Cutting chart')).toMatch(/Cutting chart .* CUT Background /);
+    expect(pageOf('Fusing order')).toMatch(/Fusing order .* 1a? \w+ body /);
   });
 
   it('keeps everything 0.4 in from the edge of the paper', () => {

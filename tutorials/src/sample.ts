@@ -9,6 +9,12 @@ export const catalog = bundledCatalog();
 export const design = sampleDesign();
 export const plan = planPattern({ design, catalog, paper: 'letter' });
 
+/** Once trimmed, every template fits a page, so joining is taught from the same quilt's pattern of whole shapes. */
+export const wholePlan = planPattern({ design, catalog, paper: plan.paper, wholeShapes: true });
+export const joinedTemplatePages = wholePlan.tracing
+  .filter(({ sheet }) => sheet.grid.columns === 1 && sheet.grid.rows === 2)
+  .slice(0, 2);
+
 export const BLOCK = blockBox(design);
 export const BACKGROUND = growBox(BLOCK, SEAM_ALLOWANCE_IN);
 export const QUILT = quiltBox(design);

@@ -8,7 +8,7 @@ import type { PlacedPiece } from './placedPieces';
 
 const CURVE_TOLERANCE_IN = 0.003;
 /** Fine enough for curves to be fitted to the outline again once it is trimmed. */
-const REFITTING_TOLERANCE_IN = 0.0012;
+const REFITTING_TOLERANCE_IN = 0.0025;
 /** Where a curve meets the quilt's edge at a shallow angle, a small error moves the tip a long way. */
 const EDGE_TOLERANCE_IN = 0.0004;
 

@@ -15,7 +15,7 @@ import { partsThatShow, withoutHiddenCloth } from './hiddenCloth';
 
 /** A piece smaller than this is easier to handle whole. */
 const SMALL_PIECE_SQ_IN = 3;
-const FITTING_TOLERANCE_IN = 0.003;
+const FITTING_TOLERANCE_IN = 0.005;
 /** Curves are fitted to an enlarged outline, so that rounding their numbers loses next to nothing. */
 const FITTING_SCALE = 10;
 /** No l or o, which read as digits after a number. */

@@ -12,12 +12,13 @@ import { bridgesBetween } from './bridges';
 export const UNDERLAP_IN = 0.25;
 
 /** The least hidden cloth, in square inches, that is worth each kind of trouble. */
-const WORTH_SQ_IN = { trimming: 1.5, splitting: 5, aHole: 6 };
+const WORTH_SQ_IN = { trimming: 1.2, splitting: 5, aHole: 14 };
 
 /** Nobody sees a trimmed edge, so it is worked out coarsely, which is quick, and drawn wide to make up for that. */
-const COARSE_IN = 0.01;
-const ARC_TOLERANCE_IN = 0.006;
-const COARSENESS_ALLOWANCE_IN = 0.03;
+const COARSE_IN = 0.016;
+const ARC_TOLERANCE_IN = 0.01;
+const SMOOTH_IN = 0.002;
+const COARSENESS_ALLOWANCE_IN = 0.045;
 /** The tightest turns of a trimmed edge. The wide one keeps it from following every tuft of what covers it. */
 const RADIUS_IN = { inward: 1, outward: 0.2 };
 /** Parts that show closer together than this stay one piece of cloth. */
@@ -44,7 +45,7 @@ function* withUnderlap(region: Region, underlapIn: number): Work<Region> {
     yield;
   }
   return withoutSmallHoles(kept).map(ring =>
-    softenCorners(softenCorners(ring, ARC_TOLERANCE_IN), ARC_TOLERANCE_IN / 2),
+    coarsenRing(softenCorners(softenCorners(ring, ARC_TOLERANCE_IN), ARC_TOLERANCE_IN / 3), SMOOTH_IN),
   );
 }
 

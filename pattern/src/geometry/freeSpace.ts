@@ -1,14 +1,15 @@
-import { boxWidth, roundStored, type Box, type Point } from '@pressleaf/core';
-import { ROW_IN, rowsIn, RowSpans, type Silhouette } from './silhouette';
+import { boxWidth, roundStored, sumOf, type Box, type Point, type Region } from '@pressleaf/core';
+import { ROW_IN, rowsIn, RowSpans, spansByRow, type Silhouette, type Span } from './silhouette';
 
-const GAP_ROWS = 2;
+const GAP_ROWS = 3;
 /** The least distance between two shapes. */
 export const GAP_IN = GAP_ROWS * ROW_IN;
 
-interface Span {
-  readonly left: number;
-  readonly right: number;
-}
+/** How far the gap reaches sideways in each row near a span, which rounds its corners. */
+const GAP_BY_ROW = Array.from({ length: 2 * GAP_ROWS + 1 }, (_, step) => {
+  const rowsBetween = Math.max(0, Math.abs(step - GAP_ROWS) - 1);
+  return ROW_IN * Math.sqrt(GAP_ROWS ** 2 - rowsBetween ** 2);
+});
 
 /** The blank part of a sheet of paper, as shapes are nested on it. */
 export class FreeSpace {
@@ -29,6 +30,19 @@ export class FreeSpace {
     copy.rows = [...this.rows];
     copy.area = this.area;
     return copy;
+  }
+
+  /** A copy of just the part that lies in a box. */
+  within({ left, top, right, bottom }: Box): FreeSpace {
+    const first = Math.ceil((top - this.box.top) / ROW_IN);
+    const part = new FreeSpace({ left, top: this.box.top + first * ROW_IN, right, bottom });
+    part.rows = part.rows.map((_, row) =>
+      (this.rows[first + row] ?? [])
+        .map(blank => ({ left: Math.max(left, blank.left), right: Math.min(right, blank.right) }))
+        .filter(blank => blank.left < blank.right),
+    );
+    part.area = ROW_IN * sumOf(part.rows.flat(), blank => blank.right - blank.left);
+    return part;
   }
 
   /** The highest place for the shape's top-left corner, and of those the leftmost. */
@@ -70,6 +84,15 @@ export class FreeSpace {
     }
     for (let row = 0; row < grown.count; row++) {
       this.strikeOut(first + row, corner.x + grown.left(row) - GAP_IN, corner.x + grown.right(row) + GAP_IN);
+    }
+  }
+
+  /** Unlike `take`, this leaves a shape's holes and bays free for others. */
+  takeRegion(region: Region): void {
+    for (const [row, spans] of spansByRow(region, this.box.top)) {
+      for (const { left, right } of spans) {
+        GAP_BY_ROW.forEach((gap, step) => this.strikeOut(row + step - GAP_ROWS, left - gap, right + gap));
+      }
     }
   }
 

@@ -1,4 +1,5 @@
 import {
+  applyMatrix,
   boxHeight,
   boxOfPoints,
   boxRing,
@@ -17,6 +18,10 @@ export const HALF_TURN: Matrix = [-1, 0, 0, -1, 0, 0];
 export const boxOfSize = ({ widthIn, heightIn }: Size): Box => ({ left: 0, top: 0, right: widthIn, bottom: heightIn });
 
 export const transformBox = (box: Box, matrix: Matrix): Box => boxOfPoints(boxRing(box), matrix);
+
+/** Turns and mirrors a direction as the matrix would, without moving it. */
+export const transformDirection = (direction: Point, [a, b, c, d]: Matrix): Point =>
+  applyMatrix([a, b, c, d, 0, 0], direction);
 
 export const boxAround = ({ x, y }: Point, width: number, height: number): Box => ({
   left: x - width / 2,

@@ -74,9 +74,12 @@ export function nest<Item extends Nestable>(
   return { positions, leftOver };
 }
 
+export const areaOfAll = (items: readonly Nestable[]): number =>
+  sumOf(items, item => item.orientations[0]?.silhouette.area ?? 0);
+
 /** Whether `nest` would leave none over. It first checks their total area and each item alone, which is far quicker. */
 export const allFit = (items: readonly Nestable[], room: FreeSpace, within: Box = room.box): boolean =>
-  sumOf(items, item => item.orientations[0]?.silhouette.area ?? 0) <= Math.min(room.area, boxArea(within)) &&
+  areaOfAll(items) <= Math.min(room.area, boxArea(within)) &&
   items.every(({ orientations }) =>
     orientations.some(orientation => room.findCorner(orientation.silhouette, within)),
   ) &&

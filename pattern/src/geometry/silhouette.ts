@@ -1,8 +1,19 @@
-import { type Box, boxHeight, boxWidth, clamp, type Region, regionBounds, type Size, sumOf } from '@pressleaf/core';
+import {
+  type Box,
+  boxHeight,
+  boxWidth,
+  clamp,
+  groupBy,
+  type Region,
+  regionBounds,
+  type Ring,
+  type Size,
+  sumOf,
+} from '@pressleaf/core';
 import { HALF_TURN, transformBox } from './moves';
 
 /** Shapes are nested a row of this height at a time. */
-export const ROW_IN = 0.14;
+export const ROW_IN = 0.088;
 
 /** A span for each of a number of rows, which starts empty and only widens. Plain numbers, since there are millions. */
 export class RowSpans {
@@ -32,7 +43,7 @@ export class RowSpans {
   }
 }
 
-/** How far a shape reaches each way in each row. Holes count as solid, so nothing is nested where scissors cannot go. */
+/** How far a shape reaches each way in each row. Holes and bays count as solid. */
 export interface Silhouette extends Size {
   readonly box: Box;
   /** From the box's top-left corner. */
@@ -83,4 +94,59 @@ export function halfTurned({ box, widthIn, spans }: Silhouette): Silhouette {
     if (row > 0) rows.widen(row - 1, left, right);
   }
   return silhouetteFrom(transformBox(box, HALF_TURN), rows);
+}
+
+export interface Span {
+  readonly left: number;
+  readonly right: number;
+}
+
+/** A stretch of an outline that stays in one row. It winds by 1 or -1 if it passes down or up through the row's middle. */
+interface Passage {
+  readonly row: number;
+  left: number;
+  right: number;
+  winding: number;
+}
+
+function passagesOf(ring: Ring, top: number): Passage[] {
+  const passages: Passage[] = [];
+  ring.forEach((end, index) => {
+    const start = ring.at(index - 1) ?? end;
+    const from = (start.y - top) / ROW_IN;
+    const to = (end.y - top) / ROW_IN;
+    const step = to < from ? -1 : 1;
+    let entryAt = start.x;
+    for (let row = Math.floor(from); row !== Math.floor(to) + step; row += step) {
+      const exitAt =
+        row === Math.floor(to) ? end.x : start.x + ((end.x - start.x) * (row + Math.max(0, step) - from)) / (to - from);
+      let passage = passages.at(-1);
+      if (passage?.row !== row) passages.push((passage = { row, left: entryAt, right: entryAt, winding: 0 }));
+      passage.left = Math.min(passage.left, exitAt);
+      passage.right = Math.max(passage.right, exitAt);
+      if (from > row + 0.5 !== to > row + 0.5) passage.winding += step;
+      entryAt = exitAt;
+    }
+  });
+  return passages;
+}
+
+/** Every stretch of each row that a region touches, by the row's number counted from `top`. */
+export function spansByRow(region: Region, top: number): Map<number, Span[]> {
+  const rows = new Map<number, Span[]>();
+  for (const [row, passages] of groupBy(
+    region.flatMap(ring => passagesOf(ring, top)),
+    passage => passage.row,
+  )) {
+    const spans: { left: number; right: number }[] = [];
+    let inside = 0;
+    for (const { left, right, winding } of passages.sort((a, b) => a.left - b.left)) {
+      const last = spans.at(-1);
+      if (last && (inside !== 0 || left <= last.right)) last.right = Math.max(last.right, right);
+      else spans.push({ left, right });
+      inside += winding;
+    }
+    rows.set(row, spans);
+  }
+  return rows;
 }

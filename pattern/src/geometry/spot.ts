@@ -1,6 +1,9 @@
 import {
+  applyMatrix,
+  determinant,
   distanceToEdge,
   distanceToSegment,
+  type Matrix,
   partsOf,
   type Point,
   type Region,
@@ -8,6 +11,7 @@ import {
   regionContains,
   regionPerimeter,
   type Ring,
+  transformRegion,
 } from '@pressleaf/core';
 import polylabel from 'polylabel';
 
@@ -43,6 +47,12 @@ export function spotIn(part: Region): Spot {
   const point = { x, y };
   return { region: part, point, clearanceIn: regionContains(part, point) ? distanceToEdge(part, point) : 0 };
 }
+
+export const transformSpot = ({ region, point, clearanceIn }: Spot, matrix: Matrix): Spot => ({
+  region: transformRegion(region, matrix),
+  point: applyMatrix(matrix, point),
+  clearanceIn: clearanceIn * Math.sqrt(Math.abs(determinant(matrix))),
+});
 
 export const roomiestOf = (spots: readonly Spot[]): Spot =>
   spots.reduce((best, spot) => (spot.clearanceIn > best.clearanceIn ? spot : best));

@@ -1,9 +1,9 @@
-import { applyMatrix, boxesOverlap, type Box, type Matrix } from '@pressleaf/core';
-import { transformBox } from '../geometry/moves';
+import { applyMatrix, boxesOverlap, type Box, type Matrix, type Point } from '@pressleaf/core';
+import { transformBox, transformDirection } from '../geometry/moves';
 import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 
 /** `under` is a covered edge that is still cut along; `ghost` is the same edge on the fusing guide. */
-export type StrokeKind = 'ghost' | 'seam' | 'center' | 'under' | 'edge' | 'leader' | 'dot';
+export type StrokeKind = 'ghost' | 'seam' | 'crease' | 'center' | 'arrow' | 'under' | 'edge' | 'leader' | 'dot';
 
 export interface Stroke {
   readonly kind: StrokeKind;
@@ -12,6 +12,8 @@ export interface Stroke {
 
 export interface Label {
   readonly text: string;
+  /** From the tail to the head of an arrow that follows the text, in inches. */
+  readonly arrow?: Point;
   readonly sizePt: number;
   /** The text with a little air round it. */
   readonly box: Box;
@@ -31,7 +33,13 @@ export const transformStroke = ({ kind, points }: Stroke, matrix: Matrix): Strok
 /** The text stays upright, so the matrix must leave its box level. */
 export const transformLabel = (label: Label, matrix: Matrix): Label => ({
   ...label,
+  arrow: label.arrow && transformDirection(label.arrow, matrix),
   box: transformBox(label.box, matrix),
+});
+
+export const transformDrawing = ({ strokes, labels }: Drawing, matrix: Matrix): Drawing => ({
+  strokes: strokes.map(stroke => transformStroke(stroke, matrix)),
+  labels: labels.map(label => transformLabel(label, matrix)),
 });
 
 export const mergeDrawings = (drawings: readonly Drawing[]): Drawing => ({

@@ -5,7 +5,7 @@ import type { LooseTemplate, TemplatePosition } from './templates';
 import { TileGrid } from './tileGrid';
 
 /** Keeps a template's straight edge from being taken for the page's frame. */
-export const FRAME_INSET_IN = 0.1;
+export const FRAME_INSET_IN = 0.07;
 
 /** A large template's place on a grid of pages. */
 interface PagePosition {

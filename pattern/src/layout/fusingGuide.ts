@@ -1,15 +1,16 @@
-import { blockBox, boxCenter, growBox, quiltBox, type Box, type Design, type Size } from '@pressleaf/core';
+import { blockBox, boxCenter, boxOfBoxes, growBox, type Box, type Design, type Size } from '@pressleaf/core';
+import { boxAround } from '../geometry/moves';
 import type { Stack } from '../pieces/stack';
-import { mergeDrawings, type Drawing, type Stroke } from './drawing';
-import { numberPieces } from './numbering';
+import type { Drawing, Stroke } from './drawing';
+import { numberedDrawing, outlineStrokes, SURROUND_IN } from './numberedOutlines';
 import { TileGrid } from './tileGrid';
+import { tileDrawing, type TiledSheet } from './tiling';
 
-/** Room for the seam allowance of tucked pieces on a quilt with no borders. */
-const SURROUND_IN = 0.45;
-/** Under half an overlap, so that blank paper alone never adds a row or a column. */
-const FAR_MARGIN_IN = 0.2;
-const CENTER_ARM_IN = 0.5;
-const SIDE_MARK_IN = 0.4;
+const CENTER_CROSS_IN = 1;
+/** Of the spare paper, how much goes above or to the left. Not half, which would put a join through the center. */
+const SPARE_SHARES = [0.3, 0.7, 0, 1];
+/** A guide this small is not worth pushing into a corner of its pages. */
+const FEW_PAGES = 4;
 
 export interface FusingDraft {
   readonly drawing: Drawing;
@@ -17,38 +18,50 @@ export interface FusingDraft {
   readonly grid: TileGrid;
 }
 
-function fusingGrid(design: Design, window: Size): TileGrid {
-  const surround = growBox(quiltBox(design), SURROUND_IN);
-  const overhangs = design.borders.length === 0 && design.placements.some(placement => placement.underBorders);
-  const { right, bottom } = overhangs ? surround : growBox(quiltBox(design), FAR_MARGIN_IN);
-  return new TileGrid({ ...surround, right, bottom }, window);
-}
+const centerCrossBox = (design: Design): Box =>
+  boxAround(boxCenter(blockBox(design)), CENTER_CROSS_IN, CENTER_CROSS_IN);
 
-/** A cross in the middle of the block and a mark halfway along each side, to match the creases of the background. */
-function centerMarks(block: Box): Stroke[] {
-  const { x, y } = boxCenter(block);
-  const level = (...xs: number[]): Stroke => ({ kind: 'center', points: xs.map(at => ({ x: at, y })) });
-  const upright = (...ys: number[]): Stroke => ({ kind: 'center', points: ys.map(at => ({ x, y: at })) });
+function crossThrough(box: Box, kind: Stroke['kind']): Stroke[] {
+  const { x, y } = boxCenter(box);
   return [
-    level(x - CENTER_ARM_IN, x + CENTER_ARM_IN),
-    upright(y - CENTER_ARM_IN, y + CENTER_ARM_IN),
-    level(block.left, block.left + SIDE_MARK_IN),
-    level(block.right, block.right - SIDE_MARK_IN),
-    upright(block.top, block.top + SIDE_MARK_IN),
-    upright(block.bottom, block.bottom - SIDE_MARK_IN),
+    { kind, points: [box.left, box.right].map(at => ({ x: at, y })) },
+    { kind, points: [box.top, box.bottom].map(at => ({ x, y: at })) },
   ];
 }
 
-/** The whole quilt at full size, the right way round. */
-export function draftFusingGuide(design: Design, { pieces, seams }: Stack, window: Size): FusingDraft {
-  const grid = fusingGrid(design, window);
-  const strokes = [
-    ...pieces.flatMap(({ edges }) =>
-      edges.map(({ covered, points }): Stroke => ({ kind: covered ? 'ghost' : 'edge', points })),
-    ),
-    ...seams.filter(seam => !seam.covered).map(({ points }): Stroke => ({ kind: 'seam', points })),
-    ...centerMarks(blockBox(design)),
-  ];
-  const lines = strokes.filter(stroke => stroke.kind !== 'ghost').map(stroke => stroke.points);
-  return { grid, drawing: mergeDrawings([{ strokes, labels: [] }, numberPieces(pieces, lines, grid)]) };
+function pagesTouched(strokes: readonly Stroke[], grid: TileGrid): number {
+  const pages = new Set<number>();
+  for (const { points } of strokes) for (const point of points) pages.add(grid.indexOf(grid.cellUnder(point)));
+  return pages.size;
 }
+
+/** The fewest rows and columns that cover a box, shifted so that the lines in it fall on as few pages as they can. */
+function gridAround(extent: Box, strokes: readonly Stroke[], window: Size): TileGrid {
+  const content = growBox(extent, SURROUND_IN);
+  const grid = new TileGrid(content, window);
+  const spare = { x: grid.box.right - content.right, y: grid.box.bottom - content.bottom };
+  return SPARE_SHARES.flatMap(down => SPARE_SHARES.map(across => ({ x: across * spare.x, y: down * spare.y })))
+    .map(lead => new TileGrid(content, window, lead))
+    .map(shifted => ({ shifted, pages: grid.count > FEW_PAGES ? pagesTouched(strokes, shifted) : grid.count }))
+    .reduce((best, next) => (next.pages < best.pages ? next : best)).shifted;
+}
+
+/** What the guide has to show: the appliqué, and the center of the block, by which the background is laid on it. */
+export const fusingExtent = (design: Design, { pieces }: Stack): Box =>
+  boxOfBoxes([centerCrossBox(design), ...pieces.map(piece => piece.box)]);
+
+/** The appliqué at full size, the right way round. */
+export function draftFusingGuide(design: Design, stack: Stack, window: Size): FusingDraft {
+  const needed = [...outlineStrokes(stack.pieces), ...crossThrough(centerCrossBox(design), 'center')];
+  const grid = gridAround(fusingExtent(design, stack), needed, window);
+  const strokes = [
+    ...needed,
+    ...stack.seams.filter(seam => !seam.covered).map(({ points }): Stroke => ({ kind: 'seam', points })),
+    ...crossThrough(blockBox(design), 'crease'),
+  ];
+  return { grid, drawing: numberedDrawing(stack.pieces, strokes, grid) };
+}
+
+/** A page with only seams and creases on it is printed only if it joins others. */
+export const tileFusingGuide = ({ drawing, grid }: FusingDraft): TiledSheet =>
+  tileDrawing(drawing, grid, ({ kind }) => kind !== 'seam' && kind !== 'crease');

@@ -2,7 +2,8 @@
 export { cutFileName, MAT } from '../cutFiles/cutFiles';
 export { boxAround } from '../geometry/moves';
 export { closeRing, type Polyline } from '../geometry/polyline';
+export { JOINING_TITLE } from '../pdf/chapters/topSteps';
 export type { StackedPiece } from '../pieces/stack';
-export { HEADER_IN, MARGIN_IN, PAPERS, POINTS_PER_INCH, windowOf } from './paper';
+export { HEADER_IN, MARGIN_IN, PAPERS, POINTS_PER_INCH, testSquareIn, windowOf } from './paper';
 export { cellName, withinJoins, OVERLAP_IN } from './tileGrid';
 export type { Tile } from './tiling';

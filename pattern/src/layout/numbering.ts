@@ -4,24 +4,24 @@ import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 import type { Spot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import type { Drawing, Label, Stroke } from './drawing';
-import { labelBeside, labelInside } from './labels';
-import type { TileGrid } from './tileGrid';
+import { labelBeside, labelInside, type BoxTest } from './labels';
 
 const POINTS_PER_CHUNK = 12;
 const DOT_ROOM_IN = 0.06;
 const SHORTEST_LEADER_IN = 0.1;
 const SAME_PLACE_IN = 0.25;
 
-interface Search {
+export type Numbered = Pick<StackedPiece, 'label' | 'showing'>;
+
+export interface Search {
   readonly reachIn: number;
   /** What to keep clear of. Avoiding lines also avoids leaders, and avoiding leaders also avoids numbers. */
   readonly avoid: 'lines' | 'leaders' | 'numbers';
 }
 
-const CLOSE_BY: Search = { reachIn: 0.9, avoid: 'lines' };
 /** Where pieces are crowded, a number goes further off, then over the lines, and at last wherever no other number is. */
 const SEARCHES: readonly Search[] = [
-  CLOSE_BY,
+  { reachIn: 0.9, avoid: 'lines' },
   { reachIn: 1.8, avoid: 'lines' },
   { reachIn: 4, avoid: 'leaders' },
   { reachIn: 16, avoid: 'numbers' },
@@ -42,7 +42,7 @@ const leaderTo = (box: Box, from: Point): Polyline => [
 const crosses = (index: BoxIndex<Chunk>, box: Box): boolean =>
   index.some(box, chunk => polylineTouchesBox(chunk.points, box));
 
-/** Keeps track of the room that is left for numbers on the fusing guide. */
+/** Keeps track of the room that is left for numbers. */
 class NumberPlacer implements Drawing {
   readonly labels: Label[] = [];
   readonly strokes: Stroke[] = [];
@@ -54,7 +54,7 @@ class NumberPlacer implements Drawing {
 
   constructor(
     lines: readonly Polyline[],
-    private readonly grid: TileGrid,
+    private readonly isAllowed: BoxTest,
   ) {
     for (const line of lines) {
       for (let start = 0; start < line.length - 1; start += POINTS_PER_CHUNK) {
@@ -64,7 +64,7 @@ class NumberPlacer implements Drawing {
   }
 
   placeInside(text: string, spot: Spot): boolean {
-    const label = labelInside(text, spot, box => this.isBlank(box));
+    const label = labelInside({ text }, spot, box => this.isBlank(box));
     if (label) this.add(label);
     return label !== undefined;
   }
@@ -84,8 +84,8 @@ class NumberPlacer implements Drawing {
     ].join();
     if (this.failed.has(attempt)) return false;
     const min = Math.min(clearanceIn, SHORTEST_LEADER_IN) + SHORTEST_LEADER_IN;
-    const label = labelBeside(text, point, { min, max: reachIn }, box => {
-      if (avoid === 'numbers') return !this.taken.some(box) && this.grid.keepsWhole(box);
+    const label = labelBeside({ text }, point, { min, max: reachIn }, box => {
+      if (avoid === 'numbers') return !this.taken.some(box) && this.isAllowed(box);
       return (avoid === 'lines' ? this.isBlank(box) : this.isUnlabeled(box)) && this.canReach(box, point);
     });
     if (!label) {
@@ -107,7 +107,7 @@ class NumberPlacer implements Drawing {
   private isUnlabeled(box: Box): boolean {
     // Two numbers side by side must not read as one.
     const spaced = { ...box, left: box.left - DOT_ROOM_IN, right: box.right + DOT_ROOM_IN };
-    return !this.taken.some(spaced) && !this.dots.some(box) && !crosses(this.leaders, box) && this.grid.keepsWhole(box);
+    return !this.taken.some(spaced) && !this.dots.some(box) && !crosses(this.leaders, box) && this.isAllowed(box);
   }
 
   private isBlank(box: Box): boolean {
@@ -124,11 +124,16 @@ class NumberPlacer implements Drawing {
 }
 
 /** Numbers each piece in the part of it that shows, clear of the given lines and of the other numbers. */
-export function numberPieces(pieces: readonly StackedPiece[], lines: readonly Polyline[], grid: TileGrid): Drawing {
-  const placer = new NumberPlacer(lines, grid);
+export function numberPieces(
+  pieces: readonly Numbered[],
+  lines: readonly Polyline[],
+  isAllowed: BoxTest,
+  searches = SEARCHES,
+): Drawing {
+  const placer = new NumberPlacer(lines, isAllowed);
   const cramped: [string, Spot][] = [];
   for (const { label, showing } of pieces) if (!placer.placeInside(label, showing)) cramped.push([label, showing]);
   for (const [, spot] of cramped) placer.reserveDot(spot);
-  for (const [text, spot] of cramped) SEARCHES.some(search => placer.callOut(text, spot, search));
+  for (const [text, spot] of cramped) searches.some(search => placer.callOut(text, spot, search));
   return placer;
 }

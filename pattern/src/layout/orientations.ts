@@ -1,5 +1,4 @@
 import {
-  applyMatrix,
   bearingDeg,
   boxArea,
   boxCenter,
@@ -21,8 +20,10 @@ import {
 import { fitsIn, HALF_TURN, MIRRORED } from '../geometry/moves';
 import type { Orientation } from '../geometry/nesting';
 import { halfTurned, silhouetteOf } from '../geometry/silhouette';
+import { transformSpot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import { transformLabel, type Label } from './drawing';
+import { turnCaption, type Caption } from './labels';
 import { labelEachPart } from './templateLabels';
 
 /** A piece keeps the slant that it has on the quilt unless leveling it shrinks its box to this share. */
@@ -71,21 +72,17 @@ function bothWaysUp(matrix: Matrix, outline: Region, labels: readonly Label[]): 
 }
 
 /** The ways in which a piece and its label fit an area: square to it, or failing that, corner to corner. */
-export function orientationsWithin(piece: StackedPiece, text: string, area: Size): TemplateOrientation[] {
+export function orientationsWithin(piece: StackedPiece, caption: Caption, area: Size): TemplateOrientation[] {
   const lengthIn = Math.max(boxWidth(piece.box), boxHeight(piece.box));
   if (lengthIn > Math.hypot(area.widthIn, area.heightIn)) return [];
   const points = pointsOf(piece.outline);
   const fittingAt = (degrees: number): TemplateOrientation[] => {
     const matrix = turnedBy(degrees);
     if (!fitsIn(boxOfPoints(points, matrix), area)) return [];
-    const moved = piece.middles.map(spot => ({
-      ...spot,
-      region: transformRegion(spot.region, matrix),
-      point: applyMatrix(matrix, spot.point),
-    }));
+    const moved = piece.middles.map(spot => transformSpot(spot, matrix));
     const outline = moved.flatMap(spot => spot.region);
-    return bothWaysUp(matrix, outline, labelEachPart(text, outline, moved)).filter(orientation =>
-      fitsIn(orientation.silhouette.box, area),
+    return bothWaysUp(matrix, outline, labelEachPart(turnCaption(caption, matrix), outline, moved)).filter(
+      orientation => fitsIn(orientation.silhouette.box, area),
     );
   };
   let orientations = (lengthIn < WORTH_TURNING_IN ? [0] : squareTurns(piece)).flatMap(fittingAt);
@@ -95,7 +92,7 @@ export function orientationsWithin(piece: StackedPiece, text: string, area: Size
 
 /** A large piece is labeled only once it is known which pages it lies on. */
 export function unlabeledOrientations(piece: StackedPiece): TemplateOrientation[] {
-  return [...new Set([...squareTurns(piece), 0, 90])]
+  return [...new Set([...squareTurns(piece).flatMap(turn => [turn, turn + 30, turn + 60]), 0, 90])]
     .map(turnedBy)
     .flatMap(matrix => bothWaysUp(matrix, transformRegion(piece.outline, matrix), []));
 }

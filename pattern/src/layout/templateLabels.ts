@@ -12,7 +12,7 @@ import {
 import { edgeTouchesBox } from '../geometry/polyline';
 import { roomiestSpot, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
-import { labelBeside, labelInside, type BoxTest } from './labels';
+import { labelBeside, labelInside, type BoxTest, type Caption } from './labels';
 import type { TileGrid } from './tileGrid';
 
 const BESIDE_GAP_IN = 0.02;
@@ -25,7 +25,7 @@ class Labeler {
   readonly labels: Label[] = [];
 
   constructor(
-    private readonly text: string,
+    private readonly caption: Caption,
     private readonly outline: Region,
   ) {}
 
@@ -34,26 +34,26 @@ class Labeler {
     const isFree: BoxTest = box => isAllowed(box) && !this.labels.some(label => boxesOverlap(label.box, box));
     const isClear: BoxTest = box => isFree(box) && !edgeTouchesBox(this.outline, growBox(box, BESIDE_GAP_IN));
     const reach = { min: spot.clearanceIn + 2 * BESIDE_GAP_IN, max: reachIn };
-    const label = labelInside(this.text, spot, isFree) ?? labelBeside(this.text, spot.point, reach, isClear);
+    const label = labelInside(this.caption, spot, isFree) ?? labelBeside(this.caption, spot.point, reach, isClear);
     if (label) this.labels.push(label);
   }
 }
 
 /** One label for each part of a small template, since trimming can leave a piece in several. */
-export function labelEachPart(text: string, outline: Region, spots: readonly Spot[]): Label[] {
-  const labeler = new Labeler(text, outline);
+export function labelEachPart(caption: Caption, outline: Region, spots: readonly Spot[]): Label[] {
+  const labeler = new Labeler(caption, outline);
   for (const spot of spots) labeler.add(spot, ANY_REACH_IN);
   return labeler.labels;
 }
 
 /** A label on each page that shows a large template's edge, so that its pages still make sense once they are cut up. */
 export function labelEachPage(
-  text: string,
+  caption: Caption,
   outline: Region,
   grid: TileGrid,
   isBlank: BoxTest,
 ): { labels: Label[]; namesEveryPart: boolean } {
-  const labeler = new Labeler(text, outline);
+  const labeler = new Labeler(caption, outline);
   const labelPart = (part: Region): boolean => {
     const before = labeler.labels.length;
     for (const cell of grid.cellsTouching(regionBounds(part))) {

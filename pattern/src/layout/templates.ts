@@ -1,17 +1,22 @@
-import { chainMatrices, type Matrix, type Size } from '@pressleaf/core';
+import { boxHeight, boxWidth, chainMatrices, type Matrix, type Size } from '@pressleaf/core';
+import { printUpOf } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../artwork';
 import { shiftTo, type Position, type Nestable } from '../geometry/nesting';
 import type { StackedPiece } from '../pieces/stack';
 import { mergeDrawings, transformLabel, transformStroke, type Drawing } from './drawing';
+import type { Caption } from './labels';
 import { orientationsWithin, unlabeledOrientations, type TemplateOrientation } from './orientations';
+
+/** From corner to corner of its box, against the width of the page. */
+const MEDIUM_SHARE_OF_PAGE = 0.5;
 
 /** A piece that has yet to be given its place in the tracing guide. */
 export interface LooseTemplate extends Nestable<TemplateOrientation> {
   readonly piece: StackedPiece;
   readonly line: FabricLine;
-  readonly text: string;
-  /** Whether it fits one page. */
-  readonly isSmall: boolean;
+  readonly caption: Caption;
+  /** A large one needs several pages, and a medium one a good part of one. */
+  readonly size: 'small' | 'medium' | 'large';
 }
 
 export type TemplatePosition = Position<LooseTemplate>;
@@ -26,10 +31,15 @@ export interface Template {
 }
 
 export function looseTemplate(piece: StackedPiece, line: FabricLine, page: Size): LooseTemplate {
-  const text = `${piece.label} ${line.code}`;
-  const onOnePage = orientationsWithin(piece, text, page);
-  const isSmall = onOnePage.length > 0;
-  return { piece, line, text, isSmall, orientations: isSmall ? onOnePage : unlabeledOrientations(piece) };
+  const caption = {
+    text: `${piece.label} ${line.code}`,
+    up: line.look.directional ? printUpOf(piece.placed) : undefined,
+  };
+  const isMedium = Math.hypot(boxWidth(piece.box), boxHeight(piece.box)) > MEDIUM_SHARE_OF_PAGE * page.widthIn;
+  const orientations = orientationsWithin(piece, caption, page);
+  if (orientations.length === 0)
+    return { piece, line, caption, size: 'large', orientations: unlabeledOrientations(piece) };
+  return { piece, line, caption, size: isMedium ? 'medium' : 'small', orientations };
 }
 
 export function templateAt(position: TemplatePosition): Template {

@@ -2,14 +2,17 @@ import {
   type Box,
   boxContainsBox,
   boxContainsPoint,
+  boxesOverlap,
   boxHeight,
   boxRing,
   boxWidth,
   clamp,
   growBox,
+  ORIGIN,
   type Point,
   type Size,
 } from '@pressleaf/core';
+import { testSquareIn } from './paper';
 
 export const OVERLAP_IN = 0.5;
 export const JOIN_MARK_RADIUS_IN = 0.14;
@@ -37,7 +40,7 @@ function indexesTouching(from: number, to: number, step: number, count: number):
 const indexUnder = (at: number, step: number, count: number): number =>
   clamp(Math.floor((at - OVERLAP_IN / 2) / step), { min: 0, max: count - 1 });
 
-/** The fewest overlapping pages that cover a box, starting from its top-left corner. */
+/** The fewest overlapping pages that cover a box, starting `lead` inches above and to the left of it. */
 export class TileGrid {
   readonly rows: number;
   readonly columns: number;
@@ -45,15 +48,16 @@ export class TileGrid {
   readonly box: Box;
   private readonly step: Point;
 
-  constructor(content: Box, window: Size) {
+  constructor(content: Box, window: Size, lead: Point = ORIGIN) {
     this.step = { x: window.widthIn - OVERLAP_IN, y: window.heightIn - OVERLAP_IN };
     this.columns = Math.max(1, Math.ceil((boxWidth(content) - OVERLAP_IN) / this.step.x));
     this.rows = Math.max(1, Math.ceil((boxHeight(content) - OVERLAP_IN) / this.step.y));
+    const [left, top] = [content.left - lead.x, content.top - lead.y];
     this.box = {
-      left: content.left,
-      top: content.top,
-      right: content.left + this.columns * this.step.x + OVERLAP_IN,
-      bottom: content.top + this.rows * this.step.y + OVERLAP_IN,
+      left,
+      top,
+      right: left + this.columns * this.step.x + OVERLAP_IN,
+      bottom: top + this.rows * this.step.y + OVERLAP_IN,
     };
   }
 
@@ -78,12 +82,12 @@ export class TileGrid {
   /** The part of the drawing that belongs to this page alone: its window, less the outer half of each overlap. */
   shareOf(cell: Cell): Box {
     const window = this.windowAt(cell);
-    const heart = withinJoins(window);
+    const inner = withinJoins(window);
     return {
-      left: (cell.column === 0 ? window : heart).left,
-      top: (cell.row === 0 ? window : heart).top,
-      right: (cell.column === this.columns - 1 ? window : heart).right,
-      bottom: (cell.row === this.rows - 1 ? window : heart).bottom,
+      left: (cell.column === 0 ? window : inner).left,
+      top: (cell.row === 0 ? window : inner).top,
+      right: (cell.column === this.columns - 1 ? window : inner).right,
+      bottom: (cell.row === this.rows - 1 ? window : inner).bottom,
     };
   }
 
@@ -117,14 +121,14 @@ export class TileGrid {
     ];
   }
 
-  /** Whether a label here is whole on every page that shows it, and off the join marks. */
+  /** Whether a label here is whole on every page that shows it, and off the join marks and test squares. */
   keepsWhole(box: Box): boolean {
     return (
       boxContainsBox(this.box, box) &&
       this.cellsTouching(box).every(cell => {
         const window = this.windowAt(cell);
         const onMark = joinMarksOf(window).some(mark => boxContainsPoint(box, mark, JOIN_MARK_RADIUS_IN));
-        return boxContainsBox(window, box) && !onMark;
+        return boxContainsBox(window, box) && !onMark && !boxesOverlap(testSquareIn(window), box);
       })
     );
   }

@@ -61,10 +61,17 @@ function withSpacers(wanted: ReadonlySet<number>, grid: TileGrid): Set<number> {
   return joined;
 }
 
-export function tileDrawing(drawing: Drawing, grid: TileGrid): TiledSheet {
+/** A page is printed if it has a label or a stroke that `matters`, or is needed to join those that do. */
+export function tileDrawing(
+  drawing: Drawing,
+  grid: TileGrid,
+  matters: (stroke: Stroke) => boolean = () => true,
+): TiledSheet {
   const tiles = cutUp(drawing, grid);
   // Lines in the outer half of an overlap do not count: the neighboring page has them too.
-  const wanted = tiles.filter(tile => showsIn(tile.drawing, grid.shareOf(tile))).map(tile => grid.indexOf(tile));
+  const isWanted = (tile: Tile): boolean =>
+    showsIn({ ...tile.drawing, strokes: tile.drawing.strokes.filter(matters) }, grid.shareOf(tile));
+  const wanted = tiles.filter(isWanted).map(tile => grid.indexOf(tile));
   const kept = withSpacers(new Set(wanted), grid);
   return {
     grid,

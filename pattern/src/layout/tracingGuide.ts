@@ -1,74 +1,81 @@
 import { batchesOf, groupBy, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
-import { largestFirst } from '../geometry/nesting';
+import { areaOfAll, largestFirst } from '../geometry/nesting';
 import { ofFabric } from '../pieces/patternPieces';
 import type { StackedPiece } from '../pieces/stack';
-import { belowHeading, SharedPage } from './sharedPage';
+import { TemplatePage, type TracingPage } from './templatePage';
 import { looseTemplate, type LooseTemplate } from './templates';
-import { TemplateSet, type TilePage } from './templateSet';
-
-export type TracingPage = SharedPage | TilePage;
+import { TemplateSet } from './templateSet';
 
 /** Every template is tried on the pages of every other, so thousands are nested this many at a time. */
-const MOST_AT_ONCE = 250;
+const MOST_AT_ONCE = 400;
 
-/** Each goes where there is room beside its own fabric, or else beside another, and only then on new pages. */
+/** Those that already hold a fabric come first, so that its templates stay together. */
+const ownFirst = <Host extends TemplateSet | TemplatePage>(hosts: readonly Host[], line: FabricLine): Host[] => [
+  ...hosts.filter(host => host.holds(line)),
+  ...hosts.filter(host => !host.holds(line)),
+];
+
 function setsFor(large: readonly LooseTemplate[], window: Size): TemplateSet[] {
   const sets: TemplateSet[] = [];
   for (const loose of large) {
-    const ownFirst = [...sets.filter(set => set.holds(loose.line)), ...sets.filter(set => !set.holds(loose.line))];
-    if (!ownFirst.some(set => set.addLarge(loose))) sets.push(new TemplateSet(loose, window));
+    if (!ownFirst(sets, loose.line).some(set => set.addLarge(loose))) sets.push(new TemplateSet(loose, window));
   }
   return sets;
 }
 
-/** Fills new pages until the rest can all go together on an earlier one, so that no fabric is scattered. */
-function pagesFor(
-  line: FabricLine,
-  small: readonly LooseTemplate[],
-  earlier: readonly (SharedPage | TemplateSet)[],
-  window: Size,
-): SharedPage[] {
-  const pages: SharedPage[] = [];
-  let waiting = small;
-  while (waiting.length > 0 && !earlier.some(host => host.addTogether(line, waiting))) {
-    const page = new SharedPage(line, waiting, window);
-    pages.push(page);
-    waiting = page.leftOver;
+/** Fills the pages that hold the fabric. The rest go together on another if they can, or else on the emptiest. */
+function addSmall(line: FabricLine, small: readonly LooseTemplate[], pages: TemplatePage[], window: Size): void {
+  const fill = (waiting: readonly LooseTemplate[], page: TemplatePage): LooseTemplate[] =>
+    waiting.filter(loose => !page.add(loose));
+  let waiting = pages.filter(page => page.holds(line)).reduce(fill, small);
+  for (let [first] = waiting; first; [first] = waiting) {
+    const [largest, all] = [first, waiting];
+    const fullestFirst = pages.filter(page => !page.holds(line)).sort((a, b) => a.room.area - b.room.area);
+    if (fullestFirst.some(page => page.addTogether(line, all))) return;
+    let page = fullestFirst.findLast(each => each.add(largest));
+    if (!page) pages.push((page = TemplatePage.startedWith(largest, window)));
+    waiting = fill(waiting.slice(1), page);
   }
-  return pages;
 }
 
-/** Fabric by fabric. Small templates first fill the room round the large ones of their own fabric. */
+/** Each group of pages that belong together, with the fabric of its largest template. */
+function nestBatch(batch: readonly LooseTemplate[], window: Size): { owner?: FabricLine; pages: TracingPage[] }[] {
+  const bySize = groupBy(largestFirst(batch), loose => loose.size);
+  const sets = setsFor(bySize.get('large') ?? [], window);
+  const pages = sets.flatMap(set => set.openToSmall());
+  const joined = pages.length;
+  for (const loose of bySize.get('medium') ?? []) {
+    if (!ownFirst(pages, loose.line).some(page => page.add(loose))) pages.push(TemplatePage.startedWith(loose, window));
+  }
+  const small = [...groupBy(bySize.get('small') ?? [], loose => loose.line)];
+  for (const [line, ofLine] of small.sort(([, a], [, b]) => areaOfAll(b) - areaOfAll(a)))
+    addSmall(line, ofLine, pages, window);
+  return [
+    ...sets.map(set => ({ owner: set.owner, pages: set.pages() })),
+    ...pages.slice(joined).map(page => ({ owner: page.templates[0]?.line, pages: page.alone(window) })),
+  ];
+}
+
+/** The larger templates are placed first, since they decide how many sheets it takes. The small ones fill the gaps. */
 export function layOutTracingGuide(
   pieces: readonly StackedPiece[],
   lines: readonly FabricLine[],
   window: Size,
 ): TracingPage[] {
-  const all = largestFirst(
-    lines.flatMap(line =>
-      ofFabric(pieces, line.fabricId).map(piece => looseTemplate(piece, line, belowHeading(window))),
+  const byFabric = lines.flatMap(line => ofFabric(pieces, line.fabricId).map(piece => ({ piece, line })));
+  const batches = batchesOf(byFabric, Math.ceil(byFabric.length / Math.ceil(byFabric.length / MOST_AT_ONCE)) || 1);
+  const nested = batches.flatMap(batch =>
+    nestBatch(
+      batch.map(({ piece, line }) => looseTemplate(piece, line, window)),
+      window,
     ),
   );
-  const large = all.filter(loose => !loose.isSmall);
-  const sets = batchesOf(large, MOST_AT_ONCE).flatMap(batch => setsFor(batch, window));
-  const small = groupBy(
-    all.filter(loose => loose.isSmall),
-    loose => loose.line,
-  );
-  const shared: SharedPage[] = [];
-  const inOrder = lines.flatMap(line => {
-    const earlier = [...shared, ...sets];
-    let waiting: readonly LooseTemplate[] = small.get(line) ?? [];
-    for (const set of sets) if (set.holds(line)) waiting = set.addSome(waiting);
-    const own = batchesOf(waiting, MOST_AT_ONCE).flatMap(batch => pagesFor(line, batch, earlier, window));
-    shared.push(...own);
-    return [...own, ...sets.filter(set => set.owner === line)];
-  });
-  return inOrder.flatMap((part): TracingPage[] => (part instanceof TemplateSet ? part.pages() : [part]));
+  const byOwner = groupBy(nested, group => group.owner);
+  return lines.flatMap(line => byOwner.get(line) ?? []).flatMap(group => group.pages);
 }
 
-export const spansPages = (page: TracingPage): boolean => page.kind === 'tile' && page.sheet.tiles.length > 1;
+export const spansPages = (page: TracingPage): boolean => page.sheet.tiles.length > 1;
 
 /** In the order of their letters. */
 export const fabricsOn = ({ templates }: TracingPage): FabricLine[] =>

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import type { Point } from '@pressleaf/core';
+import { boxHeight, boxWidth, type Box, type Point, type Size } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import PDFDocument from 'pdfkit';
 import { canSet, FACES, fontOf, printable, type Face } from '../fonts';
@@ -26,11 +26,12 @@ const faceFor = (text: string, face: Face): Face => (face === 'title' && !canSet
 
 /** A PDF in Pressleaf's type. Text never starts a page by itself, and never shows a letter that its face lacks. */
 export class Booklet extends PDFDocument {
-  readonly pageWidth: number;
-  readonly pageHeight: number;
+  /** The size of the pages being drawn, as they are read. */
+  sheet: Size;
   readonly nameplate: Nameplate;
   /** Of the page being drawn, from 1. */
   pageNumber = 0;
+  private isSideways = false;
   private pageContent = '';
   private readonly measured = new Map<string, number>();
 
@@ -38,11 +39,7 @@ export class Booklet extends PDFDocument {
     readonly paper: Paper,
     title: string,
   ) {
-    const width = PAPERS[paper].widthIn * POINTS_PER_INCH;
-    const height = PAPERS[paper].heightIn * POINTS_PER_INCH;
     super({
-      size: [width, height],
-      margin: 0,
       autoFirstPage: false,
       pdfVersion: '1.7',
       lang: 'en-US',
@@ -51,8 +48,7 @@ export class Booklet extends PDFDocument {
       font: '',
       info: { Title: title, Subject: 'A fusible appliqué pattern', Creator: 'Pressleaf' },
     });
-    this.pageWidth = width;
-    this.pageHeight = height;
+    this.sheet = PAPERS[paper];
     this.nameplate = nameplateOf(title);
     // pdfkit also takes a font that fontkit has parsed, though its typings do not say so.
     for (const face of FACES) this.registerFont(face, fontOf(face) as unknown as Buffer);
@@ -69,9 +65,25 @@ export class Booklet extends PDFDocument {
     return this;
   }
 
+  get pageWidth(): number {
+    return this.sheet.widthIn * POINTS_PER_INCH;
+  }
+
+  get pageHeight(): number {
+    return this.sheet.heightIn * POINTS_PER_INCH;
+  }
+
+  /** For the pages that follow. A `sideways` one is printed on its side, so that its height lies across the printer. */
+  changePaper(sheet: Size, sideways = false): void {
+    this.sheet = sheet;
+    this.isSideways = sideways;
+  }
+
   startPage(): void {
     this.closePage();
-    this.addPage();
+    const { pageWidth, pageHeight } = this;
+    this.addPage({ margin: 0, size: this.isSideways ? [pageHeight, pageWidth] : [pageWidth, pageHeight] });
+    if (this.isSideways) this.transform(0, 1, -1, 0, pageHeight, 0);
     this.pageNumber += 1;
   }
 
@@ -118,6 +130,11 @@ export class Booklet extends PDFDocument {
       line = `${letters.join('').trimEnd()}…`;
     }
     this.setLine(line, style, frame);
+  }
+
+  /** Adds a box to the path. */
+  box(box: Box): this {
+    return this.rect(box.left, box.top, boxWidth(box), boxHeight(box));
   }
 
   rule(x: number, y: number, width: number, color = COLORS.rule): void {

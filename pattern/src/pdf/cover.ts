@@ -10,7 +10,8 @@ import { size } from './words';
 const PICTURE_DPI = 300;
 /** Points of the page above and below the picture. */
 const HEAD = 132;
-const FOOT = 172;
+const FOOT = 184;
+const CONTENTS = { columns: 3, gutter: 30 };
 const MOST_CREDIT_LINES = 3;
 /** Ever smaller settings for a longer name. */
 const TITLE_FITS = [
@@ -79,12 +80,14 @@ function drawFacts(booklet: Booklet, design: Design, y: number): void {
   });
 }
 
-function drawContents(booklet: Booklet, chapters: readonly Chapter[], y: number): void {
-  const width = textWidth(booklet) / chapters.length;
+function drawContents(booklet: Booklet, chapters: readonly Chapter[], top: number): void {
+  const step = (textWidth(booklet) + CONTENTS.gutter) / CONTENTS.columns;
+  const rows = Math.ceil(chapters.length / CONTENTS.columns);
   chapters.forEach(({ title, page }, index) => {
-    const frame = { x: SIDE_MARGIN + index * width, y, width, align: 'center' } as const;
+    const x = SIDE_MARGIN + Math.floor(index / rows) * step;
+    const frame = { x, y: top + (index % rows) * TYPE.cell.leading, width: step - CONTENTS.gutter };
     booklet.caption(title, TYPE.cell, frame);
-    booklet.caption(`page ${page}`, TYPE.note, { ...frame, y: y + TYPE.cell.leading });
+    booklet.caption(`page ${page}`, TYPE.note, { ...frame, y: frame.y + 0.8, align: 'right' });
   });
 }
 
@@ -107,6 +110,6 @@ export function drawCover(booklet: Booklet, plan: Plan, picture: Picture, chapte
   drawContents(booklet, chapters, foot + 71);
   const lines = booklet.breakLines(credits(plan), TYPE.note, across.width);
   const shown = [...lines.slice(0, MOST_CREDIT_LINES - 1), lines.slice(MOST_CREDIT_LINES - 1).join(' ')];
-  const top = foot + (lines.length > 1 ? 104 : 114);
+  const top = foot + (lines.length > 1 ? 116 : 126);
   shown.forEach((line, index) => booklet.caption(line, TYPE.note, { ...across, y: top + index * TYPE.note.leading }));
 }

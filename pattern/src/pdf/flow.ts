@@ -2,9 +2,9 @@ import { batchesOf } from '@pressleaf/core';
 import type { Booklet } from './Booklet';
 import { TYPE, type TextStyle } from './theme';
 
-export const SIDE_MARGIN = 54;
-export const TOP_MARGIN = 50;
-const BOTTOM_MARGIN = 64;
+export const SIDE_MARGIN = 48;
+export const TOP_MARGIN = 42;
+const BOTTOM_MARGIN = 54;
 const LINES_KEPT_TOGETHER = 8;
 
 /** A slice of a text page that is never split. */
@@ -44,7 +44,11 @@ export function paginate(booklet: Booklet, blocks: readonly Block[]): TextPage[]
     y += block.height;
   };
   blocks.forEach((block, index) => {
-    if (y + heightKeptTogether(blocks, index) > textBottom(booklet)) {
+    // What is kept with the block before it moves on only if the two cannot share even a whole page.
+    const needed = blocks[index - 1]?.keepWithNext
+      ? (block.spaceAbove ?? 0) + block.height
+      : heightKeptTogether(blocks, index);
+    if (y + needed > textBottom(booklet)) {
       pages.push([]);
       y = TOP_MARGIN;
       if (block.continuation) put(block.continuation);
@@ -68,6 +72,12 @@ export function paragraph(booklet: Booklet, text: string, style: TextStyle = TYP
   };
 }
 
+/** Words between a heading and what it announces, which keep the two on one page. */
+export const introduction = (booklet: Booklet, text: string): Block => ({
+  ...paragraph(booklet, text),
+  keepWithNext: true,
+});
+
 /** For text that can outgrow a page, such as a list of a thousand piece numbers. */
 export function passage(booklet: Booklet, text: string, indent: number): Block[] {
   const lines = booklet.breakLines(text, TYPE.body, textWidth(booklet) - indent);
@@ -79,15 +89,15 @@ export function passage(booklet: Booklet, text: string, indent: number): Block[]
 
 export const heading = (booklet: Booklet, text: string, indent = 0): Block => ({
   ...paragraph(booklet, text, TYPE.heading, indent),
-  spaceAbove: 18,
+  spaceAbove: 15,
   keepWithNext: true,
 });
 
 export const chapter = (booklet: Booklet, title: string): Block => ({
   chapter: title,
   height: 44,
-  spaceAbove: 34,
-  roomNeeded: 170,
+  spaceAbove: 28,
+  roomNeeded: 130,
   keepWithNext: true,
   draw(y) {
     booklet.caption(title, TYPE.chapter, { x: SIDE_MARGIN, y, width: textWidth(booklet) });
@@ -96,7 +106,7 @@ export const chapter = (booklet: Booklet, title: string): Block => ({
 });
 
 export function drawFooter(booklet: Booklet): void {
-  const frame = { x: SIDE_MARGIN, y: booklet.pageHeight - 46, width: textWidth(booklet) };
+  const frame = { x: SIDE_MARGIN, y: booklet.pageHeight - 43, width: textWidth(booklet) };
   booklet.designName(TYPE.note, { ...frame, width: frame.width - 120 });
   booklet.caption(`Pressleaf · page ${booklet.pageNumber}`, TYPE.note, { ...frame, align: 'right' });
 }

@@ -4,7 +4,7 @@ import { SIDE_MARGIN, textWidth, type Block } from './flow';
 import { COLORS, TYPE, type TextStyle } from './theme';
 
 const GUTTER = 10;
-const PADDING = 6;
+const PADDING = 4.5;
 
 export interface Column {
   readonly title: string;

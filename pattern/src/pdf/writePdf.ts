@@ -6,48 +6,65 @@ import { cuttingChapter } from './chapters/cutting';
 import { fusingOrderChapter } from './chapters/fusingOrder';
 import { instructionsChapter } from './chapters/instructions';
 import { materialsChapter } from './chapters/materials';
+import { numberedKeyChapter } from './chapters/numberedKey';
 import type { GuidePages } from './chapters/step';
+import { swatchCardChapter, type Swatches } from './chapters/swatchCard';
 import { drawCover, type Chapter } from './cover';
 import { drawFooter, paginate, type TextPage } from './flow';
-import { drawFusingTile, drawMapPage, FUSING_TITLE } from './guides/fusingPages';
+import { drawFusingTile, FUSING_TITLE } from './guides/fusingPages';
+import { drawPlacementPage, PLACEMENT_TITLE } from './guides/placementPage';
 import { drawTracingPage, fabricTitle, TRACING_TITLE } from './guides/tracingPage';
 
 const FIRST_TEXT_PAGE = 2;
 
-function guidePagesAfter(textPages: number, { tracing, fusing }: Plan): GuidePages {
-  const first = FIRST_TEXT_PAGE + textPages;
-  const map = first + tracing.length;
-  return {
-    tracing: tracing.map((_, index) => first + index),
-    map,
-    fusing: fusing.tiles.map((_, index) => map + 1 + index),
+interface Pagination {
+  readonly text: readonly TextPage[];
+  readonly guides: GuidePages;
+  readonly pageCount: number;
+}
+
+function pagesAfterText(textPages: number, plan: Plan): Omit<Pagination, 'text'> {
+  let pageCount = FIRST_TEXT_PAGE - 1 + textPages;
+  const take = (length: number): number[] => Array.from({ length }, () => ++pageCount);
+  const guides = {
+    tracing: take(plan.tracing.length),
+    placement: take(plan.placement.length),
+    fusing: take(plan.fusing.tiles.length),
   };
+  return { guides, pageCount };
 }
 
 /** The text names the guides' pages, which follow it, so it is laid out again until the two agree. */
-function layOutText(
-  booklet: Booklet,
-  plan: Plan,
-  swatches: Pictures['swatches'],
-): { text: TextPage[]; guides: GuidePages } {
+function layOutText(booklet: Booklet, plan: Plan, picture: Picture, swatches: Swatches): Pagination {
   for (let expected = 0; ;) {
-    const guides = guidePagesAfter(expected, plan);
-    const lists = [...materialsChapter(booklet, plan, guides, swatches), ...cuttingChapter(booklet, plan)];
-    const steps = [...instructionsChapter(booklet, plan, guides), ...fusingOrderChapter(booklet, plan, guides)];
-    const text = paginate(booklet, [...lists, ...steps]);
+    const { guides, pageCount } = pagesAfterText(expected, plan);
+    const text = paginate(booklet, [
+      ...numberedKeyChapter(booklet, plan),
+      ...materialsChapter(booklet, plan, guides, swatches),
+      ...swatchCardChapter(booklet, plan.lines, swatches),
+      ...cuttingChapter(booklet, plan),
+      ...instructionsChapter(booklet, plan, guides, picture),
+      ...fusingOrderChapter(booklet, plan, guides),
+    ]);
     // New page numbers can make the text a page shorter. A blank page then keeps those numbers true.
     while (text.length < expected) text.push([]);
-    if (text.length === expected) return { text, guides };
+    if (text.length === expected) return { text, guides, pageCount };
     expected = text.length;
   }
 }
 
-const chaptersOf = (text: readonly TextPage[], guides: GuidePages): Chapter[] => [
+export const countPages = (plan: Plan): number =>
+  layOutText(new Booklet(plan.paper, ''), plan, '', new Map()).pageCount;
+
+const chapterAt = (title: string, [page]: readonly number[]): Chapter[] => (page ? [{ title, page }] : []);
+
+const chaptersOf = ({ text, guides }: Pagination): Chapter[] => [
   ...text.flatMap((page, index) =>
     page.flatMap(({ block }) => (block.chapter ? [{ title: block.chapter, page: FIRST_TEXT_PAGE + index }] : [])),
   ),
-  ...guides.tracing.slice(0, 1).map(page => ({ title: TRACING_TITLE, page })),
-  { title: FUSING_TITLE, page: guides.map },
+  ...chapterAt(TRACING_TITLE, guides.tracing),
+  ...chapterAt(PLACEMENT_TITLE, guides.placement),
+  ...chapterAt(FUSING_TITLE, guides.fusing),
 ];
 
 function drawTextPage(booklet: Booklet, page: TextPage): void {
@@ -72,19 +89,25 @@ function drawTracingGuide(booklet: Booklet, { tracing }: Plan): void {
   }
 }
 
-function drawFusingGuide(booklet: Booklet, plan: Plan, picture: Picture): void {
-  drawMapPage(booklet, plan, picture);
-  const bookmark = booklet.outline.addItem(FUSING_TITLE);
+function drawPlacementSheets(booklet: Booklet, plan: Plan, guides: GuidePages): void {
+  let bookmark: PDFKit.PDFOutline | undefined;
+  for (const page of plan.placement) {
+    drawPlacementPage(booklet, plan, guides, page);
+    bookmark ??= booklet.outline.addItem(PLACEMENT_TITLE);
+    for (const { unit } of page.cards) bookmark.addItem(unit.copies[0].title);
+  }
+}
+
+function drawFusingGuide(booklet: Booklet, plan: Plan): void {
+  let bookmark: PDFKit.PDFOutline | undefined;
   plan.fusing.tiles.forEach((tile, index, tiles) => {
     drawFusingTile(booklet, plan.fusing, tile);
-    if (tile.row !== tiles[index - 1]?.row) bookmark.addItem(`Row ${tile.row + 1}`);
+    bookmark ??= booklet.outline.addItem(FUSING_TITLE);
+    if (tiles.length > 1 && tile.row !== tiles[index - 1]?.row) bookmark.addItem(`Row ${tile.row + 1}`);
   });
 }
 
-export function countPages(plan: Plan): number {
-  const { guides } = layOutText(new Booklet(plan.paper, ''), plan, new Map());
-  return guides.map + guides.fusing.length;
-}
+const pictureOf = (jpeg: Buffer): Picture => `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 
 export async function writePdf(
   plan: Plan,
@@ -92,16 +115,18 @@ export async function writePdf(
   onProgress: (done: number) => void,
 ): Promise<{ pdf: Buffer; pageCount: number }> {
   const booklet = new Booklet(plan.paper, plan.design.name);
-  const { text, guides } = layOutText(booklet, plan, pictures.swatches);
-  const pageCount = guides.map + guides.fusing.length;
+  const swatches = new Map([...pictures.swatches].map(([fabricId, jpeg]) => [fabricId, pictureOf(jpeg)]));
+  const picture = pictureOf(pictures.quilt);
+  const pagination = layOutText(booklet, plan, picture, swatches);
+  const { text, guides, pageCount } = pagination;
   booklet.on('pageAdded', () => onProgress(booklet.pageNumber / pageCount));
-  const picture = `data:image/jpeg;base64,${pictures.quilt.toString('base64')}`;
 
   booklet.startPage();
   booklet.outline.addItem('Cover');
-  drawCover(booklet, plan, picture, chaptersOf(text, guides));
+  drawCover(booklet, plan, picture, chaptersOf(pagination));
   for (const page of text) drawTextPage(booklet, page);
   drawTracingGuide(booklet, plan);
-  drawFusingGuide(booklet, plan, picture);
+  drawPlacementSheets(booklet, plan, guides);
+  drawFusingGuide(booklet, plan);
   return { pdf: await booklet.finish(), pageCount };
 }

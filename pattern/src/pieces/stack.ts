@@ -35,7 +35,7 @@ export interface Stack {
 /** What a tucked piece runs under: the first border, or the binding. */
 const coverBeyond = (block: Box): Cover => new Cover([boxRing(growBox(block, 1)), boxRing(block).reverse()]);
 
-/** Works from the top down, so that a hidden piece never has to be tested against those below it. */
+/** Finds each piece's covered edges and the place for its number, from the top down. */
 export function stackPieces(design: Design, pieces: readonly CutPiece[]): Stack {
   const above = new BoxIndex<Cover>();
   const lookUnder = (piece: CutPiece): StackedPiece => {

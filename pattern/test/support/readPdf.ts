@@ -90,7 +90,7 @@ async function readPage(source: PdfJs.PDFPageProxy): Promise<Page> {
       page.writings.push({ text: glyphs.map(glyph => glyph.unicode).join(''), box: boxFromOrigin(pen, corner) });
       page.missingGlyphs += glyphs.filter(glyph => glyph.originalCharCode === 0).length;
     }
-    if (operation === OPS.constructPath) {
+    if (operation === OPS.constructPath && args[0] !== OPS.endPath) {
       for (const subpath of subpathsOf(args[1][0] ?? [], state.matrix)) {
         if (args[0] === OPS.fill && state.fill === '#ffffff') patches.push(boxOfPoints(subpath.points));
         else

@@ -4,6 +4,7 @@ import {
   distanceToEdge,
   intersect,
   islands,
+  motifOf,
   regionArea,
   runWhole,
   type Design,
@@ -19,7 +20,7 @@ export function ringsOfPath(pathData: string, steps = 400): Point[][] {
   const rings: Point[][] = [];
   let ring: Point[] = [];
   for (const [, command, text = ''] of pathData.matchAll(/([MLC])([^MLCZ]+)/g)) {
-    const [x1 = 0, y1 = 0, x2 = 0, y2 = 0, x3 = 0, y3 = 0] = text.trim().split(/\s+/).map(Number);
+    const [x1 = 0, y1 = 0, x2 = 0, y2 = 0, x3 = 0, y3 = 0] = (text.match(/-?[\d.]+(e-?\d+)?/g) ?? []).map(Number);
     const { x, y } = ring.at(-1) ?? { x: 0, y: 0 };
     if (command === 'M') rings.push((ring = []));
     if (command !== 'C') ring.push({ x: x1, y: y1 });
@@ -37,11 +38,13 @@ export const mapPoints = (region: Region, move: (point: Point) => Point) => regi
 
 function wholeOutline(
   design: Design,
-  { motifId, flipH, flipV, scale, rotationDeg, x, y }: Placement,
+  { motifId, pieceId, flipH, flipV, scale, stretch, rotationDeg, x, y }: Placement,
   steps?: number,
 ): Region {
-  const pathData = design.ownMotifs.find(motif => motif.id === motifId)?.pieces[0]?.pathData ?? '';
-  return mapPoints(ringsOfPath(pathData, steps), point => {
+  const pathData =
+    motifOf(design, bundledCatalog(), motifId)?.pieces.find(piece => piece.pieceId === pieceId)?.pathData ?? '';
+  return mapPoints(ringsOfPath(pathData, steps), drawn => {
+    const point = { x: drawn.x, y: drawn.y * stretch };
     const angle = Math.atan2(flipV ? -point.y : point.y, flipH ? -point.x : point.x) + (rotationDeg * Math.PI) / 180;
     const radius = Math.hypot(point.x, point.y) * scale;
     return { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
@@ -53,12 +56,12 @@ export const blockGrownBy = (design: Design, inches: number): Region => [
 ];
 
 /** Every piece that is on the quilt, back to front and cut to its edge. */
-export function drawnPieces(design: Design) {
+export function drawnPieces(design: Design, steps?: number) {
   const bordersIn = design.borders.reduce((sum, border) => sum + border.widthIn, 0);
   return design.placements
     .toSorted((a, b) => Number(b.underBorders) - Number(a.underBorders) || a.z - b.z)
     .flatMap(placement => {
-      const whole = wholeOutline(design, placement);
+      const whole = wholeOutline(design, placement, steps);
       if (intersect(whole, blockGrownBy(design, placement.underBorders ? 0 : bordersIn)).length === 0) return [];
       return [
         { placement, outline: intersect(whole, blockGrownBy(design, placement.underBorders ? 0.25 : bordersIn)) },

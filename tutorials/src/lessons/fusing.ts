@@ -144,7 +144,7 @@ export const fusing: Lesson = {
     {
       draw: matchMarks,
       actionSec: 4.5,
-      caption: 'Lay it right side up on the fusing guide, with the creases on the center marks.',
+      caption: 'Lay it right side up on the fusing guide, with the creases on the gold center lines.',
     },
     {
       draw: (stage, t) => onGuide(stage, 0.7 * eased(t)),
@@ -162,7 +162,8 @@ export const fusing: Lesson = {
     {
       draw: buildBird,
       actionSec: 10.5,
-      caption: 'For a motif with many parts, lay a pressing sheet over the guide and tack the parts together on it.',
+      caption:
+        'Build a motif of many parts on a pressing sheet. Its placement sheet shows the order, and where to build it.',
     },
     {
       draw: moveBird,

@@ -1,19 +1,8 @@
 import { boxRing, ORIGIN, pointAlong } from '@pressleaf/core';
-import { boxAround, cellName, withinJoins, MARGIN_IN, type Tile } from '@pressleaf/pattern/layout';
+import { boxAround, cellName, testSquareIn, withinJoins, type Tile } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
-import {
-  cornerOf,
-  FRAME,
-  fusingGuide,
-  fusingPage,
-  MAP_PAGE,
-  page,
-  PAGE,
-  PAGE_CENTER,
-  TRIMMED,
-  WING_PAGE,
-} from '../props/pages';
+import { cornerOf, FRAME, fusingGuide, fusingPage, page, PAGE, PAGE_CENTER, TRIMMED, WING_PAGE } from '../props/pages';
 import { finishedQuilt, pieces } from '../props/quilt';
 import { printer, PRINTER_VIEW, ruler, scissors } from '../props/tools';
 import { WING, WING_CENTER, WING_LABEL, WING_ON_QUILT, WING_TURN_DEG } from '../props/wing';
@@ -31,7 +20,7 @@ const GUIDE_VIEW = { x: joins.right, y: joins.bottom, span: 20.5 };
 function contents(stage: Stage, t: number): void {
   stage.look({ ...ORIGIN, span: 19 });
   const spread = eased(t, 0.35, 1);
-  [fusingPage(first), WING_PAGE.index, 1, 0].forEach((index, place) => {
+  [fusingPage(first), WING_PAGE.index, 2, 0].forEach((index, place) => {
     const fan = (1.5 - place) * spread;
     stage.at({ x: 3.5 * fan, y: 2.4 * spread + 0.3 * fan ** 2, deg: 7 * fan, anchor: PAGE_CENTER }, () =>
       page(stage, index),
@@ -49,8 +38,8 @@ function print(stage: Stage, t: number): void {
 }
 
 function testSquare(stage: Stage, t: number): void {
-  const square = boxAround({ x: FRAME.right - 0.5, y: MARGIN_IN + 0.5 }, 1, 1);
-  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 7.2, y: 1.3, span: 3.8 }, eased(t, 0, 0.25));
+  const square = testSquareIn(FRAME);
+  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 7.2, y: 1.5, span: 3.8 }, eased(t, 0, 0.25));
   page(stage, fusingPage(first));
   const across = eased(t, 0.25, 0.4) - eased(t, 0.65, 0.75);
   const down = eased(t, 0.75, 0.9);
@@ -89,14 +78,19 @@ function apart(stage: Stage, tile: Tile, gapIn: number, draw: () => void): void 
 
 function layOut(stage: Stage, t: number): void {
   const map = { x: -9.5, y: 6.5 };
-  stage.look({ ...map, span: 12 }, { x: 0.3, y: 6.3, span: 26 }, eased(t, 0.25, 0.5));
-  stage.at({ ...map, anchor: PAGE_CENTER }, () => page(stage, MAP_PAGE));
-  tiles.forEach((tile, index) => {
-    const landed = inTurn(during(t, 0.45, 1), index, tiles.length);
+  const { index, y } = stage.supplies.map;
+  stage.look(
+    { x: map.x + 0.6, y: map.y - PAGE_CENTER.y + y + 1.2, span: 5.4 },
+    { x: 0.3, y: 6.3, span: 26 },
+    eased(t, 0.25, 0.5),
+  );
+  stage.at({ ...map, anchor: PAGE_CENTER }, () => page(stage, index));
+  tiles.forEach((tile, turn) => {
+    const landed = inTurn(during(t, 0.45, 1), turn, tiles.length);
     stage.at({ y: 3 * (1 - landed), alpha: landed }, () =>
       apart(stage, tile, 3, () => {
         page(stage, fusingPage(tile));
-        stage.tag(cellName(tile), { x: 6.2, y: 1 });
+        stage.tag(cellName(tile), { x: 6.2, y: 0.6 });
       }),
     );
   });
@@ -187,7 +181,7 @@ export const printing: Lesson = {
     {
       draw: testSquare,
       actionSec: 6.5,
-      caption: 'Measure the test square. If it isn’t exactly 1 inch each way, fix the scale and print again.',
+      caption: 'Measure the blue test square. If it isn’t exactly 1 inch each way, fix the scale and print again.',
     },
     {
       draw: twoGuides,

@@ -2,7 +2,7 @@ import { boxCenter, boxHeight, growBox, pointAlong, transformRegion, type Box, t
 import { withinJoins, OVERLAP_IN } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
-import { FRAME, LARGE_TEMPLATE, page, PAGE, PAGE_CENTER, WING_PAGE } from '../props/pages';
+import { FRAME, joinedPage, LARGE_TEMPLATE, page, PAGE, PAGE_CENTER, WING_PAGE } from '../props/pages';
 import { block, border, finishedQuilt, pieces } from '../props/quilt';
 import { pencil, printer, PRINTER_VIEW, scissors } from '../props/tools';
 import {
@@ -22,7 +22,6 @@ import {
 import { bird, CENTER, overWing, wing } from '../sample';
 import { COLORS } from '../stage/look';
 import { during, eased, mix, partOf, toolOn } from '../stage/motion';
-import { rounded } from '../stage/shapes';
 import type { Stage } from '../stage/Stage';
 
 const wingPage = (stage: Stage): void =>
@@ -53,15 +52,15 @@ function twoSides(stage: Stage, t: number): void {
 }
 
 function readLabel(stage: Stage, t: number): void {
-  const { index, label, headingY } = WING_PAGE;
-  stage.look({ ...PAGE_CENTER, span: 12 }, { x: 3.6, y: headingY + 1.9, span: 6.8 }, eased(t, 0.1, 0.4));
+  const { index, label } = WING_PAGE;
+  const x = label.x + 3;
+  stage.look({ ...PAGE_CENTER, span: 12 }, { x: label.x + 1.2, y: label.y + 0.6, span: 6.8 }, eased(t, 0.1, 0.4));
   page(stage, index);
   spotlight(stage, label, 0.42, eased(t, 0.4, 0.5));
-  stage.tag(`${wing.piece.number}: fusing order`, { x: 5.7, y: label.y - 0.4 }, eased(t, 0.5, 0.6));
+  stage.tag(`${wing.piece.number}: fusing order`, { x, y: label.y - 0.4 }, eased(t, 0.5, 0.6));
   stage.at({ alpha: eased(t, 0.8, 0.95) }, () => {
-    stage.fill(rounded({ left: 0.35, top: headingY, right: 2.9, bottom: headingY + 0.26 }, 0.06), COLORS.tape);
-    stage.cloth({ left: 5.1, top: label.y + 0.9, right: 6.3, bottom: label.y + 2.1 }, wing.line.fabricId);
-    stage.tag(`${wing.line.code}: ${wing.line.look.name}`, { x: 5.7, y: label.y + 0.4 });
+    stage.cloth({ left: x - 0.6, top: label.y + 0.9, right: x + 0.6, bottom: label.y + 2.1 }, wing.line.fabricId);
+    stage.tag(`${wing.line.code}: ${wing.line.look.name}`, { x, y: label.y + 0.4 });
   });
 }
 
@@ -139,13 +138,14 @@ function inkjetOnly(stage: Stage, t: number): void {
 }
 
 function buttPages(stage: Stage, t: number): void {
-  const { index: upper, fabricId, roughCut } = LARGE_TEMPLATE;
+  const { fabricId, roughCut } = LARGE_TEMPLATE;
+  const [upper, lower] = [0, 1];
   const pageStep = boxHeight(FRAME) - OVERLAP_IN;
   const marks = withinJoins(FRAME);
   const gap = 1 - eased(t, 0.72, 0.95);
   const cutAt = (y: number): Point[] => [PAGE.right, 0].map(x => ({ x, y }));
   const fading = (index: number, part: Box, from: number): void =>
-    stage.at({ alpha: 1 - eased(t, from, from + 0.1) }, () => page(stage, index, part));
+    stage.at({ alpha: 1 - eased(t, from, from + 0.1) }, () => joinedPage(stage, index, part));
 
   stage.look({
     x: mix(boxCenter(roughCut).x, PAGE_CENTER.x, gap),
@@ -153,13 +153,13 @@ function buttPages(stage: Stage, t: number): void {
     span: mix(7, 9.6, gap),
   });
   stage.at({ alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(roughCut, 1), fabricId, 'wrong'));
-  page(stage, upper, { ...roughCut, bottom: marks.bottom });
+  joinedPage(stage, upper, { ...roughCut, bottom: marks.bottom });
   fading(upper, PAGE, 0.3);
   fading(upper, { ...PAGE, bottom: marks.bottom }, 0.65);
   stage.at({ y: pageStep + 2.8 * gap }, () => {
-    page(stage, upper + 1, { ...roughCut, top: marks.top, bottom: roughCut.bottom - pageStep });
-    fading(upper + 1, PAGE, 0.62);
-    fading(upper + 1, { ...PAGE, top: marks.top }, 0.65);
+    joinedPage(stage, lower, { ...roughCut, top: marks.top, bottom: roughCut.bottom - pageStep });
+    fading(lower, PAGE, 0.62);
+    fading(lower, { ...PAGE, top: marks.top }, 0.65);
     scissors(stage, cutAt(marks.top), during(t, 0.36, 0.62), 4);
   });
   scissors(stage, cutAt(marks.bottom), during(t, 0.04, 0.3), 4);
@@ -185,7 +185,7 @@ export const tracing: Lesson = {
       caption: 'In the tracing guide, each template has its number in the fusing order and a fabric letter.',
     },
     { draw: layWeb, actionSec: 2.5, caption: 'Lay the web over the tracing guide, paper side up.' },
-    { draw: trace, actionSec: 8, caption: 'Trace each template, with its number and fabric letter.' },
+    { draw: trace, actionSec: 8, caption: 'Trace each template, with its number, its fabric letter and any arrow.' },
     {
       draw: dashedEdges,
       actionSec: 5,

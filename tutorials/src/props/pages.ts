@@ -2,9 +2,9 @@
 import { boxCenter, boxOfPoints, growBox, type Box, type Point } from '@pressleaf/core';
 import { HEADER_IN, MARGIN_IN, PAPERS, windowOf, type Tile } from '@pressleaf/pattern/layout';
 import { required } from '../required';
-import { plan, wing } from '../sample';
+import { joinedTemplatePages, plan, wing } from '../sample';
 import { COLORS } from '../stage/look';
-import type { Stage } from '../stage/Stage';
+import type { Stage, Supplies } from '../stage/Stage';
 
 const paper = PAPERS[plan.paper];
 const window = windowOf(plan.paper);
@@ -23,47 +23,47 @@ export const TRIMMED: Box = { ...PAGE, left: FRAME.left, top: FRAME.top };
 
 // The guides end the PDF, so their pages are counted back from its end.
 export const fusingPage = (tile: Tile): number => plan.fusing.tiles.indexOf(tile) - plan.fusing.tiles.length;
-export const MAP_PAGE = -plan.fusing.tiles.length - 1;
-const tracingPage = (index: number): number => MAP_PAGE - plan.tracing.length + index;
+const tracingPage = (index: number): number =>
+  index - plan.tracing.length - plan.placement.length - plan.fusing.tiles.length;
 
 /** Where a page's corner lies once it is joined to its neighbors. */
 export const cornerOf = (tile: Tile): Point => ({ x: tile.window.left - FRAME.left, y: tile.window.top - FRAME.top });
 
-const wingIndex = plan.tracing.findIndex(sheet => sheet.templates.includes(wing.template));
-const wingGroup = required(
-  plan.tracing
-    .flatMap(sheet => (sheet.kind === 'groups' ? sheet.groups : []))
-    .find(group => group.templates.includes(wing.template)),
-  'the wing’s template under a heading',
+const wingSheet = required(
+  plan.tracing.find(sheet => sheet.templates.includes(wing.template)),
+  'the wing’s page',
 );
+const wingCorner = cornerOf(wingSheet.tile);
 
 /** Where the wing is printed. */
 export const WING_PAGE = {
-  index: tracingPage(wingIndex),
-  label: { x: FRAME.left + boxCenter(wing.label.box).x, y: FRAME.top + boxCenter(wing.label.box).y },
-  headingY: FRAME.top + wingGroup.box.top,
+  index: tracingPage(plan.tracing.indexOf(wingSheet)),
+  label: { x: boxCenter(wing.label.box).x - wingCorner.x, y: boxCenter(wing.label.box).y - wingCorner.y },
 };
 
-const tiled = required(
-  plan.tracing.find(sheet => sheet.kind === 'tile'),
-  'tracing pages that are joined',
-);
+const tiled = required(joinedTemplatePages[0], 'two tracing pages that are joined one above the other');
 const large = required(tiled.templates[0], 'a template on two pages');
 const corner = cornerOf(tiled.tile);
 const largeLines = large.drawing.strokes.flatMap(stroke => stroke.points);
 
 /** One that runs on to the next page. It is cut out closely, since its neighbors are near. */
 export const LARGE_TEMPLATE = {
-  index: tracingPage(plan.tracing.indexOf(tiled)),
   fabricId: large.line.fabricId,
   roughCut: growBox(boxOfPoints(largeLines, [1, 0, 0, 1, -corner.x, -corner.y]), 0.14),
 };
 
-export function page(stage: Stage, index: number, part = PAGE): void {
-  const picture = required(stage.supplies.pages.at(index), `page ${index}`);
+function drawPage(stage: Stage, pictures: Supplies['pages'], index: number, part: Box): void {
+  const picture = required(pictures.at(index), `page ${index}`);
   stage.outline(part, { color: COLORS.shadow, width: 0.04 });
   stage.within(part, () => stage.context.drawImage(picture, 0, 0, PAGE.right, PAGE.bottom));
 }
+
+export const page = (stage: Stage, index: number, part = PAGE): void =>
+  drawPage(stage, stage.supplies.pages, index, part);
+
+/** The upper (0) or lower (1) page of the large template. */
+export const joinedPage = (stage: Stage, index: number, part: Box): void =>
+  drawPage(stage, stage.supplies.joinedPages, index, part);
 
 /** Taped together, in the quilt's own inches. */
 export function fusingGuide(stage: Stage): void {

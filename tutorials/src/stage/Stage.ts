@@ -28,6 +28,9 @@ export interface Pen {
 }
 
 export interface Supplies {
+  /** The page with the fusing guide's map, and how many inches down it the map's step begins. */
+  readonly map: { readonly index: number; readonly y: number };
+  readonly joinedPages: readonly Image[];
   readonly painter: BatikPainter;
   readonly pages: readonly Image[];
 }

@@ -12,10 +12,11 @@ import {
 import type { FabricLine } from '../../artwork';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
-import { chapter, keepTogether, paragraph, type Block } from '../flow';
+import { chapter, introduction, keepTogether, type Block } from '../flow';
 import { table, type Column, type Row } from '../table';
 import { TYPE } from '../theme';
 import { inches, size } from '../words';
+import { cuttingLayouts } from './cuttingLayouts';
 
 type CutFrom = FrameCut & { readonly line: FabricLine };
 
@@ -35,15 +36,15 @@ export function rotaryCuts(lines: readonly FabricLine[]): CutFrom[] {
 export const joinedPiecesOf = ({ cuts }: FabricLine): AppliqueCut['joined'] =>
   cuts.flatMap(cut => (cut.kind === 'applique' ? cut.joined : []));
 
-const alongSelvage = ({ lengthIn }: Panels): string => `with the ${inches(lengthIn)} side along the selvage`;
+const alongSelvage = (lengthIn: number): string => `with the ${inches(lengthIn)} side along the selvage`;
 
 const describeJoining = (panels: Panels, seamIn: number): string =>
   `${panels.count} panels, each ${size({ widthIn: panels.widthIn, heightIn: panels.lengthIn })}, ` +
-  `${alongSelvage(panels)}. Join them along that side with ${inches(seamIn)} seams`;
+  `${alongSelvage(panels.lengthIn)}. Join them along that side with ${inches(seamIn)} seams`;
 
 function describePanels({ size: whole, panels, seamIn }: PanelCut): string {
   if (panels.count > 1) return `${describeJoining(panels, seamIn)} and trim to ${size(whole)}.`;
-  return `1 piece, ${size(whole)}${whole.widthIn === whole.heightIn ? '' : `, ${alongSelvage(panels)}`}.`;
+  return `1 piece, ${size(whole)}${whole.widthIn === whole.heightIn ? '' : `, ${alongSelvage(panels.lengthIn)}`}.`;
 }
 
 function describeLengths({ sideIn, topIn, strips, stripWidthIn, sidesAlongSelvage }: BorderCut): string {
@@ -83,18 +84,30 @@ const joinedPieceRows = ({ lines }: Plan): Row[] =>
     ),
   );
 
+const rectangleRows = ({ lines, rectangles }: Plan): Row[] =>
+  [...rectangles].flatMap(([{ label, placed }, measured]) =>
+    lines
+      .filter(line => line.fabricId === placed.placement.fabricId)
+      .map(line => {
+        const way = line.look.directional ? `, ${alongSelvage(measured.heightIn)}` : '';
+        return rowOf(`Piece ${label}`, line, `A plain rectangle, ${size(measured)}${way}. It has no template.`);
+      }),
+  );
+
 export function cuttingChapter(booklet: Booklet, plan: Plan): Block[] {
   const rows = [
     ...rotaryCuts(plan.lines).map(cut => rowOf(cutName(cut), cut.line, describe(cut))),
     ...joinedPieceRows(plan),
+    ...rectangleRows(plan),
   ];
   const chart = table(booklet, COLUMNS, rows);
   return [
     chapter(booklet, 'Cutting chart'),
-    paragraph(
+    introduction(
       booklet,
-      'Cut these before any appliqué from the same fabric. Strips run from selvage to selvage. Sizes include seam allowances.',
+      'Cut these with a rotary cutter, where the layouts that follow show them. Strips run from selvage to selvage. Sizes include seam allowances.',
     ),
     ...(rows.length <= MOST_ROWS_KEPT_TOGETHER ? keepTogether(chart) : chart),
+    ...cuttingLayouts(booklet, plan),
   ];
 }

@@ -1,8 +1,11 @@
 import { finishedSize, SEAM_ALLOWANCE_IN, type Design, type Size } from '@pressleaf/core';
+import type { FabricLine } from '../../artwork';
 import type { Plan } from '../../plan';
+import { bindingDiagram } from '../figures/sewingDiagrams';
 import { fabricName, inches, size } from '../words';
+import { NEEDLE_AND_THREAD } from './advice';
 import { rotaryCuts } from './cutting';
-import type { Step } from './step';
+import type { Step, StepPart } from './step';
 
 /** Quilt shows ask for a 4 in sleeve, which would swamp a small quilt. */
 export function sleeveSize(design: Design): Size {
@@ -10,9 +13,20 @@ export function sleeveSize(design: Design): Size {
   return { widthIn: Math.floor(widthIn) - 1, heightIn: heightIn < 24 ? 4.5 : 8.5 };
 }
 
+const binding = (strips: number, line: FabricLine): (StepPart | false)[] => [
+  strips > 1 && {
+    text:
+      `Join the ${strips} binding strips end to end. For each join, cross two ends with right sides together, sew from ` +
+      `corner to corner, trim the seam to ${inches(SEAM_ALLOWANCE_IN)} and press it open.`,
+    diagram: bindingDiagram(line.look.color),
+  },
+  `Press the binding of ${fabricName(line)} in half lengthwise, wrong sides together. Sew it to the front with raw ` +
+    `edges even and a ${inches(SEAM_ALLOWANCE_IN)} seam, mitering the corners, and join the ends. Turn the fold to ` +
+    'the back and stitch it down by hand.',
+];
+
 export function finishingSteps({ design, lines, pieces }: Plan): Step[] {
   const cuts = rotaryCuts(lines);
-  const seam = inches(SEAM_ALLOWANCE_IN);
   return [
     {
       title: 'Layer and quilt',
@@ -25,17 +39,12 @@ export function finishingSteps({ design, lines, pieces }: Plan): Step[] {
         ),
         (pieces.length > 0 ? 'Stitch just inside the raw edge of each piece, to hold it for good. ' : '') +
           `Quilt the open areas as you like, from the center out. Trim all three layers to ${size(finishedSize(design))}.`,
+        pieces.length > 0 && NEEDLE_AND_THREAD,
       ],
     },
     {
       title: 'Bind',
-      paragraphs: cuts.map(
-        cut =>
-          cut.kind === 'binding' &&
-          `Join the ${cut.strips} binding strips of ${fabricName(cut.line)} with diagonal seams. Press in half ` +
-            `lengthwise, wrong sides together. Sew to the front with raw edges even and a ${seam} seam, mitering the ` +
-            'corners, and join the ends. Turn the fold to the back and stitch it down by hand.',
-      ),
+      paragraphs: cuts.flatMap(cut => (cut.kind === 'binding' ? binding(cut.strips, cut.line) : [])),
     },
     {
       title: 'Add a hanging sleeve',

@@ -1,27 +1,30 @@
 import { batchesOf, clamp, counted, wordList, type PlacedPiece } from '@pressleaf/core';
 import { nameOnQuilt } from '@pressleaf/core/yardage';
-import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
-import { chapter, heading, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
+import { chapter, heading, introduction, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
 import { COLORS, TYPE } from '../theme';
-import { pieceRuns, type PieceRun } from './pieceRuns';
+import { size } from '../words';
+import { rangeOf, type PieceRun } from '../../pieces/pieceRuns';
 import type { GuidePages } from './step';
 
 const COLUMNS = 3;
 /** The list reads down its columns, and breaks across pages only between blocks. */
 const PIECES_PER_BLOCK = 15 * COLUMNS;
 const GUTTER = 16;
-const ROW_HEIGHT = 14;
+const ROW_HEIGHT = 13;
 const NAME_STYLE = { ...TYPE.cell, size: 9 };
 /** A long name is set smaller before it is cut short. */
 const NAME_SHRINK = { min: 0.78, max: 1 };
 const MOST_TITLES_NAMED = 30;
 
-/** By a piece's label: its fabric's letter and the page on which its template starts. */
-function whereabouts({ tracing }: Plan, pages: GuidePages): Map<string, string> {
+/** By a piece's label: its fabric's letter and the page on which its template starts, or a rectangle's size. */
+function whereabouts({ tracing, rectangles, lines }: Plan, pages: GuidePages): Map<string, string> {
   const found = new Map<string, string>();
+  for (const [{ label, placed }, measured] of rectangles) {
+    found.set(label, `${lines.find(line => line.fabricId === placed.placement.fabricId)?.code} · ${size(measured)}`);
+  }
   tracing.forEach((page, index) => {
     for (const { line, piece } of page.templates) {
       if (!found.has(piece.label)) found.set(piece.label, `${line.code} · ${pages.tracing[index]}`);
@@ -30,15 +33,39 @@ function whereabouts({ tracing }: Plan, pages: GuidePages): Map<string, string> 
   return found;
 }
 
-const runTitle = (booklet: Booklet, title: string): Block => ({
+const runTitle = (booklet: Booklet, title: string, note = ''): Block => ({
   height: 19,
-  spaceAbove: 9,
+  spaceAbove: 7,
   keepWithNext: true,
   draw(y) {
-    booklet.caption(title, TYPE.cellStrong, { x: SIDE_MARGIN, y, width: textWidth(booklet) });
+    const frame = { x: SIDE_MARGIN, y, width: textWidth(booklet) };
+    booklet.caption(title, TYPE.cellStrong, {
+      ...frame,
+      width: frame.width - booklet.widthOfText(note, TYPE.note) - GUTTER,
+    });
+    if (note) booklet.caption(note, TYPE.note, { ...frame, y: y + 0.8, align: 'right' });
     booklet.rule(SIDE_MARGIN, y + 15, textWidth(booklet));
   },
 });
+
+/** Says where each motif's placement sheet is, and for a later copy, how to read the sheet's numbers. */
+function placementNotes({ placement }: Plan, pages: GuidePages): Map<PieceRun, string> {
+  const notes = new Map<PieceRun, string>();
+  const span = ({ pieces }: PieceRun): number => (pieces.at(-1)?.number ?? 0) - pieces[0].number;
+  const howToRead = (copy: PieceRun, model: PieceRun): string => {
+    const shift = copy.pieces[0].number - model.pieces[0].number;
+    if (shift === 0) return '';
+    if (span(copy) < span(model)) return `; match these by name to ${rangeOf(model.pieces)}`;
+    return shift > 0 ? `; add ${shift} to its numbers` : `; take ${-shift} from its numbers`;
+  };
+  placement.forEach(({ cards }, index) => {
+    for (const { copies } of cards.map(card => card.unit)) {
+      for (const copy of copies)
+        notes.set(copy, `Placement sheet on page ${pages.placement[index]}${howToRead(copy, copies[0])}`);
+    }
+  });
+  return notes;
+}
 
 /** Someone working down the list would otherwise fuse straight past the point where the borders go on. */
 const borderReminder = (booklet: Booklet, nextNumber: number): Block => ({
@@ -90,7 +117,9 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
     booklet.caption(place, TYPE.note, { x, y: y + 0.7, width, align: 'right' });
   };
 
-  const listOf = ({ title, pieces }: PieceRun): Block[] => {
+  const notes = placementNotes(plan, pages);
+  const listOf = (run: PieceRun): Block[] => {
+    const { title, pieces } = run;
     const continuation = runTitle(booklet, `${title}, continued`);
     const blocks = batchesOf(pieces, PIECES_PER_BLOCK).map((entries, batch): Block => {
       const rows = Math.ceil(entries.length / COLUMNS);
@@ -108,16 +137,17 @@ export function fusingOrderChapter(booklet: Booklet, plan: Plan, pages: GuidePag
           ),
       };
     });
-    return [runTitle(booklet, title), ...blocks];
+    return [runTitle(booklet, title, notes.get(run)), ...blocks];
   };
 
-  const { tucked, over } = splitAtBorders(plan.pieces);
+  const tucked = plan.runs.filter(run => run.pieces[0].placed.placement.underBorders);
+  const over = plan.runs.slice(tucked.length);
   return [
     chapter(booklet, 'Fusing order'),
-    paragraph(booklet, 'Back to front. After each piece come its fabric letter and the page of its template.'),
-    ...pieceRuns(plan.design, tucked).flatMap(listOf),
-    ...(plan.design.borders.length > 0 && over[0] ? [borderReminder(booklet, over[0].number)] : []),
-    ...pieceRuns(plan.design, over).flatMap(listOf),
+    introduction(booklet, 'Back to front. After each piece come its fabric letter and the page of its template.'),
+    ...tucked.flatMap(listOf),
+    ...(plan.design.borders.length > 0 && over[0] ? [borderReminder(booklet, over[0].pieces[0].number)] : []),
+    ...over.flatMap(listOf),
     ...leftOutNote(booklet, plan),
   ];
 }

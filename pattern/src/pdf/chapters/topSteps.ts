@@ -1,78 +1,119 @@
-import { finishedSize, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { borderRings, boxHeight, boxWidth, counted, growBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
-import { fabricName, inches, piecesByNumber, size } from '../words';
+import type { Picture } from '../Booklet';
+import { pageMap } from '../figures/pageMap';
+import { borderDiagram } from '../figures/sewingDiagrams';
+import { fabricName, inches, numbered, piecesByNumber, size } from '../words';
 import { rotaryCuts } from './cutting';
-import type { GuidePages, Step } from './step';
+import { HOW_TO_JOIN_PAGES } from './preparingSteps';
+import type { GuidePages, Step, StepPart } from './step';
 
-const HOW_TO_FUSE =
-  'Peel each piece and lay it glue side down; every number lies on top of the ones before it. For a motif with many ' +
-  'parts, lay a pressing sheet over the guide, tack the parts together on it, and move them as one when cool. Check ' +
-  'against the cover picture and fuse a layer at a time, lifting the iron rather than sliding it.';
+export const JOINING_TITLE = 'Tape the fusing guide together';
 
-const background = ({ lines, fusing }: Plan, pages: GuidePages): Step => ({
-  title: 'Lay out the background',
+const joining = (plan: Plan, picture: Picture): Step => ({
+  title: JOINING_TITLE,
   paragraphs: [
-    fusing.tiles.length > 1 &&
-      `Tape the fusing guide together, following the map on page ${pages.map}. Use paper tape: plastic tape melts under an iron.`,
-    ...rotaryCuts(lines).map(
-      cut =>
-        cut.kind === 'background' &&
-        `Fold the ${size(cut.size)} background of ${fabricName(cut.line)} in half both ways and crease it lightly. ` +
-          'Lay it right side up on the guide, with the creases on the center marks. If the lines do not show through, ' +
-          'use a light box, or trace the guide onto clear vinyl and lay that on top (lift it away before you iron).',
-    ),
+    {
+      text:
+        `Its ${plan.fusing.tiles.length} pages lie in ${counted(plan.fusing.grid.rows, 'row')} and ` +
+        `${counted(plan.fusing.grid.columns, 'column')}, as this map shows. Each is labeled with its row, then its column. ` +
+        (plan.fusing.leftOut.length > 0
+          ? 'Pages that are crossed out would show no outline, so they are left out. '
+          : '') +
+        `${HOW_TO_JOIN_PAGES} Use paper tape: plastic tape melts under an iron.`,
+      diagram: pageMap(plan, picture),
+    },
   ],
 });
 
+const units = ({ placement }: GuidePages): Step => ({
+  title: 'Build the motifs',
+  paragraphs: [
+    `A motif of many pieces is easiest to build off the quilt. Find its placement sheet (${numbered('page', placement)}), and lay a ` +
+      'nonstick pressing sheet over its outline. For a large motif, the sheet names the pages of the fusing guide to use. ' +
+      'Peel the pieces and lay them glue side down in number order, as the small pictures show. Tack each with the tip ' +
+      'of the iron, then press. When the motif is cool, peel it off and keep it on parchment until its numbers come up.',
+  ],
+});
+
+const background = ({ lines }: Plan): Step => ({
+  title: 'Lay out the background',
+  paragraphs: rotaryCuts(lines).map(
+    cut =>
+      cut.kind === 'background' &&
+      `Fold the ${size(cut.size)} background of ${fabricName(cut.line)} in half both ways and crease it lightly. ` +
+        `Lay it right side up on the guide, with ${cut.line.look.directional ? 'its print upright and ' : ''}the creases on the ` +
+        'gold center lines. If the outlines do not show through, use a light box, or trace the guide onto clear ' +
+        'vinyl and lay that on top (lift it away before you iron).',
+  ),
+});
+
+const howToFuse = ({ wholeShapes }: Plan): string =>
+  'Peel each piece and lay it glue side down on its outline; every number lies on top of the ones before it. ' +
+  (wholeShapes
+    ? ''
+    : 'Pieces overlap only a little, so follow the guide closely. Any bare patch that it shows is covered by a later piece. ') +
+  'Check against the cover picture before you fuse for good, and lift the iron rather than sliding it.';
+
 const fuseInOrder = (pieces: readonly StackedPiece[]): string =>
-  `Place ${piecesByNumber(pieces)}${pieces.length > 1 ? ' in number order' : ''}.`;
+  `Place ${piecesByNumber(pieces)}${pieces[0]?.number === pieces.at(-1)?.number ? '' : ' in number order'}.`;
 
 function borders({ design, lines }: Plan): Step {
-  const { widthIn, heightIn } = finishedSize(design);
-  const seams = 2 * SEAM_ALLOWANCE_IN;
+  const rings = borderRings(design);
+  const each = rotaryCuts(lines).flatMap((cut): StepPart[] => {
+    const ring = cut.kind === 'border' && rings[cut.number - 1];
+    if (!ring) return [];
+    const top = growBox(ring.outer, SEAM_ALLOWANCE_IN);
+    const text =
+      `Border ${cut.number}, ${fabricName(cut.line)}: sew the ${inches(cut.sideIn)} strips to the sides, then the ` +
+      `${inches(cut.topIn)} strips to the top and bottom. ` +
+      `The top now measures ${size({ widthIn: boxWidth(top), heightIn: boxHeight(top) })}.`;
+    return [{ text, diagram: borderDiagram(ring, cut.line.look.color) }];
+  });
   return {
-    title: design.borders.length > 1 ? 'Sew on the borders' : 'Sew on the border',
+    title: rings.length > 1 ? 'Sew on the borders' : 'Sew on the border',
     paragraphs: [
       `Sew right sides together with ${inches(SEAM_ALLOWANCE_IN)} seams, and press each seam away from the center.`,
-      ...rotaryCuts(lines).map(
-        cut =>
-          cut.kind === 'border' &&
-          `Border ${cut.number}, ${fabricName(cut.line)}: sew the ${inches(cut.sideIn)} strips to the sides, then the ` +
-            `${inches(cut.topIn)} strips to the top and bottom.`,
-      ),
-      `The top now measures ${size({ widthIn: widthIn + seams, heightIn: heightIn + seams })}.`,
+      ...each,
     ],
   };
 }
 
 /** Tucked pieces are fused before the borders go on, and the others afterwards. */
-export function topSteps(plan: Plan, pages: GuidePages): (Step | false)[] {
+function fusingSteps(plan: Plan): (Step | false)[] {
   const { design, pieces } = plan;
   if (design.borders.length === 0) {
-    const fusing = { title: 'Fuse the pieces', paragraphs: [`${fuseInOrder(pieces)} ${HOW_TO_FUSE}`] };
-    return [background(plan, pages), pieces.length > 0 && fusing];
+    return [
+      pieces.length > 0 && { title: 'Fuse the pieces', paragraphs: [`${fuseInOrder(pieces)} ${howToFuse(plan)}`] },
+    ];
   }
   const { tucked, over } = splitAtBorders(pieces);
   return [
-    background(plan, pages),
     tucked.length > 0 && {
       title: 'Fuse the pieces that go under the borders',
       paragraphs: [
         `${fuseInOrder(tucked)} Where a piece reaches the edge of the block it runs on into the seam allowance, so ` +
           'that the border seam catches it.',
-        HOW_TO_FUSE,
+        howToFuse(plan),
       ],
     },
     borders(plan),
     over.length > 0 && {
       title: tucked.length > 0 ? 'Fuse the remaining pieces' : 'Fuse the pieces',
       paragraphs: [
-        `Lay the top back on the guide, matching the border seams. ${fuseInOrder(over)} Any that cross a seam lie ` +
-          `over the border.${tucked.length > 0 ? ' Fuse them as before.' : ''}`,
-        tucked.length === 0 && HOW_TO_FUSE,
+        `Lay the top back on the guide, matching the center lines and any seams that it shows. ${fuseInOrder(over)} ` +
+          `Any that cross a seam lie over the border.${tucked.length > 0 ? ' Fuse them as before.' : ''}`,
+        tucked.length === 0 && howToFuse(plan),
       ],
     },
   ];
 }
+
+export const topSteps = (plan: Plan, pages: GuidePages, picture: Picture): (Step | false)[] => [
+  pages.fusing.length > 1 && joining(plan, picture),
+  pages.placement.length > 0 && units(pages),
+  plan.pieces.length > 0 && background(plan),
+  ...fusingSteps(plan),
+];

@@ -1,7 +1,7 @@
-import { boxCenter, boxHeight, boxWidth, type Point } from '@pressleaf/core';
+import { applyMatrix, boxCenter, boxHeight, boxWidth, distance, pivotMatrix, type Point } from '@pressleaf/core';
 import type { Polyline } from '../../geometry/polyline';
-import type { Drawing, Label, StrokeKind } from '../../layout/drawing';
-import { LABEL_HEIGHT, labelAdvance } from '../../layout/labels';
+import type { Drawing, Label, Stroke, StrokeKind } from '../../layout/drawing';
+import { AIR_IN, ARROWHEAD_IN, LABEL_HEIGHT } from '../../layout/labels';
 import { POINTS_PER_INCH } from '../../layout/paper';
 import type { Booklet } from '../Booklet';
 import { COLORS } from '../theme';
@@ -21,6 +21,8 @@ interface Pen {
 const PENS: readonly Pen[] = [
   { kind: 'ghost', color: '#a8a8a8', widthPt: 0.45, dashPt: [1.6, 2.4] },
   { kind: 'seam', color: '#707070', widthPt: 1.6 },
+  { kind: 'crease', color: COLORS.marigold, widthPt: 0.6, dashPt: [14, 7] },
+  { kind: 'arrow', color: COLORS.blue, widthPt: 0.9 },
   { kind: 'center', color: COLORS.marigold, widthPt: 1.3 },
   { kind: 'under', color: COLORS.black, widthPt: 0.8, dashPt: [3, 2.6] },
   { kind: 'edge', color: COLORS.black, widthPt: 0.8 },
@@ -45,15 +47,26 @@ function drawLabels(booklet: Booklet, labels: readonly Label[], origin: Point): 
   }
   booklet.fill(COLORS.paper).fillColor(COLORS.black).font('strong');
   for (const { text, sizePt, box } of labels) {
-    const center = boxCenter(box);
-    const baseline = pageY(center.y) + (LABEL_HEIGHT * sizePt) / 2;
-    const x = pageX(center.x) - (labelAdvance(text) * sizePt) / 2;
+    const baseline = pageY(boxCenter(box).y) + (LABEL_HEIGHT * sizePt) / 2;
+    const x = pageX(box.left + AIR_IN);
     booklet.fontSize(sizePt).text(text, x, baseline, { lineBreak: false, baseline: 'alphabetic' });
   }
 }
 
-/** At full size, with the drawing's 0,0 at `origin`, in points. */
-export function drawLineArt(booklet: Booklet, { strokes, labels }: Drawing, origin: Point): void {
+function arrowOf({ arrow, box }: Label): Stroke[] {
+  if (!arrow) return [];
+  const middle = { x: box.right - ARROWHEAD_IN - Math.abs(arrow.x) / 2, y: boxCenter(box).y };
+  const tail = { x: middle.x - arrow.x / 2, y: middle.y - arrow.y / 2 };
+  const head = { x: middle.x + arrow.x / 2, y: middle.y + arrow.y / 2 };
+  const barb = (degrees: number): Point =>
+    applyMatrix(pivotMatrix(head, degrees, ARROWHEAD_IN / distance(head, tail)), tail);
+  return [
+    { kind: 'arrow', points: [tail, head] },
+    { kind: 'arrow', points: [barb(-30), head, barb(30)] },
+  ];
+}
+
+function drawStrokes(booklet: Booklet, strokes: readonly Stroke[], origin: Point): void {
   for (const { kind, color, widthPt, dashPt } of PENS) {
     const paths = strokes.filter(stroke => stroke.kind === kind).map(stroke => pathOf(stroke.points));
     if (paths.length === 0) continue;
@@ -65,5 +78,11 @@ export function drawLineArt(booklet: Booklet, { strokes, labels }: Drawing, orig
     if (dashPt) booklet.dash(dashPt[0] * STEPS_PER_POINT, { space: dashPt[1] * STEPS_PER_POINT });
     booklet.strokeColor(color).addContent(paths.join('')).stroke().restore();
   }
+}
+
+/** At full size, with the drawing's 0,0 at `origin`, in points. */
+export function drawLineArt(booklet: Booklet, { strokes, labels }: Drawing, origin: Point): void {
+  drawStrokes(booklet, strokes, origin);
   drawLabels(booklet, labels, origin);
+  drawStrokes(booklet, labels.flatMap(arrowOf), origin);
 }

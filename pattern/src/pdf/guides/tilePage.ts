@@ -4,12 +4,13 @@ import { cellName, JOIN_MARK_RADIUS_IN, joinMarksOf, OVERLAP_IN, type Cell } fro
 import type { Tile, TiledSheet } from '../../layout/tiling';
 import type { Booklet } from '../Booklet';
 import { COLORS, TYPE } from '../theme';
+import { numbered } from '../words';
 import { headerEnd, startGuidePage, windowCorner, type GuideHeader } from './guidePage';
 import { drawLineArt } from './lineArt';
 
-const MAP_SIDE = 72;
-const LARGEST_MAP_CELL = 16;
-const NAME_WIDTH = 74;
+const MAP_SIDE = 21;
+const LARGEST_MAP_CELL = 9;
+const NAME_WIDTH = 52;
 const OVERLAP_TICK = 9;
 
 /** This page is dark, and those left out as empty are gray. Returns its width. */
@@ -64,15 +65,27 @@ function drawJoins(booklet: Booklet, { window }: Tile, origin: Point): void {
 function drawWhereabouts(booklet: Booklet, sheet: TiledSheet, tile: Tile): void {
   const end = headerEnd(booklet);
   const mapWidth = drawSmallMap(booklet, sheet, tile);
-  const name = { x: end.x - mapWidth - NAME_WIDTH - 8, width: NAME_WIDTH, align: 'right' } as const;
-  booklet.caption(cellName(tile), TYPE.tileName, { ...name, y: end.y + 14 });
-  booklet.caption('row-column', TYPE.note, { ...name, y: end.y + 42 });
+  const name = { x: end.x - mapWidth - NAME_WIDTH - 5, width: NAME_WIDTH, align: 'right' } as const;
+  booklet.caption(cellName(tile), TYPE.tileName, { ...name, y: end.y });
+  booklet.caption('row-column', TYPE.note, { ...name, y: end.y + 11 });
+}
+
+/** Where the 0,0 of a tile's drawing falls on its page, in points. */
+export function originOf(booklet: Booklet, { window }: Tile): Point {
+  const corner = windowCorner(booklet);
+  return { x: corner.x - window.left * POINTS_PER_INCH, y: corner.y - window.top * POINTS_PER_INCH };
+}
+
+/** For the header of the page that is about to be started. */
+export function joinNote(booklet: Booklet, { tiles }: TiledSheet, tile: Tile): string {
+  const index = tiles.indexOf(tile);
+  const pages = tiles.map((_, other) => booklet.pageNumber + 1 + other - index);
+  return `Part ${index + 1} of ${pages.length}. Join ${numbered('page', pages)}.`;
 }
 
 export function drawTilePage(booklet: Booklet, header: GuideHeader, sheet: TiledSheet, tile: Tile): void {
-  startGuidePage(booklet, header, MAP_SIDE + NAME_WIDTH + 12);
-  const corner = windowCorner(booklet);
-  const origin = { x: corner.x - tile.window.left * POINTS_PER_INCH, y: corner.y - tile.window.top * POINTS_PER_INCH };
+  startGuidePage(booklet, header, sheet.tiles.length > 1 ? MAP_SIDE + NAME_WIDTH + 10 : 0);
+  const origin = originOf(booklet, tile);
   if (sheet.tiles.length > 1) {
     drawWhereabouts(booklet, sheet, tile);
     drawJoins(booklet, tile, origin);

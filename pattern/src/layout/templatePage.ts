@@ -1,0 +1,86 @@
+import { boxArea, transformRegion, type Size } from '@pressleaf/core';
+import type { FabricLine } from '../artwork';
+import { FreeSpace } from '../geometry/freeSpace';
+import { boxOfSize } from '../geometry/moves';
+import { allFit, highestPosition, nest } from '../geometry/nesting';
+import { takeTestSquare } from './joinedPages';
+import { drawingOf, templateAt, type LooseTemplate, type Template } from './templates';
+import { TileGrid } from './tileGrid';
+import { tileDrawing, type Tile, type TiledSheet } from './tiling';
+
+/** More fabrics on a page would be a chore to sort. A copy shop's sheet takes more, by its area. */
+const MOST_FABRICS = { onAnyPage: 5, perSqIn: 1 / 25 };
+
+export interface TracingPage {
+  /** The pages that it is joined to, or just itself. */
+  readonly sheet: TiledSheet;
+  readonly tile: Tile;
+  /** Those with a line on this page. */
+  readonly templates: readonly Template[];
+}
+
+export function takeRoomFor({ piece, matrix, drawing }: Template, room: FreeSpace): void {
+  room.takeRegion(transformRegion(piece.outline, matrix));
+  for (const { box } of drawing.labels) room.takeBox(box);
+}
+
+/** The room on one page for templates that cross no join. */
+export class TemplatePage {
+  readonly templates: Template[] = [];
+  private readonly lines: Set<FabricLine>;
+
+  /** `lines` are the fabrics of the large templates that are already there. */
+  constructor(
+    readonly room: FreeSpace,
+    lines: readonly FabricLine[] = [],
+  ) {
+    this.lines = new Set(lines);
+  }
+
+  static startedWith(first: LooseTemplate, window: Size): TemplatePage {
+    const whole = new FreeSpace(boxOfSize(window));
+    const besideSquare = whole.copy();
+    takeTestSquare(besideSquare, whole.box);
+    // A template that needs the whole page may run across the test square.
+    const page = new TemplatePage(highestPosition(first, besideSquare, whole.box) ? besideSquare : whole);
+    page.add(first);
+    takeTestSquare(page.room, whole.box);
+    return page;
+  }
+
+  holds(line: FabricLine): boolean {
+    return this.lines.has(line);
+  }
+
+  admits(line: FabricLine): boolean {
+    return (
+      this.holds(line) ||
+      this.lines.size < Math.max(MOST_FABRICS.onAnyPage, MOST_FABRICS.perSqIn * boxArea(this.room.box))
+    );
+  }
+
+  /** False, and nothing added, if it does not fit. */
+  add(loose: LooseTemplate): boolean {
+    const position = this.admits(loose.line) && highestPosition(loose, this.room, this.room.box);
+    if (!position) return false;
+    const template = templateAt(position);
+    takeRoomFor(template, this.room);
+    this.templates.push(template);
+    this.lines.add(loose.line);
+    return true;
+  }
+
+  /** False, and nothing added, unless one fabric's templates all fit. */
+  addTogether(line: FabricLine, small: readonly LooseTemplate[]): boolean {
+    if (!this.admits(line) || !allFit(small, this.room)) return false;
+    this.templates.push(...nest(small, this.room).positions.map(templateAt));
+    this.lines.add(line);
+    return true;
+  }
+
+  /** As a page that is joined to no other. */
+  alone(window: Size): TracingPage[] {
+    const sheet = tileDrawing(drawingOf(this.templates), new TileGrid(boxOfSize(window), window));
+    return sheet.tiles.map(tile => ({ sheet, tile, templates: this.templates }));
+  }
+}
