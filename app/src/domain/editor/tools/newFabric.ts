@@ -1,4 +1,4 @@
-import { fabricStandingOut, type Catalog, type Design } from '@pressleaf/core';
+import { DRAWN_CATEGORY, fabricStandingOut, type Catalog, type Design } from '@pressleaf/core';
 
 /** Calm fabrics of many values, in the order in which they are tried. */
 const FIRST_CHOICES = {
@@ -7,16 +7,20 @@ const FIRST_CHOICES = {
   outline: ['black', 'ivory', 'gold', 'red'],
 } as const;
 
-/** A fabric for something new that stands out from its neighbors. A shape takes one that the quilt has, if any will do. */
+/** Land and library motifs are left out, or a house would come out as green as its meadow or as black as a fox's nose. */
+function drawnFabricIds({ ownMotifs, placements }: Design): string[] {
+  const drawnIds = new Set(ownMotifs.flatMap(({ id, category }) => (category === DRAWN_CATEGORY ? id : [])));
+  return placements.flatMap(each => (drawnIds.has(each.motifId) && !each.underBorders ? each.fabricId : []));
+}
+
+/** A fabric for something new that stands out from its neighbors. A shape takes an earlier shape's, if that will do. */
 export function newFabricId(
   design: Design,
   catalog: Catalog,
   use: keyof typeof FIRST_CHOICES,
   neighborIds: readonly string[],
 ): string {
-  // The fabrics of hills and water are left out, or a house would come out as green as its meadow.
-  const latestFirst =
-    use === 'shape' ? design.placements.flatMap(each => (each.underBorders ? [] : each.fabricId)).reverse() : [];
+  const latestFirst = use === 'shape' ? drawnFabricIds(design).reverse() : [];
   const choices = FIRST_CHOICES[use];
   return fabricStandingOut(design, catalog, [...latestFirst, ...choices], neighborIds) ?? choices[0];
 }
