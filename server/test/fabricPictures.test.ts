@@ -118,7 +118,7 @@ describe('on the real workers', () => {
     expect(await paintedWith(buyer, pattern.thumbnailUrl)).toBe('the picture');
     expect(await paintedWith(buyer, pattern.pdfUrl)).toBe('the picture');
     const { body: kit } = await buyer.post('/kit-orders/quote').send({ patternId: pattern.id }).expect(200);
-    expect(kit.lines.map(line => line.fabric.id)).toEqual(['cream']);
+    expect(kit).toMatchObject({ lines: [{ fabric: { id: 'cream' } }], ownFabricCount: 1 });
   });
 
   test("naming another quilter's private picture in a design shows it nowhere", async () => {

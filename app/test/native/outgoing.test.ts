@@ -47,7 +47,7 @@ describe.each(['android', 'ios'] as const)('on %s', os => {
       await sharePicture(design, btoa('picture'));
       const { url, urls = [url] } = nativeShare.open.mock.lastCall[0];
       expect(pictures().map(path => `file://${path}`)).toContain(urls[0]);
-      new DesignStore(storage, files).remove(design.id);
+      new DesignStore(storage, files).purge(design.id);
       await new Promise(resolve => setImmediate(resolve));
       expect(pictures()).toEqual([]);
     });
@@ -67,6 +67,19 @@ describe.each(['android', 'ios'] as const)('on %s', os => {
       await expect(share.shareFile(pattern)).rejects.toThrow('No such file');
       expect(nativeShare.open).not.toHaveBeenCalled();
     });
+  });
+
+  it('reads an SVG from Files, unless it is too large or the quilter backs out', async () => {
+    disk.set('/cache/picked.svg', Buffer.from('<svg/>'));
+    nativePicker.pick.mockResolvedValue([
+      { uri: 'content://drawings/1', name: 'Moon.svg', type: 'image/svg+xml', size: 6 },
+    ]);
+    nativePicker.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/picked.svg' }]);
+    expect(await files.pickSvg(5)).toBe('tooLarge');
+    expect(await files.pickSvg(6)).toEqual({ name: 'Moon.svg', base64: btoa('<svg/>') });
+    expect(disk.has('/cache/picked.svg')).toBe(false);
+    nativePicker.pick.mockRejectedValueOnce(nativeError('OPERATION_CANCELED'));
+    expect(await files.pickSvg(6)).toBeNull();
   });
 
   describe('Save to Files', () => {

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import type { Picture } from '../../src/domain/services';
+import { withoutMetadata } from '../../src/infrastructure/adapters/jpegEncoding';
 import { pictures } from '../../src/infrastructure/adapters/pictures';
 import { blobUtil, disk } from './support/fakeDisk';
 import { heldBitmaps } from './support/fakeManipulator';
@@ -109,4 +110,25 @@ describe('names the problem', () => {
     pickerReplies({ errorCode: 'camera_unavailable' });
     await expect(pictures.pick('camera')).rejects.toMatchObject({ problem: 'noCamera' });
   });
+});
+
+it('encodes pixels as an upright JPEG, and leaves no file or bitmap behind', async () => {
+  const size = { width: 33, height: 66 };
+  const data = await halves().rotate(90).resize(size).ensureAlpha().raw().toBuffer();
+  const filesBefore = [...disk.keys()];
+
+  const decoded = await sharp(await pictures.encodeJpeg({ ...size, data }))
+    .raw()
+    .toBuffer();
+
+  expect([[...decoded.subarray(0, 3)], [...decoded.subarray(-3)]]).toEqual([near(255, 0, 0), near(0, 0, 255)]);
+  expect([[...disk.keys()], heldBitmaps.size]).toEqual([filesBefore, 0]);
+});
+
+it('strips the metadata that a phone adds to a JPEG, and nothing else', async () => {
+  const tagged = await halves()
+    .withExif({ IFD0: { Make: 'Phone' } })
+    .jpeg()
+    .toBuffer();
+  expect(Buffer.from(withoutMetadata(new Uint8Array(tagged))).equals(await halves().jpeg().toBuffer())).toBe(true);
 });

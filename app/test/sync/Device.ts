@@ -1,18 +1,22 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { EMPTY_HISTORY, readDesign, type Design } from '@pressleaf/core';
+import { EMPTY_HISTORY, readDesign, type Design, type ShelfItem } from '@pressleaf/core';
 import type { Session } from '@pressleaf/core/api';
+import { Mutex } from 'async-mutex';
 import { OfflineError } from '../../src/data/api/errors';
 import { DesignStore, isVisible } from '../../src/data/designs';
 import { recentlyDeletedIn } from '../../src/data/designs/recentlyDeleted';
 import { sessionState } from '../../src/data/session/sessionState';
-import { designServer, type DesignServer } from '../../src/data/sync/designServer';
+import { FabricPictures } from '../../src/data/shelves/FabricPictures';
+import { ShelfStore } from '../../src/data/shelves/ShelfStore';
+import { DESIGNS, SHELF_ITEMS, type DocumentKind } from '../../src/data/sync/documentKinds';
+import { designServer, shelfServer, type DocumentServer } from '../../src/data/sync/servers';
 import { SyncEngine } from '../../src/data/sync/SyncEngine';
 import { memoryFiles, memoryStorage } from '../support/services';
 
 export type Fate = 'arrives' | 'requestLost' | 'replyLost';
 
 export interface Call {
-  method: keyof DesignServer;
+  method: keyof DocumentServer<Design>;
   designId: string | undefined;
   userId: string | undefined;
 }
@@ -28,7 +32,11 @@ export class Device {
   readonly calls: Call[] = [];
   session: Session | null = null;
   designs!: DesignStore;
-  engine!: SyncEngine;
+  engine!: SyncEngine<Design>;
+  shelves!: ShelfStore;
+  shelfEngine!: SyncEngine<ShelfItem>;
+  pictures!: FabricPictures;
+  files = memoryFiles();
   diskFull = false;
   fateOf: (call: Call) => Fate | Promise<Fate> = () => 'arrives';
   /** Awaited before each use of the disk, and while each reply is on its way. */
@@ -51,27 +59,35 @@ export class Device {
       if (this.diskFull && name.startsWith('set')) throw new Error('disk full');
       return method(...args);
     });
-    const server = wrapped(designServer, (method, name) => async (...args) => {
-      const { session } = this;
-      const call = { method: name, designId: args[0]?.design?.id ?? args[0], userId: session?.user.id };
-      this.calls.push(call);
-      const fate = await this.fateOf(call);
-      if (life.over) await NEVER;
-      if (fate === 'requestLost') throw new OfflineError();
-      // Both devices share the API client, which reads the session as the call is made.
-      sessionState.setState({ session });
-      const reply = method(...args);
-      await (this.onWire = Promise.allSettled([reply]));
-      await pause();
-      if (fate === 'replyLost') throw new OfflineError();
-      return reply;
-    });
+    const overWire =
+      (method, name) =>
+      async (...args) => {
+        const { session } = this;
+        const call = { method: name, designId: args[0]?.id ?? args[0], userId: session?.user.id };
+        this.calls.push(call);
+        const fate = await this.fateOf(call);
+        if (life.over) await NEVER;
+        if (fate === 'requestLost') throw new OfflineError();
+        // Both devices share the API client, which reads the session as the call is made.
+        sessionState.setState({ session });
+        const reply = method(...args);
+        await (this.onWire = Promise.allSettled([reply]));
+        await pause();
+        if (fate === 'replyLost') throw new OfflineError();
+        return reply;
+      };
 
     const inMemory = (this.inMemory = new Map());
     this.designs = new DesignStore(storage, memoryFiles());
     this.designs.onContent((id, content) => inMemory.set(id, content?.design));
-    this.engine = new SyncEngine({ designs: this.designs, storage, server });
-    await this.designs.hydrate();
+    this.shelves = new ShelfStore(storage);
+    this.pictures = new FabricPictures(storage, this.files);
+    const shared = { storage, pictures: this.pictures, turn: new Mutex() };
+    const engineFor = <Doc extends Design | ShelfItem>(kind: DocumentKind<Doc>, store, server) =>
+      new SyncEngine<Doc>({ ...shared, kind, store, server: wrapped(server, overWire) });
+    this.engine = engineFor(DESIGNS, this.designs, designServer);
+    this.shelfEngine = engineFor(SHELF_ITEMS, this.shelves, shelfServer);
+    await Promise.all([this.designs, this.shelves, this.pictures].map(part => part.hydrate()));
     started = true;
     this.signIn(this.session);
     return this;
@@ -91,8 +107,8 @@ export class Device {
 
   signIn(session: Session | null) {
     this.session = session;
-    this.designs.setAccount(session?.user.id ?? null);
-    this.engine.setOwner(session?.user ?? null);
+    for (const store of [this.designs, this.shelves]) store.setAccount(session?.user.id ?? null);
+    for (const engine of [this.engine, this.shelfEngine]) engine.setOwner(session?.user ?? null);
   }
 
   get status() {

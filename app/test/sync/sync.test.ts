@@ -106,7 +106,7 @@ describe('conflicts and deletions', () => {
     await renameAndSync(tablet, 'Snowy Egret');
     await phone.engine.resolve(phone.status.otherCopies[id], 'this');
     await phone.sync();
-    expect([phone.cards, phone.status.otherCopies[id]?.design.name]).toEqual([['Crane: conflict'], 'Snowy Egret']);
+    expect([phone.cards, phone.status.otherCopies[id]?.document.name]).toEqual([['Crane: conflict'], 'Snowy Egret']);
   });
 
   test.each(['deletion', 'edit'])('a deletion spares an edit that it had not seen, %s first', async first => {

@@ -47,6 +47,8 @@ export type KitQuoteLine = z.infer<typeof kitQuoteLineSchema>;
 export const kitQuoteSchema = z.object({
   name: z.string(),
   lines: z.array(kitQuoteLineSchema),
+  /** How many of the pattern's fabrics were photographed by a quilter. They have no line. */
+  ownFabricCount: z.int(),
   totalCents: z.int(),
   currency: z.string(),
   /** False when the server has no card processor. */

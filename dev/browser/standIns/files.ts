@@ -5,10 +5,22 @@ import {
   type Download,
   type FileService,
 } from '@pressleaf/app/src/domain/services';
+import { fromByteArray } from 'base64-js';
 import { FILE_CACHE } from '../settings';
 
 const keyOf = (name: string): string => `/${encodeURIComponent(name)}`;
 const nameOf = (key: Request): string => decodeURIComponent(new URL(key.url).pathname.slice(1));
+
+export const base64Of = async (content: Blob | Response): Promise<string> =>
+  fromByteArray(new Uint8Array(await content.arrayBuffer()));
+
+export const chooseFile = (attributes: Record<string, string>): Promise<File | undefined> =>
+  new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
 
 async function receive({ url, headers, kind, bytes: expected }: Download): Promise<Blob> {
   const stop = new AbortController();
@@ -49,6 +61,7 @@ export async function openBrowserFiles(): Promise<FileService> {
 
   return {
     writeBase64: (name, base64) => keep(name, new Blob([Uint8Array.from(atob(base64), byte => byte.charCodeAt(0))])),
+    readBase64: async name => base64Of(await fetch(uris.get(name) ?? '')),
     download: async wanted => keep(wanted.name, await receive(wanted)),
     exists: async name => uris.has(name),
     uri: name => uris.get(name) ?? '',
@@ -63,6 +76,11 @@ export async function openBrowserFiles(): Promise<FileService> {
       if (!href) throw new Error(`There is no file named ${name}`);
       Object.assign(document.createElement('a'), { href, download: shownName }).click();
       return 'done';
+    },
+    async pickSvg(mostBytes) {
+      const file = await chooseFile({ accept: '.svg,.svgz' });
+      if (!file) return null;
+      return file.size > mostBytes ? 'tooLarge' : { name: file.name, base64: await base64Of(file) };
     },
   };
 }

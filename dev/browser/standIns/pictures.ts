@@ -1,28 +1,21 @@
 import {
   LONGEST_PICTURE_SIDE,
   PictureError,
+  TILE_JPEG_QUALITY,
   type FileService,
   type Picture,
   type PictureService,
   type PictureSource,
 } from '@pressleaf/app/src/domain/services';
 import { boxHeight, boxWidth, withLongerSide, type Box, type Pixels, type PixelSize } from '@pressleaf/core';
-import { fromByteArray } from 'base64-js';
 import { SETTING_KEYS } from '../settings';
+import { base64Of, chooseFile } from './files';
 
 function explain(error: unknown): never {
   if (error instanceof PictureError) throw error;
   const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
   throw new PictureError(isFull ? 'deviceFull' : 'unreadable', error);
 }
-
-const chooseFile = (source: PictureSource): Promise<File | undefined> =>
-  new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-    if (source === 'camera') input.setAttribute('capture', 'environment');
-    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-    input.click();
-  });
 
 function drawn(image: ImageBitmap, { width, height }: PixelSize): OffscreenCanvasRenderingContext2D {
   const context = new OffscreenCanvas(width, height).getContext('2d');
@@ -35,7 +28,7 @@ function drawn(image: ImageBitmap, { width, height }: PixelSize): OffscreenCanva
 
 async function pick(source: PictureSource): Promise<Picture | null> {
   if (source === 'camera' && localStorage.getItem(SETTING_KEYS.cameraRefused)) throw new PictureError('cameraRefused');
-  const file = await chooseFile(source);
+  const file = await chooseFile({ accept: 'image/*', ...(source === 'camera' && { capture: 'environment' }) });
   if (!file) return null;
   const image = await createImageBitmap(file);
   const size = withLongerSide(image, Math.min(LONGEST_PICTURE_SIDE, Math.max(image.width, image.height)));
@@ -50,13 +43,20 @@ async function readPixels({ uri }: Picture, part: Box, size: PixelSize): Promise
   return { width, height, data: new Uint8Array(data.buffer) };
 }
 
+async function encodeJpeg(pixels: Pixels): Promise<Uint8Array> {
+  const image = await createImageBitmap(new ImageData(new Uint8ClampedArray(pixels.data), pixels.width));
+  const jpeg = await drawn(image, pixels).canvas.convertToBlob({ type: 'image/jpeg', quality: TILE_JPEG_QUALITY });
+  return new Uint8Array(await jpeg.arrayBuffer());
+}
+
 /** The browser's file chooser stands in for both the photo library and the camera. */
 export function browserPictures(files: FileService): PictureService {
   const keep = async ({ uri }: Picture, name: string): Promise<void> =>
-    files.writeBase64(name, fromByteArray(new Uint8Array(await (await fetch(uri)).arrayBuffer())));
+    files.writeBase64(name, await base64Of(await fetch(uri)));
   return {
     pick: source => pick(source).catch(explain),
     readPixels: (picture, part, size) => readPixels(picture, part, size).catch(explain),
+    encodeJpeg: pixels => encodeJpeg(pixels).catch(explain),
     keep: (picture, name) => keep(picture, name).catch(explain),
   };
 }

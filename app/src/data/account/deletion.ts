@@ -6,6 +6,7 @@ import { api, noReply } from '../api/client';
 import { isRefusal } from '../api/errors';
 import { designStore } from '../designs';
 import { currentUser, endSession } from '../session/sessionState';
+import { fabricPictures, shelfStore } from '../shelves';
 import { accountsWithFolders, removeAccountFolder, signedInUserId } from './accountFolder';
 import { readOwner } from './owner';
 
@@ -30,8 +31,10 @@ async function earlierAccountsOf(userId: string): Promise<string[]> {
 async function erase(userId: string): Promise<void> {
   for (const id of [...(await earlierAccountsOf(userId)), userId]) {
     await designStore().forgetAccount(id);
+    await shelfStore().forgetAccount(id);
     await removeAccountFolder(id);
   }
+  await fabricPictures().eraseUnused();
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -4,6 +4,7 @@ import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { services } from '../../domain/services';
 import { isRefusal, reportIfUnexpected } from '../api/errors';
+import { NO_OWN_ARTWORK, type OwnArtwork } from '../shelves/OwnArtworkStore';
 import { FabricAdditions } from './FabricAdditions';
 import { listMotifs } from './listing';
 import { MotifAdditions } from './MotifAdditions';
@@ -20,6 +21,7 @@ export class CatalogStore {
   /** Artwork that a design needs and that could not be fetched yet. Each check tries it again. */
   private readonly wantedMotifs = new Set<string>();
   private readonly wantedFabrics = new Set<string>();
+  private own = NO_OWN_ARTWORK;
   private readonly checking = new Mutex();
   private waitingCheck: Promise<void> | undefined;
   private readonly listedMotifs = memoizeOne(listMotifs);
@@ -34,6 +36,11 @@ export class CatalogStore {
   /** Reads the device only. */
   async hydrate(): Promise<void> {
     await Promise.all([this.motifs.read(), this.fabrics.list.read()]);
+    this.publish();
+  }
+
+  setOwnArtwork(own: OwnArtwork): void {
+    this.own = own;
     this.publish();
   }
 
@@ -97,14 +104,15 @@ export class CatalogStore {
   }
 
   private latest(): AppCatalog {
-    return this.catalogFor(this.motifs.list.items, this.motifs.loaded, this.fabrics.list.items);
+    return this.catalogFor(this.motifs.list.items, this.motifs.loaded, this.fabrics.list.items, this.own);
   }
 
   private buildCatalog(): AppCatalog {
-    const { bundle, motifs } = this;
+    const { bundle, motifs, own } = this;
     const { loaded } = motifs;
     const fabrics = mergeFabrics(bundle.fabrics, this.fabrics.list.items.values());
     return {
+      ...own,
       motifs: this.listedMotifs(bundle, motifs.list.items),
       fabrics: [...fabrics.values()],
       alphabets: bundle.alphabets,
@@ -115,6 +123,8 @@ export class CatalogStore {
         return name ? storedPicture(name) : bundle.motifThumbnails.get(id)?.();
       },
       fabricTile(id) {
+        const pictureId = own.ownFabrics.get(id)?.pictureId;
+        if (pictureId) return own.ownPictures.get(pictureId);
         const fabric = fabrics.get(id);
         const download = fabric && tileDownload(bundle, fabric);
         return download ? storedPicture(download.name) : bundle.fabricTiles.get(id)?.();

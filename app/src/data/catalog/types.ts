@@ -1,6 +1,7 @@
 import { motifSchema, type Alphabet, type Catalog, type Fabric, type Motif } from '@pressleaf/core';
 import { packSummarySchema } from '@pressleaf/core/api';
 import { z } from 'zod';
+import type { OwnArtwork } from '../shelves/OwnArtworkStore';
 
 /** A bundled asset or a stored file. Both react-native-svg's `href` and expo-image's `source` take it. */
 export type Picture = number | { readonly uri: string };
@@ -27,7 +28,7 @@ export interface Bundle {
   readonly fabricTiles: ReadonlyMap<string, () => Picture>;
 }
 
-export interface AppCatalog extends Catalog {
+export interface AppCatalog extends Omit<Catalog, 'ownFabrics'>, OwnArtwork {
   /** What the picker offers: no letters, and nothing retired. */
   readonly motifs: readonly ListedMotif[];
   readonly fabrics: readonly Fabric[];

@@ -1,28 +1,20 @@
-import { copyName, EMPTY_HISTORY, unusedCopyName, type Design, type History } from '@pressleaf/core';
-import { createStore } from 'zustand/vanilla';
+import { copyName, EMPTY_HISTORY, type Design, type History } from '@pressleaf/core';
 import { reportError, type FileService, type KeyValueStorage } from '../../domain/services';
 import { newId } from '../newId';
-import { DesignWriter, type Content, type LoadedContent, type SaveState } from './DesignWriter';
+import { SyncedStore, type SyncedState } from '../sync/SyncedStore';
+import { deletedNow, NO_BASE, type SyncSummary } from '../sync/syncSummary';
+import { DesignWriter, type Content, type LoadedContent } from './DesignWriter';
 import { picturesFolder, readSummaries } from './records';
-import { deletedNow, editedSummary, NO_BASE, type Base, type DesignSummary } from './summary';
+import { editedSummary, type DesignSummary } from './summary';
 import { UnreadableDesignError } from './UnreadableDesignError';
 
-export interface DesignsState {
-  /** Every account's, deleted ones included. */
-  readonly summaries: Readonly<Record<string, DesignSummary>>;
-  readonly accountId: string | null;
-  readonly saveState: SaveState;
-}
+export type DesignsState = SyncedState<DesignSummary>;
 
 /** Told at once when a design's content is replaced, or with null when it is removed. */
 type ContentListener = (id: string, content: Content | null) => void;
 
-export const isVisible = (summary: DesignSummary, accountId: string | null): boolean =>
-  !summary.deleted && summary.ownerId === accountId;
-
-/** The designs on this device. A change shows in `state` at once and is stored behind. */
-export class DesignStore {
-  readonly state = createStore<DesignsState>(() => ({ summaries: {}, accountId: null, saveState: 'saved' }));
+/** The designs on this device, with their undo histories and thumbnails. A removed one goes to Recently deleted. */
+export class DesignStore extends SyncedStore<Design, DesignSummary> {
   private readonly writer: DesignWriter;
   private readonly listeners = new Set<ContentListener>();
 
@@ -30,40 +22,8 @@ export class DesignStore {
     private readonly storage: KeyValueStorage,
     private readonly files: Pick<FileService, 'writeBase64' | 'remove'>,
   ) {
-    this.writer = new DesignWriter(storage, saveState => {
-      if (saveState !== this.state.getState().saveState) this.state.setState({ saveState });
-    });
-  }
-
-  async hydrate(): Promise<void> {
-    const stored = Object.fromEntries((await readSummaries(this.storage)).map(summary => [summary.id, summary]));
-    this.state.setState(({ summaries }) => ({ summaries: { ...stored, ...summaries } }));
-    this.setAccount(this.state.getState().accountId);
-  }
-
-  summary(id: string): DesignSummary | undefined {
-    return this.state.getState().summaries[id];
-  }
-
-  ownedBy(ownerId: string | null): DesignSummary[] {
-    return Object.values(this.state.getState().summaries).filter(summary => summary.ownerId === ownerId);
-  }
-
-  /** The accounts that have designs here. */
-  ownerIds(): string[] {
-    return [...new Set(Object.values(this.state.getState().summaries).flatMap(({ ownerId }) => ownerId ?? []))];
-  }
-
-  /** A guest's designs join the account that signs in. */
-  setAccount(accountId: string | null): void {
-    this.state.setState({ accountId });
-    if (!accountId) return;
-    for (const { id } of this.ownedBy(null)) this.amend(id, { ownerId: accountId, syncState: 'pending' });
-  }
-
-  async forgetAccount(accountId: string): Promise<void> {
-    for (const { id } of this.ownedBy(accountId)) this.purge(id);
-    await this.flush();
+    super();
+    this.writer = new DesignWriter(storage, saveState => this.showSaveState(saveState));
   }
 
   create(design: Design): void {
@@ -77,16 +37,10 @@ export class DesignStore {
     this.put(design.id, summary, { design, history });
   }
 
-  /** Takes the server's copy in place of this device's, whose undo history no longer applies. */
-  replace(design: Design, server: Base & Pick<DesignSummary, 'ownerId' | 'updatedAt'>): void {
-    const summary = editedSummary(design, this.summary(design.id), server.ownerId);
-    const synced = { ...summary, ...server, restored: false, syncState: 'synced' } as const;
-    this.put(design.id, synced, { design, history: EMPTY_HISTORY });
-  }
-
-  amend(id: string, fields: Partial<Omit<DesignSummary, 'id'>>): void {
-    const summary = this.summary(id);
-    if (summary) this.put(id, { ...summary, ...fields });
+  /** This device's undo history does not apply to the server's copy. */
+  replace(design: Design, synced: Partial<SyncSummary>): void {
+    const summary = { ...editedSummary(design, this.summary(design.id), null), ...synced };
+    this.put(design.id, summary, { design, history: EMPTY_HISTORY });
   }
 
   /** The content with its undo history, for the editor. */
@@ -103,21 +57,10 @@ export class DesignStore {
     if (name !== design.name) this.save({ ...design, name }, history);
   }
 
-  /** The copy has the original's owner, even if the account changes while it is read. */
   async duplicate(id: string): Promise<void> {
-    const original = await this.read(id);
-    const ownerId = this.summary(id)?.ownerId ?? null;
-    const listed = Object.values(this.state.getState().summaries).filter(each => isVisible(each, ownerId));
-    const name = unusedCopyName(original.name, new Set(listed.map(each => each.name)));
-    const design = { ...original, id: newId(), name };
-    const summary = editedSummary(design, undefined, ownerId);
-    this.put(design.id, summary, { design, history: EMPTY_HISTORY });
+    const { copy: design, ownerId } = await this.copyOf(id);
+    this.put(design.id, editedSummary(design, undefined, ownerId), { design, history: EMPTY_HISTORY });
     void this.flush();
-  }
-
-  /** Moves a design to Recently deleted. */
-  remove(id: string): void {
-    this.changeHere(id, deletedNow('deletedHere'));
   }
 
   /** Takes a design out of Recently deleted, with its undo history. */
@@ -127,7 +70,7 @@ export class DesignStore {
   }
 
   /** Puts a copy that is about to be replaced in Recently deleted, as a design of its own. */
-  keepDiscarded(copy: Design, ownerId: string): void {
+  override keepDiscarded(copy: Design, ownerId: string): void {
     const design = { ...copy, id: newId(), name: copyName(copy.name) };
     // It is new to the server, so there is no deletion to send.
     const summary = {
@@ -136,18 +79,6 @@ export class DesignStore {
       syncState: 'synced',
     } as const;
     this.put(design.id, summary, { design, history: EMPTY_HISTORY });
-  }
-
-  /** Erases a deleted design. Its summary stays while sync has still to send the deletion. */
-  deleteForever(id: string): void {
-    const summary = this.summary(id);
-    if (!summary?.deleted) return;
-    this.erase(id, summary.syncState === 'pending' ? { ...summary, recentlyDeleted: null, thumbnailPath: null } : null);
-  }
-
-  /** Removes every trace of a design from this device. */
-  purge(id: string): void {
-    this.erase(id, null);
   }
 
   /** Each revision gets a new file name, since images are cached by name. */
@@ -160,7 +91,6 @@ export class DesignStore {
     if (summary.thumbnailPath && (await this.flush())) await this.files.remove(summary.thumbnailPath);
   }
 
-  /** Resolves to whether everything is now stored. */
   flush(): Promise<boolean> {
     return this.writer.flush();
   }
@@ -183,25 +113,19 @@ export class DesignStore {
     return loaded;
   }
 
-  /** A change that leaves the content alone, but that the server must hear of. */
-  private changeHere(id: string, fields: Partial<DesignSummary>): void {
-    const summary = this.summary(id);
-    if (!summary) return;
-    this.amend(id, { ...fields, revision: summary.revision + 1, syncState: summary.ownerId ? 'pending' : 'local' });
-    void this.flush();
+  protected readSummaries(): Promise<DesignSummary[]> {
+    return readSummaries(this.storage);
   }
 
-  private erase(id: string, summary: DesignSummary | null): void {
-    this.put(id, summary, null);
+  protected erase(id: string, summary: DesignSummary | null): void {
+    this.put(id, summary && { ...summary, thumbnailPath: null }, null);
     this.files.remove(picturesFolder(id)).catch(reportError);
     void this.flush();
   }
 
-  private put(id: string, summary: DesignSummary | null, content?: Content | null): void {
+  protected put(id: string, summary: DesignSummary | null, content?: Content | null): void {
     this.writer.queue(id, content === undefined ? { summary } : { summary, content });
-    this.state.setState(({ summaries: { [id]: _replaced, ...others } }) => ({
-      summaries: summary ? { ...others, [id]: summary } : others,
-    }));
+    this.show(id, summary);
     if (content !== undefined) for (const listener of this.listeners) listener(id, content);
   }
 }

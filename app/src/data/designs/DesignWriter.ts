@@ -1,14 +1,9 @@
 import { EMPTY_HISTORY, type Design, type History } from '@pressleaf/core';
-import { Mutex } from 'async-mutex';
-import { reportError, type KeyValueStorage } from '../../domain/services';
+import type { KeyValueStorage } from '../../domain/services';
+import { WriteBehind, type SaveState } from '../WriteBehind';
 import { historyWrite, readHistory, type StoredHistory } from './historyRecords';
 import { contentEntries, designPrefix, readContent, summaryEntries } from './records';
 import type { DesignSummary } from './summary';
-
-const SAVE_DELAY_MS = 400;
-const RETRY_DELAY_MS = 2000;
-
-export type SaveState = 'saved' | 'saving' | 'failed';
 
 export interface Content {
   readonly design: Design;
@@ -25,37 +20,16 @@ interface Unsaved {
   readonly content?: Content | null;
 }
 
-/** Takes changes at once and stores them shortly after, one transaction a design, retrying until they are in. */
-export class DesignWriter {
-  private readonly unsaved = new Map<string, Unsaved>();
-  private readonly turn = new Mutex();
-  private timer: ReturnType<typeof setTimeout> | undefined;
-  private failing = false;
+/** Stores each design in one transaction. */
+export class DesignWriter extends WriteBehind<Unsaved> {
   /** What storage holds of the design last loaded for editing. */
   private stored: { id: string; text: string; steps: StoredHistory | undefined } | undefined;
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly onState: (state: SaveState) => void,
-  ) {}
-
-  queue(id: string, change: Unsaved): void {
-    this.unsaved.set(id, { ...this.unsaved.get(id), ...change });
-    this.report();
-  }
-
-  /** Resolves to whether all that was queued is now stored. */
-  flush(): Promise<boolean> {
-    return this.turn.runExclusive(async () => {
-      clearTimeout(this.timer);
-      this.timer = undefined;
-      const results = await Promise.allSettled([...this.unsaved].map(([id, change]) => this.write(id, change)));
-      const failure = results.find(result => result.status === 'rejected');
-      if (failure && !this.failing) reportError(failure.reason);
-      this.failing = failure !== undefined;
-      this.report();
-      return !this.failing;
-    });
+    onState: (state: SaveState) => void,
+  ) {
+    super(onState);
   }
 
   /** The latest content, stored or not. Null when neither copy can be read. */
@@ -71,14 +45,7 @@ export class DesignWriter {
     });
   }
 
-  private report(): void {
-    if (this.unsaved.size === 0) return this.onState('saved');
-    // Later edits do not put the timer back, so steady editing cannot hold off a save.
-    this.timer ??= setTimeout(() => void this.flush(), this.failing ? RETRY_DELAY_MS : SAVE_DELAY_MS);
-    this.onState(this.failing ? 'failed' : 'saving');
-  }
-
-  private async write(id: string, change: Unsaved): Promise<void> {
+  protected async write(id: string, change: Unsaved): Promise<void> {
     const entries = change.summary ? summaryEntries(change.summary) : {};
     const known = this.stored?.id === id ? this.stored : undefined;
     if (change.content) {
@@ -96,7 +63,6 @@ export class DesignWriter {
         await this.remove(await this.keysBeside(id, entries));
       }
     }
-    if (this.unsaved.get(id) === change) this.unsaved.delete(id);
   }
 
   private async keysBeside(id: string, kept: Record<string, string>): Promise<string[]> {

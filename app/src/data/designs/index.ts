@@ -2,8 +2,11 @@ import { services } from '../../domain/services';
 import { DesignStore } from './DesignStore';
 
 export * from './DesignStore';
-export type { Content, SaveState } from './DesignWriter';
-export type { DesignSummary, SyncState } from './summary';
+export { isVisible } from '../sync/SyncedStore';
+export type { SyncState } from '../sync/syncSummary';
+export type { SaveState } from '../WriteBehind';
+export type { Content } from './DesignWriter';
+export type { DesignSummary } from './summary';
 export { UnreadableDesignError } from './UnreadableDesignError';
 
 let store: DesignStore | undefined;

@@ -1,6 +1,8 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
-import type { DesignsState, DesignStore } from './DesignStore';
-import type { DesignSummary, RecentDeletion } from './summary';
+import type { SyncedDocument, Syncable } from '../sync/SyncedStore';
+import type { RecentDeletion } from '../sync/syncSummary';
+import type { DesignsState } from './DesignStore';
+import type { DesignSummary } from './summary';
 
 export const DAYS_KEPT = 30;
 
@@ -8,7 +10,7 @@ export type DeletedSummary = DesignSummary & { readonly recentlyDeleted: RecentD
 
 const isKept = (summary: DesignSummary): summary is DeletedSummary => summary.recentlyDeleted !== null;
 
-export const daysLeft = ({ recentlyDeleted }: DeletedSummary): number =>
+export const daysLeft = ({ recentlyDeleted }: Pick<DeletedSummary, 'recentlyDeleted'>): number =>
   DAYS_KEPT - differenceInDays(Date.now(), recentlyDeleted.since);
 
 /** Those of whoever is using the app, the last deleted first. */
@@ -19,8 +21,8 @@ export const recentlyDeletedIn = ({ summaries, accountId }: DesignsState): Delet
     .sort((a, b) => Date.parse(b.recentlyDeleted.since) - Date.parse(a.recentlyDeleted.since));
 
 /** Covers every account on the device, signed in or not. */
-export function eraseExpired(designs: DesignStore): void {
-  for (const summary of Object.values(designs.state.getState().summaries).filter(isKept)) {
-    if (daysLeft(summary) <= 0) designs.deleteForever(summary.id);
+export function eraseExpired(store: Syncable<SyncedDocument>): void {
+  for (const { id, recentlyDeleted } of Object.values(store.state.getState().summaries)) {
+    if (recentlyDeleted && daysLeft({ recentlyDeleted }) <= 0) store.deleteForever(id);
   }
 }

@@ -1,16 +1,20 @@
+import { pictureIdsIn } from '@pressleaf/core';
 import type { DesignVersion } from '@pressleaf/core/api';
-import { UnreadableDesignError, type DesignStore, type DesignSummary } from '../designs';
-import { baseOn } from '../designs/summary';
+import { UnreadableDesignError } from '../designs';
 import { isCutOff, type AccountRequests } from './AccountRequests';
-import type { DesignServer } from './designServer';
 import type { Outbox, SentSave } from './Outbox';
+import type { DocumentServer } from './servers';
+import type { SyncParts } from './status';
+import type { SyncedDocument, Syncable } from './SyncedStore';
+import { baseOn, type SyncSummary } from './syncSummary';
 
-/** Sends the server what it lacks of a design: any unanswered save, and then the latest edit or the deletion. */
-export class Uploader {
+/** Sends the server what it lacks of a document: any unanswered save, and then the latest edit or the deletion. */
+export class Uploader<Doc extends SyncedDocument> {
   constructor(
-    private readonly designs: DesignStore,
-    private readonly requests: AccountRequests<DesignServer>,
-    private readonly outbox: Outbox,
+    private readonly store: Syncable<Doc>,
+    private readonly pictures: SyncParts<Doc>['pictures'],
+    private readonly requests: AccountRequests<DocumentServer<Doc>>,
+    private readonly outbox: Outbox<Doc>,
   ) {}
 
   async upload(id: string): Promise<void> {
@@ -23,55 +27,60 @@ export class Uploader {
     if (latest.deleted) return this.sendDeletion(latest);
     try {
       // The revision is taken before the read: an edit in between then counts as still pending, never as sent.
-      return await this.sendSave(latest, { revision: latest.revision, design: await this.designs.read(id) });
+      return await this.sendSave(latest, { revision: latest.revision, design: await this.store.read(id) });
     } catch (error) {
       if (error instanceof UnreadableDesignError && this.waiting(id)?.deleted) return this.upload(id);
       throw error;
     }
   }
 
-  private waiting(id: string): DesignSummary | undefined {
-    const summary = this.designs.summary(id);
+  private waiting(id: string): SyncSummary | undefined {
+    const summary = this.store.summary(id);
     return summary?.syncState === 'synced' ? undefined : summary;
   }
 
   private async sendSave(
-    { id, version: baseVersion, lineage: baseLineage }: DesignSummary,
-    { revision, design }: Pick<SentSave, 'revision' | 'design'>,
+    { id, version: baseVersion, lineage: baseLineage }: SyncSummary,
+    { revision, design }: Pick<SentSave<Doc>, 'revision' | 'design'>,
   ): Promise<void> {
     await this.outbox.keep({ baseVersion, baseVersionId: baseLineage[0], revision, design });
     try {
-      const stored = await this.requests.ask(server =>
-        server.save({ baseVersion, baseLineage, design, matchEarlier: true }),
-      );
+      await this.sendPictures(pictureIdsIn(design));
+      const stored = await this.requests.ask(server => server.save(design, { baseVersion, baseLineage }));
       this.noteAnswer(id, revision, stored);
     } catch (error) {
       // With no summary left, the account was deleted meanwhile.
-      if (!isCutOff(error) || !this.designs.summary(id)) await this.outbox.drop(id);
+      if (!isCutOff(error) || !this.store.summary(id)) await this.outbox.drop(id);
       throw error;
     }
     await this.outbox.drop(id);
   }
 
-  private async sendDeletion({
-    id,
-    revision,
-    version: baseVersion,
-    lineage: baseLineage,
-  }: DesignSummary): Promise<void> {
+  /** The server is asked each time, since it erases unused pictures and may have gone back to a backup. */
+  private async sendPictures(pictureIds: readonly string[]): Promise<void> {
+    if (pictureIds.length === 0) return;
+    const { items: onServer } = await this.requests.ask(server => server.listPictures());
+    for (const id of pictureIds.filter(each => !onServer.includes(each))) {
+      // A picture that is lost for good must not keep its design from syncing.
+      const jpeg = await this.pictures.readToUpload(id);
+      if (jpeg) await this.requests.ask(server => server.savePicture(id, jpeg));
+    }
+  }
+
+  private async sendDeletion({ id, revision, version: baseVersion, lineage: baseLineage }: SyncSummary): Promise<void> {
     const stored = await this.requests.askIfThere(server => server.remove(id, { baseVersion, baseLineage }));
-    const summary = this.designs.summary(id);
-    if (summary?.deleted && !summary.recentlyDeleted) this.designs.purge(id);
+    const summary = this.store.summary(id);
+    if (summary?.deleted && !summary.recentlyDeleted) this.store.purge(id);
     else this.noteAnswer(id, revision, stored);
     await this.outbox.drop(id);
   }
 
-  /** A design that has changed since `revision` was sent stays pending. */
+  /** A document that has changed since `revision` was sent stays pending. */
   private noteAnswer(id: string, revision: number, stored: DesignVersion | null): void {
-    const summary = this.designs.summary(id);
+    const summary = this.store.summary(id);
     if (!summary) return;
     const base = stored && baseOn(stored, summary.lineage);
-    if (summary.revision === revision) this.designs.amend(id, { ...base, syncState: 'synced', restored: false });
-    else this.designs.amend(id, { ...base, syncState: 'pending' });
+    if (summary.revision === revision) this.store.amend(id, { ...base, syncState: 'synced', restored: false });
+    else this.store.amend(id, { ...base, syncState: 'pending' });
   }
 }

@@ -1,13 +1,14 @@
-import type { DesignsState, DesignStore } from '../designs';
+import type { SyncedDocument, SyncedState, Syncable } from './SyncedStore';
 import type { SyncEngine } from './SyncEngine';
+import type { SyncSummary } from './syncSummary';
 
 const PAUSE_MS = 2000;
 const LONGEST_WAIT_MS = 30_000;
 const FIRST_RETRY_MS = 10_000;
 const CHECK_EVERY_MS = 60_000;
 
-/** An edit, a deletion, or a damaged design that wants the server's copy. */
-const hasNewWork = ({ summaries }: DesignsState, before: DesignsState): boolean =>
+/** An edit, a deletion, or a damaged document that wants the server's copy. */
+const hasNewWork = ({ summaries }: SyncedState<SyncSummary>, before: SyncedState<SyncSummary>): boolean =>
   summaries !== before.summaries &&
   Object.values(summaries).some(({ id, syncState, revision, version }) => {
     const old = before.summaries[id];
@@ -16,7 +17,7 @@ const hasNewWork = ({ summaries }: DesignsState, before: DesignsState): boolean 
   });
 
 /** Starts rounds: after a pause in editing, now and then during steady editing, and to hear from other devices. */
-export function scheduleSync(designs: DesignStore, engine: Pick<SyncEngine, 'syncNow' | 'status'>): void {
+export function scheduleSync<Doc extends SyncedDocument>(store: Syncable<Doc>, engine: SyncEngine<Doc>): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let overdue: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -33,7 +34,7 @@ export function scheduleSync(designs: DesignStore, engine: Pick<SyncEngine, 'syn
     timer = setTimeout(run, delayMs);
   };
 
-  designs.state.subscribe((state, before) => {
+  store.state.subscribe((state, before) => {
     if (!hasNewWork(state, before)) return;
     overdue ??= setTimeout(run, LONGEST_WAIT_MS);
     runIn(PAUSE_MS);

@@ -5,6 +5,7 @@ import {
   sceneOf,
   selectedIds,
   travelTo,
+  withOwnFabrics,
   type Catalog,
   type Design,
   type Draft,
@@ -120,7 +121,8 @@ export class EditSession extends Observable<EditState> {
     const { newId } = this.host;
     try {
       const result = edit({ design, selection, catalog: this.state.catalog, ids: selectedIds(selection), newId });
-      const draft = 'selection' in result ? result : { design: result, selection };
+      const edited = 'selection' in result ? result : { design: result, selection };
+      const draft = { ...edited, design: withOwnFabrics(edited.design, this.library) };
       const { run } = this;
       const start = run && run.key === runKey && run.history === from.history ? run.start : from;
       const timeline = recordStep(start, draft, { id: newId(), label });

@@ -53,11 +53,17 @@ export function outgoingFile(name: string, kind: FileKind, title: string, suffix
   return { name, kind, shownName: `${`${stem.trim()} ${suffix}`.trim()}.${kind}` };
 }
 
+export interface PickedFile {
+  readonly name: string;
+  readonly base64: string;
+}
+
 export type Outcome = 'done' | 'cancelled';
 
 /** Names are relative to the app's own folder, such as `patterns/<id>.pdf`. Folders are made as needed. */
 export interface FileService {
   writeBase64(name: string, base64: string): Promise<void>;
+  readBase64(name: string): Promise<string>;
   /** Keeps the file only when all of it arrived with status 200 and its kind's signature; else a DownloadError. */
   download(download: Download): Promise<void>;
   exists(name: string): Promise<boolean>;
@@ -66,4 +72,6 @@ export interface FileService {
   /** Removes a file, or a folder with all in it. A missing one is no error. */
   remove(name: string): Promise<void>;
   saveToFiles(file: OutgoingFile): Promise<Outcome>;
+  /** Lets the quilter choose a drawing in Files. Null when they back out. */
+  pickSvg(mostBytes: number): Promise<PickedFile | 'tooLarge' | null>;
 }

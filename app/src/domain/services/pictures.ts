@@ -3,6 +3,8 @@ import type { Box, Pixels, PixelSize } from '@pressleaf/core';
 /** A larger photo is shrunk to this many pixels on its longer side. */
 export const LONGEST_PICTURE_SIDE = 2048;
 
+export const TILE_JPEG_QUALITY = 0.85;
+
 export type PictureSource = 'camera' | 'library';
 
 /** An upright copy of a photo, with no location or camera data. Its file is temporary, so never store `uri`. */
@@ -27,6 +29,8 @@ export interface PictureService {
   pick(source: PictureSource): Promise<Picture | null>;
   /** A part of the picture, given in whole pixels, scaled to `size`. */
   readPixels(picture: Picture, part: Box, size: PixelSize): Promise<Pixels>;
+  /** The bytes of a JPEG that holds nothing but these pixels. */
+  encodeJpeg(pixels: Pixels): Promise<Uint8Array>;
   /** Stores the picture under a name of the FileService, where the phone's cloud backup leaves it out. */
   keep(picture: Picture, name: string): Promise<void>;
 }

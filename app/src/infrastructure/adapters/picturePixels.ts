@@ -1,4 +1,5 @@
 import { boxHeight, boxWidth, type Box, type Pixels, type PixelSize } from '@pressleaf/core';
+import { fromByteArray, toByteArray } from 'base64-js';
 import {
   ImageManipulator,
   SaveFormat,
@@ -7,8 +8,11 @@ import {
   type ImageResult,
   type SaveOptions,
 } from 'expo-image-manipulator';
-import type { Picture } from '../../domain/services';
-import { pathOfUri, removePath } from './disk';
+import BlobUtil from 'react-native-blob-util';
+import { newId } from '../../data/newId';
+import { TILE_JPEG_QUALITY, type Picture } from '../../domain/services';
+import { fileUri, pathOfUri, removePath, replaceFile } from './disk';
+import { toBmp, withoutMetadata } from './jpegEncoding';
 import { bandsOf, decodeBand } from './pngBands';
 
 /** Frees the native bitmaps afterwards, which are too large to leave to the garbage collector. */
@@ -54,4 +58,17 @@ export function readPixels(picture: Picture, part: Box, size: PixelSize): Promis
     }
     return { width: size.width, height: size.height, data };
   });
+}
+
+export async function encodeJpeg(pixels: Pixels): Promise<Uint8Array> {
+  const bmpPath = `${BlobUtil.fs.dirs.CacheDir}/${newId()}.bmp`;
+  try {
+    await replaceFile(bmpPath, path => BlobUtil.fs.writeFile(path, fromByteArray(toBmp(pixels)), 'base64'));
+    const options = { format: SaveFormat.JPEG, compress: TILE_JPEG_QUALITY, base64: true };
+    const { uri, base64 = '' } = await saved(ImageManipulator.manipulate(fileUri(bmpPath)), options);
+    await removePath(pathOfUri(uri));
+    return withoutMetadata(toByteArray(base64));
+  } finally {
+    await removePath(bmpPath);
+  }
 }

@@ -11,7 +11,7 @@ import {
   type PictureSource,
 } from '../../domain/services';
 import { pathOfUri, removePath, replaceFile, storedPath } from './disk';
-import { readPixels, uprightCopy } from './picturePixels';
+import { encodeJpeg, readPixels, uprightCopy } from './picturePixels';
 
 const { fs } = BlobUtil;
 
@@ -66,5 +66,6 @@ async function keep({ uri }: Picture, name: string): Promise<void> {
 export const pictures: PictureService = {
   pick: source => pick(source).catch(explain),
   readPixels: (picture, part, size) => readPixels(picture, part, size).catch(explain),
+  encodeJpeg: pixels => encodeJpeg(pixels).catch(explain),
   keep: (picture, name) => keep(picture, name).catch(explain),
 };

@@ -2,12 +2,14 @@ import { catalogStore } from '../../data/catalog';
 import { designStore } from '../../data/designs';
 import { restoreSession, watchAccount } from '../../data/session/sessionState';
 import { sendSignOuts } from '../../data/session/signOut';
+import { fabricPictures, shelfStore } from '../../data/shelves';
 import { loadPickerChoices } from '../../presentation/store/pickerStore';
 import { loadFonts } from '../../presentation/theme/loadFonts';
 import { keepDeletedAccountsOff } from './keepDeletedAccountsOff';
 import { keepDesignsSafe } from './keepDesignsSafe';
 import { keepDesignsSynced } from './keepDesignsSynced';
 import { keepQueriesFresh } from './keepQueriesFresh';
+import { keepShelvesReady } from './keepShelvesReady';
 import { whenBackInTouch } from './whenBackInTouch';
 
 /** These run together behind the splash. They read the device, and never wait on the network. */
@@ -15,6 +17,8 @@ export const hydrations: readonly (() => Promise<unknown>)[] = [
   loadFonts,
   restoreSession,
   () => designStore().hydrate(),
+  () => shelfStore().hydrate(),
+  () => fabricPictures().hydrate(),
   () => catalogStore.hydrate(),
 ];
 
@@ -22,6 +26,7 @@ export const hydrations: readonly (() => Promise<unknown>)[] = [
 export const backgroundTasks: readonly (() => unknown)[] = [
   keepDesignsSafe,
   keepDesignsSynced,
+  keepShelvesReady,
   keepQueriesFresh,
   keepDeletedAccountsOff,
   () => watchAccount(loadPickerChoices),

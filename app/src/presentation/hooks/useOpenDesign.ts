@@ -4,6 +4,7 @@ import { currentCatalog, ensureArtwork } from '../../data/catalog';
 import { designStore } from '../../data/designs';
 import { saveTracePhoto } from '../../data/designs/tracePhotos';
 import { newId } from '../../data/newId';
+import { ownArtwork } from '../../data/shelves';
 import { Editor } from '../../domain/editor/Editor';
 import { showToast } from '../store/toastStore';
 import { useCatalog } from './useCatalog';
@@ -40,6 +41,8 @@ export function useOpenDesign(designId: string): OpenDesign {
     }
     let opening = open();
     const stopFollowing = designs.onContent((id, content) => {
+      // Undo can bring back a fabric that is no longer on the shelf.
+      if (content) ownArtwork().learn(content.design.ownFabrics);
       if (id !== designId || !content || content.design === editor?.state.design) return;
       if (editor) editor.follow(content);
       // Sync has brought a sound copy of a design that may not have opened.

@@ -48,7 +48,8 @@ export const blobUtil = (NativeModules.ReactNativeBlobUtil = {
     [...disk.keys()].filter(path => posix.dirname(path) === folder).map(path => posix.basename(path)),
   excludeFromBackupKey: jest.fn(),
   stat: (path: string, reply: Reply) => reply(null, { size: String(read(path).length) }),
-  readFile: async (path: string) => [...Int8Array.from(read(path))],
+  readFile: async (path: string, encoding: string) =>
+    encoding === 'base64' ? read(path).toString(encoding) : [...Int8Array.from(read(path))],
   writeFile: async (path: string, encoding: 'base64', data: string) => put(path, Buffer.from(data, encoding)),
   slice: async (from: string, to: string, start: number, end: number) => put(to, read(from).subarray(start, end)),
   async mkdir(path: string) {

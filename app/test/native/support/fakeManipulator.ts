@@ -4,6 +4,15 @@ import { disk } from './fakeDisk';
 // sharp is slow to load, and most of these tests draw nothing.
 const open = (bytes: Buffer): Sharp => jest.requireActual('sharp')(bytes);
 
+/** sharp reads no BMP. Skia does, and is what Android decodes with. */
+async function bmpAsPng(bmp: Buffer): Promise<Buffer> {
+  const { createCanvas, loadImage } = jest.requireActual('@napi-rs/canvas');
+  const image = await loadImage(bmp);
+  const canvas = createCanvas(image.width, image.height);
+  canvas.getContext('2d').drawImage(image, 0, 0);
+  return canvas.encode('png');
+}
+
 /** The contexts and images that have not been released. */
 export const heldBitmaps = new Set<object>();
 let savedFiles = 0;
@@ -47,6 +56,7 @@ class Context extends Held {
     const { source } = this;
     let bytes = typeof source === 'string' ? disk.get(source.replace('file://', '')) : source.bytes;
     if (!bytes) throw new Error('Could not load the image');
+    if (bytes.toString('latin1', 0, 2) === 'BM') bytes = await bmpAsPng(bytes);
     for (const step of this.steps) bytes = await step(open(bytes)).png().toBuffer();
     return Object.assign(new Image(), { bytes });
   }

@@ -14,7 +14,12 @@ export const nativeShare = (NativeModules.RNShare = {
 
 export const nativeMail = (NativeModules.RNMail = { mail: jest.fn() });
 
-export const nativePicker = (NativeModules.RNDocumentPicker = { saveDocument: jest.fn(), writeDocuments: jest.fn() });
+export const nativePicker = (NativeModules.RNDocumentPicker = {
+  saveDocument: jest.fn(),
+  writeDocuments: jest.fn(),
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+});
 
 export const nativeImagePicker = (NativeModules.ImagePicker = {
   launchCamera: jest.fn(),

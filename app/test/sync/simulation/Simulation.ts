@@ -143,7 +143,7 @@ export class Simulation {
     device.engine.status.subscribe(({ otherCopies, problems, broughtBack }, before) => {
       if (broughtBack && broughtBack !== before.broughtBack) this.met('deletion undone');
       this.faults.push(...Object.values(problems).map(String));
-      for (const { id, design: other } of Object.values(otherCopies)) {
+      for (const { id, document: other } of Object.values(otherCopies)) {
         if (otherCopies[id] === before.otherCopies[id] || this.wasRolledBack) continue;
         const mine = device.onScreen(id);
         if (onlyIn(mine, other).length === 0 || onlyIn(other, mine).length === 0) {
@@ -202,7 +202,7 @@ export class Simulation {
     if (device.designs.summary(other?.id)?.syncState !== 'conflict') return device.engine.askAbout(null);
     this.met(`keep ${choice}`);
     const mine = device.onScreen(other.id);
-    const dropped = { this: onlyIn(other.design, mine), other: onlyIn(mine, other.design), both: [] };
+    const dropped = { this: onlyIn(other.document, mine), other: onlyIn(mine, other.document), both: [] };
     dropped[choice].forEach(edit => this.givenUp.add(edit));
     return device.engine.resolve(other, choice);
   }

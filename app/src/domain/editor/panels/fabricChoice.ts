@@ -1,4 +1,4 @@
-import { applyFabric, selectedFabricId, type Reach, type Selection } from '@pressleaf/core';
+import { applyFabric, refreshOwnFabric, selectedFabricId, type Reach, type Selection } from '@pressleaf/core';
 import type { Editor } from '../Editor';
 import { selectionName } from '../names';
 import { stepLabel, stepNames } from '../stepNames';
@@ -17,7 +17,9 @@ export function tryFabric(editor: Editor, fabricId: string): void {
   const { reach } = editor.panels.state;
   const swaps = reach === 'everywhere' || editor.state.selection.kind === 'fabric';
   const label = swaps ? stepNames.swap : stepLabel('fabric', selectionName(editor.state));
-  const refusal = editor.tryEdit(label, draft => applyFabric(draft, fabricId, reach));
+  const refusal = editor.tryEdit(label, ({ design, selection, catalog }) =>
+    applyFabric({ design: refreshOwnFabric(design, catalog, fabricId), selection }, fabricId, reach),
+  );
   if (refusal) editor.host.notify(refusal, 'error');
 }
 

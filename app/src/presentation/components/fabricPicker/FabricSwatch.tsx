@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listedFabric } from '../../../data/catalog/ownListings';
 import { useCatalog } from '../../hooks/useCatalog';
 import { colors, radius } from '../../theme';
 
@@ -17,7 +18,7 @@ export default function FabricSwatch({ fabricId, size }: Props): ReactElement {
   const catalog = useCatalog();
   const tile = catalog.fabricTile(fabricId);
   const tileSide = Math.max(size, LEAST_TILE_SIDE);
-  const backgroundColor = catalog.fabric(fabricId)?.color ?? colors.raised;
+  const backgroundColor = listedFabric(catalog, fabricId)?.color ?? colors.raised;
   const borderRadius = Math.min(radius.chip, size / 4);
   return (
     <View aria-hidden style={[styles.swatch, { width: size, height: size, borderRadius, backgroundColor }]}>

@@ -11,20 +11,26 @@ import StackNode from '../quilt/StackNode';
 const WITH_MARGIN = 1.12;
 const USUAL_SIDE_POINTS = 320;
 
+interface Props {
+  readonly motif: Motif;
+  /** False draws it in flat color. */
+  readonly textured?: boolean;
+}
+
 /** One motif in its own batiks, drawn from its curves because a thumbnail would blur this large. Fills its parent. */
-export default function MotifPicture({ motif }: { readonly motif: Motif }): ReactElement {
+export default function MotifPicture({ motif, textured = true }: Props): ReactElement {
   const catalog = useCatalog();
   const paintOf = usePaints();
   const runs = useMemo(() => {
     const block = { blockWidthIn: motif.widthIn, blockHeightIn: motif.heightIn };
     const bare = newDesign({ id: newId(), name: motif.title, backgroundFabricId: '', ...block });
     const placements = motifPlacements(motif, { x: 0, y: 0, scale: 1 }, newId).map((piece, z) => ({ ...piece, z }));
-    const pieces = placedPieces({ ...bare, placements }, catalog);
+    const pieces = placedPieces({ ...bare, placements, ownMotifs: [motif] }, catalog);
     return runsOf(
       pieces,
-      pieces.map(() => true),
+      pieces.map(() => textured),
     );
-  }, [catalog, motif]);
+  }, [catalog, motif, textured]);
   const [width, height] = [motif.widthIn * WITH_MARGIN, motif.heightIn * WITH_MARGIN];
   const edgeIn = cutEdgeIn(USUAL_SIDE_POINTS / Math.max(width, height));
   return (

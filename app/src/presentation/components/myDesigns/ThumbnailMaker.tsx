@@ -1,7 +1,7 @@
-import { lacksArtwork, type Design } from '@pressleaf/core';
+import type { Design } from '@pressleaf/core';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { reportIfUnexpected } from '../../../data/api/errors';
-import { currentCatalog, ensureArtwork } from '../../../data/catalog';
+import { ensureArtwork, isDrawnIncomplete } from '../../../data/catalog';
 import { designStore, type DesignSummary } from '../../../data/designs';
 import QuiltCapture from '../quilt/QuiltCapture';
 
@@ -34,7 +34,7 @@ function ThumbnailJob({ id, revision, onDone }: JobProps): ReactElement | null {
 
   const keep = async (png: Promise<string>): Promise<void> => {
     // A picture with placeholders in it is shown, but counts as out of date.
-    await designStore().keepThumbnail(id, lacksArtwork(design, currentCatalog()) ? 0 : revision, await png);
+    await designStore().keepThumbnail(id, isDrawnIncomplete(design) ? 0 : revision, await png);
   };
   return (
     <QuiltCapture design={design} longSidePx={THUMBNAIL_PX} onCapture={png => void keep(png).then(onDone, giveUp)} />

@@ -15,6 +15,8 @@ interface Props {
 const LAP = 1.004;
 /** iOS takes an image's width for points, and decodes a downloaded one at that size. In inches it would be a blur. */
 const TILE_UNITS = 128;
+/** A small photo of cloth on a large quilt would take thousands of tiles, each too small to see. It is drawn flat. */
+const MOST_TILES = 900;
 
 interface ClipProps {
   readonly id: string;
@@ -71,7 +73,9 @@ export default function ClothFill(props: Props): ReactElement {
   return (
     <>
       <Path d={pathData} fill={paint.color} />
-      {paint.tile ? <Tiles key={layout.tileSide + pathData} {...props} /> : null}
+      {paint.tile && layout.columns * layout.rows <= MOST_TILES ? (
+        <Tiles key={layout.tileSide + pathData} {...props} />
+      ) : null}
     </>
   );
 }

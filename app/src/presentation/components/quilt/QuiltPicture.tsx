@@ -19,7 +19,7 @@ export const viewBoxOf = (box: Box): string => `${box.left} ${box.top} ${boxWidt
 /** The whole quilt, as large as fits. Too heavy for lists, which show stored thumbnails. */
 export default function QuiltPicture({ design, maxWidth, maxHeight, ref }: Props): ReactElement {
   const catalog = useCatalog();
-  const paintOf = usePaints();
+  const paintOf = usePaints(false, design.ownFabrics);
   const box = quiltBox(design);
   const pointsPerInch = Math.min(maxWidth / boxWidth(box), maxHeight / boxHeight(box));
   const stack = stackOf(design, sceneOf(design, catalog).pieces, box, pointsPerInch);

@@ -1,10 +1,9 @@
-import { copyName } from '@pressleaf/core';
-import type { StoredDesign } from '@pressleaf/core/api';
+import { copyName, type Design } from '@pressleaf/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnreadableDesignError, type DesignSummary } from '../../../data/designs';
-import { syncEngine, syncNow, type ConflictChoice } from '../../../data/sync';
+import { syncEngine, syncNow, type ConflictChoice, type Stored } from '../../../data/sync';
 import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -28,7 +27,7 @@ interface Props {
 
 interface ChoiceProps extends Pick<Props, 'onClose'> {
   readonly mine: DesignSummary;
-  readonly other: StoredDesign;
+  readonly other: Stored<Design>;
 }
 
 function Choice({ mine, other, onClose }: ChoiceProps): ReactElement {
@@ -61,9 +60,9 @@ function Choice({ mine, other, onClose }: ChoiceProps): ReactElement {
               <ConflictCopy
                 key={side}
                 side={side}
-                design={side === 'this' ? design : other.design}
+                design={side === 'this' ? design : other.document}
                 updatedAt={(side === 'this' ? mine : other).updatedAt}
-                named={design.name !== other.design.name}
+                named={design.name !== other.document.name}
                 busy={chosen === side}
                 onKeep={() => keep(side)}
                 style={!stacked && styles.half}

@@ -15,6 +15,7 @@ import TotalRow from '../../components/kit/TotalRow';
 import { useKitCheckout } from '../../components/kit/useKitCheckout';
 import { useSource } from '../../hooks/useSource';
 import { kitStrings } from '../../strings/kit';
+import { myFabricStrings } from '../../strings/shelves';
 
 const swappableFirst = (lines: KitQuoteLine[]): KitQuoteLine[] => [
   ...lines.filter(line => line.matches.length > 0),
@@ -44,6 +45,7 @@ export default function OrderKitScreen({ route }: ScreenProps<'OrderKit'>): Reac
         {quote => (
           <>
             {!quote.orderingOpen && <Notice {...kitStrings.closed} />}
+            {quote.ownFabricCount > 0 && <Notice message={myFabricStrings.leftOutOfKit(quote.ownFabricCount)} />}
             <Section {...kitStrings.fabrics}>
               <Card rows>
                 {swappableFirst(quote.lines).map(line => (

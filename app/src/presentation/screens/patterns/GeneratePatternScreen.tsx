@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/cards/Card';
-import SwitchRow from '../../components/common/forms/SwitchRow';
 import Text from '../../components/common/basics/Text';
 import DesignPreview from '../../components/patterns/DesignPreview';
 import PatternCheckout from '../../components/patterns/PatternCheckout';
+import SubmitSwitch from '../../components/patterns/SubmitSwitch';
 import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { patternStrings } from '../../strings/patterns';
@@ -31,7 +31,7 @@ export default function GeneratePatternScreen({ route }: ScreenProps<'GeneratePa
       )}
       renderOptions={locked => (
         <Card>
-          <SwitchRow {...patternStrings.submit} value={submitToStore} onChange={setSubmitToStore} disabled={locked} />
+          <SubmitSwitch design={design.data} value={submitToStore} onChange={setSubmitToStore} disabled={locked} />
         </Card>
       )}
     />

@@ -13,6 +13,7 @@ import LoadingState from '../../components/common/status/LoadingState';
 import CropStep, { type Framing } from '../../components/photo/CropStep';
 import LookStep, { firstLook } from '../../components/photo/LookStep';
 import SubjectStep from '../../components/photo/SubjectStep';
+import { useCatalog } from '../../hooks/useCatalog';
 import { useDesignName } from '../../hooks/useDesigns';
 import { useEditor, type EditorProps } from '../../hooks/useEditor';
 import { useOpenDesign } from '../../hooks/useOpenDesign';
@@ -25,6 +26,7 @@ interface StepsProps extends EditorProps {
 
 function PhotoSteps({ editor, picture, onAdded }: StepsProps): ReactElement {
   const design = useEditor(editor, state => state.design);
+  const { myFabrics } = useCatalog();
   const blockAspect = design.blockWidthIn / design.blockHeightIn;
   const [step, setStep] = useState<'crop' | 'subject' | 'look'>('crop');
   const [framing, setFraming] = useState<Framing>({ aspect: blockAspect, crop: largestCrop(picture, blockAspect) });
@@ -71,17 +73,7 @@ function PhotoSteps({ editor, picture, onAdded }: StepsProps): ReactElement {
     case 'subject':
       return <SubjectStep {...photo} onBack={stepBack} onNext={() => setStep('look')} />;
     case 'look':
-      return (
-        <LookStep
-          {...photo}
-          size={size}
-
-          myFabrics={design.ownFabrics}
-          look={look}
-          onChange={setLook}
-          onFinished={add}
-        />
-      );
+      return <LookStep {...photo} size={size} myFabrics={myFabrics} look={look} onChange={setLook} onFinished={add} />;
   }
 }
 

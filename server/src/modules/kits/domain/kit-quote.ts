@@ -28,7 +28,8 @@ export function priceKit(pattern: PatternCloth, fabrics: ReadonlyMap<string, Fab
     return { patternFabricId, fabric, yards, buyYards, priceCents: costOf(buyYards, fabric), included, matches };
   });
   const totalCents = sumOf(lines, line => (line.included ? line.priceCents : 0));
-  return { name: pattern.name, lines, totalCents, currency: CURRENCY };
+  const ownFabricCount = pattern.materials.length - sold.length;
+  return { name: pattern.name, lines, ownFabricCount, totalCents, currency: CURRENCY };
 }
 
 /** What would be sent, or a refusal that says why the kit cannot be ordered. */

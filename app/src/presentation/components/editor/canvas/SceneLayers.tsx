@@ -56,7 +56,7 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const camera = useEditor(editor.view, state => state.camera);
   const onlyPieces = useEditor(editor.dragPreview, state => state.onlyPieces);
   const movableIds = new Set(useMovableIds({ editor }));
-  const paintOf = usePaints(showValues);
+  const paintOf = usePaints(showValues, design.ownFabrics);
   const view = useMemo(() => boxToQuilt(camera, viewportBox(viewport)), [camera, viewport]);
   const stack = useMemo(
     () => stackOf(design, pieces, view, camera.scale, onlyPieces),

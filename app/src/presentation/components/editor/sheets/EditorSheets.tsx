@@ -9,6 +9,7 @@ import InfoSheet from './InfoSheet';
 import LetteringSheet from './LetteringSheet';
 import PhotoSheet from './PhotoSheet';
 import RenameSheet from './RenameSheet';
+import SaveMotifSheet from './SaveMotifSheet';
 
 function MotifsSheet({ editor, onClose }: EditorSheetProps): ReactElement {
   const place = (motif: Motif): void => {
@@ -26,6 +27,7 @@ const SHEETS: Readonly<Record<SheetName, ComponentType<EditorSheetProps>>> = {
   size: BlockSizeSheet,
   info: InfoSheet,
   rename: RenameSheet,
+  saveMotif: SaveMotifSheet,
 };
 
 /** Whichever sheet is open. */
