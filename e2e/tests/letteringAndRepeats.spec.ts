@@ -5,7 +5,10 @@ test('script lettering is set on an arch and retyped', async ({ phone, editor })
   await editor.start();
   await editor.use('Create', 'Lettering');
   await phone.field('Words').fill('Welcome\nhome');
-  await editor.use('Ribbon Script', 'Arch', 'Decrease curve', 'Add lettering');
+  await editor.use('Ribbon Script', 'Arch');
+  await phone.field('Curve').fill('75');
+  await phone.tap('Add lettering');
+  await expect(editor.selection).toHaveText('Lettering');
   expect((await editor.saved()).ownMotifs.map(({ title }) => title)).toEqual(['“Welcome”', '“home”']);
 
   await editor.use('Shape', 'Edit words');

@@ -1,6 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { holesOf, type Alphabet } from '@pressleaf/core';
-import { BatikPainter, bundledCatalog, catalogWith, colorFamilyOf, readPack } from '../src';
+import { colorFamilyOf, holesOf, type Alphabet } from '@pressleaf/core';
+import { BatikPainter, bundledCatalog, catalogWith, readPack } from '../src';
 import { MOTIF_SOURCES_DIR } from '../src/folders';
 import { drawingRecipes } from '../src/sources/drawings';
 import { scratchFolder, writeScratch } from './support/scratch';

@@ -9,7 +9,7 @@ const [serif, , script] = catalog.alphabets as [core.Alphabet, core.Alphabet, co
 
 function lettered(text: string, alphabet = serif, arcDeg = 0, design = scene(30)) {
   const editor = new TestEditor(design);
-  expect(applyLettering(editor, { text, alphabet, arcDeg })).toBeUndefined();
+  expect(core.runWhole(applyLettering(editor, { text, alphabet, arcDeg }))).toBeUndefined();
   return editor;
 }
 
@@ -21,7 +21,7 @@ const isInBlock = ({ state }: TestEditor) =>
 
 function retype(editor: TestEditor, change: Partial<core.Words>) {
   const old = selectedWords(editor);
-  return applyLettering(editor, { ...old, ...change }, old);
+  return core.runWhole(applyLettering(editor, { ...old, ...change }, old));
 }
 
 describe.each(catalog.alphabets)('$title', alphabet => {
@@ -107,6 +107,14 @@ test('retyping keeps fabrics, name and place in the stack, and a longer text shr
     'heart',
     true,
   ]);
+});
+
+test('an outlined script word keeps its own fabric when it is retyped', () => {
+  const editor = lettered('Joy', script);
+  const outline = { widthIn: 0.25, fabricId: 'red' };
+  editor.edit('Outline', ({ design, newId }) => core.addOutline(design, editor.state.selected, outline, newId));
+  retype(editor, { text: 'Love' });
+  expect(placementsIn(editor).map(each => each.fabricId)).toEqual(['indigo']);
 });
 
 test('a word stays in its group when it is retyped', () => {

@@ -2,7 +2,7 @@ import { boxCenter, boxHeight, boxOfPoints, boxWidth } from '../geometry/box';
 import { applyMatrix } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
 import { joiningScale, joinWord } from '../lettering/joinWord';
-import { layOutWords, type Layout, type Words } from '../lettering/layout';
+import { layOutWords, type Layout, type SetLetter, type Words } from '../lettering/layout';
 import { tidyLettering } from '../lettering/text';
 import { LimitError, LIMITS, normalizeDegrees } from '../limits';
 import type { Catalog } from '../quilt/catalog';
@@ -10,6 +10,7 @@ import { placementMatrix, type Transform } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { Group } from '../schema/group';
 import type { NewId } from '../schema/ids';
+import { runWhole, type Work } from '../work';
 import { figurePlacement, motifPlacements } from './addMotif';
 import { plainGroup, withGroups } from './groups';
 import { addPlacements } from './placements';
@@ -28,17 +29,23 @@ export interface LetteringStyle extends Transform, Pick<Placement, 'stretch' | '
 }
 
 /** Adds laid out words as one group. Each letter is an object, or in a joined alphabet each word. */
-export function placeWords(design: Design, words: Words, layout: Layout, style: LetteringStyle, newId: NewId): Draft {
+export function* placeWords(
+  design: Design,
+  words: Words,
+  layout: Layout,
+  style: LetteringStyle,
+  newId: NewId,
+): Work<Draft> {
   if (style.scale <= LIMITS.scale.min) throw new LimitError('Those words do not fit. Try shorter lines.');
   const { alphabet, arcDeg = 0 } = words;
   const { group, flipH, flipV, stretch, underBorders } = style;
   const isJoined = alphabet.joined && !words.isPreview;
   const motifScale = isJoined ? joiningScale(style.scale) : 1;
-  const objects = layout.words.map((letters, word) => {
-    if (!isJoined) return letters;
+  const objects: (readonly Pick<SetLetter, 'motif' | 'center' | 'angleDeg'>[])[] = [];
+  for (const [word, letters] of layout.words.entries()) {
     const details = { scale: motifScale, fabricId: style.fabricOf(word, 0, 0), madeAt: new Date() };
-    return [{ ...joinWord(letters, details, newId), angleDeg: 0 }];
-  });
+    objects.push(isJoined ? [{ ...(yield* joinWord(letters, details, newId)), angleDeg: 0 }] : letters);
+  }
 
   const shared = { scale: style.scale / motifScale, groupId: group.id, stretch, underBorders };
   const placements = objects.flatMap((inWord, word) =>
@@ -69,7 +76,12 @@ export function placeWords(design: Design, words: Words, layout: Layout, style: 
 }
 
 /** Adds lettering as near to a point as leaves it wholly on the quilt, at a size that suits the block. */
-export function addLettering(design: Design, catalog: Catalog, lettering: Lettering, newId: NewId): Draft {
+export function* addLetteringInSteps(
+  design: Design,
+  catalog: Catalog,
+  lettering: Lettering,
+  newId: NewId,
+): Work<Draft> {
   const layout = layOutWords(lettering, catalog);
   const bounds = boxOfPoints(layout.extremes);
   const size = { widthIn: boxWidth(bounds), heightIn: boxHeight(bounds), minScale: 0 };
@@ -87,5 +99,8 @@ export function addLettering(design: Design, catalog: Catalog, lettering: Letter
     group: plainGroup(newId()),
     fabricOf: () => lettering.fabricId,
   };
-  return placeWords(design, lettering, layout, style, newId);
+  return yield* placeWords(design, lettering, layout, style, newId);
 }
+
+export const addLettering = (design: Design, catalog: Catalog, lettering: Lettering, newId: NewId): Draft =>
+  runWhole(addLetteringInSteps(design, catalog, lettering, newId));

@@ -20,10 +20,12 @@ import { placementMatrix } from '../quilt/placedPieces';
 import { turnedBoxOf } from '../quilt/turnedBox';
 import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
+import type { Work } from '../work';
 import { centerWithin } from './addMotif';
 import { groupsAround, plainGroup } from './groups';
 import { placeWords, type LetteringStyle } from './lettering';
 import { NO_SELECTION, piecesOf, placementsOf, selectedIds, selectObjects, type Draft } from './selection';
+import { OUTLINE_PIECE } from './shaping/outline';
 import { stackInPlaceOf } from './stacking';
 
 /** Each new word takes the fabrics of the old word in its place, letter by letter and starting over as need be. */
@@ -33,7 +35,8 @@ function fabricsOf(
   old: Layout,
   usual: string,
 ): LetteringStyle['fabricOf'] {
-  const objects = [...groupBy(placementsOf(design, objectIds), ({ objectId }) => objectId).values()];
+  const placements = placementsOf(design, objectIds).filter(({ pieceId }) => pieceId !== OUTLINE_PIECE);
+  const objects = [...groupBy(placements, ({ objectId }) => objectId).values()];
   const words = old.words
     .map(letters => objects.splice(0, alphabet.joined ? 1 : letters.length))
     .filter(word => word.length > 0);
@@ -62,13 +65,13 @@ function keptWithin(room: Box, layout: Layout, style: LetteringStyle): Lettering
  * Sets other words in place of some lettering, with its size, angle, flip, fabrics, name and place in the stack. Words
  * that would then run off the block, or off the quilt if the old ones crossed a border, are made to fit.
  */
-export function retypeLettering(
+export function* retypeLettering(
   design: Design,
   catalog: Catalog,
   old: PlacedLettering,
   words: Words,
   newId: NewId,
-): Draft {
+): Work<Draft> {
   const pieces = piecesOf(design, catalog, old.objectIds);
   // One letter that was resized by itself does not set the size.
   const usual = pieces.map(piece => piece.placement).sort((a, b) => a.scale - b.scale)[Math.floor(pieces.length / 2)];
@@ -94,7 +97,7 @@ export function retypeLettering(
 
   const gone = new Set(old.objectIds);
   const cleared = { ...design, placements: design.placements.filter(({ objectId }) => !gone.has(objectId)) };
-  const placed = placeWords(cleared, words, layout, style, newId);
+  const placed = yield* placeWords(cleared, words, layout, style, newId);
   const ids = selectedIds(placed.selection);
   const pins = design.pinnedObjectIds;
   const retyped = {

@@ -72,7 +72,7 @@ function circleOf(members: PlacedWreath['members']): { hub: Point; spoke: Point 
 }
 
 /** The entry of the wreath that these objects make up, if they are one. */
-export function wreathGroupOf(design: Design, objectIds: ObjectIds): Extract<Group, { kind: 'wreath' }> | undefined {
+function wreathGroupOf(design: Design, objectIds: ObjectIds): Extract<Group, { kind: 'wreath' }> | undefined {
   const [group, ...others] = groupsAround(design, objectIds).filter(({ parentId }) => parentId === null);
   const isAlone = others.length === 0 && placementsOf(design, objectIds).every(({ groupId }) => groupId !== null);
   return isAlone && group?.kind === 'wreath' ? group : undefined;

@@ -8,7 +8,7 @@ import { shapeOf } from '../geometry/shape';
 import { roundStored } from '../limits';
 import type { NewId } from '../schema/ids';
 import { LETTERS_CATEGORY, type Motif } from '../schema/motif';
-import { runWhole } from '../work';
+import type { Work } from '../work';
 import type { SetLetter } from './layout';
 
 /** Joined at less than this, the loops of letters would be filled in as too small to cut. */
@@ -27,11 +27,11 @@ const isLetter = (character: string): boolean => character.toLowerCase() !== cha
  * Makes one cuttable piece of the letters of a script word, as a motif `scale` times the alphabet's size. Dots, accents,
  * numbers and punctuation are further pieces of it. `center` is its place in the layout.
  */
-export function joinWord(
+export function* joinWord(
   letters: readonly SetLetter[],
   { scale, fabricId, madeAt }: { scale: number; fabricId: string; madeAt: Date },
   newId: NewId,
-): { motif: Motif; center: Point } {
+): Work<{ motif: Motif; center: Point }> {
   const title = `“${letters.map(({ character }) => character).join('')}”`;
   const bodies: Region[] = [];
   const layers: Layer[] = [];
@@ -46,7 +46,7 @@ export function joinWord(
   if (bodies.length > 0) layers.unshift({ name: `word ${title}`, fabricId, region: unite(...bodies) });
 
   const details = { title, category: LETTERS_CATEGORY, madeAt, overhang: false };
-  const { motif, center } = runWhole(finishOwnMotif(layers, details, newId));
+  const { motif, center } = yield* finishOwnMotif(layers, details, newId);
   const { artistCredit, license } = letters[0]?.motif ?? motif;
   return { motif: { ...motif, artistCredit, license }, center: { x: center.x / scale, y: center.y / scale } };
 }

@@ -138,7 +138,7 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
     const pieces = core.placedPieces(design, catalog);
     const letter = pieces.find(({ placement }) => core.groupOf(design, placement.groupId ?? '')?.kind === 'word');
     const old = letter && core.readLettering(design, pieces, letter, ALPHABETS);
-    return old ? core.retypeLettering(design, catalog, old, typed, nextId) : design;
+    return old ? core.runWhole(core.retypeLettering(design, catalog, old, typed, nextId)) : design;
   }),
   edit([fc.integer({ min: 2, max: 6 }), between(1, 9)], (count, radiusIn) => ({ design }, ids) => {
     const old = core.readWreath(design, catalog, core.selectedIds(core.selectObjects(design, ids.slice(0, 1))));

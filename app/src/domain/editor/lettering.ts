@@ -1,5 +1,5 @@
 import {
-  addLettering,
+  addLetteringInSteps,
   boundsOf,
   boxCenter,
   countTooSmall,
@@ -9,6 +9,7 @@ import {
   piecesOf,
   readLettering,
   retypeLettering,
+  runWhole,
   selectedIds,
   type Alphabet,
   type Draft,
@@ -17,6 +18,7 @@ import {
   type PlacedPiece,
   type Point,
   type Words,
+  type Work,
 } from '@pressleaf/core';
 import { contrastingFabricId } from './contrast';
 import type { Editor } from './Editor';
@@ -47,11 +49,17 @@ function fabricAt({ design, pieces }: EditState, point: Point, ignored: ObjectId
   return border?.fabricId ?? design.backgroundFabricId;
 }
 
-function withWords({ state, view, host }: Editor, words: Words, old: PlacedLettering | undefined): Draft {
+/** The design with the words on it, or why they cannot go there. */
+function* withWords({ state, view, host }: Editor, words: Words, old?: PlacedLettering): Work<Draft | string> {
   const { design, catalog } = state;
-  if (old) return retypeLettering(design, catalog, old, words, host.newId);
-  const fabricId = contrastingFabricId(catalog, design.backgroundFabricId);
-  return addLettering(design, catalog, { ...words, fabricId, at: view.center }, host.newId);
+  try {
+    if (old) return yield* retypeLettering(design, catalog, old, words, host.newId);
+    const fabricId = contrastingFabricId(catalog, design.backgroundFabricId);
+    return yield* addLetteringInSteps(design, catalog, { ...words, fabricId, at: view.center }, host.newId);
+  } catch (error) {
+    if (error instanceof LimitError) return error.message;
+    throw error;
+  }
 }
 
 export interface LetteringPreview {
@@ -65,31 +73,31 @@ export interface LetteringPreview {
 /** The letters as they would lie on the quilt. */
 export function previewLettering(editor: Editor, words: Words, old?: PlacedLettering): LetteringPreview {
   const { state } = editor;
-  try {
-    const { design, selection } = withWords(editor, { ...words, isPreview: true }, old);
-    const others = new Set(selectedIds(state.selection));
-    const pieces = piecesOf(
-      design,
-      state.catalog,
-      selectedIds(selection).filter(id => !others.has(id)),
-    );
-    const groundId = old ? fabricAt(state, boxCenter(boundsOf(pieces)), old.objectIds) : design.backgroundFabricId;
-    return { pieces, groundId };
-  } catch (error) {
-    if (error instanceof LimitError)
-      return { pieces: [], groundId: state.design.backgroundFabricId, refusal: error.message };
-    throw error;
-  }
+  const { backgroundFabricId } = state.design;
+  const draft = runWhole(withWords(editor, { ...words, isPreview: true }, old));
+  if (typeof draft === 'string') return { pieces: [], groundId: backgroundFabricId, refusal: draft };
+  const others = new Set(selectedIds(state.selection));
+  const letterIds = selectedIds(draft.selection).filter(id => !others.has(id));
+  const pieces = piecesOf(draft.design, state.catalog, letterIds);
+  return { pieces, groundId: old ? fabricAt(state, boxCenter(boundsOf(pieces)), old.objectIds) : backgroundFabricId };
 }
 
 export const isSameWords = (a: Words, b: Words): boolean =>
   a.text.trim() === b.text.trim() && a.alphabet === b.alphabet && a.arcDeg === b.arcDeg;
 
-/** Adds the words, or sets them in place of old ones, as one undo step. Returns why not, if that is refused. */
-export function applyLettering(editor: Editor, words: Words, old?: PlacedLettering): string | undefined {
+/**
+ * Adds the words, or sets them in place of old ones, as one undo step. It gives the reason if that is refused.
+ * Joining a script takes a moment for each word, so run it in slices.
+ */
+export function* applyLettering(editor: Editor, words: Words, old?: PlacedLettering): Work<string | undefined> {
   if (old && isSameWords(old, words)) return undefined;
+  const { design } = editor.state;
+  const draft = yield* withWords(editor, words, old);
+  if (typeof draft === 'string') return draft;
+  // A change that arrived from another device meanwhile must not be overwritten.
+  if (editor.state.design !== design) return yield* applyLettering(editor, words, old);
   const label = stepLabel(old ? 'retype' : 'add', `“${words.text.trim().replace(/\s+/g, ' ')}”`);
-  const refusal = editor.attempt(label, () => withWords(editor, words, old));
+  const refusal = editor.attempt(label, () => draft);
   if (refusal) return refusal;
   const { selected } = editor.state;
   editor.view.showWhole(boundsOf(selected));

@@ -18,7 +18,7 @@ import { type Draft, selectPiece } from '../selection';
 import { cuttablePiece, refusePlaceholder } from './cuttablePiece';
 import { type NewPiece, ownPieces, replacePieces } from './ownPieces';
 
-const NAME = 'outline';
+export const OUTLINE_PIECE = 'outline';
 const TOLERANCE_IN = 0.002;
 /** More would hold a phone's screen still for many seconds. */
 const MOST_PIECES = 400;
@@ -77,7 +77,7 @@ function outlinePieces(
 ): NewPiece[] {
   const source = {
     ...owner,
-    piece: { ...owner.piece, pieceId: NAME, name: NAME },
+    piece: { ...owner.piece, pieceId: OUTLINE_PIECE, name: OUTLINE_PIECE },
     placement: { ...owner.placement, fabricId },
   };
   return ownPieces(source, islands(region), island => cuttablePiece(source, island), newId, {

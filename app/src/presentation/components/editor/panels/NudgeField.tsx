@@ -23,6 +23,8 @@ export interface Measure {
 interface Props {
   readonly label: string;
   readonly hideLabel?: boolean;
+  /** Sends each valid number as it is typed, for a form whose button can be pressed while the field has the focus. */
+  readonly live?: boolean;
   readonly value: number;
   readonly measure: Measure;
   /** Returns why the value was refused, if it was. A nudge comes with a `runKey`, to pass on to `editor.attempt`. */
@@ -30,7 +32,7 @@ interface Props {
 }
 
 /** A number that is typed, or nudged to the next whole step. */
-export default function NudgeField({ label, hideLabel, value, measure, onChange }: Props): ReactElement {
+export default function NudgeField({ label, hideLabel, live, value, measure, onChange }: Props): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
   const fieldId = useId();
@@ -85,7 +87,8 @@ export default function NudgeField({ label, hideLabel, value, measure, onChange 
         returnKeyType="done"
         onChangeText={text => {
           setTyped(text);
-          setError(undefined);
+          const number = live ? measure.schema.safeParse(text).data : undefined;
+          setError(number === undefined ? undefined : onChange(number));
         }}
         onBlur={sendTyped}
       />

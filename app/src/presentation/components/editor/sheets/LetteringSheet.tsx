@@ -1,5 +1,5 @@
-import { countTooSmall, letteringProblem, type Alphabet, type Words } from '@pressleaf/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { countTooSmall, letteringProblem, runInSlices, type Alphabet, type Words } from '@pressleaf/core';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   applyLettering,
@@ -50,6 +50,9 @@ function LetteringForm({
   const [old] = useState(() => (retype ? selectedLettering(editor.state, alphabets) : undefined));
   const [words, setWords] = useState<Words>(old ?? { text: '', alphabet: firstAlphabet, arcDeg: 0 });
   const [refusal, setRefusal] = useState<string>();
+  // Closing the sheet, or changing the words, stops a script that is still being joined.
+  const [applying, setApplying] = useState<AbortController>();
+  useEffect(() => () => applying?.abort(), [applying]);
   const { text, alphabet, arcDeg = 0 } = words;
   const problem = letteringProblem(text, alphabet);
   const preview = useMemo(
@@ -60,9 +63,14 @@ function LetteringForm({
   const change = (part: Partial<Words>): undefined => {
     setWords(current => ({ ...current, ...part }));
     setRefusal(undefined);
+    setApplying(undefined);
   };
-  const apply = (): void => {
-    const refused = applyLettering(editor, words, old);
+  const apply = async (): Promise<void> => {
+    const attempt = new AbortController();
+    setApplying(attempt);
+    const refused = await runInSlices(applyLettering(editor, words, old), { signal: attempt.signal });
+    if (attempt.signal.aborted) return;
+    setApplying(undefined);
     if (refused) setRefusal(refused);
     else onClose();
   };
@@ -73,7 +81,7 @@ function LetteringForm({
     <Sheet
       title={old ? strings.retypeTitle : strings.title}
       onClose={leave}
-      footer={<Button label={old ? strings.retype : strings.add} onPress={apply} />}
+      footer={<Button label={old ? strings.retype : strings.add} busy={applying !== undefined} onPress={apply} />}
     >
       <Field
         multiline
@@ -112,8 +120,11 @@ function LetteringForm({
           <NudgeField
             label={strings.curve}
             measure={CURVE}
+            live
             value={Math.abs(arcDeg)}
-            onChange={degrees => change({ arcDeg: Math.sign(arcDeg) * degrees })}
+            onChange={degrees =>
+              degrees === Math.abs(arcDeg) ? undefined : change({ arcDeg: Math.sign(arcDeg) * degrees })
+            }
           />
         </FieldGrid>
       )}

@@ -1,4 +1,4 @@
-import { selectedIds, wreathGroupOf } from '@pressleaf/core';
+import { readWreath, selectedIds } from '@pressleaf/core';
 import { alphabets } from '@pressleaf/library/catalog';
 import AlignMiddle from 'lucide-react-native/icons/align-center-horizontal';
 import AlignCenter from 'lucide-react-native/icons/align-center-vertical';
@@ -156,7 +156,7 @@ const SHAPE: MenuSection = {
     }),
     button('editWreath', Loader, {
       ...openPanel('wreath', canChangeSelection),
-      shown: ({ state }) => wreathGroupOf(state.design, selectedIds(state.selection)) !== undefined,
+      shown: ({ state }) => readWreath(state.design, state.catalog, selectedIds(state.selection)) !== undefined,
     }),
     button('adjust', Sliders, openPanel('adjust', canChangeSelection)),
     button('movePiece', Hand, startTool(movePieceTool, hasSeveralPieces)),
