@@ -26,6 +26,9 @@ export const BLUE: readonly RecipeRow[] = [
   ['Prussian Blue', 'wash', '10345c 18507c 142450'],
   ['Winter Night', 'snowflakes', '10284c 184068 141c40 80b0e0'],
   ['Blue Coal', 'wash', '0e1c32 162e48 101428'],
+  ['Far Hills', 'wash', '9db2c8 a9bcd4 90a8bc'],
+  ['Blue Haze', 'wash', '6f88a6 7c92b2 627f9a'],
+  ['Storm Slate', 'wash', '435872 4f617d 374f67'],
 ];
 
 export const INDIGO: readonly RecipeRow[] = [

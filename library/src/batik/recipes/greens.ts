@@ -25,6 +25,9 @@ export const LIME: readonly RecipeRow[] = [
   ['Caper', 'wash', '404818 5c6020 2c381c'],
   ['Bog Myrtle', 'sprigs', '303c14 485418 1c2c18 8ca038'],
   ['Deep Loden', 'wash', '242c10 384014 182214'],
+  ['Cat Eye', 'wash', 'a09a48 a6a755 9b8d3a'],
+  ['Green Olive', 'wash', '767436 7d8042 706829'],
+  ['Deep Olive', 'wash', '484a26 4f5431 41401b'],
 ];
 
 export const GREEN: readonly RecipeRow[] = [
@@ -53,6 +56,8 @@ export const GREEN: readonly RecipeRow[] = [
   ['Holly Berry', 'sprigs', '124c2c 206834 0c3830 58b064'],
   ['Rain Forest', 'bamboo', '0e3c24 1c5828 0c2c2c 48984c'],
   ['Hemlock Shade', 'wash', '0e281c 183c24 0c1e22'],
+  ['Gray Sage', 'wash', '7f9078 889b84 77856c'],
+  ['Spruce Shade', 'wash', '465c4c 4e6657 3e5241'],
 ];
 
 export const TEAL: readonly RecipeRow[] = [

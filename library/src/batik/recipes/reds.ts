@@ -26,6 +26,7 @@ export const RED: readonly RecipeRow[] = [
   ['Garnet', 'mums', '641022 881828 440e2c c43c48'],
   ['Black Cherry', 'wash', '480c1c 6c1424 300c24'],
   ['Last Ember', 'spirals', '340c14 541018 240c1c a82c28'],
+  ['Red Clay', 'wash', 'a8301a b33e19 9c211d'],
 ];
 
 export const PINK: readonly RecipeRow[] = [
@@ -53,4 +54,7 @@ export const PINK: readonly RecipeRow[] = [
   ['Beet Root', 'fern', '5c1038 801840 401040 b84478'],
   ['Black Tulip', 'wash', '3c0c28 5c1434 280c2c'],
   ['Velvet Rope', 'scallops', '480c30 6c143c 300c34 a8386c'],
+  ['Kitten Nose', 'wash', 'd9918f e59c96 cd8689'],
+  ['Old Rose', 'wash', 'b0626c bc6d72 a45868'],
+  ['Mulberry Rose', 'wash', '84414f 904b55 78374a'],
 ];
