@@ -76,8 +76,8 @@ export default defineMotif({
     piece('nose shine', 'grey', onHead(ellipse(-0.6, 6.8, 2.8, 0.9)));
     piece('eye rim', 'black', paired(spline('5.6,-3.4! 6.6,-7.6 10,-9 13.4,-7.4 15.2,-4.4! 10.6,-2.2')));
     piece('iris', 'sky', paired(circle(10.1, -5.6, 2.6)));
-    piece('pupil', 'black', paired(circle(10.1, -5.9, 1.7)));
+    piece('pupil', 'black', paired(circle(10.1, -6.2, 1.9)));
     piece('eye glint', 'white', onHead(unite(circle(-10.9, -6.6, 0.7), circle(9.3, -6.6, 0.7))));
-    piece('ear', 'char', paired(spline('11,-24! 19,-29 28,-27 33,-19 33,-8! 30,-11! 28,-6! 23,-12 19,-20')));
+    piece('ear', 'char', paired(spline('9,-23.6! 18,-28 27,-26 31.6,-18 31,-7! 28,-10! 25,-4! 20,-11 16,-19')));
   },
 });

@@ -2,7 +2,6 @@ import {
   circle,
   defineMotif,
   ellipse,
-  leaf,
   limb,
   mirror,
   place,
@@ -51,17 +50,6 @@ export default defineMotif({
       'white paw',
       'white',
       unite(spline('6,75! 14,73 21,74! 22,80 20,88! 6,90!'), spline('54,76! 59,74 68,77! 68,90! 53,90! 52.6,83')),
-      front,
-    );
-    piece(
-      'toe',
-      'grey',
-      unite(
-        leaf(14, 87, -85, 5.4, 1.2),
-        leaf(18.6, 87.4, -88, 5.6, 1.2),
-        leaf(56.6, 89.6, -90, 5.6, 1.2),
-        leaf(61.4, 89.4, -94, 5.6, 1.2),
-      ),
       front,
     );
     piece('neck fold', 'bark', spline('8,36! 58,25! 63,40 57,52 46,57 28,57 16,52'), front);

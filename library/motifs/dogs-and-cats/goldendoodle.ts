@@ -18,7 +18,7 @@ export default defineMotif({
   tags: ['dog', 'doodle', 'labradoodle', 'cockapoo', 'curly', 'pet', 'puppy', 'portrait', 'bow tie'],
   sizeIn: 16,
   draw(piece) {
-    piece('chest', 'tan', puff('-19,16 19,16 25,34 27,50 15,58 0,61 -15,58 -27,50 -25,34', 17, 5));
+    piece('chest', 'tan', puff('-18,16 18,16 24,34 26,49 15,57 0,60 -15,57 -26,49 -24,34', 16, 5.4));
     piece('chest curls', 'sand', puff('-13,30 13,30 17,42 10,51 0,56 -10,51 -17,42', 12, 4, 0.3, 4));
     piece('bow tie', 'teal', unite(spline('-2,37! -15,30! -17,37 -15,45!'), spline('-2,37! 12,31! 13.6,38 11,46!')));
     piece('knot', 'coral', rectangle(-5.4, 33.6, 7, 8, 2.4));

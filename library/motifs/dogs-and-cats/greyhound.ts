@@ -1,4 +1,4 @@
-import { circle, defineMotif, spline, stroke, subtract, unite, weld } from '../../src/kit';
+import { circle, defineMotif, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Greyhound',
@@ -26,11 +26,12 @@ export default defineMotif({
         1,
       ),
     );
-    piece('chest', 'white', spline('21,19! 25,22 29,32 31,43 35,52 35,58! 20,54!'), body);
+    piece('chest', 'silver', spline('21,19! 25,22 29,32 31,43 35,52 35,58! 20,54!'), body);
     piece('flank highlight', 'silver', spline('45,38! 59,35.6 71,36 78,41 80,54! 74,44 67,41 58,44 48,52! 49,44'));
     piece('collar', 'red', spline('24.6,27! 36.6,22! 39.6,28.6! 26,33.6!'));
     piece('ear', 'char', spline('26,8! 32,6 38,9 41,15! 35,14 30,13.6'));
     piece('nose', 'black', spline('2.6,13.4 6,12.2 7.4,14 5.6,16.6 3,16'));
-    piece('eye', 'black', subtract(spline('16.6,12.8! 18.6,10.2 21.6,10 23.4,12! 20.4,14'), circle(19.6, 11.7, 0.55)));
+    piece('eye', 'black', spline('16.6,12.8! 18.6,10.2 21.6,10 23.4,12! 20.4,14'));
+    piece('eye glint', 'silver', circle(19.6, 11.5, 0.7));
   },
 });

@@ -2,6 +2,7 @@ import {
   circle,
   defineMotif,
   ellipse,
+  leaf,
   limb,
   mirror,
   place,
@@ -30,7 +31,7 @@ export default defineMotif({
     );
     piece(
       'tail',
-      'orange',
+      'gold',
       spline(
         '84,56! 93,49 97,40! 94,41! 96,31 92,22! 90,25! 85,17 76,14! 77,17! 68,17 61,22! 65,23! 59,30 58,42! 70,52',
       ),
@@ -66,14 +67,15 @@ export default defineMotif({
     );
     piece(
       'face',
-      'gold',
+      'orange',
       paired(
         spline(
           '-.1,-19! 4,-16.6! 8,-18! 10,-14.6! 15,-14! 15,-11! 20,-6! 17.6,-5! 19,3! 16.6,2.6! 16,10! 10,14 -.1,17!',
         ),
       ),
     );
-    piece('muzzle', 'cream', paired(spline('-.1,-3! 3,0.6 8,4 9.6,9 6,15.6 -.1,18!')));
+    piece('muzzle', 'cream', paired(spline('-.1,-5! 3,0.6 8,2.6 16,1! 14,4.6! 15,9! 11.6,9.6! 11,14! 7,15 -.1,18!')));
+    piece('eyebrow', 'cream', paired(leaf(4, -8.6, 4, 7, 2.2, -0.8)));
     piece(
       'nose and mouth',
       'black',

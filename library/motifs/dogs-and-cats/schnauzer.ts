@@ -19,7 +19,7 @@ export default defineMotif({
       'body',
       'grey',
       spline(
-        '27,24! 41,18! 46,32 53,41 66,42.6 79,42 85,49 86,61 91,72! 79,73! 72,64 69,57! 58,62 48,65! 36,68! 27,59 25,47 28,36',
+        '27,24! 41,18! 46,32 53,41 66,42.6 79,42 85,49 86,61 88,71! 79,73! 72,64 69,57! 58,62 48,65! 36,68! 27,59 25,47 28,36',
       ),
     );
     piece(
@@ -40,7 +40,7 @@ export default defineMotif({
     piece('collar', 'red', stroke('27,38,3.6 36,37.6,3.6 46,33,3.6'));
 
     const onHead = (shape: Region): Region => place(shape, { x: 30, y: 20, scale: 1.12 });
-    piece('far ear', 'black', onHead(spline('-4,-9! -3,-16 2,-17.6 6,-11!')));
+    piece('far ear', 'black', onHead(spline('2,-10! 2,-16! -3,-16.6 -8,-10.6! -4,-11! -4,-8!')));
     piece('head', 'grey', onHead(spline('9,-8 1,-11.6 -8,-9.6 -12,-4.6! -24,-1! -25,5 -12,10 2,11 10,4')));
     piece(
       'beard shadow',
@@ -55,9 +55,9 @@ export default defineMotif({
       ),
     );
     piece('nose', 'black', onHead(spline('-27,-1 -23,-2.6 -20.4,-1 -22,2.6 -26,2.6')));
-    piece('eye', 'black', onHead(spline('-9.6,-2.4! -8,-5 -4.6,-5 -2.6,-2.8! -6,-0.8')));
-    piece('eye glint', 'white', onHead(circle(-6.8, -3, 0.65)));
+    piece('eye', 'black', onHead(spline('-10,-2! -8.4,-5 -4.6,-5 -2.6,-2.4! -6,0')));
+    piece('eye glint', 'white', onHead(circle(-7, -2.7, 0.75)));
     piece('eyebrow', 'white', onHead(spline('-2,-6! -6,-9.6 -12,-8.6 -17,-3! -13,-4.4! -12.6,-2.6! -8,-5.4')));
-    piece('near ear', 'char', onHead(spline('10,-7! 10,-14 5,-17.6 0,-15 -1,-10 0,-4! 5,-9.6!')));
+    piece('near ear', 'char', onHead(spline('10,-5! 10.6,-12 8,-17! 2,-15.6 -1.6,-6! 4.6,-9.6!')));
   },
 });

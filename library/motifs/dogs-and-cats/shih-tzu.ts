@@ -46,8 +46,12 @@ export default defineMotif({
     const paired = (half: Region): Region => onHead(mirror(half));
     piece('ear', 'brown', paired(spline('12,-16! 21,-13 27,-2 29,14 28,28! 25,23! 23,31! 18,22 14,6')));
     piece('ear lock', 'bark', paired(stroke('16,-14,2 23,-5,4 26,9,3.6 25.6,21,0')));
-    piece('topknot', 'sand', paired(spline('-.1,-15! 4,-16! 7,-22 15,-19! 13,-26 9,-28! 12,-31! 5,-32 -.1,-29!')));
-    piece('topknot lock', 'white', paired(spline('-.1,-16! 2.6,-17! 5,-24 8,-27! 4,-27.6! 3,-33 -.1,-35!')));
+    piece('topknot', 'tan', paired(spline('-.1,-15! 4,-16! 8,-23 15,-21! 12,-27 7,-31 -.1,-31!')));
+    piece(
+      'topknot lock',
+      'white',
+      paired(spline('-.1,-16! 2.6,-17! 5,-24 10,-26! 4,-27.6! 5.6,-32! 1.8,-29.6! -.1,-34!')),
+    );
     piece('head', 'tan', paired(spline('-.1,-19! 10,-17 17,-11 20,0 20,12 12,18 -.1,19!')));
     piece('eye patch', 'bark', paired(spline('4,-2 8,-6.6 14,-5 17,2 17,10! 6,6')));
     piece('beard', 'silver', paired(spline('-.1,8! 13,10! 12,21 8,28! 5,25! -.1,31!')));

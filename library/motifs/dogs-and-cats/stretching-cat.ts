@@ -1,6 +1,7 @@
 import {
   defineMotif,
   ellipse,
+  leaf,
   limb,
   mirror,
   move,
@@ -56,25 +57,30 @@ export default defineMotif({
 
     const onHead = (shape: Region): Region => place(shape, { x: 27, y: 53, turn: -12, scale: 0.92 });
     const paired = (half: Region): Region => onHead(mirror(half));
-    // The closed eyes, nose and inner ears are holes in the head, over one dark piece.
+    // The closed eyes, nose and inner ears are holes that let the darker pieces show.
     const skull = unite(
       spline('-.1,-12! 8,-11 14,-6 17,2 15,9 8,14 -.1,15.6!'),
       spline('3,-11! 9,-18 16,-22! 18,-12 16,0!'),
     );
     piece('eyes and nose', 'brown', paired(spline('-.1,-4! 13,-3 14,6 7,13 -.1,14!')));
     piece('head shadow', 'rust', subtract(move(paired(skull), 1.4, 1.4), onHead(ellipse(0, 4, 13.6, 9.4))));
+    const nose = unite(spline('-.1,5.4! 2.6,5.6! -.1,8.8!'), stroke('0,8,1.2 0,9.6,1.2! 2.4,11,1.2 5,9.8,1.1'));
     piece(
       'head',
-      'gold',
+      'orange',
       paired(
         subtract(
           skull,
-          stroke('3.6,1,1.2 7.4,3,1.7 11.6,0.4,1.2'),
-          spline('-.1,5.4! 2.6,5.6! -.1,8.8!'),
-          stroke('0,8,1.2 0,9.6,1.2! 2.4,11,1.2 5,9.8,1.1'),
+          stroke('3.6,0,1.2 7.4,2,1.7 11.6,-0.6,1.2'),
+          ellipse(0, 9, 6.4, 4.4),
           spline('9,-11.6! 14.4,-17.4! 14.6,-7.6!'),
+          leaf(0, -9.6, 90, 5.4, 2),
+          leaf(4, -9, 100, 5, 1.8),
         ),
       ),
     );
+    piece('muzzle', 'cream', paired(subtract(spline('-.1,0.6! 2.6,3.6 7,5.6 9,10 6,14.4 -.1,16!'), nose)));
+    piece('front paw', 'cream', spline('2,70! 16,70! 18,77 16,84! 2,84!'), body);
+    piece('tail tip', 'cream', spline('60,2! 73,2! 73,9 72,18! 60,18!'), body);
   },
 });
