@@ -5,6 +5,7 @@ import {
   grow,
   limb,
   mirror,
+  move,
   place,
   puff,
   spline,
@@ -33,12 +34,12 @@ export default defineMotif({
       ),
     );
     const body = spline('34,58 56,58 67,68 73,82 70,95 60,99.6 46,99.6 41,96! 32,94 27,80');
-    piece('tail', 'parch', puff('72,84 79,81 82,88 76,92', 7, 3.6, 0.1));
-    piece('shadow', 'bark', unite(body, grow(head, -0.4), spline('38,89 27,89.6 20,92 21,97.4 32,98 44,97')));
-    piece('tummy', 'parch', spline('25,60 46,60 52,76 48,90 38,94.6 24,92'), body);
+    piece('tail', 'white', puff('72,84 79,81 82,88 76,92', 7, 3.6, 0.1));
+    piece('shadow', 'tan', unite(body, move(head, 0.8, 1.4), spline('38,89 27,89.6 20,92 21,97.4 32,98 44,97')));
+    piece('tummy', 'white', spline('25,69! 46,67! 52,76 48,90 38,94.6 24,92'), body);
     piece(
       'paws and haunch',
-      'tan',
+      'sand',
       unite(
         spline(
           '47,68.6! 54,66.6 60,62.6! 67,69 72.4,82 69,94 60,99 46,99.6 40.6,96 44,91.6 52,91.4 59,92! 52,88 50.6,82 54,77 60,75.6! 56,74! 48,77 42,80 38,77.6 40,72',
@@ -54,7 +55,7 @@ export default defineMotif({
     );
     piece(
       'head',
-      'tan',
+      'sand',
       subtract(
         head,
         onHead(
@@ -67,7 +68,7 @@ export default defineMotif({
         ),
       ),
     );
-    piece('muzzle', 'parch', onHead(mirror(spline('-.1,-13! 2.4,-3 4.6,4 10,9.6 9,15.4 -.1,19!'))));
+    piece('muzzle', 'white', onHead(mirror(spline('-.1,-13! 2.4,-3 4.6,4 10,9.6 9,15.4 -.1,19!'))));
     piece(
       'nose and smile',
       'brown',

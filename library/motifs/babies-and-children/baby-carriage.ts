@@ -35,7 +35,7 @@ export default defineMotif({
       ),
     );
     piece('wheel', 'indigo', unite(wheel(24, 83, 13), wheel(64, 84, 12)));
-    piece('hood ribs', 'indigo', wedge(41, 43, 35, 180, 285));
+    piece('hood ribs', 'indigo', wedge(41, 43, 36, 180, 285));
     piece(
       'hood',
       'aqua',

@@ -30,12 +30,12 @@ export default defineMotif({
       'gold',
       subtract(
         unite(rectangle(47.4, 0, 5.2, 106), circle(50, -2, 4.2), ellipse(50, 3, 5, 1.6), ellipse(50, 106, 7, 2.4)),
-        ...[9, 16, 23, 30, 74, 81, 88, 95].map(y => polygon(`48.4,${y + 2} 51.6,${y - 1} 51.6,${y + 2} 48.4,${y + 5}`)),
+        ...[9, 16, 23, 74, 81, 88, 95].map(y => polygon(`48.4,${y + 2} 51.6,${y - 1} 51.6,${y + 2} 48.4,${y + 5}`)),
       ),
     );
     piece(
       'far leg',
-      'mist',
+      'slate',
       unite(limb('34,56,10 21,54,6 14,54,5! 10,62,3.4 9,67,4'), limb('66,60,12 67,72,7 73,78,4.4! 70,86,3.4 68,90,4')),
     );
     const tail = piece(
@@ -56,7 +56,7 @@ export default defineMotif({
     );
     const horse = piece(
       'horse shadow',
-      'silver',
+      'mist',
       weld(
         unite(
           spline(
@@ -71,7 +71,11 @@ export default defineMotif({
     piece(
       'horse',
       'white',
-      subtract(move(horse, 0.6, -2.6), stroke('27,37,3 31,33,2.4 32,27,0'), rectangle(0, 69, 100, 30)),
+      subtract(
+        move(horse, 0.6, -2.6),
+        stroke('27,37,3 31,33,2.4 32,27,0'),
+        polygon('0,64 17,66 26,72 40,70 76,70 94,74 94,99 0,99'),
+      ),
       horse,
     );
     piece(

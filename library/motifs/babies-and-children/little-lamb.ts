@@ -57,7 +57,7 @@ export default defineMotif({
         circle(62, 85, 7),
       ),
     );
-    const opening = intersect(grow(face, -1.8), onHead(rectangle(-14, -2, 28, 24)));
+    const opening = intersect(grow(face, -1.8), onHead(rectangle(-14, 0, 28, 22)));
     piece(
       'fleece shadow',
       'mist',
@@ -66,7 +66,8 @@ export default defineMotif({
           puff('24,56 40,42 62,37 80,43 88,58 84,72 66,75 46,74 30,68', 18, 6.4, 0.12),
           puff('91,47 95,43 97,48 93,52', 5, 3.4, 0.1),
           onHead(puff('-13,-13 -7,-19 6,-19.6 13,-13 0,-11', 9, 5.6, 0.05)),
-          onHead(rectangle(-14, -18, 28, 6)),
+          onHead(rectangle(-13, -18, 26, 14)),
+          stroke('42,32,4 54,36 54,44'),
         ),
         opening,
       ),

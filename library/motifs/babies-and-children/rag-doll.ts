@@ -87,7 +87,7 @@ export default defineMotif({
     for (const side of [-1, 1])
       piece(
         'hair bow',
-        'teal',
+        'red',
         onHead(
           place(soften(mirror(polygon('-.1,-1.4 6.6,-4 6.6,4 -.1,1.4')), 0.9), {
             x: side * 26,

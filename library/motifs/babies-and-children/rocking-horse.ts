@@ -68,7 +68,7 @@ export default defineMotif({
       'red',
       tipped(unite(limb('3,76,4.6 24,88,5.4 51,93 78,88.6 100,77,4.6'), circle(3, 75, 3.6), circle(100, 76, 3.6))),
     );
-    piece('forelock', 'bark', tipped(spline('29,11! 22,10 17,14 15,20! 20,18! 21,20! 26,16')));
+    piece('forelock', 'bark', tipped(spline('29,11! 22,10 17,13 14,19! 19,16.6! 20,18! 26,15')));
     piece(
       'blanket trim',
       'gold',
@@ -95,6 +95,6 @@ export default defineMotif({
       ),
     );
     piece('rosette', 'gold', tipped(circle(17.6, 30.6, 2)));
-    piece('eye', 'brown', tipped(subtract(ellipse(21.6, 22, 1.9, 2.2), circle(21.2, 21.3, 0.6))));
+    piece('eye', 'brown', tipped(subtract(ellipse(21.4, 22.6, 2, 2.3), circle(21, 21.9, 0.7))));
   },
 });
