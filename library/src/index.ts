@@ -15,4 +15,5 @@ export { failCommand, userPath } from './commandLine';
 export { messageOf } from './messageOf';
 export { BatikPainter } from './paint/BatikPainter';
 export { motifThumbnail } from './paint/motifPicture';
+export { paintQuilt, pixelsPerInchOf } from './paint/quiltPicture';
 export { PARTIAL_SUFFIX, writeWhole } from './writeWhole';

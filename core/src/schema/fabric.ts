@@ -17,6 +17,8 @@ export const fabricSchema = z.object({
   directional: z.boolean().optional(),
   /** How bold its print is, as `printBoldness` measures it. Missing if it was never measured. */
   boldness: z.number().min(0).max(1).optional(),
+  /** What its print shows, such as leaves or dots, for search. */
+  tags: z.array(z.string().max(40)).max(40).optional(),
   pricePerYardCents: z.int().nonnegative(),
   discontinued: z.boolean(),
 });

@@ -42,6 +42,8 @@ const pieceSchema = z.object({
   name: z.string().min(1).max(PIECE_NAME_LENGTH),
   pathData: z.string().refine(isPathData, `Expected closed absolute M/L/C/Z paths within ${LIMITS.motifSideIn} in`),
   defaultFabricId: slugSchema,
+  /** It is only the subject's setting, such as a patch of lawn or a branch, and the subject stands whole without it. */
+  scenery: z.boolean().optional(),
 });
 export type Piece = z.infer<typeof pieceSchema>;
 

@@ -19,7 +19,19 @@ import {
 // A snap-bottomed bodysuit with a round collar, swinging on its hanger.
 export default defineMotif({
   title: 'Baby Bodysuit',
-  tags: ['romper', 'clothes', 'layette', 'nursery', 'baby shower', 'newborn', 'infant', 'hanger'],
+  tags: [
+    'romper',
+    'clothes',
+    'layette',
+    'nursery',
+    'baby shower',
+    'newborn',
+    'infant',
+    'hanger',
+    'onesie',
+    'baby boy',
+    'baby girl',
+  ],
   sizeIn: 12,
   draw(piece) {
     const swung = (shape: Region): Region => turn(shape, -7);

@@ -20,7 +20,7 @@ import {
 // A pair of knitted booties, with turned cuffs and ribbon ties.
 export default defineMotif({
   title: 'Baby Booties',
-  tags: ['shoes', 'bootees', 'knitted', 'nursery', 'baby shower', 'newborn', 'infant', 'pink'],
+  tags: ['shoes', 'bootees', 'knitted', 'nursery', 'baby shower', 'newborn', 'infant', 'pink', 'baby boy', 'baby girl'],
   sizeIn: 12,
   draw(piece) {
     for (const [side, pose] of [

@@ -20,7 +20,7 @@ import {
 // A coach-built pram with a folding hood and lace along its side.
 export default defineMotif({
   title: 'Baby Carriage',
-  tags: ['pram', 'buggy', 'stroller', 'nursery', 'baby shower', 'newborn', 'vintage'],
+  tags: ['pram', 'buggy', 'stroller', 'nursery', 'baby shower', 'newborn', 'vintage', 'baby boy', 'baby girl'],
   sizeIn: 12,
   draw(piece) {
     const wheel = (x: number, y: number, size: number): Region =>

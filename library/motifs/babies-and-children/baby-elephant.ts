@@ -17,7 +17,7 @@ import {
 // A calf stepping out, with a heart tossed from her trunk. The shadow shows between the pieces laid over it.
 export default defineMotif({
   title: 'Baby Elephant',
-  tags: ['calf', 'nursery', 'baby shower', 'safari', 'jungle', 'animal', 'heart', 'trunk'],
+  tags: ['calf', 'nursery', 'baby shower', 'safari', 'jungle', 'animal', 'heart', 'trunk', 'baby boy', 'baby girl'],
   sizeIn: 12,
   draw(piece) {
     const body = spline(

@@ -20,7 +20,7 @@ import {
 // A ring-handled rattle, tied with a bow.
 export default defineMotif({
   title: 'Baby Rattle',
-  tags: ['toy', 'nursery', 'baby shower', 'newborn', 'infant', 'teether', 'bow'],
+  tags: ['toy', 'nursery', 'baby shower', 'newborn', 'infant', 'teether', 'bow', 'baby boy', 'baby girl'],
   sizeIn: 10,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, 30);

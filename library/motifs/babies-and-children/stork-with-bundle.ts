@@ -17,7 +17,18 @@ import {
 // A white stork in flight, with a sleeping baby slung from her bill.
 export default defineMotif({
   title: 'Stork with Bundle',
-  tags: ['new baby', 'birth', 'baby shower', 'newborn', 'nursery', 'bird', 'delivery', 'announcement'],
+  tags: [
+    'new baby',
+    'birth',
+    'baby shower',
+    'newborn',
+    'nursery',
+    'bird',
+    'delivery',
+    'announcement',
+    'baby boy',
+    'baby girl',
+  ],
   sizeIn: 18,
   draw(piece) {
     piece(

@@ -2,7 +2,7 @@ import { circle, defineMotif, rectangle, subtract, unite, wedge } from '../../sr
 
 export default defineMotif({
   title: 'Clamshell',
-  tags: ['scallop', 'fan', 'fish scale', 'tessellation', 'traditional', 'shape', 'easy'],
+  tags: ['scallop', 'fan', 'fish scale', 'tessellation', 'traditional', 'shape'],
   sizeIn: 4,
   draw(piece) {
     piece(

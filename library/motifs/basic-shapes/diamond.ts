@@ -2,7 +2,7 @@ import { defineMotif, polygon } from '../../src/kit';
 
 export default defineMotif({
   title: 'Diamond',
-  tags: ['rhombus', 'lozenge', 'tumbling block', '60 degree', 'geometric', 'shape', 'easy'],
+  tags: ['rhombus', 'lozenge', 'tumbling block', '60 degree', 'geometric', 'shape'],
   sizeIn: 6,
   draw(piece) {
     const halfWidth = 50 * Math.tan(Math.PI / 6);

@@ -2,7 +2,7 @@ import { defineMotif, star } from '../../src/kit';
 
 export default defineMotif({
   title: 'Five-Point Star',
-  tags: ['star', 'patriotic', 'americana', 'night', 'yellow', 'shape', 'easy'],
+  tags: ['star', 'patriotic', 'americana', 'night', 'yellow', 'shape'],
   sizeIn: 5,
   draw(piece) {
     // At this inner radius the edges of opposite points lie on one line.

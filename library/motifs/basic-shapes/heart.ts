@@ -2,7 +2,7 @@ import { defineMotif, spline } from '../../src/kit';
 
 export default defineMotif({
   title: 'Heart',
-  tags: ['love', 'valentine', 'wedding', 'sweetheart', 'red', 'shape', 'easy'],
+  tags: ['love', 'valentine', 'wedding', 'sweetheart', 'red', 'shape'],
   sizeIn: 5,
   draw(piece) {
     piece(

@@ -2,7 +2,7 @@ import { circle, defineMotif, polar, polygon, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Teardrop',
-  tags: ['raindrop', 'drop', 'petal', 'water', 'rain', 'shape', 'easy'],
+  tags: ['raindrop', 'drop', 'petal', 'water', 'rain', 'shape'],
   sizeIn: 4,
   draw(piece) {
     piece(

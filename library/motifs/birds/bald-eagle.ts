@@ -29,6 +29,7 @@ export default defineMotif({
     'usa',
     'bird of prey',
     'fourth of july',
+    'quilt of valor',
   ],
   sizeIn: 20,
   draw(piece) {

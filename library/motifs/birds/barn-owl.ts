@@ -22,6 +22,7 @@ export default defineMotif({
   title: 'Barn Owl',
   tags: ['owl', 'heart face', 'night', 'farm', 'raptor', 'bird of prey', 'fence post', 'halloween', 'gold'],
   sizeIn: 14,
+  scenery: ['fence post', 'post grain', 'post top'],
   draw(piece) {
     const post = piece('fence post', 'bark', polygon('29,81 54,80 55,100 28,100'));
     piece(

@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Blue Jay',
   tags: ['jay', 'bluejay', 'songbird', 'blue', 'backyard', 'oak', 'autumn', 'fall', 'crest'],
   sizeIn: 14,
+  scenery: ['branch', 'gold oak leaf', 'rust oak leaf'],
   draw(piece) {
     piece('branch', 'bark', unite(limb('16,71,1.8 28,71,2.8 46,72,3.4 72,79,4'), limb('56,74,2 52,79,1.5')));
     const oakLeaf = spline(

@@ -3,8 +3,20 @@ import { circle, defineMotif, leaf, limb, move, polygon, rim, spline, tufts, uni
 // Known by its crest, black mask and thick orange beak.
 export default defineMotif({
   title: 'Cardinal',
-  tags: ['northern cardinal', 'redbird', 'songbird', 'red', 'winter', 'christmas', 'xmas', 'backyard', 'berries'],
+  tags: [
+    'northern cardinal',
+    'redbird',
+    'songbird',
+    'red',
+    'winter',
+    'christmas',
+    'xmas',
+    'backyard',
+    'berries',
+    'red bird',
+  ],
   sizeIn: 12,
+  scenery: ['branch', 'branch shadow', 'leaf', 'young leaf', 'berries', 'ripe berry'],
   draw(piece) {
     const branch = piece(
       'branch',

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Cedar Waxwing',
   tags: ['waxwing', 'songbird', 'berries', 'mask', 'crest', 'winter', 'orchard', 'tan'],
   sizeIn: 14,
+  scenery: ['branch', 'leaf', 'dark berries', 'ripe berry'],
   draw(piece) {
     piece('branch', 'bark', unite(limb('8,62,1.4 24,70,2.4 48,72,3 82,68,3.6'), limb('20,68,1.4 17,77,1.2')));
     piece('leaf', 'forest', unite(leaf(10, 63, -110, 15, 6.6, 1), leaf(74, 69, -58, 17, 7, -1)));

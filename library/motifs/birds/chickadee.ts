@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Chickadee',
   tags: ['songbird', 'black-capped', 'backyard', 'winter', 'pine', 'branch'],
   sizeIn: 12,
+  scenery: ['dark needles', 'branch', 'branch highlight', 'light needles'],
   draw(piece) {
     piece(
       'dark needles',

@@ -3,19 +3,7 @@ import { defineMotif, place, spline, unite, weld, type Region } from '../../src/
 // Five long-necked silhouettes in a V, each at its own point of the wingbeat.
 export default defineMotif({
   title: 'Distant Geese',
-  tags: [
-    'easy',
-    'geese',
-    'flock',
-    'skein',
-    'v formation',
-    'migration',
-    'flying',
-    'silhouette',
-    'sky',
-    'autumn',
-    'fall',
-  ],
+  tags: ['geese', 'flock', 'skein', 'v formation', 'migration', 'flying', 'silhouette', 'sky', 'autumn', 'fall'],
   sizeIn: 14,
   draw(piece) {
     const body = spline('17,-1.4! 13.6,-3 10.6,-2.2 5,-1.4 -2,-2.2 -8,-1 -13,0.6! -8,2.6 -1,3.4 5,1.4 10,0 13.6,-0.4');

@@ -3,7 +3,7 @@ import { circle, defineMotif, leaf, limb, spline, unite } from '../../src/kit';
 // Known by its raised wings, fanned tail and olive sprig.
 export default defineMotif({
   title: 'Peace Dove',
-  tags: ['easy', 'dove', 'peace', 'olive branch', 'white', 'wedding', 'christmas', 'easter', 'flying', 'faith'],
+  tags: ['dove', 'peace', 'olive branch', 'white', 'wedding', 'christmas', 'easter', 'flying', 'faith', 'christian'],
   sizeIn: 10,
   draw(piece) {
     piece(

@@ -6,6 +6,7 @@ export default defineMotif({
   tags: ['duck', 'baby', 'spring', 'easter', 'nursery', 'pond', 'puddle', 'yellow', 'farm'],
   sizeIn: 10,
   pack: '2027-03',
+  scenery: ['ripple', 'puddle'],
   draw(piece) {
     piece('ripple', 'sea', unite(stroke('4,96,0 44,96,8 96,94,0'), stroke('24,101,0 54,100,5 84,100,0')));
     piece('puddle', 'aqua', stroke('10,92.6,0 50,93.6,11 90,92,0'));

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Flamingo',
   tags: ['pink', 'tropical', 'florida', 'beach', 'summer', 'wading bird', 'lagoon', 'caribbean'],
   sizeIn: 20,
+  scenery: ['pool'],
   draw(piece) {
     piece('pool', 'aqua', spline('28,98! 40,95.6 58,95.6 72,98! 62,99.4! 65,101! 48,102 34,101! 38,99.4!'));
     piece(

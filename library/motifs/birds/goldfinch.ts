@@ -15,6 +15,7 @@ export default defineMotif({
     'garden',
   ],
   sizeIn: 12,
+  scenery: ['stem', 'leaf', 'back petals', 'front petals', 'seed head', 'seed tips'],
   draw(piece) {
     piece('stem', 'forest', stroke('38,68,2.6 39,86,2.6 43,102,2.8'));
     piece('leaf', 'moss', leaf(41.6, 98, -28, 24, 7.5, -2));

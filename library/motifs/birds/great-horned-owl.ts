@@ -21,6 +21,7 @@ export default defineMotif({
   title: 'Great Horned Owl',
   tags: ['owl', 'hoot owl', 'night', 'forest', 'woodland', 'raptor', 'wise', 'halloween', 'brown'],
   sizeIn: 16,
+  scenery: ['branch', 'branch light'],
   draw(piece) {
     piece('tail', 'brown', spline('-9,74! 9,74! 8.6,92 6,97! 3.6,95.6! 0,99! -3.6,95.6! -6,97! -8.6,92'));
     piece('tail bar', 'tan', stroke('-8.6,90,1.6 0,92.4,2.2 8.6,90,1.6'));

@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Ruby-Throated Hummingbird',
   tags: ['hummingbird', 'hummer', 'hovering', 'garden', 'trumpet flower', 'nectar', 'summer', 'green', 'flying'],
   sizeIn: 12,
+  scenery: ['stem', 'leaf', 'trumpet', 'flower lip', 'flower throat', 'sepals'],
   draw(piece) {
     piece('stem', 'forest', limb('4,92,2.2 2,76,2 3,63,1.8 7,56,1.8'));
     piece('leaf', 'moss', unite(leaf(3, 82, -30, 21, 8.5, -2), leaf(2.5, 74, -130, 15, 7, 1)));

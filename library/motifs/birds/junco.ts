@@ -20,6 +20,7 @@ export default defineMotif({
   tags: ['snowbird', 'songbird', 'sparrow', 'winter', 'snow', 'backyard', 'gray', 'pine'],
   sizeIn: 12,
   pack: '2027-01',
+  scenery: ['fir sprig', 'branch', 'snow shadow', 'snow'],
   draw(piece) {
     const sprig = unite(
       stroke('0,0,2 20,0,2 28,0,0'),

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Kingfisher',
   tags: ['common kingfisher', 'halcyon', 'river', 'stream', 'fishing', 'minnow', 'turquoise', 'blue', 'orange'],
   sizeIn: 12,
+  scenery: ['perch', 'perch light'],
   draw(piece) {
     const perch = piece(
       'perch',

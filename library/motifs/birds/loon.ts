@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Common Loon',
   tags: ['loon', 'diver', 'lake', 'north woods', 'water bird', 'black and white', 'summer', 'cabin', 'minnesota'],
   sizeIn: 16,
+  scenery: ['water', 'near ripple', 'ripple glint'],
   draw(piece) {
     piece('water', 'lake', spline('4,52! 24,47 60,46 90,47 104,50! 92,53! 98,56! 70,59 40,60 14,57! 22,54.5!'));
     const body = piece(

@@ -18,6 +18,7 @@ export default defineMotif({
   tags: ['parrot', 'pair', 'couple', 'valentine', 'love', 'wedding', 'anniversary', 'tropical', 'green'],
   sizeIn: 14,
   pack: '2027-02',
+  scenery: ['leaf', 'branch'],
   draw(piece) {
     piece(
       'leaf',

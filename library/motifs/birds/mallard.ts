@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Mallard',
   tags: ['duck', 'drake', 'greenhead', 'pond', 'lake', 'waterfowl', 'swimming', 'green', 'marsh'],
   sizeIn: 14,
+  scenery: ['water', 'near ripple', 'ripple glint'],
   draw(piece) {
     piece('water', 'lake', spline('0,60! 20,55 60,54 88,55 102,59! 90,62! 94,65! 66,68 36,68 10,65! 16,62.6!'));
     piece('tail', 'silver', spline('22,40! 10,37 1,33! 3,38! 0,39! 5,44! 4,45.6! 18,53!'));

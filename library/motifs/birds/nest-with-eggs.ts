@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Nest with Eggs',
   tags: ['nest', 'bird nest', 'eggs', 'robin eggs', 'spring', 'easter', 'twigs', 'home', 'baby', 'blue'],
   sizeIn: 12,
+  scenery: ['branch', 'leaf', 'young leaf'],
   draw(piece) {
     piece('branch', 'bark', unite(limb('2,76,5 28,72,4.6 60,72,4 84,60,2.8 93,46,1.6'), limb('70,69,2.6 86,76,1.6')));
     piece(

@@ -26,6 +26,7 @@ export default defineMotif({
     'blue gray',
   ],
   sizeIn: 12,
+  scenery: ['trunk', 'bark furrows'],
   draw(piece) {
     const trunk = piece('trunk', 'tan', spline('9,3! 14,6! 19,0! 24,5! 30,2! 29,50 32,96! 7,96! 10,52'));
     piece(

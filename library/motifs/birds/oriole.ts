@@ -21,6 +21,7 @@ export default defineMotif({
   title: 'Baltimore Oriole',
   tags: ['oriole', 'songbird', 'orange', 'black', 'blossom', 'orchard', 'spring', 'maryland'],
   sizeIn: 14,
+  scenery: ['branch', 'leaf', 'young leaf', 'blossom', 'blossom blush', 'blossom center'],
   draw(piece) {
     piece('branch', 'bark', unite(limb('84,66,4 60,68,3.4 36,70,2.8 12,64,1.6'), limb('34,70,2 26,78,1.4')));
     piece('leaf', 'forest', unite(leaf(12, 62, -104, 19, 7.4, 1), leaf(27, 77, 124, 16, 7, -1)));

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Pelican',
   tags: ['brown pelican', 'seabird', 'pouch', 'pier', 'piling', 'beach', 'coast', 'gulf', 'florida'],
   sizeIn: 16,
+  scenery: ['piling', 'piling shadow', 'piling top', 'rope'],
   draw(piece) {
     const post = piece('piling', 'bark', polygon('45,79 67,79 68,100 44,100'));
     piece('piling shadow', 'brown', polygon('61,78 70,78 70,101 58,101 61,92 59,93'), post);

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Penguin and Chick',
   tags: ['penguin', 'emperor penguin', 'baby', 'mother', 'family', 'antarctic', 'winter', 'ice', 'snow', 'nursery'],
   sizeIn: 14,
+  scenery: ['ice', 'snow'],
   draw(piece) {
     const ice = piece('ice', 'mist', polygon('6,95 16,89 76,88 90,93 85,100 14,101'));
     piece('snow', 'white', polygon('9,94.6 17,90 76,89 87,93 66,97 40,96 22,97.6'), ice);

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Ring-Necked Pheasant',
   tags: ['pheasant', 'ringneck', 'game bird', 'field', 'prairie', 'autumn', 'fall', 'hunting', 'copper'],
   sizeIn: 20,
+  scenery: ['stubble'],
   draw(piece) {
     piece(
       'stubble',

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Pileated Woodpecker',
   tags: ['woodpecker', 'red crest', 'tree trunk', 'forest', 'woodland', 'woods', 'drumming', 'black'],
   sizeIn: 16,
+  scenery: ['trunk', 'bark shadow', 'fresh wood', 'hole'],
   draw(piece) {
     const trunk = piece('trunk', 'tan', spline('69,4! 74,8! 78,0! 82,6! 88,3! 87,50 90,100! 63,100! 67,60'));
     piece(

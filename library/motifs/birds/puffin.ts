@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Puffin',
   tags: ['atlantic puffin', 'seabird', 'sea parrot', 'maine', 'iceland', 'coast', 'ocean', 'cliff', 'orange'],
   sizeIn: 12,
+  scenery: ['rock', 'rock top'],
   draw(piece) {
     const rock = piece('rock', 'slate', polygon('18,100 23,89 36,84 62,83 76,88 82,100'));
     piece('rock top', 'mist', polygon('20,88 36,82 64,81 78,88 66,93 58,91 44,95 34,91'), rock);

@@ -19,6 +19,7 @@ export default defineMotif({
   title: 'California Quail',
   tags: ['quail', 'topknot', 'plume', 'game bird', 'partridge', 'desert', 'southwest', 'covey', 'gray'],
   sizeIn: 12,
+  scenery: ['ground'],
   draw(piece) {
     piece('ground', 'sand', spline('18,96! 36,92 60,92 80,96! 50,99'));
     piece(

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Raven',
   tags: ['crow', 'corvid', 'black bird', 'halloween', 'gothic', 'poe', 'spooky', 'calling', 'northwest'],
   sizeIn: 16,
+  scenery: ['dead bough', 'bough light'],
   draw(piece) {
     const bough = piece(
       'dead bough',

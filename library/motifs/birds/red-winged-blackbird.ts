@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Red-Winged Blackbird',
   tags: ['blackbird', 'redwing', 'songbird', 'cattail', 'marsh', 'wetland', 'spring', 'singing', 'black'],
   sizeIn: 14,
+  scenery: ['reed leaf', 'cattail stem', 'cattail', 'cattail shadow'],
   draw(piece) {
     piece(
       'reed leaf',

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Roadrunner',
   tags: ['greater roadrunner', 'running', 'desert', 'southwest', 'new mexico', 'arizona', 'chaparral', 'brown'],
   sizeIn: 16,
+  scenery: ['desert floor'],
   draw(piece) {
     piece('desert floor', 'sand', spline('20,71! 38,68 62,68 84,70.6! 54,73.6'));
     piece(

@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'American Robin',
   tags: ['robin', 'redbreast', 'thrush', 'songbird', 'spring', 'worm', 'lawn', 'backyard', 'orange'],
   sizeIn: 12,
+  scenery: ['far grass', 'lawn', 'worm'],
   draw(piece) {
     piece(
       'far grass',

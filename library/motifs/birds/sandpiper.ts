@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Sandpiper',
   tags: ['shorebird', 'sanderling', 'beach', 'shore', 'coast', 'surf', 'wading bird', 'summer', 'tan'],
   sizeIn: 12,
+  scenery: ['sand', 'sea foam', 'wave'],
   draw(piece) {
     piece('sand', 'sand', spline('8,72! 28,67 62,66.6 98,70! 80,75 40,76'));
     piece('sea foam', 'white', spline('2,76! 12,70.6 22,72 32,71.6 42,74.6 54,75 72,78.6! 40,80'));

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Scarlet Macaw',
   tags: ['macaw', 'parrot', 'tropical', 'rainforest', 'jungle', 'pirate', 'red', 'colorful', 'exotic'],
   sizeIn: 18,
+  scenery: ['jungle leaf', 'young leaf', 'branch'],
   draw(piece) {
     piece('jungle leaf', 'forest', unite(leaf(22, 58, 128, 19, 8, 1.4), leaf(70, 54, -52, 16, 7, -1)));
     piece('young leaf', 'moss', leaf(22, 57, -150, 15, 6.6, 1));

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Swan',
   tags: ['mute swan', 'white', 'lake', 'pond', 'graceful', 'wedding', 'water bird', 'swimming'],
   sizeIn: 16,
+  scenery: ['water', 'near ripple', 'ripple glint'],
   draw(piece) {
     piece('water', 'lake', spline('2,75! 22,70 60,69 90,70 102,74! 90,77! 95,80! 66,83 38,83 12,80! 18,77.6!'));
     piece('far wing', 'mist', spline('38,58! 39,42 48,29 62,22 76,20! 72,25! 80,25! 75,30! 80,33! 66,56!'));

@@ -5,6 +5,7 @@ export default defineMotif({
   title: 'Toucan',
   tags: ['toco toucan', 'tropical', 'rainforest', 'jungle', 'big beak', 'exotic', 'orange', 'brazil'],
   sizeIn: 14,
+  scenery: ['jungle leaf', 'hanging leaf', 'branch', 'branch light'],
   draw(piece) {
     piece('jungle leaf', 'green', unite(leaf(72, 70, -38, 27, 12, -2), leaf(18, 76, -130, 22, 10, 2)));
     piece('hanging leaf', 'moss', leaf(68, 71, 48, 24, 10, -2));

@@ -6,6 +6,7 @@ export default defineMotif({
   tags: ['songbird', 'backyard', 'feeder', 'winter', 'crest', 'gray', 'woodland', 'beech'],
   sizeIn: 12,
   pack: '2027-01',
+  scenery: ['twig', 'beech leaf', 'leaf vein'],
   draw(piece) {
     piece('twig', 'bark', unite(limb('14,92,4 36,81,3.4 62,75,2.8 88,76,1.6'), limb('34,82,2 46,90,1.4')));
     for (const pose of [

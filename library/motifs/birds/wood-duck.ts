@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Wood Duck',
   tags: ['duck', 'drake', 'woodie', 'crest', 'pond', 'swamp', 'waterfowl', 'colorful', 'log'],
   sizeIn: 16,
+  scenery: ['log', 'log shadow', 'log end'],
   draw(piece) {
     const log = piece(
       'log',

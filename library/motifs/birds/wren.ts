@@ -19,6 +19,7 @@ export default defineMotif({
   title: 'Wren',
   tags: ['carolina wren', 'house wren', 'jenny wren', 'songbird', 'singing', 'garden', 'backyard', 'brown', 'spring'],
   sizeIn: 10,
+  scenery: ['twig', 'leaf'],
   draw(piece) {
     piece('twig', 'bark', unite(limb('18,87,4.4 42,82,3.8 66,82,3.2 84,76,1.8'), limb('68,82,2 76,87,1.6')));
     piece('leaf', 'moss', unite(leaf(83, 76.6, -58, 17, 8, -1), leaf(75, 86.4, 12, 17, 7.6, 1)));

@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Adobe House',
   tags: ['pueblo', 'southwest', 'santa fe', 'desert', 'new mexico', 'casita', 'home', 'chile', 'ladder', 'tan'],
   sizeIn: 16,
+  scenery: ['desert floor', 'olla', 'olla band', 'cactus', 'agave', 'agave heart'],
   draw(piece) {
     piece('desert floor', 'tan', spline('-5,74! 10,65 50,63 90,63 104,74! 88,77.6! 92,80! 50,81.6 8,80! 13,77!'));
     piece('upper side wall', 'rust', soften(polygon('54,14 75,18.6 75,48 54,48'), 2));

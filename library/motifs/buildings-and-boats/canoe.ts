@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Canoe',
   tags: ['boat', 'paddle', 'lake', 'camping', 'river', 'north woods', 'summer', 'cabin', 'red'],
   sizeIn: 16,
+  scenery: ['lake', 'reeds', 'cattail', 'reflection', 'ripple'],
   draw(piece) {
     piece('lake', 'lake', spline('-2,56! 14,44 50,35 84,32 104,38! 93,44! 101,50! 76,58! 82,62! 44,68 6,66! 14,61!'));
     piece(

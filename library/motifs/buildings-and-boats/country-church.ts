@@ -17,8 +17,21 @@ import {
 
 export default defineMotif({
   title: 'Country Church',
-  tags: ['chapel', 'steeple', 'wedding', 'faith', 'cross', 'village', 'new england', 'sunday', 'white', 'autumn'],
+  tags: [
+    'chapel',
+    'steeple',
+    'wedding',
+    'faith',
+    'cross',
+    'village',
+    'new england',
+    'sunday',
+    'white',
+    'autumn',
+    'christian',
+  ],
   sizeIn: 18,
+  scenery: ['maple', 'sunlit leaves', 'spruce', 'churchyard', 'path', 'shrub'],
   draw(piece) {
     const maple = piece('maple', 'rust', puff('62,72 58,50 68,38 80,43 86,58 84,76', 13, 4.4));
     piece('sunlit leaves', 'gold', puff('54,50 62,35 76,35 75,44 66,52', 9, 4), maple);

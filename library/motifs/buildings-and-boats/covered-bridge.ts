@@ -16,6 +16,7 @@ export default defineMotif({
   title: 'Covered Bridge',
   tags: ['bridge', 'vermont', 'new england', 'country', 'creek', 'river', 'autumn', 'fall', 'rustic', 'red'],
   sizeIn: 18,
+  scenery: ['maple', 'sunlit leaves', 'far bank', 'creek', 'reflection', 'ripple', 'far grass', 'near bank', 'road'],
   draw(piece) {
     const maple = piece('maple', 'rust', puff('66,50 62,26 74,14 88,18 95,34 92,52', 12, 5));
     piece('sunlit leaves', 'gold', puff('58,26 70,10 82,12 78,22 68,28', 8, 4), maple);

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Farmhouse',
   tags: ['house', 'home', 'porch', 'farm', 'country', 'homestead', 'rural', 'white', 'summer'],
   sizeIn: 18,
+  scenery: ['trunk', 'shade tree', 'sunlit leaves', 'lawn', 'path', 'hedge'],
   draw(piece) {
     piece('trunk', 'bark', stroke('9,44,2.6 9,62,3 8.6,72,4.6'));
     const crown = piece('shade tree', 'forest', puff('3,44 3,30 12,20 23,24 26,42 14,48', 12, 4));

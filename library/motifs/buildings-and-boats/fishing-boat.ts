@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Fishing Boat',
   tags: ['boat', 'trawler', 'lobster boat', 'harbor', 'nautical', 'ocean', 'sea', 'coast', 'maine', 'blue'],
   sizeIn: 16,
+  scenery: ['sea', 'near wave', 'bow wave', 'wake'],
   draw(piece) {
     piece('sea', 'sea', spline('-2,74! 14,66 50,64 84,64 102,72! 90,76! 95,80! 52,85 6,82! 13,78!'));
     piece('rigging', 'char', unite(stroke('56,9,.9 91,26! 91,36'), stroke('55,9,.9 14,44')));

@@ -16,8 +16,9 @@ import {
 
 export default defineMotif({
   title: 'Lighthouse',
-  tags: ['beacon', 'coast', 'ocean', 'sea', 'nautical', 'beach', 'maine', 'summer', 'red', 'white'],
+  tags: ['beacon', 'coast', 'ocean', 'sea', 'nautical', 'beach', 'maine', 'summer', 'red', 'white', 'coastal'],
   sizeIn: 18,
+  scenery: ['sea', 'grass', 'rocks', 'sunlit rock', 'surf'],
   draw(piece) {
     piece(
       'sea',

@@ -22,6 +22,7 @@ export default defineMotif({
   title: 'Log Cabin',
   tags: ['woods', 'rustic', 'lodge', 'pioneer', 'mountain', 'camp', 'home', 'house', 'forest', 'brown'],
   sizeIn: 18,
+  scenery: ['pine', 'clearing', 'path', 'fern'],
   draw(piece) {
     for (const [x, y, size, fabric] of [
       [13, 22, 1, 'forest'],

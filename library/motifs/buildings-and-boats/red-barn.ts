@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Red Barn',
   tags: ['farm', 'silo', 'country', 'rural', 'gambrel', 'ranch', 'homestead', 'hay', 'red'],
   sizeIn: 18,
+  scenery: ['tree', 'pasture', 'lane', 'fence', 'bush'],
   draw(piece) {
     piece('tree', 'forest', puff('84,66 83,54 89,46 95,53 96,66', 9, 3.6));
     const pasture = piece('pasture', 'moss', spline('-4,82! 8,72 50,67 88,67 103,77! 88,79.4! 94,83! 56,86.6 20,86'));

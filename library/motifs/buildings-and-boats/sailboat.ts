@@ -2,8 +2,9 @@ import { defineMotif, limb, polygon, scallops, spline, stroke, unite } from '../
 
 export default defineMotif({
   title: 'Sailboat',
-  tags: ['boat', 'yacht', 'sloop', 'sailing', 'regatta', 'nautical', 'lake', 'ocean', 'summer', 'beach'],
+  tags: ['boat', 'yacht', 'sloop', 'sailing', 'regatta', 'nautical', 'lake', 'ocean', 'summer', 'beach', 'coastal'],
   sizeIn: 14,
+  scenery: ['far water', 'near wave', 'bow spray', 'wake'],
   draw(piece) {
     piece('far water', 'blue', spline('4,88! 22,81 56,80 84,81 96,86! 84,90! 89,94! 50,98 10,95! 17,91!'));
     piece('pennant', 'scarlet', spline('43.6,0! 38,1 31,1! 37,4.4 44,5.4!'));

@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Schoolhouse',
   tags: ['school', 'one room', 'teacher', 'bell', 'flag', 'prairie', 'country', 'little red', 'americana', 'red'],
   sizeIn: 16,
+  scenery: ['schoolyard', 'path', 'shrub'],
   draw(piece) {
     const yard = piece('schoolyard', 'moss', spline('-4,83! 10,74 50,71 88,73 102,87! 80,90.6 52,91 12,89! 19,86!'));
     piece('path', 'sand', spline('58,83! 73,82! 76,85 90,93! 62,94! 60,88'), yard);

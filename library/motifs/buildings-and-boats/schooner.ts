@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Schooner',
   tags: ['tall ship', 'sailing ship', 'boat', 'windjammer', 'clipper', 'nautical', 'ocean', 'sea', 'maine', 'sails'],
   sizeIn: 20,
+  scenery: ['sea', 'near wave', 'bow wave', 'wake'],
   draw(piece) {
     piece('sea', 'steel', spline('0,76! 16,69 50,68 84,68 102,74! 90,78! 95,81! 52,85 8,82! 14,79!'));
     piece('pennant', 'scarlet', spline('34.4,0! 29,.6 22,0! 28,3.4 34.6,3.8!'));

@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Stone Bridge',
   tags: ['bridge', 'arch', 'river', 'stream', 'creek', 'footbridge', 'park', 'country', 'gray'],
   sizeIn: 18,
+  scenery: ['tree', 'sunlit leaves', 'far bank', 'river', 'reflection', 'near bank', 'grassy bank', 'rushes', 'ripple'],
   draw(piece) {
     const tree = piece('tree', 'forest', puff('72,40 70,22 80,12 92,18 95,42', 11, 4.6));
     piece('sunlit leaves', 'green', puff('66,22 76,8 86,10 82,19 74,25', 7, 3.8), tree);

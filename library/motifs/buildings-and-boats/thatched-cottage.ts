@@ -19,6 +19,7 @@ export default defineMotif({
   title: 'Thatched Cottage',
   tags: ['cottage', 'english', 'house', 'home', 'garden', 'cozy', 'village', 'storybook', 'summer'],
   sizeIn: 16,
+  scenery: ['tree', 'lawn', 'path', 'rose bush', 'rose'],
   draw(piece) {
     piece('tree', 'forest', puff('80,62 78,42 87,33 95,42 95,62', 10, 4.2));
     const lawn = piece('lawn', 'moss', spline('0,78 10,68 50,66 90,65 100,74 90,81 72,83 56,87 30,85 12,84'));

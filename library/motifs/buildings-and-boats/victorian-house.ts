@@ -19,6 +19,7 @@ export default defineMotif({
   title: 'Victorian House',
   tags: ['painted lady', 'queen anne', 'mansion', 'home', 'turret', 'gingerbread', 'san francisco', 'town', 'purple'],
   sizeIn: 20,
+  scenery: ['lawn', 'hedge'],
   draw(piece) {
     piece('lawn', 'moss', spline('1,95 12,86 50,84 84,83 96,91 82,98.6 50,101 16,100'));
     piece('chimney', 'rust', unite(rectangle(66, 16, 4.6, 18), rectangle(65.2, 16.6, 6.2, 2)));

@@ -23,6 +23,7 @@ export default defineMotif({
   title: 'Water Mill',
   tags: ['gristmill', 'watermill', 'waterwheel', 'old mill', 'stream', 'creek', 'river', 'country', 'rustic'],
   sizeIn: 18,
+  scenery: ['tree', 'sunlit leaves', 'bank', 'millpond', 'foam', 'ripple'],
   draw(piece) {
     const tree = piece('tree', 'forest', puff('7,64 4,42 11,29 22,27 26,62', 11, 5));
     piece('sunlit leaves', 'green', puff('1,44 6,28 17,24 15,33 8,40', 8, 3), tree);

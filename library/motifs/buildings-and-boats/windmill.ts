@@ -22,6 +22,7 @@ export default defineMotif({
   title: 'Windmill',
   tags: ['dutch', 'holland', 'netherlands', 'mill', 'sails', 'tulips', 'spring', 'countryside'],
   sizeIn: 18,
+  scenery: ['field', 'tulip leaves', 'tulip'],
   draw(piece) {
     piece('field', 'moss', spline('5,97! 20,85 50,82 80,85 97,97! 76,99.6 50,100 24,99.6'));
     const base = piece('brick base', 'rust', polygon('34,73 72,73 73,87 61,91 42,91 33,87'));

@@ -19,7 +19,17 @@ import {
 
 export default defineMotif({
   title: 'Fairy House',
-  tags: ['mushroom house', 'toadstool', 'cottage', 'gnome home', 'woodland', 'fantasy', 'fairy tale', 'fairy garden'],
+  tags: [
+    'mushroom house',
+    'toadstool',
+    'cottage',
+    'gnome home',
+    'woodland',
+    'fantasy',
+    'fairy tale',
+    'fairy garden',
+    'mushroom',
+  ],
   sizeIn: 16,
   scenery: ['grass', 'flower stem', 'flower', 'flower center', 'little stalk', 'little cap'],
   draw(piece) {

@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'T. Rex',
-  tags: ['dinosaur', 'tyrannosaurus', 'trex', 'dino', 'prehistoric', 'cretaceous', 'roar', 'kids'],
+  tags: ['dinosaur', 'tyrannosaurus', 'trex', 'dino', 'prehistoric', 'cretaceous', 'roar', 'kids', 'grandson'],
   sizeIn: 18,
   draw(piece) {
     const claws = (x: number, y: number): Region =>

@@ -18,7 +18,7 @@ import {
 
 export default defineMotif({
   title: 'Unicorn',
-  tags: ['fantasy', 'horse', 'magic', 'fairy tale', 'rearing', 'mythical', 'rainbow', 'kids'],
+  tags: ['fantasy', 'horse', 'magic', 'fairy tale', 'rearing', 'mythical', 'rainbow', 'kids', 'granddaughter'],
   sizeIn: 18,
   draw(piece) {
     const hoof = (x: number, y: number, degrees: number): Region =>

@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Dog Bone',
-  tags: ['dog', 'puppy', 'treat', 'biscuit', 'chew', 'bow', 'gift', 'pet', 'easy'],
+  tags: ['treat', 'biscuit', 'chew', 'bow', 'gift', 'pet', 'canine'],
   sizeIn: 10,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, -22);

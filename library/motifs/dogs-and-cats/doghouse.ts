@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Doghouse',
-  tags: ['dog', 'kennel', 'dog house', 'puppy', 'backyard', 'bone', 'pet', 'easy'],
+  tags: ['dog', 'kennel', 'dog house', 'puppy', 'backyard', 'bone', 'pet'],
   sizeIn: 12,
   draw(piece) {
     piece('walls', 'wine', polygon('12,44 38,17 62,42 92,38 92,78 63,90 12,86'));

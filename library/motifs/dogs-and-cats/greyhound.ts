@@ -2,7 +2,7 @@ import { circle, defineMotif, spline, stroke, unite, weld } from '../../src/kit'
 
 export default defineMotif({
   title: 'Greyhound',
-  tags: ['dog', 'whippet', 'sighthound', 'lurcher', 'italian greyhound', 'racing', 'pet', 'easy'],
+  tags: ['dog', 'whippet', 'sighthound', 'lurcher', 'italian greyhound', 'racing', 'pet'],
   sizeIn: 16,
   draw(piece) {
     piece(

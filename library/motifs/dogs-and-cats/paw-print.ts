@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Paw Print',
-  tags: ['dog', 'cat', 'pet', 'pawprint', 'track', 'heart', 'rescue', 'memorial', 'easy'],
+  tags: ['dog', 'cat', 'pet', 'pawprint', 'track', 'heart', 'rescue', 'memorial'],
   sizeIn: 8,
   draw(piece) {
     const pad = spline('50,46 61,50 68,61 78,71 80,83 72,91 61,90 50,87 39,90 28,91 20,83 22,71 32,61 39,50');

@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Sitting Puppy',
-  tags: ['dog', 'pup', 'mutt', 'pet', 'floppy ears', 'nursery', 'baby', 'easy'],
+  tags: ['dog', 'pup', 'mutt', 'pet', 'floppy ears', 'nursery', 'baby'],
   sizeIn: 12,
   draw(piece) {
     piece(

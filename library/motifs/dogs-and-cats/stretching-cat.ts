@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Stretching Cat',
-  tags: ['kitty', 'kitten', 'ginger', 'orange tabby', 'yoga', 'stretch', 'pet', 'feline', 'easy'],
+  tags: ['kitty', 'kitten', 'ginger', 'orange tabby', 'yoga', 'stretch', 'pet', 'feline'],
   sizeIn: 14,
   draw(piece) {
     piece(

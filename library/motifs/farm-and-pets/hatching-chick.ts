@@ -19,6 +19,7 @@ export default defineMotif({
   tags: ['chicken', 'baby', 'egg', 'eggshell', 'spring', 'easter', 'nursery', 'yellow', 'farm'],
   sizeIn: 10,
   pack: '2027-03',
+  scenery: ['back straw', 'straw'],
   draw(piece) {
     piece(
       'back straw',

@@ -2,7 +2,7 @@ import { defineMotif, leaf, limb, place, polar, spline, stroke, subtract, unite,
 
 export default defineMotif({
   title: 'Bluebell',
-  tags: ['easy', 'beginner', 'blue', 'harebell', 'woodland', 'spring', 'wildflower', 'english', 'bells'],
+  tags: ['blue', 'harebell', 'woodland', 'spring', 'wildflower', 'english', 'bells'],
   sizeIn: 12,
   draw(piece) {
     const bell = spline(

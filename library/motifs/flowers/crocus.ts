@@ -21,6 +21,7 @@ export default defineMotif({
   tags: ['spring', 'bulb', 'purple', 'march', 'early', 'snow', 'garden', 'saffron'],
   sizeIn: 10,
   pack: '2027-03',
+  scenery: ['snow shadow', 'snow'],
   draw(piece) {
     piece(
       'leaves',

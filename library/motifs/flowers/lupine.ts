@@ -18,7 +18,7 @@ import {
 
 export default defineMotif({
   title: 'Lupine',
-  tags: ['lupin', 'bluebonnet', 'blue', 'purple', 'wildflower', 'meadow', 'texas', 'maine', 'spike', 'summer'],
+  tags: ['lupin', 'blue', 'purple', 'wildflower', 'meadow', 'texas', 'maine', 'spike', 'summer'],
   sizeIn: 18,
   draw(piece) {
     piece(

@@ -13,7 +13,7 @@ import {
 
 export default defineMotif({
   title: 'Magnolia',
-  tags: ['southern', 'white', 'parch', 'blossom', 'tree', 'mississippi', 'louisiana', 'spring', 'evergreen'],
+  tags: ['southern', 'white', 'blossom', 'tree', 'mississippi', 'louisiana', 'spring', 'evergreen', 'cream'],
   sizeIn: 14,
   draw(piece) {
     piece('twig', 'bark', stroke('50,56,3.4 55,78,3.4 52,94,4'));

@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Poppy',
-  tags: ['red', 'wildflower', 'garden', 'remembrance', 'summer', 'bud'],
+  tags: ['red', 'wildflower', 'garden', 'remembrance', 'summer', 'bud', 'memorial day', 'veterans day'],
   sizeIn: 14,
   draw(piece) {
     piece('bud stem', 'moss', stroke('50,99,1.8 58,78,1.7 72,58,1.6 80,50,1.5 86,53,1.4 86.6,60,1.4'));

@@ -2,7 +2,7 @@ import { defineMotif, ellipse, leaf, limb, place, spline, stroke, subtract, unit
 
 export default defineMotif({
   title: 'Rosebud',
-  tags: ['easy', 'beginner', 'rose', 'red', 'bud', 'love', 'valentine', 'garden', 'summer'],
+  tags: ['rose', 'red', 'bud', 'love', 'valentine', 'garden', 'summer'],
   sizeIn: 10,
   draw(piece) {
     piece(

@@ -2,7 +2,7 @@ import { defineMotif, limb, mirror, place, spline, unite, weld } from '../../src
 
 export default defineMotif({
   title: 'Simple Tulip',
-  tags: ['easy', 'beginner', 'spring', 'garden', 'bulb', 'red'],
+  tags: ['spring', 'garden', 'bulb', 'red'],
   sizeIn: 12,
   draw(piece) {
     const stem = limb('53,28,3 50.6,48,2.8 49.4,74,3 50,97.2,3.6');

@@ -6,6 +6,7 @@ export default defineMotif({
   tags: ['galanthus', 'spring', 'bulb', 'white', 'february', 'march', 'woodland', 'early', 'nodding'],
   sizeIn: 12,
   pack: '2027-03',
+  scenery: ['snow', 'snow shadow'],
   draw(piece) {
     piece(
       'leaves',

@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Thistle',
-  tags: ['easy', 'beginner', 'scottish', 'scotland', 'purple', 'highland', 'wildflower', 'prickly', 'celtic'],
+  tags: ['scottish', 'scotland', 'purple', 'highland', 'wildflower', 'prickly', 'celtic'],
   sizeIn: 12,
   draw(piece) {
     const spiny = mirror(

@@ -18,7 +18,7 @@ import {
 
 export default defineMotif({
   title: 'Trillium',
-  tags: ['easy', 'beginner', 'white', 'wake robin', 'woodland', 'wildflower', 'spring', 'ontario'],
+  tags: ['white', 'wake robin', 'woodland', 'wildflower', 'spring', 'ontario'],
   sizeIn: 10,
   draw(piece) {
     const whorl = (shape: Region, placements: readonly PartPlacement[]): Region =>

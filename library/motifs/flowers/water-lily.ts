@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Water Lily',
   tags: ['pond', 'lake', 'lily pad', 'white', 'pink', 'nymphaea', 'monet', 'summer', 'floating'],
   sizeIn: 14,
+  scenery: ['ripples'],
   draw(piece) {
     piece(
       'ripples',

@@ -8,10 +8,10 @@ export default defineMotif({
     'irish',
     'scottish',
     'interlace',
-    'st patricks',
     'eternity',
     'traditional',
     'green',
+    "st patrick's day",
   ],
   sizeIn: 12,
   draw(piece) {

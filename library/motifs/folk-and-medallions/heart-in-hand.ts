@@ -3,7 +3,7 @@ import { circle, defineMotif, grow, limb, mirror, move, rectangle, scallops, spl
 // The old Shaker emblem: an open hand with a heart in its palm.
 export default defineMotif({
   title: 'Heart in Hand',
-  tags: ['valentine', 'love', 'friendship', 'shaker', 'charity', 'folk art', 'palm', 'easy'],
+  tags: ['valentine', 'love', 'friendship', 'shaker', 'charity', 'folk art', 'palm'],
   sizeIn: 10,
   pack: '2027-02',
   draw(piece) {

@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Hibiscus Medallion',
-  tags: ['hawaiian', 'aloalo', 'flower', 'tropical', 'symmetrical', 'traditional', 'two color', 'red', 'easy'],
+  tags: ['hawaiian', 'aloalo', 'flower', 'tropical', 'symmetrical', 'traditional', 'two color', 'red'],
   sizeIn: 18,
   draw(piece) {
     const lobe = spline('0,0! -4.8,-7! -6.8,-12.6 -4,-16.4 0,-17.4 4,-16.4 6.8,-12.6 4.8,-7!');

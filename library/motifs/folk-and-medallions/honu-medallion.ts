@@ -15,18 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Honu Medallion',
-  tags: [
-    'hawaiian',
-    'sea turtle',
-    'turtle',
-    'ocean',
-    'tropical',
-    'symmetrical',
-    'traditional',
-    'two color',
-    'blue',
-    'easy',
-  ],
+  tags: ['hawaiian', 'sea turtle', 'turtle', 'ocean', 'tropical', 'symmetrical', 'traditional', 'two color', 'blue'],
   sizeIn: 18,
   draw(piece) {
     const shell = mirror(spline('-.1,-49! 7,-47 11,-39 9.6,-29 -.1,-20!'));

@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Pineapple Medallion',
-  tags: ['hawaiian', 'hala kahiki', 'tropical', 'welcome', 'symmetrical', 'traditional', 'two color', 'green', 'easy'],
+  tags: ['hawaiian', 'hala kahiki', 'tropical', 'welcome', 'symmetrical', 'traditional', 'two color', 'green'],
   sizeIn: 18,
   draw(piece) {
     const crown = mirror(

@@ -2,7 +2,7 @@ import { defineMotif, leaf, spline, stroke } from '../../src/kit';
 
 export default defineMotif({
   title: 'Red Apple',
-  tags: ['easy', 'fruit', 'orchard', 'teacher', 'school', 'fall', 'autumn', 'kitchen', 'red'],
+  tags: ['fruit', 'orchard', 'teacher', 'school', 'fall', 'autumn', 'kitchen', 'red'],
   sizeIn: 8,
   draw(piece) {
     const apple = piece(

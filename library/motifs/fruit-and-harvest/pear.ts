@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke } from '../../src/kit';
 
 export default defineMotif({
   title: 'Golden Pear',
-  tags: ['easy', 'fruit', 'orchard', 'bartlett', 'fall', 'autumn', 'kitchen', 'yellow'],
+  tags: ['fruit', 'orchard', 'bartlett', 'fall', 'autumn', 'kitchen', 'yellow'],
   sizeIn: 8,
   draw(piece) {
     piece('stem', 'bark', stroke('53,24,3 53,12,2.6 60,1,4.4'));

@@ -3,7 +3,7 @@ import { circle, defineMotif, stroke, turn, unite, type Region } from '../../src
 // Its curving seams are one piece, laid over three tones of leather.
 export default defineMotif({
   title: 'Basketball',
-  tags: ['sport', 'ball', 'hoops', 'team', 'court', 'coach', 'game', 'easy'],
+  tags: ['sport', 'ball', 'hoops', 'team', 'court', 'coach', 'game'],
   sizeIn: 10,
   draw(piece) {
     const spun = (shape: Region): Region => turn(shape, 22);

@@ -16,7 +16,7 @@ import {
 // Two pins rocking apart behind a swirled ball. The finger holes show the shaded ball beneath.
 export default defineMotif({
   title: 'Bowling Pins',
-  tags: ['sport', 'bowling', 'ball', 'strike', 'tenpin', 'league', 'alley', 'easy'],
+  tags: ['sport', 'bowling', 'ball', 'strike', 'tenpin', 'league', 'alley'],
   sizeIn: 12,
   draw(piece) {
     const pin = weld(mirror(spline('-.1,-84! 6,-81.4 8,-74 5.6,-62 7,-51 13,-38 14,-25 11,-10 7.6,0! -.1,1!')), 1);

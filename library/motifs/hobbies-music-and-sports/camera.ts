@@ -18,7 +18,7 @@ import {
 // A rangefinder with a leather wrap. Its windows and lens rings are holes over the dark body.
 export default defineMotif({
   title: 'Vintage Camera',
-  tags: ['photography', 'photo', 'photographer', 'lens', 'film', 'travel', 'retro', 'easy'],
+  tags: ['photography', 'photo', 'photographer', 'lens', 'film', 'travel', 'retro'],
   sizeIn: 11,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, -10);

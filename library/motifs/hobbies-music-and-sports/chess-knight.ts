@@ -15,7 +15,7 @@ import {
 // A carved horse's head with an arched neck, on a turned base.
 export default defineMotif({
   title: 'Chess Knight',
-  tags: ['chess', 'game', 'horse', 'board game', 'chess piece', 'strategy', 'easy'],
+  tags: ['chess', 'game', 'horse', 'board game', 'chess piece', 'strategy'],
   sizeIn: 12,
   draw(piece) {
     piece(

@@ -17,7 +17,7 @@ import {
 // An hourglass form in a flowered print, on a turned stand, with a tape measure around its neck.
 export default defineMotif({
   title: 'Dress Form',
-  tags: ['sewing', 'mannequin', 'dressmaker', 'fashion', 'seamstress', 'tape measure', 'vintage', 'easy'],
+  tags: ['sewing', 'mannequin', 'dressmaker', 'fashion', 'seamstress', 'tape measure', 'vintage'],
   sizeIn: 16,
   draw(piece) {
     piece(

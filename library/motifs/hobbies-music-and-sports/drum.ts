@@ -16,7 +16,7 @@ import {
 // A rope-tensioned parade drum with its sticks crossed above the head.
 export default defineMotif({
   title: 'Drum',
-  tags: ['music', 'instrument', 'snare', 'percussion', 'marching band', 'drummer', 'drumsticks', 'toy', 'easy'],
+  tags: ['music', 'instrument', 'snare', 'percussion', 'marching band', 'drummer', 'drumsticks', 'toy'],
   sizeIn: 10,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, -10);

@@ -3,7 +3,7 @@ import { along, defineMotif, limb, mirror, soften, spline, stroke, turn, unite, 
 // Pebbled leather in flight, with two stripes and a row of laces.
 export default defineMotif({
   title: 'Football',
-  tags: ['sport', 'american football', 'pigskin', 'team', 'touchdown', 'fall', 'tailgate', 'easy'],
+  tags: ['sport', 'american football', 'pigskin', 'team', 'touchdown', 'fall', 'tailgate'],
   sizeIn: 12,
   draw(piece) {
     const thrown = (shape: Region): Region => turn(shape, -34);

@@ -14,7 +14,7 @@ import {
 // Two crossed sticks with taped blades, and the puck between them.
 export default defineMotif({
   title: 'Hockey Sticks',
-  tags: ['sport', 'ice hockey', 'puck', 'winter', 'team', 'rink', 'crossed sticks', 'easy'],
+  tags: ['sport', 'ice hockey', 'puck', 'winter', 'team', 'rink', 'crossed sticks'],
   sizeIn: 14,
   draw(piece) {
     const stick = soften(spline('-33,2! -27,-2! 15,68! 21,75 30,77 50,75! 54,80 52,87! 30,89.6 18,87 10,76!'), 1.4);

@@ -3,7 +3,7 @@ import { defineMotif, ellipse, leaf, limb, place, spline, stroke, unite, weld, t
 // A beamed pair and two flagged notes, dancing.
 export default defineMotif({
   title: 'Music Notes',
-  tags: ['music', 'melody', 'song', 'eighth notes', 'choir', 'singing', 'notation', 'easy'],
+  tags: ['music', 'melody', 'song', 'eighth notes', 'choir', 'singing', 'notation'],
   sizeIn: 12,
   draw(piece) {
     const head = (x: number, y: number): Region => ellipse(x, y, 11, 7.8, -24);

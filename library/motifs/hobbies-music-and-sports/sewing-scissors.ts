@@ -15,7 +15,7 @@ import {
 // Dressmaker's shears, half open, with gilt handles and one long finger bow.
 export default defineMotif({
   title: 'Sewing Scissors',
-  tags: ['sewing', 'shears', 'quilting', 'craft', 'dressmaker', 'notions', 'cutting', 'easy'],
+  tags: ['sewing', 'shears', 'quilting', 'craft', 'dressmaker', 'notions', 'cutting'],
   sizeIn: 12,
   draw(piece) {
     const lower = (shape: Region): Region => turn(shape, -20);

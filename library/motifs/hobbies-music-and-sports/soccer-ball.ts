@@ -3,7 +3,7 @@ import { circle, defineMotif, grow, leaf, place, radial, spline, star, stretch, 
 // The dark patches and their seams are one piece, laid over a shaded ball.
 export default defineMotif({
   title: 'Soccer Ball',
-  tags: ['sport', 'football', 'futbol', 'team', 'goal', 'kick', 'coach', 'easy'],
+  tags: ['sport', 'futbol', 'team', 'goal', 'kick', 'coach'],
   sizeIn: 10,
   draw(piece) {
     const ball = piece('ball', 'slate', circle(0, 0, 50));

@@ -19,7 +19,7 @@ import {
 // Dimpled silver with a scalloped gilt band, and a threaded needle. The dimples show the dark piece beneath.
 export default defineMotif({
   title: 'Thimble',
-  tags: ['sewing', 'quilting', 'notions', 'needle', 'thread', 'hand sewing', 'silver', 'easy'],
+  tags: ['sewing', 'quilting', 'notions', 'needle', 'thread', 'hand sewing', 'silver'],
   sizeIn: 10,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, -12);

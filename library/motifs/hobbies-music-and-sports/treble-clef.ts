@@ -3,7 +3,7 @@ import { circle, defineMotif, grow, leaf, move, stroke, turn, unite, weld } from
 // A pen-drawn clef that swells and thins, with a gilt edge behind it.
 export default defineMotif({
   title: 'Treble Clef',
-  tags: ['music', 'g clef', 'symbol', 'choir', 'song', 'musician', 'notation', 'easy'],
+  tags: ['music', 'g clef', 'symbol', 'choir', 'song', 'musician', 'notation'],
   sizeIn: 14,
   draw(piece) {
     const stem = unite(

@@ -22,6 +22,7 @@ export default defineMotif({
   title: 'Easter Egg',
   tags: ['easter', 'spring', 'april', 'painted', 'decorated', 'pysanky', 'pastel', 'grass', 'holiday'],
   sizeIn: 10,
+  scenery: ['back grass', 'grass', 'young grass'],
   draw(piece) {
     piece(
       'back grass',

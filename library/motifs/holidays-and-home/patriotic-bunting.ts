@@ -18,7 +18,7 @@ import {
 // A pleated half fan of stars and stripes.
 export default defineMotif({
   title: 'Patriotic Bunting',
-  tags: ['fourth of july', '4th of july', 'independence day', 'american', 'flag', 'usa', 'stars and stripes', 'summer'],
+  tags: ['fourth of july', 'independence day', 'american', 'flag', 'usa', 'stars and stripes', 'summer'],
   sizeIn: 16,
   draw(piece) {
     const pleats = (radius: number): Region =>

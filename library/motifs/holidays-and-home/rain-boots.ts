@@ -23,6 +23,7 @@ export default defineMotif({
   tags: ['wellies', 'galoshes', 'wellingtons', 'spring', 'rain', 'puddle', 'tulips', 'garden', 'yellow'],
   sizeIn: 12,
   pack: '2027-03',
+  scenery: ['puddle'],
   draw(piece) {
     piece('puddle', 'aqua', weld(unite(ellipse(52, 98, 42, 7), ellipse(30, 103, 24, 5), ellipse(78, 93, 22, 6)), 1));
     const boot = (side: string, x: number, y: number, fabric: PaletteFabricId, shade: PaletteFabricId): void => {

@@ -3,7 +3,18 @@ import { arc, circle, defineMotif, ellipse, leaf, mirror, move, puff, spline, tu
 // Known by his drooping red cap, rosy cheeks and great white beard.
 export default defineMotif({
   title: 'Santa Claus',
-  tags: ['christmas', 'xmas', 'father christmas', 'st nick', 'holiday', 'december', 'beard', 'red'],
+  tags: [
+    'christmas',
+    'xmas',
+    'father christmas',
+    'st nick',
+    'holiday',
+    'december',
+    'beard',
+    'red',
+    'saint nicholas',
+    'kris kringle',
+  ],
   sizeIn: 14,
   draw(piece) {
     const beard = piece(

@@ -15,7 +15,7 @@ import {
 // Six fern-like arms around a star, cut like folded paper.
 export default defineMotif({
   title: 'Snowflake',
-  tags: ['winter', 'snow', 'ice', 'crystal', 'frost', 'christmas', 'xmas', 'blue', 'easy'],
+  tags: ['winter', 'snow', 'ice', 'crystal', 'frost', 'christmas', 'xmas', 'blue'],
   sizeIn: 10,
   draw(piece) {
     const sixfold = (half: Region): Region => radial(mirror(half), 6);

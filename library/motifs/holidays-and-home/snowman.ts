@@ -18,7 +18,7 @@ import {
 // Known by his stacked snowballs, top hat and carrot nose.
 export default defineMotif({
   title: 'Snowman',
-  tags: ['winter', 'snow', 'christmas', 'xmas', 'holiday', 'top hat', 'scarf', 'carrot', 'white'],
+  tags: ['winter', 'snow', 'christmas', 'xmas', 'holiday', 'top hat', 'scarf', 'carrot', 'white', 'frosty'],
   sizeIn: 14,
   draw(piece) {
     piece(

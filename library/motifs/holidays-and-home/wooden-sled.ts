@@ -19,6 +19,7 @@ export default defineMotif({
   tags: ['sledding', 'sleigh', 'toboggan', 'winter', 'snow', 'vintage', 'christmas', 'xmas', 'red'],
   sizeIn: 14,
   pack: '2027-01',
+  scenery: ['snow shadow', 'snow'],
   draw(piece) {
     const drift = piece(
       'snow shadow',

@@ -22,6 +22,7 @@ export default defineMotif({
   title: 'Bullfrog',
   tags: ['frog', 'toad', 'amphibian', 'lily pad', 'pond', 'marsh', 'lake', 'summer', 'green'],
   sizeIn: 14,
+  scenery: ['lily pad', 'lily pad highlight'],
   draw(piece) {
     const pad = piece('lily pad', 'forest', subtract(ellipse(50, 66, 52, 15), polygon('54,69 50,84 66,84')));
     piece('lily pad highlight', 'teal', grow(intersect(pad, move(pad, 0, -2)), -1.4));

@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Monarch Caterpillar',
   tags: ['larva', 'inchworm', 'insect', 'bug', 'milkweed', 'stripes', 'garden', 'leaf', 'spring', 'nursery'],
   sizeIn: 12,
+  scenery: ['nibbled leaf', 'leaf highlight', 'stem and veins'],
   draw(piece) {
     const blade = piece(
       'nibbled leaf',

@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Grasshopper',
   tags: ['cricket', 'locust', 'katydid', 'insect', 'bug', 'meadow', 'summer', 'green', 'garden'],
   sizeIn: 14,
+  scenery: ['grass blade'],
   draw(piece) {
     piece(
       'grass blade',

@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Honeybee',
   tags: ['bee', 'honey', 'honeycomb', 'beekeeper', 'hive', 'insect', 'pollinator', 'garden', 'summer', 'gold'],
   sizeIn: 12,
+  scenery: ['honeycomb', 'honey cell'],
   draw(piece) {
     const comb = (
       [

@@ -2,7 +2,7 @@ import { circle, defineMotif, ellipse, spline, stroke, tufts, unite } from '../.
 
 export default defineMotif({
   title: 'Koi',
-  tags: ['carp', 'goldfish', 'fish', 'pond', 'japanese', 'water garden', 'zen', 'swimming', 'orange', 'good luck'],
+  tags: ['carp', 'fish', 'pond', 'japanese', 'water garden', 'zen', 'swimming', 'orange', 'good luck'],
   sizeIn: 16,
   draw(piece) {
     const fins = piece(

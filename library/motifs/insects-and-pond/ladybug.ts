@@ -2,7 +2,7 @@ import { circle, defineMotif, ellipse, limb, mirror, spline, subtract, turn, uni
 
 export default defineMotif({
   title: 'Ladybug',
-  tags: ['easy', 'ladybird', 'lady beetle', 'insect', 'bug', 'garden', 'spots', 'red', 'spring', 'good luck'],
+  tags: ['ladybird', 'lady beetle', 'insect', 'bug', 'garden', 'spots', 'red', 'spring', 'good luck'],
   sizeIn: 6,
   draw(piece) {
     const paired = (half: Region): Region => turn(mirror(half), -24);

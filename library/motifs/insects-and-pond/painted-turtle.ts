@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Painted Turtle',
   tags: ['terrapin', 'slider', 'tortoise', 'reptile', 'pond', 'log', 'basking', 'lake', 'shell', 'summer'],
   sizeIn: 16,
+  scenery: ['log', 'log shadow', 'log end', 'growth ring'],
   draw(piece) {
     const log = piece('log', 'bark', spline('4,58! 40,55 70,53 98,52! 101,60 99,69! 60,71 5,75!'));
     piece(

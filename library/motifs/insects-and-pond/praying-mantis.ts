@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Praying Mantis',
   tags: ['mantid', 'preying mantis', 'insect', 'bug', 'garden', 'green', 'twig', 'summer'],
   sizeIn: 16,
+  scenery: ['twig', 'twig highlight', 'leaf'],
   draw(piece) {
     const twig = piece(
       'twig',

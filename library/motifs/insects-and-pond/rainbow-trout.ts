@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Rainbow Trout',
   tags: ['fish', 'fly fishing', 'steelhead', 'angler', 'river', 'stream', 'lake', 'leaping', 'cabin', 'lodge'],
   sizeIn: 18,
+  scenery: ['splash', 'foam'],
   draw(piece) {
     piece(
       'splash',

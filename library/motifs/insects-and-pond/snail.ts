@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Garden Snail',
-  tags: ['easy', 'shell', 'spiral', 'slow', 'escargot', 'garden', 'woodland', 'rain', 'nursery'],
+  tags: ['shell', 'spiral', 'slow', 'escargot', 'garden', 'woodland', 'rain', 'nursery'],
   sizeIn: 9,
   draw(piece) {
     const body = piece(

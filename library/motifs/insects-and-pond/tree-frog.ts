@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Red-Eyed Tree Frog',
   tags: ['frog', 'amphibian', 'rainforest', 'tropical', 'jungle', 'costa rica', 'green', 'branch', 'pond'],
   sizeIn: 14,
+  scenery: ['branch', 'branch shadow'],
   draw(piece) {
     const branch = piece('branch', 'bark', stroke('0,78,8 34,72,9 68,70,9 102,62,8'));
     piece('branch shadow', 'brown', rim(branch, 0, -3));

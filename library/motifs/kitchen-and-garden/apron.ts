@@ -3,7 +3,7 @@ import { defineMotif, grow, limb, mirror, place, scallops, spline, stroke, unite
 // A ruffled pinafore with a sweetheart bib, a heart pocket and ties that flutter.
 export default defineMotif({
   title: 'Apron',
-  tags: ['kitchen', 'cooking', 'baking', 'pinafore', 'ruffle', 'cook', 'vintage', 'easy'],
+  tags: ['kitchen', 'cooking', 'baking', 'pinafore', 'ruffle', 'cook', 'vintage'],
   sizeIn: 13,
   draw(piece) {
     piece('neck strap', 'red', limb('-11,22,3 -10,7 1,0 11,7 11,22'));

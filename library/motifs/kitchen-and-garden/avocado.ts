@@ -3,7 +3,7 @@ import { defineMotif, ellipse, grow, move, place, spline, stroke, unite, weld, t
 // A cut half with its pit, leaning on a whole fruit.
 export default defineMotif({
   title: 'Avocado',
-  tags: ['fruit', 'guacamole', 'vegetable', 'pit', 'half', 'kitchen', 'green', 'easy'],
+  tags: ['fruit', 'guacamole', 'vegetable', 'pit', 'half', 'kitchen', 'green', 'food'],
   sizeIn: 10,
   draw(piece) {
     const fruit = spline('0,-44 12,-39 18,-23 27,-4 31,16 23,35 0,44 -23,35 -31,16 -27,-4 -18,-23 -12,-39');

@@ -20,7 +20,7 @@ import {
 // A dome of coiled straw with a bee coming home. The gaps between the coils and the door show the dark piece beneath.
 export default defineMotif({
   title: 'Bee Skep',
-  tags: ['beehive', 'hive', 'bee', 'honey', 'straw', 'cottage garden', 'beekeeping', 'easy'],
+  tags: ['beehive', 'hive', 'bee', 'honey', 'straw', 'cottage garden', 'beekeeping'],
   sizeIn: 11,
   draw(piece) {
     const coils = [

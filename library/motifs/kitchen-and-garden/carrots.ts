@@ -3,7 +3,7 @@ import { defineMotif, leaf, move, place, spline, stroke, subtract, unite, type R
 // Three ridged roots fanning from their feathery tops.
 export default defineMotif({
   title: 'Carrots',
-  tags: ['vegetable', 'garden', 'carrot', 'harvest', 'easter', 'bunch', 'kitchen', 'easy'],
+  tags: ['vegetable', 'garden', 'carrot', 'harvest', 'easter', 'bunch', 'kitchen', 'food'],
   sizeIn: 13,
   draw(piece) {
     const plume = unite(

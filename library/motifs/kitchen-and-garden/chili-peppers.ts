@@ -3,7 +3,7 @@ import { defineMotif, move, place, spline, stroke, unite, weld } from '../../src
 // Two red chilies and a green one, curling away from their stems.
 export default defineMotif({
   title: 'Chili Peppers',
-  tags: ['chile', 'hot pepper', 'spicy', 'jalapeno', 'southwest', 'vegetable', 'salsa', 'easy'],
+  tags: ['chile', 'hot pepper', 'spicy', 'jalapeno', 'southwest', 'vegetable', 'salsa', 'food'],
   sizeIn: 12,
   draw(piece) {
     const pod = spline('-7,0 0,-2 8,0 11,10 10,28 3,48 -10,64 -28,72! -16,58 -9,42 -8,26 -10,11');

@@ -18,7 +18,7 @@ import {
 // A speckled enamel percolator with a beak spout and a coffee bean on its side, tipped to pour.
 export default defineMotif({
   title: 'Coffee Pot',
-  tags: ['coffee', 'percolator', 'enamelware', 'kitchen', 'camp', 'breakfast', 'farmhouse', 'easy'],
+  tags: ['coffee', 'percolator', 'enamelware', 'kitchen', 'camp', 'breakfast', 'farmhouse', 'drink'],
   sizeIn: 12,
   draw(piece) {
     const tipped = (shape: Region): Region => turn(shape, -8, 51, 90);

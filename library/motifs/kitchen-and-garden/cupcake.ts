@@ -3,7 +3,7 @@ import { circle, defineMotif, leaf, limb, range, spline, stroke, unite } from '.
 // Swirled frosting and a cherry, in a pleated paper case.
 export default defineMotif({
   title: 'Cupcake',
-  tags: ['cake', 'baking', 'dessert', 'birthday', 'frosting', 'cherry', 'sweet', 'easy'],
+  tags: ['cake', 'baking', 'dessert', 'birthday', 'frosting', 'cherry', 'sweet', 'food'],
   sizeIn: 10,
   draw(piece) {
     const paper = piece('paper case', 'sea', spline('15,62! 85,62! 75,98! 50,103 25,98!'));

@@ -17,7 +17,7 @@ import {
 // Seen from above at a slant, with dripping icing. The sprinkles are holes over two bright pieces.
 export default defineMotif({
   title: 'Donut',
-  tags: ['doughnut', 'dessert', 'sprinkles', 'bakery', 'breakfast', 'frosting', 'sweet', 'easy'],
+  tags: ['doughnut', 'dessert', 'sprinkles', 'bakery', 'breakfast', 'frosting', 'sweet', 'food'],
   sizeIn: 9,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, -14);

@@ -3,7 +3,7 @@ import { defineMotif, ellipse, leaf, spline, stroke, unite, weld } from '../../s
 // A glossy globe eggplant under its pointed green cap.
 export default defineMotif({
   title: 'Eggplant',
-  tags: ['aubergine', 'vegetable', 'garden', 'purple', 'harvest', 'kitchen', 'easy'],
+  tags: ['aubergine', 'vegetable', 'garden', 'purple', 'harvest', 'kitchen', 'food'],
   sizeIn: 11,
   draw(piece) {
     const fruit = piece(

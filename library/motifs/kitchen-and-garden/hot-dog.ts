@@ -2,7 +2,7 @@ import { defineMotif, intersect, limb, move, place, spline, type Region } from '
 
 // A curved frank in a soft bun, with a ribbon of mustard.
 export default defineMotif({
-  title: 'Hot Dog',
+  title: 'Hotdog',
   tags: ['frankfurter', 'sausage', 'cookout', 'picnic', 'ballpark', 'summer', 'mustard', 'food'],
   sizeIn: 12,
   pack: '2027-07',

@@ -23,7 +23,7 @@ import {
 // Two ruffled scoops on a waffle cone, topped with a cherry.
 export default defineMotif({
   title: 'Ice Cream Cone',
-  tags: ['ice cream', 'dessert', 'summer', 'gelato', 'scoop', 'waffle cone', 'sweet', 'easy'],
+  tags: ['ice cream', 'dessert', 'summer', 'gelato', 'scoop', 'waffle cone', 'sweet', 'food'],
   sizeIn: 12,
   draw(piece) {
     const tilted = (shape: Region): Region => turn(shape, 12);

@@ -17,7 +17,7 @@ import {
 // A red, white and blue pop with a bite gone and a drip running.
 export default defineMotif({
   title: 'Ice Pop',
-  tags: ['ice lolly', 'frozen treat', 'summer', 'fourth of july', 'patriotic', 'dessert', 'paleta'],
+  tags: ['ice lolly', 'frozen treat', 'summer', 'fourth of july', 'patriotic', 'dessert', 'paleta', 'popsicle'],
   sizeIn: 11,
   pack: '2027-07',
   draw(piece) {

@@ -3,7 +3,7 @@ import { defineMotif, ellipse, grow, leaf, move, place, spline, subtract, unite 
 // A crusty slashed loaf, cut at one end, with a slice leaning before it.
 export default defineMotif({
   title: 'Loaf of Bread',
-  tags: ['bread', 'baking', 'bakery', 'sourdough', 'slice', 'crust', 'kitchen', 'easy'],
+  tags: ['bread', 'baking', 'bakery', 'sourdough', 'slice', 'crust', 'kitchen', 'food'],
   sizeIn: 12,
   draw(piece) {
     const loaf = piece('crust', 'rust', spline('16,34 34,18 60,7 84,6 98,18 99,35 90,45 68,57 46,68! 20,60'));

@@ -3,7 +3,7 @@ import { circle, defineMotif, leaf, limb, spline, stroke, unite } from '../../sr
 // A pod split open on five peas, with a leaf and a curling tendril.
 export default defineMotif({
   title: 'Pea Pod',
-  tags: ['peas', 'vegetable', 'garden', 'peas in a pod', 'spring', 'green', 'tendril', 'easy'],
+  tags: ['peas', 'vegetable', 'garden', 'peas in a pod', 'spring', 'green', 'tendril', 'food'],
   sizeIn: 12,
   draw(piece) {
     const pod = piece('pod', 'moss', spline('14,22! 32,24 54,36 78,52 102,60! 92,70 70,75 44,68 23,51 13,34'));

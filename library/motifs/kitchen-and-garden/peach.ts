@@ -3,7 +3,7 @@ import { defineMotif, grow, leaf, move, place, spline, stroke, subtract, unite, 
 // A blushing peach with its cleft and long leaves, behind a half that shows the stone.
 export default defineMotif({
   title: 'Peach',
-  tags: ['fruit', 'orchard', 'summer', 'georgia', 'nectarine', 'stone fruit', 'kitchen', 'easy'],
+  tags: ['fruit', 'orchard', 'summer', 'georgia', 'nectarine', 'stone fruit', 'kitchen'],
   sizeIn: 10,
   draw(piece) {
     piece('stem', 'wine', stroke('47,30,3.4 47,18,3 43,9,4.4'));

@@ -17,7 +17,7 @@ import {
 // A striped carton, seen from one corner, brims over with buttery kernels.
 export default defineMotif({
   title: 'Popcorn',
-  tags: ['movie night', 'cinema', 'snack', 'fair', 'carnival', 'circus', 'theater', 'corn'],
+  tags: ['movie night', 'cinema', 'snack', 'fair', 'carnival', 'circus', 'theater', 'corn', 'food'],
   sizeIn: 13,
   pack: '2027-08',
   draw(piece) {

@@ -22,7 +22,7 @@ import {
 // A maple pin with painted handles, on a sheet of dough with two cookies cut out.
 export default defineMotif({
   title: 'Rolling Pin',
-  tags: ['baking', 'kitchen', 'pastry', 'dough', 'baker', 'cookies', 'wooden', 'easy'],
+  tags: ['baking', 'kitchen', 'pastry', 'dough', 'baker', 'cookies', 'wooden'],
   sizeIn: 13,
   scenery: ['dough', 'dough edge'],
   draw(piece) {

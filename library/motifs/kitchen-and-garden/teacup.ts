@@ -15,7 +15,7 @@ import {
 // A footed cup in flowered china, with a gilt rim, a scrolled handle and a curl of steam.
 export default defineMotif({
   title: 'Teacup',
-  tags: ['tea', 'cup and saucer', 'china', 'afternoon tea', 'kitchen', 'tea party', 'cozy', 'easy'],
+  tags: ['tea', 'cup and saucer', 'china', 'afternoon tea', 'kitchen', 'tea party', 'cozy', 'mug', 'drink'],
   sizeIn: 10,
   draw(piece) {
     piece('saucer edge', 'gold', move(stretch(unite(circle(0, 0, 43), radial(circle(40, 0, 9), 16)), 1, 0.32), 46, 80));

@@ -3,7 +3,7 @@ import { defineMotif, leaf, spline, stroke, unite, weld } from '../../src/kit';
 // A plump, lobed heirloom with a curling calyx.
 export default defineMotif({
   title: 'Tomato',
-  tags: ['vegetable', 'garden', 'heirloom', 'summer', 'harvest', 'kitchen', 'fruit', 'easy'],
+  tags: ['vegetable', 'garden', 'heirloom', 'summer', 'harvest', 'kitchen', 'fruit', 'food'],
   sizeIn: 9,
   draw(piece) {
     const fruit = piece(

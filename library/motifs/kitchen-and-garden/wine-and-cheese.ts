@@ -20,7 +20,7 @@ import {
 // A bottle and a glass of red, behind a wedge of cheese and a few grapes.
 export default defineMotif({
   title: 'Wine and Cheese',
-  tags: ['wine', 'bottle', 'wine glass', 'cheese', 'grapes', 'vineyard', 'party', 'picnic'],
+  tags: ['wine', 'bottle', 'wine glass', 'cheese', 'grapes', 'vineyard', 'party', 'picnic', 'food', 'drink'],
   sizeIn: 15,
   draw(piece) {
     const bottle = piece(

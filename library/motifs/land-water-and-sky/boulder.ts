@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Boulder',
   tags: ['rock', 'stone', 'granite', 'shore', 'landscape', 'gray'],
   sizeIn: 7,
+  scenery: ['grass'],
   draw(piece) {
     const rock = piece(
       'rock',

@@ -2,7 +2,7 @@ import { defineMotif, place, puff, scallops, spline, stroke, unite, type Region 
 
 export default defineMotif({
   title: 'Country Road',
-  tags: ['backdrop', 'lane', 'dirt road', 'path', 'trail', 'countryside', 'journey', 'rural', 'landscape'],
+  tags: ['lane', 'dirt road', 'path', 'trail', 'countryside', 'journey', 'rural', 'landscape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     piece('far hills', 'mist', spline('0,24! 0,7! 18,3 42,8 66,4 84,1 100,5! 100,24!'));

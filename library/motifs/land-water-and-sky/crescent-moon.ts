@@ -2,7 +2,7 @@ import { circle, defineMotif, ellipse, subtract, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Crescent Moon',
-  tags: ['new moon', 'night', 'sky', 'lunar', 'celestial', 'nursery', 'yellow', 'easy'],
+  tags: ['new moon', 'night', 'sky', 'lunar', 'celestial', 'nursery', 'yellow'],
   sizeIn: 8,
   draw(piece) {
     const moon = piece('moon', 'gold', subtract(circle(50, 50, 50), circle(70, 38, 42)));

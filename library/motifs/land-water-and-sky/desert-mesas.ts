@@ -2,7 +2,7 @@ import { defineMotif, ellipse, polygon, puff, rectangle, rough, spline, stroke, 
 
 export default defineMotif({
   title: 'Desert Mesas',
-  tags: ['backdrop', 'buttes', 'monument valley', 'southwest', 'canyon', 'red rock', 'arizona', 'landscape'],
+  tags: ['buttes', 'monument valley', 'southwest', 'canyon', 'red rock', 'arizona', 'landscape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     piece(

@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Farm Fields',
-  tags: ['backdrop', 'farmland', 'crops', 'furrows', 'patchwork', 'countryside', 'hay bales', 'harvest', 'landscape'],
+  tags: ['farmland', 'crops', 'furrows', 'patchwork', 'countryside', 'hay bales', 'harvest', 'landscape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const far = piece('far pasture', 'sage', spline('0,24! 0,5! 22,1 50,6 78,2 100,4! 100,24!'));

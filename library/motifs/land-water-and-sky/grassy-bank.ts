@@ -2,7 +2,19 @@ import { defineMotif, rectangle, spline, tufts, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Grassy Bank',
-  tags: ['shore', 'riverbank', 'slope', 'foreground', 'corner', 'grass', 'ground', 'landscape', 'green', 'easy'],
+  tags: [
+    'shore',
+    'riverbank',
+    'slope',
+    'foreground',
+    'corner',
+    'grass',
+    'ground',
+    'landscape',
+    'green',
+    'backdrop',
+    'hill',
+  ],
   sizeIn: 20,
   draw(piece) {
     const frame = rectangle(0, -10, 100, 37);

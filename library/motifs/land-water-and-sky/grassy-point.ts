@@ -2,7 +2,7 @@ import { defineMotif, spline, tufts, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Grassy Point',
-  tags: ['shore', 'peninsula', 'lakeside', 'headland', 'grass', 'ground', 'landscape', 'green', 'easy'],
+  tags: ['shore', 'peninsula', 'lakeside', 'headland', 'grass', 'ground', 'landscape', 'green', 'backdrop'],
   sizeIn: 12,
   draw(piece) {
     piece('shoreline', 'bark', spline('0,10! 50,14 84,23 100,28! 86,31 72,31.6 56,35.4 36,36.4 20,39 0,39.4!'));

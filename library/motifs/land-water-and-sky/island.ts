@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Tropical Island',
   tags: ['isle', 'palm trees', 'desert island', 'lagoon', 'beach', 'ocean', 'hawaii', 'vacation', 'summer'],
   sizeIn: 18,
+  scenery: ['sea', 'lagoon', 'surf'],
   draw(piece) {
     const water = piece(
       'sea',

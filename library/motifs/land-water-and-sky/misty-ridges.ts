@@ -2,7 +2,18 @@ import { defineMotif, limb, puff, rectangle, rough, soften, spline, tufts, unite
 
 export default defineMotif({
   title: 'Misty Ridges',
-  tags: ['backdrop', 'blue ridge', 'smoky mountains', 'appalachian', 'fog', 'haze', 'morning', 'landscape', 'blue'],
+  tags: [
+    'backdrop',
+    'blue ridge',
+    'smoky mountains',
+    'appalachian',
+    'fog',
+    'haze',
+    'morning',
+    'landscape',
+    'blue',
+    'hills',
+  ],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, 0, 100, 58);

@@ -30,7 +30,7 @@ function curtain(hem: string, rays: number, height: number, seed: number): Regio
 
 export default defineMotif({
   title: 'Northern Lights',
-  tags: ['backdrop', 'aurora borealis', 'night sky', 'alaska', 'arctic', 'winter', 'stars', 'green'],
+  tags: ['aurora borealis', 'night sky', 'alaska', 'arctic', 'winter', 'stars', 'green', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const sky = piece('night sky', 'indigo', rectangle(0, 0, 100, 64));

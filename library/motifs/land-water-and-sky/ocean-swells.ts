@@ -12,7 +12,7 @@ function swell(y: number, length: number, start: number): Region {
 
 export default defineMotif({
   title: 'Ocean Swells',
-  tags: ['backdrop', 'sea', 'waves', 'water', 'whitecaps', 'surf', 'nautical', 'seascape', 'blue'],
+  tags: ['sea', 'waves', 'water', 'whitecaps', 'surf', 'nautical', 'seascape', 'blue', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, 0, 100, 48);

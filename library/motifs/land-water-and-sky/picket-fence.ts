@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Picket Fence',
   tags: ['white fence', 'garden', 'cottage', 'yard', 'home', 'flowers', 'country', 'summer'],
   sizeIn: 18,
+  scenery: ['climbing vine', 'tall grass', 'lawn', 'rose', 'rose center'],
   draw(piece) {
     piece('rail', 'grey', unite(rectangle(0, 19, 100, 4.4), rectangle(0, 36, 100, 4.4)));
     for (const index of range(9)) {

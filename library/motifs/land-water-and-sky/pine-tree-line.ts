@@ -27,7 +27,7 @@ function spruce(x: number, y: number, height: number, tiers: number): Region {
 
 export default defineMotif({
   title: 'Pine Tree Line',
-  tags: ['backdrop', 'forest', 'woods', 'evergreens', 'treeline', 'conifers', 'north woods', 'landscape', 'green'],
+  tags: ['forest', 'woods', 'evergreens', 'treeline', 'conifers', 'north woods', 'landscape', 'green', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, -5, 100, 47);

@@ -2,7 +2,7 @@ import { circle, defineMotif, radial, spiral, spline, star, stroke, turn, unite 
 
 export default defineMotif({
   title: 'Radiant Sun',
-  tags: ['sunshine', 'sunburst', 'rays', 'summer', 'sky', 'celestial', 'day', 'yellow'],
+  tags: ['sunshine', 'sunburst', 'rays', 'summer', 'sky', 'celestial', 'day', 'yellow', 'sun'],
   sizeIn: 12,
   draw(piece) {
     piece('straight rays', 'gold', turn(star(0, 0, 10, 45, 20), 18));

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Rainbow',
   tags: ['arc', 'colors', 'sky', 'clouds', 'weather', 'spring', 'nursery', 'pride', 'hope'],
   sizeIn: 18,
+  scenery: ['cloud shadow', 'cloud', 'billow shade'],
   draw(piece) {
     const stripes = [
       ['red', 'red'],

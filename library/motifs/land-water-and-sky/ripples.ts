@@ -12,7 +12,7 @@ function ripple(radius: number, fromDeg: number, toDeg: number, width: number): 
 
 export default defineMotif({
   title: 'Ripples',
-  tags: ['water', 'glints', 'reflection', 'shimmer', 'waves', 'lake', 'rings', 'easy'],
+  tags: ['water', 'glints', 'reflection', 'shimmer', 'waves', 'lake', 'rings'],
   sizeIn: 8,
   draw(piece) {
     piece('spreading ripple', 'slate', unite(ripple(50, 80, 245, 3), ripple(50, -85, 62, 2.8)));

@@ -2,7 +2,7 @@ import { circle, defineMotif, leaf, rectangle, scallops, spline, unite } from '.
 
 export default defineMotif({
   title: 'Rolling Hills',
-  tags: ['backdrop', 'countryside', 'meadow', 'pasture', 'valley', 'summer', 'landscape', 'green'],
+  tags: ['countryside', 'meadow', 'pasture', 'valley', 'summer', 'landscape', 'green', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     piece('far ridge', 'mist', spline('0,26! 0,8! 12,4 30,7 48,4 62,0 80,4 100,3! 100,26!'));

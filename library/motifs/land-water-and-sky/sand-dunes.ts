@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Sand Dunes',
-  tags: ['backdrop', 'desert', 'sahara', 'sand', 'windswept', 'dry', 'landscape', 'gold'],
+  tags: ['desert', 'sahara', 'sand', 'windswept', 'dry', 'landscape', 'gold', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const far = piece('far dunes', 'sand', spline('0,30! 0,12! 12,8 22,3! 36,9 50,11 66,6 78,0! 90,7 100,10! 100,30!'));

@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Sandy Beach',
-  tags: ['backdrop', 'seashore', 'coast', 'ocean', 'surf', 'tide', 'summer', 'vacation', 'seascape', 'sand'],
+  tags: ['seashore', 'coast', 'ocean', 'surf', 'tide', 'summer', 'vacation', 'seascape', 'sand', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, 0, 100, 54);

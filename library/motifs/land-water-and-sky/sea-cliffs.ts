@@ -2,7 +2,7 @@ import { defineMotif, polygon, rectangle, rough, scallops, spline, stroke, unite
 
 export default defineMotif({
   title: 'Sea Cliffs',
-  tags: ['backdrop', 'coast', 'headland', 'bluff', 'sea stack', 'ocean', 'rocky shore', 'ireland', 'seascape'],
+  tags: ['coast', 'headland', 'bluff', 'sea stack', 'ocean', 'rocky shore', 'ireland', 'seascape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const sea = piece('sea', 'sea', rectangle(0, 22, 100, 40));

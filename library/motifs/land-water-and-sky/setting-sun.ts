@@ -2,7 +2,7 @@ import { circle, defineMotif, rectangle, spline, stroke, subtract } from '../../
 
 export default defineMotif({
   title: 'Setting Sun',
-  tags: ['sunset', 'sunrise', 'dusk', 'evening', 'sky', 'disc', 'orange', 'easy'],
+  tags: ['sunset', 'sunrise', 'dusk', 'evening', 'sky', 'disc', 'orange', 'sun'],
   sizeIn: 6,
   draw(piece) {
     const sun = piece('sun', 'orange', circle(50, 50, 50));

@@ -2,7 +2,7 @@ import { defineMotif, spline, tufts, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Single Hill',
-  tags: ['backdrop', 'knoll', 'hilltop', 'meadow', 'grass', 'ground', 'landscape', 'green', 'easy'],
+  tags: ['knoll', 'hilltop', 'meadow', 'grass', 'ground', 'landscape', 'green', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const hill = piece('sunlit hill', 'lime', spline('0,36! 0,20! 16,11 38,0 60,5 82,18 100,23! 100,36!'));

@@ -13,7 +13,7 @@ import {
 
 export default defineMotif({
   title: 'Snowdrifts',
-  tags: ['backdrop', 'snow', 'winter', 'snowy field', 'snowbank', 'christmas', 'ground', 'landscape', 'white'],
+  tags: ['snow', 'winter', 'snowy field', 'snowbank', 'christmas', 'ground', 'landscape', 'white', 'hill', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const far = piece('far drift', 'silver', spline('0,30! 0,14! 20,11 46,15 74,10 100,13! 100,30!'));

@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Snowy Mountains',
-  tags: ['backdrop', 'mountain range', 'peaks', 'alpine', 'rockies', 'snow', 'landscape'],
+  tags: ['mountain range', 'peaks', 'alpine', 'rockies', 'snow', 'landscape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     piece(

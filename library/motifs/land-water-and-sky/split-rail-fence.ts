@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Split-Rail Fence',
   tags: ['wooden fence', 'rustic', 'ranch', 'farm', 'pasture', 'country', 'posts', 'brown'],
   sizeIn: 20,
+  scenery: ['far grass', 'near grass'],
   draw(piece) {
     const rails = [
       '62,15,2.2 78,14.6,3.2 97,16,2',

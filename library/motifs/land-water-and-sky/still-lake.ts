@@ -2,7 +2,7 @@ import { defineMotif, rectangle, spline, stroke, unite } from '../../src/kit';
 
 export default defineMotif({
   title: 'Still Lake',
-  tags: ['backdrop', 'water', 'calm', 'reflection', 'shore', 'bay', 'landscape', 'blue'],
+  tags: ['water', 'calm', 'reflection', 'shore', 'bay', 'landscape', 'blue', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const lake = piece('lake', 'lake', rectangle(0, 0, 100, 46));

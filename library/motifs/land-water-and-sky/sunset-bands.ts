@@ -2,7 +2,7 @@ import { circle, defineMotif, move, rectangle, spline, stroke, unite } from '../
 
 export default defineMotif({
   title: 'Sunset Bands',
-  tags: ['backdrop', 'sky', 'sunrise', 'dusk', 'evening', 'twilight', 'clouds', 'orange'],
+  tags: ['sky', 'sunrise', 'dusk', 'evening', 'twilight', 'clouds', 'orange', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const sky = rectangle(0, 0, 100, 58);

@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Volcano',
-  tags: ['backdrop', 'eruption', 'lava', 'mountain', 'crater', 'hawaii', 'tropical', 'landscape'],
+  tags: ['eruption', 'lava', 'mountain', 'crater', 'hawaii', 'tropical', 'landscape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const smoke = piece(

@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Winding River',
-  tags: ['backdrop', 'stream', 'creek', 'valley', 'meander', 'water', 'meadow', 'landscape'],
+  tags: ['stream', 'creek', 'valley', 'meander', 'water', 'meadow', 'landscape', 'backdrop'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, 0, 100, 60);

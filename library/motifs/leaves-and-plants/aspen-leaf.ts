@@ -2,7 +2,7 @@ import { along, defineMotif, mirror, polar, spline, stroke, turn, unite, weld, t
 
 export default defineMotif({
   title: 'Aspen Leaf',
-  tags: ['easy', 'beginner', 'poplar', 'birch leaf', 'fall', 'autumn', 'yellow', 'gold'],
+  tags: ['poplar', 'birch leaf', 'fall', 'autumn', 'yellow', 'gold', 'foliage'],
   sizeIn: 7,
   draw(piece) {
     const margin = along('0,-66 8,-56 24,-44 31,-26 25,-8 12,-1 0,-2', 14);

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Fiddleheads',
   tags: ['fern', 'unfurling', 'spiral', 'koru', 'woodland', 'spring', 'new growth', 'green'],
   sizeIn: 14,
+  scenery: ['moss'],
   draw(piece) {
     for (const [x, y, radius, stalk, fabric, light, flipped] of [
       [19, 46, 13, '32,46,3.8 35,70,4 46,98,4.6', 'forest', 'moss', true],

@@ -2,7 +2,7 @@ import { defineMotif, intersect, mix, place, polar, spline, stroke, unite, weld 
 
 export default defineMotif({
   title: 'Ginkgo Leaves',
-  tags: ['gingko', 'maidenhair', 'fan leaf', 'japanese', 'fall', 'autumn', 'yellow', 'gold'],
+  tags: ['gingko', 'maidenhair', 'fan leaf', 'japanese', 'fall', 'autumn', 'yellow', 'gold', 'foliage'],
   sizeIn: 12,
   draw(piece) {
     const fan = spline(

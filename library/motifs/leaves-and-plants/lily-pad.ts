@@ -2,7 +2,7 @@ import { defineMotif, intersect, move, spline, stroke, subtract } from '../../sr
 
 export default defineMotif({
   title: 'Lily Pad',
-  tags: ['lilypad', 'pond', 'water lily', 'leaf', 'lake', 'summer', 'green', 'easy'],
+  tags: ['lilypad', 'pond', 'water lily', 'leaf', 'lake', 'summer', 'green'],
   sizeIn: 6,
   draw(piece) {
     const pad = piece(

@@ -2,7 +2,7 @@ import { defineMotif, leaf, mirror, place, rectangle, rim, scallops, spline, str
 
 export default defineMotif({
   title: 'Oak Leaf and Acorns',
-  tags: ['acorn', 'oak leaves', 'fall', 'autumn', 'woodland', 'thanksgiving', 'nut', 'brown'],
+  tags: ['acorn', 'oak leaves', 'fall', 'autumn', 'woodland', 'thanksgiving', 'nut', 'brown', 'foliage'],
   sizeIn: 12,
   draw(piece) {
     const blade = mirror(

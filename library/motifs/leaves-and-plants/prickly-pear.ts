@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Prickly Pear',
   tags: ['cactus', 'nopal', 'opuntia', 'desert', 'southwest', 'texas', 'cactus flower', 'green'],
   sizeIn: 14,
+  scenery: ['sand'],
   draw(piece) {
     const pad = spline('-3,1! -10,-9 -13,-21 -8,-31 0,-33.6 8,-31 13,-21 10,-9 3,1!');
     const spine = polygon('-0.9,0 0,-5 0.9,0');

@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Saguaro',
   tags: ['cactus', 'desert', 'arizona', 'southwest', 'sonoran', 'western', 'green'],
   sizeIn: 16,
+  scenery: ['sand', 'sand shadow', 'rock', 'rock highlight'],
   draw(piece) {
     for (const spine of [
       '48,62,9 35,61,9.6 28,52,10 27,30,9.4',

@@ -16,7 +16,7 @@ import {
 // Three heart-shaped leaflets, each folded along its midrib, on a curling stem.
 export default defineMotif({
   title: 'Shamrock',
-  tags: ['clover', "st patrick's day", 'irish', 'ireland', 'luck', 'march', 'spring', 'green', 'easy'],
+  tags: ['clover', "st patrick's day", 'irish', 'ireland', 'luck', 'march', 'spring', 'green', 'four leaf clover'],
   sizeIn: 8,
   pack: '2027-03',
   draw(piece) {

@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Simple Leaf',
-  tags: ['easy', 'beginner', 'wreath', 'vine', 'foliage', 'greenery', 'spring', 'green'],
+  tags: ['leaf', 'wreath', 'vine', 'foliage', 'greenery', 'spring', 'green'],
   sizeIn: 6,
   draw(piece) {
     const blade = piece('leaf', 'lime', spline('22,80! 17,58 28,34 54,19 84,4! 82,34 71,62 48,78'));

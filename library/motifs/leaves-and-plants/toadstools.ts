@@ -2,8 +2,9 @@ import { defineMotif, ellipse, leaf, place, rectangle, rim, scallops, spline, tu
 
 export default defineMotif({
   title: 'Toadstools',
-  tags: ['mushrooms', 'fly agaric', 'amanita', 'fungi', 'woodland', 'fairy', 'fall', 'red'],
+  tags: ['mushrooms', 'fly agaric', 'amanita', 'fungi', 'woodland', 'fairy', 'fall', 'red', 'mushroom'],
   sizeIn: 12,
+  scenery: ['far grass', 'moss'],
   draw(piece) {
     piece(
       'far grass',

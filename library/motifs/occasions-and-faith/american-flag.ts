@@ -15,7 +15,19 @@ import {
 
 export default defineMotif({
   title: 'American Flag',
-  tags: ['flag', 'usa', 'stars and stripes', 'patriotic', 'fourth of july', 'veteran', 'old glory', 'america'],
+  tags: [
+    'flag',
+    'usa',
+    'stars and stripes',
+    'patriotic',
+    'fourth of july',
+    'veteran',
+    'old glory',
+    'america',
+    'quilt of valor',
+    'memorial day',
+    'veterans day',
+  ],
   sizeIn: 18,
   draw(piece) {
     // `across` runs from the pole to the fly and `down` from the top edge to the bottom, each from 0 to 1.

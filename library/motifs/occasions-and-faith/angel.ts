@@ -15,7 +15,18 @@ import {
 
 export default defineMotif({
   title: 'Angel',
-  tags: ['christmas', 'guardian angel', 'wings', 'halo', 'herald', 'trumpet', 'heaven', 'faith', 'memorial'],
+  tags: [
+    'christmas',
+    'guardian angel',
+    'wings',
+    'halo',
+    'herald',
+    'trumpet',
+    'heaven',
+    'faith',
+    'memorial',
+    'christian',
+  ],
   sizeIn: 20,
   draw(piece) {
     const head = { x: 64, y: 25, turn: -12, scale: 0.66 };

@@ -2,7 +2,7 @@ import { defineMotif, intersect, move, rectangle, spline, stroke } from '../../s
 
 export default defineMotif({
   title: 'Awareness Ribbon',
-  tags: ['ribbon', 'pink ribbon', 'breast cancer', 'survivor', 'hope', 'support', 'cause', 'easy'],
+  tags: ['ribbon', 'pink ribbon', 'breast cancer', 'survivor', 'hope', 'support', 'cause'],
   sizeIn: 12,
   draw(piece) {
     piece('inside of loop', 'wine', spline('35,9! 40,3.6 50,2 60,3.6 65,9! 63,22! 50,17.6 37,22!'));

@@ -18,7 +18,7 @@ import {
 
 export default defineMotif({
   title: 'Champagne Toast',
-  tags: ['champagne', 'toast', 'cheers', 'glasses', 'new year', 'wedding', 'anniversary', 'celebration', 'easy'],
+  tags: ['champagne', 'toast', 'cheers', 'glasses', 'new year', 'wedding', 'anniversary', 'celebration', 'drink'],
   sizeIn: 14,
   draw(piece) {
     const bowl = mirror(spline('-.1,-1.4! 5,-1.1 8.8,0! 10.6,16 9,32 4,43 -.1,46!'));

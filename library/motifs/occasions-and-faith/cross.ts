@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Cross',
-  tags: ['christian', 'easter', 'church', 'faith', 'lily', 'baptism', 'communion', 'religious', 'easy'],
+  tags: ['christian', 'easter', 'church', 'faith', 'lily', 'baptism', 'communion', 'religious', 'jesus', 'crucifix'],
   sizeIn: 14,
   draw(piece) {
     piece('halo', 'yellow', ring(0, 32, 19, 5));

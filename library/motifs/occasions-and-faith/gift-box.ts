@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Gift Box',
-  tags: ['gift', 'present', 'birthday', 'christmas', 'bow', 'party', 'wrapped', 'package', 'easy'],
+  tags: ['gift', 'present', 'birthday', 'christmas', 'bow', 'party', 'wrapped', 'package'],
   sizeIn: 12,
   draw(piece) {
     piece('box', 'teal', soften(polygon('12,42 88,42 86,80 54,96 14,83'), 1));

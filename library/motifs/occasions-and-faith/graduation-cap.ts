@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Graduation Cap',
-  tags: ['graduation', 'mortarboard', 'graduate', 'diploma', 'school', 'college', 'tassel', 'commencement', 'easy'],
+  tags: ['graduation', 'mortarboard', 'graduate', 'diploma', 'school', 'college', 'tassel', 'commencement'],
   sizeIn: 12,
   draw(piece) {
     const crown = piece('crown', 'indigo', spline('25,30! 74,28! 77,52! 66,54 52,62! 38,56 24,56!'));

@@ -17,7 +17,19 @@ import {
 
 export default defineMotif({
   title: 'Nativity',
-  tags: ['christmas', 'holy family', 'manger', 'baby jesus', 'mary', 'joseph', 'creche', 'bethlehem', 'stable'],
+  tags: [
+    'christmas',
+    'holy family',
+    'manger',
+    'baby jesus',
+    'mary',
+    'joseph',
+    'creche',
+    'bethlehem',
+    'stable',
+    'jesus',
+    'christian',
+  ],
   sizeIn: 20,
   draw(piece) {
     const joseph = { x: 73, y: 43, turn: -22, scale: 0.56, flip: true };

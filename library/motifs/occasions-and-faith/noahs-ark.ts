@@ -19,7 +19,7 @@ import {
 
 export default defineMotif({
   title: "Noah's Ark",
-  tags: ['bible', 'animals', 'rainbow', 'boat', 'flood', 'nursery', 'giraffe', 'elephant', 'baptism'],
+  tags: ['bible', 'animals', 'rainbow', 'boat', 'flood', 'nursery', 'giraffe', 'elephant', 'baptism', 'christian'],
   sizeIn: 20,
   scenery: ['waves', 'wave crest'],
   draw(piece) {

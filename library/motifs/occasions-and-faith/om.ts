@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Om',
-  tags: ['aum', 'hindu', 'yoga', 'meditation', 'lotus', 'mandala', 'diwali', 'faith', 'easy'],
+  tags: ['aum', 'hindu', 'yoga', 'meditation', 'lotus', 'mandala', 'diwali', 'faith'],
   sizeIn: 14,
   draw(piece) {
     const petals = radial(mirror(spline('-.1,-62! 6,-56.6 13,-51 15,-39! -.1,-30!')), 8);

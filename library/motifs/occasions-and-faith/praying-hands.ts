@@ -2,7 +2,7 @@ import { circle, defineMotif, limb, ring, spline, star, stroke, unite, weld } fr
 
 export default defineMotif({
   title: 'Praying Hands',
-  tags: ['prayer', 'faith', 'church', 'blessing', 'christian', 'worship', 'sympathy', 'devotion'],
+  tags: ['prayer', 'faith', 'church', 'blessing', 'christian', 'worship', 'sympathy', 'devotion', 'jesus'],
   sizeIn: 14,
   scenery: ['glory', 'glory rays'],
   draw(piece) {

@@ -17,16 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Red Lantern',
-  tags: [
-    'chinese lantern',
-    'lunar new year',
-    'chinese new year',
-    'paper lantern',
-    'festival',
-    'tassel',
-    'luck',
-    'easy',
-  ],
+  tags: ['chinese lantern', 'lunar new year', 'chinese new year', 'paper lantern', 'festival', 'tassel', 'luck'],
   sizeIn: 14,
   draw(piece) {
     const sway = (shape: Region): Region => turn(shape, 5);

@@ -18,7 +18,7 @@ import {
 
 export default defineMotif({
   title: 'Star of David',
-  tags: ['jewish', 'magen david', 'judaism', 'hanukkah', 'passover', 'bar mitzvah', 'bat mitzvah', 'faith', 'easy'],
+  tags: ['jewish', 'magen david', 'judaism', 'hanukkah', 'passover', 'bar mitzvah', 'bat mitzvah', 'faith'],
   sizeIn: 14,
   draw(piece) {
     const bough = '-1,54,2 20,49 41,31 50,6 47,-16,1.6';

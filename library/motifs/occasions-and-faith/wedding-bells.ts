@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Wedding Bells',
-  tags: ['wedding', 'bells', 'marriage', 'anniversary', 'bow', 'church', 'celebration', 'easy'],
+  tags: ['wedding', 'bells', 'marriage', 'anniversary', 'bow', 'church', 'celebration'],
   sizeIn: 12,
   draw(piece) {
     const bell = mirror(spline('-.1,6! 3,7 4,11! 11,15 14.6,26 16.6,41 23,54! 14,59 -.1,60.6!'));

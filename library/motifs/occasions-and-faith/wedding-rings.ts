@@ -21,7 +21,17 @@ import {
 
 export default defineMotif({
   title: 'Wedding Rings',
-  tags: ['wedding', 'rings', 'marriage', 'engagement', 'anniversary', 'diamond', 'bride', 'love', 'easy'],
+  tags: [
+    'wedding',
+    'rings',
+    'marriage',
+    'engagement',
+    'anniversary',
+    'diamond',
+    'bride',
+    'love',
+    'double wedding ring',
+  ],
   sizeIn: 12,
   draw(piece) {
     const wide = (shape: Region): Region => place(stretch(shape, 0.92, 1), { x: 33, y: 63, turn: -16 });

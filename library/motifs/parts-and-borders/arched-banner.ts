@@ -2,7 +2,7 @@ import { arc, defineMotif, mirror, spline, stroke } from '../../src/kit';
 
 export default defineMotif({
   title: 'Arched Banner',
-  tags: ['banner', 'ribbon', 'arch', 'curved', 'name', 'title', 'lettering', 'welcome', 'sign', 'easy'],
+  tags: ['banner', 'ribbon', 'arch', 'curved', 'name', 'title', 'lettering', 'welcome', 'sign'],
   sizeIn: 18,
   draw(piece) {
     const tail = spline('29,25! 38,17! 44,24 52,27! 45.6,31.6! 48,41! 37,37.6 27,31!');

@@ -2,7 +2,7 @@ import { circle, defineMotif, limb, mirror, spline, stroke, turn, unite, weld, t
 
 export default defineMotif({
   title: 'Bell Bloom',
-  tags: ['bloom', 'flower', 'bellflower', 'bluebell', 'campanula', 'harebell', 'flower head', 'blue', 'easy'],
+  tags: ['bloom', 'flower', 'bellflower', 'bluebell', 'campanula', 'harebell', 'flower head', 'blue'],
   sizeIn: 5,
   draw(piece) {
     const nod = (shape: Region): Region => turn(shape, -18);

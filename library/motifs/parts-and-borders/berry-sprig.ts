@@ -2,7 +2,7 @@ import { defineMotif, ellipse, spline, stroke, unite, weld } from '../../src/kit
 
 export default defineMotif({
   title: 'Berry Sprig',
-  tags: ['stem', 'berries', 'twig', 'red', 'winter', 'christmas', 'autumn', 'filler', 'easy'],
+  tags: ['stem', 'berries', 'twig', 'red', 'winter', 'christmas', 'autumn', 'filler'],
   sizeIn: 8,
   draw(piece) {
     piece('left leaf', 'green', spline('19,70! 7,62 4,46 3,29! 16,39 25,55'));

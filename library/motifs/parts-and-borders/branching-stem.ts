@@ -2,7 +2,7 @@ import { defineMotif, mirror, place, spline, stroke, unite, weld } from '../../s
 
 export default defineMotif({
   title: 'Branching Stem',
-  tags: ['stem', 'stalk', 'flower stem', 'forked', 'three blooms', 'bouquet', 'leaves', 'greenery', 'easy'],
+  tags: ['stem', 'stalk', 'flower stem', 'forked', 'three blooms', 'bouquet', 'leaves', 'greenery'],
   sizeIn: 12,
   draw(piece) {
     const blade = spline('0,0! -5,-6 -7.4,-15 -3.6,-24 4,-33! 4.8,-25 7.4,-16 5,-6');

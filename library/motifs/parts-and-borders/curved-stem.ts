@@ -2,7 +2,7 @@ import { defineMotif, limb, mirror, place, spline, stroke, unite, weld } from '.
 
 export default defineMotif({
   title: 'Curved Stem',
-  tags: ['stem', 'stalk', 'flower stem', 'arching', 'bent', 'leaves', 'greenery', 'easy'],
+  tags: ['stem', 'stalk', 'flower stem', 'arching', 'bent', 'leaves', 'greenery'],
   sizeIn: 12,
   draw(piece) {
     const blade = spline('0,0! 4,-6.6 14,-10 26,-6.6 38,-6! 31,2.6 20,9 8,8');

@@ -2,7 +2,7 @@ import { circle, defineMotif, ellipse, petal, puff, stretch, turn, unite, type R
 
 export default defineMotif({
   title: 'Daisy Head',
-  tags: ['bloom', 'flower', 'daisy', 'flower head', 'white', 'marguerite', 'spring', 'summer', 'easy'],
+  tags: ['bloom', 'flower', 'daisy', 'flower head', 'white', 'marguerite', 'spring', 'summer'],
   sizeIn: 6,
   draw(piece) {
     const rays = (offset: number, width: number, lengths: number[]): Region =>

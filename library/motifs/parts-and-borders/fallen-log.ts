@@ -2,7 +2,7 @@ import { defineMotif, ellipse, polygon, puff, spline, stroke, subtract, unite, w
 
 export default defineMotif({
   title: 'Fallen Log',
-  tags: ['perch', 'log', 'hollow log', 'trunk', 'wood', 'moss', 'woodland', 'forest', 'easy'],
+  tags: ['perch', 'log', 'hollow log', 'trunk', 'wood', 'moss', 'woodland', 'forest'],
   sizeIn: 18,
   draw(piece) {
     const log = piece(

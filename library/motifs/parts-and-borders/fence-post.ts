@@ -2,7 +2,7 @@ import { defineMotif, ellipse, polygon, spline, stroke, subtract, tufts, unite }
 
 export default defineMotif({
   title: 'Fence Post',
-  tags: ['perch', 'fence', 'post', 'rail', 'wood', 'farm', 'country', 'pasture', 'bird', 'easy'],
+  tags: ['perch', 'fence', 'post', 'rail', 'wood', 'farm', 'country', 'pasture', 'bird'],
   sizeIn: 12,
   scenery: ['grass'],
   draw(piece) {

@@ -2,7 +2,7 @@ import { circle, defineMotif, grow, move, petal, place, radial, spline, unite, w
 
 export default defineMotif({
   title: 'Five-Petal Bloom',
-  tags: ['bloom', 'flower', 'blossom', 'flower head', 'posy', 'pink', 'spring', 'simple', 'easy'],
+  tags: ['bloom', 'flower', 'blossom', 'flower head', 'posy', 'pink', 'spring', 'simple'],
   sizeIn: 5,
   draw(piece) {
     const blade = spline('0,2! -11,-13 -20,-28 -18,-42 -8,-48.6 1,-46! 9,-49.6 19,-41 20,-27 11,-13');

@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Flower Bud',
-  tags: ['bloom', 'flower', 'bud', 'rosebud', 'opening', 'pink', 'spring', 'sepals', 'easy'],
+  tags: ['bloom', 'flower', 'bud', 'rosebud', 'opening', 'pink', 'spring', 'sepals'],
   sizeIn: 4,
   draw(piece) {
     piece('inner petals', 'wine', spline('36,40! 38,16 48,5 59,0! 63,12 68,30 60,50'));

@@ -2,7 +2,7 @@ import { cells, defineMotif, grow, puff, rectangle, spline, stretch, subtract, t
 
 export default defineMotif({
   title: 'Garden Path',
-  tags: ['path', 'backdrop', 'walkway', 'flagstone', 'trail', 'winding', 'lawn', 'garden', 'landscape', 'easy'],
+  tags: ['path', 'backdrop', 'walkway', 'flagstone', 'trail', 'winding', 'lawn', 'garden', 'landscape'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, -20, 100, 72);

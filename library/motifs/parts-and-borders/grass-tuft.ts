@@ -2,7 +2,7 @@ import { defineMotif, rectangle, spline, stroke, unite, weld, type Region } from
 
 export default defineMotif({
   title: 'Grass Tuft',
-  tags: ['stem', 'grass', 'blades', 'clump', 'meadow', 'lawn', 'foreground', 'greenery', 'easy'],
+  tags: ['stem', 'grass', 'blades', 'clump', 'meadow', 'lawn', 'foreground', 'greenery'],
   sizeIn: 7,
   draw(piece) {
     const ground = rectangle(-10, -10, 130, 80);

@@ -2,7 +2,7 @@ import { defineMotif, puff, rectangle, scallops, spline, stroke, unite, weld } f
 
 export default defineMotif({
   title: 'Hedge',
-  tags: ['bank', 'backdrop', 'hedgerow', 'boxwood', 'bushes', 'shrub', 'garden', 'topiary', 'landscape', 'easy'],
+  tags: ['bank', 'backdrop', 'hedgerow', 'boxwood', 'bushes', 'shrub', 'garden', 'topiary', 'landscape'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, -20, 100, 55);

@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Label Scroll',
-  tags: ['banner', 'scroll', 'label', 'parchment', 'quilt label', 'lettering', 'signature', 'dedication', 'easy'],
+  tags: ['banner', 'scroll', 'label', 'parchment', 'quilt label', 'lettering', 'signature', 'dedication'],
   sizeIn: 12,
   draw(piece) {
     const sheet = piece(

@@ -2,7 +2,7 @@ import { defineMotif, flip, limb, place, spline, stretch, turn, unite, weld, typ
 
 export default defineMotif({
   title: 'Leaf Corner',
-  tags: ['corner', 'border', 'leaves', 'laurel', 'frame', 'foliage', 'greenery', 'sprig', 'easy'],
+  tags: ['corner', 'border', 'leaves', 'laurel', 'frame', 'foliage', 'greenery', 'sprig'],
   sizeIn: 10,
   draw(piece) {
     const both = (shape: Region): Region => unite(shape, turn(flip(shape), -90));

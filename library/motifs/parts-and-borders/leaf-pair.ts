@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Leaf Pair',
-  tags: ['stem', 'leaves', 'two leaves', 'sprout', 'seedling', 'foliage', 'greenery', 'easy'],
+  tags: ['stem', 'leaves', 'two leaves', 'sprout', 'seedling', 'foliage', 'greenery'],
   sizeIn: 7,
   draw(piece) {
     const left = piece('left leaf', 'lime', spline('41,50! 30,54 16,48 8,35 0,23! 15,23 31,25 41,36'));

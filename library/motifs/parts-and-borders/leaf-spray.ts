@@ -2,7 +2,7 @@ import { defineMotif, place, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Leaf Spray',
-  tags: ['stem', 'leaves', 'sprig', 'laurel', 'frond', 'foliage', 'greenery', 'filler', 'easy'],
+  tags: ['stem', 'leaves', 'sprig', 'laurel', 'frond', 'foliage', 'greenery', 'filler'],
   sizeIn: 12,
   draw(piece) {
     const blade = spline('-1,-0.7! 6,-3.8 14,-5.6 23,-3.6 32,1.6! 24,3.4 15,5.6 7,4.2 -1,0.7!');

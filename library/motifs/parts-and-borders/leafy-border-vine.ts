@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Leafy Border Vine',
-  tags: ['border', 'vine', 'leaves', 'garland', 'trailing', 'repeat', 'greenery', 'edging', 'easy'],
+  tags: ['border', 'vine', 'leaves', 'garland', 'trailing', 'repeat', 'greenery', 'edging'],
   sizeIn: 24,
   draw(piece) {
     // Two whole waves, so that one length runs on into the next.

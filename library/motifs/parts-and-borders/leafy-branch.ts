@@ -2,7 +2,7 @@ import { defineMotif, limb, place, spline, stroke, unite, weld } from '../../src
 
 export default defineMotif({
   title: 'Leafy Branch',
-  tags: ['perch', 'branch', 'bough', 'limb', 'twig', 'leaves', 'tree', 'bird', 'summer', 'easy'],
+  tags: ['perch', 'branch', 'bough', 'limb', 'twig', 'leaves', 'tree', 'bird', 'summer'],
   sizeIn: 18,
   draw(piece) {
     const blade = spline('0,0! 3,-4.4 9,-5.8 16,-3.6 23,-2.4! 18,2 11,5.4 4,4.4');

@@ -2,7 +2,7 @@ import { defineMotif, mirror, place, rim, spline, stroke, unite, weld } from '..
 
 export default defineMotif({
   title: 'Leafy Stem',
-  tags: ['stem', 'stalk', 'flower stem', 'leaves', 'foliage', 'greenery', 'garden', 'easy'],
+  tags: ['stem', 'stalk', 'flower stem', 'leaves', 'foliage', 'greenery', 'garden'],
   sizeIn: 12,
   draw(piece) {
     const blade = spline('0,0! -6,-6 -8,-15 -4,-25 4,-35! 5,-27 8,-17 6.6,-7');

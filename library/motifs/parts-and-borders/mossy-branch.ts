@@ -2,7 +2,7 @@ import { defineMotif, leaf, move, puff, scallops, stroke, subtract, unite, weld 
 
 export default defineMotif({
   title: 'Mossy Branch',
-  tags: ['perch', 'branch', 'bough', 'limb', 'moss', 'lichen', 'woodland', 'forest', 'bird', 'easy'],
+  tags: ['perch', 'branch', 'bough', 'limb', 'moss', 'lichen', 'woodland', 'forest', 'bird'],
   sizeIn: 18,
   draw(piece) {
     piece(

@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Pennant Garland',
-  tags: ['banner', 'border', 'bunting', 'flags', 'party', 'birthday', 'celebration', 'nursery', 'lettering', 'easy'],
+  tags: ['banner', 'border', 'bunting', 'flags', 'party', 'birthday', 'celebration', 'nursery', 'lettering'],
   sizeIn: 20,
   draw(piece) {
     const fabrics = ['coral', 'gold', 'aqua', 'magenta', 'gold', 'aqua'] as const;

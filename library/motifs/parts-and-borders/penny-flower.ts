@@ -2,7 +2,7 @@ import { circle, defineMotif, radial, stroke, subtract, unite } from '../../src/
 
 export default defineMotif({
   title: 'Penny Flower',
-  tags: ['bloom', 'flower', 'penny rug', 'folk art', 'circles', 'wool', 'primitive', 'flower head', 'easy'],
+  tags: ['bloom', 'flower', 'penny rug', 'folk art', 'circles', 'wool', 'primitive', 'flower head'],
   sizeIn: 5,
   draw(piece) {
     piece('outer petals', 'wine', unite(circle(0, 0, 36), radial(circle(0, -35, 14.6), 8)));

@@ -2,7 +2,7 @@ import { circle, defineMotif, limb, move, radial, spline, stroke, subtract, tuft
 
 export default defineMotif({
   title: 'Poppy Head',
-  tags: ['bloom', 'flower', 'poppy', 'flower head', 'red', 'remembrance', 'veterans', 'wildflower', 'easy'],
+  tags: ['bloom', 'flower', 'poppy', 'flower head', 'red', 'remembrance', 'veterans', 'wildflower'],
   sizeIn: 6,
   draw(piece) {
     const back = piece(

@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke, turn, unite, type Region } from '../../src
 
 export default defineMotif({
   title: 'Ribbon Banner',
-  tags: ['banner', 'ribbon', 'name', 'title', 'lettering', 'label', 'sign', 'words', 'easy'],
+  tags: ['banner', 'ribbon', 'name', 'title', 'lettering', 'label', 'sign', 'words'],
   sizeIn: 18,
   draw(piece) {
     // Each end is the other turned half round.

@@ -2,7 +2,7 @@ import { defineMotif, ellipse, spline, stroke, subtract, unite } from '../../src
 
 export default defineMotif({
   title: 'Ribbon Bow',
-  tags: ['banner', 'bow', 'ribbon', 'gift', 'present', 'wreath', 'birthday', 'christmas', 'easy'],
+  tags: ['banner', 'bow', 'ribbon', 'gift', 'present', 'wreath', 'birthday', 'christmas'],
   sizeIn: 8,
   draw(piece) {
     piece('left tail', 'red', spline('45,30! 53,35! 44,52 37,68 27,84! 23,73! 10,74! 23,60 32,44'));

@@ -2,7 +2,7 @@ import { defineMotif, leaf, limb, place, rectangle, spline, stroke, tufts, unite
 
 export default defineMotif({
   title: 'Riverbank',
-  tags: ['bank', 'backdrop', 'river', 'stream', 'creek', 'shore', 'cattails', 'water', 'landscape', 'easy'],
+  tags: ['bank', 'backdrop', 'river', 'stream', 'creek', 'shore', 'cattails', 'water', 'landscape'],
   sizeIn: 24,
   draw(piece) {
     const frame = rectangle(0, -20, 100, 68);

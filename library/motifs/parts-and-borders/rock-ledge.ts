@@ -2,7 +2,7 @@ import { defineMotif, ellipse, polygon, rectangle, spline, tufts, unite } from '
 
 export default defineMotif({
   title: 'Rock Ledge',
-  tags: ['perch', 'bank', 'cliff', 'ledge', 'outcrop', 'crag', 'overlook', 'stone', 'mountain', 'easy'],
+  tags: ['perch', 'bank', 'cliff', 'ledge', 'outcrop', 'crag', 'overlook', 'stone', 'mountain'],
   sizeIn: 16,
   scenery: ['grass', 'crevice grass'],
   draw(piece) {

@@ -2,7 +2,7 @@ import { circle, defineMotif, spline, stroke, unite, weld } from '../../src/kit'
 
 export default defineMotif({
   title: 'Rose Head',
-  tags: ['bloom', 'flower', 'rose', 'flower head', 'red', 'love', 'valentine', 'garden', 'easy'],
+  tags: ['bloom', 'flower', 'rose', 'flower head', 'red', 'love', 'valentine', 'garden'],
   sizeIn: 6,
   draw(piece) {
     piece(

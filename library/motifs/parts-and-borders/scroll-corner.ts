@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Scroll Corner',
-  tags: ['corner', 'border', 'scroll', 'flourish', 'swirl', 'filigree', 'frame', 'victorian', 'ornament', 'easy'],
+  tags: ['corner', 'border', 'scroll', 'flourish', 'swirl', 'filigree', 'frame', 'victorian', 'ornament'],
   sizeIn: 10,
   draw(piece) {
     const both = (shape: Region): Region => unite(shape, turn(flip(shape), -90));

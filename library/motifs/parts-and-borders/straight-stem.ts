@@ -2,7 +2,7 @@ import { defineMotif, mirror, spline, stroke, unite, weld } from '../../src/kit'
 
 export default defineMotif({
   title: 'Straight Stem',
-  tags: ['stem', 'stalk', 'flower stem', 'upright', 'leaves', 'greenery', 'garden', 'easy'],
+  tags: ['stem', 'stalk', 'flower stem', 'upright', 'leaves', 'greenery', 'garden'],
   sizeIn: 12,
   draw(piece) {
     const left = piece('left leaf', 'forest', spline('50,92! 37,81 28,63 24,48 16,37! 31,43 42,59 47,76'));

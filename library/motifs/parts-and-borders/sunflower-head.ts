@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Sunflower Head',
-  tags: ['bloom', 'flower', 'sunflower', 'flower head', 'yellow', 'summer', 'autumn', 'harvest', 'easy'],
+  tags: ['bloom', 'flower', 'sunflower', 'flower head', 'yellow', 'summer', 'autumn', 'harvest'],
   sizeIn: 7,
   draw(piece) {
     const rays = (offset: number, length: number, width: number, seed: number): Region => {

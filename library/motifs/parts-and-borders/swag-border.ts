@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Swag Border',
-  tags: ['border', 'swag', 'tassel', 'drape', 'festoon', 'scallop', 'baltimore', 'repeat', 'edging', 'easy'],
+  tags: ['border', 'swag', 'tassel', 'drape', 'festoon', 'scallop', 'baltimore', 'repeat', 'edging'],
   sizeIn: 24,
   draw(piece) {
     // It starts and ends at the bottom of a swag, so that two lengths join into a whole one.

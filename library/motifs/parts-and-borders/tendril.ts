@@ -2,7 +2,7 @@ import { defineMotif, limb, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Tendril',
-  tags: ['stem', 'vine', 'curl', 'spiral', 'swirl', 'curlicue', 'pea', 'greenery', 'easy'],
+  tags: ['stem', 'vine', 'curl', 'spiral', 'swirl', 'curlicue', 'pea', 'greenery'],
   sizeIn: 8,
   draw(piece) {
     const blade = piece('leaf', 'lime', spline('27,69! 24,77 14,77 6,67 1,50! 15,50 28,53 33,62'));

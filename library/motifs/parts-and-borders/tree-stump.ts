@@ -2,7 +2,7 @@ import { defineMotif, puff, spiral, spline, stretch, stroke, subtract } from '..
 
 export default defineMotif({
   title: 'Tree Stump',
-  tags: ['perch', 'stump', 'trunk', 'tree rings', 'wood', 'woodland', 'forest', 'seat', 'easy'],
+  tags: ['perch', 'stump', 'trunk', 'tree rings', 'wood', 'woodland', 'forest', 'seat'],
   sizeIn: 12,
   scenery: ['moss'],
   draw(piece) {

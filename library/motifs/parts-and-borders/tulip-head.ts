@@ -2,7 +2,7 @@ import { defineMotif, leaf, spline, stroke, unite, weld } from '../../src/kit';
 
 export default defineMotif({
   title: 'Tulip Head',
-  tags: ['bloom', 'flower', 'tulip', 'flower head', 'spring', 'easter', 'dutch', 'red', 'easy'],
+  tags: ['bloom', 'flower', 'tulip', 'flower head', 'spring', 'easter', 'dutch', 'red'],
   sizeIn: 5,
   draw(piece) {
     piece(

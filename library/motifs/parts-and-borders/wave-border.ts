@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Wave Border',
-  tags: ['border', 'waves', 'ocean', 'sea', 'surf', 'nautical', 'beach', 'repeat', 'edging', 'easy'],
+  tags: ['border', 'waves', 'ocean', 'sea', 'surf', 'nautical', 'beach', 'repeat', 'edging'],
   sizeIn: 24,
   draw(piece) {
     // Five waves, cut at the trough, so that one length runs on into the next.

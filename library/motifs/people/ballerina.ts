@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Ballerina',
-  tags: ['ballet', 'dancer', 'tutu', 'arabesque', 'pointe', 'dance', 'recital', 'girl'],
+  tags: ['ballet', 'dancer', 'tutu', 'arabesque', 'pointe', 'dance', 'recital', 'girl', 'granddaughter'],
   sizeIn: 20,
   draw(piece) {
     const head = { x: 65, y: 16, turn: -12, scale: 0.56 };

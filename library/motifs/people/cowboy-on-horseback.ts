@@ -2,7 +2,7 @@ import { band, defineMotif, ellipse, leaf, limb, place, polygon, spline, stroke,
 
 export default defineMotif({
   title: 'Cowboy on Horseback',
-  tags: ['western', 'horse', 'rider', 'lasso', 'rodeo', 'ranch', 'wrangler', 'wild west'],
+  tags: ['western', 'horse', 'rider', 'lasso', 'rodeo', 'ranch', 'wrangler', 'wild west', 'man'],
   sizeIn: 20,
   draw(piece) {
     const head = { x: 48, y: 19, scale: 0.46 };

@@ -2,7 +2,7 @@ import { defineMotif, ellipse, limb, place, puff, spline, stroke, unite, weld } 
 
 export default defineMotif({
   title: 'Father and Child',
-  tags: ['dad', 'daddy', 'fathers day', 'toddler', 'daughter', 'family', 'play', 'love'],
+  tags: ['dad', 'daddy', 'fathers day', 'toddler', 'daughter', 'family', 'play', 'love', 'man'],
   sizeIn: 20,
   draw(piece) {
     const head = { x: 36, y: 27, turn: -26, scale: 0.62 };

@@ -2,7 +2,7 @@ import { circle, defineMotif, ellipse, limb, place, rim, spline, stroke, unite }
 
 export default defineMotif({
   title: 'Firefighter',
-  tags: ['fireman', 'fire hose', 'first responder', 'hero', 'rescue', 'helmet', 'fire department'],
+  tags: ['fireman', 'fire hose', 'first responder', 'hero', 'rescue', 'helmet', 'fire department', 'man'],
   sizeIn: 18,
   scenery: ['water', 'spray'],
   draw(piece) {

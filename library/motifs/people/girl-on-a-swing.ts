@@ -2,7 +2,7 @@ import { circle, defineMotif, ellipse, leaf, limb, move, place, puff, spline, st
 
 export default defineMotif({
   title: 'Girl on a Swing',
-  tags: ['child', 'swinging', 'playground', 'summer', 'childhood', 'tree swing', 'daughter', 'play'],
+  tags: ['child', 'swinging', 'playground', 'summer', 'childhood', 'tree swing', 'daughter', 'play', 'granddaughter'],
   sizeIn: 18,
   scenery: ['branch', 'leaves'],
   draw(piece) {

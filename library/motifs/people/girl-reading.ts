@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Girl Reading',
-  tags: ['book', 'reader', 'child', 'library', 'story', 'bookworm', 'school', 'daughter'],
+  tags: ['book', 'reader', 'child', 'library', 'story', 'bookworm', 'school', 'daughter', 'granddaughter'],
   sizeIn: 16,
   draw(piece) {
     const head = { x: 35, y: 19, turn: 16, scale: 1.2 };

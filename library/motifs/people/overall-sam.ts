@@ -2,7 +2,7 @@ import { defineMotif, grow, spline, stroke, subtract, unite, weld } from '../../
 
 export default defineMotif({
   title: 'Overall Sam',
-  tags: ['boy', 'overall bill', 'farmer', 'straw hat', 'traditional', 'vintage', 'child', 'suspender sam'],
+  tags: ['boy', 'overall bill', 'farmer', 'straw hat', 'traditional', 'vintage', 'child', 'suspender sam', 'grandson'],
   sizeIn: 12,
   draw(piece) {
     piece(

@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Princess',
-  tags: ['fairy tale', 'ball gown', 'tiara', 'crown', 'queen', 'royal', 'girl', 'storybook'],
+  tags: ['fairy tale', 'ball gown', 'tiara', 'crown', 'queen', 'royal', 'girl', 'storybook', 'granddaughter'],
   sizeIn: 18,
   draw(piece) {
     const head = { x: 50, y: 17, turn: -6, scale: 0.66 };

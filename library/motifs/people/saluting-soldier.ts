@@ -2,7 +2,19 @@ import { circle, defineMotif, limb, place, polygon, rectangle, spline, stroke, u
 
 export default defineMotif({
   title: 'Saluting Soldier',
-  tags: ['military', 'veteran', 'army', 'salute', 'patriotic', 'memorial day', 'veterans day', 'valor', 'service'],
+  tags: [
+    'military',
+    'veteran',
+    'army',
+    'salute',
+    'patriotic',
+    'memorial day',
+    'veterans day',
+    'valor',
+    'service',
+    'quilt of valor',
+    'man',
+  ],
   sizeIn: 14,
   draw(piece) {
     const head = { x: 54, y: 23, scale: 1.25 };

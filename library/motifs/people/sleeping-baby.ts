@@ -2,7 +2,19 @@ import { circle, defineMotif, ellipse, mirror, place, puff, spline, stroke, subt
 
 export default defineMotif({
   title: 'Sleeping Baby',
-  tags: ['newborn', 'infant', 'nap', 'nursery', 'baby shower', 'lullaby', 'cloud', 'sweet dreams'],
+  tags: [
+    'baby',
+    'newborn',
+    'infant',
+    'nap',
+    'nursery',
+    'baby shower',
+    'lullaby',
+    'cloud',
+    'sweet dreams',
+    'baby boy',
+    'baby girl',
+  ],
   sizeIn: 14,
   scenery: ['cloud'],
   draw(piece) {

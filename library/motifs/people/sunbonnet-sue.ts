@@ -2,7 +2,7 @@ import { defineMotif, leaf, limb, petal, place, scallops, spline, stroke, unite 
 
 export default defineMotif({
   title: 'Sunbonnet Sue',
-  tags: ['girl', 'bonnet', 'dutch doll', 'traditional', 'vintage', 'prairie', 'child', 'nursery'],
+  tags: ['girl', 'bonnet', 'dutch doll', 'traditional', 'vintage', 'prairie', 'child', 'nursery', 'granddaughter'],
   sizeIn: 12,
   draw(piece) {
     piece('shoes', 'indigo', spline('30,86! 29,95 31,99! 44,99! 46,97.4! 48,99! 61,99! 64,96.4 60,93.4 54,86!'));

@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Beach Umbrella',
   tags: ['parasol', 'beach ball', 'summer', 'vacation', 'sand', 'seaside', 'sunshade', 'striped'],
   sizeIn: 14,
+  scenery: ['sand', 'shade', 'towel', 'towel stripe', 'beach ball', 'ball panel', 'ball cap'],
   draw(piece) {
     const leaning = (shape: Region): Region => place(shape, { x: 42, y: 8, turn: -15 });
     const sand = piece('sand', 'sand', spline('4,92! 22,84 46,82 64,79 84,83 102,91! 78,96 50,98 24,96'));

@@ -2,8 +2,9 @@ import { defineMotif, limb, rim, spline, stroke, unite, weld, type Region } from
 
 export default defineMotif({
   title: 'Branch Coral',
-  tags: ['easy', 'coral reef', 'staghorn', 'ocean', 'underwater', 'tropical', 'coastal', 'red'],
+  tags: ['coral reef', 'staghorn', 'ocean', 'underwater', 'tropical', 'coastal', 'red'],
   sizeIn: 12,
+  scenery: ['rock', 'rock light'],
   draw(piece) {
     const branches = (lines: readonly string[]): Region => weld(unite(...lines.map(line => limb(line))), 1.1);
     piece(

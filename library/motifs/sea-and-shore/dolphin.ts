@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Leaping Dolphin',
   tags: ['porpoise', 'bottlenose', 'ocean', 'beach', 'jumping', 'splash', 'summer', 'blue'],
   sizeIn: 16,
+  scenery: ['wave', 'wave light', 'foam'],
   draw(piece) {
     piece('far flipper', 'steel', spline('68,33! 70,41 67,47! 74,43 77,34!'));
     const fin = piece('dorsal fin', 'steel', spline('60,14! 49,4.4 35,2! 39.6,8 38,19!'));

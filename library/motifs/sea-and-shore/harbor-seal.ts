@@ -16,6 +16,7 @@ export default defineMotif({
   title: 'Harbor Seal',
   tags: ['seal', 'pup', 'sea lion', 'coast', 'rock', 'ocean', 'spotted', 'gray'],
   sizeIn: 16,
+  scenery: ['rock', 'rock top'],
   draw(piece) {
     const rock = piece('rock', 'bark', polygon('6,80 8,73 13,66 24,62 60,62 80,66 84,71 90,73 93,81 50,83'));
     piece('rock top', 'tan', polygon('8,70 14,58 84,58 83,69 68,73 58,72 44,75 28,71 19,73'), rock);

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Giant Kelp',
   tags: ['seaweed', 'kelp forest', 'algae', 'ocean', 'underwater', 'sea plant', 'pacific', 'green'],
   sizeIn: 18,
+  scenery: ['rock', 'rock light', 'bubble'],
   draw(piece) {
     const fronds = [
       ['46,96,1.6 37,84,3 25,76,8 22,62,8 13,52,6 13,38,0', 'forest', 'sage'],

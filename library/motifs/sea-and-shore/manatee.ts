@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Manatee',
   tags: ['sea cow', 'dugong', 'florida', 'springs', 'seagrass', 'swimming', 'gentle', 'gray'],
   sizeIn: 16,
+  scenery: ['far seagrass', 'seagrass', 'sand'],
   draw(piece) {
     piece(
       'far seagrass',

@@ -16,7 +16,7 @@ import {
 
 export default defineMotif({
   title: 'Sand Dollar',
-  tags: ['easy', 'beach', 'shell', 'seashell', 'beachcombing', 'seaside', 'coastal', 'summer', 'cream'],
+  tags: ['beach', 'shell', 'seashell', 'beachcombing', 'seaside', 'coastal', 'summer', 'cream'],
   sizeIn: 8,
   draw(piece) {
     const slots = unite(

@@ -21,6 +21,7 @@ export default defineMotif({
   title: 'Sea Otter',
   tags: ['otter', 'floating', 'kelp', 'monterey', 'pacific', 'ocean', 'starfish', 'brown'],
   sizeIn: 16,
+  scenery: ['far water', 'near water', 'ripple'],
   draw(piece) {
     piece(
       'far water',

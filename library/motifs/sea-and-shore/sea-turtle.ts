@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Sea Turtle',
-  tags: ['ocean', 'honu', 'reef', 'beach', 'tropical', 'swimming', 'reptile'],
+  tags: ['ocean', 'honu', 'reef', 'beach', 'tropical', 'swimming', 'reptile', 'loggerhead'],
   sizeIn: 16,
   draw(piece) {
     const farFlipper = piece('far flipper', 'forest', spline('37,35 39,23 48,12 62,6! 57,16 52,26 50,36'));

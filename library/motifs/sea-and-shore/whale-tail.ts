@@ -2,7 +2,7 @@ import { defineMotif, spline, stroke } from '../../src/kit';
 
 export default defineMotif({
   title: 'Whale Tail',
-  tags: ['easy', 'fluke', 'ocean', 'diving', 'whale watching', 'nautical', 'wave', 'blue'],
+  tags: ['fluke', 'ocean', 'diving', 'whale watching', 'nautical', 'wave', 'blue'],
   sizeIn: 12,
   draw(piece) {
     piece('far wave', 'sea', spline('8,73! 22,66 34,58! 36,64 50,66 68,63 78,57! 80,66 94,73! 50,78'));

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Acacia',
   tags: ['umbrella thorn', 'africa', 'savanna', 'safari', 'serengeti', 'flat top', 'tree', 'green'],
   sizeIn: 18,
+  scenery: ['savanna', 'tree shadow'],
   draw(piece) {
     piece('far foliage', 'pine', puff('14,25 30,16 52,13 76,16 88,24 66,24 40,25', 26, 2.8, 0.3, 3));
     const limbs = [

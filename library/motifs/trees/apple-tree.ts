@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Apple Tree',
   tags: ['orchard', 'apples', 'fruit tree', 'harvest', 'farm', 'fall', 'red', 'green'],
   sizeIn: 16,
+  scenery: ['grass'],
   draw(piece) {
     piece('far foliage', 'pine', puff('12,50 15,28 34,12 60,10 82,24 89,50 74,55 60,47 42,47 28,56', 22, 5.2, 0.25, 6));
     const limbs = [

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Autumn Maple',
   tags: ['maple tree', 'sugar maple', 'fall', 'foliage', 'october', 'new england', 'orange', 'red'],
   sizeIn: 16,
+  scenery: ['fallen leaves', 'falling leaf'],
   draw(piece) {
     piece(
       'far foliage',

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Bald Cypress',
   tags: ['swamp', 'bayou', 'spanish moss', 'louisiana', 'southern', 'wetland', 'tree', 'green'],
   sizeIn: 18,
+  scenery: ['water', 'cypress knees'],
   draw(piece) {
     piece(
       'water',

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Baobab',
   tags: ['africa', 'madagascar', 'savanna', 'safari', 'bottle tree', 'upside-down tree', 'brown'],
   sizeIn: 16,
+  scenery: ['savanna'],
   draw(piece) {
     const crowns = [
       [50, 6, 1.1],

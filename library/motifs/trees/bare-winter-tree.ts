@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Bare Winter Tree',
   tags: ['leafless', 'branches', 'elm', 'silhouette', 'snow', 'winter', 'halloween', 'brown'],
   sizeIn: 18,
+  scenery: ['snow shadow', 'snow'],
   draw(piece) {
     const limbs = [
       '50,97,14 50,88,8.4 49,74,7.4 50,62,6.6 47,46,4.2 51,28,2.6 49,14,1.5 51,3,0.5',

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Golden Aspen',
   tags: ['quaking aspen', 'poplar', 'colorado', 'rockies', 'fall', 'autumn', 'yellow', 'gold'],
   sizeIn: 18,
+  scenery: ['falling leaf', 'dry grass'],
   draw(piece) {
     piece('far foliage', 'orange', puff('50,6 62,17 69,38 70,58 58,62 48,56 33,63 30,44 37,20', 24, 3.6, 0.3, 5));
     const limbs = [

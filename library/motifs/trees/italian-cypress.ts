@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Italian Cypress',
   tags: ['cypress trees', 'tuscany', 'italy', 'mediterranean', 'evergreen', 'column', 'villa', 'green'],
   sizeIn: 16,
+  scenery: ['hilltop', 'hill shadow'],
   draw(piece) {
     const flame = spline(
       '1,-92! 3,-82 6,-73! 5,-71! 8,-62 9.6,-54! 8.4,-52! 10.6,-42 11.4,-33! 10,-31! 10.4,-20 6,-9 0,-7 -6,-9 -10,-20 -11.4,-31! -9.8,-29.6! -10.4,-40 -9.6,-52! -8.2,-50! -7,-61 -5,-72! -3.8,-70! -2.4,-82',

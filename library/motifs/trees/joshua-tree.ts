@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Joshua Tree',
   tags: ['yucca', 'mojave', 'desert', 'southwest', 'california', 'national park', 'spiky', 'green'],
   sizeIn: 16,
+  scenery: ['sand', 'sand shadow'],
   draw(piece) {
     const arms = [
       '50,97,12 49,85,8 50,70,7.4 48,58,7',

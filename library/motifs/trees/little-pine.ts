@@ -2,7 +2,7 @@ import { defineMotif, spline } from '../../src/kit';
 
 export default defineMotif({
   title: 'Little Pine',
-  tags: ['easy', 'beginner', 'evergreen', 'sapling', 'pine tree', 'woodland', 'christmas', 'winter', 'green'],
+  tags: ['evergreen', 'sapling', 'pine tree', 'woodland', 'christmas', 'winter', 'green'],
   sizeIn: 8,
   draw(piece) {
     piece('trunk', 'bark', spline('46,76! 54,76! 54,90 57,99! 43,99! 46,90'));

@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Paper Birches',
   tags: ['birch trees', 'white birch', 'silver birch', 'grove', 'north woods', 'bark', 'spring', 'white'],
   sizeIn: 20,
+  scenery: ['grass'],
   draw(piece) {
     // A mound of foliage that trails off in hanging twigs.
     const bough = spline(

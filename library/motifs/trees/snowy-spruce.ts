@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Snowy Spruce',
   tags: ['blue spruce', 'evergreen', 'pine', 'conifer', 'snow', 'winter', 'christmas', 'xmas', 'white'],
   sizeIn: 16,
+  scenery: ['snow shadow', 'snowdrift'],
   draw(piece) {
     const drift = piece('snow shadow', 'mist', spline('18,100! 32,95 50,94 68,94.6 84,100! 50,102'));
     piece('snowdrift', 'white', move(drift, -4, -2.4), drift);

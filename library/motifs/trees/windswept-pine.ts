@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Windswept Pine',
   tags: ['jack pine', 'white pine', 'lone pine', 'evergreen', 'coast', 'cliff', 'wind', 'north woods'],
   sizeIn: 18,
+  scenery: ['rock', 'rock face', 'rock highlight'],
   draw(piece) {
     const limbs = [
       '30,90,10 32,79,6.6 31,66,5.6 38,50,4.8 43,32,3.4 54,13,1.4',

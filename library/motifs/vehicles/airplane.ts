@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Airplane',
-  tags: ['plane', 'jet', 'airliner', 'aircraft', 'travel', 'flying', 'vacation', 'easy', 'vehicle'],
+  tags: ['plane', 'jet', 'airliner', 'aircraft', 'travel', 'flying', 'vacation', 'vehicle'],
   sizeIn: 14,
   draw(piece) {
     const climb = (shape: Region): Region => turn(shape, -14, 50, 45);

@@ -15,7 +15,7 @@ import {
 
 export default defineMotif({
   title: 'Dump Truck',
-  tags: ['truck', 'construction', 'tipper', 'gravel', 'building site', 'work truck', 'yellow', 'vehicle'],
+  tags: ['truck', 'construction', 'tipper', 'gravel', 'building site', 'work truck', 'yellow', 'vehicle', 'grandson'],
   sizeIn: 16,
   draw(piece) {
     piece('hoist', 'silver', stroke('50,56,3.4 45,34,2.6'));

@@ -23,7 +23,7 @@ import {
 
 export default defineMotif({
   title: 'Farm Tractor',
-  tags: ['tractor', 'farm', 'vintage', 'country', 'harvest', 'farmer', 'green', 'vehicle'],
+  tags: ['tractor', 'farm', 'vintage', 'country', 'harvest', 'farmer', 'green', 'vehicle', 'grandson'],
   sizeIn: 16,
   draw(piece) {
     const lugged = (x: number, y: number, r: number): Region =>

@@ -17,7 +17,7 @@ import {
 
 export default defineMotif({
   title: 'Helicopter',
-  tags: ['chopper', 'copter', 'aircraft', 'rescue', 'flying', 'pilot', 'easy', 'vehicle'],
+  tags: ['chopper', 'copter', 'aircraft', 'rescue', 'flying', 'pilot', 'vehicle'],
   sizeIn: 14,
   draw(piece) {
     const dip = (shape: Region): Region => turn(shape, -7, 40, 45);

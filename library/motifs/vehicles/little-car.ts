@@ -2,7 +2,7 @@ import { defineMotif, ellipse, grow, limb, polygon, soften, spline, stroke, subt
 
 export default defineMotif({
   title: 'Little Car',
-  tags: ['car', 'compact', 'bubble car', 'vintage', 'toy', 'automobile', 'road trip', 'easy', 'vehicle'],
+  tags: ['car', 'compact', 'bubble car', 'vintage', 'toy', 'automobile', 'road trip', 'vehicle'],
   sizeIn: 12,
   draw(piece) {
     const wheels = [

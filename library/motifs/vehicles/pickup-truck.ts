@@ -15,7 +15,18 @@ import {
 
 export default defineMotif({
   title: 'Pickup Truck',
-  tags: ['truck', 'red truck', 'vintage', 'farm', 'country', 'farmhouse', 'antique', 'vehicle'],
+  tags: [
+    'truck',
+    'red truck',
+    'vintage',
+    'farm',
+    'country',
+    'farmhouse',
+    'antique',
+    'vehicle',
+    'old truck',
+    'christmas',
+  ],
   sizeIn: 16,
   draw(piece) {
     piece(

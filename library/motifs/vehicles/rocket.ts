@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Rocket',
-  tags: ['rocket ship', 'spaceship', 'space', 'launch', 'blast off', 'astronaut', 'retro', 'easy', 'vehicle'],
+  tags: ['rocket ship', 'spaceship', 'space', 'launch', 'blast off', 'astronaut', 'retro', 'vehicle', 'grandson'],
   sizeIn: 14,
   draw(piece) {
     const aim = (shape: Region): Region => turn(shape, 36);

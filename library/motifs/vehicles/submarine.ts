@@ -20,7 +20,7 @@ import {
 
 export default defineMotif({
   title: 'Submarine',
-  tags: ['sub', 'periscope', 'underwater', 'ocean', 'sea', 'navy', 'boat', 'easy', 'vehicle'],
+  tags: ['sub', 'periscope', 'underwater', 'ocean', 'sea', 'navy', 'boat', 'vehicle'],
   sizeIn: 14,
   draw(piece) {
     const rise = (shape: Region): Region => turn(shape, 7, 50, 50);

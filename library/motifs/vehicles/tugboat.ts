@@ -14,7 +14,7 @@ import {
 
 export default defineMotif({
   title: 'Tugboat',
-  tags: ['tug', 'boat', 'harbor', 'ship', 'nautical', 'sea', 'towboat', 'easy', 'vehicle'],
+  tags: ['tug', 'boat', 'harbor', 'ship', 'nautical', 'sea', 'towboat', 'vehicle'],
   sizeIn: 14,
   scenery: ['wave', 'foam'],
   draw(piece) {

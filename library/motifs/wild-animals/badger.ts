@@ -27,6 +27,7 @@ export default defineMotif({
     'black and white',
   ],
   sizeIn: 16,
+  scenery: ['grassy bank'],
   draw(piece) {
     piece(
       'grassy bank',

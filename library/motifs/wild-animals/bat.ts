@@ -2,7 +2,7 @@ import { defineMotif, ellipse, mirror, spline, stroke, turn, unite, weld, type R
 
 export default defineMotif({
   title: 'Flying Bat',
-  tags: ['easy', 'bat', 'wings', 'halloween', 'spooky', 'night', 'cave', 'fall', 'autumn', 'purple'],
+  tags: ['bat', 'wings', 'halloween', 'spooky', 'night', 'cave', 'fall', 'autumn', 'purple'],
   sizeIn: 12,
   draw(piece) {
     const paired = (shape: Region): Region => turn(mirror(shape), -12);

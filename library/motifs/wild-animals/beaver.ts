@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Beaver',
   tags: ['dam', 'lodge', 'pond', 'river', 'canada', 'oregon', 'woodland', 'north woods', 'log', 'brown'],
   sizeIn: 16,
+  scenery: ['bank'],
   draw(piece) {
     piece('bank', 'moss', spline('4,92! 30,85 70,83 92,85.6 106,91! 80,95.6 40,96.6'));
     const tail = piece('tail', 'black', spline('34,76! 24,77 14,73.6 2,75 -6,82 -2,89 11,91 24,87 36,86!'));

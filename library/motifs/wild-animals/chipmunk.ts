@@ -18,6 +18,7 @@ export default defineMotif({
   title: 'Chipmunk',
   tags: ['chippy', 'ground squirrel', 'stripes', 'log', 'woodland', 'forest', 'backyard', 'fall', 'autumn', 'brown'],
   sizeIn: 14,
+  scenery: ['log', 'log shadow', 'moss', 'cut end', 'growth ring'],
   draw(piece) {
     const log = piece('log', 'bark', spline('10,74! 48,72.6 88,71! 88,89! 50,90 10,91! 6.6,82'));
     piece(

@@ -2,8 +2,9 @@ import { circle, defineMotif, ellipse, leaf, limb, puff, spline, stroke, tufts, 
 
 export default defineMotif({
   title: 'Cottontail Rabbit',
-  tags: ['bunny', 'rabbit', 'easter', 'clover', 'meadow', 'garden', 'woodland', 'nursery', 'spring', 'brown'],
+  tags: ['bunny', 'rabbit', 'easter', 'clover', 'meadow', 'garden', 'woodland', 'nursery', 'spring', 'brown', 'hare'],
   sizeIn: 14,
+  scenery: ['grass'],
   draw(piece) {
     piece(
       'grass',

@@ -28,6 +28,7 @@ export default defineMotif({
     'tan',
   ],
   sizeIn: 20,
+  scenery: ['rock ledge', 'top of the ledge'],
   draw(piece) {
     const ledge = piece(
       'rock ledge',

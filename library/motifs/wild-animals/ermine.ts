@@ -6,6 +6,7 @@ export default defineMotif({
   tags: ['stoat', 'weasel', 'winter', 'white', 'snow', 'woodland', 'standing', 'log'],
   sizeIn: 14,
   pack: '2027-01',
+  scenery: ['log', 'bark furrow', 'log end', 'heartwood', 'snow shadow', 'snow'],
   draw(piece) {
     const log = piece('log', 'bark', spline('12,88! 50,87 82,88! 86,92! 83,94! 87,98! 82,103! 48,103.6 12,103!'));
     piece('bark furrow', 'brown', unite(leaf(18, 101, 0, 48, 3), leaf(86, 98, 180, 34, 2.6)), log);

@@ -20,6 +20,7 @@ export default defineMotif({
   title: 'Resting Fawn',
   tags: ['deer', 'baby deer', 'whitetail', 'spots', 'woodland', 'nursery', 'forest', 'spring', 'brown'],
   sizeIn: 16,
+  scenery: ['tall grass'],
   draw(piece) {
     piece(
       'tall grass',

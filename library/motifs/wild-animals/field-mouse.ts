@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Field Mouse',
   tags: ['mouse', 'mice', 'harvest mouse', 'wheat', 'meadow', 'woodland', 'nursery', 'harvest', 'fall', 'autumn'],
   sizeIn: 14,
+  scenery: ['wheat leaf', 'wheat stalk', 'wheat ear', 'grain'],
   draw(piece) {
     piece('wheat leaf', 'moss', unite(leaf(43, 96, -38, 42, 5.4, -4), leaf(42, 100, -128, 22, 4, 2)));
     piece('wheat stalk', 'tan', stroke('41,104,2.6 47,78,2.4 58,52,2.2 69,33,2 73,27,1.8'));

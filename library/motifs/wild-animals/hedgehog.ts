@@ -19,6 +19,7 @@ export default defineMotif({
   title: 'Hedgehog',
   tags: ['hedgie', 'quills', 'spines', 'prickly', 'woodland', 'garden', 'nursery', 'fall', 'autumn', 'brown'],
   sizeIn: 12,
+  scenery: ['grass'],
   draw(piece) {
     piece(
       'grass',

@@ -2,7 +2,7 @@ import { defineMotif, intersect, leaf, limb, spline, stroke, unite, weld } from 
 
 export default defineMotif({
   title: 'Leaping Hare',
-  tags: ['easy', 'jackrabbit', 'rabbit', 'bunny', 'running', 'jumping', 'meadow', 'easter', 'spring', 'brown'],
+  tags: ['jackrabbit', 'rabbit', 'bunny', 'running', 'jumping', 'meadow', 'easter', 'spring', 'brown'],
   sizeIn: 14,
   draw(piece) {
     piece(

@@ -19,7 +19,7 @@ import {
 
 export default defineMotif({
   title: 'Leopard',
-  tags: ['big cat', 'spots', 'spotted', 'panther', 'jaguar', 'safari', 'africa', 'jungle'],
+  tags: ['big cat', 'spots', 'spotted', 'panther', 'jaguar', 'safari', 'africa', 'jungle', 'cheetah'],
   sizeIn: 20,
   draw(piece) {
     // The spots are holes in the coat, over one black piece.

@@ -17,6 +17,7 @@ export default defineMotif({
   title: 'Mountain Goat',
   tags: ['goat', 'billy', 'alpine', 'cliff', 'crag', 'rocky mountains', 'glacier', 'national park', 'winter', 'white'],
   sizeIn: 18,
+  scenery: ['crag', 'top of the crag', 'alpine grass'],
   draw(piece) {
     const crag = piece('crag', 'char', rough('14,80 26,74 46,75 54,82 84,84 92,92 97,102 5,102 13,92', 0.2));
     piece(

@@ -4,6 +4,7 @@ export default defineMotif({
   title: 'Polar Bear',
   tags: ['bear', 'arctic', 'ice floe', 'iceberg', 'snow', 'winter', 'alaska', 'north pole', 'white'],
   sizeIn: 18,
+  scenery: ['ice edge', 'ice floe', 'shadow on the ice'],
   draw(piece) {
     piece('ice edge', 'sea', polygon('-2,73 104,71 100,79 84,81 76,86 48,84 34,87 12,83 2,80'));
     const ice = piece('ice floe', 'sky', polygon('-2,73 12,66 50,64 90,65 104,71 98,76 76,81 50,79 34,82 12,78'));

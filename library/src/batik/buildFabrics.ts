@@ -6,7 +6,7 @@ import { CATALOG_DIR } from '../folders';
 import { writeWhole } from '../writeWhole';
 import { makeTile, recipeHash } from './makeTile';
 import { RECIPES, type Recipe } from './recipes';
-import { STYLES } from './styles';
+import { STYLE_TAGS, STYLES } from './styles';
 
 const MANUFACTURER = 'Pressleaf Batiks';
 
@@ -40,6 +40,7 @@ const fabricsOf = (recipes: readonly Recipe[], log: DyeLog): Fabric[] =>
     repeatIn: STYLES[style].repeatIn,
     directional: STYLES[style].directional,
     boldness: log[id]?.boldness,
+    tags: STYLE_TAGS[style],
     pricePerYardCents: STYLES[style].pricePerYardCents,
     discontinued: false,
   }));

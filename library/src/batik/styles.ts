@@ -72,3 +72,46 @@ export const STYLES = {
 } satisfies Record<string, Style>;
 
 export type StyleName = keyof typeof STYLES;
+
+const LEAFY = ['leaf', 'botanical'];
+
+/** What each style's print shows, in the words that people search for. A plain wash shows nothing. */
+export const STYLE_TAGS: Record<StyleName, string[] | undefined> = {
+  wash: undefined,
+  salt: ['speckled'],
+  crackle: ['crackle', 'marble'],
+  woodgrain: ['woodgrain'],
+  beads: ['beads', 'dots', 'circles'],
+  blossoms: ['blossoms', 'flower'],
+  butterflies: ['butterflies'],
+  daisies: ['daisies', 'flower'],
+  dandelions: ['dandelions', 'flower'],
+  dots: ['polka dots', 'spots'],
+  dragonflies: ['dragonflies'],
+  feathers: ['feathers'],
+  fern: ['ferns', ...LEAFY],
+  ginkgo: ['ginkgo', ...LEAFY],
+  leaves: LEAFY,
+  maple: ['maple', ...LEAFY],
+  mums: ['mums', 'flower'],
+  needles: ['pine needles'],
+  paisley: ['paisley'],
+  pebbles: ['pebbles'],
+  rice: ['rice', 'flecks'],
+  shells: ['shells'],
+  snowflakes: ['snowflakes', 'winter'],
+  spirals: ['spirals', 'swirls'],
+  sprigs: ['sprigs', ...LEAFY],
+  sunflowers: ['sunflowers', 'flower'],
+  bamboo: ['bamboo'],
+  basket: ['basket weave', 'woven', 'geometric'],
+  grasses: ['reeds'],
+  kawung: ['geometric', 'tiles'],
+  scallops: ['scallops', 'fish scales', 'shingles', 'roof'],
+  streak: ['streaks', 'stripes'],
+  clouds: ['clouds'],
+  stars: ['stars', 'night'],
+  ripple: ['ripples', 'lake', 'pond', 'ocean'],
+  currents: ['waves', 'river', 'ocean'],
+  shallows: ['pool', 'ocean'],
+};

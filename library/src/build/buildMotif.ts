@@ -25,12 +25,11 @@ interface MotifOutcome {
   readonly notes: readonly string[];
 }
 
-const geometryOf = ({ widthIn, heightIn, minScale, pieces }: Motif): Partial<Motif> => ({
-  widthIn,
-  heightIn,
-  minScale,
-  pieces,
-});
+function withOutlinesOf({ widthIn, heightIn, minScale, pieces }: Motif, drawn: Motif): Motif {
+  const marks = new Map(drawn.pieces.map(({ pieceId, scenery }) => [pieceId, scenery]));
+  const marked = pieces.map(piece => ({ ...piece, scenery: marks.get(piece.pieceId) }));
+  return { ...drawn, widthIn, heightIn, minScale, pieces: marked };
+}
 
 /** Writes one motif's JSON and thumbnail. */
 export async function buildMotif({ library, id, isReleased }: MotifJob): Promise<MotifOutcome> {
@@ -41,10 +40,10 @@ export async function buildMotif({ library, id, isReleased }: MotifJob): Promise
   if (!drawn || problems.length > 0) return { id, problems, notes: [] };
 
   const file = motifFile(library, id, pack);
-  // Quilts depend on released outlines, so a later change to the source or the kit updates only the words.
+  // Quilts depend on released outlines, so a later change to the source updates only its words and scenery marks.
   const released = isReleased && fs.existsSync(file) ? readBuilt<Motif>(file) : drawn;
   const isRedrawn = geometryFingerprint(released) !== geometryFingerprint(drawn);
-  const motif = isRedrawn ? { ...drawn, ...geometryOf(released) } : drawn;
+  const motif = isRedrawn ? withOutlinesOf(released, drawn) : drawn;
 
   await writeWhole(file, `${JSON.stringify(motif)}\n`);
   if (!pack) {

@@ -3,6 +3,8 @@ import type { Motif } from '@pressleaf/core';
 
 const SIDE_PX = 96;
 const MARGIN_PX = 3;
+/** A longer, thinner motif is widened to this ratio, or its lines would blur into a bar that matches any other border. */
+const LONGEST_RATIO = 3;
 /** Motifs are lookalikes when this share of each one's lines lies within a pixel of the other's. */
 const ALIKE = 0.85;
 
@@ -16,12 +18,19 @@ interface Sketch {
 
 function sketchOf({ id, widthIn, heightIn, pieces }: Motif): Sketch {
   const context = createCanvas(SIDE_PX, SIDE_PX).getContext('2d');
-  const pixelsPerInch = (SIDE_PX - 2 * MARGIN_PX) / Math.max(widthIn, heightIn);
-  context.transform(pixelsPerInch, 0, 0, pixelsPerInch, SIDE_PX / 2, SIDE_PX / 2);
+  const pixelsPerInch = (sideIn: number): number =>
+    (SIDE_PX - 2 * MARGIN_PX) / Math.min(Math.max(widthIn, heightIn), sideIn * LONGEST_RATIO);
+  const toPixels = {
+    a: pixelsPerInch(widthIn),
+    b: 0,
+    c: 0,
+    d: pixelsPerInch(heightIn),
+    e: SIDE_PX / 2,
+    f: SIDE_PX / 2,
+  };
   context.strokeStyle = '#fff';
-  context.lineWidth = 1 / pixelsPerInch;
   for (const { pathData } of pieces) {
-    const outline = new Path2D(pathData);
+    const outline = new Path2D(pathData).transform(toPixels);
     context.fill(outline);
     context.stroke(outline);
   }

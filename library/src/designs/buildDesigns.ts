@@ -8,6 +8,7 @@ import { messageOf } from '../messageOf';
 import { writeWhole } from '../writeWhole';
 import { composeDesign } from './composeDesign';
 import type { QuiltSource } from './defineQuilt';
+import { startersDir, startersIndex, starterThumbnail } from './starterFiles';
 
 export interface DesignFolders {
   readonly sources: string;
@@ -22,6 +23,8 @@ interface DesignReport {
 interface Composed extends DesignReport {
   /** By the path of the built file. */
   readonly texts: ReadonlyMap<string, string>;
+  /** By the path of the thumbnail. */
+  readonly pictured: ReadonlyMap<string, Design>;
   readonly orphans: string[];
 }
 
@@ -41,38 +44,51 @@ const textOf = ({ placements, ...rest }: Design): string =>
 function composeAll(folders: DesignFolders): Composed {
   const catalog = folderCatalog(folders.catalog);
   const builtDir = path.join(folders.catalog, 'designs');
-  const builtFile = (source: string): string => path.join(builtDir, `${path.basename(source, '.ts')}.json`);
-  const sources = filesIn(folders.sources, '.ts');
-  const texts = new Map<string, string>();
-  const problems = sources.flatMap(file => {
+  const builtFile = (stem: string): string => path.join(builtDir, `${stem}.json`);
+  const thumbnailFile = (stem: string): string => path.join(startersDir(folders.catalog), `${stem}.webp`);
+  const indexFile = path.join(startersDir(folders.catalog), 'index.ts');
+  const stems = filesIn(folders.sources, '.ts').map(file => path.basename(file, '.ts'));
+  const designs = new Map<string, Design>();
+  const problems = stems.flatMap(stem => {
     // A file's number only sets its place in the gallery.
-    const slug = path.basename(file, '.ts').replace(/^\d+-/, '');
+    const slug = stem.replace(/^\d+-/, '');
     try {
-      const design = composeDesign(slug, loadSource<QuiltSource>(file), catalog);
+      const design = composeDesign(slug, loadSource<QuiltSource>(path.join(folders.sources, `${stem}.ts`)), catalog);
       const found = problemsOf(design, catalog);
-      if (found.length === 0) texts.set(builtFile(file), textOf(design));
+      if (found.length === 0) designs.set(stem, design);
       return found.map(problem => `${slug}: ${problem}`);
     } catch (error) {
       return [`${slug}: ${messageOf(error)}`];
     }
   });
-  const orphans = filesIn(builtDir).filter(file => !sources.map(builtFile).includes(file));
-  return { total: sources.length, problems, texts, orphans };
+  const texts = new Map([...designs].map(([stem, design]) => [builtFile(stem), textOf(design)]));
+  const wanted = [indexFile, ...stems.map(builtFile), ...stems.map(thumbnailFile)];
+  return {
+    total: stems.length,
+    problems,
+    texts: texts.set(indexFile, startersIndex(designs)),
+    pictured: new Map([...designs].map(([stem, design]) => [thumbnailFile(stem), design])),
+    orphans: [...filesIn(builtDir), ...filesIn(startersDir(folders.catalog))].filter(file => !wanted.includes(file)),
+  };
 }
 
 /** A design with a problem is not written. */
 export async function buildDesigns(folders: DesignFolders): Promise<DesignReport> {
-  const { texts, orphans, ...report } = composeAll(folders);
+  const { texts, pictured, orphans, ...report } = composeAll(folders);
+  const catalog = folderCatalog(folders.catalog);
   for (const [file, text] of texts) await writeWhole(file, text);
+  for (const [file, design] of pictured) await writeWhole(file, await starterThumbnail(design, catalog));
   for (const file of orphans) fs.rmSync(file);
   return report;
 }
 
 export function checkDesigns(folders: DesignFolders): DesignReport {
-  const { texts, orphans, total, problems } = composeAll(folders);
+  const { texts, pictured, orphans, total, problems } = composeAll(folders);
   const stale = [...texts].filter(([file, text]) => !hasText(file, text));
-  const outOfDate = [...stale.map(([file]) => file), ...orphans].map(
-    file => `designs/${path.basename(file)} is stale: run \`npm run library -- designs\``,
-  );
+  const unpainted = [...pictured.keys()].filter(file => !fs.existsSync(file));
+  // One command mends them all, so naming the first is enough.
+  const outOfDate = [...orphans, ...stale.map(([file]) => file), ...unpainted]
+    .slice(0, 1)
+    .map(file => `${path.relative(folders.catalog, file)} is stale: run \`npm run library -- designs\``);
   return { total, problems: [...problems, ...outOfDate] };
 }

@@ -77,6 +77,10 @@ export class BatikPainter {
     return new BatikPainter(skia, cloths);
   }
 
+  createCanvas(widthPx: number, heightPx: number): Skia.Canvas {
+    return this.skia.createCanvas(widthPx, heightPx);
+  }
+
   paintPiece(context: Skia.SKRSContext2D, placed: PlacedPiece): void {
     const cloth = this.cloth(placed.placement.fabricId);
     const outline = new this.skia.Path2D(placed.piece.pathData);

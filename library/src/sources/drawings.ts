@@ -33,8 +33,13 @@ function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing):
   const layers = layersOf(drawing);
   const stray = layers.find(layer => !PALETTE_FABRIC_IDS.some(known => known === layer.fabricId));
   if (stray) throw new Error(`"${stray.name}" uses "${stray.fabricId}", which is not in the palette`);
+  const { scenery = [] } = drawing;
+  const undrawn = scenery.find(name => !layers.some(layer => layer.name === name));
+  if (undrawn) throw new Error(`Its scenery lists "${undrawn}", but no piece has that name`);
 
-  const { geometry, dropped } = finishArtwork(layers, { sizeIn: drawing.sizeIn });
+  const { geometry, dropped, layerIndexes } = finishArtwork(layers, { sizeIn: drawing.sizeIn });
+  const isScenery = layerIndexes.map(index => scenery.includes(layers[index]?.name ?? ''));
+  if (isScenery.every(Boolean)) throw new Error('All of its pieces are listed as scenery');
   const motif: Motif = {
     id,
     title: drawing.title,
@@ -46,6 +51,7 @@ function finishDrawing(id: string, categorySlug: string, drawing: MotifDrawing):
     retired: drawing.retired ?? false,
     addedAt: releaseDateOf(drawing.pack),
     ...geometry,
+    pieces: geometry.pieces.map((piece, index) => (isScenery[index] ? { ...piece, scenery: true } : piece)),
   };
   const { error } = motifSchema.safeParse(motif);
   if (error) throw new Error(z.prettifyError(error));

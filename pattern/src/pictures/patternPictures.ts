@@ -1,7 +1,7 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { fabricIdsOf, type Design } from '@pressleaf/core';
-import { BatikPainter, type ArtCatalog } from '@pressleaf/library';
-import { paintQuilt, pixelsPerInchOf, toJpeg } from './quiltPicture';
+import { BatikPainter, paintQuilt, pixelsPerInchOf, type ArtCatalog } from '@pressleaf/library';
+import { toJpeg } from './quiltPicture';
 
 const SWATCH_CLOTH_IN = 5;
 const SWATCH_PIXELS_PER_INCH = 24;

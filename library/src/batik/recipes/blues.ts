@@ -26,7 +26,6 @@ export const BLUE: readonly RecipeRow[] = [
   ['Prussian Blue', 'wash', '10345c 18507c 142450'],
   ['Winter Night', 'snowflakes', '10284c 184068 141c40 80b0e0'],
   ['Blue Coal', 'wash', '0e1c32 162e48 101428'],
-  ['Far Hills', 'wash', '9db2c8 a9bcd4 90a8bc'],
   ['Blue Haze', 'wash', '6f88a6 7c92b2 627f9a'],
   ['Storm Slate', 'wash', '435872 4f617d 374f67'],
 ];
@@ -82,4 +81,5 @@ export const PURPLE: readonly RecipeRow[] = [
   ['Eggplant', 'wash', '34143c 501c4c 221438'],
   ['Nightshade', 'fern', '220e30 381444 160e28 744098'],
   ['Purple Martin', 'feathers', '2c1858 48207c 1c1848 8c6cd0'],
+  ['Mauve Mist', 'wash', 'b48ca4 c098ac a8809c'],
 ];

@@ -36,8 +36,6 @@ export const BROWN: readonly RecipeRow[] = [
   ['Nutmeg', 'wash', '825236 8c5d3d 784730'],
   ['Cocoa', 'wash', '68422f 724c36 5f3829'],
   ['Mahogany', 'wash', '54271a 5e3120 4a1d15'],
-  ['Umber', 'wash', '4a2e22 533728 41261d'],
-  ['Ebony', 'wash', '33211b 3c2921 2a1a16'],
   ['Golden Fur', 'wash', 'd6a560 deb26a ce9858'],
   ['Ginger Fur', 'wash', 'b8692f c27535 af5c2b'],
   ['Honey Brown', 'wash', '94682c 9c7435 8c5c24'],

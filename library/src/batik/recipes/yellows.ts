@@ -53,6 +53,5 @@ export const YELLOW: readonly RecipeRow[] = [
   ['Amber Glass', 'spirals', '946010 b88014 744410 ecb840'],
   ['Antique Bronze', 'wash', '6c5014 8c6c1c 503814'],
   ['Firefly Night', 'dots', '3c2e0e 584410 28200e e0b830'],
-  ['Buttercup', 'wash', 'f2c81c f7d735 eeb900'],
   ['Yellow Ochre', 'wash', 'cf9c14 d6aa28 c98e00'],
 ];
