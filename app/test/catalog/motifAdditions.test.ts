@@ -117,6 +117,20 @@ describe('a published motif', () => {
     expect([device.has(old), device.has(fresh)]).toEqual([false, true]);
   });
 
+  it('gains the scenery marks that release 1.0.0 did not store, even while a quilt has it open', async () => {
+    const marked = withPiece({ scenery: true });
+    publisher.publishMotif(marked, pack);
+    const [summary] = aBundle([tractor]).motifSummaries;
+    device.rows.set('catalog/motifs', JSON.stringify({ cursor: { since: '2030-01-01' }, rows: 1 }));
+    device.rows.set('catalog/motifs/0', JSON.stringify([{ ...summary, pack }]));
+    device.rows.set('catalog/geometry/tractor', JSON.stringify(tractor));
+    const store = await device.launchOffline();
+    expect((await store.loadMotif('tractor'))?.pieces).toEqual(tractor.pieces);
+
+    await store.checkForAdditions();
+    expect(catalogOf(store).motif('tractor')?.pieces).toEqual(marked.pieces);
+  });
+
   it.each([
     ['before', aBundle()],
     ['after', aBundle([withPiece({ pathData: 'M-2 -2L2 -2L0 2Z' })])],

@@ -19,8 +19,8 @@ const AT_EDGE_IN = 0.125;
 /** Hills, water and other scenery that runs from one side of the block to the other. */
 function spansBlock({ blockWidthIn }: Design, { pieces }: QuiltObject): boolean {
   const { left, right } = boundsOf(pieces);
-  const isScenery = isBackdrop(pieces[0]) || pieces[0].placement.underBorders;
-  return isScenery && left <= AT_EDGE_IN && right >= blockWidthIn - AT_EDGE_IN;
+  const isTucked = isBackdrop(pieces[0]) || pieces[0].placement.underBorders;
+  return isTucked && left <= AT_EDGE_IN && right >= blockWidthIn - AT_EDGE_IN;
 }
 
 /**

@@ -31,10 +31,14 @@ export const packShelves = memoizeOne((motifs: readonly ListedMotif[]): PackShel
   );
 });
 
+export const lightToDark = (fabrics: readonly Fabric[]): Fabric[] =>
+  fabrics
+    .map(fabric => ({ fabric, lightness: lightnessOf(fabric.color) }))
+    .sort((a, b) => b.lightness - a.lightness)
+    .map(({ fabric }) => fabric);
+
 /** Light to dark within each family. */
 export const fabricsByFamily = memoizeOne((fabrics: readonly Fabric[]): Map<string, Fabric[]> => {
-  const lightness = new Map(fabrics.map(fabric => [fabric, lightnessOf(fabric.color)]));
   const families = groupBy(fabrics, fabric => fabric.colorFamily);
-  for (const family of families.values()) family.sort((a, b) => (lightness.get(b) ?? 0) - (lightness.get(a) ?? 0));
-  return families;
+  return new Map([...families].map(([family, members]) => [family, lightToDark(members)]));
 });

@@ -24,6 +24,8 @@ export const stepNames = {
   group: 'Group',
   ungroup: 'Ungroup',
   breakApart: 'Break apart',
+  dropScenery: 'Drop scenery of',
+  restoreScenery: 'Restore scenery of',
   align: 'Align',
   space: 'Space out',
   wreath: 'Make a wreath',

@@ -1,4 +1,5 @@
-import { counted } from '@pressleaf/core';
+import { counted, formatFacts, quiltDifficulty } from '@pressleaf/core';
+import type { Starter } from '@pressleaf/library/catalog/starters';
 import { DAYS_KEPT } from '../../data/designs/recentlyDeleted';
 
 export const designStrings = {
@@ -32,6 +33,7 @@ export const designStrings = {
     }),
   },
   unreadable: 'This design’s file on this device is damaged.',
+  blank: 'Or start with a plain block',
   name: 'Name',
   namePlaceholder: 'Name your quilt',
   sides: { widthIn: 'Block width', heightIn: 'Block height' },
@@ -41,4 +43,13 @@ export const designStrings = {
   background: 'Background fabric',
   allFabrics: 'All fabrics',
   create: 'Start designing',
+} as const;
+
+export const starterStrings = {
+  title: 'Start from a quilt',
+  seeAll: (count: number) => `See all ${count}`,
+  label: (starter: Starter) =>
+    [`Starter quilt: ${starter.name}`, ...formatFacts(starter), quiltDifficulty(starter)].join(', '),
+  hint: 'You get your own copy, and can change anything in it.',
+  start: 'Start from this quilt',
 } as const;

@@ -84,6 +84,8 @@ export const editorStrings = {
     rename: ['Rename'],
     breakApart: ['Break apart'],
     repeat: ['Repeat'],
+    dropScenery: ['Drop scenery'],
+    restoreScenery: ['Restore scenery'],
     wreath: ['Wreath'],
     editWreath: ['Edit wreath'],
     editWords: ['Edit words'],

@@ -1,10 +1,9 @@
-import { counted, formatInches, formatMoney, type Fabric } from '@pressleaf/core';
+import { counted, formatInches, formatMoney, type Difficulty, type Fabric, type MotifSummary } from '@pressleaf/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ListedMotif } from '../../data/catalog';
 
 const NO_BREAK_SPACE = '\u00a0';
-const MOST_PIECES = { easy: 6, intermediate: 18 };
 
 const pieces = (count: number): string => counted(count, 'piece');
 
@@ -15,6 +14,9 @@ export const pickerStrings = {
   recent: 'Recent',
   clearSearch: 'Clear search',
   closerLook: 'Closer look',
+  difficulty: 'Difficulty',
+  anyDifficulty: 'Any',
+  guessed: (query: string, guess: string) => `Nothing matches “${query}”. Our best guess is “${guess}”.`,
   withCount: (label: string, count: number) => `${label} · ${count}`,
 } as const;
 
@@ -33,14 +35,16 @@ export const motifStrings = {
   tile: ({ title, pieceCount, isNew }: ListedMotif, isStarred: boolean) =>
     spoken(title, pieces(pieceCount), isNew && 'new', isStarred && 'starred'),
   facts: { size: 'Size', smallest: 'Smallest to cut', difficulty: 'Difficulty', takes: 'Takes' },
-  takes: ({ pieceCount, fabricCount }: ListedMotif) =>
+  takes: ({ pieceCount, fabricCount }: MotifSummary) =>
     `${pieces(pieceCount)}, ${counted(fabricCount, 'fabric').replace(' ', NO_BREAK_SPACE)}`,
-  difficulty: (count: number) =>
-    count <= MOST_PIECES.easy ? 'Easy' : count <= MOST_PIECES.intermediate ? 'Intermediate' : 'Advanced',
+  withScenery: 'With its scenery',
+  companions: 'Goes with',
   credit: (artist: string) => `Artwork by ${artist}`,
   unavailable: 'That motif could not be opened. Check your connection, then try again.',
   empty: {
     search: (query: string) => `No motifs match “${query}”. Try a simpler word, like bird or leaf.`,
+    difficulty: (difficulty: Difficulty, others: number) =>
+      `Nothing here is ${difficulty.toLowerCase()}. Tap Any to see ${counted(others, 'other motif')}.`,
     new: 'New motifs arrive each month. They will appear here once you are online.',
     recent: 'Motifs that you add to a quilt will wait here for next time.',
     starred: 'Hold a motif, then tap Star to keep it here.',
@@ -49,8 +53,9 @@ export const motifStrings = {
 
 export const fabricStrings = {
   search: 'Search fabrics',
-  searchHint: 'Name or SKU',
+  searchHint: 'Color, use, name or SKU',
   shelves: 'Color families',
+  namesakes: 'Only the name matches',
   inQuilt: 'In this quilt',
   discontinued: 'Discontinued',
   discontinuedNote: 'You can still design with it, but kits no longer include it.',
@@ -62,7 +67,7 @@ export const fabricStrings = {
   facts: { sku: 'SKU', price: 'Price a yard', maker: 'Maker', repeat: 'Repeat' },
   repeat: (inches: number) => `${formatInches(inches)} in`,
   empty: {
-    search: (query: string) => `No fabrics match “${query}”. Try a color, a name or a SKU.`,
+    search: (query: string) => `No fabrics match “${query}”. Try a color like light blue, or a use like fur.`,
     recent: 'Fabrics that you choose will wait here for next time.',
   },
 } as const;

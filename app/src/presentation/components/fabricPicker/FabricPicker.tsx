@@ -1,7 +1,7 @@
 import type { Fabric } from '@pressleaf/core';
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fabricIndex } from '../../../data/catalog/search';
+import { fabricSearch } from '../../../data/catalog/search/fabricSearch';
 import { fabricsByFamily } from '../../../data/catalog/shelves';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
@@ -47,12 +47,13 @@ const Shelves = memo(function Shelves(props: FabricTries & Pick<Props, 'selected
   const sought = query.trim();
   const listedIds = shelf === 'inQuilt' ? inQuiltIds : shelf === 'recent' ? recentIds : undefined;
 
+  const found = useMemo(() => (sought ? fabricSearch(catalog.fabrics)(sought) : undefined), [catalog, sought]);
   const sections = useMemo((): Section<Fabric>[] => {
-    if (sought) return [{ items: fabricIndex(catalog.fabrics).search(sought) }];
+    if (found) return [{ items: found.items }, { title: fabricStrings.namesakes, items: found.namesakes }];
     if (listedIds) return [{ items: listedIds.flatMap(id => catalog.fabric(id) ?? []) }];
     if (shelf === 'all') return [...families].map(([title, items]) => ({ title, items }));
     return [...families].filter(([family]) => shelf === `family ${family}`).map(([, items]) => ({ items }));
-  }, [catalog, families, listedIds, shelf, sought]);
+  }, [catalog, families, found, listedIds, shelf]);
 
   const renderTile = useCallback(
     (fabric: Fabric, side: number) => (
@@ -76,7 +77,7 @@ const Shelves = memo(function Shelves(props: FabricTries & Pick<Props, 'selected
         searchHint={fabricStrings.searchHint}
         query={query}
         onQuery={setQuery}
-        onSearchFocus={() => fabricIndex(catalog.fabrics)}
+        onSearchFocus={() => fabricSearch(catalog.fabrics)}
         shelvesLabel={fabricStrings.shelves}
         shelves={[
           { value: 'all', label: pickerStrings.all },
@@ -98,6 +99,7 @@ const Shelves = memo(function Shelves(props: FabricTries & Pick<Props, 'selected
           selectedId && !sought ? { anchor: selectedId, offset: isRoomy ? -LEAST_SWATCH_SIDE / 2 : 0 } : undefined
         }
         followId={selectedId}
+        note={found?.guess && pickerStrings.guessed(sought, found.guess)}
         emptyMessage={sought ? fabricStrings.empty.search(sought) : fabricStrings.empty.recent}
       />
       {isRoomy && selected && <SelectedFabricBar fabric={selected} onPreview={setPreviewed} />}

@@ -1,4 +1,4 @@
-import type { Motif } from '@pressleaf/core';
+import { withoutScenery, type Motif } from '@pressleaf/core';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { loadMotif, type ListedMotif } from '../../../data/catalog';
@@ -27,7 +27,7 @@ export default function MotifPickerSheet({ onPick, onClose }: Props): ReactEleme
   );
 
   const pick = useCallback(
-    async ({ id }: ListedMotif) => {
+    async ({ id }: ListedMotif, withScenery = true) => {
       Keyboard.dismiss();
       const loading = (lastTap.current = loadMotif(id));
       const motif = await loading;
@@ -35,7 +35,7 @@ export default function MotifPickerSheet({ onPick, onClose }: Props): ReactEleme
       if (!motif) return showToast(motifStrings.unavailable, 'error');
       setPreviewed(undefined);
       noteRecentMotif(id);
-      onPick(motif);
+      onPick(withScenery ? motif : withoutScenery(motif));
     },
     [onPick],
   );
@@ -46,7 +46,13 @@ export default function MotifPickerSheet({ onPick, onClose }: Props): ReactEleme
         <MotifBrowser onPick={pick} onPreview={setPreviewed} />
       </Sheet>
       {previewed && (
-        <MotifPreviewSheet motif={previewed} onAdd={() => pick(previewed)} onClose={() => setPreviewed(undefined)} />
+        <MotifPreviewSheet
+          key={previewed.id}
+          motif={previewed}
+          onAdd={withScenery => pick(previewed, withScenery)}
+          onPreview={setPreviewed}
+          onClose={() => setPreviewed(undefined)}
+        />
       )}
     </>
   );

@@ -1,29 +1,44 @@
-import { formatSize, LIMITS, nearestEighth } from '@pressleaf/core';
+import {
+  formatSize,
+  hasScenery,
+  LIMITS,
+  motifDifficulty,
+  nearestEighth,
+  summaryOf,
+  withoutScenery,
+} from '@pressleaf/core';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { loadMotif, type ListedMotif } from '../../../data/catalog';
 import { useCatalog } from '../../hooks/useCatalog';
 import { toggleStar, usePickerStore } from '../../store/pickerStore';
 import { motifStrings } from '../../strings/pickers';
 import ButtonPair from '../common/buttons/ButtonPair';
+import SwitchRow from '../common/forms/SwitchRow';
 import Sheet from '../common/overlays/Sheet';
 import Text from '../common/basics/Text';
 import FactGrid from '../picker/FactGrid';
 import PreviewLayout from '../picker/PreviewLayout';
+import Companions from './Companions';
 import MotifPicture from './MotifPicture';
 
 interface Props {
   readonly motif: ListedMotif;
-  readonly onAdd: () => void;
+  readonly onAdd: (withScenery: boolean) => void;
+  /** Called with one of the motifs that go with this one. */
+  readonly onPreview: (motif: ListedMotif) => void;
   readonly onClose: () => void;
 }
 
 const eighthAbove = (inches: number): number => Math.ceil(inches * 8) / 8;
 
-export default function MotifPreviewSheet({ motif, onAdd, onClose }: Props): ReactElement {
-  const drawing = useCatalog().motif(motif.id);
+export default function MotifPreviewSheet({ motif, onAdd, onPreview, onClose }: Props): ReactElement {
+  const whole = useCatalog().motif(motif.id);
+  const [withScenery, setWithScenery] = useState(true);
+  const drawing = useMemo(() => (whole && !withScenery ? withoutScenery(whole) : whole), [whole, withScenery]);
+  const counts = drawing ? summaryOf(drawing) : motif;
   const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
   useEffect(() => void loadMotif(motif.id), [motif.id]);
 
@@ -38,20 +53,24 @@ export default function MotifPreviewSheet({ motif, onAdd, onClose }: Props): Rea
         icon: isStarred ? StarOff : Star,
         onPress: () => toggleStar(motif.id),
       }}
-      primary={{ label: motifStrings.add, onPress: onAdd }}
+      primary={{ label: motifStrings.add, onPress: () => onAdd(withScenery) }}
     />
   );
   return (
     <Sheet title={motif.title} onClose={onClose} footer={buttons}>
       <PreviewLayout pictureLabel={motif.title} picture={drawing && <MotifPicture motif={drawing} />}>
+        {whole && hasScenery(whole) && (
+          <SwitchRow label={motifStrings.withScenery} value={withScenery} onChange={setWithScenery} />
+        )}
         <FactGrid
           facts={[
             [facts.size, sizeBy(nearestEighth)],
             [facts.smallest, sizeBy(side => Math.min(nearestEighth(side), eighthAbove(side * leastScale)))],
-            [facts.difficulty, motifStrings.difficulty(motif.pieceCount)],
-            [facts.takes, motifStrings.takes(motif)],
+            [facts.difficulty, motifDifficulty(counts)],
+            [facts.takes, motifStrings.takes(counts)],
           ]}
         />
+        <Companions motif={motif} onPreview={onPreview} />
         <View>
           <Text variant="small">{motifStrings.credit(motif.artistCredit)}</Text>
           <Text variant="small" tone="muted">

@@ -1,7 +1,8 @@
+import { clamp } from '@pressleaf/core';
 import { Image } from 'expo-image';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { currentCatalog, type ListedMotif } from '../../../data/catalog';
 import { usePickerStore } from '../../store/pickerStore';
 import { motifStrings } from '../../strings/pickers';
@@ -18,9 +19,16 @@ interface Props {
 }
 
 /** On a narrower tile, "Hummingbird" would break in two at the larger type. */
-export const ROOMY_SIDE = 108;
+const ROOMY_SIDE = 108;
 /** Tiles and their titles grow with the system's text size, as far as two to a row. */
-export const TILE_TEXT_SCALE = 1.5;
+const TILE_TEXT_SCALE = 1.5;
+const NARROW_SIDE = 90;
+const WIDE_SCREEN = 380;
+
+export function useLeastTileSide(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return (width < WIDE_SCREEN ? NARROW_SIDE : ROOMY_SIDE) * clamp(fontScale, { min: 1, max: TILE_TEXT_SCALE });
+}
 
 function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
   const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));

@@ -1,7 +1,8 @@
 import type { Fabric } from '@pressleaf/core';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { onSaleFabricId } from '../../../data/catalog/onSale';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { commonStrings } from '../../strings/common';
@@ -14,19 +15,8 @@ import FabricPicker from '../fabricPicker/FabricPicker';
 import FabricPreviewSheet from '../fabricPicker/FabricPreviewSheet';
 import FabricTile from '../fabricPicker/FabricTile';
 
-/** Quiet cloths that most motifs show well on. The first is the default. */
-export const BACKGROUND_IDS = [
-  'dawn',
-  'sky',
-  'parch',
-  'white',
-  'sage',
-  'lake',
-  'sea',
-  'sunset',
-  'indigo',
-  'black',
-] as const;
+/** Quiet cloths that most motifs show well on. */
+const BACKGROUND_IDS = ['dawn', 'sky', 'parch', 'white', 'sage', 'lake', 'sea', 'sunset', 'indigo', 'black'] as const;
 const NONE_YET: readonly string[] = [];
 /** From this width the ten stand in one row, and below it in two. */
 const ONE_ROW_WIDTH = 520;
@@ -34,6 +24,15 @@ const ONE_ROW_WIDTH = 520;
 function swatchSide(width: number): number {
   const columns = BACKGROUND_IDS.length / (width < ONE_ROW_WIDTH ? 2 : 1);
   return Math.floor((width + space.sm) / columns) - space.sm;
+}
+
+/** Those that are still sold, the default first. If none is, the nearest that is takes their place. */
+export function useBackgroundIds(): [string, ...string[]] {
+  const catalog = useCatalog();
+  return useMemo(() => {
+    const [first, ...others] = BACKGROUND_IDS.filter(id => !catalog.fabric(id)?.discontinued);
+    return [first ?? onSaleFabricId(BACKGROUND_IDS[0], catalog), ...others];
+  }, [catalog]);
 }
 
 interface Props {
@@ -46,7 +45,7 @@ export default function BackgroundChoice({ fabricId, onChange }: Props): ReactEl
   const [browsing, setBrowsing] = useState(false);
   const [previewed, setPreviewed] = useState<Fabric>();
   const [container, onLayout] = useContainerSize();
-  const offered: string[] = BACKGROUND_IDS.filter(id => !catalog.fabric(id)?.discontinued);
+  const offered = useBackgroundIds();
   const shown = offered.includes(fabricId) ? offered : [fabricId, ...offered.slice(0, -1)];
   const close = (): void => setBrowsing(false);
   return (

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { pickerStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, size, space } from '../../theme';
@@ -21,6 +21,10 @@ interface Props<Shelf> {
   readonly onShelf: (shelf: Shelf) => void;
   /** One row in place of two: a button swaps the chips for the search box. */
   readonly compact: boolean;
+  /** Stands at the end of the first row. */
+  readonly filterButton?: ReactNode;
+  /** A further row, below the others. */
+  readonly children?: ReactNode;
 }
 
 const LONGEST_QUERY = 60;
@@ -60,6 +64,7 @@ export default function PickerBar<Shelf>(props: Props<Shelf>): ReactElement {
           {(compact || query !== '') && (
             <IconButton icon={X} tone="muted" label={pickerStrings.clearSearch} onPress={endSearch} />
           )}
+          {props.filterButton}
         </View>
       )}
       {!(compact && isSearching) && (
@@ -79,8 +84,10 @@ export default function PickerBar<Shelf>(props: Props<Shelf>): ReactElement {
               }}
             />
           </View>
+          {compact && props.filterButton ? <View style={styles.filter}>{props.filterButton}</View> : null}
         </View>
       )}
+      {props.children}
     </View>
   );
 }
@@ -90,5 +97,6 @@ const styles = StyleSheet.create({
   row: { minHeight: size.control, flexDirection: 'row', alignItems: 'center' },
   search: { gap: space.xs, paddingHorizontal: space.lg },
   fill: { flex: 1 },
+  filter: { marginLeft: space.xs, marginRight: space.lg },
   opener: { marginLeft: space.sm },
 });

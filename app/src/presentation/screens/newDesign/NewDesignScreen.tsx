@@ -1,4 +1,12 @@
-import { designNameSchema, formatSize, newDesign, parseInches, type Size } from '@pressleaf/core';
+import {
+  designNameSchema,
+  formatSize,
+  newDesign,
+  parseInches,
+  unusedCopyName,
+  type Design,
+  type Size,
+} from '@pressleaf/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -11,10 +19,11 @@ import ChipRow from '../../components/common/buttons/ChipRow';
 import FormField from '../../components/common/forms/FormField';
 import Screen from '../../components/common/layout/Screen';
 import Text from '../../components/common/basics/Text';
-import BackgroundChoice, { BACKGROUND_IDS } from '../../components/myDesigns/BackgroundChoice';
+import BackgroundChoice, { useBackgroundIds } from '../../components/myDesigns/BackgroundChoice';
 import PhotoSourceSheet from '../../components/photo/PhotoSourceSheet';
 import BlockSizeFields, { blockSizeShape } from '../../components/quilt/BlockSizeFields';
-import { useDesignSummary } from '../../hooks/useDesigns';
+import StarterChoice from '../../components/starters/StarterChoice';
+import { useDesignSummaries } from '../../hooks/useDesigns';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useZodForm } from '../../hooks/useZodForm';
 import { designStrings as strings } from '../../strings/designs';
@@ -32,11 +41,14 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
   const form = useZodForm(schema, { name: '', widthIn: '20', heightIn: '20' });
   // Made once, so that a double tap cannot start two designs.
   const [id] = useState(newId);
-  const [backgroundFabricId, setBackgroundFabricId] = useState<string>(BACKGROUND_IDS[0]);
+  const [chosenFabricId, setChosenFabricId] = useState<string>();
+  const [defaultFabricId] = useBackgroundIds();
+  const backgroundFabricId = chosenFabricId ?? defaultFabricId;
   const [choosingPhoto, setChoosingPhoto] = useState(false);
   const [picture, setPicture] = useState<Picture | null>(null);
   const [typedWidth, typedHeight] = form.watch(['widthIn', 'heightIn']).map(parseInches);
-  const created = useDesignSummary(id) !== undefined;
+  const summaries = useDesignSummaries();
+  const created = summaries.some(summary => summary.id === id);
   useDiscardGuard(form.watch('name').trim() !== '' && !created);
   // Leaves only once the guard is down.
   useEffect(() => {
@@ -53,11 +65,20 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
     for (const side of ['widthIn', 'heightIn'] as const)
       form.setValue(side, String(size[side]), { shouldValidate: true });
   };
-  const create = form.handleSubmit(({ name, widthIn, heightIn }) => {
+  const start = (design: Design): void => {
     if (designStore().summary(id)) return;
-    designStore().create(newDesign({ id, name, blockWidthIn: widthIn, blockHeightIn: heightIn, backgroundFabricId }));
+    designStore().create(design);
     Keyboard.dismiss();
-  });
+  };
+  const create = form.handleSubmit(({ name, widthIn, heightIn }) =>
+    start(newDesign({ id, name, blockWidthIn: widthIn, blockHeightIn: heightIn, backgroundFabricId })),
+  );
+  const startFromQuilt = (quilt: Omit<Design, 'id'>): void => {
+    const typedName = designNameSchema.safeParse(form.getValues('name')).data;
+    const taken = new Set(summaries.map(summary => summary.name));
+    const freeName = taken.has(quilt.name) ? unusedCopyName(quilt.name, taken) : quilt.name;
+    start({ ...quilt, id, name: typedName ?? freeName });
+  };
   const choosePhoto = (): void => {
     if (form.getValues('name').trim() === '') form.setValue('name', photoStrings.designName);
     void form.handleSubmit(() => setChoosingPhoto(true))();
@@ -79,6 +100,10 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
       }
     >
       {choosingPhoto && <PhotoSourceSheet onPicked={createFromPhoto} onClose={() => setChoosingPhoto(false)} />}
+      <StarterChoice onStart={startFromQuilt} />
+      <Text role="heading" aria-level={2} variant="heading">
+        {strings.blank}
+      </Text>
       <FormField
         control={form.control}
         name="name"
@@ -97,7 +122,7 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
       <Text variant="small" tone="muted">
         {strings.sizeHint}
       </Text>
-      <BackgroundChoice fabricId={backgroundFabricId} onChange={setBackgroundFabricId} />
+      <BackgroundChoice fabricId={backgroundFabricId} onChange={setChosenFabricId} />
     </Screen>
   );
 }

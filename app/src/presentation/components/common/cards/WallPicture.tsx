@@ -5,7 +5,8 @@ import { colors, radius } from '../../../theme';
 import Mark from '../basics/Mark';
 
 interface Props {
-  readonly source: ImageSource | null;
+  /** A number is a picture that is bundled with the app. */
+  readonly source: ImageSource | number | null;
   /** The size that leads a list row. */
   readonly small?: boolean;
   readonly style?: StyleProp<ViewStyle>;
@@ -30,9 +31,10 @@ function useRetryKey(): [number, () => void] {
 export default function WallPicture({ source, small, style, children }: Props): ReactElement {
   const [retryKey, onError] = useRetryKey();
   const [loadedUri, setLoadedUri] = useState<string>();
+  const { uri, headers }: ImageSource = typeof source === 'number' ? {} : (source ?? {});
   return (
     <View aria-hidden style={[styles.wall, small && styles.small, style]}>
-      {(!source || source.uri !== loadedUri) && (
+      {(!source || uri !== loadedUri) && (
         <View style={styles.waiting}>
           <Mark size={small ? 28 : 48} />
         </View>
@@ -41,11 +43,11 @@ export default function WallPicture({ source, small, style, children }: Props): 
         <Image
           key={retryKey}
           source={source}
-          onLoad={() => setLoadedUri(source.uri)}
+          onLoad={() => setLoadedUri(uri)}
           onError={onError}
-          recyclingKey={source.uri}
+          recyclingKey={uri}
           // A picture that needs a token is private, and should not outlast its account on the disk.
-          cachePolicy={source.headers ? 'memory' : 'memory-disk'}
+          cachePolicy={headers ? 'memory' : 'memory-disk'}
           accessibilityLabel=""
           contentFit="contain"
           style={styles.picture}

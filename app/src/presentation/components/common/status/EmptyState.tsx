@@ -51,7 +51,14 @@ export default function EmptyState({ icon, title, message, action, children }: P
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xl,
+  },
   patch: { marginBottom: space.sm },
   words: { width: '100%', maxWidth: 320 },
   action: { minWidth: 180, marginTop: space.md },

@@ -19,6 +19,8 @@ import Group from 'lucide-react-native/icons/group';
 import Hand from 'lucide-react-native/icons/hand';
 import History from 'lucide-react-native/icons/history';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Image from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Layers from 'lucide-react-native/icons/layers';
 import LayersArrowDown from 'lucide-react-native/icons/layers-arrow-down';
 import LayersArrowUp from 'lucide-react-native/icons/layers-arrow-up';
@@ -61,6 +63,7 @@ import {
   toggleOption,
 } from '../../../../domain/editor/commands/navigationCommands';
 import * as objects from '../../../../domain/editor/commands/objectCommands';
+import * as scenery from '../../../../domain/editor/commands/sceneryCommands';
 import * as stack from '../../../../domain/editor/commands/stackCommands';
 import { canChangeSelection, selectedUnits, type EditState } from '../../../../domain/editor/editState';
 import { selectedLettering } from '../../../../domain/editor/lettering';
@@ -166,6 +169,8 @@ const SHAPE: MenuSection = {
     button('cutOut', SquaresSubtract, startTool(cutOutTool, canChangeSelection)),
     button('outline', CircleDot, startTool(outlineTool, canChangeSelection)),
     button('breakApart', Puzzle, objects.split),
+    button('dropScenery', ImageOff, scenery.drop),
+    button('restoreScenery', Image, scenery.restore),
     button('rename', TextCursor, openSheet('rename', isOneUnit)),
   ],
 };

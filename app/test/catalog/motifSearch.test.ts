@@ -1,10 +1,9 @@
 import type { Motif } from '@pressleaf/core';
-import bundledFabrics from '@pressleaf/library/catalog/fabrics.json';
 import bundledMotifs from '@pressleaf/library/catalog/motifs.json';
 import fc from 'fast-check';
 import { listMotifs } from '../../src/data/catalog/listing';
-import { fabricIndex, motifIndex } from '../../src/data/catalog/search';
-import { aBundle, aFabric, aMotif } from './artwork';
+import { motifSearch } from '../../src/data/catalog/search/motifSearch';
+import { aBundle, aMotif } from './artwork';
 
 const titled = (title: string, category: string, ...tags: string[]): Motif => aMotif(title, { title, category, tags });
 
@@ -28,10 +27,7 @@ const motifs = listMotifs(
   ]),
   new Map(),
 );
-const titlesFor = (query: string) =>
-  motifIndex(motifs)
-    .search(query)
-    .map(motif => motif.title);
+const titlesFor = (query: string) => motifSearch(motifs)(query).items.map(motif => motif.title);
 
 describe('motif search', () => {
   it.each([
@@ -57,16 +53,30 @@ describe('motif search', () => {
     ["lady's slipper", ['Lady’s Slipper']],
     ['lady slipper', ['Lady’s Slipper']],
     ['pinon', ['Piñon Pine']],
-    ['an', ['Anchor', 'Howling Wolf', 'Bull Moose']],
+    ['an', ['Anchor', 'Beagle', 'Sleeping Puppy', 'Tabby Cat', 'Howling Wolf', 'Bull Moose']],
     ['bird in the garden', ['Ruby-throated Hummingbird']],
     ['cat', ['Tabby Cat', 'Cattails']],
     ['moon', ['Full Moon', 'Howling Wolf']],
     ['flowers', ['Lady’s Slipper', 'Ruby-throated Hummingbird']],
     ['dgo', ['Beagle']],
     ['submarine', []],
+    ['mouse', []],
+    ['farm and pets', ['Beagle', 'Sleeping Puppy', 'Tabby Cat']],
     ['?!', []],
     ['constructor', []],
   ])('answers "%s" with %j', (query, titles) => expect(titlesFor(query)).toEqual(titles));
+
+  it.each([
+    ['mooses', undefined],
+    ['hum', undefined],
+    ['a quilt pattern of a wolf', undefined],
+    ['humingbird', 'hummingbird'],
+    ['tabby kat', 'tabby cat'],
+    ['purple moose', 'moose'],
+    ['howling wolf on a surfboard', 'howling wolf'],
+  ])('owns up to a guess for "%s": %s', (query, guess) => {
+    expect(motifSearch(motifs)(query)).toEqual({ items: expect.arrayContaining([expect.anything()]), guess });
+  });
 
   it('takes any text, and lists no motif twice', () => {
     fc.assert(
@@ -79,38 +89,13 @@ describe('motif search', () => {
 
   it('keeps each bundled motif in sight at every keystroke of its title', () => {
     const library = listMotifs({ motifSummaries: bundledMotifs }, new Map());
-    const index = motifIndex(library);
+    const search = motifSearch(library);
     const lost = library.flatMap(motif =>
       [...motif.title]
         .map((_, end) => motif.title.slice(0, end + 1))
-        .filter(typed => !index.search(typed).includes(motif)),
+        .filter(typed => !search(typed).items.includes(motif)),
     );
     expect(library.length).toBeGreaterThan(0);
     expect(lost).toEqual([]);
-  });
-});
-
-describe('fabric search', () => {
-  const fabrics = [...bundledFabrics, aFabric('acme', { name: 'Bali Dots', sku: '00412' })];
-  const namesFor = (query: string) =>
-    fabricIndex(fabrics)
-      .search(query)
-      .map(fabric => fabric.name);
-
-  it.each(['Poppy Field', 'popy field', 'PL-1101', 'pl1101', 'pl 1101', '1101'])('finds one fabric by "%s"', query =>
-    expect(namesFor(query)).toEqual(['Poppy Field']),
-  );
-
-  it('keeps a SKU’s leading zeros, and never guesses at a number', () => {
-    expect(namesFor('00412')).toEqual(['Bali Dots']);
-    expect(namesFor('00413')).toEqual([]);
-  });
-
-  it('puts each fabric first for its own name', () => {
-    expect(fabrics.filter(({ name }) => namesFor(name)[0] !== name).map(({ name }) => name)).toEqual([]);
-  });
-
-  it('finds a color family, however it is spelled', () => {
-    expect(namesFor('greys')).toContain('Pewter');
   });
 });
