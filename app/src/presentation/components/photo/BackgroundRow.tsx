@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { space } from '../../theme';
 import FabricTile from '../fabricPicker/FabricTile';
-import { BACKGROUND_IDS } from '../myDesigns/BackgroundChoice';
+import { useBackgroundIds } from '../myDesigns/BackgroundChoice';
 
 interface Props {
   readonly fabricId: string;
@@ -15,9 +15,7 @@ const SWATCH_SIDE = 60;
 /** Backgrounds to try behind a subject, starting with the quilt's own. */
 export default function BackgroundRow({ fabricId, onChange }: Props): ReactElement {
   const catalog = useCatalog();
-  const [ids] = useState(() => [
-    ...new Set([fabricId, ...BACKGROUND_IDS.filter(id => !catalog.fabric(id)?.discontinued)]),
-  ]);
+  const [ids] = useState(() => [...new Set([fabricId, ...useBackgroundIds()])]);
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
       {ids
