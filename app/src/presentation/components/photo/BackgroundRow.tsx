@@ -15,7 +15,8 @@ const SWATCH_SIDE = 60;
 /** Backgrounds to try behind a subject, starting with the quilt's own. */
 export default function BackgroundRow({ fabricId, onChange }: Props): ReactElement {
   const catalog = useCatalog();
-  const [ids] = useState(() => [...new Set([fabricId, ...useBackgroundIds()])]);
+  const offered = useBackgroundIds();
+  const [ids] = useState(() => [...new Set([fabricId, ...offered])]);
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
       {ids
