@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type Svg from 'react-native-svg';
 import Video from 'react-native-video';
@@ -7,6 +7,7 @@ import { act, create } from 'react-test-renderer';
 import { captureSvg } from '../../src/infrastructure/adapters/captureSvg';
 import PdfView from '../../src/infrastructure/adapters/PdfView';
 import VideoView from '../../src/infrastructure/adapters/VideoView';
+import Field from '../../src/presentation/components/common/forms/Field';
 
 async function render(element: ReactElement) {
   const screen = await act(async () => create(element));
@@ -29,15 +30,38 @@ describe('the PDF view', () => {
     expect(props.onError).toHaveBeenCalledWith(new Error('Load pdf failed'));
   });
 
-  it('turns to a page that is asked for, but does not fight a swipe', async () => {
+  const nativePage = (screen: ReturnType<typeof create>) =>
+    screen.root.find(node => typeof node.type === 'string' && node.props.onChange).props.page;
+
+  it('on iOS gives the native view the page that was swiped to, which it returns to after a resize', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const { screen, send } = await render(<PdfView {...props} page={1} />);
+    await send('onChange', { message: 'pageChanged|9|14' });
+    await act(async () => screen.update(<PdfView {...props} page={9} />));
+    expect(nativePage(screen)).toBe(9);
+  });
+
+  it('on Android turns to a page that is asked for with no reload, and does not fight a swipe', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const { screen, send } = await render(<PdfView {...props} page={1} />);
     const setPage = jest.spyOn(screen.root.findByType(Pdf).instance, 'setPage').mockReturnValue(undefined);
     await send('onChange', { message: 'pageChanged|2|14' });
     expect(props.onPageChange).toHaveBeenCalledWith(2);
     await act(async () => screen.update(<PdfView {...props} page={2} />));
+    expect(nativePage(screen)).toBe(1);
     await act(async () => screen.update(<PdfView {...props} page={1} />));
     expect(setPage.mock.calls).toEqual([[1]]);
   });
+});
+
+it('a field for inches has Android’s number pad, with keys for fractions', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onChangeText = jest.fn();
+  const { screen, send } = await render(<Field label="Width" takes="inches" value="20¼" onChangeText={onChangeText} />);
+  expect(screen.root.findByType(TextInput).props.keyboardType).toBe('numeric');
+  await send('onFocus', {});
+  await act(async () => screen.root.findByProps({ label: '½' }).props.onPress());
+  expect(onChangeText).toHaveBeenCalledWith('20½');
 });
 
 describe('the video view', () => {

@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 import type { PdfViewProps } from '../../domain/services';
 
@@ -8,21 +8,23 @@ const MAX_ZOOM = 6;
 
 function OpenPdf({ uri, page, onLoad, onPageChange, onError }: PdfViewProps): ReactElement {
   const pdf = useRef<PdfRef>(null);
-  // Android reloads the document whenever a prop changes, so later pages are turned by command.
+  // Android reloads the document whenever a prop changes, so later pages are turned by command. iOS goes back to the
+  // `page` prop whenever the view is resized, so there the prop must follow the reader.
+  const turnsByCommand = Platform.OS === 'android';
   const [openingPage] = useState(page);
   const shownPage = useRef(page);
 
   useEffect(() => {
-    if (page === shownPage.current) return;
+    if (!turnsByCommand || page === shownPage.current) return;
     shownPage.current = page;
     pdf.current?.setPage(page);
-  }, [page]);
+  }, [page, turnsByCommand]);
 
   return (
     <Pdf
       ref={pdf}
       source={{ uri }}
-      page={openingPage}
+      page={turnsByCommand ? openingPage : page}
       horizontal
       enablePaging
       maxScale={MAX_ZOOM}

@@ -1,17 +1,10 @@
 import { blockSideSchema, typedInches } from '@pressleaf/core';
 import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { designStrings } from '../../strings/designs';
 import { space } from '../../theme';
 import FormField from '../common/forms/FormField';
-
-/** A number pad has no space or slash, and quilters type "20 1/2". */
-export const SIZE_KEYBOARD = {
-  keyboardType: 'numbers-and-punctuation',
-  autoCorrect: false,
-  selectTextOnFocus: true,
-} as const satisfies TextInputProps;
 
 const LABEL_WIDTH = 100;
 
@@ -32,7 +25,7 @@ export default function BlockSizeFields<Typed extends Record<keyof typeof blockS
       {(['widthIn', 'heightIn'] as const).map(side => (
         <FormField
           key={side}
-          {...SIZE_KEYBOARD}
+          takes="inches"
           control={control}
           name={side as FieldPath<Typed>}
           label={designStrings.sides[side]}

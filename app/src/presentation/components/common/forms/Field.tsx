@@ -14,6 +14,7 @@ import Button, { type ButtonProps } from '../buttons/Button';
 import Icon, { type IconGlyph } from '../basics/Icon';
 import { RevealContext } from '../layout/ScrollArea';
 import Text from '../basics/Text';
+import FractionKeys from './FractionKeys';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
   readonly label: string;
@@ -24,6 +25,8 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   readonly icon?: IconGlyph;
   /** A unit, such as "in". */
   readonly suffix?: string;
+  /** Gives it a keyboard for numbers. Inches may be typed as fractions. */
+  readonly takes?: 'number' | 'inches';
   /** A button inside each end of the box, with the text centred between them. */
   readonly ends?: readonly [ReactNode, ReactNode];
   /** A button inside the box, where the keyboard cannot cover it. */
@@ -38,8 +41,15 @@ const SELECTION_COLORS = Platform.select<TextInputProps>({
   default: { selectionColor: colors.accent },
 });
 
+// Quilters type "20 1/2". Only iOS has a number keyboard with a space and a slash, so Android gets fraction keys.
+const numberKeyboard = (): TextInputProps => ({
+  keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
+  autoCorrect: false,
+  selectTextOnFocus: true,
+});
+
 export default function Field(props: FieldProps): ReactElement {
-  const { label, hideLabel, error, hint, icon, suffix, ends, action, style, onFocus, onBlur, ...input } = props;
+  const { label, hideLabel, error, hint, icon, suffix, takes, ends, action, style, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const frame = useRef<View>(null);
   const area = useContext(RevealContext);
@@ -71,6 +81,7 @@ export default function Field(props: FieldProps): ReactElement {
           maxFontSizeMultiplier={TEXT_SCALE}
           placeholderTextColor={colors.muted}
           {...SELECTION_COLORS}
+          {...(takes && numberKeyboard())}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);
@@ -86,6 +97,9 @@ export default function Field(props: FieldProps): ReactElement {
         {ends?.[1]}
         {action && <Button variant="quiet" compact {...action} style={styles.action} />}
       </View>
+      {focused && takes === 'inches' && Platform.OS === 'android' && input.onChangeText && (
+        <FractionKeys value={input.value ?? ''} onChangeText={input.onChangeText} />
+      )}
       {note ? (
         <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'}>
           {note}

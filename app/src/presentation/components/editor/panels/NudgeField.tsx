@@ -4,13 +4,13 @@ import { useContext, useEffect, useEffectEvent, useId, useRef, useState, type Re
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 import { showRefusal } from '../../../store/toastStore';
+import { designStrings } from '../../../strings/designs';
 import { panelStrings } from '../../../strings/editorPanels';
 import { BAR_TEXT_SCALE, space } from '../../../theme';
 import Text from '../../common/basics/Text';
 import IconButton from '../../common/buttons/IconButton';
 import Field from '../../common/forms/Field';
 import { RevealContext } from '../../common/layout/ScrollArea';
-import { SIZE_KEYBOARD } from '../../quilt/BlockSizeFields';
 
 export interface Measure {
   readonly unit: string;
@@ -74,7 +74,7 @@ export default function NudgeField({ label, hideLabel, live, value, measure, onC
         </Text>
       )}
       <Field
-        {...SIZE_KEYBOARD}
+        takes={measure.unit === designStrings.inches ? 'inches' : 'number'}
         hideLabel
         label={label}
         value={typed ?? measure.format(value)}
