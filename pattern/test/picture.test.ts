@@ -3,7 +3,7 @@ import { bundledCatalog } from '@pressleaf/library';
 import { renderQuiltPicture } from '../src';
 import { designWith } from './support/designs';
 
-it('paints the background, tucked pieces, borders and other pieces in that order', async () => {
+it('paints the background, tucked pieces, borders, other pieces and a chosen binding in that order', async () => {
   // With no tiles each fabric is its one mean color.
   const catalog = { ...bundledCatalog(), tilePath: () => undefined };
   const design = designWith({
@@ -14,11 +14,11 @@ it('paints the background, tucked pieces, borders and other pieces in that order
       { shape: 'square', fabricId: 'teal', x: 0, y: 4, underBorders: true },
     ],
   });
-  const image = await loadImage(await renderQuiltPicture(design, catalog, 480));
+  const image = await loadImage(await renderQuiltPicture({ ...design, bindingFabricId: 'teal' }, catalog, 2400));
   const context = createCanvas(image.width, image.height).getContext('2d');
   context.drawImage(image, 0, 0);
   const fabricAt = (xIn: number) => {
-    const pixel = context.getImageData((xIn + 2) * 20, 120, 1, 1).data;
+    const pixel = context.getImageData((xIn + 2) * 100, 600, 1, 1).data;
     return ['dawn', 'gold', 'teal', 'indigo'].find(id =>
       Buffer.from(catalog.fabric(id)?.color.slice(1) ?? '', 'hex').every(
         (level, at) => Math.abs(level - (pixel[at] ?? 0)) < 12,
@@ -26,6 +26,6 @@ it('paints the background, tucked pieces, borders and other pieces in that order
     );
   };
 
-  expect([image.width, image.height]).toEqual([480, 240]);
-  expect([-0.5, 0.5, 10, 20.5].map(fabricAt)).toEqual(['indigo', 'teal', 'dawn', 'gold']);
+  expect([image.width, image.height]).toEqual([2400, 1200]);
+  expect([-0.5, 0.5, 10, 20.5, 21.9].map(fabricAt)).toEqual(['indigo', 'teal', 'dawn', 'gold', 'teal']);
 });

@@ -1,7 +1,8 @@
 import { fabricIdsOf } from '@pressleaf/core';
+import { openBinding } from '../../src/domain/editor/commands/colorCommands';
 import { openPanel } from '../../src/domain/editor/commands/navigationCommands';
 import { flip } from '../../src/domain/editor/commands/objectCommands';
-import { setFabricTarget, tryFabric } from '../../src/domain/editor/panels/fabricChoice';
+import { matchBindingToEdge, setFabricTarget, tryFabric } from '../../src/domain/editor/panels/fabricChoice';
 import { scene, spotOn } from '../support/scenes';
 import { TestEditor } from './TestEditor';
 
@@ -37,4 +38,41 @@ it('fabrics still apply after an undo selects a whole object, and Done leaves it
   expect(fabricIdsOf(editor.saved)).toContain('teal');
   editor.panels.close();
   expect(editor.selectionName).toBe('Red Fox');
+});
+
+it('the reach stays This piece through undo and redo', () => {
+  const design = scene(20, ['red-fox', 10, 10]);
+  const editor = new TestEditor(design);
+  editor.tapAt(spotOn(design));
+  editor.press(flip('x'), openPanel('fabric'));
+  setFabricTarget(editor, 'part');
+  tryFabric(editor, 'teal');
+  for (const steps of [-1, -1, 1, 1]) editor.travel(steps);
+  expect(editor.panels.state.reach).toBe('part');
+});
+
+it('going from Everywhere to another part takes the wider swap back', () => {
+  const design = { ...scene(20, ['red-fox', 10, 10]), backgroundFabricId: 'white', backingFabricId: 'white' };
+  const editor = new TestEditor(design);
+  editor.press(openPanel('fabric'));
+  setFabricTarget(editor, 'backing');
+  tryFabric(editor, 'teal');
+  setFabricTarget(editor, 'everywhere');
+  expect(fabricIdsOf(editor.saved)).not.toContain('white');
+  setFabricTarget(editor, 'background');
+  expect(editor.saved).toEqual({ ...design, backingFabricId: 'teal' });
+  expect(editor.steps).toEqual(['Change fabric of Backing']);
+});
+
+it('a binding is chosen, tapped on or just outside the edge, and matched to the edge again', () => {
+  const design = scene(20);
+  const editor = new TestEditor(design);
+  editor.press(openBinding);
+  tryFabric(editor, 'red');
+  editor.panels.close();
+  expect(editor.saved).toEqual({ ...design, bindingFabricId: 'red' });
+  const tapped = (y: number) => (editor.tapAt({ x: 10, y }), editor.selectionName);
+  expect([19, 19.9, 20.5, 23].map(tapped)).toEqual(['Background', 'Binding', 'Binding', null]);
+  matchBindingToEdge(editor);
+  expect(editor.saved).toEqual(design);
 });

@@ -13,7 +13,7 @@ import {
   type Point,
 } from '@pressleaf/core';
 import { addMotifAt } from '@pressleaf/core/test';
-import { bundledCatalog } from '@pressleaf/library';
+import { bundledCatalog, publisherDesigns } from '@pressleaf/library';
 
 export const catalog = bundledCatalog();
 
@@ -23,6 +23,16 @@ function found<Value>(value: Value | undefined, what: string): Value {
 }
 
 export const fabricName = (id: string) => found(catalog.fabric(id), id).name;
+
+export const publisherQuilt = (name: string) =>
+  found(
+    publisherDesigns().find(design => design.name === name),
+    name,
+  );
+
+/** The fabric of each piece that is cut for a motif. */
+export const fabricsOfMotif = ({ placements }: Design, motifId: string) =>
+  placements.filter(each => each.motifId === motifId).map(each => each.fabricId);
 
 /** A square design with motifs at these centres and scales, back to front. */
 export function scene(sideIn: number, ...motifs: [id: string, x: number, y: number, factor?: number][]): Design {

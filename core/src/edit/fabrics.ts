@@ -1,3 +1,4 @@
+import { bindingFabricIdOf } from '../quilt/counts';
 import type { Design } from '../schema/design';
 import { changeObjects } from './placements';
 import type { Draft } from './selection';
@@ -13,6 +14,8 @@ export function selectedFabricId({ design, selection }: Draft): string | undefin
       return design.backgroundFabricId;
     case 'backing':
       return design.backingFabricId;
+    case 'binding':
+      return bindingFabricIdOf(design);
     case 'border':
       return design.borders.find(border => border.id === selection.borderId)?.fabricId;
     case 'fabric':
@@ -47,6 +50,8 @@ function setPartFabric({ design, selection }: Draft, fabricId: string): Design {
       return { ...design, borders: setOn(design.borders, selection.borderId) };
     case 'backing':
       return { ...design, backingFabricId: fabricId };
+    case 'binding':
+      return { ...design, bindingFabricId: fabricId };
     default: {
       // The backing follows the background for as long as the two are the same.
       const follows = design.backingFabricId === design.backgroundFabricId;

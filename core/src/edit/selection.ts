@@ -5,7 +5,7 @@ import { placedPieces, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 
 export const selectionSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.enum(['none', 'background', 'backing']) }),
+  z.object({ kind: z.enum(['none', 'background', 'backing', 'binding']) }),
   z.object({ kind: z.literal('border'), borderId: z.string() }),
   /** Everything cut from one fabric. */
   z.object({ kind: z.literal('fabric'), fabricId: z.string() }),

@@ -52,6 +52,12 @@ export function borderRings(design: Framed): BorderRing[] {
     });
 }
 
+/** The binding covers the quilt's edge as far in as its seam, and adds nothing to the finished size. */
+export function bindingRing(design: Framed): Pick<BorderRing, 'inner' | 'outer'> {
+  const outer = quiltBox(design);
+  return { inner: growBox(outer, -SEAM_ALLOWANCE_IN), outer };
+}
+
 /** The part of the quilt in which a piece shows. */
 export const showingBox = (design: Framed, underBorders: boolean): Box =>
   underBorders ? blockBox(design) : quiltBox(design);

@@ -3,13 +3,14 @@ import { applyMatrix, invertMatrix } from '../geometry/matrix';
 import type { Point } from '../geometry/point';
 import { distanceToEdge, regionContains } from '../geometry/region';
 import type { Design } from '../schema/design';
-import { blockBox, borderRings } from './frame';
+import { bindingRing, blockBox, borderRings } from './frame';
 import type { PlacedPiece } from './placedPieces';
 
 export type Hit =
   | { readonly kind: 'piece'; readonly piece: PlacedPiece }
   | { readonly kind: 'border'; readonly borderId: string }
   | { readonly kind: 'background' }
+  | { readonly kind: 'binding' }
   | { readonly kind: 'none' };
 
 /** The top piece whose true outline holds the point, or else the nearest one within the margin. */
@@ -30,12 +31,20 @@ export function pieceAt(pieces: readonly PlacedPiece[], point: Point, marginIn: 
   return nearest;
 }
 
+/** A chosen binding is far narrower than a finger, so it takes touches just outside the quilt too. */
+function isOnBinding(design: Design, point: Point, marginIn: number): boolean {
+  const { inner, outer } = bindingRing(design);
+  return design.bindingFabricId !== null && boxContainsPoint(outer, point, marginIn) && !boxContainsPoint(inner, point);
+}
+
 /** What a finger at this point means. `pieces` run back to front. */
 export function hitTest(design: Design, pieces: readonly PlacedPiece[], point: Point, marginIn: number): Hit {
+  if (isOnBinding(design, point, 0)) return { kind: 'binding' };
   const onBlock = boxContainsPoint(blockBox(design), point);
   const ring = onBlock ? undefined : borderRings(design).find(({ outer }) => boxContainsPoint(outer, point));
   const piece = pieceAt(ring ? pieces.filter(({ placement }) => !placement.underBorders) : pieces, point, marginIn);
   if (piece) return { kind: 'piece', piece };
   if (ring) return { kind: 'border', borderId: ring.border.id };
-  return { kind: onBlock ? 'background' : 'none' };
+  if (onBlock) return { kind: 'background' };
+  return { kind: isOnBinding(design, point, 2 * marginIn) ? 'binding' : 'none' };
 }

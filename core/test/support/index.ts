@@ -61,18 +61,32 @@ export const ALPHABET: Alphabet = {
   kerningIn: { IÉ: -1 },
 };
 
-const fabric = (id: string): Fabric => ({
+const COLORS: Record<string, string> = {
+  white: '#f2efe8',
+  gold: '#dea23a',
+  red: '#cc2a28',
+  brick: '#b9382e',
+  green: '#4f8f45',
+  blue: '#2f6db3',
+  brown: '#4a2a20',
+};
+
+const newFabric = (id: string): Fabric => ({
   id,
   sku: id,
   name: id,
   manufacturer: 'Test',
   colorFamily: 'Reds',
-  color: '#808080',
+  color: COLORS[id] ?? '#808080',
   swatchUrl: '',
   repeatIn: 8,
   pricePerYardCents: 1200,
   discontinued: id === 'sold-out',
 });
+
+const fabricsById: Record<string, Fabric> = {};
+const fabric = (id: string) => (fabricsById[id] ??= newFabric(id));
+export const FABRICS = Object.keys(COLORS).map(fabric);
 
 const motifsById = new Map<string, Motif>(Object.entries(MOTIFS));
 export const catalog: Catalog = { motif: id => motifsById.get(id), fabric };

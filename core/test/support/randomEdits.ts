@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as core from '../../src';
-import { ALPHABET, catalog, MOTIFS, nextId } from '.';
 import { shapingEdits } from './shapingEdits';
+import { ALPHABET, catalog, FABRICS, MOTIFS, nextId } from '.';
 
 type Edit = (draft: core.Draft, ids: core.ObjectIds) => core.Design | core.Draft;
 
@@ -27,7 +27,7 @@ const addition = edit(
   [fc.constantFrom(...Object.values(MOTIFS)), point],
   (motif, at) =>
     ({ design }) =>
-      core.addMotif(design, motif, at, nextId),
+      core.reuseFabrics(core.addMotif(design, motif, at, nextId), catalog),
 );
 
 const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
@@ -153,6 +153,39 @@ const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
   edit(
     [fabricId, fc.constantFrom<core.Reach>('part', 'object', 'everywhere')],
     (id, reach) => draft => core.applyFabric(draft, id, reach),
+  ),
+  edit(
+    [fabricId],
+    id =>
+      ({ design }) =>
+        core.applyFabric({ design, selection: { kind: 'binding' } }, id, 'part'),
+  ),
+  edit(
+    [fabricId, fc.boolean()],
+    (id, pinned) =>
+      ({ design }) =>
+        core.setFabricPinned(design, id, pinned),
+  ),
+  edit(
+    [fc.boolean()],
+    pinned =>
+      ({ design }, ids) =>
+        core.setObjectsPinned(design, ids, pinned),
+  ),
+  edit(
+    [fc.constantFrom(...core.COLORWAYS, ...FABRICS.map(core.colorwayAround))],
+    colorway =>
+      ({ design }, ids) =>
+        core.applyColorway(design, catalog, colorway, {
+          fabrics: FABRICS,
+          objectIds: ids.length > 0 ? ids : undefined,
+        }),
+  ),
+  edit(
+    [fc.integer({ min: 2, max: 6 })],
+    count =>
+      ({ design }) =>
+        core.withFewerFabrics(design, catalog, count),
   ),
   edit(
     [between(1, 12), fabricId],

@@ -1,5 +1,14 @@
 import type { Canvas } from '@napi-rs/canvas';
-import { borderRings, boxesOverlap, boxHeight, boxWidth, placedPieces, quiltBox, type Design } from '@pressleaf/core';
+import {
+  bindingRing,
+  borderRings,
+  boxesOverlap,
+  boxHeight,
+  boxWidth,
+  placedPieces,
+  quiltBox,
+  type Design,
+} from '@pressleaf/core';
 import type { ArtCatalog } from '../catalog/artCatalog';
 import type { BatikPainter } from './BatikPainter';
 
@@ -22,5 +31,6 @@ export function paintQuilt(design: Design, catalog: ArtCatalog, painter: BatikPa
     painter.paintBox(context, quilt, border.fabricId, inner);
   }
   for (const placed of pieces) if (!placed.placement.underBorders) painter.paintPiece(context, placed);
+  if (design.bindingFabricId) painter.paintBox(context, quilt, design.bindingFabricId, bindingRing(design).inner);
   return canvas;
 }

@@ -1,6 +1,7 @@
 import {
   borderRings,
   counted,
+  fabricLookOf,
   givenName,
   groupOf,
   hasNamedPieces,
@@ -16,6 +17,7 @@ import { pickedPiece, type EditState } from './editState';
 export const partNames = {
   background: 'Background',
   backing: 'Backing',
+  binding: 'Binding',
   border: (number: number) => `Border ${number}`,
   unknownFabric: 'Fabric not downloaded yet',
 } as const;
@@ -39,22 +41,26 @@ const ownerName = (design: Design, { motif, placement }: PlacedPiece): string =>
 export const nameOfPiece = (design: Design, placed: PlacedPiece): string =>
   ownerName(design, placed) + (hasNamedPieces(placed.motif) ? `: ${placed.piece.name}` : '');
 
+export const nameOfFabric = ({ design, catalog }: Pick<EditState, 'design' | 'catalog'>, fabricId: string): string =>
+  fabricLookOf(design, catalog, fabricId)?.name ?? partNames.unknownFabric;
+
 /** The selected objects' name, even when one of their pieces is picked. */
 export const nameOfSelected = ({ design, selected }: EditState): string => nameOfPieces(design, selected);
 
 /** With nothing selected it is the background, since that is where a new fabric then goes. */
 export function selectionName(state: EditState): string {
-  const { design, selection, selected, catalog } = state;
+  const { design, selection, selected } = state;
   switch (selection.kind) {
     case 'none':
     case 'background':
       return partNames.background;
     case 'backing':
-      return partNames.backing;
+    case 'binding':
+      return partNames[selection.kind];
     case 'border':
       return partNames.border(borderRings(design).findIndex(ring => ring.border.id === selection.borderId) + 1);
     case 'fabric':
-      return catalog.fabric(selection.fabricId)?.name ?? partNames.unknownFabric;
+      return nameOfFabric(state, selection.fabricId);
     case 'objects': {
       const picked = selected.length > 1 ? pickedPiece(state) : undefined;
       return picked ? nameOfPiece(design, picked) : nameOfSelected(state);

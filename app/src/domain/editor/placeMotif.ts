@@ -1,4 +1,4 @@
-import { addMotif, boundsOf, type Motif } from '@pressleaf/core';
+import { addMotif, boundsOf, reuseFabrics, type Motif } from '@pressleaf/core';
 import type { Editor } from './Editor';
 import { stepLabel } from './stepNames';
 
@@ -6,7 +6,8 @@ import { stepLabel } from './stepNames';
 export function placeMotif(editor: Editor, motif: Motif): void {
   const { center, visibleBox } = editor.view;
   const label = stepLabel('add', motif.title);
-  if (editor.edit(label, ({ design, newId }) => addMotif(design, motif, center, newId, visibleBox))) {
-    editor.view.showWhole(boundsOf(editor.state.selected));
-  }
+  const added = editor.edit(label, ({ design, catalog, newId }) =>
+    reuseFabrics(addMotif(design, motif, center, newId, visibleBox), catalog),
+  );
+  if (added) editor.view.showWhole(boundsOf(editor.state.selected));
 }

@@ -34,6 +34,11 @@ export const stepNames = {
   retype: 'Change lettering to',
   fabric: 'Change fabric of',
   swap: 'Swap a fabric',
+  matchBinding: 'Match binding to the edge',
+  colorway: 'Colorway:',
+  fewerFabrics: 'Reduce to',
+  pin: 'Pin',
+  unpin: 'Unpin',
   blockSize: 'Resize block',
 } as const;
 

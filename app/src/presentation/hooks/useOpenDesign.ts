@@ -5,6 +5,7 @@ import { designStore } from '../../data/designs';
 import { saveTracePhoto } from '../../data/designs/tracePhotos';
 import { newId } from '../../data/newId';
 import { ownArtwork } from '../../data/shelves';
+import { readLightWall, storeLightWall } from '../../data/wall';
 import { Editor } from '../../domain/editor/Editor';
 import { showToast } from '../store/toastStore';
 import { useCatalog } from './useCatalog';
@@ -23,7 +24,7 @@ export function useOpenDesign(designId: string): OpenDesign {
     let left = false;
     async function open(): Promise<void> {
       try {
-        const content = await designs.open(designId);
+        const [content, lightWall] = await Promise.all([designs.open(designId), readLightWall()]);
         if (left) return;
         editor = new Editor(content, currentCatalog(), {
           newId,
@@ -32,6 +33,10 @@ export function useOpenDesign(designId: string): OpenDesign {
         });
         editor.trace.set({ photo: designs.summary(designId)?.tracePhoto });
         editor.trace.store.subscribe(({ photo }) => saveTracePhoto(designs, designId, photo).catch(reportIfUnexpected));
+        editor.options.set({ lightWall });
+        editor.options.store.subscribe((now, before) => {
+          if (now.lightWall !== before.lightWall) storeLightWall(now.lightWall);
+        });
         setOpened({ status: 'open', editor, recovered: content.recovered });
         void ensureArtwork(content.design);
       } catch (error) {

@@ -22,6 +22,8 @@ export const colors = {
   scrim: 'rgba(6, 7, 18, 0.72)',
   /** The design wall: a neutral grey, so that fabrics are judged fairly. */
   wall: '#3E3E41',
+  /** The editor's other wall, on which a dark border stands out. */
+  lightWall: '#DEDEDB',
   /** Behind a motif: black and white pieces both read on it. */
   mat: '#CBCBC5',
   black: '#000000',

@@ -33,7 +33,8 @@ export class Panels extends Observable<PanelsState> {
   openFabrics(selection = this.session.state.selection): void {
     const { panel } = this.state;
     this.returnTo = ruleOf(panel).leadsToFabric ? panel : null;
-    this.set({ panel: 'fabric', reach: 'part' });
+    const isWholeObject = selection.kind === 'objects' && selection.placementId === undefined;
+    this.set({ panel: 'fabric', reach: isWholeObject ? 'object' : 'part' });
     this.session.select(selection);
   }
 
@@ -75,7 +76,6 @@ export class Panels extends Observable<PanelsState> {
     if (selection.kind !== 'objects' || selection.placementId !== undefined) return;
     const [largest] = [...selected].sort((a, b) => areaOf(b) - areaOf(a));
     if (!largest) return;
-    this.set({ reach: 'object' });
     this.session.select({ ...selection, placementId: largest.placement.id });
   }
 }

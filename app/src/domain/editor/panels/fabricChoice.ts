@@ -4,12 +4,12 @@ import { selectionName } from '../names';
 import { stepLabel, stepNames } from '../stepNames';
 
 /** A tab of the Fabric panel. */
-export type FabricTarget = Reach | 'background' | 'backing';
+export type FabricTarget = Reach | 'background' | 'backing' | 'binding';
 
 export function fabricTargetOf({ kind }: Selection, reach: Reach): FabricTarget {
   if (reach === 'everywhere' || kind === 'objects') return reach;
   if (kind === 'border') return 'part';
-  return kind === 'backing' ? 'backing' : 'background';
+  return kind === 'backing' || kind === 'binding' ? kind : 'background';
 }
 
 /** Puts a fabric on the quilt in place of the last one tried. */
@@ -24,10 +24,20 @@ export function tryFabric(editor: Editor, fabricId: string): void {
 }
 
 /** A fabric that is being tried is put on again, with the new reach. */
-export function setFabricTarget(editor: Editor, target: FabricTarget): void {
+function setReach(editor: Editor, reach: Reach): void {
   const fabricId = selectedFabricId(editor.state);
-  const isPart = target === 'background' || target === 'backing';
-  if (isPart && target !== fabricTargetOf(editor.state.selection, 'part')) editor.select({ kind: target });
-  editor.panels.set({ reach: isPart ? 'part' : target });
+  editor.panels.set({ reach });
   if (editor.state.beforeTries && fabricId) tryFabric(editor, fabricId);
+}
+
+export function setFabricTarget(editor: Editor, target: FabricTarget): void {
+  if (target === 'part' || target === 'object' || target === 'everywhere') return setReach(editor, target);
+  // A swap that went everywhere is narrowed to its own part first, since selecting another part would keep it.
+  setReach(editor, 'part');
+  if (target !== fabricTargetOf(editor.state.selection, 'part')) editor.select({ kind: target });
+}
+
+/** Lets the binding follow the outermost border again, or the background if there is none. */
+export function matchBindingToEdge(editor: Editor): void {
+  editor.edit(stepNames.matchBinding, ({ design }) => ({ ...design, bindingFabricId: null }));
 }

@@ -1,5 +1,6 @@
 import { canChangeSelection, type EditState } from '../editState';
 import { fabricTool } from '../tools/fabricTool';
+import { pinTool } from '../tools/pinTool';
 import { tapOnlyTool } from '../tools/tapOnlyTool';
 import type { ToolFactory } from '../tools/tool';
 import { traceTool } from '../tools/traceTool';
@@ -26,6 +27,8 @@ const RULES = {
   shape: { isMenu: true, needs: hasObjects },
   arrange: { isMenu: true, needs: hasObjects },
   fabric: { tool: fabricTool },
+  colorways: { tool: pinTool },
+  fewerFabrics: { tool: pinTool },
   palette: { leadsToFabric: true },
   borders: { leadsToFabric: true },
   layers: { leadsToFabric: true },

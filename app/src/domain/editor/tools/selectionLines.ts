@@ -1,4 +1,5 @@
 import {
+  bindingRing,
   blockBox,
   borderRings,
   boxRing,
@@ -23,7 +24,7 @@ export const regionLines = ({ view }: Editor, region: Region, dashed = false): O
 export const chosenLines = (editor: Editor, pieces: readonly PlacedPiece[]): OverlayLine[] =>
   regionLines(editor, pieces.flatMap(outlineOf)).map(line => ({ ...line, tinted: true }));
 
-const edgesOf = ({ inner, outer }: BorderRing): Region => [boxRing(inner), boxRing(outer)];
+const edgesOf = ({ inner, outer }: Omit<BorderRing, 'border'>): Region => [boxRing(inner), boxRing(outer)];
 
 function selectedCloth(state: EditState): Region {
   const { design, selection, pieces } = state;
@@ -31,6 +32,8 @@ function selectedCloth(state: EditState): Region {
   switch (selection.kind) {
     case 'background':
       return block;
+    case 'binding':
+      return edgesOf(bindingRing(design));
     case 'border':
       return borderRings(design)
         .filter(ring => ring.border.id === selection.borderId)
@@ -41,6 +44,7 @@ function selectedCloth(state: EditState): Region {
         ...borderRings(design)
           .filter(ring => ring.border.fabricId === selection.fabricId)
           .flatMap(edgesOf),
+        ...(design.bindingFabricId === selection.fabricId ? edgesOf(bindingRing(design)) : []),
         ...pieces.filter(piece => piece.placement.fabricId === selection.fabricId).flatMap(outlineOf),
       ];
     default: {

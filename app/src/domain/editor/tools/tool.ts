@@ -20,7 +20,7 @@ export interface OverlayLine {
   readonly tinted?: boolean;
 }
 
-export type HandleKind = 'move' | 'resize' | 'rotate' | 'stretch' | 'smoothPoint' | 'sharpPoint';
+export type HandleKind = 'move' | 'resize' | 'rotate' | 'stretch' | 'smoothPoint' | 'sharpPoint' | 'pin';
 
 export interface Handle {
   readonly kind: HandleKind;

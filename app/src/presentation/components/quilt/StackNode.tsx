@@ -1,4 +1,4 @@
-import { blockBox, borderRings, clothLayout, type PlacedPiece } from '@pressleaf/core';
+import { bindingFabricIdOf, bindingRing, blockBox, borderRings, clothLayout, type PlacedPiece } from '@pressleaf/core';
 import { memo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import ClothBox from './ClothBox';
@@ -43,6 +43,10 @@ const Content = memo(
         return borderRings(item.design).map(({ border, inner, outer }) => (
           <ClothBox key={border.id} box={outer} hole={inner} fabricId={border.fabricId} paintOf={paintOf} />
         ));
+      case 'binding': {
+        const { inner, outer } = bindingRing(item.design);
+        return <ClothBox box={outer} hole={inner} fabricId={bindingFabricIdOf(item.design)} paintOf={paintOf} />;
+      }
       case 'run':
         return item.pieces.map((placed, index) => (
           <PieceNode

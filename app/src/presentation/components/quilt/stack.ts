@@ -10,7 +10,7 @@ export interface Run {
 }
 
 interface FramePart {
-  readonly kind: 'background' | 'borders';
+  readonly kind: 'background' | 'borders' | 'binding';
   readonly key: string;
   readonly design: Design;
 }
@@ -79,8 +79,16 @@ export function stackOf(
     ...runs.filter(isTucked),
     { kind: 'borders', key: 'borders', design },
     ...runs.filter(run => !isTucked(run)),
+    ...(design.bindingFabricId ? [{ kind: 'binding', key: 'binding', design } as const] : []),
   ];
 }
+
+/** What each part of the frame is drawn from, besides the block's size. */
+const FRAME_FIELDS = {
+  background: ['backgroundFabricId'],
+  borders: ['borders'],
+  binding: ['borders', 'bindingFabricId'],
+} as const;
 
 export function drawsTheSame(a: StackItem, b: StackItem): boolean {
   if (a.kind === 'run' && b.kind === 'run') {
@@ -90,6 +98,6 @@ export function drawsTheSame(a: StackItem, b: StackItem): boolean {
     );
   }
   if (a.kind === 'run' || b.kind === 'run') return false;
-  const own = a.kind === 'background' ? 'backgroundFabricId' : 'borders';
-  return (['blockWidthIn', 'blockHeightIn', own] as const).every(field => a.design[field] === b.design[field]);
+  const fields = ['blockWidthIn', 'blockHeightIn', ...FRAME_FIELDS[a.kind]] as const;
+  return fields.every(field => a.design[field] === b.design[field]);
 }

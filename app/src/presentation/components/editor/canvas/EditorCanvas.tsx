@@ -6,7 +6,6 @@ import { boxToScreen, type Viewport } from '../../../../domain/editor/canvas/cam
 import { useContainerSize } from '../../../hooks/useContainerSize';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { editorStrings } from '../../../strings/editor';
-import { colors } from '../../../theme';
 import DragGuides from './DragGuides';
 import LiveTransform from './LiveTransform';
 import SceneLayers from './SceneLayers';
@@ -15,6 +14,7 @@ import Surround from './Surround';
 import ToolOverlay from './ToolOverlay';
 import TraceLayer from './TraceLayer';
 import { useCanvasInput } from './useCanvasInput';
+import { useWallColor } from './useWallColor';
 
 /** Tells a screen reader where the quilt is. Its user selects in Layers, and moves things in Size & angle. */
 function QuiltLabel({ editor }: EditorProps): ReactElement {
@@ -53,13 +53,20 @@ interface Props extends EditorProps {
 export default function EditorCanvas({ editor, topInset }: Props): ReactElement {
   const [viewport, onLayout] = useContainerSize();
   const { gesture, wheelProps } = useCanvasInput(editor.touches);
+  const backgroundColor = useWallColor(editor);
   const resize = useEffectEvent((measured: Viewport) => editor.view.resize(measured, topInset));
   useLayoutEffect(() => {
     if (viewport) resize(viewport);
   }, [viewport]);
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="canvas" collapsable={false} onLayout={onLayout} style={styles.wall} {...wheelProps}>
+      <View
+        testID="canvas"
+        collapsable={false}
+        onLayout={onLayout}
+        style={[styles.wall, { backgroundColor }]}
+        {...wheelProps}
+      >
         <Drawing editor={editor} />
       </View>
     </GestureDetector>
@@ -67,6 +74,6 @@ export default function EditorCanvas({ editor, topInset }: Props): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  wall: { flex: 1, overflow: 'hidden', backgroundColor: colors.wall },
+  wall: { flex: 1, overflow: 'hidden' },
   drawing: { flex: 1, pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import type { Point } from '@pressleaf/core';
 import Move from 'lucide-react-native/icons/move';
 import MoveDiagonal from 'lucide-react-native/icons/move-diagonal-2';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import Pin from 'lucide-react-native/icons/pin';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ const ICONS: Partial<Record<HandleKind, IconGlyph>> = {
   resize: MoveDiagonal,
   move: Move,
   stretch: MoveHorizontal,
+  pin: Pin,
 };
 
 /** Only draws the handle. The canvas takes the touches, so that a pinch can start on one. */
@@ -29,7 +31,7 @@ function HandleKnob({ kind, x, y, chosen, degrees = 0 }: Omit<Handle, 'at'> & Po
         style={[
           styles.knob,
           !icon && pointStyle,
-          kind === 'stretch' && styles.side,
+          (kind === 'stretch' || kind === 'pin') && styles.side,
           { transform: [{ rotate: `${degrees}deg` }] },
         ]}
       >

@@ -3,9 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { boxToScreen, boxWithin, viewportBox } from '../../../../domain/editor/canvas/camera';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
-import { colors } from '../../../theme';
 import { usePaints } from '../../quilt/paint';
 import { OWN_SURFACE, placedAt } from './surfaces';
+import { useWallColor } from './useWallColor';
 
 const VEIL_OPACITY = 0.8;
 /** How far past the screen the flat stand-in for the quilt reaches, in points. */
@@ -28,6 +28,7 @@ export default function Surround({ editor, children }: EditorProps & { readonly 
   const camera = useEditor(editor.view, state => state.camera);
   const screen = viewportBox(useEditor(editor.view, state => state.viewport));
   const paintOf = usePaints(showValues);
+  const wall = useWallColor(editor);
   const reach = growBox(screen, UNDERLAY_REACH);
   const onScreen = (box: Box): Box => boxWithin(boxToScreen(camera, box), reach);
   const flats = [
@@ -42,7 +43,7 @@ export default function Surround({ editor, children }: EditorProps & { readonly 
       {children}
       <View style={OWN_SURFACE}>
         {sidesAround(onScreen(quiltBox(design)), reach).map((side, index) => (
-          <View key={index} style={[placedAt(side), { backgroundColor: colors.wall, opacity: VEIL_OPACITY }]} />
+          <View key={index} style={[placedAt(side), { backgroundColor: wall, opacity: VEIL_OPACITY }]} />
         ))}
       </View>
     </>

@@ -1,6 +1,7 @@
-import { formatFacts, measureQuilt } from '@pressleaf/core';
+import { fabricIdsOf, formatFacts, measureQuilt } from '@pressleaf/core';
 import Info from 'lucide-react-native/icons/info';
 import Redo from 'lucide-react-native/icons/redo-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,18 +17,26 @@ import Tappable from '../../common/buttons/Tappable';
 function InfoBox({ editor }: EditorProps): ReactElement {
   const design = useEditor(editor, state => state.design);
   const [finished, ...counts] = formatFacts(measureQuilt(design));
+  const catalog = useEditor(editor, state => state.catalog);
+  const discontinued = fabricIdsOf(design).filter(id => catalog.fabric(id)?.discontinued).length;
+  const warning = discontinued > 0 ? panelStrings.info.discontinuedCount(discontinued) : undefined;
   return (
     <Tappable
-      aria-label={panelStrings.info.open([finished, ...counts].join(', '))}
+      aria-label={panelStrings.info.open([finished, ...counts].concat(warning ?? []).join(', '))}
       onPress={() => editor.panels.openSheet('info')}
       style={styles.box}
     >
-      <Icon icon={Info} tone="accent" size={20} />
+      <Icon icon={warning ? TriangleAlert : Info} tone={warning ? 'danger' : 'accent'} size={20} />
       <View style={styles.figures}>
         <Text variant="label">{finished}</Text>
         <Text variant="small" tone="muted">
           {counts.join(' · ')}
         </Text>
+        {warning && (
+          <Text variant="label" tone="danger">
+            {warning}
+          </Text>
+        )}
       </View>
     </Tappable>
   );

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { PanelName } from '../../../../domain/editor/panels/panelRules';
 import AdjustPanel from './AdjustPanel';
 import BordersPanel from './BordersPanel';
+import ColorwaysPanel from './color/ColorwaysPanel';
+import FewerFabricsPanel from './color/FewerFabricsPanel';
 import FabricPanel from './FabricPanel';
 import HistoryPanel from './HistoryPanel';
 import LayersPanel from './LayersPanel';
@@ -28,6 +30,8 @@ const PANELS: Readonly<Record<PanelName, readonly [(props: DockedProps) => React
   layers: [LayersPanel, 'list'],
   palette: [PalettePanel, 'list'],
   history: [HistoryPanel, 'list'],
+  colorways: [ColorwaysPanel, 'form'],
+  fewerFabrics: [FewerFabricsPanel, 'form'],
   borders: [BordersPanel, 'form'],
   adjust: [AdjustPanel, 'form'],
   trace: [TracePanel, 'form'],

@@ -1,12 +1,15 @@
-import { fabricLookOf } from '@pressleaf/core';
 import { fabricUses } from '@pressleaf/core/yardage';
 import { FlashList } from '@shopify/flash-list';
+import Pin from 'lucide-react-native/icons/pin';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
-import { partNames } from '../../../../domain/editor/names';
+import { nameOfFabric } from '../../../../domain/editor/names';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { size } from '../../../theme';
+import Badge from '../../common/basics/Badge';
 import Button from '../../common/buttons/Button';
+import IconButton from '../../common/buttons/IconButton';
 import FabricSwatch from '../../fabricPicker/FabricSwatch';
 import { VALUES } from '../toolbar/buttons';
 import CommandButton from '../toolbar/CommandButton';
@@ -34,15 +37,28 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
         extraData={shownId}
         keyExtractor={line => line.fabricId}
         renderItem={({ item: { fabricId, uses } }) => {
-          const name = fabricLookOf(design, catalog, fabricId)?.name ?? partNames.unknownFabric;
+          const name = nameOfFabric({ design, catalog }, fabricId);
+          const pinned = design.pinnedFabricIds.includes(fabricId);
           return (
             <PanelRow
               title={name}
               detail={uses.join('; ')}
+              badge={
+                catalog.fabric(fabricId)?.discontinued && (
+                  <Badge tint="danger" icon={TriangleAlert} label={strings.discontinued} />
+                )
+              }
               picture={<FabricSwatch fabricId={fabricId} size={size.target} />}
               selected={fabricId === shownId}
               onPress={() => editor.select({ kind: 'fabric', fabricId })}
             >
+              <IconButton
+                icon={Pin}
+                label={strings.pin(name)}
+                caption={strings.pinCaption[pinned ? 'on' : 'off']}
+                selected={pinned}
+                onPress={() => editor.recoloring.toggleFabricPin(fabricId)}
+              />
               <Button
                 compact
                 variant="quiet"

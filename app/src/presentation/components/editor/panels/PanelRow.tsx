@@ -8,6 +8,8 @@ import { toggledProps } from '../../common/buttons/toggledProps';
 interface Props {
   readonly title: string;
   readonly detail?: string;
+  /** Shown under the title, such as a warning. */
+  readonly badge?: ReactNode;
   readonly picture?: ReactNode;
   readonly selected: boolean;
   readonly muted?: boolean;
@@ -19,7 +21,7 @@ interface Props {
 
 /** A row of a panel's list that can be chosen. */
 export default function PanelRow(props: Props): ReactElement {
-  const { title, detail, picture, selected, muted, indented, onPress, children } = props;
+  const { title, detail, badge, picture, selected, muted, indented, onPress, children } = props;
   const restingTone = muted ? 'muted' : 'text';
   return (
     <View style={[styles.row, indented && styles.indented, selected && styles.selected]}>
@@ -29,6 +31,7 @@ export default function PanelRow(props: Props): ReactElement {
           <Text tone={selected ? 'accent' : restingTone} numberOfLines={2}>
             {title}
           </Text>
+          {badge}
           {detail ? (
             <Text variant="small" tone="muted" numberOfLines={selected ? 4 : 1}>
               {detail}

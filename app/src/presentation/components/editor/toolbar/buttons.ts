@@ -14,6 +14,7 @@ import Bird from 'lucide-react-native/icons/bird';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Contrast from 'lucide-react-native/icons/contrast';
+import CopyMinus from 'lucide-react-native/icons/copy-minus';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Group from 'lucide-react-native/icons/group';
 import Hand from 'lucide-react-native/icons/hand';
@@ -30,9 +31,11 @@ import Loader from 'lucide-react-native/icons/loader';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Magnet from 'lucide-react-native/icons/magnet';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Palette from 'lucide-react-native/icons/palette';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Pin from 'lucide-react-native/icons/pin';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
@@ -41,12 +44,14 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import SplinePointer from 'lucide-react-native/icons/spline-pointer';
+import Square from 'lucide-react-native/icons/square';
 import SquareArrowDown from 'lucide-react-native/icons/square-arrow-down';
 import SquareArrowUp from 'lucide-react-native/icons/square-arrow-up';
 import Marquee from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 import SquareSquare from 'lucide-react-native/icons/square-square';
 import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
 import SquaresUnite from 'lucide-react-native/icons/squares-unite';
+import Sun from 'lucide-react-native/icons/sun';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import TextCursor from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
@@ -54,6 +59,7 @@ import MirroredDown from 'lucide-react-native/icons/triangles-centerline-dashed-
 import MirroredAcross from 'lucide-react-native/icons/triangles-centerline-dashed-vertical';
 import Type from 'lucide-react-native/icons/type';
 import Ungroup from 'lucide-react-native/icons/ungroup';
+import { openBinding, pinSelection } from '../../../../domain/editor/commands/colorCommands';
 import type { Command } from '../../../../domain/editor/commands/command';
 import {
   openBorders,
@@ -100,6 +106,7 @@ const hasSeveralPieces = (state: EditState): boolean => canChangeSelection(state
 const isOneUnit = (state: EditState): boolean => selectedUnits(state).length === 1;
 
 export const VALUES = button('values', Contrast, toggleOption('showValues'));
+export const FEWER_FABRICS = button('fewerFabrics', CopyMinus, openPanel('fewerFabrics'));
 const SNAP = button('snap', Magnet, toggleOption('snapping'));
 const LAYERS = button('layers', Layers, openPanel('layers'));
 const UNLOCK = button('unlock', LockOpen, objects.unlock);
@@ -148,7 +155,15 @@ const CREATE: MenuSection = {
 };
 
 const COLOR: MenuSection = {
-  buttons: [button('palette', LayoutList, openPanel('palette')), VALUES],
+  buttons: [
+    button('colorways', Paintbrush, openPanel('colorways')),
+    FEWER_FABRICS,
+    button('palette', LayoutList, openPanel('palette')),
+    button('binding', Square, openBinding),
+    button('pin', Pin, pinSelection),
+    VALUES,
+    button('lightWall', Sun, toggleOption('lightWall')),
+  ],
 };
 
 const SHAPE: MenuSection = {

@@ -1,0 +1,127 @@
+import { groupBy } from '../collections';
+import type { ObjectIds } from '../edit/selection';
+import { boxArea } from '../geometry/box';
+import { clamp } from '../limits';
+import type { Catalog } from '../quilt/catalog';
+import { quiltBox } from '../quilt/frame';
+import type { Design } from '../schema/design';
+import { mapInSteps, runWhole, type Work } from '../work';
+import { areasOf, chosenFabrics, isPinned, type Area } from './areas';
+import type { Colorway } from './colorways';
+import { colorCostFor, COST, neighborCost, printCost } from './fabricCosts';
+import type { Role } from './roles';
+import { surveyOf, withPartFabrics, type Part, type PartFabrics } from './survey';
+import { swatchIn, swatchOf, type Shade, type Swatch, type UsableFabric } from './swatch';
+
+export interface ColorwayOptions {
+  /** The fabrics to choose from. A discontinued one is never chosen. */
+  readonly fabrics: readonly UsableFabric[];
+  /** What would be spared, such as a heron, is cut from `fabrics` too, as near to its own colors as they allow. */
+  readonly onlyTheseFabrics?: boolean;
+  /** Only these objects change. Left out, the whole quilt does. */
+  readonly objectIds?: ObjectIds;
+  /** Animals and people change too. */
+  readonly includeCreatures?: boolean;
+}
+
+/** The rules for neighbors tighten round by round, so that of two areas which clash, the one that loses less gives way. */
+const STRICTNESS = [0.02, 0.05, 0.12, 0.3, 1, 4];
+/** The color of an area that is this share of the quilt counts once. That of a larger one counts for more. */
+const USUAL_SHARE = 0.01;
+const WEIGHT = { min: 0.6, max: 4 };
+
+interface Choice {
+  readonly area: Area;
+  readonly weight: number;
+  /** How badly each fabric on offer suits the area by itself. */
+  readonly costs: readonly number[];
+}
+
+/** Gives each area in turn the fabric that suits it best, beside the fabrics that its neighbors have by then. */
+function* chooseFabrics(areas: readonly Area[], choices: readonly Choice[], swatches: readonly Swatch[]): Work<void> {
+  const settled = new Map(choices.map(({ area }) => [area, false]));
+  const uses = new Map<string, number>();
+  const countUse = ({ now }: Area, change: number): unknown => uses.set(now.id, (uses.get(now.id) ?? 0) + change);
+  for (const area of areas) if (!settled.has(area)) countUse(area, 1);
+
+  for (const strictness of STRICTNESS) {
+    for (const { area, weight, costs } of choices) {
+      const isSettled = settled.get(area);
+      if (isSettled) countUse(area, -1);
+      let least = Infinity;
+      const consider = (index: number): void => {
+        const swatch = swatches[index];
+        if (!swatch) return;
+        let cost = weight * (costs[index] ?? 0) + (uses.get(swatch.id) ? 0 : COST.anotherFabric);
+        if (cost < least) cost += neighborCost(area, swatch, settled, strictness, least - cost);
+        if (cost < least) [least, area.now] = [cost, swatch];
+      };
+      // Starting with a good fabric rules out nearly all the others without a look at the neighbors.
+      consider(isSettled ? swatches.indexOf(area.now) : costs.indexOf(Math.min(...costs)));
+      for (let index = 0; index < costs.length; index++) if (weight * (costs[index] ?? 0) < least) consider(index);
+      settled.set(area, true);
+      countUse(area, 1);
+      yield;
+    }
+  }
+}
+
+const keepsColor = (role: Role, { spares, isOneColor }: Colorway, { includeCreatures }: ColorwayOptions): boolean =>
+  role === 'creature' ? !includeCreatures && !isOneColor : spares?.includes(role) === true;
+
+function wantedShade({ role, was }: Area, colorway: Colorway, backgroundLightness: number): Shade {
+  const dye = colorway.dyes[role] ?? colorway.dyes.thing;
+  const lightness = colorway.lightness(was.l, backgroundLightness);
+  const range = role === 'border' && colorway.borderLightness;
+  return dye(was, range ? clamp(lightness, range) : lightness);
+}
+
+/** Whether a colorway may change a part. */
+function mayChange(design: Design, colorway: Colorway, options: ColorwayOptions): (part: Part) => boolean {
+  const objectIds = options.objectIds && new Set(options.objectIds);
+  const allowedIds = options.onlyTheseFabrics ? new Set(options.fabrics.map(({ id }) => id)) : undefined;
+  return part =>
+    (!objectIds || objectIds.has(part.placed?.placement.objectId ?? '')) &&
+    !isPinned(design, part) &&
+    (!keepsColor(part.role, colorway, options) || allowedIds?.has(part.fabricId) === false);
+}
+
+/** The fabrics that a colorway gives to the parts that it may change. */
+export function* workOutColorway(
+  design: Design,
+  catalog: Catalog,
+  colorway: Colorway,
+  options: ColorwayOptions,
+): Work<PartFabrics> {
+  const { parts } = yield* surveyOf(design, catalog);
+  const isFree = mayChange(design, colorway, options);
+  const areas = areasOf(design, catalog, parts, isFree);
+  const free = areas.filter(area => isFree(area.parts[0]));
+  const featuring = colorway.featured && (free.find(area => area.role === 'border' && area.shownSqIn > 0) ?? free[0]);
+  if (featuring) featuring.now = swatchOf(colorway.featured);
+
+  const swatches = yield* mapInSteps(
+    options.fabrics.filter(fabric => !fabric.discontinued),
+    swatchOf,
+  );
+  const background = swatchIn(design, catalog, design.backgroundFabricId)?.l ?? 100;
+  const changing = free.filter(area => area !== featuring);
+  const choices: Choice[] = [];
+  for (const alike of groupBy(changing, area => `${area.was.id} ${area.role} ${area.hasSmallParts}`).values()) {
+    const [first] = alike;
+    const wanted = keepsColor(first.role, colorway, options) ? first.was : wantedShade(first, colorway, background);
+    const colorCost = colorCostFor(wanted);
+    const costs = swatches.map(swatch => colorCost(swatch) + printCost(first, swatch, colorway));
+    for (const area of alike) {
+      const share = area.shownSqIn / boxArea(quiltBox(design));
+      choices.push({ area, costs, weight: clamp(Math.sqrt(share / USUAL_SHARE), WEIGHT) });
+    }
+    yield;
+  }
+  choices.sort((a, b) => b.area.shownSqIn - a.area.shownSqIn);
+  yield* chooseFabrics(areas, choices, swatches);
+  return chosenFabrics(free);
+}
+
+export const applyColorway = (design: Design, catalog: Catalog, colorway: Colorway, options: ColorwayOptions): Design =>
+  withPartFabrics(design, runWhole(workOutColorway(design, catalog, colorway, options)));
