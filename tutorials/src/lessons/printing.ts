@@ -80,7 +80,7 @@ function layOut(stage: Stage, t: number): void {
   const map = { x: -9.5, y: 6.5 };
   const { index, y } = stage.supplies.map;
   stage.look(
-    { x: map.x + 0.6, y: map.y - PAGE_CENTER.y + y + 1.2, span: 5.4 },
+    { x: map.x + 0.1, y: map.y - PAGE_CENTER.y + y + 2.2, span: 7.2 },
     { x: 0.3, y: 6.3, span: 26 },
     eased(t, 0.25, 0.5),
   );

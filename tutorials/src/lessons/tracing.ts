@@ -1,4 +1,4 @@
-import { boxCenter, boxHeight, growBox, pointAlong, transformRegion, type Box, type Point } from '@pressleaf/core';
+import { boxHeight, growBox, pointAlong, regionBounds, transformRegion, type Box, type Point } from '@pressleaf/core';
 import { withinJoins, OVERLAP_IN } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
@@ -148,16 +148,18 @@ function buttPages(stage: Stage, t: number): void {
     stage.at({ alpha: 1 - eased(t, from, from + 0.1) }, () => joinedPage(stage, index, part));
 
   stage.look({
-    x: mix(boxCenter(roughCut).x, PAGE_CENTER.x, gap),
+    x: PAGE_CENTER.x,
     y: marks.bottom + 1.4 * gap,
-    span: mix(7, 9.6, gap),
+    span: mix(8, 9.6, gap),
   });
-  stage.at({ alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(roughCut, 1), fabricId, 'wrong'));
-  joinedPage(stage, upper, { ...roughCut, bottom: marks.bottom });
+  stage.at({ alpha: eased(t, 0.65, 0.8) }, () => stage.cloth(growBox(regionBounds(roughCut), 1), fabricId, 'wrong'));
+  stage.within(roughCut, () => joinedPage(stage, upper, { ...PAGE, bottom: marks.bottom }));
   fading(upper, PAGE, 0.3);
   fading(upper, { ...PAGE, bottom: marks.bottom }, 0.65);
   stage.at({ y: pageStep + 2.8 * gap }, () => {
-    joinedPage(stage, lower, { ...roughCut, top: marks.top, bottom: roughCut.bottom - pageStep });
+    stage.within(transformRegion(roughCut, [1, 0, 0, 1, 0, -pageStep]), () =>
+      joinedPage(stage, lower, { ...PAGE, top: marks.top }),
+    );
     fading(lower, PAGE, 0.62);
     fading(lower, { ...PAGE, top: marks.top }, 0.65);
     scissors(stage, cutAt(marks.top), during(t, 0.36, 0.62), 4);

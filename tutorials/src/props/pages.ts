@@ -1,5 +1,5 @@
 // The sample's real PDF, page by page.
-import { boxCenter, boxOfPoints, growBox, type Box, type Point } from '@pressleaf/core';
+import { boxCenter, chainMatrices, offset, transformRegion, type Box, type Point } from '@pressleaf/core';
 import { HEADER_IN, MARGIN_IN, PAPERS, windowOf, type Tile } from '@pressleaf/pattern/layout';
 import { required } from '../required';
 import { joinedTemplatePages, plan, wing } from '../sample';
@@ -44,12 +44,15 @@ export const WING_PAGE = {
 const tiled = required(joinedTemplatePages[0], 'two tracing pages that are joined one above the other');
 const large = required(tiled.templates[0], 'a template on two pages');
 const corner = cornerOf(tiled.tile);
-const largeLines = large.drawing.strokes.flatMap(stroke => stroke.points);
+const largeOnPage = transformRegion(
+  large.piece.outline,
+  chainMatrices(large.matrix, [1, 0, 0, 1, -corner.x, -corner.y]),
+);
 
 /** One that runs on to the next page. It is cut out closely, since its neighbors are near. */
 export const LARGE_TEMPLATE = {
   fabricId: large.line.fabricId,
-  roughCut: growBox(boxOfPoints(largeLines, [1, 0, 0, 1, -corner.x, -corner.y]), 0.14),
+  roughCut: offset(largeOnPage, 0.14),
 };
 
 function drawPage(stage: Stage, pictures: Supplies['pages'], index: number, part: Box): void {
