@@ -18,12 +18,12 @@ import {
 } from '@pressleaf/core';
 import { isTangled } from './geometry/tangles';
 
-/** The most of each measure that a design may have, if it has little of the others. */
-const MOST: Workload = { points: 1_500_000, edgeIn: 400_000, areaSqIn: 400_000, overlap: 40_000_000 };
+const MOST: Workload = { points: 500_000, edgeIn: 90_000, areaSqIn: 200_000, overlap: 40_000_000 };
+const MOST_POINTS_IN_A_PIECE = 15_000;
 /** Parsing a stretched outline is slow in itself, so this is checked before any is parsed. */
 const MOST_STRETCHED_LETTERS = 4_000_000;
 /** Two outlines that overlap cost about as much to clip as this many more points would. */
-const POINTS_PER_OVERLAP = 100;
+const POINTS_PER_OVERLAP = 50;
 /** The cost of a point that only has to be passed over, against one that is clipped. */
 const PASSING_SHARE = 0.03;
 
@@ -31,7 +31,8 @@ const TOO_DETAILED =
   'The outlines in this design have too much detail for one pattern. Remove some of the most intricate shapes.';
 const REASONS: Record<keyof Workload, string> = {
   points: TOO_DETAILED,
-  edgeIn: 'This design has miles of edges to cut, too many for one pattern. Remove or shrink some long or lacy pieces.',
+  edgeIn:
+    'This design has over a mile of edges to cut, too many for one pattern. Remove or shrink some long or lacy pieces.',
   areaSqIn: 'This design’s templates would fill thousands of pages. Remove or shrink some large pieces.',
   overlap: 'Too many pieces lie on top of one another to make a pattern. Spread them out, or remove some.',
 };
@@ -53,33 +54,50 @@ const sharedBox = (a: Box, b: Box): Box => ({
   bottom: Math.min(a.bottom, b.bottom),
 });
 
-const pointsIn = ({ shape, placement }: PlacedPiece): number =>
-  sumOf(shape.region, ring => ring.length) * Math.sqrt(Math.max(1, placement.scale));
+/** The part of a piece's box that is on the quilt, and how much outline there is to it. */
+interface Extent {
+  readonly box: Box;
+  readonly points: number;
+  readonly edgeInPerSqIn: number;
+}
 
-function overlapOf(pieces: readonly { readonly box: Box; readonly points: number }[]): number {
+function extentOf({ shape, placement: { scale }, bounds }: PlacedPiece, limit: Box): Extent {
+  return {
+    box: sharedBox(limit, bounds),
+    points: sumOf(shape.region, ring => ring.length) * Math.sqrt(Math.max(1, scale)),
+    edgeInPerSqIn: (regionPerimeter(shape.region) * scale) / (boxArea(bounds) || 1),
+  };
+}
+
+/** In points. Each crossing of two outlines costs more, the more of them there are. */
+function costOfOverlap(upper: Extent, lower: Extent): number {
+  const sharedSqIn = boxArea(sharedBox(upper.box, lower.box));
+  const crossings = (2 / Math.PI) * upper.edgeInPerSqIn * lower.edgeInPerSqIn * sharedSqIn;
+  const clipped = (upper.points * sharedSqIn) / (boxArea(upper.box) || 1);
+  return POINTS_PER_OVERLAP + clipped + PASSING_SHARE * (upper.points + lower.points) + 7 * crossings ** 1.3;
+}
+
+function overlapOf(extents: readonly Extent[]): number {
   let overlap = 0;
-  pieces.forEach(({ box, points }, index) => {
+  extents.forEach((upper, index) => {
     for (let below = 0; below < index && overlap <= MOST.overlap; below++) {
-      const lower = pieces[below];
-      if (!lower || !boxesOverlap(box, lower.box)) continue;
-      const share = boxArea(sharedBox(box, lower.box)) / boxArea(box);
-      overlap += POINTS_PER_OVERLAP + points * (share || 0) + PASSING_SHARE * (points + lower.points);
+      const lower = extents[below];
+      if (lower && boxesOverlap(upper.box, lower.box)) overlap += costOfOverlap(upper, lower);
     }
   });
   return overlap;
 }
 
 export function workloadOf(design: Design, catalog: Catalog): Workload {
-  const pieces = placedPieces(design, catalog).flatMap(placed => {
+  const extents = placedPieces(design, catalog).flatMap(placed => {
     const limit = cuttingBox(design, placed.placement.underBorders);
-    const onQuilt = boxesOverlap(limit, placed.bounds);
-    return onQuilt ? [{ placed, box: sharedBox(limit, placed.bounds), points: pointsIn(placed) }] : [];
+    return boxesOverlap(limit, placed.bounds) ? [extentOf(placed, limit)] : [];
   });
   return {
-    points: sumOf(pieces, piece => piece.points),
-    edgeIn: sumOf(pieces, ({ placed }) => regionPerimeter(placed.shape.region) * placed.placement.scale),
-    areaSqIn: sumOf(pieces, piece => boxArea(piece.box)),
-    overlap: overlapOf(pieces),
+    points: sumOf(extents, extent => extent.points),
+    areaSqIn: sumOf(extents, extent => boxArea(extent.box)),
+    edgeIn: sumOf(extents, extent => extent.edgeInPerSqIn * boxArea(extent.box)),
+    overlap: overlapOf(extents),
   };
 }
 
@@ -93,7 +111,9 @@ function refusalOfOutlines(design: Design, catalog: Catalog): string | undefined
     const piece = motif?.pieces.find(each => each.pieceId === pieceId);
     if (!motif || !piece) continue;
     const { region } = shapeOf(piece);
-    points += sumOf(region, ring => ring.length);
+    const pointsInPiece = sumOf(region, ring => ring.length);
+    if (pointsInPiece > MOST_POINTS_IN_A_PIECE) return TOO_DETAILED;
+    points += pointsInPiece;
     if (stretch !== 1) stretchedLetters += piece.pathData.length;
     if (points > MOST.points || stretchedLetters > MOST_STRETCHED_LETTERS) return TOO_DETAILED;
     if (motifId.startsWith(OWN_PREFIX) && !checked.has(piece) && isTangled(region)) {
@@ -109,8 +129,6 @@ export function refusalOf(design: Design, catalog: Catalog): string | undefined 
   const refusal = refusalOfOutlines(design, catalog);
   if (refusal) return refusal;
   const workload = workloadOf(design, catalog);
-  const shareOf = (measure: keyof Workload): number => workload[measure] / MOST[measure];
-  const measures = Object.keys(MOST) as (keyof Workload)[];
-  if (sumOf(measures, shareOf) <= 1) return undefined;
-  return REASONS[measures.reduce((worst, next) => (shareOf(next) > shareOf(worst) ? next : worst))];
+  const passed = (Object.keys(workload) as (keyof Workload)[]).find(measure => workload[measure] > MOST[measure]);
+  return passed && REASONS[passed];
 }

@@ -65,6 +65,6 @@ it('sends a motif that is larger than a page to its pages of the fusing guide', 
   const { pages } = await generateAndRead(flock({ scale: 1.6, x: 20 }));
   const fusing = guidePages(pages, 'Fusing guide').map(page => pages.indexOf(page) + 1);
   expect(guidePages(pages, 'Placement sheet').map(page => page.text)).toEqual([
-    expect.stringContaining(`Pieces 1–${count} · build on pages ${fusing[0]}–${fusing.at(-1)} Lay 1–`),
+    expect.stringContaining(`Pieces 1–${count} · fusing guide pages ${fusing[0]}–${fusing.at(-1)} Lay 1–`),
   ]);
 });

@@ -63,19 +63,20 @@ export function* uncoveredPart(region: Region, covers: readonly Region[]): Work<
 export const isSliver = (part: Region): boolean =>
   regionArea(part) < Math.PI * (SLIVER_WIDTH_IN / 2) ** 2 || !holdsCircle(part, SLIVER_WIDTH_IN);
 
+/** A piece that is itself as thin as a sliver still shows while most of it is bare. */
+export function countsAsShowing(region: Region): (uncovered: Region) => boolean {
+  const half = regionArea(region) / 2;
+  return part => regionArea(part) > half || !isSliver(part);
+}
+
 /** What shows of a region under those that cover it, without slivers. It is the region itself if none comes near. */
 export function* visiblePart(region: Region, covers: readonly Region[]): Work<Region> {
   const uncovered = yield* uncoveredPart(region, covers);
-  if (uncovered === region) return region;
-  // A piece that is itself as thin as a sliver still shows while most of it is bare.
-  const half = regionArea(region) / 2;
-  return partsOf(uncovered)
-    .filter(part => regionArea(part) > half || !isSliver(part))
-    .flat();
+  return uncovered === region ? region : partsOf(uncovered).filter(countsAsShowing(region)).flat();
 }
 
 /** Looks in a few places for an uncovered disc, which is far quicker than clipping. */
-function hasBareDisc(region: Region, covers: readonly Region[], radius: number): boolean {
+export function hasBareDisc(region: Region, covers: readonly Region[], radius: number): boolean {
   const bounds = keptBounds(region);
   return PROBE_SHARES.some(across =>
     PROBE_SHARES.some(down => {
@@ -91,12 +92,9 @@ function hasBareDisc(region: Region, covers: readonly Region[], radius: number):
 }
 
 /** Whether `visiblePart` would have more than this area. Most regions are settled without working it out. */
-export function* workOutIfShows(region: Region, covers: readonly Region[], leastSqIn = 0): Work<boolean> {
+export function shows(region: Region, covers: readonly Region[], leastSqIn = 0): boolean {
   const near = covers.filter(cover => mayTouch(region, cover));
   const radius = Math.max(SLIVER_WIDTH_IN / 2, Math.sqrt(leastSqIn / Math.PI));
   if (near.length > 0 && hasBareDisc(region, near, radius)) return true;
-  return regionArea(yield* visiblePart(region, near)) > leastSqIn;
+  return regionArea(runWhole(visiblePart(region, near))) > leastSqIn;
 }
-
-export const shows = (region: Region, covers: readonly Region[], leastSqIn = 0): boolean =>
-  runWhole(workOutIfShows(region, covers, leastSqIn));

@@ -2,8 +2,10 @@ import { boxContainsBox, boxRing, type Box } from '../geometry/box';
 import { BoxIndex } from '../geometry/boxIndex';
 import { intersect } from '../geometry/clipping';
 import { partsOf } from '../geometry/cuttable';
-import { distanceToEdge, pointsOf, regionArea, type Region } from '../geometry/region';
-import { isSliver, SLIVER_WIDTH_IN, uncoveredPart, workOutIfShows } from '../geometry/visible';
+import { midpoint } from '../geometry/point';
+import { distanceToEdge, regionArea, type Region } from '../geometry/region';
+import { vertexAt } from '../geometry/vertices';
+import { countsAsShowing, hasBareDisc, isSliver, SLIVER_WIDTH_IN, uncoveredPart } from '../geometry/visible';
 import type { Design } from '../schema/design';
 import type { Work } from '../work';
 import type { Catalog } from './catalog';
@@ -13,6 +15,8 @@ import { isCrumb, runsOffQuilt } from './trimming';
 
 /** About the hole that a needle leaves. */
 const PINHOLE_SQ_IN = 0.0005;
+const MOST_GAPS = 200;
+const CRACK_PROBES = 8;
 
 /** All that decides what shows of a piece. The same object is given out until an edit changes any of it. */
 export interface Surroundings {
@@ -21,7 +25,8 @@ export interface Surroundings {
   /** The pieces that may cover it. */
   readonly above: readonly PlacedPiece[];
   readonly frame: string;
-  readonly verdict: keyof SortedPieces;
+  /** What the covers leave bare, slivers and all. It is slow to find, so it is kept once anything has needed it. */
+  uncovered?: Region;
 }
 
 /** Each list is back to front. */
@@ -52,28 +57,40 @@ const lieAlike = (a: PlacedPiece, b: PlacedPiece | undefined): boolean =>
     a.placement.underBorders === b.placement.underBorders &&
     a.matrix.every((value, index) => value === b.matrix[index]));
 
-const stillHold = (known: Surroundings, { placed, above, frame }: Omit<Surroundings, 'verdict'>): boolean =>
+const stillHold = (known: Surroundings, { placed, above, frame }: Surroundings): boolean =>
   known.frame === frame &&
   lieAlike(known.placed, placed) &&
   known.above.length === above.length &&
   known.above.every((cover, index) => lieAlike(cover, above[index]));
 
-function* verdictOn(design: Design, placed: PlacedPiece, above: readonly PlacedPiece[]): Work<keyof SortedPieces> {
+function* uncoveredOf(design: Framed, surroundings: Surroundings): Work<Region> {
+  const { placed, above } = surroundings;
+  surroundings.uncovered ??= yield* uncoveredPart(framedOutline(design, placed), above.map(keptOutline));
+  return surroundings.uncovered;
+}
+
+function* verdictOn(design: Design, surroundings: Surroundings): Work<keyof SortedPieces> {
+  const { placed, above } = surroundings;
   if (isOffQuilt(design, placed)) return 'outside';
   if (runsOffQuilt(design, placed) && partsOf(framedOutline(design, placed)).every(tip => isCrumb(design, tip)))
     return 'outside';
   if (above.length === 0) return 'showing';
-  return (yield* workOutIfShows(framedOutline(design, placed), above.map(keptOutline))) ? 'showing' : 'hidden';
+  const outline = framedOutline(design, placed);
+  if (hasBareDisc(outline, above.map(keptOutline), SLIVER_WIDTH_IN / 2)) return 'showing';
+  return partsOf(yield* uncoveredOf(design, surroundings)).some(countsAsShowing(outline)) ? 'showing' : 'hidden';
 }
 
 // By placement id, for the design that was last looked at with each catalog.
-const lastSurroundings = new WeakMap<Catalog, Map<string, Surroundings | undefined>>();
+const lastFindings = new WeakMap<
+  Catalog,
+  Map<string, { surroundings: Surroundings; verdict: keyof SortedPieces } | undefined>
+>();
 
 /** Finds which pieces show. It works from the top down, since a piece that is left out hides nothing. */
 export function* sortByShowing(design: Design, catalog: Catalog): Work<SortedPieces> {
-  const last = lastSurroundings.get(catalog);
+  const last = lastFindings.get(catalog);
   const known = new Map(design.placements.map(({ id }) => [id, last?.get(id)]));
-  lastSurroundings.set(catalog, known);
+  lastFindings.set(catalog, known);
 
   const frame = JSON.stringify([blockBox(design), quiltBox(design)]);
   const covers = new BoxIndex<{ box: Box; placed: PlacedPiece; depth: number }>();
@@ -82,16 +99,17 @@ export function* sortByShowing(design: Design, catalog: Catalog): Work<SortedPie
   for (const placed of placedPieces(design, catalog).reverse()) {
     const near = covers.overlapping(placed.bounds).sort((a, b) => a.depth - b.depth);
     const now = { placed, above: near.map(cover => cover.placed), frame };
-    let surroundings = known.get(placed.placement.id);
-    if (!surroundings || !stillHold(surroundings, now)) {
-      surroundings = { ...now, verdict: yield* verdictOn(design, placed, now.above) };
-      known.set(placed.placement.id, surroundings);
+    let finding = known.get(placed.placement.id);
+    if (!finding || !stillHold(finding.surroundings, now)) {
+      finding = { surroundings: now, verdict: yield* verdictOn(design, now) };
+      known.set(placed.placement.id, finding);
     }
-    if (surroundings.verdict === 'showing') {
+    const { surroundings, verdict } = finding;
+    if (verdict === 'showing') {
       sorted.showing.push({ placed, surroundings });
       covers.add({ box: placed.bounds, placed, depth });
     } else {
-      sorted[surroundings.verdict].push(placed);
+      sorted[verdict].push(placed);
     }
     yield ++depth / design.placements.length;
   }
@@ -100,16 +118,24 @@ export function* sortByShowing(design: Design, catalog: Catalog): Work<SortedPie
 
 /**
  * The separate regions of a piece that nothing covers. A sliver along its edge is left out. A crack between two covers
- * is not, since another color would show through it if the piece were cut away there.
+ * is not, since another color would show through it if the piece were cut away there. Undefined if the piece shows
+ * through so many gaps, as under lace, that trimming round them would be slow and save little.
  */
-export function* bareRegionsOf(design: Framed, { placed, above }: Surroundings): Work<Region[]> {
-  const outline = framedOutline(design, placed);
-  const isCrack = (sliver: Region): boolean =>
-    pointsOf(sliver).some(point => distanceToEdge(keptOutline(placed), point) > 2 * SLIVER_WIDTH_IN);
+export function* bareRegionsOf(design: Framed, surroundings: Surroundings): Work<Region[] | undefined> {
+  const { placed } = surroundings;
+  const uncovered = yield* uncoveredOf(design, surroundings);
+  const isOverPinhole = (region: Region): boolean => regionArea(region) > PINHOLE_SQ_IN;
+  if (uncovered.filter(ring => isOverPinhole([ring])).length > MOST_GAPS) return undefined;
+  const isCrack = ([sliver = []]: Region): boolean =>
+    sliver.some(
+      (point, index) =>
+        index % Math.ceil(sliver.length / CRACK_PROBES) === 0 &&
+        distanceToEdge(keptOutline(placed), midpoint(point, vertexAt(sliver, index + 1))) > 2 * SLIVER_WIDTH_IN,
+    );
   const bare: Region[] = [];
-  for (const region of partsOf(yield* uncoveredPart(outline, above.map(keptOutline)))) {
+  for (const region of partsOf(uncovered).filter(isOverPinhole)) {
     yield;
-    if (regionArea(region) > PINHOLE_SQ_IN && (isCrack(region) || !isSliver(region))) bare.push(region);
+    if (!isSliver(region) || isCrack(region)) bare.push(region);
   }
   return bare;
 }

@@ -7,8 +7,6 @@ import { cuttingBox, type Framed, quiltBox, SEAM_ALLOWANCE_IN } from './frame';
 import type { PlacedPiece } from './placedPieces';
 
 const CURVE_TOLERANCE_IN = 0.003;
-/** Fine enough for curves to be fitted to the outline again once it is trimmed. */
-const REFITTING_TOLERANCE_IN = 0.0025;
 /** Where a curve meets the quilt's edge at a shallow angle, a small error moves the tip a long way. */
 const EDGE_TOLERANCE_IN = 0.0004;
 
@@ -21,9 +19,7 @@ export const runsOffQuilt = (design: Framed, placed: PlacedPiece): boolean =>
 
 /** A piece cut to the quilt's edge, or a tucked one to the block's seam. */
 export const outlineOnQuilt = (design: Framed, placed: PlacedPiece): Region =>
-  runsOffQuilt(design, placed)
-    ? intersect(exactOutlineOf(placed, EDGE_TOLERANCE_IN), [boxRing(cuttingBox(design, placed.placement.underBorders))])
-    : exactOutlineOf(placed, REFITTING_TOLERANCE_IN);
+  intersect(exactOutlineOf(placed, EDGE_TOLERANCE_IN), [boxRing(cuttingBox(design, placed.placement.underBorders))]);
 
 /** Whether a tip that the quilt's edge leaves is too small to cut, and would be covered by the binding anyway. */
 export const isCrumb = (design: Framed, tip: Region): boolean =>

@@ -15,7 +15,8 @@ import { partsThatShow, withoutHiddenCloth } from './hiddenCloth';
 
 /** A piece smaller than this is easier to handle whole. */
 const SMALL_PIECE_SQ_IN = 3;
-const FITTING_TOLERANCE_IN = 0.005;
+/** Nearly twice that of the flattened outline, or its vertices would be taken for corners. */
+const FITTING_TOLERANCE_IN = 0.0055;
 /** Curves are fitted to an enlarged outline, so that rounding their numbers loses next to nothing. */
 const FITTING_SCALE = 10;
 /** No l or o, which read as digits after a number. */
@@ -37,6 +38,8 @@ export interface CutPiece {
   readonly box: Box;
   /** False if it is the whole shape, as drawn. */
   readonly trimmed: boolean;
+  /** Roughly what shows of it, if trimming happened to work that out. */
+  readonly uncovered?: Region;
 }
 
 export interface CutList {
@@ -74,8 +77,8 @@ function* trimmedShape(design: Design, surroundings: Surroundings): Work<Parts> 
   if (!mayTrim && whole.outlines.length === 1) return whole;
   yield;
   const showing = yield* bareRegionsOf(design, surroundings);
-  const outline = whole.trimmed ? whole.outlines.flat() : outlineOnQuilt(design, placed);
-  const trimmed = mayTrim ? yield* withoutHiddenCloth(outline, showing) : undefined;
+  if (!showing) return whole;
+  const trimmed = mayTrim ? yield* withoutHiddenCloth(whole.outlines.flat(), showing) : undefined;
   if (!trimmed && whole.outlines.length === 1) return whole;
   const parts = trimmed ?? (yield* partsThatShow(whole.outlines, showing));
   return parts.length > 0 ? leftToRight(withoutCrumbs(design, parts)) : whole;
@@ -95,10 +98,11 @@ export function* cutListOf(design: Design, catalog: Catalog, { wholeShapes }: Cu
     let parts = wholeShapes ? wholeShape(design, placed) : trimmedShapes.get(surroundings);
     if (!parts) trimmedShapes.set(surroundings, (parts = yield* trimmedShape(design, surroundings)));
     const { outlines, trimmed } = parts;
+    const uncovered = outlines.length === 1 ? surroundings.uncovered : undefined;
     number += 1;
     outlines.forEach((outline, index) => {
       const label = `${number}${outlines.length > 1 ? letterCode(index, PART_LETTERS) : ''}`;
-      pieces.push({ placed, number, label, outline, box: keptBounds(outline), trimmed });
+      pieces.push({ placed, number, label, outline, box: keptBounds(outline), trimmed, uncovered });
     });
     yield 0.2 + (0.8 * number) / showing.length;
   }

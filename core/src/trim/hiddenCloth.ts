@@ -19,6 +19,8 @@ const COARSE_IN = 0.016;
 const ARC_TOLERANCE_IN = 0.01;
 const SMOOTH_IN = 0.002;
 const COARSENESS_ALLOWANCE_IN = 0.045;
+/** Growing an outline with more detail than this takes too long, so its piece is left whole. */
+const MOST_COARSE_POINTS = 4000;
 /** The tightest turns of a trimmed edge. The wide one keeps it from following every tuft of what covers it. */
 const RADIUS_IN = { inward: 1, outward: 0.2 };
 /** Parts that show closer together than this stay one piece of cloth. */
@@ -96,6 +98,7 @@ function* areSturdy(parts: readonly Region[], outline: Region): Work<boolean> {
 /** Trims to one width of underlap, in as few parts as it can. Gives no parts if no offcut is worth making. */
 function* trimWith(underlapIn: number, outline: Region, showing: readonly Region[]): Work<readonly Region[]> {
   const coarse = showing.map(region => coarsen(withoutSmallHoles(region)));
+  if (sumOf(coarse.flat(), ring => ring.length) > MOST_COARSE_POINTS) return [];
   const needed = [...coarse.flat(), ...(yield* bridgesBetween(coarse, FAR_APART_IN))];
   // Offcuts that reach a little past the piece leave no hairline of it behind.
   const surround = offset(coarsen(outline), COARSENESS_ALLOWANCE_IN, ARC_TOLERANCE_IN);

@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import type * as Skia from '@napi-rs/canvas';
-import { boxHeight, boxWidth, clothLayout } from '@pressleaf/core';
+import { batchesOf, boxHeight, boxWidth, clothLayout } from '@pressleaf/core';
 import type { Box, Fabric, OwnFabric, PlacedPiece, Point } from '@pressleaf/core';
 import type { ArtCatalog } from '../catalog/artCatalog';
 
@@ -26,18 +26,26 @@ async function pictureOf(fabric: Fabric | OwnFabric, catalog: ArtCatalog): Promi
   return file ? fs.readFile(file) : undefined;
 }
 
+/** Used for one tile after another. A new image and canvas for each would hold over a megabyte until it was collected. */
+interface Decoder {
+  readonly image: Skia.Image;
+  readonly tile: Skia.Canvas;
+}
+const DECODERS = 3;
+
 async function loadCloth(
-  skia: typeof Skia,
+  { image, tile }: Decoder,
   catalog: ArtCatalog,
   fabric: Fabric | OwnFabric,
   pixelsPerInch: number,
 ): Promise<Cloth> {
   const picture = await pictureOf(fabric, catalog);
   if (!picture) return { fill: fabric.color, sidePx: 1, repeatIn: fabric.repeatIn };
-  const image = await skia.loadImage(Buffer.from(picture));
+  image.src = Buffer.from(picture);
+  await image.decode();
   // Shrinking the tile once is quicker and smoother than shrinking it in every fill.
   const sidePx = Math.min(image.width, Math.ceil(fabric.repeatIn * pixelsPerInch));
-  const tile = skia.createCanvas(sidePx, sidePx);
+  tile.width = tile.height = sidePx;
   const context = tile.getContext('2d');
   context.imageSmoothingQuality = 'medium';
   context.drawImage(image, 0, 0, sidePx, sidePx);
@@ -66,12 +74,16 @@ export class BatikPainter {
     const cloths =
       last?.pixelsPerInch === pixelsPerInch && last.cloths.size < MOST_KEPT ? last.cloths : new Map<string, Cloth>();
     lastLoaded.set(catalog, { pixelsPerInch, cloths });
-    const loading = [...new Set(fabricIds)].map(async id => {
-      const own = ownFabrics.find(fabric => fabric.id === id);
-      const fabric = own ?? catalog.fabric(id);
-      if (!fabric) throw new Error(`There is no fabric "${id}"`);
-      // Another design's own fabric may have had the same id.
-      if (own || !cloths.has(id)) cloths.set(id, await loadCloth(skia, catalog, fabric, pixelsPerInch));
+    const ids = [...new Set(fabricIds)];
+    const loading = batchesOf(ids, Math.ceil(ids.length / DECODERS) || 1).map(async batch => {
+      const decoder = { image: new skia.Image(), tile: skia.createCanvas(1, 1) };
+      for (const id of batch) {
+        const own = ownFabrics.find(fabric => fabric.id === id);
+        const fabric = own ?? catalog.fabric(id);
+        if (!fabric) throw new Error(`There is no fabric "${id}"`);
+        // Another design's own fabric may have had the same id.
+        if (own || !cloths.has(id)) cloths.set(id, await loadCloth(decoder, catalog, fabric, pixelsPerInch));
+      }
     });
     await Promise.all(loading);
     return new BatikPainter(skia, cloths);

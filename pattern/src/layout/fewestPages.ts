@@ -42,13 +42,21 @@ export const onFewestPages = (positions: readonly PagePosition[]): PagePosition 
   );
 
 /** Tries each orientation in each corner of the pages that its box needs. */
-export const positionOnOwnPages = (item: LooseTemplate, window: Size): PagePosition =>
-  onFewestPages(
-    item.orientations.flatMap(orientation => {
-      const { box, widthIn, heightIn } = orientation.silhouette;
-      const grid = new TileGrid(growBox(box, FRAME_INSET_IN), window);
-      const far = growBox(grid.box, -FRAME_INSET_IN);
-      const corners = boxRing({ ...box, right: far.right - widthIn, bottom: far.bottom - heightIn });
-      return corners.map(corner => positionOnPages({ item, orientation, corner }, grid));
-    }),
+export function positionOnOwnPages(item: LooseTemplate, window: Size): PagePosition {
+  const choices = item.orientations.map(orientation => ({
+    orientation,
+    grid: new TileGrid(growBox(orientation.silhouette.box, FRAME_INSET_IN), window),
+  }));
+  // A slanting template leaves some of its grid empty, but seldom enough to make up for one twice the size.
+  const mostPages = 2 * Math.min(...choices.map(({ grid }) => grid.count));
+  return onFewestPages(
+    choices
+      .filter(({ grid }) => grid.count <= mostPages)
+      .flatMap(({ orientation, grid }) => {
+        const { box, widthIn, heightIn } = orientation.silhouette;
+        const far = growBox(grid.box, -FRAME_INSET_IN);
+        const corners = boxRing({ ...box, right: far.right - widthIn, bottom: far.bottom - heightIn });
+        return corners.map(corner => positionOnPages({ item, orientation, corner }, grid));
+      }),
   );
+}

@@ -1,4 +1,4 @@
-import { blockBox, boxCenter, boxOfBoxes, growBox, type Box, type Design, type Size } from '@pressleaf/core';
+import { blockBox, boxCenter, boxOfBoxes, growBox, quiltBox, type Box, type Design, type Size } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
 import type { Stack } from '../pieces/stack';
 import type { Drawing, Stroke } from './drawing';
@@ -57,7 +57,8 @@ export function draftFusingGuide(design: Design, stack: Stack, window: Size): Fu
   const strokes = [
     ...needed,
     ...stack.seams.filter(seam => !seam.covered).map(({ points }): Stroke => ({ kind: 'seam', points })),
-    ...crossThrough(blockBox(design), 'crease'),
+    // They run on past the cloth, which may be too dark to see them through.
+    ...crossThrough(growBox(quiltBox(design), CENTER_CROSS_IN), 'crease'),
   ];
   return { grid, drawing: numberedDrawing(stack.pieces, strokes, grid) };
 }

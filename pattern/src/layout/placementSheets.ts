@@ -103,12 +103,17 @@ function outlineOf(unit: Unit, window: Size): Outline | undefined {
   return { unit, drawing, silhouette };
 }
 
+/** Such a card has to be wide enough to say where its motif is built. */
+const apartFromOutline = (arrangements: readonly Arrangement[]): LooseCard => ({
+  orientations: arrangements.filter(({ card }) => card.columns > 1),
+});
+
 /** Each motif's card and full-size outline. Small ones share pages. */
 export function layOutPlacementSheets(units: readonly Unit[], window: Size): PlacementPage[] {
   const pages: OpenPage[] = [];
   const waiting = units.flatMap((unit): LooseCard[] => {
     const outline = outlineOf(unit, window);
-    if (!outline) return [{ orientations: arrangementsOf(unit, PICTURE_IN.large) }];
+    if (!outline) return [apartFromOutline(arrangementsOf(unit, PICTURE_IN.large))];
     const framed = {
       outline,
       orientations: arrangementsOf(unit, PICTURE_IN.small, growBox(outline.silhouette.box, SURROUND_IN)),
@@ -118,7 +123,7 @@ export function layOutPlacementSheets(units: readonly Unit[], window: Size): Pla
     const page = new OpenPage(window, outline);
     const card = { orientations: arrangementsOf(unit, PICTURE_IN.small) };
     pages.push(page);
-    return page.add(card) ? [] : [card];
+    return page.add(card) ? [] : [apartFromOutline(card.orientations)];
   });
   for (const loose of largestFirst(waiting)) {
     if (pages.some(page => page.add(loose))) continue;

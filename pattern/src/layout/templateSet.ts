@@ -10,6 +10,8 @@ import { takeRoomFor, TemplatePage, type TracingPage } from './templatePage';
 import { drawingOf, templateAt, type LooseTemplate, type Template, type TemplatePosition } from './templates';
 import { tileDrawing } from './tiling';
 
+const MOST_STARTS = 6;
+
 /** The pages that are joined for one large template, and whatever else fits in the room that it leaves on them. */
 export class TemplateSet {
   /** The fabric of the template that it was made for. */
@@ -32,7 +34,9 @@ export class TemplateSet {
     const highest = highestPosition(loose, room, from(grid.box));
     if (!highest) return false;
     // Starting from a later page, it may cross fewer joins.
-    const corners = windows.flatMap(window => room.findCorner(highest.orientation.silhouette, from(window)) ?? []);
+    const corners = windows
+      .slice(0, MOST_STARTS)
+      .flatMap(window => room.findCorner(highest.orientation.silhouette, from(window)) ?? []);
     const positions = [highest, ...corners.map(corner => ({ ...highest, corner }))];
     const { position } = onFewestPages(positions.map(each => positionOnPages(each, grid)));
     const { template, namesEveryPart } = this.labeled(position);

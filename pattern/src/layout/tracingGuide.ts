@@ -9,6 +9,7 @@ import { TemplateSet } from './templateSet';
 
 /** Every template is tried on the pages of every other, so thousands are nested this many at a time. */
 const MOST_AT_ONCE = 400;
+const MOST_SETS_TRIED = 16;
 
 /** Those that already hold a fabric come first, so that its templates stay together. */
 const ownFirst = <Host extends TemplateSet | TemplatePage>(hosts: readonly Host[], line: FabricLine): Host[] => [
@@ -19,7 +20,8 @@ const ownFirst = <Host extends TemplateSet | TemplatePage>(hosts: readonly Host[
 function setsFor(large: readonly LooseTemplate[], window: Size): TemplateSet[] {
   const sets: TemplateSet[] = [];
   for (const loose of large) {
-    if (!ownFirst(sets, loose.line).some(set => set.addLarge(loose))) sets.push(new TemplateSet(loose, window));
+    if (!ownFirst(sets.slice(-MOST_SETS_TRIED), loose.line).some(set => set.addLarge(loose)))
+      sets.push(new TemplateSet(loose, window));
   }
   return sets;
 }

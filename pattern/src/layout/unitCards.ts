@@ -4,7 +4,7 @@ import type { Orientation } from '../geometry/nesting';
 import { silhouetteOf } from '../geometry/silhouette';
 import { boundsOf, type Unit } from '../pieces/units';
 
-export const CARD_IN = { padding: 0.08, title: 0.42, caption: 0.2, narrowest: 2.3 };
+export const CARD_IN = { padding: 0.08, title: 0.42, caption: 0.2, narrowest: 1.35, withNote: 2.3 };
 
 /** The most room for one picture. They are larger where they have no full-size outline beside them. */
 export const PICTURE_IN = {
@@ -47,9 +47,10 @@ export function arrangementsOf(
   const stages = stagesFor(unit);
   const picture = pictureWithin(most, boundsOf(unit.pieces));
   const [width, height] = [boxWidth(outline), boxHeight(outline)];
-  return [Math.min(stages, 4), 2].flatMap(columns => {
+  return [Math.min(stages, 4), 2, 1].flatMap(columns => {
     const rows = Math.ceil(stages / columns);
-    const widthIn = 2 * CARD_IN.padding + Math.max(CARD_IN.narrowest, columns * picture.widthIn);
+    const widthIn =
+      2 * CARD_IN.padding + Math.max(columns > 1 ? CARD_IN.withNote : CARD_IN.narrowest, columns * picture.widthIn);
     const heightIn = 2 * CARD_IN.padding + CARD_IN.title + rows * (picture.heightIn + CARD_IN.caption);
     const arranged = (whole: Size, x: number, y: number): Arrangement => ({
       card: { unit, stages, columns, picture, box: boxOfSize({ widthIn, heightIn }) },

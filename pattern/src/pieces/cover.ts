@@ -1,7 +1,6 @@
 import {
   type Box,
   boxHeight,
-  clamp,
   distanceToSegment,
   type Point,
   type Region,
@@ -50,7 +49,7 @@ export class Cover {
   }
 
   private bandAt(y: number): number {
-    return clamp(Math.floor((y - this.box.top) * this.bandsPerInch), { min: 0, max: this.bandCount - 1 });
+    return Math.max(0, Math.min(this.bandCount - 1, Math.floor((y - this.box.top) * this.bandsPerInch)));
   }
 
   private sortEdges(): Edge[][] {

@@ -42,7 +42,7 @@ export function stackPieces(design: Design, pieces: readonly CutPiece[]): Stack 
     const probe = new CoverProbe(above.overlapping(piece.box));
     const edges = splitEdges(piece.outline, probe);
     const middles = partsOf(piece.outline).map(spotIn);
-    const showing = visibleSpot(piece.outline, roomiestOf(middles), probe) ?? roomiestOf(middles);
+    const showing = visibleSpot(piece, roomiestOf(middles), probe) ?? roomiestOf(middles);
     above.add(new Cover(piece.outline, piece.box));
     return { ...piece, edges, middles, showing };
   };

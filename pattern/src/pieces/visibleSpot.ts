@@ -1,4 +1,4 @@
-import { boxesOverlap, type Point, type Region, runWhole, visiblePart } from '@pressleaf/core';
+import { boxesOverlap, type CutPiece, type Point, runWhole, visiblePart } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
 import { edgeTouchesBox } from '../geometry/polyline';
 import { FARTHEST_NUDGE_IN, roomiestSpot, type Spot } from '../geometry/spot';
@@ -6,6 +6,8 @@ import type { Cover } from './cover';
 import type { CoverProbe } from './edges';
 
 const LABEL_ROOM_IN = 0.2;
+/** More than `uncovered` can be off by, even at ten times a motif's size. */
+const ROUGHNESS_IN = 0.035;
 /** Taking away a few of the covers on a spot usually moves it clear of the others too. */
 const COVERS_PER_TRY = 6;
 
@@ -19,8 +21,10 @@ function crowds(point: Point, roomIn: number): (cover: Cover) => boolean {
  * this takes away the covers that were met along the outline, then any that turn out to lie on the spot found: in a
  * pile, a handful out of hundreds.
  */
-export function visibleSpot(outline: Region, middle: Spot, probe: CoverProbe): Spot | null {
+export function visibleSpot({ outline, uncovered }: CutPiece, middle: Spot, probe: CoverProbe): Spot | null {
   if (!probe.covers.some(crowds(middle.point, FARTHEST_NUDGE_IN))) return middle;
+  const rough = uncovered && roomiestSpot(uncovered);
+  if (rough && rough.clearanceIn > ROUGHNESS_IN) return rough;
   let showing = outline;
   let untried = probe.covers;
   let next = [...probe.met];

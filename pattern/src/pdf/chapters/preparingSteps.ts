@@ -36,7 +36,7 @@ const panelJoins = ({ lines }: Plan): StepPart[] =>
     const text =
       `The ${cutName(cut).toLowerCase()} is wider than the cloth. Trim the selvages from its ${cut.panels.count} panels of ` +
       `${fabricName(cut.line)}, and sew them together along their ${inches(cut.panels.lengthIn)} sides with ` +
-      `${inches(cut.seamIn)} seams. Press the seams open, and trim to ${size(cut.size)}.`;
+      `${inches(cut.seamIn)} seams${cut.line.look.directional ? ' and the print the same way up' : ''}. Press the seams open, and trim to ${size(cut.size)}.`;
     return [{ text, diagram: panelsDiagram(cut.panels, cut.line.look.color) }];
   });
 

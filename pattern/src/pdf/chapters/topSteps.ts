@@ -31,7 +31,7 @@ const joining = (plan: Plan, picture: Picture): Step => ({
 const units = ({ placement }: GuidePages): Step => ({
   title: 'Build the motifs',
   paragraphs: [
-    `A motif of many pieces is easiest to build off the quilt. Find its placement sheet (${numbered('page', placement)}), and lay a ` +
+    `Apart from hills and water, a motif of many pieces is easiest to build off the quilt. Find its placement sheet (${numbered('page', placement)}), and lay a ` +
       'nonstick pressing sheet over its outline. For a large motif, the sheet names the pages of the fusing guide to use. ' +
       'Peel the pieces and lay them glue side down in number order, as the small pictures show. Tack each with the tip ' +
       'of the iron, then press. When the motif is cool, peel it off and keep it on parchment until its numbers come up.',
@@ -60,6 +60,8 @@ const howToFuse = ({ wholeShapes }: Plan): string =>
 const fuseInOrder = (pieces: readonly StackedPiece[]): string =>
   `Place ${piecesByNumber(pieces)}${pieces[0]?.number === pieces.at(-1)?.number ? '' : ' in number order'}.`;
 
+const HOW_TO_SEW = `Sew right sides together with ${inches(SEAM_ALLOWANCE_IN)} seams, and press each seam away from the center.`;
+
 function borders({ design, lines }: Plan): Step {
   const rings = borderRings(design);
   const each = rotaryCuts(lines).flatMap((cut): StepPart[] => {
@@ -67,17 +69,15 @@ function borders({ design, lines }: Plan): Step {
     if (!ring) return [];
     const top = growBox(ring.outer, SEAM_ALLOWANCE_IN);
     const text =
+      (cut.number === 1 ? `${HOW_TO_SEW} ` : '') +
       `Border ${cut.number}, ${fabricName(cut.line)}: sew the ${inches(cut.sideIn)} strips to the sides, then the ` +
-      `${inches(cut.topIn)} strips to the top and bottom. ` +
+      `${inches(cut.topIn)} strips to the top and bottom${cut.sidesAlongSelvage ? ', all with the print upright' : ''}. ` +
       `The top now measures ${size({ widthIn: boxWidth(top), heightIn: boxHeight(top) })}.`;
     return [{ text, diagram: borderDiagram(ring, cut.line.look.color) }];
   });
   return {
     title: rings.length > 1 ? 'Sew on the borders' : 'Sew on the border',
-    paragraphs: [
-      `Sew right sides together with ${inches(SEAM_ALLOWANCE_IN)} seams, and press each seam away from the center.`,
-      ...each,
-    ],
+    paragraphs: each,
   };
 }
 

@@ -1,20 +1,9 @@
-import {
-  applyMatrix,
-  boxCenter,
-  boxHeight,
-  boxWidth,
-  determinant,
-  distance,
-  type Box,
-  type Matrix,
-  type Point,
-  type Region,
-} from '@pressleaf/core';
+import { boxCenter, boxHeight, boxWidth, chainMatrices, type Box, type Matrix, type Region } from '@pressleaf/core';
 import type { Booklet } from '../Booklet';
 import { COLORS } from '../theme';
 
-/** In points. Vertices closer together than this would only swell the file. */
-const FINEST_DETAIL = 1;
+/** Paths are written in whole numbers, which are short and quick to print as text. */
+const STEPS_PER_POINT = 10;
 
 export interface Paint {
   readonly fill: string;
@@ -44,17 +33,22 @@ export function drawMiniature(
   toPage: Matrix,
   { fill, line = COLORS.ink, lineWidth = 0.35 }: Paint,
 ): void {
-  const finestIn = FINEST_DETAIL / Math.sqrt(Math.abs(determinant(toPage)));
+  const [a, b, c, d, e, f] = chainMatrices(toPage, [STEPS_PER_POINT, 0, 0, STEPS_PER_POINT, 0, 0]);
   let path = '';
   for (const ring of outline) {
-    let last: Point | undefined;
+    let [lastX, lastY] = [Infinity, Infinity];
     for (const point of ring) {
-      if (last && distance(last, point) < finestIn) continue;
-      const { x, y } = applyMatrix(toPage, point);
-      path += `${Math.round(10 * x) / 10} ${Math.round(10 * y) / 10} ${last ? 'l' : 'm'}\n`;
-      last = point;
+      const x = Math.round(a * point.x + c * point.y + e);
+      const y = Math.round(b * point.x + d * point.y + f);
+      // Finer detail than this would only swell the file.
+      if (Math.abs(x - lastX) + Math.abs(y - lastY) < STEPS_PER_POINT) continue;
+      path += `${x} ${y} ${lastX === Infinity ? 'm' : 'l'}\n`;
+      lastX = x;
+      lastY = y;
     }
     path += 'h\n';
   }
-  booklet.lineWidth(lineWidth).lineJoin('round').fillColor(fill).strokeColor(line).addContent(path).fillAndStroke();
+  booklet.save().scale(1 / STEPS_PER_POINT);
+  booklet.lineWidth(lineWidth * STEPS_PER_POINT).lineJoin('round');
+  booklet.fillColor(fill).strokeColor(line).addContent(path).fillAndStroke().restore();
 }

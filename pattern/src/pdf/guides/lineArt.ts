@@ -19,7 +19,7 @@ interface Pen {
 
 /** In the order that they are drawn. */
 const PENS: readonly Pen[] = [
-  { kind: 'ghost', color: '#a8a8a8', widthPt: 0.45, dashPt: [1.6, 2.4] },
+  { kind: 'ghost', color: '#a8a8a8', widthPt: 0.65, dashPt: [2, 2.4] },
   { kind: 'seam', color: '#707070', widthPt: 1.6 },
   { kind: 'crease', color: COLORS.marigold, widthPt: 0.6, dashPt: [14, 7] },
   { kind: 'arrow', color: COLORS.blue, widthPt: 0.9 },

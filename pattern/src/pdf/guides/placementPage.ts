@@ -63,7 +63,7 @@ function whereToBuild(unit: Unit, here: PlacementPage, { placement, fusing }: Pl
   const under = fusing.tiles.flatMap((tile, index) =>
     boxesOverlap(fusing.grid.shareOf(tile), bounds) ? (pages.fusing[index] ?? []) : [],
   );
-  return ` · build on ${numbered('page', under)}`;
+  return ` · fusing guide ${numbered('page', under)}`;
 }
 
 const titleOf = ({ copies }: Unit): string => copies[0].title + (copies.length > 1 ? `: make ${copies.length}` : '');
