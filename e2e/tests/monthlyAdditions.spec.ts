@@ -104,6 +104,7 @@ test('A supplier’s fabrics, prices and discontinuations arrive at launch and l
     'manufacturer,SKU,name,price,repeat,discontinued',
     'Example Mills,00412,Harbor Dots,$17.25,8,no',
     'Pressleaf Batiks,PL-1101,Poppy Field,$9.75,8,yes',
+    'Pressleaf Batiks,PL-2302,First Light,$15.50,24,yes',
   ];
   await writeFile(sheet, rows.join('\n'));
   await copyFile(require.resolve('@pressleaf/library/catalog/fabrics/navy.jpg'), path.join(folder, '00412.jpg'));
@@ -127,6 +128,11 @@ test('A supplier’s fabrics, prices and discontinuations arrive at launch and l
   const preview = await holdForPreview(phone, phone.button('Poppy Field, discontinued'), 'Poppy Field');
   await expect(preview).toContainText('Discontinued');
   await expect(preview).toContainText('$9.75');
+
+  await phone.restart();
+  await phone.tap('New Design');
+  await expect(phone.button('Fair Weather')).toHaveAttribute('aria-pressed', 'true');
+  await expect(phone.button(/^First Light/)).toHaveCount(0);
 });
 
 test('A replaced swatch changes the open quilt, and the thumbnails of motifs in that fabric', async ({

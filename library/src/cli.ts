@@ -25,6 +25,7 @@ program
   .requiredOption('--out <file.png>', 'several pages become file-1.png, file-2.png and so on', userPath)
   .option('--cell <pixels>', 'the side of each picture', wholeNumber(50, 4000), 400)
   .option('--columns <count>', 'pictures in a row', wholeNumber(1, 30), 3)
+  .option('--no-scenery', 'leave out the pieces that are marked as scenery')
   .option('--blind', 'shuffle, show only numbers, and write the key to file-key.txt')
   .option('--names', "list each motif's piece names")
   .action(sheet);

@@ -1,4 +1,4 @@
-import { inStackOrder, readDesign, type Design } from '@pressleaf/core';
+import { cutAlong, inStackOrder, readDesign, type Design } from '@pressleaf/core';
 import * as objects from '../../src/domain/editor/commands/objectCommands';
 import { drop, restore } from '../../src/domain/editor/commands/sceneryCommands';
 import { placeMotif } from '../../src/domain/editor/placeMotif';
@@ -44,6 +44,18 @@ it('restored scenery follows the subject, not a piece that was moved by itself',
   expect(
     moved.saved.placements.filter(({ motifId, pieceId }) => motifId === 'canoe' && pieceId === 'lake'),
   ).toMatchObject([{ x: 20 }]);
+});
+
+it('scenery that was cut in two is dropped too, and comes back once', () => {
+  const editor = editing(scene(40, ['canoe', 20, 25]), 'hull');
+  const before = piecesOfCanoe(editor.saved);
+  const lake = editor.state.selected.filter(({ piece }) => piece.pieceId === 'lake');
+  const points = [0, 40].map(y => ({ x: 20, y }));
+  editor.edit('Cut', ({ design, newId }) => cutAlong(design, lake, { points, tremorIn: 0.05 }, newId).design);
+  expect(editor.saved.ownMotifs).toHaveLength(2);
+
+  editor.press(drop, restore);
+  expect(editor.saved.placements.map(({ pieceId }) => pieceId).sort()).toEqual(before.sort());
 });
 
 it('neither is offered for a motif with no scenery, or for a piece that was broken off', () => {

@@ -7,11 +7,15 @@ import type { Motif, Piece } from '../schema/motif';
 import { deletePlacements } from './objects';
 import { withinLimits } from './placements';
 import { piecesOf, selectObjects, type Draft, type ObjectIds } from './selection';
+import { originalOf } from './shaping/ownPieces';
 
-/** The pieces of one object that come from one motif. A piece that was reshaped or cut comes from another. */
-type PlacedMotif = readonly [PlacedPiece, ...PlacedPiece[]];
+/** The pieces of one object that came from one motif, with those that have since been reshaped or cut. */
+interface PlacedMotif {
+  readonly motif: Motif;
+  readonly pieces: readonly [PlacedPiece, ...PlacedPiece[]];
+}
 
-const isScenery = ({ piece }: PlacedPiece): boolean => piece.scenery === true;
+const pieceIdOf = (placed: PlacedPiece): string => originalOf(placed).pieceId;
 
 export const hasScenery = (motif: Motif): boolean => motif.pieces.some(piece => piece.scenery);
 
@@ -20,19 +24,26 @@ export const withoutScenery = (motif: Motif): Motif => ({
   pieces: motif.pieces.filter(piece => !piece.scenery),
 });
 
-/** Those that still have their subject. A piece that was broken off has no scenery to drop or restore. */
-const subjectsAmong = (pieces: readonly PlacedPiece[]): PlacedMotif[] =>
-  [...groupBy(pieces, ({ placement }) => placement.objectId + placement.motifId).values()].filter(
-    placed => !placed.every(isScenery) && placed.length >= Math.min(2, withoutScenery(placed[0].motif).pieces.length),
-  );
+const presentScenery = ({ motif, pieces }: PlacedMotif): PlacedPiece[] =>
+  pieces.filter(placed => motif.pieces.some(({ scenery, pieceId }) => scenery && pieceId === pieceIdOf(placed)));
 
-const missingScenery = (placed: PlacedMotif): Piece[] =>
-  placed[0].motif.pieces.filter(
-    ({ scenery, pieceId }) => scenery && !placed.some(({ placement }) => placement.pieceId === pieceId),
-  );
+const missingScenery = ({ motif, pieces }: PlacedMotif): Piece[] =>
+  motif.pieces.filter(({ scenery, pieceId }) => scenery && !pieces.some(placed => pieceIdOf(placed) === pieceId));
+
+/** A piece that was broken off is no subject, so it has no scenery to drop or restore. */
+const hasSubject = (placed: PlacedMotif): boolean =>
+  placed.pieces.length - presentScenery(placed).length >= Math.min(2, withoutScenery(placed.motif).pieces.length);
+
+const subjectsAmong = (all: readonly PlacedPiece[]): PlacedMotif[] =>
+  [...groupBy(all, ({ placement, motif }) => placement.objectId + (motif.original?.motifId ?? motif.id)).values()]
+    .flatMap(pieces => {
+      const motif = pieces.find(placed => !placed.motif.original)?.motif;
+      return motif && hasScenery(motif) ? { motif, pieces } : [];
+    })
+    .filter(hasSubject);
 
 export const sceneryAmong = (pieces: readonly PlacedPiece[]): PlacedPiece[] =>
-  subjectsAmong(pieces).flatMap(placed => placed.filter(isScenery));
+  subjectsAmong(pieces).flatMap(presentScenery);
 
 export const lacksScenery = (pieces: readonly PlacedPiece[]): boolean =>
   subjectsAmong(pieces).some(placed => missingScenery(placed).length > 0);
@@ -44,8 +55,8 @@ export function dropScenery(design: Design, catalog: Catalog, objectIds: ObjectI
 }
 
 /** One that lies as most of the pieces do, since some may have been moved by themselves. */
-function typicalPlacement(placed: PlacedMotif): Placement {
-  const alike = groupBy(placed, ({ placement: { x, y, scale, rotationDeg } }) => [x, y, scale, rotationDeg].join());
+function typicalPlacement({ motif, pieces }: PlacedMotif): Placement {
+  const alike = groupBy(pieces.filter(placed => placed.motif === motif), ({ placement: { x, y, scale, rotationDeg } }) => [x, y, scale, rotationDeg].join());
   return [...alike.values()].reduce((most, each) => (each.length > most.length ? each : most))[0].placement;
 }
 
@@ -55,10 +66,10 @@ export function restoreScenery(design: Design, catalog: Catalog, objectIds: Obje
   const restored: Placement[] = [];
   for (const placed of subjectsAmong(piecesOf(design, catalog, objectIds))) {
     const [typical, missing] = [typicalPlacement(placed), missingScenery(placed)];
-    const present = new Map(placed.map(({ placement }) => [placement.pieceId, placement]));
-    let { z } = placed[0].placement;
-    let slot = stack.indexOf(placed[0].placement);
-    for (const piece of placed[0].motif.pieces) {
+    const present = new Map(placed.pieces.map(each => [pieceIdOf(each), each.placement]));
+    let { z } = placed.pieces[0].placement;
+    let slot = stack.indexOf(placed.pieces[0].placement);
+    for (const piece of placed.motif.pieces) {
       const below = present.get(piece.pieceId);
       if (below) [slot, z] = [stack.indexOf(below) + 1, below.z];
       if (!missing.includes(piece)) continue;

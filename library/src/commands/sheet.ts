@@ -1,4 +1,4 @@
-import { batchesOf, type Motif } from '@pressleaf/core';
+import { batchesOf, withoutScenery, type Motif } from '@pressleaf/core';
 import { bundledCatalog } from '../catalog/artCatalog';
 import { hashOf } from '../catalog/fingerprint';
 import { cellsPerPage, contactSheet, type SheetLayout } from '../paint/contactSheet';
@@ -8,6 +8,7 @@ import { reviewSources } from './verdicts';
 interface SheetOptions extends SheetLayout {
   readonly out: string;
   readonly blind?: boolean;
+  readonly scenery?: boolean;
   readonly names?: boolean;
 }
 
@@ -25,7 +26,7 @@ export async function sheet(names: readonly string[], options: SheetOptions): Pr
     console.log(review.verdicts.join('\n'));
   }
 
-  const cells = motifs.map((motif, index) => ({ motif, caption: options.blind ? String(index + 1) : motif.id }));
+  const cells = motifs.map((motif, index) => ({ motif: options.scenery === false ? withoutScenery(motif) : motif, caption: options.blind ? String(index + 1) : motif.id }));
   const pages = batchesOf(cells, cellsPerPage(options));
   for (const [index, page] of pages.entries()) {
     const file = pages.length > 1 ? `${stem}-${index + 1}.png` : `${stem}.png`;

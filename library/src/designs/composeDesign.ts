@@ -10,6 +10,7 @@ import {
   piecesOf,
   selectedIds,
   transformObjects,
+  withoutScenery,
   type Design,
   type NewId,
 } from '@pressleaf/core';
@@ -35,7 +36,8 @@ function addFigure(design: Design, figure: Figure, underBorders: boolean, bench:
   const motif = bench.catalog.motif(figure.motif) ?? bench.catalog.motif(figure.motif + SHIPPED_SUFFIX);
   if (!motif) throw new Error(`There is no bundled motif "${figure.motif}"`);
   const [x, y] = figure.at;
-  const placements = motifPlacements(motif, { x, y, scale: figure.width / motif.widthIn, underBorders }, bench.newId)
+  const wanted = figure.dropScenery ? withoutScenery(motif) : motif;
+  const placements = motifPlacements(wanted, { x, y, scale: figure.width / motif.widthIn, underBorders }, bench.newId)
     .filter(({ fabricId }) => !figure.without?.includes(fabricId))
     .map(placement => {
       const chosen = figure.swaps?.[placement.fabricId] ?? figure.fabric ?? placement.fabricId;

@@ -18,7 +18,9 @@ export interface Figure {
   /** One fabric for every piece. */
   readonly fabric?: string;
   readonly swaps?: Swaps;
-  /** Leaves off the pieces that the motif has in these fabrics, such as its own patch of ground. */
+  /** Leaves off the motif's own patch of lawn, water or branch. */
+  readonly dropScenery?: boolean;
+  /** Leaves off the pieces that the motif has in these fabrics. */
   readonly without?: readonly string[];
 }
 

@@ -1,4 +1,4 @@
-import type { Design } from '@pressleaf/core';
+import { quiltDifficulty, type Design } from '@pressleaf/core';
 import { starters, type Starter } from '@pressleaf/library/catalog/starters';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -17,8 +17,15 @@ interface Props {
   readonly onStart: (design: Omit<Design, 'id'>) => void;
 }
 
-const SHOWN_IN_ROW = 8;
 const PICTURE_SIDE = 104;
+const PAIRS_IN_ROW = 4;
+
+const EASY = starters.filter(starter => quiltDifficulty(starter) === 'Easy');
+/** A showpiece and an easy quilt take turns, so that everyone sees one within reach. */
+const IN_ROW = starters
+  .filter(starter => !EASY.includes(starter))
+  .slice(0, PAIRS_IN_ROW)
+  .flatMap((starter, index) => [starter, ...EASY.slice(index, index + 1)]);
 
 /** A row of the bundled quilts, with a way to see them all. */
 export default function StarterChoice({ onStart }: Props): ReactElement {
@@ -44,7 +51,7 @@ export default function StarterChoice({ onStart }: Props): ReactElement {
       action={<Button compact variant="quiet" label={strings.seeAll(starters.length)} onPress={browse} />}
     >
       <SidewaysRow label={strings.title}>
-        {starters.slice(0, SHOWN_IN_ROW).map(starter => (
+        {IN_ROW.map(starter => (
           <Tappable key={starter.id} once aria-label={strings.label(starter)} onPress={() => preview(starter)}>
             <WallPicture source={starter.thumbnail()} style={styles.picture} />
           </Tappable>
