@@ -2,7 +2,11 @@ import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { expectPicture, holdForPreview, motifTile, namesInOrder } from '../support/pickers';
 
-test('With no connection, a quilter starts from a quilt and sets a canoe on its lake', async ({ page, backend, phone }) => {
+test('With no connection, a quilter starts from a quilt and sets a canoe on its lake', async ({
+  page,
+  backend,
+  phone,
+}) => {
   await page.route(`${backend.url}/**`, route => route.abort());
   await phone.restart();
   const editor = new EditorDriver(phone);
@@ -13,10 +17,18 @@ test('With no connection, a quilter starts from a quilt and sets a canoe on its 
   await expectPicture(phone.button(/^Starter quilt/).first());
   await phone.expectAccessible();
   await phone.tap(/^See all/);
-  await expectPicture(page.getByRole('dialog').getByRole('button', { name: /^Starter quilt/ }).first());
+  await expectPicture(
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Starter quilt/ })
+      .first(),
+  );
   await phone.tap('Close');
   await phone.tap(/^Starter quilt: Heron Lake/);
-  await phone.button('Start from this quilt').dblclick();
+  await phone.tap('Start from this quilt');
+  await expect(phone.text(/^Saved/)).toBeVisible();
+  await phone.restart();
+  await editor.open('Heron Lake');
 
   await phone.tap('Motifs');
   await phone.field('Search motifs').fill('kanoe');
@@ -31,7 +43,10 @@ test('With no connection, a quilter starts from a quilt and sets a canoe on its 
 
   await phone.field('Search motifs').fill('kayak');
   const kayaker = await holdForPreview(phone, motifTile(phone, 'Kayaker'), 'Kayaker');
-  await kayaker.getByRole('group', { name: 'Goes with' }).getByRole('button', { name: /^Canoe/ }).tap();
+  await kayaker
+    .getByRole('group', { name: 'Goes with' })
+    .getByRole('button', { name: /^Canoe/ })
+    .tap();
   await page.getByRole('dialog', { name: 'Canoe' }).getByRole('switch', { name: 'With its scenery' }).tap();
   await phone.expectAccessible();
   await phone.tap('Add to quilt');

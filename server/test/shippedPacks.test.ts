@@ -60,6 +60,15 @@ describe('a data folder of release 1.0.0', () => {
     await database.close();
   }
 
+  test('gains the scenery marks and new categories of its pack motifs, and lists them for phones again', async () => {
+    setDate('2027-02-10');
+    await server.start();
+    const { motifs } = (await server.guest.get('/motifs?since=2027-02-09').expect(200)).body as { motifs: Motif[] };
+    const listed = (wanted: string) => motifs.find(({ id }) => id === wanted);
+    expect(listed('junco')?.pieces).toContainEqual(expect.objectContaining({ pieceId: 'branch', scenery: true }));
+    expect(listed('husky')?.category).toBe('Dogs and cats');
+  });
+
   test('gets back a deleted pack, whose motif takes another id where staff have used its own', async () => {
     const [{ id, pieces }] = february.motifs;
     await publishAsThen(february.id, [aMotif(id)], { deletesShipped: true });

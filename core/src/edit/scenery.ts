@@ -56,7 +56,10 @@ export function dropScenery(design: Design, catalog: Catalog, objectIds: ObjectI
 
 /** One that lies as most of the pieces do, since some may have been moved by themselves. */
 function typicalPlacement({ motif, pieces }: PlacedMotif): Placement {
-  const alike = groupBy(pieces.filter(placed => placed.motif === motif), ({ placement: { x, y, scale, rotationDeg } }) => [x, y, scale, rotationDeg].join());
+  const alike = groupBy(
+    pieces.filter(placed => placed.motif === motif),
+    ({ placement: { x, y, scale, rotationDeg } }) => [x, y, scale, rotationDeg].join(),
+  );
   return [...alike.values()].reduce((most, each) => (each.length > most.length ? each : most))[0].placement;
 }
 

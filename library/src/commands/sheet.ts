@@ -26,7 +26,10 @@ export async function sheet(names: readonly string[], options: SheetOptions): Pr
     console.log(review.verdicts.join('\n'));
   }
 
-  const cells = motifs.map((motif, index) => ({ motif: options.scenery === false ? withoutScenery(motif) : motif, caption: options.blind ? String(index + 1) : motif.id }));
+  const cells = motifs.map((motif, index) => ({
+    motif: options.scenery === false ? withoutScenery(motif) : motif,
+    caption: options.blind ? String(index + 1) : motif.id,
+  }));
   const pages = batchesOf(cells, cellsPerPage(options));
   for (const [index, page] of pages.entries()) {
     const file = pages.length > 1 ? `${stem}-${index + 1}.png` : `${stem}.png`;

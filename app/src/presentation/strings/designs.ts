@@ -50,6 +50,6 @@ export const starterStrings = {
   seeAll: (count: number) => `See all ${count}`,
   label: (starter: Starter) =>
     [`Starter quilt: ${starter.name}`, ...formatFacts(starter), quiltDifficulty(starter)].join(', '),
-  hint: 'You get your own copy, and can change anything in it.',
+  hint: 'You get your own copy to change as you like.',
   start: 'Start from this quilt',
 } as const;

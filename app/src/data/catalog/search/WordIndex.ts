@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { likeliestWord, likelyInitials, withoutOneSlip } from './spelling';
+import { Speller, withoutOneSlip } from './spelling';
 import { formsOf, synonymsOf, withoutFillers, wordsOf } from './words';
 
 /** An item's phrases, in up to three groups from the most important (its title) to the least. */
@@ -36,6 +36,7 @@ const MOST_QUERY_WORDS = 8;
  */
 export class WordIndex<Item> {
   private readonly words = new SearchableMap<Scores>();
+  private readonly speller = new Speller();
   /** How to write each phrase that is filed run together. */
   private readonly spacedPhrases = new Map<string, string>();
 
@@ -99,7 +100,12 @@ export class WordIndex<Item> {
     const words = wordsOf(phrase);
     const filed = words.length > 1 ? [words.join(''), ...words] : words;
     if (words.length > 1) this.spacedPhrases.set(words.join(''), phrase.toLowerCase());
-    return filed.map(word => this.words.fetch(word, () => new Map()));
+    return filed.map(word =>
+      this.words.fetch(word, () => {
+        this.speller.learn(word);
+        return new Map();
+      }),
+    );
   }
 
   private matchEach(typed: readonly string[]): Match[] {
@@ -117,10 +123,11 @@ export class WordIndex<Item> {
   private corrected(match: Match): Match {
     const typed = match.word;
     if (typed.length < SHORTEST_WITH_TYPO) return match;
-    const beginningWith = (start: string): string[] => [...this.words.atPrefix(start).keys()];
     const word =
-      likeliestWord(typed, [...likelyInitials(typed)].flatMap(beginningWith)) ??
-      withoutOneSlip(typed).find(start => start.length >= SHORTEST_START_WITH_TYPO && beginningWith(start).length > 0);
+      this.speller.correct(typed) ??
+      withoutOneSlip(typed).find(
+        start => start.length >= SHORTEST_START_WITH_TYPO && this.words.atPrefix(start).size > 0,
+      );
     return word ? { word, scores: this.matchSpelling(word) } : match;
   }
 }
@@ -133,7 +140,7 @@ function raise(scores: Scores, entry: Scores | undefined, factor: number): void 
 
 /** The items that every word matches, with their scores added up. */
 function inCommon([first, ...others]: readonly Match[]): Scores {
-  const scores = new Map(first?.scores);
+  const scores = first && others.length === 0 ? first.scores : new Map(first?.scores);
   for (const other of others) {
     scores.forEach((score, place) => {
       const more = other.scores.get(place);

@@ -17,7 +17,7 @@ const SOUNDS = [
 const soundOf = (word: string): string => SOUNDS.reduce((text, [from, to]) => text.replace(from, to), word);
 
 /** The first letters that the word could be meant to have: "kardinal" may begin with a c. */
-export const likelyInitials = (word: string): string =>
+const likelyInitials = (word: string): string =>
   ['cks', 'fpt', 'gj', 'aeiou'].find(alike => alike.includes(word.charAt(0))) ?? word.charAt(0);
 
 /** The word as it would be without one slip: two letters swapped, one too many, or a double typed once. */
@@ -52,12 +52,38 @@ function unlikelihood(typed: string, word: string): number {
   return isSlip ? 1 : Infinity;
 }
 
-/** The known word that a misspelled one most likely stands for. */
-export function likeliestWord(typed: string, known: readonly string[]): string | undefined {
-  let best: { word?: string; score: number } = { score: Infinity };
-  for (const word of known) {
-    const score = unlikelihood(typed, word);
-    if (score < best.score) best = { word, score };
+/** One bit for each letter that the word has. */
+function letterBitsOf(word: string): number {
+  let bits = 0;
+  for (let at = 0; at < word.length; at++) bits |= 1 << (word.charCodeAt(at) % 32);
+  return bits;
+}
+
+const MOST_UNSHARED_LETTERS = 3;
+
+function sharesMostLetters(oneBits: number, otherBits: number): boolean {
+  let unshared = oneBits ^ otherBits;
+  for (let count = 0; count < MOST_UNSHARED_LETTERS; count++) unshared &= unshared - 1;
+  return unshared === 0;
+}
+
+export class Speller {
+  private readonly byInitial = new Map<string, { word: string; bits: number }[]>();
+
+  learn(word: string): void {
+    const words = this.byInitial.get(word.charAt(0)) ?? [];
+    words.push({ word, bits: letterBitsOf(word) });
+    this.byInitial.set(word.charAt(0), words);
   }
-  return best.word;
+
+  /** The known word that a misspelled one most likely stands for. */
+  correct(typed: string): string | undefined {
+    const typedBits = letterBitsOf(typed);
+    // Weighing a word is slow without a JIT, so most are ruled out by their letters alone.
+    return [...likelyInitials(typed)]
+      .flatMap(initial => this.byInitial.get(initial)?.filter(({ bits }) => sharesMostLetters(bits, typedBits)) ?? [])
+      .map(({ word }) => ({ word, score: unlikelihood(typed, word) }))
+      .filter(({ score }) => score < Infinity)
+      .sort((a, b) => a.score - b.score)[0]?.word;
+  }
 }

@@ -29,20 +29,30 @@ export default function AllStartersSheet({ onChoose, onClose }: Props): ReactEle
   const renderCard = (starter: Starter, width: number): ReactElement => {
     const [size, pieces] = formatFacts(starter);
     return (
-<View style={{ width }}><PictureCard
-        title={starter.name}
-        label={strings.label(starter)}
-        picture={<WallPicture source={starter.thumbnail()} />}
-        onPress={() => onChoose(starter)}
-      >
-        <Text variant="small" tone="muted">{`${size}\n${pieces}\n${quiltDifficulty(starter)}`}</Text>
-      </PictureCard></View>
+      <View style={{ width }}>
+        <PictureCard
+          title={starter.name}
+          label={strings.label(starter)}
+          picture={<WallPicture source={starter.thumbnail()} />}
+          onPress={() => onChoose(starter)}
+        >
+          <Text variant="small" tone="muted">{`${size}\n${pieces}\n${quiltDifficulty(starter)}`}</Text>
+        </PictureCard>
+      </View>
     );
   };
   return (
     <Sheet height="tall" title={strings.title} onClose={onClose}>
-      <View style={styles.chips}><DifficultyChips value={difficulty} onChange={setDifficulty} /></View>
-      <PickerGrid shelfKey={String(difficulty)} sections={sections} renderTile={renderCard} leastTileSide={LEAST_CARD_SIDE * (isLargeText ? 2 : 1)} gap={space.md} />
+      <View style={styles.chips}>
+        <DifficultyChips value={difficulty} onChange={setDifficulty} />
+      </View>
+      <PickerGrid
+        shelfKey={String(difficulty)}
+        sections={sections}
+        renderTile={renderCard}
+        leastTileSide={LEAST_CARD_SIDE * (isLargeText ? 2 : 1)}
+        gap={space.md}
+      />
     </Sheet>
   );
 }
