@@ -1,18 +1,25 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { counted, wordList } from '@pressleaf/core';
-import { paperSchema, type Paper } from '@pressleaf/core/api';
+import { matSchema, paperSchema, type Mat, type Paper } from '@pressleaf/core/api';
 import type { MaterialLine } from '@pressleaf/core/yardage';
 import { failCommand, serverCatalog, userPath } from '@pressleaf/library';
 import { InvalidArgumentError, program } from 'commander';
 import { MissingArtworkError } from './artwork';
 import { generateCopyShopFile } from './copyShop';
+import { generateMatFiles } from './cutFiles/matFiles';
 import { generatePattern } from './generatePattern';
 import { readDesignFile } from './readDesignFile';
 
 function parsePaper(text: string): Paper {
   const { data } = paperSchema.safeParse(text.toLowerCase());
   if (!data) throw new InvalidArgumentError('Choose letter or a4.');
+  return data;
+}
+
+function parseMat(text: string): Mat {
+  const { data } = matSchema.safeParse(text.replace(/\s*[x×]\s*/i, 'x'));
+  if (!data) throw new InvalidArgumentError('Choose 12x12 or 12x24.');
   return data;
 }
 
@@ -27,10 +34,11 @@ interface Options {
   readonly out: string;
   readonly paper: Paper;
   readonly wholeShapes?: boolean;
+  readonly mat?: Mat;
   readonly copyShop?: boolean;
 }
 
-async function writePattern(file: string, { out, copyShop, ...choices }: Options): Promise<void> {
+async function writePattern(file: string, { out, mat, copyShop, ...choices }: Options): Promise<void> {
   const design = await readDesignFile(userPath(file));
   const request = { ...choices, design, catalog: serverCatalog(process.env.DATA_DIR) };
   const pattern = await generatePattern(request);
@@ -38,6 +46,7 @@ async function writePattern(file: string, { out, copyShop, ...choices }: Options
     'pattern.pdf': pattern.pdf,
     'cut-files.zip': pattern.cutFiles,
     'materials.json': `${JSON.stringify(pattern.materials.lines.map(materialsRow), null, 2)}\n`,
+    ...(mat && { 'mat-files.zip': (await generateMatFiles(request, mat)).zip }),
     ...(copyShop && { 'copy-shop.pdf': await generateCopyShopFile(request) }),
   };
   await mkdir(userPath(out), { recursive: true });
@@ -55,6 +64,7 @@ program
   .requiredOption('--out <dir>', 'the folder to write to')
   .option('--paper <paper>', 'letter or a4', parsePaper, 'letter')
   .option('--whole-shapes', 'leave pieces as drawn, with the cloth that other pieces hide')
+  .option('--mat <size>', 'also write an SVG and a DXF for each 12x12 or 12x24 mat, and their key', parseMat)
   .option('--copy-shop', 'also write both guides untiled: 36 in wide, or A0 with --paper a4')
   .showHelpAfterError()
   .action(writePattern)

@@ -1,5 +1,6 @@
 export { MissingArtworkError } from './artwork';
 export { generateCopyShopFile } from './copyShop';
+export { generateMatFiles } from './cutFiles/matFiles';
 export {
   generatePattern,
   summarizePlan,

@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundledCatalog } from '@pressleaf/library';
+import { unzipSync } from 'fflate';
 import { designWith } from './support/designs';
 
 const folder = mkdtempSync(join(tmpdir(), 'pressleaf-pattern-'));
@@ -10,10 +11,14 @@ const design = designWith({ borderWidths: [2], backingFabricId: 'published-plaid
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
-function run(content: string | Buffer, out: string, dataDir = '') {
+function run(content: string | Buffer, out: string, dataDir = '', ...options: string[]) {
   writeFileSync(join(folder, 'my design.json'), content);
   const args = ['--prefix', join(__dirname, '../..'), 'run', '-s', 'pattern', '--', 'my design.json', '--out', out];
-  return spawnSync('npm', args, { cwd: folder, encoding: 'utf8', env: { ...process.env, DATA_DIR: dataDir } });
+  return spawnSync('npm', [...args, ...options], {
+    cwd: folder,
+    encoding: 'utf8',
+    env: { ...process.env, DATA_DIR: dataDir },
+  });
 }
 
 it('writes the three files where it was run, with the fabrics published in DATA_DIR', () => {
@@ -28,6 +33,23 @@ it('writes the three files where it was run, with the fabrics published in DATA_
     { fabricId: 'indigo' },
     { fabricId: 'published-plaid', sku: 'NEW-1', yards: 0.75, buyYards: 0.875 },
   ]);
+});
+
+it('also writes the mat files with --mat, and refuses a mat of any other size', () => {
+  const flag = JSON.stringify(designWith({ pieces: [{ shape: 'flag' }] }));
+  expect(run(flag, 'mats', '', '--mat', '12×24').status).toBe(0);
+  const names = Object.keys(unzipSync(readFileSync(join(folder, 'mats/mat-files.zip'))));
+  expect(names).toEqual([
+    'key.pdf',
+    'test-square-1x1in.svg',
+    'test-square-1x1in.dxf',
+    'mat-01-fabric-B-3.00x2.20in.svg',
+    'mat-01-fabric-B-3.00x2.20in.dxf',
+  ]);
+  expect(run(flag, 'refused', '', '--mat', '6x12')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Choose 12x12 or 12x24'),
+  });
 });
 
 it.each([

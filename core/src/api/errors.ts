@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   wrong_code: 422,
   receipt_refused: 422,
   unknown_artwork: 422,
+  not_made: 422,
   too_many_requests: 429,
   server_error: 500,
   mail_unavailable: 503,

@@ -6,10 +6,11 @@
 // DELETE /patterns/:id                     -> 204; only for a failed one
 // GET  /patterns/:id/pdf, /cut-files, /thumbnail -> the files, for their owner only
 //
-// Asking again for the same quilt on the same paper returns the pattern that exists. If that one failed, it is made again.
+// Asking again for the same quilt, paper and shapes returns the pattern that exists, unless that is outdated. If it
+// failed, it is made again.
 import { z } from 'zod';
 import { uuidSchema } from '../schema/ids';
-import { paperSchema } from './account';
+import { paperSchema, type Paper } from './account';
 import { versionInQuerySchema, versionSchema } from './designs';
 import { galleryIdSchema } from './gallery';
 import { quiltFactsSchema, timeSchema } from './values';
@@ -51,9 +52,19 @@ const earlierPatternSchema = z.object({ patternId: uuidSchema });
 export const patternQuiltSchema = z.union([galleryQuiltSchema, earlierPatternSchema, savedDesignSchema]);
 export type PatternQuilt = z.infer<typeof patternQuiltSchema>;
 
+/** The choices that change a pattern's files but not its price. */
+export interface PatternVariant {
+  readonly paper: Paper;
+  /** Pieces are left as drawn, and not trimmed to what shows. */
+  readonly wholeShapes: boolean;
+}
+
+export const variantOf = ({ paper, wholeShapes }: PatternVariant): PatternVariant => ({ paper, wholeShapes });
+
 const patternChoices = {
-  /** Without it, the account's is used. */
+  // Without these, an earlier pattern's are kept. Any other quilt is trimmed, on the account's paper.
   paper: paperSchema.optional(),
+  wholeShapes: z.boolean().optional(),
   /** The cost that the quilter saw. If that was free and a gem is now needed, the request is refused. */
   expectedCost: patternCostSchema.optional(),
 };
@@ -64,7 +75,7 @@ export const patternRequestSchema = z.union(
     z.strictObject({ ...galleryQuiltSchema.shape, ...patternChoices }),
     z.strictObject({ ...earlierPatternSchema.shape, ...patternChoices }),
   ],
-  'Give designId and designVersion, galleryId or patternId. The paper is letter or a4, and expectedCost is gem, pass or owned',
+  'Give designId and designVersion, galleryId or patternId. The paper is letter or a4, wholeShapes is true or false, and expectedCost is gem, pass or owned',
 );
 export type PatternRequest = z.infer<typeof patternRequestSchema>;
 
@@ -82,6 +93,10 @@ export const patternSchema = quiltFactsSchema.extend({
   designVersion: versionSchema,
   galleryId: galleryIdSchema.nullable(),
   paper: paperSchema,
+  // These two defaults are for the records that release 1.0.0 left on a device.
+  wholeShapes: z.boolean().default(true),
+  /** An earlier release made it, so its piece numbers and amounts may differ from those of files made today. */
+  isOutdated: z.boolean().default(true),
   status: patternStatusSchema,
   /** From 0 to 1, as the generator reports it. */
   progress: z.number(),

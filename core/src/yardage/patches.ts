@@ -12,7 +12,8 @@ import type { CutPiece } from '../trim/cutList';
 export const ROUGH_CUT_MARGIN_IN = 0.25;
 
 const UP: Point = { x: 0, y: -1 };
-const QUARTER_TURN: Matrix = [0, 1, -1, 0, 0, 0];
+/** Clockwise. */
+export const QUARTER_TURN: Matrix = [0, 1, -1, 0, 0, 0];
 
 /** The rectangle of cloth that a piece is cut from. */
 export interface Patch extends Size {

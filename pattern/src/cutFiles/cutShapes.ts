@@ -1,54 +1,57 @@
-import { type Box, curvesOf, type CutPiece, type Matrix } from '@pressleaf/core';
-import { CLOTH_WIDTH_IN, type Cut } from '@pressleaf/core/yardage';
+import {
+  boxHeight,
+  boxOfBoxes,
+  boxRing,
+  boxWidth,
+  curvesOf,
+  regionBounds,
+  transformRegion,
+  type Box,
+  type CutPiece,
+  type Matrix,
+  type Region,
+  type Size,
+} from '@pressleaf/core';
 import svgpath from 'svgpath';
-import type { FabricLine } from '../artwork';
-import { boxOfSize } from '../geometry/moves';
-import { ofFabric } from '../pieces/patternPieces';
 
-/** Something to cut, in inches and the right way round. */
+/** Something for a blade to follow, in inches. */
 export interface CutShape {
+  /** Its name in an SVG. */
   readonly id: string;
-  readonly box: Box;
-  /** Its path once it is moved, as absolute M, L, C and Z commands with their numbers. */
-  pathAfter(move: Matrix): PathStep[];
+  /** Its name in the printed pattern. */
+  readonly label: string;
+  /** Smooth, as absolute M, L, C and Z commands. */
+  readonly pathData: string;
+  /** The same line in short, straight steps. */
+  readonly outline: Region;
 }
 
-type PathStep = readonly [command: string, ...numbers: number[]];
+/** What one file holds. Its shapes reach from 0,0 to its width and height, which is how cutter software measures it. */
+export interface CutSheet extends Size {
+  readonly shapes: readonly CutShape[];
+}
 
-function shapeOfPath(id: string, box: Box, pathData: string): CutShape {
-  const pathAfter = (move: Matrix): PathStep[] => {
-    const steps: PathStep[] = [];
-    svgpath(pathData)
-      .matrix([...move])
-      .iterate(step => void steps.push(step));
-    return steps;
+const moved = (shape: CutShape, matrix: Matrix): CutShape => ({
+  ...shape,
+  pathData: svgpath(shape.pathData)
+    .matrix([...matrix])
+    .toString(),
+  outline: transformRegion(shape.outline, matrix),
+});
+
+export const shapeOfPiece = (piece: CutPiece, matrix: Matrix): CutShape =>
+  moved({ id: `piece-${piece.label}`, label: piece.label, pathData: curvesOf(piece), outline: piece.outline }, matrix);
+
+export function shapeOfBox(id: string, box: Box): CutShape {
+  const corners = boxRing(box);
+  return { id, label: id, pathData: `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`, outline: [corners] };
+}
+
+export function sheetOf(shapes: readonly CutShape[]): CutSheet {
+  const bounds = boxOfBoxes(shapes.map(shape => regionBounds(shape.outline)));
+  return {
+    widthIn: boxWidth(bounds),
+    heightIn: boxHeight(bounds),
+    shapes: shapes.map(shape => moved(shape, [1, 0, 0, 1, -bounds.left, -bounds.top])),
   };
-  return { id, box, pathAfter };
-}
-
-const rectangle = (id: string, widthIn: number, heightIn: number): CutShape =>
-  shapeOfPath(id, boxOfSize({ widthIn, heightIn }), `M0 0L${widthIn} 0L${widthIn} ${heightIn}L0 ${heightIn}Z`);
-
-export function rectanglesOf(cut: Cut): CutShape[] {
-  if (cut.kind === 'background' || cut.kind === 'backing') {
-    return [rectangle(cut.kind, cut.size.widthIn, cut.size.heightIn)];
-  }
-  if (cut.kind === 'binding') {
-    return Array.from({ length: cut.strips }, (_, index) =>
-      rectangle(`binding-${index + 1}`, cut.stripWidthIn, CLOTH_WIDTH_IN),
-    );
-  }
-  if (cut.kind !== 'border') return [];
-  const lengths = { left: cut.sideIn, right: cut.sideIn, top: cut.topIn, bottom: cut.topIn };
-  return Object.entries(lengths).map(([side, lengthIn]) =>
-    rectangle(`border-${cut.number}-${side}`, cut.stripWidthIn, lengthIn),
-  );
-}
-
-/** A fabric's appliqué pieces, or its rectangles if it has none. */
-export function cutShapesOf({ fabricId, cuts }: FabricLine, pieces: readonly CutPiece[]): CutShape[] {
-  const shapes = ofFabric(pieces, fabricId).map(piece =>
-    shapeOfPath(`piece-${piece.label}`, piece.box, curvesOf(piece)),
-  );
-  return shapes.length > 0 ? shapes : cuts.flatMap(rectanglesOf);
 }

@@ -17,6 +17,8 @@ export const HALF_TURN: Matrix = [-1, 0, 0, -1, 0, 0];
 
 export const boxOfSize = ({ widthIn, heightIn }: Size): Box => ({ left: 0, top: 0, right: widthIn, bottom: heightIn });
 
+export const sizeOfBox = (box: Box): Size => ({ widthIn: boxWidth(box), heightIn: boxHeight(box) });
+
 export const transformBox = (box: Box, matrix: Matrix): Box => boxOfPoints(boxRing(box), matrix);
 
 /** Turns and mirrors a direction as the matrix would, without moving it. */

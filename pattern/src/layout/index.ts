@@ -1,5 +1,6 @@
 // Where things lie on a pattern's pages, for the tutorials that animate them.
-export { cutFileName, MAT } from '../cutFiles/cutFiles';
+export { cutFileName } from '../cutFiles/cutFiles';
+export { MAT } from '../cutFiles/mats';
 export { boxAround } from '../geometry/moves';
 export { closeRing, type Polyline } from '../geometry/polyline';
 export { JOINING_TITLE } from '../pdf/chapters/topSteps';

@@ -21,7 +21,7 @@ export interface Figure {
 
 export type Row = readonly (Words | Figure)[];
 
-function figureOf(booklet: Booklet, cell: Words | Figure, width: number): Figure {
+export function figureOf(booklet: Booklet, cell: Words | Figure, width: number): Figure {
   if ('draw' in cell) return cell;
   return {
     height: sumOf(cell, ([text, style]) => booklet.heightOfText(text, style, width)),

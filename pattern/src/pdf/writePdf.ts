@@ -67,7 +67,7 @@ const chaptersOf = ({ text, guides }: Pagination): Chapter[] => [
   ...chapterAt(FUSING_TITLE, guides.fusing),
 ];
 
-function drawTextPage(booklet: Booklet, page: TextPage): void {
+export function drawTextPage(booklet: Booklet, page: TextPage): void {
   booklet.startPage();
   for (const { block, y } of page) {
     if (block.chapter) booklet.outline.addItem(block.chapter);

@@ -1,28 +1,24 @@
-import { cutName } from '@pressleaf/core/yardage';
-import { fitsMat, MAT } from '../../cutFiles/cutFiles';
-import { rectanglesOf } from '../../cutFiles/cutShapes';
+import { piecesCutByHand } from '../../cutFiles/matfuls';
+import { MATS } from '../../cutFiles/mats';
 import type { Plan } from '../../plan';
 import { piecesByNumber, size } from '../words';
-import { rotaryCuts } from './cutting';
 import type { Step } from './step';
 
-function tooLargeForMat({ pieces, lines }: Plan): string[] {
-  const large = pieces.filter(piece => !fitsMat(piece.box));
-  const rectangles = rotaryCuts(lines).filter(cut => rectanglesOf(cut).some(({ box }) => !fitsMat(box)));
-  return [...(large.length > 0 ? [piecesByNumber(large)] : []), ...rectangles.map(cut => cutName(cut).toLowerCase())];
-}
-
 export function machineCutting(plan: Plan): Step {
-  const tooLarge = tooLargeForMat(plan);
+  const byHand = piecesCutByHand(plan, '12x24');
+  const hasPanels = plan.lines.some(line => line.layout.some(area => area.kind === 'applique' && !area.matrix));
+  const [small, large] = [size(MATS['12x12']), size(MATS['12x24'])];
   return {
     title: 'Or cut by machine',
     paragraphs: [
-      'There is one SVG cut file for each fabric, named by its letter and SKU. The pieces are already mirrored: fuse ' +
-        'web to the wrong side of the fabric and cut with that side up and Mirror off. Move pieces to suit your cloth, ' +
-        'but do not resize them. The file of a fabric with no appliqué holds its rectangles from the cutting chart.',
-      tooLarge.length > 0
-        ? `Too large for a mat that cuts ${size(MAT)}, so cut by hand: ${tooLarge.join('; ')}.`
-        : `Every piece fits a mat that cuts ${size(MAT)}.`,
+      'For a Cricut or Silhouette, open this pattern in the app, tap More, and choose Files for your cutting mat. ' +
+        `You get an SVG and a DXF for each ${small} or ${large} mat, and a key that shows the patch of cloth to fuse ` +
+        'for it. Export SVG instead gives one file for each fabric, laid out on the cloth that you buy.' +
+        (hasPanels ? ' There, a piece that is wider than the cloth appears as the panels to join for it.' : ''),
+      'The files are already mirrored, so cut with the web side up and Mirror off. ' +
+        (byHand.length > 0
+          ? `Too large even for a ${large} mat, so cut by hand: ${piecesByNumber(byHand)}.`
+          : `Every appliqué piece fits a ${large} mat.`),
     ],
   };
 }

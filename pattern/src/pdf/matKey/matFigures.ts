@@ -1,0 +1,90 @@
+import {
+  applyMatrix,
+  boxCenter,
+  boxHeight,
+  boxRing,
+  boxWidth,
+  regionBounds,
+  type Box,
+  type Matrix,
+  type Point,
+} from '@pressleaf/core';
+import type { Mat } from '@pressleaf/core/api';
+import { CLOTH_WIDTH_IN, INCHES_PER_YARD, roundUp } from '@pressleaf/core/yardage';
+import type { FabricLine } from '../../artwork';
+import type { Matful } from '../../cutFiles/matfuls';
+import { isCutOnMat, MAT_MARGIN_IN, MATS } from '../../cutFiles/mats';
+import { boxOfSize, transformBox } from '../../geometry/moves';
+import { roomiestSpot } from '../../geometry/spot';
+import type { Booklet } from '../Booklet';
+import { drawMiniature, tintOf } from '../figures/miniature';
+import type { Figure } from '../table';
+import { COLORS, TYPE, type TextStyle } from '../theme';
+
+/** Points to the inch. At this scale the numbers of two tiny pieces still stand apart. */
+const MAT_SCALE = 24;
+export const FIGURE_WIDTH = MAT_SCALE * MATS['12x12'].widthIn;
+const CLOTH_SCALE = 4;
+const TALLEST_CLOTH = 220;
+/** A piece with this much room round its middle gets a larger number. */
+const ROOMY_IN = 0.3;
+
+function writeAt(booklet: Booklet, text: string, style: TextStyle, { x, y }: Point): void {
+  const width = booklet.widthOfText(text, style) + 1;
+  booklet.caption(text, style, { x: x - width / 2, y: y - style.leading / 2, width, align: 'center' });
+}
+
+/** The mat's grid as far down as the patch goes, with the patch in its corner and each piece numbered. */
+export function matFigure(booklet: Booklet, mat: Mat, { line, patch, sheet }: Matful): Figure {
+  const shown = { ...MATS[mat], heightIn: Math.max(2, roundUp(patch.heightIn)) };
+  const height = MAT_SCALE * shown.heightIn;
+  return {
+    height,
+    draw({ x, y }) {
+      const toPage: Matrix = [MAT_SCALE, 0, 0, MAT_SCALE, x, y];
+      for (let inch = 0; inch <= shown.heightIn; inch++) booklet.rule(x, y + inch * MAT_SCALE, FIGURE_WIDTH);
+      for (let inch = 0; inch <= shown.widthIn; inch++) {
+        booklet.moveTo(x + inch * MAT_SCALE, y).lineTo(x + inch * MAT_SCALE, y + height);
+      }
+      booklet.stroke(COLORS.rule);
+      const cloth = { fill: tintOf(line.look.color, 0.14), lineWidth: 0.9 };
+      drawMiniature(booklet, [boxRing(boxOfSize(patch))], toPage, cloth);
+      const inset = MAT_SCALE * MAT_MARGIN_IN;
+      const sheetToPage: Matrix = [MAT_SCALE, 0, 0, MAT_SCALE, x + inset, y + inset];
+      const paint = { fill: tintOf(line.look.color, 0.42), line: COLORS.gray };
+      for (const { outline } of sheet.shapes) drawMiniature(booklet, outline, sheetToPage, paint);
+      for (const { label, outline } of sheet.shapes) {
+        const spot = roomiestSpot(outline);
+        const style = spot && spot.clearanceIn > ROOMY_IN ? TYPE.cellStrong : TYPE.tiny;
+        writeAt(booklet, label, style, applyMatrix(sheetToPage, spot?.point ?? boxCenter(regionBounds(outline))));
+      }
+    },
+  };
+}
+
+/** The cloth that is bought, with each mat's patch in color, and in white whatever is cut by hand. */
+export function clothFigure(booklet: Booklet, mat: Mat, line: FabricLine, matfuls: readonly Matful[]): Figure {
+  const cloth = { widthIn: CLOTH_WIDTH_IN, heightIn: line.buyYards * INCHES_PER_YARD };
+  const scale = Math.min(CLOTH_SCALE, TALLEST_CLOTH / cloth.heightIn);
+  return {
+    height: scale * cloth.heightIn,
+    draw({ x, y }) {
+      const toPage: Matrix = [scale, 0, 0, scale, x, y];
+      const paint = { fill: tintOf(line.look.color, 0.14), line: COLORS.gray };
+      drawMiniature(booklet, [boxRing(boxOfSize(cloth))], toPage, { ...paint, lineWidth: 0.9 });
+      const writeIn = (box: Box, name: string, style: TextStyle, ifCramped: string): void => {
+        const onPage = transformBox(box, toPage);
+        const fits = booklet.widthOfText(name, style) < boxWidth(onPage) && style.size < boxHeight(onPage);
+        writeAt(booklet, fits ? name : ifCramped, style, boxCenter(onPage));
+      };
+      for (const { box, kind, label } of line.layout.filter(area => !isCutOnMat(area, mat))) {
+        drawMiniature(booklet, [boxRing(box)], toPage, { ...paint, fill: COLORS.paper });
+        writeIn(box, kind === 'applique' ? `Piece ${label}` : label, TYPE.note, '');
+      }
+      for (const { onCloth, number } of matfuls) {
+        drawMiniature(booklet, [boxRing(onCloth)], toPage, { fill: tintOf(line.look.color, 0.42) });
+        writeIn(onCloth, `Mat ${number}`, TYPE.tiny, String(number));
+      }
+    },
+  };
+}
