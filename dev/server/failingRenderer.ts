@@ -17,6 +17,10 @@ export class FailingRenderer implements PatternRenderer {
 
   outline: PatternRenderer['outline'] = (...given) => this.real.outline(...given);
 
+  extra: PatternRenderer['extra'] = (...given) => this.real.extra(...given);
+
+  figures: PatternRenderer['figures'] = (...given) => this.real.figures(...given);
+
   firstReleaseMaterials: PatternRenderer['firstReleaseMaterials'] = (...given) =>
     this.real.firstReleaseMaterials(...given);
 

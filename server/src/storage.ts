@@ -11,6 +11,7 @@ import { ClosedOrders1799498065000 } from './migrations/1799498065000-closed-ord
 import { GallerySafety1799498066000 } from './migrations/1799498066000-gallery-safety';
 import { ShippedPacks1799498315000 } from './migrations/1799498315000-shipped-packs';
 import { Shelves1799500062000 } from './migrations/1799500062000-shelves';
+import { PatternVariants1799500151000 } from './migrations/1799500151000-pattern-variants';
 import { DeletedAccountRow } from './modules/account/application/account.service';
 import { SessionRow, SignInCodeRow } from './modules/auth/domain/auth.entities';
 import { FabricRow, MotifRow, PackRow } from './modules/catalog/domain/catalog.entities';
@@ -85,6 +86,7 @@ const MIGRATIONS = [
   GallerySafety1799498066000,
   ShippedPacks1799498315000,
   Shelves1799500062000,
+  PatternVariants1799500151000,
 ];
 
 export interface Storage {

@@ -5,7 +5,17 @@ import { LimitError } from '@pressleaf/core';
 import { Database } from '../src';
 import { DAY_MS } from '../src/shared/time';
 import { aMotif } from './support/artwork';
-import { aDesign, gemsOf, generate, itemsAt, patternOnce, placementsOf, save, uploaded } from './support/journeys';
+import {
+  aDesign,
+  gemsOf,
+  generate,
+  itemsAt,
+  patternOnce,
+  placementsOf,
+  save,
+  uploaded,
+  whenDone,
+} from './support/journeys';
 import { useTestServer, type Quilter } from './support/testServer';
 
 const server = useTestServer();
@@ -61,6 +71,48 @@ test('a double tap makes one pattern, and both papers at once cost one gem', asy
   expect(await patternOnce(quilter, onA4.id)).toMatchObject({ status: 'ready', paper: 'a4' });
   expect(await itemsAt(quilter, '/patterns')).toHaveLength(2);
   expect(await gemsOf(quilter)).toBe(0);
+});
+
+test('the other paper and whole shapes are free after the design is deleted, and keep the choice not named', async () => {
+  const quilter = await server.customer('gems-1');
+  const first = await generate(quilter, { ...(await uploaded(quilter)), paper: 'a4' });
+  expect(first).toMatchObject({ wholeShapes: false, isOutdated: false });
+  await quilter.delete(`/designs/${first.designId}?baseVersion=1`).expect(200);
+  const whole = await generate(quilter, { patternId: first.id, wholeShapes: true, expectedCost: 'owned' });
+  expect(whole).toMatchObject({ status: 'ready', paper: 'a4', wholeShapes: true });
+  expect(await generate(quilter, { patternId: whole.id, paper: 'letter' })).toMatchObject({
+    paper: 'letter',
+    wholeShapes: true,
+  });
+  expect((await generate(quilter, { patternId: whole.id, wholeShapes: false })).id).toBe(first.id);
+});
+
+test('slow extras are made once however often they are asked for, and outlast a restart', async () => {
+  const quilter = await server.customer('gems-1');
+  const { id } = await generate(quilter, await uploaded(quilter));
+  const ask = () => server.withToken(quilter.token).post(`/patterns/${id}/extras`).send({ extra: 'mat-12x24' });
+  const [making, release] = [jest.spyOn(server.renderer, 'extra'), server.renderer.hold()];
+  for (const { body } of await Promise.all([ask(), ask()]))
+    expect(body).toMatchObject({ status: 'working', files: [] });
+  await quilter.get(`/patterns/${id}/extras/mat-12x24.zip`).expect(404);
+  release();
+  const ready = await whenDone(ask);
+  await server.restart();
+  expect(await whenDone(ask)).toEqual(ready);
+  expect(making).toHaveBeenCalledTimes(1);
+  for (const name of ['pattern.pdf', 'mat-12x24.txt', '..%2Fmat-12x24.pdf']) {
+    await server.withToken(quilter.token).get(`/patterns/${id}/extras/${name}`).expect(404);
+  }
+});
+
+test('an extra that fails says why, and can be asked for again', async () => {
+  const quilter = await server.customer('gems-1');
+  const { id } = await generate(quilter, await uploaded(quilter));
+  const ask = (extra = 'copy-shop') => quilter.post(`/patterns/${id}/extras`).send({ extra });
+  server.renderer.nextFailure = new LimitError('It took too long');
+  await ask().expect(422, { code: 'not_made', message: 'It took too long' });
+  expect((await whenDone(ask)).files).toHaveLength(1);
+  await ask('mat-6x12').expect(422, /Choose mat-12x12/);
 });
 
 test('a failed pattern costs nothing and submits nothing, and a retry works', async () => {

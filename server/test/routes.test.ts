@@ -48,12 +48,15 @@ function stepsFor(everything: Everything): Step[] {
     ['POST /entitlements', signedIn(422), { body: { receipt: 'unsigned' } }],
     ['GET /entitlements', signedIn()],
     ['GET /patterns/quote', signedIn()],
+    ['GET /patterns/summary', open(), { query: { galleryId: item.id } }],
     ['POST /patterns', owned(201), { body: { designId: design.id, designVersion: 1 } }],
     ['GET /patterns', signedIn()],
     ['GET /patterns/{id}', owned(), pattern],
     ['DELETE /patterns/{id}', owned(403), pattern],
     ['GET /patterns/{id}/pdf', owned(), pattern],
     ['GET /patterns/{id}/cut-files', owned(), pattern],
+    ['POST /patterns/{id}/extras', owned(), { id: pattern.id, body: { extra: 'copy-shop' } }],
+    ['GET /patterns/{id}/extras/{file}', owned(), pattern],
     ['GET /patterns/{id}/thumbnail', owned(), pattern],
     ['POST /kit-orders/quote', owned(), { body: { patternId: pattern.id } }],
     ['POST /kit-orders', owned(201), { body: { ...kitRequest(pattern.id), id: order.id } }],
@@ -170,7 +173,11 @@ test('requests that cannot be read get an error in the usual form', async () => 
 test('every route answers a guest, another quilter, a moderator and the owner as it should', async () => {
   let accounts = [await server.signIn(), everything.moderator, everything.owner];
   for (const [route, expected, { id = '', body, query = {} } = {}] of stepsFor(everything)) {
-    const [method, path] = route.replace('{id}', id).replace('{version}', '1').split(' ');
+    const [method, path] = route
+      .replace('{id}', id)
+      .replace('{version}', '1')
+      .replace('{file}', 'copy-shop.pdf')
+      .split(' ');
     const statuses = [];
     for (const caller of [server.guest, ...accounts]) {
       const { status, headers } = await caller[method.toLowerCase()](path).query(query).send(body);

@@ -2,6 +2,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 import { readDesign } from '@pressleaf/core';
+import { fileKindsOf } from '@pressleaf/core/api';
 import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
 import { SignJWT } from 'jose';
@@ -102,10 +103,7 @@ export class InstantRenderer implements PatternRenderer, PictureRenderer {
 
   pattern: PatternRenderer['pattern'] = async ({ document, paper }, { onProgress }) => {
     onProgress(0.5);
-    await this.gate;
-    const failure = this.nextFailure;
-    this.nextFailure = undefined;
-    if (failure) throw failure;
+    await this.waitOrFail();
     const design = readDesign(JSON.parse(document));
     return {
       files: { pdf: Buffer.from(`${design.name} on ${paper}`), cutFiles: Buffer.from(`cut files of ${design.name}`) },
@@ -116,6 +114,26 @@ export class InstantRenderer implements PatternRenderer, PictureRenderer {
       })),
     };
   };
+
+  extra: PatternRenderer['extra'] = async ({ extra }) => {
+    await this.waitOrFail();
+    return Object.fromEntries(fileKindsOf(extra).map(kind => [kind, Buffer.from(extra)]));
+  };
+
+  figures: PatternRenderer['figures'] = async () => ({
+    status: 'ready',
+    pageCount: 1,
+    fusibleSheets: 0,
+    difficulty: 'Easy',
+    fabrics: [],
+  });
+
+  private async waitOrFail() {
+    await this.gate;
+    const failure = this.nextFailure;
+    this.nextFailure = undefined;
+    if (failure) throw failure;
+  }
 
   picture = async () => {
     this.picturesBegun++;

@@ -65,6 +65,14 @@ export async function generate(quilter: Quilter, request: object) {
   return patternOnce(quilter, body.id);
 }
 
+/** Asks until the reply is no longer `working`. */
+export async function whenDone(ask: () => ReturnType<Quilter['get']>) {
+  for (;;) {
+    const { body } = await ask().expect(200);
+    if (body.status !== 'working') return body;
+  }
+}
+
 export const submit = async (author: Quilter, design = anOriginal()) =>
   generate(author, { ...(await uploaded(author, design)), submitToStore: true });
 

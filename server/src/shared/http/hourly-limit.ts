@@ -8,6 +8,7 @@ import type { CallerRequest } from './access';
 export const HOURLY_LIMITS = {
   saves: 5000,
   favorites: 1000,
+  patternExtras: 1000,
   kitQuotes: 600,
   pictures: 600,
   imports: 120,

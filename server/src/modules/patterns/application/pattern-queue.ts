@@ -1,5 +1,6 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { LimitError } from '@pressleaf/core';
+import { variantOf } from '@pressleaf/core/api';
 import { MoreThanOrEqual } from 'typeorm';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database, type Tx } from '../../../shared/database/database';
@@ -7,7 +8,7 @@ import { codeOf, stackOf } from '../../../shared/errors';
 import { FairQueue } from '../../../shared/fair-queue';
 import { BackgroundWork } from '../../../shared/shared-work';
 import { UsersService } from '../../users/application/users.service';
-import { PatternRenderer, variantOf, type PatternJob, type RenderedPattern } from '../domain/pattern-renderer';
+import { PatternRenderer, type PatternJob, type RenderedPattern } from '../domain/pattern-renderer';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
 import { PatternSnapshotRow, quiltToDraw, type PatternRef } from '../domain/pattern-snapshot';
@@ -19,7 +20,8 @@ const RECORD_AGAIN_MS = 5000;
 const FAILED = { status: 'failed', holdsGem: false } as const;
 const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
 
-function reasonFor(error: unknown): string | null {
+/** Null for a fault that only the log explains. */
+export function reasonFor(error: unknown): string | null {
   if (DISK_FULL_CODES.includes(codeOf(error) ?? '')) return 'Our server ran out of room. Please try again later.';
   return error instanceof LimitError ? error.message : null;
 }

@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { PATTERNS_IN_THE_MAKING, patternQuiltSchema } from '@pressleaf/core/api';
+import { PATTERNS_IN_THE_MAKING, patternQuiltSchema, variantOf } from '@pressleaf/core/api';
 import type { PatternQuote, PatternQuoteQuery, PatternRequest, User } from '@pressleaf/core/api';
 import { In, IsNull } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { ApiError } from '../../../shared/errors';
 import { Clock } from '../../../shared/time';
-import { Artwork } from '../../catalog/application/artwork';
 import { keepPatternPictures } from '../../fabric-pictures/domain/snapshot-pictures';
 import { UsersService } from '../../users/application/users.service';
-import { variantOf } from '../domain/pattern-renderer';
 import { PatternSnapshotRow } from '../domain/pattern-snapshot';
 import { PatternRow } from '../domain/pattern.entity';
 import { priceCloth, requirePayable } from '../domain/pricing';
@@ -40,7 +38,6 @@ export class PatternRequestsService {
     private readonly clock: Clock,
     private readonly users: UsersService,
     private readonly sources: PatternSources,
-    private readonly artwork: Artwork,
     private readonly queue: PatternQueue,
     private readonly submissions: SubmissionsService,
   ) {}
@@ -82,7 +79,8 @@ export class PatternRequestsService {
     source: PatternSource & { edition: string },
     request: PatternRequest,
   ): Promise<{ id: string; isQueued: boolean }> {
-    const wanted = { ownerId: user.id, edition: source.edition, ...variantOf({ paper: user.paper, ...request }) };
+    const variant = variantOf({ paper: user.paper, wholeShapes: false, ...source.variant, ...request });
+    const wanted = { ownerId: user.id, edition: source.edition, ...variant, isOutdated: false };
     const earlier = await tx.findOneBy(PatternRow, wanted);
     if (earlier && earlier.status !== 'failed') return { id: earlier.id, isQueued: false };
 
@@ -108,9 +106,8 @@ export class PatternRequestsService {
     return { id, isQueued: true };
   }
 
-  private async requireMakeable(tx: Tx, ownerId: string, { artwork }: PatternSource): Promise<void> {
-    const missing = (await this.artwork.unknownAmong(tx, artwork)).slice(0, 5).join(', ');
-    if (missing) throw new ApiError('unknown_artwork', `This design uses artwork that we don't have: ${missing}.`);
+  private async requireMakeable(tx: Tx, ownerId: string, source: PatternSource): Promise<void> {
+    await this.sources.requireArtwork(tx, source);
     if ((await tx.countBy(PatternRow, { ownerId, status: In(['queued', 'generating']) })) >= PATTERNS_IN_THE_MAKING) {
       const message = `You already have ${PATTERNS_IN_THE_MAKING} patterns being made. Try again when one is ready.`;
       throw new ApiError('too_many_requests', message);

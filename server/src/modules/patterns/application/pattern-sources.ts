@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import type { PatternQuilt } from '@pressleaf/core/api';
+import type { PatternQuilt, PatternVariant } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
-import { found } from '../../../shared/errors';
+import { ApiError, found } from '../../../shared/errors';
+import { Artwork } from '../../catalog/application/artwork';
 import { DesignsService } from '../../designs/application/designs.service';
 import { versionConflict } from '../../designs/application/synced-documents';
 import { GalleryService } from '../../gallery/application/gallery.service';
@@ -14,6 +15,8 @@ interface StoredQuilt extends Pick<PatternRow, 'designVersion' | 'galleryId'> {
   readonly document: string;
   /** Null for one of the user's designs, which gets its edition with its first pattern. */
   readonly edition: string | null;
+  /** The earlier pattern's, if the quilt is its copy. */
+  readonly variant?: PatternVariant;
 }
 
 export type PatternSource = StoredQuilt & DesignOutline;
@@ -25,12 +28,18 @@ export class PatternSources {
     private readonly database: Database,
     private readonly designs: DesignsService,
     private readonly gallery: GalleryService,
+    private readonly artwork: Artwork,
     private readonly renderer: PatternRenderer,
   ) {}
 
   async get(ownerId: string, quilt: PatternQuilt): Promise<PatternSource> {
     const stored = await this.database.read(tx => this.read(tx, ownerId, quilt));
     return { ...stored, ...(await this.renderer.outline(ownerId, stored.document)) };
+  }
+
+  async requireArtwork(tx: Tx, { artwork }: PatternSource): Promise<void> {
+    const missing = (await this.artwork.unknownAmong(tx, artwork)).slice(0, 5).join(', ');
+    if (missing) throw new ApiError('unknown_artwork', `This design uses artwork that we don't have: ${missing}.`);
   }
 
   private async read(tx: Tx, ownerId: string, quilt: PatternQuilt): Promise<StoredQuilt> {
@@ -42,7 +51,7 @@ export class PatternSources {
     if ('patternId' in quilt) {
       const pattern = found(await tx.findOneBy(PatternRow, { id: quilt.patternId, ownerId }), 'pattern');
       const { edition, galleryId, designVersion } = pattern;
-      return { edition, galleryId, designVersion, document: await documentOf(tx, pattern) };
+      return { edition, galleryId, designVersion, variant: pattern, document: await documentOf(tx, pattern) };
     }
     const { document, version } = found(await this.designs.documentOf(tx, ownerId, quilt.designId), 'design');
     if (version !== quilt.designVersion) throw versionConflict();

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Page, PageQuery, Pattern } from '@pressleaf/core/api';
+import { variantOf, type Page, type PageQuery, type Pattern } from '@pressleaf/core/api';
 import { In, Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
@@ -9,7 +9,7 @@ import { isoTime } from '../../../shared/time';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternQueue } from './pattern-queue';
 
-/** The patterns that carry a review of these editions, which may be the ones on the other paper. */
+/** The patterns that carry a review of these editions, which may be other variants. */
 const submittedAmong = (tx: Tx, ownerId: string, rows: PatternRow[]): Promise<PatternRow[]> =>
   tx.findBy(PatternRow, {
     ownerId,
@@ -56,7 +56,7 @@ export class PatternsService {
 
   private present(stored: PatternRow, submitted: PatternRow[]): Pattern {
     const row = this.queue.current(stored);
-    const { id, name, designId, designVersion, galleryId, paper, status, pdfBytes, svgZipBytes } = row;
+    const { id, name, designId, designVersion, galleryId, status, pdfBytes, svgZipBytes } = row;
     const storeReview = submitted.find(other => other.edition === row.edition)?.storeReview ?? 'none';
     const urlOf = (file: string): string | null => (status === 'ready' ? `/patterns/${id}/${file}` : null);
     return {
@@ -66,7 +66,8 @@ export class PatternsService {
       designVersion,
       galleryId,
       ...factsOf(row),
-      paper,
+      ...variantOf(row),
+      isOutdated: row.isOutdated,
       status,
       progress: row.progress,
       failureMessage: row.failureMessage,

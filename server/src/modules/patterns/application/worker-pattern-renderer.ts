@@ -9,19 +9,31 @@ import type { DesignTask, PatternTask } from './pattern-worker';
 
 const HEAP_MB = 1024;
 const OUTLINE_LIMITS = { workers: 1, jobsPerAccount: 20 };
+const SUMMARY_LIMITS = { workers: 1, jobsPerAccount: 10 };
 const ADVICE = 'Try it with fewer pieces, or fewer piled on one another.';
 
 export function workerPatternRenderer(config: Config, execArgv?: string[]): PatternRenderer {
   const catalogDir = new DataPaths(config.DATA_DIR).catalog;
-  const patterns = new LimitedPool({
+  const patternWorker = {
     filename: require.resolve('./pattern-worker'),
-    name: 'pattern',
     execArgv,
-    maxThreads: threadsFor(config.PATTERN_WORKERS),
     seconds: config.PATTERN_TIMEOUT_SEC,
     heapMb: HEAP_MB,
     tooSlow: `This design took too long to draw. ${ADVICE}`,
     tooLarge: `This design needs more memory than we can give it. ${ADVICE}`,
+  };
+  const patterns = new LimitedPool({
+    ...patternWorker,
+    name: 'pattern',
+    maxThreads: threadsFor(config.PATTERN_WORKERS),
+  });
+
+  // Summaries are free, so they have threads of their own, and never hold up a pattern that is being paid for.
+  const summaryTurns = new FairQueue(SUMMARY_LIMITS);
+  const summaries = new LimitedPool({
+    ...patternWorker,
+    name: 'figures',
+    maxThreads: threadsFor(SUMMARY_LIMITS.workers),
   });
 
   // Outlines have threads of their own, so that a price never waits for a pattern.
@@ -46,10 +58,12 @@ export function workerPatternRenderer(config: Config, execArgv?: string[]): Patt
         .run<RenderedPattern>(task, { signal, transferList: [progress] })
         .finally(() => reports.off('message', onProgress).close());
     },
+    extra: (job, signal) => patterns.run({ ...job, catalogDir }, { signal, name: 'extra' }),
+    figures: (askerId, job) => summaryTurns.run(askerId, signal => summaries.run({ ...job, catalogDir }, { signal })),
     firstReleaseMaterials: (document, signal) =>
       patterns.run({ catalogDir, document } satisfies DesignTask, { signal, name: 'firstReleaseMaterials' }),
     close: async () => {
-      await Promise.all([patterns.close(), outlines.destroy()]);
+      await Promise.all([patterns.close(), summaries.close(), outlines.destroy()]);
     },
   };
 }

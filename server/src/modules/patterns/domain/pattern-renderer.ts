@@ -1,14 +1,8 @@
-import type { Paper } from '@pressleaf/core/api';
+import type { ExtraFileKind, PatternExtra, PatternVariant } from '@pressleaf/core/api';
 import type { MaterialLine } from '@pressleaf/core/yardage';
 import type { QuiltToDraw } from '../../pictures/application/picture-renderer';
 import type { DesignOutline } from './design-outline';
-
-/** The choices that change a pattern's files but not its price. Each is a column of the pattern's row. */
-export interface PatternVariant {
-  readonly paper: Paper;
-}
-
-export const variantOf = ({ paper }: PatternVariant): PatternVariant => ({ paper });
+import type { PatternFigures } from './pattern-figures';
 
 export type FabricAmount = Pick<MaterialLine, 'fabricId' | 'yards' | 'buyYards'>;
 
@@ -24,6 +18,17 @@ export interface RenderedPattern {
   readonly materials: FabricAmount[];
 }
 
+/** For work that paints no pictures. */
+export interface LayoutJob extends PatternVariant {
+  readonly document: string;
+}
+
+export interface ExtraJob extends LayoutJob {
+  readonly extra: PatternExtra;
+}
+
+export type RenderedExtra = Partial<Record<ExtraFileKind, Uint8Array>>;
+
 export interface JobWatch {
   readonly signal: AbortSignal;
   readonly onProgress: (fraction: number) => void;
@@ -34,6 +39,10 @@ export abstract class PatternRenderer {
   abstract outline: (ownerId: string, document: string) => Promise<DesignOutline>;
   /** Rejects with a `LimitError`, whose message is fit to show, when the design itself is the cause. */
   abstract pattern: (job: PatternJob, watch: JobWatch) => Promise<RenderedPattern>;
+  /** Rejects as `pattern` does. */
+  abstract extra: (job: ExtraJob, signal: AbortSignal) => Promise<RenderedExtra>;
+  /** Those who ask take turns, and none waits for a pattern. */
+  abstract figures: (askerId: string, job: LayoutJob) => Promise<PatternFigures>;
   /** For a pattern made by release 1.0.0, which stored no materials. */
   abstract firstReleaseMaterials: (document: string, signal: AbortSignal) => Promise<FabricAmount[]>;
   /** Rejects whatever is under way. */

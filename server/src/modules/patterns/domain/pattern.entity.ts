@@ -1,7 +1,6 @@
-import type { Paper, PatternStatus, StoreReview } from '@pressleaf/core/api';
+import type { Paper, PatternStatus, PatternVariant, StoreReview } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { QuiltFactsColumns } from '../../../shared/database/columns';
-import type { PatternVariant } from './pattern-renderer';
 
 /** A pattern, and until it is ready, its job in the queue. */
 @Entity('patterns')
@@ -18,6 +17,9 @@ export class PatternRow extends QuiltFactsColumns implements PatternVariant {
   @Column('text', { nullable: true }) sourceGalleryId!: string | null;
   @Column('text') name!: string;
   @Column('text') paper!: Paper;
+  @Column('boolean') wholeShapes!: boolean;
+  /** A release that numbers or trims pieces differently sets this on every ready pattern, in a migration. */
+  @Column('boolean') isOutdated!: boolean;
   @Column('text') status!: PatternStatus;
   /** A gem is set aside, to be debited when the pattern is ready. */
   @Column('boolean') holdsGem!: boolean;

@@ -1,20 +1,27 @@
-import { Controller, Delete, Get, Param, Post, Res } from '@nestjs/common';
+import { Controller, Delete, Get, Ip, Param, Post, Res } from '@nestjs/common';
 import {
+  extraFilesSchema,
+  extraRequestSchema,
   pageOf,
   pageQuerySchema,
   patternQuoteQuerySchema,
   patternQuoteSchema,
   patternRequestSchema,
   patternSchema,
+  patternSummaryQuerySchema,
+  patternSummarySchema,
 } from '@pressleaf/core/api';
 import type { Page, PageQuery, Pattern, PatternQuote, PatternQuoteQuery, PatternRequest } from '@pressleaf/core/api';
+import type { ExtraFiles, ExtraRequest, PatternSummary, PatternSummaryQuery } from '@pressleaf/core/api';
 import type { Response } from 'express';
-import { UserId } from '../../../shared/http/access';
+import { Open, UserId } from '../../../shared/http/access';
 import { HourlyLimit } from '../../../shared/http/hourly-limit';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
 import { sendFile } from '../../../shared/http/caching';
+import { PatternExtras } from '../application/pattern-extras';
 import { PatternFiles } from '../application/pattern-files';
 import { PatternRequestsService } from '../application/pattern-requests.service';
+import { PatternSummaries } from '../application/pattern-summaries';
 import { PatternsService } from '../application/patterns.service';
 
 @Controller('patterns')
@@ -22,6 +29,8 @@ export class PatternsController {
   constructor(
     private readonly patterns: PatternsService,
     private readonly requests: PatternRequestsService,
+    private readonly summaries: PatternSummaries,
+    private readonly extras: PatternExtras,
     private readonly files: PatternFiles,
   ) {}
 
@@ -29,6 +38,17 @@ export class PatternsController {
   @Returns(patternQuoteSchema)
   quote(@UserId() userId: string, @QueryOf(patternQuoteQuerySchema) query: PatternQuoteQuery): Promise<PatternQuote> {
     return this.requests.quote(userId, query);
+  }
+
+  @Get('summary')
+  @Open()
+  @Returns(patternSummarySchema)
+  summary(
+    @UserId() userId: string | null,
+    @Ip() address: string,
+    @QueryOf(patternSummaryQuerySchema) query: PatternSummaryQuery,
+  ): Promise<PatternSummary> {
+    return this.summaries.of(userId, address, query);
   }
 
   @Post()
@@ -66,6 +86,28 @@ export class PatternsController {
   @ReturnsFile('application/zip')
   async cutFiles(@UserId() userId: string, @Param('id') id: string, @Res() response: Response): Promise<void> {
     sendFile(response, this.files.path(await this.patterns.getReady(userId, id), 'cutFiles'), 'private');
+  }
+
+  @Post(':id/extras')
+  @HourlyLimit('patternExtras')
+  @Returns(extraFilesSchema)
+  extra(
+    @UserId() userId: string,
+    @Param('id') id: string,
+    @BodyOf(extraRequestSchema) { extra }: ExtraRequest,
+  ): Promise<ExtraFiles> {
+    return this.extras.request(userId, id, extra);
+  }
+
+  @Get(':id/extras/:file')
+  @ReturnsFile('application/*')
+  async extraFile(
+    @UserId() userId: string,
+    @Param('id') id: string,
+    @Param('file') file: string,
+    @Res() response: Response,
+  ): Promise<void> {
+    sendFile(response, await this.files.extraPath(await this.patterns.getReady(userId, id), file), 'private');
   }
 
   @Get(':id/thumbnail')
