@@ -78,7 +78,6 @@ export * from './quilt/checks';
 export * from './quilt/cloth';
 export * from './quilt/clothText';
 export * from './quilt/counts';
-export * from './quilt/difficulty';
 export * from './quilt/designLimits';
 export * from './quilt/difficulty';
 export * from './quilt/frame';

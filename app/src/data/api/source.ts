@@ -6,8 +6,8 @@ import { api } from './client';
 export interface Source<Data> {
   readonly queryKey: readonly unknown[];
   readonly queryFn: () => Promise<Data>;
-  /** While this holds, a screen that shows the data loads it again every moment. */
-  readonly isChanging?: (data: Data) => boolean;
+  /** While this holds, a screen that shows the data loads it again every moment. `error` is the last load's. */
+  readonly isChanging?: (data: Data, error: unknown) => boolean;
 }
 
 export interface PagedSource<Item> {

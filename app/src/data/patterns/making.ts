@@ -1,5 +1,5 @@
 import { patternQuoteSchema, patternSchema } from '@pressleaf/core/api';
-import type { Pattern, PatternCost, PatternQuilt, PatternQuote } from '@pressleaf/core/api';
+import type { Pattern, PatternCost, PatternQuilt, PatternQuote, PatternVariant } from '@pressleaf/core/api';
 import { signedInUserId } from '../account/accountFolder';
 import { api, noReply } from '../api/client';
 import { reload } from '../api/queryClient';
@@ -19,12 +19,12 @@ export const isBeingMade = ({ status }: Pattern): boolean => status === 'queued'
 
 export const patterns: PagedSource<Pattern> = { ...pagedSource('/patterns', patternSchema), isChanging: isBeingMade };
 
-const urlOf = (patternId: string): string => `/patterns/${encodeURIComponent(patternId)}`;
+export const patternUrl = (patternId: string): string => `/patterns/${encodeURIComponent(patternId)}`;
 
-export const fetchPattern = (id: string): Promise<Pattern> => api.get(urlOf(id), patternSchema);
+export const fetchPattern = (id: string): Promise<Pattern> => api.get(patternUrl(id), patternSchema);
 
 /** Edits go up first, so that the price and the pattern are of what is on screen. */
-const onServer = async (quilt: QuiltChoice): Promise<PatternQuilt> =>
+export const onServer = async (quilt: QuiltChoice): Promise<PatternQuilt> =>
   'designId' in quilt ? { designId: quilt.designId, designVersion: await uploadNow(quilt.designId) } : quilt;
 
 async function fetchQuote(quilt?: PatternQuilt): Promise<PatternQuote> {
@@ -65,7 +65,7 @@ export async function whenMade(started: Pattern, onProgress?: (pattern: Pattern)
   return pattern;
 }
 
-export interface PatternWishes {
+export interface PatternWishes extends Partial<PatternVariant> {
   /** The cost on screen. The server refuses to charge more. */
   readonly expectedCost?: PatternCost;
   /** Only for a design. */
@@ -77,6 +77,6 @@ export const requestPattern = async (quilt: QuiltChoice, wishes: PatternWishes):
   api.post('/patterns', patternSchema, { ...(await onServer(quilt)), ...wishes });
 
 export async function removeFailedPattern(id: string): Promise<void> {
-  await api.delete(urlOf(id), noReply);
+  await api.delete(patternUrl(id), noReply);
   await reload({ queryKey: patterns.queryKey });
 }

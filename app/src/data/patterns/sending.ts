@@ -1,4 +1,6 @@
+import { matOfExtra, type ExtraFileKind, type Pattern, type PatternExtra } from '@pressleaf/core/api';
 import { outgoingFile, services, type MailDraft, type Outcome, type OutgoingFile } from '../../domain/services';
+import { extraPath } from './extras';
 import type { ShelvedPattern } from './shelf';
 
 const pdfOf = (pattern: ShelvedPattern): OutgoingFile =>
@@ -15,3 +17,9 @@ export const savePattern = (pattern: ShelvedPattern): Promise<Outcome> => servic
 
 export const exportCutFiles = (pattern: ShelvedPattern): Promise<Outcome> =>
   services().share.shareFile(outgoingFile(pattern.cutFilesPath, 'zip', pattern.name, 'cut files'));
+
+export function shareExtra({ id, name }: Pattern, extra: PatternExtra, kind: ExtraFileKind): Promise<Outcome> {
+  const mat = matOfExtra(extra);
+  const suffix = mat ? `${mat} mat ${kind === 'pdf' ? 'key' : 'files'}` : 'for a copy shop';
+  return services().share.shareFile(outgoingFile(extraPath(id, extra, kind), kind, name, suffix));
+}

@@ -21,7 +21,7 @@ export const isShelved = (pattern: Pattern): pattern is ShelvedPattern => 'local
 const shelfFolder = (): string => `${accountFolder(signedInUserId())}/patterns`;
 
 /** Both the folder of its files and the key of its record. */
-const placeOf = (patternId: string): string => `${shelfFolder()}/${patternId}`;
+export const placeOf = (patternId: string): string => `${shelfFolder()}/${patternId}`;
 
 type PatternFile = Pick<Download, 'name' | 'kind'> & { readonly url: string | null; readonly bytes: number | null };
 
@@ -44,7 +44,7 @@ async function readShelved(place: string): Promise<ShelvedPattern | null> {
 }
 
 /** A file that is already there is replaced only by a whole new one. */
-async function download({ url, bytes, ...file }: PatternFile): Promise<void> {
+export async function download({ url, bytes, ...file }: PatternFile): Promise<void> {
   if (url === null) throw new DownloadError(null);
   const source = { url: absoluteUrl(url), headers: bearerHeaders() };
   await services().files.download({ ...file, ...source, bytes: bytes ?? undefined });

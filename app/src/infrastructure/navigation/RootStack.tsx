@@ -12,10 +12,13 @@ import OrderKitScreen from '../../presentation/screens/kit/OrderKitScreen';
 import ModerationScreen from '../../presentation/screens/moderation/ModerationScreen';
 import RecentlyDeletedScreen from '../../presentation/screens/myDesigns/RecentlyDeletedScreen';
 import NewDesignScreen from '../../presentation/screens/newDesign/NewDesignScreen';
+import CopyShopFileScreen from '../../presentation/screens/patterns/CopyShopFileScreen';
 import DownloadPatternScreen from '../../presentation/screens/patterns/DownloadPatternScreen';
 import GeneratePatternScreen from '../../presentation/screens/patterns/GeneratePatternScreen';
+import MatFilesScreen from '../../presentation/screens/patterns/MatFilesScreen';
 import MyPatternsScreen from '../../presentation/screens/patterns/MyPatternsScreen';
 import PatternViewerScreen from '../../presentation/screens/patterns/PatternViewerScreen';
+import RemakePatternScreen from '../../presentation/screens/patterns/RemakePatternScreen';
 import SignInScreen from '../../presentation/screens/signIn/SignInScreen';
 import PurchaseHistoryScreen from '../../presentation/screens/store/PurchaseHistoryScreen';
 import StoreScreen from '../../presentation/screens/store/StoreScreen';
@@ -42,6 +45,9 @@ export default function RootStack(): ReactElement {
       <Stack.Screen name="GeneratePattern" component={GeneratePatternScreen} />
       <Stack.Screen name="DownloadPattern" component={DownloadPatternScreen} />
       <Stack.Screen name="PatternViewer" component={PatternViewerScreen} />
+      <Stack.Screen name="RemakePattern" component={RemakePatternScreen} />
+      <Stack.Screen name="MatFiles" component={MatFilesScreen} />
+      <Stack.Screen name="CopyShopFile" component={CopyShopFileScreen} />
       <Stack.Screen name="MyPatterns" component={MyPatternsScreen} />
       <Stack.Screen name="OrderKit" component={OrderKitScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />

@@ -1,3 +1,4 @@
+import type { PatternVariant } from '@pressleaf/core/api';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Picture } from '../../domain/services';
@@ -21,6 +22,9 @@ export type StackRoutes = {
   GeneratePattern: { designId: string };
   DownloadPattern: { galleryId: string };
   PatternViewer: { patternId: string };
+  RemakePattern: { patternId: string; name: string; variant: PatternVariant };
+  MatFiles: { patternId: string };
+  CopyShopFile: { patternId: string };
   MyPatterns: undefined;
   OrderKit: { patternId: string };
   Order: { orderId: string };

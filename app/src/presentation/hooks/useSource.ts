@@ -24,7 +24,8 @@ export function useSource<Data>(
 ): UseQueryResult<Data> {
   return useQuery({
     ...source,
-    refetchInterval: ({ state }) => state.data !== undefined && isChanging?.(state.data) && CHANGING_POLL_MS,
+    refetchInterval: ({ state }) =>
+      state.data !== undefined && isChanging?.(state.data, state.error) && CHANGING_POLL_MS,
     ...options,
     subscribed: useIsFocused(),
   });

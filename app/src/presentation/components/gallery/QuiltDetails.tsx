@@ -17,6 +17,8 @@ import ButtonPair from '../common/buttons/ButtonPair';
 import Card from '../common/cards/Card';
 import ListRow from '../common/cards/ListRow';
 import QuiltCard from '../common/cards/QuiltCard';
+import SummaryCard from '../patterns/SummaryCard';
+import { usePatternSummary } from '../patterns/usePatternSummary';
 import { ActionButton, ActionMenu } from './ActionControls';
 import { galleryActions, moreActionsFor } from './galleryActions';
 
@@ -33,6 +35,7 @@ export default function QuiltDetails({ item, onFavorite, onReport, onGone }: Pro
   const navigation = useNavigation();
   const send = useSystemSheet();
   const user = useUser();
+  const summary = usePatternSummary({ galleryId: item.id });
   const { basedOn, reportedByMe } = item;
   const { report } = galleryStrings;
   const openSource = (): void => navigation.dispatch(StackActions.push('GalleryDetail', { galleryId: basedOn?.id }));
@@ -64,6 +67,7 @@ export default function QuiltDetails({ item, onFavorite, onReport, onGone }: Pro
           onPress: () => send(() => services().share.shareLink({ title: item.title, url: item.shareUrl })),
         }}
       />
+      <SummaryCard summary={summary} />
       <View style={styles.actions}>
         {user?.id === item.authorId ? (
           <ActionButton icon={Undo2} action={galleryActions.withdrawQuilt(item)} onDone={onGone} />

@@ -18,11 +18,14 @@ function Progress({ of: pattern }: { readonly of: Pattern | null }): ReactElemen
 interface Props {
   readonly action: string;
   readonly making: PatternMaking;
+  /** Why no pattern can be made, where that is known beforehand. It takes the button's place. */
+  readonly refusal?: string;
 }
 
 /** The button that starts a pattern, then its progress, then what went wrong. */
-export default function MakingFooter({ action, making }: Props): ReactElement {
+export default function MakingFooter({ action, making, refusal }: Props): ReactElement {
   const { quote, start, working, inFlight, failed, error } = making;
+  if (refusal) return <Notice tint="danger" {...patternStrings.refused(refusal)} />;
   return (
     <>
       {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}

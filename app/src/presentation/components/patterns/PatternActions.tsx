@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderDown from 'lucide-react-native/icons/folder-down';
 import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { exportCutFiles, mailPattern, savePattern } from '../../../data/patterns/sending';
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
@@ -12,11 +13,13 @@ import { showToast } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
 import IconButton from '../common/buttons/IconButton';
+import MoreFilesSheet from './MoreFilesSheet';
 
 export default function PatternActions({ pattern }: { readonly pattern: ShelvedPattern }): ReactElement {
   const navigation = useNavigation();
   const { viewer } = patternStrings;
   const send = useSystemSheet();
+  const [showsMore, setShowsMore] = useState(false);
   const save = async (): Promise<void> => {
     if ((await savePattern(pattern)) === 'done') showToast(viewer.saved, 'success');
   };
@@ -46,6 +49,15 @@ export default function PatternActions({ pattern }: { readonly pattern: ShelvedP
         onPress={() => navigation.navigate('OrderKit', { patternId: pattern.id })}
         style={styles.action}
       />
+      <IconButton
+        caption
+        once
+        icon={Ellipsis}
+        label={viewer.more}
+        onPress={() => setShowsMore(true)}
+        style={[styles.action, styles.oneWord]}
+      />
+      {showsMore && <MoreFilesSheet pattern={pattern} onClose={() => setShowsMore(false)} />}
     </View>
   );
 }

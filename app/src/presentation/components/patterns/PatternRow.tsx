@@ -50,6 +50,8 @@ export default function PatternRow({ pattern, shelved }: Props): ReactElement {
       <View style={styles.badges}>
         {isBeingMade(pattern) && <Badge tint="accent" label={mine.beingMade} />}
         {status === 'failed' && <Badge tint="danger" label={mine.failed} />}
+        {pattern.wholeShapes && <Badge label={patternStrings.wholeShapes.label} />}
+        {pattern.isOutdated && <Badge label={mine.outdated} />}
         {shelved && <Badge icon={Check} label={mine.downloaded} />}
         {galleryId !== null && <Badge label={mine.fromGallery} />}
         {storeReview !== 'none' && <Badge tint={REVIEW_TINTS[storeReview]} label={mine.reviews[storeReview]} />}

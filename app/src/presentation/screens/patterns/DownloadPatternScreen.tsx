@@ -16,7 +16,7 @@ export default function DownloadPatternScreen({ route }: ScreenProps<'DownloadPa
       subtitle={quilt.data?.title}
       quilt={quilt}
       choice={{ galleryId }}
-      renderSummary={item => (
+      renderQuilt={item => (
         <QuiltCard short name={item.title} facts={item} picture={{ uri: absoluteUrl(item.pictureUrl) }} />
       )}
     />

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/cards/Card';
-import Text from '../../components/common/basics/Text';
 import DesignPreview from '../../components/patterns/DesignPreview';
 import PatternCheckout from '../../components/patterns/PatternCheckout';
 import SubmitSwitch from '../../components/patterns/SubmitSwitch';
@@ -21,14 +20,7 @@ export default function GeneratePatternScreen({ route }: ScreenProps<'GeneratePa
       quilt={design}
       choice={{ designId }}
       wishes={{ submitToStore }}
-      renderSummary={loaded => (
-        <>
-          <DesignPreview design={loaded} />
-          <Text variant="small" tone="muted">
-            {patternStrings.oneVersion}
-          </Text>
-        </>
-      )}
+      renderQuilt={loaded => <DesignPreview design={loaded} />}
       renderOptions={locked => (
         <Card>
           <SubmitSwitch design={design.data} value={submitToStore} onChange={setSubmitToStore} disabled={locked} />

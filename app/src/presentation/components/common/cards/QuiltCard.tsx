@@ -1,10 +1,12 @@
+import { formatSize } from '@pressleaf/core';
 import type { QuiltFacts } from '@pressleaf/core/api';
 import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContainerSize, type ContainerSize } from '../../../hooks/useContainerSize';
+import { commonStrings } from '../../../strings/common';
 import { cardSurface, colors, space } from '../../../theme';
-import QuiltFactsRow from './QuiltFactsRow';
+import FactsRow from './FactsRow';
 import WallPicture from './WallPicture';
 
 interface Props {
@@ -35,7 +37,13 @@ export default function QuiltCard({ name, facts, picture, short }: Props): React
             <WallPicture source={picture} style={{ width, aspectRatio }} />
           ))}
       </View>
-      <QuiltFactsRow facts={facts} />
+      <FactsRow
+        facts={[
+          [commonStrings.facts.size, formatSize(facts)],
+          [commonStrings.facts.pieces, facts.pieceCount.toLocaleString('en-US')],
+          [commonStrings.facts.fabrics, String(facts.fabricCount)],
+        ]}
+      />
     </View>
   );
 }

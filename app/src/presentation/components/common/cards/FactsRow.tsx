@@ -1,9 +1,6 @@
-import { formatSize } from '@pressleaf/core';
-import type { QuiltFacts } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { commonStrings } from '../../../strings/common';
 import { space } from '../../../theme';
 import Text from '../basics/Text';
 
@@ -19,12 +16,18 @@ function Fact({ label, value }: { readonly label: string; readonly value: string
   );
 }
 
-export default function QuiltFactsRow({ facts }: { readonly facts: QuiltFacts }): ReactElement {
+interface Props {
+  readonly facts: readonly (readonly [label: string, value: string])[];
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A few figures side by side, each over its name. */
+export default function FactsRow({ facts, style }: Props): ReactElement {
   return (
-    <View style={styles.row}>
-      <Fact label={commonStrings.facts.size} value={formatSize(facts)} />
-      <Fact label={commonStrings.facts.pieces} value={facts.pieceCount.toLocaleString('en-US')} />
-      <Fact label={commonStrings.facts.fabrics} value={String(facts.fabricCount)} />
+    <View style={[styles.row, style]}>
+      {facts.map(([label, value]) => (
+        <Fact key={label} label={label} value={value} />
+      ))}
     </View>
   );
 }
