@@ -1,4 +1,6 @@
+import { AppState, Platform } from 'react-native';
 import { DOWNLOAD_STALL_MS, DownloadError } from '../../src/domain/services';
+import { keepDownloadsOutOfBackups } from '../../src/infrastructure/adapters/backup';
 import { files } from '../../src/infrastructure/adapters/files';
 import { blobUtil, disk, serve } from './support/fakeDisk';
 
@@ -103,4 +105,17 @@ describe('stored files', () => {
     jest.spyOn(blobUtil, 'unlink').mockImplementationOnce((_path, reply) => reply('Read-only file system'));
     await expect(files.remove(PATTERN.name)).rejects.toThrow('Read-only');
   });
+});
+
+it('iOS is told to leave all but the fabric pictures out of backups', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  jest.spyOn(blobUtil, 'ls').mockResolvedValueOnce(['accounts', 'fabricPictures', 'thumbnails']);
+  keepDownloadsOutOfBackups({ report: jest.fn() });
+  listen.mock.lastCall[1]('background');
+  await new Promise(setImmediate);
+  expect(blobUtil.excludeFromBackupKey.mock.calls.flat()).toEqual([
+    'file:///my documents/accounts',
+    'file:///my documents/thumbnails',
+  ]);
 });

@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import mark from '../../assets/brand/mark.json';
 import { version } from '../../package.json';
+import { FABRIC_PICTURES_FOLDER } from '../../src/domain/services';
 import { colors } from '../../src/presentation/theme';
 import { APP_LINK_PREFIX } from '@pressleaf/core/api';
 import { linkedLibraries } from '../../../scripts/release/autolinking';
@@ -51,6 +52,14 @@ describe('the native projects', () => {
 
     expect(libraryManifests.join()).toContain('WRITE_EXTERNAL_STORAGE');
     expect(new Set(kept)).toEqual(new Set(['android.permission.INTERNET', 'android.permission.ACCESS_NETWORK_STATE']));
+  });
+
+  it.each(['fullBackupContent', 'dataExtractionRules'])('back up only designs and fabric pictures, by %s', setting => {
+    const name = new RegExp(`android:${setting}="@(xml/\\w+)"`).exec(manifest)[1];
+    const rules = readFileSync(join(APP, `android/app/src/main/res/${name}.xml`), 'utf8');
+    const included = [...rules.matchAll(/<include domain="(\w+)" path="(.+?)"/g)].map(rule => rule.slice(1).join(' '));
+    expect(manifest).toContain('android:allowBackup="true"');
+    expect(new Set(included)).toEqual(new Set(['database async-storage', `file ${FABRIC_PICTURES_FOLDER}`]));
   });
 
   it('open the links that the app shares', () => {

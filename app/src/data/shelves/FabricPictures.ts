@@ -4,11 +4,17 @@ import { ERROR_STATUS } from '@pressleaf/core/api';
 import { Mutex } from 'async-mutex';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { createStore } from 'zustand/vanilla';
-import { DownloadError, PictureError, type FileService, type KeyValueStorage } from '../../domain/services';
+import {
+  DownloadError,
+  FABRIC_PICTURES_FOLDER,
+  PictureError,
+  type FileService,
+  type KeyValueStorage,
+} from '../../domain/services';
 import { absoluteUrl, bearerHeaders } from '../api/client';
 import { OfflineError } from '../api/errors';
 
-const FOLDER = 'fabricPictures/';
+const FOLDER = `${FABRIC_PICTURES_FOLDER}/`;
 /** How a picture is named in the JSON of a design, an undo step, a shelf item or an unanswered save. */
 const MENTION = /"pictureId":"([0-9a-f]{64})"/g;
 

@@ -58,6 +58,9 @@ export interface PickedFile {
   readonly base64: string;
 }
 
+/** The only files that go into the phone's backup. The others can be made again, or must not leave the device. */
+export const FABRIC_PICTURES_FOLDER = 'fabricPictures';
+
 export type Outcome = 'done' | 'cancelled';
 
 /** Names are relative to the app's own folder, such as `patterns/<id>.pdf`. Folders are made as needed. */

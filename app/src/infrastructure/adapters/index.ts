@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 import { Linking } from 'react-native';
 import Config from 'react-native-config';
 import type { Services } from '../../domain/services';
+import { keepDownloadsOutOfBackups } from './backup';
 import { captureSvg } from './captureSvg';
 import { connectivity } from './connectivity';
 import { startCrashReports } from './crashReports';
@@ -16,6 +17,7 @@ import { storage } from './storage';
 import VideoView from './VideoView';
 
 const crashReports = startCrashReports(Config.SENTRY_DSN);
+keepDownloadsOutOfBackups(crashReports);
 
 /** Import this before the app, so that a crash while the app's modules load is reported too. */
 export const phoneServices: Omit<Services, 'config' | 'purchases'> = {

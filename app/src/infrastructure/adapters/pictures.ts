@@ -59,7 +59,7 @@ async function pick(source: PictureSource): Promise<Picture | null> {
 async function keep({ uri }: Picture, name: string): Promise<void> {
   const path = storedPath(name);
   await replaceFile(path, copy => fs.cp(pathOfUri(uri), copy));
-  // Android's manifest turns backups off for the whole app.
+  // Marked at once, so that not even a crash lets a photo reach a backup. Android's backup rules leave it out.
   if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(path);
 }
 

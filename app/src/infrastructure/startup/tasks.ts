@@ -1,5 +1,6 @@
 import { catalogStore } from '../../data/catalog';
 import { designStore } from '../../data/designs';
+import { forgetFilesNotRestored } from '../../data/restoredDevice';
 import { restoreSession, watchAccount } from '../../data/session/sessionState';
 import { sendSignOuts } from '../../data/session/signOut';
 import { fabricPictures, shelfStore } from '../../data/shelves';
@@ -16,10 +17,13 @@ import { whenBackInTouch } from './whenBackInTouch';
 export const hydrations: readonly (() => Promise<unknown>)[] = [
   loadFonts,
   restoreSession,
-  () => designStore().hydrate(),
   () => shelfStore().hydrate(),
   () => fabricPictures().hydrate(),
-  () => catalogStore.hydrate(),
+  async () => {
+    await designStore().hydrate();
+    await forgetFilesNotRestored(designStore());
+    await catalogStore.hydrate();
+  },
 ];
 
 /** These start once, in order, just before the first screen, and run for as long as the app does. */

@@ -26,7 +26,9 @@
 
   <application
     android:name=".MainApplication"
-    android:allowBackup="false"
+    android:allowBackup="true"
+    android:dataExtractionRules="@xml/data_extraction_rules"
+    android:fullBackupContent="@xml/backup_rules"
     android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"

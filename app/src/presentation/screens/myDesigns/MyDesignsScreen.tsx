@@ -7,11 +7,11 @@ import CardGrid from '../../components/common/cards/CardGrid';
 import Screen from '../../components/common/layout/Screen';
 import DesignCard from '../../components/myDesigns/DesignCard';
 import DesignMenu from '../../components/myDesigns/DesignMenu';
+import DesignsFooter from '../../components/myDesigns/DesignsFooter';
 import NoDesigns from '../../components/myDesigns/NoDesigns';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
 import ThumbnailMaker from '../../components/myDesigns/ThumbnailMaker';
 import MyPatternsButton from '../../components/patterns/MyPatternsButton';
-import RecentlyDeletedButton from '../../components/recentlyDeleted/RecentlyDeletedButton';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useSyncNow } from '../../components/sync/useSync';
 import { useDesignSummaries } from '../../hooks/useDesigns';
@@ -53,7 +53,7 @@ export default function MyDesignsScreen(): ReactElement {
         onRefresh={refresh}
         keyOf={summary => summary.id}
         renderCard={summary => <DesignCard summary={summary} onOpen={open} onMenu={setMenuId} />}
-        ListFooterComponent={RecentlyDeletedButton}
+        ListFooterComponent={DesignsFooter}
       />
       {focused && <ThumbnailMaker summaries={summaries} />}
       {menuSummary && <DesignMenu summary={menuSummary} onClose={() => setMenuId(null)} />}
