@@ -43,9 +43,10 @@ function* withUnderlap(region: Region, underlapIn: number): Work<Region> {
   let kept = region;
   // Growing a jagged outline a little and then the rest of the way is far quicker than doing it at once.
   for (const growthIn of [underlapIn + COARSENESS_ALLOWANCE_IN, inward, -inward - outward, outward]) {
-    kept = offset(kept, growthIn, ARC_TOLERANCE_IN);
     yield;
+    kept = offset(kept, growthIn, ARC_TOLERANCE_IN);
   }
+  yield;
   return withoutSmallHoles(kept).map(ring =>
     coarsenRing(softenCorners(softenCorners(ring, ARC_TOLERANCE_IN), ARC_TOLERANCE_IN / 3), SMOOTH_IN),
   );
@@ -74,8 +75,11 @@ function keptRectangular(outline: Region, parts: readonly Region[]): readonly Re
 }
 
 function* cutAway(outline: Region, offcuts: readonly Region[], showing: readonly Region[]): Work<readonly Region[]> {
-  const without = (some: readonly Region[]): Work<readonly Region[]> =>
-    partsThatShow(partsOf(subtract(outline, some.flat())), showing);
+  function* without(some: readonly Region[]): Work<readonly Region[]> {
+    const left = subtract(outline, some.flat());
+    yield;
+    return yield* partsThatShow(partsOf(left), showing);
+  }
   const parts = yield* without(offcuts);
   yield;
   const large = offcuts.filter(offcut => regionArea(offcut) >= WORTH_SQ_IN.splitting);
@@ -87,10 +91,10 @@ function* cutAway(outline: Region, offcuts: readonly Region[], showing: readonly
 function* areSturdy(parts: readonly Region[], outline: Region): Work<boolean> {
   for (const widthIn of [CUTTABLE.widthIn, CUTTABLE.finestWidthIn]) {
     const isFrail = (part: Region): boolean => narrowPart(part, widthIn) !== undefined;
+    yield;
     if (!parts.some(isFrail)) return true;
     yield;
     if (!partsOf(outline).some(isFrail)) return false;
-    yield;
   }
   return true;
 }
@@ -100,11 +104,14 @@ function* trimWith(underlapIn: number, outline: Region, showing: readonly Region
   const coarse = showing.map(region => coarsen(withoutSmallHoles(region)));
   if (sumOf(coarse.flat(), ring => ring.length) > MOST_COARSE_POINTS) return [];
   const needed = [...coarse.flat(), ...(yield* bridgesBetween(coarse, FAR_APART_IN))];
+  yield;
   // Offcuts that reach a little past the piece leave no hairline of it behind.
   const surround = offset(coarsen(outline), COARSENESS_ALLOWANCE_IN, ARC_TOLERANCE_IN);
   function* partsKeeping(region: Region): Work<readonly Region[]> {
     yield;
-    const hidden = partsOf(subtract(surround, yield* withUnderlap(unite(region), underlapIn)));
+    const kept = yield* withUnderlap(unite(region), underlapIn);
+    yield;
+    const hidden = partsOf(subtract(surround, kept));
     const offcuts = hidden.filter(offcut => regionArea(offcut) >= WORTH_SQ_IN.trimming);
     yield;
     return offcuts.length > 0 ? yield* cutAway(outline, offcuts, showing) : [];

@@ -16,7 +16,7 @@ import { boxOfSize, fitsIn, transformBox } from '../geometry/moves';
 import { boxOfPosition, largestFirst, nest, shiftTo, type Nestable } from '../geometry/nesting';
 import { silhouetteOf, type Silhouette } from '../geometry/silhouette';
 import { transformSpot } from '../geometry/spot';
-import { boundsOf, type Unit } from '../pieces/units';
+import type { Unit } from '../pieces/units';
 import { mergeDrawings, transformDrawing, transformStroke, type Drawing } from './drawing';
 import { takeTestSquare } from './joinedPages';
 import { numberedDrawing, outlineStrokes, SURROUND_IN } from './numberedOutlines';

@@ -5,7 +5,12 @@ import { requireArtwork } from '../artwork';
 
 const JPEG_QUALITY = 86;
 
-export const toJpeg = (canvas: Canvas): Promise<Buffer> => canvas.encode('jpeg', JPEG_QUALITY);
+/** Empties the canvas afterwards, so that its pixels need not wait for the garbage collector. */
+export async function toJpeg(canvas: Canvas): Promise<Buffer> {
+  const jpeg = await canvas.encode('jpeg', JPEG_QUALITY);
+  canvas.width = canvas.height = 1;
+  return jpeg;
+}
 
 /** A JPEG of the finished quilt in its real fabrics. */
 export async function renderQuiltPicture(design: Design, catalog: ArtCatalog, longSidePx: number): Promise<Buffer> {

@@ -8,7 +8,7 @@ import type { Plan } from '../../plan';
 import type { Booklet, Picture } from '../Booklet';
 import { chapter, heading, introduction, keepTogether, type Block } from '../flow';
 import { table, type Column, type Figure, type Row, type Words } from '../table';
-import { COLORS, TYPE } from '../theme';
+import { TYPE } from '../theme';
 import { inches, numbered, OWN_FABRIC, size, yards } from '../words';
 import { sleeveSize } from './finishingSteps';
 import type { GuidePages } from './step';
