@@ -1,20 +1,22 @@
 import {
   circle,
   defineMotif,
-  feathers,
   leaf,
+  petal,
   place,
   radial,
   spline,
   stretch,
   stroke,
+  tufts,
   turn,
   unite,
+  wedge,
   weld,
   type Region,
 } from '../../src/kit';
 
-// Three fine-rayed purple heads and a bud, on narrow-leaved stems.
+// Two fine-rayed purple heads, one half open and a bud, on narrow-leaved stems.
 export default defineMotif({
   title: 'Asters',
   tags: ['aster', 'michaelmas daisy', 'september', 'birth flower', 'purple', 'wildflower', 'fall', 'autumn'],
@@ -34,35 +36,37 @@ export default defineMotif({
         1,
       ),
     );
-    for (const [x, y, degrees, length, fabric] of [
-      [47, 98, -160, 30, 'forest'],
-      [48, 99, -22, 32, 'forest'],
-      [46, 76, -98, 20, 'forest'],
-      [59, 46, -24, 26, 'forest'],
+    for (const [x, y, degrees, length] of [
+      [47, 98, -160, 30],
+      [48, 99, -22, 32],
+      [46, 76, -98, 20],
+      [61, 38, -18, 26],
     ] as const) {
-      piece('leaf', fabric, leaf(x, y, degrees, length, 7.4, 2));
+      piece('leaf', 'forest', leaf(x, y, degrees, length, 7.4, 2));
       piece('leaf vein', 'moss', leaf(x, y, degrees, length * 0.8, 1.8, 1.9));
     }
     for (const [x, y, size, squash, degrees] of [
-      [64, 18, 0.86, 0.74, 16],
-      [76, 61, 0.78, 0.84, 34],
-      [31, 38, 1.06, 0.94, -18],
+      [74, 59, 0.94, 0.84, 34],
+      [33, 36, 1.16, 0.94, -18],
     ] as const) {
       const posed = (shape: Region): Region => place(stretch(shape, 1, squash), { x, y, scale: size, turn: degrees });
       piece(
         'back petals',
         'plum',
-        posed(unite(circle(0, 0, 13), radial(spline('6,-1.6! 17,-2.7 24,0! 17,2.7 6,1.6!'), 13))),
+        posed(unite(circle(0, 0, 13), radial(spline('6,-1.6! 17,-2.7 24,0! 17,2.7 6,1.6!'), 12))),
       );
       piece(
         'front petals',
         'lilac',
-        posed(turn(unite(circle(0, 0, 7), radial(spline('4,-1! 14,-2.2 22,0! 14,2.2 4,1!'), 13)), 14)),
+        posed(turn(unite(circle(0, 0, 7), radial(spline('4,-1! 14,-2.2 22,0! 14,2.2 4,1!'), 12)), 15)),
       );
       piece('center shade', 'rust', posed(circle(0, 0, 6.8)));
       piece('center', 'yellow', posed(circle(-0.7, -1.4, 5.4)));
     }
-    piece('bud', 'plum', unite(feathers('18,69 18.1,69', 4, -180, -114, 13, 4.4), circle(17, 68, 2)));
+    piece('opening flower', 'plum', unite(circle(64, 22, 3), tufts('64,23 64.1,23', 7, -150, -6, 21, 5)));
+    piece('opening petals', 'lilac', unite(circle(64, 22, 2.6), tufts('64,23 64.1,23', 4, -128, -30, 16, 3.8)));
+    piece('flower cup', 'moss', wedge(64, 21, 6, 4, 196));
+    piece('bud', 'plum', petal(19, 70, -146, 14, 9));
     piece('bud cup', 'moss', spline('12,69.6! 15,67 16.6,63! 20.6,67 20,71 16,72'));
   },
 });
