@@ -18,7 +18,7 @@ export default defineMotif({
       spline('50,42 63,36.6 78,42 86,59 81,80 66,94 50,96 34,94 19,80 14,59 22,42 37,36.6'),
     );
     const dipped = intersect(grow(apple, 1.2), spline('8,53! 22,55 36,62 52,60 66,61 80,54 92,52! 92,104! 8,104!'));
-    piece('puddle', 'tan', spline('16,100 27,93 70,88 85,90 85,95 72,99 58,102.6 40,103 25,104.6'));
+    piece('puddle', 'gold', spline('16,100 27,93 70,88 85,90 85,95 72,99 58,102.6 40,103 25,104.6'));
     piece('caramel shade', 'rust', dipped);
     piece('caramel', 'gold', ellipse(43, 59, 36, 32), dipped);
     piece('caramel shine', 'parch', stroke('20,60,0 23.6,72,4.4 33,84,0'));
