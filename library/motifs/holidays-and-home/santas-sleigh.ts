@@ -18,7 +18,7 @@ import {
 
 // A scrolled red sleigh on golden runners, loaded for the night.
 export default defineMotif({
-  title: 'Santa’s Sleigh',
+  title: "Santa's Sleigh",
   tags: ['christmas', 'sleigh', 'santa', 'presents', 'gifts', 'toy sack', 'sled', 'winter'],
   sizeIn: 16,
   pack: '2027-12',

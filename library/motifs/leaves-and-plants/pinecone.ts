@@ -28,24 +28,24 @@ export default defineMotif({
       return shape;
     };
     for (const [x, y, degrees] of [
-      [-10, 8, 176],
-      [12, 8, 16],
+      [-12, 4, 180],
+      [12, 4, 8],
     ] as const) {
       piece(
         'needles',
         'forest',
-        unite(circle(x, y, 3), tufts(`${x},${y} ${x + 0.1},${y}`, 6, degrees - 44, degrees + 44, 34, 3.2)),
+        unite(circle(x, y, 3), tufts(`${x},${y} ${x + 0.1},${y}`, 5, degrees - 40, degrees + 40, 34, 3.4)),
       );
       piece(
         'light needles',
         'moss',
-        unite(circle(x, y, 2.4), tufts(`${x},${y} ${x + 0.1},${y}`, 3, degrees - 34, degrees + 34, 28, 2.8, 0, 4)),
+        unite(circle(x, y, 2.4), tufts(`${x},${y} ${x + 0.1},${y}`, 2, degrees - 10, degrees + 10, 28, 2.8, 0, 4)),
       );
     }
     piece(
       'twig',
       'bark',
-      unite(limb('-14,8,3.4 0,6,4.4 14,8,3.4'), stroke('0,6,4.4 0,20'), stroke('0,6,4 7,-3 17,-8,4.6')),
+      unite(limb('-14,4,3.4 0,2,4.4 14,4,3.4'), stroke('0,2,4.4 0,20'), stroke('0,2,4 6,-5 15,-10,4.6')),
     );
     const coneScale = spline('-4,-12! 4,-12! 6.6,-1 4.6,3.6 0,7! -4.6,3.6 -6.6,-1');
     for (const [y, count, reach] of [
@@ -64,7 +64,7 @@ export default defineMotif({
       });
       const row = unite(...scales, ellipse(0, y - 8, reach * 0.8 + 4, 6));
       piece('scale tips', 'tan', row);
-      piece('scales', count % 2 ? 'brown' : 'bark', move(row, 0, -3.8));
+      piece('scales', count % 2 ? 'bark' : 'brown', move(row, 0, -3.8));
     }
   },
 });
