@@ -62,9 +62,13 @@ export default defineMotif({
       ),
       dress,
     );
-    piece('hand', 'dawn', ellipse(23.6, 55, 3, 2.4, -20));
+    piece('hand', 'moss', ellipse(23.6, 55, 3, 2.4, -20));
     piece('sleeve', 'black', spline('41,38 46,39 44,46 36,53 29,60! 24.6,51.6! 34,46'));
-    piece('face', 'dawn', spline('34,21! 33.4,26 29.6,30! 33.4,30.6! 33.8,33 34,36 39,35! 40,38.6! 44,37! 46,22!'));
+    piece(
+      'face',
+      'moss',
+      spline('34,21! 33.4,26 29.6,30! 33.2,30.6! 33.4,32! 36.6,31.6! 33.6,33.4! 33.8,36 39,35! 40,38.6! 44,37! 46,22!'),
+    );
     piece(
       'hair',
       'orange',
@@ -74,8 +78,7 @@ export default defineMotif({
         stroke('46,31,7 56,34,6 64,30,4 73,30,0'),
       ),
     );
-    piece('eye', 'black', ellipse(36, 27, 0.8, 1.1));
-    piece('smile', 'orange', stroke('33.6,32.2,.9 35.6,32.4,1.1 37.4,31,.4'));
+    piece('eye', 'black', stroke('34.6,26.8,.6 36,27.8,1 38,26.8,.4'));
     const hat = piece(
       'hat',
       'black',

@@ -1,6 +1,4 @@
 import {
-  band,
-  circle,
   defineMotif,
   ellipse,
   intersect,
@@ -8,7 +6,6 @@ import {
   place,
   polar,
   polygon,
-  radial,
   range,
   spline,
   star,
@@ -49,12 +46,7 @@ export default defineMotif({
     );
     piece('bell rim', 'cream', spline('65,12 71,8 84,11 96,21 98.6,28 91,29 79,24.6 69,18'));
     piece('bell opening', 'brown', spline('69,12.6 73,11.4 83,14 92.6,21.4 94.6,25.6 89,25.2 80,21.4 72,16.6'));
-    const triangle = band(polygon(range(3).map(i => polar(0, 0, 11.4, i * 120 - 90))), 2.2);
-    const emblem = place(radial(triangle, 2), { x: 74, y: 39, turn: 14 });
-    piece(
-      'star',
-      'indigo',
-      unite(emblem, subtract(place(star(0, 0, 6, 11, 6.2), { x: 74, y: 39, turn: 14 }), circle(74, 39, 4.2))),
-    );
+    const hexagon = polygon(range(6).map(corner => polar(0, 0, 4.2, corner * 60)));
+    piece('star', 'indigo', place(subtract(star(0, 0, 6, 11.4, 6.6), hexagon), { x: 74, y: 39, turn: 14 }));
   },
 });

@@ -1,7 +1,6 @@
 import {
   circle,
   defineMotif,
-  ellipse,
   leaf,
   limb,
   move,
@@ -28,12 +27,12 @@ export default defineMotif({
     const standing = {
       robe: '-4,7! 5,9 8,26 8,46 11,66! -10,66!',
       cloak: '-5,4! 0,9 -1,26 0,46 -4,67! -13,67 -21,64! -14,42 -11,16',
-      fold: '-7,16,0 -8,40,3 -13,66,5',
+      fold: '-8,24,0 -9,46,2 -14,69,4',
     };
     const kneeling = {
       robe: '-4,7! 4,9 6,22 8,34 14,42 11,47 -14,47!',
       cloak: '-5,4! 0,9 -3,24 -2,36 0,47! -16,48 -32,46! -20,37 -13,16',
-      fold: '-8,16,0 -11,34,3 -19,47,5',
+      fold: '-9,20,0 -12,35,2 -21,50,4',
     };
     const kings = [
       {
@@ -92,7 +91,6 @@ export default defineMotif({
       piece('face', king.skin, onHead(subtract(profile, rectangle(-9, -9, 6, 20))));
       piece('beard', king.hair, onHead(beard));
       piece('crown', 'gold', onHead(king.hat));
-      piece('eye', 'black', onHead(ellipse(2.6, -1.2, 0.75, 0.85)));
     }
     piece('star', 'gold', unite(star(92, 10, 4, 11, 2.6), turn(star(92, 10, 4, 6.6, 2.6), 45, 92, 10)));
   },
