@@ -5,8 +5,10 @@ import {
   checkDesign,
   fabricCount,
   finishedSize,
+  measureQuilt,
   missingArtwork,
   placedPieces,
+  quiltDifficulty,
 } from '@pressleaf/core';
 import { bundledCatalog, publisherDesigns } from '../src';
 import { buildDesigns, checkDesigns } from '../src/designs/buildDesigns';
@@ -22,11 +24,18 @@ const compose = (changes: Partial<QuiltSource>) => composeDesign('tulip', { ...B
 describe("the publisher's designs", () => {
   const designs = publisherDesigns();
 
-  test('are twelve, from a 12 in block to a 60 in scene, with Heron Lake first', () => {
+  test('are 36, from a 12 in block to a 60 in scene, with Heron Lake first', () => {
     const widths = designs.map(design => finishedSize(design).widthIn);
-    expect(new Set(designs.map(design => design.id)).size).toBe(12);
+    expect(new Set(designs.map(design => design.id)).size).toBe(36);
     expect([Math.min(...widths), Math.max(...widths)]).toEqual([12, 60]);
     expect(designs[0]?.name).toBe('Heron Lake');
+  });
+
+  test('after the first twelve have at most 16 fabrics, and half of those are small and easy', () => {
+    const later = designs.slice(12).map(measureQuilt);
+    expect(Math.max(...later.map(facts => facts.fabricCount))).toBeLessThanOrEqual(16);
+    const small = later.filter(({ widthIn, heightIn }) => Math.max(widthIn, heightIn) <= 24);
+    expect(small.map(quiltDifficulty)).toEqual(Array(12).fill('easy'));
   });
 
   test.each(designs)('$name can be sewn from bundled artwork and a kit of at most 32 fabrics', design => {
