@@ -35,7 +35,7 @@ describe("the publisher's designs", () => {
     const later = designs.slice(12).map(measureQuilt);
     expect(Math.max(...later.map(facts => facts.fabricCount))).toBeLessThanOrEqual(16);
     const small = later.filter(({ widthIn, heightIn }) => Math.max(widthIn, heightIn) <= 24);
-    expect(small.map(quiltDifficulty)).toEqual(Array(12).fill('easy'));
+    expect(small.map(quiltDifficulty)).toEqual(Array(12).fill('Easy'));
   });
 
   test.each(designs)('$name can be sewn from bundled artwork and a kit of at most 32 fabrics', design => {
