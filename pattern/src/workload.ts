@@ -18,7 +18,9 @@ import {
 } from '@pressleaf/core';
 import { isTangled } from './geometry/tangles';
 
-const MOST: Workload = { points: 500_000, edgeIn: 90_000, areaSqIn: 200_000, overlap: 40_000_000 };
+const MOST: Workload = { points: 460_000, edgeIn: 70_000, areaSqIn: 200_000, overlap: 40_000_000 };
+/** Lace takes more memory for its size, so a piece's points beyond this many count half as much again. */
+const LACY_POINTS = 1000;
 const MOST_POINTS_IN_A_PIECE = 15_000;
 /** Parsing a stretched outline is slow in itself, so this is checked before any is parsed. */
 const MOST_STRETCHED_LETTERS = 4_000_000;
@@ -94,7 +96,7 @@ export function workloadOf(design: Design, catalog: Catalog): Workload {
     return boxesOverlap(limit, placed.bounds) ? [extentOf(placed, limit)] : [];
   });
   return {
-    points: sumOf(extents, extent => extent.points),
+    points: sumOf(extents, ({ points }) => points + Math.max(0, points - LACY_POINTS) / 2),
     areaSqIn: sumOf(extents, extent => boxArea(extent.box)),
     edgeIn: sumOf(extents, extent => extent.edgeInPerSqIn * boxArea(extent.box)),
     overlap: overlapOf(extents),

@@ -21,7 +21,7 @@ import { mergeDrawings, transformDrawing, transformStroke, type Drawing } from '
 import { takeTestSquare } from './joinedPages';
 import { numberedDrawing, outlineStrokes, SURROUND_IN } from './numberedOutlines';
 import { TileGrid } from './tileGrid';
-import { arrangementsOf, PICTURE_IN, type Arrangement, type UnitCard } from './unitCards';
+import { arrangementsOf, isPortrait, PICTURE_IN, type Arrangement, type UnitCard } from './unitCards';
 
 /** Upright if it can be, then on its side, then corner to corner. */
 const TURNS_DEG = [0, -90, 20, -20, 40, -40, 65, -65];
@@ -113,7 +113,7 @@ export function layOutPlacementSheets(units: readonly Unit[], window: Size): Pla
   const pages: OpenPage[] = [];
   const waiting = units.flatMap((unit): LooseCard[] => {
     const outline = outlineOf(unit, window);
-    if (!outline) return [apartFromOutline(arrangementsOf(unit, PICTURE_IN.large))];
+    if (!outline) return [apartFromOutline(arrangementsOf(unit, PICTURE_IN[isPortrait(unit) ? 'portrait' : 'large']))];
     const framed = {
       outline,
       orientations: arrangementsOf(unit, PICTURE_IN.small, growBox(outline.silhouette.box, SURROUND_IN)),

@@ -1,4 +1,4 @@
-import { batchesOf, groupBy, type Size } from '@pressleaf/core';
+import { batchesOf, boxHeight, boxWidth, groupBy, sumOf, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
 import { areaOfAll, largestFirst } from '../geometry/nesting';
 import { ofFabric } from '../pieces/patternPieces';
@@ -7,8 +7,8 @@ import { TemplatePage, type TracingPage } from './templatePage';
 import { looseTemplate, type LooseTemplate } from './templates';
 import { TemplateSet } from './templateSet';
 
-/** Every template is tried on the pages of every other, so thousands are nested this many at a time. */
-const MOST_AT_ONCE = 400;
+/** Every template is tried on the pages of every other, and takes memory by its length, so they are nested in batches. */
+const MOST_AT_ONCE = { templates: 400, lengthIn: 3000 };
 const MOST_SETS_TRIED = 16;
 
 /** Those that already hold a fabric come first, so that its templates stay together. */
@@ -66,7 +66,9 @@ export function layOutTracingGuide(
   window: Size,
 ): TracingPage[] {
   const byFabric = lines.flatMap(line => ofFabric(pieces, line.fabricId).map(piece => ({ piece, line })));
-  const batches = batchesOf(byFabric, Math.ceil(byFabric.length / Math.ceil(byFabric.length / MOST_AT_ONCE)) || 1);
+  const lengthIn = sumOf(pieces, ({ box }) => Math.hypot(boxWidth(box), boxHeight(box)));
+  const batchCount = Math.ceil(Math.max(pieces.length / MOST_AT_ONCE.templates, lengthIn / MOST_AT_ONCE.lengthIn));
+  const batches = batchesOf(byFabric, Math.ceil(byFabric.length / batchCount) || 1);
   const nested = batches.flatMap(batch =>
     nestBatch(
       batch.map(({ piece, line }) => looseTemplate(piece, line, window)),

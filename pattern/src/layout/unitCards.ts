@@ -10,6 +10,8 @@ export const CARD_IN = { padding: 0.08, title: 0.42, caption: 0.2, narrowest: 1.
 export const PICTURE_IN = {
   small: { widthIn: 1.15, heightIn: 1.15 },
   large: { widthIn: 1.8, heightIn: 2.1 },
+  /** Twelve of these fill a page. */
+  portrait: { widthIn: 2.4, heightIn: 1.75 },
 } satisfies Record<string, Size>;
 /** Enough for its caption. */
 const NARROWEST_PICTURE_IN = 1.1;
@@ -28,8 +30,12 @@ export interface Arrangement extends Orientation {
   readonly card: UnitCard;
 }
 
-function stagesFor({ pieces }: Unit): number {
-  if (pieces.length > 60) return 12;
+/** Only a motif made from a photo has so many pieces. */
+export const isPortrait = ({ pieces }: Unit): boolean => pieces.length > 60;
+
+function stagesFor(unit: Unit): number {
+  if (isPortrait(unit)) return 12;
+  const { pieces } = unit;
   return pieces.length > 30 ? 8 : pieces.length > 9 ? 4 : 3;
 }
 
@@ -47,7 +53,7 @@ export function arrangementsOf(
   const stages = stagesFor(unit);
   const picture = pictureWithin(most, boundsOf(unit.pieces));
   const [width, height] = [boxWidth(outline), boxHeight(outline)];
-  return [Math.min(stages, 4), 2, 1].flatMap(columns => {
+  return [stages % 3 === 0 ? 3 : 4, 2, 1].flatMap(columns => {
     const rows = Math.ceil(stages / columns);
     const widthIn =
       2 * CARD_IN.padding + Math.max(columns > 1 ? CARD_IN.withNote : CARD_IN.narrowest, columns * picture.widthIn);
