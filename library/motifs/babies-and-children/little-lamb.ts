@@ -6,7 +6,6 @@ import {
   limb,
   mirror,
   place,
-  polygon,
   puff,
   rectangle,
   soften,
@@ -19,69 +18,51 @@ import {
   type Region,
 } from '../../src/kit';
 
-// A lamb asleep, with her legs folded under her fleece.
+// A lamb asleep, with her forelegs stretched out before her.
 export default defineMotif({
   title: 'Little Lamb',
   tags: ['sheep', 'baby', 'nursery', 'easter', 'farm', 'sleeping', 'christening', 'animal'],
   sizeIn: 12,
   draw(piece) {
-    const onHead = (shape: Region): Region => place(shape, { x: 33, y: 40, turn: -12 });
-    const face = onHead(
-      mirror(
-        weld(
-          unite(
-            spline('-.1,-15! 11,-12 15.6,-2 14.6,9 8,17.6 -.1,20!'),
-            spline('12,-9! 22,-9 31,-3 34,5 30,7 20,4 13,-2!'),
-          ),
-          1,
-        ),
-      ),
-    );
-    const forelegs = unite(
-      soften(stroke('42,67,11 25,74,8.6 11,77,8.6'), 2.2),
-      soften(stroke('52,73,12 46,82,9 31,85,8.6'), 2.2),
-    );
-    const hindLeg = soften(stroke('82,70,11 78,81,9 63,84.6,8.4'), 2.2);
-    piece(
-      'hooves and features',
-      'bark',
-      unite(grow(face, -0.8), polygon('30,40 60,50 82,70 36,72'), forelegs, hindLeg),
-    );
-    piece(
-      'leg',
-      'dawn',
-      subtract(
-        unite(forelegs, hindLeg, rectangle(42, 67, 40, 5)),
-        circle(10, 78, 7),
-        circle(31, 85.6, 5.8),
-        circle(62, 85, 7),
-      ),
-    );
-    const opening = intersect(grow(face, -1.8), onHead(rectangle(-14, 0, 28, 22)));
+    const onHead = (shape: Region): Region => place(shape, { x: 31, y: 34, turn: -12 });
+    const skull = spline('-.1,-15! 11,-12 15,-2 13.6,9 7.6,17.6 -.1,20!');
+    const face = onHead(mirror(weld(unite(skull, spline('12,-9! 21,-8 29,-1 31,8 27,9 18,4 13,-2!')), 1)));
     piece(
       'fleece shadow',
       'mist',
-      subtract(
-        unite(
-          puff('24,56 40,42 62,37 80,43 88,58 84,72 66,75 46,74 30,68', 18, 6.4, 0.12),
-          puff('91,47 95,43 97,48 93,52', 5, 3.4, 0.1),
-          onHead(puff('-13,-13 -7,-19 6,-19.6 13,-13 0,-11', 9, 5.6, 0.05)),
-          onHead(rectangle(-13, -18, 26, 14)),
-          stroke('42,32,4 54,36 54,44'),
-        ),
-        opening,
+      unite(
+        puff('21,56 38,44 62,41 80,45 89,60 86,76 66,79 44,79 24,74', 19, 6, 0.1),
+        puff('92,58 97,58 99,65 94,66', 5, 3.4, 0.1),
+        onHead(puff('-13,-13 -7,-19 6,-19.6 13,-13 0,-11', 9, 5.6, 0.05)),
+        onHead(rectangle(-10, -18, 20, 36)),
       ),
     );
+    // The legs meet under the fleece, and their hooves show from one dark piece beneath.
+    const legs = unite(
+      soften(stroke('30,70,10 18,76,7.4 6,78,7'), 2),
+      soften(stroke('42,73,11 31,82,7.6 17,85,7.2'), 2),
+      limb('30,72,3 78,75,3'),
+      soften(stroke('80,74,10 80,82,8.4! 70,84.6,7 59,85,7.2'), 2),
+    );
+    const hooves = unite(circle(4, 78, 8), circle(18, 86, 5.2), circle(57, 86, 8));
+    piece('hooves', 'bark', unite(grow(legs, -0.6), intersect(legs, hooves)));
+    piece('legs', 'dawn', subtract(legs, hooves));
     piece(
       'fleece',
       'white',
       subtract(
-        puff('42,66 54,54 60,41 70,40.6 79,45 84,56 79,66 64,68', 13, 5.6, 0.12, 3),
-        opening,
-        spiral(73, 53, [1, 4.6], [0, 400], [1.4, 1.6]),
-        spiral(59, 62, [1, 4.2], [120, 500], [1.4, 1.6]),
+        puff('23,57 40,48 62,43.6 78,47 86,60 85,75 72,76 57,73 42,76 27,69', 20, 5.2, 0.1, 3),
+        spiral(75, 63, [1, 7], [-160, 290], [1.4, 2]),
+        spiral(59, 51, [1, 4.2], [120, 500], [1.4, 1.6]),
+        spiral(54, 64, [1, 3.8], [0, 380], [1.4, 1.6]),
       ),
     );
+    piece(
+      'bow',
+      'pink',
+      onHead(mirror(unite(spline('-.1,22! 5,19 10.6,18.6 11,26 6,26.4 -.1,24!'), circle(0, 22.6, 2.8)))),
+    );
+    piece('eyes and nose', 'bark', grow(onHead(mirror(skull)), -0.8));
     piece(
       'face',
       'dawn',
@@ -96,7 +77,7 @@ export default defineMotif({
         ),
       ),
     );
-    piece('inner ear', 'pink', onHead(mirror(spline('17,-4.6! 24,-4.4 29,-.6 30,3.4 23,1.6'))));
+    piece('inner ear', 'pink', onHead(mirror(spline('16.6,-4.4! 22,-3.8 26.6,.6 27.6,5.4 21,2'))));
     piece('topknot', 'white', onHead(puff('-11,-11 -6,-17 5,-17.6 11,-11 0,-8', 9, 4.8, 0.1)));
   },
 });

@@ -20,65 +20,67 @@ export default defineMotif({
   tags: ['kitty', 'bengal', 'spotted', 'rosettes', 'house cat', 'pet', 'feline', 'prowling'],
   sizeIn: 18,
   draw(piece) {
-    piece(
-      'far leg',
-      'bark',
-      unite(limb('36,54,10 40,66,6.4 44,76,4.8 41,78,4.8'), limb('73,50,12 68,62,7.6 72,70,5 67,77,4.6 64,78,4.6')),
-    );
     const coat = weld(
       unite(
-        spline(
-          '16,32! 34,28! 43,33 56,34 70,31 81,33 87,42 88,54 92,62 97,66! 97,74 96,80 89,80.6 88.6,77.6 92,75 91,69 81,63 74,53! 62,56 48,59 35,58! 28,66 21,76 17,80 11,79.6 11,76.6 15,74 20,64 22,56! 17,46',
-        ),
-        limb('80,37,6 91,34,5.4 98,25,5 97,15,5 92,9,4.6'),
+        spline('25,32! 47,28! 52,41 63,50 73,63 77,79 74,92 66,97! 46,96! 35,82 28,66 23,49'),
+        spline('31,58! 47,58! 45,74 42.6,88 42.6,96 38,98.4 31,97.6 31,93.6 34.4,90.6 33.4,78'),
+        limb('31,53,13 20,59,9 15,58,7.6 9,51,6.6'),
+        ellipse(7, 48.6, 5.2, 4.2, 35),
+        limb('70,92,7.4 84,91,6.8 92,81,6.4 91,69,6.2 88,59,6.2 92,50,6'),
       ),
-      1,
+      1.2,
     );
     // The spots and stripes are holes in the coat, over one dark piece.
     const rosettes = [
-      [46, 40, 20],
-      [56, 40.6, -10],
-      [66, 38.6, 30],
-      [77, 40, 70],
-      [41, 49, 60],
-      [52, 49.6, 160],
-      [63, 47.6, 200],
-      [81, 50.6, 110],
+      [46, 47, 50],
+      [55, 52.6, 30],
+      [46, 57.6, 80],
+      [62.6, 59.6, 50],
+      [60, 73, -20],
+      [69, 71.6, 60],
+      [57.6, 83, 70],
+      [68, 83, 130],
     ] as const;
+    const rosette = spline('-4.4,0 -2.8,-3 0.4,-2.8 3.6,-2.4 4.4,0.8 1.6,3.2 -2.2,3');
     piece('markings', 'brown', grow(coat, -0.3));
-    const rosette = spline('-3.8,0 -2.4,-2.6 0.6,-2.6 3.2,-2 3.8,0.8 1.4,2.8 -2,2.6');
-    const stripes = unite(
-      stroke('18,65,2.6 26,66,1'),
-      stroke('15,71,2.4 22,72,1'),
-      stroke('20,58,2.6 30,59,1'),
-      stroke('92,58,2.6 83,59,1'),
-      stroke('97,65,2.4 88,65,1'),
-      stroke('87,30,2.4 90,36,1.6'),
-      stroke('92,26,2.6 98,30,1.6'),
-      stroke('94,21,2.6 100,21,1.6'),
-      stroke('88,6,9 96,14,9'),
-    );
     piece(
       'coat',
       'gold',
       subtract(
         coat,
-        stripes,
-        ellipse(33, 51, 1.4, 2),
-        ellipse(36, 42, 1.5, 2),
-        ellipse(72, 46.6, 1.4, 1.8),
+        stroke('31,73,2.6 36,74.6,2.2 41,73.6,0'),
+        stroke('32,80,2.4 36,81.4,2 40.6,80.6,0'),
+        stroke('33,86.6,2.2 40,87,0'),
+        stroke('21,65,2.6 21,57,0'),
+        stroke('12,62,2.6 16,55.6,0'),
+        stroke('7,56,2.4 12.6,52,0'),
+        stroke('82,97,3.4 80.6,90,1'),
+        stroke('92,90,3.4 87,85.6,1'),
+        stroke('97,78,3.4 90.6,77.6,1'),
+        stroke('95,67,3.4 89,69,1'),
+        stroke('93,60,3.2 86.6,60,1'),
+        circle(93, 49, 5.6),
+        ellipse(38, 66, 2.2, 1.5, 20),
+        ellipse(39, 56, 1.4, 2),
+        ellipse(53.6, 61.6, 1.5, 2),
         ...rosettes.map(([x, y, degrees]) => place(rosette, { x, y, turn: degrees })),
       ),
     );
     piece(
       'rosette center',
       'rust',
-      unite(...rosettes.map(([x, y, degrees]) => place(ellipse(0, 0.7, 2.2, 1.8), { x, y, turn: degrees }))),
+      unite(...rosettes.map(([x, y, degrees]) => place(ellipse(0, 0.8, 2.6, 2), { x, y, turn: degrees }))),
     );
-    piece('bib', 'cream', spline('14,36! 30,38! 29,48 24,56! 14,52!'), coat);
-    piece('collar', 'teal', stroke('16.6,41,3 25,43.4,3 33,39.6,3 38,31,3'));
+    piece(
+      'belly shadow',
+      'rust',
+      spline('47,63! 48.6,70 50.4,75! 50.6,82 53,89 58,93! 48,97! 42.6,96! 42.6,87 44.6,75'),
+      coat,
+    );
+    piece('hind paw', 'cream', spline('47,97.6! 47.4,93.4 53,91 61,92.4 67,96.8! 58,98'));
+    piece('bib', 'cream', spline('23,34! 42,34! 40,45 37,51! 35.6,49! 34,58! 32.4,56! 30.6,65! 27,56 23,49!'), coat);
 
-    const onHead = (shape: Region): Region => place(shape, { x: 22, y: 25, turn: -6, scale: 0.98 });
+    const onHead = (shape: Region): Region => place(shape, { x: 35, y: 24, turn: -10, scale: 1.1 });
     const paired = (half: Region): Region => onHead(mirror(half));
     const skull = unite(
       spline('-.1,-13! 8,-12 14,-7 16,1 15,8 9,13 -.1,15.6!'),

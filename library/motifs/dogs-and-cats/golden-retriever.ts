@@ -1,109 +1,82 @@
-import { arc, circle, defineMotif, ellipse, place, spline, stroke, unite, type Region } from '../../src/kit';
+import { circle, defineMotif, ellipse, mirror, place, spline, stroke, unite, weld, type Region } from '../../src/kit';
 
 export default defineMotif({
   title: 'Golden Retriever',
   tags: ['dog', 'golden', 'retriever', 'pet', 'puppy', 'canine', 'standing', 'best friend'],
   sizeIn: 18,
   draw(piece) {
-    piece(
-      'far leg',
-      'tan',
-      unite(
-        spline('24,52! 35,54! 32,68 30,78 29.6,84 26,86 20,85.6 20,82.6 24,80 24.6,68'),
-        spline('60,52! 74,52! 71,64 73,73! 71,80 70,85 62,85.4 61.6,82.6 66,80 66,74 61,66'),
-      ),
-    );
     const tail = piece(
       'tail',
-      'tan',
-      spline(
-        '73,38! 82,37 90,32 94,24 95,16! 100,23 101,30! 103,28! 102,36 99,42! 102,41.6! 96,48 91,50! 92,52! 85,52 76,48!',
-      ),
+      'orange',
+      spline('68,86! 80,84 87,76 89,63! 95,70 97,78! 99,76! 98,85 95,90! 98,90! 91,96 86,97! 87,99! 78,99 68,97!'),
     );
     piece(
       'tail highlight',
       'gold',
-      spline('72,37! 82,36 89,31 94,15! 97.6,25 96.6,33! 98.6,32! 94,39 89.6,42! 91.6,43! 84,45.6 74,45!'),
+      spline('68,84! 84,74 89,62! 93,73 92.6,81! 94.6,80! 90,88 85,90.6! 87,92! 78,94 68,93!'),
       tail,
     );
     piece(
-      'belly feathering',
-      'sand',
-      spline(
-        '36,52! 68,50! 66,60 64,65! 62,62.6! 59,68! 56.6,65! 53,70! 50.6,67! 47,71! 45,69.6! 44,77! 40,73! 36,66!',
-      ),
+      'far foreleg',
+      'orange',
+      spline('20,62! 33,66! 32,82 31.6,92 31,98 25,99.4 19.6,98.4 20,94.6 23.4,92 22.6,80'),
     );
     const body = piece(
       'body',
+      'orange',
+      spline('22,30! 50,26! 55,42 62,54 71,66 77,81 75,94 68,98! 46,96! 34,88 26,72 18,52'),
+    );
+    piece('belly shadow', 'rust', spline('30,70! 56,64! 58,80 60,99! 31,99!'), body);
+    piece(
+      'haunch',
+      'gold',
+      weld(
+        unite(
+          spline('53,81 58,71 66,70 73,78 74,90! 71.6,88.6! 70,96 60,94 55,89'),
+          spline('51,99! 51.6,95 58,92.6 70,92 71,97.6 62,99.4'),
+        ),
+        0.6,
+      ),
+    );
+    piece(
+      'shoulder and foreleg',
       'gold',
       spline(
-        '17,26! 37,22! 43,32 51,36.6 64,37 75,37 82,43 84,53 86,62! 84,61.4! 87,68 89.6,73! 89,81 88.6,87 80,87.6 79.6,84.6 83.4,82 82.6,75 75,69 69,62 66,55! 56,60 44,62! 42,72 40.6,81 40.6,87 36,88.6 30.6,88 30.6,85 34.4,82 34,72 32,63! 23,58 17,46',
+        '34,40! 51,36! 55,48 59,58! 56,57! 56.6,67! 54,65! 52,75 51,81! 49,79! 48,88! 46.6,87! 46.6,95 45.4,100 39,101 34,100 34.4,96 38,93 37.4,82 35,68',
       ),
     );
+    piece('ruff', 'gold', spline('20,30! 48,30! 44,56 32,78! 22,68 20,64! 18,66! 16,56 16.4,51! 14,52! 16,41'));
+    piece('neck shadow', 'orange', spline('19,30! 51,30! 50,42 47,50! 45,47! 40,55 26,54 22,47! 20,49! 18.6,40'));
     piece(
-      'coat shadow',
-      'tan',
-      spline(
-        '46,47! 49,53! 50,49.6! 55,55! 56,50! 61,53.6! 62,49! 66,51! 71,44! 69.6,53 72,62 80,71 84,75! 80,78! 60,66! 42,64! 45,56',
-      ),
-      body,
-    );
-    piece('thigh feathering', 'sand', spline('81,47! 86,53 90,60! 87.6,59.6! 91,67! 88,66! 89,71! 83,66 80,58'));
-    piece('ruff shadow', 'tan', spline('17,26! 35,24! 38,37 38,48! 36,46! 34,58! 32,56! 29,64! 16,48! 14.6,38'));
-    piece(
-      'chest ruff',
+      'chest feathering',
       'cream',
       spline(
-        '16,36! 24,41 32,37! 34,44 33,52! 31,49.6! 29.6,58 27,66! 25.6,61! 23,64! 20.6,58 20,55! 17.6,58! 15.6,51 15.6,47! 13,49!',
+        '23,44! 34,47 44,43! 45,53 43.6,61! 41.6,58! 39.6,66 37,72! 35.6,68.6! 32,78! 28,70 27.6,66! 25,69! 23,61 23,57! 20.6,59! 21,51',
       ),
     );
 
-    const onHead = (shape: Region): Region => place(shape, { x: 25, y: 20, turn: 4, scale: 0.64 });
-    piece('far ear', 'tan', onHead(spline('-5,-21! -15,-19 -22,-10 -24,1! -22,0! -20,6! -10,4!')));
-    const head = piece(
-      'head',
-      'gold',
-      onHead(spline('2,-22.6 -10,-19.6 -16,-11 -17,-2! -21,6 -18,20 -6,25 6,23 12,22! 12,19! 18,16! 21,0 16,-17')),
+    const onHead = (shape: Region): Region => place(shape, { x: 34, y: 21, turn: -8, scale: 0.88 });
+    const paired = (half: Region): Region => onHead(mirror(half));
+    piece('head', 'gold', paired(spline('-.1,-21! 9,-19.6 15.6,-13 18.6,-2 18.6,8 15,17 7,23 -.1,25!')));
+    piece('chin', 'cream', paired(spline('-.1,10! 12.4,9! 10,19 5,25 -.1,26.2!')));
+    piece('mouth', 'brown', paired(spline('-.1,10! 12.4,8.4! 8.6,17 4.6,22 -.1,23!')));
+    piece('tongue', 'coral', paired(spline('-.1,16.4! 4,16.6! 4.4,22 3,26 -.1,27!')));
+    piece('muzzle', 'cream', paired(spline('-.1,-13! 2,-8 3.8,-2 7.4,2.6 11,7.6 10,12.4 5.4,15 -.1,13.4!')));
+    piece('nose', 'black', paired(unite(spline('-.1,2.4! 4,2.8 5.2,5.4 3,8.6 -.1,10!'), stroke('0,8,1.2 0,14,1.2'))));
+    piece('nose shine', 'grey', onHead(ellipse(-0.6, 4.4, 2.4, 0.8)));
+    piece('eyebrow', 'orange', paired(stroke('4.4,-11,0 7.6,-12,1.8 12,-9.4,0')));
+    piece('eye', 'brown', paired(spline('4.8,-3.4! 5.6,-7 8.4,-8.2 11,-6.6 12,-3.8! 8.4,-2.2')));
+    piece('eye glint', 'white', onHead(unite(circle(-8.8, -6, 0.95), circle(7.4, -6, 0.95))));
+    const ears = piece(
+      'ear',
+      'rust',
+      paired(spline('10,-19.4! 19,-17.6 26,-10 29.6,1 29.6,9! 27.6,7.6! 26,15! 24,12.6! 21,16! 17.4,8 16,-3 14.4,-12')),
     );
     piece(
-      'eye shadow',
-      'tan',
-      onHead(unite(spline('-3,-2! -1,-9 4,-11 9,-8 11,-2! 4,0'), spline('-8,-2! -9,-9 -13,-10.6 -18,-7! -18,0!'))),
-      head,
+      'ear highlight',
+      'orange',
+      paired(spline('10,-21! 24,-18 31,2! 27,-1! 26,8! 23.6,4! 22,8! 19,-3 16.6,-12')),
+      ears,
     );
-    piece('chin', 'cream', onHead(spline('-21,13! 7,7! 8,12 3,21 -7,28.6 -16,28 -20,22')));
-    piece('mouth', 'brown', onHead(spline('-21,13! 6.6,9! 1,18.6 -8,25.6 -15,25.6 -19,21')));
-    piece('tongue', 'coral', onHead(spline('-17.6,18.6! -11,19.6 -6,19! -7.6,26 -11.6,32 -17,31.6 -19,26')));
-    piece(
-      'muzzle',
-      'sand',
-      onHead(spline('-6,-6 -10,-3 -15,-0.6 -22,3 -25,10 -22,16 -17,16! -9,17.6 0,14 6,9.6! 1,4.6 -2.6,-1')),
-    );
-    piece(
-      'nose',
-      'black',
-      onHead(
-        unite(spline('-24.6,4.6 -19,2.4 -12.6,3.6 -12,7.6 -18.6,11.8 -23.6,9'), stroke('-18.6,10,1.3 -17.6,16.4,1.3')),
-      ),
-    );
-    piece('nose shine', 'white', onHead(ellipse(-19, 4.8, 2.4, 0.8)));
-    piece(
-      'eye',
-      'black',
-      onHead(
-        unite(
-          spline('-0.6,-3.6! 0.6,-7.6 4,-8.8 7,-7 8.4,-4! 4,-2.4'),
-          spline('-9.4,-4! -10,-7.6 -12.6,-8.8 -15,-7 -15.6,-4! -12.6,-3'),
-        ),
-      ),
-    );
-    piece('iris', 'bark', onHead(unite(arc(3.8, -5.7, 2.1, 0, 170, 1.2), arc(-12.4, -6, 1.7, 10, 170, 1.2))));
-    piece('eye glint', 'white', onHead(unite(circle(3, -6.6, 1), circle(-13, -6.8, 0.9))));
-    const ear = piece(
-      'near ear',
-      'tan',
-      onHead(spline('9,-21! 18,-19 26,-10 30,2 29,9! 27,7! 25,15! 23,12! 20,15! 15.6,7 14,-3 13,-13')),
-    );
-    piece('ear fold', 'bark', onHead(stroke('11,-18,0 14,-9,3.4 15,1,4 20,14,1')), ear);
   },
 });

@@ -1,67 +1,76 @@
-import { circle, defineMotif, ellipse, place, spline, stroke, unite, type Region } from '../../src/kit';
+import { circle, defineMotif, ellipse, mirror, place, spline, stroke, unite, type Region } from '../../src/kit';
 
 export default defineMotif({
   title: 'Rottweiler',
   tags: ['dog', 'rottie', 'black and tan', 'guard dog', 'pet', 'portrait', 'canine'],
   sizeIn: 16,
   draw(piece) {
-    piece(
-      'neck and chest',
+    piece('tail', 'black', stroke('82,41,8 92,37,6 97,28,4.4 95,18,0'));
+    const farLegs = piece(
+      'far leg',
       'black',
-      spline('-15,10! 21,-4! 27,14 35,31 41,50! 27,60 6,64 -13,60 -24,52! -22,37 -17,25'),
+      unite(
+        spline('14,52! 29,58! 27,72 25.6,82 25.6,89 20,91 13,90 13.4,86 17,83.4 16.4,70'),
+        spline('63,56! 80,56! 76,68 78,76! 76,83 75.6,89 70,90 64.6,89 65,85.6 69,83.4 69,77 64,68'),
+      ),
     );
-    piece('shoulder sheen', 'char', spline('24,28! 31,31 36,42 37.6,49! 29,54! 29,41'));
+    piece('far sock', 'rust', spline('10,76! 18,78! 21,73! 28,79! 66,79! 71,76! 80,81! 80,94! 10,94!'), farLegs);
+    const body = piece(
+      'body',
+      'black',
+      spline(
+        '13,26! 42,18! 48,30 57,35 69,36 80,36 88,43 90,55 91,66 96,75! 95.4,84 95,91 89,92.6 83.6,91.6 84,88 87.6,85.6 87,79 79,72 73,61! 62,65 47,68! 45,77 43.6,85 43.6,92 38,94 30.6,93 31,88.6 34.6,86 34,78 32,68! 21,65 13,56 10.6,42',
+      ),
+    );
+    piece(
+      'coat sheen',
+      'char',
+      unite(
+        spline('43,39! 49,42 51,51 46,63! 45,55! 42,59! 43.6,49'),
+        spline('51,35.6! 61,38.6 72,39 81,39.6 86,47 86.6,61! 83,55! 82,62! 77,52 72,45 60,43'),
+      ),
+    );
+    piece(
+      'sock',
+      'rust',
+      unite(
+        spline('30,70! 36,73 39,79! 41,75! 47,80! 47,96! 28,96!'),
+        spline('75,66! 83,70 90,78! 92,77! 98,82! 98,95! 80,95!'),
+      ),
+      body,
+    );
     piece(
       'chest mark',
       'rust',
-      unite(spline('-19,45! -11,44 -2,49! -8,55 -15,53'), spline('4,49.6! 14,44 23,45! 19,54 11,56')),
+      unite(
+        spline('13.6,49! 19,50 23.4,54! 20.6,54.6! 20,58! 16,54.6'),
+        spline('38,50! 32,50.6 27,54.4! 30,55! 30.6,58.6! 35,55.6'),
+      ),
     );
-    piece('collar', 'red', stroke('-18,28,5 -6,35,5 9,34,5 21,26,5 28,16,5'));
-    piece('tag', 'tan', circle(2, 40.6, 3.6));
+    piece('collar', 'red', stroke('11.6,35,4 19,41,4 29,42,4 40,37,4 46.6,28,4'));
+    piece('tag', 'tan', circle(25.6, 46, 2.6));
 
-    const onHead = (shape: Region): Region => place(shape, { turn: 3 });
-    piece('far ear', 'black', onHead(spline('-6,-23! -16,-23 -24,-16 -26,-7 -22,2! -12,-4!')));
-    piece('head', 'char', onHead(spline('2,-25 -10,-23 -17,-14 -18,-3! -21,6 -18,20 -5,26 10,23 20,14 23,-2 18,-19')));
+    const onHead = (shape: Region): Region => place(shape, { x: 27, y: 17, turn: 7, scale: 0.84 });
+    const paired = (half: Region): Region => onHead(mirror(half));
+    piece('head', 'char', paired(spline('-.1,-20! 10,-19 17,-13 20,-2 20,8 16,17 8,23 -.1,25!')));
     piece(
-      'forehead furrow',
-      'black',
-      onHead(
-        unite(
-          stroke('-3,-23,0 -5,-14,2.4 -6,-6,5'),
-          spline('-17.6,-9! -11,-10 -5,-7 3,-10.6 10,-7 13,-2! 4,0 -1,6! -20,6! -18,-3!'),
-        ),
-      ),
-    );
-    piece('cheek and chin', 'rust', onHead(spline('-21,13! 4,7! 7,2 13,2 15,8 11,14! 5,22 -6,29.6 -16,29 -20,23')));
-    piece('mouth', 'black', onHead(spline('-22,13! 3,5! 8.6,10! 2,19.6 -8,26.6 -15,26.6 -19.6,22')));
-    piece('tongue', 'coral', onHead(spline('-17,20.6! -11,21 -5,20! -6.6,27 -10.6,33 -16,32.6 -18.4,27')));
-    const muzzle = piece(
-      'muzzle',
+      'cheeks and chin',
       'rust',
-      onHead(spline('-7,-5 -15,-1.6 -23,2 -26,10 -23,17.6 -17,17.4! -9,19 0,15.4 5,10! 1,4 -2.6,-1')),
+      paired(spline('-.1,8! 9,5! 12,1.6 16.4,3 16.4,9 12.6,14! 10.6,20 6,25 -.1,26.2!')),
     );
-    piece('lip', 'tan', onHead(spline('-28,11! -17,12 -8,11 -2,15! -8,22! -28,22!')), muzzle);
-    piece('bridge of nose', 'char', onHead(spline('-6,-8! -10,-3.6 -16,-1.6 -23,2! -13,7! -6,4.6 -1.6,1! -3.6,-3')));
+    piece('mouth', 'black', paired(spline('-.1,3! 9,3! 13.4,9! 9.6,17 5,22 -.1,23!')));
+    piece('tongue', 'coral', paired(spline('-.1,16.6! 4.2,16.8! 4.6,22 3,26 -.1,27!')));
+    piece('muzzle', 'rust', paired(spline('-.1,-1! 5,0 8.6,4 11,9 10,13.6 5.4,15.6 -.1,13.6!')));
     piece(
-      'nose',
+      'nose and furrow',
       'black',
-      onHead(unite(spline('-25.6,4 -19,1.4 -11.6,3 -11,7.6 -18.6,12.4 -24.6,9'), stroke('-18.6,10,1.3 -17.6,18,1.3'))),
+      paired(unite(spline('-.1,-17! 1.2,-9 3,-3 5.4,2 6,5.6 3.4,9 -.1,10.4!'), stroke('0,8,1.3 0,14.4,1.3'))),
     );
-    piece('nose shine', 'grey', onHead(ellipse(-19, 4, 3.4, 1)));
-    piece('eyebrow', 'rust', onHead(unite(ellipse(1.6, -13.4, 3, 2.1, -10), ellipse(-11.4, -13.4, 2.3, 2, 10))));
-    piece(
-      'eye',
-      'tan',
-      onHead(
-        unite(
-          spline('0,-4! 1,-7.4 4,-8.4 6.8,-7 7.8,-4.4! 4,-2.8'),
-          spline('-9.8,-4.2! -10.4,-7.4 -12.8,-8.4 -15,-7 -15.6,-4.4! -12.8,-3.2'),
-        ),
-      ),
-    );
-    piece('pupil', 'black', onHead(unite(circle(3.7, -6.2, 2.3), circle(-12.6, -6.3, 2))));
-    piece('eye glint', 'white', onHead(unite(circle(2.9, -6.8, 0.8), circle(-13.2, -6.9, 0.7))));
-    piece('near ear', 'black', onHead(spline('9,-24! 19,-24 28,-17 32,-7 28,2 22,7! 16,-2 13.6,-14')));
-    piece('ear sheen', 'char', onHead(spline('16,-20! 25,-16 29,-7 23.6,2! 23,-10')));
+    piece('nose shine', 'grey', onHead(ellipse(-0.4, 4, 3, 1)));
+    piece('eyebrow', 'rust', paired(ellipse(7, -11.6, 2.7, 1.9, -10)));
+    piece('eye', 'tan', paired(spline('5.2,-3.4! 6,-7 8.8,-8.2 11.6,-6.6 12.4,-3.8! 8.8,-2')));
+    piece('pupil', 'black', paired(circle(8.6, -5.6, 2.5)));
+    piece('eye glint', 'white', onHead(unite(circle(-9.3, -6.2, 0.95), circle(7.9, -6.2, 0.95))));
+    piece('ear', 'black', paired(spline('10,-19.6! 19,-19 26,-14 28.6,-6 25.6,2 22,5.4! 18,-2 15.6,-12')));
   },
 });

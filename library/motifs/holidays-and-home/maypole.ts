@@ -1,7 +1,6 @@
 import {
   circle,
   defineMotif,
-  ellipse,
   leaf,
   limb,
   mirror,
@@ -10,6 +9,7 @@ import {
   radial,
   range,
   rectangle,
+  scallops,
   spline,
   stroke,
   subtract,
@@ -25,12 +25,12 @@ export default defineMotif({
   pack: '2027-05',
   draw(piece) {
     for (const [fabric, guide] of [
-      ['yellow', '49,16,2 36,31,3 18,37,3.4 6,47,3.4 0,48,0'],
-      ['pink', '51,16,2 64,30,3 82,35,3.4 93,45,3.4 100,46,0'],
-      ['blue', '49,16,2 42,42,3 29,63,2.6'],
-      ['scarlet', '51,16,2 58,42,3 71,63,2.6'],
-      ['pink', '50,16,2 45,50,3 37,72,3.4 39,84,3.2 35,93,0'],
-      ['yellow', '50,16,2 55,50,3 62,72,3.4 60,83,3.2 63,92,0'],
+      ['yellow', '49,16,2 36,25,3.2 22,24,3.8 10,30,3.6 1,27,0'],
+      ['pink', '51,16,2 64,25,3.2 78,24,3.8 90,30,3.6 99,27,0'],
+      ['pink', '49,16,2 37,32,3.2 24,36,3.6 14,42,3.2 4,41,0'],
+      ['yellow', '51,16,2 63,32,3.2 76,36,3.6 86,42,3.2 96,41,0'],
+      ['blue', '49,16,2 44,35,3.4 35.6,50,2.4 39,60,3 42,68,3 39,77,0'],
+      ['scarlet', '51,16,2 56,35,3.4 64.4,50,2.4 61,60,3 58,68,3 61,77,0'],
     ] as const) {
       piece('ribbon', fabric, stroke(guide));
     }
@@ -60,9 +60,10 @@ export default defineMotif({
     ] as const) {
       piece('flower', fabric, move(subtract(radial(circle(0, -2.7, 2.3), 5), circle(0, 0, 1.2)), x, y));
     }
-    for (const [skin, dress, hair, pose] of [
-      ['dawn', 'scarlet', 'yellow', { x: 17, y: 60, turn: 4 }],
-      ['tan', 'blue', 'brown', { x: 83, y: 60, turn: -4, flip: true }],
+
+    for (const [skin, dress, pose] of [
+      ['dawn', 'scarlet', { x: 19, y: 53, turn: -3, scale: 1.12 }],
+      ['tan', 'blue', { x: 81, y: 53, turn: 3, scale: 1.12, flip: true }],
     ] as const) {
       const posed = (shape: Region): Region => place(shape, pose);
       piece(
@@ -70,25 +71,43 @@ export default defineMotif({
         skin,
         posed(
           unite(
-            ellipse(0.6, -1, 4.6, 5),
-            limb('0,2,3 0,24,5'),
-            limb('1,8,3 7,8.6,2.5 12,2.6,2.6'),
-            limb('-2,8,3 -7,12,2.5 -12,11,2.3'),
-            limb('1,24,4 4,31,3 3,38,2.3! 6.4,38.6,2.2'),
-            limb('-2,24,4 -4,32,3! -11,33,2.3! -12,36,2.2'),
+            spline('-4,-3 0,-6 4.4,-4.4 5.4,-1.4 6.6,.4! 5.4,1.2! 4.8,3.6 2.4,4.8 -2,3'),
+            limb('0,2,3.2 0,26,5'),
+            limb('1,9,3.6 9,6.4,3 14,-.6,2.3 15,-2,3.2'),
+            limb('-1,9,3.6 -9,13,3 -15,12,2.3 -17.4,10.8,2.8'),
+            limb('1,25,5 5,32,4 4.4,36,3.4 4,40,2.4'),
+            limb('-1,25,5 -4,33.4,4! -9,34,3.4 -13,33,2.4'),
+          ),
+        ),
+      );
+      piece('slipper', dress, posed(unite(limb('3.6,40.2,3 8,41.6,2.2'), limb('-13.2,32.6,3 -15.8,36.4,2.2'))));
+      piece('petticoat', 'parch', posed(scallops('-14,24.6 -5,28 4,28.6 12,26', 8, 2.3)));
+      piece(
+        'dress',
+        dress,
+        posed(
+          spline(
+            '-2.4,5.8! .4,7.4 2.4,5.6! 5.6,5 7,9.6! 4.4,11! 3.6,16! 9,19.6 13.6,25! 5,28 -5,27.4 -16.6,23! -9,20.4 -3,16! -3.4,12.6! -5.6,13.6! -7,9',
           ),
         ),
       );
       piece(
-        'dress',
-        dress,
-        posed(spline('-4.6,6! 0,5.6 4,5.6! 4,10 3,14! 8,20 11,26! 4,28 -4,27 -14,24! -8,19 -3,14! -4,10')),
+        'sash',
+        'yellow',
+        posed(
+          unite(
+            stroke('-3.4,16,2.4 4,16,2.4'),
+            stroke('-2,16,1.6 -8,17.6,2.6 -16,17,0'),
+            stroke('-2,16,1.6 -5,21,2.6 -10,24,0'),
+          ),
+        ),
       );
       piece(
         'hair',
-        hair,
-        posed(unite(spline('5,-3.4! 2,-6.8 -3,-6 -5.2,-1 -3,3.6! -0.4,-2'), leaf(-3.6, -4, 160, 10, 4.4, -1.4))),
+        'brown',
+        posed(spline('5.4,-3.6! 2,-7 -3.6,-6.2 -7,-2 -11,-.6 -15,-2! -13,2.4 -10,3.4! -12,5! -6,5.8 -1.4,2.6 .6,-2')),
       );
+      piece('eye', 'brown', posed(circle(3.4, -1, 0.7)));
     }
   },
 });

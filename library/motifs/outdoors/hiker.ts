@@ -1,46 +1,84 @@
-import { defineMotif, ellipse, limb, place, rectangle, spline, stroke, unite } from '../../src/kit';
+import {
+  defineMotif,
+  ellipse,
+  grow,
+  limb,
+  place,
+  rectangle,
+  spline,
+  stroke,
+  subtract,
+  unite,
+  weld,
+} from '../../src/kit';
 
 // A backpacker stepping uphill with a staff.
 export default defineMotif({
   title: 'Hiker',
   tags: ['hiking', 'backpacker', 'trail', 'walking', 'trek', 'mountain', 'backpack', 'camping'],
   sizeIn: 14,
+  scenery: ['rock'],
   draw(piece) {
-    piece('staff', 'bark', limb('78,24,2.2 79,87,1.8'));
-    piece('pack', 'gold', unite(spline('29,20 42,19 43,32 37,50 26,51 21,46 23,33'), rectangle(17.6, 35, 10, 13, 3.4)));
+    const head = { x: 52.4, y: 13.6, turn: -6, scale: 0.72 };
+    piece('rock', 'tan', spline('45,100! 49,92! 55,85.6! 70,85! 80,83.6! 86,90! 89,100!'));
+    piece('staff', 'bark', limb('71,17,2.6 72.6,34,2.2 77,84,1.8'));
+    const boot = spline('-3,-4! 3,-4! 3.6,-.4 8,1.6 9.4,5! 1.4,5! .8,4.2! 0,5! -3.8,5! -3.8,1');
+    piece('boot', 'bark', unite(place(boot, { x: 61.8, y: 80.8 }), place(boot, { x: 33, y: 94, turn: 8 })));
+    const pack = unite(
+      spline('32,21 41,20.6 43,30 39,47 30,49 25,45 26.6,32'),
+      spline('27,33 22,34.6 20.6,43 26,45.6'),
+    );
+    const jacket = weld(
+      unite(
+        spline('45,20.6! 53.6,23.4! 56,29 56.4,38 53.6,47 54.6,53! 45,54.6 36.4,52! 38,42 40,28'),
+        stroke('48,28,9 54,37.6,7.6 59,40,6.8 69.4,35.4,5'),
+      ),
+      0.6,
+    );
+    // The seams and folds are slits, over the dark piece that joins the trousers to the bedroll.
     piece(
-      'face, hand and legs',
+      'trousers and bedroll',
+      'indigo',
+      unite(
+        spline(
+          '38,49! 53,49! 57,53 66,57 68.8,62 66.8,70 65.4,78! 58.2,78! 57.8,71 59.4,65.6! 48.6,63.6! 44.4,76 40,85 37.2,92! 29.8,91! 31.4,82 35,73 35.4,62 35.4,55',
+        ),
+        grow(unite(pack, jacket), -0.8),
+        place(rectangle(-9, -4.2, 17, 8.4, 4), { x: 34, y: 18.6, turn: 12 }),
+      ),
+    );
+    piece(
+      'face and hand',
       'tan',
       unite(
-        spline('49,8 58,8 60,12 61.6,15! 59.6,16! 58.6,20 54,20.6! 52,26! 46,24! 48.6,17'),
-        stroke('49,23,4 42,54'),
-        limb('49,29,5 61,40,5 68,38.6,4.2 76,34,3.4'),
-        ellipse(77.6, 33.4, 3.2, 2.9),
-        limb('44,55,9 60,62,7.4 62,64,6.6! 61,72,6.2 61.6,81,4'),
-        limb('40,57,9 36,73,6.6! 30.6,81,6.2 25,91,4'),
+        place(
+          spline('-8,-3 -5,-8.6 1,-10 6,-7.6 7.8,-3 7.8,-.6 9.8,3.2! 8.1,4.3! 8.3,5.8 7.6,7.4 7.2,9.4 5,10.2 0,8 -5,5'),
+          head,
+        ),
+        limb('51,17,5 50,26,5'),
+        limb('50,26,3 55,37,3 59,40,3 70,35,3.4'),
+        ellipse(72.2, 34, 3.2, 2.7, -20),
       ),
     );
-    piece('shorts', 'forest', spline('35,48! 50,48! 53,53 61,57! 56,67! 45,63! 42,71! 31,68! 32,57'));
+    piece('jacket', 'scarlet', subtract(jacket, stroke('47,34,0 51,41,1.5 55,44,1.2')));
     piece(
-      'shirt',
-      'scarlet',
-      spline('45,21.6! 52.6,24.6! 56,30 64,36! 61,44! 54,40! 51,52! 42,53 33.6,50! 37,36 40,26'),
-    );
-    piece(
-      'straps',
+      'pack',
       'gold',
-      unite(limb('41,23,3 47,24.6,2.8 48,32,2.4 43,40,2 36,44,2'), stroke('35,43,3 35,48! 51,50')),
-    );
-    piece('pack flap', 'bark', spline('28,20! 41,20! 39,28 33,33 23,31!'));
-    const boot = spline('-3.4,-4! 3.4,-4! 4,0 9,2 10.6,6! -4,6! -4.2,1');
-    piece('boot', 'bark', unite(place(boot, { x: 61.6, y: 82 }), place(boot, { x: 24.6, y: 92, turn: 24 })));
-    piece(
-      'hat and bedroll',
-      'forest',
-      unite(
-        spline('39,12! 46,8! 47,2 53,.6 58,1.6 60,6.6! 68,7.6! 59,10.6 48,12.6'),
-        place(rectangle(-10, -5, 20, 10, 4.6), { x: 33.6, y: 16, turn: 10 }),
+      subtract(
+        unite(
+          pack,
+          stroke('40,23,3 46,23.6,2.6 48,27,2.4 44.6,34,2.2 39,39,2'),
+          stroke('36,45,3 45,48,2.8 53.8,48,2.6'),
+        ),
+        stroke('29.6,27.6,1 34,30.6,1.4 40,29.6,1'),
+        stroke('28,35,1.2 26.8,43,1.2'),
       ),
+    );
+    piece('hair', 'bark', place(spline('7,-6! -4,-9 -9.6,-3 -8.6,4 -5,8! -2.6,2! -.6,3! 1.6,-2'), head));
+    piece(
+      'hat',
+      'gold',
+      place(spline('-16,-2! -9,-6.4! -7.6,-13 -3,-15 1,-14 5,-14.6 8,-7.6! 17,-6.4! 9,-3.6 -4,-2.4'), head),
     );
   },
 });

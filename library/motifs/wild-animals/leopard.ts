@@ -23,39 +23,29 @@ export default defineMotif({
   sizeIn: 20,
   draw(piece) {
     // The spots are holes in the coat, over one black piece.
-    const rosette = spline('2.5,-1.2 0,-2.8 -2.8,-.6 -1,2.6 2.2,2 -.8,.2');
+    const rosette = unite(limb('-2.4,.2,1.6 -1.2,-2,2 1.3,-2.1,1.6'), limb('2.6,.4,1.5 1.6,2,1.8 -.6,2.4,1.5'));
     const rosettes = (guide: string, count: number): Region[] =>
       along(guide, count).map(({ x, y }) => place(rosette, { x, y, turn: x * 47 + y * 31 }));
     const spots = (guide: string, count: number, sway: number): Region[] =>
       along(guide, count).map(({ x, y, t, degrees }, index) =>
-        ellipse(
-          x + (index % 2 ? sway : -sway),
-          y,
-          mix(1.2, 0.9, t),
-          mix(1.9, 1.3, t),
-          degrees + (index % 2 ? 20 : -20),
-        ),
+        ellipse(x + (index % 2 ? sway : -sway), y, mix(1.2, 0.9, t), mix(1.7, 1.2, t), degrees),
       );
-    const farLegs = weld(
-      unite(
-        limb('38,38,14 40,50,9.6 45,58,7 45,64,6.6! 40,65,6'),
-        stroke('36,38,4 70,36'),
-        limb('73,36,16 66,47,11 70,57,6.4! 66,64,6! 61,65,6'),
-      ),
-      0.6,
-    );
-    piece('far leg spots', 'black', grow(farLegs, -0.5));
     piece(
-      'far legs',
-      'tan',
-      subtract(farLegs, ...spots('40,51 45,61', 3, 0.8), ...spots('66,48 69,54 68.6,60', 3, 0.6)),
+      'far leg',
+      'rust',
+      unite(
+        spline('36,44! 52,44! 50.6,54 51.4,63 53.6,70 52,75 47,75.6 42,75 42.4,71.4 45.6,69.4! 42.6,62 38.6,54'),
+        spline(
+          '66,40! 85,44! 79,53 77.6,58 79.6,63! 75,70 72.6,75 66,75.6 61.4,75 62,71.4 66.6,69.2! 70,63 65.6,56 63.6,49',
+        ),
+      ),
     );
     const body = weld(
       unite(
         spline(
-          '16,19 28,18 38,16 49,20 62,20.6 76,18 86,23 90,34 90,44 97,52 97,60 97,67 92,69 86,68.6 86,64.4 90,62.6! 88.6,56.6 79,51 72,42! 62,45 48,48 38,47! 31,53 23,62 20,68 14,69 7,68.4 8,63.6 13,61.4! 17,52 22,43 17,34',
+          '16,19 28,19 39,16.6 50,20.4 63,21.4 77,18.6 88,22 93,33 93,45 96,53 102,59! 101.8,68 101.8,75 97,77 90.6,76.6 90.6,72.8 95,70.4! 94.4,63 86,57.6 78,50 75,44! 64,47 52,50.6 43,50! 40,53! 32,61 25,69 22,75 16,77 9,76.4 9.4,72 15,69.4! 19.6,59 24,48! 19.6,42 16,33',
         ),
-        limb('83,23,6 95,30,4.8 102,40,4.6 110,39,4.6 112,30,4.6 109,23,4.2'),
+        limb('87,24,6 99,32,5 105,45,4.6 112,50,4.6 118,45,4.6 118,37,4.6'),
       ),
       1,
     );
@@ -65,21 +55,21 @@ export default defineMotif({
       'gold',
       subtract(
         body,
-        ...rosettes('38,21.4 49,25 62,25.4 79,23.6', 7),
-        ...rosettes('35,29 46,32 62,32 84,30.6', 8),
-        ...rosettes('32,38 46,39 58,38.4', 4),
-        ...rosettes('76,38 84,38.6 84,46', 3),
-        ...spots('28,45 23,53 17,62', 5, 1.4),
-        ...spots('92,52 93,57 93.6,63', 3, 0.8),
-        ...spots('91,27 95,30 102,40 110,39 112,32', 6, 0),
+        ...rosettes('39,23 50,26.4 63,27.4 82,25.6', 5),
+        ...rosettes('36,32.6 52,35.6 68,35.6', 4),
+        ...rosettes('79.6,34.4 88.4,35 84.6,45', 3),
+        move(rosette, 34, 42.6),
+        ...spots('31,51 25,58 19,69', 5, 1.6),
+        ...spots('88,52.6 96,59 98.6,69', 4, 0.7),
+        ...spots('94,27.6 99,32 105,45 112,50 118,44', 6, 0),
       ),
     );
-    piece('belly', 'cream', spline('37,47! 45,43.6 58,42.4 71,39! 73,46! 50,52'), body);
-    piece('chest', 'cream', spline('15,30! 29,30! 26,39 20,48! 14,42'), body);
-    piece('shoulder shadow', 'rust', stroke('44,42,0 38,46,2.6 31,53,2.6 22,64,0'), body);
-    piece('thigh shadow', 'rust', stroke('71,34,0 72.6,42,2.4 79,51,3.4 89,57,0'), body);
-    piece('tail tip', 'black', circle(109, 23, 4.6), body);
-    const onHead = (half: Region): Region => place(mirror(half), { x: 17, y: 23, turn: 6 });
+    piece('belly', 'cream', spline('42,49! 49,45 61,43 73,40! 76,47! 52,55'), body);
+    piece('chest', 'cream', spline('15,30! 29,30! 26,41 23,51! 14,44'), body);
+    piece('shoulder shadow', 'orange', stroke('42,37,0 43.6,44,2.6 41,51,3.6 32,61,3 23,71,0'), body);
+    piece('thigh shadow', 'orange', stroke('74,31,0 74,41,2.8 79,50,3.6 86,57,3 95,63,0'), body);
+    piece('tail tip', 'black', circle(118, 36.6, 4.6), body);
+    const onHead = (half: Region): Region => place(mirror(half), { x: 16, y: 25, turn: 6, scale: 1.16 });
     const skull = spline('-.1,-10.6! 6.6,-9.8 10.4,-5.4 11.6,2 9.6,6.6 5.6,10 3.4,12.6 -.1,13.6!');
     piece('neck shadow', 'rust', move(onHead(skull), 2, 1.2), body);
     piece('ear', 'black', onHead(ellipse(9, -9, 3.4, 4.2, 30)));
