@@ -43,7 +43,7 @@ export function* placeWords(
   const motifScale = isJoined ? joiningScale(style.scale) : 1;
   const objects: (readonly Pick<SetLetter, 'motif' | 'center' | 'angleDeg'>[])[] = [];
   for (const [word, letters] of layout.words.entries()) {
-    const details = { scale: motifScale, fabricId: style.fabricOf(word, 0, 0), madeAt: new Date() };
+    const details = { scale: motifScale, fabricId: style.fabricOf(word, 0, 0) };
     objects.push(isJoined ? [{ ...(yield* joinWord(letters, details, newId)), angleDeg: 0 }] : letters);
   }
 

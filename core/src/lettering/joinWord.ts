@@ -29,7 +29,7 @@ const isLetter = (character: string): boolean => character.toLowerCase() !== cha
  */
 export function* joinWord(
   letters: readonly SetLetter[],
-  { scale, fabricId, madeAt }: { scale: number; fabricId: string; madeAt: Date },
+  { scale, fabricId }: { scale: number; fabricId: string },
   newId: NewId,
 ): Work<{ motif: Motif; center: Point }> {
   const title = `“${letters.map(({ character }) => character).join('')}”`;
@@ -45,6 +45,8 @@ export function* joinWord(
   }
   if (bodies.length > 0) layers.unshift({ name: `word ${title}`, fabricId, region: unite(...bodies) });
 
+  // Dated as its letters are, so that the same words always give the same design.
+  const madeAt = new Date(letters[0]?.motif.addedAt ?? 0);
   const details = { title, category: LETTERS_CATEGORY, madeAt, overhang: false };
   const { motif, center } = yield* finishOwnMotif(layers, details, newId);
   const { artistCredit, license } = letters[0]?.motif ?? motif;
