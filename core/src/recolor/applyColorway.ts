@@ -29,6 +29,13 @@ const STRICTNESS = [0.02, 0.05, 0.12, 0.3, 1, 4];
 /** The color of an area that is this share of the quilt counts once. That of a larger one counts for more. */
 const USUAL_SHARE = 0.01;
 const WEIGHT = { min: 0.6, max: 4 };
+/** The background sets the mood, so it gives way last. */
+const BACKGROUND_WEIGHT = 16;
+
+const weightOf = ({ parts, shownSqIn }: Area, design: Design): number =>
+  parts[0].id === 'background'
+    ? BACKGROUND_WEIGHT
+    : clamp(Math.sqrt(shownSqIn / boxArea(quiltBox(design)) / USUAL_SHARE), WEIGHT);
 
 interface Choice {
   readonly area: Area;
@@ -113,8 +120,7 @@ export function* workOutColorway(
     const colorCost = colorCostFor(wanted);
     const costs = swatches.map(swatch => colorCost(swatch) + printCost(first, swatch, colorway));
     for (const area of alike) {
-      const share = area.shownSqIn / boxArea(quiltBox(design));
-      choices.push({ area, costs, weight: clamp(Math.sqrt(share / USUAL_SHARE), WEIGHT) });
+      choices.push({ area, costs, weight: weightOf(area, design) });
     }
     yield;
   }

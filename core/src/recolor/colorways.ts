@@ -71,7 +71,7 @@ const AUTUMN: Colorway = {
     creature: byHue({ pink: WINE, red: WINE, yellow: GOLD, green: OLIVE, teal: SPRUCE, blue: BROWN, purple: PLUM }),
     flower: byHue({ pink: RUST, red: CRIMSON, orange: RUST, yellow: GOLD, blue: PLUM, purple: PLUM, gray: BROWN }),
     sky: ramp([30, 8, 290], [48, 10, 300], [64, 15, 35], [85, 11, 76], [95, 5, 86]),
-    water: ramp([30, 5, 225], [50, 7, 205], [76, 6, 205], [92, 4, 170]),
+    water: ramp([30, 5, 225], [50, 7, 205], [76, 6, 218], [92, 4, 170]),
     land: byHue({ teal: SPRUCE, blue: BROWN, purple: PLUM, pink: RUST }),
     foliage: FALL_LEAVES,
     evergreen: OLIVE,
@@ -85,7 +85,7 @@ const AUTUMN: Colorway = {
 };
 
 /** The lightest that a night sky can be. What was darker than the sky must still fit below it. */
-const NIGHT_SKY = 51;
+const NIGHT_SKY = 49;
 
 const NIGHT: Colorway = {
   name: 'Night',
@@ -98,7 +98,7 @@ const NIGHT: Colorway = {
   // Darkened, a moon or a yellow flower would only turn brown.
   spares: ['light', 'flower'],
   dyes: {
-    thing: byHue({ pink: ROSE, red: CRIMSON, orange: DUSK, yellow: DUSK, green: SLATE, gray: SLATE, brown: SLATE }),
+    thing: byHue({ pink: ROSE, red: CRIMSON, orange: VIOLET, yellow: VIOLET, green: SLATE, gray: SLATE, brown: SLATE }),
     sky: ramp([26, 8, 270], [48, 12, 268], [80, 5, 268]),
     water: ramp([26, 6, 260], [48, 9, 248], [80, 4, 250]),
     land: INDIGO,
@@ -264,7 +264,7 @@ const JEWEL: Colorway = {
   },
 };
 
-const soft: Dye = ({ hue }, l) => shadeOf(l, curve([70, 11], [86, 9], [96, 3])(l), hue);
+const soft: Dye = ({ hue }, l) => shadeOf(l, curve([70, 14], [86, 9], [96, 3])(l), hue);
 
 const PASTEL: Colorway = {
   name: 'Pastel',
@@ -280,13 +280,21 @@ const PASTEL: Colorway = {
     'flamingo',
     'damselfly',
   ],
-  dyes: { thing: everyHue(soft), foliage: MINT, evergreen: MINT, wood: ownHue(0.8), snow: ownHue(0.8), border: soft },
+  dyes: {
+    thing: everyHue(soft),
+    foliage: MINT,
+    evergreen: MINT,
+    wood: ownHue(0.8),
+    snow: ownHue(0.8),
+    light: LEMON,
+    border: soft,
+  },
 };
 
 /** With no hue to set them apart, shapes need a paler background than they did. */
 const paleBackground = (was: number, background: number): number =>
   background > 60 && background < 90
-    ? curve([15, 15], [background - 4, background - 8], [background, 91], [100, 99])(was)
+    ? curve([15, 15], [background - 4, background - 8], [background, Math.min(91, background + 8)], [100, 99])(was)
     : was;
 
 const oneColor = (name: string, dye: Dye): Colorway => ({

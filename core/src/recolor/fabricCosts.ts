@@ -15,7 +15,10 @@ export const COST = {
   plainBorder: 5,
   borderOffTheme: 16,
   plainSky: 60,
-  plainWater: 8,
+  plainWater: 30,
+  /** Few skies and waters come in any one color. */
+  plainInOneColor: 12,
+  skyOnWater: 8,
   /** Streaks and prints of many colors look nothing like their mean color. */
   misplacedPrint: 60,
   anotherFabric: 9,
@@ -40,7 +43,7 @@ export function printCost({ role, hasSmallParts, was }: Area, swatch: Swatch, co
   if (isBold && hasSmallParts) return COST.boldOnSmallPiece;
   if (swatch.depicts === role) return 0;
   // Water may mirror a sky, though not one so dark that it has stars.
-  if (role === 'water' && swatch.depicts && swatch.l > STARLESS_LIGHTNESS) return COST.plainWater;
+  if (role === 'water' && swatch.depicts && swatch.l > STARLESS_LIGHTNESS) return COST.skyOnWater;
   const { directional, colorFamily } = swatch.fabric;
   const misplaced =
     swatch.depicts || ((directional || colorFamily === 'Multi') && swatch !== was) ? COST.misplacedPrint : 0;
@@ -48,8 +51,9 @@ export function printCost({ role, hasSmallParts, was }: Area, swatch: Swatch, co
     return colorway.prints?.includes(swatch.id) ? 0 : COST.borderOffTheme + misplaced + (isBold ? 0 : COST.plainBorder);
   }
   const cost = misplaced + (isBold ? (COST.boldOnLargePiece * swatch.boldness) / BOLD_PRINT : 0);
-  if (role === 'sky') return cost + (colorway.isOneColor ? COST.plainWater : COST.plainSky);
-  return role === 'water' ? cost + COST.plainWater : cost;
+  if (role !== 'sky' && role !== 'water') return cost;
+  if (colorway.isOneColor) return cost + COST.plainInOneColor;
+  return cost + (role === 'sky' ? COST.plainSky : COST.plainWater);
 }
 
 /** The areas that are being recolored, and whether each has its new fabric yet. */

@@ -11,10 +11,10 @@ import { contrastLost, differenceOf, isBolder, swapsValues, type Swatch } from '
 /** These are added to the squared difference in color, so 100 is as bad as a color that is 10 off. */
 const MISMATCH = {
   boldOnSmallPiece: 5000,
-  boldOnLargePiece: 80,
+  boldOnLargePiece: 500,
   misplacedStreaks: 600,
-  lostStreaks: { sky: 900, water: 200 },
-  lostBorderPrint: 200,
+  lostStreaks: { sky: 1500, water: 300 },
+  lostBorderPrint: 400,
   /** For the square of the chroma that is lost: a rust comb on a rooster is missed more than the difference in color says. */
   duller: 8,
   brighter: 4,
@@ -23,7 +23,7 @@ const MISMATCH = {
 /** The cost of an edge one inch long that vanishes. */
 const LOST = { edge: 350, outline: 1200, valueOrder: 150 };
 /** The eye goes to these first, however small they are. */
-const ATTENTION: Partial<Record<Role, number>> = { creature: 3, flower: 3, light: 1.5, trim: 0.4 };
+const ATTENTION: Partial<Record<Role, number>> = { creature: 6, flower: 3, light: 1.5, trim: 0.4 };
 
 interface Option {
   readonly swatch: Swatch;
