@@ -32,10 +32,8 @@ const WEIGHT = { min: 0.6, max: 4 };
 /** The background sets the mood, so it gives way last. */
 const BACKGROUND_WEIGHT = 16;
 
-const weightOf = ({ parts, shownSqIn }: Area, design: Design): number =>
-  parts[0].id === 'background'
-    ? BACKGROUND_WEIGHT
-    : clamp(Math.sqrt(shownSqIn / boxArea(quiltBox(design)) / USUAL_SHARE), WEIGHT);
+const weightOf = ({ isBackground, shownSqIn }: Area, design: Design): number =>
+  isBackground ? BACKGROUND_WEIGHT : clamp(Math.sqrt(shownSqIn / boxArea(quiltBox(design)) / USUAL_SHARE), WEIGHT);
 
 interface Choice {
   readonly area: Area;

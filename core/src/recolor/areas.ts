@@ -12,6 +12,7 @@ export interface Area {
   readonly role: Role;
   readonly shownSqIn: number;
   readonly hasSmallParts: boolean;
+  readonly isBackground: boolean;
   readonly neighbors: Neighbor[];
   readonly was: Swatch;
   /** The fabric that is chosen for it so far. */
@@ -42,12 +43,21 @@ export function areasOf(
   const areaOfPart = new Map<Part, Area>();
   const keyOf = (part: Part): string => [part.fabricId, part.role, kindOf?.(part), part.placed?.motif.title].join();
   for (const parts of groupBy(allParts, keyOf).values()) {
-    const [{ fabricId, role }] = parts;
+    const [{ id, fabricId, role }] = parts;
     const was = swatchIn(design, catalog, fabricId);
     if (!was) continue;
     const shownSqIn = sumOf(parts, part => part.shownSqIn);
     const hasSmallParts = parts.some(part => part.isSmall);
-    const area: Area = { parts, role, shownSqIn, hasSmallParts, neighbors: [], was, now: was };
+    const area: Area = {
+      parts,
+      role,
+      shownSqIn,
+      hasSmallParts,
+      isBackground: id === 'background',
+      neighbors: [],
+      was,
+      now: was,
+    };
     for (const part of parts) areaOfPart.set(part, area);
   }
   const areas = [...new Set(areaOfPart.values())];

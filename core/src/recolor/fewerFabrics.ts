@@ -22,6 +22,8 @@ const MISMATCH = {
 };
 /** The cost of an edge one inch long that vanishes. */
 const LOST = { edge: 350, outline: 1200, valueOrder: 150 };
+/** A piece in the same fabric as the background beside it looks like a hole, however short their edge. */
+const LOST_IN_BACKGROUND = 30_000;
 /** The eye goes to these first, however small they are. */
 const ATTENTION: Partial<Record<Role, number>> = { creature: 6, flower: 3, light: 1.5, trim: 0.4 };
 
@@ -44,8 +46,9 @@ function changeCost({ was, role, shownSqIn, hasSmallParts }: Area, swatch: Swatc
   return mismatch * Math.sqrt(shownSqIn + 0.05) * (ATTENTION[role] ?? 1);
 }
 
-function edgeCost({ neighbors }: Area, swatch: Swatch): number {
+function edgeCost({ neighbors, isBackground }: Area, swatch: Swatch): number {
   return sumOf(neighbors, ({ area, was, edgeIn, isOutline }) => {
+    if ((isBackground || area.isBackground) && swatch === area.now && was[0] !== was[1]) return LOST_IN_BACKGROUND;
     const lost = contrastLost(was, swatch, area.now) ** 2 * (isOutline ? LOST.outline : LOST.edge);
     const swapped = swapsValues(was, swatch, area.now) ? LOST.valueOrder : 0;
     // Losing a faint edge, such as a shadow's, matters less than losing a strong one, such as an eye's.

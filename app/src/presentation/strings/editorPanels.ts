@@ -65,7 +65,7 @@ export const panelStrings = {
     saving: (money: string) => `saves ${money}`,
     bringBack: (name: string) => `Bring back ${name}`,
     measuring: 'Working out the cost…',
-    pinHint: 'Tap a fabric or an object to pin it, and it stays.',
+    pinHint: 'Tap a fabric or an object to pin it.',
     restPinned: 'The rest are pinned. Unpin one to go lower.',
   },
   adjust: {

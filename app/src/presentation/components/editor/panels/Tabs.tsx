@@ -40,7 +40,7 @@ export default function Tabs<Value>({ label, tabs, value, onChange }: Props<Valu
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: space.lg, marginBottom: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: space.sm, marginBottom: space.xs },
   tab: {
     flexGrow: 1,
     minHeight: size.target,
