@@ -39,12 +39,15 @@ function* findGlints({ grid, l }: LabImage): Work<Glint[]> {
 /** An eye's glint is often a pixel or two. Where `sharp` has one, this paints it in `image`, bright and big enough to cut. */
 export function* enlargeGlints(sharp: LabImage, image: LabImage, features: readonly Spot[]): Work<void> {
   const found = yield* findGlints(sharp);
-  const chosen = features.flatMap(spot => found.find(glint => distance(glint, spot) <= spot.radius / 2) ?? []);
+  const inFeatures = features.flatMap(spot => found.find(glint => distance(glint, spot) <= spot.radius / 2) ?? []);
+  // A fainter gleam below an eye is a wet lip, which a glint would make into a third eye.
+  const isBelowEye = ({ x, y, rise }: Glint): boolean => inFeatures.some(eye => eye.rise > rise && y - eye.y > Math.abs(x - eye.x));
+  const chosen = [...inFeatures];
   const most = chosen.length + SPARE_GLINTS;
   for (const glint of found) {
     if (chosen.length < most && chosen.every(other => distance(glint, other) > LEAST_APART)) chosen.push(glint);
   }
-  for (const { at, rise } of chosen) {
+  for (const { at, rise } of chosen.filter(glint => !isBelowEye(glint))) {
     for (const offset of [0, ...ringOffsets(image.grid.stride, 1)]) {
       image.l[at + offset] = image.plainL[at + offset] = Math.min(100 * STEPS, (sharp.l[at] ?? 0) + rise);
       image.a[at + offset] = image.b[at + offset] = 0;
