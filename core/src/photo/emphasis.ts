@@ -6,7 +6,7 @@ import type { Shade } from './labImage';
 import type { PhotoStudy } from './study';
 
 const IMPORTANCE = { feature: 3.5, brushed: 12 };
-const DETAIL_CONTRAST = { dark: 0.35, light: 0.15 };
+const DETAIL_CONTRAST = 0.18;
 /**
  * Olive eyes look green only beside orange fur, and a fabric has to be greener than the pixels to look the same. So a
  * hue that differs from its surroundings, but not yet plainly, is turned farther away. In radians.
@@ -43,7 +43,7 @@ export function* emphasize(
   for (const cell of cells) {
     const { importance, surround = cell } = stressed.get(cell) ?? {};
     cell.importance = importance ?? cell.importance * centrality(image.grid, cell);
-    cell.l += DETAIL_CONTRAST[cell.l < surround.l ? 'dark' : 'light'] * (cell.l - surround.l);
+    cell.l += DETAIL_CONTRAST * (cell.l - surround.l);
     const chroma = Math.hypot(cell.a, cell.b);
     const apart = Math.atan2(surround.a * cell.b - surround.b * cell.a, surround.a * cell.a + surround.b * cell.b);
     const push = Math.min(

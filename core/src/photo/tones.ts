@@ -4,7 +4,7 @@ import type { Area } from './areas';
 
 const BANDS = 20;
 const BAND_WIDTH = 100 / BANDS;
-const CLOTH_LIGHTNESS = { min: 6, max: 100 };
+const CLOTH_LIGHTNESS = { min: 10, max: 100 };
 const SPREAD = 0.4;
 
 const HUES = 72;
