@@ -41,7 +41,8 @@ export function* enlargeGlints(sharp: LabImage, image: LabImage, features: reado
   const found = yield* findGlints(sharp);
   const inFeatures = features.flatMap(spot => found.find(glint => distance(glint, spot) <= spot.radius / 2) ?? []);
   // A fainter gleam below an eye is a wet lip, which a glint would make into a third eye.
-  const isBelowEye = ({ x, y, rise }: Glint): boolean => inFeatures.some(eye => eye.rise > rise && y - eye.y > Math.abs(x - eye.x));
+  const isBelowEye = ({ x, y, rise }: Glint): boolean =>
+    inFeatures.some(eye => eye.rise > rise && y - eye.y > Math.abs(x - eye.x));
   const chosen = [...inFeatures];
   const most = chosen.length + SPARE_GLINTS;
   for (const glint of found) {
