@@ -9,7 +9,7 @@ import { MissingArtworkError } from './artwork';
 import { generateCopyShopFile } from './copyShop';
 import { generateMatFiles } from './cutFiles/matFiles';
 import { generatePattern } from './generatePattern';
-import { readDesignFile } from './readDesignFile';
+import { readDesignFile, readPicturesBeside } from './readDesignFile';
 
 function parsePaper(text: string): Paper {
   const { data } = paperSchema.safeParse(text.toLowerCase());
@@ -40,7 +40,11 @@ interface Options {
 
 async function writePattern(file: string, { out, mat, copyShop, ...choices }: Options): Promise<void> {
   const design = await readDesignFile(userPath(file));
-  const request = { ...choices, design, catalog: serverCatalog(process.env.DATA_DIR) };
+  const pictures = readPicturesBeside(userPath(file), design);
+  for (const { name, pictureId } of design.ownFabrics.filter(fabric => !pictures.has(fabric.pictureId))) {
+    console.log(`${JSON.stringify(name)} is drawn in flat color, since ${pictureId}.jpg is not beside the design.`);
+  }
+  const request = { ...choices, design, catalog: { ...serverCatalog(process.env.DATA_DIR), pictures } };
   const pattern = await generatePattern(request);
   const files = {
     'pattern.pdf': pattern.pdf,

@@ -1,6 +1,7 @@
-import { statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { designSchema, type Design } from '@pressleaf/core';
+import { dirname, join } from 'node:path';
+import { designSchema, pictureIdsIn, type Design } from '@pressleaf/core';
 import { z } from 'zod';
 
 /** Several times the largest legal design, however it is indented. */
@@ -28,4 +29,11 @@ export async function readDesignFile(file: string): Promise<Design> {
   if (data) return data;
   const problems = z.prettifyError(new z.ZodError(error.issues.slice(0, MOST_PROBLEMS_SHOWN)));
   throw new Error(`${file} is not a valid design:\n${problems}`);
+}
+
+/** The pictures of a design's own fabrics that lie beside its file, each named by its id. */
+export function readPicturesBeside(file: string, design: Design): Map<string, Buffer> {
+  const pathOf = (id: string): string => join(dirname(file), `${id}.jpg`);
+  const found = pictureIdsIn(design).filter(id => existsSync(pathOf(id)));
+  return new Map(found.map(id => [id, readFileSync(pathOf(id))]));
 }

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundledCatalog } from '@pressleaf/library';
 import { unzipSync } from 'fflate';
+import sharp from 'sharp';
 import { designWith } from './support/designs';
 
 const folder = mkdtempSync(join(tmpdir(), 'pressleaf-pattern-'));
@@ -50,6 +51,26 @@ it('also writes the mat files with --mat, and refuses a mat of any other size', 
     status: 1,
     stderr: expect.stringContaining('Choose 12x12 or 12x24'),
   });
+});
+
+it("paints a quilter's own fabric from the picture beside the design, and names one that has none", async () => {
+  const own = (name: string, digit: string) => ({
+    id: `own-${name}`,
+    name,
+    color: '#0000ff',
+    repeatIn: 4,
+    pictureId: digit.repeat(64),
+  });
+  const [gingham, dots] = [own('gingham', 'a'), own('dots', 'b')];
+  const red = sharp({ create: { width: 16, height: 16, channels: 3, background: 'red' } });
+  await red.toFile(join(folder, `${gingham.pictureId}.jpg`));
+  const fabrics = { backgroundFabricId: gingham.id, backingFabricId: dots.id, ownFabrics: [gingham, dots] };
+
+  const { stdout } = run(JSON.stringify({ ...design, ...fabrics }), 'out/own');
+  expect(stdout.match(/"\w+" is drawn in flat color/g)).toEqual(['"dots" is drawn in flat color']);
+  const pdf = readFileSync(join(folder, 'out/own/pattern.pdf'));
+  const coverPicture = sharp(pdf.subarray(pdf.indexOf('ffd8ff', 0, 'hex')));
+  expect((await coverPicture.stats()).dominant).toEqual({ r: 248, g: 8, b: 8 });
 });
 
 it.each([
