@@ -1,7 +1,8 @@
-import { groupBy, MOTIF_CATEGORIES, type Fabric } from '@pressleaf/core';
+import { groupBy, MOTIF_CATEGORIES } from '@pressleaf/core';
 import type { PackSummary } from '@pressleaf/core/api';
 import memoizeOne from 'memoize-one';
 import { lightnessOf } from '../../domain/lightness';
+import type { ListedFabric } from './ownListings';
 import type { ListedMotif } from './types';
 
 /** Known categories come first, in their set order. New motifs lead their category. */
@@ -31,14 +32,14 @@ export const packShelves = memoizeOne((motifs: readonly ListedMotif[]): PackShel
   );
 });
 
-export const lightToDark = (fabrics: readonly Fabric[]): Fabric[] =>
+export const lightToDark = (fabrics: readonly ListedFabric[]): ListedFabric[] =>
   fabrics
     .map(fabric => ({ fabric, lightness: lightnessOf(fabric.color) }))
     .sort((a, b) => b.lightness - a.lightness)
     .map(({ fabric }) => fabric);
 
 /** Light to dark within each family. */
-export const fabricsByFamily = memoizeOne((fabrics: readonly Fabric[]): Map<string, Fabric[]> => {
+export const fabricsByFamily = memoizeOne((fabrics: readonly ListedFabric[]): Map<string, ListedFabric[]> => {
   const families = groupBy(fabrics, fabric => fabric.colorFamily);
   return new Map([...families].map(([family, members]) => [family, lightToDark(members)]));
 });

@@ -11,7 +11,8 @@ export type TabRoutes = {
 };
 
 /** What the user was doing when sign-in came up. */
-export type SignInReason = 'account' | 'pattern' | 'buy' | 'favorite' | 'comment' | 'report' | 'block' | 'feedback';
+export type SignInReason =
+  'account' | 'pattern' | 'buy' | 'favorite' | 'comment' | 'report' | 'block' | 'feedback' | 'import';
 
 export type StackRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;

@@ -39,7 +39,7 @@ export const accountStrings = {
     question: {
       title: 'Delete your account?',
       message:
-        'Your designs, patterns, gems, pass, comments and favorites will be gone for good, from this device too. Quilts that you published stay in the Gallery without your name.',
+        'Your designs, fabrics, motifs, patterns, gems, pass, comments and favorites will be gone for good, from this device too. Quilts that you published stay in the Gallery without your name.',
       confirmLabel: 'Delete forever',
     },
     done: 'Your account has been deleted.',

@@ -88,6 +88,7 @@ export const editorStrings = {
     cutOut: ['Cut out'],
     outline: ['Outline'],
     rename: ['Rename'],
+    saveMotif: ['Save motif'],
     breakApart: ['Break apart'],
     repeat: ['Repeat'],
     dropScenery: ['Drop scenery'],

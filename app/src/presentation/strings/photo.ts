@@ -58,8 +58,6 @@ export const photoStrings = {
     family: 'The one color',
     trueHint: 'Each piece gets the batik nearest to its color in the photo.',
     mineHint: 'Only your own fabrics are used. A mix of lights and darks works best.',
-    tooFewOfMine: (least: number) =>
-      `First add at least ${least} of your own to My fabrics, in the editor’s Fabric panel.`,
     detailHint: 'Tap or brush where you want more detail, such as the eyes.',
     clear: 'Clear',
     add: 'Add to quilt',

@@ -1,13 +1,15 @@
-import { counted, formatInches, formatMoney, type Difficulty, type Fabric, type MotifSummary } from '@pressleaf/core';
+import { counted, formatInches, formatMoney, type Difficulty, type MotifSummary } from '@pressleaf/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ListedMotif } from '../../data/catalog';
+import { isSold, type ListedFabric } from '../../data/catalog/ownListings';
+import { myFabricStrings } from './shelves';
 
 const NO_BREAK_SPACE = '\u00a0';
 
 const pieces = (count: number): string => counted(count, 'piece');
 
-const spoken = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
+const spoken = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(', ');
 
 export const pickerStrings = {
   all: 'All',
@@ -60,10 +62,12 @@ export const fabricStrings = {
   discontinued: 'Discontinued',
   discontinuedNote: 'You can still design with it, but kits no longer include it.',
   use: 'Use this fabric',
-  swatch: ({ name, discontinued }: Fabric) => spoken(name, discontinued && 'discontinued'),
-  closerLook: ({ name }: Fabric) => `Closer look at ${name}`,
-  skuAndPrice: ({ sku, pricePerYardCents }: Fabric) => `${sku} · ${formatMoney(pricePerYardCents)} a yard`,
-  skuDiscontinued: ({ sku }: Fabric) => `${sku} · Discontinued`,
+  swatch: ({ name, discontinued }: ListedFabric) => spoken(name, discontinued && 'discontinued'),
+  closerLook: ({ name }: ListedFabric) => `Closer look at ${name}`,
+  howSold: (fabric: ListedFabric) => {
+    if (!isSold(fabric)) return myFabricStrings.yours;
+    return `${fabric.sku} · ${fabric.discontinued ? 'Discontinued' : `${formatMoney(fabric.pricePerYardCents)} a yard`}`;
+  },
   facts: { sku: 'SKU', price: 'Price a yard', maker: 'Maker', repeat: 'Repeat' },
   repeat: (inches: number) => `${formatInches(inches)} in`,
   empty: {

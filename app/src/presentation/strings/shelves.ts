@@ -41,6 +41,8 @@ export const myFabricStrings = {
   directional: { label: 'One-way print', hint: 'Its pieces are cut the way that the screen shows them.' },
   cropAgain: 'Crop again',
   saved: (name: string) => `“${name}” is in My fabrics.`,
+  onlyMine: 'Use only my fabrics',
+  tooFew: (least: number) => `First add at least ${least} of your own to My fabrics, in the editor’s Fabric panel.`,
   yours: 'Your fabric',
   leftOutOfKit: (count: number) =>
     `This kit leaves out ${counted(count, 'photographed fabric')}, which we do not sell. The pattern says how much you need.`,

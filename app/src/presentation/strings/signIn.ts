@@ -11,6 +11,7 @@ export const signInStrings = {
     report: 'Sign in to send a report',
     block: 'Sign in to block a quilter',
     feedback: 'Sign in to send feedback',
+    import: 'Sign in to import a drawing',
   },
   intro: 'We’ll e-mail you a code, so there is no password to remember. If you’re new, this creates your free account.',
   email: 'E-mail address',

@@ -1,4 +1,5 @@
-import { BOLD_PRINT, colorFamilyOf, oklchOf, type Fabric } from '@pressleaf/core';
+import { BOLD_PRINT, colorFamilyOf, oklchOf } from '@pressleaf/core';
+import type { ListedFabric } from '../ownListings';
 import { everydayNamesOf } from './colorNames';
 
 /** A fabric's mean color in OKLCH, the family that this color belongs to, and how its print looks. */
@@ -75,7 +76,7 @@ const USES: Rules = {
 const RULES = Object.entries({ ...COLORS, ...USES }).map(([words, holds]) => ({ words: words.split(', '), holds }));
 
 /** What a quilter might call a fabric. All of it is worked out from the cloth, so a supplier's fabrics are found too. */
-export function wordsForFabric({ color, colorFamily, boldness = 0, directional, tags = [] }: Fabric): string[] {
+export function wordsForFabric({ color, colorFamily, boldness = 0, directional, tags = [] }: ListedFabric): string[] {
   const mean = oklchOf(color);
   const isScenic = colorFamily === 'Sky' || colorFamily === 'Water';
   const family = isScenic ? colorFamilyOf(mean) : colorFamily;

@@ -1,8 +1,9 @@
-import { formatMoney, type Fabric } from '@pressleaf/core';
+import { formatMoney } from '@pressleaf/core';
 import { Image } from 'expo-image';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isSold, type ListedFabric } from '../../../data/catalog/ownListings';
 import { useCatalog } from '../../hooks/useCatalog';
 import { fabricStrings } from '../../strings/pickers';
 import Badge from '../common/basics/Badge';
@@ -11,14 +12,17 @@ import Sheet from '../common/overlays/Sheet';
 import Text from '../common/basics/Text';
 import FactGrid from '../picker/FactGrid';
 import PreviewLayout from '../picker/PreviewLayout';
+import OwnFabricDetails from '../shelves/OwnFabricDetails';
 
 interface Props {
-  readonly fabric: Fabric;
+  readonly fabric: ListedFabric;
+  /** It is the one in use, so it is picked again if its details are changed. */
+  readonly selected?: boolean;
   readonly onPick: (fabricId: string) => void;
   readonly onClose: () => void;
 }
 
-export default function FabricPreviewSheet({ fabric, onPick, onClose }: Props): ReactElement {
+export default function FabricPreviewSheet({ fabric, selected, onPick, onClose }: Props): ReactElement {
   const tile = useCatalog().fabricTile(fabric.id);
   const { facts } = fabricStrings;
   const pick = (): void => {
@@ -37,14 +41,18 @@ export default function FabricPreviewSheet({ fabric, onPick, onClose }: Props): 
             <Text variant="small">{fabricStrings.discontinuedNote}</Text>
           </>
         )}
-        <FactGrid
-          facts={[
-            [facts.sku, fabric.sku],
-            [facts.price, formatMoney(fabric.pricePerYardCents)],
-            [facts.maker, fabric.manufacturer],
-            [facts.repeat, fabricStrings.repeat(fabric.repeatIn)],
-          ]}
-        />
+        {isSold(fabric) ? (
+          <FactGrid
+            facts={[
+              [facts.sku, fabric.sku],
+              [facts.price, formatMoney(fabric.pricePerYardCents)],
+              [facts.maker, fabric.manufacturer],
+              [facts.repeat, fabricStrings.repeat(fabric.repeatIn)],
+            ]}
+          />
+        ) : (
+          <OwnFabricDetails fabric={fabric} onChanged={selected ? pick : onClose} onDeleted={onClose} />
+        )}
       </PreviewLayout>
     </Sheet>
   );

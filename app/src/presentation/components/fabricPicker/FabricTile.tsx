@@ -1,8 +1,8 @@
-import type { Fabric } from '@pressleaf/core';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ListedFabric } from '../../../data/catalog/ownListings';
 import { fabricStrings } from '../../strings/pickers';
 import { colors, radius, space } from '../../theme';
 import Icon from '../common/basics/Icon';
@@ -10,11 +10,11 @@ import PickerTile from '../picker/PickerTile';
 import FabricSwatch from './FabricSwatch';
 
 interface Props {
-  readonly fabric: Fabric;
+  readonly fabric: ListedFabric;
   readonly side: number;
   readonly selected: boolean;
   readonly onPick: (fabricId: string) => void;
-  readonly onPreview: (fabric: Fabric) => void;
+  readonly onPreview: (fabric: ListedFabric) => void;
 }
 
 const MARK_ICON = 14;

@@ -1,7 +1,7 @@
-import type { Fabric } from '@pressleaf/core';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ListedFabric } from '../../../data/catalog/ownListings';
 import { fabricStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, colors, size, space } from '../../theme';
 import Icon from '../common/basics/Icon';
@@ -10,8 +10,8 @@ import Text from '../common/basics/Text';
 import FabricSwatch from './FabricSwatch';
 
 interface Props {
-  readonly fabric: Fabric;
-  readonly onPreview: (fabric: Fabric) => void;
+  readonly fabric: ListedFabric;
+  readonly onPreview: (fabric: ListedFabric) => void;
 }
 
 const SWATCH_SIDE = 36;
@@ -31,7 +31,7 @@ export default function SelectedFabricBar({ fabric, onPreview }: Props): ReactEl
           numberOfLines={1}
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
         >
-          {fabric.discontinued ? fabricStrings.skuDiscontinued(fabric) : fabricStrings.skuAndPrice(fabric)}
+          {fabricStrings.howSold(fabric)}
         </Text>
       </View>
       <Icon icon={ZoomIn} tone="muted" />

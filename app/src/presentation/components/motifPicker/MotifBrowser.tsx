@@ -3,6 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { create } from 'zustand';
 import type { ListedMotif } from '../../../data/catalog';
+import { withMyMotifs } from '../../../data/catalog/ownListings';
 import { motifSearch } from '../../../data/catalog/search/motifSearch';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -32,11 +33,14 @@ interface Bookmark {
 /** Outlives the sheet, so that the picker reopens where it was left. */
 const useBookmark = create<Bookmark>(() => ({ query: '', difficulty: null }));
 
+export const useIsOnMyMotifs = (): boolean => useBookmark(({ shelf, query }) => shelf === 'mine' && !query);
+
 const ofDifficulty = (sections: readonly Section<ListedMotif>[], difficulty: Difficulty): Section<ListedMotif>[] =>
   sections.map(section => ({ ...section, items: section.items.filter(item => motifDifficulty(item) === difficulty) }));
 
 export default function MotifBrowser({ onPick, onPreview }: Props): ReactElement {
-  const { motifs } = useCatalog();
+  const catalog = useCatalog();
+  const motifs = withMyMotifs(catalog.motifs, catalog.myMotifs);
   const leastTileSide = useLeastTileSide();
   const short = useIsShortScreen();
   const recentIds = usePickerStore(state => state.recentMotifIds);

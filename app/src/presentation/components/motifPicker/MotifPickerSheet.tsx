@@ -1,12 +1,17 @@
 import { withoutScenery, type Motif } from '@pressleaf/core';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { loadMotif, type ListedMotif } from '../../../data/catalog';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { noteRecentMotif } from '../../store/pickerStore';
 import { showToast } from '../../store/toastStore';
 import { motifStrings } from '../../strings/pickers';
+import { myMotifStrings } from '../../strings/shelves';
+import Button from '../common/buttons/Button';
 import Sheet from '../common/overlays/Sheet';
-import MotifBrowser from './MotifBrowser';
+import ImportSvgSheet from '../shelves/ImportSvgSheet';
+import MotifBrowser, { useIsOnMyMotifs } from './MotifBrowser';
 import MotifPreviewSheet from './MotifPreviewSheet';
 
 interface Props {
@@ -40,11 +45,29 @@ export default function MotifPickerSheet({ onPick, onClose }: Props): ReactEleme
     [onPick],
   );
 
+  const [isImporting, setImporting] = useState(false);
+  const signInFirst = useSignInFirst();
+  const importButton = useIsOnMyMotifs() && (
+    <Button
+      variant="secondary"
+      icon={FileUp}
+      label={myMotifStrings.import.title}
+      onPress={() => signInFirst('import', () => setImporting(true))}
+    />
+  );
+
   return (
     <>
-      <Sheet height="tall" title={motifStrings.title} subtitle={motifStrings.hint} onClose={onClose}>
+      <Sheet
+        height="tall"
+        title={motifStrings.title}
+        subtitle={motifStrings.hint}
+        onClose={onClose}
+        footer={importButton}
+      >
         <MotifBrowser onPick={pick} onPreview={setPreviewed} />
       </Sheet>
+      {isImporting && <ImportSvgSheet onClose={() => setImporting(false)} />}
       {previewed && (
         <MotifPreviewSheet
           key={previewed.id}

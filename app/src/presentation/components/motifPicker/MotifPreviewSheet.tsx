@@ -4,6 +4,7 @@ import {
   LIMITS,
   motifDifficulty,
   nearestEighth,
+  OWN_PREFIX,
   summaryOf,
   withoutScenery,
 } from '@pressleaf/core';
@@ -21,6 +22,8 @@ import Sheet from '../common/overlays/Sheet';
 import Text from '../common/basics/Text';
 import FactGrid from '../picker/FactGrid';
 import PreviewLayout from '../picker/PreviewLayout';
+import OwnMotifActions from '../shelves/OwnMotifActions';
+import { useOwnMotif } from '../shelves/useOwnMotif';
 import Companions from './Companions';
 import MotifPicture from './MotifPicture';
 
@@ -35,7 +38,8 @@ interface Props {
 const eighthAbove = (inches: number): number => Math.ceil(inches * 8) / 8;
 
 export default function MotifPreviewSheet({ motif, onAdd, onPreview, onClose }: Props): ReactElement {
-  const whole = useCatalog().motif(motif.id);
+  const own = useOwnMotif(motif);
+  const whole = useCatalog().motif(motif.id) ?? own;
   const [withScenery, setWithScenery] = useState(true);
   const drawing = useMemo(() => (whole && !withScenery ? withoutScenery(whole) : whole), [whole, withScenery]);
   const counts = drawing ? summaryOf(drawing) : motif;
@@ -70,13 +74,19 @@ export default function MotifPreviewSheet({ motif, onAdd, onPreview, onClose }: 
             [facts.takes, motifStrings.takes(counts)],
           ]}
         />
-        <Companions motif={motif} onPreview={onPreview} />
-        <View>
-          <Text variant="small">{motifStrings.credit(motif.artistCredit)}</Text>
-          <Text variant="small" tone="muted">
-            {motif.license}
-          </Text>
-        </View>
+        {motif.id.startsWith(OWN_PREFIX) ? (
+          <OwnMotifActions motif={motif} onDone={onClose} />
+        ) : (
+          <>
+            <Companions motif={motif} onPreview={onPreview} />
+            <View>
+              <Text variant="small">{motifStrings.credit(motif.artistCredit)}</Text>
+              <Text variant="small" tone="muted">
+                {motif.license}
+              </Text>
+            </View>
+          </>
+        )}
       </PreviewLayout>
     </Sheet>
   );

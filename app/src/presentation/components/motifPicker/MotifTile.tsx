@@ -1,4 +1,4 @@
-import { clamp } from '@pressleaf/core';
+import { clamp, OWN_PREFIX } from '@pressleaf/core';
 import { Image } from 'expo-image';
 import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
@@ -10,6 +10,7 @@ import { BAR_TEXT_SCALE, colors, radius, space } from '../../theme';
 import Icon from '../common/basics/Icon';
 import Text from '../common/basics/Text';
 import PickerTile from '../picker/PickerTile';
+import OwnMotifThumbnail from '../shelves/OwnMotifThumbnail';
 
 interface Props {
   readonly motif: ListedMotif;
@@ -41,13 +42,17 @@ function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
       style={[styles.tile, { width: side }]}
     >
       <View aria-hidden style={[styles.mat, { height: side }]}>
-        <Image
-          source={currentCatalog().motifThumbnail(motif.id)}
-          recyclingKey={motif.id}
-          contentFit="contain"
-          loading="eager"
-          style={styles.picture}
-        />
+        {motif.id.startsWith(OWN_PREFIX) ? (
+          <OwnMotifThumbnail motif={motif} />
+        ) : (
+          <Image
+            source={currentCatalog().motifThumbnail(motif.id)}
+            recyclingKey={motif.id}
+            contentFit="contain"
+            loading="eager"
+            style={styles.picture}
+          />
+        )}
         {motif.isNew && (
           <View style={styles.new}>
             <Text variant="caption" tone="onAccent" maxFontSizeMultiplier={BAR_TEXT_SCALE}>

@@ -1,6 +1,8 @@
+import { MY_MOTIFS_CATEGORY } from '@pressleaf/core';
 import type { ListedMotif } from '../../../data/catalog';
 import { motifsByCategory, packShelves } from '../../../data/catalog/shelves';
 import { motifStrings, pickerStrings } from '../../strings/pickers';
+import { myMotifStrings } from '../../strings/shelves';
 import type { Section } from '../picker/gridRows';
 
 interface MotifShelf {
@@ -19,6 +21,7 @@ export function motifShelves(
 ): [MotifShelf, ...MotifShelf[]] {
   const { empty } = motifStrings;
   const categories = [...motifsByCategory(motifs)];
+  const mine = motifsByCategory(motifs).get(MY_MOTIFS_CATEGORY) ?? [];
   const listed = (ids: readonly string[]): ListedMotif[] => {
     const wanted = new Set(ids);
     return motifs.filter(({ id }) => wanted.has(id)).sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
@@ -26,6 +29,12 @@ export function motifShelves(
   const newCount = motifs.filter(motif => motif.isNew).length;
   return [
     { value: 'all', label: pickerStrings.all, sections: () => categories.map(([title, items]) => ({ title, items })) },
+    {
+      value: 'mine',
+      label: myMotifStrings.shelf,
+      sections: () => [{ items: mine }],
+      emptyMessage: myMotifStrings.empty,
+    },
     {
       value: 'new',
       label: newCount > 0 ? pickerStrings.withCount(motifStrings.new, newCount) : motifStrings.new,
@@ -49,10 +58,12 @@ export function motifShelves(
       sections: () => [{ items: listed(starredIds) }],
       emptyMessage: empty.starred,
     },
-    ...categories.map(([category, items]) => ({
-      value: `category ${category}`,
-      label: pickerStrings.withCount(category, items.length),
-      sections: () => [{ items }],
-    })),
+    ...categories
+      .filter(([, items]) => items !== mine)
+      .map(([category, items]) => ({
+        value: `category ${category}`,
+        label: pickerStrings.withCount(category, items.length),
+        sections: () => [{ items }],
+      })),
   ];
 }

@@ -1,8 +1,8 @@
-import type { Fabric } from '@pressleaf/core';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { onSaleFabricId } from '../../../data/catalog/onSale';
+import { listedFabric, type ListedFabric } from '../../../data/catalog/ownListings';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { commonStrings } from '../../strings/common';
@@ -43,17 +43,17 @@ interface Props {
 export default function BackgroundChoice({ fabricId, onChange }: Props): ReactElement {
   const catalog = useCatalog();
   const [browsing, setBrowsing] = useState(false);
-  const [previewed, setPreviewed] = useState<Fabric>();
+  const [previewed, setPreviewed] = useState<ListedFabric>();
   const [container, onLayout] = useContainerSize();
   const offered = useBackgroundIds();
   const shown = offered.includes(fabricId) ? offered : [fabricId, ...offered.slice(0, -1)];
   const close = (): void => setBrowsing(false);
   return (
-    <Section title={strings.background} hint={catalog.fabric(fabricId)?.name}>
+    <Section title={strings.background} hint={listedFabric(catalog, fabricId)?.name}>
       <View onLayout={onLayout} style={styles.swatches}>
         {container &&
           shown
-            .flatMap(id => catalog.fabric(id) ?? [])
+            .flatMap(id => listedFabric(catalog, id) ?? [])
             .map(fabric => (
               <FabricTile
                 key={fabric.id}

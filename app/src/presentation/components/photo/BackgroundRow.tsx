@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { listedFabric } from '../../../data/catalog/ownListings';
 import { useCatalog } from '../../hooks/useCatalog';
 import { space } from '../../theme';
 import FabricTile from '../fabricPicker/FabricTile';
@@ -20,7 +21,7 @@ export default function BackgroundRow({ fabricId, onChange }: Props): ReactEleme
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
       {ids
-        .flatMap(id => catalog.fabric(id) ?? [])
+        .flatMap(id => listedFabric(catalog, id) ?? [])
         .map(fabric => (
           <FabricTile
             key={fabric.id}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/useCatalog';
 import { showToast } from '../../store/toastStore';
 import { photoStrings } from '../../strings/photo';
+import { myFabricStrings } from '../../strings/shelves';
 import { space } from '../../theme';
 import Text from '../common/basics/Text';
 import ChipRow from '../common/buttons/ChipRow';
@@ -46,7 +47,7 @@ export default function ColorChoice({ colors, myFabricCount, onChange }: Props):
   const { fabrics } = useCatalog();
   function chooseMode(mode: Colors['mode']): void {
     const least = PHOTO_LIMITS.fabrics.min;
-    if (mode === 'mine' && myFabricCount < least) showToast(strings.tooFewOfMine(least));
+    if (mode === 'mine' && myFabricCount < least) showToast(myFabricStrings.tooFew(least));
     else onChange({ ...colors, mode });
   }
   return (

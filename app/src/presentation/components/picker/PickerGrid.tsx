@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useContainerSize } from '../../hooks/useContainerSize';
 import { BAR_TEXT_SCALE, space } from '../../theme';
@@ -10,13 +10,14 @@ interface Props<Item> extends Omit<TileListProps<Item>, 'columns' | 'side'> {
   readonly shelfKey: string;
   readonly leastTileSide: number;
   readonly emptyMessage?: string;
+  readonly emptyAction?: ReactNode;
   /** Stands above the tiles, to say that they are a guess. */
   readonly note?: string;
 }
 
 /** Fills its parent with as many columns of square tiles as fit. */
 export default function PickerGrid<Item extends { readonly id: string }>(props: Props<Item>): ReactElement {
-  const { shelfKey, leastTileSide, emptyMessage, note, ...list } = props;
+  const { shelfKey, leastTileSide, emptyMessage, emptyAction, note, ...list } = props;
   const [container, onLayout] = useContainerSize();
   const span = (container?.width ?? 0) - 2 * space.lg + list.gap;
   const columns = Math.max(1, Math.floor(span / (leastTileSide + list.gap)));
@@ -40,6 +41,7 @@ export default function PickerGrid<Item extends { readonly id: string }>(props: 
           <Text aria-live="polite" tone="muted" centered>
             {emptyMessage}
           </Text>
+          {emptyAction}
         </ScrollView>
       )}
     </View>
@@ -49,5 +51,12 @@ export default function PickerGrid<Item extends { readonly id: string }>(props: 
 const styles = StyleSheet.create({
   grid: { flex: 1 },
   note: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  empty: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxl, paddingVertical: space.lg },
+  empty: {
+    flexGrow: 1,
+    gap: space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xxl,
+    paddingVertical: space.lg,
+  },
 });

@@ -14,12 +14,6 @@ import PictureSources from '../pictures/PictureSources';
 import FabricCropSheet from './FabricCropSheet';
 import FabricDetailsSheet from './FabricDetailsSheet';
 
-interface Props {
-  /** Is given the new fabric's id, once it is on the shelf. */
-  readonly onSaved: (fabricId: string) => void;
-  readonly onClose: () => void;
-}
-
 interface Made {
   readonly tile: Pixels;
   readonly lightSteps: number;
@@ -27,7 +21,7 @@ interface Made {
 }
 
 /** The three steps from a photo to one of My fabrics: choose, crop and name. */
-export default function AddFabricSheet({ onSaved, onClose }: Props): ReactElement {
+export default function AddFabricSheet({ onClose }: { readonly onClose: () => void }): ReactElement {
   const [photo, setPhoto] = useState<{ readonly picture: Picture; readonly crop: Box }>();
   const [made, setMade] = useState<Made>();
   const [error, setError] = useState<unknown>();
@@ -42,7 +36,7 @@ export default function AddFabricSheet({ onSaved, onClose }: Props): ReactElemen
       <FabricDetailsSheet
         fabric={made.fabric}
         onCropAgain={() => setMade(undefined)}
-        onSaved={onSaved}
+        onSaved={onClose}
         onClose={onClose}
       >
         <ButtonPair

@@ -1,7 +1,6 @@
 import {
   fabricPhotoWidthSchema,
   formatInches,
-  ownIdOf,
   shelfNameSchema,
   typedInches,
   withPhotoWidth,
@@ -27,7 +26,7 @@ interface Props {
   readonly fabric: ShelfFabric;
   /** Given for a new fabric, which is not on the shelf yet. */
   readonly onCropAgain?: () => void;
-  readonly onSaved: (fabricId: string) => void;
+  readonly onSaved: () => void;
   readonly onClose: () => void;
   /** Controls for the picture, which stand under it. */
   readonly children?: ReactNode;
@@ -51,7 +50,7 @@ export default function FabricDetailsSheet({ fabric, onCropAgain, onSaved, onClo
   };
   const save = form.handleSubmit(async ({ widthIn, ...details }) => {
     await shelve([{ ...withPhotoWidth(fabric, widthIn), ...details }], onCropAgain && strings.saved(details.name));
-    onSaved(ownIdOf(fabric));
+    onSaved();
   });
   const buttons = (
     <ButtonPair

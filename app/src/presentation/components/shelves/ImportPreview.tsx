@@ -39,7 +39,7 @@ export default function ImportPreview({ pages }: { readonly pages: readonly Impo
         <FactGrid
           facts={[
             [motifStrings.facts.size, formatSize(size)],
-            [motifStrings.facts.takes, motifStrings.takes({ ...summaryOf(motif), pack: null, isNew: false })],
+            [motifStrings.facts.takes, motifStrings.takes(summaryOf(motif))],
           ]}
         />
         <Notice title={strings.changes}>

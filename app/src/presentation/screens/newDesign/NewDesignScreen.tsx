@@ -3,6 +3,7 @@ import {
   formatSize,
   newDesign,
   parseInches,
+  withOwnFabrics,
   unusedCopyName,
   type Design,
   type Size,
@@ -10,6 +11,7 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
+import { currentCatalog } from '../../../data/catalog';
 import { designStore } from '../../../data/designs';
 import { newId } from '../../../data/newId';
 import type { Picture } from '../../../domain/services';
@@ -67,7 +69,7 @@ export default function NewDesignScreen({ navigation }: ScreenProps<'NewDesign'>
   };
   const start = (design: Design): void => {
     if (designStore().summary(id)) return;
-    designStore().create(design);
+    designStore().create(withOwnFabrics(design, currentCatalog()));
     Keyboard.dismiss();
   };
   const create = form.handleSubmit(({ name, widthIn, heightIn }) =>

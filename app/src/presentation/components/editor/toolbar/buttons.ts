@@ -11,6 +11,7 @@ import SpaceDown from 'lucide-react-native/icons/align-vertical-space-between';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Bird from 'lucide-react-native/icons/bird';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Contrast from 'lucide-react-native/icons/contrast';
@@ -187,6 +188,7 @@ const SHAPE: MenuSection = {
     button('dropScenery', ImageOff, scenery.drop),
     button('restoreScenery', Image, scenery.restore),
     button('rename', TextCursor, openSheet('rename', isOneUnit)),
+    button('saveMotif', BookmarkPlus, openSheet('saveMotif')),
   ],
 };
 

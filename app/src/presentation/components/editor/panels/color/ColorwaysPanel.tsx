@@ -6,6 +6,7 @@ import { colorwayOptions, creaturesReached, settledDesign } from '../../../../..
 import { useCatalog } from '../../../../hooks/useCatalog';
 import { useEditor, type EditorProps } from '../../../../hooks/useEditor';
 import { panelStrings } from '../../../../strings/editorPanels';
+import { myFabricStrings } from '../../../../strings/shelves';
 import { space } from '../../../../theme';
 import Icon from '../../../common/basics/Icon';
 import Text from '../../../common/basics/Text';
@@ -23,6 +24,9 @@ import { useColorwayPictures } from './useColorwayPictures';
 
 const strings = panelStrings.colorways;
 
+/** With one fabric, nothing would show against the background. */
+const LEAST_OWN_FABRICS = 2;
+
 const REACHES = [
   { value: false, label: strings.selection },
   { value: true, label: strings.wholeQuilt },
@@ -32,8 +36,14 @@ const REACHES = [
 export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
   const { recoloring } = editor;
   const catalog = useCatalog();
-  const { fabrics } = catalog;
-  useLayoutEffect(() => recoloring.changeSettings({ fabrics }), [recoloring, fabrics]);
+  const hasEnoughOfMine = catalog.myFabrics.length >= LEAST_OWN_FABRICS;
+  const [wantsOnlyMine, setWantsOnlyMine] = useState(recoloring.state.settings.onlyTheseFabrics === true);
+  const onlyTheseFabrics = wantsOnlyMine && hasEnoughOfMine;
+  const fabrics = onlyTheseFabrics ? catalog.myFabrics : catalog.fabrics;
+  useLayoutEffect(
+    () => recoloring.changeSettings({ fabrics, onlyTheseFabrics }),
+    [recoloring, fabrics, onlyTheseFabrics],
+  );
   // Whole quilt was chosen for an earlier selection.
   useLayoutEffect(() => recoloring.changeSettings({ wholeQuilt: false }), [recoloring]);
 
@@ -52,7 +62,7 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
   const inQuiltIds = useMemo(() => fabricIdsOf(design), [design]);
 
   function buildAround(fabricId: string): void {
-    const fabric = fabrics.find(({ id }) => id === fabricId) ?? fabricLookOf(design, catalog, fabricId);
+    const fabric = fabricLookOf(design, catalog, fabricId);
     setChoosingFabric(false);
     if (!fabric) return;
     const colorway = colorwayAround(fabric);
@@ -102,6 +112,13 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
           onChange={keepCreatures => recoloring.changeSettings({ keepCreatures })}
         />
       )}
+      <SwitchRow
+        label={myFabricStrings.onlyMine}
+        hint={hasEnoughOfMine ? undefined : myFabricStrings.tooFew(LEAST_OWN_FABRICS)}
+        value={onlyTheseFabrics}
+        disabled={!hasEnoughOfMine}
+        onChange={setWantsOnlyMine}
+      />
       <Sheet
         visible={choosingFabric}
         height="tall"
