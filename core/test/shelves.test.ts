@@ -62,6 +62,13 @@ describe('a tile made from a photo', () => {
     );
   });
 
+  test('straightens checks, and does not turn them further to meet the next row', () => {
+    const band = (at: number) => (Math.sin((2 * Math.PI * at) / 23.3) > 0 ? 80 : 0);
+    const { data, width } = tileOf(lit((x, y) => 80 + band(x + 0.035 * y) + band(y - 0.035 * x)));
+    const rows = indexes(width).map(y => sumOf(indexes(width), x => data[4 * (y * width + x)]) / width);
+    expect(Math.max(...rows) - Math.min(...rows)).toBeGreaterThan(50);
+  });
+
   test('lies on white where the photo is transparent, and can be made darker', () => {
     const tile = tileOf(() => [255, 0, 0, 128]);
     expect(colorDistance(lookOfTile(tile).color, '#ff7f7f')).toBeLessThan(1);

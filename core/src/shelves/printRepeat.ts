@@ -1,4 +1,5 @@
 // Stripes, checks and dots only line up across a join if the tile holds a whole number of them, and lies straight.
+import { sumOf } from '../collections';
 import { pixelDifference, type Pixels } from '../geometry/pixels';
 import type { Work } from '../work';
 
@@ -7,6 +8,8 @@ const SHORTEST_REPEAT = 0.55;
 const MOST_DRIFT = 0.05;
 /** A repeat with the most drift must match this much better than a straight one, so that irregular prints stay as they are. */
 const DRIFT_COST = 0.5;
+/** A match counts as close for this share of the way from the best mismatch to the usual one. */
+const CLOSE_MATCH = 0.4;
 /** A tile is square, so a print whose repeats differ across and down is stretched, by at most this much. */
 const MOST_STRETCH = 1.08;
 /** Repeats are first tried this many pixels apart. */
@@ -32,6 +35,17 @@ const around = (center: number, reach: number, step = 1): number[] =>
 const best = <Option extends { readonly mismatch: number }>(options: readonly Option[]): Option =>
   options.reduce((one, other) => (other.mismatch < one.mismatch ? other : one));
 
+/** Checks also match a whole row further over, which would turn them. So of the close matches, the straightest wins. */
+function straightestMatch(byDrift: readonly Repeat[]): Repeat {
+  const least = best(byDrift).mismatch;
+  const usual = sumOf(byDrift, repeat => repeat.mismatch) / byDrift.length;
+  const close = least + CLOSE_MATCH * Math.max(0, usual - least);
+  const mismatchAt = (index: number): number => byDrift[index]?.mismatch ?? Infinity;
+  return byDrift
+    .filter(({ mismatch }, index) => mismatch <= Math.min(close, mismatchAt(index - 1), mismatchAt(index + 1)))
+    .reduce((one, other) => (Math.abs(other.drift) < Math.abs(one.drift) ? other : one));
+}
+
 function tryRepeat({ data, width: side }: Pixels, overlap: number, way: Way, length: number, drift: number): Repeat {
   const [forward, sideways] = way === 'across' ? [4, 4 * side] : [4 * side, 4];
   const margin = Math.ceil(MOST_DRIFT * side) + COARSE_STEP;
@@ -49,12 +63,15 @@ function* findRepeats(photo: Pixels, overlap: number): Work<Record<Way, Repeat>>
   const side = photo.width;
   const [shortest, longest] = [SHORTEST_REPEAT * side, side * (1 - 1.25 * MOST_DRIFT) - overlap - 2 * COARSE_STEP];
   const drifts = around(0, MOST_DRIFT * side, COARSE_STEP);
-  const bestOf = (way: Way, lengths: number[], among: number[]): Repeat =>
-    best(lengths.flatMap(length => among.map(drift => tryRepeat(photo, overlap, way, length, drift))));
+  const tried = (way: Way, lengths: number[], among: number[]): Repeat[] =>
+    lengths.flatMap(length => among.map(drift => tryRepeat(photo, overlap, way, length, drift)));
 
   const coarse: Record<Way, Repeat>[] = [];
   for (const length of around(Math.round((shortest + longest) / 2), (longest - shortest) / 2, COARSE_STEP)) {
-    coarse.push({ across: bestOf('across', [length], drifts), down: bestOf('down', [length], drifts) });
+    coarse.push({
+      across: straightestMatch(tried('across', [length], drifts)),
+      down: straightestMatch(tried('down', [length], drifts)),
+    });
     yield;
   }
   const pairs = coarse.flatMap(({ across }) =>
@@ -64,7 +81,7 @@ function* findRepeats(photo: Pixels, overlap: number): Work<Record<Way, Repeat>>
   );
   const pair = best(pairs);
   const refined = (way: Way): Repeat =>
-    bestOf(way, around(pair[way].length, COARSE_STEP - 1), around(pair[way].drift, COARSE_STEP - 1));
+    best(tried(way, around(pair[way].length, COARSE_STEP - 1), around(pair[way].drift, COARSE_STEP - 1)));
   return { across: refined('across'), down: refined('down') };
 }
 
