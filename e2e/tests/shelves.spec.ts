@@ -44,13 +44,20 @@ test("a guest's own fabric goes into a quilt, its pattern and the gallery", asyn
   await phone.expectAccessible();
   await editor.use('Save', 'Red gingham');
   await expect(ownTilesOnCanvas(phone).first()).toBeAttached();
+  const repeatIn = async () => (await editor.saved()).ownFabrics[0]?.repeatIn ?? 0;
+  const firstRepeatIn = await repeatIn();
+  await phone.tap('Closer look at Red gingham');
+  await phone.tap('Change');
+  await phone.field(/^Width of the square/).fill('17');
+  await phone.tap('Save');
+  await expect.poll(repeatIn).toBeCloseTo(2 * firstRepeatIn);
   await holdForPreview(phone, phone.button('Red gingham'), 'Red gingham');
   await phone.tap('Delete');
   await phone.page
     .getByRole('dialog', { name: /^Delete/ })
     .getByRole('button', { name: 'Delete' })
     .tap();
-  await expect(phone.text('Design with cloth that you already have.')).toBeVisible();
+  await expect(phone.text('Design with your own cloth.')).toBeVisible();
   await phone.tap('Done');
   await editor.addMotif('Simple Tulip');
   await editor.use('Fabric', 'In this quilt', 'Red gingham', 'Done');
@@ -62,7 +69,7 @@ test("a guest's own fabric goes into a quilt, its pattern and the gallery", asyn
   await phone.enterEmailAndCode((await backend.createUser({ gems: 1 })).user.email);
   await phone.tap('Generate');
   await expect(pdfPage(phone)).toBeVisible();
-  expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toMatch(/Red gingham\s+Your fabric/);
+  expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toMatch(/Red gingham · Your fabric/);
   const cutFiles = readSvgs((await phone.tapForFile('Export SVG cut files')).bytes);
   expect(cutFiles.map(file => file.name)).toContain('A-Red-gingham.svg');
   await phone.tap('Order Kit');

@@ -41,6 +41,15 @@ test("a file that cannot be used is refused with the importer's reason", async (
   expect([status, body.message]).toEqual([422, expect.stringContaining('It is not a readable SVG file')]);
 });
 
+test('a small file that grows without bound inside resvg is stopped, and the server carries on', async () => {
+  const zigzag = (marker: string) =>
+    `<path d="M0 0${' l1 1 l1 -1'.repeat(200)}" stroke="red" marker-mid="url(#${marker})"/>`;
+  const markers = `<marker id="a">${MOON}</marker><marker id="b">${zigzag('a')}</marker><marker id="c">${zigzag('b')}</marker>`;
+  const { status, body } = await send(anUpload(markers + zigzag('c')));
+  expect([status, body.message]).toEqual([422, expect.stringMatching(/^It (needs more memory|took too long)/)]);
+  await server.guest.get('/health').expect(200);
+});
+
 describe('the limits of a worker process', () => {
   const run = (task: string, seconds = 60) =>
     runInLimitedProcess(

@@ -23,7 +23,7 @@ export const shelfStrings = {
 export const myFabricStrings = {
   shelf: 'My fabrics',
   hint: 'Hold a fabric to change or delete it',
-  empty: 'Design with cloth that you already have.',
+  empty: 'Design with your own cloth.',
   add: 'Add a fabric',
   addCaption: 'Add',
   tips: 'Press the fabric and lay it flat in daylight. Hold the phone straight above it, about a foot away. A ruler along one edge will help you give its size.',
