@@ -18,7 +18,6 @@ import ButtonPair from '../common/buttons/ButtonPair';
 import FormField from '../common/forms/FormField';
 import SwitchRow from '../common/forms/SwitchRow';
 import Sheet from '../common/overlays/Sheet';
-import { SIZE_KEYBOARD } from '../quilt/BlockSizeFields';
 import RepeatedTile from './RepeatedTile';
 import { shelve } from './shelfActions';
 
@@ -67,7 +66,7 @@ export default function FabricDetailsSheet({ fabric, onCropAgain, onSaved, onClo
       {children}
       <FormField control={form.control} name="name" label={commonStrings.name} placeholder={strings.namePlaceholder} />
       <FormField
-        {...SIZE_KEYBOARD}
+        takes="inches"
         control={form.control}
         name="widthIn"
         label={strings.width}
