@@ -141,7 +141,7 @@ it('mirrors a piece, and keeps a directional print upright however the piece is 
     mats[0].rings,
     mapPoints(drawn, ({ x, y }) => ({ x: 1.2 - x, y: y + 1.5 })),
   );
-  expect(key).toContain('Fuse a patch 3×3½ in, with the top of the print at the top.');
+  expect(key).toContain('Fuse a patch 3×3½ in, with the top of the print toward the mat’s top edge.');
 });
 
 it('turns a wide patch to lie along the long mat, and leaves it to be cut by hand with the square one', async () => {
@@ -152,7 +152,7 @@ it('turns a wide patch to lie along the long mat, and leaves it to be cut by han
     mats[0].rings,
     mapPoints(drawn, ({ x, y }) => ({ x: 3.5 * (1.5 - y), y: 3.5 * (2 - x) })),
   );
-  expect(key).toContain('Fuse a patch 11×14½ in, with the top of the print at the right.');
+  expect(key).toContain('Fuse a patch 11×14½ in, with the top of the print toward the mat’s right edge.');
 
   const square = await filesFor(design, '12x12');
   expect(square.mats).toEqual([]);

@@ -4,6 +4,7 @@ import { readPdf } from '@pressleaf/pattern/test/readPdf';
 import { PatternRenderer } from '../src/modules/patterns/domain/pattern-renderer';
 import { importFabrics } from './support/artwork';
 import { aDesign, gemsOf, generate, itemsAt, placementsOf, save, uploaded, whenDone } from './support/journeys';
+import { onBackground, shelveFabric } from './support/ownFabrics';
 import { RUN_TYPESCRIPT, useTestServer, type Quilter } from './support/testServer';
 
 const server = useTestServer({ workerOptions: RUN_TYPESCRIPT });
@@ -74,6 +75,29 @@ test('a summary is worked out once, and follows prices, discontinuations and edi
   await save(quilter, { ...design, blockWidthIn: 30, blockHeightIn: 30 }, 1).expect(200);
   await quilter.get('/patterns/summary').query(quilt).expect(409);
   expect(await backing({ ...quilt, designVersion: 2 })).toMatchObject({ buyYards: 1, costCents: 2000 });
+});
+
+test('one of the quilter’s own fabrics is listed with its amount, and adds nothing to the cost', async () => {
+  const quilter = await server.signIn();
+  const design = aDesign(onBackground(await shelveFabric(quilter)));
+  const { fabrics, fabricCostCents } = await summaryOf(quilter, await savedBy(quilter, design));
+  expect(fabrics).toMatchObject([
+    { name: 'Red gingham', buyYards: 0.875, costCents: null },
+    { costCents: fabricCostCents },
+  ]);
+});
+
+test('someone who asks for many summaries at once does not keep another waiting behind them all', async () => {
+  const renderer = server.app.get(PatternRenderer);
+  const job = { paper: 'letter', wholeShapes: false, document: JSON.stringify(aDesign()) } as const;
+  const finished: string[] = [];
+  const ask = (askerId: string) => renderer.figures(askerId, job).then(() => finished.push(askerId));
+  // Starts both workers, so that neither is slower for being new.
+  await Promise.all(['first', 'second'].map(askerId => renderer.figures(askerId, job)));
+  const many = Array.from({ length: 10 }, () => ask('greedy'));
+  await expect(ask('greedy')).rejects.toThrow('still working on your earlier requests');
+  await Promise.all([...many, ask('other')]);
+  expect(finished.at(-1)).toBe('greedy');
 });
 
 test('a guest gets the summary of a gallery quilt, and nobody that of another’s design', async () => {

@@ -4,6 +4,7 @@ import {
   boxHeight,
   boxRing,
   boxWidth,
+  chainMatrices,
   regionBounds,
   type Box,
   type Matrix,
@@ -23,7 +24,9 @@ import { COLORS, TYPE, type TextStyle } from '../theme';
 
 /** Points to the inch. At this scale the numbers of two tiny pieces still stand apart. */
 const MAT_SCALE = 24;
-export const FIGURE_WIDTH = MAT_SCALE * MATS['12x12'].widthIn;
+const LONG_MAT_SCALE = 20;
+const MAT_WIDTH_IN = MATS['12x12'].widthIn;
+export const FIGURE_WIDTH = MAT_SCALE * MAT_WIDTH_IN;
 const CLOTH_SCALE = 4;
 const TALLEST_CLOTH = 220;
 /** A piece with this much room round its middle gets a larger number. */
@@ -34,23 +37,29 @@ function writeAt(booklet: Booklet, text: string, style: TextStyle, { x, y }: Poi
   booklet.caption(text, style, { x: x - width / 2, y: y - style.leading / 2, width, align: 'center' });
 }
 
-/** The mat's grid as far down as the patch goes, with the patch in its corner and each piece numbered. */
-export function matFigure(booklet: Booklet, mat: Mat, { line, patch, sheet }: Matful): Figure {
-  const shown = { ...MATS[mat], heightIn: Math.max(2, roundUp(patch.heightIn)) };
-  const height = MAT_SCALE * shown.heightIn;
+/** Upright, such a patch would take a page to itself, so it is drawn on its side. */
+export const isLong = ({ patch }: Matful): boolean => roundUp(patch.heightIn) > MAT_WIDTH_IN;
+
+/** The part of the mat's grid that is used, with the patch in its corner and each piece numbered. */
+export function matFigure(booklet: Booklet, matful: Matful): Figure {
+  const { line, patch, sheet } = matful;
+  const onItsSide = isLong(matful);
+  const scale = onItsSide ? LONG_MAT_SCALE : MAT_SCALE;
+  const columns = onItsSide ? MATS['12x24'].heightIn : MAT_WIDTH_IN;
+  const rows = Math.max(2, roundUp(onItsSide ? patch.widthIn : patch.heightIn));
+  const height = scale * rows;
   return {
     height,
     draw({ x, y }) {
-      const toPage: Matrix = [MAT_SCALE, 0, 0, MAT_SCALE, x, y];
-      for (let inch = 0; inch <= shown.heightIn; inch++) booklet.rule(x, y + inch * MAT_SCALE, FIGURE_WIDTH);
-      for (let inch = 0; inch <= shown.widthIn; inch++) {
-        booklet.moveTo(x + inch * MAT_SCALE, y).lineTo(x + inch * MAT_SCALE, y + height);
+      const toPage: Matrix = onItsSide ? [0, -scale, scale, 0, x, y + height] : [scale, 0, 0, scale, x, y];
+      for (let row = 0; row <= rows; row++) booklet.rule(x, y + row * scale, columns * scale);
+      for (let column = 0; column <= columns; column++) {
+        booklet.moveTo(x + column * scale, y).lineTo(x + column * scale, y + height);
       }
       booklet.stroke(COLORS.rule);
       const cloth = { fill: tintOf(line.look.color, 0.14), lineWidth: 0.9 };
       drawMiniature(booklet, [boxRing(boxOfSize(patch))], toPage, cloth);
-      const inset = MAT_SCALE * MAT_MARGIN_IN;
-      const sheetToPage: Matrix = [MAT_SCALE, 0, 0, MAT_SCALE, x + inset, y + inset];
+      const sheetToPage = chainMatrices([1, 0, 0, 1, MAT_MARGIN_IN, MAT_MARGIN_IN], toPage);
       const paint = { fill: tintOf(line.look.color, 0.42), line: COLORS.gray };
       for (const { outline } of sheet.shapes) drawMiniature(booklet, outline, sheetToPage, paint);
       for (const { label, outline } of sheet.shapes) {

@@ -12,13 +12,15 @@ import { figureOf, type Words } from '../table';
 import { COLORS, TYPE } from '../theme';
 import { inches, size, yards } from '../words';
 import { drawTextPage } from '../writePdf';
-import { clothFigure, FIGURE_WIDTH, matFigure } from './matFigures';
+import { clothFigure, FIGURE_WIDTH, isLong, matFigure } from './matFigures';
 
 const GUTTER = 14;
 const PADDING = 8;
 const CLOTH_CAPTION = { ...TYPE.cell, leading: 24 };
 /** The picture numbers every piece, so a longer list would only make the row outgrow its page. */
 const MOST_LISTED = 60;
+
+const ON_ITS_SIDE = 'Drawn on its side: the mat’s top edge is at the left.';
 
 const STEPS = [
   [
@@ -82,7 +84,9 @@ function byHandChapter(booklet: Booklet, plan: PiecePlan, mat: Mat): Block[] {
 function matWords({ number, fileName, line, patch, isTurned, sheet }: Matful): Words {
   const labels = sheet.shapes.map(shape => shape.label);
   const pieces = labels.length > MOST_LISTED ? '' : `: ${labels.join(', ')}`;
-  const direction = line.look.directional ? `, with the top of the print at the ${isTurned ? 'right' : 'top'}` : '';
+  const direction = line.look.directional
+    ? `, with the top of the print toward the mat’s ${isTurned ? 'right' : 'top'} edge`
+    : '';
   return [
     [`Mat ${number}`, TYPE.figure],
     [`${line.code} · ${line.look.name}`, TYPE.measureStrong],
@@ -92,25 +96,30 @@ function matWords({ number, fileName, line, patch, isTurned, sheet }: Matful): W
   ];
 }
 
-/** Words beside a picture of the mat. A fabric's first mat also shows its cloth, if anything else is cut from that. */
+/** Words and a picture of the mat. A fabric's first mat also shows its cloth, if it matters where the patch is cut. */
 function matBlock(booklet: Booklet, mat: Mat, matful: Matful, ofSameFabric: readonly Matful[]): Block {
   const { line } = matful;
   const width = textWidth(booklet) - FIGURE_WIDTH - GUTTER;
   const isFirst = matful === ofSameFabric[0];
   const sharesCloth = ofSameFabric.length > 1 || line.layout.some(area => !isCutOnMat(area, mat));
-  const cloth = isFirst && sharesCloth ? clothFigure(booklet, mat, line, ofSameFabric) : undefined;
+  const cloth = isFirst && (sharesCloth || matful.isTurned) ? clothFigure(booklet, mat, line, ofSameFabric) : undefined;
   const where: Words = cloth ? [[`Where to cut from your ${yards(line.buyYards)}:`, CLOTH_CAPTION]] : [];
   const words = figureOf(booklet, [...matWords(matful), ...where], width);
-  const picture = matFigure(booklet, mat, matful);
+  const picture = matFigure(booklet, matful);
+  const wordsHeight = words.height + (cloth?.height ?? 0);
+  const pictureAt = isLong(matful) ? { x: 0, y: wordsHeight + PADDING } : { x: width + GUTTER, y: 0 };
   return {
-    height: PADDING + Math.max(words.height + (cloth?.height ?? 0), picture.height),
+    height: PADDING + Math.max(wordsHeight, pictureAt.y + picture.height),
     spaceAbove: PADDING,
     draw(top) {
       const y = top + PADDING;
       if (matful.number > 1) booklet.rule(SIDE_MARGIN, top, textWidth(booklet), isFirst ? COLORS.ink : COLORS.rule);
       words.draw({ x: SIDE_MARGIN, y, width });
       cloth?.draw({ x: SIDE_MARGIN, y: y + words.height, width });
-      picture.draw({ x: SIDE_MARGIN + width + GUTTER, y, width: FIGURE_WIDTH });
+      const frame = { x: SIDE_MARGIN + pictureAt.x, y: y + pictureAt.y, width: textWidth(booklet) - pictureAt.x };
+      picture.draw(frame);
+      if (isLong(matful))
+        booklet.caption(ON_ITS_SIDE, TYPE.cell, { ...frame, y: frame.y - 2 * PADDING, align: 'right' });
     },
   };
 }
