@@ -42,3 +42,8 @@ test('whatever changes the quilt changes the text', () => {
   ];
   expect(new Set(changes.map(change => clothText({ ...design, ...change }))).size).toBe(changes.length);
 });
+
+test('a new outline cannot pass as paid for behind a piece with the same id', () => {
+  const pieces = [{ ...drawn.pieces[0], pathData: 'M0 0L1 0L0 1Z' }, drawn.pieces[0]];
+  expect(clothText({ ...design, ownMotifs: [{ ...drawn, pieces }] })).toContain('M0 0L1 0L0 1Z');
+});

@@ -9,8 +9,11 @@ import { inStackOrder } from './placedPieces';
  */
 export function clothText(design: Design): string {
   const stack = inStackOrder(design.placements);
+  // Where two pieces of a motif share an id, the first is the one that is cut, so it must be the one that is paid for.
   const ownOutlines = new Map(
-    design.ownMotifs.flatMap(({ id, pieces }) => pieces.map(piece => [`${id}/${piece.pieceId}`, piece.pathData])),
+    design.ownMotifs.flatMap(({ id, pieces }) =>
+      [...pieces].reverse().map(piece => [`${id}/${piece.pieceId}`, piece.pathData]),
+    ),
   );
   const ownFabrics = new Map(design.ownFabrics.map(own => [own.id, [own.pictureId, own.repeatIn, !!own.directional]]));
   const fabric = (id: string): unknown => ownFabrics.get(id) ?? id;
