@@ -95,9 +95,12 @@ export interface Storage {
 }
 
 /** Creates the database if there is none, and brings it up to date. */
+export const openDatabase = (file: string): Promise<Database> =>
+  Database.open(file, { entities: ENTITIES, migrations: MIGRATIONS });
+
 export async function openStorage(dataDir: string): Promise<Storage> {
   const paths = new DataPaths(dataDir);
-  return { paths, database: await Database.open(paths.database, { entities: ENTITIES, migrations: MIGRATIONS }) };
+  return { paths, database: await openDatabase(paths.database) };
 }
 
 export const storageProviders = ({ paths, database }: Storage): Provider[] => [

@@ -1,7 +1,20 @@
 import { cpSync, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fillWithEverything } from './support/everything';
-import { aDesign, save } from './support/journeys';
+import {
+  aDesign,
+  anOriginal,
+  generate,
+  itemsAt,
+  kitRequest,
+  orderKit,
+  publish,
+  reportPayment,
+  save,
+  submit,
+  uploaded,
+} from './support/journeys';
+import { onBackground, shelveFabric } from './support/ownFabrics';
 import { TestServer, useTestServer } from './support/testServer';
 
 const server = useTestServer();
@@ -65,6 +78,91 @@ describe('a restore that carries deletions over', () => {
     await again.get(`/designs/${deleted.id}`).expect(404);
   });
 
+  test('deletes shelf items too, and the pictures that only deleted things used', async () => {
+    const quilter = await server.signIn();
+    const [kept, deleted] = [await shelveFabric(quilter), await shelveFabric(quilter)];
+    const design = aDesign(onBackground(deleted));
+    await save(quilter, design).expect(200);
+    const backup = await backUp();
+    await quilter.delete(`/shelf-items/${deleted.item.id}?baseVersion=1`).expect(200);
+    await quilter.delete(`/designs/${design.id}?baseVersion=1`).expect(200);
+    await restore(backup, '--deletions-from', server.dataDir);
+
+    const again = await restored.signIn(quilter.user.email);
+    await again.get(`/shelf-items/${kept.item.id}`).expect(200);
+    await again.get(`/shelf-items/${deleted.item.id}`).expect(404);
+    await again.get('/pictures').expect(200, { items: [kept.item.pictureId] });
+  });
+
+  test('shows nothing again that was withdrawn, taken down or suspended', async () => {
+    const [author, leaver, suspended] = [await server.customer(), await server.customer(), await server.customer()];
+    const moderator = await server.moderator();
+    const fabric = await shelveFabric(leaver);
+    const [withdrawn, takenDown] = [await publish(author, moderator), await publish(author, moderator)];
+    const withdrawnBeforeLeaving = await publish(leaver, moderator, anOriginal(onBackground(fabric)));
+    const [leftBehind, bySuspended] = [await publish(leaver, moderator), await publish(suspended, moderator)];
+    const inReview = await submit(author);
+    const { body: comment } = await author.post('/comments').send({ galleryId: leftBehind.id, text: 'Spam' });
+    const backup = await backUp();
+    await author.delete(`/gallery/${withdrawn.id}`).expect(204);
+    await author.delete(`/submissions/${inReview.id}`).expect(204);
+    await leaver.delete(`/gallery/${withdrawnBeforeLeaving.id}`).expect(204);
+    await leaver.delete('/account').expect(204);
+    await moderator.delete(`/moderation/quilts/${takenDown.id}`).expect(204);
+    await moderator.delete(`/moderation/comments/${comment.id}`).expect(204);
+    await moderator.put(`/moderation/suspensions/${suspended.user.id}`).expect(204);
+    await server.admin('moderators', 'revoke', moderator.user.email);
+    await restore(backup, '--deletions-from', server.dataDir);
+
+    for (const { id } of [withdrawn, takenDown, withdrawnBeforeLeaving, bySuspended]) {
+      await restored.guest.get(`/gallery/${id}`).expect(404);
+    }
+    await restored.guest.get(fabric.url).expect(404);
+    expect(await itemsAt(restored.guest, `/gallery/${leftBehind.id}/comments`)).toEqual([]);
+    const submissions = await itemsAt(await restored.signIn(author.user.email), '/submissions');
+    expect(submissions).toMatchObject([{ state: 'takenDown' }]);
+    expect((await restored.signIn(moderator.user.email)).user.role).toBe('quilter');
+  });
+
+  test('has no kit shipped twice, no payment refunded twice, and no paid order shown as unpaid', async () => {
+    const buyer = await server.customer();
+    const order = async () => orderKit(buyer, kitRequest((await generate(buyer, await uploaded(buyer))).id));
+    const [shipped, paid, refunded] = [await order(), await order(), await order()];
+    await reportPayment(server, shipped).expect(204);
+    const backup = await backUp();
+    await server.admin('orders', 'ship', shipped.number);
+    await buyer.post(`/kit-orders/${refunded.id}/cancel`).expect(200);
+    for (const each of [paid, refunded]) await reportPayment(server, each).expect(204);
+    await server.admin('orders', 'refunded', refunded.number);
+    await restore(backup, '--deletions-from', server.dataDir);
+
+    expect(await restored.admin('orders', 'list')).toBe(await server.admin('orders', 'list'));
+    await reportPayment(restored, refunded).expect(204);
+    expect(await restored.admin('orders', 'refunds')).not.toContain(refunded.number);
+  });
+
+  test('undoes nothing when the backup is newer than the folder that it replaces', async () => {
+    const [author, moderator] = [await server.customer(), await server.moderator()];
+    const design = anOriginal();
+    const quilt = await publish(author, moderator, design);
+    await author.delete(`/gallery/${quilt.id}`).expect(204);
+    const order = await orderKit(author, kitRequest((await itemsAt(author, '/patterns'))[0].id));
+    await reportPayment(server, order).expect(204);
+    const older = await backUp();
+    await server.admin('orders', 'ship', order.number);
+    const { id } = await generate(author, {
+      designId: design.id,
+      designVersion: 1,
+      paper: 'letter',
+      submitToStore: true,
+    });
+    await moderator.post(`/moderation/submissions/${id}`).send({ decision: 'approve' }).expect(204);
+    await restore(await backUp(), '--deletions-from', older);
+
+    await restored.guest.get(quilt.designSnapshotUrl).expect(200);
+    expect(await restored.admin('orders', 'list', '--status', 'shipped')).toContain(order.number);
+  });
+
   test('is refused, with nothing written, when the folder has no database', async () => {
     await expect(restore(await backUp(), '--deletions-from', server.newFolder())).rejects.toThrow('has no database');
     expect(existsSync(restored.dataDir)).toBe(false);
@@ -79,5 +177,12 @@ describe('a restore that carries deletions over', () => {
     await server.withToken(token).delete('/account').expect(204);
     await restore(backup, '--deletions-from', server.dataDir);
     expect((await restored.signIn(user.email)).user.id).not.toBe(user.id);
+  });
+
+  test('works from a folder that only release 1.0.0 has opened', async () => {
+    const [backup, replaced] = [join(__dirname, 'fixtures/releases/1.0.0'), server.newFolder()];
+    cpSync(backup, replaced, { recursive: true });
+    await restore(backup, '--deletions-from', replaced);
+    expect(await restored.admin('orders', 'list', '--status', 'paid')).toContain('Bobbin Lane');
   });
 });

@@ -1,23 +1,12 @@
-// Changes to the copy of a backup's database, made before it takes its proper name. They are plain SQL on columns that
-// every release has, because a backup is not migrated until a server opens it.
+// Changes to the copy of a backup's database, made before it takes its proper name.
 import Sqlite from 'better-sqlite3';
 import { OperatorError } from '../shared/errors';
 import type { DataPaths } from '../shared/files';
+import { digest } from '../shared/text';
+import { openDatabase } from '../storage';
+import { CARRIED_KINDS, CLEAN_UP } from './carried-over';
 
-export interface Deletions {
-  readonly accounts: readonly unknown[];
-  /** Every save of every deleted design. */
-  readonly saves: readonly unknown[];
-}
-
-const DELETED_SAVES = `
-  SELECT designId, saves.version, saves.contentHash
-  FROM designs JOIN design_versions saves ON designId = id WHERE deleted`;
-
-/** The backup's copy must be one that came before the deletion. Any other has edits that nobody chose to delete. */
-const DELETE_DESIGN = `
-  UPDATE designs SET deleted = 1, document = NULL, version = version + 1
-  WHERE id = :designId AND version = :version AND contentHash = :contentHash AND NOT deleted`;
+type Deletions = readonly { readonly apply: string; readonly rows: readonly unknown[] }[];
 
 function withDatabase<Result>(file: string, work: (database: Sqlite.Database) => Result): Result {
   const database = new Sqlite(file, { fileMustExist: true });
@@ -30,25 +19,30 @@ function withDatabase<Result>(file: string, work: (database: Sqlite.Database) =>
   }
 }
 
+/** The folder is not migrated, so that it stays as it was. */
 export function readDeletions(from: DataPaths): Deletions {
   try {
-    return withDatabase(from.database, database => ({
-      accounts: database.prepare('SELECT idHash FROM deleted_accounts').all(),
-      saves: database.prepare(DELETED_SAVES).all(),
-    }));
+    return withDatabase(from.database, database => {
+      const column = database.prepare('SELECT 1 FROM pragma_table_info(?) WHERE name = ?');
+      const kinds = CARRIED_KINDS.filter(({ needs }) => !needs || column.get(...needs));
+      return kinds.map(({ read, apply }) => ({ apply, rows: database.prepare(read).all() }));
+    });
   } catch {
     throw new OperatorError(`${from.root} has no database that can be read. Check it, or leave out --deletions-from.`);
   }
 }
 
-/** Accounts are only marked here. The server erases them, with their files, as it starts. */
-export function applyDeletions(file: string, { accounts, saves }: Deletions): void {
+export async function applyDeletions(file: string, deletions: Deletions): Promise<void> {
+  // Opening it brings an earlier release's backup up to date.
+  await (await openDatabase(file)).close();
   withDatabase(file, database => {
-    const markAccount = database.prepare('INSERT OR IGNORE INTO deleted_accounts (idHash) VALUES (:idHash)');
-    const deleteDesign = database.prepare(DELETE_DESIGN);
+    database.function('digest', (id: string | null) => id && digest(id));
     database.transaction(() => {
-      for (const account of accounts) markAccount.run(account);
-      for (const save of saves) deleteDesign.run(save);
+      for (const { apply, rows } of deletions) {
+        const statement = database.prepare(apply);
+        for (const row of rows) statement.run(row);
+      }
+      database.exec(CLEAN_UP);
     })();
   });
 }

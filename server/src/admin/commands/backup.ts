@@ -50,13 +50,14 @@ async function restore(admin: AdminContext, folder: string, { deletionsFrom }: R
     await copyFile(backup.database, file);
     if (!isWholeDatabase(file)) throw new OperatorError(`The database in ${folder} is damaged. Use another backup.`);
     endSessions(file);
-    if (deletions) applyDeletions(file, deletions);
+    if (deletions) await applyDeletions(file, deletions);
   });
   admin.print(
     `Restored into ${admin.dataDir}. Start the server with that DATA_DIR. Everyone must sign in again.`,
     deletions
-      ? `Accounts and designs that were deleted in ${deletionsFrom} stay deleted.`
-      : 'Accounts deleted since the backup are back. To keep them deleted, restore with --deletions-from instead.',
+      ? `What was deleted, withdrawn, taken down, shipped or refunded in ${deletionsFrom} stays so.`
+      : 'Accounts deleted since the backup are back, as are removed quilts, and kits shipped since are listed to ship ' +
+          'again. To prevent that, restore with --deletions-from instead.',
   );
 }
 
@@ -70,7 +71,7 @@ export function addBackupCommands(program: Command, admin: AdminContext): void {
     .description('copy a backup into DATA_DIR, which must be new or empty, and end all its sessions')
     .option(
       '--deletions-from <folder>',
-      'the data folder being replaced, whose deleted accounts and designs stay deleted',
+      'the data folder being replaced, whose deletions, gallery removals and order outcomes are kept',
     )
     .action((folder: string, options: RestoreOptions) => restore(admin, userPath(folder), options));
 }
