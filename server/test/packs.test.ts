@@ -1,3 +1,4 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { motifChangesSchema } from '@pressleaf/core/api';
 import { bundledCatalog, catalogWith, shippedPacks } from '@pressleaf/library';
@@ -134,4 +135,17 @@ test('a replaced swatch gives each motif that shows it a new thumbnail', async (
   const { sku, name } = bundledCatalog().fabric(poppy.pieces[0].defaultFabricId);
   await importFabrics(server, `SKU,Name\n${sku},${name}`, { [`${sku}.png`]: '#0000c0' });
   expect(await news()).toContainEqual(expect.objectContaining({ id: 'poppy', repainted: true, pieces: poppy.pieces }));
+});
+
+test.each([
+  ["Mother's Day", 'mother-s-day'],
+  ['Noël 2028', 'no-l-2028'],
+  ['Wildflowers of the high mountain meadows, part two', 'wildflowers-of-the-high-mountain-meadows'],
+])('the folder "%s" reaches the pack that release 1.0.0 made of it', async (name, id) => {
+  const [folder, motif] = [join(server.newFolder(), name), aMotif(`${id}-patch`)];
+  await publishPack(server, id, TODAY, [motif]);
+  mkdirSync(folder);
+  writeFileSync(join(folder, `${motif.id}.json`), JSON.stringify(motif));
+  const details = ['--title', `Pack ${id}`, '--date', TODAY, '--credit', 'Test Studio', '--license', 'CC0'];
+  expect(await server.admin('packs', 'publish', folder, ...details)).toContain('nothing changed');
 });

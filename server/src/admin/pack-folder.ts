@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
-import { cuttabilityProblems, slugOf } from '@pressleaf/core';
+import { cuttabilityProblems } from '@pressleaf/core';
 import { messageOf, packDetailsSchema, readMotifs, readPack, type Pack } from '@pressleaf/library';
 import { OperatorError } from '../shared/errors';
 import { checked } from './inputs';
@@ -16,6 +16,19 @@ function readFolder(folder: string): Partial<Pack> & Pick<Pack, 'motifs'> {
   }
 }
 
+/**
+ * Publishing a folder again must reach the same pack, so this rule never changes. Unlike in other ids, an apostrophe or
+ * an accented letter becomes a hyphen: "Mother's Day" gives "mother-s-day".
+ */
+const packIdOf = (folder: string): string =>
+  (
+    basename(resolve(folder))
+      .toLowerCase()
+      .match(/[a-z0-9]+/g) ?? []
+  )
+    .join('-')
+    .slice(0, 40);
+
 /** Refuses a folder that holds anything a quilter could not cut. */
 export function readPackFolder(folder: string, options: PackOptions): Pack {
   const { motifs, ...saved } = readFolder(folder);
@@ -23,7 +36,7 @@ export function readPackFolder(folder: string, options: PackOptions): Pack {
     throw new OperatorError(`${folder} has no motifs. Make them with npm run library -- import.`);
 
   const rules = packDetailsSchema.shape;
-  const id = checked('--id', rules.id, options.id ?? saved.id ?? slugOf(basename(resolve(folder))));
+  const id = checked('--id', rules.id, options.id ?? saved.id ?? packIdOf(folder));
   const title = checked('--title', rules.title, options.title ?? saved.title);
   const releaseDate = checked('--date', rules.releaseDate, options.date?.trim() ?? saved.releaseDate);
   const artistCredit = checked('--credit', rules.artistCredit, options.credit || saved.artistCredit || undefined);
