@@ -1,8 +1,7 @@
 import type { QuiltFacts } from '../api/values';
-import type { Design } from '../schema/design';
+import type { Design, Placement } from '../schema/design';
 import { counted, formatSize } from '../units/format';
 import { borderRings, finishedSize } from './frame';
-import type { PlacedPiece } from './placedPieces';
 
 export const pieceCount = (design: Design): number => design.placements.length + design.borders.length + 1;
 
@@ -19,7 +18,7 @@ export function fabricIdsOf(design: Design): string[] {
 }
 
 /** The fabrics that are still needed when some pieces are not cut. */
-export function fabricIdsWithout(design: Design, uncut: readonly PlacedPiece[]): string[] {
+export function fabricIdsWithout(design: Design, uncut: readonly { readonly placement: Placement }[]): string[] {
   const leftOut = new Set(uncut.map(placed => placed.placement));
   return fabricIdsOf({ ...design, placements: design.placements.filter(placement => !leftOut.has(placement)) });
 }

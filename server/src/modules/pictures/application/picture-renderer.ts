@@ -3,7 +3,6 @@ import type { Config } from '../../../shared/config';
 import { DataPaths } from '../../../shared/files';
 import { openPool } from '../../../shared/worker-pool';
 import type { Pictures } from '../../fabric-pictures/domain/picture.entities';
-import type { PictureTask } from './picture-worker';
 
 export interface QuiltToDraw {
   /** The design's JSON. Only workers parse it. */
@@ -13,6 +12,12 @@ export interface QuiltToDraw {
 
 /** A quilt becomes a JPEG. A motif becomes a WebP. */
 export type PictureJob = (QuiltToDraw & { readonly sidePx: number }) | { readonly motif: Motif };
+
+export interface PictureTask {
+  /** Each task opens the catalog anew, so that it knows what staff published a moment ago. */
+  readonly catalogDir: string;
+  readonly job: PictureJob;
+}
 
 /** Draws pictures, which is too slow for the thread that answers requests. */
 export abstract class PictureRenderer {

@@ -1,13 +1,7 @@
 import { readDesign } from '@pressleaf/core';
 import { catalogWith, motifThumbnail } from '@pressleaf/library';
 import { renderQuiltPicture } from '@pressleaf/pattern';
-import type { PictureJob } from './picture-renderer';
-
-export interface PictureTask {
-  /** Each task opens the catalog anew, so that it knows what staff published a moment ago. */
-  readonly catalogDir: string;
-  readonly job: PictureJob;
-}
+import type { PictureTask } from './picture-renderer';
 
 export function picture({ catalogDir, job }: PictureTask): Promise<Uint8Array> {
   const catalog = catalogWith(catalogDir);
