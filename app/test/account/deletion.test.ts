@@ -4,12 +4,12 @@ import { emptyDesign } from '@pressleaf/core/test';
 import { account } from '../../src/data/account/account';
 import { deleteAccount, DeletionCheck } from '../../src/data/account/deletion';
 import { rememberOwner } from '../../src/data/account/owner';
+import { loadPickerChoices, toggleStar } from '../../src/data/account/pickerChoices';
 import { api } from '../../src/data/api/client';
 import { OfflineError } from '../../src/data/api/errors';
 import { designStore } from '../../src/data/designs';
 import { beginSession, currentUser } from '../../src/data/session/sessionState';
 import { signOut } from '../../src/data/session/signOut';
-import { loadPickerChoices, toggleStar } from '../../src/presentation/store/pickerStore';
 import { memoryFiles, memoryStorage } from '../support/services';
 import { serverForSuite } from '../sync/server';
 

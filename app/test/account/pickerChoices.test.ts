@@ -4,8 +4,8 @@ import {
   noteRecentFabric,
   noteRecentMotif,
   toggleStar,
-  usePickerStore,
-} from '../../src/presentation/store/pickerStore';
+  pickerChoices,
+} from '../../src/data/account/pickerChoices';
 import { provideTestServices } from '../support/services';
 
 function choose(id: string) {
@@ -16,7 +16,7 @@ function choose(id: string) {
 
 async function expectChoicesOf(userId: string | null, ids: string[]) {
   await loadPickerChoices(userId);
-  expect(usePickerStore.getState()).toEqual({ starredMotifIds: ids, recentMotifIds: ids, recentFabricIds: ids });
+  expect(pickerChoices.getState()).toEqual({ starredMotifIds: ids, recentMotifIds: ids, recentFabricIds: ids });
 }
 
 beforeEach(() => void provideTestServices());
@@ -39,5 +39,5 @@ test('a star given while an account’s choices are loading is added to them', a
   void loadPickerChoices('ada');
   toggleStar('owl');
   await nextTurn();
-  expect(usePickerStore.getState().starredMotifIds).toEqual(['owl', 'fox']);
+  expect(pickerChoices.getState().starredMotifIds).toEqual(['owl', 'fox']);
 });

@@ -2,13 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readDesign, NO_SELECTION, travelTo } from '@pressleaf/core';
 import { readOwner } from '../../src/data/account/owner';
+import { loadPickerChoices, pickerChoices } from '../../src/data/account/pickerChoices';
 import { claimKeptReceipts } from '../../src/data/account/receipts';
 import { api } from '../../src/data/api/client';
 import { CatalogStore } from '../../src/data/catalog/CatalogStore';
 import { shelvedPatterns } from '../../src/data/patterns/shelf';
 import { restoreSession, sessionState } from '../../src/data/session/sessionState';
 import { services } from '../../src/domain/services';
-import { loadPickerChoices, usePickerStore } from '../../src/presentation/store/pickerStore';
 import { aBundle } from '../catalog/artwork';
 import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 import { Device } from '../sync/Device';
@@ -94,7 +94,7 @@ describe.each(readdirSync(RELEASES))('the device store in %s opens whole', relea
 
   test('stars, recent picks and added artwork', async () => {
     await loadPickerChoices((await launch()).session.user.id);
-    const { starredMotifIds, recentMotifIds, recentFabricIds } = usePickerStore.getState();
+    const { starredMotifIds, recentMotifIds, recentFabricIds } = pickerChoices.getState();
     expect([recentMotifIds, recentFabricIds.length]).toEqual([['cardinal', ...starredMotifIds], 1]);
     const catalog = new CatalogStore(aBundle());
     await catalog.hydrate();

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { NO_SELECTION, readDesign, travelTo } from '@pressleaf/core';
-import { loadPickerChoices, usePickerStore } from '../../src/presentation/store/pickerStore';
+import { loadPickerChoices, pickerChoices } from '../../src/data/account/pickerChoices';
 import { memoryStorage } from '../support/services';
 import { Device } from '../sync/Device';
 import { serverForSuite } from '../sync/server';
@@ -69,7 +69,7 @@ test('deletions go both ways', async () => {
 });
 
 test('the stars go to the account that is signed in, and to no other', async () => {
-  const starsOf = (userId: string) => loadPickerChoices(userId).then(() => usePickerStore.getState().starredMotifIds);
+  const starsOf = (userId: string) => loadPickerChoices(userId).then(() => pickerChoices.getState().starredMotifIds);
   const stars = ['great-blue-heron', 'cardinal'];
   expect([await starsOf(session.user.id), await starsOf('next'), await starsOf(session.user.id)]).toEqual([
     stars,

@@ -1,10 +1,10 @@
+import { loadPickerChoices } from '../../data/account/pickerChoices';
 import { catalogStore } from '../../data/catalog';
 import { designStore } from '../../data/designs';
 import { forgetFilesNotRestored } from '../../data/restoredDevice';
 import { restoreSession, watchAccount } from '../../data/session/sessionState';
 import { sendSignOuts } from '../../data/session/signOut';
 import { fabricPictures, shelfStore } from '../../data/shelves';
-import { loadPickerChoices } from '../../presentation/store/pickerStore';
 import { loadFonts } from '../../presentation/theme/loadFonts';
 import { keepDeletedAccountsOff } from './keepDeletedAccountsOff';
 import { keepDesignsSafe } from './keepDesignsSafe';

@@ -1,6 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { noteRecentFabric, usePickerStore } from '../../store/pickerStore';
+import { noteRecentFabric } from '../../../data/account/pickerChoices';
+import { usePickerChoices } from '../../hooks/usePickerChoices';
 
 interface Lists {
   readonly inQuiltIds: readonly string[];
@@ -20,7 +21,7 @@ export function useFabricTries(
   inQuiltIds: readonly string[],
   onPick: (fabricId: string) => void,
 ): FabricTries {
-  const recentIds = usePickerStore(state => state.recentFabricIds);
+  const recentIds = usePickerChoices(state => state.recentFabricIds);
   const [trial, setTrial] = useState<{ readonly fabricId: string; readonly before: Lists }>();
   const [seenId, setSeenId] = useState(selectedId);
   if (seenId !== selectedId) {

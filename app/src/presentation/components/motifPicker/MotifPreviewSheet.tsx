@@ -12,9 +12,10 @@ import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { toggleStar } from '../../../data/account/pickerChoices';
 import { loadMotif, type ListedMotif } from '../../../data/catalog';
 import { useCatalog } from '../../hooks/useCatalog';
-import { toggleStar, usePickerStore } from '../../store/pickerStore';
+import { usePickerChoices } from '../../hooks/usePickerChoices';
 import { motifStrings } from '../../strings/pickers';
 import ButtonPair from '../common/buttons/ButtonPair';
 import SwitchRow from '../common/forms/SwitchRow';
@@ -43,7 +44,7 @@ export default function MotifPreviewSheet({ motif, onAdd, onPreview, onClose }: 
   const [withScenery, setWithScenery] = useState(true);
   const drawing = useMemo(() => (whole && !withScenery ? withoutScenery(whole) : whole), [whole, withScenery]);
   const counts = drawing ? summaryOf(drawing) : motif;
-  const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
+  const isStarred = usePickerChoices(state => state.starredMotifIds.includes(motif.id));
   useEffect(() => void loadMotif(motif.id), [motif.id]);
 
   const sizeBy = (side: (inches: number) => number): string =>

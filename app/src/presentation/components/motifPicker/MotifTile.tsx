@@ -4,7 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { currentCatalog, type ListedMotif } from '../../../data/catalog';
-import { usePickerStore } from '../../store/pickerStore';
+import { usePickerChoices } from '../../hooks/usePickerChoices';
 import { motifStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, colors, radius, space } from '../../theme';
 import Icon from '../common/basics/Icon';
@@ -32,7 +32,7 @@ export function useLeastTileSide(): number {
 }
 
 function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {
-  const isStarred = usePickerStore(state => state.starredMotifIds.includes(motif.id));
+  const isStarred = usePickerChoices(state => state.starredMotifIds.includes(motif.id));
   return (
     <PickerTile
       once

@@ -1,28 +1,28 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
-import { create } from 'zustand';
-import { accountFolder } from '../../data/account/accountFolder';
-import { readJson, writeJson } from '../../data/storedJson';
+import { createStore } from 'zustand/vanilla';
 import { reportError, services } from '../../domain/services';
+import { readJson, writeJson } from '../storedJson';
+import { accountFolder } from './accountFolder';
 
 const GUEST_KEY = 'pickers/choices';
 const MOST_RECENT = 24;
 
 const ids = z.array(z.string()).readonly();
 const choicesSchema = z.object({ recentMotifIds: ids, starredMotifIds: ids, recentFabricIds: ids });
-type Choices = z.infer<typeof choicesSchema>;
+export type PickerChoices = z.infer<typeof choicesSchema>;
 
-const NO_CHOICES: Choices = { recentMotifIds: [], starredMotifIds: [], recentFabricIds: [] };
+const NO_CHOICES: PickerChoices = { recentMotifIds: [], starredMotifIds: [], recentFabricIds: [] };
 
 /** What the account that is signed in, or the guest, has picked and starred on this device, the latest first. */
-export const usePickerStore = create<Choices>(() => NO_CHOICES);
+export const pickerChoices = createStore<PickerChoices>(() => NO_CHOICES);
 
 /** A change waits for any load before it, so that it is made to the right account's lists. */
 const turn = new Mutex();
 let storageKey = GUEST_KEY;
 
-function joined(newer: Choices, older: Choices): Choices {
-  const both = (list: keyof Choices): string[] => [...new Set([...newer[list], ...older[list]])];
+function joined(newer: PickerChoices, older: PickerChoices): PickerChoices {
+  const both = (list: keyof PickerChoices): string[] => [...new Set([...newer[list], ...older[list]])];
   return {
     recentMotifIds: both('recentMotifIds').slice(0, MOST_RECENT),
     starredMotifIds: both('starredMotifIds'),
@@ -34,21 +34,21 @@ function joined(newer: Choices, older: Choices): Choices {
 export const loadPickerChoices = (userId: string | null): Promise<void> =>
   turn
     .runExclusive(async () => {
-      usePickerStore.setState(NO_CHOICES);
+      pickerChoices.setState(NO_CHOICES);
       storageKey = userId ? `${accountFolder(userId)}/pickers` : GUEST_KEY;
       const own = (await readJson(storageKey, choicesSchema)) ?? NO_CHOICES;
       const guests = userId ? await readJson(GUEST_KEY, choicesSchema) : null;
-      usePickerStore.setState(guests ? joined(guests, own) : own);
+      pickerChoices.setState(guests ? joined(guests, own) : own);
       if (!guests) return;
-      await writeJson(storageKey, usePickerStore.getState());
+      await writeJson(storageKey, pickerChoices.getState());
       await services().storage.removeMany([GUEST_KEY]);
     })
     .catch(reportError);
 
-function remember(change: (choices: Choices) => Partial<Choices>): void {
+function remember(change: (choices: PickerChoices) => Partial<PickerChoices>): void {
   void turn.runExclusive(() => {
-    usePickerStore.setState(change);
-    writeJson(storageKey, usePickerStore.getState()).catch(reportError);
+    pickerChoices.setState(change);
+    writeJson(storageKey, pickerChoices.getState()).catch(reportError);
   });
 }
 
