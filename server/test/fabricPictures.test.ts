@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { DAY_MS } from '../src/shared/time';
 import { aDesign, anOriginal, generate, publish, save, submit, uploaded } from './support/journeys';
@@ -60,6 +62,27 @@ describe('who can read a picture', () => {
     await owner.get(fabric.url).expect(200, fabric.jpeg);
     await save(owner, aDesign({ id: design.id }), 1).expect(200);
     await owner.get('/pictures').expect(200, { items: [] });
+  });
+
+  test('removing a failed pattern erases a picture that only it used', async () => {
+    const fabric = await aFabric();
+    await sendPicture(owner, fabric.jpeg).expect(204);
+    server.renderer.nextFailure = new Error('Broken');
+    const failed = await generate(owner, await uploaded(owner, aDesign(onBackground(fabric))));
+    await owner.delete(`/designs/${failed.designId}?baseVersion=1`).expect(200);
+    await owner.get(fabric.url).expect(200);
+    await owner.delete(`/patterns/${failed.id}`).expect(204);
+    await owner.get(fabric.url).expect(404);
+  });
+
+  test('a quilt that goes with its suspended author leaves no drawing of it on the disk', async () => {
+    const quilt = await publish(owner, moderator, anOriginal(onBackground(await shelveFabric(owner))));
+    await server.guest.get(quilt.pictureUrl).expect(200);
+    const isOnDisk = () => existsSync(join(server.dataDir, 'cache/gallery', quilt.id));
+    await moderator.put(`/moderation/suspensions/${owner.user.id}`).expect(204);
+    expect(isOnDisk()).toBe(true);
+    await owner.delete('/account').expect(204);
+    expect(isOnDisk()).toBe(false);
   });
 
   test('pictures count toward the storage limit once each, and abandoned ones are erased after a day', async () => {

@@ -235,3 +235,15 @@ test("a block hides a quilter from the blocker alone, and keeps them off the blo
   expect(await cardsBy(pest, author)).not.toEqual([]);
   expect(await commentsSeenBy(author)).toHaveLength(1);
 });
+
+test('neither an approval nor feedback parses the design on the thread that answers requests', async () => {
+  const design = anOriginal();
+  const pattern = await submit(author, design);
+  const parsing = jest.spyOn(JSON, 'parse');
+  await review(`submissions/${pattern.id}`, 'approve').expect(204);
+  await author.post('/feedback').send({ category: 'patternError', message: 'Odd', designId: design.id }).expect(204);
+  const parsed = parsing.mock.calls.join();
+  parsing.mockRestore();
+  expect([parsed.includes('patternError'), parsed.includes('placements')]).toEqual([true, false]);
+  await server.guest.get((await cardsBy(author))[0].designSnapshotUrl).expect(200, design);
+});

@@ -5,6 +5,7 @@ import { Database } from '../../../shared/database/database';
 import { digest } from '../../../shared/text';
 import { SignInService } from '../../auth/application/sign-in.service';
 import { FavoritesService } from '../../gallery/application/favorites.service';
+import { GalleryService } from '../../gallery/application/gallery.service';
 import { Fulfillment } from '../../kits/application/fulfillment';
 import { PatternFiles } from '../../patterns/application/pattern-files';
 import { UsersService } from '../../users/application/users.service';
@@ -22,6 +23,7 @@ export class AccountService implements OnModuleInit {
     private readonly users: UsersService,
     private readonly signIn: SignInService,
     private readonly favorites: FavoritesService,
+    private readonly gallery: GalleryService,
     private readonly fulfillment: Fulfillment,
     private readonly patternFiles: PatternFiles,
   ) {}
@@ -48,14 +50,18 @@ export class AccountService implements OnModuleInit {
   }
 
   async remove(userId: string): Promise<void> {
-    await this.database.write(async tx => {
+    const quilts = await this.database.write(async tx => {
       const { email } = await this.users.get(tx, userId);
+      const authored = await this.gallery.rowsBy(tx, userId);
       await this.signIn.forget(tx, email);
       await this.favorites.forget(tx, userId);
       await this.fulfillment.forget(tx, userId);
       await this.users.remove(tx, userId);
       await tx.upsert(DeletedAccountRow, { idHash: digest(userId) }, ['idHash']);
+      return authored;
     });
+    // The quilts that stay public are drawn again when they are next asked for.
+    for (const quilt of quilts) await this.gallery.removePictures(quilt);
     await this.patternFiles.removeAllOf(userId);
     await this.database.emptyLog();
   }

@@ -3,6 +3,7 @@ import type { Tx } from '../../../shared/database/database';
 import { PictureUseRow } from './picture.entities';
 
 const FORGET_USES = 'DELETE FROM picture_uses WHERE ownerId = ? AND usedBy = ? RETURNING pictureId';
+const FORGET_PATTERN_USES = 'DELETE FROM pattern_pictures WHERE patternId = ? RETURNING pictureId';
 const ERASE_UNUSED = `
   DELETE FROM fabric_pictures WHERE ownerId = ?
     AND pictureId NOT IN (SELECT pictureId FROM picture_uses WHERE ownerId = ?)
@@ -19,6 +20,12 @@ export async function setPictureUses(tx: Tx, ownerId: string, usedBy: string, pi
   for (const { pictureId } of before) {
     if (!pictureIds.includes(pictureId)) await eraseUnused(tx, ownerId, 'pictureId = ?', pictureId);
   }
+}
+
+/** For a pattern that is about to be removed. */
+export async function releasePatternPictures(tx: Tx, ownerId: string, patternId: string): Promise<void> {
+  const released = await tx.query<{ pictureId: string }[]>(FORGET_PATTERN_USES, [patternId]);
+  for (const { pictureId } of released) await eraseUnused(tx, ownerId, 'pictureId = ?', pictureId);
 }
 
 /** Erases the pictures from before a time whose design never followed them. */

@@ -42,13 +42,13 @@ export class FeedbackService {
 
   async linkedDesign(id: string): Promise<Design | null> {
     const select = { id: true, design: true };
-    return (await this.database.read(tx => tx.findOne(FeedbackRow, { select, where: { id } })))?.design ?? null;
+    const row = await this.database.read(tx => tx.findOne(FeedbackRow, { select, where: { id } }));
+    return row?.design ? readDesign(JSON.parse(row.design)) : null;
   }
 
   /** Null when the design is not on the server or the account has no room for a copy. The message is kept anyway. */
-  private async copyToKeep(tx: Tx, userId: string, designId: string): Promise<Design | null> {
-    const stored = await this.designs.documentOf(tx, userId, designId);
-    const design = stored && readDesign(JSON.parse(stored.document));
-    return design && (await this.quota.hasRoom(tx, userId, Buffer.byteLength(JSON.stringify(design)))) ? design : null;
+  private async copyToKeep(tx: Tx, userId: string, designId: string): Promise<string | null> {
+    const document = (await this.designs.documentOf(tx, userId, designId))?.document;
+    return document && (await this.quota.hasRoom(tx, userId, Buffer.byteLength(document))) ? document : null;
   }
 }

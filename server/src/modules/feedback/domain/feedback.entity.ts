@@ -1,7 +1,5 @@
-import type { Design } from '@pressleaf/core';
 import type { FeedbackCategory } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import { DesignColumn } from '../../../shared/database/columns';
 
 @Entity('feedback')
 export class FeedbackRow {
@@ -11,6 +9,6 @@ export class FeedbackRow {
   @Column('text', { nullable: true }) designId!: string | null;
   @Column('integer') createdAt!: number;
   @Column('text') message!: string;
-  /** The linked design as it was then, so that staff can reproduce a pattern error after later edits. */
-  @DesignColumn({ nullable: true, select: false }) design?: Design | null;
+  /** The linked design's JSON as it was then, so that staff can reproduce a pattern error after later edits. */
+  @Column('text', { nullable: true, select: false }) design?: string | null;
 }

@@ -1,39 +1,43 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { measureQuilt, type Design } from '@pressleaf/core';
 import { publisherDesigns } from '@pressleaf/library';
+import { factsOf } from '../../../shared/database/columns';
 import { Database, type Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
-import type { Pictures } from '../../fabric-pictures/domain/picture.entities';
 import { keepGalleryPictures } from '../../fabric-pictures/domain/snapshot-pictures';
-import { clothHashOf } from '../../patterns/domain/design-outline';
+import { outlineOf, type DesignOutline } from '../../patterns/domain/design-outline';
+import type { QuiltToDraw } from '../../pictures/application/picture-renderer';
 import { GalleryItemRow, GallerySnapshotRow, QuiltReportRow, type RemovedStatus } from '../domain/gallery.entities';
 
+/** What a card tells of its design. A pattern's row has all of it, so an approval never parses the design. */
+type CardFacts = Omit<DesignOutline, 'artwork' | 'pictureIds'>;
+
 /** What the gallery needs to know of a submitted pattern. */
-export interface Candidate extends Pick<GalleryItemRow, 'designId' | 'clothHash' | 'edition'> {
+export interface Candidate extends CardFacts {
   readonly ownerId: string;
+  readonly edition: string;
 }
 
-type Listing = Pick<GalleryItemRow, 'id' | 'edition' | 'clothHash' | 'authorId' | 'publishedAt'> &
-  Partial<GalleryItemRow>;
+type Listing = Pick<GalleryItemRow, 'id' | 'edition' | 'authorId' | 'publishedAt'> & Partial<GalleryItemRow>;
 
 export const isRemoved = ({ status }: GalleryItemRow): boolean => status === 'withdrawn' || status === 'takenDown';
 
-async function storeItem(tx: Tx, design: Design, listing: Listing): Promise<void> {
+async function storeItem(tx: Tx, listing: Listing, facts: CardFacts, document: string): Promise<void> {
   const item: GalleryItemRow = {
     status: 'published',
     revision: 0,
     favoriteCount: 0,
     reportedAt: null,
     ...listing,
-    ...measureQuilt(design),
+    ...factsOf(facts),
     byPublisher: listing.authorId === null,
-    title: design.name,
-    designId: design.id,
-    sourceId: design.sourceGalleryId === listing.id ? (listing.sourceId ?? null) : design.sourceGalleryId,
+    title: facts.name,
+    designId: facts.designId,
+    clothHash: facts.clothHash,
+    sourceId: facts.sourceGalleryId === listing.id ? (listing.sourceId ?? null) : facts.sourceGalleryId,
   };
   await tx.upsert(GalleryItemRow, item, ['id']);
-  await tx.upsert(GallerySnapshotRow, { galleryId: item.id, design }, ['galleryId']);
+  await tx.upsert(GallerySnapshotRow, { galleryId: item.id, document }, ['galleryId']);
 }
 
 /** Puts quilts into the gallery and takes them out. */
@@ -53,7 +57,8 @@ export class GalleryPublisher implements OnModuleInit {
         const { id } = design;
         if (await tx.existsBy(GalleryItemRow, { id })) continue;
         const listing = { id, edition: `publisher:${id}`, authorId: null, publishedAt: now - index };
-        await storeItem(tx, design, { ...listing, clothHash: clothHashOf(design) });
+        const document = JSON.stringify(design);
+        await storeItem(tx, listing, outlineOf(document), document);
       }
     });
   }
@@ -72,15 +77,15 @@ export class GalleryPublisher implements OnModuleInit {
   }
 
   /** A design that has been published before gets its card back, with the same link, favorites and comments. */
-  async publish(tx: Tx, candidate: Candidate, design: Design, pictures: Pictures): Promise<void> {
-    const { ownerId: authorId, designId, clothHash, edition } = candidate;
+  async publish(tx: Tx, candidate: Candidate, { document, pictures }: QuiltToDraw): Promise<void> {
+    const { ownerId: authorId, designId, edition } = candidate;
     const earlier =
       (await this.findFor(tx, candidate)) ??
       (await tx.findOne(GalleryItemRow, { where: { authorId, designId }, order: { publishedAt: 'DESC' } }));
     const card = earlier
       ? { ...earlier, revision: earlier.revision + 1 }
       : { id: randomUUID(), publishedAt: this.clock.now() };
-    await storeItem(tx, design, { ...card, status: 'published', authorId, edition, clothHash });
+    await storeItem(tx, { ...card, status: 'published', authorId, edition }, candidate, document);
     await keepGalleryPictures(tx, card.id, pictures);
   }
 

@@ -7,7 +7,7 @@ import { found, signedOut } from '../../../shared/errors';
 import { DataPaths, removePath } from '../../../shared/files';
 import { picturesOfGalleryQuilt } from '../../fabric-pictures/domain/snapshot-pictures';
 import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
-import { GalleryItemRow } from '../domain/gallery.entities';
+import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
 import { feedPage, findItem } from './feed-queries';
 
 /** Reads the gallery. `GalleryPublisher` changes what is in it. */
@@ -44,16 +44,17 @@ export class GalleryService {
     return this.row(tx, id);
   }
 
+  rowsBy(tx: Tx, authorId: string): Promise<GalleryItemRow[]> {
+    return tx.findBy(GalleryItemRow, { authorId });
+  }
+
   async editionOf(tx: Tx, id: string): Promise<string> {
     return (await this.publicRow(tx, id)).edition;
   }
 
   /** The snapshot's JSON, unparsed, to hand to a worker. It does not check that the quilt is public. */
   async documentOf(tx: Tx, galleryId: string): Promise<string> {
-    const rows = await tx.query<{ design: string }[]>('SELECT design FROM gallery_snapshots WHERE galleryId = ?', [
-      galleryId,
-    ]);
-    return found(rows[0], 'quilt').design;
+    return found(await tx.findOneBy(GallerySnapshotRow, { galleryId }), 'quilt').document;
   }
 
   publicDocument(id: string): Promise<string> {

@@ -1,7 +1,6 @@
-import type { Design } from '@pressleaf/core';
 import type { ReportReason } from '@pressleaf/core/api';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
-import { DesignColumn, QuiltFactsColumns } from '../../../shared/database/columns';
+import { QuiltFactsColumns } from '../../../shared/database/columns';
 
 /** Reports by this many different users hide a quilt or a comment until a moderator has looked at it. */
 export const REPORTS_THAT_HIDE = 3;
@@ -41,7 +40,8 @@ export class GalleryItemRow extends QuiltFactsColumns {
 @Entity('gallery_snapshots')
 export class GallerySnapshotRow {
   @PrimaryColumn('text') galleryId!: string;
-  @DesignColumn() design!: Design;
+  /** The design's JSON, as any release stored it. */
+  @Column('text', { name: 'design' }) document!: string;
 }
 
 @Entity('favorites')

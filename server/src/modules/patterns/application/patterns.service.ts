@@ -6,6 +6,7 @@ import { findPage, mapPage } from '../../../shared/database/paging';
 import { factsOf } from '../../../shared/database/columns';
 import { ApiError, found } from '../../../shared/errors';
 import { isoTime } from '../../../shared/time';
+import { releasePatternPictures } from '../../fabric-pictures/domain/picture-uses';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternQueue } from './pattern-queue';
 
@@ -50,6 +51,7 @@ export class PatternsService {
     await this.database.write(async tx => {
       const { status } = found(await tx.findOneBy(PatternRow, { id, ownerId }), 'pattern');
       if (status !== 'failed') throw new ApiError('forbidden', 'Only a pattern that could not be made can be removed.');
+      await releasePatternPictures(tx, ownerId, id);
       await tx.delete(PatternRow, { id });
     });
   }

@@ -6,14 +6,13 @@ import { findPage } from '../../../shared/database/paging';
 import { factsOf } from '../../../shared/database/columns';
 import { alreadyReviewed, ApiError, found } from '../../../shared/errors';
 import { isoTime } from '../../../shared/time';
-import { picturesOfPattern } from '../../fabric-pictures/domain/snapshot-pictures';
 import { GalleryPublisher } from '../../gallery/application/gallery-publisher';
 import { GalleryService } from '../../gallery/application/gallery.service';
 import type { GalleryItemRow } from '../../gallery/domain/gallery.entities';
 import { UsersService } from '../../users/application/users.service';
+import { quiltToDraw } from '../domain/pattern-snapshot';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
-import { snapshotOf } from '../domain/pattern-snapshot';
 
 /** Moderators see a pattern only once it is ready and its owner has submitted it. */
 const getSubmitted = async (tx: Tx, id: string): Promise<PatternRow> =>
@@ -116,7 +115,7 @@ export class SubmissionsService {
     }
     // Checked again, since the original may have been approved while this one waited.
     if (await this.publisher.isUnchangedCopy(tx, row)) throw unchangedCopy('It cannot be approved.');
-    await this.publisher.publish(tx, row, await snapshotOf(tx, row), await picturesOfPattern(tx, row.id));
+    await this.publisher.publish(tx, row, await quiltToDraw(tx, row));
     // This version replaces the one in the gallery, and any older one that still waits for review.
     const replaced = { storeReview: 'none' } as const;
     await tx.update(PatternRow, { ownerId, designId, storeReview: 'approved' }, replaced);

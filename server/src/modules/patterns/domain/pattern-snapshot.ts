@@ -1,4 +1,3 @@
-import { readDesign, type Design } from '@pressleaf/core';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import type { Tx } from '../../../shared/database/database';
 import { found } from '../../../shared/errors';
@@ -32,6 +31,3 @@ export const quiltToDraw = async (tx: Tx, pattern: PatternRef): Promise<QuiltToD
   document: await documentOf(tx, pattern),
   pictures: await picturesOfPattern(tx, pattern.id),
 });
-
-export const snapshotOf = async (tx: Tx, pattern: PatternRef): Promise<Design> =>
-  readDesign(JSON.parse(await documentOf(tx, pattern)));
