@@ -16,6 +16,8 @@ const submittedAmong = (tx: Tx, ownerId: string, rows: PatternRow[]): Promise<Pa
     ownerId,
     edition: In(rows.map(row => row.edition)),
     storeReview: Not('none'),
+    // A failed pattern keeps its submission for Retry, but has submitted nothing yet.
+    status: Not('failed'),
     status: Not('failed'),
   });
 
