@@ -141,7 +141,8 @@ test('a file that is not UTF-8, or has no header, gets a message with the cure',
 });
 
 test("a bundled fabric's new price reaches devices, which hear of it when they ask for motifs", async () => {
-  const { since, fabricsChangedAt } = (await server.guest.get('/motifs')).body;
+  const { since } = await changes();
+  const { fabricsChangedAt } = (await server.guest.get('/motifs')).body;
   const cream = bundledCatalog().fabric('cream');
   expect(await importFabrics(server, `SKU,Price,Notes\n${cream?.sku},31.99,x`)).toMatch(
     /not used: Notes\n.*-> \$31.99/,

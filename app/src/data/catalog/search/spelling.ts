@@ -47,8 +47,8 @@ function unlikelihood(typed: string, word: string): number {
   const soundsAlike = isSameWord && soundOf(word) === soundOf(typed);
   if (soundsAlike || lettersOf(word) === lettersOf(typed)) return withoutOneSlip(typed).includes(word) ? 0 : edits / 4;
   if (length >= 8) return edits <= 2 ? edits : Infinity;
-  // A short word with one letter changed is usually another word: "truck" is no mistake for "trunk".
-  const isSlip = edits === 1 && (word.length === length ? isNearMiss(typed, word) : length > 4);
+  // A short word with one letter changed is usually another word: "truck" is no mistake for "trunk" or "trick".
+  const isSlip = edits === 1 && (word.length === length ? isSameWord && isNearMiss(typed, word) : length > 4);
   return isSlip ? 1 : Infinity;
 }
 
