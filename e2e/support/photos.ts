@@ -1,4 +1,5 @@
 import type { FileChooser } from '@playwright/test';
+import sharp from 'sharp';
 import { Fingers } from './Fingers';
 import type { Phone } from './Phone';
 
@@ -6,6 +7,16 @@ export async function choosePhoto(phone: Phone, file: Parameters<FileChooser['se
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tap('Choose a photo');
   await (await chooser).setFiles(file);
+}
+
+/** With My fabrics open, photographs a cloth of one CSS color, and names it after that color. */
+export async function addPlainFabric(phone: Phone, color: string) {
+  const cloth = sharp({ create: { width: 900, height: 1200, channels: 3, background: color.toLowerCase() } });
+  await phone.tap('Add a fabric');
+  await choosePhoto(phone, { name: 'cloth.png', mimeType: 'image/png', buffer: await cloth.png().toBuffer() });
+  await phone.tap('Next');
+  await phone.field('Name').fill(color);
+  await phone.tap('Save');
 }
 
 /** Touches a picture or a slider, and drags through any further points. Each is in percent of its width and height. */

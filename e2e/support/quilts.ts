@@ -8,6 +8,9 @@ import { DeviceStorage } from './DeviceStorage';
 import { EditorDriver } from './EditorDriver';
 import type { Phone } from './Phone';
 
+/** For a wait on a pattern, its summary or its files. That is seconds of CPU, and the first one also starts a worker. */
+export const UNTIL_MADE = { timeout: 120_000 };
+
 /** A fox on a 20 in block, in a 2 in border. */
 export function foxQuilt({ name = 'Fox at Dawn', x = 10, borderFabricId = 'jewel' } = {}): Design {
   const placements = motifPlacements(fox, { x, y: 10, scale: 1 }, randomUUID);
@@ -35,7 +38,7 @@ export async function readyPattern(backend: Backend, as: Session, design = foxQu
     body: { designId: design.id, designVersion: version, submitToStore },
   });
   await expect
-    .poll(() => backend.call(`GET /patterns/${id}`, { as }), { intervals: [200], timeout: 60_000 })
+    .poll(() => backend.call(`GET /patterns/${id}`, { as }), { ...UNTIL_MADE, intervals: [200] })
     .toMatchObject({ status: 'ready' });
   return id;
 }
@@ -80,5 +83,7 @@ export async function openFromAccount(phone: Phone, ...rows: string[]) {
 
 export const pdfPage = (phone: Phone, page = 1) =>
   phone.page.getByRole('img', { name: `PDF page ${page}`, exact: true });
+
+export const expectPatternOpen = (phone: Phone) => expect(pdfPage(phone)).toBeVisible(UNTIL_MADE);
 
 export const wallet = (phone: Phone) => phone.page.getByRole('group', { name: /^\d+ gems? · / });

@@ -2,7 +2,7 @@ import type { MotifChanges } from '@pressleaf/core/api';
 import { newEmail } from '../support/Backend';
 import { DeviceStorage } from '../support/DeviceStorage';
 import { expect, test } from '../support/fixtures';
-import { foxQuilt, openFromAccount, openGeneratePattern, pdfPage } from '../support/quilts';
+import { expectPatternOpen, foxQuilt, openFromAccount, openGeneratePattern } from '../support/quilts';
 import { catalog } from '../support/scenes';
 
 test('A bad address and a wrong code each show at their field, above the keyboard', async ({ phone, backend }) => {
@@ -99,7 +99,7 @@ test('Deleting the account asks first, then leaves nothing of it on the device',
   const design = foxQuilt();
   const session = await openGeneratePattern(phone, { gems: 1 }, design);
   await phone.tap('Generate');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   await phone.restart();
   const onDevice = async () => JSON.stringify([await new DeviceStorage(phone.page).rows(), await phone.storedFiles()]);
   const traces = new RegExp([session.user.id, session.user.email, design.id, design.name].join('|'));

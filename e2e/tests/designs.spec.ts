@@ -76,6 +76,7 @@ test('My Designs shows thumbnails, and renames, duplicates and deletes', async (
   await phone.tap('Save');
   await phone.tap('Options for Vixen');
   await phone.tap('Duplicate');
+  await expect(phone.button('Options for Vixen (copy)')).toBeVisible();
   await phone.tap('Options for Vixen');
   await phone.tap('Delete');
   await expect(phone.heading('Delete “Vixen”?')).toBeVisible();

@@ -8,13 +8,14 @@ import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
 import {
+  expectPatternOpen,
   gemsOf,
   listed,
   openFromAccount,
   openGeneratePattern,
   originalQuilt,
-  pdfPage,
   publishedQuilt,
+  UNTIL_MADE,
 } from '../support/quilts';
 
 test('Acceptance check 9: Customize copies a gallery quilt into My Designs and opens the Editor', async ({
@@ -45,8 +46,8 @@ test('Acceptance check 11: a submitted pattern that a moderator approves appears
   await openGeneratePattern(phone, { gems: 1 }, originalQuilt('Submitted Fox'));
   await phone.page.getByRole('switch', { name: 'Submit to store' }).tap();
   await phone.tap('Generate');
-  await expect(phone.text(/^Submitted\. /)).toBeVisible();
-  await expect(pdfPage(phone)).toBeVisible();
+  await expect(phone.text(/^Submitted\. /)).toBeVisible(UNTIL_MADE);
+  await expectPatternOpen(phone);
   await phone.restart();
   await phone.openTab('Account');
   await expect(phone.button('Sign out')).toBeVisible();
@@ -200,7 +201,7 @@ test('A gallery pattern costs one gem and comes on the paper chosen in Account',
   await expect(phone.button('A4')).toHaveAttribute('aria-pressed', 'true');
   expect(await listed(backend, '/patterns', session), 'a double tap buys nothing').toEqual([]);
   await phone.tap('Download');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).sizesInPoints).toEqual(['595×842']);
   expect(await gemsOf(backend, session)).toBe(1);
 });

@@ -6,7 +6,7 @@ import { PHONE } from '../support/browser';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf, readSvgs } from '../support/patternFiles';
-import { pdfPage, wallet } from '../support/quilts';
+import { expectPatternOpen, pdfPage, wallet } from '../support/quilts';
 
 test('A newcomer designs a quilt, signs in, buys a gem and gets a pattern and its cut files', async ({ phone }) => {
   const editor = new EditorDriver(phone);
@@ -39,7 +39,7 @@ test('A newcomer designs a quilt, signs in, buys a gem and gets a pattern and it
 
   await expect(phone.text('You have 1 gem.')).toBeVisible();
   await phone.tap('Generate');
-  await expect(pdfPage(phone, 1)).toBeVisible();
+  await expectPatternOpen(phone);
   await phone.tap('Next page');
   await expect(pdfPage(phone, 2)).toBeVisible();
   await phone.expectAccessible();

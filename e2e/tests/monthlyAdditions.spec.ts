@@ -9,7 +9,7 @@ import { expect, test as shared } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
 import type { Phone } from '../support/Phone';
 import { expectPicture, holdForPreview, motifTile } from '../support/pickers';
-import { pdfPage } from '../support/quilts';
+import { expectPatternOpen } from '../support/quilts';
 import { admin, publishPack } from '../support/staff';
 
 // Overriding a worker fixture gives these tests a worker and a server of their own, so no other test meets their packs.
@@ -53,7 +53,7 @@ test('A pack published while the app runs shows under New, lasts without the ser
   await phone.setServerReachable(true);
   await phone.tap('Generate Pattern');
   await phone.tap('Generate');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toContain('Tundra Vixen');
 });
 

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { openFromAccount, openGeneratePattern, pdfPage, publishedQuilt, wallet } from '../support/quilts';
+import { openFromAccount, openGeneratePattern, pdfPage, publishedQuilt, UNTIL_MADE, wallet } from '../support/quilts';
 
 async function failsThenRetries(phone: Phone, act: () => Promise<void>, result: Locator) {
   await phone.setServerReachable(false);
@@ -9,7 +9,7 @@ async function failsThenRetries(phone: Phone, act: () => Promise<void>, result: 
   await expect(phone.text("You're offline")).toBeVisible();
   await phone.setServerReachable(true);
   await phone.button('Retry').first().tap();
-  await expect(result).toBeVisible();
+  await expect(result).toBeVisible(UNTIL_MADE);
   await expect(phone.text("You're offline")).toBeHidden();
 }
 
@@ -43,7 +43,18 @@ test('After airplane mode a screen recovers by itself', async ({ phone }) => {
 
 test('A call that is never answered times out as offline', async ({ phone }) => {
   await phone.page.route('**/gallery?*', () => undefined);
+  const calls = await phone.page.evaluateHandle(() => {
+    const sent: XMLHttpRequest[] = [];
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      sent.push(this);
+      send.call(this, body);
+    };
+    return sent;
+  });
   await phone.openTab('Gallery');
   await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await expect(phone.heading("You're offline")).toBeVisible({ timeout: 40_000 });
+  // Skips the 15 s wait. A request's time limit does not follow the page's clock, so the limit itself is brought forward.
+  await calls.evaluate(sent => sent.forEach(call => (call.timeout -= 14_999)));
+  await expect(phone.heading("You're offline")).toBeVisible();
 });

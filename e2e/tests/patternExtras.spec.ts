@@ -2,11 +2,16 @@ import { unzipSync } from 'fflate';
 import { expect, test } from '../support/fixtures';
 import { readPdf } from '../support/patternFiles';
 import type { Phone } from '../support/Phone';
-import { gemsOf, openFromAccount, openGeneratePattern, pdfPage, publishedQuilt } from '../support/quilts';
+import {
+  expectPatternOpen,
+  gemsOf,
+  openFromAccount,
+  openGeneratePattern,
+  publishedQuilt,
+  UNTIL_MADE,
+} from '../support/quilts';
 
 const SUMMARY = '**/patterns/summary*';
-/** The first summary or pattern also starts a worker. */
-const SLOWLY = { timeout: 60_000 };
 
 const pagesFact = (phone: Phone) => phone.page.getByRole('group', { name: /^Pages: \d+$/ });
 
@@ -16,15 +21,15 @@ test('One gem buys the pattern that the summary described, and then its mat file
 }) => {
   const session = await openGeneratePattern(phone, { gems: 1 });
   await phone.page.getByRole('switch', { name: 'Whole shapes' }).click();
-  await expect(pagesFact(phone)).toBeVisible(SLOWLY);
+  await expect(pagesFact(phone)).toBeVisible(UNTIL_MADE);
   const pageCount = parseInt(await pagesFact(phone).innerText());
   await phone.expectAccessible();
   await phone.tap('Generate');
-  await expect(phone.button(`Page 1 of ${pageCount}`)).toBeVisible(SLOWLY);
+  await expect(phone.button(`Page 1 of ${pageCount}`)).toBeVisible(UNTIL_MADE);
 
   await test.step('the mat is asked for once, and its files stay on the device', async () => {
     for (const label of ['More', /^Files for your cutting mat/, /^12×24 in/]) await phone.tap(label);
-    await expect(phone.button('Print key')).toBeVisible(SLOWLY);
+    await expect(phone.button('Print key')).toBeVisible(UNTIL_MADE);
     await phone.expectAccessible();
     await phone.setServerReachable(false);
     await phone.restart();
@@ -42,7 +47,7 @@ test('One gem buys the pattern that the summary described, and then its mat file
   for (const label of ['Back', 'More', /^A4 paper/]) await phone.tap(label);
   await expect(phone.text('Free: you already own this pattern')).toBeVisible();
   await phone.tap('Make this version');
-  await expect(phone.text('Print at 100% on A4 paper')).toBeVisible(SLOWLY);
+  await expect(phone.text('Print at 100% on A4 paper')).toBeVisible(UNTIL_MADE);
   for (const label of ['More', /^File for a copy shop/]) await phone.tap(label);
   expect((await readPdf((await phone.tapForFile('Send or save')).bytes)).sizesInPoints).toEqual(['2384×3370']);
   expect(await gemsOf(backend, session)).toBe(0);
@@ -59,7 +64,7 @@ test('A refusal takes the place of Generate, and a slow summary does not hold it
   for (const label of ['Back', 'Generate Pattern']) await phone.tap(label);
   await expect(phone.text('Working it out')).toBeVisible();
   await phone.tap('Generate');
-  await expect(pdfPage(phone)).toBeVisible(SLOWLY);
+  await expectPatternOpen(phone);
 });
 
 test('A guest sees a gallery quilt’s difficulty, fabrics and cost', async ({ phone, backend }) => {
@@ -67,7 +72,7 @@ test('A guest sees a gallery quilt’s difficulty, fabrics and cost', async ({ p
   await phone.restart();
   await phone.openTab('Gallery');
   await phone.tap(new RegExp(`^${title}`));
-  await expect(phone.page.getByRole('group', { name: 'Difficulty: Easy' })).toBeVisible(SLOWLY);
+  await expect(phone.page.getByRole('group', { name: 'Difficulty: Easy' })).toBeVisible(UNTIL_MADE);
   await phone.tap(/^Fabric cost: \$\d+\.\d\d/);
   await expect(phone.page.getByRole('dialog')).toContainText(/Jewel Garden.* yd\$\d/);
   await phone.expectAccessible();

@@ -3,12 +3,12 @@ import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { readPdf, readSvgs } from '../support/patternFiles';
 import {
+  expectPatternOpen,
   foxQuilt,
   gemsOf,
   listed,
   openFromAccount,
   openGeneratePattern,
-  pdfPage,
   readyPattern,
   wallet,
 } from '../support/quilts';
@@ -38,7 +38,7 @@ test('Acceptance check 6: a failed pattern leaves the balance at 2 and offers Re
   expect(await gemsOf(backend, session)).toBe(2);
 
   await phone.tap('Retry');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect(await gemsOf(backend, session)).toBe(1);
 });
 
@@ -64,7 +64,7 @@ test('A pattern that fails after the quilter left says so by itself, and is retr
   await expect(phone.text(/^1 pattern gem$/)).toBeVisible();
   await phone.expectAccessible();
   await phone.tap('Retry');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect(await listed(backend, '/patterns', session)).toMatchObject([{ status: 'ready' }]);
 });
 
@@ -75,7 +75,7 @@ test('Acceptance check 7: generating takes one of 2 gems, opens the PDF and expo
   const design = foxQuilt();
   const session = await openGeneratePattern(phone, { gems: 2 }, design);
   await phone.button('Generate').dblclick();
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect(await gemsOf(backend, session)).toBe(1);
   expect(await listed(backend, '/patterns', session)).toHaveLength(1);
   const svgs = readSvgs((await phone.tapForFile('Export SVG cut files')).bytes);
@@ -93,7 +93,7 @@ test('Acceptance check 7: generating takes one of 2 gems, opens the PDF and expo
     expect((await (await firstQuote).json()).cost).toBe('owned');
     await expect(phone.text('Free: you already own this pattern')).toBeVisible();
     await phone.tap('Generate');
-    await expect(pdfPage(phone)).toBeVisible();
+    await expectPatternOpen(phone);
     expect(await gemsOf(backend, session)).toBe(1);
   });
 });
@@ -106,7 +106,7 @@ test('A pass covers a pattern, which is of the very latest edit', async ({ phone
   await phone.tap('Generate Pattern');
   await expect(phone.text('Free with your pass')).toBeVisible();
   await phone.tap('Generate');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toContain('Cardinal');
 });
 
@@ -167,11 +167,11 @@ test('A cut-off or false download is never kept, and a whole one opens without t
     expect(await phone.storedFiles()).not.toContainEqual(expect.stringContaining('.pdf'));
     await phone.tap('Retry');
   }
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
 
   await phone.setServerReachable(false);
   await phone.restart();
   await openFromAccount(phone, 'My Patterns', design.name);
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect(readSvgs((await phone.tapForFile('Export SVG cut files')).bytes)).not.toEqual([]);
 });

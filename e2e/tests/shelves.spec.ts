@@ -6,9 +6,9 @@ import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/editorFixtures';
 import { readPdf, readSvgs } from '../support/patternFiles';
 import type { Phone } from '../support/Phone';
-import { choosePhoto } from '../support/photos';
+import { addPlainFabric, choosePhoto } from '../support/photos';
 import { holdForPreview, motifTile } from '../support/pickers';
-import { pdfPage } from '../support/quilts';
+import { expectPatternOpen } from '../support/quilts';
 
 const svgOf = (shapes: string) =>
   Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">${shapes}</svg>`);
@@ -68,7 +68,7 @@ test("a guest's own fabric goes into a quilt, its pattern and the gallery", asyn
   await editor.use('I have the right', 'Generate');
   await phone.enterEmailAndCode((await backend.createUser({ gems: 1 })).user.email);
   await phone.tap('Generate');
-  await expect(pdfPage(phone)).toBeVisible();
+  await expectPatternOpen(phone);
   expect((await readPdf((await phone.tapForFile('Save to Files')).bytes)).text).toMatch(/Red gingham · Your fabric/);
   const cutFiles = readSvgs((await phone.tapForFile('Export SVG cut files')).bytes);
   expect(cutFiles.map(file => file.name)).toContain('A-Red-gingham.svg');
@@ -130,16 +130,7 @@ test('a colorway and a photo can be held to my fabrics', async ({ phone, editor 
   const batiksInQuilt = async () => fabricIdsOf(await editor.saved()).filter(id => !id.startsWith('own-'));
   await editor.start();
   await editor.use('Fabric', 'My fabrics');
-  for (const color of ['Ivory', 'Peru', 'Navy']) {
-    const buffer = await sharp(svgOf(`<rect width="900" height="1200" fill="${color}"/>`))
-      .png()
-      .toBuffer();
-    await phone.tap('Add a fabric');
-    await choosePhoto(phone, { name: 'cloth.png', mimeType: 'image/png', buffer });
-    await phone.tap('Next');
-    await phone.field('Name').fill(color);
-    await phone.tap('Save');
-  }
+  for (const color of ['Ivory', 'Peru', 'Navy']) await addPlainFabric(phone, color);
   await phone.tap('Done');
   await editor.addMotif('Simple Tulip');
   await editor.use('Deselect', 'Color', 'Colorways');
