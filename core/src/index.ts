@@ -61,6 +61,7 @@ export * from './geometry/neighbors';
 export * from './geometry/pathData';
 export * from './geometry/pixels';
 export * from './geometry/point';
+export * from './geometry/polyline';
 export * from './geometry/region';
 export * from './geometry/shape';
 export * from './geometry/smoothing';

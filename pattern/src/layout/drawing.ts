@@ -1,6 +1,13 @@
-import { applyMatrix, boxesOverlap, type Box, type Matrix, type Point } from '@pressleaf/core';
+import {
+  applyMatrix,
+  type Box,
+  boxesOverlap,
+  type Matrix,
+  type Point,
+  type Polyline,
+  polylineTouchesBox,
+} from '@pressleaf/core';
 import { transformBox, transformDirection } from '../geometry/moves';
-import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 
 /** `under` is a covered edge that is still cut along; `ghost` is the same edge on the fusing guide. */
 export type StrokeKind = 'ghost' | 'seam' | 'crease' | 'center' | 'arrow' | 'under' | 'edge' | 'leader' | 'dot';

@@ -1,6 +1,7 @@
 import {
   type Box,
   boxCenter,
+  edgeTouchesBox,
   growBox,
   type Matrix,
   type Point,
@@ -10,7 +11,6 @@ import {
 } from '@pressleaf/core';
 import { fontOf } from '../fonts';
 import { boxAround, transformDirection } from '../geometry/moves';
-import { edgeTouchesBox } from '../geometry/polyline';
 import { FARTHEST_NUDGE_IN, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
 import { POINTS_PER_INCH } from './paper';

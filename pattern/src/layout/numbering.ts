@@ -1,6 +1,15 @@
-import { type Box, boxContainsPoint, BoxIndex, boxOfPoints, clamp, growBox, type Point } from '@pressleaf/core';
+import {
+  type Box,
+  boxContainsPoint,
+  BoxIndex,
+  boxOfPoints,
+  clamp,
+  growBox,
+  type Point,
+  type Polyline,
+  polylineTouchesBox,
+} from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
-import { polylineTouchesBox, type Polyline } from '../geometry/polyline';
 import type { Spot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import type { Drawing, Label, Stroke } from './drawing';

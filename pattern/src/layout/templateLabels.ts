@@ -2,6 +2,7 @@ import {
   boxContainsBox,
   boxesOverlap,
   boxRing,
+  edgeTouchesBox,
   growBox,
   intersect,
   partsOf,
@@ -9,7 +10,6 @@ import {
   regionBounds,
   straightenOutside,
 } from '@pressleaf/core';
-import { edgeTouchesBox } from '../geometry/polyline';
 import { roomiestSpot, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
 import { labelBeside, labelInside, type BoxTest, type Caption } from './labels';

@@ -1,5 +1,4 @@
-import { boxOfPoints, type Box } from '@pressleaf/core';
-import { clipPolyline } from '../geometry/polyline';
+import { type Box, boxOfPoints, clipPolyline } from '@pressleaf/core';
 import { showsIn, type Drawing, type Label, type Stroke } from './drawing';
 import type { Cell, TileGrid } from './tileGrid';
 

@@ -1,16 +1,17 @@
 import {
+  type Box,
   boxContainsPoint,
   boxesOverlap,
+  closeRing,
   distance,
   midpoint,
-  pointAlong,
-  type Box,
   type Point,
+  pointAlong,
+  type Polyline,
   type Region,
   type Ring,
 } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
-import { closeRing, type Polyline } from '../geometry/polyline';
 import { WELL_UNDER_IN, type Cover } from './cover';
 
 /** Less than half the narrowest piece that scissors can cut, so that none is stepped over. */

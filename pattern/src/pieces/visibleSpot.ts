@@ -1,6 +1,5 @@
-import { boxesOverlap, type CutPiece, type Point, runWhole, visiblePart } from '@pressleaf/core';
+import { boxesOverlap, type CutPiece, edgeTouchesBox, type Point, runWhole, visiblePart } from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
-import { edgeTouchesBox } from '../geometry/polyline';
 import { FARTHEST_NUDGE_IN, roomiestSpot, type Spot } from '../geometry/spot';
 import type { Cover } from './cover';
 import type { CoverProbe } from './edges';

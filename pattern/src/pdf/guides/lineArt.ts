@@ -1,5 +1,13 @@
-import { applyMatrix, boxCenter, boxHeight, boxWidth, distance, pivotMatrix, type Point } from '@pressleaf/core';
-import type { Polyline } from '../../geometry/polyline';
+import {
+  applyMatrix,
+  boxCenter,
+  boxHeight,
+  boxWidth,
+  distance,
+  pivotMatrix,
+  type Point,
+  type Polyline,
+} from '@pressleaf/core';
 import type { Drawing, Label, Stroke, StrokeKind } from '../../layout/drawing';
 import { AIR_IN, ARROWHEAD_IN, LABEL_HEIGHT } from '../../layout/labels';
 import { POINTS_PER_INCH } from '../../layout/paper';

@@ -1,12 +1,6 @@
-import {
-  type Box,
-  boxContainsPoint,
-  type Point,
-  pointAlong,
-  type Region,
-  type Ring,
-  sidesBeyond,
-} from '@pressleaf/core';
+import { boxContainsPoint, sidesBeyond, type Box } from './box';
+import { pointAlong, type Point } from './point';
+import type { Region, Ring } from './region';
 
 /** Open, unless its last point repeats its first. */
 export type Polyline = readonly Point[];
