@@ -134,11 +134,8 @@ export class EditorDriver {
   async settle() {
     await this.phone.page.waitForFunction(() => {
       const canvas = document.querySelector('[data-testid=canvas]');
-      const drawn = canvas?.querySelector('svg');
-      return (
-        drawn?.getAttribute('height') === `${canvas?.clientHeight}` &&
-        drawn.getAttribute('width') === `${canvas?.clientWidth}`
-      );
+      const drawn = canvas?.querySelector('[data-testid=overlay]');
+      return drawn && drawn.clientHeight === canvas?.clientHeight && drawn.clientWidth === canvas.clientWidth;
     });
   }
 }

@@ -16,7 +16,7 @@ import { admin, publishPack } from '../support/staff';
 const test = shared.extend({ backend: [({ backend }, run) => run(backend), { scope: 'worker' }] });
 
 const foxOutline = (phone: Phone) =>
-  phone.page.getByTestId('canvas').locator(`path[d="${fox.pieces[0]?.pathData}"]`).first();
+  phone.page.getByTestId('canvas').locator(`path[d^="${fox.pieces[0]?.pathData}"]`).first();
 
 test('A pack published while the app runs shows under New, lasts without the server, and makes a pattern', async ({
   phone,

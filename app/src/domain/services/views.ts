@@ -21,8 +21,5 @@ export interface PixelSize {
   readonly height: number;
 }
 
-/** A capture takes whatever has loaded, and an SVG image that fails tells nobody, so images are given a moment. */
-export const SVG_IMAGE_LOADING_MS = 350;
-
-/** A mounted Svg as a base64 PNG with no prefix. Give a size in the Svg's own proportions. */
+/** A mounted Svg as a base64 PNG with no prefix, with the images that have loaded. Give a size in its proportions. */
 export type CaptureSvg = (svg: Svg, sizePx: PixelSize) => Promise<string>;

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import type Svg from 'react-native-svg';
-import { SVG_IMAGE_LOADING_MS, type CaptureSvg, type PixelSize } from '../../domain/services';
+import type { CaptureSvg, PixelSize } from '../../domain/services';
 
 /** An Svg that has not been drawn never answers. */
 const PATIENCE_MS = 10_000;
@@ -16,11 +16,8 @@ const pngOf = (svg: Svg, size?: PixelSize): Promise<string> =>
     }, size);
   });
 
-export const captureSvg: CaptureSvg = async (svg, { width, height }) => {
+export const captureSvg: CaptureSvg = (svg, { width, height }) => {
   // Android redraws at the given size. iOS would crop or pad to it, so there it is the view at screen density.
   if (Platform.OS === 'ios') return pngOf(svg);
-  // Android starts to load images only when it first draws them, which a one-pixel capture waits for.
-  await pngOf(svg, { width: 1, height: 1 });
-  await new Promise<void>(resolve => setTimeout(resolve, SVG_IMAGE_LOADING_MS));
   return pngOf(svg, { width: Math.round(width), height: Math.round(height) });
 };

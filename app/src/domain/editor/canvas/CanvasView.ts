@@ -24,13 +24,12 @@ import {
   type Camera,
   type Viewport,
 } from './camera';
+import { viewToPaint, type CanvasSize, type PaintedView } from './paintedView';
 
-interface ViewState {
-  readonly viewport: Viewport;
-  /** The height of the strip along the top that a fitted quilt stays out of. */
-  readonly topInset: number;
-  /** The camera that the layers are drawn for. It catches up with `liveCamera` when a pan or pinch ends. */
+interface ViewState extends CanvasSize {
+  /** It catches up with `liveCamera` when a pan or pinch ends. */
   readonly camera: Camera;
+  readonly painted: PaintedView;
   /** The camera keeps the whole quilt in view as the quilt or the canvas changes size. */
   readonly fitted: boolean;
   /** A pan or pinch is under way. */
@@ -41,21 +40,23 @@ interface ViewState {
 export const CONTROLS_HEIGHT = 52;
 
 const FIRST_CAMERA: Camera = { x: 0, y: 0, scale: 1 };
-/** A camera that rests this long is redrawn sharp, even with the fingers still down. */
-const RESTING_MS = 200;
+const UNMEASURED: CanvasSize = { viewport: { width: 0, height: 0 }, topInset: 0 };
+const NOTHING_PAINTED: PaintedView = { camera: FIRST_CAMERA, area: viewportBox(UNMEASURED.viewport) };
 
 /** Which part of the quilt the canvas shows. */
 export class CanvasView extends Observable<ViewState> {
   /** Changes on every frame of a pan or pinch. It moves the layers that are already drawn, with no React render. */
   readonly liveCamera = new Observable(FIRST_CAMERA);
-  private resting: ReturnType<typeof setTimeout> | undefined;
+  /** The tallest that the canvas has been at its present width. */
+  private fullSize = UNMEASURED;
 
   constructor(private readonly session: EditSession) {
-    super({ viewport: { width: 0, height: 0 }, topInset: 0, camera: FIRST_CAMERA, fitted: true, moving: false });
-    session.store.subscribe(({ design, selection }, before) => {
+    super({ ...UNMEASURED, camera: FIRST_CAMERA, painted: NOTHING_PAINTED, fitted: true, moving: false });
+    session.store.subscribe(({ design, selection, pieces }, before) => {
       // A quilt of another size may lie wholly outside a zoomed view.
       if (!shallow(quiltBox(design), quiltBox(before.design))) this.fit();
       else if (selection !== before.selection && !this.state.fitted) this.panToSelection();
+      if (pieces !== before.pieces) this.paintStrayPieces();
     });
   }
 
@@ -77,6 +78,8 @@ export class CanvasView extends Observable<ViewState> {
   /** A zoomed view keeps as much of the selection in sight as it had. */
   resize(viewport: Viewport, topInset: number): void {
     const { selectionBox, visibleBox } = this;
+    const full = this.fullSize.viewport;
+    if (viewport.width !== full.width || viewport.height >= full.height) this.fullSize = { viewport, topInset };
     this.set({ viewport, topInset });
     if (this.state.fitted) return this.fit();
     const centered = cameraAt(boxCenter(visibleBox), boxCenter(viewportBox(viewport)), this.camera.scale);
@@ -106,8 +109,6 @@ export class CanvasView extends Observable<ViewState> {
   moveCamera(onQuilt: Point, onScreen: Point, scale: number): void {
     this.liveCamera.set(boundedCameraAt(onQuilt, onScreen, scale, this.quiltBox, this.state.viewport));
     if (!this.state.moving) this.set({ moving: true });
-    clearTimeout(this.resting);
-    this.resting = setTimeout(() => this.releaseCamera(), RESTING_MS);
   }
 
   releaseCamera(): void {
@@ -130,10 +131,20 @@ export class CanvasView extends Observable<ViewState> {
       this.settleCamera(panToShow(this.camera, box, this.state.viewport), false);
   }
 
+  /** While a panel is open, an edit can put a piece in view but beyond what is painted. */
+  private paintStrayPieces(): void {
+    const painted = this.paintedFor(this.state.camera);
+    if (painted !== this.state.painted) this.set({ painted });
+  }
+
+  private paintedFor(camera: Camera): PaintedView {
+    const { painted, viewport } = this.state;
+    const { pieces } = this.session.state;
+    return viewToPaint(painted, { camera, viewport, fullSize: this.fullSize, quilt: this.quiltBox, pieces });
+  }
+
   private settleCamera(camera: Camera, fitted: boolean): void {
-    clearTimeout(this.resting);
     this.liveCamera.set(camera);
-    // An equal camera keeps its identity, so that nothing is drawn again.
-    this.set({ camera: shallow(camera, this.state.camera) ? this.state.camera : camera, fitted, moving: false });
+    this.set({ camera, painted: this.paintedFor(camera), fitted, moving: false });
   }
 }

@@ -29,7 +29,7 @@ interface PreviewState {
   readonly finished: LayerTransform;
   /** The same for all finished stretches. */
   readonly finishedStretch: LayerTransform;
-  /** On screen, where the last stretch's line starts, and its angle. */
+  /** In the painted view, where the last stretch's line starts, and its angle. */
   readonly stretchLine: LayerTransform;
   readonly onlyPieces?: ReadonlySet<PlacedPiece>;
   /** The inches or degrees that are shown during the drag. */
@@ -65,14 +65,14 @@ export class DragPreview extends Observable<PreviewState> {
   }
 
   show({ motion, stretch, onlyPieces, readout, guideX = null, guideY = null }: DragMoment): void {
-    const { camera } = this.view;
+    const { camera } = this.view.state.painted;
     if (!this.state.dragging) {
       const stretchLine = stretch && { ...toScreen(camera, stretch.pivot), scale: 1, degrees: stretch.degrees };
       this.set({ dragging: true, onlyPieces, ...(stretchLine && { stretchLine }) });
     }
     if (motion) this.showMotion(motion);
     if (stretch) this.liveStretch.set({ stretch: (this.state.finishedStretch.stretch ?? 1) * stretch.factor });
-    const { x, y } = toScreen(camera, { x: guideX ?? 0, y: guideY ?? 0 });
+    const { x, y } = toScreen(this.view.camera, { x: guideX ?? 0, y: guideY ?? 0 });
     this.liveGuides.set({ x: guideX === null ? null : x, y: guideY === null ? null : y });
     this.readout = readout;
     this.readoutDue ??= setTimeout(() => {
@@ -100,7 +100,7 @@ export class DragPreview extends Observable<PreviewState> {
   }
 
   private showMotion({ pivot = ORIGIN, factor = 1, degrees = 0, shift = ORIGIN }: Motion): void {
-    const { camera } = this.view;
+    const { camera } = this.view.state.painted;
     const { finished } = this.state;
     const corner = applyMatrix(pivotMatrix(toScreen(camera, pivot), degrees, factor), finished);
     this.liveTransform.set({

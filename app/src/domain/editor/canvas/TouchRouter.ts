@@ -14,6 +14,8 @@ const HELD = { afterMs: 250, dragPoints: 2 };
 /** The first finger of a pinch often slides before the second lands. A drag shorter than this is then taken back. */
 const PINCH_SLIDE_POINTS = 40;
 const WHEEL_POINTS_PER_DOUBLING = 400;
+/** A wheel has no release, so its zoom ends when it has rested this long. */
+const WHEEL_REST_MS = 200;
 
 type Activity =
   | { readonly kind: 'idle' }
@@ -25,6 +27,7 @@ type Activity =
 export class TouchRouter {
   private readonly fingers = new Map<number, Point>();
   private activity: Activity = { kind: 'idle' };
+  private wheelRest: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly view: CanvasView,
@@ -32,7 +35,7 @@ export class TouchRouter {
   ) {}
 
   down(landed: readonly Finger[]): void {
-    if (this.activity.kind === 'idle') this.view.releaseCamera();
+    this.endWheelZoom();
     if (this.activity.kind === 'dragging') {
       const { from, drag } = this.activity;
       const [at = from] = this.fingers.values();
@@ -78,12 +81,19 @@ export class TouchRouter {
     const { camera } = this.view;
     const scale = camera.scale * 2 ** (-delta.y / WHEEL_POINTS_PER_DOUBLING);
     this.view.moveCamera(toQuilt(camera, at), { x: at.x - delta.x, y: at.y }, scale);
+    clearTimeout(this.wheelRest);
+    this.wheelRest = setTimeout(() => this.endWheelZoom(), WHEEL_REST_MS);
   }
 
+  private endWheelZoom(): void {
+    if (this.activity.kind === 'idle') this.view.releaseCamera();
+  }
+
+  /** A pan may turn into a pinch, so the camera is released only when the last finger lifts. */
   private pan(from: Point): Drag {
     const { view } = this;
     const held = toQuilt(view.camera, from);
-    return { move: to => view.moveCamera(held, to, view.camera.scale), end: () => view.releaseCamera() };
+    return { move: to => view.moveCamera(held, to, view.camera.scale), end: () => undefined };
   }
 
   private nextActivity(withOneFinger: (at: Point) => Activity): void {

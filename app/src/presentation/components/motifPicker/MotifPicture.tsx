@@ -3,10 +3,11 @@ import { useMemo, type ReactElement } from 'react';
 import Svg from 'react-native-svg';
 import { newId } from '../../../data/newId';
 import { useCatalog } from '../../hooks/useCatalog';
+import Cloth from '../quilt/Cloth';
 import { cutEdgeIn } from '../quilt/cutEdge';
 import { usePaints } from '../quilt/paint';
+import { patchGroupOf } from '../quilt/patchGroups';
 import { runsOf } from '../quilt/stack';
-import StackNode from '../quilt/StackNode';
 
 const WITH_MARGIN = 1.12;
 const USUAL_SIDE_POINTS = 320;
@@ -35,9 +36,7 @@ export default function MotifPicture({ motif, textured = true }: Props): ReactEl
   const edgeIn = cutEdgeIn(USUAL_SIDE_POINTS / Math.max(width, height));
   return (
     <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
-      {runs.map(run => (
-        <StackNode key={run.key} item={run} paintOf={paintOf} edgeIn={edgeIn} />
-      ))}
+      <Cloth groups={runs.map(run => patchGroupOf(run, paintOf))} edgeIn={edgeIn} />
     </Svg>
   );
 }

@@ -32,12 +32,16 @@ function ThumbnailJob({ id, revision, onDone }: JobProps): ReactElement | null {
   }, [id]);
   if (!design) return null;
 
-  const keep = async (png: Promise<string>): Promise<void> => {
-    // A picture with placeholders in it is shown, but counts as out of date.
-    await designStore().keepThumbnail(id, isDrawnIncomplete(design) ? 0 : revision, await png);
+  const keep = async (png: Promise<string>, hasAllPrints: boolean): Promise<void> => {
+    // A picture with placeholders or missing prints is shown, but counts as out of date.
+    await designStore().keepThumbnail(id, hasAllPrints && !isDrawnIncomplete(design) ? revision : 0, await png);
   };
   return (
-    <QuiltCapture design={design} longSidePx={THUMBNAIL_PX} onCapture={png => void keep(png).then(onDone, giveUp)} />
+    <QuiltCapture
+      design={design}
+      longSidePx={THUMBNAIL_PX}
+      onCapture={(png, hasAllPrints) => void keep(png, hasAllPrints).then(onDone, giveUp)}
+    />
   );
 }
 

@@ -1,29 +1,18 @@
-import { polygonPath, regionBounds, type Layer, type Size } from '@pressleaf/core';
-import { memo, type ReactElement } from 'react';
+import type { Layer, Size } from '@pressleaf/core';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { OWN_SURFACE } from '../editor/canvas/surfaces';
-import ClothBox, { tilesOver } from '../quilt/ClothBox';
-import ClothFill from '../quilt/ClothFill';
-import { CUT_EDGE, cutEdgeIn } from '../quilt/cutEdge';
-import { usePaints, type PaintOf } from '../quilt/paint';
+import Cloth from '../quilt/Cloth';
+import { cutEdgeIn } from '../quilt/cutEdge';
+import { usePaints } from '../quilt/paint';
+import { boxPatch, regionPatch } from '../quilt/patches';
 import { viewBoxOf } from '../quilt/QuiltPicture';
 
 interface Props extends Size {
   readonly layers: readonly Layer[];
   readonly backgroundFabricId: string;
   readonly pointsPerInch: number;
-}
-
-function Piece({ layer, paintOf }: { readonly layer: Layer; readonly paintOf: PaintOf }): ReactElement {
-  const paint = paintOf(layer.fabricId);
-  return (
-    <ClothFill
-      pathData={polygonPath(layer.region, 2)}
-      paint={paint}
-      layout={tilesOver(regionBounds(layer.region), paint.repeatIn)}
-    />
-  );
 }
 
 /** A photo's pieces in batik, on the quilt's background. */
@@ -35,16 +24,19 @@ export default memo(function FabricPreview({
   heightIn,
 }: Props): ReactElement {
   const paintOf = usePaints();
-  const box = { left: 0, top: 0, right: widthIn, bottom: heightIn };
+  const box = useMemo(() => ({ left: 0, top: 0, right: widthIn, bottom: heightIn }), [widthIn, heightIn]);
+  const background = useMemo(
+    () => boxPatch('background', paintOf(backgroundFabricId), box),
+    [paintOf, backgroundFabricId, box],
+  );
+  const patches = [
+    background,
+    ...layers.map(({ region, fabricId }, index) => regionPatch(String(index), region, paintOf(fabricId))),
+  ];
   return (
     <View style={OWN_SURFACE}>
       <Svg viewBox={viewBoxOf(box)} style={StyleSheet.absoluteFill}>
-        <ClothBox box={box} fabricId={backgroundFabricId} paintOf={paintOf} />
-        <G stroke={CUT_EDGE} strokeLinejoin="bevel" strokeWidth={cutEdgeIn(pointsPerInch)}>
-          {layers.map((layer, index) => (
-            <Piece key={index} layer={layer} paintOf={paintOf} />
-          ))}
-        </G>
+        <Cloth groups={[{ key: 'photo', bounds: box, patches }]} edgeIn={cutEdgeIn(pointsPerInch)} />
       </Svg>
     </View>
   );

@@ -1,10 +1,11 @@
 import { boundsOf, type PlacedPiece } from '@pressleaf/core';
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
+import Cloth from './Cloth';
 import { usePaints } from './paint';
+import { patchGroupOf } from './patchGroups';
 import { viewBoxOf } from './QuiltPicture';
 import { runsOf } from './stack';
-import StackNode from './StackNode';
 
 interface Props {
   readonly pieces: readonly PlacedPiece[];
@@ -17,9 +18,7 @@ export default function PiecesPicture({ pieces, width, height }: Props): ReactEl
   const paintOf = usePaints();
   return (
     <Svg aria-hidden width={width} height={height} viewBox={viewBoxOf(boundsOf(pieces))}>
-      {runsOf(pieces).map(run => (
-        <StackNode key={run.key} item={run} paintOf={paintOf} edgeIn={0} />
-      ))}
+      <Cloth groups={runsOf(pieces).map(run => patchGroupOf(run, paintOf))} edgeIn={0} />
     </Svg>
   );
 }

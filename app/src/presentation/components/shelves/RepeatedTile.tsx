@@ -1,11 +1,12 @@
 import type { ShelfFabric } from '@pressleaf/core';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useCatalog } from '../../hooks/useCatalog';
 import { myFabricStrings } from '../../strings/shelves';
 import { radius } from '../../theme';
-import ClothBox from '../quilt/ClothBox';
+import Cloth from '../quilt/Cloth';
+import { boxPatch } from '../quilt/patches';
 import { viewBoxOf } from '../quilt/QuiltPicture';
 
 /** In tiles: enough to show the joins both ways. */
@@ -17,11 +18,12 @@ export default function RepeatedTile({
 }: {
   readonly fabric: ShelfFabric;
 }): ReactElement {
-  const paint = { fabricId: id, color, repeatIn: 1, tile: useCatalog().ownPictures.get(pictureId) };
+  const tile = useCatalog().ownPictures.get(pictureId);
+  const patch = useMemo(() => boxPatch(id, { fabricId: id, color, repeatIn: 1, tile }, SHOWN), [id, color, tile]);
   return (
     <View accessible role="img" aria-label={myFabricStrings.preview} style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={viewBoxOf(SHOWN)}>
-        <ClothBox key={pictureId} box={SHOWN} fabricId={id} paintOf={() => paint} />
+        <Cloth groups={[{ key: id, bounds: SHOWN, patches: [patch] }]} edgeIn={0} />
       </Svg>
     </View>
   );

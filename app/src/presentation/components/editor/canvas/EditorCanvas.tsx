@@ -25,7 +25,7 @@ function QuiltLabel({ editor }: EditorProps): ReactElement {
 }
 
 const Drawing = memo(function Drawing({ editor }: EditorProps): ReactElement | null {
-  const camera = useEditor(editor.view, state => state.camera);
+  const camera = useEditor(editor.view, state => state.painted.camera);
   const measured = useEditor(editor.view, state => state.viewport.width > 0);
   if (!measured) return null;
   return (

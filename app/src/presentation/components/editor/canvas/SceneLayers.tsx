@@ -1,27 +1,18 @@
-import { boundsOf, boxesOverlap, clamp, growBox, selectedIds, type Box, type ObjectIds } from '@pressleaf/core';
+import { growBox, selectedIds, type ObjectIds } from '@pressleaf/core';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { boxToQuilt, boxToScreen, viewportBox, type Viewport } from '../../../../domain/editor/canvas/camera';
+import { boxToQuilt } from '../../../../domain/editor/canvas/camera';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { usePaints } from '../../quilt/paint';
+import { patchGroupOf, type PatchGroup } from '../../quilt/patchGroups';
 import { stackOf, type StackItem } from '../../quilt/stack';
 import MovingSelection from './MovingSelection';
 import SceneLayer from './SceneLayer';
 import TraceLayer from './TraceLayer';
 
-/** The selection is drawn this far past the screen's edge, so that dragging it inward shows no cut-off side. */
-const OVERSCAN = 0.5;
-const EDGE_ROOM = 3;
+/** The selection is painted this many points further out than the rest, so dragging it inward shows no cut-off side. */
+const SELECTION_MARGIN = 128;
 
-function selectionArea(onScreen: Box, viewport: Viewport): Box {
-  const limit = growBox(viewportBox(viewport), Math.round(OVERSCAN * Math.min(viewport.width, viewport.height)));
-  const left = clamp(Math.floor(onScreen.left - EDGE_ROOM), { min: limit.left, max: limit.right - 1 });
-  const top = clamp(Math.floor(onScreen.top - EDGE_ROOM), { min: limit.top, max: limit.bottom - 1 });
-  const right = clamp(Math.ceil(onScreen.right + EDGE_ROOM), { min: left + 1, max: limit.right });
-  const bottom = clamp(Math.ceil(onScreen.bottom + EDGE_ROOM), { min: top + 1, max: limit.bottom });
-  return { left, top, right, bottom };
-}
-
-/** A change repaints only the bands that it touches, but each band costs a phone a bitmap the size of the canvas. */
+/** A change repaints only the bands that it touches, but each band costs a phone a bitmap up to the size of the canvas. */
 const MOST_BANDS = 5;
 const LEAST_BAND_PIECES = 64;
 
@@ -52,15 +43,13 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const design = useEditor(editor, state => state.design);
   const pieces = useEditor(editor, state => state.pieces);
   const showValues = useEditor(editor.options, state => state.showValues);
-  const viewport = useEditor(editor.view, state => state.viewport);
-  const camera = useEditor(editor.view, state => state.camera);
+  const painted = useEditor(editor.view, state => state.painted);
   const onlyPieces = useEditor(editor.dragPreview, state => state.onlyPieces);
   const movableIds = new Set(useMovableIds({ editor }));
   const paintOf = usePaints(showValues, design.ownFabrics);
-  const view = useMemo(() => boxToQuilt(camera, viewportBox(viewport)), [camera, viewport]);
   const stack = useMemo(
-    () => stackOf(design, pieces, view, camera.scale, onlyPieces),
-    [design, pieces, view, camera, onlyPieces],
+    () => stackOf(design, pieces, boxToQuilt(painted.camera, painted.area), painted.camera.scale, onlyPieces),
+    [design, pieces, painted, onlyPieces],
   );
 
   const isChosen = (item: StackItem): boolean =>
@@ -69,34 +58,25 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const adjacent = stack[stack.findIndex(isChosen) + chosen.length - 1] === chosen.at(-1);
   // Selected objects with others between them are put on one layer only during a drag, since that changes their order.
   const movable = useEditor(editor.dragPreview, state => adjacent || state.dragging) ? chosen : [];
-  const rests = (item: StackItem): boolean =>
-    !(movable.length > 0 && isChosen(item)) &&
-    (item.kind !== 'run' || item.pieces.some(piece => boxesOverlap(piece.bounds, view)));
+  const rests = (item: StackItem): boolean => movable.length === 0 || !isChosen(item);
+  const groupsOf = (items: readonly StackItem[]): PatchGroup[] => items.map(item => patchGroupOf(item, paintOf));
+  const layer = (key: string | number, items: readonly StackItem[], mounted = items): ReactElement => (
+    <SceneLayer key={key} {...painted} shown={groupsOf(items.filter(rests))} mounted={groupsOf(mounted)} />
+  );
 
-  const layer = { camera, paintOf, area: viewportBox(viewport) };
   // A traced photo can lie between the background, which is first in the stack, and everything else.
   const tracesUnder = useEditor(editor.trace, state => state.photo?.lies === 'under');
   const layers = bandsOf(tracesUnder ? stack.slice(1) : stack, pieces.length).flatMap((band, number) => {
     const top = band.findIndex(item => item === movable.at(-1));
-    if (top < 0) return <SceneLayer key={number} {...layer} stack={band} shows={rests} />;
-    const movableBox = boxToScreen(camera, boundsOf(movable.flatMap(item => (item.kind === 'run' ? item.pieces : []))));
+    if (top < 0) return layer(number, band);
     return [
-      <SceneLayer key={number} {...layer} stack={band} shows={(item, index) => index < top && rests(item)} />,
+      layer(number, band.slice(0, top), band),
       <MovingSelection key={`selection in ${number}`} editor={editor}>
-        <SceneLayer {...layer} stack={movable} shows={isChosen} area={selectionArea(movableBox, viewport)} />
+        <SceneLayer camera={painted.camera} area={growBox(painted.area, SELECTION_MARGIN)} shown={groupsOf(movable)} />
       </MovingSelection>,
-      <SceneLayer
-        key={`above in ${number}`}
-        {...layer}
-        stack={band}
-        shows={(item, index) => index > top && rests(item)}
-      />,
+      layer(`above in ${number}`, band.slice(top + 1)),
     ];
   });
   if (!tracesUnder) return layers;
-  return [
-    <SceneLayer key="background" {...layer} stack={stack.slice(0, 1)} shows={rests} />,
-    <TraceLayer key="trace" editor={editor} lies="under" />,
-    ...layers,
-  ];
+  return [layer('background', stack.slice(0, 1)), <TraceLayer key="trace" editor={editor} lies="under" />, ...layers];
 }

@@ -1,14 +1,14 @@
 import { blockBox, borderRings, growBox, quiltBox, type Box } from '@pressleaf/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { boxToScreen, boxWithin, viewportBox } from '../../../../domain/editor/canvas/camera';
+import { boxToScreen, boxWithin } from '../../../../domain/editor/canvas/camera';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { usePaints } from '../../quilt/paint';
 import { OWN_SURFACE, placedAt } from './surfaces';
 import { useWallColor } from './useWallColor';
 
 const VEIL_OPACITY = 0.8;
-/** How far past the screen the flat stand-in for the quilt reaches, in points. */
+/** How far past what is painted the flat stand-in for the quilt reaches, in points. */
 const UNDERLAY_REACH = 1500;
 
 const sidesAround = (hole: Box, area: Box): Box[] => [
@@ -25,11 +25,10 @@ const sidesAround = (hole: Box, area: Box): Box[] => [
 export default function Surround({ editor, children }: EditorProps & { readonly children: ReactNode }): ReactElement {
   const design = useEditor(editor, state => state.design);
   const showValues = useEditor(editor.options, state => state.showValues);
-  const camera = useEditor(editor.view, state => state.camera);
-  const screen = viewportBox(useEditor(editor.view, state => state.viewport));
+  const { camera, area } = useEditor(editor.view, state => state.painted);
   const paintOf = usePaints(showValues);
   const wall = useWallColor(editor);
-  const reach = growBox(screen, UNDERLAY_REACH);
+  const reach = growBox(area, UNDERLAY_REACH);
   const onScreen = (box: Box): Box => boxWithin(boxToScreen(camera, box), reach);
   const flats = [
     { box: blockBox(design), fabricId: design.backgroundFabricId },

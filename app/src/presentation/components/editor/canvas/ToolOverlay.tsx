@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { viewportBox } from '../../../../domain/editor/canvas/camera';
+import { linesInView } from '../../../../domain/editor/canvas/linesInView';
 import type { Overlay, OverlayLine } from '../../../../domain/editor/tools/tool';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { colors } from '../../../theme';
 import HandleKnob from './HandleKnob';
-import { OWN_SURFACE } from './surfaces';
+import { OWN_SURFACE, placedAt } from './surfaces';
 
 const pathOf = ({ points, closed }: OverlayLine): string =>
   points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`).join('') +
@@ -38,12 +40,20 @@ export default function ToolOverlay({ editor }: EditorProps): ReactElement {
   const tinted = lines.map(line => (line.tinted ? pathOf(line) : '')).join('');
   return (
     <>
-      <View aria-hidden style={[OWN_SURFACE, hidden && { display: 'none' }]}>
-        <Svg {...viewport} fill="none" strokeLinejoin="round">
-          {tinted !== '' && <Path d={tinted} fill={colors.text} fillOpacity={0.4} />}
-          <Lines lines={lines.filter(line => !line.dashed)} />
-          <Lines lines={lines.filter(line => line.dashed)} dashed />
-        </Svg>
+      <View aria-hidden testID="overlay" style={[OWN_SURFACE, placedAt(viewportBox(viewport))]}>
+        {lines.length > 0 && (
+          <Svg {...viewport} fill="none" strokeLinejoin="round">
+            {tinted !== '' && <Path d={tinted} fill={colors.text} fillOpacity={0.4} />}
+            <Lines lines={lines.filter(line => !line.dashed)} />
+            <Lines
+              lines={linesInView(
+                lines.filter(line => line.dashed),
+                viewport,
+              )}
+              dashed
+            />
+          </Svg>
+        )}
       </View>
       {handles.map(({ at, ...look }, index) => (
         <HandleKnob key={index} {...look} x={at.x} y={at.y} />

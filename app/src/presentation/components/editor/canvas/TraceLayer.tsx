@@ -13,7 +13,7 @@ export default function TraceLayer({
   lies,
 }: EditorProps & { readonly lies: 'under' | 'over' }): ReactElement | null {
   const photo = useEditor(editor.trace, state => state.photo);
-  const camera = useEditor(editor.view, state => state.camera);
+  const camera = useEditor(editor.view, state => state.painted.camera);
   if (photo?.lies !== lies) return null;
   const { x, y } = toScreen(camera, photo.center);
   const [width, height] = [LAID_OUT_WIDTH, (LAID_OUT_WIDTH * photo.heightIn) / photo.widthIn];
