@@ -1,4 +1,5 @@
 import { applyMatrix, ORIGIN, pivotMatrix, type Motion, type PlacedPiece, type Point } from '@pressleaf/core';
+import { shallow } from 'zustand/vanilla/shallow';
 import { Observable } from '../Observable';
 import { toScreen } from './camera';
 import type { CanvasView } from './CanvasView';
@@ -73,7 +74,8 @@ export class DragPreview extends Observable<PreviewState> {
     if (motion) this.showMotion(motion);
     if (stretch) this.liveStretch.set({ stretch: (this.state.finishedStretch.stretch ?? 1) * stretch.factor });
     const { x, y } = toScreen(this.view.camera, { x: guideX ?? 0, y: guideY ?? 0 });
-    this.liveGuides.set({ x: guideX === null ? null : x, y: guideY === null ? null : y });
+    const guides = { x: guideX === null ? null : x, y: guideY === null ? null : y };
+    if (!shallow(guides, this.liveGuides.state)) this.liveGuides.set(guides);
     this.readout = readout;
     this.readoutDue ??= setTimeout(() => {
       this.readoutDue = undefined;

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { colors, radius, space } from '../../../theme';
 import Text from '../../common/basics/Text';
-import { OWN_SURFACE } from './surfaces';
+import { OWN_SURFACE, PAINTED_APART } from './surfaces';
 import { useLiveValue } from './useLiveValue';
 
 const GUIDE_WIDTH = 2.5;
@@ -15,7 +15,7 @@ function Readout({ editor }: EditorProps): ReactElement | null {
   const readout = useEditor(editor.dragPreview, state => state.readout);
   if (readout === null) return null;
   return (
-    <View role="status" style={styles.readout}>
+    <View role="status" style={[PAINTED_APART, styles.readout]}>
       <Text variant="label">{readout}</Text>
     </View>
   );

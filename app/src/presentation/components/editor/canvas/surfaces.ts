@@ -1,12 +1,10 @@
 import { boxHeight, boxWidth, type Box } from '@pressleaf/core';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
-/** Fills its parent as a surface that moves without being painted again. Phones do that anyway; a browser must be told. */
-export const OWN_SURFACE: ViewStyle & { willChange: string } = {
-  ...StyleSheet.absoluteFill,
-  transformOrigin: 'top left',
-  willChange: 'transform',
-};
+/** A view that moves or changes with nothing else being painted again. Phones do that anyway; a browser must be told. */
+export const PAINTED_APART: ViewStyle & { willChange: string } = { willChange: 'transform' };
+
+export const OWN_SURFACE: ViewStyle = { ...StyleSheet.absoluteFill, ...PAINTED_APART, transformOrigin: 'top left' };
 
 export const placedAt = (box: Box): ViewStyle => ({
   position: 'absolute',
