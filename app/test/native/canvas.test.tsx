@@ -69,7 +69,7 @@ describe('the canvas', () => {
     const pieces = editor.state.pieces.length;
     expect(nodes('Image').length).toBeGreaterThan(pieces / 2);
     expect(nodes('ClipPath').length).toBeLessThan(0.6 * pieces);
-    expect(nodes().length).toBeLessThan(3.2 * pieces);
+    expect(nodes().length).toBeLessThan(2.6 * pieces);
   });
 
   it('paints nothing again for a panel, in mid-pinch or for a short pan', async () => {

@@ -30,9 +30,9 @@ export function printsOf(groups: readonly PatchGroup[], shown = groups): Prints 
 
 /**
  * iOS decodes a bundled tile once, but a downloaded or photographed one once for each image node that shows it. A
- * bundled tile is a number, or in a browser an address with a size.
+ * stored tile is a bare address. A bundled one is a number, or in a browser an address with a size.
  */
-export const isStored = (paint: Paint): boolean => typeof paint.tile === 'object' && !('width' in paint.tile);
+export const isStored = ({ tile }: Paint): boolean => typeof tile === 'object' && 'uri' in tile && !('width' in tile);
 
 /** How many image nodes draw the prints. A stored fabric has one, which all its tiles refer to. */
 export const imageCountOf = ({ paints, patches }: Prints): number =>
