@@ -1,14 +1,13 @@
 import type { Work } from '../work';
 import type { Area } from './areas';
 import { squaredDifference } from './labImage';
+import { indexOfLeast } from './statistics';
 import { mismatch, type Swatch } from './swatches';
 
 const ROUNDS = 2;
 /** A border with this much contrast for each pixel of its length is an outline. */
 const OUTLINE_CONTRAST = 6;
 const WEIGHT = { ofStepInValue: 0.7, ofLostOutline: 1.5 };
-
-const indexOfLeast = (costs: readonly number[]): number => costs.indexOf(Math.min(...costs));
 
 /** What each fabric would cost an area, beside the fabrics that its neighbors have. */
 function costsAmongNeighbors(area: Area, palette: readonly Swatch[], misses: readonly number[]): number[] {

@@ -81,8 +81,11 @@ export function* choosePieces(plan: PhotoPlan, palette: readonly Swatch[], count
   const patchLabels = yield* connectedPatches(image.grid, rough.labels);
   const patches = yield* measureAreas(image, patchLabels, plan.importanceAt);
   const roughById = new Map(rough.areas.map(area => [area.id, area]));
+  // Patches are numbered in the order of their first pixels.
+  let first = 0;
   for (const patch of patches) {
-    const { l, a, b, fabric } = roughById.get(rough.labels[patchLabels.indexOf(patch.id)] ?? OUTSIDE) ?? patch;
+    first = patchLabels.indexOf(patch.id, first);
+    const { l, a, b, fabric } = roughById.get(rough.labels[first] ?? OUTSIDE) ?? patch;
     Object.assign(patch, { l, a, b, fabric });
   }
   const owners = ownersAfter(yield* mergeCheapest(patches, count, pieceCost(palette, count)), patches.length);

@@ -1,11 +1,10 @@
-import { sumOf } from '../collections';
 import type { Work } from '../work';
 import type { Area } from './areas';
 import { centrality, type Spot } from './grid';
-import type { Shade } from './labImage';
+import { meanShade, type Shade } from './labImage';
 import type { PhotoStudy } from './study';
 
-const IMPORTANCE = { feature: 3.5, brushed: 12 };
+const BRUSHED_IMPORTANCE = 18;
 const DETAIL_CONTRAST = 0.18;
 /**
  * Olive eyes look green only beside orange fur, and a fabric has to be greener than the pixels to look the same. So a
@@ -16,12 +15,6 @@ const HUE_PUSH = { from: 0.17, gain: 2, plainFrom: 1.2, most: 0.36, leastChroma:
 const within = (cells: readonly Area[], { x, y }: Spot, radius: number): Area[] =>
   cells.filter(cell => (cell.x - x) * (cell.x - x) + (cell.y - y) * (cell.y - y) <= radius * radius);
 
-function meanShade(cells: readonly Area[]): Shade {
-  const size = sumOf(cells, cell => cell.size);
-  const mean = (axis: keyof Shade): number => sumOf(cells, cell => cell[axis] * cell.size) / size;
-  return { l: mean('l'), a: mean('a'), b: mean('b') };
-}
-
 /** Sets each cell's importance, and makes those in a feature or under the brush stand out from their surroundings. */
 export function* emphasize(
   { image, features }: PhotoStudy,
@@ -29,12 +22,9 @@ export function* emphasize(
   brushed: readonly Spot[],
 ): Work<void> {
   const stressed = new Map<Area, { importance: number; surround: Shade }>();
-  for (const [index, spot] of [...features, ...brushed].entries()) {
+  for (const spot of [...features, ...brushed.map(dab => ({ ...dab, importance: BRUSHED_IMPORTANCE }))]) {
     const near = within(cells, spot, 2 * spot.radius);
-    const stress = {
-      importance: index < features.length ? IMPORTANCE.feature : IMPORTANCE.brushed,
-      surround: meanShade(near),
-    };
+    const stress = { importance: spot.importance, surround: meanShade(near) };
     // A cell that is wider than the spot only happens to have its center there.
     for (const cell of within(near, spot, spot.radius))
       if (cell.size < 2 * spot.radius ** 2) stressed.set(cell, stress);

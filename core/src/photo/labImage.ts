@@ -1,7 +1,9 @@
+import { sumOf } from '../collections';
 import { labOf, type Color } from '../color/colors';
 import type { Pixels } from '../geometry/pixels';
+import type { Point } from '../geometry/point';
 import type { Work } from '../work';
-import { eachRow, fillMargin, gridOf, type Grid } from './grid';
+import { eachRow, fillMargin, gridOf, indexAt, type Grid } from './grid';
 
 /** CIELAB with less weight on color, since a likeness lies mostly in its lights and darks. */
 export interface Shade {
@@ -27,6 +29,18 @@ export interface LabImage {
 export function shadeOf(color: Color): Shade {
   const { l, a, b } = labOf(color);
   return { l, a: a * COLOR_WEIGHT, b: b * COLOR_WEIGHT };
+}
+
+export function shadeAt({ grid, l, a, b }: LabImage, point: Point): Shade {
+  const at = indexAt(grid, point);
+  return { l: (l[at] ?? 0) / STEPS, a: (a[at] ?? 0) / STEPS, b: (b[at] ?? 0) / STEPS };
+}
+
+/** Each counts by its size, if it has one. */
+export function meanShade(shades: readonly (Shade & { size?: number })[]): Shade {
+  const total = sumOf(shades, ({ size = 1 }) => size);
+  const mean = (axis: keyof Shade): number => sumOf(shades, shade => shade[axis] * (shade.size ?? 1)) / total;
+  return { l: mean('l'), a: mean('a'), b: mean('b') };
 }
 
 export function squaredDifference(one: Shade, other: Shade): number {

@@ -16,7 +16,7 @@ export interface PaletteSettings {
 
 interface Candidate {
   readonly swatch: Swatch;
-  /** Of using it for each of the photo's main areas. */
+  /** Of using it for each of the photo's main areas, and then for each part of an eye. */
   readonly costs: readonly number[];
 }
 
@@ -25,6 +25,8 @@ const MAIN_AREAS = 120;
 /** Under 1, so that a small, distinct color such as an iris can win a fabric. */
 const SIZE_POWER = 0.7;
 const IMPORTANCE_POWER = 0.7;
+/** Small as it is, each part of an eye counts for as much as a large area. */
+const EYE_PART_WEIGHT = 150;
 const RARE_HUE = { within: 0.25, leastChroma: 12, share: 0.04, weight: 4 };
 /** A fabric is considered only if it comes this near to being some area's best. */
 const SHORTLIST_MARGIN = 20;
@@ -42,8 +44,9 @@ function hasRareHue(area: Area, areas: readonly Area[]): boolean {
 
 function* shortlist(plan: PhotoPlan, swatches: readonly Swatch[]): Work<Candidate[]> {
   const areas = yield* areasOf(plan, MAIN_AREAS);
-  const nearest = yield* mapInSteps(areas, area => {
-    const misses = swatches.map(swatch => mismatch(area, swatch));
+  const shades = [...areas, ...plan.eyeParts.map(({ shade }) => shade)];
+  const nearest = yield* mapInSteps(shades, shade => {
+    const misses = swatches.map(swatch => mismatch(shade, swatch));
     const limit = Math.min(...misses) + SHORTLIST_MARGIN;
     return swatches.filter((_, index) => (misses[index] ?? 0) <= limit);
   });
@@ -53,7 +56,7 @@ function* shortlist(plan: PhotoPlan, swatches: readonly Swatch[]): Work<Candidat
   });
   return yield* mapInSteps([...new Set(nearest.flat())], swatch => ({
     swatch,
-    costs: areas.map((area, index) => Math.round(mismatch(area, swatch) * (weights[index] ?? 0))),
+    costs: shades.map((shade, index) => Math.round(mismatch(shade, swatch) * (weights[index] ?? EYE_PART_WEIGHT))),
   }));
 }
 
@@ -77,7 +80,13 @@ function bestToAdd(candidates: readonly Candidate[], chosen: readonly Candidate[
   return best;
 }
 
-const lastShortlists = new WeakMap<PhotoPlan, Omit<PaletteSettings, 'fabricCount'> & { candidates: Candidate[] }>();
+interface Shortlist extends Omit<PaletteSettings, 'fabricCount'> {
+  readonly candidates: readonly Candidate[];
+  /** Those already chosen from it, by their number of fabrics, so that a change of pieces need not choose again. */
+  readonly palettes: Map<number, Swatch[]>;
+}
+
+const lastShortlists = new WeakMap<PhotoPlan, Shortlist>();
 
 /** The fabrics that together come nearest to the photo. */
 export function* choosePalette(
@@ -86,14 +95,23 @@ export function* choosePalette(
 ): Work<Swatch[]> {
   let last = lastShortlists.get(plan);
   if (last?.fabrics !== fabrics || last.valuesOnly !== valuesOnly) {
-    last = { fabrics, valuesOnly, candidates: yield* shortlist(plan, swatchesOf(fabrics, valuesOnly)) };
+    last = {
+      fabrics,
+      valuesOnly,
+      candidates: yield* shortlist(plan, swatchesOf(fabrics, valuesOnly)),
+      palettes: new Map(),
+    };
     lastShortlists.set(plan, last);
   }
+  const known = last.palettes.get(fabricCount);
+  if (known) return known;
   const chosen: Candidate[] = [];
   for (let turn = 0; turn < ROUNDS * fabricCount; turn++) {
     if (turn >= fabricCount) chosen.shift();
     chosen.push(...bestToAdd(last.candidates, chosen));
     yield;
   }
-  return chosen.map(({ swatch }) => swatch);
+  const palette = chosen.map(({ swatch }) => swatch);
+  last.palettes.set(fabricCount, palette);
+  return palette;
 }

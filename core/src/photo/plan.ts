@@ -2,8 +2,12 @@ import { LimitError } from '../limits';
 import { asStage, type Work } from '../work';
 import { groupAreas, type Area } from './areas';
 import { emphasize } from './emphasis';
-import { OUTSIDE, type Spot } from './grid';
+import { glintPart, type EyePart } from './eyeParts';
+import { glintsWithin } from './glints';
+import { indexAt, OUTSIDE, type Spot } from './grid';
 import { likenessLost, mergeCheapest, ownersAfter, type Merge } from './merging';
+import { ovalRing } from './ovals';
+import { evenSkin } from './person';
 import type { PhotoStudy } from './study';
 import { harmonizeColors, spreadValues } from './tones';
 
@@ -24,6 +28,23 @@ export interface PhotoPlan {
   readonly cells: readonly Area[];
   readonly merges: readonly Merge[];
   readonly importanceAt: (pixel: number) => number;
+  /** They are laid over the other pieces, back to front. */
+  readonly eyeParts: readonly EyePart[];
+}
+
+const MOST_BRUSHED_GLINTS = 4;
+
+/** The eyes that lie in the kept cells, and a glint for any other that is under the brush. */
+function eyePartsOf(
+  { eyes, glints, image }: PhotoStudy,
+  detail: readonly Spot[],
+  isKept: (pixel: number) => boolean,
+): EyePart[] {
+  const drawn = eyes.flat().map(({ oval }) => oval);
+  const brushed = glintsWithin(glints, detail, drawn).slice(0, MOST_BRUSHED_GLINTS);
+  return [...eyes, ...brushed.map(glint => [glintPart(glint)])]
+    .filter(parts => parts.every(({ oval }) => ovalRing(oval).every(point => isKept(indexAt(image.grid, point)))))
+    .flat();
 }
 
 export function* planPhoto(study: PhotoStudy, { subject, detail = [] }: PhotoMarks = {}): Work<PhotoPlan> {
@@ -33,11 +54,14 @@ export function* planPhoto(study: PhotoStudy, { subject, detail = [] }: PhotoMar
   spreadValues(cells);
   yield;
   harmonizeColors(cells);
+  yield;
+  if (study.face) evenSkin(cells, study.face);
   const copies = yield* groupAreas(cells, ({ id }) => id);
   const merges = yield* asStage(0.2, 1, mergeCheapest(copies, 1, likenessLost));
   const importances = new Float32Array(study.cells.length);
   for (const { id, importance } of cells) importances[id] = importance;
-  return { study, cells, merges, importanceAt: at => importances[study.cellLabels[at] ?? 0] ?? 0 };
+  const importanceAt = (at: number): number => importances[study.cellLabels[at] ?? 0] ?? 0;
+  return { study, cells, merges, importanceAt, eyeParts: eyePartsOf(study, detail, at => importanceAt(at) > 0) };
 }
 
 /** The merges that leave `count` areas. */

@@ -100,7 +100,7 @@ export function* smoothRing(knots: readonly Knot[]): Work<Ring> {
   // A small ring would shrink away under the stiffness that suits a large one.
   const softest = (SMOOTHING_LENGTH / (knots.length * MOST_SMOOTHED_SHARE)) ** 4;
   // The line runs on past both ends of the ring, so that they meet smoothly.
-  const overrun = Math.min(2 * knots.length, 40);
+  const overrun = Math.min(knots.length >> 1, 32);
   const indexes = Array.from({ length: knots.length + 2 * overrun }, (_, index) => index - overrun);
   const line = indexes.map(index => around(knots, index));
   const holds = line.map(({ hold, isFixed }) => (isFixed ? FIXED_HOLD : hold > softest ? hold : softest));

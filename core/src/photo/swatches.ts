@@ -10,7 +10,7 @@ export interface Swatch extends Shade {
   readonly matchesColor: boolean;
 }
 
-const HANDICAP = { ofBoldPrint: 70, ofAnyPrint: 300, ofDirection: 50 };
+const HANDICAP = { ofBoldPrint: 150, ofAnyPrint: 300, ofDirection: 50 };
 /** A wrong hue is noticed most, then a color gone gray, and least a color that is too rich. */
 const COLOR_MISS = { hue: 4, dull: 2, rich: 1.4 };
 /** The same miss matters half as much between colors of this chroma as between grays. */

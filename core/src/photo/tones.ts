@@ -1,6 +1,7 @@
 import { sumOf } from '../collections';
 import { clamp } from '../limits';
 import type { Area } from './areas';
+import { shareBetween } from './statistics';
 
 const BANDS = 20;
 const BAND_WIDTH = 100 / BANDS;
@@ -12,6 +13,22 @@ const HUES = 72;
 const KINDRED = { within: 0.24, pull: 0.7, chromaPull: 0.2 };
 /** Averaging dulls colors, and quilters choose cloth that is a little richer than life. */
 const RICHNESS = { gain: 0.35, fullFrom: 12, fadesBy: 40 };
+/** A dull red looks brown in cloth, though anyone sees a barn in shadow as red. */
+const RED = { hue: 0.5, within: 0.36, gain: 0.7, from: 11, fullFrom: 17, fadesBy: 50 };
+/** A dark pink looks like blood in cloth, so it is turned toward plum, by this many radians. */
+const PINK = { hue: 0.1, within: 0.3, turn: -0.24, lightFrom: 55, darkBy: 40 };
+/** A color of this chroma is not darkened, since it would look like another color and not like a shadow. */
+const VIVID = { from: 18, fullFrom: 30 };
+
+const kinshipWith = (kind: { hue: number; within: number }, hue: number): number =>
+  shareBetween(Math.abs(hue - kind.hue), kind.within, 0.6 * kind.within);
+
+/** The share by which a color is made richer. */
+function richnessOf(hue: number, chroma: number): number {
+  const usual = RICHNESS.gain * Math.min((chroma / RICHNESS.fullFrom) ** 2, 1 - chroma / RICHNESS.fadesBy);
+  const dullness = shareBetween(chroma, chroma < RED.fullFrom ? RED.from : RED.fadesBy, RED.fullFrom);
+  return Math.max(usual, RED.gain * dullness * kinshipWith(RED, hue));
+}
 
 /**
  * Moves the commonest values a little apart, as a quilter does when choosing fabrics, so that a black cat or a dim room
@@ -30,7 +47,9 @@ export function spreadValues(cells: readonly Area[]): void {
     const band = bandOf(cell.l);
     const even =
       CLOTH_LIGHTNESS.min + scale * ((starts[band] ?? 0) + (rises[band] ?? 0) * (cell.l / BAND_WIDTH - band));
-    cell.l = clamp(cell.l + SPREAD * (even - cell.l), { min: 0, max: 100 });
+    const spread = cell.l + SPREAD * (even - cell.l);
+    const vividness = shareBetween(Math.hypot(cell.a, cell.b), VIVID.from, VIVID.fullFrom);
+    cell.l = clamp(spread + vividness * Math.max(0, cell.plainL - spread), { min: 0, max: 100 });
   }
 }
 
@@ -66,10 +85,11 @@ export function harmonizeColors(cells: readonly Area[]): void {
     const { turn = 0, chroma = own } = means[binOf(hue)] ?? {};
     // Whites and grays are left as they are.
     const evened = own + KINDRED.chromaPull * (chroma - own) * Math.min(1, own / (chroma + 1));
-    const richer =
-      evened *
-      (1 + RICHNESS.gain * Math.max(0, Math.min((evened / RICHNESS.fullFrom) ** 2, 1 - evened / RICHNESS.fadesBy)));
-    cell.a = richer * Math.cos(hue + KINDRED.pull * turn);
-    cell.b = richer * Math.sin(hue + KINDRED.pull * turn);
+    const drawn = hue + KINDRED.pull * turn;
+    const richer = evened * (1 + richnessOf(drawn, evened));
+    const turned =
+      drawn + PINK.turn * kinshipWith(PINK, drawn) * shareBetween(cell.plainL, PINK.lightFrom, PINK.darkBy);
+    cell.a = richer * Math.cos(turned);
+    cell.b = richer * Math.sin(turned);
   }
 }
