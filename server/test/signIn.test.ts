@@ -109,8 +109,8 @@ test('a handle can be changed, but not to an address, markup, a taken name or th
   await first.patch('/account').send({ handle: 'BATIK ZOË' }).expect(200);
 });
 
-test('one client is limited across addresses, whatever it says it is forwarding', async () => {
-  await server.restart({ settings: { SIGN_INS_PER_CLIENT_PER_HOUR: '2' } });
+test('a client that is no trusted proxy is limited across addresses, whatever it says it is forwarding', async () => {
+  await server.restart({ settings: { SIGN_INS_PER_CLIENT_PER_HOUR: '2', TRUSTED_PROXIES: '0' } });
   await askForCode('a@example.com').expect(204);
   await askForCode('b@example.com').expect(204);
   await askForCode('c@example.com').set('X-Forwarded-For', '192.0.2.1').expect(429);

@@ -41,6 +41,7 @@ function memorySessionStore(): SessionStore {
 export function provideTestServices(given: Partial<Services> = {}) {
   const all = {
     storage: memoryStorage(),
+    files: memoryFiles(),
     sessionStore: memorySessionStore(),
     signOutStore: memorySessionStore(),
     connectivity: { subscribe: () => () => undefined },
