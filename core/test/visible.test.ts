@@ -37,6 +37,15 @@ test('what shows is what the covers leave, and the quick answer agrees with it',
   );
 });
 
+test('a region of many parts is covered a few parts at a time, and keeps its holes', () => {
+  const frames = Array.from({ length: 200 }, (_, at) =>
+    subtract(rectangle(4 * at, 0, 3, 3), rectangle(4 * at + 1, 1, 1, 1)),
+  ).flat();
+  const covers = [rectangle(-1, -1, 400, 1.5)];
+  expect([...visiblePart(frames, covers)].length).toBeGreaterThan(3);
+  expect(regionArea(runWhole(visiblePart(frames, covers)))).toBeCloseTo(200 * 8 - 100 * 1.5, 6);
+});
+
 test('a sliver along a shared edge does not show, however long it is', () => {
   expect(shows(rectangle(0, 0, 50, 5), [rectangle(0, 0.01, 50, 5)])).toBe(false);
   expect(shows(rectangle(0, 0, 50, 5), [rectangle(0, 0.05, 50, 5)])).toBe(true);

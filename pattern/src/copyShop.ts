@@ -26,7 +26,7 @@ const turned = ({ widthIn, heightIn }: Size): Size => ({ widthIn: heightIn, heig
 
 /** Shops charge for a roll by the foot, so a page ends where its templates do. */
 function trimmedToFit(page: TracingPage, sheet: Size): Size {
-  const { strokes, labels } = page.tile.drawing;
+  const { strokes, labels } = page.sheet.drawingOn(page.tile);
   const { bottom } = boxOfBoxes([
     ...strokes.map(stroke => boxOfPoints(stroke.points)),
     ...labels.map(label => label.box),

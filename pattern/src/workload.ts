@@ -3,10 +3,12 @@
 import {
   boxArea,
   boxesOverlap,
+  BoxIndex,
   cuttingBox,
   motifOf,
   OWN_PREFIX,
   placedPieces,
+  pointCount,
   regionPerimeter,
   shapeOf,
   sumOf,
@@ -66,7 +68,7 @@ interface Extent {
 function extentOf({ shape, placement: { scale }, bounds }: PlacedPiece, limit: Box): Extent {
   return {
     box: sharedBox(limit, bounds),
-    points: sumOf(shape.region, ring => ring.length) * Math.sqrt(Math.max(1, scale)),
+    points: pointCount(shape.region) * Math.sqrt(Math.max(1, scale)),
     edgeInPerSqIn: (regionPerimeter(shape.region) * scale) / (boxArea(bounds) || 1),
   };
 }
@@ -81,12 +83,12 @@ function costOfOverlap(upper: Extent, lower: Extent): number {
 
 function overlapOf(extents: readonly Extent[]): number {
   let overlap = 0;
-  extents.forEach((upper, index) => {
-    for (let below = 0; below < index && overlap <= MOST.overlap; below++) {
-      const lower = extents[below];
-      if (lower && boxesOverlap(upper.box, lower.box)) overlap += costOfOverlap(upper, lower);
-    }
-  });
+  const below = new BoxIndex<Extent>();
+  for (const upper of extents) {
+    overlap += sumOf(below.overlapping(upper.box), lower => costOfOverlap(upper, lower));
+    if (overlap > MOST.overlap) break;
+    below.add(upper);
+  }
   return overlap;
 }
 
@@ -113,7 +115,7 @@ function refusalOfOutlines(design: Design, catalog: Catalog): string | undefined
     const piece = motif?.pieces.find(each => each.pieceId === pieceId);
     if (!motif || !piece) continue;
     const { region } = shapeOf(piece);
-    const pointsInPiece = sumOf(region, ring => ring.length);
+    const pointsInPiece = pointCount(region);
     if (pointsInPiece > MOST_POINTS_IN_A_PIECE) return TOO_DETAILED;
     points += pointsInPiece;
     if (stretch !== 1) stretchedLetters += piece.pathData.length;

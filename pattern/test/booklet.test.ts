@@ -91,6 +91,11 @@ describe('a pattern', () => {
     expect(pattern.text).toMatch(/Window large pieces.*Dark cloth can show through light.*Needle and thread/);
   });
 
+  it('says why the cover counts more pieces than the key numbers, and speaks of no holes or scenery that it lacks', () => {
+    expect(pattern.pages[1]?.text).toContain('The background and each border count as pieces on the cover');
+    expect(pattern.text).not.toMatch(/holes|Scenery/);
+  });
+
   it('cuts the full-width strips before any appliqué', () => {
     expect(pattern.text).toMatch(/Cut the background, borders, backing and binding.*Cut the appliqué pieces/);
   });
@@ -266,4 +271,9 @@ it('credits library artwork that was cut in two, and lists its parts by name', a
   const { text } = await generateAndRead(cutAlong(whole, placedPieces(whole, catalog), stroke, randomUUID).design);
   expect(text).toContain(`Artwork: ${heart.artistCredit}.`);
   expect(text).toMatch(/upper heart.*lower heart/i);
+});
+
+it('names the pieces that have holes to cut out', async () => {
+  const design = designWith({ pieces: [{ shape: 'seed', x: 3, y: 3 }, { shape: 'frame' }] });
+  expect((await generateAndRead(design)).text).toContain('Cut out the holes in piece 2 first');
 });

@@ -26,6 +26,7 @@ import {
 } from '@pressleaf/core';
 import { bundledCatalog } from '@pressleaf/library';
 import fc from 'fast-check';
+import svgpath from 'svgpath';
 import { designWith, randomDesigns } from './support/designs';
 import { firstReleaseDesigns } from './support/firstReleaseDesigns';
 import { drawnPieces } from './support/truth';
@@ -77,7 +78,17 @@ describe.each([...released.slice(0, 1), ...heaps, ...randomDesigns(2 * COUNT)])(
     const stack = drawnPieces(design, 60).map(({ placement, outline }) => {
       const parts = pieces
         .filter(piece => piece.placed.placement === placement)
-        .map(piece => unite(flattenPath(curvesOf(piece), 0.001)));
+        .map(curvesOf)
+        .map(({ pathData, matrix }) =>
+          unite(
+            flattenPath(
+              svgpath(pathData)
+                .matrix([...matrix])
+                .toString(),
+              0.001,
+            ),
+          ),
+        );
       return { placement, whole: simplify(outline, 0.0003), parts, cut: parts.flat() };
     });
     expect([...new Set(pieces.map(piece => piece.placed.placement))]).toEqual(
@@ -182,7 +193,7 @@ describe('trimming', () => {
       .slice(0, 1)
       .flatMap(cutOf)
       .filter(piece => piece.trimmed);
-    const nodes = sumOf(trimmed, piece => curvesOf(piece).match(/[LC]/g)?.length ?? 0);
+    const nodes = sumOf(trimmed, piece => curvesOf(piece).pathData.match(/[LC]/g)?.length ?? 0);
     expect(trimmed.length).toBeGreaterThan(30);
     expect(nodes).toBeLessThan(sumOf(trimmed, piece => pointsOf(piece.outline).length) / 3);
   });

@@ -74,7 +74,7 @@ it.each(['M0 0L1 0Z', 'M-8 -8L8 8L8 -8L-8 8Z', 'M0 0L1 0L1 1ZM2 0L3 0L3 1ZM0 0L1
   pathData => {
     const design = designWith({ pieces: [{ shape: 'flag' }] });
     for (const piece of design.ownMotifs.flatMap(motif => motif.pieces)) piece.pathData = pathData;
-    expect(tracingOf(design)[0]?.templates[0]?.drawing.labels[0]?.text).toBe('1 B');
+    expect(tracingOf(design)[0]?.templates[0]?.labels[0]?.text).toBe('1 B');
   },
 );
 

@@ -33,7 +33,7 @@ const template = required(
   plan.tracing.flatMap(page => page.templates).find(each => each.piece === piece),
   'the wing’s template',
 );
-const label = required(template.drawing.labels[0], 'the wing’s label');
+const label = required(template.labels[0], 'the wing’s label');
 
 /** The piece that is traced, cut and peeled in close-up. */
 export const wing = { piece, line: template.line, template, label };

@@ -41,15 +41,20 @@ export function stripAlong(line: readonly Point[], width: number): Region {
   return toRegion(clipper.inflatePaths(toPaths([line]), (width / 2) * STEPS_PER_UNIT, JoinType.Miter, EndType.Square));
 }
 
-/** Grows a region with round corners, or shrinks it by a negative distance. */
-export function offset(region: Region, distance: number, tolerance = 0.002): Region {
+/** Grows a region, or shrinks it by a negative distance. Sharp corners add no points, where round ones add many. */
+export function offset(
+  region: Region,
+  distance: number,
+  tolerance = 0.002,
+  corners: 'round' | 'sharp' = 'round',
+): Region {
   if (region.length === 0) return region;
   const steps = tolerance * STEPS_PER_UNIT;
   const { JoinType, EndType } = clipper;
   const grown = clipper.inflatePaths(
     toPaths(region),
     distance * STEPS_PER_UNIT,
-    JoinType.Round,
+    corners === 'round' ? JoinType.Round : JoinType.Miter,
     EndType.Polygon,
     2,
     steps,

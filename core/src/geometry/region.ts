@@ -35,6 +35,8 @@ export function regionPerimeter(region: Region): number {
 /** Many times quicker than `flat`. */
 export const pointsOf = (region: Region): Point[] => ([] as Point[]).concat(...region);
 
+export const pointCount = (region: Region): number => region.reduce((count, ring) => count + ring.length, 0);
+
 export const regionBounds = (region: Region): Box => boxOfPoints(pointsOf(region));
 
 export const reverseRegion = (region: Region): Region => region.map(ring => [...ring].reverse());

@@ -1,7 +1,9 @@
+import { batchesOf, sumOf } from '../collections';
 import { runWhole, type Work } from '../work';
 import {
   type Box,
   boxArea,
+  boxCenter,
   boxContainsPoint,
   boxesOverlap,
   boxHeight,
@@ -14,12 +16,15 @@ import {
 import { subtract } from './clipping';
 import { holdsCircle, outlinesOf, partsOf } from './cuttable';
 import { keptBounds, mayTouch } from './neighbors';
-import { distanceToEdge, type Region, regionArea, regionContains, type Ring } from './region';
+import { distanceToEdge, pointCount, type Region, regionArea, regionBounds, regionContains, type Ring } from './region';
 
 /** A strip narrower than this, such as is left along an edge that two pieces share, does not count as showing. */
 export const SLIVER_WIDTH_IN = 0.024;
 /** Clipping slows down sharply with the number of outlines that cross each other. */
 const COVERS_AT_ONCE = 6;
+const POINTS_AT_ONCE = 600;
+/** The area of two halves' boxes against that of the whole. Beyond this, halving would do most of the work twice. */
+const MOST_SPREAD = 1.4;
 const PROBE_SHARES = [0.5, 0.3, 0.7, 0.1, 0.9];
 
 /** A ring that covers the same part of a box, with fewer points outside it. */
@@ -34,6 +39,31 @@ export function straightenOutside(ring: Ring, box: Box): Ring {
   });
 }
 
+/** A region's separate parts in two groups that lie side by side, or undefined if they cannot be told apart so. */
+function inHalves(region: Region, box: Box): Region[] | undefined {
+  const axis = boxWidth(box) > boxHeight(box) ? 'x' : 'y';
+  const parts = partsOf(region)
+    .map(part => ({ part, bounds: regionBounds(part) }))
+    .sort((a, b) => boxCenter(a.bounds)[axis] - boxCenter(b.bounds)[axis]);
+  if (parts.length < 2) return undefined;
+  const halves = batchesOf(parts, Math.ceil(parts.length / 2));
+  const spread = sumOf(halves, half => boxArea(boxOfBoxes(half.map(({ bounds }) => bounds)))) / boxArea(box);
+  return spread < MOST_SPREAD ? halves.map(half => half.flatMap(({ part }) => part)) : undefined;
+}
+
+/** Clipping takes far more than twice as long for twice the points, so a region of many parts is done half at a time. */
+function* subtractInSteps(region: Region, covers: Region): Work<Region> {
+  const around = growBox(regionBounds(region), SLIVER_WIDTH_IN);
+  const nearby = covers.map(ring => straightenOutside(ring, around)).filter(ring => ring.length > 2);
+  if (nearby.length === 0) return region;
+  const halves = pointCount(region) + pointCount(nearby) > POINTS_AT_ONCE && inHalves(region, around);
+  yield;
+  if (!halves) return subtract(region, nearby);
+  let left: Region = [];
+  for (const half of halves) left = left.concat(yield* subtractInSteps(half, nearby));
+  return left;
+}
+
 /** Takes the largest covers away first, so that most of the small ones no longer touch what is left. */
 export function* uncoveredPart(region: Region, covers: readonly Region[]): Work<Region> {
   const waiting = covers
@@ -46,16 +76,15 @@ export function* uncoveredPart(region: Region, covers: readonly Region[]): Work<
     // Each subtraction goes over all that is left, so a region that is already full of holes takes more at once.
     const batchSize = Math.max(COVERS_AT_ONCE, (left.length - outlinesOf(left).length) / 2);
     const batch: Region[] = [];
-    while (batch.length < batchSize) {
+    let roomForPoints = Math.max(POINTS_AT_ONCE, pointCount(left));
+    while (batch.length < batchSize && roomForPoints > 0) {
       const next = waiting.pop();
       if (!next) break;
-      if (boxes.some(box => boxesOverlap(box, next.box))) batch.push(next.cover);
+      if (!boxes.some(box => boxesOverlap(box, next.box))) continue;
+      batch.push(next.cover);
+      roomForPoints -= pointCount(next.cover);
     }
-    if (batch.length === 0) break;
-    const around = growBox(boxOfBoxes(boxes), SLIVER_WIDTH_IN);
-    const nearby = batch.flat().map(ring => straightenOutside(ring, around));
-    left = subtract(left, nearby);
-    yield;
+    left = yield* subtractInSteps(left, batch.flat());
   }
   return left;
 }

@@ -39,7 +39,7 @@ export interface SortedPieces {
 // A piece covers many others, so its outline is moved onto the quilt only once.
 const outlines = new WeakMap<PlacedPiece, Region>();
 
-function keptOutline(placed: PlacedPiece): Region {
+export function keptOutline(placed: PlacedPiece): Region {
   let outline = outlines.get(placed);
   if (!outline) outlines.set(placed, (outline = outlineOf(placed)));
   return outline;

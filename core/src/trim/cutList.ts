@@ -1,12 +1,12 @@
-import svgpath from 'svgpath';
 import type { Box } from '../geometry/box';
 import { fitPathData } from '../geometry/curveFit';
 import { partsOf } from '../geometry/cuttable';
+import type { Matrix } from '../geometry/matrix';
 import { keptBounds } from '../geometry/neighbors';
 import { regionArea, transformRegion, type Region } from '../geometry/region';
 import type { Catalog } from '../quilt/catalog';
 import type { PlacedPiece } from '../quilt/placedPieces';
-import { bareRegionsOf, sortByShowing, type Surroundings } from '../quilt/showing';
+import { bareRegionsOf, keptOutline, sortByShowing, type Surroundings } from '../quilt/showing';
 import { exactOutlineOf, isCrumb, outlineOnQuilt, runsOffQuilt } from '../quilt/trimming';
 import type { Design } from '../schema/design';
 import { letterCode } from '../units/format';
@@ -67,7 +67,10 @@ function withoutCrumbs(design: Design, parts: readonly Region[]): readonly Regio
 
 function wholeShape(design: Design, placed: PlacedPiece): Parts {
   const onQuilt = runsOffQuilt(design, placed) ? outlineOnQuilt(design, placed) : [];
-  return onQuilt.length > 0 ? leftToRight(partsOf(onQuilt)) : { outlines: [exactOutlineOf(placed)], trimmed: false };
+  if (onQuilt.length > 0) return leftToRight(partsOf(onQuilt));
+  // The outline that is already at hand is too coarse for an enlarged piece, and needlessly fine for a much smaller one.
+  const { scale } = placed.placement;
+  return { outlines: [scale > 0.7 && scale <= 1 ? keptOutline(placed) : exactOutlineOf(placed)], trimmed: false };
 }
 
 function* trimmedShape(design: Design, surroundings: Surroundings): Work<Parts> {
@@ -109,17 +112,18 @@ export function* cutListOf(design: Design, catalog: Catalog, { wholeShapes }: Cu
   return { pieces, hidden, outside };
 }
 
-/** A piece's outline as smooth curves, which a blade follows better than short lines: absolute M/L/C/Z, in inches. */
-export function curvesOf({ placed, outline, trimmed }: CutPiece): string {
-  if (!trimmed) {
-    return svgpath(placed.piece.pathData)
-      .matrix([...placed.matrix])
-      .round(4)
-      .toString();
-  }
+/** Absolute M/L/C/Z commands, and the matrix that takes them to their place. Reading and writing them is slow. */
+export interface Curves {
+  readonly pathData: string;
+  readonly matrix: Matrix;
+}
+
+/** A piece's outline on the quilt as smooth curves, which a blade follows better than short lines. */
+export function curvesOf({ placed, outline, trimmed }: CutPiece): Curves {
+  if (!trimmed) return { pathData: placed.piece.pathData, matrix: placed.matrix };
   const enlarged = transformRegion(outline, [FITTING_SCALE, 0, 0, FITTING_SCALE, 0, 0]);
-  return svgpath(fitPathData(enlarged, FITTING_TOLERANCE_IN * FITTING_SCALE))
-    .scale(1 / FITTING_SCALE)
-    .round(4)
-    .toString();
+  return {
+    pathData: fitPathData(enlarged, FITTING_TOLERANCE_IN * FITTING_SCALE),
+    matrix: [1 / FITTING_SCALE, 0, 0, 1 / FITTING_SCALE, 0, 0],
+  };
 }

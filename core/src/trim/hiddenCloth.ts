@@ -3,7 +3,7 @@ import { boxArea, boxHeight, boxRing, boxWidth } from '../geometry/box';
 import { intersect, offset, subtract, unite } from '../geometry/clipping';
 import { CUTTABLE, narrowPart, outlinesOf, partsOf } from '../geometry/cuttable';
 import { keptBounds, mayTouch } from '../geometry/neighbors';
-import { regionArea, type Region } from '../geometry/region';
+import { pointCount, regionArea, transformRegion, type Region } from '../geometry/region';
 import { coarsenRing, softenCorners } from '../geometry/smoothing';
 import type { Work } from '../work';
 import { bridgesBetween } from './bridges';
@@ -34,22 +34,40 @@ const RECTANGLE = { longIn: 10, leastShare: 0.55 };
 
 const coarsen = (region: Region): Region => region.map(ring => coarsenRing(ring, COARSE_IN));
 
+const transposed = (region: Region): Region => transformRegion(region, [0, 1, 1, 0, 0, 0]);
+
 const withoutSmallHoles = (region: Region): Region =>
   region.filter(ring => regionArea([ring]) > 0 || regionArea([ring]) < -WORTH_SQ_IN.aHole);
 
-/** All that lies within an underlap of a region, out to a smooth line. */
-function* withUnderlap(region: Region, underlapIn: number): Work<Region> {
+/** Fills a region's narrow bays and small holes, and rounds the points where those fillings meet. */
+function* smoothed(region: Region): Work<Region> {
   const { inward, outward } = RADIUS_IN;
-  let kept = region;
-  // Growing a jagged outline a little and then the rest of the way is far quicker than doing it at once.
-  for (const growthIn of [underlapIn + COARSENESS_ALLOWANCE_IN, inward, -inward - outward, outward]) {
-    yield;
-    kept = offset(kept, growthIn, ARC_TOLERANCE_IN);
-  }
+  // Shrinking undoes this at every outward corner, so rounding those would only add points.
+  const grown = offset(region, inward, ARC_TOLERANCE_IN, 'sharp');
   yield;
-  return withoutSmallHoles(kept).map(ring =>
+  const shrunk = offset(grown, -inward - outward, ARC_TOLERANCE_IN);
+  yield;
+  const rounded = offset(shrunk, outward, ARC_TOLERANCE_IN);
+  yield;
+  return withoutSmallHoles(rounded).map(ring =>
     coarsenRing(softenCorners(softenCorners(ring, ARC_TOLERANCE_IN), ARC_TOLERANCE_IN / 3), SMOOTH_IN),
   );
+}
+
+/** The parts of a piece that lie beyond a smooth line an underlap away from what is needed, and are worth cutting off. */
+function* offcutsOf(piece: Region, needed: Region, underlapIn: number): Work<Region[]> {
+  const beyond = (kept: Region): Region[] =>
+    partsOf(subtract(piece, kept)).filter(offcut => regionArea(offcut) >= WORTH_SQ_IN.trimming);
+  const united = unite(needed);
+  yield;
+  const withUnderlap = offset(united, underlapIn + COARSENESS_ALLOWANCE_IN, ARC_TOLERANCE_IN);
+  yield;
+  // Smoothing is the slow part, and it only makes offcuts smaller.
+  if (beyond(withoutSmallHoles(withUnderlap)).length === 0) return [];
+  yield;
+  const kept = yield* smoothed(withUnderlap);
+  yield;
+  return beyond(kept);
 }
 
 /** Leaves out the parts of a piece of which nothing shows. */
@@ -87,14 +105,19 @@ function* cutAway(outline: Region, offcuts: readonly Region[], showing: readonly
   return keptRectangular(outline, fewer.length < parts.length ? fewer : parts);
 }
 
+function* anyNarrowerThan(widthIn: number, parts: readonly Region[]): Work<boolean> {
+  for (const part of parts) {
+    yield;
+    if (narrowPart(part, widthIn)) return true;
+  }
+  return false;
+}
+
 /** Whether the parts can be cut, or at least are no finer than the piece that they come from. */
 function* areSturdy(parts: readonly Region[], outline: Region): Work<boolean> {
   for (const widthIn of [CUTTABLE.widthIn, CUTTABLE.finestWidthIn]) {
-    const isFrail = (part: Region): boolean => narrowPart(part, widthIn) !== undefined;
-    yield;
-    if (!parts.some(isFrail)) return true;
-    yield;
-    if (!partsOf(outline).some(isFrail)) return false;
+    if (!(yield* anyNarrowerThan(widthIn, parts))) return true;
+    if (!(yield* anyNarrowerThan(widthIn, partsOf(outline)))) return false;
   }
   return true;
 }
@@ -102,17 +125,14 @@ function* areSturdy(parts: readonly Region[], outline: Region): Work<boolean> {
 /** Trims to one width of underlap, in as few parts as it can. Gives no parts if no offcut is worth making. */
 function* trimWith(underlapIn: number, outline: Region, showing: readonly Region[]): Work<readonly Region[]> {
   const coarse = showing.map(region => coarsen(withoutSmallHoles(region)));
-  if (sumOf(coarse.flat(), ring => ring.length) > MOST_COARSE_POINTS) return [];
+  if (pointCount(coarse.flat()) > MOST_COARSE_POINTS) return [];
   const needed = [...coarse.flat(), ...(yield* bridgesBetween(coarse, FAR_APART_IN))];
   yield;
   // Offcuts that reach a little past the piece leave no hairline of it behind.
   const surround = offset(coarsen(outline), COARSENESS_ALLOWANCE_IN, ARC_TOLERANCE_IN);
   function* partsKeeping(region: Region): Work<readonly Region[]> {
     yield;
-    const kept = yield* withUnderlap(unite(region), underlapIn);
-    yield;
-    const hidden = partsOf(subtract(surround, kept));
-    const offcuts = hidden.filter(offcut => regionArea(offcut) >= WORTH_SQ_IN.trimming);
+    const offcuts = yield* offcutsOf(surround, region, underlapIn);
     yield;
     return offcuts.length > 0 ? yield* cutAway(outline, offcuts, showing) : [];
   }
@@ -139,6 +159,10 @@ export function* withoutHiddenCloth(outline: Region, showing: readonly Region[])
   const savesEnough = (kept: readonly Region[]): boolean =>
     kept.length > 0 && regionArea(outline) - sumOf(kept, regionArea) >= WORTH_SQ_IN.trimming;
   if (!savesEnough(showing)) return undefined;
+  // Clipping sweeps a level line down a shape and slows with each edge on that line, so a wide shape is stood on end.
+  if (boxWidth(keptBounds(outline)) > 2 * boxHeight(keptBounds(outline))) {
+    return (yield* withoutHiddenCloth(transposed(outline), showing.map(transposed)))?.map(transposed);
+  }
   for (const underlapIn of UNDERLAPS_IN) {
     const parts = yield* trimWith(underlapIn, outline, showing);
     if (!savesEnough(parts)) break;

@@ -3,26 +3,26 @@ import {
   boxOfBoxes,
   boxRing,
   boxWidth,
+  chainMatrices,
   curvesOf,
+  IDENTITY,
   regionBounds,
   transformRegion,
   type Box,
+  type Curves,
   type CutPiece,
   type Matrix,
   type Region,
   type Size,
 } from '@pressleaf/core';
-import svgpath from 'svgpath';
 
 /** Something for a blade to follow, in inches. */
-export interface CutShape {
+export interface CutShape extends Curves {
   /** Its name in an SVG. */
   readonly id: string;
   /** Its name in the printed pattern. */
   readonly label: string;
-  /** Smooth, as absolute M, L, C and Z commands. */
-  readonly pathData: string;
-  /** The same line in short, straight steps. */
+  /** The same line in short, straight steps, already in its place. */
   readonly outline: Region;
 }
 
@@ -33,18 +33,22 @@ export interface CutSheet extends Size {
 
 const moved = (shape: CutShape, matrix: Matrix): CutShape => ({
   ...shape,
-  pathData: svgpath(shape.pathData)
-    .matrix([...matrix])
-    .toString(),
+  matrix: chainMatrices(shape.matrix, matrix),
   outline: transformRegion(shape.outline, matrix),
 });
 
 export const shapeOfPiece = (piece: CutPiece, matrix: Matrix): CutShape =>
-  moved({ id: `piece-${piece.label}`, label: piece.label, pathData: curvesOf(piece), outline: piece.outline }, matrix);
+  moved({ id: `piece-${piece.label}`, label: piece.label, ...curvesOf(piece), outline: piece.outline }, matrix);
 
 export function shapeOfBox(id: string, box: Box): CutShape {
   const corners = boxRing(box);
-  return { id, label: id, pathData: `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`, outline: [corners] };
+  return {
+    id,
+    label: id,
+    pathData: `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`,
+    matrix: IDENTITY,
+    outline: [corners],
+  };
 }
 
 export function sheetOf(shapes: readonly CutShape[]): CutSheet {

@@ -1,21 +1,26 @@
-import { roundStored } from '@pressleaf/core';
+import { constants, deflateRawSync } from 'node:zlib';
+import { roundStored, type Curves } from '@pressleaf/core';
 import { DxfWriter, LWPolylineFlags, Units } from '@tarikjabiri/dxf';
-import { strToU8, zipSync } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 import svgpath from 'svgpath';
 import type { CutSheet } from './cutShapes';
 
 /** Cricut and Silhouette both read this many of an SVG's units as an inch, whatever the file says. */
 const UNITS_PER_INCH = 72;
+/** The zip format's number for this method of compression. */
+const DEFLATED = 8;
 
 const toUnits = (inches: number): number => Math.round(inches * UNITS_PER_INCH * 1000) / 1000 + 0;
 
 /** In the SVG's units, with every subpath closed. */
-function closedPath(pathData: string): string {
+function closedPath({ pathData, matrix }: Curves): string {
   const commands: string[] = [];
-  svgpath(pathData).iterate(([command, ...numbers]) => {
-    if (command === 'M' && commands.length > 0) commands.push('Z');
-    if (command !== 'Z') commands.push(command + numbers.map(toUnits).join(' '));
-  });
+  svgpath(pathData)
+    .matrix([...matrix])
+    .iterate(([command, ...numbers]) => {
+      if (command === 'M' && commands.length > 0) commands.push('Z');
+      if (command !== 'Z') commands.push(command + numbers.map(toUnits).join(' '));
+    });
   return `${commands.join(' ')} Z`;
 }
 
@@ -23,7 +28,7 @@ export function svgOf({ widthIn, heightIn, shapes }: CutSheet, color: string): s
   const size = `width="${Number(widthIn.toFixed(5))}in" height="${Number(heightIn.toFixed(5))}in"`;
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" version="1.1" ${size} viewBox="0 0 ${toUnits(widthIn)} ${toUnits(heightIn)}">`,
-    ...shapes.map(({ id, pathData }) => `  <path id="${id}" fill="${color}" d="${closedPath(pathData)}"/>`),
+    ...shapes.map(shape => `  <path id="${shape.id}" fill="${color}" d="${closedPath(shape)}"/>`),
     '</svg>\n',
   ].join('\n');
 }
@@ -43,7 +48,26 @@ export function dxfOf({ widthIn, heightIn, shapes }: CutSheet): string {
 
 export type NamedFile = readonly [name: string, content: string | Uint8Array];
 
+/** Compressed by Node's own zlib, which is several times quicker than fflate's JavaScript. */
+class ZipEntry extends ZipPassThrough {
+  override compression = DEFLATED;
+
+  protected override process(whole: Uint8Array): void {
+    this.ondata(null, deflateRawSync(whole, { level: constants.Z_BEST_SPEED }), true);
+  }
+}
+
 export function zipOf(files: readonly NamedFile[]): Buffer {
-  const entries = files.map(([name, content]) => [name, typeof content === 'string' ? strToU8(content) : content]);
-  return Buffer.from(zipSync(Object.fromEntries(entries)));
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [name, content] of files) {
+    const entry = new ZipEntry(name);
+    zip.add(entry);
+    entry.push(Buffer.from(content), true);
+  }
+  zip.end();
+  return Buffer.concat(chunks);
 }

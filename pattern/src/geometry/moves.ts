@@ -1,14 +1,7 @@
-import {
-  applyMatrix,
-  boxHeight,
-  boxOfPoints,
-  boxRing,
-  boxWidth,
-  type Box,
-  type Matrix,
-  type Point,
-  type Size,
-} from '@pressleaf/core';
+import type { Size } from '@pressleaf/core';
+import { boxHeight, boxOfPoints, boxRing, boxWidth, type Box } from '@pressleaf/core/geometry/box';
+import { applyMatrix, type Matrix } from '@pressleaf/core/geometry/matrix';
+import type { Point } from '@pressleaf/core/geometry/point';
 
 /** Templates are ironed to the back of the cloth, so each is the mirror image of its piece. */
 export const MIRRORED: Matrix = [-1, 0, 0, 1, 0, 0];

@@ -1,15 +1,6 @@
-import {
-  type Box,
-  boxHeight,
-  boxWidth,
-  clamp,
-  groupBy,
-  type Region,
-  regionBounds,
-  type Ring,
-  type Size,
-  sumOf,
-} from '@pressleaf/core';
+import { clamp, groupBy, type Size, sumOf } from '@pressleaf/core';
+import { type Box, boxHeight, boxWidth } from '@pressleaf/core/geometry/box';
+import { type Region, regionBounds, type Ring } from '@pressleaf/core/geometry/region';
 import { HALF_TURN, transformBox } from './moves';
 
 /** Shapes are nested a row of this height at a time. */

@@ -1,18 +1,15 @@
+import { partsOf } from '@pressleaf/core/geometry/cuttable';
+import { applyMatrix, determinant, type Matrix } from '@pressleaf/core/geometry/matrix';
+import { distanceToSegment, type Point } from '@pressleaf/core/geometry/point';
 import {
-  applyMatrix,
-  determinant,
   distanceToEdge,
-  distanceToSegment,
-  type Matrix,
-  partsOf,
-  type Point,
   type Region,
   regionArea,
   regionContains,
   regionPerimeter,
   type Ring,
   transformRegion,
-} from '@pressleaf/core';
+} from '@pressleaf/core/geometry/region';
 import polylabel from 'polylabel';
 
 const PRECISION_IN = 0.015;

@@ -1,12 +1,7 @@
-import {
-  applyMatrix,
-  type Box,
-  boxesOverlap,
-  type Matrix,
-  type Point,
-  type Polyline,
-  polylineTouchesBox,
-} from '@pressleaf/core';
+import { boxesOverlap, type Box } from '@pressleaf/core/geometry/box';
+import { applyMatrix, type Matrix } from '@pressleaf/core/geometry/matrix';
+import type { Point } from '@pressleaf/core/geometry/point';
+import { clipPolyline, polylineTouchesBox, type Polyline } from '@pressleaf/core/geometry/polyline';
 import { transformBox, transformDirection } from '../geometry/moves';
 
 /** `under` is a covered edge that is still cut along; `ghost` is the same edge on the fusing guide. */
@@ -32,6 +27,8 @@ export interface Drawing {
   readonly labels: readonly Label[];
 }
 
+export const BLANK: Drawing = { strokes: [], labels: [] };
+
 export const transformStroke = ({ kind, points }: Stroke, matrix: Matrix): Stroke => ({
   kind,
   points: points.map(point => applyMatrix(matrix, point)),
@@ -52,6 +49,11 @@ export const transformDrawing = ({ strokes, labels }: Drawing, matrix: Matrix): 
 export const mergeDrawings = (drawings: readonly Drawing[]): Drawing => ({
   strokes: drawings.flatMap(drawing => drawing.strokes),
   labels: drawings.flatMap(drawing => drawing.labels),
+});
+
+export const clipDrawing = ({ strokes, labels }: Drawing, box: Box): Drawing => ({
+  strokes: strokes.flatMap(({ kind, points: line }) => clipPolyline(line, box).map(points => ({ kind, points }))),
+  labels: labels.filter(label => boxesOverlap(label.box, box)),
 });
 
 export const showsIn = ({ strokes, labels }: Drawing, box: Box): boolean =>

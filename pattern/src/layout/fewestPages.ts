@@ -19,12 +19,13 @@ function pagesUnder({ orientation: { silhouette }, corner }: Position, grid: Til
   const pages = new Set<number>();
   const { spans, heightIn } = silhouette;
   for (let span = 0; span < spans.count; span++) {
-    const foot = Math.min(heightIn, (span + 1) * ROW_IN);
-    const first = grid.cellUnder({ x: corner.x + spans.left(span), y: corner.y + span * ROW_IN });
-    const last = grid.cellUnder({ x: corner.x + spans.right(span), y: corner.y + foot });
-    for (let row = first.row; row <= last.row; row++) {
-      for (let column = first.column; column <= last.column; column++) pages.add(grid.indexOf({ row, column }));
-    }
+    const box = {
+      left: corner.x + spans.left(span),
+      top: corner.y + span * ROW_IN,
+      right: corner.x + spans.right(span),
+      bottom: corner.y + Math.min(heightIn, (span + 1) * ROW_IN),
+    };
+    for (const page of grid.indexesUnder(box)) pages.add(page);
   }
   return pages;
 }

@@ -1,4 +1,14 @@
-import { blockBox, boxCenter, boxOfBoxes, growBox, quiltBox, type Box, type Design, type Size } from '@pressleaf/core';
+import {
+  blockBox,
+  boxCenter,
+  boxOfBoxes,
+  boxOfPoints,
+  growBox,
+  quiltBox,
+  type Box,
+  type Design,
+  type Size,
+} from '@pressleaf/core';
 import { boxAround } from '../geometry/moves';
 import type { Stack } from '../pieces/stack';
 import type { Drawing, Stroke } from './drawing';
@@ -29,10 +39,17 @@ function crossThrough(box: Box, kind: Stroke['kind']): Stroke[] {
   ];
 }
 
-function pagesTouched(strokes: readonly Stroke[], grid: TileGrid): number {
-  const pages = new Set<number>();
-  for (const { points } of strokes) for (const point of points) pages.add(grid.indexOf(grid.cellUnder(point)));
-  return pages.size;
+/** For trying one grid after another. A line's points are looked at only if its box reaches a page not yet counted. */
+function pageCounter(strokes: readonly Stroke[]): (grid: TileGrid) => number {
+  const lines = strokes.map(({ points }) => ({ points, box: boxOfPoints(points) }));
+  return grid => {
+    const pages = new Set<number>();
+    for (const { points, box } of lines) {
+      if (grid.indexesUnder(box).every(page => pages.has(page))) continue;
+      for (const point of points) pages.add(grid.indexOf(grid.cellUnder(point)));
+    }
+    return pages.size;
+  };
 }
 
 /** The fewest rows and columns that cover a box, shifted so that the lines in it fall on as few pages as they can. */
@@ -40,9 +57,10 @@ function gridAround(extent: Box, strokes: readonly Stroke[], window: Size): Tile
   const content = growBox(extent, SURROUND_IN);
   const grid = new TileGrid(content, window);
   const spare = { x: grid.box.right - content.right, y: grid.box.bottom - content.bottom };
+  const pagesTouched = pageCounter(strokes);
   return SPARE_SHARES.flatMap(down => SPARE_SHARES.map(across => ({ x: across * spare.x, y: down * spare.y })))
     .map(lead => new TileGrid(content, window, lead))
-    .map(shifted => ({ shifted, pages: grid.count > FEW_PAGES ? pagesTouched(strokes, shifted) : grid.count }))
+    .map(shifted => ({ shifted, pages: grid.count > FEW_PAGES ? pagesTouched(shifted) : grid.count }))
     .reduce((best, next) => (next.pages < best.pages ? next : best)).shifted;
 }
 

@@ -8,3 +8,4 @@ export type { StackedPiece } from '../pieces/stack';
 export { HEADER_IN, MARGIN_IN, PAPERS, POINTS_PER_INCH, testSquareIn, windowOf } from './paper';
 export { cellName, withinJoins, OVERLAP_IN } from './tileGrid';
 export type { Tile } from './tiling';
+export { drawingOf } from './templates';

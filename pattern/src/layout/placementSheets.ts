@@ -17,7 +17,7 @@ import { boxOfPosition, largestFirst, nest, shiftTo, type Nestable } from '../ge
 import { silhouetteOf, type Silhouette } from '../geometry/silhouette';
 import { transformSpot } from '../geometry/spot';
 import type { Unit } from '../pieces/units';
-import { mergeDrawings, transformDrawing, transformStroke, type Drawing } from './drawing';
+import { BLANK, mergeDrawings, transformDrawing, transformStroke, type Drawing } from './drawing';
 import { takeTestSquare } from './joinedPages';
 import { numberedDrawing, outlineStrokes, SURROUND_IN } from './numberedOutlines';
 import { TileGrid } from './tileGrid';
@@ -50,7 +50,7 @@ interface LooseCard extends Nestable<Arrangement> {
 }
 
 class OpenPage implements PlacementPage {
-  drawing: Drawing = { strokes: [], labels: [] };
+  drawing: Drawing = BLANK;
   readonly cards: PlacedCard[] = [];
   readonly outlined: Unit[] = [];
   private readonly room: FreeSpace;

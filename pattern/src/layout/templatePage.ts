@@ -1,8 +1,9 @@
-import { boxArea, transformRegion, type Size } from '@pressleaf/core';
+import { boxArea, boxesOverlap, transformRegion, type Box, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
 import { FreeSpace } from '../geometry/freeSpace';
 import { boxOfSize } from '../geometry/moves';
 import { allFit, highestPosition, nest } from '../geometry/nesting';
+import { BLANK, clipDrawing, mergeDrawings, showsIn, type Drawing } from './drawing';
 import { takeTestSquare } from './joinedPages';
 import { drawingOf, templateAt, type LooseTemplate, type Template } from './templates';
 import { TileGrid } from './tileGrid';
@@ -19,9 +20,29 @@ export interface TracingPage {
   readonly templates: readonly Template[];
 }
 
-export function takeRoomFor({ piece, matrix, drawing }: Template, room: FreeSpace): void {
+const mayShowIn = (template: Template, area: Box): boolean =>
+  boxesOverlap(template.box, area) || template.labels.some(label => boxesOverlap(label.box, area));
+
+const drawnAfresh =
+  (templates: readonly Template[]) =>
+  ({ window }: Tile): Drawing =>
+    clipDrawing(mergeDrawings(templates.filter(template => mayShowIn(template, window)).map(drawingOf)), window);
+
+/** The pages of a grid that these templates lie on. */
+export function tracingPagesOf(templates: readonly Template[], grid: TileGrid): TracingPage[] {
+  const drawings = templates.map(drawingOf);
+  const sheet = { ...tileDrawing(mergeDrawings(drawings), grid), drawingOn: drawnAfresh(templates) };
+  return sheet.tiles.map(tile => {
+    const share = grid.shareOf(tile);
+    const isOnPage = (template: Template, index: number): boolean =>
+      mayShowIn(template, share) && showsIn(drawings[index] ?? BLANK, share);
+    return { sheet, tile, templates: templates.filter(isOnPage) };
+  });
+}
+
+export function takeRoomFor({ piece, matrix, labels }: Template, room: FreeSpace): void {
   room.takeRegion(transformRegion(piece.outline, matrix));
-  for (const { box } of drawing.labels) room.takeBox(box);
+  for (const { box } of labels) room.takeBox(box);
 }
 
 /** The room on one page for templates that cross no join. */
@@ -80,7 +101,6 @@ export class TemplatePage {
 
   /** As a page that is joined to no other. */
   alone(window: Size): TracingPage[] {
-    const sheet = tileDrawing(drawingOf(this.templates), new TileGrid(boxOfSize(window), window));
-    return sheet.tiles.map(tile => ({ sheet, tile, templates: this.templates }));
+    return tracingPagesOf(this.templates, new TileGrid(boxOfSize(window), window));
   }
 }

@@ -6,9 +6,8 @@ import { FRAME_INSET_IN, onFewestPages, positionOnOwnPages, positionOnPages } fr
 import { JoinedPages } from './joinedPages';
 import { turnCaption } from './labels';
 import { labelEachPage } from './templateLabels';
-import { takeRoomFor, TemplatePage, type TracingPage } from './templatePage';
+import { takeRoomFor, TemplatePage, tracingPagesOf, type TracingPage } from './templatePage';
 import { drawingOf, templateAt, type LooseTemplate, type Template, type TemplatePosition } from './templates';
-import { tileDrawing } from './tiling';
 
 const MOST_STARTS = 6;
 
@@ -52,23 +51,16 @@ export class TemplateSet {
   openToSmall(): readonly TemplatePage[] {
     const { room, interiors, windows } = this.paper;
     this.paper.takeMarks();
+    const large = this.large.map(template => ({ line: template.line, drawing: drawingOf(template) }));
     this.roomLeft = interiors.map((interior, index) => {
-      const lines = this.large
-        .filter(({ drawing }) => showsIn(drawing, windows[index] ?? interior))
-        .map(({ line }) => line);
+      const lines = large.filter(({ drawing }) => showsIn(drawing, windows[index] ?? interior)).map(({ line }) => line);
       return new TemplatePage(room.within(interior), lines);
     });
     return this.roomLeft;
   }
 
   pages(): TracingPage[] {
-    const all = [...this.large, ...this.roomLeft.flatMap(page => page.templates)];
-    const sheet = tileDrawing(drawingOf(all), this.paper.grid);
-    return sheet.tiles.map(tile => ({
-      sheet,
-      tile,
-      templates: all.filter(({ drawing }) => showsIn(drawing, sheet.grid.shareOf(tile))),
-    }));
+    return tracingPagesOf([...this.large, ...this.roomLeft.flatMap(page => page.templates)], this.paper.grid);
   }
 
   private labeled(position: TemplatePosition): { template: Template; namesEveryPart: boolean } {
@@ -79,7 +71,7 @@ export class TemplateSet {
       this.paper.grid,
       box => this.paper.room.isBlank(box),
     );
-    return { template: { ...bare, drawing: { ...bare.drawing, labels } }, namesEveryPart };
+    return { template: { ...bare, labels }, namesEveryPart };
   }
 
   private keep(template: Template): void {

@@ -1,9 +1,9 @@
-import { boxHeight, boxWidth, chainMatrices, type Matrix, type Size } from '@pressleaf/core';
+import { boxHeight, boxWidth, chainMatrices, type Box, type Matrix, type Size } from '@pressleaf/core';
 import { printUpOf } from '@pressleaf/core/yardage';
 import type { FabricLine } from '../artwork';
-import { shiftTo, type Position, type Nestable } from '../geometry/nesting';
+import { boxOfPosition, shiftTo, type Position, type Nestable } from '../geometry/nesting';
 import type { StackedPiece } from '../pieces/stack';
-import { mergeDrawings, transformLabel, transformStroke, type Drawing } from './drawing';
+import { transformLabel, transformStroke, type Drawing, type Label } from './drawing';
 import type { Caption } from './labels';
 import { orientationsWithin, unlabeledOrientations, type TemplateOrientation } from './orientations';
 
@@ -27,7 +27,9 @@ export interface Template {
   readonly line: FabricLine;
   /** From the quilt's inches to the guide's. */
   readonly matrix: Matrix;
-  readonly drawing: Drawing;
+  /** Round its outline. */
+  readonly box: Box;
+  readonly labels: readonly Label[];
 }
 
 export function looseTemplate(piece: StackedPiece, line: FabricLine, page: Size): LooseTemplate {
@@ -46,14 +48,14 @@ export function templateAt(position: TemplatePosition): Template {
   const { piece, line } = position.item;
   const shift = shiftTo(position);
   const matrix = chainMatrices(position.orientation.matrix, shift);
-  const drawing = {
-    strokes: piece.edges.map(({ covered, points }) =>
-      transformStroke({ kind: covered ? 'under' : 'edge', points }, matrix),
-    ),
-    labels: position.orientation.labels.map(label => transformLabel(label, shift)),
-  };
-  return { piece, line, matrix, drawing };
+  const labels = position.orientation.labels.map(label => transformLabel(label, shift));
+  return { piece, line, matrix, box: boxOfPosition(position), labels };
 }
 
-export const drawingOf = (templates: readonly Template[]): Drawing =>
-  mergeDrawings(templates.map(template => template.drawing));
+/** Made when it is needed, since a second copy of every outline would be much of a large pattern's memory. */
+export const drawingOf = ({ piece, matrix, labels }: Template): Drawing => ({
+  strokes: piece.edges.map(({ covered, points }) =>
+    transformStroke({ kind: covered ? 'under' : 'edge', points }, matrix),
+  ),
+  labels,
+});

@@ -6,7 +6,6 @@ import {
   boxHeight,
   boxRing,
   boxWidth,
-  clamp,
   growBox,
   ORIGIN,
   type Point,
@@ -38,7 +37,7 @@ function indexesTouching(from: number, to: number, step: number, count: number):
 }
 
 const indexUnder = (at: number, step: number, count: number): number =>
-  clamp(Math.floor((at - OVERLAP_IN / 2) / step), { min: 0, max: count - 1 });
+  Math.max(0, Math.min(count - 1, Math.floor((at - OVERLAP_IN / 2) / step)));
 
 /** The fewest overlapping pages that cover a box, starting `lead` inches above and to the left of it. */
 export class TileGrid {
@@ -97,6 +96,17 @@ export class TileGrid {
       row: indexUnder(y - this.box.top, this.step.y, this.rows),
       column: indexUnder(x - this.box.left, this.step.x, this.columns),
     };
+  }
+
+  /** The pages whose shares hold some of a box. */
+  indexesUnder({ left, top, right, bottom }: Box): number[] {
+    const first = this.cellUnder({ x: left, y: top });
+    const last = this.cellUnder({ x: right, y: bottom });
+    const indexes: number[] = [];
+    for (let row = first.row; row <= last.row; row++) {
+      for (let column = first.column; column <= last.column; column++) indexes.push(this.indexOf({ row, column }));
+    }
+    return indexes;
   }
 
   rowsTouching(box: Box): number[] {

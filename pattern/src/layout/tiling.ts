@@ -1,11 +1,9 @@
 import { type Box, boxOfPoints, clipPolyline } from '@pressleaf/core';
-import { showsIn, type Drawing, type Label, type Stroke } from './drawing';
+import { BLANK, showsIn, type Drawing, type Label, type Stroke } from './drawing';
 import type { Cell, TileGrid } from './tileGrid';
 
 export interface Tile extends Cell {
   readonly window: Box;
-  /** Only what lies in the window. */
-  readonly drawing: Drawing;
 }
 
 /** A drawing spread over pages that are taped together. */
@@ -14,13 +12,15 @@ export interface TiledSheet {
   /** In reading order, without the empty ones. */
   readonly tiles: readonly Tile[];
   readonly leftOut: readonly Cell[];
+  /** Only what lies in the tile's window. */
+  drawingOn(tile: Tile): Drawing;
 }
 
-function cutUp({ strokes, labels }: Drawing, grid: TileGrid): Tile[] {
-  const tiles = Array.from({ length: grid.count }, (_, index) => {
-    const cell = grid.cellAt(index);
-    return { ...cell, window: grid.windowAt(cell), drawing: { strokes: [] as Stroke[], labels: [] as Label[] } };
-  });
+function cutUp({ strokes, labels }: Drawing, grid: TileGrid): Drawing[] {
+  const tiles = Array.from({ length: grid.count }, (_, index) => ({
+    window: grid.windowAt(grid.cellAt(index)),
+    drawing: { strokes: [] as Stroke[], labels: [] as Label[] },
+  }));
   const addToRow = (row: number, { kind, points: line }: Stroke): void => {
     for (const column of grid.columnsTouching(boxOfPoints(line))) {
       const tile = tiles[grid.indexOf({ row, column })];
@@ -37,7 +37,7 @@ function cutUp({ strokes, labels }: Drawing, grid: TileGrid): Tile[] {
   for (const label of labels) {
     for (const cell of grid.cellsTouching(label.box)) tiles[grid.indexOf(cell)]?.drawing.labels.push(label);
   }
-  return tiles;
+  return tiles.map(tile => tile.drawing);
 }
 
 /** The shortest run of pages from those already joined to the nearest wanted one; empty when none is left. */
@@ -66,15 +66,20 @@ export function tileDrawing(
   grid: TileGrid,
   matters: (stroke: Stroke) => boolean = () => true,
 ): TiledSheet {
-  const tiles = cutUp(drawing, grid);
+  const drawings = cutUp(drawing, grid);
+  const drawingOn = (tile: Tile): Drawing => drawings[grid.indexOf(tile)] ?? BLANK;
+  const tiles = drawings.map((_, index) => ({ ...grid.cellAt(index), window: grid.windowAt(grid.cellAt(index)) }));
   // Lines in the outer half of an overlap do not count: the neighboring page has them too.
-  const isWanted = (tile: Tile): boolean =>
-    showsIn({ ...tile.drawing, strokes: tile.drawing.strokes.filter(matters) }, grid.shareOf(tile));
+  const isWanted = (tile: Tile): boolean => {
+    const { strokes, labels } = drawingOn(tile);
+    return showsIn({ strokes: strokes.filter(matters), labels }, grid.shareOf(tile));
+  };
   const wanted = tiles.filter(isWanted).map(tile => grid.indexOf(tile));
   const kept = withSpacers(new Set(wanted), grid);
   return {
     grid,
     tiles: tiles.filter((_, index) => kept.has(index)),
     leftOut: tiles.filter((_, index) => !kept.has(index)),
+    drawingOn,
   };
 }

@@ -1,7 +1,6 @@
 import { batchesOf, boxHeight, boxWidth, groupBy, sumOf, type Size } from '@pressleaf/core';
 import type { FabricLine } from '../artwork';
 import { areaOfAll, largestFirst } from '../geometry/nesting';
-import { ofFabric } from '../pieces/patternPieces';
 import type { StackedPiece } from '../pieces/stack';
 import { TemplatePage, type TracingPage } from './templatePage';
 import { looseTemplate, type LooseTemplate } from './templates';
@@ -65,7 +64,8 @@ export function layOutTracingGuide(
   lines: readonly FabricLine[],
   window: Size,
 ): TracingPage[] {
-  const byFabric = lines.flatMap(line => ofFabric(pieces, line.fabricId).map(piece => ({ piece, line })));
+  const ofFabric = groupBy(pieces, piece => piece.placed.placement.fabricId);
+  const byFabric = lines.flatMap(line => (ofFabric.get(line.fabricId) ?? []).map(piece => ({ piece, line })));
   const lengthIn = sumOf(pieces, ({ box }) => Math.hypot(boxWidth(box), boxHeight(box)));
   const batchCount = Math.ceil(Math.max(pieces.length / MOST_AT_ONCE.templates, lengthIn / MOST_AT_ONCE.lengthIn));
   const batches = batchesOf(byFabric, Math.ceil(byFabric.length / batchCount) || 1);

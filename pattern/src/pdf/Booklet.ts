@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { constants, deflateSync } from 'node:zlib';
 import { boxHeight, boxWidth, type Box, type Point, type Size } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import PDFDocument from 'pdfkit';
@@ -20,6 +21,8 @@ export type Picture = string;
 
 const ALIGN_SHARE = { left: 0, center: 0.5, right: 1 };
 const CAP_HEIGHT = 0.72;
+/** In letters. What follows a comma is taken for an entry in a list if it is no longer than this. */
+const LONGEST_ENTRY = 20;
 
 /** Fraunces has no eighths, Greek or Cyrillic. */
 const faceFor = (text: string, face: Face): Face => (face === 'title' && !canSet(face, text) ? 'strong' : face);
@@ -33,6 +36,7 @@ export class Booklet extends PDFDocument {
   pageNumber = 0;
   private isSideways = false;
   private pageContent = '';
+  private readonly channels = new Map<string, string>();
   private readonly measured = new Map<string, number>();
 
   constructor(
@@ -63,6 +67,15 @@ export class Booklet extends PDFDocument {
   override addContent(operators: string): this {
     this.pageContent += `${operators}\n`;
     return this;
+  }
+
+  /** pdfkit would work a color out each time that it is used, and write each of its channels to 16 places. */
+  override fillColor(hex: string): this {
+    return this.addContent(`${this.channelsOf(hex)} rg`);
+  }
+
+  override strokeColor(hex: string): this {
+    return this.addContent(`${this.channelsOf(hex)} RG`);
   }
 
   get pageWidth(): number {
@@ -126,7 +139,9 @@ export class Booklet extends PDFDocument {
   caption(text: string, style: TextStyle, frame: Frame): void {
     let line = printable(text);
     for (const letters = [...line]; letters.length > 1 && this.widthOfText(line, style) > frame.width;) {
-      letters.pop();
+      // A list loses its last entry whole, rather than ending in half a name.
+      const comma = letters.lastIndexOf(',');
+      letters.length = comma > 0 && letters.length - comma <= LONGEST_ENTRY ? comma : letters.length - 1;
       line = `${letters.join('').trimEnd()}…`;
     }
     this.setLine(line, style, frame);
@@ -173,8 +188,22 @@ export class Booklet extends PDFDocument {
     return { x: x + (width - lineWidth) * ALIGN_SHARE[align], y: y + (style.leading + CAP_HEIGHT * style.size) / 2 };
   }
 
+  private channelsOf(hex: string): string {
+    let channels = this.channels.get(hex);
+    if (!channels) {
+      channels = [1, 3, 5].map(at => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
+      this.channels.set(hex, channels);
+    }
+    return channels;
+  }
+
+  /** pdfkit has no option for how hard to compress, and on rows of digits its level is several times slower than this. */
   private closePage(): void {
-    if (this.pageContent) super.addContent(this.pageContent);
+    if (!this.pageContent) return;
+    const { content } = this.page;
+    content.compress = false;
+    Object.assign(content.data, { Filter: 'FlateDecode' });
+    content.write(deflateSync(Buffer.from(this.pageContent, 'latin1'), { level: constants.Z_BEST_SPEED }));
     this.pageContent = '';
   }
 

@@ -36,13 +36,14 @@ function pagesAfterText(textPages: number, plan: Plan): Omit<Pagination, 'text'>
 
 /** The text names the guides' pages, which follow it, so it is laid out again until the two agree. */
 function layOutText(booklet: Booklet, plan: Plan, picture: Picture, swatches: Swatches): Pagination {
+  const cutting = cuttingChapter(booklet, plan);
   for (let expected = 0; ;) {
     const { guides, pageCount } = pagesAfterText(expected, plan);
     const text = paginate(booklet, [
       ...numberedKeyChapter(booklet, plan),
       ...materialsChapter(booklet, plan, guides, swatches),
       ...swatchCardChapter(booklet, plan.lines, swatches),
-      ...cuttingChapter(booklet, plan),
+      ...cutting,
       ...instructionsChapter(booklet, plan, guides, picture),
       ...fusingOrderChapter(booklet, plan, guides),
     ]);

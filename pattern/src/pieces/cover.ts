@@ -1,13 +1,6 @@
-import {
-  type Box,
-  boxHeight,
-  distanceToSegment,
-  type Point,
-  type Region,
-  regionBounds,
-  sumOf,
-  windingOf,
-} from '@pressleaf/core';
+import { type Box, boxHeight } from '@pressleaf/core/geometry/box';
+import { distanceToSegment, type Point } from '@pressleaf/core/geometry/point';
+import { type Region, regionBounds, pointCount, windingOf } from '@pressleaf/core/geometry/region';
 
 /** An edge this far inside an upper piece is really under it, and not just sharing its outline. */
 export const WELL_UNDER_IN = 0.03;
@@ -29,7 +22,7 @@ export class Cover {
     readonly region: Region,
     readonly box: Box = regionBounds(region),
   ) {
-    this.bandCount = Math.ceil(sumOf(region, ring => ring.length) / EDGES_PER_BAND);
+    this.bandCount = Math.ceil(pointCount(region) / EDGES_PER_BAND);
     this.bandsPerInch = this.bandCount / boxHeight(box);
   }
 

@@ -1,16 +1,7 @@
-import {
-  type Box,
-  boxContainsPoint,
-  boxesOverlap,
-  closeRing,
-  distance,
-  midpoint,
-  type Point,
-  pointAlong,
-  type Polyline,
-  type Region,
-  type Ring,
-} from '@pressleaf/core';
+import { boxContainsPoint, boxesOverlap, type Box } from '@pressleaf/core/geometry/box';
+import { distance, midpoint, pointAlong, type Point } from '@pressleaf/core/geometry/point';
+import { closeRing, type Polyline } from '@pressleaf/core/geometry/polyline';
+import type { Region, Ring } from '@pressleaf/core/geometry/region';
 import { boxAround } from '../geometry/moves';
 import { WELL_UNDER_IN, type Cover } from './cover';
 

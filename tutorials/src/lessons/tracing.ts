@@ -1,5 +1,5 @@
 import { boxHeight, growBox, pointAlong, regionBounds, transformRegion, type Box, type Point } from '@pressleaf/core';
-import { withinJoins, OVERLAP_IN } from '@pressleaf/pattern/layout';
+import { drawingOf, withinJoins, OVERLAP_IN } from '@pressleaf/pattern/layout';
 import type { Lesson } from '../lesson';
 import { doThis, notThis, spotlight } from '../props/callouts';
 import { FRAME, joinedPage, LARGE_TEMPLATE, page, PAGE, PAGE_CENTER, WING_PAGE } from '../props/pages';
@@ -92,7 +92,7 @@ function trace(stage: Stage, t: number): void {
 function dashedEdges(stage: Stage, t: number): void {
   stage.look(WING_VIEW, { ...WING_CENTER, span: 6 }, eased(t, 0, 0.25));
   wingPage(stage);
-  const covered = wing.template.drawing.strokes.filter(stroke => stroke.kind === 'under');
+  const covered = drawingOf(wing.template).strokes.filter(stroke => stroke.kind === 'under');
   stage.at({ alpha: 0.8 * eased(t, 0.45, 0.7) }, () => {
     for (const { outline, placed } of overWing.slice(0, 1))
       stage.cloth(transformRegion(outline, wing.template.matrix), placed.placement.fabricId, 'wrong');

@@ -95,8 +95,8 @@ export function materialsChapter(booklet: Booklet, plan: Plan, pages: GuidePages
     chapter(booklet, 'Materials'),
     introduction(
       booklet,
-      `Shop from the Buy column, which is also what a kit holds. Yardage is the area that the quilt uses, plus waste; Buy is the length of ` +
-        `${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts really take, with an inch for squaring up.`,
+      `Shop from the Buy column, which is what a kit holds. It is the length of ${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts ` +
+        'take, with an inch for squaring up. Yardage is only the area that the quilt uses, plus waste.',
     ),
     ...table(booklet, FABRIC_COLUMNS, fabricRows),
     heading(booklet, 'You will also need'),

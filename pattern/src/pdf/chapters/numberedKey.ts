@@ -63,7 +63,8 @@ export function numberedKeyChapter(booklet: Booklet, plan: Plan): Block[] {
       'Pieces are numbered in the order that they are fused, from the back of the picture to the front. ' +
         (plan.pieces.length > MOST_NUMBERED_ON_KEY
           ? 'This quilt has so many that each motif is labeled with its first and last. The fusing guide numbers every one.'
-          : 'Keep this page beside you as you work. It is not full size.'),
+          : 'Keep this page beside you as you work. It is not full size.') +
+        ` The background${plan.design.borders.length > 0 ? ' and each border count as pieces on the cover, but have' : ' counts as a piece on the cover, but has'} no number.`,
     ),
   ];
   const gap = 18;

@@ -1,4 +1,4 @@
-import { UNDERLAP_IN } from '@pressleaf/core';
+import { holesOf, UNDERLAP_IN } from '@pressleaf/core';
 import { cutName, ROUGH_CUT_MARGIN_IN } from '@pressleaf/core/yardage';
 import { WEB_STRIP_IN } from '../../fusibleWeb';
 import { PAPERS } from '../../layout/paper';
@@ -92,6 +92,7 @@ export function cutting(plan: Plan): Step {
   const { pieces, lines, rectangles } = plan;
   const labels = new Set(lines.flatMap(joinedPiecesOf).map(({ label }) => label));
   const joined = pieces.filter(piece => labels.has(piece.label));
+  const holed = pieces.filter(piece => holesOf(piece.outline).length > 0);
   const hasTemplates = plan.tracing.length > 0;
   const hasArrows = plan.tracing.some(page => fabricsOn(page).some(line => line.look.directional));
   return {
@@ -110,9 +111,12 @@ export function cutting(plan: Plan): Step {
       hasTemplates &&
         'Fuse the templates glue side down, with the heat and time that the maker of your web gives. Let them cool and cut on ' +
           'the lines. Leave the paper on until you need each piece, so that it keeps its number. Where the number is printed ' +
-          'beside a small piece, pencil it on or keep the piece in a numbered envelope.',
+          'beside a small piece, pencil it on or keep the piece in a numbered envelope.' +
+          (holed.length > 0
+            ? ` Cut out the holes in ${piecesByNumber(holed)} first, while there is more cloth to hold.`
+            : ''),
       rectangles.size > 0 &&
-        `A plain rectangle needs no template. Cut ${piecesByNumber([...rectangles.keys()])} to the size in the cutting ` +
+        `A plain rectangle needs no template. Take ${piecesByNumber([...rectangles.keys()])}, which you cut from the cutting ` +
           `chart, and fuse ${inches(WEB_STRIP_IN)} strips of web along the edges, on the wrong side.`,
     ],
   };

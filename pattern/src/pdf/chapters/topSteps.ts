@@ -1,4 +1,4 @@
-import { borderRings, boxHeight, boxWidth, counted, growBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
+import { BACKDROP_TAG, borderRings, boxHeight, boxWidth, counted, growBox, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import { splitAtBorders } from '../../pieces/patternPieces';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
@@ -28,15 +28,24 @@ const joining = (plan: Plan, picture: Picture): Step => ({
   ],
 });
 
-const units = ({ placement }: GuidePages): Step => ({
-  title: 'Build the motifs',
-  paragraphs: [
-    `Apart from hills and water, a motif of many pieces is easiest to build off the quilt. Find its placement sheet (${numbered('page', placement)}), and lay a ` +
-      'nonstick pressing sheet over its outline. For a large motif, the sheet names the pages of the fusing guide to use. ' +
-      'Peel the pieces and lay them glue side down in number order, as the small pictures show. Tack each with the tip ' +
-      'of the iron, then press. When the motif is cool, peel it off and keep it on parchment until its numbers come up.',
-  ],
-});
+function units({ placement }: Plan, pages: GuidePages): Step {
+  const all = placement.flatMap(page => page.cards.map(card => card.unit));
+  const outlined = placement.flatMap(page => page.outlined);
+  const scenery = all.find(({ pieces }) => pieces[0]?.placed.motif.tags.includes(BACKDROP_TAG));
+  const sentences = [
+    `A motif of many pieces is easiest to build off the quilt. Find its placement sheet (${numbered('page', pages.placement)}).`,
+    outlined.length > 0
+      ? 'Lay a nonstick pressing sheet over its outline, which may be turned to fit the page.'
+      : 'Lay a nonstick pressing sheet over the pages of the fusing guide that it names.',
+    outlined.length > 0 &&
+      outlined.length < all.length &&
+      'For a large motif, use the fusing guide pages that it names.',
+    'Peel the pieces and lay them glue side down in number order, as the small pictures show. Tack each with the tip of',
+    'the iron, then press. When the motif is cool, peel it off and keep it on parchment until its numbers come up.',
+    scenery && `Scenery such as ${scenery.copies[0].title} goes straight onto the background.`,
+  ];
+  return { title: 'Build the motifs', paragraphs: [sentences.filter(Boolean).join(' ')] };
+}
 
 const background = ({ lines }: Plan): Step => ({
   title: 'Lay out the background',
@@ -50,8 +59,9 @@ const background = ({ lines }: Plan): Step => ({
   ),
 });
 
-const howToFuse = ({ wholeShapes }: Plan): string =>
+const howToFuse = ({ wholeShapes, placement }: Plan): string =>
   'Peel each piece and lay it glue side down on its outline; every number lies on top of the ones before it. ' +
+  (placement.length > 0 ? 'A motif that you have built goes on as one piece. ' : '') +
   (wholeShapes
     ? ''
     : 'Pieces overlap only a little, so follow the guide closely. Any bare patch that it shows is covered by a later piece. ') +
@@ -113,7 +123,7 @@ function fusingSteps(plan: Plan): (Step | false)[] {
 
 export const topSteps = (plan: Plan, pages: GuidePages, picture: Picture): (Step | false)[] => [
   pages.fusing.length > 1 && joining(plan, picture),
-  pages.placement.length > 0 && units(pages),
+  pages.placement.length > 0 && units(plan, pages),
   plan.pieces.length > 0 && background(plan),
   ...fusingSteps(plan),
 ];

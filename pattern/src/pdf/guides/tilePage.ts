@@ -90,5 +90,5 @@ export function drawTilePage(booklet: Booklet, header: GuideHeader, sheet: Tiled
     drawWhereabouts(booklet, sheet, tile);
     drawJoins(booklet, tile, origin);
   }
-  drawLineArt(booklet, tile.drawing, origin);
+  drawLineArt(booklet, sheet.drawingOn(tile), origin);
 }
