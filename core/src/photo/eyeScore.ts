@@ -34,8 +34,9 @@ const CLEAR_EDGE = 14 * STEPS;
 /** How much darker one lightness is than another, as a share, so that it means the same in shadow. */
 const depthBelow = (light: number, dark: number): number => (light - dark) / (light + 10);
 
-/** How much greener, bluer or pinker a shade is than any fur or skin. */
-const unlikeFur = ({ a, b }: Shade): number => clamp(Math.max(-a, -b - 3, a - Math.max(0, b) - 3), { min: 0, max: 10 });
+/** How much greener, bluer, pinker or more vivid a shade is than any fur or skin. */
+const unlikeFur = ({ a, b }: Shade): number =>
+  clamp(Math.max(-a, -b - 3, Math.hypot(a, b) - 34, a - Math.max(0, b) - 3), { min: 0, max: 10 });
 
 export const glintIn = (oval: Oval, glints: readonly Glint[]): Glint | undefined =>
   glints.find(glint => distance(glint, oval) < 0.8 * oval.radius);

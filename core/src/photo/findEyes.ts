@@ -18,7 +18,9 @@ interface Candidate extends Oval {
 }
 
 /** An eye where there is none is worse than a plain one, so one without a partner must be beyond doubt. */
-const LEAST_SCORE = { ofDoubtful: -0.5, alone: 2.3, ofBetter: 0, ofPartner: -2, whenTilted: 1, ofPair: -0.5 };
+const LEAST_SCORE = { ofDoubtful: -0.5, alone: 2.3, ofBetter: 0.8, ofPartner: -2, whenTilted: 0.5, ofPair: -0.5 };
+/** However symmetrical, a pair may not pass over a candidate that beats both of them by this much. */
+const MOST_BEHIND = 1.5;
 const GLINTS_FOLLOWED = 10;
 /** Beyond this tilt, an eye's seeming partner is more often an ear or a nostril. */
 const LEVEL = 0.38;
@@ -67,10 +69,11 @@ export function* findEyes(image: LabImage, glints: readonly Glint[]): Work<Found
     .filter(({ score }) => score >= LEAST_SCORE.ofPartner)
     .sort((one, other) => other.score - one.score);
   let eyes = candidates.slice(0, 1).filter(({ score }) => score >= LEAST_SCORE.ofDoubtful);
+  const leastOfBetter = Math.max(LEAST_SCORE.ofBetter, (candidates[0]?.score ?? 0) - MOST_BEHIND);
   let best = LEAST_SCORE.ofPair;
   for (const left of candidates) {
     for (const right of candidates) {
-      if (left.x >= right.x || Math.max(left.score, right.score) < LEAST_SCORE.ofBetter) continue;
+      if (left.x >= right.x || Math.max(left.score, right.score) < leastOfBetter) continue;
       if (tiltOf(left, right) > LEVEL && Math.min(left.score, right.score) < LEAST_SCORE.whenTilted) continue;
       const misfit = misfitOf(left, right);
       const own = left.score + right.score - MISFIT * misfit;

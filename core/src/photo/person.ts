@@ -13,6 +13,8 @@ const LEAST_SHARE = { skin: 0.85, whites: 0.015 };
 const LEAST_WIDTHS_APART = 3.25;
 /** The dullest of a face's skin has this share of the chroma of its richest. Fur varies more. */
 const LEAST_EVENNESS = 0.42;
+/** A hue. Gray fur under a lamp is yellower. */
+const YELLOWEST_CHEEKS = 1.3;
 /** The whites of eyes, against the skin round them. */
 const WHITES = { lightness: 0.85, chroma: 0.6 };
 
@@ -20,6 +22,9 @@ const chromaOf = ({ a, b }: Shade): number => Math.hypot(a, b);
 
 const isSkin = (shade: Shade): boolean =>
   chromaOf(shade) > SKIN.leastChroma && Math.abs(Math.atan2(shade.b, shade.a) - SKIN.hue) < SKIN.within;
+
+/** No iris is this light and rosy, so an oval of this color is the lens of a pair of glasses. */
+export const isLightSkin = ({ l, a, b }: Shade): boolean => l > 45 && a > 7 && b < 1.6 * a;
 
 /** A circle on a face's middle line. Both measures are shares of the distance between its eyes. */
 export function spotBelow(left: Spot, right: Spot, { below, radius }: { below: number; radius: number }): Spot {
@@ -48,9 +53,17 @@ export function personsFace(image: LabImage, [left, right]: readonly Oval[]): Sp
   const whites = meanOf(inEyes, shade =>
     Number(shade.l > WHITES.lightness * lightness && chromaOf(shade) < WHITES.chroma * chroma),
   );
+  const isRosy =
+    quantile(
+      skin.map(({ a, b }) => Math.atan2(b, a)),
+      0.5,
+    ) < YELLOWEST_CHEEKS;
   const isEven = quantile(chromas, 0.1) >= LEAST_EVENNESS * quantile(chromas, 0.9);
   const isPerson =
-    isEven && whites >= LEAST_SHARE.whites && meanOf(skin, shade => Number(isSkin(shade))) >= LEAST_SHARE.skin;
+    isRosy &&
+    isEven &&
+    whites >= LEAST_SHARE.whites &&
+    meanOf(skin, shade => Number(isSkin(shade))) >= LEAST_SHARE.skin;
   return isPerson ? spotBelow(left, right, { below: 0.6, radius: 2 }) : undefined;
 }
 

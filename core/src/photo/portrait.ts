@@ -7,7 +7,7 @@ import { findEyes } from './findEyes';
 import { findGlints, glintsWithin, type Glint } from './glints';
 import type { Spot } from './grid';
 import type { LabImage } from './labImage';
-import { personsFace, spotBelow } from './person';
+import { isLightSkin, personsFace, spotBelow } from './person';
 
 export interface Feature extends Spot {
   /** How much each of its pixels matters to the likeness; 1 is ordinary. */
@@ -58,13 +58,14 @@ export function* studyPortrait(image: LabImage, focus: Int32Array): Work<Portrai
   yield 0.6;
   const darkSpots = yield* findDarkSpots(image, focus);
   const face = personsFace(image, outlines);
-  if (face || !isSure) {
+  const eyes = eyeParts(image, outlines, glints);
+  const areGlasses = eyes.some(([, iris]) => iris && isLightSkin(iris.shade));
+  if (face || areGlasses || !isSure) {
     const middles = darkSpots.map(spot => ({ ...spot, radius: spot.radius / 3 }));
     const shown = face ? outlines.flatMap(eye => glintIn(eye, glints) ?? []) : glintsWithin(glints, middles, []);
     const features = featuresOf(outlines, darkSpots, IMPORTANCE.tracedEye);
     return { features, eyes: shown.map(glint => [glintPart(glint)]), glints, face };
   }
-  const eyes = eyeParts(image, outlines, glints);
   if (outlines.every(({ radius }) => radius >= LARGE_EYE)) {
     const features = featuresOf(outlines, darkSpots, IMPORTANCE.tracedEye);
     return { features, eyes: eyes.map(parts => parts.slice(-1)), glints };
