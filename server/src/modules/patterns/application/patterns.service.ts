@@ -18,7 +18,6 @@ const submittedAmong = (tx: Tx, ownerId: string, rows: PatternRow[]): Promise<Pa
     storeReview: Not('none'),
     // A failed pattern keeps its submission for Retry, but has submitted nothing yet.
     status: Not('failed'),
-    status: Not('failed'),
   });
 
 @Injectable()
