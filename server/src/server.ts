@@ -12,9 +12,9 @@ import { PatternQueue } from './modules/patterns/application/pattern-queue';
 import { serviceProviders, type Services } from './services';
 import { BODY_LIMIT_MB, ErrorFilter } from './shared/http/error.filter';
 import { listen, stopListening } from './shared/http/listening';
-import { noStore } from './shared/http/caching';
-import { serveOpenApi } from './shared/http/open-api';
+import { noStore } from './shared/http/replies';
 import { requestLog, RunningHandlers } from './shared/http/request-tracking';
+import { serveOpenApi } from './shared/http/schemas';
 import { openStorage, storageProviders } from './storage';
 
 export interface RunningServer {

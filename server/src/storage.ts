@@ -23,7 +23,7 @@ import {
   PatternPictureRow,
   PictureUseRow,
 } from './modules/fabric-pictures/domain/picture.entities';
-import { FeedbackRow } from './modules/feedback/domain/feedback.entity';
+import { FeedbackRow } from './modules/feedback/application/feedback.service';
 import {
   BlockRow,
   FavoriteRow,
@@ -34,10 +34,10 @@ import {
 import { KitOrderRow, RefundRow } from './modules/kits/domain/kit-order.entity';
 import { PatternSnapshotRow } from './modules/patterns/domain/pattern-snapshot';
 import { PatternRow } from './modules/patterns/domain/pattern.entity';
-import { ShelfItemRow, ShelfItemVersionRow } from './modules/shelves/domain/shelf.entities';
-import { EntitlementRow } from './modules/store/domain/entitlement.entity';
+import { ShelfItemRow, ShelfItemVersionRow } from './modules/shelves/application/shelves.service';
+import { EntitlementRow } from './modules/store/application/entitlements.service';
 import { UserRow } from './modules/users/domain/user.entity';
-import { VideoRow } from './modules/videos/domain/video.entity';
+import { VideoRow } from './modules/videos/application/videos.service';
 import { Database } from './shared/database/database';
 import { DataPaths } from './shared/files';
 

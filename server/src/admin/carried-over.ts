@@ -1,7 +1,7 @@
 // What `restore --deletions-from` takes from the folder that a backup replaces: whatever it would do harm to undo.
 // Backups can be restored in any order, so no step brings anything back, or moves an order to an earlier state.
 import { DESIGN_TABLES, type DocumentTables } from '../modules/designs/domain/design.entities';
-import { SHELF_TABLES } from '../modules/shelves/domain/shelf.entities';
+import { SHELF_TABLES } from '../modules/shelves/application/shelves.service';
 
 export interface CarriedKind {
   /** A table and a column. The kind is skipped if the folder is from a release that lacked them. */

@@ -5,8 +5,8 @@ import { Controller, Get, Inject, Module } from '@nestjs/common';
 import { contactSchema, type Contact, type LegalPage } from '@pressleaf/core/api';
 import { CONFIG, type Config } from '../../shared/config';
 import { Open } from '../../shared/http/access';
+import { renderPage } from '../../shared/http/replies';
 import { Returns, ReturnsFile } from '../../shared/http/schemas';
-import { renderPage } from '../../shared/http/web-pages';
 
 /** The pages and the contact address that the app stores require. */
 @Controller()

@@ -3,8 +3,8 @@ import { ERROR_STATUS, type ApiErrorBody } from '@pressleaf/core/api';
 import type { Request, Response } from 'express';
 import { ApiError, codeOf, stackOf } from '../errors';
 import { UNREADABLE_REQUEST } from './input';
+import { renderMessage, wantsWebPage } from './replies';
 import type { RunningHandlers } from './request-tracking';
-import { renderMessage, wantsWebPage } from './web-pages';
 
 /** Above the largest legal design, even when its JSON is indented. */
 export const BODY_LIMIT_MB = 8;

@@ -1,5 +1,20 @@
-import { applyDecorators, createParamDecorator, HttpCode, Query, type ExecutionContext } from '@nestjs/common';
-import { ApiBody, ApiQuery, ApiResponse, type ApiResponseSchemaHost } from '@nestjs/swagger';
+import {
+  applyDecorators,
+  createParamDecorator,
+  HttpCode,
+  Query,
+  type ExecutionContext,
+  type INestApplication,
+} from '@nestjs/common';
+import {
+  ApiBody,
+  ApiQuery,
+  ApiResponse,
+  DocumentBuilder,
+  SwaggerModule,
+  type ApiResponseSchemaHost,
+} from '@nestjs/swagger';
+import { apiErrorSchema } from '@pressleaf/core/api';
 import type { Request } from 'express';
 import { z } from 'zod';
 import { parseInput, parseJson } from './input';
@@ -46,3 +61,17 @@ export const ReturnsNothing = (): MethodDecorator => HttpCode(204);
 
 export const ReturnsFile = (mediaType: string): MethodDecorator =>
   ApiResponse({ status: 200, content: { [mediaType]: {} } });
+
+export function serveOpenApi(app: INestApplication): void {
+  const outline = new DocumentBuilder()
+    .setTitle('Pressleaf API')
+    .addBearerAuth({ type: 'http', bearerFormat: 'opaque' })
+    .addSecurityRequirements('bearer')
+    .addGlobalResponse({ status: 'default', description: 'An error', schema: openApiSchema(apiErrorSchema, 'output') })
+    .build();
+  SwaggerModule.setup('openapi', app, () => SwaggerModule.createDocument(app, outline), {
+    ui: false,
+    raw: ['json'],
+    jsonDocumentUrl: 'openapi.json',
+  });
+}

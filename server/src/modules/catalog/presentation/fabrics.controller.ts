@@ -3,8 +3,8 @@ import { fabricSchema, type Fabric } from '@pressleaf/core';
 import { catalogQuerySchema, fabricChangesSchema, type CatalogQuery, type FabricChanges } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open } from '../../../shared/http/access';
+import { sendFile } from '../../../shared/http/replies';
 import { QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/caching';
 import { FabricsService } from '../application/fabrics.service';
 
 @Controller('fabrics')

@@ -1,10 +1,16 @@
 import { Controller, Get, Header, Param, Res } from '@nestjs/common';
-import { catalogQuerySchema, motifChangesSchema, publishedMotifSchema } from '@pressleaf/core/api';
-import type { CatalogQuery, MotifChanges, PublishedMotif } from '@pressleaf/core/api';
+import {
+  catalogQuerySchema,
+  motifChangesSchema,
+  publishedMotifSchema,
+  type CatalogQuery,
+  type MotifChanges,
+  type PublishedMotif,
+} from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open } from '../../../shared/http/access';
+import { sendFile } from '../../../shared/http/replies';
 import { QueryOf, Returns, ReturnsFile } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/caching';
 import { MotifsService } from '../application/motifs.service';
 
 @Controller('motifs')

@@ -8,7 +8,7 @@ import { setPictureUses } from '../../fabric-pictures/domain/picture-uses';
 import { countedBytes, StorageQuota } from '../../quota/storage-quota';
 import { UsersService } from '../../users/application/users.service';
 import type { CheckedSave, StoredReply } from '../domain/checked-save';
-import type { DocumentRow, DocumentTables } from '../domain/design.entities';
+import { DESIGN_TABLES, type DocumentRow, type DocumentTables } from '../domain/design.entities';
 import { decideSave, newVersionId, sharedVersion } from '../domain/versions';
 
 export const versionConflict = (noun = 'design'): ApiError =>
@@ -135,4 +135,9 @@ export abstract class SyncedDocuments {
       return present({ ...stored, ...tombstone });
     });
   }
+}
+
+@Injectable()
+export class DesignsService extends SyncedDocuments {
+  readonly tables = DESIGN_TABLES;
 }

@@ -1,13 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { readDesign, type Design } from '@pressleaf/core';
-import type { NewFeedback } from '@pressleaf/core/api';
+import type { FeedbackCategory, NewFeedback } from '@pressleaf/core/api';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
-import { DesignsService } from '../../designs/application/designs.service';
+import { DesignsService } from '../../designs/application/synced-documents';
 import { StorageQuota } from '../../quota/storage-quota';
 import { UsersService } from '../../users/application/users.service';
-import { FeedbackRow } from '../domain/feedback.entity';
+
+@Entity('feedback')
+export class FeedbackRow {
+  @PrimaryColumn('text') id!: string;
+  @Column('text') userId!: string;
+  @Column('text') category!: FeedbackCategory;
+  @Column('text', { nullable: true }) designId!: string | null;
+  @Column('integer') createdAt!: number;
+  @Column('text') message!: string;
+  /** The linked design's JSON as it was then, so that staff can reproduce a pattern error after later edits. */
+  @Column('text', { nullable: true, select: false }) design?: string | null;
+}
 
 export type FeedbackWithSender = FeedbackRow & { email: string };
 

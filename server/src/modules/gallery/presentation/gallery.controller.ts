@@ -6,13 +6,17 @@ import {
   galleryQuerySchema,
   pageOf,
   quiltReportSchema,
+  type FavoriteState,
+  type GalleryItem,
+  type GalleryQuery,
+  type Page,
+  type QuiltReport,
 } from '@pressleaf/core/api';
-import type { FavoriteState, GalleryItem, GalleryQuery, Page, QuiltReport } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open, UserId } from '../../../shared/http/access';
 import { HourlyLimit } from '../../../shared/http/hourly-limit';
+import { sendFile } from '../../../shared/http/replies';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/caching';
 import { SaveChecker } from '../../designs/domain/checked-save';
 import { FavoritesService } from '../application/favorites.service';
 import { GalleryService } from '../application/gallery.service';

@@ -5,8 +5,8 @@ import type { Response } from 'express';
 import { CONFIG, type Config } from '../../../shared/config';
 import { Database } from '../../../shared/database/database';
 import { Open } from '../../../shared/http/access';
+import { renderMessage, renderPage } from '../../../shared/http/replies';
 import { ReturnsFile } from '../../../shared/http/schemas';
-import { renderMessage, renderPage } from '../../../shared/http/web-pages';
 import { GalleryService } from '../application/gallery.service';
 
 @Controller('quilts')

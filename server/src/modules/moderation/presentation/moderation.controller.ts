@@ -7,20 +7,18 @@ import {
   reportedQuiltSchema,
   reviewSchema,
   submissionSchema,
-} from '@pressleaf/core/api';
-import type {
-  ListedQuilter,
-  Page,
-  PageQuery,
-  ReportedComment,
-  ReportedQuilt,
-  Review,
-  Submission,
+  type ListedQuilter,
+  type Page,
+  type PageQuery,
+  type ReportedComment,
+  type ReportedQuilt,
+  type Review,
+  type Submission,
 } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { ModeratorsOnly } from '../../../shared/http/access';
+import { sendFile } from '../../../shared/http/replies';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/caching';
 import { CommentReportsService } from '../../comments/application/comment-reports.service';
 import { QuiltReportsService } from '../../gallery/application/quilt-reports.service';
 import { SubmissionsService } from '../../patterns/application/submissions.service';

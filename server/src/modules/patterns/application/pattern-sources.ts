@@ -3,13 +3,12 @@ import type { PatternQuilt, PatternVariant } from '@pressleaf/core/api';
 import { Database, type Tx } from '../../../shared/database/database';
 import { ApiError, found } from '../../../shared/errors';
 import { Artwork } from '../../catalog/application/artwork';
-import { DesignsService } from '../../designs/application/designs.service';
-import { versionConflict } from '../../designs/application/synced-documents';
+import { DesignsService, versionConflict } from '../../designs/application/synced-documents';
 import { GalleryService } from '../../gallery/application/gallery.service';
 import type { DesignOutline } from '../domain/design-outline';
 import { PatternRenderer } from '../domain/pattern-renderer';
-import { PatternRow } from '../domain/pattern.entity';
 import { documentOf } from '../domain/pattern-snapshot';
+import { PatternRow } from '../domain/pattern.entity';
 
 interface StoredQuilt extends Pick<PatternRow, 'designVersion' | 'galleryId'> {
   readonly document: string;

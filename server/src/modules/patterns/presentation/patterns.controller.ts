@@ -10,14 +10,22 @@ import {
   patternSchema,
   patternSummaryQuerySchema,
   patternSummarySchema,
+  type ExtraFiles,
+  type ExtraRequest,
+  type Page,
+  type PageQuery,
+  type Pattern,
+  type PatternQuote,
+  type PatternQuoteQuery,
+  type PatternRequest,
+  type PatternSummary,
+  type PatternSummaryQuery,
 } from '@pressleaf/core/api';
-import type { Page, PageQuery, Pattern, PatternQuote, PatternQuoteQuery, PatternRequest } from '@pressleaf/core/api';
-import type { ExtraFiles, ExtraRequest, PatternSummary, PatternSummaryQuery } from '@pressleaf/core/api';
 import type { Response } from 'express';
 import { Open, UserId } from '../../../shared/http/access';
 import { HourlyLimit } from '../../../shared/http/hourly-limit';
+import { sendFile } from '../../../shared/http/replies';
 import { BodyOf, QueryOf, Returns, ReturnsFile, ReturnsNothing } from '../../../shared/http/schemas';
-import { sendFile } from '../../../shared/http/caching';
 import { PatternExtras } from '../application/pattern-extras';
 import { PatternFiles } from '../application/pattern-files';
 import { PatternRequestsService } from '../application/pattern-requests.service';

@@ -1,13 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { GRANT_PRODUCT_ID } from '@pressleaf/core/api';
-import type { Credit, Entitlement, Page, PageQuery, Product, User } from '@pressleaf/core/api';
+import {
+  GRANT_PRODUCT_ID,
+  type Credit,
+  type Entitlement,
+  type Page,
+  type PageQuery,
+  type Product,
+  type User,
+} from '@pressleaf/core/api';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
 import { Clock, isoTime } from '../../../shared/time';
 import { UsersService } from '../../users/application/users.service';
-import { EntitlementRow } from '../domain/entitlement.entity';
 import { receiptRefused, type Purchase } from '../domain/receipt-verifier';
+
+@Entity('entitlements')
+export class EntitlementRow {
+  @PrimaryColumn('text') id!: string;
+  @Column('text') userId!: string;
+  @Column('text') productId!: string;
+  @Column('text') kind!: Product['kind'];
+  @Column('integer') quantity!: number;
+  @Column('integer') daysGranted!: number;
+  @Column('text') transactionId!: string;
+  @Column('integer') createdAt!: number;
+}
 
 export type Goods = Omit<Product, 'id'>;
 

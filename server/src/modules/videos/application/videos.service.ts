@@ -4,11 +4,30 @@ import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import type { VideoList } from '@pressleaf/core/api';
 import { writeWhole } from '@pressleaf/library';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 import { Database } from '../../../shared/database/database';
 import { found, OperatorError } from '../../../shared/errors';
 import { ASSETS_DIR, DataPaths, removePath } from '../../../shared/files';
 import { Clock } from '../../../shared/time';
-import { VideoRow, type VideoDetails, type VideoOnDisk } from '../domain/video.entity';
+
+/** A video that staff added. The tutorials that ship with the server are listed in assets/videos/videos.json. */
+@Entity('videos')
+export class VideoRow {
+  @PrimaryColumn('text') id!: string;
+  @Column('text') title!: string;
+  @Column('text') summary!: string;
+  @Column('real') durationSec!: number;
+  @Column('integer') createdAt!: number;
+}
+
+export type VideoDetails = Omit<VideoRow, 'createdAt'>;
+
+export interface VideoOnDisk extends VideoDetails {
+  readonly file: string;
+  readonly poster: string;
+  /** Undefined for a tutorial that ships with the server. */
+  readonly createdAt?: number;
+}
 
 async function shippedVideos(): Promise<VideoOnDisk[]> {
   const folder = join(ASSETS_DIR, 'videos');
