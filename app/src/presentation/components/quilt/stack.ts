@@ -90,11 +90,15 @@ const FRAME_FIELDS = {
   binding: ['borders', 'bindingFabricId'],
 } as const;
 
+/** A step in the stack renumbers hundreds of pieces, which keep their matrices and look as they did. */
+const looksTheSame = (a: PlacedPiece, b: PlacedPiece | undefined): boolean =>
+  a === b || (a.matrix === b?.matrix && a.piece === b.piece && a.placement.fabricId === b.placement.fabricId);
+
 export function drawsTheSame(a: StackItem, b: StackItem): boolean {
   if (a.kind === 'run' && b.kind === 'run') {
     return (
       a.pieces.length === b.pieces.length &&
-      a.pieces.every((piece, index) => piece === b.pieces[index] && a.textured[index] === b.textured[index])
+      a.pieces.every((piece, index) => looksTheSame(piece, b.pieces[index]) && a.textured[index] === b.textured[index])
     );
   }
   if (a.kind === 'run' || b.kind === 'run') return false;
