@@ -61,6 +61,7 @@ export const editorStrings = {
     values: ['Values in gray', 'Values'],
     snap: ['Snap to guides', 'Snap'],
     history: ['History'],
+    help: ['Help'],
     adjust: ['Size & angle'],
     create: ['Create'],
     color: ['Color'],

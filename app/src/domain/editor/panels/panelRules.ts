@@ -43,6 +43,6 @@ const RULES = {
 export type PanelName = keyof typeof RULES;
 
 /** A sheet covers the quilt. */
-export type SheetName = 'motifs' | 'lettering' | 'retype' | 'photo' | 'size' | 'info' | 'rename' | 'saveMotif';
+export type SheetName = 'motifs' | 'lettering' | 'retype' | 'photo' | 'size' | 'info' | 'help' | 'rename' | 'saveMotif';
 
 export const ruleOf = (panel: PanelName | null): PanelRule => (panel ? RULES[panel] : {});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Cloud from 'lucide-react-native/icons/cloud';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gem from 'lucide-react-native/icons/gem';
@@ -9,7 +10,7 @@ import Package from 'lucide-react-native/icons/package';
 import Palette from 'lucide-react-native/icons/palette';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { account } from '../../../data/account/account';
 import { storageUse } from '../../../data/account/support';
 import GuestCard from '../../components/account/GuestCard';
@@ -21,6 +22,7 @@ import Card from '../../components/common/cards/Card';
 import ListRow from '../../components/common/cards/ListRow';
 import Screen from '../../components/common/layout/Screen';
 import Notice from '../../components/common/status/Notice';
+import HelpSheet from '../../components/help/HelpSheet';
 import UncreditedNotice from '../../components/store/UncreditedNotice';
 import { useGemsHeld } from '../../hooks/useGemsHeld';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
@@ -29,6 +31,7 @@ import { useUser } from '../../hooks/useUser';
 import { accountStrings } from '../../strings/account';
 import { commonStrings } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
+import { helpStrings } from '../../strings/help';
 import { kitStrings } from '../../strings/kit';
 import { moderationStrings } from '../../strings/moderation';
 import { patternStrings } from '../../strings/patterns';
@@ -39,6 +42,7 @@ export default function AccountScreen(): ReactElement {
   const signInFirst = useSignInFirst();
   const user = useUser();
   const gemsHeld = useGemsHeld();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
   useSource(account, { enabled: user !== null });
   const storage = useSource(storageUse, { enabled: user !== null });
   const whileUnknown = storage.error ? accountStrings.storage.unknown : commonStrings.loading;
@@ -82,11 +86,13 @@ export default function AccountScreen(): ReactElement {
         </Card>
       )}
       <Card rows>
+        <ListRow icon={CircleQuestionMark} title={helpStrings.title} onPress={() => setIsHelpOpen(true)} />
         <ListRow icon={MessageSquareText} title={accountStrings.feedback.title} onPress={() => navigate('Feedback')} />
         <ListRow icon={Palette} title={accountStrings.credits.title} onPress={() => navigate('Credits')} />
       </Card>
       <LegalLinks />
       {user && <LeavingCard />}
+      {isHelpOpen && <HelpSheet onClose={() => setIsHelpOpen(false)} />}
     </Screen>
   );
 }

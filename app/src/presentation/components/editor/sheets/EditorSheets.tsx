@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { SheetName } from '../../../../domain/editor/panels/panelRules';
 import { placeMotif } from '../../../../domain/editor/placeMotif';
 import { useEditor, type EditorProps, type EditorSheetProps } from '../../../hooks/useEditor';
+import HelpSheet from '../../help/HelpSheet';
 import MotifPickerSheet from '../../motifPicker/MotifPickerSheet';
 import BlockSizeSheet from './BlockSizeSheet';
 import InfoSheet from './InfoSheet';
@@ -26,6 +27,7 @@ const SHEETS: Readonly<Record<SheetName, ComponentType<EditorSheetProps>>> = {
   retype: props => <LetteringSheet {...props} retype />,
   size: BlockSizeSheet,
   info: InfoSheet,
+  help: HelpSheet,
   rename: RenameSheet,
   saveMotif: SaveMotifSheet,
 };

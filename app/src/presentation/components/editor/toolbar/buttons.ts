@@ -14,6 +14,7 @@ import Bird from 'lucide-react-native/icons/bird';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Contrast from 'lucide-react-native/icons/contrast';
 import CopyMinus from 'lucide-react-native/icons/copy-minus';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
@@ -128,6 +129,7 @@ export const QUILT_ROWS: Rows = [
     SNAP,
     VALUES,
     button('history', History, openPanel('history')),
+    button('help', CircleQuestionMark, openSheet('help')),
   ],
   [...ALWAYS, button('borders', SquareSquare, openBorders), button('size', Ruler, openSheet('size'))],
 ];
