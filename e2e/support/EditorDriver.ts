@@ -10,6 +10,11 @@ export async function boxOf(locator: Locator) {
   return box;
 }
 
+export async function centerOf(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = await boxOf(locator);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Works the editor with fingers. Points are in the quilt's inches unless named otherwise. */
 export class EditorDriver {
   readonly fingers: Fingers;
@@ -118,8 +123,7 @@ export class EditorDriver {
 
   async handle(kind: 'Move' | 'Resize' | 'Rotate'): Promise<Point> {
     await this.settle();
-    const { x, y, width, height } = await boxOf(this.phone.page.getByRole('img', { name: `${kind} handle` }));
-    return { x: x + width / 2, y: y + height / 2 };
+    return centerOf(this.phone.page.getByRole('img', { name: `${kind} handle` }));
   }
 
   async tapAt(point: Point) {

@@ -1,4 +1,5 @@
-import type { FileChooser } from '@playwright/test';
+import { expect, type FileChooser } from '@playwright/test';
+import { samplePhoto } from '@pressleaf/core/test';
 import sharp from 'sharp';
 import { Fingers } from './Fingers';
 import type { Phone } from './Phone';
@@ -28,4 +29,18 @@ export async function touchAt(phone: Phone, label: string, ...percents: [number,
   await fingers.press(...points.slice(0, 1));
   for (const point of points.slice(1)) await fingers.slide([point]);
   await fingers.lift();
+}
+
+/** From My Designs, crops the sample dog and draws a loop around it. */
+export async function startDogPortrait(phone: Phone) {
+  await phone.tap('New Design');
+  await phone.tap('Use a photo');
+  await choosePhoto(phone, samplePhoto('dog'));
+  await touchAt(phone, 'part to keep', [100, 0], [94, 6]);
+  await phone.tap('Next');
+
+  await expect(phone.button('Next')).toBeEnabled();
+  await phone.tap('Only the subject');
+  await expect(phone.button('Next')).toBeDisabled();
+  await touchAt(phone, 'cropped photo', [2, 101], [6, 30], [18, 8], [74, 9], [101, 45], [86, 101]);
 }

@@ -3,20 +3,11 @@ import { SETTING_KEYS } from '@pressleaf/dev/browser/settings';
 import { bundledCatalog } from '@pressleaf/library';
 import sharp from 'sharp';
 import { expect, near, plus, test } from '../support/editorFixtures';
-import { choosePhoto, touchAt } from '../support/photos';
+import { choosePhoto, startDogPortrait, touchAt } from '../support/photos';
 
 test('a guest makes a pet portrait from a photo, offline', async ({ phone, editor }) => {
   await phone.setOffline(true);
-  await phone.tap('New Design');
-  await phone.tap('Use a photo');
-  await choosePhoto(phone, samplePhoto('dog'));
-  await touchAt(phone, 'part to keep', [100, 0], [94, 6]);
-  await phone.tap('Next');
-
-  await expect(phone.button('Next')).toBeEnabled();
-  await phone.tap('Only the subject');
-  await expect(phone.button('Next')).toBeDisabled();
-  await touchAt(phone, 'cropped photo', [2, 101], [6, 30], [18, 8], [74, 9], [101, 45], [86, 101]);
+  await startDogPortrait(phone);
   await expect(phone.button('Next')).toBeEnabled();
   await touchAt(phone, 'cropped photo', [90, 1]);
   await expect(phone.button('Next')).toBeEnabled();
