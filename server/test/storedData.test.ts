@@ -31,6 +31,12 @@ describe.each(readdirSync(RELEASES))('the data of release %s', release => {
     expect(JSON.parse(readFileSync(file, 'utf8'))).toEqual(readDesign(saved.design));
   });
 
+  test('Videos starts with the first quilt, and still ends with the one that staff added', async () => {
+    const videos = await itemsAt(restored.guest, '/videos');
+    expect([videos[0].id, videos.at(-1).id]).toEqual(['first-quilt', 'fea64cc1']);
+    await restored.guest.get(videos[0].streamUrl).set('Range', 'bytes=0-99').expect(206);
+  });
+
   test('an untouched design keeps its version and stays paid, whichever format it is sent in', async () => {
     const owner = restored.withToken(token);
     for (const design of [saved.design, readDesign(saved.design)]) {

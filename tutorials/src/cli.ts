@@ -3,9 +3,11 @@ import type { Canvas } from '@napi-rs/canvas';
 import { failCommand, userPath, writeWhole } from '@pressleaf/library';
 import { Argument, program } from 'commander';
 import { encode, requireFfmpeg } from './encode';
-import { drawPoster, framesOf } from './frames';
+import { drawPoster, framesOf, heightOf } from './frames';
 import { LESSONS } from './lessons';
+import { firstQuilt } from './lessons/firstQuilt';
 import { listingOf, VIDEOS_DIR } from './shipped';
+import { loadShots } from './shots';
 import { SHOWN, SHOWN_FILE } from './shown';
 import { drawStoryboard } from './storyboard';
 import { loadSupplies } from './supplies';
@@ -19,12 +21,12 @@ const saveJson = (file: string, value: unknown): Promise<void> =>
 async function make(ids: string[], { stills }: { stills?: string }): Promise<void> {
   if (!stills) requireFfmpeg();
   const folder = stills ? userPath(stills) : VIDEOS_DIR;
-  const supplies = await loadSupplies();
   const lessons = LESSONS.filter(({ id }) => ids.length === 0 || ids.includes(id));
+  const supplies = await loadSupplies(lessons.includes(firstQuilt) ? await loadShots() : []);
   for (const lesson of lessons) {
     const { file, poster, durationSec } = listingOf(lesson);
     if (stills) await saveJpeg(join(folder, `${lesson.id}-scenes.jpg`), drawStoryboard(supplies, lesson));
-    else await encode(framesOf(supplies, lesson), join(folder, file));
+    else await encode(framesOf(supplies, lesson), heightOf(lesson), join(folder, file));
     await saveJpeg(join(folder, poster), drawPoster(supplies, lesson));
     console.log(`${lesson.title}: ${durationSec} s`);
   }

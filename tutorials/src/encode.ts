@@ -13,9 +13,9 @@ export function requireFfmpeg(): void {
 }
 
 /** H.264 that every phone plays, with its index first so that it starts before it has all arrived. */
-export async function encode(frames: Iterable<Uint8Array>, file: string): Promise<void> {
+export async function encode(frames: Iterable<Uint8Array>, height: number, file: string): Promise<void> {
   const options = [
-    `-v error -y -f rawvideo -pix_fmt rgba -s ${VIDEO.width}x${VIDEO.height} -r ${VIDEO.fps} -i -`,
+    `-v error -y -f rawvideo -pix_fmt rgba -s ${VIDEO.width}x${height} -r ${VIDEO.fps} -i -`,
     '-vf scale=out_color_matrix=bt709 -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1',
     '-c:v libx264 -preset medium -crf 27 -pix_fmt yuv420p -movflags +faststart -f mp4',
   ];

@@ -12,6 +12,8 @@ export interface Lesson {
   readonly id: string;
   readonly title: string;
   readonly summary: string;
+  /** In pixels, for a picture that needs more room than the cutting table does. */
+  readonly pictureHeight?: number;
   readonly scenes: readonly Scene[];
   readonly poster: (stage: Stage) => void;
 }

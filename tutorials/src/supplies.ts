@@ -43,11 +43,12 @@ async function findMap(document: PDFDocumentProxy): Promise<Supplies['map']> {
 }
 
 /** The sample's cloth, and the pages of its pattern exactly as a quilter would print them. */
-export async function loadSupplies(): Promise<Supplies> {
+export async function loadSupplies(shots: Supplies['shots']): Promise<Supplies> {
   const [document, whole] = [await open(plan), await open(wholePlan)];
   const { tracing, placement, fusing } = wholePlan;
   const firstTracing = whole.numPages - fusing.tiles.length - placement.length - tracing.length;
   const supplies = {
+    shots,
     pages: await Promise.all(Array.from({ length: document.numPages }, (_, index) => pictureOf(document, index))),
     joinedPages: await Promise.all(
       joinedTemplatePages.map(page => pictureOf(whole, firstTracing + tracing.indexOf(page))),

@@ -2,6 +2,7 @@ import type { Image, SKRSContext2D } from '@napi-rs/canvas';
 import { boxCenter, boxHeight, ORIGIN, pointAlong, type Box, type Point } from '@pressleaf/core';
 import type { BatikPainter } from '@pressleaf/library';
 import { boxAround, type Polyline } from '@pressleaf/pattern/layout';
+import type { Shot } from '../recording';
 import { COLORS } from './look';
 import { mix } from './motion';
 import { lineData, pathOf, rounded, type Shape } from './shapes';
@@ -33,6 +34,8 @@ export interface Supplies {
   readonly joinedPages: readonly Image[];
   readonly painter: BatikPainter;
   readonly pages: readonly Image[];
+  /** Of the app, while the first quilt was designed in it. */
+  readonly shots: readonly (Shot & { readonly image: Image })[];
 }
 
 const TABLE = boxAround(ORIGIN, 96, 96);
@@ -41,7 +44,7 @@ const TABLE = boxAround(ORIGIN, 96, 96);
 export class Stage {
   constructor(
     readonly context: SKRSContext2D,
-    private readonly frame: Box,
+    readonly frame: Box,
     readonly supplies: Supplies,
   ) {}
 
