@@ -101,6 +101,9 @@ function LetteringForm({
           {LETTERS_TOO_SMALL}
         </Text>
       )}
+      <Text aria-hidden variant="label" tone="muted">
+        {strings.alphabet}
+      </Text>
       <ChipRow
         wrap
         label={strings.alphabet}
@@ -108,6 +111,9 @@ function LetteringForm({
         value={alphabet}
         onChange={chosen => change({ alphabet: chosen })}
       />
+      <Text aria-hidden variant="label" tone="muted">
+        {strings.shape}
+      </Text>
       <ChipRow
         wrap
         label={strings.shape}
