@@ -21,10 +21,6 @@ test('the screens in the README', async ({ phone, editor }) => {
   await editor.use('Done', 'Generate Pattern');
   await expect(phone.text(/^(Easy|Intermediate|Advanced)$/)).toBeVisible({ timeout: 90_000 });
   await take();
-  await phone.restart();
-  await phone.openTab('Gallery');
-  await phone.page.waitForLoadState('networkidle');
-  await take();
   await sharp(screens, { join: { across: screens.length, shim: 16, background: '#3e3e41' } })
     .jpeg({ quality: 85 })
     .toFile(path.resolve(__dirname, '../../docs/images/screens.jpg'));
