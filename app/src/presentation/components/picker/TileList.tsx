@@ -33,11 +33,14 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
   }));
 
   // Rows in view come first: drawing ahead waits until the sheet has risen, or the typing pauses.
+  // The wait counts from the first layout, since rows measured while the list still seeks its start can push it off.
+  const [hasLoaded, setLoaded] = useState(false);
   const [hasSettled, setSettled] = useState(false);
   useEffect(() => {
+    if (!hasLoaded) return undefined;
     const timer = setTimeout(() => setSettled(true), motion.enterMs);
     return () => clearTimeout(timer);
-  }, []);
+  }, [hasLoaded]);
 
   const followed = useRef(followId);
   useEffect(() => {
@@ -99,6 +102,7 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
       drawDistance={hasSettled ? side * DRAW_AHEAD_ROWS : 0}
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
+      onLoad={() => setLoaded(true)}
       onScroll={onMove && reportPlace}
       // A list that starts partway down must hold still while the rows above it are measured.
       maintainVisibleContentPosition={{ disabled: start.index < 0 }}
