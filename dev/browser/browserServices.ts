@@ -1,10 +1,10 @@
 import type { Outcome, Services, SessionStore } from '@pressleaf/app/src/domain/services';
-import { connectivity } from '@pressleaf/app/src/infrastructure/adapters/connectivity';
 import { storage } from '@pressleaf/app/src/infrastructure/adapters/storage';
 import { showToast } from '@pressleaf/app/src/presentation/store/toastStore';
 import { createFakePurchases } from '../standIns/fakePurchases';
 import { SETTING_KEYS } from './settings';
 import { captureSvg } from './standIns/captureSvg';
+import { connectivity } from './standIns/connectivity';
 import { openBrowserFiles } from './standIns/files';
 import PdfView from './standIns/PdfView';
 import { browserPictures } from './standIns/pictures';
