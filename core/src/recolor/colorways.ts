@@ -95,8 +95,8 @@ const NIGHT: Colorway = {
     return curve([10, 15], [0.55 * sky, 0.76 * night], [sky, night], [98, 88])(was);
   },
   prints: ['winter-night', 'moon-garden', 'night-flight', 'midnight-maple', 'navy'],
-  // Darkened, a moon or a yellow flower would only turn brown.
-  spares: ['light', 'flower'],
+  // Darkened, a moon or a yellow flower would only turn brown, and a teacup would sink into its background.
+  spares: ['light', 'flower', 'thing'],
   dyes: {
     thing: byHue({ pink: ROSE, red: CRIMSON, orange: VIOLET, yellow: VIOLET, green: SLATE, gray: SLATE, brown: SLATE }),
     sky: ramp([26, 8, 270], [48, 12, 268], [80, 5, 268]),
