@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
-import { DeviceEventEmitter, Keyboard, Text } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Keyboard, StyleSheet, Text, View } from 'react-native';
 import { act, create, type ReactTestRenderer } from 'react-test-renderer';
 import { galleryComments, galleryItem } from '../../src/data/api/gallery';
 import { shelvedPattern } from '../../src/data/patterns/shelf';
@@ -71,6 +71,22 @@ it('large text doubles where it can scroll, and grows less in a footer', async (
   );
   const scales = screen.root.findAllByType(Text).map(({ props }) => [props.children, props.maxFontSizeMultiplier]);
   expect(Object.fromEntries(scales)).toEqual({ 'Swap a fabric': 2, Pay: 1.3 });
+});
+
+it.each([
+  [{ width: 390, height: 844 }, 1],
+  [{ width: 844, height: 390 }, 0],
+])('at %j, the keyboard leaves %i footer showing', async (window, count) => {
+  const usual = Dimensions.get('window');
+  Dimensions.set({ window: { ...usual, ...window } });
+  await show(<Screen footer={<Button label="Pay" onPress={jest.fn()} />}>{null}</Screen>);
+  const hidden = () =>
+    screen.root.findAllByType(View).filter(({ props }) => StyleSheet.flatten(props.style)?.display === 'none');
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  expect(hidden()).toHaveLength(1 - count);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(hidden()).toHaveLength(0);
+  await act(async () => Dimensions.set({ window: usual }));
 });
 
 it('Customize makes way while a comment is typed', async () => {

@@ -7,7 +7,7 @@ export const designStrings = {
   newDesign: 'New Design',
   empty: { title: 'No designs yet', message: 'Designing is free, and works without an account or a connection.' },
   whereGuestDesignsLive:
-    'Your designs are only on this phone, and in its own backup if that is turned on. An account keeps them safe in the cloud, for free.',
+    'Your designs are only on this device, and in its own backup if that is turned on. An account keeps them safe in the cloud, for free.',
   menu: (name: string) => `Options for ${name}`,
   rename: 'Rename',
   renameTitle: 'Rename design',

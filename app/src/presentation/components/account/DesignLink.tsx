@@ -33,22 +33,24 @@ export default function DesignLink({ designId, onChange }: Props): ReactElement 
           onPress={() => setPicking(true)}
         />
       </Card>
-      <Sheet visible={picking} title={words.whichDesign} onClose={() => setPicking(false)}>
-        <Card rows>
-          {choices.map(({ id, title, subtitle }) => (
-            <ListRow
-              key={id}
-              title={title}
-              subtitle={subtitle}
-              selected={id === designId}
-              onPress={() => {
-                onChange(id);
-                setPicking(false);
-              }}
-            />
-          ))}
-        </Card>
-      </Sheet>
+      {picking && (
+        <Sheet title={words.whichDesign} onClose={() => setPicking(false)}>
+          <Card rows>
+            {choices.map(({ id, title, subtitle }) => (
+              <ListRow
+                key={id}
+                title={title}
+                subtitle={subtitle}
+                selected={id === designId}
+                onPress={() => {
+                  onChange(id);
+                  setPicking(false);
+                }}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
     </>
   );
 }

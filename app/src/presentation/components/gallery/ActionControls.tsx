@@ -57,19 +57,21 @@ export function ActionMenu({ label, title, actions, onDone }: ActionMenuProps): 
   return (
     <>
       <IconButton once icon={Ellipsis} tone="muted" label={label} disabled={busy} onPress={open} />
-      <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <Card rows>
-          {actions.map(action => (
-            <ListRow
-              key={action.label}
-              icon={action.icon}
-              title={action.label}
-              trailing={null}
-              onPress={() => choose(action)}
-            />
-          ))}
-        </Card>
-      </Sheet>
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <Card rows>
+            {actions.map(action => (
+              <ListRow
+                key={action.label}
+                icon={action.icon}
+                title={action.label}
+                trailing={null}
+                onPress={() => choose(action)}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
     </>
   );
 }

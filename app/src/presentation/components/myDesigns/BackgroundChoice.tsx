@@ -67,15 +67,16 @@ export default function BackgroundChoice({ fabricId, onChange }: Props): ReactEl
       </View>
       {previewed && <FabricPreviewSheet fabric={previewed} onPick={onChange} onClose={() => setPreviewed(undefined)} />}
       <Button variant="secondary" icon={SwatchBook} label={strings.allFabrics} onPress={() => setBrowsing(true)} />
-      <Sheet
-        visible={browsing}
-        height="tall"
-        title={strings.background}
-        onClose={close}
-        footer={<Button label={commonStrings.done} onPress={close} />}
-      >
-        <FabricPicker selectedId={fabricId} inQuiltIds={NONE_YET} onPick={onChange} />
-      </Sheet>
+      {browsing && (
+        <Sheet
+          height="tall"
+          title={strings.background}
+          onClose={close}
+          footer={<Button label={commonStrings.done} onPress={close} />}
+        >
+          <FabricPicker selectedId={fabricId} inQuiltIds={NONE_YET} onPick={onChange} />
+        </Sheet>
+      )}
     </Section>
   );
 }

@@ -52,16 +52,18 @@ export default function SummaryFabrics({ summary }: { readonly summary: ReadySum
       <ListRow title={title} subtitle={words.fabrics(fabrics.length, unpriced)} onPress={() => setIsOpen(true)}>
         <SwatchStrip fabrics={fabrics} />
       </ListRow>
-      <Sheet visible={isOpen} title={title} subtitle={words.prices} onClose={() => setIsOpen(false)}>
-        <Card rows>
-          {fabrics.map(fabric => (
-            <FabricRow key={fabric.fabricId} fabric={fabric} />
-          ))}
-        </Card>
-        <Text variant="small" tone="muted">
-          {words.notIncluded}
-        </Text>
-      </Sheet>
+      {isOpen && (
+        <Sheet title={title} subtitle={words.prices} onClose={() => setIsOpen(false)}>
+          <Card rows>
+            {fabrics.map(fabric => (
+              <FabricRow key={fabric.fabricId} fabric={fabric} />
+            ))}
+          </Card>
+          <Text variant="small" tone="muted">
+            {words.notIncluded}
+          </Text>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -6,16 +6,16 @@ import { signInStrings } from '../../strings/signIn';
 import Dialog from '../common/overlays/Dialog';
 
 /** Comes up when the server ends the session. */
-export default function SignedOutDialog(): ReactElement {
+export default function SignedOutDialog(): ReactElement | null {
   const navigation = useNavigation();
   const expired = useStore(sessionState, state => state.expired);
+  if (!expired) return null;
   const signIn = (): void => {
     acknowledgeExpiry();
     navigation.navigate('SignIn');
   };
   return (
     <Dialog
-      visible={expired}
       title={signInStrings.expired.title}
       message={signInStrings.expired.message}
       cancelLabel={signInStrings.expired.later}

@@ -29,7 +29,7 @@ export const createTopics = {
       'Choose how many pieces and fabrics to use, then tap **Add to quilt**.',
     ],
     picture: 'A dog’s photo, turned into batiks.',
-    tip: 'A close, sharp photo in daylight works best. If an eye goes missing, tap **Detail** and brush over it. The photo never leaves your phone.',
+    tip: 'A close, sharp photo in daylight works best. If an eye goes missing, tap **Detail** and brush over it. The photo never leaves this device.',
   },
   trace: {
     title: 'Trace a photo',

@@ -41,7 +41,7 @@ export const shapeTopics = {
       'Tap **Done**. Each part can now have its own fabric.',
     ],
     picture: 'A line right across the tulip.',
-    tip: 'To trim something away, cut it off. Then tap each part that you do not want, and tap **Delete**.',
+    tip: 'To trim something away, cut it off with **All pieces**. Tap the side that you do not want, and tap **Delete**.',
   },
   join: {
     title: 'Join pieces into one',

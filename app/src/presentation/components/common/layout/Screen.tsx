@@ -3,8 +3,8 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsInTabs } from '../../../hooks/useIsInTabs';
 import { colors, size, space } from '../../../theme';
+import Footer from './Footer';
 import Header, { type HeaderProps } from './Header';
-import Pinned from './Pinned';
 import ScrollArea from './ScrollArea';
 
 interface Props extends Partial<HeaderProps> {
@@ -24,17 +24,11 @@ export default function Screen({ title, subtitle, actions, scroll, footer, child
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <Header title={title} subtitle={subtitle} actions={actions} />}
         {scroll ? (
-          <ScrollArea contentContainerStyle={[styles.column, styles.content]}>{children}</ScrollArea>
+          <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? (
-          <View style={styles.footerBar}>
-            <View style={[styles.column, styles.footer]}>
-              <Pinned>{footer}</Pinned>
-            </View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -43,8 +37,14 @@ export default function Screen({ title, subtitle, actions, scroll, footer, child
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.lg },
-  content: { flexGrow: 1, gap: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
-  footerBar: { borderTopWidth: 1, borderTopColor: colors.border },
-  footer: { gap: space.sm, paddingVertical: space.md },
+  content: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    flexGrow: 1,
+    gap: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
 });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../../hooks/useEntrance';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { commonStrings } from '../../../strings/common';
-import { colors, radius, space } from '../../../theme';
+import { colors, radius, size, space } from '../../../theme';
 import type { ButtonProps } from '../buttons/Button';
 import ButtonPair from '../buttons/ButtonPair';
 import Overlay from './Overlay';
@@ -12,8 +13,6 @@ import ScrollArea from '../layout/ScrollArea';
 import Text from '../basics/Text';
 
 interface Props {
-  /** Leave it out when the dialog is mounted only while open. */
-  readonly visible?: boolean;
   readonly title: string;
   readonly message?: string;
   readonly action: ButtonProps;
@@ -22,39 +21,35 @@ interface Props {
   readonly children?: ReactNode;
 }
 
-function Panel({ title, message, action, cancelLabel = commonStrings.cancel, onClose, children }: Props): ReactElement {
+/** For a plain yes or no, `confirm()` is shorter. */
+export default function Dialog(props: Props): ReactElement {
+  const { title, message, action, cancelLabel = commonStrings.cancel, onClose, children } = props;
+  const short = useIsShortScreen();
   const { bottom } = useSafeAreaInsets();
   const entrance = useEntrance(space.lg);
   return (
-    <Animated.View style={[styles.stage, { marginBottom: bottom }, entrance]}>
-      <View role="dialog" aria-modal aria-label={title} style={styles.panel}>
-        <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="title">
-            {title}
-          </Text>
-          {message ? <Text tone="muted">{message}</Text> : null}
-          {children}
-          <View style={styles.buttons}>
-            <ButtonPair secondary={{ label: cancelLabel, onPress: onClose }} primary={action} />
-          </View>
-        </ScrollArea>
-      </View>
-    </Animated.View>
-  );
-}
-
-/** For a plain yes or no, `confirm()` is shorter. */
-export default function Dialog({ visible = true, ...props }: Props): ReactElement | null {
-  if (!visible) return null;
-  return (
-    <Overlay onClose={props.onClose}>
-      <Panel {...props} />
+    <Overlay onClose={onClose}>
+      <Animated.View style={[styles.stage, short && styles.slimStage, { marginBottom: bottom }, entrance]}>
+        <View role="dialog" aria-modal aria-label={title} style={[styles.panel, short && styles.wide]}>
+          <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            {message ? <Text tone="muted">{message}</Text> : null}
+            {children}
+            <View style={styles.buttons}>
+              <ButtonPair secondary={{ label: cancelLabel, onPress: onClose }} primary={action} />
+            </View>
+          </ScrollArea>
+        </View>
+      </Animated.View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg, pointerEvents: 'box-none' },
+  slimStage: { paddingVertical: space.sm },
   panel: {
     width: '100%',
     maxWidth: 400,
@@ -64,6 +59,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.sheet,
   },
+  wide: { maxWidth: size.column },
   content: { gap: space.md, padding: space.xl },
   buttons: { paddingTop: space.sm },
 });

@@ -6,17 +6,16 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToClose } from '../../../hooks/useDragToClose';
 import { useEntrance } from '../../../hooks/useEntrance';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { commonStrings } from '../../../strings/common';
 import { colors, radius, size, space } from '../../../theme';
 import BarTitle from '../layout/BarTitle';
 import IconButton from '../buttons/IconButton';
+import Footer from '../layout/Footer';
 import Overlay from './Overlay';
-import Pinned from '../layout/Pinned';
 import ScrollArea from '../layout/ScrollArea';
 
 interface Props {
-  /** Leave it out when the sheet is mounted only while open. */
-  readonly visible?: boolean;
   readonly title: string;
   readonly subtitle?: string;
   readonly onClose: () => void;
@@ -27,12 +26,13 @@ interface Props {
 }
 
 function Panel({ title, subtitle, onClose, height = 'fit', footer, children }: Props): ReactElement {
+  const short = useIsShortScreen();
   const { bottom } = useSafeAreaInsets();
   const entrance = useEntrance(80);
   const drag = useDragToClose(onClose);
   return (
     <Animated.View style={[styles.dock, entrance]}>
-      <View style={styles.headroom} />
+      <View style={short ? styles.slimHeadroom : styles.headroom} />
       <Animated.View
         role="dialog"
         aria-modal
@@ -42,7 +42,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', footer, children }: P
         <View style={styles.top}>
           <View style={styles.grabber} />
           <GestureDetector gesture={drag.gesture}>
-            <View collapsable={false} style={styles.words}>
+            <View collapsable={false} style={[styles.words, short && styles.slimWords]}>
               <BarTitle title={title} subtitle={subtitle} level={2} lines={2} />
             </View>
           </GestureDetector>
@@ -55,18 +55,13 @@ function Panel({ title, subtitle, onClose, height = 'fit', footer, children }: P
         ) : (
           <View style={styles.bare}>{children}</View>
         )}
-        {footer ? (
-          <View style={styles.footer}>
-            <Pinned>{footer}</Pinned>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </Animated.View>
     </Animated.View>
   );
 }
 
-export default function Sheet({ visible = true, ...props }: Props): ReactElement | null {
-  if (!visible) return null;
+export default function Sheet(props: Props): ReactElement {
   return (
     <Overlay onClose={props.onClose}>
       <Panel {...props} />
@@ -77,6 +72,7 @@ export default function Sheet({ visible = true, ...props }: Props): ReactElement
 const styles = StyleSheet.create({
   dock: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   headroom: { height: '12%' },
+  slimHeadroom: { height: space.sm },
   panel: {
     width: '100%',
     maxWidth: size.column,
@@ -99,14 +95,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
   },
   words: { flex: 1, justifyContent: 'center', paddingLeft: space.lg, paddingTop: space.xl, paddingBottom: space.md },
+  slimWords: { paddingTop: space.lg, paddingBottom: space.sm },
   close: { justifyContent: 'center', paddingTop: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
   bare: { flex: 1 },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
 });

@@ -119,14 +119,11 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
         disabled={!hasEnoughOfMine}
         onChange={setWantsOnlyMine}
       />
-      <Sheet
-        visible={choosingFabric}
-        height="tall"
-        title={strings.chooseFabric}
-        onClose={() => setChoosingFabric(false)}
-      >
-        <FabricPicker selectedId={aroundFabric?.featured?.id} inQuiltIds={inQuiltIds} onPick={buildAround} />
-      </Sheet>
+      {choosingFabric && (
+        <Sheet height="tall" title={strings.chooseFabric} onClose={() => setChoosingFabric(false)}>
+          <FabricPicker selectedId={aroundFabric?.featured?.id} inQuiltIds={inQuiltIds} onPick={buildAround} />
+        </Sheet>
+      )}
     </Panel>
   );
 }
