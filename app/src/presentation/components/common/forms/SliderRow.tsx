@@ -1,7 +1,7 @@
-import type { Range } from '@pressleaf/core';
+import { clamp, type Range } from '@pressleaf/core';
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, size, space } from '../../../theme';
 import Text from '../basics/Text';
 
@@ -16,8 +16,17 @@ interface Props {
 }
 
 export default function SliderRow({ label, value, range, step = 1, unit = '', onChange }: Props): ReactElement {
+  // VoiceOver cannot move the library's slider, so there the whole row stands in for it.
+  const forVoiceOver: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: label,
+    accessibilityValue: { text: value + unit },
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      onChange(clamp(value + (actionName === 'increment' ? step : -step), range)),
+  };
   return (
-    <View style={styles.row}>
+    <View {...(Platform.OS === 'ios' && forVoiceOver)} style={styles.row}>
       <Text aria-hidden variant="label" style={styles.label}>
         {label}
       </Text>
