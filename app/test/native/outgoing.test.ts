@@ -69,17 +69,40 @@ describe.each(['android', 'ios'] as const)('on %s', os => {
     });
   });
 
-  it('reads an SVG from Files, unless it is too large or the quilter backs out', async () => {
-    disk.set('/cache/picked.svg', Buffer.from('<svg/>'));
-    nativePicker.pick.mockResolvedValue([
-      { uri: 'content://drawings/1', name: 'Moon.svg', type: 'image/svg+xml', size: 6 },
-    ]);
-    nativePicker.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/picked.svg' }]);
-    expect(await files.pickSvg(5)).toBe('tooLarge');
-    expect(await files.pickSvg(6)).toEqual({ name: 'Moon.svg', base64: btoa('<svg/>') });
-    expect(disk.has('/cache/picked.svg')).toBe(false);
-    nativePicker.pick.mockRejectedValueOnce(nativeError('OPERATION_CANCELED'));
-    expect(await files.pickSvg(6)).toBeNull();
+  describe('an SVG from Files', () => {
+    function choose(size: number | null) {
+      const [uri, copy] = ['content://drawings/1', '/cache/1 2/picked.svg'];
+      nativePicker.pick.mockResolvedValueOnce([{ uri, name: 'Moon.svg', type: 'image/svg+xml', size }]);
+      nativePicker.keepLocalCopy.mockImplementation(async () => {
+        disk.set(copy, Buffer.from('<svg/>'));
+        return [{ status: 'success', sourceUri: uri, localUri: `file://${encodeURI(copy)}` }];
+      });
+    }
+    const copies = () => [...disk.keys()].filter(path => path.endsWith('.svg'));
+
+    it('is asked for by the type that this phone knows, and is read from a copy that is then removed', async () => {
+      choose(6);
+      expect(await files.pickSvg(6)).toEqual({ name: 'Moon.svg', base64: btoa('<svg/>') });
+      expect(nativePicker.pick.mock.lastCall[0].type).toEqual([os === 'ios' ? 'public.svg-image' : 'image/svg+xml']);
+      expect(copies()).toEqual([]);
+    });
+
+    it.each([6, null])('is refused if it is too large, when its size is given as %s', async size => {
+      choose(size);
+      expect(await files.pickSvg(5)).toBe('tooLarge');
+      expect(copies()).toEqual([]);
+    });
+
+    it('can be backed out of', async () => {
+      nativePicker.pick.mockRejectedValueOnce(nativeError('OPERATION_CANCELED'));
+      expect(await files.pickSvg(6)).toBeNull();
+    });
+
+    it('fails when it cannot be copied', async () => {
+      choose(6);
+      nativePicker.keepLocalCopy.mockResolvedValueOnce([{ status: 'error', copyError: 'No data was copied' }]);
+      await expect(files.pickSvg(6)).rejects.toThrow('No data was copied');
+    });
   });
 
   describe('Save to Files', () => {

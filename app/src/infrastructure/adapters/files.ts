@@ -35,10 +35,13 @@ async function pickSvg(mostBytes: number): Promise<PickedFile | 'tooLarge' | nul
   });
   if (copy.status === 'error') throw new Error(`The file could not be read: ${copy.copyError}`);
   const path = pathOfUri(copy.localUri);
-  return {
-    name: picked.name ?? '',
-    base64: await BlobUtil.fs.readFile(path, 'base64').finally(() => removePath(path)),
-  };
+  try {
+    // That app need not say how large the file is.
+    if ((await BlobUtil.fs.stat(path)).size > mostBytes) return 'tooLarge';
+    return { name: picked.name ?? '', base64: await BlobUtil.fs.readFile(path, 'base64') };
+  } finally {
+    await removePath(path);
+  }
 }
 
 export const files: FileService = {
