@@ -110,12 +110,12 @@ describe('stored files', () => {
 it('iOS is told to leave all but the fabric pictures out of backups', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   const listen = jest.spyOn(AppState, 'addEventListener');
-  jest.spyOn(blobUtil, 'ls').mockResolvedValueOnce(['accounts', 'fabricPictures', 'thumbnails']);
+  for (const folder of ['accounts', 'fabricPictures', 'thumbnails']) await files.writeBase64(`${folder}/1`, '');
   keepDownloadsOutOfBackups({ report: jest.fn() });
   listen.mock.lastCall[1]('background');
   await new Promise(setImmediate);
   expect(blobUtil.excludeFromBackupKey.mock.calls.flat()).toEqual([
-    'file:///my documents/accounts',
-    'file:///my documents/thumbnails',
+    'file:///my%20documents/accounts',
+    'file:///my%20documents/thumbnails',
   ]);
 });

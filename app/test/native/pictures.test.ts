@@ -1,7 +1,8 @@
+import { Platform } from 'react-native';
 import sharp from 'sharp';
 import type { Picture } from '../../src/domain/services';
 import { withoutMetadata } from '../../src/infrastructure/adapters/jpegEncoding';
-import { pictures } from '../../src/infrastructure/adapters/pictures';
+import { pictures, removeTemporaryPictures } from '../../src/infrastructure/adapters/pictures';
 import { blobUtil, disk } from './support/fakeDisk';
 import { heldBitmaps } from './support/fakeManipulator';
 import { nativeImagePicker, nativePermissions } from './support/nativeModules';
@@ -20,7 +21,7 @@ function pickerReplies(reply: object) {
   Object.values(nativeImagePicker).forEach(launch => launch.mockImplementation((_options, done) => done(reply)));
 }
 
-function pickerGives(bytes: Buffer | undefined, type: string) {
+function pickerGives(bytes: Buffer | undefined, type: string | null) {
   if (bytes) disk.set(PICKED, bytes).set('/cache/rn_image_picker_lib_temp_original', bytes);
   pickerReplies({ assets: [{ uri: `file://${PICKED}`, type }] });
 }
@@ -34,20 +35,26 @@ async function firstAndLastPixels() {
 
 const near = (...channels: number[]) => channels.map(value => expect.closeTo(value, -1));
 
-it('turns a sideways photo upright, drops its location, and leaves no other copy or bitmap behind', async () => {
-  const sideways = halves()
-    .withExif({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } })
-    .withMetadata({ orientation: 8 });
-  pickerGives(await sideways.jpeg().toBuffer(), 'image/jpeg');
+afterEach(() => jest.restoreAllMocks());
 
-  const { picture, first, last } = await firstAndLastPixels();
+it.each(['android', 'ios'] as const)(
+  'on %s turns a photo upright, drops its location, and leaves no other copy',
+  async os => {
+    jest.replaceProperty(Platform, 'OS', os);
+    const sideways = halves()
+      .withExif({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } })
+      .withMetadata({ orientation: 8 });
+    pickerGives(await sideways.jpeg().toBuffer(), 'image/jpeg');
 
-  expect(picture).toMatchObject({ width: 200, height: 400 });
-  expect([first, last]).toEqual([near(0, 0, 255, 255), near(255, 0, 0, 255)]);
-  expect([...disk.keys()].map(path => `file://${path}`)).toEqual([picture.uri]);
-  expect((await sharp([...disk.values()][0]).metadata()).exif).toBeUndefined();
-  expect(heldBitmaps.size).toBe(0);
-});
+    const { picture, first, last } = await firstAndLastPixels();
+
+    expect(picture).toMatchObject({ width: 200, height: 400 });
+    expect([first, last]).toEqual([near(0, 0, 255, 255), near(255, 0, 0, 255)]);
+    expect([...disk.keys()].map(path => `file://${path}`)).toEqual([picture.uri]);
+    expect((await sharp([...disk.values()][0]).metadata()).exif).toBeUndefined();
+    expect(heldBitmaps.size).toBe(0);
+  },
+);
 
 it('has the phone shrink a huge photo, and asks for no permission to choose one', async () => {
   pickerReplies({ didCancel: true });
@@ -59,6 +66,42 @@ it('has the phone shrink a huge photo, and asks for no permission to choose one'
     includeBase64: false,
   });
   expect(nativePermissions.request).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['library', nativeImagePicker.launchImageLibrary],
+  ['camera', nativeImagePicker.launchCamera],
+] as const)(
+  'shows the %s on the whole screen, since a sheet that is swiped away can crash iOS',
+  async (source, launch) => {
+    pickerReplies({ didCancel: true });
+    expect(await pictures.pick(source)).toBeNull();
+    expect(launch.mock.lastCall[0].presentationStyle).toBe('fullScreen');
+  },
+);
+
+it.each([
+  ['android', []],
+  ['ios', [['ios.permission.CAMERA']]],
+] as const)('asks for the camera as %s needs', async (os, requests) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  pickerReplies({ didCancel: true });
+  await pictures.pick('camera');
+  expect(nativePermissions.request.mock.calls).toEqual(requests);
+});
+
+it.each(['image/heic', null])('makes a small JPEG of a photo of type %s that the picker did not shrink', async type => {
+  pickerGives(await halves().resize(4200, 21, { fit: 'fill' }).jpeg().toBuffer(), type);
+  expect(await pictures.pick('library')).toMatchObject({ width: 2048, height: 10 });
+  expect(await sharp([...disk.values()][0]).metadata()).toMatchObject({ format: 'jpeg', width: 2048, height: 10 });
+});
+
+it("clears the last run's pictures, and a photo taken after Android ended the app, but nothing else", async () => {
+  pickerGives(await halves().jpeg().toBuffer(), 'image/jpeg');
+  await pictures.pick('library');
+  disk.set(PICKED, Buffer.from('photo')).set('/cache/outgoing/Heron.pdf', Buffer.from('%PDF'));
+  await removeTemporaryPictures();
+  expect([...disk.keys()]).toEqual(['/cache/outgoing/Heron.pdf']);
 });
 
 it('keeps transparency', async () => {
@@ -80,11 +123,11 @@ it('reads only the part that is asked for', async () => {
   expect([...data]).toEqual([0, 0, 255, 255, 0, 0, 255, 255]);
 });
 
-it('keeps a picture out of the cloud backup', async () => {
+it('keeps one copy of a picture, out of the phone’s backup', async () => {
   disk.set('/cache/my picture', Buffer.from('picture'));
   await pictures.keep({ uri: 'file:///cache/my%20picture', width: 1, height: 1 }, 'traces/1');
-  expect(disk.get('/my documents/traces/1')?.toString()).toBe('picture');
-  expect(blobUtil.excludeFromBackupKey).toHaveBeenCalledWith('file:///my documents/traces/1');
+  expect([...disk]).toEqual([['/my documents/traces/1', Buffer.from('picture')]]);
+  expect(blobUtil.excludeFromBackupKey).toHaveBeenCalledWith('file:///my%20documents/traces/1');
 });
 
 describe('names the problem', () => {

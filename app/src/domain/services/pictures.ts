@@ -31,6 +31,6 @@ export interface PictureService {
   readPixels(picture: Picture, part: Box, size: PixelSize): Promise<Pixels>;
   /** The bytes of a JPEG that holds nothing but these pixels. */
   encodeJpeg(pixels: Pixels): Promise<Uint8Array>;
-  /** Stores the picture under a name of the FileService, where the phone's cloud backup leaves it out. */
+  /** Moves the picture to a name of the FileService, where the phone's backup leaves it out. Its `uri` is then gone. */
   keep(picture: Picture, name: string): Promise<void>;
 }

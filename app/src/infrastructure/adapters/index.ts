@@ -10,7 +10,7 @@ import { startCrashReports } from './crashReports';
 import { files } from './files';
 import { mail } from './mail';
 import PdfView from './PdfView';
-import { pictures } from './pictures';
+import { pictures, removeTemporaryPictures } from './pictures';
 import { createSessionStore } from './sessionStore';
 import { share } from './share';
 import { storage } from './storage';
@@ -18,6 +18,7 @@ import VideoView from './VideoView';
 
 const crashReports = startCrashReports(Config.SENTRY_DSN);
 keepDownloadsOutOfBackups(crashReports);
+removeTemporaryPictures().catch(crashReports.report);
 
 /** Import this before the app, so that a crash while the app's modules load is reported too. */
 export const phoneServices: Omit<Services, 'config' | 'purchases'> = {

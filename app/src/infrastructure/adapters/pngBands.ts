@@ -1,5 +1,4 @@
 import type { Box, PixelSize } from '@pressleaf/core';
-import { toByteArray } from 'base64-js';
 import UPNG from 'upng-js';
 
 // No native library hands JavaScript bare pixels, so they cross as PNGs. The decoder cannot pause, so a picture
@@ -16,5 +15,5 @@ export function bandsOf({ width, height }: PixelSize): Box[] {
   }));
 }
 
-export const decodeBand = (base64: string): Uint8Array =>
-  new Uint8Array(UPNG.toRGBA8(UPNG.decode(toByteArray(base64).buffer as ArrayBuffer))[0] as ArrayBuffer);
+export const decodeBand = (png: Uint8Array): Uint8Array =>
+  new Uint8Array(UPNG.toRGBA8(UPNG.decode(png.buffer as ArrayBuffer))[0] as ArrayBuffer);

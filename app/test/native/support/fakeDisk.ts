@@ -6,7 +6,7 @@ type Reply = (...values: unknown[]) => void;
 export const disk = new Map<string, Buffer>();
 const folders = new Set<string>();
 const within = (path: string, folder: string) => `${path}/`.startsWith(`${folder}/`);
-const exists = (path: string) => disk.has(path) || folders.has(path);
+const exists = (path: string) => folders.has(path) || [...disk.keys()].some(file => within(file, path));
 
 interface Transfer {
   readonly headers: Record<string, string>;
@@ -44,8 +44,10 @@ export const blobUtil = (NativeModules.ReactNativeBlobUtil = {
   cancelRequest: jest.fn(),
   exists: (path: string, reply: Reply) => reply(exists(path), folders.has(path)),
   df: jest.fn((reply: Reply) => reply(null, { free: 1e10 })),
-  ls: async (folder: string) =>
-    [...disk.keys()].filter(path => posix.dirname(path) === folder).map(path => posix.basename(path)),
+  async ls(folder: string) {
+    const inside = [...disk.keys()].filter(path => within(path, folder));
+    return [...new Set(inside.map(path => posix.relative(folder, path).split('/')[0]))];
+  },
   excludeFromBackupKey: jest.fn(),
   stat: (path: string, reply: Reply) => reply(null, { size: String(read(path).length) }),
   readFile: async (path: string, encoding: string) =>

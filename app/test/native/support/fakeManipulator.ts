@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Sharp } from 'sharp';
 import { disk } from './fakeDisk';
 
@@ -29,12 +30,18 @@ class Held {
 
 class Image extends Held {
   bytes: Buffer = Buffer.alloc(0);
+  width = 0;
+  height = 0;
 
-  async saveAsync({ format }: { format: 'png' | 'jpeg' }) {
-    const { data, info } = await open(this.bytes).toFormat(format).toBuffer({ resolveWithObject: true });
+  async saveAsync({ format, base64 }: { format: 'png' | 'jpeg'; base64?: boolean }) {
+    const image = open(this.bytes);
+    // An iPhone with a wide-color screen may draw with 16 bits a channel.
+    if (Platform.OS === 'ios') image.toColourspace('rgb16');
+    const data = await image.toFormat(format).toBuffer();
     const path = `/cache/ImageManipulator/${++savedFiles}.${format}`;
     disk.set(path, data);
-    return { uri: `file://${path}`, width: info.width, height: info.height, base64: data.toString('base64') };
+    const { width, height } = this;
+    return { uri: `file://${path}`, width, height, base64: base64 ? data.toString('base64') : null };
   }
 }
 
@@ -54,11 +61,13 @@ class Context extends Held {
 
   async renderAsync() {
     const { source } = this;
+    if (typeof source !== 'string' && !heldBitmaps.has(source)) throw new Error('The image was already released');
     let bytes = typeof source === 'string' ? disk.get(source.replace('file://', '')) : source.bytes;
     if (!bytes) throw new Error('Could not load the image');
     if (bytes.toString('latin1', 0, 2) === 'BM') bytes = await bmpAsPng(bytes);
     for (const step of this.steps) bytes = await step(open(bytes)).png().toBuffer();
-    return Object.assign(new Image(), { bytes });
+    const { width, height } = await open(bytes).metadata();
+    return Object.assign(new Image(), { bytes, width, height });
   }
 }
 
