@@ -21,6 +21,20 @@ describe('storage', () => {
     expect(nativeStorage.removeValues.mock.calls.flatMap(([, batch]) => batch)).toEqual(keys);
   });
 
+  it('gives Android no row that is too large to read back', async () => {
+    const rows = new Map<string, string>();
+    const design = '🦊'.repeat(600_000);
+    nativeStorage.setValues.mockImplementationOnce(async (_database, entries: { key: string; value: string }[]) =>
+      entries.forEach(({ key, value }) => rows.set(key, Buffer.from(value).toString())),
+    );
+    nativeStorage.getValues.mockImplementationOnce(async (_database, keys: string[]) =>
+      keys.map(key => ({ key, value: rows.get(key) ?? null })),
+    );
+    await storage.set('large', design);
+    expect(Math.max(...[...rows.values()].map(row => Buffer.byteLength(row)))).toBeLessThan(1_000_000);
+    expect((await storage.get('large')) === design).toBe(true);
+  });
+
   it('starts a save only when the one before has ended, even in failure', async () => {
     let failFirst = (_error: Error) => {};
     nativeStorage.setValues.mockReturnValueOnce(new Promise((_resolve, reject) => (failFirst = reject)));

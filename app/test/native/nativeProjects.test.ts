@@ -13,6 +13,8 @@ const infoPlist = readFileSync(join(APP, 'ios/Pressleaf/Info.plist'), 'utf8');
 const gradle = readFileSync(join(APP, 'android/app/build.gradle'), 'utf8');
 const xcodeProject = readFileSync(join(APP, 'ios/Pressleaf.xcodeproj/project.pbxproj'), 'utf8');
 
+const androidLibraries = linkedLibraries('android');
+
 const valuesOf = (setting: RegExp) => new Set([...(gradle + xcodeProject).matchAll(setting)].map(([, value]) => value));
 
 describe('the native projects', () => {
@@ -41,8 +43,12 @@ describe('the native projects', () => {
     expect(readFileSync(join(APP, 'ios/Podfile'), 'utf8')).toContain("setup_permissions(['Camera'])");
   });
 
+  it('link the loader that the image manipulator needs on Android, which has no JavaScript to give it away', () => {
+    expect(androidLibraries).toContain('expo-image-loader');
+  });
+
   it('ask Android only for the network, whatever the linked libraries ask for', () => {
-    const libraryManifests = linkedLibraries('android')
+    const libraryManifests = androidLibraries
       .map(name => join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
       .filter(file => existsSync(file))
       .map(file => readFileSync(file, 'utf8'));

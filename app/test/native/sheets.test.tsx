@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 import { DeviceEventEmitter, Dimensions, Keyboard, StyleSheet, Text, View } from 'react-native';
+import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { act, create, type ReactTestRenderer } from 'react-test-renderer';
 import { galleryComments, galleryItem } from '../../src/data/api/gallery';
 import { shelvedPattern } from '../../src/data/patterns/shelf';
@@ -14,6 +15,7 @@ import Dialog from '../../src/presentation/components/common/overlays/Dialog';
 import Notice from '../../src/presentation/components/common/status/Notice';
 import OverlayHost from '../../src/presentation/components/common/overlays/OverlayHost';
 import Screen from '../../src/presentation/components/common/layout/Screen';
+import CropControl from '../../src/presentation/components/pictures/CropControl';
 import GalleryDetailScreen from '../../src/presentation/screens/gallery/GalleryDetailScreen';
 import PatternViewerScreen from '../../src/presentation/screens/patterns/PatternViewerScreen';
 import { provideTestServices } from '../support/services';
@@ -104,6 +106,36 @@ it('Customize makes way while a comment is typed', async () => {
   expect(shown()).toEqual(['Post']);
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(shown()).toEqual(['Post', 'Customize']);
+});
+
+it('a crop shows its photo with no copy in the disk cache, and follows the touches that the phone sends', async () => {
+  const picture = { uri: 'file:///cache/photo.jpg', width: 400, height: 400 };
+  const onChange = jest.fn();
+  screen = await act(async () =>
+    create(
+      <GestureHandlerRootView>
+        <CropControl picture={picture} crop={{ left: 0, top: 0, right: 200, bottom: 200 }} onChange={onChange} />
+      </GestureHandlerRootView>,
+    ),
+  );
+  const native = (prop: string) => screen.root.find(node => typeof node.type === 'string' && node.props[prop]).props;
+  const send = (handler: string, nativeEvent: object) => act(async () => native(handler)[handler]({ nativeEvent }));
+  await send('onLayout', { layout: { width: 432, height: 432 } });
+  expect(native('cachePolicy')).toMatchObject({ source: [{ uri: picture.uri }], cachePolicy: 'memory' });
+
+  const [handlerTag] = native('handlerTags').handlerTags;
+  const touch = (eventType: number, x: number) =>
+    send('onGestureHandlerTouchEvent', {
+      handlerTag,
+      state: State.BEGAN,
+      eventType,
+      changedTouches: [{ id: 0, x, y: 116 }],
+      allTouches: [{ id: 0, x, y: 116 }],
+    });
+  const [DOWN, MOVE] = [1, 2];
+  await touch(DOWN, 116);
+  await touch(MOVE, 166);
+  expect(onChange.mock.calls).toEqual([[{ left: 50, top: 0, right: 250, bottom: 200 }]]);
 });
 
 describe('the Pattern Viewer', () => {

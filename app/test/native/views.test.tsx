@@ -1,13 +1,22 @@
-import type { ReactElement } from 'react';
+import { createRef, type ReactElement } from 'react';
 import { Platform, TextInput } from 'react-native';
-import Pdf from 'react-native-pdf';
-import type Svg from 'react-native-svg';
+import Svg from 'react-native-svg';
 import Video from 'react-native-video';
 import { act, create } from 'react-test-renderer';
 import { captureSvg } from '../../src/infrastructure/adapters/captureSvg';
 import PdfView from '../../src/infrastructure/adapters/PdfView';
 import VideoView from '../../src/infrastructure/adapters/VideoView';
 import Field from '../../src/presentation/components/common/forms/Field';
+import SliderRow from '../../src/presentation/components/common/forms/SliderRow';
+import { nativeSvg } from './support/nativeModules';
+
+// The test renderer has no native views to send a command to.
+const mockCommand = jest.fn();
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  dispatchCommand: (_view: unknown, ...command: unknown[]) => mockCommand(...command),
+  findNodeHandle: () => 1,
+}));
 
 async function render(element: ReactElement) {
   const screen = await act(async () => create(element));
@@ -43,14 +52,14 @@ describe('the PDF view', () => {
 
   it('on Android turns to a page that is asked for with no reload, and does not fight a swipe', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
+    Object.assign(globalThis, { nativeFabricUIManager: {} });
     const { screen, send } = await render(<PdfView {...props} page={1} />);
-    const setPage = jest.spyOn(screen.root.findByType(Pdf).instance, 'setPage').mockReturnValue(undefined);
     await send('onChange', { message: 'pageChanged|2|14' });
     expect(props.onPageChange).toHaveBeenCalledWith(2);
     await act(async () => screen.update(<PdfView {...props} page={2} />));
     expect(nativePage(screen)).toBe(1);
     await act(async () => screen.update(<PdfView {...props} page={1} />));
-    expect(setPage.mock.calls).toEqual([[1]]);
+    expect(mockCommand.mock.calls).toEqual([['setNativePage', [1]]]);
   });
 });
 
@@ -62,6 +71,28 @@ it('a field for inches has Android’s number pad, with keys for fractions', asy
   await send('onFocus', {});
   await act(async () => screen.root.findByProps({ label: '½' }).props.onPress());
   expect(onChangeText).toHaveBeenCalledWith('20½');
+});
+
+describe('a slider', () => {
+  const onChange = jest.fn();
+  const slider = (
+    <SliderRow label="Opacity" range={{ min: 10, max: 100 }} step={5} unit="%" value={100} onChange={onChange} />
+  );
+
+  it('gives the native one its range, and hears it move', async () => {
+    const { screen, send } = await render(slider);
+    const native = screen.root.find(node => node.type === 'RNCSlider');
+    expect(native.props).toMatchObject({ minimumValue: 10, maximumValue: 100, step: 5, value: 100 });
+    await send('onRNCSliderValueChange', { value: 55, fromUser: true });
+    expect(onChange.mock.calls).toEqual([[55]]);
+  });
+
+  it('is moved a step at a time by VoiceOver, within its range', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const { send } = await render(slider);
+    for (const actionName of ['decrement', 'increment']) await send('onAccessibilityAction', { actionName });
+    expect(onChange.mock.calls).toEqual([[95], [100]]);
+  });
 });
 
 describe('the video view', () => {
@@ -77,26 +108,28 @@ describe('the video view', () => {
 });
 
 describe('capturing an Svg', () => {
-  const toDataURL = jest.fn();
-  const capture = () => captureSvg({ toDataURL } as unknown as Svg, { width: 1200, height: 799.6 });
+  const { toDataURL } = nativeSvg;
+  const svg = createRef<Svg>();
+  const capture = () => captureSvg(svg.current as Svg, { width: 1200, height: 799.6 });
+  beforeEach(() => render(<Svg ref={svg} />));
   afterEach(() => jest.useRealTimers());
 
   it('on iOS asks for no size', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
-    toDataURL.mockImplementationOnce(reply => reply('iVBOR'));
+    toDataURL.mockImplementationOnce((_view, _size, reply) => reply('iVBOR'));
     expect(await capture()).toBe('iVBOR');
     expect(toDataURL.mock.lastCall[1]).toBeUndefined();
   });
 
   it('on Android asks for whole pixels', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    toDataURL.mockImplementationOnce(reply => reply('iVBOR'));
+    toDataURL.mockImplementationOnce((_view, _size, reply) => reply('iVBOR'));
     expect(await capture()).toBe('iVBOR');
     expect(toDataURL.mock.lastCall[1]).toEqual({ width: 1200, height: 800 });
   });
 
   it('fails on an empty answer', async () => {
-    toDataURL.mockImplementationOnce(reply => reply());
+    toDataURL.mockImplementationOnce((_view, _size, reply) => reply());
     await expect(capture()).rejects.toThrow('could not be captured');
   });
 

@@ -28,6 +28,8 @@ export const nativeImagePicker = (NativeModules.ImagePicker = {
 
 export const nativePermissions = (NativeModules.RNPermissions = { request: jest.fn(async () => 'granted') });
 
+export const nativeSvg = NativeModules.RNSVGSvgViewModule as { toDataURL: jest.Mock };
+
 export const nativeKeychain = (NativeModules.RNKeychainManager = {
   getGenericPasswordForOptions: jest.fn(),
   setGenericPasswordForOptions: jest.fn(),
