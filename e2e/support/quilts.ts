@@ -35,7 +35,7 @@ export async function readyPattern(backend: Backend, as: Session, design = foxQu
   });
   const { id } = await backend.call<Pattern>('POST /patterns', {
     as,
-    body: { designId: design.id, designVersion: version, submitToStore },
+    body: { designId: design.id, designVersion: version, submitToStore, hasRightToShare: true },
   });
   await expect
     .poll(() => backend.call(`GET /patterns/${id}`, { as }), { ...UNTIL_MADE, intervals: [200] })

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { readPack } from '../src';
+import { geometryFingerprint, readPack } from '../src';
 import { buildMotifs, releaseMotifs } from '../src/build/buildMotifs';
 import { folderCatalog } from '../src/catalog/artCatalog';
 import { checkMotifs } from '../src/check/checkMotifs';
@@ -28,7 +28,7 @@ function newLibrary() {
     library,
     inRoot,
     draw,
-    build: () => buildMotifs(library),
+    build: (options = {}) => buildMotifs(library, options),
     problems: () => checkMotifs(library).problems,
     built: (id: string) => folderCatalog(library.catalog).motif(id),
   };
@@ -114,17 +114,42 @@ describe('a released motif', () => {
     expect(problems()).toEqual([]);
   });
 
+  test('keeps its outlines through a forced build, and when it moves to a pack', async () => {
+    const { inRoot, draw, build, built, problems } = await released();
+    const { pieces } = built('trial-sprig_pl');
+    draw('trees/trial-sprig', PEBBLE);
+    await build();
+    expect((await build({ force: true })).built).toBe(1);
+    expect(built('trial-sprig_pl').pieces).toEqual(pieces);
+    draw('trees/trial-sprig', PEBBLE, "pack: '2027-02'");
+    await build();
+    expect(readPack(inRoot('packs/2027-02')).motifs).toMatchObject([{ pieces }]);
+    expect(problems()).toEqual([]);
+  });
+
+  test('is not drawn anew in place of a lost built file', async () => {
+    const { inRoot, draw, build, built } = await released();
+    fs.rmSync(inRoot('catalog/motifs/trial-sprig_pl.json'));
+    draw('trees/trial-sprig', PEBBLE);
+    expect((await build({ force: true })).problems).toEqual([expect.stringContaining('restore its built file')]);
+    expect(built('trial-sprig_pl')).toBeUndefined();
+  });
+
   test('cannot be changed by editing its built file', async () => {
-    const { inRoot, build, problems } = await released();
+    const { inRoot, build, built, problems } = await released();
+    const before = built('trial-sprig_pl');
     const file = inRoot('catalog/motifs/trial-sprig_pl.json');
     fs.writeFileSync(file, fs.readFileSync(file, 'utf8').replace('"pieceId":"part"', '"pieceId":"other"'));
+    expect(problems()).toContainEqual(expect.stringContaining('released, but its geometry'));
     await build();
-    expect(problems()).toEqual([expect.stringContaining('released, but its geometry')]);
+    expect(built('trial-sprig_pl')).toEqual(before);
   });
 
   test('keeps an id that it was released under with no suffix', async () => {
     const { inRoot, build, built } = newLibrary();
-    writeScratch(inRoot('catalog/released.json'), JSON.stringify({ 'trial-sprig': '' }));
+    await build();
+    const fingerprint = geometryFingerprint(built('trial-sprig_pl'));
+    writeScratch(inRoot('catalog/released.json'), JSON.stringify({ 'trial-sprig': fingerprint }));
     await build();
     expect([built('trial-sprig')?.id, built('trial-sprig_pl')]).toEqual(['trial-sprig', undefined]);
   });

@@ -149,6 +149,16 @@ test('ordering a pattern again closes its unpaid order, and a payment that still
   expect((await orderNow(first)).refund).toBe('made');
 });
 
+test('an order replaces an unpaid one for the same quilt on other paper or under another name', async () => {
+  const first = await orderKit(quilter, kitRequest(patternId));
+  const onA4 = await orderKit(quilter, kitRequest((await generate(quilter, { patternId, paper: 'a4' })).id));
+  const renamed = await generate(quilter, await uploaded(quilter, { ...design(), name: 'Renamed' }));
+  const last = await orderKit(quilter, kitRequest(renamed.id));
+  const orders = await Promise.all([first, onA4, last].map(orderNow));
+  expect(orders.map(order => order.closure)).toEqual(['replaced', 'replaced', null]);
+  await checkoutCloses(first);
+});
+
 test('a declined order that was ordered again cannot be paid with another card', async () => {
   const declined = await orderKit(quilter, kitRequest(patternId));
   await reportPayment(server, declined, { outcome: 'declined' });

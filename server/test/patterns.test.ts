@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LimitError } from '@pressleaf/core';
 import { Database } from '../src';
@@ -7,6 +7,8 @@ import { DAY_MS } from '../src/shared/time';
 import { aMotif } from './support/artwork';
 import {
   aDesign,
+  anOriginal,
+  eventually,
   gemsOf,
   generate,
   itemsAt,
@@ -16,6 +18,7 @@ import {
   uploaded,
   whenDone,
 } from './support/journeys';
+import { aFabric, onBackground } from './support/ownFabrics';
 import { useTestServer, type Quilter } from './support/testServer';
 
 const server = useTestServer();
@@ -176,6 +179,44 @@ test('a rename or a lock costs no second gem, and the new name is printed', asyn
   expect(String((await quilter.get(renamed.pdfUrl)).body)).toBe('Renamed on letter');
 });
 
+test('one gem buys its quilt under ten names, and each of those stays free on any paper', async () => {
+  const quilter = await server.customer('gems-1');
+  const named = (count: number) => uploaded(quilter, aDesign({ name: `Name ${count}` }));
+  const first = await named(1);
+  await generate(quilter, first);
+  for (let count = 2; count <= 10; count++) await generate(quilter, await named(count));
+  await quilter.post('/patterns').send(await named(11)).expect(403, /10 names/);
+  expect(await itemsAt(quilter, '/patterns')).toHaveLength(10);
+  expect((await generate(quilter, { ...first, paper: 'a4' })).status).toBe('ready');
+});
+
+test('failed patterns, which cost nothing, pile up no further than twenty', async () => {
+  const quilter = await server.customer('gems-1');
+  let failed;
+  for (let count = 0; count < 20; count++) {
+    server.renderer.nextFailure = new LimitError('Too intricate');
+    failed = await generate(quilter, await uploaded(quilter, anOriginal()));
+  }
+  await quilter.post('/patterns').send(await uploaded(quilter)).expect(403, /Remove some/);
+  expect((await generate(quilter, { patternId: failed.id })).status).toBe('ready');
+});
+
+test("one account's thumbnails are drawn one at a time, and hold up nobody else's", async () => {
+  const [busy, other] = [await server.customer(), await server.customer()];
+  const urlOf = async (quilter: Quilter, name: string) =>
+    (await generate(quilter, await uploaded(quilter, aDesign({ name })))).thumbnailUrl;
+  const [huge, next, small] = [await urlOf(busy, 'Huge'), await urlOf(busy, 'Next'), await urlOf(other, 'Small')];
+  const picture = jest.spyOn(server.renderer, 'picture');
+  const begun = () => picture.mock.calls.map(([{ document }]) => JSON.parse(document).name);
+  const asked = [];
+  const release = await server.renderer.holdPicture(() => asked.push(busy.get(huge).expect(200).then()));
+  asked.push(busy.get(next).expect(200).then(), other.get(small).expect(200).then());
+  await eventually(() => expect(begun()).toContain('Small'));
+  expect(begun()).toEqual(['Huge', 'Small']);
+  release();
+  await Promise.all(asked);
+});
+
 test('a gallery quilt and an unchanged copy of it cost one gem between them, in either order', async () => {
   const [item] = await itemsAt(server.guest, '/gallery');
   const { body: snapshot } = await server.guest.get(item.designSnapshotUrl);
@@ -284,20 +325,38 @@ test('a pattern keeps its own copy of the design, through edits and deletion', a
   expect(String((await quilter.get(`/patterns/${queued.id}/pdf`)).body)).toBe('As paid for on letter');
 });
 
+test('own shapes and fabrics are submitted only with the word that they may be shared', async () => {
+  const quilter = await server.customer();
+  const own = aMotif('own-patch');
+  for (const changes of [{ ownMotifs: [own], placements: placementsOf(own) }, onBackground(await aFabric())]) {
+    const request = { ...(await uploaded(quilter, aDesign(changes))), submitToStore: true };
+    const before = await gemsOf(quilter);
+    await quilter.post('/patterns').send(request).expect(422, /right to share/);
+    expect(await quote(quilter, {})).toMatchObject({ gemBalance: before, gemsHeld: 0 });
+    expect((await generate(quilter, { ...request, hasRightToShare: true })).storeReview).toBe('pending');
+  }
+});
+
 test('a design with unknown artwork is refused by name', async () => {
   const quilter = await server.customer();
   const request = await uploaded(quilter, aDesign({ placements: placementsOf(aMotif('unicorn')) }));
   expect((await quilter.post('/patterns').send(request).expect(422)).body.message).toContain('unicorn');
 });
 
-test('an account deleted during generation leaves no files', async () => {
+test('an account deleted during generation or just before a crash leaves no files', async () => {
   const leaver = await server.customer();
   const { release } = await startHeld(leaver, await uploaded(leaver));
   await leaver.delete('/account').expect(204);
   release();
+  const folder = join(server.dataDir, 'patterns', leaver.user.id);
   // Stopping waits for the job to end.
-  await server.restart();
-  expect(existsSync(join(server.dataDir, 'patterns', leaver.user.id))).toBe(false);
+  await server.stop();
+  expect(existsSync(folder)).toBe(false);
+
+  // As a crash between the deletion of its rows and that of its files would leave it.
+  mkdirSync(folder, { recursive: true });
+  await server.start();
+  expect(existsSync(folder)).toBe(false);
 });
 
 test('an account deleted while its thumbnail is drawn leaves no files', async () => {

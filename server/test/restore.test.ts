@@ -126,11 +126,16 @@ describe('a restore that carries deletions over', () => {
 
   test('has no kit shipped twice, no payment refunded twice, and no paid order shown as unpaid', async () => {
     const buyer = await server.customer();
-    const order = async () => orderKit(buyer, kitRequest((await generate(buyer, await uploaded(buyer))).id));
+    const order = async () =>
+ orderKit(buyer, kitRequest((await generate(buyer, await uploaded(buyer, anOriginal()))).id));
     const [shipped, paid, refunded] = [await order(), await order(), await order()];
-    await reportPayment(server, shipped).expect(204);
+    const leaver = await server.customer();
+    const leaversKit = await orderKit(leaver, kitRequest((await generate(leaver, await uploaded(leaver))).id));
+    for (const each of [shipped, leaversKit]) await reportPayment(server, each).expect(204);
+    await leaver.delete('/account').expect(204);
     const backup = await backUp();
-    await server.admin('orders', 'ship', shipped.number);
+    // A deleted account's address is kept only until its kit ships.
+    for (const each of [shipped, leaversKit]) await server.admin('orders', 'ship', each.number);
     await buyer.post(`/kit-orders/${refunded.id}/cancel`).expect(200);
     for (const each of [paid, refunded]) await reportPayment(server, each).expect(204);
     await server.admin('orders', 'refunded', refunded.number);

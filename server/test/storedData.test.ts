@@ -50,16 +50,17 @@ describe.each(readdirSync(RELEASES))('the data of release %s', release => {
 
   test('a published quilt cannot be copied unchanged, and a new version of it takes over its card', async () => {
     const [copier, moderator] = [await restored.customer(), await restored.moderator()];
+    const submitting = { submitToStore: true, hasRightToShare: true };
     const copy = await uploaded(copier, { ...saved.design, id: aDesign().id });
     await copier
       .post('/patterns')
-      .send({ ...copy, submitToStore: true })
+      .send({ ...copy, ...submitting })
       .expect(409, /unchanged_copy/);
 
     const owner = await restored.signIn((await restored.withToken(token).get('/account')).body.email);
     const [{ id }] = await itemsAt(owner, '/gallery?filter=favorites');
     const { body } = await save(owner, { ...saved.design, name: 'Revised' }, saved.version).expect(200);
-    const pattern = await generate(owner, { designId: saved.id, designVersion: body.version, submitToStore: true });
+    const pattern = await generate(owner, { designId: saved.id, designVersion: body.version, ...submitting });
     await moderator.post(`/moderation/submissions/${pattern.id}`).send({ decision: 'approve' }).expect(204);
     expect((await owner.get(`/gallery/${id}`)).body.title).toBe('Revised');
   });

@@ -7,7 +7,7 @@
 // POST /kit-orders/:id/cancel         -> KitOrder; one that is already paid stays paid
 // POST /kit-orders/payment-result  open, for the card processor -> 204
 //
-// An unpaid order is also closed when its pattern is ordered again, or one of its fabrics is discontinued.
+// An unpaid order is also closed when a kit for the same quilt is ordered, or one of its fabrics is discontinued.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { fabricSchema } from '../schema/fabric';

@@ -9,6 +9,7 @@
 // Asking again for the same quilt, paper and shapes returns the pattern that exists, unless that is outdated. If it
 // failed, it is made again.
 import { z } from 'zod';
+import type { Design } from '../schema/design';
 import { uuidSchema } from '../schema/ids';
 import { paperSchema, type Paper } from './account';
 import { versionInQuerySchema, versionSchema } from './designs';
@@ -69,9 +70,21 @@ const patternChoices = {
   expectedCost: patternCostSchema.optional(),
 };
 
+/** Submitting makes a quilter's own shapes and fabric pictures public, so it takes their word that it may. */
+export const hasOwnArtwork = (design: Design): boolean => design.ownMotifs.length > 0 || design.ownFabrics.length > 0;
+
+const submissionChoiceSchema = z
+  .object({
+    submitToStore: z.boolean(),
+    /** Needed to submit a design that `hasOwnArtwork`. */
+    hasRightToShare: z.boolean(),
+  })
+  .partial();
+export type SubmissionChoice = z.infer<typeof submissionChoiceSchema>;
+
 export const patternRequestSchema = z.union(
   [
-    z.strictObject({ ...savedDesignSchema.shape, ...patternChoices, submitToStore: z.boolean().optional() }),
+    z.strictObject({ ...savedDesignSchema.shape, ...patternChoices, ...submissionChoiceSchema.shape }),
     z.strictObject({ ...galleryQuiltSchema.shape, ...patternChoices }),
     z.strictObject({ ...earlierPatternSchema.shape, ...patternChoices }),
   ],

@@ -11,10 +11,15 @@ import { motifFile, recipesOf, thumbnailFile, type Entry, type Library } from '.
 /** Letters are typed, not picked, so their pictures only ever appear in lists. */
 const LETTER_THUMBNAIL_PX = 96;
 
+export const LOST_OUTLINES = 'released, but its geometry is missing or has changed; restore its built file';
+
 interface MotifJob {
   readonly library: Library;
   readonly id: string;
-  readonly isReleased: boolean;
+  /** Its fingerprint, if it is released. */
+  readonly released?: string;
+  /** The pack that it was last built into, which its source may no longer name. */
+  readonly builtPack?: string;
 }
 
 interface MotifOutcome {
@@ -31,20 +36,30 @@ function withOutlinesOf({ widthIn, heightIn, minScale, pieces }: Motif, drawn: M
   return { ...drawn, widthIn, heightIn, minScale, pieces: marked };
 }
 
+/**
+ * Quilts depend on released outlines, so a later change to the source or the tools updates only a motif's words and
+ * scenery marks. Gives undefined if neither the drawing nor the built file has the released outlines.
+ */
+function motifToWrite(drawn: Motif, { library, id, released, builtPack }: MotifJob): Motif | undefined {
+  if (released === undefined || geometryFingerprint(drawn) === released) return drawn;
+  const file = motifFile(library, id, builtPack);
+  const built = fs.existsSync(file) ? readBuilt<Motif>(file) : undefined;
+  return built && geometryFingerprint(built) === released ? withOutlinesOf(built, drawn) : undefined;
+}
+
 /** Writes one motif's JSON and thumbnail. */
-export async function buildMotif({ library, id, isReleased }: MotifJob): Promise<MotifOutcome> {
+export async function buildMotif(job: MotifJob): Promise<MotifOutcome> {
+  const { library, id } = job;
   const recipe = recipesOf(library).find(candidate => candidate.id === id);
   if (!recipe) return { id, problems: ['its source was removed during the build'], notes: [] };
   const sourceHash = recipe.hash();
   const { motif: drawn, pack, glyph, problems } = await makeCached(recipe);
   if (!drawn || problems.length > 0) return { id, problems, notes: [] };
 
-  const file = motifFile(library, id, pack);
-  // Quilts depend on released outlines, so a later change to the source updates only its words and scenery marks.
-  const released = isReleased && fs.existsSync(file) ? readBuilt<Motif>(file) : drawn;
-  const isRedrawn = geometryFingerprint(released) !== geometryFingerprint(drawn);
-  const motif = isRedrawn ? withOutlinesOf(released, drawn) : drawn;
+  const motif = motifToWrite(drawn, job);
+  if (!motif) return { id, problems: [LOST_OUTLINES], notes: [] };
 
+  const file = motifFile(library, id, pack);
   await writeWhole(file, `${JSON.stringify(motif)}\n`);
   if (!pack) {
     const thumbnail = await motifThumbnail(motif, bundledCatalog(), glyph && LETTER_THUMBNAIL_PX);
@@ -54,6 +69,6 @@ export async function buildMotif({ library, id, isReleased }: MotifJob): Promise
     id,
     entry: { sourceHash, outputHash: hashOfFiles([file]), pack, glyph },
     problems: [],
-    notes: isRedrawn ? ['kept its released outlines; give a redraw a new id, and retire this one'] : [],
+    notes: motif === drawn ? [] : ['kept its released outlines; give a redraw a new id, and retire this one'],
   };
 }

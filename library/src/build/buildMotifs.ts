@@ -46,7 +46,7 @@ export async function buildMotifs(library: Library, { force = false } = {}): Pro
   const [before, released] = [readLedger(library), readReleased(library)];
   const jobs = recipes
     .filter(recipe => !repeats.includes(recipe) && (force || !isFresh(library, recipe, before.get(recipe.id))))
-    .map(recipe => ({ library, id: recipe.id, isReleased: released.has(recipe.id) }));
+    .map(({ id }) => ({ library, id, released: released.get(id), builtPack: before.get(id)?.pack }));
   const outcomes = await inParallel(require.resolve('./buildMotif'), buildMotif, jobs);
 
   const isWanted = ([id, { pack }]: [string, Entry]): boolean =>

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { cuttabilityProblems, isPickable, type Motif, motifSchema } from '@pressleaf/core';
+import { LOST_OUTLINES } from '../build/buildMotif';
 import { isFresh, repeatsAmong } from '../build/buildMotifs';
 import { indexFiles, orphansOf } from '../build/indexes';
 import { motifFile, readLedger, readReleased, recipesOf, type Entry, type Library } from '../build/ledger';
@@ -32,7 +33,7 @@ function changesSinceRelease(library: Library, motifs: readonly Motif[]): string
   const fingerprints = new Map(motifs.map(motif => [motif.id, geometryFingerprint(motif)]));
   return [...readReleased(library)]
     .filter(([id, fingerprint]) => fingerprints.get(id) !== fingerprint)
-    .map(([id]) => `${id}: released, but its geometry is missing or has changed; restore its built file`);
+    .map(([id]) => `${id}: ${LOST_OUTLINES}`);
 }
 
 function problemsOf(motif: Motif, isNew: boolean): string[] {

@@ -3,7 +3,7 @@
 import { DESIGN_TABLES, type DocumentTables } from '../modules/designs/domain/design.entities';
 import { SHELF_TABLES } from '../modules/shelves/application/shelves.service';
 
-export interface CarriedKind {
+interface CarriedKind {
   /** A table and a column. The kind is skipped if the folder is from a release that lacked them. */
   readonly needs?: readonly [table: string, column: string];
   /** Runs on the folder that is being replaced. */
@@ -93,8 +93,13 @@ const ORDER_OUTCOMES: CarriedKind[] = [
 
 export const CARRIED_KINDS = [...DELETIONS, ...GALLERY_DECISIONS, ...ORDER_OUTCOMES];
 
-/** Runs last, and removes what belonged only to the designs, shelf items and quilts that have now gone. */
+/**
+ * Runs last. It removes what belonged only to the designs, shelf items and quilts that have now gone, and a deleted
+ * account's details from the kits that have now shipped.
+ */
 export const CLEAN_UP = `
+  UPDATE kit_orders SET address = NULL, name = '', requestHash = '', checkoutUrl = NULL
+  WHERE userId IS NULL AND status = 'shipped';
   DELETE FROM picture_uses WHERE usedBy IN (
     SELECT 'designs/' || id FROM designs WHERE deleted UNION SELECT 'shelf_items/' || id FROM shelf_items WHERE deleted);
   DELETE FROM fabric_pictures WHERE (ownerId, pictureId) IN (

@@ -63,12 +63,15 @@ interface TaskOptions {
 /** For tasks whose cost depends on what a user sent. One that is refused or passes a limit rejects with a `LimitError`. */
 export class LimitedPool {
   private readonly pool: Piscina<unknown, object>;
+  private isClosed = false;
 
   constructor(private readonly options: PoolOptions & TaskLimits) {
     this.pool = openPool({ ...options, resourceLimits: { maxOldGenerationSizeMb: options.heapMb } });
   }
 
   async run<Result extends object>(task: unknown, { signal, ...rest }: TaskOptions): Promise<Result> {
+    // A task that was still waiting for its turn would otherwise start a new thread.
+    if (this.isClosed) throw new Error('The server is stopping');
     const { seconds, tooSlow, tooLarge } = this.options;
     const timeUp = AbortSignal.timeout(seconds * 1000);
     const result = await this.pool.run(task, { ...rest, signal: AbortSignal.any([signal, timeUp]) }).catch(error => {
@@ -81,6 +84,7 @@ export class LimitedPool {
 
   /** Rejects whatever is under way. */
   close(): Promise<void> {
+    this.isClosed = true;
     return this.pool.destroy();
   }
 }

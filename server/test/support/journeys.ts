@@ -74,7 +74,7 @@ export async function whenDone(ask: () => ReturnType<Quilter['get']>) {
 }
 
 export const submit = async (author: Quilter, design = anOriginal()) =>
-  generate(author, { ...(await uploaded(author, design)), submitToStore: true });
+  generate(author, { ...(await uploaded(author, design)), submitToStore: true, hasRightToShare: true });
 
 export async function publish(author: Quilter, moderator: Quilter, design = anOriginal()) {
   const pattern = await submit(author, design);

@@ -1,5 +1,5 @@
 import { patternQuoteSchema, patternSchema } from '@pressleaf/core/api';
-import type { Pattern, PatternCost, PatternQuilt, PatternQuote, PatternVariant } from '@pressleaf/core/api';
+import type { Pattern, PatternCost, PatternQuilt, PatternQuote, PatternVariant, SubmissionChoice } from '@pressleaf/core/api';
 import { signedInUserId } from '../account/accountFolder';
 import { api, noReply } from '../api/client';
 import { reload } from '../api/queryClient';
@@ -65,11 +65,10 @@ export async function whenMade(started: Pattern, onProgress?: (pattern: Pattern)
   return pattern;
 }
 
-export interface PatternWishes extends Partial<PatternVariant> {
+/** Only a design can be submitted. */
+export interface PatternWishes extends Partial<PatternVariant>, SubmissionChoice {
   /** The cost on screen. The server refuses to charge more. */
   readonly expectedCost?: PatternCost;
-  /** Only for a design. */
-  readonly submitToStore?: boolean;
 }
 
 /** Asking again picks up the same pattern, so a retry costs nothing. */

@@ -28,6 +28,6 @@ import { PatternsController } from './presentation/patterns.controller';
     PatternsService,
     SubmissionsService,
   ],
-  exports: [PatternFiles, PatternMaterials, PatternQueue, SubmissionsService],
+  exports: [PatternFiles, PatternMaterials, PatternQueue, PatternsService, SubmissionsService],
 })
 export class PatternsModule {}

@@ -1,3 +1,4 @@
+import type { SubmissionChoice } from '@pressleaf/core/api';
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Card from '../../components/common/cards/Card';
@@ -10,7 +11,7 @@ import { patternStrings } from '../../strings/patterns';
 
 export default function GeneratePatternScreen({ route }: ScreenProps<'GeneratePattern'>): ReactElement {
   const { designId } = route.params;
-  const [submitToStore, setSubmitToStore] = useState(false);
+  const [submission, setSubmission] = useState<SubmissionChoice>({});
   const summary = useDesignSummary(designId);
   const design = useDesignContent(designId, summary?.revision);
   return (
@@ -19,11 +20,11 @@ export default function GeneratePatternScreen({ route }: ScreenProps<'GeneratePa
       subtitle={summary?.name}
       quilt={design}
       choice={{ designId }}
-      wishes={{ submitToStore }}
+      wishes={submission}
       renderQuilt={loaded => <DesignPreview design={loaded} />}
       renderOptions={locked => (
         <Card>
-          <SubmitSwitch design={design.data} value={submitToStore} onChange={setSubmitToStore} disabled={locked} />
+          <SubmitSwitch design={design.data} value={submission} onChange={setSubmission} disabled={locked} />
         </Card>
       )}
     />

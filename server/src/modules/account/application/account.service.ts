@@ -28,13 +28,16 @@ export class AccountService implements OnModuleInit {
     private readonly patternFiles: PatternFiles,
   ) {}
 
-  /** Erases the accounts that `admin restore` has marked as deleted, before the first request is taken. */
+  /**
+   * Finishes deletions before the first request is taken. `admin restore` only marks an account as deleted, and a crash
+   * can come between the removal of an account's rows and that of its files.
+   */
   async onModuleInit(): Promise<void> {
-    const marked = await this.database.read(async tx => {
-      const hashes = new Set((await tx.find(DeletedAccountRow)).map(row => row.idHash));
-      return (await this.users.allIds(tx)).filter(id => hashes.has(digest(id)));
-    });
-    for (const userId of marked) await this.remove(userId);
+    const hashes = new Set((await this.database.read(tx => tx.find(DeletedAccountRow))).map(row => row.idHash));
+    const isDeleted = (id: string): boolean => hashes.has(digest(id));
+    const userIds = await this.database.read(tx => this.users.allIds(tx));
+    for (const id of userIds.filter(isDeleted)) await this.remove(id);
+    for (const id of (await this.patternFiles.ownerIds()).filter(isDeleted)) await this.patternFiles.removeAllOf(id);
   }
 
   get(userId: string): Promise<User> {

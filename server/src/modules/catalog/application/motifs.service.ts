@@ -7,7 +7,7 @@ import { Database, type Tx } from '../../../shared/database/database';
 import { digest } from '../../../shared/text';
 import { found } from '../../../shared/errors';
 import { DataPaths } from '../../../shared/files';
-import { PictureCache } from '../../pictures/application/picture-cache';
+import { PictureCache, PUBLISHER } from '../../pictures/application/picture-cache';
 import { Clock, isoTime } from '../../../shared/time';
 import { FabricRow, MotifRow, PackRow } from '../domain/catalog.entities';
 import { Artwork } from './artwork';
@@ -59,7 +59,7 @@ export class MotifsService {
     const [row] = await this.database.read(tx => this.releasedRows(tx, id));
     if (!row?.packId && !row?.repaintedAt) return found(bundledCatalog().thumbnailPath(id), 'motif');
     const path = join(this.paths.cache, 'motifs', `${row.id}-${lookOf(row)}.webp`);
-    return this.pictures.file(path, async () => ({ motif: row.motif }));
+    return this.pictures.file(PUBLISHER, path, async () => ({ motif: row.motif }));
   }
 
   async svg(id: string): Promise<string> {

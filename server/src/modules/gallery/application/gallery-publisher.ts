@@ -10,7 +10,7 @@ import type { QuiltToDraw } from '../../pictures/application/picture-renderer';
 import { GalleryItemRow, GallerySnapshotRow, QuiltReportRow, type RemovedStatus } from '../domain/gallery.entities';
 
 /** What a card tells of its design. A pattern's row has all of it, so an approval never parses the design. */
-type CardFacts = Omit<DesignOutline, 'artwork' | 'pictureIds'>;
+type CardFacts = Omit<DesignOutline, 'artwork' | 'pictureIds' | 'hasOwnArtwork'>;
 
 /** What the gallery needs to know of a submitted pattern. */
 export interface Candidate extends CardFacts {

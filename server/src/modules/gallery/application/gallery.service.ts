@@ -6,7 +6,7 @@ import { Database, type Tx } from '../../../shared/database/database';
 import { found, signedOut } from '../../../shared/errors';
 import { DataPaths, removePath } from '../../../shared/files';
 import { picturesOfGalleryQuilt } from '../../fabric-pictures/domain/snapshot-pictures';
-import { PictureCache, type PictureSize } from '../../pictures/application/picture-cache';
+import { PictureCache, PUBLISHER, type PictureSize } from '../../pictures/application/picture-cache';
 import { GalleryItemRow, GallerySnapshotRow } from '../domain/gallery.entities';
 import { feedPage, findItem } from './feed-queries';
 
@@ -71,7 +71,8 @@ export class GalleryService {
   /** Draws a hidden quilt too, so the caller must have checked who is asking. */
   pictureOf(item: GalleryItemRow, size: PictureSize): Promise<string> {
     const folder = join(this.pictureFolder(item.id), String(item.revision));
-    return this.pictures.quilt(folder, size, () =>
+    const ownerId = item.byPublisher ? PUBLISHER : (item.authorId ?? item.id);
+    return this.pictures.quilt(ownerId, folder, size, () =>
       this.database.read(async tx => ({
         document: await this.documentOf(tx, item.id),
         pictures: await picturesOfGalleryQuilt(tx, item.id),

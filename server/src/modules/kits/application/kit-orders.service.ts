@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { KitChoice, KitOrder, KitQuote, NewKitOrder, Page, PageQuery } from '@pressleaf/core/api';
+import { In } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { findPage, mapPage } from '../../../shared/database/paging';
 import { ApiError, found, notFound } from '../../../shared/errors';
@@ -7,6 +8,7 @@ import { digest } from '../../../shared/text';
 import { Clock } from '../../../shared/time';
 import { Artwork } from '../../catalog/application/artwork';
 import { PatternMaterials, type PatternCloth } from '../../patterns/application/pattern-materials';
+import { PatternsService } from '../../patterns/application/patterns.service';
 import { UsersService } from '../../users/application/users.service';
 import { KitOrderRow, nextSerial, presentOrder } from '../domain/kit-order.entity';
 import { orderLinesOf, priceKit } from '../domain/kit-quote';
@@ -24,6 +26,7 @@ export class KitOrdersService {
     private readonly clock: Clock,
     private readonly users: UsersService,
     private readonly artwork: Artwork,
+    private readonly patterns: PatternsService,
     private readonly materials: PatternMaterials,
     private readonly payments: PaymentsService,
     private readonly closer: OrderCloser,
@@ -89,8 +92,9 @@ export class KitOrdersService {
     const lines = orderLinesOf(kit, request.expectedTotalCents);
     this.payments.requireProcessor();
     await this.users.requireLive(tx, userId);
-    // A new order, as after a corrected address, replaces any that was left unpaid.
-    await this.closer.close(tx, { userId, patternId }, 'replaced');
+    // A new order, as after a corrected address, replaces any for the same quilt that was left unpaid.
+    const sameQuilt = await this.patterns.idsOfSameQuilt(tx, userId, patternId);
+    await this.closer.close(tx, { userId, patternId: In(sameQuilt) }, 'replaced');
     const createdAt = this.clock.now();
     await tx.insert(KitOrderRow, {
       ...kit,

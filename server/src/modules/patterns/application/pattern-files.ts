@@ -1,4 +1,5 @@
-import { stat } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { fileKindsOf, patternExtraSchema, type ExtraFileKind, type PatternExtra } from '@pressleaf/core/api';
@@ -35,7 +36,7 @@ export class PatternFiles {
   }
 
   async picture(pattern: PatternRef, size: PictureSize): Promise<string> {
-    const path = await this.pictures.quilt(this.folder(pattern), size, () =>
+    const path = await this.pictures.quilt(pattern.ownerId, this.folder(pattern), size, () =>
       this.database.read(tx => quiltToDraw(tx, pattern)),
     );
     await this.requireOwner(pattern);
@@ -71,6 +72,11 @@ export class PatternFiles {
 
   remove(pattern: PatternRef): Promise<void> {
     return removePath(this.folder(pattern));
+  }
+
+  /** The accounts that have files here. */
+  async ownerIds(): Promise<string[]> {
+    return existsSync(this.paths.patterns) ? readdir(this.paths.patterns) : [];
   }
 
   removeAllOf(ownerId: string): Promise<void> {

@@ -17,6 +17,10 @@ import { SubmissionsService } from './submissions.service';
 
 const UNSAVED_CLOTH = 'unsaved';
 
+// Patterns count toward no storage limit, so those that cost nothing are limited in number.
+const MOST_NAMES_FOR_A_QUILT = 10;
+const MOST_FAILED_PATTERNS = 20;
+
 /** A design that the server lacks, or has in another version, is priced as a new quilt. */
 function asUnsaved(error: unknown): null {
   if (error instanceof ApiError && ['not_found', 'version_conflict'].includes(error.code)) return null;
@@ -27,8 +31,31 @@ function asUnsaved(error: unknown): null {
 async function editionOf(tx: Tx, ownerId: string, source: PatternSource): Promise<string> {
   const { edition, designId, clothHash, name } = source;
   if (edition) return edition;
-  const earlier = await tx.findOneBy(PatternRow, { ownerId, designId, clothHash, name, galleryId: IsNull() });
-  return earlier?.edition ?? randomUUID();
+  const sameQuilt = await tx.findBy(PatternRow, { ownerId, clothHash, galleryId: IsNull() });
+  const earlier = sameQuilt.find(row => row.designId === designId && row.name === name);
+  if (earlier) return earlier.edition;
+  if (new Set(sameQuilt.map(row => row.edition)).size >= MOST_NAMES_FOR_A_QUILT) {
+    const message = `You already have this quilt's pattern under ${MOST_NAMES_FOR_A_QUILT} names. Open one in My Patterns.`;
+    throw new ApiError('forbidden', message);
+  }
+  return randomUUID();
+}
+
+async function requireFewFailures(tx: Tx, ownerId: string): Promise<void> {
+  if ((await tx.countBy(PatternRow, { ownerId, status: 'failed' })) < MOST_FAILED_PATTERNS) return;
+  const message = `You have ${MOST_FAILED_PATTERNS} patterns that could not be made. Remove some from My Patterns first.`;
+  throw new ApiError('forbidden', message);
+}
+
+/** The app asks when its switch is turned on, but another device may have changed the design since. */
+function requireRightToShare({ hasOwnArtwork }: PatternSource, isConfirmed = false): void {
+  if (!hasOwnArtwork || isConfirmed) return;
+  throw new ApiError(
+    'invalid_input',
+    'This design has your own shapes or fabrics. ' +
+      'Turn Submit to store off and on again, and confirm that you have the right to share them.',
+    'hasRightToShare',
+  );
 }
 
 @Injectable()
@@ -53,11 +80,13 @@ export class PatternRequestsService {
   /** Returns the pattern's id. It is an existing pattern's when the same was asked for before. */
   async request(ownerId: string, request: PatternRequest): Promise<string> {
     const source = await this.sources.get(ownerId, request);
+    const submits = 'submitToStore' in request && request.submitToStore;
+    if (submits) requireRightToShare(source, request.hasRightToShare);
     await this.queue.recordFailures();
     const { id, isQueued } = await this.database.write(async tx => {
       const edition = await editionOf(tx, ownerId, source);
       const pattern = await this.findOrQueue(tx, await this.users.get(tx, ownerId), { ...source, edition }, request);
-      if ('submitToStore' in request && request.submitToStore) await this.submissions.submit(tx, pattern.id);
+      if (submits) await this.submissions.submit(tx, pattern.id);
       return pattern;
     });
     if (isQueued) this.queue.add({ id, ownerId });
@@ -87,6 +116,7 @@ export class PatternRequestsService {
     const quote = await this.price(tx, user, source.clothHash);
     requirePayable(quote, request.expectedCost);
     await this.requireMakeable(tx, user.id, source);
+    if (!earlier) await requireFewFailures(tx, user.id);
 
     // A failed pattern is made again under its own id. A retry by that id also keeps the wish to submit it.
     const id = earlier?.id ?? randomUUID();

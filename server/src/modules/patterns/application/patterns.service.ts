@@ -46,6 +46,12 @@ export class PatternsService {
     return found(await this.database.read(tx => tx.findOneBy(PatternRow, { id, ownerId, status: 'ready' })), 'pattern');
   }
 
+  /** The owner's patterns of this one's quilt, in every variant and under every name. */
+  async idsOfSameQuilt(tx: Tx, ownerId: string, id: string): Promise<string[]> {
+    const { clothHash } = found(await tx.findOneBy(PatternRow, { id, ownerId }), 'pattern');
+    return (await tx.findBy(PatternRow, { ownerId, clothHash })).map(row => row.id);
+  }
+
   /** Only a failed pattern can be removed. A ready one is the proof that its quilt is paid for. */
   async removeFailed(ownerId: string, id: string): Promise<void> {
     await this.queue.recordFailures();

@@ -1,6 +1,6 @@
 import { clothText, measureQuilt, missingArtwork, pictureIdsIn, readDesign } from '@pressleaf/core';
 import type { Catalog, Design, MissingArtwork } from '@pressleaf/core';
-import type { QuiltFacts } from '@pressleaf/core/api';
+import { hasOwnArtwork, type QuiltFacts } from '@pressleaf/core/api';
 import { digest } from '../../../shared/text';
 
 /** The little that pricing and queueing a pattern need to know of its design. */
@@ -12,6 +12,7 @@ export interface DesignOutline extends QuiltFacts {
   /** What the design needs from the catalog. */
   readonly artwork: MissingArtwork;
   readonly pictureIds: string[];
+  readonly hasOwnArtwork: boolean;
 }
 
 const EMPTY_CATALOG: Catalog = { motif: () => undefined, fabric: () => undefined };
@@ -29,5 +30,6 @@ export function outlineOf(document: string): DesignOutline {
     clothHash: clothHashOf(design),
     artwork: missingArtwork(design, EMPTY_CATALOG),
     pictureIds: pictureIdsIn(design),
+    hasOwnArtwork: hasOwnArtwork(design),
   };
 }

@@ -1,7 +1,8 @@
 import type { Motif } from '@pressleaf/core';
 import type { Config } from '../../../shared/config';
+import { threadsFor } from '../../../shared/fair-queue';
 import { DataPaths } from '../../../shared/files';
-import { openPool } from '../../../shared/worker-pool';
+import { LimitedPool } from '../../../shared/worker-pool';
 import type { Pictures } from '../../fabric-pictures/domain/picture.entities';
 
 export interface QuiltToDraw {
@@ -21,18 +22,28 @@ export interface PictureTask {
 
 /** Draws pictures, which is too slow for the thread that answers requests. */
 export abstract class PictureRenderer {
-  abstract picture: (job: PictureJob) => Promise<Uint8Array>;
+  abstract picture: (job: PictureJob, signal: AbortSignal) => Promise<Uint8Array>;
   /** Rejects whatever is under way. */
   abstract close: () => Promise<void>;
 }
 
-/** Pictures have a thread of their own, so that a long pattern never holds up the gallery. */
+export const PICTURE_WORKERS = 1;
+
+/** Pictures have threads of their own, so that a long pattern never holds up the gallery. */
 export function workerPictureRenderer(config: Config, execArgv?: string[]): PictureRenderer {
   const catalogDir = new DataPaths(config.DATA_DIR).catalog;
-  const filename = require.resolve('./picture-worker');
-  const pool = openPool<PictureTask, Uint8Array>({ filename, name: 'picture', maxThreads: 1, execArgv });
+  const pool = new LimitedPool({
+    filename: require.resolve('./picture-worker'),
+    name: 'picture',
+    execArgv,
+    maxThreads: threadsFor(PICTURE_WORKERS),
+    seconds: config.PATTERN_TIMEOUT_SEC,
+    heapMb: 512,
+    tooSlow: 'The picture took too long to draw.',
+    tooLarge: 'The picture needs more memory than we can give it.',
+  });
   return {
-    picture: job => pool.run({ catalogDir, job }, { signal: AbortSignal.timeout(config.PATTERN_TIMEOUT_SEC * 1000) }),
-    close: () => pool.destroy(),
+    picture: (job, signal) => pool.run({ catalogDir, job } satisfies PictureTask, { signal }),
+    close: () => pool.close(),
   };
 }
