@@ -1,13 +1,15 @@
 // What the pattern generator and the server use. It loads neither the drawing kit nor any motif source.
 export { bundledCatalog, catalogWith, serverCatalog, type ArtCatalog } from './catalog/artCatalog';
+export { publisherDesignFiles, publisherDesigns } from './catalog/designs';
 export { geometryFingerprint } from './catalog/fingerprint';
 export { motifSvg, svgUrlOf } from './catalog/motifSvg';
 export {
   packDetailsSchema,
-  publisherDesigns,
   readMotifs,
   readPack,
   SHIPPED_SUFFIX,
+  shippedEditions,
+  shippedPack,
   shippedPacks,
   type Pack,
 } from './catalog/packs';

@@ -10,7 +10,7 @@ import {
   placedPieces,
   quiltDifficulty,
 } from '@pressleaf/core';
-import { bundledCatalog, publisherDesigns } from '../src';
+import { bundledCatalog, publisherDesignFiles, publisherDesigns } from '../src';
 import { buildDesigns, checkDesigns } from '../src/designs/buildDesigns';
 import { composeDesign } from '../src/designs/composeDesign';
 import { around, type Figure, type QuiltSource } from '../src/designs/defineQuilt';
@@ -23,6 +23,10 @@ const compose = (changes: Partial<QuiltSource>) => composeDesign('tulip', { ...B
 
 describe("the publisher's designs", () => {
   const designs = publisherDesigns();
+
+  test('are known by their files’ names alone', () => {
+    expect(publisherDesignFiles().map(({ id }) => id)).toEqual(designs.map(({ id }) => id));
+  });
 
   test('are 36, from a 12 in block to a 60 in scene, with Heron Lake first', () => {
     const widths = designs.map(design => finishedSize(design).widthIn);

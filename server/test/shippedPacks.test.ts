@@ -43,6 +43,15 @@ describe('a staff pack named like a shipped one', () => {
   });
 });
 
+test('a data folder that has the shipped packs keeps what staff did to them', async () => {
+  cpSync(join(__dirname, 'fixtures/releases/1.1.0'), server.dataDir, { recursive: true });
+  const { database } = await openStorage(server.dataDir);
+  await database.write(tx => tx.delete(MotifRow, { id: february.motifs[0].id }));
+  await database.close();
+  await server.start();
+  expect(await server.admin('packs', 'list')).toContain(`${february.title}: 11 motifs`);
+});
+
 describe('a data folder of release 1.0.0', () => {
   beforeEach(() => cpSync(join(__dirname, 'fixtures/releases/1.0.0'), server.dataDir, { recursive: true }));
 

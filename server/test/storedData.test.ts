@@ -18,6 +18,8 @@ describe.each(readdirSync(RELEASES))('the data of release %s', release => {
   const { token, path, reply: saved } = JSON.parse(recorded).find(({ reply }) => reply.design);
   beforeEach(async () => {
     cpSync(join(RELEASES, release), restored.dataDir, { recursive: true });
+    // A fixture was made in the test clock's first moments, and its motifs show only from then on.
+    restored.clock.advance(60_000);
     await restored.start();
   });
 

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { summaryOf, type Motif } from '@pressleaf/core';
 import { folderCatalog } from '../catalog/artCatalog';
-import { listText } from '../catalog/builtText';
+import { listText, mapText } from '../catalog/builtText';
 import { filesIn, readBuilt } from '../catalog/files';
-import { PACK_FILE, type PackDetails } from '../catalog/packs';
+import { editionOf, EDITIONS_FILE, PACK_FILE, readMotifs, type PackDetails } from '../catalog/packs';
 import type { Folders } from '../folders';
 import { PACK_TITLES, releaseDateOf, STUDIO_CREDIT, STUDIO_LICENSE } from '../sources/packs';
 import { motifFile, thumbnailFile, type Entry } from './ledger';
@@ -37,6 +37,7 @@ export function indexFiles(folders: Folders, ledger: Ledger): Map<string, string
     [path.join(folders.catalog, 'motifs.json'), listText(summaries)],
     [path.join(folders.catalog, 'index.ts'), metroIndex(bundledIds, fabricIds)],
   ]);
+  const editions = new Map<string, string>();
   for (const [id, title] of Object.entries(PACK_TITLES)) {
     if (![...ledger.values()].some(entry => entry.pack === id)) continue;
     const details: PackDetails = {
@@ -47,8 +48,9 @@ export function indexFiles(folders: Folders, ledger: Ledger): Map<string, string
       license: STUDIO_LICENSE,
     };
     files.set(path.join(folders.packs, id, PACK_FILE), `${JSON.stringify(details, null, 2)}\n`);
+    editions.set(id, editionOf({ ...details, motifs: readMotifs(path.join(folders.packs, id)) }));
   }
-  return files;
+  return files.set(path.join(folders.catalog, EDITIONS_FILE), mapText(editions));
 }
 
 export const outputsOf = (folders: Folders, id: string, { pack }: Entry): string[] => [

@@ -8,6 +8,7 @@ import { messageOf } from '../messageOf';
 import { writeWhole } from '../writeWhole';
 import { composeDesign } from './composeDesign';
 import type { QuiltSource } from './defineQuilt';
+import { slugOfDesign } from './designIds';
 import { startersDir, startersIndex, starterThumbnail } from './starterFiles';
 
 export interface DesignFolders {
@@ -50,8 +51,7 @@ function composeAll(folders: DesignFolders): Composed {
   const stems = filesIn(folders.sources, '.ts').map(file => path.basename(file, '.ts'));
   const designs = new Map<string, Design>();
   const problems = stems.flatMap(stem => {
-    // A file's number only sets its place in the gallery.
-    const slug = stem.replace(/^\d+-/, '');
+    const slug = slugOfDesign(stem);
     try {
       const design = composeDesign(slug, loadSource<QuiltSource>(path.join(folders.sources, `${stem}.ts`)), catalog);
       const found = problemsOf(design, catalog);

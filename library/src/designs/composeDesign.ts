@@ -15,21 +15,14 @@ import {
   type NewId,
 } from '@pressleaf/core';
 import type { BundledCatalog } from '../catalog/artCatalog';
-import { hashOf } from '../catalog/fingerprint';
 import { SHIPPED_SUFFIX } from '../catalog/packs';
 import type { Figure, QuiltSource, Words } from './defineQuilt';
+import { idsOfDesign } from './designIds';
 
 interface Workbench {
   readonly source: QuiltSource;
   readonly catalog: BundledCatalog;
   readonly newId: NewId;
-}
-
-/** The same run of version 4 shaped ids for the same seed. */
-function seededIds(seed: string): NewId {
-  let count = 0;
-  const half = (): string => hashOf(seed, String(count++));
-  return () => (half() + half()).replace(/^(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-');
 }
 
 function addFigure(design: Design, figure: Figure, underBorders: boolean, bench: Workbench): Design {
@@ -67,7 +60,7 @@ function withoutUnseenPieces(design: Design, catalog: BundledCatalog): Design {
 
 /** The design's id follows from the slug alone, so that a gallery knows it again after any edit. */
 export function composeDesign(slug: string, source: QuiltSource, catalog: BundledCatalog): Design {
-  const newId = seededIds(slug);
+  const newId = idsOfDesign(slug);
   const bench = { source, catalog, newId };
   const [blockWidthIn, blockHeightIn] = source.block;
   let design: Design = {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Motif } from '@pressleaf/core';
-import { bundledCatalog, shippedPacks, type Pack } from '@pressleaf/library';
+import { bundledCatalog, shippedEditions, shippedPack, type Pack } from '@pressleaf/library';
 import { In, Not } from 'typeorm';
 import { Database, type Tx } from '../../../shared/database/database';
 import { OperatorError } from '../../../shared/errors';
@@ -72,15 +72,16 @@ export class PacksService {
     const { id, title, releaseDate, artistCredit, license } = pack;
     const changed = changedMotifs(pack, await this.stateFor(tx, pack));
     await tx.upsert(PackRow, { id, title, releaseDate, artistCredit, license }, ['id']);
-    for (const row of changed) await this.store(tx, row);
+    if (changed.length > 0) await this.store(tx, changed);
     return changed.length;
   }
 
   /** Whether a pack id is a shipped pack's. Until the server has marked it so, it is if no staff motif has it. */
-  async isShipped(tx: Tx, id: string, shipped: readonly Pack[] = shippedPacks()): Promise<boolean> {
+  async isShipped(tx: Tx, id: string): Promise<boolean> {
     if ((await tx.findOneBy(PackRow, { id }))?.shippedDigest) return true;
-    const namesake = shipped.find(pack => pack.id === id);
-    return namesake !== undefined && areAllAmong(await motifsIn(tx, id), namesake.motifs);
+    if (!shippedEditions().has(id)) return false;
+    const stored = await motifsIn(tx, id);
+    return stored.length === 0 || areAllAmong(stored, shippedPack(id).motifs);
   }
 
   /** Hides a motif from the picker. Designs that use it still draw it. */
@@ -91,7 +92,7 @@ export class PacksService {
       if (!motif) throw new OperatorError(`There is no motif with the id "${id}".`);
       if (motif.retired) return;
       const changedAt = Math.max(this.clock.now(), stored?.changedAt ?? 0);
-      await this.store(tx, { id, packId: stored?.packId ?? null, changedAt, motif: { ...motif, retired: true } });
+      await this.store(tx, [{ id, packId: stored?.packId ?? null, changedAt, motif: { ...motif, retired: true } }]);
     });
   }
 
@@ -111,8 +112,8 @@ export class PacksService {
     };
   }
 
-  private async store(tx: Tx, row: MotifRow): Promise<void> {
-    await tx.upsert(MotifRow, row, ['id']);
-    await this.files.writeMotif(row.motif);
+  private async store(tx: Tx, rows: MotifRow[]): Promise<void> {
+    await tx.upsert(MotifRow, rows, ['id']);
+    await Promise.all(rows.map(row => this.files.writeMotif(row.motif)));
   }
 }

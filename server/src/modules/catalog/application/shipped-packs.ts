@@ -1,8 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Motif } from '@pressleaf/core';
-import { SHIPPED_SUFFIX, shippedPacks, type Pack } from '@pressleaf/library';
+import { SHIPPED_SUFFIX, shippedEditions, shippedPack, type Pack } from '@pressleaf/library';
 import { Database, type Tx } from '../../../shared/database/database';
-import { digest } from '../../../shared/text';
 import { MotifRow, PackRow } from '../domain/catalog.entities';
 import { areAllAmong } from '../domain/pack-rules';
 import { PacksService } from './packs.service';
@@ -28,17 +27,18 @@ export class ShippedPacks implements OnModuleInit {
   ) {}
 
   async onModuleInit(): Promise<void> {
-    const published = new Set((await this.packs.list()).map(pack => pack.shippedDigest));
-    for (const pack of shippedPacks()) {
-      const shippedDigest = digest(JSON.stringify(pack));
-      // Each edition of a pack is published once, so that a restart never undoes what staff changed.
-      if (!published.has(shippedDigest)) await this.database.write(tx => this.publish(tx, pack, shippedDigest));
-    }
+    await this.database.write(async tx => {
+      const published = new Set((await tx.find(PackRow)).map(pack => pack.shippedDigest));
+      for (const [id, edition] of shippedEditions()) {
+        // Each edition of a pack is published once, so that a restart never undoes what staff changed.
+        if (!published.has(edition)) await this.publish(tx, shippedPack(id), edition);
+      }
+    });
   }
 
   /** This also brings back motifs that a staff pack of the same name deleted or took in, as release 1.0.0 let it. */
   private async publish(tx: Tx, pack: Pack, shippedDigest: string): Promise<void> {
-    const id = (await this.packs.isShipped(tx, pack.id, [pack])) ? pack.id : pack.id + SHIPPED_SUFFIX;
+    const id = (await this.packs.isShipped(tx, pack.id)) ? pack.id : pack.id + SHIPPED_SUFFIX;
     const { title, releaseDate } = (await tx.findOneBy(PackRow, { id })) ?? pack;
     const motifs: Motif[] = [];
     for (const motif of pack.motifs) motifs.push(await motifToStore(tx, motif));

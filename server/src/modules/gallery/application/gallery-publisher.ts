@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { publisherDesigns } from '@pressleaf/library';
+import { publisherDesignFiles } from '@pressleaf/library';
+import { In } from 'typeorm';
 import { factsOf } from '../../../shared/database/columns';
 import { Database, type Tx } from '../../../shared/database/database';
 import { Clock } from '../../../shared/time';
@@ -50,14 +52,14 @@ export class GalleryPublisher implements OnModuleInit {
 
   /** Adds those of the publisher's designs that this database has not had yet, in the library's order. */
   async onModuleInit(): Promise<void> {
-    const designs = publisherDesigns();
+    const designs = publisherDesignFiles();
     const now = this.clock.now();
     await this.database.write(async tx => {
-      for (const [index, design] of designs.entries()) {
-        const { id } = design;
-        if (await tx.existsBy(GalleryItemRow, { id })) continue;
+      const known = await tx.findBy(GalleryItemRow, { id: In(designs.map(({ id }) => id)) });
+      for (const [index, { id, file }] of designs.entries()) {
+        if (known.some(item => item.id === id)) continue;
         const listing = { id, edition: `publisher:${id}`, authorId: null, publishedAt: now - index };
-        const document = JSON.stringify(design);
+        const document = await readFile(file, 'utf8');
         await storeItem(tx, listing, outlineOf(document), document);
       }
     });
