@@ -279,12 +279,16 @@ test("an account queues five patterns at most, and they hold up nobody else's", 
 test('when the disk takes no more, the pattern fails and frees its gem, and health says so until it does', async () => {
   const refuseWrites = (on: boolean) => server.app.get(Database).read(tx => tx.query(`PRAGMA query_only = ${on}`));
   const quilter = await server.customer('gems-1');
-  const request = await uploaded(quilter);
+  const request = { ...(await uploaded(quilter)), submitToStore: true };
   const { release, pattern } = await startHeld(quilter, request);
   await refuseWrites(true);
   server.renderer.nextFailure = Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
   release();
-  expect((await patternOnce(quilter, pattern.id)).failureMessage).toContain('ran out of room');
+  expect(await patternOnce(quilter, pattern.id)).toMatchObject({
+    failureMessage: expect.stringContaining('ran out of room'),
+    storeReview: 'none',
+  });
+  expect(await itemsAt(quilter, '/submissions')).toEqual([]);
   expect(await quote(quilter, {})).toMatchObject({ canGenerate: true, gemBalance: 1, gemsHeld: 0 });
   await server.guest.get('/health').expect(503);
 

@@ -78,6 +78,10 @@ export class PatternQueue {
     return { ...row, progress: row.status === 'ready' ? 1 : (this.progress.get(row.id) ?? 0) };
   }
 
+  hasFailed(row: PatternRow): boolean {
+    return this.current(row).status === 'failed';
+  }
+
   async recordFailures(): Promise<void> {
     for (const [id, failureMessage] of this.unrecorded) {
       await this.database.write(async tx => {

@@ -12,13 +12,7 @@ import { PatternQueue } from './pattern-queue';
 
 /** The patterns that carry a review of these editions, which may be other variants. */
 const submittedAmong = (tx: Tx, ownerId: string, rows: PatternRow[]): Promise<PatternRow[]> =>
-  tx.findBy(PatternRow, {
-    ownerId,
-    edition: In(rows.map(row => row.edition)),
-    storeReview: Not('none'),
-    // A failed pattern keeps its submission for Retry, but has submitted nothing yet.
-    status: Not('failed'),
-  });
+  tx.findBy(PatternRow, { ownerId, edition: In(rows.map(row => row.edition)), storeReview: Not('none') });
 
 @Injectable()
 export class PatternsService {
@@ -66,7 +60,9 @@ export class PatternsService {
   private present(stored: PatternRow, submitted: PatternRow[]): Pattern {
     const row = this.queue.current(stored);
     const { id, name, designId, designVersion, galleryId, status, pdfBytes, svgZipBytes } = row;
-    const storeReview = submitted.find(other => other.edition === row.edition)?.storeReview ?? 'none';
+    // A failed pattern keeps its submission for Retry, but has submitted nothing yet.
+    const submission = submitted.find(other => other.edition === row.edition && !this.queue.hasFailed(other));
+    const storeReview = submission?.storeReview ?? 'none';
     const urlOf = (file: string): string | null => (status === 'ready' ? `/patterns/${id}/${file}` : null);
     return {
       id,

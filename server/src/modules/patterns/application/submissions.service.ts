@@ -13,6 +13,7 @@ import { UsersService } from '../../users/application/users.service';
 import { quiltToDraw } from '../domain/pattern-snapshot';
 import { PatternRow } from '../domain/pattern.entity';
 import { PatternFiles } from './pattern-files';
+import { PatternQueue } from './pattern-queue';
 
 /** Moderators see a pattern only once it is ready and its owner has submitted it. */
 const getSubmitted = async (tx: Tx, id: string): Promise<PatternRow> =>
@@ -29,6 +30,7 @@ export class SubmissionsService {
     private readonly gallery: GalleryService,
     private readonly publisher: GalleryPublisher,
     private readonly files: PatternFiles,
+    private readonly queue: PatternQueue,
   ) {}
 
   /** Puts a pattern up for review. A refusal undoes the whole request, so no gem is spent on it. */
@@ -50,7 +52,7 @@ export class SubmissionsService {
       const submitted = { ownerId, status: Not('failed' as const), storeReview: Not('none' as const) };
       const page = await findPage<PatternRow>(tx, PatternRow, submitted, query);
       const items: OwnSubmission[] = [];
-      for (const row of page.items) {
+      for (const row of page.items.filter(each => !this.queue.hasFailed(each))) {
         const thumbnailUrl = row.status === 'ready' ? `/patterns/${row.id}/thumbnail` : null;
         const outcome = await this.outcomeOf(tx, row);
         items.push({ id: row.id, title: row.name, ...outcome, thumbnailUrl, createdAt: isoTime(row.createdAt) });
