@@ -110,8 +110,9 @@ export async function feedPage(tx: Tx, context: FeedContext, query: GalleryQuery
   const after = query.cursor ? readCursor(query.cursor, sortBy.length) : [];
   const beyond = query.cursor ? `AND (${sortBy.join()}) < (${after.map(() => '?').join()})` : '';
   const order = sortBy.map(column => `${column} DESC`).join();
-  const sql = `${SELECT_PUBLIC} AND ${NOT_BLOCKED} AND ${where} ${beyond} ORDER BY ${order} LIMIT ?`;
-  const rows = await tx.query<FeedRow[]>(sql, [viewerId, viewerId, viewerId, ...after, query.limit + 1]);
+  // The limit is in the text, because SQLite compiles a statement anew each time that its limit is bound.
+  const sql = `${SELECT_PUBLIC} AND ${NOT_BLOCKED} AND ${where} ${beyond} ORDER BY ${order} LIMIT ${query.limit + 1}`;
+  const rows = await tx.query<FeedRow[]>(sql, [viewerId, viewerId, viewerId, ...after]);
   return mapPage(toPage(rows, query.limit, keyOf), row => present(row, context));
 }
 
