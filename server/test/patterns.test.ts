@@ -185,7 +185,10 @@ test('one gem buys its quilt under ten names, and each of those stays free on an
   const first = await named(1);
   await generate(quilter, first);
   for (let count = 2; count <= 10; count++) await generate(quilter, await named(count));
-  await quilter.post('/patterns').send(await named(11)).expect(403, /10 names/);
+  await quilter
+    .post('/patterns')
+    .send(await named(11))
+    .expect(403, /10 names/);
   expect(await itemsAt(quilter, '/patterns')).toHaveLength(10);
   expect((await generate(quilter, { ...first, paper: 'a4' })).status).toBe('ready');
 });
@@ -197,7 +200,10 @@ test('failed patterns, which cost nothing, pile up no further than twenty', asyn
     server.renderer.nextFailure = new LimitError('Too intricate');
     failed = await generate(quilter, await uploaded(quilter, anOriginal()));
   }
-  await quilter.post('/patterns').send(await uploaded(quilter)).expect(403, /Remove some/);
+  await quilter
+    .post('/patterns')
+    .send(await uploaded(quilter))
+    .expect(403, /Remove some/);
   expect((await generate(quilter, { patternId: failed.id })).status).toBe('ready');
 });
 
@@ -335,7 +341,10 @@ test('own shapes and fabrics are submitted only with the word that they may be s
   for (const changes of [{ ownMotifs: [own], placements: placementsOf(own) }, onBackground(await aFabric())]) {
     const request = { ...(await uploaded(quilter, aDesign(changes))), submitToStore: true };
     const before = await gemsOf(quilter);
-    await quilter.post('/patterns').send(request).expect(422, /right to share/);
+    await quilter
+      .post('/patterns')
+      .send(request)
+      .expect(422, /right to share/);
     expect(await quote(quilter, {})).toMatchObject({ gemBalance: before, gemsHeld: 0 });
     expect((await generate(quilter, { ...request, hasRightToShare: true })).storeReview).toBe('pending');
   }

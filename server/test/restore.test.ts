@@ -127,7 +127,7 @@ describe('a restore that carries deletions over', () => {
   test('has no kit shipped twice, no payment refunded twice, and no paid order shown as unpaid', async () => {
     const buyer = await server.customer();
     const order = async () =>
- orderKit(buyer, kitRequest((await generate(buyer, await uploaded(buyer, anOriginal()))).id));
+      orderKit(buyer, kitRequest((await generate(buyer, await uploaded(buyer, anOriginal()))).id));
     const [shipped, paid, refunded] = [await order(), await order(), await order()];
     const leaver = await server.customer();
     const leaversKit = await orderKit(leaver, kitRequest((await generate(leaver, await uploaded(leaver))).id));

@@ -11,4 +11,5 @@ export const publisherDesignFiles = (): { id: string; file: string }[] =>
     return { id: newId(), file };
   });
 
-export const publisherDesigns = (): Design[] => publisherDesignFiles().map(({ file }) => readChecked(file, designSchema));
+export const publisherDesigns = (): Design[] =>
+  publisherDesignFiles().map(({ file }) => readChecked(file, designSchema));

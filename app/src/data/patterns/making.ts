@@ -1,5 +1,12 @@
 import { patternQuoteSchema, patternSchema } from '@pressleaf/core/api';
-import type { Pattern, PatternCost, PatternQuilt, PatternQuote, PatternVariant, SubmissionChoice } from '@pressleaf/core/api';
+import type {
+  Pattern,
+  PatternCost,
+  PatternQuilt,
+  PatternQuote,
+  PatternVariant,
+  SubmissionChoice,
+} from '@pressleaf/core/api';
 import { signedInUserId } from '../account/accountFolder';
 import { api, noReply } from '../api/client';
 import { reload } from '../api/queryClient';

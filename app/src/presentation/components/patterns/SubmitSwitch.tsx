@@ -19,5 +19,7 @@ export default function SubmitSwitch({ design, value, onChange, disabled }: Prop
     if (!on || (design && !hasOwnArtwork(design))) onChange({ submitToStore: on });
     else if (await confirm(shelfStrings.rights)) onChange({ submitToStore: true, hasRightToShare: true });
   };
-  return <SwitchRow {...patternStrings.submit} value={value.submitToStore ?? false} disabled={disabled} onChange={change} />;
+  return (
+    <SwitchRow {...patternStrings.submit} value={value.submitToStore ?? false} disabled={disabled} onChange={change} />
+  );
 }
