@@ -1,12 +1,4 @@
-import {
-  lacksArtwork,
-  missingArtwork,
-  type Catalog,
-  type Design,
-  type FabricLook,
-  type MissingArtwork,
-} from '@pressleaf/core';
-import type { MaterialLine } from '@pressleaf/core/yardage';
+import { lacksArtwork, missingArtwork, type Catalog, type Design, type MissingArtwork } from '@pressleaf/core';
 
 /** The message names what is missing and is fit to show. */
 export class MissingArtworkError extends Error {
@@ -20,9 +12,3 @@ export class MissingArtworkError extends Error {
 export function requireArtwork(design: Design, catalog: Catalog): void {
   if (lacksArtwork(design, catalog)) throw new MissingArtworkError(missingArtwork(design, catalog));
 }
-
-export interface FabricLine extends MaterialLine {
-  readonly look: FabricLook;
-}
-
-export const hasLook = (line: MaterialLine): line is FabricLine => line.look !== undefined;

@@ -4,8 +4,8 @@ import { zipCutFiles } from './cutFiles/cutFiles';
 import { fusibleSheetsOf } from './fusibleWeb';
 import { coverPicturePx } from './pdf/cover';
 import { countPages, writePdf } from './pdf/writePdf';
-import { loadPainter, paintPictures } from './pictures/patternPictures';
-import { planPattern, requireFeasible, type Plan, type PlanRequest } from './plan';
+import { loadPatternPainter, paintPictures } from './pictures/patternPictures';
+import { planPages, planPieces, type Plan, type PlanRequest } from './plan';
 
 export interface PatternRequest extends PlanRequest {
   readonly catalog: ArtCatalog;
@@ -43,15 +43,15 @@ export async function generatePattern(request: PatternRequest): Promise<Pattern>
     if (Math.floor(percent) > reported) onProgress?.((reported = Math.floor(percent)) / 100);
   };
 
-  requireFeasible(request);
-  // The pictures come first, so that they are compressed, and their memory is freed, while the pattern is planned.
+  const pieces = planPieces(request, done => report(35 * done));
   const picturePx = coverPicturePx(design, paper);
-  const pictures = paintPictures(design, catalog, await loadPainter(design, catalog, picturePx), picturePx);
-  report(15);
-  const plan = planPattern(request, done => report(15 + 50 * done));
+  // The pictures are compressed on other threads while the pages are planned.
+  const pictures = paintPictures(design, catalog, await loadPatternPainter(design, catalog, picturePx), picturePx);
+  report(45);
+  const plan = planPages(pieces, catalog, done => report(45 + 22 * done));
   const cutFiles = zipCutFiles(plan.lines, plan.pieces);
-  report(70);
-  const { pdf, pageCount } = await writePdf(plan, await pictures, done => report(70 + 29 * done));
+  report(75);
+  const { pdf, pageCount } = await writePdf(plan, await pictures, done => report(75 + 24 * done));
   report(100);
   return { ...summaryOf(plan, pageCount), pdf, cutFiles };
 }

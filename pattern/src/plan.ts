@@ -2,7 +2,6 @@ import {
   boxHeight,
   boxWidth,
   cutListOf,
-  fabricLookOf,
   LimitError,
   runWhole,
   type Catalog,
@@ -13,7 +12,8 @@ import {
 } from '@pressleaf/core';
 import type { Paper } from '@pressleaf/core/api';
 import { materialsFor, type Materials } from '@pressleaf/core/yardage';
-import { hasLook, requireArtwork, type FabricLine } from './artwork';
+import { requireArtwork } from './artwork';
+import { hasLook, lineOf, type FabricLine } from './fabricLines';
 import { draftFusingGuide, tileFusingGuide } from './layout/fusingGuide';
 import { windowOf } from './layout/paper';
 import { layOutPlacementSheets, type PlacementPage } from './layout/placementSheets';
@@ -51,51 +51,35 @@ export interface Plan extends PiecePlan {
   readonly fusing: TiledSheet;
 }
 
-function largeRectangles({ design, catalog, paper }: PlanRequest, { pieces }: Stack): Map<StackedPiece, Size> {
+function largeRectangles({ pieces }: Stack, lines: readonly FabricLine[], paper: Paper): Map<StackedPiece, Size> {
   const page = windowOf(paper);
   const fitsPage = (...sides: number[]): boolean =>
     Math.min(...sides) <= page.widthIn && Math.max(...sides) <= page.heightIn;
   const rectangles = new Map<StackedPiece, Size>();
   for (const piece of pieces.filter(({ box }) => !fitsPage(boxWidth(box), boxHeight(box)))) {
-    const size = rectangleSizeOf(
-      piece,
-      fabricLookOf(design, catalog, piece.placed.placement.fabricId)?.directional === true,
-    );
+    const size = rectangleSizeOf(piece, lineOf(piece, lines).look.directional === true);
     if (size && !fitsPage(size.widthIn, size.heightIn)) rectangles.set(piece, size);
   }
   return rectangles;
 }
 
 /** Throws `MissingArtworkError` or `LimitError`, both with a message fit to show. */
-export function requireFeasible({ design, catalog }: PlanRequest): void {
+export function planPieces(request: PlanRequest, onProgress?: (done: number) => void): PiecePlan {
+  const { design, catalog, paper, wholeShapes = false } = request;
   requireArtwork(design, catalog);
   const refusal = refusalOf(design, catalog);
   if (refusal) throw new LimitError(refusal);
-}
 
-export function planPieces(request: PlanRequest, onProgress?: (done: number) => void): PiecePlan {
-  const { design, catalog, paper, wholeShapes = false } = request;
-  requireFeasible(request);
-  const cutList = runWhole(cutListOf(design, catalog, { wholeShapes }), done => onProgress?.(0.7 * done));
+  const cutList = runWhole(cutListOf(design, catalog, { wholeShapes }), done => onProgress?.(0.8 * done));
   const materials = runWhole(materialsFor(design, catalog, cutList));
   const stack = stackPieces(design, cutList.pieces);
-  const rectangles = largeRectangles(request, stack);
+  const lines = materials.lines.filter(hasLook);
+  const rectangles = largeRectangles(stack, lines, paper);
   onProgress?.(1);
-  return {
-    ...cutList,
-    ...stack,
-    design,
-    paper,
-    wholeShapes,
-    materials,
-    lines: materials.lines.filter(hasLook),
-    rectangles,
-  };
+  return { ...cutList, ...stack, design, paper, wholeShapes, materials, lines, rectangles };
 }
 
-/** Throws `MissingArtworkError` or `LimitError`, both with a message fit to show. */
-export function planPattern(request: PlanRequest, onProgress?: (done: number) => void): Plan {
-  const plan = planPieces(request, done => onProgress?.(0.65 * done));
+export function planPages(plan: PiecePlan, catalog: Catalog, onProgress?: (done: number) => void): Plan {
   const { design, pieces, rectangles, lines, wholeShapes } = plan;
   const window = windowOf(plan.paper);
   const tracing = layOutTracingGuide(
@@ -103,11 +87,14 @@ export function planPattern(request: PlanRequest, onProgress?: (done: number) =>
     lines,
     window,
   );
-  onProgress?.(0.8);
+  onProgress?.(0.7);
   const runs = pieceRuns(design, pieces);
-  const placement = layOutPlacementSheets(unitsOf(design, request.catalog, runs, wholeShapes), window);
-  onProgress?.(0.9);
+  const placement = layOutPlacementSheets(unitsOf(design, catalog, runs, wholeShapes), window);
+  onProgress?.(0.85);
   const guide = tileFusingGuide(draftFusingGuide(design, plan, window));
   onProgress?.(1);
   return { ...plan, runs, tracing, placement, fusing: pieces.length > 0 ? guide : { ...guide, tiles: [] } };
 }
+
+/** Throws as `planPieces` does. */
+export const planPattern = (request: PlanRequest): Plan => planPages(planPieces(request), request.catalog);

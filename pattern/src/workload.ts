@@ -92,7 +92,7 @@ function overlapOf(extents: readonly Extent[]): number {
   return overlap;
 }
 
-export function workloadOf(design: Design, catalog: Catalog): Workload {
+function workloadOf(design: Design, catalog: Catalog): Workload {
   const extents = placedPieces(design, catalog).flatMap(placed => {
     const limit = cuttingBox(design, placed.placement.underBorders);
     return boxesOverlap(limit, placed.bounds) ? [extentOf(placed, limit)] : [];

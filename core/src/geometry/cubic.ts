@@ -1,4 +1,4 @@
-import { distance, pointAlong, type Point } from './point';
+import { distance, ORIGIN, pointAlong, type Point } from './point';
 import type { Ring } from './region';
 import { vertexAt } from './vertices';
 
@@ -8,21 +8,59 @@ export type Cubic = readonly [start: Point, first: Point, second: Point, end: Po
 type NormalEquations = Record<'aa' | 'ab' | 'bb' | 'aMiss' | 'bMiss', number>;
 
 const SAMPLES = 24;
-const SAMPLED_AT = Array.from({ length: SAMPLES + 1 }, (_, step) => step / SAMPLES);
 /** Keeps a handle still when moving it would hardly change the curve. */
 const DAMPING = 1e-4;
 /** As a share of the chord. A shorter handle would put a kink beside its anchor. */
 const HANDLE = { min: 0.1, max: 1.2 };
 
-export function pointOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): Point {
+function xOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): number {
   const u = 1 - t;
-  return {
-    x: u * u * (u * a.x + 3 * t * b.x) + t * t * (3 * u * c.x + t * d.x),
-    y: u * u * (u * a.y + 3 * t * b.y) + t * t * (3 * u * c.y + t * d.y),
-  };
+  return u * u * (u * a.x + 3 * t * b.x) + t * t * (3 * u * c.x + t * d.x);
 }
 
-export const sampleCubic = (cubic: Cubic): Ring => SAMPLED_AT.map(t => pointOn(cubic, t));
+function yOn({ 0: a, 1: b, 2: c, 3: d }: Cubic, t: number): number {
+  const u = 1 - t;
+  return u * u * (u * a.y + 3 * t * b.y) + t * t * (3 * u * c.y + t * d.y);
+}
+
+export const pointOn = (cubic: Cubic, t: number): Point => ({ x: xOn(cubic, t), y: yOn(cubic, t) });
+
+/** A curve and points along it. Fitting tries curves by the thousand, so the same points are moved from one to the next. */
+export class SampledCubic {
+  readonly points = Array.from({ length: SAMPLES + 1 }, () => ({ x: NaN, y: NaN }));
+
+  constructor(public cubic: Cubic) {
+    this.become(cubic);
+  }
+
+  become(cubic: Cubic): void {
+    this.cubic = cubic;
+    this.points.forEach((point, step) => {
+      point.x = xOn(cubic, step / SAMPLES);
+      point.y = yOn(cubic, step / SAMPLES);
+    });
+  }
+
+  /** Roughly where the curve comes nearest to a target. It can be a little below 0 or above 1. */
+  nearestParameter({ x, y }: Point): number {
+    const { cubic, points } = this;
+    let nearest = 0;
+    let least = Infinity;
+    for (let step = 0; step <= SAMPLES; step++) {
+      const point = points[step] ?? ORIGIN;
+      const gap = (point.x - x) * (point.x - x) + (point.y - y) * (point.y - y);
+      if (gap >= least) continue;
+      least = gap;
+      nearest = step;
+    }
+    const t = nearest / SAMPLES;
+    const hereX = xOn(cubic, t);
+    const hereY = yOn(cubic, t);
+    const dx = xOn(cubic, t + 0.01) - hereX;
+    const dy = yOn(cubic, t + 0.01) - hereY;
+    return t + (0.01 * ((x - hereX) * dx + (y - hereY) * dy)) / (dx * dx + dy * dy || 1);
+  }
+}
 
 /** The ends of chords that stay within a tolerance of the curve, by Wang's bound. Its start is left out. */
 export function flattenCubic(cubic: Cubic, tolerance: number): Point[] {
@@ -112,35 +150,23 @@ function solve({ aa, ab, bb, aMiss, bMiss }: NormalEquations): { a: number; b: n
   return { a: (aMiss * bb - bMiss * ab) / determinant, b: (bMiss * aa - aMiss * ab) / determinant };
 }
 
-export function nearestParameter(cubic: Cubic, samples: Ring, target: Point): number {
-  let t = 0;
-  for (let step = 0, least = Infinity; step <= SAMPLES; step++) {
-    const { x, y } = vertexAt(samples, step);
-    const gap = (x - target.x) * (x - target.x) + (y - target.y) * (y - target.y);
-    if (gap >= least) continue;
-    least = gap;
-    t = step / SAMPLES;
-  }
-  const here = pointOn(cubic, t);
-  const ahead = pointOn(cubic, t + 0.01);
-  const dx = ahead.x - here.x;
-  const dy = ahead.y - here.y;
-  return t + (0.01 * ((target.x - here.x) * dx + (target.y - here.y) * dy)) / (dx * dx + dy * dy || 1);
-}
-
 /** One Gauss-Newton step on the two handles' lengths, toward passing through the targets. */
-export function tightenCubic(cubic: Cubic, targets: Ring): Cubic {
-  const [start, first, second, end] = cubic;
-  const [out, back] = [direction(start, first), direction(end, second)];
-  const samples = sampleCubic(cubic);
+export function tightenCubic(curve: SampledCubic, targets: Ring): Cubic {
+  const { cubic } = curve;
+  const { 0: start, 1: first, 2: second, 3: end } = cubic;
+  const out = direction(start, first);
+  const back = direction(end, second);
   const sum = { aa: DAMPING, ab: 0, bb: DAMPING, aMiss: 0, bMiss: 0 };
   for (const target of targets) {
-    const t = nearestParameter(cubic, samples, target);
-    const foot = pointOn(cubic, t);
-    const heading = direction(pointOn(cubic, t - 0.001), pointOn(cubic, t + 0.001));
-    const miss = heading.x * (target.y - foot.y) - heading.y * (target.x - foot.x);
-    const a = 3 * t * (1 - t) ** 2 * (heading.x * out.y - heading.y * out.x);
-    const b = 3 * t * t * (1 - t) * (heading.x * back.y - heading.y * back.x);
+    const t = curve.nearestParameter(target);
+    const dx = xOn(cubic, t + 0.001) - xOn(cubic, t - 0.001);
+    const dy = yOn(cubic, t + 0.001) - yOn(cubic, t - 0.001);
+    const length = Math.sqrt(dx * dx + dy * dy) || 1;
+    const headingX = dx / length;
+    const headingY = dy / length;
+    const miss = headingX * (target.y - yOn(cubic, t)) - headingY * (target.x - xOn(cubic, t));
+    const a = 3 * t * ((1 - t) * (1 - t)) * (headingX * out.y - headingY * out.x);
+    const b = 3 * t * t * (1 - t) * (headingX * back.y - headingY * back.x);
     sum.aa += a * a;
     sum.ab += a * b;
     sum.bb += b * b;

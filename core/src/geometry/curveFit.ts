@@ -1,6 +1,6 @@
 import { simplify, simplifyLine } from './clipping';
-import { direction, doublesBack, roughCubic, sampleCubic, tightenCubic } from './cubic';
-import { distance, distanceToSegment, type Point } from './point';
+import { direction, doublesBack, roughCubic, SampledCubic, straightCubic, tightenCubic } from './cubic';
+import { distance, distanceToSegment, ORIGIN, type Point } from './point';
 import type { Region, Ring } from './region';
 import { turnAt, vertexAt } from './vertices';
 
@@ -23,50 +23,55 @@ const HOPELESS = 2.5;
 /** A handle this long keeps its direction well enough with one decimal fewer. */
 const LONG_HANDLE_IN = { smooth: 0.25, corner: 0.08 };
 
-/** A corner turns sharply, or far more than its neighbours, or between edges too long to be chords of one curve. */
-function isCorner(ring: Ring, index: number, tolerance: number): boolean {
-  const turn = Math.abs(turnAt(ring, index));
-  const beside = Math.max(Math.abs(turnAt(ring, index - 1)), Math.abs(turnAt(ring, index + 1)));
-  const point = vertexAt(ring, index);
-  const edge = Math.min(distance(point, vertexAt(ring, index - 1)), distance(point, vertexAt(ring, index + 1)));
-  return turn > SHARP_TURN || (turn > LONE_TURN && turn > 3 * beside) || turn * edge > 5 * tolerance;
-}
-
 /** Both lines run the same way, so the nearest edge only moves forward. */
 function staysNear(points: Ring, line: Ring, tolerance: number): boolean {
-  let edge = 0;
-  return points.every(point => {
-    while (distanceToSegment(point, vertexAt(line, edge), vertexAt(line, edge + 1)) > tolerance) {
-      if (++edge > line.length - 2) return false;
+  let edge = 1;
+  let start = vertexAt(line, 0);
+  let end = vertexAt(line, 1);
+  for (const point of points) {
+    while (distanceToSegment(point, start, end) > tolerance) {
+      if (++edge >= line.length) return false;
+      start = end;
+      end = vertexAt(line, edge);
     }
-    return true;
-  });
+  }
+  return true;
 }
 
 /** About `count` of a span's points, evenly spread, with both ends. */
 function thinOut(span: Ring, count: number): Ring {
-  const lengths = span.map((point, index) => (index > 0 ? distance(vertexAt(span, index - 1), point) : 0));
-  const spacing = lengths.reduce((sum, length) => sum + length) / count;
-  let gap = spacing;
-  return span.filter((_, index) => {
-    gap += lengths[index] ?? 0;
-    const isDue = gap + (lengths[index + 1] ?? Infinity) / 2 >= spacing;
-    if (isDue) gap = 0;
-    return isDue;
-  });
+  const lengthBefore = (index: number): number => distance(vertexAt(span, index - 1), vertexAt(span, index));
+  let length = 0;
+  for (let index = 1; index < span.length; index++) length += lengthBefore(index);
+  const spacing = length / count;
+  const kept = [vertexAt(span, 0)];
+  for (let index = 1, gap = lengthBefore(1); index < span.length - 1; index++) {
+    const next = lengthBefore(index + 1);
+    if (gap + next / 2 >= spacing) {
+      kept.push(vertexAt(span, index));
+      gap = 0;
+    }
+    gap += next;
+  }
+  kept.push(vertexAt(span, -1));
+  return kept;
 }
 
 class RingFitter {
   private readonly ring: Ring;
   private readonly twiceAround: Ring;
   private readonly tolerance: number;
-  private readonly corners: Set<number>;
+  /** How far the ring turns at each vertex. */
+  private readonly turns: readonly number[];
+  private readonly corners: readonly boolean[];
+  private readonly trial = new SampledCubic(straightCubic(ORIGIN, ORIGIN));
 
   constructor(ring: Ring, tolerance: number, ends: readonly number[] = []) {
     this.ring = ring;
     this.twiceAround = ring.concat(ring);
     this.tolerance = tolerance;
-    this.corners = new Set([...ring.keys()].filter(index => ends.includes(index) || isCorner(ring, index, tolerance)));
+    this.turns = ring.map((_, index) => turnAt(ring, index));
+    this.corners = ring.map((_, index) => ends.includes(index) || this.isCorner(index));
   }
 
   /** The last segment ends where the first starts. */
@@ -86,17 +91,33 @@ class RingFitter {
     return segments;
   }
 
+  private turnAt(index: number): number {
+    return this.turns.at(index % this.ring.length) ?? 0;
+  }
+
+  private lengthAfter(index: number): number {
+    return distance(vertexAt(this.ring, index), vertexAt(this.ring, index + 1));
+  }
+
+  /** A corner turns sharply, or far more than its neighbours, or between edges too long to be chords of one curve. */
+  private isCorner(index: number): boolean {
+    const turn = Math.abs(this.turnAt(index));
+    const beside = Math.max(Math.abs(this.turnAt(index - 1)), Math.abs(this.turnAt(index + 1)));
+    const edge = Math.min(this.lengthAfter(index - 1), this.lengthAfter(index));
+    return turn > SHARP_TURN || (turn > LONE_TURN && turn > 3 * beside) || turn * edge > 5 * this.tolerance;
+  }
+
   /** Whether the edge after a vertex is far too long to be a chord of the curves that it joins. */
   private isStraightSide(index: number): boolean {
-    const lengthAfter = (at: number): number => distance(vertexAt(this.ring, at), vertexAt(this.ring, at + 1));
-    const [length, beside] = [lengthAfter(index), Math.min(lengthAfter(index - 1), lengthAfter(index + 1))];
-    return length > 50 * this.tolerance && length / (length + beside) >= STRAIGHT_SHARE;
+    const length = this.lengthAfter(index);
+    if (length <= 50 * this.tolerance) return false;
+    return length / (length + Math.min(this.lengthAfter(index - 1), this.lengthAfter(index + 1))) >= STRAIGHT_SHARE;
   }
 
   /** The farthest vertex that is worth trying for one curve. */
   private reach(from: number, stop: number): number {
     let to = from + 1;
-    for (let turned = 0; to < stop && Math.abs(turned) < MOST_TURN; to++) turned += turnAt(this.ring, to);
+    for (let turned = 0; to < stop && Math.abs(turned) < MOST_TURN; to++) turned += this.turnAt(to);
     return Math.min(to, from + this.ring.length - 1);
   }
 
@@ -118,26 +139,28 @@ class RingFitter {
     // A curve leaves a corner a little outside its first chord.
     const share = distance(at(0), at(1)) / (distance(at(0), at(1)) + distance(at(1), at(2)));
     const isCurved = !this.hasCornerAt(index + step) && share < STRAIGHT_SHARE;
-    const outward = isCurved ? -step * share * turnAt(this.ring, index + step) : 0;
+    const outward = isCurved ? -step * share * this.turnAt(index + step) : 0;
     const angle = Math.atan2(at(1).y - at(0).y, at(1).x - at(0).x) + outward;
     return { x: Math.cos(angle), y: Math.sin(angle) };
   }
 
   private hasCornerAt(index: number): boolean {
-    return this.corners.has(index % this.ring.length);
+    return this.corners[index % this.ring.length] === true;
   }
 
   private fitSpan(from: number, to: number): Segment | undefined {
     const span = this.twiceAround.slice(from, to + 1);
-    const [start, end] = [vertexAt(span, 0), vertexAt(span, -1)];
+    const start = vertexAt(span, 0);
+    const end = vertexAt(span, -1);
     if (staysNear(span, [start, end], Math.min(this.tolerance / 3, distance(start, end) / 60))) return { end };
     const targets = thinOut(span, TARGETS_PER_CURVE);
     // The full tolerance would make an eye lumpy.
     const allowed = Math.max(this.tolerance / 4, Math.min(this.tolerance, distance(start, end) / 60));
-    let cubic = roughCubic(thinOut(targets, 3), this.tangent(from, 1), this.tangent(to, -1));
+    const { trial } = this;
+    trial.become(roughCubic(thinOut(targets, 3), this.tangent(from, 1), this.tangent(to, -1)));
     for (let step = 0; step < TIGHTENING_STEPS; step++) {
-      cubic = tightenCubic(cubic, targets);
-      const samples = sampleCubic(cubic);
+      trial.become(tightenCubic(trial, targets));
+      const { cubic, points: samples } = trial;
       if (!staysNear(targets, samples, HOPELESS * allowed)) break;
       // A loop can be smaller than the tolerance, so staying near is not enough.
       if (staysNear(span, samples, allowed) && staysNear(samples, span, allowed) && !doublesBack(cubic)) {

@@ -1,6 +1,7 @@
 import { type Cubic, flattenCubic, splitCubic } from './cubic';
 import { fitLineData, fitPathData } from './curveFit';
 import { curveCommand, type EditableOutline, isStraight } from './editable/outline';
+import { FLATTEN_TOLERANCE_IN } from './pathData';
 import type { Point } from './point';
 import { type Region, regionArea, type Ring } from './region';
 import { vertexAt } from './vertices';
@@ -20,7 +21,6 @@ interface Run {
   last: Chord | undefined;
 }
 
-const FLATTEN_TOLERANCE_IN = 0.003;
 const FIT_TOLERANCE_IN = 0.008;
 /** Clipping leaves specks where two edges all but coincide. */
 const SPECK_SQ_IN = 0.0005;

@@ -4,7 +4,8 @@ import { flattenCubic, type Cubic } from './cubic';
 import type { Point } from './point';
 import type { Region } from './region';
 
-const FLATTEN_TOLERANCE_IN = 0.003;
+/** How far the straight edges that stand in for a curve may stray from it. */
+export const FLATTEN_TOLERANCE_IN = 0.003;
 
 /** Whether text is what a piece may hold: closed, absolute M/L/C/Z paths of a sane size. */
 export function isPathData(text: string): boolean {

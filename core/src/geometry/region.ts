@@ -1,6 +1,6 @@
 import { boxOfPoints, type Box } from './box';
 import { applyMatrix, determinant, type Matrix } from './matrix';
-import { distance, distanceToSegment, type Point } from './point';
+import { distance, distanceToSegment, ORIGIN, type Point } from './point';
 
 /** A closed polygon; its last point joins its first. */
 export type Ring = readonly Point[];
@@ -8,27 +8,36 @@ export type Ring = readonly Point[];
 /** Outlines have positive area and holes negative. */
 export type Region = readonly Ring[];
 
-function forEachEdge(region: Region, visit: (start: Point, end: Point) => void): void {
-  for (const ring of region) {
-    let start = ring[ring.length - 1];
-    for (const end of ring) {
-      visit(start ?? end, end);
-      start = end;
-    }
-  }
+export interface RegionEdge {
+  readonly start: Point;
+  readonly end: Point;
 }
+
+// These loops are written out, since a callback for each edge would make them several times slower.
 
 /** Signed, so holes count against it. */
 export function regionArea(region: Region): number {
   let twice = 0;
-  forEachEdge(region, (start, end) => (twice += start.x * end.y - end.x * start.y));
+  for (const ring of region) {
+    let start = ring[ring.length - 1] ?? ORIGIN;
+    for (const end of ring) {
+      twice += start.x * end.y - end.x * start.y;
+      start = end;
+    }
+  }
   return twice / 2;
 }
 
 /** The total length of the edges, those of holes included. */
 export function regionPerimeter(region: Region): number {
   let length = 0;
-  forEachEdge(region, (start, end) => (length += distance(start, end)));
+  for (const ring of region) {
+    let start = ring[ring.length - 1] ?? ORIGIN;
+    for (const end of ring) {
+      length += distance(start, end);
+      start = end;
+    }
+  }
   return length;
 }
 
@@ -54,13 +63,25 @@ export function windingOf(start: Point, end: Point, { x, y }: Point): number {
 
 export function regionContains(region: Region, point: Point): boolean {
   let winding = 0;
-  forEachEdge(region, (start, end) => (winding += windingOf(start, end, point)));
+  for (const ring of region) {
+    let start = ring[ring.length - 1] ?? ORIGIN;
+    for (const end of ring) {
+      winding += windingOf(start, end, point);
+      start = end;
+    }
+  }
   return winding !== 0;
 }
 
 export function distanceToEdge(region: Region, point: Point): number {
   let nearest = Infinity;
-  forEachEdge(region, (start, end) => (nearest = Math.min(nearest, distanceToSegment(point, start, end))));
+  for (const ring of region) {
+    let start = ring[ring.length - 1] ?? ORIGIN;
+    for (const end of ring) {
+      nearest = Math.min(nearest, distanceToSegment(point, start, end));
+      start = end;
+    }
+  }
   return nearest;
 }
 

@@ -1,7 +1,8 @@
 import { boxOfBoxes, groupBy, slugOf, type CutPiece } from '@pressleaf/core';
-import { INCHES_PER_YARD, type ClothArea } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../artwork';
+import type { ClothArea } from '@pressleaf/core/yardage';
+import { clothOf, type FabricLine } from '../fabricLines';
 import { transformBox } from '../geometry/moves';
+import { piecesByLabel } from '../pieces/patternPieces';
 import { shapeOfBox, shapeOfPiece, sheetOf, type CutShape } from './cutShapes';
 import { svgOf, zipOf } from './formats';
 
@@ -24,8 +25,9 @@ const rectanglesOf = (areas: readonly ClothArea[]): CutShape[] =>
   });
 
 /** In the cutting layout, rectangles touch, and would open as one slab. Half of the spare cloth goes to part them. */
-function spreadOut({ layout, buyYards }: FabricLine): ClothArea[] {
-  const spareIn = buyYards * INCHES_PER_YARD - boxOfBoxes(layout.map(area => area.box)).bottom;
+function spreadOut(line: FabricLine): ClothArea[] {
+  const { layout } = line;
+  const spareIn = clothOf(line).heightIn - boxOfBoxes(layout.map(area => area.box)).bottom;
   const gapIn = Math.min(WIDEST_GAP_IN, spareIn / 2 / layout.length);
   return layout.map((area, index) => ({
     ...area,
@@ -48,6 +50,6 @@ function shapesOnCloth(line: FabricLine, pieces: ReadonlyMap<string, CutPiece>):
 
 /** A zip of exactly one SVG for each fabric. */
 export function zipCutFiles(lines: readonly FabricLine[], pieces: readonly CutPiece[]): Buffer {
-  const byLabel = new Map(pieces.map(piece => [piece.label, piece]));
+  const byLabel = piecesByLabel(pieces);
   return zipOf(lines.map(line => [cutFileName(line), svgOf(sheetOf(shapesOnCloth(line, byLabel)), line.look.color)]));
 }

@@ -1,12 +1,13 @@
 import {
   boxHeight,
   boxOfBoxes,
+  boxOfPoints,
   boxRing,
   boxWidth,
   chainMatrices,
   curvesOf,
   IDENTITY,
-  regionBounds,
+  pointsOf,
   transformRegion,
   type Box,
   type Curves,
@@ -17,13 +18,16 @@ import {
 } from '@pressleaf/core';
 
 /** Something for a blade to follow, in inches. */
-export interface CutShape extends Curves {
+export interface CutShape {
   /** Its name in an SVG. */
   readonly id: string;
   /** Its name in the printed pattern. */
   readonly label: string;
-  /** The same line in short, straight steps, already in its place. */
+  readonly curves: Curves;
+  /** The same line in short, straight steps. */
   readonly outline: Region;
+  /** Takes both to their place in the file. */
+  readonly matrix: Matrix;
 }
 
 /** What one file holds. Its shapes reach from 0,0 to its width and height, which is how cutter software measures it. */
@@ -31,31 +35,28 @@ export interface CutSheet extends Size {
   readonly shapes: readonly CutShape[];
 }
 
-const moved = (shape: CutShape, matrix: Matrix): CutShape => ({
-  ...shape,
-  matrix: chainMatrices(shape.matrix, matrix),
-  outline: transformRegion(shape.outline, matrix),
+export const shapeOfPiece = (piece: CutPiece, matrix: Matrix): CutShape => ({
+  id: `piece-${piece.label}`,
+  label: piece.label,
+  curves: curvesOf(piece),
+  outline: piece.outline,
+  matrix,
 });
-
-export const shapeOfPiece = (piece: CutPiece, matrix: Matrix): CutShape =>
-  moved({ id: `piece-${piece.label}`, label: piece.label, ...curvesOf(piece), outline: piece.outline }, matrix);
 
 export function shapeOfBox(id: string, box: Box): CutShape {
   const corners = boxRing(box);
-  return {
-    id,
-    label: id,
-    pathData: `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`,
-    matrix: IDENTITY,
-    outline: [corners],
-  };
+  const pathData = `M${corners.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
+  return { id, label: id, curves: { pathData, matrix: IDENTITY }, outline: [corners], matrix: IDENTITY };
 }
 
 export function sheetOf(shapes: readonly CutShape[]): CutSheet {
-  const bounds = boxOfBoxes(shapes.map(shape => regionBounds(shape.outline)));
+  const bounds = boxOfBoxes(shapes.map(({ outline, matrix }) => boxOfPoints(pointsOf(outline), matrix)));
+  const toCorner: Matrix = [1, 0, 0, 1, -bounds.left, -bounds.top];
   return {
     widthIn: boxWidth(bounds),
     heightIn: boxHeight(bounds),
-    shapes: shapes.map(shape => moved(shape, [1, 0, 0, 1, -bounds.left, -bounds.top])),
+    shapes: shapes.map(shape => ({ ...shape, matrix: chainMatrices(shape.matrix, toCorner) })),
   };
 }
+
+export const outlineInFile = ({ outline, matrix }: CutShape): Region => transformRegion(outline, matrix);

@@ -1,9 +1,9 @@
 import { constants, deflateRawSync } from 'node:zlib';
-import { roundStored, type Curves } from '@pressleaf/core';
+import { chainMatrices, roundStored } from '@pressleaf/core';
 import { DxfWriter, LWPolylineFlags, Units } from '@tarikjabiri/dxf';
 import { Zip, ZipPassThrough } from 'fflate';
 import svgpath from 'svgpath';
-import type { CutSheet } from './cutShapes';
+import { outlineInFile, type CutShape, type CutSheet } from './cutShapes';
 
 /** Cricut and Silhouette both read this many of an SVG's units as an inch, whatever the file says. */
 const UNITS_PER_INCH = 72;
@@ -13,10 +13,10 @@ const DEFLATED = 8;
 const toUnits = (inches: number): number => Math.round(inches * UNITS_PER_INCH * 1000) / 1000 + 0;
 
 /** In the SVG's units, with every subpath closed. */
-function closedPath({ pathData, matrix }: Curves): string {
+function closedPath({ curves, matrix }: CutShape): string {
   const commands: string[] = [];
-  svgpath(pathData)
-    .matrix([...matrix])
+  svgpath(curves.pathData)
+    .matrix([...chainMatrices(curves.matrix, matrix)])
     .iterate(([command, ...numbers]) => {
       if (command === 'M' && commands.length > 0) commands.push('Z');
       if (command !== 'Z') commands.push(command + numbers.map(toUnits).join(' '));
@@ -39,7 +39,7 @@ export function dxfOf({ widthIn, heightIn, shapes }: CutSheet): string {
   dxf.setUnits(Units.Inches);
   dxf.setVariable('$EXTMIN', { 10: 0, 20: 0, 30: 0 });
   dxf.setVariable('$EXTMAX', { 10: roundStored(widthIn), 20: roundStored(heightIn), 30: 0 });
-  for (const ring of shapes.flatMap(shape => shape.outline)) {
+  for (const ring of shapes.flatMap(outlineInFile)) {
     const vertices = ring.map(({ x, y }) => ({ point: { x: roundStored(x), y: roundStored(heightIn - y) } }));
     dxf.addLWPolyline(vertices, { flags: LWPolylineFlags.Closed });
   }

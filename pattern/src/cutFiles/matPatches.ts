@@ -10,21 +10,13 @@ import {
   growBox,
   IDENTITY,
   roundStored,
-  transformRegion,
   type Box,
   type CutPiece,
   type Matrix,
 } from '@pressleaf/core';
 import type { Mat } from '@pressleaf/core/api';
-import {
-  CLOTH_WIDTH_IN,
-  INCHES_PER_YARD,
-  patchOf,
-  QUARTER_TURN,
-  roundUp,
-  SQUARING_UP_IN,
-} from '@pressleaf/core/yardage';
-import type { FabricLine } from '../artwork';
+import { patchOf, QUARTER_TURN, roundUp, SQUARING_UP_IN } from '@pressleaf/core/yardage';
+import { clothOf, type FabricLine } from '../fabricLines';
 import { FreeSpace } from '../geometry/freeSpace';
 import { boxOfSize, fitsIn, HALF_TURN, sizeOfBox } from '../geometry/moves';
 import { areaOfAll, boxOfPosition, largestFirst, nest, shiftTo, type Nestable } from '../geometry/nesting';
@@ -96,7 +88,7 @@ function nestable(piece: CutPiece, directional: boolean): NestablePiece {
   const upright = patchOf(piece, directional).matrix;
   const orientations = (directional ? [IDENTITY] : TURNS).map(turn => {
     const matrix = chainMatrices(upright, turn);
-    return { matrix, silhouette: silhouetteOf(transformRegion(piece.outline, matrix)) };
+    return { matrix, silhouette: silhouetteOf(piece.outline, matrix) };
   });
   return { piece, orientations };
 }
@@ -149,7 +141,8 @@ export function matPatchesOf(line: FabricLine, pieces: ReadonlyMap<string, CutPi
   });
   const plain = rowPatches(inRows, mat);
   if (plain.length === 0) return [];
-  const cloth = boxOfSize({ widthIn: CLOTH_WIDTH_IN, heightIn: line.buyYards * INCHES_PER_YARD - SQUARING_UP_IN });
+  const { widthIn, heightIn } = clothOf(line);
+  const cloth = boxOfSize({ widthIn, heightIn: heightIn - SQUARING_UP_IN });
   const byHand = line.layout.filter(area => !isCutOnMat(area, mat));
   const rooms = byHand.reduce((left, area) => roomsAfter(left, area.box), [cloth]);
   const nestables = inRows.map(({ piece }) => nestable(piece, line.look.directional === true));

@@ -1,8 +1,9 @@
 import { boxWidth, chainMatrices, IDENTITY, nearestEighth, type Box, type CutPiece, type Size } from '@pressleaf/core';
 import type { Mat } from '@pressleaf/core/api';
 import { QUARTER_TURN } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../artwork';
+import type { FabricLine } from '../fabricLines';
 import { sizeOfBox, transformBox } from '../geometry/moves';
+import { piecesByLabel } from '../pieces/patternPieces';
 import { shapeOfPiece, sheetOf, type CutSheet } from './cutShapes';
 import { matPatchesOf } from './matPatches';
 import { isCutOnMat, MATS } from './mats';
@@ -33,7 +34,7 @@ export interface Matful {
 const decimalSize = ({ widthIn, heightIn }: Size): string => `${widthIn.toFixed(2)}x${heightIn.toFixed(2)}in`;
 
 export function matfulsOf({ lines, pieces }: Cutting, mat: Mat): Matful[] {
-  const byLabel = new Map(pieces.map(piece => [piece.label, piece]));
+  const byLabel = piecesByLabel(pieces);
   const patches = lines.flatMap(line => matPatchesOf(line, byLabel, mat).map(patch => ({ line, ...patch })));
   const digits = Math.max(2, String(patches.length).length);
   return patches.map(({ line, box, pieces: laid }, index) => {

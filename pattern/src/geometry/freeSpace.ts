@@ -1,5 +1,9 @@
-import { boxWidth, roundStored, sumOf, type Box, type Point, type Region } from '@pressleaf/core';
-import { ROW_IN, rowsIn, RowSpans, spansByRow, type Silhouette, type Span } from './silhouette';
+import { roundStored, sumOf } from '@pressleaf/core';
+import { type Box, boxWidth } from '@pressleaf/core/geometry/box';
+import type { Point } from '@pressleaf/core/geometry/point';
+import type { Region } from '@pressleaf/core/geometry/region';
+import { BlankRow } from './blankRow';
+import { ROW_IN, rowsIn, RowSpans, spansByRow, type Silhouette } from './silhouette';
 
 const GAP_ROWS = 3;
 /** The least distance between two shapes. */
@@ -15,19 +19,20 @@ const GAP_BY_ROW = Array.from({ length: 2 * GAP_ROWS + 1 }, (_, step) => {
 export class FreeSpace {
   /** In square inches. */
   area: number;
-  /** For each row, its blank stretches from left to right. */
-  private rows: (readonly Span[])[];
 
-  constructor(readonly box: Box) {
-    const whole = [{ left: box.left, right: box.right }];
-    this.rows = Array<readonly Span[]>(rowsIn(box)).fill(whole);
+  constructor(
+    readonly box: Box,
+    private readonly rows: readonly BlankRow[] = Array.from({ length: rowsIn(box) }, () => BlankRow.across(box)),
+  ) {
     // Multiplied in the same order as a silhouette's, so that one which fills the room is never rounded past it.
-    this.area = ROW_IN * (this.rows.length * boxWidth(box));
+    this.area = ROW_IN * (rows.length * boxWidth(box));
   }
 
   copy(): FreeSpace {
-    const copy = new FreeSpace(this.box);
-    copy.rows = [...this.rows];
+    const copy = new FreeSpace(
+      this.box,
+      this.rows.map(row => row.within(this.box)),
+    );
     copy.area = this.area;
     return copy;
   }
@@ -35,31 +40,31 @@ export class FreeSpace {
   /** A copy of just the part that lies in a box. */
   within({ left, top, right, bottom }: Box): FreeSpace {
     const first = Math.ceil((top - this.box.top) / ROW_IN);
-    const part = new FreeSpace({ left, top: this.box.top + first * ROW_IN, right, bottom });
-    part.rows = part.rows.map((_, row) =>
-      (this.rows[first + row] ?? [])
-        .map(blank => ({ left: Math.max(left, blank.left), right: Math.min(right, blank.right) }))
-        .filter(blank => blank.left < blank.right),
-    );
-    part.area = ROW_IN * sumOf(part.rows.flat(), blank => blank.right - blank.left);
+    const box = { left, top: this.box.top + first * ROW_IN, right, bottom };
+    const rows = Array.from({ length: rowsIn(box) }, (_, row) => this.rows[first + row]?.within(box) ?? new BlankRow());
+    const part = new FreeSpace(box, rows);
+    part.area = ROW_IN * sumOf(rows, row => row.length);
     return part;
   }
 
   /** The highest place for the shape's top-left corner, and of those the leftmost. */
   findCorner({ widthIn, heightIn, spans, area }: Silhouette, within: Box): Point | undefined {
+    const firstX = Math.max(within.left, this.box.left);
     const lastX = within.right - widthIn;
-    if (area > this.area || lastX < within.left) return undefined;
-    const lastRow = (within.bottom - this.box.top - heightIn) / ROW_IN;
+    if (area > this.area || lastX < firstX) return undefined;
+    const lastRow = Math.floor((within.bottom - this.box.top - heightIn) / ROW_IN);
     // The span that was blocked in one row is likely to be blocked in the next, so it is tested first.
     let next = 0;
     for (let row = Math.ceil((within.top - this.box.top) / ROW_IN); row <= lastRow; row++) {
-      let x = within.left;
-      for (let fitted = 0; x <= lastX;) {
-        if (fitted === spans.count) return { x, y: this.box.top + row * ROW_IN };
-        const slid = this.slideRight(row + next, spans.left(next), spans.right(next), x);
+      let x = firstX;
+      for (let fitted = 0; ; next = next + 1 < spans.count ? next + 1 : 0) {
+        const blanks = this.rows[row + next];
+        if (!blanks) break;
+        const slid = blanks.slideRight(spans.left(next), spans.right(next), x);
+        if (slid > lastX) break;
         fitted = slid === x ? fitted + 1 : 1;
         x = slid;
-        if (x <= lastX) next = (next + 1) % spans.count;
+        if (fitted === spans.count) return { x, y: this.box.top + row * ROW_IN };
       }
     }
     return undefined;
@@ -67,7 +72,7 @@ export class FreeSpace {
 
   isBlank(box: Box): boolean {
     for (let row = this.rowAt(box.top); row <= this.rowAt(box.bottom); row++) {
-      if (this.slideRight(row, box.left, box.right, 0) > 0) return false;
+      if (this.rows[row]?.slideRight(box.left, box.right, 0) !== 0) return false;
     }
     return true;
   }
@@ -89,10 +94,8 @@ export class FreeSpace {
 
   /** Unlike `take`, this leaves a shape's holes and bays free for others. */
   takeRegion(region: Region): void {
-    for (const [row, spans] of spansByRow(region, this.box.top)) {
-      for (const { left, right } of spans) {
-        GAP_BY_ROW.forEach((gap, step) => this.strikeOut(row + step - GAP_ROWS, left - gap, right + gap));
-      }
+    for (const { row, left, right } of spansByRow(region, this.box.top)) {
+      GAP_BY_ROW.forEach((gap, step) => this.strikeOut(row + step - GAP_ROWS, left - gap, right + gap));
     }
   }
 
@@ -106,24 +109,8 @@ export class FreeSpace {
     return Math.floor((y - this.box.top) / ROW_IN);
   }
 
-  /** The least shift, from `x` on, that puts a span on blank paper. */
-  private slideRight(row: number, left: number, right: number, x: number): number {
-    for (const blank of this.rows[row] ?? []) {
-      const shift = Math.max(x, blank.left - left);
-      if (shift + right <= blank.right) return shift;
-    }
-    return Infinity;
-  }
-
   private strikeOut(row: number, left: number, right: number): void {
-    const blanks = this.rows[row];
-    if (!blanks || left > right) return;
-    const kept: Span[] = [];
-    for (const blank of blanks) {
-      this.area -= ROW_IN * Math.max(0, Math.min(right, blank.right) - Math.max(left, blank.left));
-      if (blank.left < left) kept.push({ left: blank.left, right: Math.min(left, blank.right) });
-      if (blank.right > right) kept.push({ left: Math.max(right, blank.left), right: blank.right });
-    }
-    this.rows[row] = kept;
+    const blanks = row >= 0 && left <= right ? this.rows[row] : undefined;
+    if (blanks) this.area -= ROW_IN * blanks.strikeOut(left, right);
   }
 }

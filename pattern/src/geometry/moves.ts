@@ -5,12 +5,13 @@ import type { Point } from '@pressleaf/core/geometry/point';
 
 /** Templates are ironed to the back of the cloth, so each is the mirror image of its piece. */
 export const MIRRORED: Matrix = [-1, 0, 0, 1, 0, 0];
-export const MIRRORED_ON_ITS_SIDE: Matrix = [0, 1, 1, 0, 0, 0];
 export const HALF_TURN: Matrix = [-1, 0, 0, -1, 0, 0];
 
 export const boxOfSize = ({ widthIn, heightIn }: Size): Box => ({ left: 0, top: 0, right: widthIn, bottom: heightIn });
 
 export const sizeOfBox = (box: Box): Size => ({ widthIn: boxWidth(box), heightIn: boxHeight(box) });
+
+export const boxDiagonal = (box: Box): number => Math.hypot(boxWidth(box), boxHeight(box));
 
 export const transformBox = (box: Box, matrix: Matrix): Box => boxOfPoints(boxRing(box), matrix);
 

@@ -1,6 +1,8 @@
-import { clamp, groupBy, type Size, sumOf } from '@pressleaf/core';
-import { type Box, boxHeight, boxWidth } from '@pressleaf/core/geometry/box';
-import { type Region, regionBounds, type Ring } from '@pressleaf/core/geometry/region';
+import type { Size } from '@pressleaf/core';
+import { type Box, boxHeight, boxOfPoints, boxWidth } from '@pressleaf/core/geometry/box';
+import { IDENTITY, type Matrix } from '@pressleaf/core/geometry/matrix';
+import { pointsOf, type Region } from '@pressleaf/core/geometry/region';
+import { vertexAt } from '@pressleaf/core/geometry/vertices';
 import { HALF_TURN, transformBox } from './moves';
 
 /** Shapes are nested a row of this height at a time. */
@@ -8,12 +10,15 @@ export const ROW_IN = 0.088;
 
 /** A span for each of a number of rows, which starts empty and only widens. Plain numbers, since there are millions. */
 export class RowSpans {
-  private readonly lefts: number[];
-  private readonly rights: number[];
+  private readonly lefts: number[] = [];
+  private readonly rights: number[] = [];
 
   constructor(readonly count: number) {
-    this.lefts = Array<number>(count).fill(Infinity);
-    this.rights = Array<number>(count).fill(-Infinity);
+    // An array that is made at its full length may have gaps, which makes every read of it slower.
+    for (let row = 0; row < count; row++) {
+      this.lefts.push(Infinity);
+      this.rights.push(-Infinity);
+    }
   }
 
   left(row: number): number {
@@ -30,7 +35,9 @@ export class RowSpans {
   }
 
   get area(): number {
-    return ROW_IN * sumOf(this.lefts, (left, row) => Math.max(0, this.right(row) - left));
+    let length = 0;
+    for (let row = 0; row < this.count; row++) length += Math.max(0, this.right(row) - this.left(row));
+    return ROW_IN * length;
   }
 }
 
@@ -52,25 +59,33 @@ const silhouetteFrom = (box: Box, spans: RowSpans): Silhouette => ({
   area: spans.area,
 });
 
-export function silhouetteOf(region: Region): Silhouette {
-  const box = regionBounds(region);
+/** Of a region as a matrix leaves it. It makes no moved copy of the points, since most silhouettes are only tried. */
+export function silhouetteOf(region: Region, matrix: Matrix = IDENTITY): Silhouette {
+  const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = matrix;
+  const box = boxOfPoints(pointsOf(region), matrix);
   const { left, top } = box;
-  const across = { min: 0, max: boxWidth(box) };
+  const widthIn = boxWidth(box);
   const rows = new RowSpans(rowsIn(box));
   for (const ring of region) {
-    ring.forEach((end, index) => {
-      const start = ring[(index || ring.length) - 1] ?? end;
-      const from = Math.floor((start.y - top) / ROW_IN);
-      const to = Math.floor((end.y - top) / ROW_IN);
-      rows.widen(to, end.x - left, end.x - left);
+    const last = vertexAt(ring, -1);
+    let startX = a * last.x + c * last.y + e;
+    let startY = b * last.x + d * last.y + f;
+    for (const { x, y } of ring) {
+      const endX = a * x + c * y + e;
+      const endY = b * x + d * y + f;
+      const from = Math.floor((startY - top) / ROW_IN);
+      const to = Math.floor((endY - top) / ROW_IN);
+      rows.widen(to, endX - left, endX - left);
       for (let row = Math.min(from, to) + 1; row <= Math.max(from, to); row++) {
-        const exact = start.x - left + ((end.x - start.x) * (top + row * ROW_IN - start.y)) / (end.y - start.y);
+        const exact = startX - left + ((endX - startX) * (top + row * ROW_IN - startY)) / (endY - startY);
         // Rounding must not leave a span wider than the box, or a shape that just fits a page would find no place on it.
-        const crossing = clamp(exact, across);
+        const crossing = Math.max(0, Math.min(widthIn, exact));
         rows.widen(row - 1, crossing, crossing);
         rows.widen(row, crossing, crossing);
       }
-    });
+      startX = endX;
+      startY = endY;
+    }
   }
   return silhouetteFrom(box, rows);
 }
@@ -87,57 +102,56 @@ export function halfTurned({ box, widthIn, spans }: Silhouette): Silhouette {
   return silhouetteFrom(transformBox(box, HALF_TURN), rows);
 }
 
-export interface Span {
-  readonly left: number;
-  readonly right: number;
-}
-
-/** A stretch of an outline that stays in one row. It winds by 1 or -1 if it passes down or up through the row's middle. */
-interface Passage {
+/** A stretch of one row, which is counted from the top of a sheet. */
+interface RowSpan {
   readonly row: number;
   left: number;
   right: number;
+}
+
+/** A stretch of an outline that stays in one row. It winds by 1 or -1 if it passes down or up through the row's middle. */
+interface Passage extends RowSpan {
   winding: number;
 }
 
-function passagesOf(ring: Ring, top: number): Passage[] {
+function passagesOf(region: Region, top: number): Passage[] {
   const passages: Passage[] = [];
-  ring.forEach((end, index) => {
-    const start = ring.at(index - 1) ?? end;
-    const from = (start.y - top) / ROW_IN;
-    const to = (end.y - top) / ROW_IN;
-    const step = to < from ? -1 : 1;
-    let entryAt = start.x;
-    for (let row = Math.floor(from); row !== Math.floor(to) + step; row += step) {
-      const exitAt =
-        row === Math.floor(to) ? end.x : start.x + ((end.x - start.x) * (row + Math.max(0, step) - from)) / (to - from);
-      let passage = passages.at(-1);
-      if (passage?.row !== row) passages.push((passage = { row, left: entryAt, right: entryAt, winding: 0 }));
-      passage.left = Math.min(passage.left, exitAt);
-      passage.right = Math.max(passage.right, exitAt);
-      if (from > row + 0.5 !== to > row + 0.5) passage.winding += step;
-      entryAt = exitAt;
+  for (const ring of region) {
+    let start = vertexAt(ring, -1);
+    let passage: Passage | undefined;
+    for (const end of ring) {
+      const from = (start.y - top) / ROW_IN;
+      const to = (end.y - top) / ROW_IN;
+      const step = to < from ? -1 : 1;
+      const lastRow = Math.floor(to);
+      let entryAt = start.x;
+      for (let row = Math.floor(from); row !== lastRow + step; row += step) {
+        const exitAt =
+          row === lastRow ? end.x : start.x + ((end.x - start.x) * (row + Math.max(0, step) - from)) / (to - from);
+        if (passage?.row !== row) passages.push((passage = { row, left: entryAt, right: entryAt, winding: 0 }));
+        passage.left = Math.min(passage.left, exitAt);
+        passage.right = Math.max(passage.right, exitAt);
+        if (from > row + 0.5 !== to > row + 0.5) passage.winding += step;
+        entryAt = exitAt;
+      }
+      start = end;
     }
-  });
+  }
   return passages;
 }
 
-/** Every stretch of each row that a region touches, by the row's number counted from `top`. */
-export function spansByRow(region: Region, top: number): Map<number, Span[]> {
-  const rows = new Map<number, Span[]>();
-  for (const [row, passages] of groupBy(
-    region.flatMap(ring => passagesOf(ring, top)),
-    passage => passage.row,
-  )) {
-    const spans: { left: number; right: number }[] = [];
-    let inside = 0;
-    for (const { left, right, winding } of passages.sort((a, b) => a.left - b.left)) {
-      const last = spans.at(-1);
-      if (last && (inside !== 0 || left <= last.right)) last.right = Math.max(last.right, right);
-      else spans.push({ left, right });
-      inside += winding;
+/** Every stretch of each row that a region touches, with the rows counted from `top`. */
+export function spansByRow(region: Region, top: number): RowSpan[] {
+  const spans: RowSpan[] = [];
+  let last: RowSpan | undefined;
+  let inside = 0;
+  for (const passage of passagesOf(region, top).sort((a, b) => a.row - b.row || (a.left < b.left ? -1 : 1))) {
+    if (last?.row === passage.row && (inside !== 0 || passage.left <= last.right)) {
+      last.right = Math.max(last.right, passage.right);
+    } else {
+      spans.push((last = passage));
     }
-    rows.set(row, spans);
+    inside += passage.winding;
   }
-  return rows;
+  return spans;
 }

@@ -1,6 +1,6 @@
 import { boxRing, growBox, type Size } from '@pressleaf/core';
 import type { Position } from '../geometry/nesting';
-import { ROW_IN } from '../geometry/silhouette';
+import { ROW_IN, RowSpans } from '../geometry/silhouette';
 import type { LooseTemplate, TemplatePosition } from './templates';
 import { TileGrid } from './tileGrid';
 
@@ -16,16 +16,22 @@ interface PagePosition {
 }
 
 function pagesUnder({ orientation: { silhouette }, corner }: Position, grid: TileGrid): Set<number> {
-  const pages = new Set<number>();
   const { spans, heightIn } = silhouette;
+  // How far the template reaches each way in each row of pages.
+  const reach = new RowSpans(grid.rows);
   for (let span = 0; span < spans.count; span++) {
-    const box = {
-      left: corner.x + spans.left(span),
-      top: corner.y + span * ROW_IN,
-      right: corner.x + spans.right(span),
-      bottom: corner.y + Math.min(heightIn, (span + 1) * ROW_IN),
-    };
-    for (const page of grid.indexesUnder(box)) pages.add(page);
+    const last = grid.rowUnder(corner.y + Math.min(heightIn, (span + 1) * ROW_IN));
+    for (let row = grid.rowUnder(corner.y + span * ROW_IN); row <= last; row++) {
+      reach.widen(row, spans.left(span), spans.right(span));
+    }
+  }
+  const pages = new Set<number>();
+  for (let row = 0; row < grid.rows; row++) {
+    if (reach.left(row) > reach.right(row)) continue;
+    const last = grid.columnUnder(corner.x + reach.right(row));
+    for (let column = grid.columnUnder(corner.x + reach.left(row)); column <= last; column++) {
+      pages.add(grid.indexOf({ row, column }));
+    }
   }
   return pages;
 }

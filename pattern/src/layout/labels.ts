@@ -46,8 +46,7 @@ const INSIDE_OFFSETS: Point[] = [
 export type BoxTest = (box: Box) => boolean;
 
 /** In ems. */
-export const labelAdvance = (text: string): number =>
-  fontOf('strong').layout(text).advanceWidth / fontOf('strong').unitsPerEm;
+const labelAdvance = (text: string): number => fontOf('strong').layout(text).advanceWidth / fontOf('strong').unitsPerEm;
 
 /** In ems: the height of a digit or capital. */
 export const LABEL_HEIGHT = 0.73;

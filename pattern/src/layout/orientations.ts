@@ -11,15 +11,13 @@ import {
   ORIGIN,
   pivotMatrix,
   pointsOf,
-  transformRegion,
   type Matrix,
   type Point,
-  type Region,
   type Size,
 } from '@pressleaf/core';
 import { fitsIn, HALF_TURN, MIRRORED } from '../geometry/moves';
 import type { Orientation } from '../geometry/nesting';
-import { halfTurned, silhouetteOf } from '../geometry/silhouette';
+import { halfTurned, silhouetteOf, type Silhouette } from '../geometry/silhouette';
 import { transformSpot } from '../geometry/spot';
 import type { StackedPiece } from '../pieces/stack';
 import { transformLabel, type Label } from './drawing';
@@ -60,9 +58,8 @@ function squareTurns({ outline, box }: StackedPiece): number[] {
   return boxArea(level) < WORTH_LEVELING * boxArea(box) ? [degrees, degrees + 90] : [0, 90];
 }
 
-/** `outline` is as the matrix leaves it. The labels turn with the piece, so they need not be placed again. */
-function bothWaysUp(matrix: Matrix, outline: Region, labels: readonly Label[]): TemplateOrientation[] {
-  const silhouette = silhouetteOf([...outline, ...labels.map(label => boxRing(label.box))]);
+/** The labels turn with the piece, so they need not be placed again. */
+function bothWaysUp(matrix: Matrix, silhouette: Silhouette, labels: readonly Label[]): TemplateOrientation[] {
   const upsideDown = {
     matrix: chainMatrices(matrix, HALF_TURN),
     labels: labels.map(label => transformLabel(label, HALF_TURN)),
@@ -81,9 +78,9 @@ export function orientationsWithin(piece: StackedPiece, caption: Caption, area: 
     if (!fitsIn(boxOfPoints(points, matrix), area)) return [];
     const moved = piece.middles.map(spot => transformSpot(spot, matrix));
     const outline = moved.flatMap(spot => spot.region);
-    return bothWaysUp(matrix, outline, labelEachPart(turnCaption(caption, matrix), outline, moved)).filter(
-      orientation => fitsIn(orientation.silhouette.box, area),
-    );
+    const labels = labelEachPart(turnCaption(caption, matrix), outline, moved);
+    const silhouette = silhouetteOf([...outline, ...labels.map(label => boxRing(label.box))]);
+    return fitsIn(silhouette.box, area) ? bothWaysUp(matrix, silhouette, labels) : [];
   };
   let orientations = (lengthIn < WORTH_TURNING_IN ? [0] : squareTurns(piece)).flatMap(fittingAt);
   for (const degrees of SLANTS_DEG) if (orientations.length === 0) orientations = fittingAt(degrees);
@@ -94,5 +91,5 @@ export function orientationsWithin(piece: StackedPiece, caption: Caption, area: 
 export function unlabeledOrientations(piece: StackedPiece): TemplateOrientation[] {
   return [...new Set([...squareTurns(piece).flatMap(turn => [turn, turn + 30, turn + 60]), 0, 90])]
     .map(turnedBy)
-    .flatMap(matrix => bothWaysUp(matrix, transformRegion(piece.outline, matrix), []));
+    .flatMap(matrix => bothWaysUp(matrix, silhouetteOf(piece.outline, matrix), []));
 }

@@ -1,13 +1,13 @@
-import { boxArea, boxesOverlap, transformRegion, type Box, type Size } from '@pressleaf/core';
-import type { FabricLine } from '../artwork';
+import { boxArea, boxContainsBox, boxesOverlap, transformRegion, type Box, type Size } from '@pressleaf/core';
+import type { FabricLine } from '../fabricLines';
 import { FreeSpace } from '../geometry/freeSpace';
 import { boxOfSize } from '../geometry/moves';
 import { allFit, highestPosition, nest } from '../geometry/nesting';
-import { BLANK, clipDrawing, mergeDrawings, showsIn, type Drawing } from './drawing';
+import { clipDrawing, mergeDrawings, showsIn, type Drawing } from './drawing';
 import { takeTestSquare } from './joinedPages';
 import { drawingOf, templateAt, type LooseTemplate, type Template } from './templates';
 import { TileGrid } from './tileGrid';
-import { tileDrawing, type Tile, type TiledSheet } from './tiling';
+import { chooseTiles, type Tile, type TiledSheet } from './tiling';
 
 /** More fabrics on a page would be a chore to sort. A copy shop's sheet takes more, by its area. */
 const MOST_FABRICS = { onAnyPage: 5, perSqIn: 1 / 25 };
@@ -28,16 +28,26 @@ const drawnAfresh =
   ({ window }: Tile): Drawing =>
     clipDrawing(mergeDrawings(templates.filter(template => mayShowIn(template, window)).map(drawingOf)), window);
 
+/** For each area, the templates that have a line or a label in it. */
+export function templatesIn(areas: readonly Box[], templates: readonly Template[]): Template[][] {
+  const found = areas.map(area => ({ area, templates: [] as Template[] }));
+  for (const template of templates) {
+    let drawing: Drawing | undefined;
+    const isIn = (area: Box): boolean =>
+      boxContainsBox(area, template.box) ||
+      (mayShowIn(template, area) && showsIn((drawing ??= drawingOf(template)), area));
+    for (const each of found) if (isIn(each.area)) each.templates.push(template);
+  }
+  return found.map(each => each.templates);
+}
+
 /** The pages of a grid that these templates lie on. */
 export function tracingPagesOf(templates: readonly Template[], grid: TileGrid): TracingPage[] {
-  const drawings = templates.map(drawingOf);
-  const sheet = { ...tileDrawing(mergeDrawings(drawings), grid), drawingOn: drawnAfresh(templates) };
-  return sheet.tiles.map(tile => {
-    const share = grid.shareOf(tile);
-    const isOnPage = (template: Template, index: number): boolean =>
-      mayShowIn(template, share) && showsIn(drawings[index] ?? BLANK, share);
-    return { sheet, tile, templates: templates.filter(isOnPage) };
-  });
+  const shares = grid.cellsTouching(grid.box).map(cell => grid.shareOf(cell));
+  const byPage = templatesIn(shares, templates);
+  const templatesOn = (tile: Tile): Template[] => byPage[grid.indexOf(tile)] ?? [];
+  const sheet = { ...chooseTiles(grid, tile => templatesOn(tile).length > 0), drawingOn: drawnAfresh(templates) };
+  return sheet.tiles.map(tile => ({ sheet, tile, templates: templatesOn(tile) }));
 }
 
 export function takeRoomFor({ piece, matrix, labels }: Template, room: FreeSpace): void {

@@ -1,13 +1,12 @@
 import { growBox, transformRegion, type Box, type Size } from '@pressleaf/core';
-import type { FabricLine } from '../artwork';
+import type { FabricLine } from '../fabricLines';
 import { highestPosition } from '../geometry/nesting';
-import { showsIn } from './drawing';
 import { FRAME_INSET_IN, onFewestPages, positionOnOwnPages, positionOnPages } from './fewestPages';
 import { JoinedPages } from './joinedPages';
 import { turnCaption } from './labels';
 import { labelEachPage } from './templateLabels';
-import { takeRoomFor, TemplatePage, tracingPagesOf, type TracingPage } from './templatePage';
-import { drawingOf, templateAt, type LooseTemplate, type Template, type TemplatePosition } from './templates';
+import { takeRoomFor, TemplatePage, templatesIn, tracingPagesOf, type TracingPage } from './templatePage';
+import { templateAt, type LooseTemplate, type Template, type TemplatePosition } from './templates';
 
 const MOST_STARTS = 6;
 
@@ -51,9 +50,9 @@ export class TemplateSet {
   openToSmall(): readonly TemplatePage[] {
     const { room, interiors, windows } = this.paper;
     this.paper.takeMarks();
-    const large = this.large.map(template => ({ line: template.line, drawing: drawingOf(template) }));
+    const onPages = templatesIn(windows, this.large);
     this.roomLeft = interiors.map((interior, index) => {
-      const lines = large.filter(({ drawing }) => showsIn(drawing, windows[index] ?? interior)).map(({ line }) => line);
+      const lines = onPages[index]?.map(template => template.line);
       return new TemplatePage(room.within(interior), lines);
     });
     return this.roomLeft;

@@ -1,6 +1,7 @@
-import { boxHeight, boxWidth, chainMatrices, type Box, type Matrix, type Size } from '@pressleaf/core';
+import { chainMatrices, type Box, type Matrix, type Size } from '@pressleaf/core';
 import { printUpOf } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../artwork';
+import type { FabricLine } from '../fabricLines';
+import { boxDiagonal } from '../geometry/moves';
 import { boxOfPosition, shiftTo, type Position, type Nestable } from '../geometry/nesting';
 import type { StackedPiece } from '../pieces/stack';
 import { transformLabel, transformStroke, type Drawing, type Label } from './drawing';
@@ -37,7 +38,7 @@ export function looseTemplate(piece: StackedPiece, line: FabricLine, page: Size)
     text: `${piece.label} ${line.code}`,
     up: line.look.directional ? printUpOf(piece.placed) : undefined,
   };
-  const isMedium = Math.hypot(boxWidth(piece.box), boxHeight(piece.box)) > MEDIUM_SHARE_OF_PAGE * page.widthIn;
+  const isMedium = boxDiagonal(piece.box) > MEDIUM_SHARE_OF_PAGE * page.widthIn;
   const orientations = orientationsWithin(piece, caption, page);
   if (orientations.length === 0)
     return { piece, line, caption, size: 'large', orientations: unlabeledOrientations(piece) };

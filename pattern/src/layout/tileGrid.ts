@@ -90,12 +90,18 @@ export class TileGrid {
     };
   }
 
+  /** The row of pages whose shares hold this height. */
+  rowUnder(y: number): number {
+    return indexUnder(y - this.box.top, this.step.y, this.rows);
+  }
+
+  columnUnder(x: number): number {
+    return indexUnder(x - this.box.left, this.step.x, this.columns);
+  }
+
   /** The page whose share holds a point. */
   cellUnder({ x, y }: Point): Cell {
-    return {
-      row: indexUnder(y - this.box.top, this.step.y, this.rows),
-      column: indexUnder(x - this.box.left, this.step.x, this.columns),
-    };
+    return { row: this.rowUnder(y), column: this.columnUnder(x) };
   }
 
   /** The pages whose shares hold some of a box. */

@@ -60,26 +60,25 @@ function withSpacers(wanted: ReadonlySet<number>, grid: TileGrid): Set<number> {
   return joined;
 }
 
-/** A page is printed if it has a label or a stroke that `matters`, or is needed to join those that do. */
-export function tileDrawing(
-  drawing: Drawing,
-  grid: TileGrid,
-  matters: (stroke: Stroke) => boolean = () => true,
-): TiledSheet {
+/** The pages that are wanted, and those that are needed to join them. */
+export function chooseTiles(grid: TileGrid, isWanted: (tile: Tile) => boolean): Omit<TiledSheet, 'drawingOn'> {
+  const tiles = grid.cellsTouching(grid.box).map(cell => ({ ...cell, window: grid.windowAt(cell) }));
+  const kept = withSpacers(new Set(tiles.filter(isWanted).map(tile => grid.indexOf(tile))), grid);
+  return {
+    grid,
+    tiles: tiles.filter((_, index) => kept.has(index)),
+    leftOut: tiles.filter((_, index) => !kept.has(index)),
+  };
+}
+
+/** A page is wanted if it has a label or a stroke that `matters`. */
+export function tileDrawing(drawing: Drawing, grid: TileGrid, matters: (stroke: Stroke) => boolean): TiledSheet {
   const drawings = cutUp(drawing, grid);
   const drawingOn = (tile: Tile): Drawing => drawings[grid.indexOf(tile)] ?? BLANK;
-  const tiles = drawings.map((_, index) => ({ ...grid.cellAt(index), window: grid.windowAt(grid.cellAt(index)) }));
   // Lines in the outer half of an overlap do not count: the neighboring page has them too.
   const isWanted = (tile: Tile): boolean => {
     const { strokes, labels } = drawingOn(tile);
     return showsIn({ strokes: strokes.filter(matters), labels }, grid.shareOf(tile));
   };
-  const wanted = tiles.filter(isWanted).map(tile => grid.indexOf(tile));
-  const kept = withSpacers(new Set(wanted), grid);
-  return {
-    grid,
-    tiles: tiles.filter((_, index) => kept.has(index)),
-    leftOut: tiles.filter((_, index) => !kept.has(index)),
-    drawingOn,
-  };
+  return { ...chooseTiles(grid, isWanted), drawingOn };
 }

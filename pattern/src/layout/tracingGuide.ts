@@ -1,5 +1,6 @@
-import { batchesOf, boxHeight, boxWidth, groupBy, sumOf, type Size } from '@pressleaf/core';
-import type { FabricLine } from '../artwork';
+import { batchesOf, groupBy, sumOf, type Size } from '@pressleaf/core';
+import type { FabricLine } from '../fabricLines';
+import { boxDiagonal } from '../geometry/moves';
 import { areaOfAll, largestFirst } from '../geometry/nesting';
 import type { StackedPiece } from '../pieces/stack';
 import { TemplatePage, type TracingPage } from './templatePage';
@@ -66,7 +67,7 @@ export function layOutTracingGuide(
 ): TracingPage[] {
   const ofFabric = groupBy(pieces, piece => piece.placed.placement.fabricId);
   const byFabric = lines.flatMap(line => (ofFabric.get(line.fabricId) ?? []).map(piece => ({ piece, line })));
-  const lengthIn = sumOf(pieces, ({ box }) => Math.hypot(boxWidth(box), boxHeight(box)));
+  const lengthIn = sumOf(pieces, ({ box }) => boxDiagonal(box));
   const batchCount = Math.ceil(Math.max(pieces.length / MOST_AT_ONCE.templates, lengthIn / MOST_AT_ONCE.lengthIn));
   const batches = batchesOf(byFabric, Math.ceil(byFabric.length / batchCount) || 1);
   const nested = batches.flatMap(batch =>

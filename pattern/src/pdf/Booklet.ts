@@ -27,6 +27,23 @@ const LONGEST_ENTRY = 20;
 /** Fraunces has no eighths, Greek or Cyrillic. */
 const faceFor = (text: string, face: Face): Face => (face === 'title' && !canSet(face, text) ? 'strong' : face);
 
+/** Breaks at spaces, and within a word only if it is wider than a line. */
+function brokenToFit(text: string, width: number, widthOf: (part: string) => number): string[] {
+  const lines: string[] = [];
+  const space = widthOf(' ');
+  let room = -Infinity;
+  for (const word of text.split(' ')) {
+    const spaced = `${word} `;
+    for (const part of widthOf(spaced) > width + space ? [...spaced] : [spaced]) {
+      const advance = widthOf(part);
+      const startsLine = advance > room + space;
+      lines.push(startsLine ? part : `${lines.pop()}${part}`);
+      room = (startsLine ? width : room) - advance;
+    }
+  }
+  return lines.map(line => line.trim());
+}
+
 /** A PDF in Pressleaf's type. Text never starts a page by itself, and never shows a letter that its face lacks. */
 export class Booklet extends PDFDocument {
   /** The size of the pages being drawn, as they are read. */
@@ -37,7 +54,14 @@ export class Booklet extends PDFDocument {
   private isSideways = false;
   private pageContent = '';
   private readonly channels = new Map<string, string>();
-  private readonly measured = new Map<string, number>();
+  /** The width of each text in each face, in ems. */
+  private readonly measured: Record<Face, Map<string, number>> = {
+    title: new Map(),
+    text: new Map(),
+    strong: new Map(),
+  };
+  /** A paragraph is measured each time that the chapters are laid out, and again when it is drawn. */
+  private readonly broken = new Map<string, readonly string[]>();
 
   constructor(
     readonly paper: Paper,
@@ -101,27 +125,18 @@ export class Booklet extends PDFDocument {
   }
 
   widthOfText(text: string, { face, size, tracking = 0 }: TextStyle): number {
-    const key = `${face} ${text}`;
-    let ems = this.measured.get(key);
-    if (ems === undefined) this.measured.set(key, (ems = this.font(faceFor(text, face), 1).widthOfString(text)));
+    const measured = this.measured[face];
+    let ems = measured.get(text);
+    if (ems === undefined) measured.set(text, (ems = this.font(faceFor(text, face), 1).widthOfString(text)));
     return ems * size + tracking * (text.length - 1);
   }
 
-  /** Breaks at spaces, and within a word only if it is wider than a line. */
-  breakLines(text: string, style: TextStyle, width: number): string[] {
-    const lines: string[] = [];
-    const space = this.widthOfText(' ', style);
-    let room = -Infinity;
-    for (const word of printable(text).split(' ')) {
-      const parts = this.widthOfText(`${word} `, style) > width + space ? [...word, ' '] : [`${word} `];
-      for (const part of parts) {
-        const advance = this.widthOfText(part, style);
-        const startsLine = advance > room + space;
-        lines.push(startsLine ? part : `${lines.pop()}${part}`);
-        room = (startsLine ? width : room) - advance;
-      }
-    }
-    return lines.map(line => line.trim());
+  breakLines(text: string, style: TextStyle, width: number): readonly string[] {
+    const key = `${style.face} ${style.size} ${style.tracking} ${width} ${text}`;
+    let lines = this.broken.get(key);
+    if (!lines)
+      this.broken.set(key, (lines = brokenToFit(printable(text), width, part => this.widthOfText(part, style))));
+    return lines;
   }
 
   heightOfText(text: string, style: TextStyle, width: number): number {

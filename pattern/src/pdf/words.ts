@@ -1,6 +1,6 @@
 import { formatInches, formatSize, formatYards, type CutPiece, type Size } from '@pressleaf/core';
 import { numberList } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../artwork';
+import type { FabricLine } from '../fabricLines';
 
 /** A measure stays on one line with its unit. */
 const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');

@@ -1,7 +1,7 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { fabricIdsOf, type Design } from '@pressleaf/core';
-import { BatikPainter, paintQuilt, pixelsPerInchOf, type ArtCatalog } from '@pressleaf/library';
-import { toJpeg } from './quiltPicture';
+import { paintQuilt, pixelsPerInchOf, type ArtCatalog, type BatikPainter } from '@pressleaf/library';
+import { loadPainter, toJpeg } from './quiltPicture';
 
 const SWATCH_CLOTH_IN = 5;
 const SWATCH_PIXELS_PER_INCH = 24;
@@ -12,13 +12,8 @@ export interface Pictures {
   readonly swatches: ReadonlyMap<string, Buffer>;
 }
 
-export const loadPainter = (design: Design, catalog: ArtCatalog, longSidePx: number): Promise<BatikPainter> =>
-  BatikPainter.load(
-    catalog,
-    fabricIdsOf(design),
-    Math.max(SWATCH_PIXELS_PER_INCH, pixelsPerInchOf(design, longSidePx)),
-    design.ownFabrics,
-  );
+export const loadPatternPainter = (design: Design, catalog: ArtCatalog, longSidePx: number): Promise<BatikPainter> =>
+  loadPainter(design, catalog, Math.max(SWATCH_PIXELS_PER_INCH, pixelsPerInchOf(design, longSidePx)));
 
 function paintSwatch(fabricId: string, painter: BatikPainter): Canvas {
   const sidePx = SWATCH_CLOTH_IN * SWATCH_PIXELS_PER_INCH;

@@ -5,6 +5,9 @@ import { requireArtwork } from '../artwork';
 
 const JPEG_QUALITY = 86;
 
+export const loadPainter = (design: Design, catalog: ArtCatalog, pixelsPerInch: number): Promise<BatikPainter> =>
+  BatikPainter.load(catalog, fabricIdsOf(design), pixelsPerInch, design.ownFabrics);
+
 /** Empties the canvas afterwards, so that its pixels need not wait for the garbage collector. */
 export async function toJpeg(canvas: Canvas): Promise<Buffer> {
   const jpeg = await canvas.encode('jpeg', JPEG_QUALITY);
@@ -15,11 +18,6 @@ export async function toJpeg(canvas: Canvas): Promise<Buffer> {
 /** A JPEG of the finished quilt in its real fabrics. */
 export async function renderQuiltPicture(design: Design, catalog: ArtCatalog, longSidePx: number): Promise<Buffer> {
   requireArtwork(design, catalog);
-  const painter = await BatikPainter.load(
-    catalog,
-    fabricIdsOf(design),
-    pixelsPerInchOf(design, longSidePx),
-    design.ownFabrics,
-  );
+  const painter = await loadPainter(design, catalog, pixelsPerInchOf(design, longSidePx));
   return toJpeg(paintQuilt(design, catalog, painter, longSidePx));
 }

@@ -1,20 +1,15 @@
 import { type Box, boxHeight } from '@pressleaf/core/geometry/box';
 import { distanceToSegment, type Point } from '@pressleaf/core/geometry/point';
-import { type Region, regionBounds, pointCount, windingOf } from '@pressleaf/core/geometry/region';
+import { type RegionEdge, type Region, regionBounds, pointCount, windingOf } from '@pressleaf/core/geometry/region';
 
 /** An edge this far inside an upper piece is really under it, and not just sharing its outline. */
 export const WELL_UNDER_IN = 0.03;
 
 const EDGES_PER_BAND = 3;
 
-interface Edge {
-  readonly start: Point;
-  readonly end: Point;
-}
-
 /** Cloth that lies over other pieces. Its edges are sorted into level bands, since it is asked about many points. */
 export class Cover {
-  private bands: Edge[][] | undefined;
+  private bands: RegionEdge[][] | undefined;
   private readonly bandCount: number;
   private readonly bandsPerInch: number;
 
@@ -45,11 +40,11 @@ export class Cover {
     return Math.max(0, Math.min(this.bandCount - 1, Math.floor((y - this.box.top) * this.bandsPerInch)));
   }
 
-  private sortEdges(): Edge[][] {
-    const bands = Array.from({ length: this.bandCount }, (): Edge[] => []);
+  private sortEdges(): RegionEdge[][] {
+    const bands = Array.from({ length: this.bandCount }, (): RegionEdge[] => []);
     for (const ring of this.region) {
       ring.forEach((end, index) => {
-        const edge: Edge = { start: ring.at(index - 1) ?? end, end };
+        const edge: RegionEdge = { start: ring.at(index - 1) ?? end, end };
         const first = this.bandAt(Math.min(edge.start.y, end.y) - WELL_UNDER_IN);
         const last = this.bandAt(Math.max(edge.start.y, end.y) + WELL_UNDER_IN);
         for (let band = first; band <= last; band++) bands[band]?.push(edge);

@@ -1,16 +1,7 @@
 import svgpath from 'svgpath';
 import { sumOf } from '../../collections';
 import { clamp } from '../../limits';
-import {
-  type Cubic,
-  cubicLength,
-  flattenCubic,
-  nearestParameter,
-  pointOn,
-  sampleCubic,
-  splitCubic,
-  straightCubic,
-} from '../cubic';
+import { type Cubic, cubicLength, flattenCubic, pointOn, SampledCubic, splitCubic, straightCubic } from '../cubic';
 import { applyMatrix, type Matrix } from '../matrix';
 import { distance, distanceToSegment, type Point } from '../point';
 import { type Region, regionArea } from '../region';
@@ -104,7 +95,7 @@ interface Place {
 export function nearestPlace(outline: EditableOutline, target: Point): Place {
   const places = outline.flatMap(loop => loop.map(curve => ({ loop, curve, t: 0, at: curve.cubic[0] })));
   const nearestOnCurve = ({ loop, curve }: Place): Place => {
-    const t = clamp(nearestParameter(curve.cubic, sampleCubic(curve.cubic), target), { min: 0, max: 1 });
+    const t = clamp(new SampledCubic(curve.cubic).nearestParameter(target), { min: 0, max: 1 });
     return { loop, curve, t, at: pointOn(curve.cubic, t) };
   };
   return (

@@ -9,7 +9,7 @@ import {
   type PanelCut,
   type Panels,
 } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../../artwork';
+import { lineOf, type FabricLine } from '../../fabricLines';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, introduction, keepTogether, type Block } from '../flow';
@@ -85,14 +85,11 @@ const joinedPieceRows = ({ lines }: Plan): Row[] =>
   );
 
 const rectangleRows = ({ lines, rectangles }: Plan): Row[] =>
-  [...rectangles].flatMap(([{ label, placed }, measured]) =>
-    lines
-      .filter(line => line.fabricId === placed.placement.fabricId)
-      .map(line => {
-        const way = line.look.directional ? `, ${alongSelvage(measured.heightIn)}` : '';
-        return rowOf(`Piece ${label}`, line, `A plain rectangle, ${size(measured)}${way}. It has no template.`);
-      }),
-  );
+  [...rectangles].map(([piece, measured]) => {
+    const line = lineOf(piece, lines);
+    const way = line.look.directional ? `, ${alongSelvage(measured.heightIn)}` : '';
+    return rowOf(`Piece ${piece.label}`, line, `A plain rectangle, ${size(measured)}${way}. It has no template.`);
+  });
 
 export function cuttingChapter(booklet: Booklet, plan: Plan): Block[] {
   const rows = [

@@ -9,9 +9,10 @@ import {
   type CutPiece,
   type Matrix,
 } from '@pressleaf/core';
-import { CLOTH_WIDTH_IN, INCHES_PER_YARD, type ClothArea } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../../artwork';
+import { CLOTH_WIDTH_IN, type ClothArea } from '@pressleaf/core/yardage';
+import { clothOf, type FabricLine } from '../../fabricLines';
 import { boxOfSize, transformBox } from '../../geometry/moves';
+import { piecesByLabel } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
 import type { Booklet, Frame } from '../Booklet';
 import { drawMiniature, tintOf } from '../figures/miniature';
@@ -27,7 +28,7 @@ const LONGEST_UPRIGHT_IN = 45;
 const MOST_LISTED = 60;
 const STRENGTH = { cloth: 0.12, cut: 0.42 };
 
-const lengthOf = (line: FabricLine): number => line.buyYards * INCHES_PER_YARD;
+const lengthOf = (line: FabricLine): number => clothOf(line).heightIn;
 
 /** Narrow strips and small patches have no room for their names, so everything is also listed. */
 function rowList({ layout }: FabricLine): string {
@@ -79,8 +80,7 @@ function layoutFigure(
       });
       booklet.caption(amount, TYPE.cell, { x, y, width: isSideways ? scale * lengthOf(line) : width, align: 'right' });
       const toPage: Matrix = isSideways ? [0, -scale, scale, 0, x, top + clothHeight] : [scale, 0, 0, scale, x, top];
-      const cloth = boxOfSize({ widthIn: CLOTH_WIDTH_IN, heightIn: lengthOf(line) });
-      drawMiniature(booklet, [boxRing(cloth)], toPage, {
+      drawMiniature(booklet, [boxRing(boxOfSize(clothOf(line)))], toPage, {
         fill: tintOf(look.color, STRENGTH.cloth),
         lineWidth: 0.9,
         line: COLORS.gray,
@@ -93,7 +93,7 @@ function layoutFigure(
 
 /** A drawing of each fabric as it is bought, with all that is cut from it. */
 export function cuttingLayouts(booklet: Booklet, plan: Plan): Block[] {
-  const pieces = new Map(plan.pieces.map(piece => [piece.label, piece]));
+  const pieces = piecesByLabel(plan.pieces);
   const rowOf = (lines: readonly FabricLine[], columns: number): Block => {
     const width = (textWidth(booklet) - (columns - 1) * GUTTER) / columns;
     const figures = lines.map(line => layoutFigure(booklet, line, pieces, width));

@@ -1,5 +1,5 @@
 import { finishedSize, SEAM_ALLOWANCE_IN, type Design, type Size } from '@pressleaf/core';
-import type { FabricLine } from '../../artwork';
+import type { FabricLine } from '../../fabricLines';
 import type { Plan } from '../../plan';
 import { bindingDiagram } from '../figures/sewingDiagrams';
 import { fabricName, inches, size } from '../words';

@@ -1,12 +1,13 @@
 import { batchesOf, clamp, counted, wordList, type PlacedPiece } from '@pressleaf/core';
 import { nameOnQuilt } from '@pressleaf/core/yardage';
+import { lineOf } from '../../fabricLines';
+import { rangeOf, type PieceRun } from '../../pieces/pieceRuns';
 import type { StackedPiece } from '../../pieces/stack';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import { chapter, heading, introduction, paragraph, SIDE_MARGIN, textWidth, type Block } from '../flow';
 import { COLORS, TYPE } from '../theme';
 import { size } from '../words';
-import { rangeOf, type PieceRun } from '../../pieces/pieceRuns';
 import type { GuidePages } from './step';
 
 const COLUMNS = 3;
@@ -22,9 +23,8 @@ const MOST_TITLES_NAMED = 30;
 /** By a piece's label: its fabric's letter and the page on which its template starts, or a rectangle's size. */
 function whereabouts({ tracing, rectangles, lines }: Plan, pages: GuidePages): Map<string, string> {
   const found = new Map<string, string>();
-  for (const [{ label, placed }, measured] of rectangles) {
-    found.set(label, `${lines.find(line => line.fabricId === placed.placement.fabricId)?.code} · ${size(measured)}`);
-  }
+  for (const [piece, measured] of rectangles)
+    found.set(piece.label, `${lineOf(piece, lines).code} · ${size(measured)}`);
   tracing.forEach((page, index) => {
     for (const { line, piece } of page.templates) {
       if (!found.has(piece.label)) found.set(piece.label, `${line.code} · ${pages.tracing[index]}`);

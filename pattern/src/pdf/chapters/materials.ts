@@ -1,6 +1,6 @@
 import { counted, formatYards } from '@pressleaf/core';
 import { backingSize, CLOTH_WIDTH_IN } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../../artwork';
+import type { FabricLine } from '../../fabricLines';
 import { fusibleSheetsOf, fusibleYardsOf, sheetsForStrips, WEB_ROLL } from '../../fusibleWeb';
 import { PAPERS } from '../../layout/paper';
 import { spansPages } from '../../layout/tracingGuide';

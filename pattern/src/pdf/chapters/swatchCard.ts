@@ -1,5 +1,5 @@
 import { batchesOf } from '@pressleaf/core';
-import type { FabricLine } from '../../artwork';
+import type { FabricLine } from '../../fabricLines';
 import type { Booklet, Picture } from '../Booklet';
 import { chapter, introduction, keepTogether, SIDE_MARGIN, textWidth, type Block } from '../flow';
 import { COLORS, TYPE } from '../theme';

@@ -26,29 +26,36 @@ export function fitInto(content: Box, room: Box): Matrix {
   return [scale, 0, 0, scale, to.x - scale * from.x, to.y - scale * from.y];
 }
 
-/** A small, filled picture of an outline, which the matrix takes to the page's points. */
-export function drawMiniature(
-  booklet: Booklet,
-  outline: Region,
-  toPage: Matrix,
-  { fill, line = COLORS.ink, lineWidth = 0.35 }: Paint,
-): void {
-  const [a, b, c, d, e, f] = chainMatrices(toPage, [STEPS_PER_POINT, 0, 0, STEPS_PER_POINT, 0, 0]);
-  let path = '';
+/** The path of a small picture of an outline, which the matrix takes to the page's points. */
+export function miniaturePath(outline: Region, toPage: Matrix): string {
+  const { 0: a, 1: b, 2: c, 3: d, 4: e, 5: f } = chainMatrices(toPage, [STEPS_PER_POINT, 0, 0, STEPS_PER_POINT, 0, 0]);
+  const lines: string[] = [];
   for (const ring of outline) {
-    let [lastX, lastY] = [Infinity, Infinity];
+    let lastX = 0;
+    let lastY = 0;
+    let operator = 'm';
     for (const point of ring) {
       const x = Math.round(a * point.x + c * point.y + e);
       const y = Math.round(b * point.x + d * point.y + f);
       // Finer detail than this would only swell the file.
-      if (Math.abs(x - lastX) + Math.abs(y - lastY) < STEPS_PER_POINT) continue;
-      path += `${x} ${y} ${lastX === Infinity ? 'm' : 'l'}\n`;
+      if (operator === 'l' && Math.abs(x - lastX) + Math.abs(y - lastY) < STEPS_PER_POINT) continue;
+      lines.push(`${x} ${y} ${operator}`);
       lastX = x;
       lastY = y;
+      operator = 'l';
     }
-    path += 'h\n';
+    lines.push('h');
   }
+  return lines.join('\n');
+}
+
+export function paintMiniature(booklet: Booklet, path: string, paint: Paint): void {
+  const { fill, line = COLORS.ink, lineWidth = 0.35 } = paint;
   booklet.save().scale(1 / STEPS_PER_POINT);
   booklet.lineWidth(lineWidth * STEPS_PER_POINT).lineJoin('round');
   booklet.fillColor(fill).strokeColor(line).addContent(path).fillAndStroke().restore();
 }
+
+/** A small, filled picture of an outline. */
+export const drawMiniature = (booklet: Booklet, outline: Region, toPage: Matrix, paint: Paint): void =>
+  paintMiniature(booklet, miniaturePath(outline, toPage), paint);

@@ -1,4 +1,4 @@
-import { boxCenter, boxRing, boxWidth, growBox, type BorderRing, type Box } from '@pressleaf/core';
+import { boxCenter, boxRing, boxWidth, growBox, IDENTITY, type BorderRing, type Box } from '@pressleaf/core';
 import type { Panels } from '@pressleaf/core/yardage';
 import { transformBox } from '../../geometry/moves';
 import type { Booklet, Frame } from '../Booklet';
@@ -23,7 +23,7 @@ const roomIn = ({ x, y, width }: Frame, height: number): Box => ({
 });
 
 const drawCloth = (booklet: Booklet, box: Box, fill: string): void =>
-  drawMiniature(booklet, [boxRing(box)], [1, 0, 0, 1, 0, 0], { fill, lineWidth: 0.6 });
+  drawMiniature(booklet, [boxRing(box)], IDENTITY, { fill, lineWidth: 0.6 });
 
 function label(booklet: Booklet, text: string, x: number, y: number): void {
   const width = 80;

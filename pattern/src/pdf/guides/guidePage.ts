@@ -1,6 +1,6 @@
 import type { Point, Size } from '@pressleaf/core';
 import { HEADER_IN, MARGIN_IN, POINTS_PER_INCH, windowOn } from '../../layout/paper';
-import type { Booklet } from '../Booklet';
+import type { Booklet, Frame } from '../Booklet';
 import { COLORS, TYPE } from '../theme';
 
 const SQUARE = POINTS_PER_INCH;
@@ -33,7 +33,7 @@ export function startGuidePage(booklet: Booklet, { title, facing, note }: GuideH
   booklet.startPage();
   const corner = windowCorner(booklet);
   const { x: end, y } = headerEnd(booklet);
-  const from = (x: number, top = y): { x: number; y: number; width: number } => ({
+  const from = (x: number, top = y): Frame => ({
     x,
     y: top,
     width: end - reserved - x,

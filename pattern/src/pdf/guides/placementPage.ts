@@ -1,4 +1,5 @@
-import { boxesOverlap, boxWidth, groupBy, growBox, type Box } from '@pressleaf/core';
+import { applyMatrix, boxesOverlap, boxWidth, groupBy, growBox, type Matrix } from '@pressleaf/core';
+import { lineOf } from '../../fabricLines';
 import { transformBox } from '../../geometry/moves';
 import { POINTS_PER_INCH } from '../../layout/paper';
 import type { PlacementPage } from '../../layout/placementSheets';
@@ -9,7 +10,7 @@ import { boundsOf, type Unit } from '../../pieces/units';
 import type { Plan } from '../../plan';
 import type { Booklet } from '../Booklet';
 import type { GuidePages } from '../chapters/step';
-import { drawMiniature, fitInto, tintOf } from '../figures/miniature';
+import { fitInto, miniaturePath, paintMiniature, tintOf } from '../figures/miniature';
 import { COLORS, TYPE } from '../theme';
 import { numbered } from '../words';
 import { startGuidePage, windowCorner } from './guidePage';
@@ -27,30 +28,29 @@ function stagesOf({ unit: { pieces }, stages }: UnitCard): StackedPiece[][] {
   return [...groupBy(pieces, piece => stageOf.get(piece.number)).values()];
 }
 
-function drawBuildUp(booklet: Booklet, { lines }: Plan, card: UnitCard, onPage: (box: Box) => Box): void {
+function drawBuildUp(booklet: Booklet, { lines }: Plan, card: UnitCard, toPage: Matrix): void {
   const { unit, box, columns, picture } = card;
-  const colors = new Map(lines.map(line => [line.fabricId, line.look.color]));
-  const colorOf = ({ placed }: StackedPiece): string => colors.get(placed.placement.fabricId) ?? COLORS.tint;
-  stagesOf(card).forEach((added, stage, stages) => {
+  const width = (picture.widthIn - CARD_IN.padding) * POINTS_PER_INCH;
+  const height = picture.heightIn * POINTS_PER_INCH;
+  // Every stage shows the pieces of those before it, so each path is worked out once and moved to each picture.
+  const toPicture = fitInto(boundsOf(unit.pieces), { left: 0, top: 0, right: width, bottom: height });
+  const earlier: { path: string; fill: string }[] = [];
+  stagesOf(card).forEach((added, stage) => {
     const left = box.left + CARD_IN.padding + (stage % columns) * picture.widthIn;
     const top =
       box.top + CARD_IN.padding + CARD_IN.title + Math.floor(stage / columns) * (picture.heightIn + CARD_IN.caption);
-    const room = onPage({ left, top, right: left + picture.widthIn - CARD_IN.padding, bottom: top + picture.heightIn });
-    const toPage = fitInto(boundsOf(unit.pieces), room);
-    for (const piece of stages.slice(0, stage).flat()) {
-      drawMiniature(booklet, piece.outline, toPage, {
-        fill: tintOf(colorOf(piece), EARLIER_STRENGTH),
-        line: COLORS.rule,
-      });
+    const { x, y } = applyMatrix(toPage, { x: left, y: top });
+    booklet.save().translate(x, y);
+    for (const { path, fill } of earlier) paintMiniature(booklet, path, { fill, line: COLORS.rule });
+    for (const piece of added) {
+      const path = miniaturePath(piece.outline, toPicture);
+      const { color } = lineOf(piece, lines).look;
+      paintMiniature(booklet, path, { fill: color });
+      earlier.push({ path, fill: tintOf(color, EARLIER_STRENGTH) });
     }
-    for (const piece of added) drawMiniature(booklet, piece.outline, toPage, { fill: colorOf(piece) });
+    booklet.restore();
     const caption = `${stage === 0 ? 'Lay' : 'Add'} ${rangeOf(added)}`;
-    booklet.caption(caption, TYPE.diagram, {
-      x: room.left,
-      y: room.bottom + 2,
-      width: boxWidth(room),
-      align: 'center',
-    });
+    booklet.caption(caption, TYPE.diagram, { x, y: y + height + 2, width, align: 'center' });
   });
 }
 
@@ -73,18 +73,18 @@ export function drawPlacementPage(booklet: Booklet, plan: Plan, pages: GuidePage
   const facing = page.outlined.length > 0 ? 'Not reversed · full size' : 'Build these on the fusing guide';
   startGuidePage(booklet, { title: 'Placement sheet', facing, note });
   const origin = windowCorner(booklet);
-  const onPage = (box: Box): Box => transformBox(box, [POINTS_PER_INCH, 0, 0, POINTS_PER_INCH, origin.x, origin.y]);
+  const toPage: Matrix = [POINTS_PER_INCH, 0, 0, POINTS_PER_INCH, origin.x, origin.y];
   drawLineArt(booklet, page.drawing, origin);
   for (const card of page.cards) {
     const { unit } = card;
-    booklet.box(onPage(card.frame)).lineWidth(0.8).stroke(COLORS.rule);
-    const inside = onPage(growBox(card.box, -CARD_IN.padding));
+    booklet.box(transformBox(card.frame, toPage)).lineWidth(0.8).stroke(COLORS.rule);
+    const inside = transformBox(growBox(card.box, -CARD_IN.padding), toPage);
     const across = { x: inside.left, width: boxWidth(inside) };
     booklet.caption(titleOf(unit), TYPE.guideTitle, { ...across, y: inside.top });
     booklet.caption(`Pieces ${rangeOf(unit.pieces)}${whereToBuild(unit, page, plan, pages)}`, TYPE.note, {
       ...across,
       y: inside.top + 13,
     });
-    drawBuildUp(booklet, plan, card, onPage);
+    drawBuildUp(booklet, plan, card, toPage);
   }
 }

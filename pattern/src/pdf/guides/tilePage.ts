@@ -71,7 +71,7 @@ function drawWhereabouts(booklet: Booklet, sheet: TiledSheet, tile: Tile): void 
 }
 
 /** Where the 0,0 of a tile's drawing falls on its page, in points. */
-export function originOf(booklet: Booklet, { window }: Tile): Point {
+function originOf(booklet: Booklet, { window }: Tile): Point {
   const corner = windowCorner(booklet);
   return { x: corner.x - window.left * POINTS_PER_INCH, y: corner.y - window.top * POINTS_PER_INCH };
 }

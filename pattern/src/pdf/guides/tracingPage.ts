@@ -1,4 +1,4 @@
-import type { FabricLine } from '../../artwork';
+import type { FabricLine } from '../../fabricLines';
 import type { TracingPage } from '../../layout/templatePage';
 import { fabricsOn, spansPages } from '../../layout/tracingGuide';
 import type { Booklet } from '../Booklet';

@@ -11,8 +11,9 @@ import {
   type Point,
 } from '@pressleaf/core';
 import type { Mat } from '@pressleaf/core/api';
-import { CLOTH_WIDTH_IN, INCHES_PER_YARD, roundUp } from '@pressleaf/core/yardage';
-import type { FabricLine } from '../../artwork';
+import { roundUp } from '@pressleaf/core/yardage';
+import { clothOf, type FabricLine } from '../../fabricLines';
+import { outlineInFile } from '../../cutFiles/cutShapes';
 import type { Matful } from '../../cutFiles/matfuls';
 import { isCutOnMat, MAT_MARGIN_IN, MATS } from '../../cutFiles/mats';
 import { boxOfSize, transformBox } from '../../geometry/moves';
@@ -61,8 +62,9 @@ export function matFigure(booklet: Booklet, matful: Matful): Figure {
       drawMiniature(booklet, [boxRing(boxOfSize(patch))], toPage, cloth);
       const sheetToPage = chainMatrices([1, 0, 0, 1, MAT_MARGIN_IN, MAT_MARGIN_IN], toPage);
       const paint = { fill: tintOf(line.look.color, 0.42), line: COLORS.gray };
-      for (const { outline } of sheet.shapes) drawMiniature(booklet, outline, sheetToPage, paint);
-      for (const { label, outline } of sheet.shapes) {
+      const shapes = sheet.shapes.map(shape => ({ label: shape.label, outline: outlineInFile(shape) }));
+      for (const { outline } of shapes) drawMiniature(booklet, outline, sheetToPage, paint);
+      for (const { label, outline } of shapes) {
         const spot = roomiestSpot(outline);
         const style = spot && spot.clearanceIn > ROOMY_IN ? TYPE.cellStrong : TYPE.tiny;
         writeAt(booklet, label, style, applyMatrix(sheetToPage, spot?.point ?? boxCenter(regionBounds(outline))));
@@ -73,7 +75,7 @@ export function matFigure(booklet: Booklet, matful: Matful): Figure {
 
 /** The cloth that is bought, with each mat's patch in color, and in white whatever is cut by hand. */
 export function clothFigure(booklet: Booklet, mat: Mat, line: FabricLine, matfuls: readonly Matful[]): Figure {
-  const cloth = { widthIn: CLOTH_WIDTH_IN, heightIn: line.buyYards * INCHES_PER_YARD };
+  const cloth = clothOf(line);
   const scale = Math.min(CLOTH_SCALE, TALLEST_CLOTH / cloth.heightIn);
   return {
     height: scale * cloth.heightIn,
