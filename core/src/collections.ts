@@ -1,6 +1,9 @@
 export const sumOf = <Item>(items: readonly Item[], amountOf: (item: Item, index: number) => number): number =>
   items.reduce((sum, item, index) => sum + amountOf(item, index), 0);
 
+export const meanOf = <Item>(items: readonly Item[], amountOf: (item: Item) => number): number =>
+  sumOf(items, amountOf) / items.length;
+
 /** Groups stand in the order that they are met. `Map.groupBy` is missing from Node 20. */
 export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, [Item, ...Item[]]> {
   const groups = new Map<Key, [Item, ...Item[]]>();
@@ -11,6 +14,11 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
     else groups.set(key, [item]);
   }
   return groups;
+}
+
+/** The first of the items that share the commonest key. */
+export function commonest<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): Item | undefined {
+  return [...groupBy(items, keyOf).values()].sort((a, b) => b.length - a.length)[0]?.[0];
 }
 
 /** Only the last batch may be short. */

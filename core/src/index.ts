@@ -1,3 +1,4 @@
+export * from './cached';
 export * from './collections';
 export * from './color/boldness';
 export * from './color/colors';

@@ -25,7 +25,7 @@ export const LIMITS = {
   letteringLength: 200,
   /** In a wreath, in a row, or along the top of a border. */
   repeats: { min: 2, max: 36 },
-  /** How far from the block's corner a motif's centre may be parked. */
+  /** How far from the block's corner a motif's center may be parked. */
   positionIn: 1000,
   motifSideIn: 192,
 } as const;

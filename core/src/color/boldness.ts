@@ -1,4 +1,4 @@
-import { sumOf } from '../collections';
+import { meanOf } from '../collections';
 import { oklab, type Oklab } from './colors';
 
 const SAMPLES = 4096;
@@ -20,8 +20,7 @@ export function printBoldness(pixels: ArrayLike<number>, channels: 3 | 4): numbe
     const level = (channel: number): number => (pixels[at + channel] ?? 0) / 255;
     return oklab({ mode: 'rgb', r: level(0), g: level(1), b: level(2) });
   });
-  const meanOf = (axis: 'l' | 'a' | 'b'): number => sumOf(samples, sample => sample[axis]) / SAMPLES;
-  const mean = { l: meanOf('l'), a: meanOf('a'), b: meanOf('b') };
+  const mean = { l: meanOf(samples, ({ l }) => l), a: meanOf(samples, ({ a }) => a), b: meanOf(samples, ({ b }) => b) };
   const distances = Float64Array.from(samples, ({ l, a, b }) => Math.hypot(l - mean.l, a - mean.a, b - mean.b)).sort();
   return Number((distances[Math.floor(COUNTED_SHARE * SAMPLES)] ?? 0).toFixed(3));
 }

@@ -2,7 +2,7 @@ import { boxesOverlap, boxHeight, boxWidth, growBox } from '../geometry/box';
 import type { Point } from '../geometry/point';
 import { distanceToEdge, type Region, regionBounds, regionContains } from '../geometry/region';
 import { type Catalog, fabricLookOf } from '../quilt/catalog';
-import { hitTest } from '../quilt/hitTest';
+import { fabricIdAt } from '../quilt/hitTest';
 import type { PlacedPiece } from '../quilt/placedPieces';
 import type { Design } from '../schema/design';
 import { colorDistance, labOf, type Lab } from './colors';
@@ -36,12 +36,7 @@ function probesOver(region: Region): Point[] {
 export function fabricIdsAround(design: Design, pieces: readonly PlacedPiece[], region: Region): string[] {
   const reach = growBox(regionBounds(region), 1);
   const nearby = pieces.filter(({ bounds }) => boxesOverlap(bounds, reach));
-  const ids = probesOver(region).flatMap(probe => {
-    const hit = hitTest(design, nearby, probe, 0);
-    if (hit.kind === 'border') return design.borders.find(({ id }) => id === hit.borderId)?.fabricId ?? [];
-    return hit.kind === 'piece' ? hit.piece.placement.fabricId : design.backgroundFabricId;
-  });
-  return [...new Set(ids)];
+  return [...new Set(probesOver(region).map(probe => fabricIdAt(design, nearby, probe)))];
 }
 
 /** The first of the choices that clearly stands out from all its neighbors, or else the one that comes nearest to it. */

@@ -1,13 +1,12 @@
-import { groupBy } from '../collections';
+import { commonest, groupBy } from '../collections';
 import type { Catalog } from '../quilt/catalog';
-import { inStackOrder, restacked, type PlacedPiece } from '../quilt/placedPieces';
+import type { PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import type { Motif, Piece } from '../schema/motif';
 import { deletePlacements } from './objects';
-import { withinLimits } from './placements';
 import { piecesOf, selectObjects, type Draft, type ObjectIds } from './selection';
-import { originalOf } from './shaping/ownPieces';
+import { originalOf, replacePieces, type NewPiece } from './shaping/ownPieces';
 
 /** The pieces of one object that came from one motif, with those that have since been reshaped or cut. */
 interface PlacedMotif {
@@ -56,46 +55,31 @@ export function dropScenery(design: Design, catalog: Catalog, objectIds: ObjectI
 
 /** One that lies as most of the pieces do, since some may have been moved by themselves. */
 function typicalPlacement({ motif, pieces }: PlacedMotif): Placement {
-  const alike = groupBy(
+  const typical = commonest(
     pieces.filter(placed => placed.motif === motif),
     ({ placement: { x, y, scale, rotationDeg } }) => [x, y, scale, rotationDeg].join(),
   );
-  return [...alike.values()].reduce((most, each) => (each.length > most.length ? each : most))[0].placement;
+  return (typical ?? pieces[0]).placement;
 }
 
 /** Puts each missing piece back at its place in the motif's own order, in the fabric that the motif comes in. */
 export function restoreScenery(design: Design, catalog: Catalog, objectIds: ObjectIds, newId: NewId): Design {
-  const stack = [...inStackOrder(design.placements)];
-  const restored: Placement[] = [];
+  const replacements = new Map<string, NewPiece[]>();
   for (const placed of subjectsAmong(piecesOf(design, catalog, objectIds))) {
     const [typical, missing] = [typicalPlacement(placed), missingScenery(placed)];
     const present = new Map(placed.pieces.map(each => [pieceIdOf(each), each.placement]));
-    let { z } = placed.pieces[0].placement;
-    let slot = stack.indexOf(placed.pieces[0].placement);
+    const back = placed.pieces[0].placement;
+    let below: Placement | undefined;
     for (const piece of placed.motif.pieces) {
-      const below = present.get(piece.pieceId);
-      if (below) [slot, z] = [stack.indexOf(below) + 1, below.z];
+      below = present.get(piece.pieceId) ?? below;
       if (!missing.includes(piece)) continue;
-      const placement = { ...typical, id: newId(), pieceId: piece.pieceId, fabricId: piece.defaultFabricId, z };
-      stack.splice(slot++, 0, placement);
-      restored.push(placement);
+      const placement = { ...typical, id: newId(), pieceId: piece.pieceId, fabricId: piece.defaultFabricId };
+      const beside = below ?? back;
+      const run = replacements.get(beside.id) ?? [{ placement: beside }];
+      // With nothing below it, it goes just behind the object's back piece.
+      run.splice(below ? run.length : -1, 0, { placement });
+      replacements.set(beside.id, run);
     }
   }
-  const raised = raisedToOrder(stack);
-  return withinLimits({
-    ...design,
-    placements: [...design.placements, ...restored].map(placement => raised.get(placement) ?? placement),
-  });
-}
-
-/** Those placements that need a higher z for the stack to keep this order. */
-function raisedToOrder(stack: readonly Placement[]): Map<Placement, Placement> {
-  const raised = new Map<Placement, Placement>();
-  let below: Placement | undefined;
-  for (const placement of stack) {
-    if (below?.underBorders === placement.underBorders && below.z >= placement.z)
-      raised.set(placement, restacked(placement, below.z + 1, placement.underBorders));
-    below = raised.get(placement) ?? placement;
-  }
-  return raised;
+  return replacePieces(design, replacements);
 }

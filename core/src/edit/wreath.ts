@@ -1,4 +1,4 @@
-import { groupBy, sumOf } from '../collections';
+import { groupBy, meanOf } from '../collections';
 import { boxCenter } from '../geometry/box';
 import { applyMatrix, pivotMatrix } from '../geometry/matrix';
 import { bearingDeg, distance, ORIGIN, type Point } from '../geometry/point';
@@ -55,8 +55,8 @@ export interface PlacedWreath {
  */
 function circleOf(members: PlacedWreath['members']): { hub: Point; spoke: Point } {
   const mean = (pointOf: (member: WreathMember) => Point): Point => ({
-    x: sumOf(members, member => pointOf(member).x) / members.length,
-    y: sumOf(members, member => pointOf(member).y) / members.length,
+    x: meanOf(members, member => pointOf(member).x),
+    y: meanOf(members, member => pointOf(member).y),
   });
   const turnOf = ({ angleDeg }: WreathMember): Point =>
     applyMatrix(pivotMatrix(ORIGIN, angleDeg - members[0].angleDeg), { x: 1, y: 0 });

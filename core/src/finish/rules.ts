@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { CUTTABLE, narrowPart, outlinesOf } from '../geometry/cuttable';
 import { type Region, regionArea } from '../geometry/region';
 import { shapeOf } from '../geometry/shape';
@@ -21,12 +22,7 @@ export function smallestScale(regions: readonly Region[]): number {
 const NARROW = { piece: 'holds no ⅛ in circle', neck: 'has a neck under ⅛ in', hole: 'has a hole under ⅛ in' };
 
 // Finishing measures each piece, and the rules then ask again.
-const narrowParts = new WeakMap<Piece, ReturnType<typeof narrowPart>>();
-
-export function narrowPartOf(piece: Piece): ReturnType<typeof narrowPart> {
-  if (!narrowParts.has(piece)) narrowParts.set(piece, narrowPart(shapeOf(piece).region, CUTTABLE.widthIn));
-  return narrowParts.get(piece);
-}
+export const narrowPartOf = cached((piece: Piece) => narrowPart(shapeOf(piece).region, CUTTABLE.widthIn));
 
 /** Why a piece cannot be cut, as words that follow its name. */
 export function outlineProblem(piece: Piece): string | undefined {

@@ -1,3 +1,4 @@
+import { meanOf } from '../collections';
 import { pointAlong, type Point } from '../geometry/point';
 import { clamp } from '../limits';
 import { glintIn } from './eyeScore';
@@ -5,7 +6,7 @@ import type { Glint } from './glints';
 import { indexAt } from './grid';
 import { meanShade, shadeAt, type LabImage, type Shade } from './labImage';
 import { grown, inOval, ovalOfPixels, pixelsIn, reachOf, ringsOf, type Oval } from './ovals';
-import { meanOf, quantile, shareBetween } from './statistics';
+import { quantile, shareBetween } from './statistics';
 
 /** A piece that is drawn as a clean oval over the rest, since it is too small to trace well from the pixels. */
 export interface EyePart {

@@ -1,4 +1,4 @@
-import { sumOf } from '../collections';
+import { meanOf, sumOf } from '../collections';
 import { distance } from '../geometry/point';
 import { clamp } from '../limits';
 import type { Glint } from './glints';
@@ -6,7 +6,7 @@ import { indexAt } from './grid';
 import { shadeAt, STEPS, type LabImage, type Shade } from './labImage';
 import { ringsOf, type Oval } from './ovals';
 import type { RoundEdge } from './roundEdges';
-import { meanOf, quantile } from './statistics';
+import { quantile } from './statistics';
 
 /** From a logistic regression over the round edges of 35 photos of pets, people, flowers and buildings. */
 const WEIGHTS = {

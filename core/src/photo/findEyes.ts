@@ -1,3 +1,4 @@
+import { meanOf } from '../collections';
 import { distance, midpoint, type Point } from '../geometry/point';
 import { mapInSteps, withoutProgress, type Work } from '../work';
 import { eyeScore } from './eyeScore';
@@ -5,7 +6,7 @@ import type { Glint } from './glints';
 import { shadeAt, type LabImage } from './labImage';
 import type { Oval } from './ovals';
 import { findRoundEdges } from './roundEdges';
-import { meanOf, shareBetween } from './statistics';
+import { shareBetween } from './statistics';
 
 export interface FoundEyes {
   /** A pair from left to right, a single one, or none. */

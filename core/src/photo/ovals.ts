@@ -1,8 +1,8 @@
+import { meanOf } from '../collections';
 import { boxOfPoints } from '../geometry/box';
 import type { Point } from '../geometry/point';
 import type { Ring } from '../geometry/region';
 import type { Spot } from './grid';
-import { meanOf } from './statistics';
 
 /** An ellipse, as a circle that is stretched. With both stretches at 0 it is round. */
 export interface Oval extends Spot {

@@ -1,9 +1,10 @@
+import { meanOf } from '../collections';
 import { distance, midpoint } from '../geometry/point';
 import type { Area } from './areas';
 import type { Spot } from './grid';
 import { shadeAt, type LabImage, type Shade } from './labImage';
 import { ringsOf, type Oval } from './ovals';
-import { meanOf, quantile, shareBetween } from './statistics';
+import { quantile, shareBetween } from './statistics';
 
 /** Skin of every shade has about the same hue, in radians. In cloth it looks best at this chroma. */
 const SKIN = { hue: 0.92, within: 0.6, leastChroma: 2.5, chroma: 18, pull: 0.7 };

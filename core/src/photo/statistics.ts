@@ -1,8 +1,4 @@
-import { sumOf } from '../collections';
 import { clamp } from '../limits';
-
-export const meanOf = <Item>(items: readonly Item[], amountOf: (item: Item) => number): number =>
-  sumOf(items, amountOf) / items.length;
 
 /** The value that this share of them lie below. */
 export const quantile = (values: readonly number[], share: number): number =>

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { sumOf } from '../collections';
 import { LIMITS } from '../limits';
 import { nestWithinLimit, type Group } from '../schema/group';
@@ -15,13 +16,7 @@ interface Limited extends Framed {
 }
 
 // Every edit checks the limits, and a motif made from a photo is long, so each is measured once.
-const motifBytes = new WeakMap<Motif, number>();
-
-function bytesOf(motif: Motif): number {
-  let bytes = motifBytes.get(motif);
-  if (!bytes) motifBytes.set(motif, (bytes = JSON.stringify(motif).length));
-  return bytes;
-}
+const bytesOf = cached((motif: Motif) => JSON.stringify(motif).length);
 
 /** The message for the first whole-design limit that is passed, if any. */
 export function exceededLimit(design: Limited): string | null {

@@ -1,14 +1,11 @@
+import { cached } from '../cached';
 import type { Design, Placement } from '../schema/design';
 import type { Group } from '../schema/group';
 
-const groupsById = new WeakMap<readonly Group[], ReadonlyMap<string, Group>>();
+const groupsById = cached((groups: readonly Group[]) => new Map(groups.map(group => [group.id, group])));
 
 /** Undefined for a plain group that the design does not list, as release 1.0.0 made them. */
-export function groupOf({ groups }: Design, id: string): Group | undefined {
-  let byId = groupsById.get(groups);
-  if (!byId) groupsById.set(groups, (byId = new Map(groups.map(group => [group.id, group]))));
-  return byId.get(id);
-}
+export const groupOf = ({ groups }: Design, id: string): Group | undefined => groupsById(groups).get(id);
 
 /** The ids of the groups that hold a piece, from the innermost to the outermost. */
 export function groupIdsAround(design: Design, { groupId }: Placement): string[] {

@@ -48,3 +48,11 @@ export function hitTest(design: Design, pieces: readonly PlacedPiece[], point: P
   if (onBlock) return { kind: 'background' };
   return { kind: isOnBinding(design, point, 2 * marginIn) ? 'binding' : 'none' };
 }
+
+/** The fabric of the piece or border at a point, or else the background's. */
+export function fabricIdAt(design: Design, pieces: readonly PlacedPiece[], point: Point): string {
+  const hit = hitTest(design, pieces, point, 0);
+  if (hit.kind === 'piece') return hit.piece.placement.fabricId;
+  const border = design.borders.find(({ id }) => hit.kind === 'border' && id === hit.borderId);
+  return border?.fabricId ?? design.backgroundFabricId;
+}

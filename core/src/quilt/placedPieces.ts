@@ -1,4 +1,5 @@
 import svgpath from 'svgpath';
+import { cached } from '../cached';
 import { boxesOverlap, boxContainsBox, boxContainsPoint, boxOfPoints, boxRing, type Box } from '../geometry/box';
 import { intersect } from '../geometry/clipping';
 import type { Matrix } from '../geometry/matrix';
@@ -37,18 +38,10 @@ export function placementMatrix({ x, y, scale, rotationDeg, flipH, flipV }: Tran
   return [cos * scaleX, sin * scaleX, -sin * scaleY, cos * scaleY, x, y];
 }
 
-// A design's list of placements is never changed in place, so it is sorted only once.
-const stacks = new WeakMap<readonly Placement[], readonly Placement[]>();
-
 /** Back to front: tucked pieces by z, then the rest by z. The borders lie between the two. */
-export function inStackOrder(placements: readonly Placement[]): readonly Placement[] {
-  let stack = stacks.get(placements);
-  if (!stack) {
-    stack = [...placements].sort((a, b) => (a.underBorders === b.underBorders ? a.z - b.z : a.underBorders ? -1 : 1));
-    stacks.set(placements, stack);
-  }
-  return stack;
-}
+export const inStackOrder = cached((placements: readonly Placement[]): readonly Placement[] =>
+  [...placements].sort((a, b) => (a.underBorders === b.underBorders ? a.z - b.z : a.underBorders ? -1 : 1)),
+);
 
 // Copies of an object have the same stretch, and so share one outline.
 const lastStretched = new WeakMap<Piece, { stretch: number; piece: Piece }>();
@@ -71,8 +64,8 @@ export const placePiece = (design: Design, catalog: Catalog, placement: Placemen
   placeFrom(motifOf(design, catalog, placement.motifId), placement);
 
 function placeFrom(motif: Motif | undefined, placement: Placement): PlacedPiece | undefined {
-  const cached = placedCache.get(placement);
-  if (cached && cached.motif === motif) return cached;
+  const known = placedCache.get(placement);
+  if (known && known.motif === motif) return known;
   const original = motif?.pieces.find(candidate => candidate.pieceId === placement.pieceId);
   if (!motif || !original) return undefined;
   const piece = stretched(original, placement.stretch);
@@ -109,6 +102,9 @@ export const outlineOf = ({ shape, matrix }: PlacedPiece): Region => transformRe
 
 /** The whole piece's square inches, holes out. */
 export const areaOf = ({ shape, placement }: PlacedPiece): number => shape.area * placement.scale ** 2;
+
+export const largestPiecesFirst = (pieces: readonly PlacedPiece[]): PlacedPiece[] =>
+  [...pieces].sort((a, b) => areaOf(b) - areaOf(a));
 
 /** True when no part of the piece is on the quilt, or for a tucked piece, on the block. */
 export function isOffQuilt(design: Design, placed: PlacedPiece): boolean {

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { boxContainsBox, boxRing, type Box } from '../geometry/box';
 import { BoxIndex } from '../geometry/boxIndex';
 import { intersect } from '../geometry/clipping';
@@ -36,14 +37,8 @@ export interface SortedPieces {
   readonly outside: PlacedPiece[];
 }
 
-// A piece covers many others, so its outline is moved onto the quilt only once.
-const outlines = new WeakMap<PlacedPiece, Region>();
-
-export function keptOutline(placed: PlacedPiece): Region {
-  let outline = outlines.get(placed);
-  if (!outline) outlines.set(placed, (outline = outlineOf(placed)));
-  return outline;
-}
+/** A piece covers many others, so its outline is moved onto the quilt only once. */
+export const keptOutline = cached(outlineOf);
 
 /** Leaves out what is beyond the quilt's edge or under its borders. */
 function framedOutline(design: Framed, placed: PlacedPiece): Region {

@@ -3,7 +3,7 @@ import type { Point } from '../geometry/point';
 
 const RIGHT_ANGLE_PULL_DEG = 5;
 
-/** The edges and centres that a dragged box is drawn to. */
+/** The edges and centers that a dragged box is drawn to. */
 interface SnapLines {
   readonly xs: readonly number[];
   readonly ys: readonly number[];

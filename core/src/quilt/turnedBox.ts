@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { commonest } from '../collections';
 import { boxCenter, boxHeight, boxOfBoxes, boxOfPoints, boxWidth } from '../geometry/box';
 import { applyMatrix, chainMatrices, pivotMatrix } from '../geometry/matrix';
 import { ORIGIN, type Point } from '../geometry/point';
@@ -31,8 +31,7 @@ function angleOf(design: Design, pieces: readonly PlacedPiece[]): number {
   const placements = unit.pieces.map(piece => piece.placement);
   const isGroup = placements.some(({ objectId }) => objectId !== unit.pieces[0].placement.objectId);
   if (isGroup) return groupAngleOf(design, unit.id, placements);
-  const byAngle = [...groupBy(placements, placement => placement.rotationDeg).values()];
-  return byAngle.reduce((most, same) => (same.length > most.length ? same : most))[0].rotationDeg;
+  return commonest(placements, placement => placement.rotationDeg)?.rotationDeg ?? 0;
 }
 
 /** The box turns with the pieces, so turning them changes neither its size nor its center. */

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { PHOTOS_CATEGORY } from '../photo/finish';
 import { isBackdrop } from '../quilt/objects';
 import type { PlacedPiece } from '../quilt/placedPieces';
@@ -61,18 +62,10 @@ const isBlue = ({ hue, chroma }: Swatch): boolean => chroma > 3 && hue >= 180 &&
 const isGlowing = ({ l, hue, chroma }: Swatch): boolean => l > 60 && chroma > 3 && hue > 20 && hue <= 105;
 const isBrown = ({ hue, chroma }: Swatch): boolean => chroma < 10.5 && hue > 30 && hue < 90;
 
-const creatures = new WeakMap<Motif, boolean>();
-
-function isCreature(motif: Motif): boolean {
-  let found = creatures.get(motif);
-  if (found === undefined) {
-    const { category, pieces } = motif;
-    const mayBe = !PLANTS.has(category) && !LANDSCAPE.has(category);
-    found = CREATURES.has(category) || (mayBe && pieces.some(({ name }) => WORDS.body.test(name)));
-    creatures.set(motif, found);
-  }
-  return found;
-}
+const isCreature = cached(({ category, pieces }: Motif): boolean => {
+  const mayBe = !PLANTS.has(category) && !LANDSCAPE.has(category);
+  return CREATURES.has(category) || (mayBe && pieces.some(({ name }) => WORDS.body.test(name)));
+});
 
 /** The ids of the objects that are animals or people. */
 export const creatureIdsOf = (pieces: readonly PlacedPiece[]): Set<string> =>

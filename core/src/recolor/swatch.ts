@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import { BOLD_PRINT } from '../color/boldness';
 import { colorDistance, labOf, oklab, oklchOf, type Lab } from '../color/colors';
 import { fabricLookOf, type Catalog } from '../quilt/catalog';
@@ -28,21 +29,14 @@ export interface Swatch extends Shade {
 
 const DEPICTED: Readonly<Record<string, Swatch['depicts']>> = { Sky: 'sky', Water: 'water' };
 
-const swatches = new WeakMap<UsableFabric, Swatch>();
-
-export function swatchOf(fabric: UsableFabric): Swatch {
-  let swatch = swatches.get(fabric);
-  if (!swatch) {
-    const { id, color, boldness = BOLD_PRINT, colorFamily = '' } = fabric;
-    const lab = labOf(color);
-    const { l, a, b } = oklab(lab);
-    const { c, h: hue = 0 } = oklchOf(lab);
-    const depicts = DEPICTED[colorFamily];
-    swatch = { id, fabric, lab, l: 100 * l, a: 100 * a, b: 100 * b, chroma: 100 * c, hue, boldness, depicts };
-    swatches.set(fabric, swatch);
-  }
-  return swatch;
-}
+export const swatchOf = cached((fabric: UsableFabric): Swatch => {
+  const { id, color, boldness = BOLD_PRINT, colorFamily = '' } = fabric;
+  const lab = labOf(color);
+  const { l, a, b } = oklab(lab);
+  const { c, h: hue = 0 } = oklchOf(lab);
+  const depicts = DEPICTED[colorFamily];
+  return { id, fabric, lab, l: 100 * l, a: 100 * a, b: 100 * b, chroma: 100 * c, hue, boldness, depicts };
+});
 
 /** Undefined while the catalog lacks the fabric. */
 export function swatchIn(design: Design, catalog: Catalog, fabricId: string): Swatch | undefined {

@@ -2,9 +2,9 @@
 export interface Glyph {
   readonly motifId: string;
   readonly advanceIn: number;
-  /** The motif's centre, right of the pen. */
+  /** The motif's center, right of the pen. */
   readonly centerXIn: number;
-  /** The motif's centre, below the baseline: negative for most letters. */
+  /** The motif's center, below the baseline: negative for most letters. */
   readonly centerYIn: number;
 }
 

@@ -8,7 +8,7 @@ export const fabricSchema = z.object({
   name: z.string().min(1).max(80),
   manufacturer: z.string().min(1).max(80),
   colorFamily: z.string().min(1).max(40),
-  /** The mean colour of the cloth. */
+  /** The mean color of the cloth. */
   color: z.string().regex(/^#[0-9a-f]{6}$/),
   swatchUrl: z.string().max(500),
   /** The side of the square of cloth that one swatch tile shows. */

@@ -1,5 +1,5 @@
 // Stripes, checks and dots only line up across a join if the tile holds a whole number of them, and lies straight.
-import { sumOf } from '../collections';
+import { meanOf } from '../collections';
 import { pixelDifference, type Pixels } from '../geometry/pixels';
 import type { Work } from '../work';
 
@@ -38,7 +38,7 @@ const best = <Option extends { readonly mismatch: number }>(options: readonly Op
 /** Checks also match a whole row further over, which would turn them. So of the close matches, the straightest wins. */
 function straightestMatch(byDrift: readonly Repeat[]): Repeat {
   const least = best(byDrift).mismatch;
-  const usual = sumOf(byDrift, repeat => repeat.mismatch) / byDrift.length;
+  const usual = meanOf(byDrift, repeat => repeat.mismatch);
   const close = least + CLOSE_MATCH * Math.max(0, usual - least);
   const mismatchAt = (index: number): number => byDrift[index]?.mismatch ?? Infinity;
   return byDrift

@@ -69,9 +69,7 @@ export class EditSession extends Observable<EditState> {
 
   /** Makes one undo step, or tells the quilter why not. Returns whether the edit was made. */
   edit(label: string, edit: Edit): boolean {
-    const refusal = this.attempt(label, edit);
-    if (refusal) this.host.notify(refusal, 'error');
-    return !refusal;
+    return this.unlessRefused(this.attempt(label, edit));
   }
 
   /**
@@ -82,8 +80,13 @@ export class EditSession extends Observable<EditState> {
     return this.apply(label, edit, null, runKey);
   }
 
-  /** Makes an edit in place of the last one tried, so that a run of tries is one undo step. */
-  tryEdit(label: string, edit: Edit): string | undefined {
+  /** Like `edit`, but in place of the last edit that was tried, so that a run of tries is one undo step. */
+  tryEdit(label: string, edit: Edit): boolean {
+    return this.unlessRefused(this.attemptTry(label, edit));
+  }
+
+  /** Like `tryEdit`, but returns the reason for a refusal. */
+  attemptTry(label: string, edit: Edit): string | undefined {
     const { design, selection, history, beforeTries } = this.state;
     return this.apply(label, edit, beforeTries ?? { design, selection, history });
   }
@@ -113,6 +116,11 @@ export class EditSession extends Observable<EditState> {
     if (library === this.library) return;
     this.library = library;
     this.set(stateOf(this.state, library, this.state.beforeTries));
+  }
+
+  private unlessRefused(refusal: string | undefined): boolean {
+    if (refusal) this.host.notify(refusal, 'error');
+    return !refusal;
   }
 
   private apply(label: string, edit: Edit, beforeTries: Timeline | null, runKey?: string): string | undefined {

@@ -3,7 +3,7 @@ import {
   boundsOf,
   boxCenter,
   countTooSmall,
-  hitTest,
+  fabricIdAt,
   LETTERS_CATEGORY,
   LimitError,
   piecesOf,
@@ -13,10 +13,8 @@ import {
   selectedIds,
   type Alphabet,
   type Draft,
-  type ObjectIds,
   type PlacedLettering,
   type PlacedPiece,
-  type Point,
   type Words,
   type Work,
 } from '@pressleaf/core';
@@ -34,19 +32,6 @@ export function selectedLettering(state: EditState, alphabets: readonly Alphabet
   const { design, selected } = state;
   const letter = [pickedPiece(state), ...selected].find(isLetter);
   return letter && selectedUnits(state).length === 1 ? readLettering(design, selected, letter, alphabets) : undefined;
-}
-
-/** The fabric that shows at a point of the quilt, apart from some objects. */
-function fabricAt({ design, pieces }: EditState, point: Point, ignored: ObjectIds = []): string {
-  const hit = hitTest(
-    design,
-    pieces.filter(({ placement }) => !ignored.includes(placement.objectId)),
-    point,
-    0,
-  );
-  if (hit.kind === 'piece') return hit.piece.placement.fabricId;
-  const border = design.borders.find(({ id }) => hit.kind === 'border' && id === hit.borderId);
-  return border?.fabricId ?? design.backgroundFabricId;
 }
 
 /** The design with the words on it, or why they cannot go there. */
@@ -79,7 +64,9 @@ export function previewLettering(editor: Editor, words: Words, old?: PlacedLette
   const others = new Set(selectedIds(state.selection));
   const letterIds = selectedIds(draft.selection).filter(id => !others.has(id));
   const pieces = piecesOf(draft.design, state.catalog, letterIds);
-  return { pieces, groundId: old ? fabricAt(state, boxCenter(boundsOf(pieces)), old.objectIds) : backgroundFabricId };
+  if (!old) return { pieces, groundId: backgroundFabricId };
+  const ground = state.pieces.filter(({ placement }) => !old.objectIds.includes(placement.objectId));
+  return { pieces, groundId: fabricIdAt(state.design, ground, boxCenter(boundsOf(pieces))) };
 }
 
 export const isSameWords = (a: Words, b: Words): boolean =>

@@ -1,3 +1,4 @@
+import type { PixelSize } from '@pressleaf/core';
 import type Svg from 'react-native-svg';
 
 /** Fills its parent with one page, which the user can zoom and swipe. Pages count from 1. */
@@ -14,11 +15,6 @@ export interface VideoViewProps {
   readonly url: string;
   readonly title: string;
   readonly onError: (error: unknown) => void;
-}
-
-export interface PixelSize {
-  readonly width: number;
-  readonly height: number;
 }
 
 /** A mounted Svg as a base64 PNG with no prefix, with the images that have loaded. Give a size in its proportions. */

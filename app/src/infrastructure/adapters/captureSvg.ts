@@ -1,6 +1,7 @@
+import type { PixelSize } from '@pressleaf/core';
 import { Platform } from 'react-native';
 import type Svg from 'react-native-svg';
-import type { CaptureSvg, PixelSize } from '../../domain/services';
+import type { CaptureSvg } from '../../domain/services';
 
 /** An Svg that has not been drawn never answers. */
 const PATIENCE_MS = 10_000;

@@ -10,7 +10,7 @@ import { largestFirst, type Region, regionContains } from '../../geometry/region
 import { smoothLine } from '../../geometry/tremor';
 import { vertexAt } from '../../geometry/vertices';
 import { LimitError } from '../../limits';
-import { areaOf, type PlacedPiece } from '../../quilt/placedPieces';
+import { largestPiecesFirst, type PlacedPiece } from '../../quilt/placedPieces';
 import type { Design } from '../../schema/design';
 import type { NewId } from '../../schema/ids';
 import type { Piece } from '../../schema/motif';
@@ -73,9 +73,8 @@ export function cutAlong(
   };
   const curves = new CurveKeeper();
   const reach = growBox(boxOfPoints(line), reachIn + LINE_TOLERANCE_IN);
-  const outcomes = pieces
+  const outcomes = largestPiecesFirst(pieces)
     .filter(placed => boxesOverlap(placed.bounds, reach))
-    .sort((a, b) => areaOf(b) - areaOf(a))
     .map(placed => {
       const cloth = workingOutline(placed, curves);
       return { placed, parts: divide(placed, cloth, knifeFor(cloth)) };

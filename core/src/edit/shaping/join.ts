@@ -6,7 +6,7 @@ import type { Region } from '../../geometry/region';
 import { SLIVER_WIDTH_IN } from '../../geometry/visible';
 import { LimitError } from '../../limits';
 import type { Catalog } from '../../quilt/catalog';
-import { areaOf, type PlacedPiece } from '../../quilt/placedPieces';
+import { largestPiecesFirst, type PlacedPiece } from '../../quilt/placedPieces';
 import { exactOutlineOf } from '../../quilt/trimming';
 import type { Design } from '../../schema/design';
 import type { NewId } from '../../schema/ids';
@@ -51,7 +51,7 @@ function restoredIfSame(
 
 /** Makes one piece of several that touch. It takes the fabric, the name, the object and the depth of the largest. */
 export function joinPieces(design: Design, catalog: Catalog, pieces: readonly PlacedPiece[], newId: NewId): Draft {
-  const [main, ...others] = [...pieces].sort((a, b) => areaOf(b) - areaOf(a));
+  const [main, ...others] = largestPiecesFirst(pieces);
   if (!main || others.length === 0) throw new LimitError('Choose at least two pieces to join.');
   const picking = (joined: Design): Draft => ({ design: joined, selection: selectPiece(joined, main.placement) });
   const curves = new CurveKeeper();

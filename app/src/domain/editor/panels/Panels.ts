@@ -1,4 +1,4 @@
-import { areaOf, NO_SELECTION, type Reach } from '@pressleaf/core';
+import { largestPiecesFirst, NO_SELECTION, type Reach } from '@pressleaf/core';
 import type { EditSession } from '../EditSession';
 import { Observable } from '../Observable';
 import { ruleOf, type PanelName, type SheetName } from './panelRules';
@@ -74,7 +74,7 @@ export class Panels extends Observable<PanelsState> {
   private pickPieceForFabric(): void {
     const { selection, selected } = this.session.state;
     if (selection.kind !== 'objects' || selection.placementId !== undefined) return;
-    const [largest] = [...selected].sort((a, b) => areaOf(b) - areaOf(a));
+    const [largest] = largestPiecesFirst(selected);
     if (!largest) return;
     this.session.select({ ...selection, placementId: largest.placement.id });
   }

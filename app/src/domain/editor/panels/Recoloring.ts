@@ -110,8 +110,7 @@ export class Recoloring extends Observable<RecoloringState> {
   }
 
   private try(label: string, edit: Edit, repeat: () => void): void {
-    const refusal = this.session.tryEdit(label, edit);
-    if (refusal) this.session.host.notify(refusal, 'error');
+    this.session.tryEdit(label, edit);
     this.lastTry = { from: this.session.state.beforeTries, repeat };
   }
 

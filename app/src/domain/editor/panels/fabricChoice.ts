@@ -17,10 +17,9 @@ export function tryFabric(editor: Editor, fabricId: string): void {
   const { reach } = editor.panels.state;
   const swaps = reach === 'everywhere' || editor.state.selection.kind === 'fabric';
   const label = swaps ? stepNames.swap : stepLabel('fabric', selectionName(editor.state));
-  const refusal = editor.tryEdit(label, ({ design, selection, catalog }) =>
+  editor.tryEdit(label, ({ design, selection, catalog }) =>
     applyFabric({ design: refreshOwnFabric(design, catalog, fabricId), selection }, fabricId, reach),
   );
-  if (refusal) editor.host.notify(refusal, 'error');
 }
 
 /** A fabric that is being tried is put on again, with the new reach. */

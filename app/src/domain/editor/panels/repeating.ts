@@ -48,14 +48,14 @@ export function wreathTrial(editor: Editor): Trial<Wreath> {
     return {
       first: firstWreath(editor.state),
       show: wreath =>
-        editor.tryEdit(stepNames.wreath, ({ ids, newId }) => makeWreath(design, catalog, ids, wreath, newId)),
+        editor.attemptTry(stepNames.wreath, ({ ids, newId }) => makeWreath(design, catalog, ids, wreath, newId)),
     };
   }
   const label = stepLabel('change', nameOfSelected(editor.state));
   return {
     first: old.settings,
     show: wreath =>
-      editor.tryEdit(label, ({ newId }) =>
+      editor.attemptTry(label, ({ newId }) =>
         wreath === old.settings ? design : changeWreath(design, old, wreath, newId),
       ),
   };
@@ -66,6 +66,6 @@ export function repeatTrial(editor: Editor): Trial<Repeat> {
   return {
     first: { layout: 'row' },
     show: repeat =>
-      editor.tryEdit(label, ({ design, catalog, ids, newId }) => repeatObjects(design, catalog, ids, repeat, newId)),
+      editor.attemptTry(label, ({ design, catalog, ids, newId }) => repeatObjects(design, catalog, ids, repeat, newId)),
   };
 }

@@ -1,7 +1,6 @@
 import {
   counted,
   outlineOf,
-  pieceAt,
   selectedIds,
   transformPieces,
   turnedBoxOf,
@@ -9,7 +8,6 @@ import {
   type PlacedPiece,
   type Point,
 } from '@pressleaf/core';
-import { toQuilt } from '../canvas/camera';
 import type { Editor } from '../Editor';
 import { canChangeSelection, pickedPiece } from '../editState';
 import { nameOfPiece } from '../names';
@@ -17,7 +15,7 @@ import { HANDLE_DRAGS } from './select/handleDrags';
 import { handlesAround, type BoxHandle } from './select/handles';
 import { regionLines } from './selectionLines';
 import type { Tool } from './tool';
-import { handleAt, HIT_MARGIN_POINTS } from './touchTargets';
+import { handleAt, touchedAmong } from './touchTargets';
 
 const words = {
   pickOne: 'Tap the piece that you want to move',
@@ -39,10 +37,7 @@ export function movePieceTool(editor: Editor): Tool {
     return pieces.length > 0 ? handlesAround(editor, turnedBoxOf(editor.state.design, pieces)) : [];
   }
 
-  function idAt(point: Point): string | undefined {
-    const { camera } = editor.view;
-    return pieceAt(editor.state.selected, toQuilt(camera, point), HIT_MARGIN_POINTS / camera.scale)?.placement.id;
-  }
+  const idAt = (point: Point): string | undefined => touchedAmong(editor, editor.state.selected, point)?.placement.id;
 
   function choose(id: string | undefined): void {
     chosenIds = new Set([...(several ? chosenIds : []), id]);

@@ -1,7 +1,6 @@
 import {
   cornersOf,
   isBackdrop,
-  pieceAt,
   regionContains,
   selectedIds,
   selectObjects,
@@ -17,7 +16,7 @@ import { handlesAround, sideHandles, type BoxHandle, type SideHandle } from './s
 import { stretchDrag } from './select/stretchDrag';
 import { selectionLines } from './selectionLines';
 import type { Drag, Tool } from './tool';
-import { handleAt, HIT_MARGIN_POINTS, hitAt } from './touchTargets';
+import { handleAt, hitAt, touchedAmong } from './touchTargets';
 
 /** A tap selects an object. A tap on one that is already selected picks the piece under the finger. */
 export function selectAt(editor: Editor, point: Point): void {
@@ -41,10 +40,8 @@ function draggablePieceAt(editor: Editor, point: Point): PlacedPiece | undefined
 export function grabsSelection(editor: Editor, point: Point): boolean {
   if (!canChangeSelection(editor.state)) return false;
   const { pieces, selected } = editor.state;
-  const { camera } = editor.view;
-  const onQuilt = toQuilt(camera, point);
-  const inBox = regionContains([cornersOf(selectionBox(editor.state))], onQuilt);
-  const touched = pieceAt(selected, onQuilt, HIT_MARGIN_POINTS / camera.scale) ?? (inBox ? selected.at(-1) : undefined);
+  const inBox = regionContains([cornersOf(selectionBox(editor.state))], toQuilt(editor.view.camera, point));
+  const touched = touchedAmong(editor, selected, point) ?? (inBox ? selected.at(-1) : undefined);
   if (!touched) return false;
   const other = draggablePieceAt(editor, point);
   return !other || selected.includes(other) || pieces.indexOf(other) < pieces.indexOf(touched);

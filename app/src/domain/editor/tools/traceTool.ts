@@ -1,24 +1,23 @@
 import {
-  applyMatrix,
   bearingDeg,
-  boxRing,
   clamp,
+  cornersOf,
   distance,
   LIMITS,
-  pivotMatrix,
   quiltBox,
   regionContains,
+  snapAngle,
   type Point,
 } from '@pressleaf/core';
-import { toQuilt, toScreen } from '../canvas/camera';
+import { toQuilt } from '../canvas/camera';
 import type { Editor } from '../Editor';
 import type { TracePhoto } from '../tracePhoto';
 import { handlesAround } from './select/handles';
+import { regionLines } from './selectionLines';
 import type { HandleKind, Tool } from './tool';
 import { handleAt } from './touchTargets';
 
 const WIDTH_IN = { min: 1, max: 2 * LIMITS.finishedSideIn };
-const SQUARE_WITHIN_DEG = 4;
 
 /** Moves, sizes and turns the photo that is being traced. */
 export function traceTool(editor: Editor): Tool {
@@ -27,19 +26,10 @@ export function traceTool(editor: Editor): Tool {
     return photo?.lies === 'hidden' ? undefined : photo;
   };
 
-  function cornersOf({ center, widthIn, heightIn, angleDeg }: TracePhoto): Point[] {
-    const [left, top] = [center.x - widthIn / 2, center.y - heightIn / 2];
-    return boxRing({ left, top, right: left + widthIn, bottom: top + heightIn }).map(corner =>
-      toScreen(editor.view.camera, applyMatrix(pivotMatrix(center, angleDeg), corner)),
-    );
-  }
-
   function dragged(photo: TracePhoto, kind: HandleKind, from: Point, to: Point): TracePhoto {
     const { center } = photo;
     if (kind === 'rotate') {
-      const turned = photo.angleDeg + bearingDeg(center, to) - bearingDeg(center, from);
-      const square = 90 * Math.round(turned / 90);
-      return { ...photo, angleDeg: Math.abs(turned - square) < SQUARE_WITHIN_DEG ? square : turned };
+      return { ...photo, angleDeg: snapAngle(photo.angleDeg + bearingDeg(center, to) - bearingDeg(center, from)) };
     }
     if (kind === 'resize') {
       const widthIn = clamp((photo.widthIn * distance(center, to)) / (distance(center, from) || 1), WIDTH_IN);
@@ -57,8 +47,8 @@ export function traceTool(editor: Editor): Tool {
       const photo = shown();
       if (!photo) return undefined;
       const handle = handleAt(handlesAround(editor, photo), from);
-      if (!handle && !regionContains([cornersOf(photo)], from)) return undefined;
       const { camera } = editor.view;
+      if (!handle && !regionContains([cornersOf(photo)], toQuilt(camera, from))) return undefined;
       return {
         move: to =>
           editor.trace.set({
@@ -72,7 +62,7 @@ export function traceTool(editor: Editor): Tool {
     overlay() {
       const photo = shown();
       return photo
-        ? { lines: [{ points: cornersOf(photo), closed: true }], handles: handlesAround(editor, photo) }
+        ? { lines: regionLines(editor, [cornersOf(photo)]), handles: handlesAround(editor, photo) }
         : {};
     },
   };

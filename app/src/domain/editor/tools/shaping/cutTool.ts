@@ -1,4 +1,4 @@
-import { cutAlong, groupBy, pieceAt, selectPiece, type PlacedPiece, type Stroke } from '@pressleaf/core';
+import { commonest, cutAlong, pieceAt, selectPiece, type PlacedPiece, type Stroke } from '@pressleaf/core';
 import { toScreen } from '../../canvas/camera';
 import { remove } from '../../commands/objectCommands';
 import type { Editor } from '../../Editor';
@@ -37,7 +37,7 @@ export function cutTool(editor: Editor): Tool {
     const picked = pickedPiece(editor.state);
     if (picked && points.some(point => pieceAt([picked], point, 0))) return picked;
     const crossed = points.flatMap(point => pieceAt(editor.state.selected, point, 0) ?? []);
-    return [...groupBy(crossed, piece => piece).values()].sort((a, b) => b.length - a.length)[0]?.[0] ?? picked;
+    return commonest(crossed, piece => piece) ?? picked;
   }
 
   function cut(stroke: Stroke): void {

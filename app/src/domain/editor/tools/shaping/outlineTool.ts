@@ -1,4 +1,4 @@
-import { addOutline, areaOf, boundsOf, boxRing, fabricIdsAround } from '@pressleaf/core';
+import { addOutline, boundsOf, boxRing, fabricIdsAround, largestPiecesFirst } from '@pressleaf/core';
 import type { Editor } from '../../Editor';
 import { pickedOrSelected, selectedUnits } from '../../editState';
 import { nameOfSelected, selectionName } from '../../names';
@@ -19,8 +19,7 @@ export function outlineTool(editor: Editor): Tool {
   const { design, catalog, pieces: stack } = editor.state;
   const pieces = pickedOrSelected(editor.state);
   const label = stepLabel('outline', selectionName(editor.state));
-  const largestIds = [...pieces]
-    .sort((a, b) => areaOf(b) - areaOf(a))
+  const largestIds = largestPiecesFirst(pieces)
     .slice(0, 1)
     .map(({ placement }) => placement.fabricId);
   const behind = stack.slice(
@@ -33,11 +32,8 @@ export function outlineTool(editor: Editor): Tool {
   let shownIn: number | undefined;
 
   function tryWidth(widthIn: number): void {
-    const refusal = editor.tryEdit(label, ({ newId }) =>
-      addOutline(design, pieces, { widthIn, fabricId, groupName }, newId),
-    );
-    if (refusal) editor.host.notify(refusal, 'error');
-    else shownIn = widthIn;
+    const layer = { widthIn, fabricId, groupName };
+    if (editor.tryEdit(label, ({ newId }) => addOutline(design, pieces, layer, newId))) shownIn = widthIn;
   }
 
   tryWidth(FIRST_WIDTH_IN);
