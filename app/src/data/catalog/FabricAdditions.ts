@@ -2,7 +2,8 @@ import { fabricSchema, type Fabric } from '@pressleaf/core';
 import { fabricChangesSchema } from '@pressleaf/core/api';
 import { services } from '../../domain/services';
 import { api } from '../api/client';
-import { fetchPicture, tileDownload, withPictures } from './pictures';
+import { catchUp } from './catchUp';
+import { fetchPicture, tileDownload } from './pictures';
 import { StoredList, type Cursor } from './StoredList';
 import type { Bundle } from './types';
 
@@ -15,17 +16,15 @@ export class FabricAdditions {
   /** Asks only if the server's latest change, `changedAt`, is not the one already stored. */
   async update(changedAt: string | null): Promise<void> {
     if (changedAt === (this.list.cursor.changedAt ?? null)) return;
-    let { since } = this.list.cursor;
-    let isWhole = true;
-    for (;;) {
-      const reply = await api.get('/fabrics', fabricChangesSchema, { since });
-      const ready = await withPictures(reply.fabrics, fabric => tileDownload(this.bundle, fabric));
-      since = reply.since;
-      isWhole &&= ready.length === reply.fabrics.length;
-      const reached = reply.hasMore ? { since } : { since, changedAt };
-      await this.store(ready, isWhole ? reached : {});
-      if (!reply.hasMore) return;
-    }
+    await catchUp(this.list.cursor.since, {
+      ask: since => api.get('/fabrics', fabricChangesSchema, { since }),
+      itemsOf: reply => reply.fabrics,
+      pictureOf: fabric => tileDownload(this.bundle, fabric),
+      store: (fabrics, { since, hasMore }, isWhole) => {
+        const reached = hasMore ? { since } : { since, changedAt };
+        return this.store(fabrics, isWhole ? reached : {});
+      },
+    });
   }
 
   async fetch(id: string): Promise<void> {

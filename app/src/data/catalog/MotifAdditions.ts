@@ -3,7 +3,8 @@ import { motifChangesSchema, type MotifChanges, type PublishedMotif } from '@pre
 import { services } from '../../domain/services';
 import { api } from '../api/client';
 import { readJson, writeJson } from '../storedJson';
-import { isBundled, thumbnailDownload, withPictures } from './pictures';
+import { catchUp } from './catchUp';
+import { isBundled, thumbnailDownload } from './pictures';
 import { StoredList, type Cursor } from './StoredList';
 import { addedMotifSchema, type AddedMotif, type Bundle } from './types';
 
@@ -34,18 +35,13 @@ export class MotifAdditions {
   }
 
   /** Stores all that the server has added or changed, and gives its last reply. */
-  async update(): Promise<MotifChanges> {
-    let { since } = this.list.cursor;
-    let isWhole = true;
-    for (;;) {
-      const reply = await api.get('/motifs', motifChangesSchema, { since });
-      const ready = await withPictures(reply.motifs, motif => thumbnailDownload(this.bundle, motif));
-      since = reply.since;
-      // After a missing picture the stored cursor stays behind, so that the next check asks for it again.
-      isWhole &&= ready.length === reply.motifs.length;
-      await this.store(ready, isWhole ? { since } : {});
-      if (!reply.hasMore) return reply;
-    }
+  update(): Promise<MotifChanges> {
+    return catchUp(this.list.cursor.since, {
+      ask: since => api.get('/motifs', motifChangesSchema, { since }),
+      itemsOf: reply => reply.motifs,
+      pictureOf: motif => thumbnailDownload(this.bundle, motif),
+      store: (motifs, { since }, isWhole) => this.store(motifs, isWhole ? { since } : {}),
+    });
   }
 
   async loadStored(id: string): Promise<void> {

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { services } from '../../domain/services';
 import { DesignStore } from './DesignStore';
 
@@ -9,6 +10,4 @@ export type { Content } from './DesignWriter';
 export type { DesignSummary } from './summary';
 export { UnreadableDesignError } from './UnreadableDesignError';
 
-let store: DesignStore | undefined;
-
-export const designStore = (): DesignStore => (store ??= new DesignStore(services().storage, services().files));
+export const designStore = memoizeOne((): DesignStore => new DesignStore(services().storage, services().files));

@@ -5,7 +5,6 @@ import { accountFolder, signedInUserId } from '../account/accountFolder';
 import { api } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import type { Source } from '../api/source';
-import { currentUser } from '../session/sessionState';
 import { readJson, writeJson } from '../storedJson';
 import { patternUrl } from './making';
 import { download, placeOf } from './shelf';
@@ -15,14 +14,8 @@ export const extraPath = (patternId: string, extra: PatternExtra, kind: ExtraFil
 
 /** Files that are already on the device stay unless fresh ones arrive. */
 export async function downloadExtra(patternId: string, extra: PatternExtra): Promise<ExtraFiles['status']> {
-  const userId = signedInUserId();
   const { status, files } = await api.post(`${patternUrl(patternId)}/extras`, extraFilesSchema, { extra });
-  for (const file of files) {
-    const name = extraPath(patternId, extra, file.kind);
-    await download({ ...file, name });
-    // The account may have been deleted meanwhile, and its folder already removed.
-    if (currentUser()?.id !== userId) await services().files.remove(name);
-  }
+  for (const file of files) await download({ ...file, name: extraPath(patternId, extra, file.kind) });
   return status;
 }
 

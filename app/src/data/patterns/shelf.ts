@@ -46,8 +46,11 @@ async function readShelved(place: string): Promise<ShelvedPattern | null> {
 /** A file that is already there is replaced only by a whole new one. */
 export async function download({ url, bytes, ...file }: PatternFile): Promise<void> {
   if (url === null) throw new DownloadError(null);
+  const userId = signedInUserId();
   const source = { url: absoluteUrl(url), headers: bearerHeaders() };
   await services().files.download({ ...file, ...source, bytes: bytes ?? undefined });
+  // The account may have been deleted meanwhile, and its folder already removed.
+  if (currentUser()?.id !== userId) await services().files.remove(file.name);
 }
 
 async function shelve(patternId: string, place: string): Promise<Pattern> {
@@ -62,16 +65,9 @@ async function shelve(patternId: string, place: string): Promise<Pattern> {
     await writeJson(place, pattern);
     return await withPaths(pattern, place);
   } finally {
-    // The account may have been deleted meanwhile, and its folder already removed.
+    // As in `download`, nothing may be left in the folder of an account that has gone.
     if (currentUser()?.id !== userId) await Promise.all([storage.removeMany([place]), files.remove(place)]);
   }
-}
-
-async function addThumbnail(pattern: Pattern, place: string): Promise<void> {
-  const userId = signedInUserId();
-  const { thumbnail } = filesOf(pattern, place);
-  await download(thumbnail);
-  if (currentUser()?.id !== userId) await services().files.remove(thumbnail.name);
 }
 
 /** From the device when it is there, and otherwise downloaded to it. Only a failed pattern comes back unshelved. */
@@ -81,7 +77,9 @@ export const shelvedPattern = (patternId: string): Source<ShelvedPattern | Patte
     const place = placeOf(patternId);
     const pattern = (await readShelved(place)) ?? (await shelve(patternId, place));
     // The PDF does not wait for its thumbnail, which is tried again at each opening until it has come.
-    if (isShelved(pattern) && !pattern.thumbnailPath) addThumbnail(pattern, place).catch(reportIfUnexpected);
+    if (isShelved(pattern) && !pattern.thumbnailPath) {
+download(filesOf(pattern, place).thumbnail).catch(reportIfUnexpected);
+}
     return pattern;
   },
 });

@@ -1,6 +1,6 @@
 import { asOwnFabric, type OwnFabric, type ShelfFabric } from '@pressleaf/core';
-import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { reportIfUnexpected } from '../api/errors';
 import { isVisible } from '../sync/SyncedStore';
 import type { FabricPictures } from './FabricPictures';
