@@ -1,4 +1,3 @@
-import { groupBy } from '@pressleaf/core';
 import { Mutex } from 'async-mutex';
 import type { KeyValueStorage } from '../domain/services';
 
@@ -6,7 +5,14 @@ import type { KeyValueStorage } from '../domain/services';
 const ROW_LENGTH = 330_000;
 const EXTRA_ROW = /#\d+$/;
 
-const extraKeys = (key: string, count = 0): string[] => Array.from({ length: count }, (_, n) => `${key}#${n + 1}`);
+const rowKey = (key: string, index: number): string => (index === 0 ? key : `${key}#${index}`);
+
+/** The keys of the rows that a value takes up, in order. */
+function rowKeysOf(key: string, stored: ReadonlySet<string>): string[] {
+  const keys = [key];
+  while (stored.has(rowKey(key, keys.length))) keys.push(rowKey(key, keys.length));
+  return keys;
+}
 
 function splitText(text: string): string[] {
   const rows: string[] = [];
@@ -20,39 +26,55 @@ function splitText(text: string): string[] {
   return rows;
 }
 
-/** Stores a long value in several rows, `key`, `key#1`, `key#2` and so on, and reads it back as one. */
+/**
+ * Stores a long value in several rows, `key`, `key#1`, `key#2` and so on, and reads it back as one. Every write passes
+ * through here, so the device is asked for its list of keys only once.
+ */
 export function splitRows(rows: Omit<KeyValueStorage, 'get' | 'set'>): KeyValueStorage {
   // Native calls run on a thread pool, where an older save could overtake a newer one.
   const queue = new Mutex();
-  let extraCounts: Map<string, number> | undefined;
+  let storedKeys: Set<string> | undefined;
 
-  async function countExtraRows(): Promise<Map<string, number>> {
-    const extras = (await rows.keys()).filter(key => EXTRA_ROW.test(key));
-    return new Map([...groupBy(extras, key => key.replace(EXTRA_ROW, ''))].map(([key, { length }]) => [key, length]));
-  }
-
-  const inTurn = <Result>(work: (counts: Map<string, number>) => Promise<Result>): Promise<Result> =>
-    queue.runExclusive(async () => work((extraCounts ??= await countExtraRows())));
+  const inTurn = <Result>(work: (stored: Set<string>) => Result | Promise<Result>): Promise<Result> =>
+    queue.runExclusive(async () => {
+      const stored = (storedKeys ??= new Set(await rows.keys()));
+      try {
+        return await work(stored);
+      } catch (error) {
+        // Part of the work may have been done, so the list can no longer be trusted.
+        storedKeys = undefined;
+        throw error;
+      }
+    });
 
   const getMany: KeyValueStorage['getMany'] = keys =>
-    inTurn(async counts => {
-      const texts = await rows.getMany(keys.flatMap(key => [key, ...extraKeys(key, counts.get(key))]));
-      const valueOf = (key: string): string | null =>
-        texts[key]?.concat(...extraKeys(key, counts.get(key)).map(extra => texts[extra] ?? '')) ?? null;
+    inTurn(async stored => {
+      const texts = await rows.getMany(keys.flatMap(key => rowKeysOf(key, stored)));
+      const valueOf = (key: string): string | null => {
+        const [first, ...rest] = rowKeysOf(key, stored).map(each => texts[each]);
+        return first?.concat(rest.join('')) ?? null;
+      };
       return Object.fromEntries(keys.map(key => [key, valueOf(key)]));
     });
 
   const setMany: KeyValueStorage['setMany'] = entries =>
-    inTurn(async counts => {
+    inTurn(async stored => {
       const written: Record<string, string> = {};
       for (const [key, value] of Object.entries(entries)) {
-        const [first = '', ...rest] = splitText(value);
-        written[key] = first;
         // Rows that a longer value had are emptied in the same transaction, so a crash cannot leave a stale end.
-        if (rest.length > (counts.get(key) ?? 0)) counts.set(key, rest.length);
-        extraKeys(key, counts.get(key)).forEach((extra, index) => (written[extra] = rest[index] ?? ''));
+        for (const each of rowKeysOf(key, stored)) written[each] = '';
+        splitText(value).forEach((text, index) => (written[rowKey(key, index)] = text));
       }
       await rows.setMany(written);
+      for (const key of Object.keys(written)) stored.add(key);
+    });
+
+  const removeMany: KeyValueStorage['removeMany'] = keys =>
+    inTurn(async stored => {
+      // In this order, a removal that is cut short leaves neither a shortened value nor a gap in the numbers.
+      const removed = keys.flatMap(key => [key, ...rowKeysOf(key, stored).slice(1).reverse()]);
+      await rows.removeMany(removed);
+      for (const key of removed) stored.delete(key);
     });
 
   return {
@@ -60,8 +82,7 @@ export function splitRows(rows: Omit<KeyValueStorage, 'get' | 'set'>): KeyValueS
     set: (key, value) => setMany({ [key]: value }),
     getMany,
     setMany,
-    removeMany: keys =>
-      inTurn(counts => rows.removeMany(keys.flatMap(key => [key, ...extraKeys(key, counts.get(key)).reverse()]))),
-    keys: () => queue.runExclusive(async () => (await rows.keys()).filter(key => !EXTRA_ROW.test(key))),
+    removeMany,
+    keys: () => inTurn(stored => [...stored].filter(key => !EXTRA_ROW.test(key))),
   };
 }

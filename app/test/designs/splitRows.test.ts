@@ -20,3 +20,23 @@ test.each([
   await restarted.removeMany(['long']);
   expect(rows.size).toBe(0);
 });
+
+test('the keys are listed once, and again only after a failure that may have changed them', async () => {
+  const rows = new Map([['old', '1']]);
+  const device = memoryStorage(rows);
+  const [keys, removeMany] = [jest.fn(device.keys), jest.fn(device.removeMany)];
+  const storage = splitRows({ ...device, keys, removeMany });
+  await storage.setMany({ long: 'x'.repeat(700_000), empty: '', last: '2' });
+  await storage.removeMany(['old']);
+  expect([await storage.keys(), await storage.get('empty')]).toEqual([['long', 'empty', 'last'], '']);
+  expect(keys).toHaveBeenCalledTimes(1);
+
+  removeMany.mockImplementationOnce(async given => {
+    await device.removeMany(given.slice(0, 2));
+    throw new Error('Cut short');
+  });
+  await expect(storage.removeMany(['long', 'last'])).rejects.toThrow('Cut short');
+  expect(await storage.keys()).toEqual(['empty', 'last']);
+  await storage.set('long', 'short');
+  expect(await storage.get('long')).toBe('short');
+});

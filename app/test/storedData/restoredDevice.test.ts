@@ -6,8 +6,8 @@ import { memoryFiles, memoryStorage, provideTestServices } from '../support/serv
 async function launch(rows: Map<string, string>, fileNames: Set<string>) {
   const { storage, files } = provideTestServices({ storage: memoryStorage(rows), files: memoryFiles(fileNames) });
   const designs = new DesignStore(storage, files);
+  await forgetFilesNotRestored();
   await designs.hydrate();
-  await forgetFilesNotRestored(designs);
   return designs;
 }
 

@@ -20,9 +20,8 @@ export const hydrations: readonly (() => Promise<unknown>)[] = [
   () => shelfStore().hydrate(),
   () => fabricPictures().hydrate(),
   async () => {
-    await designStore().hydrate();
-    await forgetFilesNotRestored(designStore());
-    await catalogStore.hydrate();
+    await forgetFilesNotRestored();
+    await Promise.all([designStore().hydrate(), catalogStore.hydrate()]);
   },
 ];
 
