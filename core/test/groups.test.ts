@@ -58,3 +58,14 @@ test('groups nest no deeper than the limit', () => {
   const nest = (design: core.Design) => core.groupObjects(design, allIds(design), core.plainGroup(nextId()));
   expect(() => Array.from({ length: 20 }).reduce(nest, wreath)).toThrow('at most 20 deep');
 });
+
+test('an edit that would make more groups than a stored design may have is refused', () => {
+  // Each piece is in a group that is in another.
+  const inner = Array.from({ length: core.LIMITS.pieces / 2 }, () => ({ ...core.plainGroup(nextId()), parentId: nextId() }));
+  const full = core.readDesign({
+    ...square.design,
+    placements: inner.map(({ id }, z) => ({ ...square.design.placements[0], id, objectId: id, groupId: id, z })),
+    groups: inner.flatMap(group => [group, core.plainGroup(group.parentId)]),
+  });
+  expect(() => core.groupObjects(full, allIds(full), outer)).toThrow('at most 4,000 groups');
+});

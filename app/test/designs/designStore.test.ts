@@ -2,6 +2,7 @@ import { deletePlacements, EMPTY_HISTORY, NO_SELECTION, recordStep, travelTo, ty
 import { designWith, emptyDesign, nextId } from '@pressleaf/core/test';
 import { DesignStore, UnreadableDesignError } from '../../src/data/designs';
 import { splitRows } from '../../src/data/splitRows';
+import { newTracePhoto } from '../../src/domain/editor/tracePhoto';
 import { memoryFiles, memoryStorage, provideTestServices } from '../support/services';
 
 function device() {
@@ -147,6 +148,27 @@ describe('a damaged record', () => {
     expect(await store.read(other.id)).toEqual(other);
     await store.flush();
     expect((await (await launch()).open(design.id)).recovered).toBe(false);
+  });
+
+  test('leaves none of its undo steps behind once the good copy has replaced it', async () => {
+    const { rows, launch, design } = await twoDesigns();
+    const store = await launch();
+    const widened = widen({ ...(await store.open(design.id)), selection: NO_SELECTION });
+    store.save(widened.design, widened.history);
+    await store.flush();
+    rows.set(`designs/${design.id}/content`, '{');
+    const restarted = await launch();
+    await restarted.open(design.id);
+    await restarted.flush();
+    expect([...rows.keys()].filter(key => key.includes('/history/'))).toEqual([]);
+  });
+
+  test('of where a tracing photo lies does not hide the design', async () => {
+    const { launch, design } = await twoDesigns();
+    const store = await launch();
+    store.amend(design.id, { tracePhoto: newTracePhoto('photo', { width: 0, height: 0 }, design) });
+    await store.flush();
+    expect((await launch()).summary(design.id)).toMatchObject({ name: 'Later', tracePhoto: undefined });
   });
 
   test('with no good copy is reported, and harms no other design', async () => {

@@ -48,5 +48,5 @@ export function ungroupObjects(design: Design, objectIds: ObjectIds): Design {
 /** Names an object or a group. An empty name gives it back the one that it came with. */
 export function setName(design: Design, id: string, name: string): Design {
   const names = new Map([...design.names, { id, name }].map(entry => [entry.id, entry]));
-  return { ...design, names: [...names.values()].filter(entry => entry.name !== '') };
+  return withinLimits({ ...design, names: [...names.values()].filter(entry => entry.name !== '') });
 }

@@ -7,12 +7,14 @@ import { finishedSize, type Framed } from './frame';
 
 export const TOO_MANY_PIECES = `A design holds at most ${LIMITS.pieces.toLocaleString('en-US')} pieces`;
 export const TOO_MANY_BORDERS = `A design holds at most ${LIMITS.borders} borders`;
+const TOO_MANY_GROUPS = `A design holds at most ${LIMITS.pieces.toLocaleString('en-US')} groups, and as many names`;
 
 interface Limited extends Framed {
   readonly placements: readonly unknown[];
   readonly ownMotifs: readonly Motif[];
   readonly ownFabrics: readonly unknown[];
   readonly groups: readonly Group[];
+  readonly names: readonly unknown[];
 }
 
 // Every edit checks the limits, and a motif made from a photo is long, so each is measured once.
@@ -31,6 +33,7 @@ export function exceededLimit(design: Limited): string | null {
   }
   if (design.ownFabrics.length > LIMITS.ownFabrics)
     return `A design holds at most ${LIMITS.ownFabrics} of your own fabrics`;
+  if (Math.max(design.groups.length, design.names.length) > LIMITS.pieces) return TOO_MANY_GROUPS;
   if (!nestWithinLimit(design.groups)) return `Groups nest at most ${LIMITS.groupDepth} deep`;
   return null;
 }

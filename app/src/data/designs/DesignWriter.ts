@@ -55,7 +55,7 @@ export class DesignWriter extends WriteBehind<Unsaved> {
       Object.assign(entries, contentEntries(id, text, known?.text), steps.entries);
       await this.storage.setMany(entries);
       if (known || history.steps.length > 0) this.stored = { id, text, steps: steps.stored };
-      await this.remove(known ? steps.staleKeys : await this.keysBeside(id, entries));
+      await this.remove(known?.steps ? steps.staleKeys : await this.keysBeside(id, entries));
     } else {
       if (change.summary) await this.storage.setMany(entries);
       if (change.content === null) {

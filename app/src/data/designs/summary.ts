@@ -9,7 +9,8 @@ const summaryFields = syncSummarySchema.extend({
   thumbnailPath: z.string().nullable(),
   /** The revision that the thumbnail shows. */
   thumbnailRevision: z.int(),
-  tracePhoto: tracePhotoSchema.optional(),
+  /** Forgotten if it cannot be read, since a summary that cannot be read hides its design. */
+  tracePhoto: tracePhotoSchema.optional().catch(undefined),
 });
 /** What the device knows of a design beside its content. Lists and sync read only these. */
 export type DesignSummary = z.infer<typeof summaryFields>;
