@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import type { KeyValueStorage } from '../domain/services';
+import { RepeatedWriteError, type KeyValueStorage } from '../domain/services';
 
 /** A character takes at most three bytes, so a row stays under 1 MB. Android cannot read back one of 2 MB. */
 const ROW_LENGTH = 330_000;
@@ -34,6 +34,7 @@ export function splitRows(rows: Omit<KeyValueStorage, 'get' | 'set'>): KeyValueS
   // Native calls run on a thread pool, where an older save could overtake a newer one.
   const queue = new Mutex();
   let storedKeys: Set<string> | undefined;
+  let lastWriteFailed = false;
 
   const inTurn = <Result>(work: (stored: Set<string>) => Result | Promise<Result>): Promise<Result> =>
     queue.runExclusive(async () => {
@@ -65,7 +66,12 @@ export function splitRows(rows: Omit<KeyValueStorage, 'get' | 'set'>): KeyValueS
         for (const each of rowKeysOf(key, stored)) written[each] = '';
         splitText(value).forEach((text, index) => (written[rowKey(key, index)] = text));
       }
-      await rows.setMany(written);
+      await rows.setMany(written).catch((error: unknown) => {
+        const failure = lastWriteFailed ? new RepeatedWriteError(error) : error;
+        lastWriteFailed = true;
+        throw failure;
+      });
+      lastWriteFailed = false;
       for (const key of Object.keys(written)) stored.add(key);
     });
 

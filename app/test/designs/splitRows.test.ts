@@ -1,5 +1,6 @@
 import { splitRows } from '../../src/data/splitRows';
-import { memoryStorage } from '../support/services';
+import { reportError } from '../../src/domain/services';
+import { memoryStorage, provideTestServices } from '../support/services';
 
 test.each([
   ['three-byte characters', '語'.repeat(1_000_000)],
@@ -39,4 +40,15 @@ test('the keys are listed once, and again only after a failure that may have cha
   expect(await storage.keys()).toEqual(['empty', 'last']);
   await storage.set('long', 'short');
   expect(await storage.get('long')).toBe('short');
+});
+
+test('a spell of failed writes is reported once, whichever parts of the app meet it', async () => {
+  const { crashReports } = provideTestServices();
+  const device = memoryStorage();
+  const setMany: typeof device.setMany = async entries => {
+    if (!('fits' in entries)) throw new Error(`No room for ${Object.keys(entries)}`);
+  };
+  const storage = splitRows({ ...device, setMany });
+  for (const key of ['catalog', 'design', 'design', 'fits', 'shelf']) await storage.set(key, '1').catch(reportError);
+  expect(jest.mocked(crashReports.report).mock.calls.join()).toBe('Error: No room for catalog,Error: No room for shelf');
 });

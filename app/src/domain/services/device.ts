@@ -10,6 +10,13 @@ export interface SessionStore {
   clear(): Promise<void>;
 }
 
+/** A write has failed, and so did the one before it. The first failure has been reported already. */
+export class RepeatedWriteError extends Error {
+  constructor(cause: unknown) {
+    super('The device still cannot store anything', { cause });
+  }
+}
+
 export interface KeyValueStorage {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;

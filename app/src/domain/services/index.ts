@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { AppConfig, Connectivity, CrashReports, KeyValueStorage, SessionStore } from './device';
+import { RepeatedWriteError, type AppConfig, type Connectivity, type CrashReports, type KeyValueStorage, type SessionStore } from './device';
 import type { FileService } from './files';
 import type { PictureService } from './pictures';
 import type { PurchaseService } from './purchases';
@@ -46,4 +46,6 @@ export function services(): Services {
 }
 
 /** For work that nobody waits on: `promise.catch(reportError)`. */
-export const reportError = (error: unknown): void => services().crashReports.report(error);
+export function reportError(error: unknown): void {
+  if (!(error instanceof RepeatedWriteError)) services().crashReports.report(error);
+}
