@@ -85,6 +85,7 @@ export * from './quilt/difficulty';
 export * from './quilt/frame';
 export * from './quilt/groups';
 export * from './quilt/hitTest';
+export * from './quilt/joint';
 export * from './quilt/motifSummary';
 export * from './quilt/newDesign';
 export * from './quilt/objects';

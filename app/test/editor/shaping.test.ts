@@ -80,6 +80,18 @@ describe('Move piece', () => {
     expect(editor.steps).toEqual(['Move', 'Resize', 'Rotate'].map(verb => `${verb} Great Blue Heron: wing`));
   });
 
+  it('turns a leg about the place where it joins the body', () => {
+    const editor = selecting();
+    const leg = () => boundsOf(editor.state.selected.filter(({ piece }) => piece.pieceId === 'near-leg'));
+    const before = leg();
+    editor.press(startTool(movePieceTool));
+    editor.tapAt(spotOn(heron, 0, 'near-leg'));
+    const [hip, handle] = [editor.onScreen({ x: boxCenter(before).x, y: before.top }), editor.handle('rotate')];
+    editor.fingers.drag(handle, applyMatrix(pivotMatrix(hip, 60), handle));
+    expect(leg().top).toBeCloseTo(before.top, 0);
+    expect(leg().bottom).toBeLessThan(before.bottom - 1);
+  });
+
   it('moves several pieces together', () => {
     const editor = selecting();
     editor.press(startTool(movePieceTool), 'Several pieces');

@@ -1,5 +1,6 @@
 import {
   counted,
+  jointOf,
   outlineOf,
   selectedIds,
   transformPieces,
@@ -68,6 +69,7 @@ export function movePieceTool(editor: Editor): Tool {
         pieces,
         name: chosenName(piece => nameOfPiece(editor.state.design, piece)),
         snaps: false,
+        joint: handle?.kind === 'rotate' ? jointOf(pieces, editor.state.selected) : undefined,
         edit:
           motion =>
           ({ design }) =>

@@ -36,6 +36,8 @@ export interface Dragged {
   readonly pieces: readonly PlacedPiece[];
   readonly name: string;
   readonly snaps: boolean;
+  /** What they turn about, if not their center. */
+  readonly joint?: Point;
   edit(motion: Motion): Edit;
 }
 
@@ -129,11 +131,12 @@ function resizeDrag(editor: Editor, from: Point, dragged = wholeSelection(editor
 
 function rotateDrag(editor: Editor, from: Point, dragged = wholeSelection(editor)): Drag {
   const { center, angleDeg } = turnedBoxOf(editor.state.design, dragged.pieces);
-  const pivot = toScreen(editor.view.camera, center);
+  const { joint = center } = dragged;
+  const pivot = toScreen(editor.view.camera, joint);
   return motionDrag(editor, dragged, 'rotate', to => {
     const free = angleDeg + bearingDeg(pivot, to) - bearingDeg(pivot, from);
     const degrees = Math.round((dragged.snaps ? snapAngle(free) : free) - angleDeg);
-    return { motion: { pivot: center, degrees }, readout: `${normalizeDegrees(Math.round(angleDeg + degrees))}°` };
+    return { motion: { pivot: joint, degrees }, readout: `${normalizeDegrees(Math.round(angleDeg + degrees))}°` };
   });
 }
 
