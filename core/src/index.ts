@@ -98,6 +98,7 @@ export * from './quilt/trimming';
 export * from './quilt/turnedBox';
 export * from './recolor/applyColorway';
 export * from './recolor/colorwayAround';
+export * from './recolor/colorwayRecipe';
 export * from './recolor/colorways';
 export * from './recolor/fewerFabrics';
 export * from './recolor/flatPicture';

@@ -60,9 +60,6 @@ export function stretched(original: Piece, stretch: number): Piece {
 const placedCache = new WeakMap<Placement, PlacedPiece>();
 
 /** Undefined while the catalog lacks the artwork. */
-export const placePiece = (design: Design, catalog: Catalog, placement: Placement): PlacedPiece | undefined =>
-  placeFrom(motifOf(design, catalog, placement.motifId), placement);
-
 function placeFrom(motif: Motif | undefined, placement: Placement): PlacedPiece | undefined {
   const known = placedCache.get(placement);
   if (known && known.motif === motif) return known;

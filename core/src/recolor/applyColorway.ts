@@ -7,11 +7,12 @@ import { quiltBox } from '../quilt/frame';
 import type { Design } from '../schema/design';
 import { mapInSteps, runWhole, type Work } from '../work';
 import { areasOf, chosenFabrics, isPinned, type Area } from './areas';
-import type { Colorway } from './colorways';
-import { colorCostFor, COST, neighborCost, printCost } from './fabricCosts';
+import { chooseFabrics, type Choice } from './chooseFabrics';
+import type { Colorway } from './colorwayRecipe';
+import { colorCostFor, printCost } from './fabricCosts';
 import type { Role } from './roles';
 import { surveyOf, withPartFabrics, type Part, type PartFabrics } from './survey';
-import { swatchIn, swatchOf, type Shade, type Swatch, type UsableFabric } from './swatch';
+import { swatchIn, swatchOf, type Shade, type UsableFabric } from './swatch';
 
 export interface ColorwayOptions {
   /** The fabrics to choose from. A discontinued one is never chosen. */
@@ -24,8 +25,6 @@ export interface ColorwayOptions {
   readonly includeCreatures?: boolean;
 }
 
-/** The rules for neighbors tighten round by round, so that of two areas which clash, the one that loses less gives way. */
-const STRICTNESS = [0.02, 0.05, 0.12, 0.3, 1, 4];
 /** The color of an area that is this share of the quilt counts once. That of a larger one counts for more. */
 const USUAL_SHARE = 0.01;
 const WEIGHT = { min: 0.6, max: 4 };
@@ -34,42 +33,6 @@ const BACKGROUND_WEIGHT = 16;
 
 const weightOf = ({ isBackground, shownSqIn }: Area, design: Design): number =>
   isBackground ? BACKGROUND_WEIGHT : clamp(Math.sqrt(shownSqIn / boxArea(quiltBox(design)) / USUAL_SHARE), WEIGHT);
-
-interface Choice {
-  readonly area: Area;
-  readonly weight: number;
-  /** How badly each fabric on offer suits the area by itself. */
-  readonly costs: readonly number[];
-}
-
-/** Gives each area in turn the fabric that suits it best, beside the fabrics that its neighbors have by then. */
-function* chooseFabrics(areas: readonly Area[], choices: readonly Choice[], swatches: readonly Swatch[]): Work<void> {
-  const settled = new Map(choices.map(({ area }) => [area, false]));
-  const uses = new Map<string, number>();
-  const countUse = ({ now }: Area, change: number): unknown => uses.set(now.id, (uses.get(now.id) ?? 0) + change);
-  for (const area of areas) if (!settled.has(area)) countUse(area, 1);
-
-  for (const strictness of STRICTNESS) {
-    for (const { area, weight, costs } of choices) {
-      const isSettled = settled.get(area);
-      if (isSettled) countUse(area, -1);
-      let least = Infinity;
-      const consider = (index: number): void => {
-        const swatch = swatches[index];
-        if (!swatch) return;
-        let cost = weight * (costs[index] ?? 0) + (uses.get(swatch.id) ? 0 : COST.anotherFabric);
-        if (cost < least) cost += neighborCost(area, swatch, settled, strictness, least - cost);
-        if (cost < least) [least, area.now] = [cost, swatch];
-      };
-      // Starting with a good fabric rules out nearly all the others without a look at the neighbors.
-      consider(isSettled ? swatches.indexOf(area.now) : costs.indexOf(Math.min(...costs)));
-      for (let index = 0; index < costs.length; index++) if (weight * (costs[index] ?? 0) < least) consider(index);
-      settled.set(area, true);
-      countUse(area, 1);
-      yield;
-    }
-  }
-}
 
 const keepsColor = (role: Role, { spares, isOneColor }: Colorway, { includeCreatures }: ColorwayOptions): boolean =>
   role === 'creature' ? !includeCreatures && !isOneColor : spares?.includes(role) === true;
@@ -88,7 +51,7 @@ function mayChange(design: Design, colorway: Colorway, options: ColorwayOptions)
   return part =>
     (!objectIds || objectIds.has(part.placed?.placement.objectId ?? '')) &&
     !isPinned(design, part) &&
-    (!keepsColor(part.role, colorway, options) || allowedIds?.has(part.fabricId) === false);
+    (part.role === 'lettering' || !keepsColor(part.role, colorway, options) || allowedIds?.has(part.fabricId) === false);
 }
 
 /** The fabrics that a colorway gives to the parts that it may change. */
@@ -112,7 +75,7 @@ export function* workOutColorway(
   const background = swatchIn(design, catalog, design.backgroundFabricId)?.l ?? 100;
   const changing = free.filter(area => area !== featuring);
   const choices: Choice[] = [];
-  for (const alike of groupBy(changing, area => `${area.was.id} ${area.role} ${area.hasSmallParts}`).values()) {
+  for (const alike of groupBy(changing, area => `${area.was.id} ${area.role} ${area.needsCalm}`).values()) {
     const [first] = alike;
     const wanted = keepsColor(first.role, colorway, options) ? first.was : wantedShade(first, colorway, background);
     const colorCost = colorCostFor(wanted);

@@ -6,14 +6,19 @@ import type { Role } from './roles';
 import type { Part, PartFabrics } from './survey';
 import { swatchIn, type Swatch } from './swatch';
 
-/** Parts of one motif, fabric and role, which change together. So do its copies, so that a wreath or a flock still matches. */
+/**
+ * Parts of one motif, fabric and role, which change together. So do its copies, so that a wreath or a flock still matches,
+ * and so do the letters of a word.
+ */
 export interface Area {
   readonly parts: readonly [Part, ...Part[]];
   readonly role: Role;
   readonly shownSqIn: number;
-  readonly hasSmallParts: boolean;
+  readonly needsCalm: boolean;
   readonly isBackground: boolean;
   readonly neighbors: Neighbor[];
+  /** The length of all its edges with them. */
+  edgeIn: number;
   readonly was: Swatch;
   /** The fabric that is chosen for it so far. */
   now: Swatch;
@@ -30,6 +35,9 @@ export interface Neighbor {
 
 const objectIdOf = ({ id, placed }: Part): string => placed?.placement.objectId ?? id;
 
+const subjectOf = ({ role, placed }: Part): string | null | undefined =>
+  role === 'lettering' ? placed?.placement.groupId : placed?.motif.title;
+
 export const isPinned = (design: Design, part: Part): boolean =>
   design.pinnedFabricIds.includes(part.fabricId) || design.pinnedObjectIds.includes(objectIdOf(part));
 
@@ -41,20 +49,21 @@ export function areasOf(
   kindOf?: (part: Part) => unknown,
 ): Area[] {
   const areaOfPart = new Map<Part, Area>();
-  const keyOf = (part: Part): string => [part.fabricId, part.role, kindOf?.(part), part.placed?.motif.title].join();
+  const keyOf = (part: Part): string => [part.fabricId, part.role, kindOf?.(part), subjectOf(part)].join();
   for (const parts of groupBy(allParts, keyOf).values()) {
     const [{ id, fabricId, role }] = parts;
     const was = swatchIn(design, catalog, fabricId);
     if (!was) continue;
     const shownSqIn = sumOf(parts, part => part.shownSqIn);
-    const hasSmallParts = parts.some(part => part.isSmall);
+    const needsCalm = parts.some(part => part.needsCalm);
     const area: Area = {
       parts,
       role,
       shownSqIn,
-      hasSmallParts,
+      needsCalm,
       isBackground: id === 'background',
       neighbors: [],
+      edgeIn: 0,
       was,
       now: was,
     };
@@ -73,6 +82,7 @@ export function areasOf(
       });
     }
     own.neighbors.push(...neighbors.values());
+    own.edgeIn = sumOf(own.neighbors, ({ edgeIn }) => edgeIn);
   }
   return areas.sort((a, b) => b.shownSqIn - a.shownSqIn);
 }

@@ -1,5 +1,5 @@
 import { clamp } from '../limits';
-import type { Colorway } from './colorways';
+import type { Colorway } from './colorwayRecipe';
 import { everyHue, NEUTRAL_CHROMA, ramp, shadeOf, type Dye } from './dyes';
 import { swatchOf, type UsableFabric } from './swatch';
 

@@ -1,4 +1,5 @@
 import { clamp } from '../limits';
+import type { Colorway } from './colorwayRecipe';
 import { byHue, curve, everyHue, ownHue, ramp, shadeOf, type Dye } from './dyes';
 import {
   AFTERGLOW,
@@ -28,27 +29,6 @@ import {
   VIOLET,
   WINE,
 } from './ramps';
-import type { Role } from './roles';
-import type { UsableFabric } from './swatch';
-
-/** The colors that a quilt should take. `applyColorway` finds the fabrics for them. */
-export interface Colorway {
-  readonly name: string;
-  /** A fabric's new lightness. It never falls as the old one rises, so light and dark keep their order. */
-  readonly lightness: (was: number, background: number) => number;
-  /** A role that is left out is dyed as a `thing`. */
-  readonly dyes: Partial<Record<Role, Dye>> & { readonly thing: Dye };
-  /** The ids of prints on its theme, which it prefers for wide borders. */
-  readonly prints?: readonly string[];
-  /** A wide border sets the mood, so it may be held within a range. */
-  readonly borderLightness?: { readonly min: number; readonly max: number };
-  /** The roles that keep their fabrics. */
-  readonly spares?: readonly Role[];
-  /** It takes in animals and people too. */
-  readonly isOneColor?: boolean;
-  /** Goes on the widest border, or else on the largest area that may change. */
-  readonly featured?: UsableFabric;
-}
 
 const DEEP_BORDERS = { min: 0, max: 52 };
 
@@ -96,7 +76,7 @@ const NIGHT: Colorway = {
   },
   prints: ['winter-night', 'moon-garden', 'night-flight', 'midnight-maple', 'navy'],
   // Darkened, a moon or a yellow flower would only turn brown, and a teacup would sink into its background.
-  spares: ['light', 'flower', 'thing'],
+  spares: ['light', 'flower', 'thing', 'lettering'],
   dyes: {
     thing: byHue({ pink: ROSE, red: CRIMSON, orange: VIOLET, yellow: VIOLET, green: SLATE, gray: SLATE, brown: SLATE }),
     sky: ramp([26, 8, 270], [48, 12, 268], [80, 5, 268]),

@@ -1,8 +1,8 @@
 import { BOLD_PRINT } from '../color/boldness';
 import type { Area } from './areas';
-import type { Colorway } from './colorways';
+import type { Colorway } from './colorwayRecipe';
 import { NEUTRAL_CHROMA } from './dyes';
-import { contrastLost, swapsValues, type Shade, type Swatch } from './swatch';
+import { contrastLost, legibilityLost, swapsValues, type Shade, type Swatch } from './swatch';
 
 /** What counts against a fabric in a colorway, in the units of a `Shade`: a cost of 5 is as bad as being 5 too light. */
 export const COST = {
@@ -10,7 +10,7 @@ export const COST = {
   tint: 2,
   /** For the square of the same, so that nothing else can push a piece into a color that does not belong. */
   farTint: 3,
-  boldOnSmallPiece: 5000,
+  boldOnFinePiece: 5000,
   boldOnLargePiece: 9,
   plainBorder: 5,
   borderOffTheme: 16,
@@ -22,10 +22,13 @@ export const COST = {
   /** Streaks and prints of many colors look nothing like their mean color. */
   misplacedPrint: 60,
   anotherFabric: 9,
+  /** For one more than the quilt had before. */
+  extraFabric: 120,
   lostEdge: 22,
   lostOutline: 40,
   sameAsNeighbor: 600,
   swappedValues: 200,
+  faintLettering: 400,
 };
 const STARLESS_LIGHTNESS = 50;
 
@@ -38,9 +41,9 @@ export function colorCostFor(wanted: Shade): (shade: Shade) => number {
   };
 }
 
-export function printCost({ role, hasSmallParts, was }: Area, swatch: Swatch, colorway: Colorway): number {
+export function printCost({ role, needsCalm, was }: Area, swatch: Swatch, colorway: Colorway): number {
   const isBold = swatch.boldness >= BOLD_PRINT;
-  if (isBold && hasSmallParts) return COST.boldOnSmallPiece;
+  if (isBold && needsCalm) return COST.boldOnFinePiece;
   if (swatch.depicts === role) return 0;
   // Water may mirror a sky, though not one so dark that it has stars.
   if (role === 'water' && swatch.depicts && swatch.l > STARLESS_LIGHTNESS) return COST.skyOnWater;
@@ -62,6 +65,7 @@ export type Settled = ReadonlyMap<Area, boolean>;
 /**
  * For melting into a neighbor, or changing places with it in value. `strictness` scales the firm rules, and adding stops at
  * `limit`. What is spared has no place in the order, since a gray heron has to become lighter than a night sky.
+ * Nor has lettering, which may have to turn from dark to light to be read.
  */
 export function neighborCost(own: Area, swatch: Swatch, settled: Settled, strictness: number, limit: number): number {
   let cost = 0;
@@ -69,7 +73,9 @@ export function neighborCost(own: Area, swatch: Swatch, settled: Settled, strict
     const isSettled = settled.get(area);
     if (isSettled === false || was[0] === was[1]) continue;
     if (swatch.id === area.now.id) cost += strictness * COST.sameAsNeighbor;
-    if (isSettled && swapsValues(was, swatch, area.now)) cost += strictness * COST.swappedValues;
+    const lettering = own.role === 'lettering' ? own : area.role === 'lettering' && area;
+    if (lettering) cost += (COST.faintLettering * legibilityLost(was, swatch, area.now) * edgeIn) / lettering.edgeIn;
+    else if (isSettled && swapsValues(was, swatch, area.now)) cost += strictness * COST.swappedValues;
     if (cost >= limit) break;
     const lost = contrastLost(was, swatch, area.now);
     if (lost > 0) cost += lost * lost * (isOutline ? COST.lostOutline : COST.lostEdge) * Math.min(1, 0.3 + edgeIn / 6);

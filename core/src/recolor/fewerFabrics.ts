@@ -10,7 +10,7 @@ import { contrastLost, differenceOf, isBolder, swapsValues, type Swatch } from '
 
 /** These are added to the squared difference in color, so 100 is as bad as a color that is 10 off. */
 const MISMATCH = {
-  boldOnSmallPiece: 5000,
+  boldOnFinePiece: 5000,
   boldOnLargePiece: 500,
   misplacedStreaks: 600,
   lostStreaks: { sky: 1500, water: 300 },
@@ -32,12 +32,12 @@ interface Option {
   readonly cost: number;
 }
 
-function changeCost({ was, role, shownSqIn, hasSmallParts }: Area, swatch: Swatch): number {
+function changeCost({ was, role, shownSqIn, needsCalm }: Area, swatch: Swatch): number {
   if (swatch === was) return 0;
   const chromaGained = swatch.chroma - was.chroma;
   let mismatch =
     differenceOf(was, swatch) ** 2 + MISMATCH[chromaGained > 0 ? 'brighter' : 'duller'] * chromaGained ** 2;
-  if (isBolder(swatch, was)) mismatch += hasSmallParts ? MISMATCH.boldOnSmallPiece : MISMATCH.boldOnLargePiece;
+  if (isBolder(swatch, was)) mismatch += needsCalm ? MISMATCH.boldOnFinePiece : MISMATCH.boldOnLargePiece;
   if (swatch.depicts && swatch.depicts !== was.depicts && role !== 'water') mismatch += MISMATCH.misplacedStreaks;
   if (was.depicts === role && !swatch.depicts) mismatch += MISMATCH.lostStreaks[role];
   if (role === 'border' && isBolder(was, swatch)) mismatch += MISMATCH.lostBorderPrint;

@@ -13,8 +13,8 @@ const CLOSE_FABRICS = 15;
 const SHADES_OF_ONE_COLOR = 30;
 const MOST_CONTRAST_LOST = 0.4;
 
-const suits = (swatch: Swatch, { was, role, neighbors, hasSmallParts }: Area): boolean =>
-  !(hasSmallParts && isBolder(swatch, was)) &&
+const suits = (swatch: Swatch, { was, role, neighbors, needsCalm }: Area): boolean =>
+  !(needsCalm && isBolder(swatch, was)) &&
   (swatch.depicts === was.depicts || (!swatch.depicts && was.depicts !== role)) &&
   neighbors.every(
     ({ area, was: pair }) =>

@@ -2,7 +2,7 @@ import { cached } from '../cached';
 import { PHOTOS_CATEGORY } from '../photo/finish';
 import { isBackdrop } from '../quilt/objects';
 import type { PlacedPiece } from '../quilt/placedPieces';
-import type { Motif, MOTIF_CATEGORIES } from '../schema/motif';
+import { LETTERS_CATEGORY, type Motif, type MOTIF_CATEGORIES } from '../schema/motif';
 import type { Swatch } from './swatch';
 
 /**
@@ -21,6 +21,7 @@ export type Role =
   | 'flower'
   | 'creature'
   | 'thing'
+  | 'lettering'
   | 'background'
   | 'border'
   | 'trim';
@@ -63,7 +64,7 @@ const isGlowing = ({ l, hue, chroma }: Swatch): boolean => l > 60 && chroma > 3 
 const isBrown = ({ hue, chroma }: Swatch): boolean => chroma < 10.5 && hue > 30 && hue < 90;
 
 const isCreature = cached(({ category, pieces }: Motif): boolean => {
-  const mayBe = !PLANTS.has(category) && !LANDSCAPE.has(category);
+  const mayBe = !PLANTS.has(category) && !LANDSCAPE.has(category) && category !== LETTERS_CATEGORY;
   return CREATURES.has(category) || (mayBe && pieces.some(({ name }) => WORDS.body.test(name)));
 });
 
@@ -97,6 +98,7 @@ function plantRole({ motif, piece }: PlacedPiece, swatch: Swatch): Role {
 /** Judged from the motif's category and title, the piece's name and its present fabric. */
 export function pieceRole(placed: PlacedPiece, swatch: Swatch | undefined, isOfCreature: boolean): Role {
   const { motif, piece } = placed;
+  if (motif.category === LETTERS_CATEGORY) return 'lettering';
   if (!swatch) return 'thing';
   const setting = settingRole(piece.name, swatch);
   if (isOfCreature) return setting ?? 'creature';

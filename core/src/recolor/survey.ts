@@ -1,4 +1,5 @@
 import { boxCenter, boxRing, type Box } from '../geometry/box';
+import { PHOTOS_CATEGORY } from '../photo/finish';
 import type { Catalog } from '../quilt/catalog';
 import { bindingRing, borderRings, quiltBox } from '../quilt/frame';
 import { areaOf, type PlacedPiece } from '../quilt/placedPieces';
@@ -21,7 +22,8 @@ export interface Part {
   readonly fabricId: string;
   readonly role: Role;
   readonly placed: PlacedPiece | undefined;
-  readonly isSmall: boolean;
+  /** A bold print would hide its shape. */
+  readonly needsCalm: boolean;
   shownSqIn: number;
   /** The inches of visible edge that it shares with each part beside it. */
   readonly edges: Map<Part, number>;
@@ -32,6 +34,10 @@ export interface Survey {
   readonly parts: readonly Part[];
   readonly grid: Grid;
 }
+
+/** A likeness lies in the lights and darks of a photo's pieces, however large they are. */
+const isFine = (placed: PlacedPiece): boolean =>
+  areaOf(placed) < SMALL_PIECE_SQ_IN || placed.motif.category === PHOTOS_CATEGORY;
 
 function addEdge(one: Part | undefined, other: Part | undefined, lengthIn: number): void {
   if (!one || !other) return;
@@ -62,8 +68,8 @@ function* measure(design: Design, catalog: Catalog): Work<Survey> {
   const creatureIds = creatureIdsOf(pieces);
   const parts: Part[] = [];
   const add = (id: string, fabricId: string, role: Role, placed?: PlacedPiece): number => {
-    const isSmall = placed ? areaOf(placed) < SMALL_PIECE_SQ_IN : role === 'trim';
-    return parts.push({ id, fabricId, role, placed, isSmall, shownSqIn: 0, edges: new Map() }) - 1;
+    const needsCalm = role === 'trim' || role === 'lettering' || (placed !== undefined && isFine(placed));
+    return parts.push({ id, fabricId, role, placed, needsCalm, shownSqIn: 0, edges: new Map() }) - 1;
   };
   const addRing = (id: string, fabricId: string, role: Role, ring: { inner: Box; outer: Box }): void =>
     void grid.paint(add(id, fabricId, role), [boxRing(ring.outer), boxRing(ring.inner)]);

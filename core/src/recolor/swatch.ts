@@ -70,6 +70,15 @@ export function contrastLost(was: Pair, one: Swatch, other: Swatch): number {
   return Math.max(0, 1 - differenceOf(one, other) / needed);
 }
 
+/** Lettering is read by its value, and this step in lightness from what lies behind it is plenty. */
+const LEGIBLE_STEP = 30;
+
+/** How much of that step is lost when other fabrics take the places of lettering and its ground, from 0 to 1. */
+export function legibilityLost(was: Pair, one: Shade, other: Shade): number {
+  const needed = Math.min(LEGIBLE_STEP, Math.abs(was[0].l - was[1].l));
+  return needed < SAME_VALUE ? 0 : Math.max(0, 1 - Math.abs(one.l - other.l) / needed);
+}
+
 /** Whether the lighter of two fabrics would no longer be the lighter when others take their places. */
 export function swapsValues(was: Pair, one: Shade, other: Shade): boolean {
   const step = was[0].l - was[1].l;

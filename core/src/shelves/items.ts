@@ -10,7 +10,7 @@ import type { ShelfFabric, ShelfItem, ShelfMotif } from '../schema/shelfItem';
 export const MY_MOTIFS_CATEGORY = 'My motifs';
 
 /** The id that an item's fabric or motif has in a design. */
-export const ownIdOf = (item: Pick<ShelfItem, 'id'>): string => OWN_PREFIX + item.id;
+const ownIdOf = (item: Pick<ShelfItem, 'id'>): string => OWN_PREFIX + item.id;
 
 export const itemIdOf = (ownId: string): string => ownId.slice(OWN_PREFIX.length);
 
@@ -25,7 +25,7 @@ export function asOwnMotif(item: ShelfMotif): Motif {
   return { ...plainMotif({ id: ownIdOf(item), title, category, addedAt, widthIn, heightIn, minScale, pieces }), tags };
 }
 
-export const ownFabricsIn = (document: Design | ShelfItem): readonly OwnFabric[] =>
+const ownFabricsIn = (document: Design | ShelfItem): readonly OwnFabric[] =>
   'ownFabrics' in document ? document.ownFabrics : [asOwnFabric(document)];
 
 /** Of a design, only those that the quilt uses, since those are all that a moderator is shown. */
