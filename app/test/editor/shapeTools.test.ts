@@ -130,6 +130,25 @@ it('Cut goes through all of a motif, or only one piece', () => {
   expect(added('One piece')).toBe(1);
 });
 
+it('after a cut through all of a motif, Delete takes the whole side that is tapped, or with One piece only that', () => {
+  const afterDeleting = (...controls: string[]) => {
+    const editor = new TestEditor(fox);
+    editor.tapAt(spotOn(fox));
+    editor.press(startTool(cutTool));
+    editor.drag(at(1, 10), at(8, 10), at(12, 10), at(19, 10));
+    const before = editor.state.pieces;
+    editor.tapAt(spotOn(fox, 0, 'tail'));
+    editor.press(...controls, 'Delete');
+    const { pieces } = editor.state;
+    return { before, pieces, steps: editor.steps };
+  };
+  const { before, pieces, steps } = afterDeleting();
+  const above = before.filter(({ bounds }) => core.boxCenter(bounds).y < 10);
+  expect(pieces.map(piece => piece.placement.id)).toEqual(above.map(piece => piece.placement.id));
+  expect(steps).toEqual(['Cut Red Fox', `Delete ${before.length - above.length} pieces`]);
+  expect(afterDeleting('One piece').pieces).toHaveLength(before.length - 1);
+});
+
 it('Cut out makes a window in what lies behind, unless that is locked', () => {
   const editor = withWall();
   const wallIds = core.selectedIds(editor.state.selection);

@@ -1,16 +1,16 @@
 import { MOTIF_UNDERLAP_IN } from '../../finish/underlaps';
 import { boxesOverlap, boxOfPoints, growBox } from '../../geometry/box';
-import { intersect, offset, simplifyLine } from '../../geometry/clipping';
+import { intersect, offset, simplify, simplifyLine, unite } from '../../geometry/clipping';
 import { along, direction } from '../../geometry/cubic';
 import { CurveKeeper } from '../../geometry/curveKeeper';
 import { partsOf } from '../../geometry/cuttable';
 import { Knife } from '../../geometry/knife';
 import { distance, type Point } from '../../geometry/point';
-import { largestFirst, type Region, regionContains } from '../../geometry/region';
+import { largestFirst, type Region, regionArea, regionContains } from '../../geometry/region';
 import { smoothLine } from '../../geometry/tremor';
 import { vertexAt } from '../../geometry/vertices';
 import { LimitError } from '../../limits';
-import { largestPiecesFirst, type PlacedPiece } from '../../quilt/placedPieces';
+import { areaOf, largestPiecesFirst, outlineOf, type PlacedPiece } from '../../quilt/placedPieces';
 import type { Design } from '../../schema/design';
 import type { NewId } from '../../schema/ids';
 import type { Piece } from '../../schema/motif';
@@ -20,9 +20,13 @@ import { cuttablePiece, exactPiece, isWorthCutting, workingOutline } from './cut
 import { ownPieces, replacePieces } from './ownPieces';
 
 const LINE_TOLERANCE_IN = 0.002;
+/** Close enough to tell which side of a cut a piece is on. */
+const ROUGH_TOLERANCE_IN = 0.02;
 const GROWTHS_IN = [0.05, 0.1, 0.15, 0.25];
 
 type Line = readonly Point[];
+
+const lineOf = ({ points, tremorIn }: Stroke): Line => simplifyLine(smoothLine(points, tremorIn), LINE_TOLERANCE_IN);
 
 /** A stroke that stops on the cloth is carried a little further: back to its start if that is near, or else straight on. */
 function carriedOn(line: Line, cloth: Region, reachIn: number): Line {
@@ -59,13 +63,9 @@ function partAsPiece(placed: PlacedPiece, part: Region, curves: CurveKeeper): Pi
 }
 
 /** Divides each of these pieces that a stroke crosses, and picks the smallest part of the largest one. */
-export function cutAlong(
-  design: Design,
-  pieces: readonly PlacedPiece[],
-  { points, tremorIn, reachIn = 0 }: Stroke,
-  newId: NewId,
-): Draft {
-  const line = simplifyLine(smoothLine(points, tremorIn), LINE_TOLERANCE_IN);
+export function cutAlong(design: Design, pieces: readonly PlacedPiece[], stroke: Stroke, newId: NewId): Draft {
+  const { reachIn = 0 } = stroke;
+  const line = lineOf(stroke);
   const knife = new Knife(line, MOTIF_UNDERLAP_IN);
   const knifeFor = (cloth: Region): Knife => {
     const longer = carriedOn(line, cloth, reachIn);
@@ -94,4 +94,25 @@ export function cutAlong(
   }
   const cut = replacePieces(design, new Map(cuts));
   return { design: cut, selection: selectPiece(cut, picked.placement) };
+}
+
+/**
+ * The pieces that would come away with this one if all of them were fused together and then cut along the strokes.
+ * If no stroke goes right through, that is the piece alone.
+ */
+export function piecesOnSideOf(
+  picked: PlacedPiece,
+  pieces: readonly PlacedPiece[],
+  strokes: readonly Stroke[],
+): PlacedPiece[] {
+  if (strokes.length === 0) return [picked];
+  const areaIn = (region: Region, piece: PlacedPiece): number => regionArea(intersect(outlineOf(piece), region));
+  const holdingPicked = (parts: Region[]): Region =>
+    parts.sort((a, b) => areaIn(b, picked) - areaIn(a, picked))[0] ?? [];
+  const whole = holdingPicked(partsOf(simplify(unite(...pieces.map(outlineOf)), ROUGH_TOLERANCE_IN)));
+  const side = strokes.reduce((cloth, stroke) => {
+    const parts = new Knife(carriedOn(lineOf(stroke), cloth, stroke.reachIn ?? 0), MOTIF_UNDERLAP_IN).divide(cloth);
+    return parts.length > 1 ? holdingPicked(parts) : cloth;
+  }, whole);
+  return pieces.filter(piece => piece === picked || (side !== whole && areaIn(side, piece) > areaOf(piece) / 2));
 }

@@ -1,12 +1,26 @@
-import { commonest, cutAlong, pieceAt, selectPiece, type PlacedPiece, type Stroke } from '@pressleaf/core';
+import {
+  commonest,
+  counted,
+  cutAlong,
+  deletePlacements,
+  outlineOf,
+  pieceAt,
+  piecesOnSideOf,
+  selectObjects,
+  selectPiece,
+  unite,
+  type Region,
+  type PlacedPiece,
+  type Stroke,
+} from '@pressleaf/core';
 import { toScreen } from '../../canvas/camera';
 import { remove } from '../../commands/objectCommands';
 import type { Editor } from '../../Editor';
-import { canChangeSelection, pickedPiece } from '../../editState';
+import { canChangeSelection, pickedPiece, type EditState } from '../../editState';
 import { nameOfPiece, nameOfSelected } from '../../names';
 import { stepLabel } from '../../stepNames';
 import { fingerStroke } from '../fingerStroke';
-import { chosenLines } from '../selectionLines';
+import { regionLines } from '../selectionLines';
 import type { Tool } from '../tool';
 import { unlockedPieceAt } from './unlockedPieceAt';
 
@@ -19,17 +33,51 @@ const words = {
   remove: 'Delete',
 };
 
+interface Cut {
+  readonly stroke: Stroke;
+  readonly onePiece: boolean;
+}
+
+/** What Delete would take. */
+interface Part {
+  readonly state: EditState;
+  readonly onePiece: boolean;
+  readonly pieces: readonly PlacedPiece[];
+  readonly outline: Region;
+}
+
 /** Cuts the selection, or one piece of it, along a finger's line. */
 export function cutTool(editor: Editor): Tool {
   /** Each stroke that cut something, by the id of its undo step. */
-  const strokes = new Map<string | undefined, Stroke>();
+  const cuts = new Map<string | undefined, Cut>();
   const knife = fingerStroke(editor, cut);
   let onePiece = pickedPiece(editor.state) !== undefined;
+  let lastPart: Part | undefined;
 
   /** A cut does not show while both parts are of one fabric, so its line stays on screen unless it is undone. */
-  function cutsMade(): Stroke[] {
+  function cutsMade(): Cut[] {
     const { steps, position } = editor.state.history;
-    return steps.slice(0, position).flatMap(({ id }) => strokes.get(id) ?? []);
+    return steps.slice(0, position).flatMap(({ id }) => cuts.get(id) ?? []);
+  }
+
+  /** With All pieces, a part is everything on the picked piece's side of the cuts, which in a photo is dozens of pieces. */
+  function pickedPart(): Part {
+    const { state } = editor;
+    if (lastPart?.state === state && lastPart.onePiece === onePiece) return lastPart;
+    const picked = pickedPiece(state);
+    const strokes = onePiece ? [] : cutsMade().flatMap(each => (each.onePiece ? [] : each.stroke));
+    const pieces = picked ? piecesOnSideOf(picked, state.selected, strokes) : [];
+    lastPart = { state, onePiece, pieces, outline: unite(...pieces.map(outlineOf)) };
+    return lastPart;
+  }
+
+  function deletePart(): void {
+    const placements = pickedPart().pieces.map(piece => piece.placement);
+    if (placements.length === 1) return remove.run(editor);
+    editor.edit(stepLabel('remove', counted(placements.length, 'piece')), ({ design, ids }) => {
+      const rest = deletePlacements(design, placements).design;
+      return { design: rest, selection: selectObjects(rest, ids) };
+    });
   }
 
   /** The picked piece if the line runs over it, and otherwise the one that shows along most of the line. */
@@ -46,7 +94,8 @@ export function cutTool(editor: Editor): Tool {
     const pieces = onePiece ? state.selected.filter(each => each === piece) : state.selected;
     const name = piece ? nameOfPiece(state.design, piece) : nameOfSelected(state);
     if (editor.edit(stepLabel('cut', name), ({ design, newId }) => cutAlong(design, pieces, stroke, newId))) {
-      strokes.set(editor.state.history.steps.at(-1)?.id, stroke);
+      cuts.set(editor.state.history.steps.at(-1)?.id, { stroke, onePiece });
+      lastPart = undefined;
     }
   }
 
@@ -58,12 +107,12 @@ export function cutTool(editor: Editor): Tool {
     },
     drag: knife.drag,
     overlay() {
-      const picked = pickedPiece(editor.state);
-      const cuts = cutsMade().map(({ points }) => ({
-        points: points.map(point => toScreen(editor.view.camera, point)),
+      const part = regionLines(editor, pickedPart().outline).map(line => ({ ...line, tinted: true }));
+      const made = cutsMade().map(({ stroke }) => ({
+        points: stroke.points.map(point => toScreen(editor.view.camera, point)),
         dashed: true,
       }));
-      return { lines: [...chosenLines(editor, picked ? [picked] : []), ...cuts, { points: knife.points() }] };
+      return { lines: [...part, ...made, { points: knife.points() }] };
     },
     bar() {
       const firstPrompt = onePiece ? words.cutOne : words.cutAll(nameOfSelected(editor.state));
@@ -72,7 +121,7 @@ export function cutTool(editor: Editor): Tool {
         controls: [
           { label: words.all, on: !onePiece, press: () => (onePiece = false) },
           { label: words.one, on: onePiece, press: () => (onePiece = true) },
-          { label: words.remove, disabled: !pickedPiece(editor.state), press: () => remove.run(editor) },
+          { label: words.remove, disabled: !pickedPiece(editor.state), press: deletePart },
         ],
       };
     },
