@@ -50,5 +50,7 @@ test('a spell of failed writes is reported once, whichever parts of the app meet
   };
   const storage = splitRows({ ...device, setMany });
   for (const key of ['catalog', 'design', 'design', 'fits', 'shelf']) await storage.set(key, '1').catch(reportError);
-  expect(jest.mocked(crashReports.report).mock.calls.join()).toBe('Error: No room for catalog,Error: No room for shelf');
+  expect(jest.mocked(crashReports.report).mock.calls.join()).toBe(
+    'Error: No room for catalog,Error: No room for shelf',
+  );
 });

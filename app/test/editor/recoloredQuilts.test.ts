@@ -84,32 +84,50 @@ it('a colorway chooses only from the fabrics that it is given, own ones included
 
 it('a colorway adds few fabrics to a quilt that was brought down to 14', () => {
   const design = core.withFewerFabrics(publisherQuilt('Heron Lake'), catalog, 14);
-  const counts = core.COLORWAYS.map(colorway => core.fabricCount(core.applyColorway(design, catalog, colorway, { fabrics })));
+  const counts = core.COLORWAYS.map(colorway =>
+    core.fabricCount(core.applyColorway(design, catalog, colorway, { fabrics })),
+  );
   expect(Math.max(...counts)).toBeLessThanOrEqual(18);
   expect(core.meanOf(counts, count => count)).toBeLessThan(15);
 });
 
-it.each(['Good Dog', 'Sew Happy', 'Glad Tidings'])('the word on %s stays legible, in one calm fabric, in every colorway', name => {
-  const design = publisherQuilt(name);
-  const letters = core.placedPieces(design, catalog).filter(({ motif }) => motif.category === core.LETTERS_CATEGORY);
-  for (const colorway of core.COLORWAYS) {
-    const now = fabricsByPiece(core.applyColorway(design, catalog, colorway, { fabrics }));
-    const looks = [...new Set(letters.map(now))].map(id => ({
-      isLegible: Math.abs(lightness(id) - lightness(now())) > 25,
-      isBold: isBold(id),
-    }));
-    expect([colorway.name, looks]).toEqual([colorway.name, [{ isLegible: true, isBold: false }]]);
-  }
-});
+it.each(['Good Dog', 'Sew Happy', 'Glad Tidings'])(
+  'the word on %s stays legible, in one calm fabric, in every colorway',
+  name => {
+    const design = publisherQuilt(name);
+    const letters = core.placedPieces(design, catalog).filter(({ motif }) => motif.category === core.LETTERS_CATEGORY);
+    for (const colorway of core.COLORWAYS) {
+      const now = fabricsByPiece(core.applyColorway(design, catalog, colorway, { fabrics }));
+      const looks = [...new Set(letters.map(now))].map(id => ({
+        isLegible: Math.abs(lightness(id) - lightness(now())) > 25,
+        isBold: isBold(id),
+      }));
+      expect([colorway.name, looks]).toEqual([colorway.name, [{ isLegible: true, isBold: false }]]);
+    }
+  },
+);
 
 it('no colorway puts a bold print on a piece of a photo, however large', () => {
   const fox = catalog.motif('red-fox') as core.Motif;
   const boldCount = (category: string) => {
     const pieces = fox.pieces.filter(piece => core.shapeOf(piece).area > 1);
-    const added = core.addOwnMotif(scene(60), { ...fox, id: 'own-fox', category, pieces }, { x: 30, y: 30 }, randomUUID);
-    const design = core.transformObjects(added.design, core.selectedIds(added.selection), { pivot: { x: 30, y: 30 }, factor: 4 });
-    const options = { fabrics: fabrics.filter((fabric, index) => isBold(fabric.id) || index % 8 === 0), includeCreatures: true };
-    return core.COLORWAYS.flatMap(colorway => core.applyColorway(design, catalog, colorway, options).placements).filter(({ fabricId }) => isBold(fabricId)).length;
+    const added = core.addOwnMotif(
+      scene(60),
+      { ...fox, id: 'own-fox', category, pieces },
+      { x: 30, y: 30 },
+      randomUUID,
+    );
+    const design = core.transformObjects(added.design, core.selectedIds(added.selection), {
+      pivot: { x: 30, y: 30 },
+      factor: 4,
+    });
+    const options = {
+      fabrics: fabrics.filter((fabric, index) => isBold(fabric.id) || index % 8 === 0),
+      includeCreatures: true,
+    };
+    return core.COLORWAYS.flatMap(colorway => core.applyColorway(design, catalog, colorway, options).placements).filter(
+      ({ fabricId }) => isBold(fabricId),
+    ).length;
   };
   expect(boldCount(fox.category)).toBeGreaterThan(0);
   expect(boldCount(PHOTOS_CATEGORY)).toBe(0);

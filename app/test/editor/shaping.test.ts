@@ -86,7 +86,7 @@ describe('Move piece', () => {
     const before = leg();
     editor.press(startTool(movePieceTool));
     editor.tapAt(spotOn(heron, 0, 'near-leg'));
-    const [hip, handle] = [editor.onScreen({ x: boxCenter(before).x, y: before.top }), editor.handle('rotate')];
+    const [hip, handle] = [editor.onScreen({ x: before.right - 0.5, y: before.top }), editor.handle('rotate')];
     editor.fingers.drag(handle, applyMatrix(pivotMatrix(hip, 60), handle));
     expect(leg().top).toBeCloseTo(before.top, 0);
     expect(leg().bottom).toBeLessThan(before.bottom - 1);
