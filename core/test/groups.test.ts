@@ -61,7 +61,10 @@ test('groups nest no deeper than the limit', () => {
 
 test('an edit that would make more groups than a stored design may have is refused', () => {
   // Each piece is in a group that is in another.
-  const inner = Array.from({ length: core.LIMITS.pieces / 2 }, () => ({ ...core.plainGroup(nextId()), parentId: nextId() }));
+  const inner = Array.from({ length: core.LIMITS.pieces / 2 }, () => ({
+    ...core.plainGroup(nextId()),
+    parentId: nextId(),
+  }));
   const full = core.readDesign({
     ...square.design,
     placements: inner.map(({ id }, z) => ({ ...square.design.placements[0], id, objectId: id, groupId: id, z })),

@@ -1,9 +1,17 @@
-import { inStackOrder } from '../quilt/placedPieces';
+import { inStackOrder, type PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import { groupsAround } from './groups';
 import { addPlacements, changeObjects } from './placements';
-import { NO_SELECTION, placementsOf, selectedIds, selectionOf, type Draft, type ObjectIds } from './selection';
+import {
+  NO_SELECTION,
+  placementsOf,
+  selectedIds,
+  selectionOf,
+  selectObjects,
+  type Draft,
+  type ObjectIds,
+} from './selection';
 import { groupAfter, placementAfter, type Motion } from './transform';
 import { withoutUnused } from './unused';
 
@@ -56,6 +64,13 @@ export function deletePlacements(design: Design, deleted: readonly Placement[]):
   const gone = new Set(deleted.map(placement => placement.id));
   const placements = design.placements.filter(placement => !gone.has(placement.id));
   return { design: withoutUnused({ ...design, placements }), selection: NO_SELECTION };
+}
+
+/** Deletes some pieces of the objects, and selects what is left of them. */
+export function deletePiecesOf(design: Design, objectIds: ObjectIds, pieces: readonly PlacedPiece[]): Draft {
+  const placements = pieces.map(piece => piece.placement);
+  const rest = deletePlacements(design, placements).design;
+  return { design: rest, selection: selectObjects(rest, objectIds) };
 }
 
 export const deleteObjects = (design: Design, objectIds: ObjectIds): Draft =>

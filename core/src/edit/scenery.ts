@@ -4,8 +4,8 @@ import type { PlacedPiece } from '../quilt/placedPieces';
 import type { Design, Placement } from '../schema/design';
 import type { NewId } from '../schema/ids';
 import type { Motif, Piece } from '../schema/motif';
-import { deletePlacements } from './objects';
-import { piecesOf, selectObjects, type Draft, type ObjectIds } from './selection';
+import { deletePiecesOf } from './objects';
+import { piecesOf, type Draft, type ObjectIds } from './selection';
 import { originalOf, replacePieces, type NewPiece } from './shaping/ownPieces';
 
 /** The pieces of one object that came from one motif, with those that have since been reshaped or cut. */
@@ -47,11 +47,8 @@ export const sceneryAmong = (pieces: readonly PlacedPiece[]): PlacedPiece[] =>
 export const lacksScenery = (pieces: readonly PlacedPiece[]): boolean =>
   subjectsAmong(pieces).some(placed => missingScenery(placed).length > 0);
 
-export function dropScenery(design: Design, catalog: Catalog, objectIds: ObjectIds): Draft {
-  const scenery = sceneryAmong(piecesOf(design, catalog, objectIds)).map(({ placement }) => placement);
-  const rest = deletePlacements(design, scenery).design;
-  return { design: rest, selection: selectObjects(rest, objectIds) };
-}
+export const dropScenery = (design: Design, catalog: Catalog, objectIds: ObjectIds): Draft =>
+  deletePiecesOf(design, objectIds, sceneryAmong(piecesOf(design, catalog, objectIds)));
 
 /** One that lies as most of the pieces do, since some may have been moved by themselves. */
 function typicalPlacement({ motif, pieces }: PlacedMotif): Placement {

@@ -51,7 +51,9 @@ function mayChange(design: Design, colorway: Colorway, options: ColorwayOptions)
   return part =>
     (!objectIds || objectIds.has(part.placed?.placement.objectId ?? '')) &&
     !isPinned(design, part) &&
-    (part.role === 'lettering' || !keepsColor(part.role, colorway, options) || allowedIds?.has(part.fabricId) === false);
+    (part.role === 'lettering' ||
+      !keepsColor(part.role, colorway, options) ||
+      allowedIds?.has(part.fabricId) === false);
 }
 
 /** The fabrics that a colorway gives to the parts that it may change. */

@@ -48,7 +48,11 @@ function* settleFabrics(areas: readonly Area[], choices: readonly Choice[], swat
  * A quilter must buy each fabric, so while there are more than the quilt had, those that add least are given up for
  * others in use. One that would be plainly missed stays.
  */
-function* dropExtraFabrics(areas: readonly Area[], choices: readonly Choice[], swatches: readonly Swatch[]): Work<void> {
+function* dropExtraFabrics(
+  areas: readonly Area[],
+  choices: readonly Choice[],
+  swatches: readonly Swatch[],
+): Work<void> {
   const inUse = new Set(areas.map(({ now }) => now.id));
   const most = new Set(areas.map(({ was }) => was.id)).size;
   if (inUse.size <= most) return;
@@ -92,7 +96,11 @@ function* dropExtraFabrics(areas: readonly Area[], choices: readonly Choice[], s
 }
 
 /** Sets `now` in the area of each choice. `areas` also holds those that keep their fabrics. */
-export function* chooseFabrics(areas: readonly Area[], choices: readonly Choice[], swatches: readonly Swatch[]): Work<void> {
+export function* chooseFabrics(
+  areas: readonly Area[],
+  choices: readonly Choice[],
+  swatches: readonly Swatch[],
+): Work<void> {
   yield* settleFabrics(areas, choices, swatches);
   yield* dropExtraFabrics(areas, choices, swatches);
 }

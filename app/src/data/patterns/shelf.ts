@@ -78,8 +78,8 @@ export const shelvedPattern = (patternId: string): Source<ShelvedPattern | Patte
     const pattern = (await readShelved(place)) ?? (await shelve(patternId, place));
     // The PDF does not wait for its thumbnail, which is tried again at each opening until it has come.
     if (isShelved(pattern) && !pattern.thumbnailPath) {
-download(filesOf(pattern, place).thumbnail).catch(reportIfUnexpected);
-}
+      download(filesOf(pattern, place).thumbnail).catch(reportIfUnexpected);
+    }
     return pattern;
   },
 });

@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
-import { RepeatedWriteError, type AppConfig, type Connectivity, type CrashReports, type KeyValueStorage, type SessionStore } from './device';
+import {
+  RepeatedWriteError,
+  type AppConfig,
+  type Connectivity,
+  type CrashReports,
+  type KeyValueStorage,
+  type SessionStore,
+} from './device';
 import type { FileService } from './files';
 import type { PictureService } from './pictures';
 import type { PurchaseService } from './purchases';

@@ -2,7 +2,7 @@ import {
   alignObjects,
   breakApart,
   deleteObjects,
-  deletePlacements,
+  deletePiecesOf,
   distributeObjects,
   duplicateObjects,
   flipObjects,
@@ -10,7 +10,6 @@ import {
   objectsOf,
   piecesOf,
   plainGroup,
-  selectObjects,
   setLocked,
   setName,
   transformObjects,
@@ -56,11 +55,9 @@ export const remove: Command = {
   shown: ({ state }) => !isLocked(state.selected),
   run(editor) {
     const picked = pickedPiece(editor.state);
-    editor.edit(stepLabel('remove', selectionName(editor.state)), ({ design, ids }) => {
-      if (!picked) return deleteObjects(design, ids);
-      const rest = deletePlacements(design, [picked.placement]).design;
-      return { design: rest, selection: selectObjects(rest, ids) };
-    });
+    editor.edit(stepLabel('remove', selectionName(editor.state)), ({ design, ids }) =>
+      picked ? deletePiecesOf(design, ids, [picked]) : deleteObjects(design, ids),
+    );
   },
 };
 

@@ -15,7 +15,11 @@ export function hitAt({ state, view: { camera } }: Editor, point: Point): Hit {
 }
 
 /** Of these pieces alone, the one under a point of the screen. */
-export function touchedAmong({ view: { camera } }: Editor, pieces: readonly PlacedPiece[], point: Point): PlacedPiece | undefined {
+export function touchedAmong(
+  { view: { camera } }: Editor,
+  pieces: readonly PlacedPiece[],
+  point: Point,
+): PlacedPiece | undefined {
   return pieceAt(pieces, toQuilt(camera, point), HIT_MARGIN_POINTS / camera.scale);
 }
 

@@ -61,9 +61,7 @@ export function traceTool(editor: Editor): Tool {
     },
     overlay() {
       const photo = shown();
-      return photo
-        ? { lines: regionLines(editor, [cornersOf(photo)]), handles: handlesAround(editor, photo) }
-        : {};
+      return photo ? { lines: regionLines(editor, [cornersOf(photo)]), handles: handlesAround(editor, photo) } : {};
     },
   };
 }

@@ -2,11 +2,10 @@ import {
   commonest,
   counted,
   cutAlong,
-  deletePlacements,
+  deletePiecesOf,
   outlineOf,
   pieceAt,
   piecesOnSideOf,
-  selectObjects,
   selectPiece,
   unite,
   type Region,
@@ -72,12 +71,11 @@ export function cutTool(editor: Editor): Tool {
   }
 
   function deletePart(): void {
-    const placements = pickedPart().pieces.map(piece => piece.placement);
-    if (placements.length === 1) return remove.run(editor);
-    editor.edit(stepLabel('remove', counted(placements.length, 'piece')), ({ design, ids }) => {
-      const rest = deletePlacements(design, placements).design;
-      return { design: rest, selection: selectObjects(rest, ids) };
-    });
+    const { pieces } = pickedPart();
+    if (pieces.length === 1) return remove.run(editor);
+    editor.edit(stepLabel('remove', counted(pieces.length, 'piece')), ({ design, ids }) =>
+      deletePiecesOf(design, ids, pieces),
+    );
   }
 
   /** The picked piece if the line runs over it, and otherwise the one that shows along most of the line. */
