@@ -46,7 +46,7 @@ function* settleFabrics(areas: readonly Area[], choices: readonly Choice[], swat
 
 /**
  * A quilter must buy each fabric, so while there are more than the quilt had, those that add least are given up for
- * others in use. One that would be plainly missed stays.
+ * others in use. One that would be plainly missed stays, and so does that of any lettering.
  */
 function* dropExtraFabrics(
   areas: readonly Area[],
@@ -57,7 +57,7 @@ function* dropExtraFabrics(
   const most = new Set(areas.map(({ was }) => was.id)).size;
   if (inUse.size <= most) return;
   const settled = new Map(choices.map(({ area }) => [area, true]));
-  const fixedIds = new Set(areas.flatMap(area => (settled.has(area) ? [] : area.now.id)));
+  const fixedIds = new Set(areas.flatMap(area => (settled.has(area) && area.role !== 'lettering' ? [] : area.now.id)));
   const offered = swatches.map((swatch, index) => ({ swatch, index })).filter(({ swatch }) => inUse.has(swatch.id));
 
   /** Moves an area to the best other fabric in use, and gives how much worse that is. */
