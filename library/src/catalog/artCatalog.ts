@@ -19,7 +19,7 @@ export interface ArtCatalog extends Catalog {
   readonly pictures?: ReadonlyMap<string, Uint8Array>;
 }
 
-export interface FabricCatalog extends ArtCatalog {
+interface FabricCatalog extends ArtCatalog {
   readonly fabrics: readonly Fabric[];
 }
 

@@ -22,7 +22,7 @@ import type { XmlElement } from './xml';
 
 const NEARLY_ALL = 0.98;
 
-export interface PageView {
+interface PageView {
   readonly page: Page;
   /** The length of the page's longer side. */
   readonly pageIn: number;

@@ -18,7 +18,7 @@ const EDGE_LINES = [
 ];
 
 /** Loaded on first use, so that a server which paints nothing starts without it. */
-export const loadSkia = (): Promise<typeof Skia> => import('@napi-rs/canvas');
+const loadSkia = (): Promise<typeof Skia> => import('@napi-rs/canvas');
 
 async function pictureOf(fabric: Fabric | OwnFabric, catalog: ArtCatalog): Promise<Uint8Array | undefined> {
   if ('pictureId' in fabric) return catalog.pictures?.get(fabric.pictureId);

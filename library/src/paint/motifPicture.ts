@@ -2,7 +2,7 @@ import type { Canvas } from '@napi-rs/canvas';
 import { placementMatrix, shapeOf, type Motif, type Piece, type PlacedPiece, type Placement } from '@pressleaf/core';
 import type { ArtCatalog } from '../catalog/artCatalog';
 import { hashOf } from '../catalog/fingerprint';
-import { BatikPainter, loadSkia } from './BatikPainter';
+import { BatikPainter } from './BatikPainter';
 
 /** The share of the picture that the motif's longer side takes. */
 const FILL = 0.96;
@@ -33,7 +33,7 @@ export async function motifPicture(
   const pixelsPerInch = (sidePx * FILL) / Math.max(motif.widthIn, motif.heightIn);
   const fabricIds = motif.pieces.map(piece => piece.defaultFabricId);
   const painter = await BatikPainter.load(catalog, fabricIds, pixelsPerInch);
-  const canvas = (await loadSkia()).createCanvas(sidePx, sidePx);
+  const canvas = painter.createCanvas(sidePx, sidePx);
   const context = canvas.getContext('2d');
   if (ground) {
     context.fillStyle = ground;

@@ -1,3 +1,4 @@
+import { emailSchema } from '@pressleaf/core/api';
 import sharp, { type ResizeOptions } from 'sharp';
 import type { z } from 'zod';
 import { OperatorError } from '../shared/errors';
@@ -8,6 +9,8 @@ export function checked<Value>(name: string, schema: z.ZodType<Value>, given: un
   if (result.success) return result.data;
   throw new OperatorError(given === undefined ? `Give ${name}.` : `${name}: ${result.error.issues[0]?.message}.`);
 }
+
+export const emailOf = (typed: string): string => checked(typed, emailSchema, typed);
 
 export async function readAsJpeg(file: string, size: ResizeOptions): Promise<Buffer> {
   try {

@@ -11,7 +11,7 @@ interface ProcessLimits {
   readonly memoryMb: number;
 }
 
-export interface LimitedWorker extends ProcessLimits {
+interface LimitedWorker extends ProcessLimits {
   /** A script that calls `serveOneTask`. */
   readonly filename: string;
   /** Its Node options, which are otherwise this process's own. */

@@ -1,12 +1,11 @@
-import { emailSchema } from '@pressleaf/core/api';
 import type { Command } from 'commander';
 import { AccountService } from '../../modules/account/application/account.service';
 import { UsersService } from '../../modules/users/application/users.service';
 import type { AdminContext } from '../context';
-import { checked } from '../inputs';
+import { emailOf } from '../inputs';
 
 async function remove(admin: AdminContext, address: string, { apply }: { apply?: boolean }): Promise<void> {
-  const email = checked(address, emailSchema, address);
+  const email = emailOf(address);
   const { database } = await admin.storage();
   const users = await admin.get(UsersService);
   const { id, handle } = await database.read(tx => users.namedByStaff(tx, email));

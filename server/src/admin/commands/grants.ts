@@ -1,10 +1,10 @@
 import { counted } from '@pressleaf/core';
-import { emailSchema, type User } from '@pressleaf/core/api';
+import type { User } from '@pressleaf/core/api';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { EntitlementsService, type Goods } from '../../modules/store/application/entitlements.service';
 import type { AdminContext } from '../context';
-import { checked } from '../inputs';
+import { checked, emailOf } from '../inputs';
 
 /** Large enough for any gift, and small enough to catch a slip of the keyboard. */
 const [MOST_GEMS, MOST_DAYS] = [1000, 3650];
@@ -15,7 +15,7 @@ function amountOf(name: string, typed: string, most: number): number {
 }
 
 async function grant(admin: AdminContext, address: string, goods: Goods): Promise<User> {
-  const email = checked(address, emailSchema, address);
+  const email = emailOf(address);
   return (await admin.get(EntitlementsService)).grant(email, goods);
 }
 

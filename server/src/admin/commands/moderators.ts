@@ -1,12 +1,12 @@
 import { counted } from '@pressleaf/core';
-import { emailSchema, type Role } from '@pressleaf/core/api';
+import type { Role } from '@pressleaf/core/api';
 import type { Command } from 'commander';
 import { UsersService } from '../../modules/users/application/users.service';
-import { checked } from '../inputs';
+import { emailOf } from '../inputs';
 import type { AdminContext } from '../context';
 
 async function setRole(admin: AdminContext, address: string, role: Role): Promise<void> {
-  const email = checked(address, emailSchema, address);
+  const email = emailOf(address);
   const { database } = await admin.storage();
   const users = await admin.get(UsersService);
   await database.write(async tx => {

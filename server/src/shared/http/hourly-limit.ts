@@ -5,7 +5,7 @@ import { HOUR_MS } from '../time';
 import type { CallerRequest } from './access';
 
 /** How often one account may call a route in an hour. Each is far above real use, and docs/server.md lists them. */
-export const HOURLY_LIMITS = {
+const HOURLY_LIMITS = {
   saves: 5000,
   favorites: 1000,
   patternExtras: 1000,

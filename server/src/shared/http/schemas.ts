@@ -21,7 +21,7 @@ import { parseInput, parseJson } from './input';
 
 type OpenApiSchema = ApiResponseSchemaHost['schema'];
 
-export const openApiSchema = (schema: z.ZodType, io: 'input' | 'output'): OpenApiSchema =>
+const openApiSchema = (schema: z.ZodType, io: 'input' | 'output'): OpenApiSchema =>
   z.toJSONSchema(schema, { target: 'openapi-3.0', io }) as OpenApiSchema;
 
 function described(parameter: ParameterDecorator, descriptions: MethodDecorator[]): ParameterDecorator {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { Injectable } from '@nestjs/common';
-import { isPickable, mergeFabrics, type Fabric, type Motif } from '@pressleaf/core';
+import { isPickable, type Fabric, type Motif } from '@pressleaf/core';
 import type { CatalogQuery, FabricChanges } from '@pressleaf/core/api';
 import { bundledCatalog } from '@pressleaf/library';
 import { Database, type Tx } from '../../../shared/database/database';
@@ -56,8 +56,7 @@ export class FabricsService {
   }
 
   async get(id: string): Promise<Fabric> {
-    const row = await this.database.read(tx => tx.findOneBy(FabricRow, { id }));
-    return found(mergeFabrics(bundledCatalog().fabrics, row ? [row.fabric] : []).get(id), 'fabric');
+    return found((await this.database.read(tx => this.artwork.fabrics(tx, [id]))).get(id), 'fabric');
   }
 
   async swatchFile(id: string): Promise<string> {

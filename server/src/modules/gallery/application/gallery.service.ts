@@ -48,10 +48,6 @@ export class GalleryService {
     return tx.findBy(GalleryItemRow, { authorId });
   }
 
-  async editionOf(tx: Tx, id: string): Promise<string> {
-    return (await this.publicRow(tx, id)).edition;
-  }
-
   /** The snapshot's JSON, unparsed, to hand to a worker. It does not check that the quilt is public. */
   async documentOf(tx: Tx, galleryId: string): Promise<string> {
     return found(await tx.findOneBy(GallerySnapshotRow, { galleryId }), 'quilt').document;

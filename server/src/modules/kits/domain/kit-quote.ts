@@ -7,7 +7,7 @@ import type { PatternCloth } from '../../patterns/application/pattern-materials'
 const CURRENCY = 'USD';
 const MATCHES_OFFERED = 6;
 
-export type PricedKit = Pick<KitQuote, 'name' | 'lines' | 'ownFabricCount' | 'totalCents' | 'currency'>;
+type PricedKit = Pick<KitQuote, 'name' | 'lines' | 'ownFabricCount' | 'totalCents' | 'currency'>;
 
 /**
  * One line for each of the pattern's fabrics, even after swaps, so that the amounts are the PDF's. A fabric that the

@@ -44,7 +44,7 @@ export class PatternSources {
   private async read(tx: Tx, ownerId: string, quilt: PatternQuilt): Promise<StoredQuilt> {
     if ('galleryId' in quilt) {
       const { galleryId } = quilt;
-      const edition = await this.gallery.editionOf(tx, galleryId);
+      const { edition } = await this.gallery.publicRow(tx, galleryId);
       return { edition, galleryId, designVersion: 0, document: await this.gallery.documentOf(tx, galleryId) };
     }
     if ('patternId' in quilt) {

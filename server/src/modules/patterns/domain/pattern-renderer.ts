@@ -29,7 +29,7 @@ export interface ExtraJob extends LayoutJob {
 
 export type RenderedExtra = Partial<Record<ExtraFileKind, Uint8Array>>;
 
-export interface JobWatch {
+interface JobWatch {
   readonly signal: AbortSignal;
   readonly onProgress: (fraction: number) => void;
 }

@@ -20,9 +20,9 @@ export class VideoRow {
   @Column('integer') createdAt!: number;
 }
 
-export type VideoDetails = Omit<VideoRow, 'createdAt'>;
+type VideoDetails = Omit<VideoRow, 'createdAt'>;
 
-export interface VideoOnDisk extends VideoDetails {
+interface VideoOnDisk extends VideoDetails {
   readonly file: string;
   readonly poster: string;
   /** Undefined for a tutorial that ships with the server. */
