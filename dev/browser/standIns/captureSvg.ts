@@ -41,8 +41,12 @@ async function inlineImages(svg: SVGSVGElement): Promise<void> {
   const images = [...svg.querySelectorAll('image')];
   const hrefs = [...new Set(images.map(image => image.href.baseVal))];
   for (const image of images) {
-    const placing = Object.fromEntries([...image.attributes].map(({ name, value }) => [name, value]));
-    image.replaceWith(svgElement('use', { ...placing, href: `#inlined-${hrefs.indexOf(image.href.baseVal)}` }));
+    const attributes = Object.fromEntries([...image.attributes].map(({ name, value }) => [name, value]));
+    const { x = '0', y = '0', width = '0', height = '0', ...rest } = attributes;
+    // A use's x and y would move its clip too, so a group takes the clip.
+    const group = svgElement('g', rest);
+    group.append(svgElement('use', { x, y, width, height, href: `#inlined-${hrefs.indexOf(image.href.baseVal)}` }));
+    image.replaceWith(group);
   }
   (await Promise.all(hrefs.map(dataUrlOf))).forEach((href, index) => {
     const symbol = svgElement('symbol', {
