@@ -9,6 +9,17 @@ const swc = [
   },
 ];
 
+const swcWithJsx = [
+  '@swc/jest',
+  {
+    jsc: {
+      target: 'es2022',
+      parser: { syntax: 'typescript', tsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+  },
+];
+
 // These ship as ES modules only, so Jest has to compile them too.
 const esmOnly = [
   'clipper2-ts',
@@ -32,6 +43,19 @@ const esmOnly = [
   'uuid',
 ];
 
+// Babel takes over ten times as long as SWC. So in the native tests it compiles only the app itself, and the libraries
+// that need Flow or React Native's code generation. These do not.
+const plainLibraries = [
+  '@react-navigation',
+  '@sentry',
+  '@shopify',
+  'lucide-react-native',
+  'react-native-reanimated',
+  'standard-navigation',
+  ...esmOnly,
+];
+const inPlainLibrary = `/node_modules/(${plainLibraries.join('|')})/`;
+
 module.exports = {
   testTimeout: 120_000,
   // Jest leaves a core free, which on two cores means one file at a time.
@@ -43,8 +67,7 @@ module.exports = {
       testMatch: ['**/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/app/test/native/'],
       setupFiles: ['<rootDir>/core/test/support/seed.ts'],
-      // Looking up a global in Jest's sandbox is slow enough to dominate geometry and pixel loops.
-      sandboxInjectedGlobals: ['Math'],
+      testEnvironment: '<rootDir>/dev/tools/jestEnvironment.js',
       transform: { '\\.(ts|m?js)$': swc },
       transformIgnorePatterns: [`/node_modules/(?!(${esmOnly.join('|')})/)`],
     },
@@ -54,10 +77,11 @@ module.exports = {
       rootDir: 'app',
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       setupFilesAfterEnv: ['<rootDir>/test/native/support/nativeModules.ts'],
-      transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-      transformIgnorePatterns: [
-        `/node_modules/(?!(@?react-native|@react-navigation|standard-navigation|@?expo|@sentry|@shopify|lucide|${esmOnly.join('|')}))`,
-      ],
+      transform: {
+        [`${inPlainLibrary}.*\\.(m?js|tsx)$`]: swcWithJsx,
+        [`(${inPlainLibrary}|/core/(src|test)/|/library/(src|catalog)/).*\\.ts$`]: swc,
+      },
+      transformIgnorePatterns: [`/node_modules/(?!(@?react-native|@?expo|${plainLibraries.join('|')}))`],
       clearMocks: true,
     },
   ],
