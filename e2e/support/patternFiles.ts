@@ -1,7 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 export async function readPdf(bytes: Buffer) {
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  // The minified build has no source map, which Playwright would spend seconds reading.
+  const { getDocument, GlobalWorkerOptions } = await import('pdfjs-dist/legacy/build/pdf.min.mjs');
+  GlobalWorkerOptions.workerSrc = './pdf.worker.min.mjs';
   const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
   const pages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
   const contents = await Promise.all(pages.map(page => page.getTextContent()));

@@ -14,6 +14,8 @@ import { admin, publishPack } from '../support/staff';
 
 // Overriding a worker fixture gives these tests a worker and a server of their own, so no other test meets their packs.
 const test = shared.extend({ backend: [({ backend }, run) => run(backend), { scope: 'worker' }] });
+// They share that one, in turn.
+test.describe.configure({ mode: 'default' });
 
 const foxOutline = (phone: Phone) =>
   phone.page.getByTestId('canvas').locator(`path[d^="${fox.pieces[0]?.pathData}"]`).first();

@@ -9,10 +9,12 @@ import {
 } from '@pressleaf/core';
 import type * as PdfJs from 'pdfjs-dist';
 
-// pdf.js is an ES module that loads its own worker, so Node loads it instead of Jest.
+// pdf.js is an ES module that loads its own worker, so Node loads it instead of Jest. The minified build has no source
+// map, which a test runner would spend seconds reading.
 const pdfjs: typeof PdfJs = process.getBuiltinModule('module').createRequire(__filename)(
-  'pdfjs-dist/legacy/build/pdf.mjs',
+  'pdfjs-dist/legacy/build/pdf.min.mjs',
 );
+pdfjs.GlobalWorkerOptions.workerSrc = './pdf.worker.min.mjs';
 const { OPS, Util } = pdfjs;
 const [MOVE, CURVE, CLOSE] = [0, 2, 4];
 
