@@ -70,7 +70,7 @@ export default function TopicSheet({ id, onBack, onCloseHelp }: Props): ReactEle
 const styles = StyleSheet.create({
   steps: { gap: space.md },
   step: { flexDirection: 'row', gap: space.sm },
-  number: { minWidth: space.lg },
+  number: { flexShrink: 0, minWidth: space.lg },
   sentence: { flexShrink: 1 },
   bold: { fontFamily: fonts.strong, color: colors.accent },
   figure: { alignItems: 'center', gap: space.sm, paddingVertical: space.xs },

@@ -92,7 +92,7 @@ export default function AccountScreen(): ReactElement {
       </Card>
       <LegalLinks />
       {user && <LeavingCard />}
-      {isHelpOpen && <HelpSheet onClose={() => setIsHelpOpen(false)} />}
+      {isHelpOpen && <HelpSheet outsideEditor onClose={() => setIsHelpOpen(false)} />}
     </Screen>
   );
 }

@@ -14,12 +14,12 @@ export const arrangeTopics = {
   arrange: {
     title: 'Group, line up or lock',
     steps: [
-      'Tap **Select**, or **Select more** under Arrange. Tap each thing that you want, then **Done**.',
+      'Select one thing, and tap **Arrange**, then **Select more**. Tap each of the others, then **Done**.',
       'Tap **Arrange**. **Group** makes them move as one, until you tap **Ungroup**.',
       'The last two rows of buttons line them up, or space them evenly.',
     ],
     picture: 'The Arrange buttons. Slide them up for more.',
-    tip: '**Lock** keeps something from being moved or deleted by accident. Select it and tap **Unlock** to change it again.',
+    tip: 'With nothing selected, you can begin with **Select**. **Lock**, under Arrange, keeps something from being moved or deleted until you tap **Unlock**.',
   },
   repeat: {
     title: 'Repeat in a row or around a border',

@@ -19,7 +19,7 @@ export const basicTopics = {
       '**Flip H** and **Flip V** mirror it, **Duplicate** copies it, and **Delete** removes it.',
     ],
     picture: 'The ringed handle resizes the heron.',
-    tip: 'Pinch with two fingers to zoom. Things line up by themselves as you drag them; turn off **Snap** if you would rather they did not.',
+    tip: 'Pinch with two fingers to zoom. Things line up by themselves as you drag them; to stop that, tap **Arrange**, then **Snap**.',
   },
   fabric: {
     title: 'Change a fabric',

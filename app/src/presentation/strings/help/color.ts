@@ -33,7 +33,10 @@ export const colorTopics = {
   },
   binding: {
     title: 'Choose the binding',
-    steps: ['Tap **Color**, then **Binding**.', 'Tap a fabric, and it shows as a narrow band around the quilt.'],
+    steps: [
+      'Tap **Color**, then **Binding**.',
+      'Tap a fabric, and it shows as a narrow band around the quilt. Then tap **Done**.',
+    ],
     picture: 'A gold binding.',
     tip: 'Until you choose one, the binding matches the edge of the quilt. **Match edge** goes back to that.',
   },

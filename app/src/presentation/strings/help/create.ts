@@ -25,7 +25,8 @@ export const createTopics = {
     title: 'Make a quilt from a photo',
     steps: [
       'Tap **Create**, then **Photo**, and take or choose one.',
-      'Crop it. To leave out its background, choose **Only the subject** and draw a loose loop around it.',
+      'Crop it, and tap **Next**.',
+      'To leave out the background, choose **Only the subject** and draw a loose loop around the subject. Tap **Next**.',
       'Choose how many pieces and fabrics to use, then tap **Add to quilt**.',
     ],
     picture: 'A dog’s photo, turned into batiks.',

@@ -21,6 +21,7 @@ const idsOf = (topics: Partial<typeof helpTopics>): HelpTopicId[] => Object.keys
 export const helpStrings = {
   title: 'Help',
   subtitle: 'What would you like to do?',
+  wayToEditor: 'For most of these, first open a design in My Designs.',
   withMenu: (menu: string) => `Help with ${menu}`,
   allTopics: 'All topics',
   close: 'Close Help',

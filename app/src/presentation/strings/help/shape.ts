@@ -2,7 +2,7 @@ import type { HelpTopic } from './topic';
 
 export const shapeTopics = {
   stretch: {
-    title: 'Make something wider or lower',
+    title: 'Stretch or squash something',
     steps: ['Tap it to select it.', 'Drag one of the white handles on its sides. The opposite side stays where it is.'],
     picture: 'Dragging the top handle down makes low, wide hills.',
     tip: 'If you see no white handles, pinch to zoom in.',
