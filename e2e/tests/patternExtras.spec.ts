@@ -67,11 +67,20 @@ test('A refusal takes the place of Generate, and a slow summary does not hold it
   await expectPatternOpen(phone);
 });
 
-test('A guest sees a gallery quilt’s difficulty, fabrics and cost', async ({ phone, backend }) => {
+test('A guest sees a gallery quilt’s difficulty, fabrics and cost, after one Retry for all that failed', async ({
+  phone,
+  backend,
+}) => {
   const { title } = await publishedQuilt(backend, 'Priced Fox');
   await phone.restart();
   await phone.openTab('Gallery');
+  const laterLoads = /\/comments|\/summary/;
+  await phone.page.route(laterLoads, route => route.abort());
   await phone.tap(new RegExp(`^${title}`));
+  for (const failure of ['The comments did not load', 'cost did not load'])
+    await expect(phone.text(failure)).toBeVisible();
+  await phone.page.unroute(laterLoads);
+  await phone.tap('Retry');
   await expect(phone.page.getByRole('group', { name: 'Difficulty: Easy' })).toBeVisible(UNTIL_MADE);
   await phone.tap(/^Fabric cost: \$\d+\.\d\d/);
   await expect(phone.page.getByRole('dialog')).toContainText(/Jewel Garden.* yd\$\d/);

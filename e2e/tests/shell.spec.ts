@@ -41,4 +41,7 @@ test('A field stays above the keyboard, and a sheet closes when it is pulled dow
   await phone.field('Message').tap();
   await phone.page.setViewportSize({ width: 390, height: 300 });
   await expect(phone.field('Message')).toBeInViewport({ ratio: 1 });
+  // Where it cannot all fit, its first line still shows below the header.
+  await phone.page.setViewportSize({ width: 390, height: 180 });
+  await expect.poll(async () => Math.round((await phone.field('Message').boundingBox())?.y ?? 0)).toBe(53);
 });

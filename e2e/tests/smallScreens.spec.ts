@@ -18,7 +18,7 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       await expectWhollyInView(phone.button('Generate'));
       await phone.tap('Back');
       await phone.tap('Back');
-      await expectWhollyInView(phone.button('New Design'));
+      for (const button of ['New Design', 'My Patterns']) await expectWhollyInView(phone.button(button));
       await expectWhollyInView(phone.text('Fox at Dawn'));
     });
 

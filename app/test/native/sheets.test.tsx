@@ -3,7 +3,16 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
-import { DeviceEventEmitter, Dimensions, Keyboard, StyleSheet, Text, View } from 'react-native';
+import {
+  DeviceEventEmitter,
+  Dimensions,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+  type ScaledSize,
+} from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { act, create, type ReactTestRenderer } from 'react-test-renderer';
 import { galleryComments, galleryItem } from '../../src/data/api/gallery';
@@ -35,7 +44,9 @@ async function show(content: ReactElement) {
     create(
       <QueryClientProvider client={queryClient}>
         <NavigationContainer>
-          <OverlayHost>{content}</OverlayHost>
+          <GestureHandlerRootView>
+            <OverlayHost>{content}</OverlayHost>
+          </GestureHandlerRootView>
         </NavigationContainer>
       </QueryClientProvider>,
     ),
@@ -45,9 +56,14 @@ async function show(content: ReactElement) {
 const buttons = (name: string) => screen.root.findAll(({ props }) => props.onPress && props['aria-label'] === name);
 const tap = (name: string) => act(async () => void buttons(name)[0]?.props.onPress());
 
+const usualWindow = Dimensions.get('window');
+const setWindow = (window: Partial<ScaledSize>) =>
+  act(async () => Dimensions.set({ window: { ...usualWindow, ...window } }));
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(async () => {
   await act(async () => screen.unmount());
+  await setWindow({});
   jest.restoreAllMocks();
   jest.useRealTimers();
 });
@@ -79,8 +95,7 @@ it.each([
   [{ width: 390, height: 844 }, 1],
   [{ width: 844, height: 390 }, 0],
 ])('at %j, the keyboard leaves %i footer showing', async (window, count) => {
-  const usual = Dimensions.get('window');
-  Dimensions.set({ window: { ...usual, ...window } });
+  await setWindow(window);
   await show(<Screen footer={<Button label="Pay" onPress={jest.fn()} />}>{null}</Screen>);
   const hidden = () =>
     screen.root.findAllByType(View).filter(({ props }) => StyleSheet.flatten(props.style)?.display === 'none');
@@ -88,7 +103,13 @@ it.each([
   expect(hidden()).toHaveLength(1 - count);
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
   expect(hidden()).toHaveLength(0);
-  await act(async () => Dimensions.set({ window: usual }));
+});
+
+it('with large text, a dialog’s buttons do not scroll away with its words', async () => {
+  await setWindow({ fontScale: 2 });
+  await show(<Dialog title="Delete?" onClose={jest.fn()} action={{ label: 'Delete', onPress: jest.fn() }} />);
+  expect(screen.root.findAllByType(Button)).toHaveLength(2);
+  expect(screen.root.findByType(ScrollView).findAllByType(Button)).toEqual([]);
 });
 
 it('Customize makes way while a comment is typed', async () => {
@@ -162,6 +183,12 @@ describe('the Pattern Viewer', () => {
     await act(async () => openSheets[0]?.('cancelled'));
     await tap('Export SVG cut files');
     expect(openSheets).toHaveLength(2);
+  });
+
+  it('keeps More open when the phone is turned', async () => {
+    await tap('More');
+    await setWindow({ width: 844, height: 390 });
+    expect(screen.root.findAllByProps({ 'aria-label': 'More ways to make it' })).not.toHaveLength(0);
   });
 
   it('does not offer to send a copy that will not open', async () => {

@@ -8,5 +8,6 @@ export const videoStrings = {
   },
   place: (number: number, count: number) => `Tutorial ${number} of ${count}`,
   next: (title: string) => `Next: ${title}`,
+  nextShort: 'Next tutorial',
   unplayable: { title: 'The video would not play', message: 'Check your connection, then try again.' },
 } as const;

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { changeAccount } from '../../../data/account/account';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showFailure } from '../../store/toastStore';
 import { accountStrings } from '../../strings/account';
 import { patternStrings } from '../../strings/patterns';
@@ -17,7 +16,6 @@ export const PAPER_SCOPE = { id: 'paper' };
 
 export default function PaperRow({ paper }: { readonly paper: Paper }): ReactElement {
   const saving = useMutation({ mutationFn: changeAccount, scope: PAPER_SCOPE, onError: showFailure });
-  const stacked = useIsLargeText();
   const choices = (
     <ChipRow
       wrap
@@ -27,9 +25,5 @@ export default function PaperRow({ paper }: { readonly paper: Paper }): ReactEle
       onChange={chosen => saving.mutate({ paper: chosen })}
     />
   );
-  return (
-    <ListRow icon={Printer} title={accountStrings.paper} trailing={!stacked && choices}>
-      {stacked && choices}
-    </ListRow>
-  );
+  return <ListRow icon={Printer} title={accountStrings.paper} trailing={choices} />;
 }

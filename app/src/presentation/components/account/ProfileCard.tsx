@@ -24,10 +24,10 @@ export default function ProfileCard({ user }: { readonly user: User }): ReactEle
         </Patch>
       )}
       <View style={styles.words}>
-        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.75}>
+        <Text variant="heading" numberOfLines={roomy ? 1 : 2} adjustsFontSizeToFit minimumFontScale={0.75}>
           {user.handle}
         </Text>
-        <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="small" tone="muted" numberOfLines={roomy ? 1 : undefined} ellipsizeMode="middle">
           {user.email}
         </Text>
       </View>

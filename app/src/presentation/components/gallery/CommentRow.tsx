@@ -20,13 +20,13 @@ export default function CommentRow({ comment }: { readonly comment: GalleryComme
   const action = user?.id === userId ? galleryActions.deleteComment(comment) : galleryActions.reportComment(comment);
   return (
     <View style={styles.comment}>
-      <View style={styles.top}>
-        <View style={styles.byline}>
-          <Text variant="label">{authorHandle}</Text>
-          <Text variant="small" tone="muted">
-            {formatDate(comment.createdAt)}
-          </Text>
-        </View>
+      <Text variant="label">{authorHandle}</Text>
+      <Text>{comment.text}</Text>
+      {comment.status === 'hidden' && <Badge tint="accent" label={words.heldBadge} />}
+      <View style={styles.bottom}>
+        <Text variant="small" tone="muted">
+          {formatDate(comment.createdAt)}
+        </Text>
         <View style={styles.actions}>
           <Tappable
             aria-label={reportedByMe ? report.reported : action.spokenLabel}
@@ -45,16 +45,13 @@ export default function CommentRow({ comment }: { readonly comment: GalleryComme
           />
         </View>
       </View>
-      <Text>{comment.text}</Text>
-      {comment.status === 'hidden' && <Badge tint="accent" label={words.heldBadge} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  comment: { gap: space.xs, paddingVertical: space.md },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
-  byline: { maxWidth: '100%' },
+  comment: { gap: space.xs, paddingTop: space.md },
+  bottom: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   actions: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center' },
   action: { minWidth: size.target, minHeight: size.target, justifyContent: 'center' },
 });

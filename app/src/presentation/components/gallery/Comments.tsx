@@ -2,6 +2,7 @@ import { COMMENT_MAX_LENGTH } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
 import { galleryComments } from '../../../data/api/gallery';
 import { usePages } from '../../hooks/usePages';
+import { useRetryAll } from '../../hooks/useRetryAll';
 import { commonStrings, lengthHint } from '../../strings/common';
 import { galleryStrings } from '../../strings/gallery';
 import Card from '../common/cards/Card';
@@ -18,10 +19,9 @@ const words = galleryStrings.comments;
 
 function CommentList({ galleryId }: { readonly galleryId: string }): ReactElement {
   const pages = usePages(galleryComments(galleryId));
+  const retry = useRetryAll(pages.refetch);
   if (pages.error && !pages.data)
-    return (
-      <Notice tint="muted" message={words.notLoaded} action={{ label: commonStrings.retry, onPress: pages.refetch }} />
-    );
+    return <Notice tint="muted" message={words.notLoaded} action={{ label: commonStrings.retry, onPress: retry }} />;
   return (
     <PagedList
       pages={pages}

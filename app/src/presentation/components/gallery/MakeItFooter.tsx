@@ -4,8 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { fetchGalleryDesign } from '../../../data/api/gallery';
-import { designStore } from '../../../data/designs';
-import { newId } from '../../../data/newId';
+import { useStartDesign } from '../../hooks/useStartDesign';
 import { showFailure } from '../../store/toastStore';
 import { galleryStrings } from '../../strings/gallery';
 import ButtonPair from '../common/buttons/ButtonPair';
@@ -13,17 +12,12 @@ import ButtonPair from '../common/buttons/ButtonPair';
 /** The two ways to make a gallery quilt: as it is, or changed first. */
 export default function MakeItFooter({ item }: { readonly item: GalleryItem }): ReactElement {
   const navigation = useNavigation();
+  const start = useStartDesign();
   const fetching = useMutation({ mutationFn: fetchGalleryDesign, onError: showFailure });
 
   function customize(): void {
     Keyboard.dismiss();
-    fetching.mutate(item, {
-      onSuccess: design => {
-        const designId = newId();
-        designStore().create({ ...design, id: designId, sourceGalleryId: item.id });
-        navigation.navigate('Editor', { designId });
-      },
-    });
+    fetching.mutate(item, { onSuccess: design => start({ ...design, sourceGalleryId: item.id }) });
   }
 
   function download(): void {

@@ -5,6 +5,7 @@ import { dotted } from '../../strings/common';
 import { kitStrings } from '../../strings/kit';
 import { space } from '../../theme';
 import Text from '../common/basics/Text';
+import { useWrappingRow } from '../common/layout/useWrappingRow';
 import FabricSwatch from '../fabricPicker/FabricSwatch';
 
 interface Props {
@@ -20,10 +21,11 @@ interface Props {
 
 export default function FabricLine(props: Props): ReactElement {
   const { fabricId, name, sku, amounts, priceCents, currency, children } = props;
+  const wrapping = useWrappingRow();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, wrapping.row]}>
       <FabricSwatch fabricId={fabricId} size={48} />
-      <View style={styles.words}>
+      <View style={[styles.words, wrapping.words]}>
         <View style={styles.top}>
           <Text style={styles.name}>{name}</Text>
           <Text tone={priceCents === null ? 'muted' : 'text'} style={styles.price}>

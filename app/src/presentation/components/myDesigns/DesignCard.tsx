@@ -2,13 +2,12 @@ import { formatSize } from '@pressleaf/core';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
 import type { DesignSummary } from '../../../data/designs';
-import { services } from '../../../domain/services';
 import { designStrings } from '../../strings/designs';
 import { syncStrings } from '../../strings/sync';
 import CornerButton from '../common/buttons/CornerButton';
 import PictureCard from '../common/cards/PictureCard';
 import Text from '../common/basics/Text';
-import WallPicture from '../common/cards/WallPicture';
+import WallPicture, { storedPicture } from '../common/cards/WallPicture';
 import SyncMark from '../sync/SyncMark';
 import { useSyncState } from '../sync/useSync';
 
@@ -26,7 +25,7 @@ function DesignCard({ summary, onOpen, onMenu }: Props): ReactElement {
     <PictureCard
       title={name}
       label={`${name}, ${size}, ${syncStrings.state[syncState]}`}
-      picture={<WallPicture source={thumbnailPath ? { uri: services().files.uri(thumbnailPath) } : null} />}
+      picture={<WallPicture source={storedPicture(thumbnailPath)} />}
       corner={<CornerButton icon={Ellipsis} label={designStrings.menu(name)} onPress={() => onMenu(id)} />}
       onPress={() => onOpen(id)}
       onLongPress={() => onMenu(id)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUser } from '../../hooks/useUser';
 import { designStrings } from '../../strings/designs';
-import { space } from '../../theme';
+import { size, space } from '../../theme';
 import Text from '../common/basics/Text';
 import RecentlyDeletedButton from '../recentlyDeleted/RecentlyDeletedButton';
 
@@ -20,4 +20,4 @@ export default function DesignsFooter(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ note: { padding: space.md } });
+const styles = StyleSheet.create({ note: { maxWidth: size.column, alignSelf: 'center', padding: space.md } });

@@ -1,10 +1,7 @@
-import type { Design } from '@pressleaf/core';
-import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { designStore } from '../../../data/designs';
-import { newId } from '../../../data/newId';
+import { useStartDesign } from '../../hooks/useStartDesign';
 import { designStrings } from '../../strings/designs';
 import { syncStrings } from '../../strings/sync';
 import { size, space } from '../../theme';
@@ -22,16 +19,12 @@ const STATES = {
 
 /** An empty My Designs. It says that there are no designs only once the server has agreed. */
 export default function NoDesigns({ create }: { readonly create: ButtonProps }): ReactElement {
-  const navigation = useNavigation();
+  const start = useStartDesign();
   const state = useSyncStatus(({ awaitingDesigns, failure, problems }) => {
     if (awaitingDesigns) return failure ? 'notFetched' : 'fetching';
     return Object.keys(problems).length > 0 ? 'notFetched' : 'none';
   });
-  const start = (design: Omit<Design, 'id'>): void => {
-    const designId = newId();
-    designStore().create({ ...design, id: designId });
-    navigation.navigate('Editor', { designId });
-  };
+
   return (
     <EmptyState {...STATES[state]} action={create}>
       {state === 'none' && (

@@ -37,12 +37,12 @@ interface Props {
   readonly extra: PatternExtra;
   readonly title: string;
   readonly renderActions: (pattern: Pattern) => ReactNode;
-  /** Shown above the pages. */
-  readonly children?: ReactNode;
+  /** Chips that choose between versions of the extra. */
+  readonly choices?: ReactNode;
 }
 
 /** Gets one of a pattern's extras onto the device, and shows its PDF over the buttons that send it on. */
-export default function ExtraViewer({ patternId, extra, title, renderActions, children }: Props): ReactElement {
+export default function ExtraViewer({ patternId, extra, title, renderActions, choices }: Props): ReactElement {
   const pattern = useSource(shelvedPattern(patternId)).data;
   const pdf = useSource(shelvedExtra(patternId, extra), { gcTime: 0 });
   const repair = usePdfRepair(() => downloadExtra(patternId, extra));
@@ -50,9 +50,9 @@ export default function ExtraViewer({ patternId, extra, title, renderActions, ch
     <Screen
       title={title}
       subtitle={pattern?.name}
+      choices={choices}
       footer={pattern && pdf.data && !repair.unreadable && renderActions(pattern)}
     >
-      {children}
       {pattern?.isOutdated && pdf.data ? <OutdatedNotice patternId={patternId} /> : null}
       <StoredPdf path={{ ...pdf, data: pdf.data ?? undefined }} waiting={patternStrings.more.making} repair={repair} />
     </Screen>

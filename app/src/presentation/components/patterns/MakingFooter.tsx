@@ -1,7 +1,10 @@
 import type { Pattern } from '@pressleaf/core/api';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { commonStrings } from '../../strings/common';
 import { patternStrings } from '../../strings/patterns';
+import { space } from '../../theme';
 import Button from '../common/buttons/Button';
 import FailureNotice from '../common/status/FailureNotice';
 import Notice from '../common/status/Notice';
@@ -25,17 +28,30 @@ interface Props {
 /** The button that starts a pattern, then its progress, then what went wrong. */
 export default function MakingFooter({ action, making, refusal }: Props): ReactElement {
   const { quote, start, working, inFlight, failed, error } = making;
+  const sideways = useIsSideways();
   if (refusal) return <Notice tint="danger" {...patternStrings.refused(refusal)} />;
   return (
     <>
       {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}
       <FailureNotice error={error} />
-      <CostLine quote={quote} />
-      {working ? (
-        <Progress of={inFlight} />
-      ) : (
-        <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
-      )}
+      <View style={[styles.purchase, sideways && styles.across]}>
+        <View style={sideways && styles.half}>
+          <CostLine quote={quote} />
+        </View>
+        <View style={sideways && styles.half}>
+          {working ? (
+            <Progress of={inFlight} />
+          ) : (
+            <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
+          )}
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  purchase: { gap: space.sm },
+  across: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  half: { flex: 1 },
+});

@@ -4,7 +4,7 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import Mail from 'lucide-react-native/icons/mail';
 import Package from 'lucide-react-native/icons/package';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { exportCutFiles, mailPattern, savePattern } from '../../../data/patterns/sending';
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
@@ -13,13 +13,17 @@ import { showToast } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
 import IconButton from '../common/buttons/IconButton';
-import MoreFilesSheet from './MoreFilesSheet';
 
-export default function PatternActions({ pattern }: { readonly pattern: ShelvedPattern }): ReactElement {
+interface Props {
+  readonly pattern: ShelvedPattern;
+  readonly onMore: () => void;
+}
+
+export default function PatternActions({ pattern, onMore }: Props): ReactElement {
   const navigation = useNavigation();
   const { viewer } = patternStrings;
   const send = useSystemSheet();
-  const [showsMore, setShowsMore] = useState(false);
+
   const save = async (): Promise<void> => {
     if ((await savePattern(pattern)) === 'done') showToast(viewer.saved, 'success');
   };
@@ -54,10 +58,9 @@ export default function PatternActions({ pattern }: { readonly pattern: ShelvedP
         once
         icon={Ellipsis}
         label={viewer.more}
-        onPress={() => setShowsMore(true)}
+        onPress={onMore}
         style={[styles.action, styles.oneWord]}
       />
-      {showsMore && <MoreFilesSheet pattern={pattern} onClose={() => setShowsMore(false)} />}
     </View>
   );
 }

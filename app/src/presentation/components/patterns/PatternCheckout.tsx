@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { PatternWishes, QuiltChoice } from '../../../data/patterns/making';
+import { useRetryAll } from '../../hooks/useRetryAll';
 import type { Loading } from '../../hooks/useSource';
 import { useUser } from '../../hooks/useUser';
 import { patternStrings } from '../../strings/patterns';
@@ -40,6 +41,7 @@ export default function PatternCheckout<Quilt>(props: Props<Quilt>): ReactElemen
   const making = usePatternMaking(choice, { ...wishes, wholeShapes });
   const summary = usePatternSummary(choice, { wholeShapes });
   const { quote } = making;
+  const retry = useRetryAll(quote.refetch);
   return (
     <Screen
       title={title}
@@ -53,7 +55,7 @@ export default function PatternCheckout<Quilt>(props: Props<Quilt>): ReactElemen
       <Loaded from={quilt}>
         {loaded => (
           <>
-            {!making.error && !quilt.error && <FailureNotice error={quote.error} onRetry={quote.refetch} />}
+            {!making.error && !quilt.error && <FailureNotice error={quote.error} onRetry={retry} />}
             <UncreditedNotice />
             {renderQuilt(loaded)}
             <SummaryCard summary={summary} />

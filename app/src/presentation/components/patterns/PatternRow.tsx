@@ -7,14 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { privatePicture } from '../../../data/api/client';
 import { isBeingMade } from '../../../data/patterns/making';
 import type { ShelvedPattern } from '../../../data/patterns/shelf';
-import { services } from '../../../domain/services';
 import { commonStrings, dotted, formatDate } from '../../strings/common';
 import { patternStrings } from '../../strings/patterns';
 import { space } from '../../theme';
 import Badge from '../common/basics/Badge';
 import Text from '../common/basics/Text';
 import ListRow from '../common/cards/ListRow';
-import WallPicture from '../common/cards/WallPicture';
+import WallPicture, { storedPicture } from '../common/cards/WallPicture';
 
 interface Props {
   readonly pattern: Pattern;
@@ -30,12 +29,7 @@ export default function PatternRow({ pattern, shelved }: Props): ReactElement {
   const remote = thumbnailUrl ? privatePicture(thumbnailUrl) : null;
   return (
     <ListRow
-      leading={
-        <WallPicture
-          source={shelved?.thumbnailPath ? { uri: services().files.uri(shelved.thumbnailPath) } : remote}
-          small
-        />
-      }
+      leading={<WallPicture source={storedPicture(shelved?.thumbnailPath) ?? remote} small />}
       title={name}
       subtitle={dotted(formatSize(pattern), papers[paper], formatDate(createdAt))}
       trailing={

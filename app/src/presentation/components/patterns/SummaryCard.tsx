@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useRetryAll } from '../../hooks/useRetryAll';
 import { patternStrings } from '../../strings/patterns';
 import { colors } from '../../theme';
 import Button from '../common/buttons/Button';
@@ -46,6 +47,7 @@ function Figures({ ready }: { readonly ready?: ReadySummary }): ReactElement {
 export default function SummaryCard({ summary }: { readonly summary: SummaryLoading }): ReactElement | null {
   const navigation = useNavigation();
   const { data, error, isFetching, refetch, needsAccount, refusal } = summary;
+  const retryAll = useRetryAll(refetch);
   if (needsAccount) {
     return (
       <Card rows>
@@ -60,7 +62,7 @@ export default function SummaryCard({ summary }: { readonly summary: SummaryLoad
   if (data === null || refusal) return null;
   if (data?.status === 'ready') return <Figures ready={data} />;
   if (!error) return <Figures />;
-  const retry = <Button compact variant="quiet" label={words.tryAgain} busy={isFetching} onPress={() => refetch()} />;
+  const retry = <Button compact variant="quiet" label={words.tryAgain} busy={isFetching} onPress={retryAll} />;
   return (
     <Card rows>
       <ListRow title={words.failed} trailing={retry} />

@@ -1,11 +1,10 @@
 import { formatSize } from '@pressleaf/core';
 import type { ReactElement } from 'react';
 import { daysLeft, type DeletedSummary } from '../../../data/designs/recentlyDeleted';
-import { services } from '../../../domain/services';
 import { designStrings } from '../../strings/designs';
 import Text from '../common/basics/Text';
 import PictureCard from '../common/cards/PictureCard';
-import WallPicture from '../common/cards/WallPicture';
+import WallPicture, { storedPicture } from '../common/cards/WallPicture';
 
 const strings = designStrings.recentlyDeleted;
 
@@ -21,7 +20,7 @@ export default function DeletedDesignCard({ summary, onPress }: Props): ReactEle
     <PictureCard
       title={name}
       label={[name, ...facts].join(', ')}
-      picture={<WallPicture source={thumbnailPath ? { uri: services().files.uri(thumbnailPath) } : null} />}
+      picture={<WallPicture source={storedPicture(thumbnailPath)} />}
       onPress={onPress}
     >
       {facts.map(fact => (

@@ -6,6 +6,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TabRoutes } from '../../../infrastructure/navigation/routes';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { commonStrings } from '../../strings/common';
 import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../theme';
 import Icon, { type IconGlyph } from '../common/basics/Icon';
@@ -20,6 +21,7 @@ const ICONS: Record<keyof TabRoutes, IconGlyph> = {
 };
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const sideways = useIsSideways();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View role="tablist" style={styles.tabs}>
@@ -37,9 +39,9 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                 navigation.navigate(name);
               }}
-              style={styles.tab}
+              style={[styles.tab, sideways && styles.slimTab]}
             >
-              <View style={[styles.pill, selected && styles.selected]}>
+              <View style={[styles.pill, sideways && styles.slimPill, selected && styles.selected]}>
                 <Icon icon={ICONS[name]} tone={tone} size={22} />
               </View>
               <Text
@@ -64,5 +66,13 @@ const styles = StyleSheet.create({
   tabs: { width: '100%', maxWidth: size.column, alignSelf: 'center', flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
   pill: { overflow: 'hidden', paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.round },
+  slimTab: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingVertical: 0,
+  },
+  slimPill: { paddingHorizontal: space.sm },
   selected: { backgroundColor: colors.accentTint },
 });

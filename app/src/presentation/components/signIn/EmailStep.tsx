@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { requestCode } from '../../../data/account/account';
 import type { SignInReason } from '../../../infrastructure/navigation/routes';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useZodForm } from '../../hooks/useZodForm';
 import { signInStrings } from '../../strings/signIn';
 import LegalLinks from '../account/LegalLinks';
@@ -20,13 +21,15 @@ interface Props {
 
 export default function EmailStep({ reason, email, onSent }: Props): ReactElement {
   const { control, handleSubmit } = useZodForm(codeRequestSchema, { email });
+  // Large text would push the field off the screen, so there the explanation follows the button.
+  const explainsLast = useIsLargeText();
   const sending = useMutation({ mutationFn: requestCode });
   const submit = handleSubmit(request => {
     if (!sending.isPending) sending.mutate(request, { onSuccess: () => onSent(request.email) });
   });
   return (
     <>
-      <StepIntro title={signInStrings.reasons[reason]} message={signInStrings.intro} />
+      <StepIntro title={signInStrings.reasons[reason]} message={explainsLast ? undefined : signInStrings.intro} />
       <FormField
         control={control}
         name="email"
@@ -41,6 +44,7 @@ export default function EmailStep({ reason, email, onSent }: Props): ReactElemen
       />
       <FailureNotice inForm error={sending.error} onRetry={submit} />
       <Button label={signInStrings.sendCode} busy={sending.isPending} onPress={submit} />
+      {explainsLast && <Text tone="muted">{signInStrings.intro}</Text>}
       <Text variant="small" tone="muted" centered>
         {signInStrings.agreement}
       </Text>

@@ -8,14 +8,14 @@ export default function StepIntro({
   message,
 }: {
   readonly title: string;
-  readonly message: string;
+  readonly message?: string;
 }): ReactElement {
   return (
     <View style={styles.intro}>
       <Text role="heading" aria-level={2} variant="display">
         {title}
       </Text>
-      <Text tone="muted">{message}</Text>
+      {message ? <Text tone="muted">{message}</Text> : null}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { starterStrings as strings } from '../../strings/designs';
 import { space } from '../../theme';
 import Text from '../common/basics/Text';
-import PictureCard from '../common/cards/PictureCard';
+import PictureCard, { useHasSidePicture } from '../common/cards/PictureCard';
 import WallPicture from '../common/cards/WallPicture';
 import Sheet from '../common/overlays/Sheet';
 import DifficultyChips from '../picker/DifficultyChips';
@@ -22,6 +22,8 @@ const LEAST_CARD_SIDE = 136;
 export default function AllStartersSheet({ onChoose, onClose }: Props): ReactElement {
   const [difficulty, setDifficulty] = useState<Difficulty | null>(null);
   const isLargeText = useIsLargeText();
+  const leastWordsWidth = LEAST_CARD_SIDE * (isLargeText ? 2 : 1);
+  const leastCardSide = leastWordsWidth + (useHasSidePicture() ? LEAST_CARD_SIDE : 0);
   const sections = useMemo(
     () => [{ items: starters.filter(starter => !difficulty || quiltDifficulty(starter) === difficulty) }],
     [difficulty],
@@ -50,7 +52,7 @@ export default function AllStartersSheet({ onChoose, onClose }: Props): ReactEle
         shelfKey={String(difficulty)}
         sections={sections}
         renderTile={renderCard}
-        leastTileSide={LEAST_CARD_SIDE * (isLargeText ? 2 : 1)}
+        leastTileSide={leastCardSide}
         gap={space.md}
       />
     </Sheet>

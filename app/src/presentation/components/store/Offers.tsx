@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { restorePurchases, type ClaimResult } from '../../../data/account/receipts';
 import { buy, offers, type Offer } from '../../../data/store/offers';
 import { PurchaseError } from '../../../domain/services';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSource } from '../../hooks/useSource';
 import { showFailure, showToast } from '../../store/toastStore';
 import { commonStrings } from '../../strings/common';
@@ -33,6 +34,7 @@ function explain(error: unknown): void {
 }
 
 export default function Offers({ onCredited }: { readonly onCredited: () => void }): ReactElement {
+  const largeText = useIsLargeText();
   const forSale = useSource(offers);
   const buying = useMutation({
     mutationFn: buy,
@@ -65,7 +67,8 @@ export default function Offers({ onCredited }: { readonly onCredited: () => void
       trailing={
         <Button
           variant="quiet"
-          compact
+          // A price must be as easy to read as what it buys.
+          compact={!largeText}
           label={offer.price}
           spokenLabel={storeStrings.buy(nameOf(offer), offer.price)}
           busy={buying.isPending && nameOf(buying.variables) === nameOf(offer)}

@@ -15,6 +15,8 @@ interface Props {
   readonly updatedAt: string;
   /** For when the two copies differ in name. */
   readonly named: boolean;
+  /** Saves height, so that the button shows without scrolling. */
+  readonly factsBeside: boolean;
   readonly busy: boolean;
   readonly onKeep: () => void;
   readonly style: StyleProp<ViewStyle>;
@@ -23,7 +25,8 @@ interface Props {
 /** The most of the screen's height that a picture takes. */
 const HEIGHT_SHARE = 0.22;
 
-export default function ConflictCopy({ side, design, updatedAt, named, busy, onKeep, style }: Props): ReactElement {
+export default function ConflictCopy(props: Props): ReactElement {
+  const { side, design, updatedAt, named, factsBeside, busy, onKeep, style } = props;
   const { picture, changedAt, [side]: words } = syncStrings.conflict;
   const [wall, onLayout] = useContainerSize();
   const tallest = useWindowDimensions().height * HEIGHT_SHARE;
@@ -32,28 +35,30 @@ export default function ConflictCopy({ side, design, updatedAt, named, busy, onK
   return (
     <View role="group" aria-label={words.title} style={[styles.copy, style]}>
       <Text variant="strong">{words.title}</Text>
-      <View
-        accessible
-        role="img"
-        aria-label={picture(words.title, design.name)}
-        onLayout={onLayout}
-        style={[styles.wall, { height: room + 2 * space.sm }]}
-      >
-        {room ? <QuiltPicture design={design} maxWidth={room} maxHeight={room} /> : null}
-      </View>
-      <View style={styles.facts}>
-        {named && (
-          <Text variant="label" numberOfLines={2}>
-            {design.name}
+      <View style={[styles.body, factsBeside && styles.across]}>
+        <View
+          accessible
+          role="img"
+          aria-label={picture(words.title, design.name)}
+          onLayout={onLayout}
+          style={[styles.wall, factsBeside && { width: tallest + 2 * space.sm }, { height: room + 2 * space.sm }]}
+        >
+          {room ? <QuiltPicture design={design} maxWidth={room} maxHeight={room} /> : null}
+        </View>
+        <View style={factsBeside && styles.besideWall}>
+          {named && (
+            <Text variant="label" numberOfLines={2}>
+              {design.name}
+            </Text>
+          )}
+          <Text variant="small">{changedAt(updatedAt)}</Text>
+          <Text variant="small" tone="muted">
+            {formatSize(finishedSize(design))}
           </Text>
-        )}
-        <Text variant="small">{changedAt(updatedAt)}</Text>
-        <Text variant="small" tone="muted">
-          {formatSize(finishedSize(design))}
-        </Text>
-        <Text variant="small" tone="muted">
-          {counted(pieceCount(design), 'piece')}
-        </Text>
+          <Text variant="small" tone="muted">
+            {counted(pieceCount(design), 'piece')}
+          </Text>
+        </View>
       </View>
       <Button compact variant="secondary" label={words.keep} busy={busy} onPress={onKeep} />
     </View>
@@ -69,5 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.wall,
   },
-  facts: { flexGrow: 1 },
+  body: { flexGrow: 1, gap: space.sm },
+  across: { flexDirection: 'row' },
+  besideWall: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { syncEngine, syncNow, type ConflictChoice, type Stored } from '../../../
 import { useDesignContent } from '../../hooks/useDesignContent';
 import { useDesignSummary } from '../../hooks/useDesigns';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { showFailure, showToast } from '../../store/toastStore';
 import { syncStrings } from '../../strings/sync';
 import { space } from '../../theme';
@@ -32,7 +33,9 @@ interface ChoiceProps extends Pick<Props, 'onClose'> {
 
 function Choice({ mine, other, onClose }: ChoiceProps): ReactElement {
   const content = useDesignContent(mine.id, mine.revision);
-  const stacked = useIsLargeText();
+  const sideways = useIsSideways();
+  const largeText = useIsLargeText();
+  const stacked = largeText && !sideways;
   const keeping = useMutation({
     mutationFn: async (choice: ConflictChoice) => {
       await syncEngine().resolve(other, choice);
@@ -63,6 +66,7 @@ function Choice({ mine, other, onClose }: ChoiceProps): ReactElement {
                 design={side === 'this' ? design : other.document}
                 updatedAt={(side === 'this' ? mine : other).updatedAt}
                 named={design.name !== other.document.name}
+                factsBeside={sideways && !largeText}
                 busy={chosen === side}
                 onKeep={() => keep(side)}
                 style={!stacked && styles.half}

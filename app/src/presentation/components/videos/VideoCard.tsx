@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { absoluteUrl } from '../../../data/api/client';
 import { videoStrings } from '../../strings/videos';
-import { colors, radius, space } from '../../theme';
+import { BAR_TEXT_SCALE, colors, radius, space } from '../../theme';
 import Icon from '../common/basics/Icon';
 import PictureCard from '../common/cards/PictureCard';
 import Text from '../common/basics/Text';
@@ -22,7 +22,9 @@ function VideoCard({ video }: { readonly video: Video }): ReactElement {
         <WallPicture source={{ uri: absoluteUrl(video.posterUrl) }} style={styles.poster}>
           <View style={styles.length}>
             <Icon icon={Play} tone="accent" size={14} filled />
-            <Text variant="label">{videoStrings.duration(video.durationSec)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {videoStrings.duration(video.durationSec)}
+            </Text>
           </View>
         </WallPicture>
       }

@@ -42,7 +42,7 @@ export default function OrderScreen({ navigation, route }: ScreenProps<'Order'>)
         {order => (
           <>
             <Notice {...ORDER_LOOKS[stateOf(order)]} {...kitStrings.order.news[stateOf(order)]} />
-            {order.address && (
+            {order.address && order.status !== 'failed' && (
               <Section title={kitStrings.address.title}>
                 <Card>
                   <Text>{kitStrings.addressLines(order.address)}</Text>

@@ -15,13 +15,13 @@ import MyPatternsButton from '../../components/patterns/MyPatternsButton';
 import SyncNotice from '../../components/sync/SyncNotice';
 import { useSyncNow } from '../../components/sync/useSync';
 import { useDesignSummaries } from '../../hooks/useDesigns';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { designStrings as strings } from '../../strings/designs';
 
 export default function MyDesignsScreen(): ReactElement {
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const short = useIsShortScreen();
+  const sideways = useIsSideways();
   const summaries = useDesignSummaries();
   const [menuId, setMenuId] = useState<string | null>(null);
   const menuSummary = summaries.find(summary => summary.id === menuId);
@@ -41,8 +41,13 @@ export default function MyDesignsScreen(): ReactElement {
   return (
     <Screen
       title={strings.title}
-      actions={short ? <Button compact {...create} /> : <MyPatternsButton />}
-      footer={!short && <Button {...create} />}
+      actions={
+        <>
+          <MyPatternsButton />
+          {sideways && <Button compact {...create} />}
+        </>
+      }
+      footer={!sideways && <Button {...create} />}
     >
       <SaveFailureNotice />
       <SyncNotice />

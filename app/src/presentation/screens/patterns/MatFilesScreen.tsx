@@ -1,8 +1,7 @@
 import { matSchema, type Mat } from '@pressleaf/core/api';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
-import Square from 'lucide-react-native/icons/square';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import Grid3x2 from 'lucide-react-native/icons/grid-3x2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { rememberedMat, rememberMat } from '../../../data/patterns/extras';
 import { shareExtra } from '../../../data/patterns/sending';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
@@ -18,11 +17,10 @@ import { useSource } from '../../hooks/useSource';
 import { useSystemSheet } from '../../hooks/useSystemSheet';
 import { reportAndShowFailure } from '../../store/toastStore';
 import { patternStrings } from '../../strings/patterns';
-import { space } from '../../theme';
 
 const words = patternStrings.mat;
 const MATS = matSchema.options.map(value => ({ value, label: words.sizes[value].title }));
-const ICONS = { '12x12': Square, '12x24': RectangleVertical };
+const ICONS = { '12x12': Grid2x2, '12x24': Grid3x2 };
 
 const choose = (mat: Mat): void => void rememberMat(mat).catch(reportAndShowFailure);
 
@@ -65,12 +63,7 @@ export default function MatFilesScreen({ route }: ScreenProps<'MatFiles'>): Reac
           primary={{ label: words.export, onPress: () => send(() => shareExtra(pattern, extra, 'zip')) }}
         />
       )}
-    >
-      <View style={styles.sizes}>
-        <ChipRow label={words.size} options={MATS} value={mat} onChange={choose} />
-      </View>
-    </ExtraViewer>
+      choices={<ChipRow label={words.size} options={MATS} value={mat} onChange={choose} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({ sizes: { paddingBottom: space.sm } });

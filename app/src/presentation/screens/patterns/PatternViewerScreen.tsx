@@ -1,17 +1,14 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { downloadPdfAgain, isShelved, shelvedPattern } from '../../../data/patterns/shelf';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
 import Screen from '../../components/common/layout/Screen';
 import FailedPattern from '../../components/patterns/FailedPattern';
+import MoreFilesSheet from '../../components/patterns/MoreFilesSheet';
 import PatternActions from '../../components/patterns/PatternActions';
 import StoredPdf, { usePdfRepair } from '../../components/patterns/StoredPdf';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { useSource } from '../../hooks/useSource';
 import { patternStrings } from '../../strings/patterns';
-
-/** Holds a title and all five actions. Half of a split screen is short, but not this wide. */
-const WIDE_HEADER = 540;
 
 export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewer'>): ReactElement {
   const { patternId } = route.params;
@@ -20,9 +17,12 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
   const pattern = opening.data;
   const shelved = pattern && isShelved(pattern) ? pattern : undefined;
   const repair = usePdfRepair(() => downloadPdfAgain(patternId));
-  const { width } = useWindowDimensions();
-  const inHeader = useIsShortScreen() && width >= WIDE_HEADER;
-  const actions = shelved && !repair.unreadable && <PatternActions pattern={shelved} />;
+  // Held here, since turning the phone moves the actions and mounts them afresh.
+  const [showsMore, setShowsMore] = useState(false);
+  const inHeader = useIsSideways();
+  const actions = shelved && !repair.unreadable && (
+    <PatternActions pattern={shelved} onMore={() => setShowsMore(true)} />
+  );
 
   if (pattern?.status === 'failed') return <FailedPattern pattern={pattern} />;
   return (
@@ -33,6 +33,7 @@ export default function PatternViewerScreen({ route }: ScreenProps<'PatternViewe
       footer={!inHeader && actions}
     >
       <StoredPdf path={{ ...opening, data: shelved?.localPath }} waiting={viewer.fetching} repair={repair} />
+      {showsMore && shelved && <MoreFilesSheet pattern={shelved} onClose={() => setShowsMore(false)} />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { entitlements } from '../../../data/account/receipts';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import Badge from '../../components/common/basics/Badge';
 import Card from '../../components/common/cards/Card';
 import EmptyState from '../../components/common/status/EmptyState';
 import ListRow from '../../components/common/cards/ListRow';
@@ -12,7 +13,7 @@ import PagedList from '../../components/common/cards/PagedList';
 import Screen from '../../components/common/layout/Screen';
 import UncreditedNotice from '../../components/store/UncreditedNotice';
 import { usePages } from '../../hooks/usePages';
-import { dotted, formatDate } from '../../strings/common';
+import { formatDate } from '../../strings/common';
 import { storeStrings } from '../../strings/store';
 
 export default function PurchaseHistoryScreen({ navigation }: ScreenProps<'PurchaseHistory'>): ReactElement {
@@ -32,11 +33,10 @@ export default function PurchaseHistoryScreen({ navigation }: ScreenProps<'Purch
                 key={id}
                 icon={kind === 'gems' ? Gem : Ticket}
                 title={kind === 'gems' ? storeStrings.gems(quantity) : storeStrings.pass(daysGranted)}
-                subtitle={dotted(
-                  formatDate(createdAt),
-                  ...(productId === GRANT_PRODUCT_ID ? [storeStrings.history.gift] : []),
-                )}
-              />
+                subtitle={formatDate(createdAt)}
+              >
+                {productId === GRANT_PRODUCT_ID && <Badge tint="success" label={storeStrings.history.gift} />}
+              </ListRow>
             ))}
           </Card>
         )}

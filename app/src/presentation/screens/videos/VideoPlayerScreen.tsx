@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { videos } from '../../../data/api/videos';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Button from '../../components/common/buttons/Button';
+import Button, { type ButtonProps } from '../../components/common/buttons/Button';
 import EmptyState, { withRetry } from '../../components/common/status/EmptyState';
 import Loaded from '../../components/common/status/Loaded';
 import Screen from '../../components/common/layout/Screen';
@@ -17,20 +17,17 @@ export default function VideoPlayerScreen({ navigation, route }: ScreenProps<'Vi
   const index = course.findIndex(({ id }) => id === route.params.videoId);
   const video = course[index];
   const next = video && course[index + 1];
-  const roomy = !useIsShortScreen();
+  const short = useIsShortScreen();
+  const goOn: ButtonProps | undefined = next && {
+    variant: 'secondary',
+    label: videoStrings.next(next.title),
+    onPress: () => navigation.setParams({ videoId: next.id }),
+  };
   return (
     <Screen
       title={video ? videoStrings.place(index + 1, course.length) : videoStrings.title}
-      footer={
-        roomy &&
-        next && (
-          <Button
-            variant="secondary"
-            label={videoStrings.next(next.title)}
-            onPress={() => navigation.setParams({ videoId: next.id })}
-          />
-        )
-      }
+      actions={short && goOn && <Button compact {...goOn} label={videoStrings.nextShort} spokenLabel={goOn.label} />}
+      footer={!short && goOn && <Button {...goOn} />}
     >
       <Loaded from={list} edgeToEdge>
         {() =>

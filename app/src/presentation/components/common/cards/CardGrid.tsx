@@ -35,8 +35,10 @@ export default function CardGrid<Item>(props: Props<Item>): ReactElement {
   const scroller = useRef<FlashListRef<Item[]>>(null);
   useScrollToTop(scroller);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: true }), [topKey]);
-  const roomy = useIsLargeText() || wide;
-  const cardWidth = (roomy ? WIDE_CARD_WIDTH : CARD_WIDTH) * (useIsShortScreen() ? SHORT_SCREEN_SHARE : 1);
+  const largeText = useIsLargeText();
+  const roomy = largeText || wide;
+  const cardWidth =
+    (roomy ? WIDE_CARD_WIDTH : CARD_WIDTH) * (useIsShortScreen() && !largeText ? SHORT_SCREEN_SHARE : 1);
   const columns = Math.max(roomy ? 1 : 2, Math.floor((container?.width ?? 0) / cardWidth));
   // FlashList's own columns let a row overlap the one above when cards of different heights change places.
   const rows = useMemo(() => batchesOf(items, columns), [items, columns]);
@@ -44,6 +46,8 @@ export default function CardGrid<Item>(props: Props<Item>): ReactElement {
     <View onLayout={onLayout} style={styles.grid}>
       {container && (
         <FlashList
+          // FlashList throws when a row reports its size after it has gone, as on turning the phone (its issue 2291).
+          key={columns}
           ref={scroller}
           data={rows}
           keyExtractor={row => row.map(keyOf).join()}

@@ -4,29 +4,25 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { space } from '../../../theme';
 import Text from '../basics/Text';
 
-function Fact({ label, value }: { readonly label: string; readonly value: string }): ReactElement {
-  const style = useIsLargeText() ? styles.line : styles.column;
-  return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
-      <Text variant="heading">{value}</Text>
-      <Text variant="small" tone="muted">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 interface Props {
   readonly facts: readonly (readonly [label: string, value: string])[];
+  /** Gives each a line of its own, as large text always does. */
+  readonly stacked?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** A few figures side by side, each over its name. */
-export default function FactsRow({ facts, style }: Props): ReactElement {
+export default function FactsRow({ facts, stacked, style }: Props): ReactElement {
+  const factStyle = useIsLargeText() || stacked ? styles.line : styles.column;
   return (
     <View style={[styles.row, style]}>
       {facts.map(([label, value]) => (
-        <Fact key={label} label={label} value={value} />
+        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={factStyle}>
+          <Text variant="heading">{value}</Text>
+          <Text variant="small" tone="muted">
+            {label}
+          </Text>
+        </View>
       ))}
     </View>
   );

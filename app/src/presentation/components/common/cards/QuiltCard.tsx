@@ -4,6 +4,7 @@ import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useContainerSize, type ContainerSize } from '../../../hooks/useContainerSize';
+import { useIsSideways } from '../../../hooks/useIsSideways';
 import { commonStrings } from '../../../strings/common';
 import { cardSurface, colors, space } from '../../../theme';
 import FactsRow from './FactsRow';
@@ -20,16 +21,18 @@ interface Props {
 
 /** The most of the screen's height that the quilt takes. */
 const HEIGHT_SHARE = { short: 0.28, full: 0.48 };
+const LEAST_HEIGHT = 130;
 
-/** A quilt hung on the design wall, over its size and counts. */
+/** A quilt hung on the design wall, with its size and counts. */
 export default function QuiltCard({ name, facts, picture, short }: Props): ReactElement {
   const [wall, onLayout] = useContainerSize();
-  const tallest = useWindowDimensions().height * HEIGHT_SHARE[short ? 'short' : 'full'];
+  const sideways = useIsSideways();
+  const tallest = Math.max(LEAST_HEIGHT, useWindowDimensions().height * HEIGHT_SHARE[short ? 'short' : 'full']);
   const aspectRatio = facts.widthIn / facts.heightIn;
   const width = wall ? Math.min(wall.width - 2 * space.lg, tallest * aspectRatio) : 0;
   return (
-    <View style={styles.card}>
-      <View accessible role="img" aria-label={name} onLayout={onLayout} style={styles.wall}>
+    <View style={[styles.card, sideways && styles.across]}>
+      <View accessible role="img" aria-label={name} onLayout={onLayout} style={[styles.wall, sideways && styles.half]}>
         {width > 0 &&
           (typeof picture === 'function' ? (
             picture({ width, height: width / aspectRatio })
@@ -38,6 +41,8 @@ export default function QuiltCard({ name, facts, picture, short }: Props): React
           ))}
       </View>
       <FactsRow
+        stacked={sideways}
+        style={sideways && styles.sideFacts}
         facts={[
           [commonStrings.facts.size, formatSize(facts)],
           [commonStrings.facts.pieces, facts.pieceCount.toLocaleString('en-US')],
@@ -50,5 +55,8 @@ export default function QuiltCard({ name, facts, picture, short }: Props): React
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, overflow: 'hidden' },
-  wall: { alignItems: 'center', paddingVertical: space.lg, backgroundColor: colors.wall },
+  across: { flexDirection: 'row' },
+  half: { width: '50%' },
+  sideFacts: { width: '50%', alignContent: 'center', paddingHorizontal: space.xl },
+  wall: { alignItems: 'center', justifyContent: 'center', paddingVertical: space.lg, backgroundColor: colors.wall },
 });

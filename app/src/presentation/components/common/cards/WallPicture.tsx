@@ -1,6 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { services } from '../../../../domain/services';
 import { colors, radius } from '../../../theme';
 import Mark from '../basics/Mark';
 
@@ -12,6 +13,10 @@ interface Props {
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
 }
+
+/** The source for a picture among this device's files, if it has been made yet. */
+export const storedPicture = (path: string | null | undefined): ImageSource | null =>
+  path ? { uri: services().files.uri(path) } : null;
 
 const FIRST_RETRY_MS = 2000;
 

@@ -52,15 +52,16 @@ export default function Field(props: FieldProps): ReactElement {
   const { label, hideLabel, error, hint, icon, suffix, takes, ends, action, style, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const frame = useRef<View>(null);
+  const box = useRef<View>(null);
   const area = useContext(RevealContext);
-  useEffect(() => (focused ? area?.follow(frame.current) : undefined), [focused, area]);
+  useEffect(() => (focused ? area?.follow(frame.current, box.current) : undefined), [focused, area]);
   const note = error ?? hint;
   useAnnouncement(error);
   return (
     <View
       ref={frame}
       collapsable={false}
-      onLayout={() => focused && area?.reveal(frame.current)}
+      onLayout={() => focused && area?.reveal(frame.current, box.current)}
       style={[styles.field, style]}
     >
       {!hideLabel && (
@@ -69,6 +70,8 @@ export default function Field(props: FieldProps): ReactElement {
         </Text>
       )}
       <View
+        ref={box}
+        collapsable={false}
         style={[styles.box, ends && styles.tight, focused && styles.focused, error !== undefined && styles.invalid]}
       >
         {ends?.[0]}

@@ -11,7 +11,7 @@ export default function Footer({ children }: { readonly children: ReactNode }): 
   const typing = useIsKeyboardOpen();
   return (
     <View style={[styles.bar, short && typing && styles.hidden]}>
-      <View style={[styles.column, short && styles.slim]}>
+      <View style={[styles.column, (short || typing) && styles.slim]}>
         <Pinned>{children}</Pinned>
       </View>
     </View>
@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  slim: { gap: space.xs, paddingVertical: space.xs },
+  slim: { paddingVertical: space.sm },
 });

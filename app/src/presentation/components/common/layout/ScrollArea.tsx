@@ -2,11 +2,14 @@ import { createContext, useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { space } from '../../../theme';
 
+/** A view, and the part of it whose top must show if it cannot all fit. */
+type Views = [view: View | null, mainPart?: View | null];
+
 interface Revealing {
   /** Scrolls until the whole of a view is above the keyboard and the footer. */
-  readonly reveal: (view: View | null) => void;
+  readonly reveal: (...views: Views) => void;
   /** Reveals a view each time that the area changes height, until the function that comes back is called. */
-  readonly follow: (view: View | null) => () => void;
+  readonly follow: (...views: Views) => () => void;
 }
 
 export const RevealContext = createContext<Revealing | null>(null);
@@ -14,22 +17,25 @@ export const RevealContext = createContext<Revealing | null>(null);
 /** A scrolling column. When the keyboard shortens it, the field being typed in stays in view. */
 export default function ScrollArea({ children, ...rest }: ScrollViewProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const followed = useRef<View>(null);
+  const followed = useRef<Views>([null]);
   const offset = useRef(0);
 
   const revealing = useMemo(
     (): Revealing => ({
-      reveal: view =>
-        view?.measureInWindow((_viewLeft, viewTop, _viewWidth, viewHeight) => {
-          scroller.current?.getNativeScrollRef()?.measureInWindow((_left, top, _width, height) => {
-            const hidden = viewTop + viewHeight + space.md - (top + height);
-            if (hidden > 0) scroller.current?.scrollTo({ y: offset.current + hidden });
-          });
-        }),
-      follow: view => {
-        followed.current = view;
+      reveal: (view, mainPart = view) =>
+        view?.measureInWindow((_viewLeft, viewTop, _viewWidth, viewHeight) =>
+          mainPart?.measureInWindow((_mainLeft, mainTop) =>
+            scroller.current?.getNativeScrollRef()?.measureInWindow((_left, top, _width, height) => {
+              const hiddenBelow = Math.max(0, viewTop + viewHeight + space.md - (top + height));
+              const distance = Math.min(hiddenBelow, mainTop - top);
+              if (distance !== 0) scroller.current?.scrollTo({ y: offset.current + distance });
+            }),
+          ),
+        ),
+      follow: (...views) => {
+        followed.current = views;
         return () => {
-          if (followed.current === view) followed.current = null;
+          if (followed.current === views) followed.current = [null];
         };
       },
     }),
@@ -43,7 +49,7 @@ export default function ScrollArea({ children, ...rest }: ScrollViewProps): Reac
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={() => revealing.reveal(followed.current)}
+      onLayout={() => revealing.reveal(...followed.current)}
       {...rest}
     >
       <RevealContext value={revealing}>{children}</RevealContext>

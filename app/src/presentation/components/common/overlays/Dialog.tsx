@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../../hooks/useEntrance';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { commonStrings } from '../../../strings/common';
 import { colors, radius, size, space } from '../../../theme';
 import type { ButtonProps } from '../buttons/Button';
 import ButtonPair from '../buttons/ButtonPair';
+import Footer from '../layout/Footer';
 import Overlay from './Overlay';
 import ScrollArea from '../layout/ScrollArea';
 import Text from '../basics/Text';
@@ -25,8 +27,11 @@ interface Props {
 export default function Dialog(props: Props): ReactElement {
   const { title, message, action, cancelLabel = commonStrings.cancel, onClose, children } = props;
   const short = useIsShortScreen();
+  // Large text can fill the screen, and the buttons must not be lost below it.
+  const pinsButtons = useIsLargeText();
   const { bottom } = useSafeAreaInsets();
   const entrance = useEntrance(space.lg);
+  const buttons = <ButtonPair secondary={{ label: cancelLabel, onPress: onClose }} primary={action} />;
   return (
     <Overlay onClose={onClose}>
       <Animated.View style={[styles.stage, short && styles.slimStage, { marginBottom: bottom }, entrance]}>
@@ -37,10 +42,9 @@ export default function Dialog(props: Props): ReactElement {
             </Text>
             {message ? <Text tone="muted">{message}</Text> : null}
             {children}
-            <View style={styles.buttons}>
-              <ButtonPair secondary={{ label: cancelLabel, onPress: onClose }} primary={action} />
-            </View>
+            {!pinsButtons && <View style={styles.buttons}>{buttons}</View>}
           </ScrollArea>
+          {pinsButtons && <Footer>{buttons}</Footer>}
         </View>
       </Animated.View>
     </Overlay>

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToClose } from '../../../hooks/useDragToClose';
 import { useEntrance } from '../../../hooks/useEntrance';
+import { useIsKeyboardOpen } from '../../../hooks/useIsKeyboardOpen';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { commonStrings } from '../../../strings/common';
 import { colors, radius, size, space } from '../../../theme';
@@ -26,6 +27,7 @@ interface Props {
 }
 
 function Panel({ title, subtitle, onClose, height = 'fit', footer, children }: Props): ReactElement {
+  const typing = useIsKeyboardOpen();
   const short = useIsShortScreen();
   const { bottom } = useSafeAreaInsets();
   const entrance = useEntrance(80);
@@ -43,7 +45,7 @@ function Panel({ title, subtitle, onClose, height = 'fit', footer, children }: P
           <View style={styles.grabber} />
           <GestureDetector gesture={drag.gesture}>
             <View collapsable={false} style={[styles.words, short && styles.slimWords]}>
-              <BarTitle title={title} subtitle={subtitle} level={2} lines={2} />
+              <BarTitle title={title} subtitle={typing ? undefined : subtitle} level={2} lines={2} />
             </View>
           </GestureDetector>
           <View style={styles.close}>

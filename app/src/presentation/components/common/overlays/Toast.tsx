@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.raised,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,9 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { commonStrings } from '../../../strings/common';
-import { space } from '../../../theme';
+import { size, space } from '../../../theme';
 import Button, { type ButtonProps } from '../buttons/Button';
 import Icon, { type IconGlyph } from '../basics/Icon';
 import Mark from '../basics/Mark';
@@ -28,19 +29,26 @@ export const withRetry = (onRetry: () => void): Props => ({
 
 /** A stitched patch, a sentence and the next thing to do, centred in whatever space there is. */
 export default function EmptyState({ icon, title, message, action, children }: Props): ReactElement {
-  const roomy = !useIsShortScreen();
+  const short = useIsShortScreen();
+  // Where room is scarce, the patch goes and the lines run longer, so that the button stays in view.
+  const tight = useIsLargeText() || short;
+  const wordsStyle = [styles.words, tight && styles.longLines];
   return (
-    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
-      {roomy && (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.state, short && styles.slim]}
+    >
+      {!tight && (
         <View style={styles.patch}>
           <Patch size={96}>{icon ? <Icon icon={icon} tone="accent" size={36} /> : <Mark size={46} />}</Patch>
         </View>
       )}
-      <Text role="heading" aria-level={2} variant="title" centered style={styles.words}>
+      <Text role="heading" aria-level={2} variant="title" centered style={wordsStyle}>
         {title}
       </Text>
       {message ? (
-        <Text tone="muted" centered style={styles.words}>
+        <Text tone="muted" centered style={wordsStyle}>
           {message}
         </Text>
       ) : null}
@@ -59,7 +67,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xl,
   },
+  slim: { paddingVertical: space.sm },
   patch: { marginBottom: space.sm },
   words: { width: '100%', maxWidth: 320 },
+  longLines: { maxWidth: size.column },
   action: { minWidth: 180, marginTop: space.md },
 });

@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRetryAll } from '../../../hooks/useRetryAll';
 import type { Loading } from '../../../hooks/useSource';
 import { space } from '../../../theme';
 import FailureNotice from './FailureNotice';
@@ -20,17 +20,7 @@ interface Props<Data> {
 /** Shows the loading, offline or error state until there is data. A later failure stands above the data. */
 export default function Loaded<Data>({ from, waiting, edgeToEdge, children }: Props<Data>): ReactElement {
   const { data, error, isFetching, refetch } = from;
-  const queryClient = useQueryClient();
-
-  /** Whatever else failed on this screen most likely failed for the same reason, so one tap tries it all. */
-  function retry(): void {
-    void refetch();
-    void queryClient.refetchQueries({
-      type: 'active',
-      fetchStatus: 'idle',
-      predicate: query => query.state.status === 'error',
-    });
-  }
+  const retry = useRetryAll(refetch);
 
   if (data === undefined || isUnavailable(error))
     return error ? <FailureState error={error} onRetry={retry} /> : <LoadingState message={waiting} />;

@@ -7,6 +7,7 @@ import { radius, space, tints, type Tint } from '../../../theme';
 import Button, { type ButtonProps } from '../buttons/Button';
 import Icon, { type IconGlyph } from '../basics/Icon';
 import Text from '../basics/Text';
+import { useWrappingRow } from '../layout/useWrappingRow';
 
 interface Props {
   readonly title?: string;
@@ -28,16 +29,20 @@ export default function Notice({
   style,
   children,
 }: Props): ReactElement {
+  const wrapping = useWrappingRow();
   useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
-    <View role="alert" style={[styles.notice, action && styles.withAction, { backgroundColor: tints[tint] }, style]}>
+    <View
+      role="alert"
+      style={[styles.notice, wrapping.row, action && styles.withAction, { backgroundColor: tints[tint] }, style]}
+    >
       <Icon icon={icon ?? (tint === 'danger' ? TriangleAlert : Info)} tone={tint} size={20} />
-      <View style={[styles.words, action && styles.besideAction]}>
+      <View style={[styles.words, wrapping.words, action && styles.besideAction]}>
         {title ? <Text variant="strong">{title}</Text> : null}
         {message ? <Text variant="small">{message}</Text> : null}
         {children}
       </View>
-      {action && <Button variant="quiet" compact {...action} />}
+      {action && <Button variant="quiet" compact {...action} style={styles.action} />}
     </View>
   );
 }
@@ -46,5 +51,6 @@ const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.control },
   withAction: { alignItems: 'center', paddingVertical: space.xs, paddingRight: space.xs },
   words: { flex: 1, gap: space.xs },
+  action: { marginLeft: 'auto' },
   besideAction: { paddingVertical: space.sm },
 });
