@@ -13,7 +13,7 @@ test('Heron Lake becomes an autumn quilt in 14 fabrics within 8 touches, and the
   await editor.load(summer);
   await editor.use('Color', 'Colorways', 'Autumn');
   await expect(phone.button('Night').locator('path').first()).toBeAttached();
-  expect(await phone.page.getByTestId('strip').locator('svg *').count()).toBeLessThan(250);
+  expect(await phone.page.getByRole('group', { name: 'Colorways' }).locator('svg *').count()).toBeLessThan(250);
   await phone.expectAccessible();
   const costBefore = materialsOf(await editor.saved(), catalog).costCents;
   await editor.use('Fewer fabrics', '14');
@@ -38,8 +38,11 @@ test('Heron Lake becomes an autumn quilt in 14 fabrics within 8 touches, and the
   expect((await editor.saved()).placements).toEqual(summer.placements);
 });
 
-test('a chosen binding shows and can be tapped, and the light wall is remembered', async ({ phone, editor }) => {
-  await editor.load(scene(20, ['red-fox', 10, 10]));
+test('a chosen binding can be tapped, the light wall is remembered, and Night says what it spares', async ({
+  phone,
+  editor,
+}) => {
+  await editor.load(scene(20, ['teacup_pl', 10, 10]));
   await editor.use('Color', 'Light wall', 'Binding');
   await editor.chooseFabric(fabricName('teal'));
   await phone.tap('Done');
@@ -52,6 +55,10 @@ test('a chosen binding shows and can be tapped, and the light wall is remembered
   await expect(canvas.locator(`path[fill="${colorOf('teal')}"]:visible`)).toHaveCount(1);
   await editor.tapAt({ x: 10, y: 20 });
   await expect(editor.selection).toHaveText('Binding');
+
+  await editor.tapAt({ x: 10, y: 10 });
+  await editor.use('Color', 'Colorways', 'Night');
+  await expect(phone.text(/^Night keeps Teacup bright/)).toBeVisible();
 });
 
 test('a discontinued fabric is marked in the info bar and the Palette, where fabrics are pinned', async ({

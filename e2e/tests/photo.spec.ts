@@ -43,7 +43,7 @@ test('a refused camera and a damaged picture are explained, and a huge sideways 
   await editor.use('Create', 'Photo');
   await phone.page.evaluate(key => localStorage.setItem(key, 'yes'), SETTING_KEYS.cameraRefused);
   await phone.tap('Take a photo');
-  await expect(phone.text('Pressleaf may not use the camera')).toBeVisible();
+  await expect(phone.text('Pressleaf is not allowed to use the camera')).toBeVisible();
   await choosePhoto(phone, { name: 'torn.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('torn') });
   await expect(phone.text('This picture cannot be opened')).toBeVisible();
 
@@ -52,6 +52,7 @@ test('a refused camera and a damaged picture are explained, and a huge sideways 
   await choosePhoto(phone, { name: 'huge.jpg', mimeType: 'image/jpeg', buffer });
   const { width = 0, height = 0 } = (await phone.page.getByRole('img', { name: 'part to keep' }).boundingBox()) ?? {};
   expect(width / height).toBeCloseTo(0.75);
+  await phone.expectAccessible();
 });
 
 test('a traced photo is moved, sized and hidden, lasts over a restart, and is no part of the design', async ({

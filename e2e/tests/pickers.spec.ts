@@ -2,7 +2,7 @@ import { formatMoney } from '@pressleaf/core';
 import fabrics from '@pressleaf/library/catalog/fabrics.json';
 import motifs from '@pressleaf/library/catalog/motifs.json';
 import fox from '@pressleaf/library/catalog/motifs/red-fox.json';
-import { OTHER_SCREENS } from '../support/browser';
+import { OTHER_SCREENS, PHONE } from '../support/browser';
 import { EditorDriver } from '../support/EditorDriver';
 import { expect, test } from '../support/fixtures';
 import { expectPicture, holdForPreview, motifTile, namesInOrder, swatches } from '../support/pickers';
@@ -108,7 +108,12 @@ test('Fabrics run light to dark, are found by name or SKU, and have a large prev
   const poppy = fabrics.find(({ id }) => id === 'red');
   await phone.tap('Fabric');
   await phone.expectAccessible();
-  await expect(swatches(phone).and(phone.page.getByRole('button', { pressed: true }))).toBeInViewport({ ratio: 1 });
+  const chosen = swatches(phone).and(phone.page.getByRole('button', { pressed: true }));
+  await expect(chosen).toBeInViewport({ ratio: 1 });
+  await phone.page.setViewportSize({ width: 667, height: 375 });
+  await editor.settle();
+  await expect(chosen, 'with the phone turned').toBeInViewport({ ratio: 0.99 });
+  await phone.page.setViewportSize(PHONE.viewport);
   await phone.tap('Gray');
   const lightToDark = ['Cotton White', 'Silver Birch', 'Granite', 'Pewter'];
   await expect

@@ -28,6 +28,7 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       await expect(phone.button('Layers')).toBeInViewport();
       await editor.use('Create', 'Lettering');
       await expectWhollyInView(phone.button('Add lettering'));
+      await expect(phone.button('Soft Round')).toBeInViewport();
       for (const button of ['Close', 'Borders', 'Add border']) await phone.tap(button);
       for (const button of ['Border 1 fabric', 'Remove Border 2', 'Add border'])
         await expectWhollyInView(phone.button(button));
@@ -35,6 +36,11 @@ for (const [name, viewport] of Object.entries(SCREENS)) {
       await expectWhollyInView(phone.button('Add border'));
       await phone.tap('Done');
       await editor.tapAt(spotOn(design));
+      for (const button of ['Deselect', 'Flip horizontally', 'Arrange']) await expectWhollyInView(phone.button(button));
+      await editor.use('Arrange', 'Select more');
+      await editor.settle();
+      const [tag, quilt] = [await boxOf(editor.selection), await boxOf(editor.quilt)];
+      expect(tag.y + tag.height < quilt.y || tag.x > quilt.x + quilt.width, 'the tag is off the quilt').toBe(true);
       await editor.use('Shape', 'Size & angle');
       for (const field of ['Width', 'Height', 'Center from left', 'Center from top']) {
         await expectWhollyInView(phone.field(field));

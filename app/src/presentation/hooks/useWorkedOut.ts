@@ -10,6 +10,16 @@ export interface WorkedOut<Result> {
   readonly isCurrent: boolean;
 }
 
+/** Starts long work once what has just changed is drawn. It gives a function that cancels it, for an effect to return. */
+export function runAfterDrawing(work: Work<void>): () => void {
+  const cancel = new AbortController();
+  const timer = setTimeout(() => void runInSlices(work, { signal: cancel.signal }), 0);
+  return () => {
+    clearTimeout(timer);
+    cancel.abort();
+  };
+}
+
 /** Works something out about a design a slice at a time, so that the screen never pauses. */
 function useWorkedOut<Result>(
   design: Design,
@@ -18,17 +28,10 @@ function useWorkedOut<Result>(
   const catalog = useCatalog();
   const [done, setDone] = useState<{ design: Design; catalog: Catalog; result: Result }>();
   useEffect(() => {
-    const cancel = new AbortController();
-    // Even the first slice waits, so that the edit is drawn first.
-    const timer = setTimeout(() => {
-      void runInSlices(workOut(design, catalog), { signal: cancel.signal }).then(
-        result => result && setDone({ design, catalog, result }),
-      );
-    }, 0);
-    return () => {
-      clearTimeout(timer);
-      cancel.abort();
-    };
+    function* work(): Work<void> {
+      setDone({ design, catalog, result: yield* workOut(design, catalog) });
+    }
+    return runAfterDrawing(work());
   }, [design, catalog, workOut]);
   return { result: done?.result, isCurrent: done?.design === design && done.catalog === catalog };
 }

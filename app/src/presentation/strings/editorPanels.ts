@@ -4,7 +4,6 @@ export const panelStrings = {
   less: (name: string) => `Decrease ${name.toLowerCase()}`,
   more: (name: string) => `Increase ${name.toLowerCase()}`,
   fabricOf: (name: string) => `${name} fabric`,
-  inches: 'in',
   fabric: {
     reach: 'Where the fabric goes',
     piece: 'This piece',
@@ -16,7 +15,7 @@ export const panelStrings = {
   },
   borders: {
     title: 'Borders',
-    subtitle: 'Inches wide, inner one first',
+    subtitle: 'Inches wide, inner first',
     add: 'Add border',
     empty: 'Borders frame the block and add to the finished size. Motifs can overlap them.',
     selected: (name: string) => `${name}, selected`,
@@ -55,6 +54,13 @@ export const panelStrings = {
     keepCreatures: 'Keep animals and people',
     keepCreaturesHint: 'Except in one-color versions',
     pinHint: 'Tap an object on the quilt to pin its colors.',
+    unchanged: {
+      quilt: (colorway: string) => `${colorway} changes nothing in this quilt. Try another colorway.`,
+      selection: (colorway: string, name: string) => `${colorway} leaves ${name} unchanged. Try another colorway.`,
+      spared: (colorway: string, name: string) =>
+        `${colorway} keeps ${name} bright, to glow against the dark. Try Whole quilt.`,
+      pinned: (name: string) => `To recolor ${name}, first tap its pin on the quilt.`,
+    },
   },
   fewerFabrics: {
     title: 'Fewer fabrics',

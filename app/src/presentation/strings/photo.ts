@@ -7,7 +7,7 @@ export const pictureStrings = {
   cropArea: 'The photo, with the part to keep in a frame',
   problems: {
     cameraRefused: {
-      title: 'Pressleaf may not use the camera',
+      title: 'Pressleaf is not allowed to use the camera',
       message:
         'Open your phone’s Settings, find Pressleaf and turn on Camera. Or choose a photo that you already have.',
     },
@@ -35,7 +35,7 @@ export const photoStrings = {
     anyShape: 'Any shape',
   },
   subject: {
-    title: 'Choose what to keep',
+    title: 'What to keep',
     whole: 'Whole photo',
     only: 'Only the subject',
     wholeHint: 'The background becomes pieces too. A pet or a face looks best without it.',

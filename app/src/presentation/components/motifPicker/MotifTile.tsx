@@ -4,6 +4,7 @@ import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { currentCatalog, type ListedMotif } from '../../../data/catalog';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { usePickerChoices } from '../../hooks/usePickerChoices';
 import { motifStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, colors, radius, space } from '../../theme';
@@ -28,7 +29,8 @@ const WIDE_SCREEN = 380;
 
 export function useLeastTileSide(): number {
   const { width, fontScale } = useWindowDimensions();
-  return (width < WIDE_SCREEN ? NARROW_SIDE : ROOMY_SIDE) * clamp(fontScale, { min: 1, max: TILE_TEXT_SCALE });
+  const isCramped = useIsShortScreen() || width < WIDE_SCREEN;
+  return (isCramped ? NARROW_SIDE : ROOMY_SIDE) * clamp(fontScale, { min: 1, max: TILE_TEXT_SCALE });
 }
 
 function MotifTile({ motif, side, onPick, onPreview }: Props): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { listedFabric } from '../../../data/catalog/ownListings';
 import { useCatalog } from '../../hooks/useCatalog';
-import { space } from '../../theme';
+import { photoStrings } from '../../strings/photo';
+import SidewaysRow from '../common/layout/SidewaysRow';
 import FabricTile from '../fabricPicker/FabricTile';
 import { useBackgroundIds } from '../myDesigns/BackgroundChoice';
 
@@ -19,7 +19,7 @@ export default function BackgroundRow({ fabricId, onChange }: Props): ReactEleme
   const offered = useBackgroundIds();
   const [ids] = useState(() => [...new Set([fabricId, ...offered])]);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+    <SidewaysRow label={photoStrings.pieces.tabs.background}>
       {ids
         .flatMap(id => listedFabric(catalog, id) ?? [])
         .map(fabric => (
@@ -32,8 +32,6 @@ export default function BackgroundRow({ fabricId, onChange }: Props): ReactEleme
             onPreview={() => onChange(fabric.id)}
           />
         ))}
-    </ScrollView>
+    </SidewaysRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg } });

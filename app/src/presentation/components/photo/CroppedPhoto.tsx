@@ -21,7 +21,13 @@ export default function CroppedPhoto({ picture, crop }: Cropped): ReactElement {
   };
   return (
     <View style={styles.window}>
-      <Image alt="" source={picture.uri} cachePolicy="memory" contentFit="fill" style={[styles.photo, whole]} />
+      <Image
+        accessibilityLabel=""
+        source={picture.uri}
+        cachePolicy="memory"
+        contentFit="fill"
+        style={[styles.photo, whole]}
+      />
     </View>
   );
 }

@@ -132,7 +132,12 @@ export default function LookStep({ myFabrics, look, onChange, onFinished, ...pho
           />
         )}
         {tab === 'background' && (
-          <BackgroundRow fabricId={backgroundFabricId} onChange={id => onChange({ ...look, backgroundFabricId: id })} />
+          <View style={styles.tab}>
+            <BackgroundRow
+              fabricId={backgroundFabricId}
+              onChange={id => onChange({ ...look, backgroundFabricId: id })}
+            />
+          </View>
         )}
         {tab === 'detail' && (
           <View style={[styles.tab, styles.row]}>

@@ -12,9 +12,8 @@ interface Props {
 
 export default function PhotoSourceSheet({ onPicked, onClose }: Props): ReactElement {
   return (
-    <Sheet title={photoStrings.source.title} onClose={onClose}>
+    <Sheet title={photoStrings.source.title} onClose={onClose} footer={<PictureSources onPicked={onPicked} />}>
       <Text tone="muted">{photoStrings.source.message}</Text>
-      <PictureSources onPicked={onPicked} />
     </Sheet>
   );
 }

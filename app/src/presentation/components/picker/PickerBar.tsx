@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { pickerStrings } from '../../strings/pickers';
 import { BAR_TEXT_SCALE, size, space } from '../../theme';
 import ChipRow, { type ChipOption } from '../common/buttons/ChipRow';
@@ -34,6 +35,8 @@ export default function PickerBar<Shelf>(props: Props<Shelf>): ReactElement {
     props;
   const [isSearchOpen, setSearchOpen] = useState(false);
   const isSearching = isSearchOpen || query !== '';
+  // Above a keyboard, what is found needs the chips' room.
+  const isTyping = useIsKeyboardOpen() && query !== '';
   const endSearch = (): void => {
     setSearchOpen(false);
     onQuery('');
@@ -67,7 +70,7 @@ export default function PickerBar<Shelf>(props: Props<Shelf>): ReactElement {
           {props.filterButton}
         </View>
       )}
-      {!(compact && isSearching) && (
+      {!(compact && isSearching) && !isTyping && (
         <View style={styles.row}>
           {compact && (
             <IconButton icon={Search} label={searchLabel} onPress={() => setSearchOpen(true)} style={styles.opener} />

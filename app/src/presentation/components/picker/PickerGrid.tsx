@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xxl,
-    paddingVertical: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
   },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { colors, radius } from '../../theme';
+import SideBySide from '../pictures/SideBySide';
 
 interface Props {
   readonly pictureLabel: string;
@@ -13,27 +14,15 @@ const PICTURE_SHARE = 0.4;
 
 /** A large picture with its details below it, or beside it in landscape. */
 export default function PreviewLayout({ pictureLabel, picture, children }: Props): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isWide = width > height;
-  return (
-    <View style={[styles.stack, isWide && styles.sideBySide]}>
-      <View
-        accessible
-        role="img"
-        aria-label={pictureLabel}
-        style={[styles.frame, { height: height * PICTURE_SHARE }, isWide && styles.picture]}
-      >
-        {picture}
-      </View>
-      <View style={[styles.stack, isWide && styles.details]}>{children}</View>
+  const height = useWindowDimensions().height * PICTURE_SHARE;
+  const frame = (
+    <View accessible role="img" aria-label={pictureLabel} style={[styles.frame, { height }]}>
+      {picture}
     </View>
   );
+  return <SideBySide first={frame}>{children}</SideBySide>;
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.md },
-  sideBySide: { flexDirection: 'row', gap: space.lg },
   frame: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.mat },
-  picture: { flex: 2 },
-  details: { flex: 3 },
 });

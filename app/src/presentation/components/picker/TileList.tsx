@@ -1,5 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { Fragment, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { BAR_TEXT_SCALE, motion, space } from '../../theme';
 import Text from '../common/basics/Text';
@@ -22,12 +32,21 @@ export interface TileListProps<Item> {
 /** About this many rows beyond the screen are ready, so that a flick meets no blank cell. */
 const DRAW_AHEAD_ROWS = 5;
 
-export default function TileList<Item extends { readonly id: string }>(props: TileListProps<Item>): ReactElement {
+function showsRow<Row>(list: FlashListRef<Row> | null, index: number): boolean {
+  const shown = list?.computeVisibleIndices();
+  return shown !== undefined && index >= shown.startIndex && index <= shown.endIndex;
+}
+
+export default function TileList<Item extends { readonly id: string }>(
+  props: TileListProps<Item>,
+): ReactElement | null {
   const { sections, renderTile, columns, side, gap, dense, startAt, onMove, followId } = props;
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
   const rows = useMemo(() => gridRows(sections, columns), [sections, columns]);
+  const layout = `${columns} × ${side}`;
   const [start, setStart] = useState(() => ({
     jumps: 0,
+    layout,
     index: rowIndexOf(rows, startAt?.anchor),
     viewOffset: startAt?.offset,
   }));
@@ -42,22 +61,34 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
     return () => clearTimeout(timer);
   }, [hasLoaded]);
 
+  // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
+  const jumpTo = useEffectEvent((index: number, viewOffset: number) =>
+    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout })),
+  );
+
+  /** What stays in view when turning the phone changes the tiles: the followed one if it shows, or else the top row. */
+  const anchor = useRef(startAt?.anchor);
+  const isStale = start.layout !== layout;
+  useLayoutEffect(() => {
+    if (isStale) jumpTo(rowIndexOf(rows, anchor.current), 0);
+  }, [isStale, rows]);
+
   const followed = useRef(followId);
   useEffect(() => {
-    if (followed.current === followId || !list.current) return;
+    if (followed.current === followId) return;
     followed.current = followId;
     const index = rowIndexOf(rows, followId);
-    const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    if (index >= 0 && (index < startIndex || index > endIndex)) {
-      // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
-      setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset: -side / 2 }));
-    }
+    if (index < 0) return;
+    anchor.current = followId;
+    if (!showsRow(list.current, index)) jumpTo(index, -side / 2);
   }, [followId, rows, side]);
 
   const reportPlace = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const index = list.current?.getFirstVisibleIndex() ?? -1;
-    const [row, layout] = [rows[index], list.current?.getLayout(index)];
-    if (row && layout) onMove?.({ anchor: row.key, offset: nativeEvent.contentOffset.y - layout.y });
+    const [row, place] = [rows[index], list.current?.getLayout(index)];
+    if (!row || !place) return;
+    anchor.current = showsRow(list.current, rowIndexOf(rows, followId)) ? followId : row.key;
+    onMove?.({ anchor: row.key, offset: nativeEvent.contentOffset.y - place.y });
   };
 
   const renderRow = useCallback(
@@ -91,6 +122,8 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
     [dense, gap, renderTile, side],
   );
 
+  // The old list must not be given the new rows: FlashList can throw when it loses rows as its size changes.
+  if (isStale) return null;
   return (
     <FlashList
       key={start.jumps}
@@ -103,7 +136,7 @@ export default function TileList<Item extends { readonly id: string }>(props: Ti
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
       onLoad={() => setLoaded(true)}
-      onScroll={onMove && reportPlace}
+      onScroll={reportPlace}
       // A list that starts partway down must hold still while the rows above it are measured.
       maintainVisibleContentPosition={{ disabled: start.index < 0 }}
       keyboardShouldPersistTaps="handled"

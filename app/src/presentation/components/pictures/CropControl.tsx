@@ -30,7 +30,13 @@ export default function CropControl({ picture, crop, aspect, onChange }: Props):
     <PictureStage label={pictureStrings.cropArea} picture={picture} onTouch={onTouch}>
       {scale => (
         <>
-          <Image alt="" source={picture.uri} cachePolicy="memory" contentFit="fill" style={StyleSheet.absoluteFill} />
+          <Image
+            accessibilityLabel=""
+            source={picture.uri}
+            cachePolicy="memory"
+            contentFit="fill"
+            style={StyleSheet.absoluteFill}
+          />
           <Svg viewBox={`0 0 ${picture.width} ${picture.height}`} style={StyleSheet.absoluteFill}>
             <Path d={framePath(largestCrop(picture), crop)} fill={colors.scrim} />
             <Path d={framePath(crop)} fill="none" stroke={colors.accent} strokeWidth={2 / scale} />

@@ -58,10 +58,10 @@ export default function AddFabricSheet({ onClose }: { readonly onClose: () => vo
       />
     );
   }
+  const sources = <PictureSources onPicked={picture => setPhoto({ picture, crop: largestCrop(picture, 1) })} />;
   return (
-    <Sheet title={strings.add} onClose={onClose}>
+    <Sheet title={strings.add} onClose={onClose} footer={sources}>
       <Text tone="muted">{strings.tips}</Text>
-      <PictureSources onPicked={picture => setPhoto({ picture, crop: largestCrop(picture, 1) })} />
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ import ButtonPair from '../common/buttons/ButtonPair';
 import FormField from '../common/forms/FormField';
 import SwitchRow from '../common/forms/SwitchRow';
 import Sheet from '../common/overlays/Sheet';
+import SideBySide from '../pictures/SideBySide';
 import RepeatedTile from './RepeatedTile';
 import { shelve } from './shelfActions';
 
@@ -60,29 +61,40 @@ export default function FabricDetailsSheet({ fabric, onCropAgain, onSaved, onClo
       primary={{ label: commonStrings.save, busy: isSubmitting, onPress: save }}
     />
   );
-  return (
-    <Sheet title={onCropAgain ? strings.details : strings.changeTitle} onClose={leaveBy(onClose)} footer={buttons}>
+  const picture = (
+    <>
       <RepeatedTile fabric={fabric} />
       {children}
-      <FormField control={form.control} name="name" label={commonStrings.name} placeholder={strings.namePlaceholder} />
-      <FormField
-        takes="inches"
-        control={form.control}
-        name="widthIn"
-        label={strings.width}
-        hint={strings.widthHint}
-        suffix={designStrings.inches}
-      />
-      <SwitchRow
-        {...strings.directional}
-        value={form.watch('directional')}
-        onChange={value => form.setValue('directional', value)}
-      />
-      {!onCropAgain && (
-        <Text variant="small" tone="muted">
-          {strings.changeNote}
-        </Text>
-      )}
+    </>
+  );
+  return (
+    <Sheet title={onCropAgain ? strings.details : strings.changeTitle} onClose={leaveBy(onClose)} footer={buttons}>
+      <SideBySide first={picture}>
+        <FormField
+          control={form.control}
+          name="name"
+          label={commonStrings.name}
+          placeholder={strings.namePlaceholder}
+        />
+        <FormField
+          takes="inches"
+          control={form.control}
+          name="widthIn"
+          label={strings.width}
+          hint={strings.widthHint}
+          suffix={designStrings.inches}
+        />
+        <SwitchRow
+          {...strings.directional}
+          value={form.watch('directional')}
+          onChange={value => form.setValue('directional', value, { shouldDirty: true })}
+        />
+        {!onCropAgain && (
+          <Text variant="small" tone="muted">
+            {strings.changeNote}
+          </Text>
+        )}
+      </SideBySide>
     </Sheet>
   );
 }

@@ -1,8 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
-import Button from '../../components/common/buttons/Button';
 import Pinned from '../../components/common/layout/Pinned';
 import Screen from '../../components/common/layout/Screen';
 import EmptyState from '../../components/common/status/EmptyState';
@@ -27,13 +26,8 @@ const ROOMY_HEIGHT = 750;
 function RecoveredNotice(): ReactElement | null {
   const [read, setRead] = useState(false);
   if (read) return null;
-  return (
-    <View style={styles.notice}>
-      <Notice {...strings.recovered}>
-        <Button compact variant="secondary" label={strings.hints.last} onPress={() => setRead(true)} />
-      </Notice>
-    </View>
-  );
+  const dismiss = { label: strings.hints.last, onPress: () => setRead(true) };
+  return <Notice {...strings.recovered} action={dismiss} style={styles.notice} />;
 }
 
 interface OpenProps extends EditorProps {
@@ -87,4 +81,4 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.sm } });
+const styles = StyleSheet.create({ notice: { margin: space.sm } });

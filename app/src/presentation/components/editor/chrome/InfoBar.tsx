@@ -6,6 +6,8 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { dotted } from '../../../strings/common';
 import { editorStrings } from '../../../strings/editor';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size, space } from '../../../theme';
@@ -20,23 +22,25 @@ function InfoBox({ editor }: EditorProps): ReactElement {
   const catalog = useEditor(editor, state => state.catalog);
   const discontinued = fabricIdsOf(design).filter(id => catalog.fabric(id)?.discontinued).length;
   const warning = discontinued > 0 ? panelStrings.info.discontinuedCount(discontinued) : undefined;
+  // With large text, the figures need the icon's room to keep to two lines.
+  const hasIcon = !useIsLargeText();
   return (
     <Tappable
       aria-label={panelStrings.info.open([finished, ...counts].concat(warning ?? []).join(', '))}
       onPress={() => editor.panels.openSheet('info')}
       style={styles.box}
     >
-      <Icon icon={warning ? TriangleAlert : Info} tone={warning ? 'danger' : 'accent'} size={20} />
+      {hasIcon && <Icon icon={warning ? TriangleAlert : Info} tone={warning ? 'danger' : 'accent'} size={20} />}
       <View style={styles.figures}>
         <Text variant="label">{finished}</Text>
-        <Text variant="small" tone="muted">
-          {counts.join(' · ')}
-        </Text>
         {warning && (
           <Text variant="label" tone="danger">
             {warning}
           </Text>
         )}
+        <Text variant="small" tone="muted">
+          {dotted(...counts)}
+        </Text>
       </View>
     </Tappable>
   );

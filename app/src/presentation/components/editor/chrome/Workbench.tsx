@@ -1,10 +1,10 @@
 import { clamp } from '@pressleaf/core';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTROLS_HEIGHT } from '../../../../domain/editor/canvas/CanvasView';
 import { useContainerSize, type ContainerSize } from '../../../hooks/useContainerSize';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
-import { size } from '../../../theme';
+import { size, space } from '../../../theme';
 import EditorCanvas from '../canvas/EditorCanvas';
 import Dock from '../panels/Dock';
 import EditorSheets from '../sheets/EditorSheets';
@@ -21,7 +21,9 @@ const DOCK_SHARE = 0.47;
 /** The least holds two rows of swatches. */
 const DOCK_HEIGHT = { min: 264, max: 440 };
 /** In less height than this, as above a keyboard, an open panel takes the info bar's room too. */
-const ROOMY_HEIGHT = { upright: size.target + LEAST_CANVAS_HEIGHT + DOCK_HEIGHT.min, beside: 200 };
+const ROOMY_HEIGHT = { upright: size.target + LEAST_CANVAS_HEIGHT + DOCK_HEIGHT.min, beside: DOCK_HEIGHT.min };
+/** In less height than this, as under a notice, the first hints wait. */
+const HINTS_HEIGHT = { upright: 440, beside: 290 };
 /** A column this tall, as on a tablet, holds the tools and a panel together. */
 const TALL_COLUMN = 640;
 
@@ -29,10 +31,10 @@ const TALL_COLUMN = 640;
 function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactElement {
   const panel = useEditor(editor.panels, state => state.panel);
   const toolBar = useEditor(editor.tool, ({ current, bar }) => (current.keepsToolbar ? undefined : bar));
-  const hasToolBar = useEditor(editor.tool, ({ bar }) => bar !== undefined);
   // The window's height, since a keyboard that shortens the screen must not rearrange it.
   const beside = width > Math.max(useWindowDimensions().height, LEAST_WIDTH_BESIDE);
-  const cramped = panel !== null && height < ROOMY_HEIGHT[beside ? 'beside' : 'upright'];
+  const layout = beside ? 'beside' : 'upright';
+  const cramped = panel !== null && height < ROOMY_HEIGHT[layout];
   const showsTools = !panel || (beside && height >= TALL_COLUMN);
   const dockHeight = beside ? undefined : clamp(DOCK_SHARE * height, DOCK_HEIGHT);
   const infoBar = !cramped && <InfoBar editor={editor} />;
@@ -46,21 +48,17 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
       {/* One place in the tree for both, so that turning the phone keeps an open panel as it was. */}
       <View style={beside ? styles.side : styles.shrinkable}>
         {beside && infoBar}
-        <View style={showsTools ? styles.shrinkable : styles.hidden}>
-          {!toolBar && <FirstHints editor={editor} />}
+        {/* A canvas on its side is too short to give a strip to the name, which would push handles off their object. */}
+        {beside && <SelectionTag editor={editor} style={styles.name} />}
+        {panel && <Dock editor={editor} panel={panel} height={dockHeight} cramped={cramped} />}
+        <ScrollView alwaysBounceVertical={false} style={showsTools ? styles.tools : styles.hidden}>
+          {!toolBar && height >= HINTS_HEIGHT[layout] && <FirstHints editor={editor} />}
           {toolBar ? (
             <ActiveToolBar editor={editor} bar={toolBar} />
           ) : (
-            <Toolbar editor={editor} width={width} beside={beside} />
+            <Toolbar editor={editor} beside={beside} width={width} />
           )}
-        </View>
-        {/* A canvas on its side is too short to give a strip to the name, which would push handles off their object. */}
-        {beside && !hasToolBar && !panel && (
-          <View style={styles.name}>
-            <SelectionTag editor={editor} />
-          </View>
-        )}
-        {panel && <Dock editor={editor} panel={panel} height={dockHeight} cramped={cramped} />}
+        </ScrollView>
       </View>
       <EditorSheets editor={editor} />
     </View>
@@ -83,7 +81,8 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   canvas: { flex: 1, minHeight: LEAST_CANVAS_HEIGHT },
   side: { width: '40%', minWidth: 320, maxWidth: 380 },
-  name: { flexDirection: 'row', justifyContent: 'center' },
+  name: { flexShrink: 0, paddingRight: space.xs },
+  tools: { flexGrow: 0, marginTop: 'auto' },
   shrinkable: { flexShrink: 1 },
   hidden: { display: 'none' },
 });

@@ -19,6 +19,7 @@ import type { Editor } from '../../../../domain/editor/Editor';
 import { partNames } from '../../../../domain/editor/names';
 import { stepLabel } from '../../../../domain/editor/stepNames';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, radius, size, space } from '../../../theme';
 import Text from '../../common/basics/Text';
@@ -57,6 +58,7 @@ interface RowProps extends EditorProps {
 function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count, isNew }: RowProps): ReactElement {
   const name = partNames.border(index + 1);
   const selected = useEditor(editor, ({ selection }) => selection.kind === 'border' && selection.borderId === id);
+  const isLargeText = useIsLargeText();
   const row = useRef<View>(null);
   const area = useContext(RevealContext);
   const chooseFabric = (): void => editor.panels.openFabrics({ kind: 'border', borderId: id });
@@ -75,12 +77,14 @@ function BorderRow({ editor, border: { id, widthIn, fabricId }, index, count, is
       onLayout={() => ((isNew && index === count - 1) || selected) && area?.reveal(row.current)}
       role="group"
       aria-label={selected ? strings.selected(name) : name}
-      style={[styles.row, selected && styles.selected]}
+      style={[styles.row, isLargeText && styles.wider, selected && styles.selected]}
     >
       <Tappable once aria-label={panelStrings.fabricOf(name)} onPress={chooseFabric} style={styles.swatch}>
         <FabricSwatch fabricId={fabricId} size={size.target} />
         <View style={styles.number}>
-          <Text variant="label">{index + 1}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1}>
+            {index + 1}
+          </Text>
         </View>
       </Tappable>
       <View style={styles.width}>
@@ -136,6 +140,7 @@ export default function BordersPanel({ editor }: EditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginLeft: -space.xs, marginRight: -space.lg },
+  wider: { marginLeft: -space.md },
   selected: { borderRadius: radius.control, backgroundColor: colors.accentTint },
   swatch: { minHeight: size.control, justifyContent: 'center', marginRight: space.xs },
   number: {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PanelName } from '../../../../domain/editor/panels/panelRules';
+import { colors, size } from '../../../theme';
 import AdjustPanel from './AdjustPanel';
 import BordersPanel from './BordersPanel';
 import ColorwaysPanel from './color/ColorwaysPanel';
@@ -39,14 +40,25 @@ const PANELS: Readonly<Record<PanelName, readonly [(props: DockedProps) => React
   wreath: [WreathPanel, 'form'],
 };
 
+/** On a tablet, these fill its width with pictures. The others keep to a column. */
+const WIDE: readonly PanelName[] = ['fabric', 'colorways'];
+
 export default function Dock({ panel, height, ...props }: Props): ReactElement {
   const [Panel, kind] = PANELS[panel];
   const below = [styles.below, kind === 'list' ? { height } : { maxHeight: height }];
   return (
-    <View style={height === undefined ? styles.beside : below}>
-      <Panel {...props} />
+    <View style={[styles.dock, height === undefined ? styles.beside : below]}>
+      <View style={[styles.panel, !WIDE.includes(panel) && styles.column]}>
+        <Panel {...props} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ below: { flexShrink: 1 }, beside: { flex: 1 } });
+const styles = StyleSheet.create({
+  dock: { alignItems: 'center', backgroundColor: colors.sheet },
+  panel: { width: '100%', flexGrow: 1, flexShrink: 1 },
+  column: { maxWidth: size.column },
+  below: { flexShrink: 1 },
+  beside: { flex: 1 },
+});

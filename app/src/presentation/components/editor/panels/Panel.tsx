@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import type { EditorProps } from '../../../hooks/useEditor';
 import { commonStrings } from '../../../strings/common';
-import { colors, space } from '../../../theme';
+import { space } from '../../../theme';
 import Button from '../../common/buttons/Button';
 import BarTitle from '../../common/layout/BarTitle';
 import ScrollArea from '../../common/layout/ScrollArea';
@@ -52,7 +52,7 @@ export default function Panel({ editor, title, subtitle, action, bare, footer, c
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.sheet },
+  panel: { flexGrow: 1, flexShrink: 1 },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, size, space } from '../../../theme';
 import Text from '../../common/basics/Text';
 import Tappable from '../../common/buttons/Tappable';
@@ -18,10 +18,19 @@ interface Props<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** A few choices that share a panel's width, above chips that they must not be mistaken for. */
+/** A few choices that share a panel's width, above chips that they must not be mistaken for. Large text scrolls them. */
 export default function Tabs<Value>({ label, tabs, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View role="group" aria-label={label} style={styles.row}>
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={label}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {tabs.map(tab => (
         <Tappable
           key={tab.label}
@@ -35,15 +44,17 @@ export default function Tabs<Value>({ label, tabs, value, onChange }: Props<Valu
           </Text>
         </Tappable>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: space.sm, marginBottom: space.xs },
+  scroller: { flexGrow: 0, flexShrink: 0, marginBottom: space.xs },
+  row: { flexGrow: 1, paddingHorizontal: space.sm },
   tab: {
     flexGrow: 1,
     minHeight: size.target,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { keepTraceFile } from '../../../../data/designs/tracePhotos';
@@ -11,6 +12,7 @@ import { space } from '../../../theme';
 import Text from '../../common/basics/Text';
 import Button from '../../common/buttons/Button';
 import ChipRow from '../../common/buttons/ChipRow';
+import IconButton from '../../common/buttons/IconButton';
 import SliderRow from '../../common/forms/SliderRow';
 import PictureSources from '../../pictures/PictureSources';
 import Panel from './Panel';
@@ -37,11 +39,11 @@ export default function TracePanel({ editor }: EditorProps): ReactElement {
 
   const change = (part: Partial<TracePhoto>): void => editor.trace.set({ photo: { ...photo, ...part } });
   const remove = (
-    <Button
-      compact
-      variant="quiet"
-      label={strings.remove}
-      spokenLabel={strings.removeSpoken}
+    <IconButton
+      once
+      icon={Trash}
+      label={strings.removeSpoken}
+      caption={strings.remove}
       onPress={() => editor.trace.set({ photo: undefined })}
     />
   );

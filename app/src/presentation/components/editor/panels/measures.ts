@@ -1,13 +1,14 @@
 import { borderWidthSchema, formatInches, LIMITS, positionSchema, typedInches } from '@pressleaf/core';
 import { z } from 'zod';
+import { designStrings } from '../../../strings/designs';
 import { panelStrings } from '../../../strings/editorPanels';
 import type { Measure } from './NudgeField';
 
-const { adjust, wreath, inches: inchUnit } = panelStrings;
+const { adjust, wreath } = panelStrings;
 const { repeats } = LIMITS;
 
 const inches = (rule: z.ZodNumber, step: number): Measure => ({
-  unit: inchUnit,
+  unit: designStrings.inches,
   step,
   // With a fraction slash, the font sets sixteenths small enough to fit a narrow field.
   format: value => formatInches(value).replace('/', '\u2044'),

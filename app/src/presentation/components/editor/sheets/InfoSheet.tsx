@@ -6,6 +6,7 @@ import { partNames } from '../../../../domain/editor/names';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useEditor, type EditorSheetProps } from '../../../hooks/useEditor';
 import { useMaterials } from '../../../hooks/useWorkedOut';
+import { dotted } from '../../../strings/common';
 import { panelStrings } from '../../../strings/editorPanels';
 import { colors, size } from '../../../theme';
 import Text from '../../common/basics/Text';
@@ -53,7 +54,7 @@ export default function InfoSheet({ editor, onClose }: EditorSheetProps): ReactE
     );
   const figures = formatFacts(measureQuilt(design));
   return (
-    <Sheet title={strings.title} subtitle={figures.join(' · ')} onClose={onClose}>
+    <Sheet title={strings.title} subtitle={dotted(...figures)} onClose={onClose}>
       {lacksArtwork(design, catalog) ? (
         <Notice message={strings.incomplete} />
       ) : (

@@ -1,5 +1,5 @@
 import { countTooSmall, letteringProblem, runInSlices, type Alphabet, type Words } from '@pressleaf/core';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   applyLettering,
@@ -18,6 +18,7 @@ import Button from '../../common/buttons/Button';
 import ChipRow from '../../common/buttons/ChipRow';
 import Field from '../../common/forms/Field';
 import Sheet from '../../common/overlays/Sheet';
+import SideBySide from '../../pictures/SideBySide';
 import { usePaints } from '../../quilt/paint';
 import PiecesPicture from '../../quilt/PiecesPicture';
 import FieldGrid from '../panels/FieldGrid';
@@ -38,6 +39,17 @@ const LINE_SHAPES = [
   { value: 1, label: strings.arch },
   { value: -1, label: strings.smile },
 ];
+
+function Choice<Value>(props: ComponentProps<typeof ChipRow<Value>>): ReactElement {
+  return (
+    <View style={styles.choice}>
+      <Text aria-hidden variant="label" tone="muted">
+        {props.label}
+      </Text>
+      <ChipRow wrap {...props} />
+    </View>
+  );
+}
 
 function LetteringForm({
   editor,
@@ -77,50 +89,48 @@ function LetteringForm({
   const leave = async (): Promise<void> => {
     if ((old ? isSameWords(old, words) : text.trim() === '') || (await confirmDiscard())) onClose();
   };
+  const wordsField = (
+    <Field
+      multiline
+      label={strings.text}
+      placeholder={strings.sample}
+      hint={strings.hint}
+      value={text}
+      error={(text.trim() && (problem ?? preview.refusal)) || refusal}
+      onChangeText={typed => change({ text: typed })}
+    />
+  );
   return (
     <Sheet
       title={old ? strings.retypeTitle : strings.title}
       onClose={leave}
       footer={<Button label={old ? strings.retype : strings.add} busy={applying !== undefined} onPress={apply} />}
     >
-      <Field
-        multiline
-        label={strings.text}
-        placeholder={strings.sample}
-        hint={strings.hint}
-        value={text}
-        error={(text.trim() && (problem ?? preview.refusal)) || refusal}
-        onChangeText={typed => change({ text: typed })}
-      />
-      {/* Between the words and the choices, it stays in view beside either on a small screen. */}
-      <View style={[styles.preview, { backgroundColor: paintOf(preview.groundId).color }]}>
-        {preview.pieces.length > 0 && <PiecesPicture pieces={preview.pieces} width="100%" height={PREVIEW_HEIGHT} />}
+      <SideBySide first={wordsField}>
+        {/* Between the words and the choices, it stays in view beside either on a small screen. */}
+        <View style={[styles.preview, { backgroundColor: paintOf(preview.groundId).color }]}>
+          {preview.pieces.length > 0 && <PiecesPicture pieces={preview.pieces} width="100%" height={PREVIEW_HEIGHT} />}
+        </View>
+        {!problem && countTooSmall(preview.pieces) > 0 && (
+          <Text role="alert" variant="small" tone="danger">
+            {LETTERS_TOO_SMALL}
+          </Text>
+        )}
+      </SideBySide>
+      <View style={styles.choices}>
+        <Choice
+          label={strings.alphabet}
+          options={alphabets.map(value => ({ value, label: value.title }))}
+          value={alphabet}
+          onChange={chosen => change({ alphabet: chosen })}
+        />
+        <Choice
+          label={strings.shape}
+          options={LINE_SHAPES}
+          value={Math.sign(arcDeg)}
+          onChange={way => change({ arcDeg: way * (Math.abs(arcDeg) || FIRST_ARC_DEG) })}
+        />
       </View>
-      {!problem && countTooSmall(preview.pieces) > 0 && (
-        <Text role="alert" variant="small" tone="danger">
-          {LETTERS_TOO_SMALL}
-        </Text>
-      )}
-      <Text aria-hidden variant="label" tone="muted">
-        {strings.alphabet}
-      </Text>
-      <ChipRow
-        wrap
-        label={strings.alphabet}
-        options={alphabets.map(value => ({ value, label: value.title }))}
-        value={alphabet}
-        onChange={chosen => change({ alphabet: chosen })}
-      />
-      <Text aria-hidden variant="label" tone="muted">
-        {strings.shape}
-      </Text>
-      <ChipRow
-        wrap
-        label={strings.shape}
-        options={LINE_SHAPES}
-        value={Math.sign(arcDeg)}
-        onChange={way => change({ arcDeg: way * (Math.abs(arcDeg) || FIRST_ARC_DEG) })}
-      />
       {arcDeg !== 0 && (
         <FieldGrid>
           <NudgeField
@@ -144,5 +154,7 @@ export default function LetteringSheet(props: Props): ReactElement | undefined {
 }
 
 const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+  choice: { maxWidth: '100%', gap: space.sm },
   preview: { height: PREVIEW_HEIGHT + 2 * space.md, padding: space.md, borderRadius: radius.card },
 });

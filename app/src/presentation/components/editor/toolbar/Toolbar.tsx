@@ -1,56 +1,60 @@
-import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
-import { colors, space } from '../../../theme';
-import { OBJECT_ROWS, QUILT_ROWS, type EditorButton } from './buttons';
+import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
+import { OBJECT_ROWS, QUILT_ROWS } from './buttons';
 import CommandButton from './CommandButton';
 
 export const TOOLBAR_ROW_HEIGHT = 59;
-const ROOMY_WIDTH = 360;
+
+/** The widths that six labels need at the usual text size: side by side, and in equal columns. */
+const SIX_ACROSS = { tight: 320, equal: 380 };
 
 interface Props extends EditorProps {
   readonly beside: boolean;
   readonly width: number;
 }
 
-/** Both rows are always there, so that selecting never resizes the canvas. */
+/**
+ * Two rows of six, or three rows of four beside the quilt and where large text needs them.
+ * It is as tall whatever is selected, so that selecting never resizes the canvas.
+ */
 export default function Toolbar({ editor, beside, width }: Props): ReactElement {
   const rows = useEditor(editor, state => (state.selected.length > 0 ? OBJECT_ROWS : QUILT_ROWS));
-  // Equal columns where the labels allow. With large text, each takes what it needs.
-  const roomy = width / useWindowDimensions().fontScale >= ROOMY_WIDTH;
-  const inRow = useMemo(() => [styles.tool, roomy && { minWidth: Math.min(width / 6 - 3, 96) }], [roomy, width]);
-  const buttons = (row: readonly EditorButton[]): ReactElement[] =>
-    row.map(button => (
-      <CommandButton key={button.name} editor={editor} button={button} style={beside ? styles.cell : inRow} />
-    ));
-  if (beside)
-    return (
-      <ScrollView role="toolbar" contentContainerStyle={styles.grid}>
-        {buttons(rows.flat())}
-      </ScrollView>
-    );
+  const room = width / Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
+  const sixAcross = room >= SIX_ACROSS.equal ? styles.equal : styles.tight;
+  const wraps = beside || room < SIX_ACROSS.tight;
   return (
     <View role="toolbar">
-      {rows.map((row, index) => (
-        <ScrollView
-          key={index}
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          style={styles.row}
-          contentContainerStyle={styles.tools}
-        >
-          {buttons(row)}
-        </ScrollView>
+      {(wraps ? [rows.flat()] : rows).map((row, index) => (
+        <View key={index} style={[styles.row, wraps && styles.wrapped]}>
+          {row.map(button => (
+            <CommandButton
+              key={button.name}
+              editor={editor}
+              button={button}
+              style={wraps ? styles.quarter : sixAcross}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, minHeight: TOOLBAR_ROW_HEIGHT, borderTopWidth: 1, borderTopColor: colors.border },
-  tools: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xxs, paddingVertical: space.xs },
-  tool: { flexGrow: 1, maxWidth: 96, paddingHorizontal: space.xxs },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
-  cell: { width: '33.3%', minHeight: 56 },
+  row: {
+    minHeight: TOOLBAR_ROW_HEIGHT,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  wrapped: { flexWrap: 'wrap' },
+  equal: { flex: 1, maxWidth: 96, paddingHorizontal: 0 },
+  tight: { flexGrow: 1, paddingHorizontal: space.xxs },
+  // A little under a quarter, so that one long label can take more than its share.
+  quarter: { minWidth: '24%', paddingHorizontal: 0 },
 });

@@ -5,8 +5,8 @@ import Text from '../../../common/basics/Text';
 import Tappable from '../../../common/buttons/Tappable';
 import { toggledProps } from '../../../common/buttons/toggledProps';
 
-/** On common phones this leaves part of a tile showing at the edge, which says that the strip scrolls. */
-export const PICTURE_SIDE = 96;
+/** On common phones this leaves part of a tile showing at the edge, which says that the row scrolls. */
+export const PICTURE_SIDE = 92;
 
 interface Props {
   readonly label: string;
@@ -35,7 +35,6 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     gap: space.xxs,
-    marginRight: space.xs,
     padding: space.xxs,
     borderWidth: 2,
     borderColor: colors.clear,

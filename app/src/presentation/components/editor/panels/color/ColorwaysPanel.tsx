@@ -1,16 +1,27 @@
-import { colorwayAround, COLORWAYS, fabricIdsOf, fabricLookOf, sceneOf, type Colorway } from '@pressleaf/core';
+import {
+  arePinned,
+  colorwayAround,
+  COLORWAYS,
+  fabricIdsOf,
+  fabricLookOf,
+  sceneOf,
+  type Colorway,
+} from '@pressleaf/core';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { nameOfSelected } from '../../../../../domain/editor/names';
 import { colorwayOptions, creaturesReached, settledDesign } from '../../../../../domain/editor/panels/Recoloring';
 import { useCatalog } from '../../../../hooks/useCatalog';
 import { useEditor, type EditorProps } from '../../../../hooks/useEditor';
+import { showToast } from '../../../../store/toastStore';
 import { panelStrings } from '../../../../strings/editorPanels';
 import { myFabricStrings } from '../../../../strings/shelves';
 import { space } from '../../../../theme';
 import Icon from '../../../common/basics/Icon';
 import Text from '../../../common/basics/Text';
 import SwitchRow from '../../../common/forms/SwitchRow';
+import SidewaysRow from '../../../common/layout/SidewaysRow';
 import Sheet from '../../../common/overlays/Sheet';
 import FabricPicker from '../../../fabricPicker/FabricPicker';
 import { FEWER_FABRICS } from '../../toolbar/buttons';
@@ -19,7 +30,6 @@ import Panel from '../Panel';
 import Tabs from '../Tabs';
 import ColorwayPicture from './ColorwayPicture';
 import ColorwayTile from './ColorwayTile';
-import Strip from './Strip';
 import { useColorwayPictures } from './useColorwayPictures';
 
 const strings = panelStrings.colorways;
@@ -61,13 +71,23 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
   const pictures = useColorwayPictures(design, catalog, pictured, options);
   const inQuiltIds = useMemo(() => fabricIdsOf(design), [design]);
 
+  /** A tap that changes nothing would seem not to have worked, so it says why. */
+  function tryColorway(colorway: Colorway): void {
+    recoloring.tryColorway(colorway);
+    if (editor.state.design !== design) return;
+    if (!options.objectIds) return showToast(strings.unchanged.quilt(colorway.name));
+    const name = nameOfSelected(editor.state);
+    if (arePinned(design, options.objectIds)) return showToast(strings.unchanged.pinned(name));
+    showToast(strings.unchanged[colorway.spares ? 'spared' : 'selection'](colorway.name, name));
+  }
+
   function buildAround(fabricId: string): void {
     const fabric = fabricLookOf(design, catalog, fabricId);
     setChoosingFabric(false);
     if (!fabric) return;
     const colorway = colorwayAround(fabric);
     setAroundFabric(colorway);
-    recoloring.tryColorway(colorway);
+    tryColorway(colorway);
   }
 
   const tileOf = (colorway: Colorway | null): ReactElement => (
@@ -75,7 +95,7 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
       key={colorway?.featured?.id ?? colorway?.name ?? strings.original}
       label={colorway?.name ?? strings.original}
       selected={colorway === tried}
-      onPress={() => (colorway ? recoloring.tryColorway(colorway) : editor.cancelTries())}
+      onPress={() => (colorway ? tryColorway(colorway) : editor.cancelTries())}
     >
       <ColorwayPicture picture={pictures.get(colorway)} />
     </ColorwayTile>
@@ -89,7 +109,11 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
     ...COLORWAYS.filter(colorway => colorway.isOneColor).map(tileOf),
   ];
   return (
-    <Panel editor={editor} title={strings.title} action={<CommandButton editor={editor} button={FEWER_FABRICS} />}>
+    <Panel
+      editor={editor}
+      title={strings.title}
+      action={<CommandButton editor={editor} button={FEWER_FABRICS} style={styles.fewer} />}
+    >
       {selection.kind === 'objects' && (
         <View style={styles.tabs}>
           <Tabs
@@ -100,7 +124,9 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
           />
         </View>
       )}
-      <Strip tiles={tiles} inView={4} />
+      <SidewaysRow label={strings.title} inView={4}>
+        {tiles}
+      </SidewaysRow>
       <Text variant="small" tone="muted">
         {strings.pinHint}
       </Text>
@@ -128,4 +154,7 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { marginHorizontal: -space.lg, marginVertical: -space.xs } });
+const styles = StyleSheet.create({
+  fewer: { paddingHorizontal: 0 },
+  tabs: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+});

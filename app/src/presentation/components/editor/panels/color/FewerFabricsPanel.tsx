@@ -7,14 +7,15 @@ import { nameOfFabric } from '../../../../../domain/editor/names';
 import { settledDesign } from '../../../../../domain/editor/panels/Recoloring';
 import { useEditor, type EditorProps } from '../../../../hooks/useEditor';
 import { useMaterials } from '../../../../hooks/useWorkedOut';
+import { dotted } from '../../../../strings/common';
 import { panelStrings } from '../../../../strings/editorPanels';
 import { colors, size, space } from '../../../../theme';
 import Text from '../../../common/basics/Text';
 import ChipRow from '../../../common/buttons/ChipRow';
 import IconButton from '../../../common/buttons/IconButton';
+import SidewaysRow from '../../../common/layout/SidewaysRow';
 import Panel from '../Panel';
 import PinnableSwatch from './PinnableSwatch';
-import Strip from './Strip';
 
 const strings = panelStrings.fewerFabrics;
 const USUAL_COUNTS = [20, 16, 14, 12, 10, 8, 6, 4];
@@ -23,10 +24,10 @@ function Cost({ design, before }: { readonly design: Design; readonly before: De
   const { result, isCurrent } = useMaterials(design);
   const earlier = useMaterials(before);
   const savedCents = result && earlier.result && earlier.isCurrent ? earlier.result.costCents - result.costCents : 0;
+  const saving = savedCents > 0 ? [strings.saving(formatMoney(savedCents))] : [];
   return (
     <Text testID="fabric-cost" aria-busy={!isCurrent} variant="small" tone={isCurrent ? 'text' : 'muted'} centered>
-      {result ? strings.cost(formatMoney(result.costCents)) : strings.measuring}
-      {savedCents > 0 && ` · ${strings.saving(formatMoney(savedCents))}`}
+      {result ? dotted(strings.cost(formatMoney(result.costCents)), ...saving) : strings.measuring}
     </Text>
   );
 }
@@ -79,9 +80,8 @@ export default function FewerFabricsPanel({ editor }: EditorProps): ReactElement
       <Text variant="small" tone="muted">
         {count <= fewest && hasPins ? strings.restPinned : strings.pinHint}
       </Text>
-      <Strip
-        inView={8}
-        tiles={allIds.map(fabricId => (
+      <SidewaysRow label={panelStrings.info.fabrics} inView={8}>
+        {allIds.map(fabricId => (
           <PinnableSwatch
             key={fabricId}
             fabricId={fabricId}
@@ -91,7 +91,7 @@ export default function FewerFabricsPanel({ editor }: EditorProps): ReactElement
             onPress={() => editor.recoloring.toggleFabricPin(fabricId)}
           />
         ))}
-      />
+      </SidewaysRow>
     </Panel>
   );
 }
@@ -99,6 +99,6 @@ export default function FewerFabricsPanel({ editor }: EditorProps): ReactElement
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   step: { width: size.control, height: size.control, borderWidth: 1, borderColor: colors.outline },
-  figures: { flex: 1 },
+  figures: { flex: 1, paddingHorizontal: space.xs },
   shortcuts: { marginHorizontal: -space.lg },
 });

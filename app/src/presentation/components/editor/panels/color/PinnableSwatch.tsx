@@ -35,7 +35,7 @@ export default function PinnableSwatch({ fabricId, name, pinned, dropped, onPres
 }
 
 const styles = StyleSheet.create({
-  swatch: { alignItems: 'center', justifyContent: 'center', paddingLeft: space.xs },
+  swatch: { alignItems: 'center', justifyContent: 'center' },
   dropped: { opacity: 0.45 },
   mark: { position: 'absolute', padding: space.xs, borderRadius: radius.round },
   pin: { backgroundColor: colors.text },

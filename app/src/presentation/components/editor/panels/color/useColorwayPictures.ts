@@ -1,6 +1,5 @@
 import {
   flatPictureOf,
-  runInSlices,
   workOutColorway,
   type Catalog,
   type Colorway,
@@ -10,6 +9,7 @@ import {
   type Work,
 } from '@pressleaf/core';
 import { useEffect, useState } from 'react';
+import { runAfterDrawing } from '../../../../hooks/useWorkedOut';
 
 type Pictures = ReadonlyMap<Colorway | null, FlatPicture>;
 
@@ -32,13 +32,7 @@ export function useColorwayPictures(
         setPictures(earlier => new Map(earlier).set(colorway, picture));
       }
     }
-    const cancel = new AbortController();
-    // Even the first slice waits, so that the panel is drawn first.
-    const timer = setTimeout(() => void runInSlices(drawAll(), { signal: cancel.signal }), 0);
-    return () => {
-      clearTimeout(timer);
-      cancel.abort();
-    };
+    return runAfterDrawing(drawAll());
   }, [design, catalog, colorways, options]);
   return pictures;
 }
