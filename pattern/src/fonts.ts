@@ -54,6 +54,16 @@ const faces: Partial<Record<Face, Font>> = {};
 export const fontOf = (face: Face): Font =>
   (faces[face] ??= face === 'title' ? fontAt(FILES[face]) : shapedSparingly(fontAt(FILES[face])));
 
+const labelAdvances: Record<string, number> = {};
+
+/** Labels are digits and capitals, and each is measured many times, so their widths are simply added up. */
+export function labelWidthInEms(text: string): number {
+  const font = fontOf('strong');
+  let width = 0;
+  for (const character of text) width += labelAdvances[character] ??= font.layout(character).advanceWidth;
+  return width / font.unitsPerEm;
+}
+
 /** Every face has all of printable ASCII, so only the rest is looked up. */
 export const canSet = (face: Face, text: string): boolean =>
   (text.match(/[^ -~]/gu) ?? []).every(character => fontOf(face).hasGlyphForCodePoint(character.codePointAt(0) ?? 0));

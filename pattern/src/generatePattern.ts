@@ -4,7 +4,7 @@ import { zipCutFiles } from './cutFiles/cutFiles';
 import { fusibleSheetsOf } from './fusibleWeb';
 import { coverPicturePx } from './pdf/cover';
 import { countPages, writePdf } from './pdf/writePdf';
-import { loadPatternPainter, paintPictures } from './pictures/patternPictures';
+import { paintPictures } from './pictures/patternPictures';
 import { planPages, planPieces, type Plan, type PlanRequest } from './plan';
 
 export interface PatternRequest extends PlanRequest {
@@ -44,14 +44,12 @@ export async function generatePattern(request: PatternRequest): Promise<Pattern>
   };
 
   const pieces = planPieces(request, done => report(35 * done));
-  const picturePx = coverPicturePx(design, paper);
-  // The pictures are compressed on other threads while the pages are planned.
-  const pictures = paintPictures(design, catalog, await loadPatternPainter(design, catalog, picturePx), picturePx);
+  const pictures = await paintPictures(pieces, catalog, coverPicturePx(design, paper));
   report(45);
   const plan = planPages(pieces, catalog, done => report(45 + 22 * done));
   const cutFiles = zipCutFiles(plan.lines, plan.pieces);
   report(75);
-  const { pdf, pageCount } = await writePdf(plan, await pictures, done => report(75 + 24 * done));
+  const { pdf, pageCount } = await writePdf(plan, await pictures.compressed, done => report(75 + 24 * done));
   report(100);
   return { ...summaryOf(plan, pageCount), pdf, cutFiles };
 }

@@ -3,18 +3,31 @@ import { boxesOverlap, type Box } from './box';
 
 const extentOf = (box: Box): BBox => ({ minX: box.left, minY: box.top, maxX: box.right, maxY: box.bottom });
 
-/** Finds things by where they lie, while more are being added. */
-export class BoxIndex<Item extends { readonly box: Box }> {
-  private readonly tree = new RBush<BBox & { readonly item: Item }>();
+interface Boxed {
+  readonly box: Box;
+}
 
+type Entry<Item> = BBox & { readonly item: Item };
+
+function entryOf<Item extends Boxed>(item: Item): Entry<Item> {
+  const { left, top, right, bottom } = item.box;
+  return { minX: left, minY: top, maxX: right, maxY: bottom, item };
+}
+
+/** An empty region's box is infinite and inside out, which would spoil the tree's measurements. */
+const liesSomewhere = ({ box }: Boxed): boolean => box.left <= box.right;
+
+/** Finds things by where they lie, while more are being added. */
+export class BoxIndex<Item extends Boxed> {
+  private readonly tree = new RBush<Entry<Item>>();
+
+  /** Items that are given here are indexed several times faster than those added one by one. */
   constructor(items: readonly Item[] = []) {
-    for (const item of items) this.add(item);
+    this.tree.load(items.filter(liesSomewhere).map(entryOf));
   }
 
   add(item: Item): void {
-    const { left, top, right, bottom } = item.box;
-    // An empty region's box is infinite and inside out, which would spoil the tree's measurements.
-    if (left <= right) this.tree.insert({ minX: left, minY: top, maxX: right, maxY: bottom, item });
+    if (liesSomewhere(item)) this.tree.insert(entryOf(item));
   }
 
   /** In no particular order. */

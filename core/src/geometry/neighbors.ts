@@ -1,15 +1,10 @@
+import { cached } from '../cached';
 import { boxesOverlap, growBox, type Box } from './box';
 import { BoxIndex } from './boxIndex';
 import { regionBounds, type Region } from './region';
 
-const measured = new WeakMap<Region, Box>();
-
 /** `regionBounds`, measured once, for a region that is compared with many others. */
-export function keptBounds(region: Region): Box {
-  let bounds = measured.get(region);
-  if (!bounds) measured.set(region, (bounds = regionBounds(region)));
-  return bounds;
-}
+export const keptBounds = cached(regionBounds);
 
 /** A quick test by bounds, to rule out most pairs. */
 export const mayTouch = (a: Region, b: Region, gapIn = 0): boolean =>

@@ -1,3 +1,4 @@
+import { cached } from '../cached';
 import type { Box } from './box';
 import { flattenPath } from './pathData';
 import { convexHull, regionArea, regionBounds, reverseRegion, type Region, type Ring } from './region';
@@ -23,11 +24,5 @@ export class Shape {
   }
 }
 
-const shapes = new WeakMap<object, Shape>();
-
 /** Parses a piece on first use. */
-export function shapeOf(piece: { readonly pathData: string }): Shape {
-  let shape = shapes.get(piece);
-  if (!shape) shapes.set(piece, (shape = new Shape(piece.pathData)));
-  return shape;
-}
+export const shapeOf = cached((piece: { readonly pathData: string }): Shape => new Shape(piece.pathData));

@@ -9,7 +9,7 @@ import {
   regionContains,
   straightenOutside,
 } from '@pressleaf/core';
-import { fontOf } from '../fonts';
+import { labelWidthInEms } from '../fonts';
 import { boxAround, transformDirection } from '../geometry/moves';
 import { FARTHEST_NUDGE_IN, type Spot } from '../geometry/spot';
 import type { Label } from './drawing';
@@ -45,9 +45,6 @@ const INSIDE_OFFSETS: Point[] = [
 
 export type BoxTest = (box: Box) => boolean;
 
-/** In ems. */
-const labelAdvance = (text: string): number => fontOf('strong').layout(text).advanceWidth / fontOf('strong').unitsPerEm;
-
 /** In ems: the height of a digit or capital. */
 export const LABEL_HEIGHT = 0.73;
 
@@ -69,7 +66,7 @@ function typeset(
 ): Omit<Label, 'box'> & { width: number; height: number } {
   const em = sizePt / POINTS_PER_INCH;
   const arrow = up && { x: up.x * arrowIn, y: up.y * arrowIn };
-  const width = labelAdvance(text) * em + 2 * AIR_IN + (arrow ? Math.abs(arrow.x) + 2 * ARROWHEAD_IN : 0);
+  const width = labelWidthInEms(text) * em + 2 * AIR_IN + (arrow ? Math.abs(arrow.x) + 2 * ARROWHEAD_IN : 0);
   const height = Math.max(LABEL_HEIGHT * em, Math.abs(arrow?.y ?? 0)) + 2 * AIR_IN;
   return { text, sizePt, arrow, width, height };
 }

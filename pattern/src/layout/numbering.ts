@@ -43,6 +43,14 @@ interface Chunk {
 
 const chunkOf = (points: Polyline): Chunk => ({ points, box: growBox(boxOfPoints(points), 0.001) });
 
+function chunksAlong(line: Polyline): Chunk[] {
+  const chunks: Chunk[] = [];
+  for (let start = 0; start < line.length - 1; start += POINTS_PER_CHUNK) {
+    chunks.push(chunkOf(line.slice(start, start + POINTS_PER_CHUNK + 1)));
+  }
+  return chunks;
+}
+
 const leaderTo = (box: Box, from: Point): Polyline => [
   from,
   { x: clamp(from.x, { min: box.left, max: box.right }), y: clamp(from.y, { min: box.top, max: box.bottom }) },
@@ -55,7 +63,7 @@ const crosses = (index: BoxIndex<Chunk>, box: Box): boolean =>
 class NumberPlacer implements Drawing {
   readonly labels: Label[] = [];
   readonly strokes: Stroke[] = [];
-  private readonly lines = new BoxIndex<Chunk>();
+  private readonly lines: BoxIndex<Chunk>;
   private readonly leaders = new BoxIndex<Chunk>();
   private readonly dots = new BoxIndex<{ box: Box }>();
   private readonly taken = new BoxIndex<Label>();
@@ -65,11 +73,7 @@ class NumberPlacer implements Drawing {
     lines: readonly Polyline[],
     private readonly isAllowed: BoxTest,
   ) {
-    for (const line of lines) {
-      for (let start = 0; start < line.length - 1; start += POINTS_PER_CHUNK) {
-        this.lines.add(chunkOf(line.slice(start, start + POINTS_PER_CHUNK + 1)));
-      }
-    }
+    this.lines = new BoxIndex(lines.flatMap(chunksAlong));
   }
 
   placeInside(text: string, spot: Spot): boolean {

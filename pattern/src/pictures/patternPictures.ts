@@ -1,6 +1,6 @@
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
-import { fabricIdsOf, type Design } from '@pressleaf/core';
 import { paintQuilt, pixelsPerInchOf, type ArtCatalog, type BatikPainter } from '@pressleaf/library';
+import type { PiecePlan } from '../plan';
 import { loadPainter, toJpeg } from './quiltPicture';
 
 const SWATCH_CLOTH_IN = 5;
@@ -12,9 +12,6 @@ export interface Pictures {
   readonly swatches: ReadonlyMap<string, Buffer>;
 }
 
-export const loadPatternPainter = (design: Design, catalog: ArtCatalog, longSidePx: number): Promise<BatikPainter> =>
-  loadPainter(design, catalog, Math.max(SWATCH_PIXELS_PER_INCH, pixelsPerInchOf(design, longSidePx)));
-
 function paintSwatch(fabricId: string, painter: BatikPainter): Canvas {
   const sidePx = SWATCH_CLOTH_IN * SWATCH_PIXELS_PER_INCH;
   const canvas = createCanvas(sidePx, sidePx);
@@ -24,16 +21,22 @@ function paintSwatch(fabricId: string, painter: BatikPainter): Canvas {
   return canvas;
 }
 
-/** Paints at once and compresses on other threads, so the caller can do other work before it awaits the result. */
+/**
+ * Paints the pictures, and gives them while they are still being compressed. That happens on other threads, so the caller
+ * can do other work before it awaits them.
+ */
 export async function paintPictures(
-  design: Design,
+  { design: whole, hidden, lines }: PiecePlan,
   catalog: ArtCatalog,
-  painter: BatikPainter,
   longSidePx: number,
-): Promise<Pictures> {
-  const [quilt, ...swatches] = await Promise.all([
+): Promise<{ readonly compressed: Promise<Pictures> }> {
+  const unseen = new Set(hidden.map(placed => placed.placement));
+  const design = { ...whole, placements: whole.placements.filter(placement => !unseen.has(placement)) };
+  const pixelsPerInch = Math.max(SWATCH_PIXELS_PER_INCH, pixelsPerInchOf(design, longSidePx));
+  const painter = await loadPainter(design, catalog, pixelsPerInch);
+  const jpegs = Promise.all([
     toJpeg(paintQuilt(design, catalog, painter, longSidePx)),
-    ...fabricIdsOf(design).map(async id => [id, await toJpeg(paintSwatch(id, painter))] as const),
+    ...lines.map(async ({ fabricId }) => [fabricId, await toJpeg(paintSwatch(fabricId, painter))] as const),
   ]);
-  return { quilt, swatches: new Map(swatches) };
+  return { compressed: jpegs.then(([quilt, ...swatches]) => ({ quilt, swatches: new Map(swatches) })) };
 }
