@@ -6,12 +6,14 @@ import {
   boxWidth,
   cutAlong,
   formatYards,
+  motifPlacements,
   placedPieces,
   type Motif,
 } from '@pressleaf/core';
 import { materialsOf } from '@pressleaf/core/yardage';
 import { bundledCatalog } from '@pressleaf/library';
 import { generatePattern, MissingArtworkError, planPattern, summarizePlan } from '../src';
+import { numberKey } from '../src/layout/numberedKey';
 import { designWith, type PieceSpec } from './support/designs';
 import { generateAndRead, type ReadPattern } from './support/generate';
 import { cellOf, guidePages, holdsTogether, joinMarksOf, tapeTogether } from './support/sheets';
@@ -106,7 +108,7 @@ describe('a pattern', () => {
     expect(pattern.text).toContain(
       '1 piece of My seed would be wholly covered. 1 piece of My flag would lie outside the quilt.',
     );
-    expect(pattern.text).toContain('so cut by hand: piece 1.');
+    expect(pattern.text).toContain('Cut piece 1 by hand');
   });
 
   it('names the pages that things are really on', () => {
@@ -276,4 +278,26 @@ it('credits library artwork that was cut in two, and lists its parts by name', a
 it('names the pieces that have holes to cut out', async () => {
   const design = designWith({ pieces: [{ shape: 'seed', x: 3, y: 3 }, { shape: 'frame' }] });
   expect((await generateAndRead(design)).text).toContain('Cut out the holes in piece 2 first');
+});
+
+it('gives a motif that its numbers would bury one label on the key, and numbers a larger one in full', () => {
+  const motif = catalog.motif('clownfish') as Motif;
+  const placements = [1, 8].flatMap(scale => motifPlacements(motif, { x: 8 * scale, y: 40, scale }, randomUUID));
+  const count = motif.pieces.length;
+  const design = designWith({
+    blockWidthIn: 110,
+    blockHeightIn: 80,
+    placements: placements.map((placement, z) => ({ ...placement, z })),
+  });
+  const plan = planPattern({ design, catalog, paper: 'letter', wholeShapes: true });
+  const labels = numberKey(plan, [0.08, 0, 0, 0.08, 0, 0]).labels.map(label => label.text);
+  const ofLarge = Array.from({ length: count }, (_, index) => `${count + index + 1}`);
+  expect(labels.sort()).toEqual([`1–${count}`, ...ofLarge].sort());
+});
+
+it('gives the panels for a piece that is wider than the cloth in eighths of an inch', async () => {
+  const pieces: PieceSpec[] = [{ shape: 'frame', fabricId: 'lake', scale: 10, stretch: 0.21, x: 22, y: 5 }];
+  const { text } = await generateAndRead(designWith({ blockWidthIn: 44, blockHeightIn: 10, pieces }));
+  // With its margins the piece is 6.59 in high.
+  expect(text).toContain('2 panels, each 20½×6½ in, with the 6½ in side along the selvage');
 });

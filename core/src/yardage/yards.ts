@@ -1,3 +1,4 @@
+import { roundStored } from '../limits';
 import type { Fabric } from '../schema/fabric';
 
 /** What is left of quilting cotton between its selvages. */
@@ -13,6 +14,8 @@ const WASTE_FACTOR = 1.15;
 export const roundUp = (value: number): number => Math.max(0, Math.ceil(value - 1e-9));
 
 export const upToEighth = (value: number): number => roundUp(value * 8) / 8;
+
+export const downToEighth = (value: number): number => Math.floor(roundStored(value) * 8) / 8;
 
 export const yardsForLength = (lengthIn: number): number => upToEighth(lengthIn / INCHES_PER_YARD);
 

@@ -9,13 +9,12 @@ import {
   chainMatrices,
   growBox,
   IDENTITY,
-  roundStored,
   type Box,
   type CutPiece,
   type Matrix,
 } from '@pressleaf/core';
 import type { Mat } from '@pressleaf/core/api';
-import { patchOf, QUARTER_TURN, roundUp, SQUARING_UP_IN } from '@pressleaf/core/yardage';
+import { downToEighth, patchOf, QUARTER_TURN, roundUp, SQUARING_UP_IN } from '@pressleaf/core/yardage';
 import { clothOf, type FabricLine } from '../fabricLines';
 import { FreeSpace } from '../geometry/freeSpace';
 import { boxOfSize, fitsIn, HALF_TURN, sizeOfBox } from '../geometry/moves';
@@ -42,8 +41,6 @@ export interface MatPatch {
 interface NestablePiece extends Nestable {
   readonly piece: CutPiece;
 }
-
-const downToEighth = (inches: number): number => Math.floor(roundStored(inches) * 8) / 8;
 
 /** Up to the next ½ in where the cloth allows it. Where it is tight, the far margins give up as much as ⅛ in. */
 function easyToMeasure(needed: Box, room: Box): Box {

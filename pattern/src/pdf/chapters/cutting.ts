@@ -2,6 +2,7 @@ import { counted, SEAM_ALLOWANCE_IN } from '@pressleaf/core';
 import {
   CLOTH_WIDTH_IN,
   cutName,
+  downToEighth,
   type AppliqueCut,
   type BorderCut,
   type Cut,
@@ -79,9 +80,11 @@ const rowOf = (name: string, { code, look }: FabricLine, description: string): R
 /** Cloth that has to be sewn together before a very large template can be fused to it. */
 const joinedPieceRows = ({ lines }: Plan): Row[] =>
   lines.flatMap(line =>
-    joinedPiecesOf(line).map(({ label, panels }) =>
-      rowOf(`Piece ${label}`, line, `${describeJoining(panels, SEAM_ALLOWANCE_IN)}.`),
-    ),
+    joinedPiecesOf(line).map(({ label, panels }) => {
+      // The length has a margin to spare, so it is rounded down to a mark on the ruler, and stays within the cloth bought.
+      const toCut = { ...panels, lengthIn: downToEighth(panels.lengthIn) };
+      return rowOf(`Piece ${label}`, line, `${describeJoining(toCut, SEAM_ALLOWANCE_IN)}.`);
+    }),
   );
 
 const rectangleRows = ({ lines, rectangles }: Plan): Row[] =>

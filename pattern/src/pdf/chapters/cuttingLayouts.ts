@@ -25,6 +25,8 @@ const COLUMNS = 3;
 const GUTTER = 12;
 /** Longer cloth is drawn across the page, and not down it. */
 const LONGEST_UPRIGHT_IN = 45;
+/** Points to the inch. */
+const MOST_SIDEWAYS_SCALE = 3;
 const MOST_LISTED = 60;
 const STRENGTH = { cloth: 0.12, cut: 0.42 };
 
@@ -34,9 +36,14 @@ const lengthOf = (line: FabricLine): number => clothOf(line).heightIn;
 function rowList({ layout }: FabricLine): string {
   const patches = layout.filter(area => area.matrix);
   const rows = [...groupBy(patches.slice(0, MOST_LISTED), area => area.box.top).values()];
-  const strips = new Set(layout.filter(area => area.kind !== 'applique').map(area => area.label));
-  const list = [...strips, ...rows.map(row => row.map(area => area.label).join(', '))].join(' / ');
-  return patches.length > MOST_LISTED ? `${list} and the smaller pieces` : list;
+  const pieces =
+    `${patches.length === 1 ? 'Piece' : 'Pieces'} ${rows.map(row => row.map(area => area.label).join(', ')).join(' / ')}` +
+    (patches.length > MOST_LISTED ? ' and the smaller ones' : '');
+  const nameOf = ({ kind, label, matrix }: ClothArea): string => {
+    if (matrix) return pieces;
+    return kind === 'applique' ? `Panels for piece ${label}` : label;
+  };
+  return [...new Set(layout.map(nameOf))].join(' / ');
 }
 
 function drawArea(booklet: Booklet, area: ClothArea, piece: CutPiece | undefined, toPage: Matrix, color: string): void {
@@ -59,11 +66,11 @@ function layoutFigure(
 ): Figure {
   const { code, look, layout, buyYards } = line;
   const isSideways = lengthOf(line) > LONGEST_UPRIGHT_IN;
-  const scale = isSideways ? Math.min(width / lengthOf(line), 3.5) : width / CLOTH_WIDTH_IN;
+  const scale = isSideways ? Math.min(width / lengthOf(line), MOST_SIDEWAYS_SCALE) : width / CLOTH_WIDTH_IN;
   const clothHeight = scale * (isSideways ? CLOTH_WIDTH_IN : lengthOf(line));
   const notes = [
     isSideways && 'Selvages at the top and bottom.',
-    look.directional && (isSideways ? 'Top of the print at the left.' : 'Print upright.'),
+    look.directional && (isSideways ? 'Top of the print at the left.' : 'Print runs upright.'),
     rowList(line),
   ];
   const note = notes.filter(Boolean).join(' ');
@@ -111,7 +118,7 @@ export function cuttingLayouts(booklet: Booklet, plan: Plan): Block[] {
     introduction(
       booklet,
       `Each drawing shows ${inches(CLOTH_WIDTH_IN)} wide cloth from the wrong side, with its selvages at the left and ` +
-        `right unless it says otherwise. Below it is what it holds, from left to right, with a slash between rows.`,
+        `right unless it says otherwise. The list under it names the cuts in order, with a slash between rows.`,
     ),
     ...long.map(line => rowOf([line], 1)),
     ...batchesOf(short, COLUMNS).map(lines => rowOf(lines, COLUMNS)),

@@ -17,7 +17,7 @@ export function machineCutting(plan: Plan): Step {
         (hasPanels ? ' There, a piece that is wider than the cloth appears as the panels to join for it.' : ''),
       'The files are already mirrored, so cut with the web side up and Mirror off. ' +
         (byHand.length > 0
-          ? `Too large even for a ${large} mat, so cut by hand: ${piecesByNumber(byHand)}.`
+          ? `Cut ${piecesByNumber(byHand)} by hand, since even a ${large} mat is too small.`
           : `Every appliqué piece fits a ${large} mat.`),
     ],
   };

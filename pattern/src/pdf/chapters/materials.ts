@@ -9,7 +9,7 @@ import type { Booklet, Picture } from '../Booklet';
 import { chapter, heading, introduction, keepTogether, type Block } from '../flow';
 import { table, type Column, type Figure, type Row, type Words } from '../table';
 import { TYPE } from '../theme';
-import { inches, numbered, OWN_FABRIC, size, yards } from '../words';
+import { inches, keepingUnits, numbered, OWN_FABRIC, size, yards } from '../words';
 import { sleeveSize } from './finishingSteps';
 import type { GuidePages } from './step';
 import { drawSwatch, type Swatches } from './swatchCard';
@@ -47,7 +47,12 @@ const templatePages = (line: FabricLine, { tracing }: Plan, pages: GuidePages): 
 function fabricRow(booklet: Booklet, line: FabricLine, swatch: Picture | undefined, pages: readonly number[]): Row {
   const { look, fabric } = line;
   const source = fabric ? `${fabric.manufacturer} ${fabric.sku}` : OWN_FABRIC;
-  const note = [pages.length > 0 && `Templates on ${numbered('page', pages)}.`, line.reason].filter(Boolean).join(' ');
+  const note = [
+    pages.length > 0 && `Templates on ${numbered('page', pages)}.`,
+    line.reason && keepingUnits(line.reason),
+  ]
+    .filter(Boolean)
+    .join(' ');
   const notes: Words = note ? [[note, TYPE.note]] : [];
   return [
     swatchWithCode(booklet, line.code, swatch),
@@ -95,8 +100,8 @@ export function materialsChapter(booklet: Booklet, plan: Plan, pages: GuidePages
     chapter(booklet, 'Materials'),
     introduction(
       booklet,
-      `Shop from the Buy column, which is what a kit holds. It is the length of ${inches(CLOTH_WIDTH_IN)} wide cloth that the cuts ` +
-        'take, with an inch for squaring up. Yardage is only the area that the quilt uses, plus waste.',
+      `Shop from the Buy column, which is what a kit holds. It is enough ${inches(CLOTH_WIDTH_IN)} wide cloth for all the cuts, ` +
+        'with an inch for squaring up. Yardage is only the area of the whole shapes, plus waste.',
     ),
     ...table(booklet, FABRIC_COLUMNS, fabricRows),
     heading(booklet, 'You will also need'),

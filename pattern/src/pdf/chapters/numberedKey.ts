@@ -11,7 +11,7 @@ import {
   type Region,
 } from '@pressleaf/core';
 import { transformBox } from '../../geometry/moves';
-import { MOST_NUMBERED_ON_KEY, numberKey } from '../../layout/numberedKey';
+import { mayShowRanges, numberKey } from '../../layout/numberedKey';
 import { POINTS_PER_INCH } from '../../layout/paper';
 import { splitAtBorders } from '../../pieces/patternPieces';
 import type { Plan } from '../../plan';
@@ -46,6 +46,7 @@ function drawKey(booklet: Booklet, plan: Plan, top: number, height: number): voi
     paint([boxRing(outer), boxRing(inner).reverse()], border.fabricId);
   for (const { outline, placed } of over) paint(outline, placed.placement.fabricId);
   booklet.restore();
+  booklet.box(transformBox(quilt, toPage)).lineWidth(0.6).stroke(COLORS.muted);
 
   const perPoint = 1 / (NUMBER_SCALE * POINTS_PER_INCH);
   booklet.save().scale(NUMBER_SCALE);
@@ -61,9 +62,10 @@ export function numberedKeyChapter(booklet: Booklet, plan: Plan): Block[] {
     introduction(
       booklet,
       'Pieces are numbered in the order that they are fused, from the back of the picture to the front. ' +
-        (plan.pieces.length > MOST_NUMBERED_ON_KEY
-          ? 'This quilt has so many that each motif is labeled with its first and last. The fusing guide numbers every one.'
-          : 'Keep this page beside you as you work. It is not full size.') +
+        'Keep this page beside you as you work. It is not full size.' +
+        (mayShowRanges(plan)
+          ? ' Where numbers would bury a motif, it has only its first and last. The fusing guide numbers every piece.'
+          : '') +
         ` The background${plan.design.borders.length > 0 ? ' and each border count as pieces on the cover, but have' : ' counts as a piece on the cover, but has'} no number.`,
     ),
   ];

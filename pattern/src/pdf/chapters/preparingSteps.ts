@@ -24,7 +24,7 @@ export const printing = (plan: Plan, { tracing, placement, fusing }: GuidePages)
       ? `The tracing guide (${numbered('page', tracing)}) holds the templates, already reversed. `
       : '') +
       (placement.length > 0
-        ? `The placement sheets (${numbered('page', placement)}) show how each motif is built. `
+        ? `The placement ${placement.length === 1 ? 'sheet' : 'sheets'} (${numbered('page', placement)}) ${placement.length === 1 ? 'shows' : 'show'} how each motif is built. `
         : '') +
       `The fusing guide (${numbered('page', fusing)}) shows where everything goes.`,
   ],

@@ -17,7 +17,7 @@ const joining = (plan: Plan, picture: Picture): Step => ({
   paragraphs: [
     {
       text:
-        `Its ${plan.fusing.tiles.length} pages lie in ${counted(plan.fusing.grid.rows, 'row')} and ` +
+        `The ${plan.fusing.tiles.length} pages lie in ${counted(plan.fusing.grid.rows, 'row')} and ` +
         `${counted(plan.fusing.grid.columns, 'column')}, as this map shows. Each is labeled with its row, then its column. ` +
         (plan.fusing.leftOut.length > 0
           ? 'Pages that are crossed out would show no outline, so they are left out. '

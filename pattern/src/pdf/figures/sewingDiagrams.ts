@@ -37,7 +37,7 @@ function drawSeam(booklet: Booklet, { left, top, right, bottom }: Box): void {
 
 /** The top so far, with one border's four strips round it and the order in which they go on. */
 export function borderDiagram({ inner, border }: BorderRing, color: string): Diagram {
-  const height = 100;
+  const height = 88;
   return {
     width: DIAGRAM_WIDTH,
     height,
