@@ -24,7 +24,7 @@ interface Needs {
 }
 
 /** How far past each side of the canvas is painted. Each point costs a phone memory in every layer. */
-export const PAN_MARGIN = 64;
+const PAN_MARGIN = 64;
 /** Layers that are scaled by less than this share still look sharp. */
 const UNSEEN_ZOOM = 0.05;
 

@@ -13,7 +13,7 @@ interface Props {
   readonly height: number;
 }
 
-/** Some pieces on their own, in flat colour, which is light enough for a row of a list. */
+/** Some pieces on their own, in flat color, which is light enough for a row of a list. */
 export default function PiecesPicture({ pieces, width, height }: Props): ReactElement {
   const paintOf = usePaints();
   return (

@@ -1,4 +1,4 @@
-import { boxesOverlap, type PlacedPiece, type Shape } from '@pressleaf/core';
+import { boxesOverlap, cached, type PlacedPiece, type Shape } from '@pressleaf/core';
 
 export type Batch = [PlacedPiece, ...PlacedPiece[]];
 
@@ -16,20 +16,14 @@ interface Span {
   readonly max: number;
 }
 
-const knownSpans = new WeakMap<Shape, readonly Span[]>();
+const spansOf = cached((shape: Shape): readonly Span[] =>
+  SLANTS.map(slant => {
+    const along = shape.hull.map(({ x, y }) => x * slant.x + y * slant.y);
+    return { min: Math.min(...along), max: Math.max(...along) };
+  }),
+);
 
-function spansOf(shape: Shape): readonly Span[] {
-  const spans =
-    knownSpans.get(shape) ??
-    SLANTS.map(slant => {
-      const along = shape.hull.map(({ x, y }) => x * slant.x + y * slant.y);
-      return { min: Math.min(...along), max: Math.max(...along) };
-    });
-  knownSpans.set(shape, spans);
-  return spans;
-}
-
-/** False only if a straight line passes between the shapes. An exact test would be too slow on a phone. */
+/** False only if a straight line passes between the shapes. An exact test joins few more, and takes thrice as long. */
 function mayOverlap(a: Shape, b: Shape): boolean {
   if (!boxesOverlap(a.bounds, b.bounds)) return false;
   const others = spansOf(b);

@@ -5,7 +5,7 @@ import { lightnessOf } from '../../../domain/lightness';
 import { useCatalog } from '../../hooks/useCatalog';
 import { colors } from '../../theme';
 
-/** How one fabric is drawn. Without a tile it is flat colour. */
+/** How one fabric is drawn. Without a tile it is flat color. */
 export interface Paint {
   readonly fabricId: string;
   readonly color: string;

@@ -4,6 +4,7 @@ import {
   blockBox,
   borderRings,
   boundsOf,
+  cached,
   groupBy,
   quiltBox,
   type Box,
@@ -56,12 +57,11 @@ function groupOf(item: StackItem, paintOf: PaintOf): PatchGroup {
   }
 }
 
-const lastMade = new WeakMap<PaintOf, Map<string, { readonly item: StackItem; readonly group: PatchGroup }>>();
+const lastMadeWith = cached<PaintOf, Map<string, { item: StackItem; group: PatchGroup }>>(() => new Map());
 
 /** How an item of the stack is drawn. It is the same object until the item's looks change. */
 export function patchGroupOf(item: StackItem, paintOf: PaintOf): PatchGroup {
-  let made = lastMade.get(paintOf);
-  if (!made) lastMade.set(paintOf, (made = new Map()));
+  const made = lastMadeWith(paintOf);
   const last = made.get(item.key);
   if (last && drawsTheSame(last.item, item)) return last.group;
   const group = groupOf(item, paintOf);

@@ -5,6 +5,7 @@ import {
   boxOfBoxes,
   boxRing,
   boxWidth,
+  cached,
   clothLayout,
   edgeTouchesBox,
   growBox,
@@ -42,14 +43,8 @@ const MOST_TILES = 900;
 /** A shape that reaches into a tile by less than this share of its side only grazes it. */
 const GRAZE = 1e-6;
 
-const serials = new WeakMap<Region, number>();
 let lastSerial = 0;
-
-function serialOf(region: Region): number {
-  const serial = serials.get(region) ?? ++lastSerial;
-  serials.set(region, serial);
-  return serial;
-}
+const serialOf = cached<Region, number>(() => ++lastSerial);
 
 /** The tiles of a grid that the shapes reach. */
 function tilesUnder(shapes: readonly Pick<Shape, 'region' | 'bounds'>[], origin: Point, side: number): Point[] {
