@@ -91,6 +91,26 @@ describe('the canvas', () => {
     expect(await layersPaintedBy(pan)).toBe(0);
   });
 
+  it('keeps the stack in order around any selection, and mounts only the smaller side of its layer afresh', async () => {
+    const { design } = editor.state;
+    const shownOutlines = () =>
+      nodes('Group')
+        .filter(group => group.props.display === 'inline')
+        .flatMap(group => nodes('Path', group).map(path => path.props.d));
+    const [inOrder, mounted] = [shownOutlines(), new Set(nodes('Path'))];
+    const inSecondLayer = nodes('Path', layers()[1]).length;
+    const select = (index: number) =>
+      act(async () => editor.select(selectPiece(design, design.placements[index] as never)));
+    await select(72);
+    const fresh = layers().flatMap(svg => nodes('Path', svg).filter(path => !mounted.has(path)));
+    expect(fresh.length).toBeLessThan(inSecondLayer / 2);
+    expect(shownOutlines()).toEqual(inOrder);
+    for (const index of [120, 0]) {
+      await select(index);
+      expect(shownOutlines()).toEqual(inOrder);
+    }
+  });
+
   it("paints only the selection's layer when it is moved", async () => {
     const { design } = editor.state;
     await act(async () => editor.select(selectPiece(design, design.placements[100] as never)));

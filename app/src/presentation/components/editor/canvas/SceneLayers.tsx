@@ -1,6 +1,7 @@
-import { growBox, selectedIds, type ObjectIds } from '@pressleaf/core';
+import { growBox, selectedIds, sumOf, type ObjectIds } from '@pressleaf/core';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { boxToQuilt } from '../../../../domain/editor/canvas/camera';
+import type { Editor } from '../../../../domain/editor/Editor';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { usePaints } from '../../quilt/paint';
 import { patchGroupOf, type PatchGroup } from '../../quilt/patchGroups';
@@ -16,6 +17,9 @@ const SELECTION_MARGIN = 128;
 const MOST_BANDS = 5;
 const LEAST_BAND_PIECES = 64;
 
+const piecesIn = (items: readonly StackItem[]): number =>
+  sumOf(items, item => (item.kind === 'run' ? item.pieces.length : 0));
+
 /** Slices the stack by depth. A band's size only ever doubles or halves, so most edits leave objects in their bands. */
 function bandsOf(stack: readonly StackItem[], pieceCount: number): StackItem[][] {
   const size = Math.max(LEAST_BAND_PIECES, 2 ** Math.ceil(Math.log2((pieceCount + 1) / MOST_BANDS)));
@@ -29,7 +33,7 @@ function bandsOf(stack: readonly StackItem[], pieceCount: number): StackItem[][]
 }
 
 /** The last objects that were selected. Leaving them on their own layer after they are deselected saves a redraw. */
-function useMovableIds({ editor }: EditorProps): ObjectIds {
+function useMovableIds(editor: Editor): ObjectIds {
   const ids = useEditor(editor, state => selectedIds(state.selection));
   const [last, setLast] = useState(ids);
   if (ids.length > 0 && ids !== last) setLast(ids);
@@ -45,7 +49,7 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const showValues = useEditor(editor.options, state => state.showValues);
   const painted = useEditor(editor.view, state => state.painted);
   const onlyPieces = useEditor(editor.dragPreview, state => state.onlyPieces);
-  const movableIds = new Set(useMovableIds({ editor }));
+  const movableIds = new Set(useMovableIds(editor));
   const paintOf = usePaints(showValues, design.ownFabrics);
   const stack = useMemo(
     () => stackOf(design, pieces, boxToQuilt(painted.camera, painted.area), painted.camera.scale, onlyPieces),
@@ -60,8 +64,16 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const movable = useEditor(editor.dragPreview, state => adjacent || state.dragging) ? chosen : [];
   const rests = (item: StackItem): boolean => movable.length === 0 || !isChosen(item);
   const groupsOf = (items: readonly StackItem[]): PatchGroup[] => items.map(item => patchGroupOf(item, paintOf));
+  // A browser zooms one surface faster than several, so the layers share one until something is first selected.
+  const apart = movableIds.size > 0;
   const layer = (key: string | number, items: readonly StackItem[], mounted = items): ReactElement => (
-    <SceneLayer key={key} {...painted} shown={groupsOf(items.filter(rests))} mounted={groupsOf(mounted)} />
+    <SceneLayer
+      key={key}
+      {...painted}
+      apart={apart}
+      shown={groupsOf(items.filter(rests))}
+      mounted={groupsOf(mounted)}
+    />
   );
 
   // A traced photo can lie between the background, which is first in the stack, and everything else.
@@ -69,12 +81,23 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const layers = bandsOf(tracesUnder ? stack.slice(1) : stack, pieces.length).flatMap((band, number) => {
     const top = band.findIndex(item => item === movable.at(-1));
     if (top < 0) return layer(number, band);
+    const [below, above] = [band.slice(0, top), band.slice(top + 1)];
+    // The band's Svg keeps the larger side, so only the smaller is mounted afresh. The first band's keeps the
+    // background, which iOS would show in flat color until its new images had loaded.
+    const keepsBelow = number === 0 || piecesIn(below) >= piecesIn(above);
+    const side = (items: readonly StackItem[], kept: boolean): ReactElement =>
+      kept ? layer(number, items, band) : layer(`rest of ${number}`, items);
     return [
-      layer(number, band.slice(0, top), band),
+      side(below, keepsBelow),
       <MovingSelection key={`selection in ${number}`} editor={editor}>
-        <SceneLayer camera={painted.camera} area={growBox(painted.area, SELECTION_MARGIN)} shown={groupsOf(movable)} />
+        <SceneLayer
+          apart
+          camera={painted.camera}
+          area={growBox(painted.area, SELECTION_MARGIN)}
+          shown={groupsOf(movable)}
+        />
       </MovingSelection>,
-      layer(`above in ${number}`, band.slice(top + 1)),
+      side(above, !keepsBelow),
     ];
   });
   if (!tracesUnder) return layers;

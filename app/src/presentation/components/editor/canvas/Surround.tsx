@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { boxToScreen, boxWithin } from '../../../../domain/editor/canvas/camera';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { usePaints } from '../../quilt/paint';
-import { OWN_SURFACE, placedAt } from './surfaces';
+import { OWN_SURFACE, PAINTED_APART, placedAt } from './surfaces';
 import { useWallColor } from './useWallColor';
 
 const VEIL_OPACITY = 0.8;
@@ -37,7 +37,10 @@ export default function Surround({ editor, children }: EditorProps & { readonly 
   return (
     <>
       {flats.reverse().map(({ box, fabricId }, index) => (
-        <View key={index} style={[placedAt(onScreen(box)), { backgroundColor: paintOf(fabricId).color }]} />
+        <View
+          key={index}
+          style={[PAINTED_APART, placedAt(onScreen(box)), { backgroundColor: paintOf(fabricId).color }]}
+        />
       ))}
       {children}
       <View style={OWN_SURFACE}>
