@@ -124,6 +124,7 @@ export function doublesBack({ 0: a, 1: b, 2: c, 3: d }: Cubic): boolean {
 export function roughCubic(points: Ring, out: Point, back: Point): Cubic {
   const start = vertexAt(points, 0);
   const end = vertexAt(points, -1);
+  const noHandles: Cubic = [start, start, end, end];
   let length = 0;
   const travelled = points.map((point, index) => (length += distance(vertexAt(points, Math.max(0, index - 1)), point)));
   const sum = { aa: 0, ab: 0, bb: 0, aMiss: 0, bMiss: 0 };
@@ -131,8 +132,7 @@ export function roughCubic(points: Ring, out: Point, back: Point): Cubic {
     const t = (travelled[index] ?? 0) / length;
     const a = times(out, 3 * t * ((1 - t) * (1 - t)));
     const b = times(back, 3 * (1 - t) * (t * t));
-    const onChord = pointOn([start, start, end, end], t);
-    const miss = { x: point.x - onChord.x, y: point.y - onChord.y };
+    const miss = { x: point.x - xOn(noHandles, t), y: point.y - yOn(noHandles, t) };
     sum.aa += dot(a, a);
     sum.ab += dot(a, b);
     sum.bb += dot(b, b);
