@@ -8,7 +8,7 @@ import type { PaintedView } from '../../../../domain/editor/canvas/paintedView';
 import Cloth from '../../quilt/Cloth';
 import { cutEdgeIn } from '../../quilt/cutEdge';
 import type { PatchGroup } from '../../quilt/patchGroups';
-import { PAINTED_APART, placedAt } from './surfaces';
+import { OWN_SURFACE, placedAt } from './surfaces';
 
 /** Room for the cut edge, in points. */
 const EDGE_ROOM = 3;
@@ -18,19 +18,19 @@ interface Props extends PaintedView {
   readonly shown: readonly PatchGroup[];
   /** Those that are not shown stay mounted, so coming back costs next to nothing. */
   readonly mounted?: readonly PatchGroup[];
-  /** Whether a browser keeps it on a surface of its own. A phone always does. */
-  readonly apart: boolean;
 }
 
 // A phone paints a whole Svg again when anything in it changes, so changes to what is hidden are held back.
-const LayerSvg = memo(
-  function LayerSvg({ shown, mounted, area, camera }: Required<Omit<Props, 'apart'>>): ReactElement {
+const Surface = memo(
+  function Surface({ shown, mounted = shown, area, camera }: Props): ReactElement {
     return (
-      <Svg width={boxWidth(area)} height={boxHeight(area)}>
-        <G transform={[camera.scale, 0, 0, camera.scale, camera.x - area.left, camera.y - area.top]}>
-          <Cloth groups={mounted} shown={shown} edgeIn={cutEdgeIn(camera.scale)} />
-        </G>
-      </Svg>
+      <View style={[OWN_SURFACE, placedAt(area)]}>
+        <Svg width={boxWidth(area)} height={boxHeight(area)}>
+          <G transform={[camera.scale, 0, 0, camera.scale, camera.x - area.left, camera.y - area.top]}>
+            <Cloth groups={mounted} shown={shown} edgeIn={cutEdgeIn(camera.scale)} />
+          </G>
+        </Svg>
+      </View>
     );
   },
   (a, b) => a.camera === b.camera && shallow(a.area, b.area) && shallow(a.shown, b.shown),
@@ -43,15 +43,10 @@ function areaAround(groups: readonly PatchGroup[], { camera, area }: PaintedView
   return { left: Math.floor(left), top: Math.floor(top), right: Math.ceil(right), bottom: Math.ceil(bottom) };
 }
 
-/** Some of the quilt's stack, in an Svg that is no larger than what it shows. */
-export default function SceneLayer({ shown, mounted = shown, apart, ...view }: Props): ReactElement | null {
+/** Some of the quilt's stack, on a surface of its own that is no larger than what it shows. */
+export default function SceneLayer({ shown, mounted = shown, ...view }: Props): ReactElement | null {
   if (mounted.length === 0) return null;
   const painted = boxToQuilt(view.camera, view.area);
   const inView = shown.filter(group => boxesOverlap(group.bounds, painted));
-  const area = areaAround(inView, view);
-  return (
-    <View style={[placedAt(area), apart && PAINTED_APART]}>
-      <LayerSvg shown={inView} mounted={mounted} camera={view.camera} area={area} />
-    </View>
-  );
+  return <Surface shown={inView} mounted={mounted} camera={view.camera} area={areaAround(inView, view)} />;
 }

@@ -64,16 +64,8 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
   const movable = useEditor(editor.dragPreview, state => adjacent || state.dragging) ? chosen : [];
   const rests = (item: StackItem): boolean => movable.length === 0 || !isChosen(item);
   const groupsOf = (items: readonly StackItem[]): PatchGroup[] => items.map(item => patchGroupOf(item, paintOf));
-  // A browser zooms one surface faster than several, so the layers share one until something is first selected.
-  const apart = movableIds.size > 0;
   const layer = (key: string | number, items: readonly StackItem[], mounted = items): ReactElement => (
-    <SceneLayer
-      key={key}
-      {...painted}
-      apart={apart}
-      shown={groupsOf(items.filter(rests))}
-      mounted={groupsOf(mounted)}
-    />
+    <SceneLayer key={key} {...painted} shown={groupsOf(items.filter(rests))} mounted={groupsOf(mounted)} />
   );
 
   // A traced photo can lie between the background, which is first in the stack, and everything else.
@@ -90,12 +82,7 @@ export default function SceneLayers({ editor }: EditorProps): ReactElement[] {
     return [
       side(below, keepsBelow),
       <MovingSelection key={`selection in ${number}`} editor={editor}>
-        <SceneLayer
-          apart
-          camera={painted.camera}
-          area={growBox(painted.area, SELECTION_MARGIN)}
-          shown={groupsOf(movable)}
-        />
+        <SceneLayer camera={painted.camera} area={growBox(painted.area, SELECTION_MARGIN)} shown={groupsOf(movable)} />
       </MovingSelection>,
       side(above, !keepsBelow),
     ];
