@@ -110,10 +110,12 @@ test('Fabrics run light to dark, are found by name or SKU, and have a large prev
   await phone.expectAccessible();
   const chosen = swatches(phone).and(phone.page.getByRole('button', { pressed: true }));
   await expect(chosen).toBeInViewport({ ratio: 1 });
-  await phone.page.setViewportSize({ width: 667, height: 375 });
-  await editor.settle();
-  await expect(chosen, 'with the phone turned').toBeInViewport({ ratio: 0.99 });
-  await phone.page.setViewportSize(PHONE.viewport);
+  // Turning the screen adds or takes away columns, and with them rows.
+  for (const viewport of [{ width: 667, height: 375 }, { width: 820, height: 1180 }, PHONE.viewport]) {
+    await phone.page.setViewportSize(viewport);
+    await editor.settle();
+    await expect(chosen).toBeInViewport({ ratio: 0.99 });
+  }
   await phone.tap('Gray');
   const lightToDark = ['Cotton White', 'Silver Birch', 'Granite', 'Pewter'];
   await expect

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsSideways } from '../../hooks/useIsSideways';
 import { size, space } from '../../theme';
 import type { HeaderProps } from '../common/layout/Header';
 import Pinned from '../common/layout/Pinned';
@@ -15,7 +15,7 @@ interface Props extends HeaderProps {
 
 /** One step of making a photo into a quilt. Its controls lie below the picture, or beside it on a phone on its side. */
 export default function StepLayout({ picture, action, children, ...header }: Props): ReactElement {
-  const beside = useIsShortScreen();
+  const beside = useIsSideways();
   return (
     <Screen {...header}>
       <Pinned>

@@ -2,6 +2,7 @@ import { clamp } from '@pressleaf/core';
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTROLS_HEIGHT } from '../../../../domain/editor/canvas/CanvasView';
+import { useBarTextScale } from '../../../hooks/useBarTextScale';
 import { useContainerSize, type ContainerSize } from '../../../hooks/useContainerSize';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
 import { size, space } from '../../../theme';
@@ -22,7 +23,7 @@ const DOCK_SHARE = 0.47;
 const DOCK_HEIGHT = { min: 264, max: 440 };
 /** In less height than this, as above a keyboard, an open panel takes the info bar's room too. */
 const ROOMY_HEIGHT = { upright: size.target + LEAST_CANVAS_HEIGHT + DOCK_HEIGHT.min, beside: DOCK_HEIGHT.min };
-/** In less height than this, as under a notice, the first hints wait. */
+/** In less height than this, as under a notice, the first hints would crowd out the toolbar, and so they wait. */
 const HINTS_HEIGHT = { upright: 440, beside: 290 };
 /** A column this tall, as on a tablet, holds the tools and a panel together. */
 const TALL_COLUMN = 640;
@@ -31,10 +32,12 @@ const TALL_COLUMN = 640;
 function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactElement {
   const panel = useEditor(editor.panels, state => state.panel);
   const toolBar = useEditor(editor.tool, ({ current, bar }) => (current.keepsToolbar ? undefined : bar));
+  const hasToolTag = useEditor(editor.tool, ({ current }) => current.keepsToolbar);
   // The window's height, since a keyboard that shortens the screen must not rearrange it.
   const beside = width > Math.max(useWindowDimensions().height, LEAST_WIDTH_BESIDE);
-  const layout = beside ? 'beside' : 'upright';
-  const cramped = panel !== null && height < ROOMY_HEIGHT[layout];
+  const cramped = panel !== null && height < ROOMY_HEIGHT[beside ? 'beside' : 'upright'];
+  const textScale = useBarTextScale();
+  const hintsFit = height >= (beside ? HINTS_HEIGHT.beside * textScale : HINTS_HEIGHT.upright);
   const showsTools = !panel || (beside && height >= TALL_COLUMN);
   const dockHeight = beside ? undefined : clamp(DOCK_SHARE * height, DOCK_HEIGHT);
   const infoBar = !cramped && <InfoBar editor={editor} />;
@@ -42,7 +45,7 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
     <View style={[styles.fill, beside && styles.sideBySide]}>
       {!beside && infoBar}
       <View style={styles.canvas}>
-        <EditorCanvas editor={editor} topInset={beside || panel ? 0 : CONTROLS_HEIGHT} />
+        <EditorCanvas editor={editor} topInset={beside || (panel && !hasToolTag) ? 0 : CONTROLS_HEIGHT} />
         <CanvasControls editor={editor} showsName={!beside} />
       </View>
       {/* One place in the tree for both, so that turning the phone keeps an open panel as it was. */}
@@ -52,7 +55,7 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
         {beside && <SelectionTag editor={editor} style={styles.name} />}
         {panel && <Dock editor={editor} panel={panel} height={dockHeight} cramped={cramped} />}
         <ScrollView alwaysBounceVertical={false} style={showsTools ? styles.tools : styles.hidden}>
-          {!toolBar && height >= HINTS_HEIGHT[layout] && <FirstHints editor={editor} />}
+          {!toolBar && hintsFit && <FirstHints editor={editor} />}
           {toolBar ? (
             <ActiveToolBar editor={editor} bar={toolBar} />
           ) : (

@@ -1,7 +1,6 @@
 import { fabricUses } from '@pressleaf/core/yardage';
 import { FlashList } from '@shopify/flash-list';
 import Pin from 'lucide-react-native/icons/pin';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
 import { nameOfFabric } from '../../../../domain/editor/names';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
@@ -43,11 +42,7 @@ export default function PalettePanel({ editor }: EditorProps): ReactElement {
             <PanelRow
               title={name}
               detail={uses.join('; ')}
-              badge={
-                catalog.fabric(fabricId)?.discontinued && (
-                  <Badge tint="danger" icon={TriangleAlert} label={strings.discontinued} />
-                )
-              }
+              badge={catalog.fabric(fabricId)?.discontinued && <Badge tint="danger" label={strings.discontinued} />}
               picture={<FabricSwatch fabricId={fabricId} size={size.target} />}
               selected={fabricId === shownId}
               onPress={() => editor.select({ kind: 'fabric', fabricId })}

@@ -49,6 +49,11 @@ export default function ChecksSection({ editor, design }: EditorProps & { readon
               key={id}
               title={name}
               leading={<FabricSwatch fabricId={id} size={size.icon} />}
+              trailing={
+                <Text variant="label" tone="accent">
+                  {panelStrings.palette.swap}
+                </Text>
+              }
               onPress={() => swapFabric(id)}
             />
           ))}

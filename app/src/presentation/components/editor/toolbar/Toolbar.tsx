@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useBarTextScale } from '../../../hooks/useBarTextScale';
 import { useEditor, type EditorProps } from '../../../hooks/useEditor';
-import { BAR_TEXT_SCALE, colors, space } from '../../../theme';
+import { colors, space } from '../../../theme';
 import { OBJECT_ROWS, QUILT_ROWS } from './buttons';
 import CommandButton from './CommandButton';
 
@@ -21,7 +22,7 @@ interface Props extends EditorProps {
  */
 export default function Toolbar({ editor, beside, width }: Props): ReactElement {
   const rows = useEditor(editor, state => (state.selected.length > 0 ? OBJECT_ROWS : QUILT_ROWS));
-  const room = width / Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
+  const room = width / useBarTextScale();
   const sixAcross = room >= SIX_ACROSS.equal ? styles.equal : styles.tight;
   const wraps = beside || room < SIX_ACROSS.tight;
   return (
