@@ -149,6 +149,33 @@ it('after a cut through all of a motif, Delete takes the whole side that is tapp
   expect(afterDeleting('One piece').pieces).toHaveLength(before.length - 1);
 });
 
+describe('Delete in Cut takes only the tapped piece', () => {
+  const foxes = scene(40, ['red-fox', 10, 10], ['red-fox', 30, 10]);
+  const cutFirstFox = () => {
+    const editor = new TestEditor(foxes);
+    editor.tapAt(spotOn(foxes));
+    editor.press(startTool(cutTool));
+    editor.drag(at(1, 10), at(15, 10), at(25, 10), at(39, 10));
+    return editor;
+  };
+  const deletedAt = (editor: TestEditor, spot: core.Point) => {
+    const before = editor.state.pieces.length;
+    editor.tapAt(spot);
+    editor.press('Delete');
+    return before - editor.state.pieces.length;
+  };
+
+  it('once the other side is gone', () => {
+    const editor = cutFirstFox();
+    expect(deletedAt(editor, spotOn(foxes, 0, 'tail'))).toBeGreaterThan(1);
+    expect(deletedAt(editor, spotOn(foxes, 0, 'nose'))).toBe(1);
+  });
+
+  it('in an object that the line crossed but did not cut', () => {
+    expect(deletedAt(cutFirstFox(), spotOn(foxes, 1, 'tail'))).toBe(1);
+  });
+});
+
 it('Cut out makes a window in what lies behind, unless that is locked', () => {
   const editor = withWall();
   const wallIds = core.selectedIds(editor.state.selection);

@@ -1,6 +1,6 @@
 // GET  /patterns/quote  ?PatternQuoteQuery -> PatternQuote
 // POST /patterns        PatternRequest     -> Pattern; no_gems, price_changed, version_conflict, unknown_artwork,
-//                                             too_many_requests
+//                                             too_many_requests, forbidden
 // GET  /patterns        ?PageQuery         -> Page<Pattern>, newest first
 // GET  /patterns/:id                       -> Pattern; poll it for progress
 // DELETE /patterns/:id                     -> 204; only for a failed one

@@ -98,7 +98,7 @@ export function cutAlong(design: Design, pieces: readonly PlacedPiece[], stroke:
 
 /**
  * The pieces that would come away with this one if all of them were fused together and then cut along the strokes.
- * If no stroke goes right through, that is the piece alone.
+ * If none would stay, as when no stroke goes right through or the other side is gone, that is the piece alone.
  */
 export function piecesOnSideOf(
   picked: PlacedPiece,
@@ -114,5 +114,8 @@ export function piecesOnSideOf(
     const parts = new Knife(carriedOn(lineOf(stroke), cloth, stroke.reachIn ?? 0), MOTIF_UNDERLAP_IN).divide(cloth);
     return parts.length > 1 ? holdingPicked(parts) : cloth;
   }, whole);
-  return pieces.filter(piece => piece === picked || (side !== whole && areaIn(side, piece) > areaOf(piece) / 2));
+  const mostlyIn = (region: Region): PlacedPiece[] =>
+    pieces.filter(piece => piece === picked || areaIn(region, piece) > areaOf(piece) / 2);
+  const onSide = mostlyIn(side);
+  return onSide.length < mostlyIn(whole).length ? onSide : [picked];
 }

@@ -6,8 +6,10 @@ import {
   outlineOf,
   pieceAt,
   piecesOnSideOf,
+  selectedIds,
   selectPiece,
   unite,
+  type ObjectIds,
   type Region,
   type PlacedPiece,
   type Stroke,
@@ -34,7 +36,8 @@ const words = {
 
 interface Cut {
   readonly stroke: Stroke;
-  readonly onePiece: boolean;
+  /** The objects that it went through with All pieces. */
+  readonly objectIds: ObjectIds;
 }
 
 /** What Delete would take. */
@@ -59,13 +62,15 @@ export function cutTool(editor: Editor): Tool {
     return steps.slice(0, position).flatMap(({ id }) => cuts.get(id) ?? []);
   }
 
+  const strokesThrough = ({ placement }: PlacedPiece): Stroke[] =>
+    cutsMade().flatMap(({ stroke, objectIds }) => (objectIds.includes(placement.objectId) ? stroke : []));
+
   /** With All pieces, a part is everything on the picked piece's side of the cuts, which in a photo is dozens of pieces. */
   function pickedPart(): Part {
     const { state } = editor;
     if (lastPart?.state === state && lastPart.onePiece === onePiece) return lastPart;
     const picked = pickedPiece(state);
-    const strokes = onePiece ? [] : cutsMade().flatMap(each => (each.onePiece ? [] : each.stroke));
-    const pieces = picked ? piecesOnSideOf(picked, state.selected, strokes) : [];
+    const pieces = picked ? piecesOnSideOf(picked, state.selected, onePiece ? [] : strokesThrough(picked)) : [];
     lastPart = { state, onePiece, pieces, outline: unite(...pieces.map(outlineOf)) };
     return lastPart;
   }
@@ -92,7 +97,10 @@ export function cutTool(editor: Editor): Tool {
     const pieces = onePiece ? state.selected.filter(each => each === piece) : state.selected;
     const name = piece ? nameOfPiece(state.design, piece) : nameOfSelected(state);
     if (editor.edit(stepLabel('cut', name), ({ design, newId }) => cutAlong(design, pieces, stroke, newId))) {
-      cuts.set(editor.state.history.steps.at(-1)?.id, { stroke, onePiece });
+      cuts.set(editor.state.history.steps.at(-1)?.id, {
+        stroke,
+        objectIds: onePiece ? [] : selectedIds(state.selection),
+      });
       lastPart = undefined;
     }
   }
