@@ -17,8 +17,7 @@ import { SubmissionsService } from './submissions.service';
 
 const UNSAVED_CLOTH = 'unsaved';
 
-// Patterns count toward no storage limit, so those that cost nothing are limited in number.
-const MOST_NAMES_FOR_A_QUILT = 10;
+// A failed pattern costs nothing and counts toward no storage limit, yet it keeps a copy of its design.
 const MOST_FAILED_PATTERNS = 20;
 
 /** A design that the server lacks, or has in another version, is priced as a new quilt. */
@@ -31,14 +30,8 @@ function asUnsaved(error: unknown): null {
 async function editionOf(tx: Tx, ownerId: string, source: PatternSource): Promise<string> {
   const { edition, designId, clothHash, name } = source;
   if (edition) return edition;
-  const sameQuilt = await tx.findBy(PatternRow, { ownerId, clothHash, galleryId: IsNull() });
-  const earlier = sameQuilt.find(row => row.designId === designId && row.name === name);
-  if (earlier) return earlier.edition;
-  if (new Set(sameQuilt.map(row => row.edition)).size >= MOST_NAMES_FOR_A_QUILT) {
-    const message = `You already have this quilt's pattern under ${MOST_NAMES_FOR_A_QUILT} names. Open one in My Patterns.`;
-    throw new ApiError('forbidden', message);
-  }
-  return randomUUID();
+  const earlier = await tx.findOneBy(PatternRow, { ownerId, designId, clothHash, name, galleryId: IsNull() });
+  return earlier?.edition ?? randomUUID();
 }
 
 async function requireFewFailures(tx: Tx, ownerId: string): Promise<void> {
@@ -116,7 +109,7 @@ export class PatternRequestsService {
     const quote = await this.price(tx, user, source.clothHash);
     requirePayable(quote, request.expectedCost);
     await this.requireMakeable(tx, user.id, source);
-    if (!earlier) await requireFewFailures(tx, user.id);
+    if (!earlier && quote.cost !== 'owned') await requireFewFailures(tx, user.id);
 
     // A failed pattern is made again under its own id. A retry by that id also keeps the wish to submit it.
     const id = earlier?.id ?? randomUUID();
