@@ -58,7 +58,7 @@ test('a chosen binding can be tapped, the light wall is remembered, and Night sa
 
   await editor.tapAt({ x: 10, y: 10 });
   await editor.use('Color', 'Colorways', 'Night');
-  await expect(phone.text(/^Night keeps Teacup bright/)).toBeVisible();
+  await expect(phone.text(/^Night leaves Teacup unchanged/)).toBeVisible();
 });
 
 test('a discontinued fabric is marked in the info bar and the Palette, where fabrics are pinned', async ({

@@ -56,9 +56,8 @@ export const panelStrings = {
     pinHint: 'Tap an object on the quilt to pin its colors.',
     unchanged: {
       quilt: (colorway: string) => `${colorway} changes nothing in this quilt. Try another colorway.`,
-      selection: (colorway: string, name: string) => `${colorway} leaves ${name} unchanged. Try another colorway.`,
-      spared: (colorway: string, name: string) =>
-        `${colorway} keeps ${name} bright, to glow against the dark. Try Whole quilt.`,
+      selection: (colorway: string, name: string) =>
+        `${colorway} leaves ${name} unchanged. Try another colorway, or Whole quilt.`,
       pinned: (name: string) => `To recolor ${name}, first tap its pin on the quilt.`,
     },
   },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius } from '../../theme';
-import SideBySide from '../pictures/SideBySide';
+import SideBySide from '../common/layout/SideBySide';
 
 interface Props {
   readonly pictureLabel: string;

@@ -18,7 +18,7 @@ import ButtonPair from '../common/buttons/ButtonPair';
 import FormField from '../common/forms/FormField';
 import SwitchRow from '../common/forms/SwitchRow';
 import Sheet from '../common/overlays/Sheet';
-import SideBySide from '../pictures/SideBySide';
+import SideBySide from '../common/layout/SideBySide';
 import RepeatedTile from './RepeatedTile';
 import { shelve } from './shelfActions';
 

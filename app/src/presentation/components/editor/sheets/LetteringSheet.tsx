@@ -18,7 +18,7 @@ import Button from '../../common/buttons/Button';
 import ChipRow from '../../common/buttons/ChipRow';
 import Field from '../../common/forms/Field';
 import Sheet from '../../common/overlays/Sheet';
-import SideBySide from '../../pictures/SideBySide';
+import SideBySide from '../../common/layout/SideBySide';
 import { usePaints } from '../../quilt/paint';
 import PiecesPicture from '../../quilt/PiecesPicture';
 import FieldGrid from '../panels/FieldGrid';

@@ -71,14 +71,14 @@ export default function ColorwaysPanel({ editor }: EditorProps): ReactElement {
   const pictures = useColorwayPictures(design, catalog, pictured, options);
   const inQuiltIds = useMemo(() => fabricIdsOf(design), [design]);
 
-  /** A tap that changes nothing would seem not to have worked, so it says why. */
+  /** A tap that changes nothing would seem not to have worked, so it says so. */
   function tryColorway(colorway: Colorway): void {
     recoloring.tryColorway(colorway);
     if (editor.state.design !== design) return;
     if (!options.objectIds) return showToast(strings.unchanged.quilt(colorway.name));
     const name = nameOfSelected(editor.state);
     if (arePinned(design, options.objectIds)) return showToast(strings.unchanged.pinned(name));
-    showToast(strings.unchanged[colorway.spares ? 'spared' : 'selection'](colorway.name, name));
+    showToast(strings.unchanged.selection(colorway.name, name));
   }
 
   function buildAround(fabricId: string): void {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../../theme';
+import { space } from '../../../theme';
 
 interface Props {
   readonly first: ReactNode;
