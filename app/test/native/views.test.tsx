@@ -1,5 +1,6 @@
+import '@shopify/flash-list/jestSetup';
 import { createRef, type ReactElement } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { PixelRatio, Platform, ScrollView, TextInput, View } from 'react-native';
 import Svg from 'react-native-svg';
 import Video from 'react-native-video';
 import { act, create } from 'react-test-renderer';
@@ -8,6 +9,7 @@ import PdfView from '../../src/infrastructure/adapters/PdfView';
 import VideoView from '../../src/infrastructure/adapters/VideoView';
 import Field from '../../src/presentation/components/common/forms/Field';
 import SliderRow from '../../src/presentation/components/common/forms/SliderRow';
+import TileList, { type TileListProps } from '../../src/presentation/components/picker/TileList';
 import { nativeSvg } from './support/nativeModules';
 
 // The test renderer has no native views to send a command to.
@@ -114,11 +116,12 @@ describe('capturing an Svg', () => {
   beforeEach(() => render(<Svg ref={svg} />));
   afterEach(() => jest.useRealTimers());
 
-  it('on iOS asks for no size', async () => {
+  it('on iOS asks for whole points inside the view, so that one not yet drawn has a picture too', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
-    toDataURL.mockImplementationOnce((_view, _size, reply) => reply('iVBOR'));
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+    toDataURL.mockImplementationOnce((_view, size, reply) => (size ? reply('iVBOR') : reply()));
     expect(await capture()).toBe('iVBOR');
-    expect(toDataURL.mock.lastCall[1]).toBeUndefined();
+    expect(toDataURL.mock.lastCall[1]).toEqual({ width: 400, height: 266 });
   });
 
   it('on Android asks for whole pixels', async () => {
@@ -138,5 +141,72 @@ describe('capturing an Svg', () => {
     const captured = capture();
     jest.runOnlyPendingTimers();
     await expect(captured).rejects.toThrow('could not be captured');
+  });
+});
+
+// In FlashList's own setup for Jest, a list is 900 points tall and each row 100.
+describe("a picker's tiles", () => {
+  type Props = Partial<TileListProps<{ id: string }>>;
+  const shelfOf = (length: number) => [{ items: Array.from({ length }, (_, index) => ({ id: `tile ${index}` })) }];
+  const sections = shelfOf(400);
+  const renderTile = ({ id }: { id: string }) => <View testID={id} />;
+  const list = (props: Props) => (
+    <TileList sections={sections} renderTile={renderTile} columns={4} side={92} gap={8} {...props} />
+  );
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+  const wait = () => act(async () => jest.advanceTimersByTime(1000));
+
+  async function open(first: Props = {}) {
+    const { screen, send } = await render(list(first));
+    return {
+      isDrawn: (tile: number) => screen.root.findAllByProps({ testID: `tile ${tile}` }).length > 0,
+      change: (props: Props) => act(async () => screen.update(list({ ...first, ...props }))),
+      scroll: (y: number) => send('onScroll', { contentOffset: { x: 0, y } }),
+    };
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('draws the rows in view first, and a few more a moment later', async () => {
+    const { isDrawn } = await open();
+    expect([35, 48].map(isDrawn)).toEqual([true, false]);
+    await wait();
+    await wait();
+    expect([48, 200].map(isDrawn)).toEqual([true, false]);
+  });
+
+  it('reports where it was scrolled to, and opens there again', async () => {
+    const onMove = jest.fn();
+    await (await open({ onMove })).scroll(630);
+    expect(onMove).toHaveBeenLastCalledWith({ anchor: 'tile 24', offset: 30 });
+    const { isDrawn } = await open({ startAt: onMove.mock.lastCall[0] });
+    expect([0, 24].map(isDrawn)).toEqual([false, true]);
+    expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 630, animated: false });
+  });
+
+  it('keeps its top tile in view when the phone is turned', async () => {
+    const { isDrawn, change, scroll } = await open();
+    await scroll(600);
+    await change({ columns: 8 });
+    expect([0, 24].map(isDrawn)).toEqual([false, true]);
+    expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 300, animated: false });
+  });
+
+  it('goes to a followed tile only if it is out of view', async () => {
+    const { isDrawn, change } = await open();
+    await change({ followId: 'tile 20' });
+    expect(scrollTo).not.toHaveBeenCalled();
+    await change({ followId: 'tile 300' });
+    expect([20, 300].map(isDrawn)).toEqual([false, true]);
+  });
+
+  it('shows what is left when the row that it opened at is removed', async () => {
+    const { isDrawn, change, scroll } = await open({ startAt: { anchor: 'tile 300', offset: 0 } });
+    await wait();
+    await change({ sections: shelfOf(8) });
+    await wait();
+    await scroll(0);
+    expect([0, 7, 300].map(isDrawn)).toEqual([true, true, false]);
   });
 });

@@ -17,5 +17,5 @@ export interface VideoViewProps {
   readonly onError: (error: unknown) => void;
 }
 
-/** A mounted Svg as a base64 PNG with no prefix, with the images that have loaded. Give a size in its proportions. */
+/** A mounted Svg as a base64 PNG with no prefix, with the images that have loaded. Give its size on the screen. */
 export type CaptureSvg = (svg: Svg, sizePx: PixelSize) => Promise<string>;
