@@ -47,6 +47,15 @@ test('A pattern that fails after the quilter left says so by itself, and is retr
   backend,
 }) => {
   const session = await openGeneratePattern(phone, { gems: 1 });
+  // Past a limit on patterns, the way on is My Patterns and not Retry.
+  const json = { code: 'forbidden', message: 'Remove some from My Patterns first.' };
+  await phone.page.route(`${backend.url}/patterns`, route => route.fulfill({ status: 403, json }), { times: 1 });
+  await phone.tap('Generate');
+  await expect(phone.text(json.message)).toBeVisible();
+  await phone.tap('Open My Patterns');
+  await expect(phone.text('No patterns yet')).toBeVisible();
+  await phone.tap('Back');
+
   await backend.call('POST /dev/fail-next-pattern', { body: { email: session.user.email } });
   // The failure comes at once, so it is kept from the app until the quilter has left.
   let status = 'generating';

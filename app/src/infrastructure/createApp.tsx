@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '../data/api/queryClient';
 import { provideServices, type Services } from '../domain/services';
+import Screen from '../presentation/components/common/layout/Screen';
 import EmptyState, { withRetry } from '../presentation/components/common/status/EmptyState';
 import Toast from '../presentation/components/common/overlays/Toast';
 import CrashBoundary from '../presentation/components/shell/CrashBoundary';
@@ -16,7 +17,13 @@ import { useStartup } from './startup/useStartup';
 
 function Content(): ReactElement {
   const { phase, retry } = useStartup();
-  if (phase === 'failed') return <EmptyState {...withRetry(retry)} message={commonStrings.startFailed} />;
+  if (phase === 'failed') {
+    return (
+      <Screen>
+        <EmptyState {...withRetry(retry)} {...commonStrings.startFailed} />
+      </Screen>
+    );
+  }
   if (phase !== 'ready') return <Splash />;
   return <CrashBoundary>{recovered => <Navigation skipLaunchLink={recovered} />}</CrashBoundary>;
 }

@@ -7,6 +7,11 @@ import CrashBoundary from '../../src/presentation/components/shell/CrashBoundary
 import { commonStrings } from '../../src/presentation/strings/common';
 import { provideTestServices } from '../support/services';
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
 const { storage, crashReports } = provideTestServices();
 const error = new TypeError('The canvas broke');
 

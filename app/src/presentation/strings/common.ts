@@ -45,6 +45,9 @@ export const commonStrings = {
     notSaved: 'Your latest changes could not be saved yet. Keep the app open and it will try again.',
     action: 'Back to My Designs',
   },
-  startFailed: 'Pressleaf could not read its data on this device. Free some storage space, then try again.',
+  startFailed: {
+    title: 'Pressleaf could not start',
+    message: 'It could not read its data on this device. Free some storage space, then try again.',
+  },
   tabs: { MyDesigns: 'My Designs', Gallery: 'Gallery', Videos: 'Videos', Account: 'Account' },
 } as const;

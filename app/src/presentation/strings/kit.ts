@@ -79,6 +79,5 @@ export const kitStrings = {
   history: {
     title: 'Kit orders',
     empty: { title: 'No kit orders yet', message: 'Open any of your patterns to order all of its fabrics at once.' },
-    openPatterns: 'Open My Patterns',
   },
 } as const;

@@ -152,7 +152,7 @@ export const patternStrings = {
     },
     send: 'Send or save',
   },
-  outdated: { message: 'Piece numbers may have changed. Use this with the updated pattern.', open: 'Open it' },
+  outdated: { message: 'Piece numbers follow the updated pattern.', open: 'Open it' },
   mine: {
     title: 'My Patterns',
     short: 'Patterns',
@@ -163,6 +163,7 @@ export const patternStrings = {
     browse: 'Browse the Gallery',
     beingMade: 'Being made',
     failed: 'Could not be made',
+    open: 'Open My Patterns',
     remove: 'Remove from My Patterns',
     outdated: 'Earlier layout',
     downloaded: 'On this device',

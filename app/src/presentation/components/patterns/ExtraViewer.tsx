@@ -46,14 +46,15 @@ export default function ExtraViewer({ patternId, extra, title, renderActions, ch
   const pattern = useSource(shelvedPattern(patternId)).data;
   const pdf = useSource(shelvedExtra(patternId, extra), { gcTime: 0 });
   const repair = usePdfRepair(() => downloadExtra(patternId, extra));
+  const isShown = Boolean(pdf.data) && !repair.unreadable;
   return (
     <Screen
       title={title}
       subtitle={pattern?.name}
       choices={choices}
-      footer={pattern && pdf.data && !repair.unreadable && renderActions(pattern)}
+      footer={pattern && isShown && renderActions(pattern)}
     >
-      {pattern?.isOutdated && pdf.data ? <OutdatedNotice patternId={patternId} /> : null}
+      {pattern?.isOutdated && isShown && <OutdatedNotice patternId={patternId} />}
       <StoredPdf path={{ ...pdf, data: pdf.data ?? undefined }} waiting={patternStrings.more.making} repair={repair} />
     </Screen>
   );

@@ -27,9 +27,12 @@ interface Props {
 
 /** The button that starts a pattern, then its progress, then what went wrong. */
 export default function MakingFooter({ action, making, refusal }: Props): ReactElement {
-  const { quote, start, working, inFlight, failed, error } = making;
+  const { quote, start, working, inFlight, failed, error, openMyPatterns } = making;
   const sideways = useIsSideways();
   if (refusal) return <Notice tint="danger" {...patternStrings.refused(refusal)} />;
+  const next = openMyPatterns
+    ? { label: patternStrings.mine.open, onPress: openMyPatterns }
+    : { label: failed || error ? commonStrings.retry : action, onPress: start };
   return (
     <>
       {failed && <Notice tint="danger" {...patternStrings.failed(failed.failureMessage)} />}
@@ -38,13 +41,7 @@ export default function MakingFooter({ action, making, refusal }: Props): ReactE
         <View style={sideways && styles.half}>
           <CostLine quote={quote} />
         </View>
-        <View style={sideways && styles.half}>
-          {working ? (
-            <Progress of={inFlight} />
-          ) : (
-            <Button label={failed || error ? commonStrings.retry : action} onPress={start} />
-          )}
-        </View>
+        <View style={sideways && styles.half}>{working ? <Progress of={inFlight} /> : <Button {...next} />}</View>
       </View>
     </>
   );

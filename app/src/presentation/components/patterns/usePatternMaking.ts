@@ -27,6 +27,8 @@ export interface PatternMaking {
   /** One that the server tried, and could not make. */
   readonly failed: Pattern | null;
   readonly error: unknown;
+  /** Given when the account has too many patterns of some kind, which asking again would not change. */
+  readonly openMyPatterns?: () => void;
 }
 
 /** A version is submitted once, so asking again can come to nothing. */
@@ -88,6 +90,11 @@ export function usePatternMaking(quilt: QuiltChoice, wishes?: PatternWishes): Pa
     });
   }
 
+  function openMyPatterns(): void {
+    making.reset();
+    navigation.navigate('MyPatterns');
+  }
+
   return {
     quote,
     start,
@@ -95,5 +102,6 @@ export function usePatternMaking(quilt: QuiltChoice, wishes?: PatternWishes): Pa
     inFlight,
     failed: making.data?.status === 'failed' ? making.data : null,
     error: isRefusal(making.error, 'no_gems', 'signed_out') ? null : making.error,
+    openMyPatterns: isRefusal(making.error, 'forbidden') ? openMyPatterns : undefined,
   };
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { designStore } from '../../../data/designs';
 import { reportError } from '../../../domain/services';
 import { commonStrings } from '../../strings/common';
+import Screen from '../common/layout/Screen';
 import EmptyState from '../common/status/EmptyState';
 
 function Recovery({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -15,11 +16,13 @@ function Recovery({ resetErrorBoundary }: FallbackProps): ReactElement {
   }, []);
   const { crash } = commonStrings;
   return (
-    <EmptyState
-      title={crash.title}
-      message={crash[work]}
-      action={{ label: crash.action, onPress: resetErrorBoundary }}
-    />
+    <Screen>
+      <EmptyState
+        title={crash.title}
+        message={crash[work]}
+        action={{ label: crash.action, onPress: resetErrorBoundary }}
+      />
+    </Screen>
   );
 }
 

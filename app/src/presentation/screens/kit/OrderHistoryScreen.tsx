@@ -13,10 +13,11 @@ import { ORDER_LOOKS, stateOf } from '../../components/kit/orderLooks';
 import { usePages } from '../../hooks/usePages';
 import { dotted, formatDate } from '../../strings/common';
 import { kitStrings } from '../../strings/kit';
+import { patternStrings } from '../../strings/patterns';
 
 export default function OrderHistoryScreen({ navigation }: ScreenProps<'OrderHistory'>): ReactElement {
   const pages = usePages(kitOrders);
-  const openPatterns = { label: kitStrings.history.openPatterns, onPress: () => navigation.navigate('MyPatterns') };
+  const openPatterns = { label: patternStrings.mine.open, onPress: () => navigation.navigate('MyPatterns') };
   return (
     <Screen title={kitStrings.history.title} scroll>
       <PagedList
