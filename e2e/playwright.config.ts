@@ -4,6 +4,10 @@ import { chromiumLaunchOptions, PHONE } from './support/browser';
 // Workers inherit it, so that runs side by side keep their results apart.
 process.env.E2E_RUN ??= String(process.pid);
 
+const chromium = chromiumLaunchOptions();
+// Each test starts the app in a new process, whose heap would begin small and be collected many times as it grew.
+const ROOMY_HEAP = '--js-flags=--min-semi-space-size=32 --initial-old-space-size=256';
+
 export default defineConfig({
   testDir: process.env.E2E_TEST_DIR ?? 'tests',
   outputDir: `.cache/results/${process.env.E2E_RUN}`,
@@ -16,7 +20,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: { ...chromium, args: [...(chromium.args ?? []), ROOMY_HEAP] },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
