@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { setTimeout } from 'node:timers/promises';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { transportUrl } from '../src/shared/mailer';
-import { TestServer } from './support/testServer';
+import { useTestServer } from './support/testServer';
 
 const STEPS = ['greeting', 'login', 'recipient', 'message'] as const;
 
@@ -51,17 +51,17 @@ const NO_TLS = { disabledCommands: ['STARTTLS'] };
 const LOCAL = 'smtp://pressleaf:hunter2@127.0.0.1';
 const IMPATIENT = `${LOCAL}?greetingTimeout=1500&socketTimeout=1500`;
 
-let server: TestServer;
+const server = useTestServer();
 let mail: MailServer;
 let email: string;
 
-beforeEach(() => void ([server, mail, email] = [new TestServer(), new MailServer(), `${randomUUID()}@example.com`]));
-afterEach(() => Promise.all([server.discard(), mail.close()]));
+beforeEach(() => void ([mail, email] = [new MailServer(), `${randomUUID()}@example.com`]));
+afterEach(() => Promise.all([server.stop(), mail.close()]));
 
 /** The mailer keeps the options that it would use for the given address, and is pointed at the local server instead. */
 async function start(smtpUrl: string, options: SMTPServerOptions = NO_TLS) {
   const url = Object.assign(transportUrl(smtpUrl), { host: await mail.open(options) });
-  await server.start({ settings: { SMTP_URL: url.href, CODES_PER_ADDRESS_PER_HOUR: '2' } });
+  await server.restart({ settings: { SMTP_URL: url.href, CODES_PER_ADDRESS_PER_HOUR: '2' } });
 }
 
 const askForCode = () => server.guest.post('/auth/request-code').send({ email });
