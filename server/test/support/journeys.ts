@@ -65,6 +65,16 @@ export async function generate(quilter: Quilter, request: object) {
   return patternOnce(quilter, body.id);
 }
 
+export const quote = async (quilter: Quilter, request: object) =>
+  (await quilter.get('/patterns/quote').query(request)).body;
+
+/** Starts a pattern and leaves it halfway, until `release` is called. */
+export async function startHeld(server: TestServer, quilter: Quilter, request: object) {
+  const release = server.renderer.hold();
+  const { id } = (await quilter.post('/patterns').send(request).expect(201)).body;
+  return { release, pattern: await patternOnce(quilter, id, pattern => pattern.progress > 0) };
+}
+
 /** Asks until the reply is no longer `working`. */
 export async function whenDone(ask: () => ReturnType<Quilter['get']>) {
   for (;;) {

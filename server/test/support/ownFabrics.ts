@@ -37,7 +37,7 @@ export const onBackground = ({ own }: TestFabric): Partial<Design> => ({
 export const sendPicture = (quilter: Quilter, jpeg: Buffer, id = digest(jpeg)) =>
   quilter.put(`/pictures/${id}`).send({ jpeg: jpeg.toString('base64') });
 
-export const saveItem = (quilter: Quilter, item: ShelfItem, baseVersion = 0) =>
+const saveItem = (quilter: Quilter, item: ShelfItem, baseVersion = 0) =>
   quilter.put(`/shelf-items/${item.id}`).send({ baseVersion, item });
 
 export async function shelveFabric(quilter: Quilter) {
