@@ -6,17 +6,12 @@ import { setTimeout } from 'node:timers/promises';
 import { emptyDesign } from '@pressleaf/core/test';
 import { agent } from 'supertest';
 import { spawnServer, type ServerProcess } from '../tools/serverProcess';
+import { DEV_SERVER, ROOT } from '../tools/spawnApi';
 
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'pressleaf-dev-'));
 let server: ServerProcess;
 beforeAll(async () => {
-  server = await spawnServer(
-    [process.execPath, '-r', '@swc-node/register', 'dev/server/main.ts'],
-    join(__dirname, '../..'),
-    {
-      DATA_DIR,
-    },
-  );
+  server = await spawnServer(DEV_SERVER, ROOT, { ...process.env, PORT: '0', DATA_DIR });
 });
 afterAll(async () => {
   await server.stop();

@@ -31,8 +31,9 @@ export function spawnApi(
   return { child, url };
 }
 
+export const ROOT = path.resolve(__dirname, '../..');
+export const DEV_SERVER: Command = [process.execPath, '-r', '@swc-node/register', 'dev/server/main.ts'];
+
 /** Runs the dev API in a process of its own. */
-export function spawnDevServer(env: Record<string, string>, onLine: OnLine): SpawnedServer {
-  const command: Command = [process.execPath, '-r', '@swc-node/register', 'dev/server/main.ts'];
-  return spawnApi(command, path.resolve(__dirname, '../..'), { ...process.env, ...env }, onLine);
-}
+export const spawnDevServer = (env: Record<string, string>, onLine: OnLine): SpawnedServer =>
+  spawnApi(DEV_SERVER, ROOT, { ...process.env, ...env }, onLine);

@@ -1,11 +1,10 @@
-import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Role, Session } from '@pressleaf/core/api';
-import { spawnDevServer } from '@pressleaf/dev/tools/spawnApi';
+import { spawnServer, type ServerProcess } from '@pressleaf/dev/tools/serverProcess';
+import { DEV_SERVER, ROOT } from '@pressleaf/dev/tools/spawnApi';
 
 export interface NewUser {
   readonly email?: string;
@@ -19,24 +18,22 @@ export const newEmail = () => `quilter-${randomUUID().slice(0, 8)}@example.com`;
 /** The real dev server, on a free port with an empty database. */
 export class Backend {
   private constructor(
-    readonly url: string,
+    private readonly server: ServerProcess,
     readonly dataDir: string,
-    private readonly child: ChildProcess,
   ) {}
+
+  get url() {
+    return this.server.url;
+  }
 
   static async start(settings: Record<string, string> = {}): Promise<Backend> {
     const dataDir = await mkdtemp(path.join(tmpdir(), 'pressleaf-e2e-'));
-    const log: string[] = [];
-    const { child, url } = spawnDevServer({ ...settings, PORT: '0', DATA_DIR: dataDir }, line => log.push(line));
-    try {
-      return new Backend(await url, dataDir, child);
-    } catch (cause) {
-      throw new Error(`The dev server did not start:\n${log.join('\n')}`, { cause });
-    }
+    const env = { ...process.env, ...settings, PORT: '0', DATA_DIR: dataDir };
+    return new Backend(await spawnServer(DEV_SERVER, ROOT, env), dataDir);
   }
 
   async stop() {
-    if (this.child.kill('SIGKILL')) await once(this.child, 'exit');
+    await this.server.stop('SIGKILL');
     await rm(this.dataDir, { recursive: true, force: true });
   }
 

@@ -1,6 +1,7 @@
 import { expect, type FileChooser } from '@playwright/test';
 import { samplePhoto } from '@pressleaf/core/test';
 import sharp from 'sharp';
+import { boxOf } from './EditorDriver';
 import { Fingers } from './Fingers';
 import type { Phone } from './Phone';
 
@@ -23,7 +24,7 @@ export async function addPlainFabric(phone: Phone, color: string) {
 /** Touches a picture or a slider, and drags through any further points. Each is in percent of its width and height. */
 export async function touchAt(phone: Phone, label: string, ...percents: [number, number][]) {
   const target = phone.page.getByRole('img', { name: label }).or(phone.page.getByRole('slider', { name: label }));
-  const { x = 0, y = 0, width = 0, height = 0 } = (await target.boundingBox()) ?? {};
+  const { x, y, width, height } = await boxOf(target);
   const points = percents.map(([across, down]) => ({ x: x + (width * across) / 100, y: y + (height * down) / 100 }));
   const fingers = new Fingers(phone.page);
   await fingers.press(...points.slice(0, 1));

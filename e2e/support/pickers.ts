@@ -1,4 +1,5 @@
 import { expect, type Locator } from '@playwright/test';
+import { boxOf } from './EditorDriver';
 import { Fingers } from './Fingers';
 import type { Phone } from './Phone';
 
@@ -20,7 +21,7 @@ export const namesInOrder = (tiles: Locator) =>
 export async function holdForPreview(phone: Phone, tile: Locator, title: string) {
   const preview = phone.page.getByRole('dialog', { name: title, exact: true });
   await tile.tap({ trial: true });
-  const { x, y } = await tile.evaluate(element => element.getBoundingClientRect());
+  const { x, y } = await boxOf(tile);
   const fingers = new Fingers(phone.page);
   await fingers.press({ x: x + 20, y: y + 20 });
   await expect(preview).toBeVisible();
