@@ -12,7 +12,8 @@ export interface ServedApp {
 }
 
 async function exportTo(root: string): Promise<void> {
-  const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', root];
+  // The other checks keep the other cores busy, and each further worker would load and warm up a Babel of its own.
+  const args = ['export', '--platform', 'web', '--no-minify', '--max-workers', '1', '--output-dir', root];
   const [exitCode] = await once(spawnExpo(args, { stdio: ['ignore', 'ignore', 'inherit'] }), 'exit');
   if (exitCode !== 0) throw new Error('The web build failed');
 
