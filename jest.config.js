@@ -56,6 +56,12 @@ const plainLibraries = [
 ];
 const inPlainLibrary = `/node_modules/(${plainLibraries.join('|')})/`;
 
+// Looking up a global in Jest's sandbox is slow enough to dominate geometry and pixel loops.
+const oftenUsedGlobals = [
+  ...['Array', 'BigInt', 'Boolean', 'Infinity', 'Map', 'Math', 'Number', 'Object', 'Set'],
+  ...['Float32Array', 'Float64Array', 'Int32Array', 'Uint8Array', 'Uint8ClampedArray', 'Uint16Array', 'Uint32Array'],
+];
+
 module.exports = {
   testTimeout: 120_000,
   // Jest leaves a core free, which on two cores means one file at a time.
@@ -67,7 +73,7 @@ module.exports = {
       testMatch: ['**/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '/app/test/native/'],
       setupFiles: ['<rootDir>/core/test/support/seed.ts'],
-      testEnvironment: '<rootDir>/dev/tools/jestEnvironment.js',
+      sandboxInjectedGlobals: oftenUsedGlobals,
       transform: { '\\.(ts|m?js)$': swc },
       transformIgnorePatterns: [`/node_modules/(?!(${esmOnly.join('|')})/)`],
     },
