@@ -10,12 +10,14 @@ export interface ServedApp {
   stop(): Promise<void>;
 }
 
-/** Exports the app for the browser, as a release build, and serves it on a free port. */
-export async function serveWebBuild(): Promise<ServedApp> {
+/** Exports the app for the browser, as a release build, and serves it on a free port. `options` are Expo's. */
+export async function serveWebBuild(...options: string[]): Promise<ServedApp> {
   // Expo writes only inside its project.
   const root = path.resolve(__dirname, `../../dev/.cache/web-${process.pid}`);
   const [code] = await once(
-    spawnExpo(['export', '--platform', 'web', '--output-dir', root], { stdio: ['ignore', 'ignore', 'inherit'] }),
+    spawnExpo(['export', '--platform', 'web', '--output-dir', root, ...options], {
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
     'exit',
   );
   if (code !== 0) throw new Error('The web build failed');
