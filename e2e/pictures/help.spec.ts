@@ -140,6 +140,7 @@ test('tracing, drawing and your own fabric', async ({ phone, editor, takePicture
   await editor.use('Done', 'Create', 'Lettering');
   await phone.field('Words').fill('Welcome');
   await editor.use('Ribbon Script', 'Arch');
+  await phone.text(/^Words$/).scrollIntoViewIfNeeded();
   await takePicture('lettering');
 });
 
