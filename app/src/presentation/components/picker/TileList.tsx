@@ -62,9 +62,11 @@ export default function TileList<Item extends { readonly id: string }>(
   }, [hasLoaded]);
 
   // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
-  const jumpTo = useEffectEvent((index: number, viewOffset: number) =>
-    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout })),
-  );
+  const jumpTo = useEffectEvent((index: number, viewOffset: number) => {
+    setLoaded(false);
+    setSettled(false);
+    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout }));
+  });
 
   /** What stays in view when turning the phone changes the tiles: the followed one if it shows, or else the top row. */
   const anchor = useRef(startAt?.anchor);
@@ -87,7 +89,8 @@ export default function TileList<Item extends { readonly id: string }>(
     const index = list.current?.getFirstVisibleIndex() ?? -1;
     const [row, place] = [rows[index], list.current?.getLayout(index)];
     if (!row || !place) return;
-    anchor.current = showsRow(list.current, rowIndexOf(rows, followId)) ? followId : row.key;
+    // A list that still seeks its start passes rows that nobody chose.
+    if (hasSettled) anchor.current = showsRow(list.current, rowIndexOf(rows, followId)) ? followId : row.key;
     onMove?.({ anchor: row.key, offset: nativeEvent.contentOffset.y - place.y });
   };
 
