@@ -1,9 +1,11 @@
 import { asOwnMotif, formatSize, nearestEighth, summaryOf } from '@pressleaf/core';
 import type { ImportedMotif } from '@pressleaf/core/api';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { motifFromImport } from '../../../data/shelves/newItems';
 import { motifStrings } from '../../strings/pickers';
 import { myMotifStrings } from '../../strings/shelves';
+import { space } from '../../theme';
 import Text from '../common/basics/Text';
 import Button from '../common/buttons/Button';
 import ChipRow from '../common/buttons/ChipRow';
@@ -27,13 +29,14 @@ export default function ImportPreview({ pages }: { readonly pages: readonly Impo
   return (
     <>
       {pages.length > 1 && (
-        <ChipRow
-          wrap
-          label={strings.pages}
-          options={pages.map(({ name }, value) => ({ value, label: name }))}
-          value={pageIndex}
-          onChange={setPageIndex}
-        />
+        <View style={styles.pages}>
+          <ChipRow
+            label={strings.pages}
+            options={pages.map(({ name }, value) => ({ value, label: name }))}
+            value={pageIndex}
+            onChange={setPageIndex}
+          />
+        </View>
       )}
       <PreviewLayout pictureLabel={page.name} picture={<MotifPicture key={motif.id} motif={motif} />}>
         <FactGrid
@@ -61,3 +64,6 @@ export default function ImportPreview({ pages }: { readonly pages: readonly Impo
     </>
   );
 }
+
+// The pages scroll in one row, from edge to edge of the sheet, so that many of them leave the picture in sight.
+const styles = StyleSheet.create({ pages: { marginHorizontal: -space.lg } });

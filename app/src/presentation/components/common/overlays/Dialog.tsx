@@ -6,7 +6,7 @@ import { useEntrance } from '../../../hooks/useEntrance';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { commonStrings } from '../../../strings/common';
-import { colors, radius, size, space } from '../../../theme';
+import { BAR_TEXT_SCALE, colors, radius, size, space } from '../../../theme';
 import type { ButtonProps } from '../buttons/Button';
 import ButtonPair from '../buttons/ButtonPair';
 import Footer from '../layout/Footer';
@@ -37,7 +37,8 @@ export default function Dialog(props: Props): ReactElement {
       <Animated.View style={[styles.stage, short && styles.slimStage, { marginBottom: bottom }, entrance]}>
         <View role="dialog" aria-modal aria-label={title} style={[styles.panel, short && styles.wide]}>
           <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" aria-level={2} variant="title">
+            {/* The title often quotes a name, whose long words would break if it grew further. */}
+            <Text role="heading" aria-level={2} variant="title" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {title}
             </Text>
             {message ? <Text tone="muted">{message}</Text> : null}
