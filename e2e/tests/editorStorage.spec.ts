@@ -74,6 +74,8 @@ test('a full disk is shown, loses nothing already stored, and the save is retrie
   });
   await editor.addBorder();
   await expect(phone.page.getByRole('alert')).toContainText('not saved yet');
+  await phone.page.setViewportSize({ width: 320, height: 400 });
+  await expect(phone.page.getByTestId('canvas'), 'the notice leaves room for the quilt').toHaveCSS('height', '160px');
   expect(await editor.storage.designs()).toEqual([design]);
   expect(await freeSpace.evaluate(free => free()), 'crash reports').toEqual([expect.stringContaining('disk is full')]);
   expect((await editor.saved()).borders).toHaveLength(1);
@@ -84,8 +86,8 @@ test('a damaged design opens from its last good copy, and says so', async ({ pho
   await editor.storage.seed(design);
   await editor.storage.write({ [`designs/${design.id}/content`]: '{"format":1,"placem' });
   await phone.restart();
-  await editor.open(design.name);
-  await expect(phone.text('Restored from the last good copy')).toBeVisible();
+  const message = phone.page.getByRole('dialog', { name: 'Restored from the last good copy' });
+  await Promise.all([editor.open(design.name), message.getByRole('button', { name: 'Got it' }).tap()]);
   expect(await editor.saved()).toEqual(design);
 });
 

@@ -1,7 +1,7 @@
 export const editorStrings = {
   title: 'Editor',
   saveState: { saving: 'Saving…', failed: 'Not saved' },
-  saveFailed: 'Your latest changes are not saved yet. Free some storage space; Pressleaf keeps trying.',
+  saveFailed: 'Changes not saved yet. Free some storage.',
   recovered: {
     title: 'Restored from the last good copy',
     message: 'This design’s file was damaged. Your very last change may be missing.',

@@ -1,12 +1,14 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { ScreenProps } from '../../../infrastructure/navigation/routes';
+import Text from '../../components/common/basics/Text';
+import Button from '../../components/common/buttons/Button';
 import Pinned from '../../components/common/layout/Pinned';
 import Screen from '../../components/common/layout/Screen';
+import Sheet from '../../components/common/overlays/Sheet';
 import EmptyState from '../../components/common/status/EmptyState';
 import LoadingState from '../../components/common/status/LoadingState';
-import Notice from '../../components/common/status/Notice';
 import HeaderActions from '../../components/editor/chrome/HeaderActions';
 import Workbench from '../../components/editor/chrome/Workbench';
 import SaveFailureNotice from '../../components/myDesigns/SaveFailureNotice';
@@ -18,16 +20,21 @@ import { useOpenDesign } from '../../hooks/useOpenDesign';
 import { commonStrings } from '../../strings/common';
 import { editorStrings as strings } from '../../strings/editor';
 import { syncStrings } from '../../strings/sync';
-import { space } from '../../theme';
 
 /** On a screen shorter than this, the header gives its room to the quilt while a panel is open. */
 const ROOMY_HEIGHT = 750;
 
-function RecoveredNotice(): ReactElement | null {
+/** A sheet, since this is read once, and a notice of its length would leave a small screen no canvas. */
+function RecoveredSheet(): ReactElement | null {
   const [read, setRead] = useState(false);
   if (read) return null;
-  const dismiss = { label: strings.hints.last, onPress: () => setRead(true) };
-  return <Notice {...strings.recovered} action={dismiss} style={styles.notice} />;
+  const { title, message } = strings.recovered;
+  const close = (): void => setRead(true);
+  return (
+    <Sheet title={title} onClose={close} footer={<Button label={strings.hints.last} onPress={close} />}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
 }
 
 interface OpenProps extends EditorProps {
@@ -50,9 +57,9 @@ function OpenEditor({ editor, title, recovered }: OpenProps): ReactElement {
       <SaveFailureNotice />
       {syncState === 'conflict' && <ConflictNotice designId={designId} />}
       <Pinned>
-        {recovered && <RecoveredNotice />}
         <Workbench key={designId} editor={editor} />
       </Pinned>
+      {recovered && <RecoveredSheet />}
     </Screen>
   );
 }
@@ -80,5 +87,3 @@ export default function EditorScreen({ route, navigation }: ScreenProps<'Editor'
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ notice: { margin: space.sm } });

@@ -16,6 +16,8 @@ import FirstHints from './FirstHints';
 import InfoBar from './InfoBar';
 
 const LEAST_CANVAS_HEIGHT = 64;
+/** Without a panel the canvas is what is worked on. Where a notice leaves it less than this, the toolbar scrolls. */
+const WORKING_CANVAS_HEIGHT = 160;
 /** Half of a split screen can be wider than it is tall, and still have no room for a column of tools. */
 const LEAST_WIDTH_BESIDE = 500;
 const DOCK_SHARE = 0.47;
@@ -44,7 +46,7 @@ function Layout({ editor, width, height }: EditorProps & ContainerSize): ReactEl
   return (
     <View style={[styles.fill, beside && styles.sideBySide]}>
       {!beside && infoBar}
-      <View style={styles.canvas}>
+      <View style={[styles.canvas, !panel && !beside && styles.working]}>
         <EditorCanvas editor={editor} topInset={beside || (panel && !hasToolTag) ? 0 : CONTROLS_HEIGHT} />
         <CanvasControls editor={editor} showsName={!beside} />
       </View>
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   canvas: { flex: 1, minHeight: LEAST_CANVAS_HEIGHT },
+  working: { minHeight: WORKING_CANVAS_HEIGHT },
   side: { width: '40%', minWidth: 320, maxWidth: 380 },
   name: { flexShrink: 0, paddingRight: space.xs },
   tools: { flexGrow: 0, marginTop: 'auto' },
