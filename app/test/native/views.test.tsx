@@ -193,6 +193,16 @@ describe("a picker's tiles", () => {
     expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 300, animated: false });
   });
 
+  it('shows the followed tile when the phone is turned, whatever scrolling the turn has set off', async () => {
+    const { isDrawn, change, scroll } = await open({
+      startAt: { anchor: 'tile 300', offset: 0 },
+      followId: 'tile 300',
+    });
+    await scroll(600);
+    await change({ columns: 8 });
+    expect([24, 300].map(isDrawn)).toEqual([false, true]);
+  });
+
   it('goes to a followed tile only if it is out of view', async () => {
     const { isDrawn, change } = await open();
     await change({ followId: 'tile 20' });

@@ -51,46 +51,41 @@ export default function TileList<Item extends { readonly id: string }>(
     viewOffset: startAt?.offset,
   }));
 
-  // Rows in view come first: drawing ahead waits until the sheet has risen, or the typing pauses.
-  // The wait counts from the first layout, since rows measured while the list still seeks its start can push it off.
-  const [hasLoaded, setLoaded] = useState(false);
+  // Rows in view come first: drawing ahead waits until the sheet has risen, or the typing pauses. A list that starts
+  // partway down cannot wait, since rows that are measured above it after it has found its start can push it off.
   const [hasSettled, setSettled] = useState(false);
   useEffect(() => {
-    if (!hasLoaded) return undefined;
     const timer = setTimeout(() => setSettled(true), motion.enterMs);
     return () => clearTimeout(timer);
-  }, [hasLoaded]);
+  }, []);
 
   // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
-  const jumpTo = useEffectEvent((index: number, viewOffset: number) => {
-    setLoaded(false);
-    setSettled(false);
-    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout }));
-  });
+  const jumpTo = useEffectEvent((index: number, viewOffset: number) =>
+    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout })),
+  );
 
-  /** What stays in view when turning the phone changes the tiles: the followed one if it shows, or else the top row. */
-  const anchor = useRef(startAt?.anchor);
+  // When turning the phone changes the tiles, the list goes to the followed one, or else keeps its top row.
+  const topRow = useRef(startAt?.anchor);
   const isStale = start.layout !== layout;
   useLayoutEffect(() => {
-    if (isStale) jumpTo(rowIndexOf(rows, anchor.current), 0);
-  }, [isStale, rows]);
+    if (!isStale) return;
+    const index = rowIndexOf(rows, followId);
+    jumpTo(index >= 0 ? index : rowIndexOf(rows, topRow.current), 0);
+  }, [isStale, rows, followId]);
 
   const followed = useRef(followId);
   useEffect(() => {
     if (followed.current === followId) return;
     followed.current = followId;
     const index = rowIndexOf(rows, followId);
-    if (index < 0) return;
-    anchor.current = followId;
-    if (!showsRow(list.current, index)) jumpTo(index, -side / 2);
+    if (index >= 0 && !showsRow(list.current, index)) jumpTo(index, -side / 2);
   }, [followId, rows, side]);
 
   const reportPlace = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const index = list.current?.getFirstVisibleIndex() ?? -1;
     const [row, place] = [rows[index], list.current?.getLayout(index)];
     if (!row || !place) return;
-    // A list that still seeks its start passes rows that nobody chose.
-    if (hasSettled) anchor.current = showsRow(list.current, rowIndexOf(rows, followId)) ? followId : row.key;
+    topRow.current = row.key;
     onMove?.({ anchor: row.key, offset: nativeEvent.contentOffset.y - place.y });
   };
 
@@ -135,10 +130,9 @@ export default function TileList<Item extends { readonly id: string }>(
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
-      drawDistance={hasSettled ? side * DRAW_AHEAD_ROWS : 0}
+      drawDistance={hasSettled || start.index > 0 ? side * DRAW_AHEAD_ROWS : 0}
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
-      onLoad={() => setLoaded(true)}
       onScroll={reportPlace}
       // A list that starts partway down must hold still while the rows above it are measured.
       maintainVisibleContentPosition={{ disabled: start.index < 0 }}
