@@ -161,6 +161,7 @@ describe("a picker's tiles", () => {
     return {
       isDrawn: (tile: number) => screen.root.findAllByProps({ testID: `tile ${tile}` }).length > 0,
       change: (props: Props) => act(async () => screen.update(list({ ...first, ...props }))),
+      touch: () => send('onTouchStart', {}),
       scroll: (y: number) => send('onScroll', { contentOffset: { x: 0, y } }),
     };
   }
@@ -183,6 +184,19 @@ describe("a picker's tiles", () => {
     const { isDrawn } = await open({ startAt: onMove.mock.lastCall[0] });
     expect([0, 24].map(isDrawn)).toEqual([false, true]);
     expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 630, animated: false });
+  });
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('returns to its start once it has settled, unless a finger moved it (%s)', async (byFinger, scrolls) => {
+    const { touch, scroll } = await open({ startAt: { anchor: 'tile 300', offset: 0 } });
+    await act(async () => jest.advanceTimersByTime(150));
+    if (byFinger) await touch();
+    await scroll(7676);
+    scrollTo.mockClear();
+    await wait();
+    expect(scrollTo.mock.calls).toEqual(Array(scrolls).fill([{ x: 0, y: 7500, animated: false }]));
   });
 
   it('keeps its top tile in view when the phone is turned', async () => {

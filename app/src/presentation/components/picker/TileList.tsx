@@ -52,17 +52,27 @@ export default function TileList<Item extends { readonly id: string }>(
   }));
 
   // Rows in view come first: drawing ahead waits until the sheet has risen, or the typing pauses. A list that starts
-  // partway down cannot wait, since rows that are measured above it after it has found its start can push it off.
+  // partway down does not wait, since measuring the rows above it later would make it flash.
+  const [loads, setLoads] = useState(0);
   const [hasSettled, setSettled] = useState(false);
+  const wasTouched = useRef(false);
+  const settle = useEffectEvent(() => {
+    setSettled(true);
+    // FlashList seeks its start for only 100 ms, which on a busy device ends before those rows are measured.
+    const row = start.index > 0 && !wasTouched.current && list.current?.getLayout(start.index);
+    if (row) list.current?.scrollToOffset({ offset: row.y + (start.viewOffset ?? 0), animated: false });
+  });
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), motion.enterMs);
+    if (loads === 0) return undefined;
+    const timer = setTimeout(() => settle(), motion.enterMs);
     return () => clearTimeout(timer);
-  }, []);
+  }, [loads]);
 
   // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
-  const jumpTo = useEffectEvent((index: number, viewOffset: number) =>
-    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout })),
-  );
+  const jumpTo = useEffectEvent((index: number, viewOffset: number) => {
+    wasTouched.current = false;
+    setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout }));
+  });
 
   // When turning the phone changes the tiles, the list goes to the followed one, or else keeps its top row.
   const topRow = useRef(startAt?.anchor);
@@ -133,7 +143,9 @@ export default function TileList<Item extends { readonly id: string }>(
       drawDistance={hasSettled || start.index > 0 ? side * DRAW_AHEAD_ROWS : 0}
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
+      onLoad={() => setLoads(count => count + 1)}
       onScroll={reportPlace}
+      onTouchStart={() => (wasTouched.current = true)}
       // A list that starts partway down must hold still while the rows above it are measured.
       maintainVisibleContentPosition={{ disabled: start.index < 0 }}
       keyboardShouldPersistTaps="handled"
