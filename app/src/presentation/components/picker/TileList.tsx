@@ -42,6 +42,7 @@ export default function TileList<Item extends { readonly id: string }>(
 ): ReactElement | null {
   const { sections, renderTile, columns, side, gap, dense, startAt, onMove, followId } = props;
   const list = useRef<FlashListRef<GridRow<Item>>>(null);
+  const scrollY = useRef<number>(undefined);
   const rows = useMemo(() => gridRows(sections, columns), [sections, columns]);
   const layout = `${columns} × ${side}`;
   const [start, setStart] = useState(() => ({
@@ -71,6 +72,7 @@ export default function TileList<Item extends { readonly id: string }>(
   // A fresh list lands on its row exactly, where scrolling across unmeasured rows falls short.
   const jumpTo = useEffectEvent((index: number, viewOffset: number) => {
     wasTouched.current = false;
+    scrollY.current = undefined;
     setStart(({ jumps }) => ({ jumps: jumps + 1, index, viewOffset, layout }));
   });
 
@@ -91,12 +93,18 @@ export default function TileList<Item extends { readonly id: string }>(
     if (index >= 0 && !showsRow(list.current, index)) jumpTo(index, -side / 2);
   }, [followId, rows, side]);
 
-  const reportPlace = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+  // Measuring rows after a flick moves them with no scroll, so the place is reported after each layout too.
+  const reportPlace = (): void => {
+    if (scrollY.current === undefined) return;
     const index = list.current?.getFirstVisibleIndex() ?? -1;
     const [row, place] = [rows[index], list.current?.getLayout(index)];
     if (!row || !place) return;
     topRow.current = row.key;
-    onMove?.({ anchor: row.key, offset: nativeEvent.contentOffset.y - place.y });
+    onMove?.({ anchor: row.key, offset: scrollY.current - place.y });
+  };
+  const noteScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    scrollY.current = nativeEvent.contentOffset.y;
+    reportPlace();
   };
 
   const renderRow = useCallback(
@@ -144,7 +152,8 @@ export default function TileList<Item extends { readonly id: string }>(
       initialScrollIndex={start.index > 0 ? start.index : undefined}
       initialScrollIndexParams={start}
       onLoad={() => setLoads(count => count + 1)}
-      onScroll={reportPlace}
+      onScroll={noteScroll}
+      onCommitLayoutEffect={reportPlace}
       onTouchStart={() => (wasTouched.current = true)}
       // A list that starts partway down must hold still while the rows above it are measured.
       maintainVisibleContentPosition={{ disabled: start.index < 0 }}
