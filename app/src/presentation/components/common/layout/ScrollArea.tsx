@@ -5,6 +5,11 @@ import { space } from '../../../theme';
 /** A view, and the part of it whose top must show if it cannot all fit. */
 type Views = [view: View | null, mainPart?: View | null];
 
+/** ScrollView has this method, on phones and in a browser, but its types leave it out. */
+interface WithContent {
+  getInnerViewRef(): View;
+}
+
 interface Revealing {
   /** Scrolls until the whole of a view is above the keyboard and the footer. */
   readonly reveal: (...views: Views) => void;
@@ -20,15 +25,16 @@ export default function ScrollArea({ children, ...rest }: ScrollViewProps): Reac
   const followed = useRef<Views>([null]);
   const offset = useRef(0);
 
-  const revealing = useMemo(
-    (): Revealing => ({
+  const revealing = useMemo((): Revealing => {
+    const content = (): View => (scroller.current as ScrollView & WithContent)?.getInnerViewRef();
+    return {
+      // Places are measured within the content, since those in the window change while a scroll is under way.
       reveal: (view, mainPart = view) =>
-        view?.measureInWindow((_viewLeft, viewTop, _viewWidth, viewHeight) =>
-          mainPart?.measureInWindow((_mainLeft, mainTop) =>
-            scroller.current?.getNativeScrollRef()?.measureInWindow((_left, top, _width, height) => {
-              const hiddenBelow = Math.max(0, viewTop + viewHeight + space.md - (top + height));
-              const distance = Math.min(hiddenBelow, mainTop - top);
-              if (distance !== 0) scroller.current?.scrollTo({ y: offset.current + distance });
+        view?.measureLayout(content(), (_viewLeft, viewTop, _viewWidth, viewHeight) =>
+          mainPart?.measureLayout(content(), (_mainLeft, mainTop) =>
+            scroller.current?.getNativeScrollRef()?.measureInWindow((_left, _top, _width, height) => {
+              const y = Math.min(Math.max(offset.current, viewTop + viewHeight + space.md - height), mainTop);
+              if (y !== offset.current) scroller.current?.scrollTo({ y });
             }),
           ),
         ),
@@ -38,9 +44,8 @@ export default function ScrollArea({ children, ...rest }: ScrollViewProps): Reac
           if (followed.current === views) followed.current = [null];
         };
       },
-    }),
-    [],
-  );
+    };
+  }, []);
 
   return (
     <ScrollView
